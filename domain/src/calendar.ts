@@ -1,0 +1,49 @@
+import { TZDate } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
+
+/** A calendar date, `YYYY-MM-DD`. Such dates sort as text and know no clock changes. */
+export type LocalDate = string;
+
+/** An instant and the athlete's date at that instant. */
+export interface Moment {
+  at: number;
+  date: LocalDate;
+}
+
+/** From the first date to the last, both included. */
+export interface DateRange {
+  first: LocalDate;
+  last: LocalDate;
+}
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** Days since 1 January 1970. */
+export const dayNumber = (date: LocalDate) => Date.parse(date) / DAY_MS;
+export const dateOfDay = (day: number): LocalDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10);
+
+export const addDays = (date: LocalDate, days: number) => dateOfDay(dayNumber(date) + days);
+export const daysBetween = (from: LocalDate, to: LocalDate) => dayNumber(to) - dayNumber(from);
+
+/** Monday is 0. */
+export const weekdayOf = (date: LocalDate) => (new Date(date).getUTCDay() + 6) % 7;
+export const mondayOf = (date: LocalDate) => addDays(date, -weekdayOf(date));
+
+export const weekOf = (date: LocalDate): DateRange => {
+  const first = mondayOf(date);
+  return { first, last: addDays(first, 6) };
+};
+
+export const isWithin = (date: LocalDate, { first, last }: DateRange) =>
+  date >= first && date <= last;
+
+export const datesIn = ({ first, last }: DateRange) =>
+  Array.from({ length: daysBetween(first, last) + 1 }, (_, offset) => addDays(first, offset));
+
+export const momentAt = (at: number, timeZone: string): Moment => ({
+  at,
+  date: lightFormat(new TZDate(at, timeZone), 'yyyy-MM-dd'),
+});

@@ -1,0 +1,60 @@
+export type Comparator<Item> = (a: Item, b: Item) => number;
+
+/** Orders by code unit, which unlike `localeCompare` is the same on every device. */
+export const compareText: Comparator<string> = (a, b) => (a < b ? -1 : a > b ? 1 : 0);
+
+export const lastOf = <Item>(items: readonly Item[]): Item | undefined => items[items.length - 1];
+
+export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key) {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const key = keyOf(item);
+    const group = groups.get(key);
+    if (group) group.push(item);
+    else groups.set(key, [item]);
+  }
+  return groups;
+}
+
+/** The first item with the highest score. */
+export function maxBy<Item>(items: Iterable<Item>, scoreOf: (item: Item) => number) {
+  let best: Item | undefined;
+  let bestScore = -Infinity;
+  for (const item of items) {
+    const score = scoreOf(item);
+    if (score > bestScore) {
+      best = item;
+      bestScore = score;
+    }
+  }
+  return best;
+}
+
+/** Sorts in place. Logs mostly arrive in order, and Hermes's sort does not notice that by itself. */
+export function ensureSorted<Item>(items: Item[], compare: Comparator<Item>) {
+  for (let index = 1; index < items.length; index++) {
+    if (compare(items[index - 1] as Item, items[index] as Item) > 0) return items.sort(compare);
+  }
+  return items;
+}
+
+/** The first index that has `reached` the mark, in a list where all later items have too. */
+export function firstIndexWhere<Item>(items: readonly Item[], reached: (item: Item) => boolean) {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (reached(items[middle] as Item)) high = middle;
+    else low = middle + 1;
+  }
+  return low;
+}
+
+/** Remembers the answer for as long as its immutable argument lives. */
+export function memoize<Argument extends object, Answer>(compute: (argument: Argument) => Answer) {
+  const answers = new WeakMap<Argument, Answer>();
+  return (argument: Argument) => {
+    if (!answers.has(argument)) answers.set(argument, compute(argument));
+    return answers.get(argument) as Answer;
+  };
+}

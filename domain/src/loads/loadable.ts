@@ -1,0 +1,72 @@
+import { clamp } from '../arithmetic';
+import { firstIndexWhere } from '../collections';
+import type { Rack } from '../schema/athlete';
+import type { Exercise } from '../schema/exercise';
+import { MAX_WEIGHT_KG } from '../schema/fields';
+import { barbellLoads } from './plates';
+import { fromKg, isSameWeight, toKg, WEIGHT_TOLERANCE_KG } from './units';
+
+const STEP_LB = 5;
+
+/** The weights that an athlete can load for one exercise. All are kilograms, and all within limits. */
+export interface LoadGrid {
+  lightest: number;
+  /** The closest weight; of two equally close, the lighter. */
+  nearest(kg: number): number;
+  /** The next weight up, or the heaviest if there is none. */
+  above(kg: number): number;
+  /** The next weight down, or the lightest if there is none. */
+  below(kg: number): number;
+  holds(kg: number): boolean;
+}
+
+interface Rungs {
+  count: number;
+  at(index: number): number;
+  /** How many rungs are lighter than `kg`. */
+  countBelow(kg: number): number;
+}
+
+function plateRungs(rack: Rack): Rungs {
+  const loads = barbellLoads(rack);
+  return {
+    count: loads.length,
+    at: (index) => toKg(loads[index] ?? rack.bar, rack.id),
+    countBelow: (kg) => firstIndexWhere(loads, (load) => toKg(load, rack.id) >= kg),
+  };
+}
+
+function evenRungs(step: number, { id: unit }: Rack, firstMultiple: number): Rungs {
+  const stepKg = toKg(step, unit);
+  return {
+    count: Math.floor(MAX_WEIGHT_KG / stepKg) + 1 - firstMultiple,
+    at: (index) => toKg(fromKg((index + firstMultiple) * stepKg, unit), unit),
+    countBelow: (kg) => Math.ceil(kg / stepKg) - firstMultiple,
+  };
+}
+
+/** The usual step for an exercise, in the rack's unit. */
+export const defaultStep = (exercise: Exercise, { id: unit }: Rack) =>
+  unit === 'lb' ? STEP_LB : exercise.incrementKg;
+
+/** A barbell takes what the plates allow. Everything else goes in steps: the athlete's, or the usual. */
+export function loadGrid(exercise: Exercise, rack: Rack, ownStepKg?: number): LoadGrid {
+  const step = fromKg(ownStepKg ?? 0, rack.id) || defaultStep(exercise, rack);
+  const rungs =
+    exercise.equipment === 'barbell' && exercise.loading === 'external'
+      ? plateRungs(rack)
+      : evenRungs(step, rack, exercise.loading === 'external' ? 1 : 0);
+  const at = (index: number) => rungs.at(clamp(index, 0, rungs.count - 1));
+  const nearest = (kg: number) => {
+    const index = rungs.countBelow(kg);
+    const [lighter, heavier] = [at(index - 1), at(index)];
+    return heavier - kg < kg - lighter - WEIGHT_TOLERANCE_KG ? heavier : lighter;
+  };
+  return {
+    lightest: at(0),
+    nearest,
+    above: (kg) => at(rungs.countBelow(kg + WEIGHT_TOLERANCE_KG)),
+    below: (kg) => at(rungs.countBelow(kg - WEIGHT_TOLERANCE_KG) - 1),
+    holds: (kg) => isSameWeight(nearest(kg), kg),
+  };
+}

@@ -1,0 +1,17 @@
+import { roundTo } from '../arithmetic';
+import type { Unit } from '../schema/athlete';
+
+const KG_PER_LB = 0.45359237;
+
+/** Two weights this close are one weight that went through a conversion. */
+export const WEIGHT_TOLERANCE_KG = 0.01;
+
+/** Unrounded, so that what was typed in pounds is what is shown. */
+export const toKg = (amount: number, unit: Unit) => (unit === 'kg' ? amount : amount * KG_PER_LB);
+
+export const fromKg = (kg: number, unit: Unit) => roundTo(unit === 'kg' ? kg : kg / KG_PER_LB, 2);
+
+export const isSameWeight = (aKg: number, bKg: number) =>
+  Math.abs(aKg - bKg) <= WEIGHT_TOLERANCE_KG;
+
+export const isHeavier = (aKg: number, thanKg: number) => aKg - thanKg > WEIGHT_TOLERANCE_KG;

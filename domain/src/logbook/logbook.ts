@@ -1,0 +1,76 @@
+import type { Decision } from '../schema/decision';
+import type { FoodEntry } from '../schema/nutrition';
+import type { RecordOf, RecordType } from '../schema/records';
+import type { Session, SessionEntry, SetLog } from '../schema/session';
+
+/** One exercise in one session, with all its rows in order, lifted or not. */
+export interface Performance {
+  session: Session;
+  entry: SessionEntry;
+  sets: readonly SetLog[];
+}
+
+export interface LoggedSession {
+  session: Session;
+  performances: readonly Performance[];
+}
+
+/** Finished sessions. Every list is oldest first, and keeps its identity until it changes. */
+export interface History {
+  sessions: readonly LoggedSession[];
+  byId: ReadonlyMap<string, LoggedSession>;
+  /** Only performances in which something besides a warm-up was lifted. */
+  byExercise: ReadonlyMap<string, readonly Performance[]>;
+}
+
+/** Records filed under the first half of their id. */
+export type Groups<Item> = ReadonlyMap<string, readonly Item[]>;
+
+export type TableType = Exclude<RecordType, 'session' | 'set' | 'foodEntry' | 'decision'>;
+export type Tables = { readonly [Type in TableType]: ReadonlyMap<string, RecordOf<Type>> };
+
+/**
+ * Everything that one athlete has stored, indexed for reading. It is immutable, and a change copies
+ * only the part that it touches. Open sessions stand apart from the history, so that logging a set
+ * costs the same after ten years as on the first day.
+ */
+export interface Logbook {
+  tables: Tables;
+  history: History;
+  openSessions: ReadonlyMap<string, LoggedSession>;
+  /** By date, in the order logged. */
+  meals: Groups<FoodEntry>;
+  /** By planned exercise, oldest first. */
+  decisions: Groups<Decision>;
+  /** Sets whose session has not arrived, or is gone. */
+  straySets: Groups<SetLog>;
+  /** Deleted sessions that still count toward the free limit. */
+  spentSessionIds: ReadonlySet<string>;
+}
+
+export const EMPTY_LOGBOOK: Logbook = {
+  tables: {
+    profile: new Map(),
+    display: new Map(),
+    reminder: new Map(),
+    entitlement: new Map(),
+    rack: new Map(),
+    exercise: new Map(),
+    favorite: new Map(),
+    exerciseSetting: new Map(),
+    workout: new Map(),
+    plannedExercise: new Map(),
+    order: new Map(),
+    schedule: new Map(),
+    weighIn: new Map(),
+    food: new Map(),
+    report: new Map(),
+    import: new Map(),
+  },
+  history: { sessions: [], byId: new Map(), byExercise: new Map() },
+  openSessions: new Map(),
+  meals: new Map(),
+  decisions: new Map(),
+  straySets: new Map(),
+  spentSessionIds: new Set(),
+};

@@ -1,0 +1,34 @@
+import { loadGrid } from '../loads/loadable';
+import { STANDARD_RACKS } from '../loads/plates';
+import type { Display } from '../schema/athlete';
+import type { Exercise } from '../schema/exercise';
+import type { Logbook } from './logbook';
+
+type WithTables = Pick<Logbook, 'tables'>;
+
+// Defaults are read here and never written, so a new device cannot overwrite a choice.
+const DEFAULT_DISPLAY: Display = {
+  type: 'display',
+  id: 'display',
+  style: 'matte',
+  palette: 'sand',
+  weightUnit: 'kg',
+};
+
+export const profileOf = ({ tables }: WithTables) => tables.profile.get('profile');
+
+export const displayOf = ({ tables }: WithTables) =>
+  tables.display.get('display') ?? DEFAULT_DISPLAY;
+
+export const unitOf = (logbook: WithTables) => displayOf(logbook).weightUnit;
+
+export function rackOf(logbook: WithTables) {
+  const unit = unitOf(logbook);
+  return logbook.tables.rack.get(unit) ?? STANDARD_RACKS[unit];
+}
+
+export const ownStepKgOf = ({ tables }: WithTables, exerciseId: string) =>
+  tables.exerciseSetting.get(exerciseId)?.stepKg;
+
+export const gridOf = (logbook: WithTables, exercise: Exercise) =>
+  loadGrid(exercise, rackOf(logbook), ownStepKgOf(logbook, exercise.id));

@@ -1,0 +1,72 @@
+import { z } from 'zod';
+import { decimal, instant, weekday, wholeNumber } from './fields';
+
+export const SEXES = ['male', 'female'] as const;
+export const GOALS = ['strength', 'hypertrophy', 'fatLoss'] as const;
+export const LEVELS = ['intermediate', 'advanced'] as const;
+export const FACILITIES = ['gym', 'dumbbells', 'bodyweight'] as const;
+export const UNITS = ['kg', 'lb'] as const;
+export const STYLES = ['glass', 'matte'] as const;
+export const PALETTES = ['sand', 'night'] as const;
+export const TIERS = ['free', 'pro', 'elite'] as const;
+
+export type Sex = (typeof SEXES)[number];
+export type Goal = (typeof GOALS)[number];
+export type Level = (typeof LEVELS)[number];
+export type Facility = (typeof FACILITIES)[number];
+export type Unit = (typeof UNITS)[number];
+export type Tier = (typeof TIERS)[number];
+
+/** A record that an account has once is named after its type. */
+const singleton = <Type extends string>(type: Type) => ({
+  type: z.literal(type),
+  id: z.literal(type),
+});
+
+export const profile = z.object({
+  ...singleton('profile'),
+  sex: z.enum(SEXES),
+  birthYear: wholeNumber(1900, 2100),
+  heightCm: decimal(100, 250),
+  goal: z.enum(GOALS),
+  level: z.enum(LEVELS),
+  equipment: z.array(z.enum(FACILITIES)).min(1, 'Choose at least one').max(FACILITIES.length),
+  daysPerWeek: wholeNumber(2, 6),
+  /** An IANA name. It decides when a report's period ends. */
+  timeZone: z.string().min(1).max(64),
+  createdAt: instant,
+});
+
+export const display = z.object({
+  ...singleton('display'),
+  style: z.enum(STYLES),
+  palette: z.enum(PALETTES),
+  weightUnit: z.enum(UNITS),
+});
+
+export const reminder = z.object({
+  ...singleton('reminder'),
+  days: z.array(weekday).max(7),
+  time: z.iso.time({ precision: -1 }),
+});
+
+export const entitlement = z.object({
+  ...singleton('entitlement'),
+  tier: z.enum(TIERS),
+  trialUsed: z.boolean(),
+  expiresAt: instant.nullable(),
+});
+
+/** The athlete's bar and plate sizes, one record for each unit and stated in that unit. */
+export const rack = z.object({
+  type: z.literal('rack'),
+  id: z.enum(UNITS),
+  bar: decimal(1, 100),
+  plates: z.array(decimal(0.125, 100)).min(1, 'Choose at least one plate').max(16),
+});
+
+export type Profile = z.infer<typeof profile>;
+export type Display = z.infer<typeof display>;
+export type Reminder = z.infer<typeof reminder>;
+export type Entitlement = z.infer<typeof entitlement>;
+export type Rack = z.infer<typeof rack>;

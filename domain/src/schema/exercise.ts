@@ -1,0 +1,108 @@
+import { z } from 'zod';
+import { decimal, id, name, note } from './fields';
+
+export const MUSCLES = [
+  'chest',
+  'back',
+  'shoulders',
+  'biceps',
+  'triceps',
+  'forearms',
+  'traps',
+  'quads',
+  'hamstrings',
+  'glutes',
+  'adductors',
+  'calves',
+  'core',
+  'lowerBack',
+  'other',
+] as const;
+export const EQUIPMENT = [
+  'barbell',
+  'dumbbell',
+  'machine',
+  'cable',
+  'bodyweight',
+  'smith',
+  'ezBar',
+  'trapBar',
+  'kettlebell',
+  'band',
+  'other',
+] as const;
+export const PATTERNS = [
+  'squat',
+  'hinge',
+  'lunge',
+  'hipThrust',
+  'horizontalPush',
+  'verticalPush',
+  'horizontalPull',
+  'verticalPull',
+  'olympic',
+  'fly',
+  'shoulderRaise',
+  'rearDelt',
+  'shrug',
+  'pullover',
+  'elbowFlexion',
+  'elbowExtension',
+  'wrist',
+  'kneeExtension',
+  'kneeFlexion',
+  'hipIsolation',
+  'backExtension',
+  'calfRaise',
+  'trunk',
+  'other',
+] as const;
+/** What a set's weight means: the load itself, load added to the body, or assistance. */
+export const LOADINGS = ['external', 'bodyweight', 'assisted'] as const;
+
+export type Muscle = (typeof MUSCLES)[number];
+export type Equipment = (typeof EQUIPMENT)[number];
+export type Pattern = (typeof PATTERNS)[number];
+export type Loading = (typeof LOADINGS)[number];
+
+/** A catalogue entry, or a custom exercise read as one. */
+export interface Exercise {
+  id: string;
+  name: string;
+  muscle: Muscle;
+  secondaryMuscles: readonly Muscle[];
+  equipment: Equipment;
+  pattern: Pattern;
+  isCompound: boolean;
+  loading: Loading;
+  incrementKg: number;
+  aliases: readonly string[];
+  isCustom: boolean;
+  /** The next step for a bodyweight exercise that has become easy. */
+  harderId?: string;
+}
+
+export const customExercise = z.object({
+  type: z.literal('exercise'),
+  id,
+  name,
+  muscle: z.enum(MUSCLES),
+  equipment: z.enum(EQUIPMENT),
+  loading: z.enum(LOADINGS),
+});
+
+/** Its id is the exercise's. */
+export const favorite = z.object({ type: z.literal('favorite'), id });
+
+/** Its id is the exercise's. */
+export const exerciseSetting = z.object({
+  type: z.literal('exerciseSetting'),
+  id,
+  /** The athlete's own step. Zero means progress by reps. */
+  stepKg: decimal(0, 50).optional(),
+  note: note.optional(),
+});
+
+export type CustomExercise = z.infer<typeof customExercise>;
+export type Favorite = z.infer<typeof favorite>;
+export type ExerciseSetting = z.infer<typeof exerciseSetting>;

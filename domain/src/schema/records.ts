@@ -1,0 +1,59 @@
+import type { z } from 'zod';
+import { display, entitlement, profile, rack, reminder } from './athlete';
+import { decision } from './decision';
+import { customExercise, exerciseSetting, favorite } from './exercise';
+import { importBatch } from './import-batch';
+import { food, foodEntry, weighIn } from './nutrition';
+import { order, plannedExercise, schedule, workout } from './plan';
+import { report } from './report';
+import { session, setLog } from './session';
+
+/**
+ * Every stored record, by its `type`. Personal records and nutrition goals are absent on purpose:
+ * they are derived from the merged logs, so that a stale device cannot overwrite them.
+ */
+export const recordSchemas = {
+  profile,
+  display,
+  reminder,
+  entitlement,
+  rack,
+  exercise: customExercise,
+  favorite,
+  exerciseSetting,
+  workout,
+  plannedExercise,
+  order,
+  schedule,
+  session,
+  set: setLog,
+  decision,
+  weighIn,
+  food,
+  foodEntry,
+  report,
+  import: importBatch,
+};
+
+export type RecordType = keyof typeof recordSchemas;
+export type RecordOf<Type extends RecordType> = z.infer<(typeof recordSchemas)[Type]>;
+export type AnyRecord = RecordOf<RecordType>;
+
+export interface RecordKey<Type extends RecordType = RecordType> {
+  type: Type;
+  id: string;
+}
+
+export interface Tombstone extends RecordKey {
+  deleted: true;
+  /** Kept for a session, so that deleting one does not give a free session back. */
+  countsTowardLimit?: boolean;
+}
+
+/** What every command returns: whole records to write, and tombstones. */
+export type Change = AnyRecord | Tombstone;
+
+export const isTombstone = (change: Change): change is Tombstone =>
+  (change as Partial<Tombstone>).deleted === true;
+
+export const removalOf = ({ type, id }: RecordKey): Tombstone => ({ type, id, deleted: true });

@@ -1,0 +1,98 @@
+import { z } from 'zod';
+import {
+  childId,
+  id,
+  instant,
+  localDate,
+  name,
+  reps,
+  restSec,
+  weightKg,
+  wholeNumber,
+} from './fields';
+import { prescription } from './plan';
+
+export const MAX_SESSION_ENTRIES = 60;
+
+const answer = wholeNumber(1, 5);
+export const readiness = z.object({ sleep: answer, soreness: answer, energy: answer });
+
+/** Why a day's targets differed from the plan. */
+export const ADJUSTMENTS = [
+  'readiness',
+  'deload',
+  'light',
+  'short',
+  'return',
+  'calibration',
+  'moreSets',
+  'rebuild',
+  'extraVolume',
+  'variation',
+] as const;
+
+/** One exercise's place in a session, with its targets as they stood at Start. */
+export const sessionEntry = z.object({
+  key: id,
+  exerciseId: id,
+  plannedId: id.optional(),
+  /** The plan entry as it stood. */
+  plan: prescription.optional(),
+  /** The day's targets, where they differ from the plan. */
+  target: prescription.optional(),
+  adjustments: z.array(z.enum(ADJUSTMENTS)).max(ADJUSTMENTS.length).optional(),
+  linkedToNext: z.boolean().optional(),
+  skipped: z.boolean().optional(),
+});
+
+export const session = z.object({
+  type: z.literal('session'),
+  id,
+  workoutId: id.optional(),
+  /** The workout's name on the day, so that history outlives the workout. */
+  name,
+  /** The local date on which it began. */
+  date: localDate,
+  startedAt: instant,
+  endedAt: instant.nullable(),
+  status: z.enum(['active', 'completed', 'partial']),
+  readiness: readiness.optional(),
+  countsTowardLimit: z.boolean(),
+  deviceId: id.optional(),
+  importId: id.optional(),
+  entries: z.array(sessionEntry).max(MAX_SESSION_ENTRIES),
+});
+
+/** Only `work` sets were planned, so only they decide progression. */
+export const SET_KINDS = ['warmup', 'work', 'added', 'drop'] as const;
+
+/** A row of a session, filed under the session's id. It was lifted only if it is validated. */
+export const setLog = z.object({
+  type: z.literal('set'),
+  id: childId,
+  entryKey: id,
+  exerciseId: id,
+  plannedId: id.optional(),
+  /** Its place among the entry's sets. A warm-up ramp counts up from below zero. */
+  index: z.int().min(-20).max(999),
+  kind: z.enum(SET_KINDS),
+  targetReps: reps.optional(),
+  targetWeightKg: weightKg.optional(),
+  /** The reps aimed for on the day, where they differ from the target. */
+  goalReps: reps.optional(),
+  reps,
+  weightKg,
+  restSec,
+  validated: z.boolean(),
+  validatedAt: instant.optional(),
+  restTakenSec: restSec.optional(),
+  /** Four stands for four or more. */
+  repsLeft: wholeNumber(0, 4).optional(),
+});
+
+export type Readiness = z.infer<typeof readiness>;
+export type Adjustment = (typeof ADJUSTMENTS)[number];
+export type SessionEntry = z.infer<typeof sessionEntry>;
+export type Session = z.infer<typeof session>;
+export type SetKind = (typeof SET_KINDS)[number];
+export type SetLog = z.infer<typeof setLog>;

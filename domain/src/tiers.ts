@@ -1,0 +1,53 @@
+import { memoize } from './collections';
+import type { History, Logbook } from './logbook/logbook';
+import { TIERS, type Entitlement, type Tier } from './schema/athlete';
+
+export const FREE_SESSIONS = 3;
+export const TRIAL_DAYS = 7;
+
+/** The lowest tier that has each feature. What is not here is for everyone. */
+export const FEATURE_TIERS = {
+  unlimitedSessions: 'pro',
+  progression: 'pro',
+  charts: 'pro',
+  nutrition: 'pro',
+  monthlyReport: 'pro',
+  weeklyReport: 'elite',
+  fitnessOfTheDay: 'elite',
+} as const satisfies Record<string, Tier>;
+
+export type Feature = keyof typeof FEATURE_TIERS;
+
+export const NO_ENTITLEMENT: Entitlement = {
+  type: 'entitlement',
+  id: 'entitlement',
+  tier: 'free',
+  trialUsed: false,
+  expiresAt: null,
+};
+
+export const entitlementOf = ({ tables }: Pick<Logbook, 'tables'>) =>
+  tables.entitlement.get('entitlement') ?? NO_ENTITLEMENT;
+
+/** Expiry is computed on reading, so nothing has to be written when a tier lapses. */
+export const tierAt = ({ tier, expiresAt }: Entitlement, now: number): Tier =>
+  expiresAt !== null && now >= expiresAt ? 'free' : tier;
+
+export const tierHas = (tier: Tier, feature: Feature) =>
+  TIERS.indexOf(tier) >= TIERS.indexOf(FEATURE_TIERS[feature]);
+
+export const mayUse = (logbook: Pick<Logbook, 'tables'>, feature: Feature, now: number) =>
+  tierHas(tierAt(entitlementOf(logbook), now), feature);
+
+const countedSessions = memoize(
+  ({ sessions }: History) => sessions.filter(({ session }) => session.countsTowardLimit).length,
+);
+
+/** How many more sessions may be started: without end on a paid tier. */
+export function sessionsLeft(logbook: Logbook, now: number) {
+  if (mayUse(logbook, 'unlimitedSessions', now)) return Infinity;
+  return Math.max(
+    0,
+    FREE_SESSIONS - countedSessions(logbook.history) - logbook.spentSessionIds.size,
+  );
+}

@@ -1,0 +1,18 @@
+import { roundTo } from '../arithmetic';
+
+/** `4,473` or `102.5`: grouped thousands and no trailing zeros, the same on every engine. */
+export function formatNumber(value: number, decimals = 0) {
+  const [whole = '', fraction] = String(roundTo(Math.abs(value), decimals)).split('.');
+  const digits = whole.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
+  return value < 0 && digits !== '0' ? `−${digits}` : digits;
+}
+
+/** `1 set`, `3 sets`. */
+export const countOf = (count: number, singular: string, plural = `${singular}s`) =>
+  `${formatNumber(count, 1)} ${count === 1 ? singular : plural}`;
+
+/** `a, b and c`. */
+export const listOf = (items: readonly string[]) =>
+  items.length < 2
+    ? items.join('')
+    : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
