@@ -1,0 +1,34 @@
+import { addDays, datesIn, weekOf, type DateRange, type LocalDate } from '../calendar';
+import type { Logbook } from '../logbook/logbook';
+import { scheduleOn, workoutIdOn } from '../logbook/plan';
+import { sessionsIn } from './sessions';
+
+/**
+ * The days planned in a week, each as it stood on the day. Moving a workout that is already done to
+ * later in the week does not make it count twice.
+ */
+export function plannedDaysIn(logbook: Logbook, week: DateRange) {
+  const atEnd = scheduleOn(logbook, week.last);
+  const perWeek = atEnd.filter((workoutId) => workoutId !== null).length;
+  if (scheduleOn(logbook, week.first) === atEnd) return perWeek;
+  const asTheyStood = datesIn(week).filter(
+    (date) => workoutIdOn(logbook, date) !== undefined,
+  ).length;
+  return perWeek > 0 ? Math.min(perWeek, asTheyStood) : asTheyStood;
+}
+
+export function isSuccessfulWeek(logbook: Logbook, week: DateRange) {
+  const planned = plannedDaysIn(logbook, week);
+  const completed = sessionsIn(logbook.history, week).filter(
+    ({ session }) => session.status === 'completed',
+  );
+  return planned > 0 && completed.length >= planned;
+}
+
+/** Successful weeks in a row. The current week adds to it once successful, and cannot break it. */
+export function streakOf(logbook: Logbook, today: LocalDate) {
+  const weekAgo = (weeks: number) => weekOf(addDays(today, -7 * weeks));
+  let past = 0;
+  while (isSuccessfulWeek(logbook, weekAgo(past + 1))) past++;
+  return past + (isSuccessfulWeek(logbook, weekAgo(0)) ? 1 : 0);
+}
