@@ -80,6 +80,8 @@ export interface Exercise {
   isCustom: boolean;
   /** The next step for a bodyweight exercise that has become easy. */
   harderId?: string;
+  /** A typical intermediate man's one-rep maximum, in percent of body weight; for one dumbbell. */
+  relativeMax?: number;
 }
 
 export const customExercise = z.object({

@@ -1,0 +1,40 @@
+import type { Equipment, Loading, Muscle } from '../schema/exercise';
+
+export const MUSCLE_LABELS: Record<Muscle, string> = {
+  chest: 'Chest',
+  back: 'Back',
+  shoulders: 'Shoulders',
+  biceps: 'Biceps',
+  triceps: 'Triceps',
+  forearms: 'Forearms',
+  traps: 'Traps',
+  quads: 'Quads',
+  hamstrings: 'Hamstrings',
+  glutes: 'Glutes',
+  adductors: 'Adductors',
+  calves: 'Calves',
+  core: 'Core',
+  lowerBack: 'Lower back',
+  other: 'Other',
+};
+
+export const EQUIPMENT_LABELS: Record<Equipment, string> = {
+  barbell: 'Barbell',
+  dumbbell: 'Dumbbell',
+  machine: 'Machine',
+  cable: 'Cable',
+  bodyweight: 'Bodyweight',
+  smith: 'Smith machine',
+  ezBar: 'EZ bar',
+  trapBar: 'Trap bar',
+  kettlebell: 'Kettlebell',
+  band: 'Band',
+  other: 'Other',
+};
+
+/** What the weight of a set is called. */
+export const WEIGHT_LABELS: Record<Loading, string> = {
+  external: 'Weight',
+  bodyweight: 'Added weight',
+  assisted: 'Assistance',
+};

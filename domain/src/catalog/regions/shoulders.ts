@@ -1,0 +1,72 @@
+import { family } from '../family';
+
+export const SHOULDERS = [
+  ...family('verticalPush', ['shoulders', 'triceps'], {
+    'overhead-press': [
+      'Overhead press',
+      'barbell',
+      66,
+      'OHP',
+      'Barbell shoulder press',
+      'Strict press',
+    ],
+    'dumbbell-shoulder-press': ['Dumbbell shoulder press', 'dumbbell', 28, 'DB overhead press'],
+    'seated-dumbbell-press': [
+      'Seated dumbbell press',
+      'dumbbell',
+      31,
+      'Seated DB overhead press',
+      'Seated DB shoulder press',
+    ],
+    'machine-shoulder-press': ['Machine shoulder press', 'machine', 72, 'Machine overhead press'],
+    'seated-overhead-press': ['Seated overhead press', 'barbell', 68, 'Seated BB shoulder press'],
+    'arnold-press': ['Arnold press', 'dumbbell', 25],
+    'push-press': ['Push press', 'barbell', 80],
+    'smith-shoulder-press': ['Smith shoulder press', 'smith', 68, 'Smith overhead press'],
+    'behind-the-neck-press': ['Behind-the-neck press', 'barbell', 56],
+    'landmine-press': ['Landmine press', 'other', 42],
+    'kettlebell-press': [
+      'Kettlebell press',
+      'kettlebell',
+      26,
+      'KB shoulder press',
+      'KB overhead press',
+    ],
+    'pike-push-up': ['Pike push-up', 'bodyweight', 0],
+    'elevated-pike-push-up': ['Elevated pike push-up', 'bodyweight', 0],
+    'handstand-push-up': ['Handstand push-up', 'bodyweight', 0, 'HSPU'],
+  }),
+  ...family('shoulderRaise', ['shoulders'], {
+    'lateral-raise': ['Lateral raise', 'dumbbell', 15],
+    'cable-lateral-raise': ['Cable lateral raise', 'cable', 13, 'Egyptian cable lateral raise'],
+    'machine-lateral-raise': ['Machine lateral raise', 'machine', 52],
+    'band-lateral-raise': ['Band lateral raise', 'band', 10],
+    'cable-y-raise': ['Cable Y raise', 'cable', 11],
+    'front-raise': ['Front raise', 'dumbbell', 16],
+    'cable-front-raise': ['Cable front raise', 'cable', 18],
+    'plate-front-raise': ['Plate front raise', 'other', 26],
+  }),
+  ...family('shoulderRaise', ['shoulders', 'traps'], {
+    'upright-row': ['Upright row', 'barbell', 55],
+    'cable-upright-row': ['Cable upright row', 'cable', 55],
+    'dumbbell-upright-row': ['Dumbbell upright row', 'dumbbell', 23],
+  }),
+  ...family('rearDelt', ['shoulders', 'traps'], {
+    'face-pull': ['Face pull', 'cable', 45],
+    'reverse-fly': [
+      'Dumbbell reverse fly',
+      'dumbbell',
+      13,
+      'Bent-over lateral raise',
+      'Rear delt raise',
+    ],
+    'reverse-pec-deck': ['Reverse pec deck', 'machine', 58, 'Machine reverse fly'],
+    'cable-reverse-fly': ['Cable reverse fly', 'cable', 14],
+    'band-pull-apart': ['Band pull-apart', 'band', 12, 'Pull-apart'],
+    'prone-y-raise': ['Prone Y raise', 'bodyweight', 0],
+  }),
+  ...family('other', ['shoulders'], {
+    'cable-external-rotation': ['Cable external rotation', 'cable', 11],
+    'dumbbell-external-rotation': ['Dumbbell external rotation', 'dumbbell', 9],
+  }),
+];

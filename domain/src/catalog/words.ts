@@ -1,0 +1,78 @@
+import type { Equipment } from '../schema/exercise';
+
+/** Spellings of one thing, applied in order to lower-case singular words. */
+const SPELLINGS: readonly (readonly [RegExp, string])[] = [
+  [/\b(pull|push|chin|sit|step|press|muscle|v) up\b/g, '$1up'],
+  [/\b(pull|push|press) down\b/g, '$1down'],
+  [
+    /\b(dead|skull|face|cross|kick|wood|pull) (lift|crusher|pull|over|back|chop|through)\b/g,
+    '$1$2',
+  ],
+  [/\b(db|dumb?ell?|dumbbel)\b/g, 'dumbbell'],
+  [/\b(bb|barbel)\b/g, 'barbell'],
+  [/\bkb\b/g, 'kettlebell'],
+  [/\b(ez|e z|sz)( curl)? ?bar\b/g, 'ez'],
+  [/\b(trap|hex) ?bar\b/g, 'trapbar'],
+  [/\b(t|v) bar\b/g, '$1bar'],
+  [/\bsmith machine\b/g, 'smith'],
+  [/\b(plate loaded|selectorized|lever)\b/g, 'machine'],
+  [/\bcable machine\b|\bpulley\b/g, 'cable'],
+  [/\b(resistance band|banded)\b/g, 'band'],
+  [/\b(bw|body weight)\b/g, 'bodyweight'],
+  [/\b(single|one|1) (arm|hand|handed)\b/g, 'onearm'],
+  [/\b(one|1) leg(ged)?\b/g, 'single leg'],
+  [/\blegged\b/g, 'leg'],
+  [/\b(reverse|supinated) grip\b/g, 'underhand'],
+  [/\b(narrow|closed)\b/g, 'close'],
+  [/\bsitting\b/g, 'seated'],
+  [/\bpause\b/g, 'paused'],
+  [/\b(flye|flie)\b/g, 'fly'],
+  [/\b(chest|pec|pectoral) fly\b/g, 'fly'],
+  [/\brear (delt|deltoid)( reverse)?((?: \w+)?) fly\b/g, 'reverse$3 fly'],
+  [/\b(side lateral|side|lat) raise\b/g, 'lateral raise'],
+  [/\b(strict )?military press\b/g, 'overhead press'],
+  [/\b(incline|decline)((?: \w+)?) chest press\b/g, '$1$2 press'],
+  [/\bbench press\b/g, 'bench'],
+  [/\bpressdown\b/g, 'pushdown'],
+  [/\b(tricep(?: \w+)?) pulldown\b/g, '$1 pushdown'],
+  [/\blat((?: \w+)?) pulldown\b/g, '$1 pulldown'],
+  [/\b(lying|seated|standing) hamstring curl\b/g, '$1 leg curl'],
+  [/\bbicep((?: \w+)?) curl\b/g, '$1 curl'],
+  [/\b(ab|ad)ductor\b/g, '$1duction'],
+];
+
+const EQUIPMENT_WORDS = new Map<string, Equipment>([
+  ['barbell', 'barbell'],
+  ['dumbbell', 'dumbbell'],
+  ['machine', 'machine'],
+  ['cable', 'cable'],
+  ['bodyweight', 'bodyweight'],
+  ['smith', 'smith'],
+  ['ez', 'ezBar'],
+  ['trapbar', 'trapBar'],
+  ['kettlebell', 'kettlebell'],
+  ['band', 'band'],
+]);
+
+const singular = (word: string) => word.replace(/(ch|ss)es$/, '$1').replace(/^(\w+[^s])s$/, '$1');
+
+/** The words of a text as it was written, in lower case and singular. */
+export const plainWordsOf = (text: string) =>
+  text
+    .toLowerCase()
+    .replace(/['’]/g, '')
+    .split(/[\s!-/:-@[-`{-~–—]+/)
+    .filter(Boolean)
+    .map(singular);
+
+/** The words of an exercise's name, each in one spelling: `DB Flyes` gives `dumbbell`, `fly`. */
+export const wordsOf = (name: string) =>
+  SPELLINGS.reduce(
+    (text, [spelling, standard]) => text.replace(spelling, standard),
+    // Hevy writes a barbell as "(Bar)" in some languages. Elsewhere a bar is a handle or a grip.
+    plainWordsOf(name.replace(/\(bar\)/i, ' barbell')).join(' '),
+  )
+    .split(' ')
+    .filter(Boolean);
+
+export const equipmentNamedBy = (word: string) => EQUIPMENT_WORDS.get(word);
