@@ -1,0 +1,87 @@
+import compress from '@fastify/compress';
+import helmet from '@fastify/helmet';
+import rateLimit from '@fastify/rate-limit';
+import { MINUTE_MS } from '@tracker/domain/calendar';
+import { MAX_PUSH_BYTES } from '@tracker/domain/schema/sync';
+import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
+import { requireCaller } from './auth/require-caller';
+import { accountRoutes, signInRoutes } from './auth/routes';
+import type { Context } from './context';
+import { answerError } from './http/errors';
+import { loggerFor, logResponse, type LogSettings } from './http/logging';
+import { networkOf } from './http/network';
+import { Refusal } from './http/refusal';
+import { SECURITY_HEADERS, webApp } from './http/web-app';
+import { refuseOutsiders } from './local/guard';
+import { localRoutes } from './local/routes';
+import { syncRoutes } from './sync/routes';
+
+export const REQUESTS_PER_MINUTE = 600;
+
+export interface AppOptions {
+  /** The folder of the built web app. */
+  webRoot?: string;
+  /** Addresses or ranges of the proxies whose `X-Forwarded-For` is believed. None by default. */
+  trustProxy?: string;
+  /** Silent by default. */
+  log?: LogSettings;
+}
+
+/** Keeps one caller from crowding out the rest. Each server counts for itself. */
+async function limitRate(
+  scope: FastifyInstance,
+  { access }: Context,
+  keyGenerator: (request: FastifyRequest) => string,
+) {
+  if (access.mode === 'local') return;
+  await scope.register(rateLimit, {
+    max: REQUESTS_PER_MINUTE,
+    timeWindow: MINUTE_MS,
+    keyGenerator,
+    errorResponseBuilder: (_, { after }) => new Refusal(429, `Too many requests. Wait ${after}`),
+  });
+}
+
+async function publicApi(scope: FastifyInstance, context: Context) {
+  await limitRate(scope, context, networkOf);
+  await scope.register(signInRoutes, context);
+  if (context.access.mode === 'local') await scope.register(localRoutes, context);
+
+  scope.get('/health', async () => {
+    await context.db.selectFrom('epoch').select('id').execute();
+    return { status: 'ok' };
+  });
+}
+
+async function signedInApi(scope: FastifyInstance, context: Context) {
+  requireCaller(scope, context);
+  scope.addHook('onRequest', async (_, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  await limitRate(scope, context, ({ caller }) => caller.userId);
+  await scope.register(accountRoutes, context);
+  await scope.register(syncRoutes, context);
+}
+
+export async function buildApp(context: Context, { webRoot, trustProxy, log }: AppOptions) {
+  const app = Fastify({
+    logger: loggerFor(log),
+    logController: new LogController({ disableRequestLogging: true }),
+    trustProxy,
+    bodyLimit: MAX_PUSH_BYTES,
+    requestTimeout: MINUTE_MS,
+    // Refusing the body would let one odd record block a device's whole queue.
+    onProtoPoisoning: 'remove',
+    onConstructorPoisoning: 'remove',
+  });
+  app.setErrorHandler(answerError);
+  app.addHook('onResponse', logResponse);
+  if (context.access.mode === 'local') app.addHook('onRequest', refuseOutsiders);
+
+  await app.register(helmet, SECURITY_HEADERS);
+  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(publicApi, context);
+  await app.register(signedInApi, context);
+  if (webRoot) await app.register(webApp, { folder: webRoot });
+  return app;
+}

@@ -1,0 +1,57 @@
+import { randomBytes, randomUUID } from 'node:crypto';
+import type { Credentials } from '@tracker/domain/schema/sync';
+import type { Context } from '../context';
+import { digestOf } from './digest';
+
+/** Who sent a request, and where their records stood when it arrived. */
+export interface Caller {
+  userId: string;
+  tokenHash: string;
+  seq: number;
+  epoch: string;
+}
+
+/** Signs a device in, and opens the account if the address has none. */
+export function signIn({ db, clock, access }: Context, email: string): Promise<Credentials> {
+  const token = randomBytes(32).toString('base64url');
+  const created_at = clock.now();
+  return db.transaction().execute(async (trx) => {
+    const { id: userId } = await trx
+      .insertInto('users')
+      .values({ id: randomUUID(), email, seq: 0, created_at })
+      .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
+      .returning('id')
+      .executeTakeFirstOrThrow();
+    await trx
+      .insertInto('tokens')
+      .values({ hash: digestOf(token), user_id: userId, mode: access.mode, created_at })
+      .execute();
+    return { token, userId };
+  });
+}
+
+export const callerWith = ({ db, access }: Context, token: string): Promise<Caller | undefined> =>
+  db
+    .selectFrom('tokens')
+    .innerJoin('users', 'users.id', 'tokens.user_id')
+    .crossJoin('epoch')
+    .select(['users.id as userId', 'tokens.hash as tokenHash', 'users.seq', 'epoch.id as epoch'])
+    .where('tokens.hash', '=', digestOf(token))
+    .where('tokens.mode', '=', access.mode)
+    .executeTakeFirst();
+
+export async function signOut({ db }: Context, { tokenHash }: Caller) {
+  await db.deleteFrom('tokens').where('hash', '=', tokenHash).execute();
+}
+
+/** Whatever belongs to a user references that row, and goes with it. */
+export async function deleteAccount({ db }: Context, { userId }: Caller) {
+  await db.transaction().execute(async (trx) => {
+    const user = await trx
+      .deleteFrom('users')
+      .where('id', '=', userId)
+      .returning('email')
+      .executeTakeFirst();
+    if (user) await trx.deleteFrom('sign_in_codes').where('email', '=', user.email).execute();
+  });
+}

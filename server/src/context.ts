@@ -1,0 +1,26 @@
+import type { SyncRecord } from '@tracker/domain/schema/sync';
+import type { Clock } from './clock';
+import type { Db, Trx } from './db/tables';
+
+export type SendCode = (email: string, code: string) => Promise<void>;
+
+/** Local mode trusts whoever is on this machine. Hosted mode trusts nobody without a code. */
+export type Access = { mode: 'local' } | { mode: 'hosted'; sendCode: SendCode };
+
+/** A self-hosted server that speaks the chat-completions protocol. */
+export interface ModelSettings {
+  url: string;
+  name: string;
+}
+
+/** Runs inside a push's transaction, with the records that the push changed. */
+export type PushListener = (trx: Trx, userId: string, changed: SyncRecord[]) => Promise<void>;
+
+/** What every part of the server is given. */
+export interface Context {
+  db: Db;
+  clock: Clock;
+  access: Access;
+  model?: ModelSettings;
+  pushListeners: PushListener[];
+}

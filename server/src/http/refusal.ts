@@ -1,0 +1,22 @@
+import type { z } from 'zod';
+
+/** An answer that the caller is meant to read. */
+export class Refusal extends Error {
+  constructor(
+    readonly statusCode: number,
+    message: string,
+    readonly headers: Record<string, string | number> = {},
+  ) {
+    super(message);
+  }
+}
+
+export const signedOut = () => new Refusal(401, 'Sign in again', { 'www-authenticate': 'Bearer' });
+
+export const firstMessageOf = ({ issues: [issue] }: z.ZodError) => issue?.message ?? 'Invalid';
+
+export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown) {
+  const parsed = schema.safeParse(input);
+  if (!parsed.success) throw new Refusal(400, firstMessageOf(parsed.error));
+  return parsed.data;
+}

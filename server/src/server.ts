@@ -1,0 +1,48 @@
+import { buildApp, type AppOptions } from './app';
+import { createClock } from './clock';
+import type { Access, Context, ModelSettings } from './context';
+import { IN_MEMORY, openDatabase } from './db/open';
+
+const LOOPBACK = '127.0.0.1';
+
+export interface ServerOptions extends AppOptions {
+  access: Access;
+  /** A PostgreSQL URL or the path of an SQLite file. In memory by default. */
+  database?: string;
+  /** Any free port by default. */
+  port?: number;
+  /** Loopback by default, and always in local mode. */
+  host?: string;
+  /** The source of time, in place of the system's. */
+  now?: () => number;
+  model?: ModelSettings;
+}
+
+/** The whole server, not yet listening: `app.inject` reaches it without a socket. */
+export async function createServer(options: ServerOptions) {
+  const { access, database = IN_MEMORY, now, model } = options;
+  const db = await openDatabase(database);
+  const context: Context = { db, clock: createClock(now), access, model, pushListeners: [] };
+  const app = await buildApp(context, options);
+
+  /** Lets running requests and jobs finish, then closes the database. */
+  async function close() {
+    await app.close();
+    await db.destroy();
+  }
+  return { ...context, app, close };
+}
+
+export async function startServer(options: ServerOptions) {
+  const { access, port = 0, host = LOOPBACK } = options;
+  const server = await createServer(options);
+  try {
+    const url = await server.app.listen({ port, host: access.mode === 'local' ? LOOPBACK : host });
+    return { ...server, url };
+  } catch (error) {
+    await server.close();
+    throw error;
+  }
+}
+
+export type RunningServer = Awaited<ReturnType<typeof startServer>>;

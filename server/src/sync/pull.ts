@@ -1,0 +1,53 @@
+import { lastOf } from '@tracker/domain/collections';
+import type { PullResponse } from '@tracker/domain/schema/sync';
+import { sql } from 'kysely';
+import type { Caller } from '../auth/accounts';
+import type { Db } from '../db/tables';
+
+export const PAGE_RECORDS = 1000;
+export const PAGE_BYTES = 1_000_000;
+
+/** A cursor that this database did not issue is answered from the start. */
+function positionOf(cursor: string, { epoch, seq }: Caller) {
+  const [, issuedIn, position] = cursor.match(/^(\w+)\.(\d+)$/) ?? [];
+  return issuedIn === epoch && Number(position) <= seq ? Number(position) : 0;
+}
+
+const recordsAfter = (db: Db, userId: string, seq: number) =>
+  db.selectFrom('records').where('user_id', '=', userId).where('seq', '>', seq);
+
+function pageAfter(db: Db, userId: string, seq: number) {
+  const next = recordsAfter(db, userId, seq)
+    .select(['seq', 'body', 'bytes'])
+    .orderBy('seq')
+    .limit(PAGE_RECORDS);
+  const measured = db
+    .selectFrom(next.as('next'))
+    .select(['seq', 'body', sql<number>`sum(bytes) over (order by seq)`.as('total')]);
+  return db
+    .selectFrom(measured.as('measured'))
+    .select(['seq', 'body'])
+    .where('total', '<=', PAGE_BYTES)
+    .orderBy('seq')
+    .execute();
+}
+
+async function countAfter(db: Db, userId: string, seq: number) {
+  const { count } = await recordsAfter(db, userId, seq)
+    .select((row) => row.fn.countAll<number>().as('count'))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+/** A `PullResponse` as JSON. The stored texts are joined, so no record is parsed on the way. */
+export async function pull(db: Db, caller: Caller, since: string) {
+  const { userId, epoch, seq: latest } = caller;
+  const from = positionOf(since, caller);
+  const rows = from < latest ? await pageAfter(db, userId, from) : [];
+  const to = lastOf(rows)?.seq ?? from;
+  const remaining = to < latest ? await countAfter(db, userId, to) : 0;
+
+  const head: Omit<PullResponse, 'records'> = { epoch, cursor: `${epoch}.${to}`, remaining };
+  const records = rows.map(({ body }) => body).join(',');
+  return `${JSON.stringify(head).slice(0, -1)},"records":[${records}]}`;
+}

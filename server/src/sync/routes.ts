@@ -1,0 +1,32 @@
+import { FIRST_CURSOR, MAX_PUSH_RECORDS } from '@tracker/domain/schema/sync';
+import type { FastifyInstance } from 'fastify';
+import { z } from 'zod';
+import type { Context } from '../context';
+import { parseOrRefuse, Refusal } from '../http/refusal';
+import { pull } from './pull';
+import { push } from './push';
+
+const pullQuery = z.object({ since: z.string('Give one cursor').default(FIRST_CURSOR) });
+const pushBody = z.object(
+  {
+    userId: z.string('Name the user whose records these are'),
+    records: z.array(z.unknown(), 'Send a list of records'),
+  },
+  'Send a userId and records',
+);
+
+export async function syncRoutes(app: FastifyInstance, context: Context) {
+  app.get('/sync', async (request, reply) => {
+    const { since } = parseOrRefuse(pullQuery, request.query);
+    return reply.type('application/json').send(await pull(context.db, request.caller, since));
+  });
+
+  app.post('/sync', async ({ body, caller }) => {
+    const { userId, records } = parseOrRefuse(pushBody, body);
+    if (userId !== caller.userId) throw new Refusal(403, 'These records belong to another account');
+    if (records.length > MAX_PUSH_RECORDS) {
+      throw new Refusal(413, `Send at most ${MAX_PUSH_RECORDS} records at once`);
+    }
+    return push(context, caller, records);
+  });
+}
