@@ -6,6 +6,7 @@ import { MAX_PUSH_BYTES } from '@tracker/domain/schema/sync';
 import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
 import { requireCaller } from './auth/require-caller';
 import { accountRoutes, signInRoutes } from './auth/routes';
+import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
 import { answerError } from './http/errors';
 import { loggerFor, logResponse, type LogSettings } from './http/logging';
@@ -45,6 +46,7 @@ async function limitRate(
 async function publicApi(scope: FastifyInstance, context: Context) {
   await limitRate(scope, context, networkOf);
   await scope.register(signInRoutes, context);
+  await scope.register(catalogRoutes);
   if (context.access.mode === 'local') await scope.register(localRoutes, context);
 
   scope.get('/health', async () => {

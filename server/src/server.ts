@@ -4,6 +4,8 @@ import type { Access, Context, ModelSettings } from './context';
 import { IN_MEMORY, openDatabase } from './db/open';
 
 const LOOPBACK = '127.0.0.1';
+const SWEEP_MS = 50;
+const GRACE_MS = 5000;
 
 export interface ServerOptions extends AppOptions {
   access: Access;
@@ -27,7 +29,12 @@ export async function createServer(options: ServerOptions) {
 
   /** Lets running requests and jobs finish, then closes the database. */
   async function close() {
+    // A connection that was busy when closing began would otherwise stay open for its next request.
+    const sweep = setInterval(() => app.server.closeIdleConnections(), SWEEP_MS);
+    const deadline = setTimeout(() => app.server.closeAllConnections(), GRACE_MS);
     await app.close();
+    clearInterval(sweep);
+    clearTimeout(deadline);
     await db.destroy();
   }
   return { ...context, app, close };

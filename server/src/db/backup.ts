@@ -1,0 +1,69 @@
+import { execFile } from 'node:child_process';
+import { existsSync } from 'node:fs';
+import { mkdir, open, rm } from 'node:fs/promises';
+import { dirname } from 'node:path';
+import { promisify } from 'node:util';
+import SQLite from 'better-sqlite3';
+import { newEpoch } from './epoch';
+import { isPostgres, openDatabase } from './open';
+
+/** The password goes in the environment, since arguments show in process lists and in errors. */
+async function runPostgresTool(tool: string, database: string, options: string[]) {
+  const url = new URL(database);
+  const password = url.password && { PGPASSWORD: decodeURIComponent(url.password) };
+  url.password = '';
+  await promisify(execFile)(tool, ['--dbname', url.href, ...options], {
+    env: { ...process.env, ...password },
+  });
+}
+
+async function copySqlite(from: string, to: string) {
+  if (!existsSync(from)) throw new Error(`There is no database at ${from}`);
+  const source = new SQLite(from);
+  try {
+    const isOurs = source.prepare("select 1 from sqlite_master where name = 'epoch'").get();
+    if (!isOurs) throw new Error(`${from} is not a database of this server`);
+    await source.backup(to);
+  } finally {
+    source.close();
+  }
+}
+
+/** Copies one instant of a database, which may be in use, into a new file that only its owner reads. */
+export async function backUp(database: string, file: string) {
+  await (await open(file, 'wx', 0o600)).close();
+  try {
+    if (!isPostgres(database)) return await copySqlite(database, file);
+    await runPostgresTool('pg_dump', database, ['--format=custom', '--file', file]);
+  } catch (error) {
+    await rm(file);
+    throw error;
+  }
+}
+
+/** Makes every device pull and push everything, which brings back what a backup lacked. */
+export async function renewEpoch(database: string) {
+  const db = await openDatabase(database);
+  await db
+    .updateTable('epoch')
+    .set({ id: newEpoch() })
+    .execute()
+    .finally(() => db.destroy());
+}
+
+/** Fills an empty database from a backup. It never writes over data. */
+export async function restore(database: string, file: string) {
+  if (isPostgres(database)) {
+    await runPostgresTool('pg_restore', database, [
+      '--single-transaction',
+      '--no-owner',
+      '--',
+      file,
+    ]);
+  } else {
+    if (existsSync(database)) throw new Error(`${database} exists. Move its folder aside first.`);
+    await mkdir(dirname(database), { recursive: true, mode: 0o700 });
+    await copySqlite(file, database);
+  }
+  await renewEpoch(database);
+}
