@@ -1,0 +1,34 @@
+import { BlurView } from 'expo-blur';
+import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from '@/theme/theme';
+
+interface BackdropProps {
+  /** Its colour in the Matte style. */
+  fill?: 'page' | 'surface';
+  radius?: number;
+}
+
+/** Fills its parent, behind a bar, a dock or a sheet: opaque in Matte, translucent in Glass. */
+export function Backdrop({ fill = 'page', radius = 0 }: BackdropProps) {
+  const { colors, scheme, isGlass } = useTheme();
+  const frame = [styles.frame, { borderRadius: radius }];
+  if (!isGlass) return <View style={[frame, { backgroundColor: colors[fill] }]} />;
+  if (isLiquidGlassAvailable()) return <GlassView colorScheme={scheme} style={frame} />;
+  return (
+    <BlurView tint={scheme} intensity={50} style={frame}>
+      <View
+        style={[
+          frame,
+          styles.edge,
+          { backgroundColor: colors.glassTint, borderColor: colors.glassEdge },
+        ]}
+      />
+    </BlurView>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
+  edge: { borderWidth: 1 },
+});

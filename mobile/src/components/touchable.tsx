@@ -1,0 +1,26 @@
+import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/theme/motion';
+import { size } from '@/theme/tokens';
+
+export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+const TARGET = { minHeight: size.target, minWidth: size.target, justifyContent: 'center' } as const;
+
+/** Anything that can be tapped: a button by default, a thumb's size, and dimmed while pressed. */
+export function Touchable({ style, disabled, ...props }: TouchableProps) {
+  return (
+    <Pressable
+      role="button"
+      disabled={disabled}
+      style={({ pressed }) => [
+        TARGET,
+        style,
+        pressed && { opacity: PRESSED_OPACITY },
+        disabled && { opacity: DISABLED_OPACITY },
+      ]}
+      {...props}
+    />
+  );
+}
