@@ -10,12 +10,26 @@ export function supersedes(incoming: SyncRecord, held: SyncRecord) {
 const hasUsedTrial = (record: SyncRecord) =>
   record.type === 'entitlement' && !isTombstone(record) && record.trialUsed;
 
-/** The record that stands when `incoming` meets `held`. A used trial stays used, whichever wins. */
+const hasUsedFreeSession = (record: SyncRecord) =>
+  record.type === 'session' &&
+  record.countsTowardLimit === true &&
+  (isTombstone(record) || record.status !== 'active');
+
+/** What the winner becomes where it would give back a used trial or a used free session. */
+function keepingWhatWasUsed(winner: SyncRecord, loser: SyncRecord): SyncRecord | undefined {
+  if (hasUsedTrial(loser) && !hasUsedTrial(winner))
+    return winner.type === 'entitlement' && !isTombstone(winner)
+      ? { ...winner, trialUsed: true }
+      : loser;
+  if (hasUsedFreeSession(loser) && isTombstone(winner) && !winner.countsTowardLimit)
+    return { ...winner, countsTowardLimit: true };
+  return undefined;
+}
+
+/** The record that stands when `incoming` meets `held`. */
 export function mergeRecords(held: SyncRecord | undefined, incoming: SyncRecord): SyncRecord {
   if (!held) return incoming;
   const [winner, loser] = supersedes(incoming, held) ? [incoming, held] : [held, incoming];
-  if (!hasUsedTrial(loser) || hasUsedTrial(winner)) return winner;
-  const kept =
-    winner.type === 'entitlement' && !isTombstone(winner) ? { ...winner, trialUsed: true } : loser;
-  return { ...kept, updatedAt: winner.updatedAt + 1 };
+  const kept = keepingWhatWasUsed(winner, loser);
+  return kept ? { ...kept, updatedAt: winner.updatedAt + 1 } : winner;
 }

@@ -10,6 +10,8 @@ export const MAX_PUSH_BYTES = 1_000_000;
 export const MAX_RECORD_BYTES = 32_000;
 export const MAX_RECORD_DEPTH = 8;
 export const FIRST_CURSOR = '0';
+/** How far ahead of the server's clock a timestamp may be before the server clamps it. */
+export const CLOCK_TOLERANCE_MS = 60_000;
 
 export const envelope = z.looseObject({
   type: z.string().regex(/^[a-zA-Z]{1,40}$/),
@@ -36,6 +38,7 @@ export interface Credentials {
 /** `GET /sync?since=`. A cursor from another epoch is answered from the start. */
 export interface PullResponse {
   epoch: string;
+  serverTime: number;
   records: SyncRecord[];
   cursor: string;
   /** How many records follow this page. */

@@ -1,0 +1,25 @@
+import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { faultOf } from './fault';
+import { requireData, type Runtime } from './runtime';
+import { dataUpdated } from './state/actions';
+import type { RootState } from './state/root';
+
+const isTraining = ({ logbook, access }: RootState) =>
+  Array.from(logbook.openSessions.values()).some(
+    ({ session }) => session.deviceId === access.deviceId,
+  );
+
+/** Every update is saved, and one that leaves something unsent is followed by a sync. */
+export function createEffects(runtime: Runtime) {
+  const listener = createListenerMiddleware<RootState>({
+    onError: (error) => runtime.environment.reportError(faultOf('An effect failed', error)),
+  });
+  listener.startListening({
+    actionCreator: dataUpdated,
+    effect({ payload }, { getState }) {
+      requireData(runtime).saver.save(payload, !isTraining(getState()));
+      if (payload.entries.some(({ state }) => state === 'unsent')) runtime.link?.scheduler.soon();
+    },
+  });
+  return listener.middleware;
+}

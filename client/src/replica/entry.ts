@@ -1,0 +1,12 @@
+import type { RecordKey } from '@tracker/domain/schema/records';
+import type { SyncRecord } from '@tracker/domain/schema/sync';
+
+/** A record as this device holds it, with what the server has said of it. */
+export type Entry =
+  | { record: SyncRecord; state: 'sent' | 'unsent' }
+  | { record: SyncRecord; state: 'refused'; reason: string };
+
+export const sent = (record: SyncRecord): Entry => ({ record, state: 'sent' });
+export const unsent = (record: SyncRecord): Entry => ({ record, state: 'unsent' });
+
+export const keyOf = ({ type, id }: RecordKey) => `${type}/${id}`;

@@ -1,0 +1,45 @@
+import { mergeRecords } from '@tracker/domain/schema/merge';
+import type { Change } from '@tracker/domain/schema/records';
+import type { PushResult, SyncRecord } from '@tracker/domain/schema/sync';
+import { sent, unsent, type Entry } from './entry';
+
+// Each rule gives the entry to hold from now on, or nothing where the held one stands.
+
+const isSame = (a: SyncRecord, b: SyncRecord) =>
+  a.updatedAt === b.updatedAt && JSON.stringify(a) === JSON.stringify(b);
+
+/** An edit always passes the version that it edits, whatever the clocks say. */
+export function afterEdit(held: Entry | undefined, change: Change, stamp: number) {
+  const updatedAt = held ? Math.max(stamp, held.record.updatedAt + 1) : stamp;
+  return unsent(mergeRecords(held?.record, { ...change, updatedAt }));
+}
+
+export function afterPull(held: Entry | undefined, pulled: SyncRecord) {
+  if (!held) return sent(pulled);
+  if (isSame(held.record, pulled)) return held.state === 'sent' ? undefined : sent(held.record);
+  if (held.state === 'sent') return sent(pulled);
+  const merged = mergeRecords(held.record, pulled);
+  if (merged === held.record) return undefined;
+  return merged === pulled ? sent(pulled) : unsent(merged);
+}
+
+export function afterPush(
+  held: Entry | undefined,
+  pushed: SyncRecord,
+  result: PushResult,
+): Entry | undefined {
+  const wasEditedMeanwhile = held?.record !== pushed;
+  if (wasEditedMeanwhile) return undefined;
+  switch (result.status) {
+    case 'stored':
+      return sent(pushed);
+    case 'replaced':
+      return sent(result.record);
+    case 'refused':
+      return { record: pushed, state: 'refused', reason: result.reason };
+  }
+}
+
+/** A restored server may lack anything. It writes reports itself, and would refuse them. */
+export const afterRestore = ({ record, state }: Entry) =>
+  state === 'sent' && record.type !== 'report' ? unsent(record) : undefined;

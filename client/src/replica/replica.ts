@@ -1,0 +1,81 @@
+import { groupBy, memoize } from '@tracker/domain/collections';
+import type { RecordKey } from '@tracker/domain/schema/records';
+import type { SyncRecord } from '@tracker/domain/schema/sync';
+import { keyOf, type Entry } from './entry';
+import { indexOf, patchShard, shardNameOf, type Shard } from './shards';
+
+export interface Refusal extends RecordKey {
+  reason: string;
+}
+
+const cachedIndexOf = memoize(indexOf);
+const NO_ENTRIES: Shard = [];
+
+/**
+ * Every record of one account, with the tombstones and unknown types that the logbook leaves out.
+ * It changes in place, outside Redux, so that a write costs the same however much is held or queued.
+ */
+export class Replica {
+  private readonly shards = new Map<string, Shard>();
+  /** The queue, by shard, in the order in which the shards joined it. */
+  private readonly queue = new Map<string, SyncRecord[]>();
+  private readonly refusalsByShard = new Map<string, Refusal[]>();
+  unsentCount = 0;
+
+  constructor(shards: ReadonlyMap<string, Shard>) {
+    shards.forEach((shard, name) => this.setShard(name, shard));
+  }
+
+  find(key: RecordKey) {
+    const shard = this.shards.get(shardNameOf(key));
+    return shard && cachedIndexOf(shard).get(keyOf(key));
+  }
+
+  /** Stores the entries, and returns the shards that changed. */
+  put(entries: readonly Entry[]) {
+    const changed = new Map<string, Shard>();
+    groupBy(entries, ({ record }) => shardNameOf(record)).forEach((own, name) => {
+      const shard = patchShard(this.shards.get(name) ?? NO_ENTRIES, own);
+      this.setShard(name, shard);
+      changed.set(name, shard);
+    });
+    return changed;
+  }
+
+  entries() {
+    return NO_ENTRIES.concat(...this.shards.values());
+  }
+
+  /** The front of the queue. */
+  unsent(limit = Infinity) {
+    const records: SyncRecord[] = [];
+    for (const own of this.queue.values()) {
+      if (records.length >= limit) break;
+      records.push(...own);
+    }
+    return records.slice(0, limit);
+  }
+
+  refusals() {
+    return Array.from(this.refusalsByShard.values()).flat();
+  }
+
+  private setShard(name: string, shard: Shard) {
+    const waiting: SyncRecord[] = [];
+    const refusals: Refusal[] = [];
+    for (const entry of shard) {
+      if (entry.state === 'unsent') waiting.push(entry.record);
+      else if (entry.state === 'refused')
+        refusals.push({ type: entry.record.type, id: entry.record.id, reason: entry.reason });
+    }
+    this.unsentCount += waiting.length - (this.queue.get(name)?.length ?? 0);
+    this.shards.set(name, shard);
+    setOrDelete(this.queue, name, waiting);
+    setOrDelete(this.refusalsByShard, name, refusals);
+  }
+}
+
+function setOrDelete<Item>(lists: Map<string, Item[]>, name: string, list: Item[]) {
+  if (list.length) lists.set(name, list);
+  else lists.delete(name);
+}

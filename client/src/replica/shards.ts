@@ -1,0 +1,42 @@
+import { parentIdOf } from '@tracker/domain/schema/fields';
+import type { RecordKey } from '@tracker/domain/schema/records';
+import { keyOf, type Entry } from './entry';
+
+/** Records that are stored as one value. A change makes a new list. */
+export type Shard = readonly Entry[];
+
+const BUCKETS = 16;
+const MONTH_LENGTH = 'YYYY-MM'.length;
+
+function bucketOf(id: string) {
+  let total = 0;
+  for (let index = 0; index < id.length; index++) total += id.charCodeAt(index);
+  return total % BUCKETS;
+}
+
+/** A session shares a shard with its sets, so that no kill can part them. */
+export function shardNameOf({ type, id }: RecordKey) {
+  switch (type) {
+    case 'set':
+      return `session/${parentIdOf(id)}`;
+    case 'session':
+    case 'report':
+      return `${type}/${id}`;
+    case 'decision':
+      return `${type}/${parentIdOf(id)}`;
+    case 'foodEntry':
+    case 'weighIn':
+      return `${type}/${id.slice(0, MONTH_LENGTH)}`;
+    default:
+      return `${type}/${bucketOf(id)}`;
+  }
+}
+
+export function indexOf(entries: readonly Entry[]) {
+  const index = new Map<string, Entry>();
+  for (const entry of entries) index.set(keyOf(entry.record), entry);
+  return index;
+}
+
+export const patchShard = (shard: Shard, entries: readonly Entry[]): Shard =>
+  Array.from(indexOf(shard.concat(entries)).values());

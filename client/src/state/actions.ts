@@ -1,0 +1,23 @@
+import { createAction } from '@reduxjs/toolkit';
+import type { SyncRecord } from '@tracker/domain/schema/sync';
+import type { Head } from '../replica/head';
+import type { Refusal } from '../replica/replica';
+import type { User } from '../storage/device';
+import type { Update } from '../storage/disk';
+
+/** What the logbook and the sync status learn from a change to the replica. */
+interface News {
+  records: readonly SyncRecord[];
+  unsent: number;
+  refused: Refusal[];
+}
+
+export const deviceOpened = createAction<{ deviceId: string }>('device/opened');
+export const openingFailed = createAction('device/openingFailed');
+
+export const signedIn = createAction<User>('account/signedIn');
+export const signedOut = createAction('account/signedOut');
+
+export const dataLoaded = createAction<News & { head: Head; damaged: boolean }>('data/loaded');
+export const dataUpdated = createAction<News & Update>('data/updated');
+export const dataClosed = createAction('data/closed');

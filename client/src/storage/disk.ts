@@ -1,0 +1,102 @@
+import type { Storage } from '../environment';
+import type { Entry } from '../replica/entry';
+import type { Head } from '../replica/head';
+import type { Shard } from '../replica/shards';
+import type { Keys } from './keys';
+import type { Loaded } from './load';
+import { encodePage } from './page';
+
+/** One change to an account's data. */
+export interface Update {
+  entries: readonly Entry[];
+  /** The shards of those entries, as they stood just afterwards. */
+  shards: ReadonlyMap<string, Shard>;
+  head: Partial<Head>;
+}
+
+const LONG_JOURNAL = 50;
+/** Android cannot read a value of more than about 2 MB. */
+const MAX_STEP_LENGTH = 200_000;
+/** Encoding this many takes a few milliseconds, and then the screen gets its turn. */
+const SHARDS_AT_ONCE = 25;
+
+/**
+ * One account's stored values: shards, and a journal of the changes that they lack. A call that
+ * fails or is cut short between any two keys leaves a state that `load` reads, and may be repeated.
+ */
+export class Disk {
+  private head: Head;
+  private sequence: number;
+  private journalKeys: string[];
+  private readonly stale: Map<string, Shard>;
+  private readonly damaged: Map<string, string>;
+
+  constructor(
+    private readonly storage: Storage,
+    private readonly keys: Keys,
+    loaded: Loaded,
+  ) {
+    this.head = loaded.head;
+    this.sequence = loaded.sequence;
+    this.journalKeys = loaded.journalKeys;
+    this.stale = loaded.stale;
+    this.damaged = loaded.damaged;
+  }
+
+  get hasLongJournal() {
+    return this.journalKeys.length >= LONG_JOURNAL;
+  }
+
+  /** Keeps damaged values aside. The rewound cursor is stored before the evidence goes. */
+  async repair() {
+    if (!this.damaged.size) return;
+    const { all, damaged } = this.keys;
+    const asideKeyOf = (key: string) => `${damaged}${this.sequence}/${key.slice(all.length)}`;
+    await this.storage.multiSet(Array.from(this.damaged, ([key, text]) => [asideKeyOf(key), text]));
+    // A damaged step may have had the next number, and must not take this one's place.
+    while (this.damaged.has(this.stepKeyOf(this.sequence + 1))) this.sequence++;
+    await this.append({ entries: [], shards: new Map(), head: this.head });
+    await this.storage.multiRemove(Array.from(this.damaged.keys()));
+    this.damaged.clear();
+  }
+
+  /** Stores an update as one value, so that all of it survives a kill or none. */
+  async append(update: Update) {
+    const sequence = this.sequence + 1;
+    const text = encodePage({ sequence, entries: update.entries, head: update.head });
+    if (text.length > MAX_STEP_LENGTH) return this.fold(update);
+    const key = this.stepKeyOf(sequence);
+    await this.storage.multiSet([[key, text]]);
+    this.sequence = sequence;
+    this.journalKeys.push(key);
+    this.absorb(update);
+  }
+
+  /** Brings the shards up to date and empties the journal. The cursor goes after its records. */
+  async fold(update?: Update) {
+    if (update) this.absorb(update);
+    const sequence = ++this.sequence;
+    const stale = Array.from(this.stale);
+    for (let start = 0; start < stale.length; start += SHARDS_AT_ONCE) {
+      await this.storage.multiSet(
+        stale
+          .slice(start, start + SHARDS_AT_ONCE)
+          .map(([name, entries]) => [this.keys.shards + name, encodePage({ sequence, entries })]),
+      );
+    }
+    this.stale.clear();
+    const headText = encodePage({ sequence, entries: [], head: this.head });
+    await this.storage.multiSet([[this.keys.head, headText]]);
+    if (this.journalKeys.length) await this.storage.multiRemove(this.journalKeys);
+    this.journalKeys = [];
+  }
+
+  private stepKeyOf(sequence: number) {
+    return `${this.keys.journal}${sequence}`;
+  }
+
+  private absorb({ shards, head }: Update) {
+    shards.forEach((shard, name) => this.stale.set(name, shard));
+    this.head = { ...this.head, ...head };
+  }
+}

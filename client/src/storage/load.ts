@@ -1,0 +1,63 @@
+import { groupBy } from '@tracker/domain/collections';
+import type { Storage } from '../environment';
+import { FIRST_HEAD, rewound, type Head } from '../replica/head';
+import { patchShard, shardNameOf, type Shard } from '../replica/shards';
+import type { Keys } from './keys';
+import { decodePage, type Page } from './page';
+
+export interface Loaded {
+  shards: Map<string, Shard>;
+  head: Head;
+  /** The number of the last write. */
+  sequence: number;
+  journalKeys: string[];
+  /** Shards that are stored without the journal's changes. */
+  stale: Map<string, Shard>;
+  /** Values that could not be read, by key. */
+  damaged: Map<string, string>;
+}
+
+async function readPages(storage: Storage, keys: Keys) {
+  const ownKeys = (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(keys.all) && !key.startsWith(keys.damaged),
+  );
+  const pages = new Map<string, Page>();
+  const damaged = new Map<string, string>();
+  for (const [key, text] of await storage.multiGet(ownKeys)) {
+    try {
+      pages.set(key, decodePage(text ?? ''));
+    } catch {
+      damaged.set(key, text ?? '');
+    }
+  }
+  return { pages, damaged };
+}
+
+/** Reads the shards, and plays over each the steps of the journal that it does not include. */
+export async function load(storage: Storage, keys: Keys): Promise<Loaded> {
+  const { pages, damaged } = await readPages(storage, keys);
+  const shards = new Map<string, Shard>();
+  const journal: [key: string, step: Page][] = [];
+  let sequence = 0;
+  pages.forEach((page, key) => {
+    sequence = Math.max(sequence, page.sequence);
+    if (key.startsWith(keys.shards)) shards.set(key.slice(keys.shards.length), page.entries);
+    else if (key.startsWith(keys.journal)) journal.push([key, page]);
+  });
+
+  const isNewTo = (key: string, step: Page) => step.sequence > (pages.get(key)?.sequence ?? 0);
+  const stale = new Map<string, Shard>();
+  let head = { ...FIRST_HEAD, ...pages.get(keys.head)?.head };
+  for (const [, step] of journal.sort(([, a], [, b]) => a.sequence - b.sequence)) {
+    if (isNewTo(keys.head, step)) head = { ...head, ...step.head };
+    groupBy(step.entries, ({ record }) => shardNameOf(record)).forEach((entries, name) => {
+      if (!isNewTo(keys.shards + name, step)) return;
+      const shard = patchShard(shards.get(name) ?? [], entries);
+      shards.set(name, shard);
+      stale.set(name, shard);
+    });
+  }
+
+  if (damaged.size) head = { ...head, position: rewound(head.position) };
+  return { shards, head, sequence, journalKeys: journal.map(([key]) => key), stale, damaged };
+}

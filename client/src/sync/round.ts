@@ -1,0 +1,47 @@
+import type { AppThunk, Link } from '../runtime';
+import { pagePulled } from '../state/status';
+import { receivePage } from './pull';
+import { correctStamps, nextBatch, receiveResults } from './push';
+
+// After each wait, `runtime.link` may be another's: an answer must never reach the next account.
+
+const pullAll =
+  (link: Link): AppThunk<Promise<void>> =>
+  async (dispatch, getState, runtime) => {
+    while (runtime.link === link) {
+      const { position } = getState().head;
+      const page = await runtime.api.pull(link.token, position.cursor);
+      if (runtime.link !== link) return;
+      const wasRewound = getState().head.position !== position;
+      if (wasRewound) continue;
+      dispatch(receivePage(page));
+      dispatch(pagePulled({ count: page.records.length, remaining: page.remaining }));
+      if (!page.remaining) return dispatch(correctStamps(page.serverTime));
+    }
+  };
+
+const pushAll =
+  (link: Link): AppThunk<Promise<void>> =>
+  async (dispatch, getState, runtime) => {
+    const { userId, replica, saver } = link.data;
+    // Later writes wait for the next round, whose pull checks their timestamps first.
+    const { issued } = getState().head.stamps;
+    while (runtime.link === link && replica.unsentCount) {
+      if (getState().head.stamps.issued !== issued) return;
+      const records = nextBatch(replica);
+      const isSaved = await saver.flush();
+      if (!isSaved || runtime.link !== link) return;
+      const { epoch, results } = await runtime.api.push(link.token, { userId, records });
+      if (runtime.link !== link) return;
+      if (epoch !== getState().head.position.epoch) return link.scheduler.soon();
+      dispatch(receiveResults(records, results));
+    }
+  };
+
+/** Pulls first, which tells the epoch and the server's time before anything is sent. */
+export const exchange =
+  (link: Link): AppThunk<Promise<void>> =>
+  async (dispatch) => {
+    await dispatch(pullAll(link));
+    await dispatch(pushAll(link));
+  };

@@ -1,0 +1,18 @@
+import { isTombstone, recordSchemas, type Change } from '@tracker/domain/schema/records';
+
+export class InvalidChange extends Error {
+  constructor(
+    /** The record's type and the field, such as `set.reps`. */
+    readonly field: string,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** The parsed copy is not used, since it lacks the fields that only a newer version knows. */
+export function validate(change: Change) {
+  if (isTombstone(change)) return;
+  const issue = recordSchemas[change.type].safeParse(change).error?.issues[0];
+  if (issue) throw new InvalidChange([change.type, ...issue.path].join('.'), issue.message);
+}
