@@ -1,0 +1,21 @@
+import { defineConfig } from '@playwright/test';
+import { browserOptions } from '../tools/src/build/browser';
+
+export default defineConfig({
+  globalSetup: './support/build-app.ts',
+  outputDir: '../test-results',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  workers: '75%',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 402, height: 874 },
+    locale: 'en-GB',
+    timezoneId: 'UTC',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: browserOptions(),
+  },
+});

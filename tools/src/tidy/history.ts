@@ -1,0 +1,81 @@
+import { clamp } from '@tracker/domain/arithmetic';
+import { HOUR_MS, MINUTE_MS } from '@tracker/domain/calendar';
+import { matchExercise } from '@tracker/domain/catalog/match';
+import { groupBy } from '@tracker/domain/collections';
+import { MAX_NAME_LENGTH, MAX_REPS, MAX_WEIGHT_KG } from '@tracker/domain/schema/fields';
+import type { Change } from '@tracker/domain/schema/records';
+import { MAX_SESSION_ENTRIES, type SetLog } from '@tracker/domain/schema/session';
+import type { TidySet } from './read';
+
+// A tidy log has no times, so each session is given a midday start and an ordinary pace.
+const START_MS = 12 * HOUR_MS;
+const SET_MS = 3 * MINUTE_MS;
+
+function sessionRecords(
+  date: string,
+  sets: readonly TidySet[],
+  idOf: (name: string) => string,
+): Change[] {
+  const id = `log-${date}`;
+  const exercises = [...groupBy(sets, ({ exercise }) => idOf(exercise))].slice(
+    0,
+    MAX_SESSION_ENTRIES,
+  );
+  const startedAt = Date.parse(date) + START_MS;
+  const rows = exercises.flatMap(([exerciseId, own], place) =>
+    own.map(({ weightKg, reps, rpe }, index): SetLog => ({
+      type: 'set',
+      id: `${id}/${place}-${index}`,
+      entryKey: `${place}`,
+      exerciseId,
+      index,
+      kind: 'work',
+      reps,
+      weightKg,
+      restSec: 0,
+      validated: true,
+      ...(rpe !== undefined && { repsLeft: clamp(Math.round(10 - rpe), 0, 4) }),
+    })),
+  );
+  const entries = exercises.map(([exerciseId], place) => ({ key: `${place}`, exerciseId }));
+  return [
+    {
+      type: 'session',
+      id,
+      name: 'Workout',
+      date,
+      startedAt,
+      endedAt: startedAt + sets.length * SET_MS,
+      status: 'completed',
+      countsTowardLimit: false,
+      entries,
+    },
+    ...rows,
+  ];
+}
+
+/** A log as sessions and sets. Names match the catalogue, or become custom exercises. */
+export function historyRecords(log: readonly TidySet[]): Change[] {
+  const sets = log.filter(({ weightKg, reps }) => weightKg <= MAX_WEIGHT_KG && reps <= MAX_REPS);
+  const customs: Change[] = [];
+  const ids = new Map<string, string>();
+  const idOf = (name: string) => {
+    const known = ids.get(name) ?? matchExercise(name)?.id;
+    const id = known ?? `log-exercise-${customs.length}`;
+    if (!known)
+      customs.push({
+        type: 'exercise',
+        id,
+        name: name.slice(0, MAX_NAME_LENGTH),
+        muscle: 'other',
+        equipment: 'other',
+        loading: 'external',
+      });
+    ids.set(name, id);
+    return id;
+  };
+  const sessions = [...groupBy(sets, ({ date }) => date)].flatMap(([date, own]) =>
+    sessionRecords(date, own, idOf),
+  );
+  return [...customs, ...sessions];
+}
