@@ -65,7 +65,7 @@ export const createApi = (connection: Connection) => ({
   verify: (email: string, code: string) =>
     send<Credentials>(connection, { method: 'POST', path: '/auth/verify', body: { email, code } }),
 
-  signOut: (token: string) => send(connection, { method: 'POST', path: '/auth/signout', token }),
+  signOut: (token: string) => send(connection, { method: 'POST', path: '/auth/sign-out', token }),
 
   deleteAccount: (token: string) => send(connection, { method: 'DELETE', path: '/account', token }),
 

@@ -3,13 +3,14 @@ import { faultOf } from './fault';
 import { requireData, type Runtime } from './runtime';
 import { dataUpdated } from './state/actions';
 import type { RootState } from './state/root';
+import { saveFailingChanged } from './state/status';
 
 const isTraining = ({ logbook, access }: RootState) =>
   Array.from(logbook.openSessions.values()).some(
     ({ session }) => session.deviceId === access.deviceId,
   );
 
-/** Every update is saved, and one that leaves something unsent is followed by a sync. */
+/** Every update is saved. A sync follows whenever there is something new that may be sent. */
 export function createEffects(runtime: Runtime) {
   const listener = createListenerMiddleware<RootState>({
     onError: (error) => runtime.environment.reportError(faultOf('An effect failed', error)),
@@ -19,6 +20,12 @@ export function createEffects(runtime: Runtime) {
     effect({ payload }, { getState }) {
       requireData(runtime).saver.save(payload, !isTraining(getState()));
       if (payload.entries.some(({ state }) => state === 'unsent')) runtime.link?.scheduler.soon();
+    },
+  });
+  listener.startListening({
+    actionCreator: saveFailingChanged,
+    effect({ payload: isFailing }) {
+      if (!isFailing) runtime.link?.scheduler.soon();
     },
   });
   return listener.middleware;

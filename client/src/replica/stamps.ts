@@ -1,16 +1,25 @@
 import { CLOCK_TOLERANCE_MS, type SyncRecord } from '@tracker/domain/schema/sync';
 import type { Stamps } from './head';
 
-/** Smaller differences are the network's delay, and not worth a write. */
+/** A smaller difference between the clocks is not worth a write. */
 const OFFSET_NOISE_MS = 1_000;
+
+/** When a request left and its answer came, by this device's clock. */
+export interface RoundTrip {
+  sentAt: number;
+  answeredAt: number;
+}
 
 /** The time of a new write: the server's, as far as it is known, and after every earlier write. */
 export const nextStamp = ({ offsetMs, issued }: Stamps, now: number) =>
   Math.max(Math.round(now + offsetMs), issued + 1);
 
-export function withServerTime(stamps: Stamps, serverTime: number, now: number): Stamps {
-  const offsetMs = serverTime - now;
-  return Math.abs(offsetMs - stamps.offsetMs) > OFFSET_NOISE_MS ? { ...stamps, offsetMs } : stamps;
+/** The server read its clock at some point of the trip, so a slow answer is no sign of skew. */
+export function withServerTime(stamps: Stamps, serverTime: number, trip: RoundTrip): Stamps {
+  const readAt = serverTime - stamps.offsetMs;
+  const fits =
+    readAt >= trip.sentAt - OFFSET_NOISE_MS && readAt <= trip.answeredAt + OFFSET_NOISE_MS;
+  return fits ? stamps : { ...stamps, offsetMs: serverTime - trip.answeredAt };
 }
 
 export function withConfirmed(stamps: Stamps, records: readonly SyncRecord[]): Stamps {

@@ -1,7 +1,7 @@
 import type { PullResponse } from '@tracker/domain/schema/sync';
 import type { Position } from '../replica/head';
 import { afterPull, afterRestore } from '../replica/reconcile';
-import { withConfirmed, withServerTime } from '../replica/stamps';
+import { withConfirmed, withServerTime, type RoundTrip } from '../replica/stamps';
 import { requireData, type AppThunk } from '../runtime';
 import { update } from '../update';
 
@@ -13,7 +13,7 @@ function positionAfter(before: Position, { epoch, cursor, remaining }: PullRespo
 
 /** Takes in one page. Its cursor is part of the same update, so it is never stored ahead of it. */
 export const receivePage =
-  (page: PullResponse): AppThunk =>
+  (page: PullResponse, trip: RoundTrip): AppThunk =>
   (dispatch, getState, runtime) => {
     const { replica } = requireData(runtime);
     const before = getState().head;
@@ -25,7 +25,7 @@ export const receivePage =
     const entries = page.records.flatMap((record) => afterPull(replica.find(record), record) ?? []);
     const position = positionAfter(before.position, page);
     const stamps = withConfirmed(
-      withServerTime(before.stamps, page.serverTime, runtime.environment.clock.now()),
+      withServerTime(before.stamps, page.serverTime, trip),
       page.records,
     );
     if (entries.length || position !== before.position || stamps !== before.stamps)

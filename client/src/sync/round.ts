@@ -8,13 +8,15 @@ import { correctStamps, nextBatch, receiveResults } from './push';
 const pullAll =
   (link: Link): AppThunk<Promise<void>> =>
   async (dispatch, getState, runtime) => {
+    const { clock } = runtime.environment;
     while (runtime.link === link) {
       const { position } = getState().head;
+      const sentAt = clock.now();
       const page = await runtime.api.pull(link.token, position.cursor);
       if (runtime.link !== link) return;
       const wasRewound = getState().head.position !== position;
       if (wasRewound) continue;
-      dispatch(receivePage(page));
+      dispatch(receivePage(page, { sentAt, answeredAt: clock.now() }));
       dispatch(pagePulled({ count: page.records.length, remaining: page.remaining }));
       if (!page.remaining) return dispatch(correctStamps(page.serverTime));
     }
