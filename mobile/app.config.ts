@@ -22,18 +22,43 @@ const config: ExpoConfig = {
   slug: 'workout-progress-tracker',
   scheme: 'workouttracker',
   version: '1.0.0',
+  icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   backgroundColor: PAGE.sand,
   ios: { bundleIdentifier: APP_ID, googleServicesFile: firebase.ios },
-  android: { package: APP_ID, googleServicesFile: firebase.android },
-  web: { output: 'single' },
+  android: {
+    package: APP_ID,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/adaptive-icon.png',
+      backgroundColor: PAGE.night,
+    },
+    googleServicesFile: firebase.android,
+    // Without it, the notice that a rest has ended can come minutes late.
+    permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+  },
+  web: { output: 'single', themeColor: PAGE.sand, favicon: './assets/favicon.png' },
+  extra: {
+    apiUrl: process.env.API_URL?.replace(/\/+$/, ''),
+    apiPort: process.env.API_PORT ?? '3000',
+    crashlytics: { android: Boolean(firebase.android), ios: Boolean(firebase.ios) },
+  },
   plugins: [
     // Listed before expo-notifications, because the last plugin's edits are made first.
     './plugins/without-push-entitlement',
     './plugins/with-storage-size',
     'expo-router',
-    'expo-notifications',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: PAGE.sand,
+        dark: { image: './assets/splash-dark.png', backgroundColor: PAGE.night },
+      },
+    ],
+    ['expo-notifications', { icon: './assets/notification-icon.png' }],
     ['expo-secure-store', { faceIDPermission: false }],
     [
       'expo-audio',

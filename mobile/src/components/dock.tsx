@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { size, space } from '@/theme/tokens';
 import { Backdrop } from './backdrop';
+import { useBottomInset } from './insets';
 
 interface DockProps {
   children: ReactNode;
@@ -13,7 +13,7 @@ interface DockProps {
 
 /** Controls at the thumb: over the content, above the home bar, and riding on the keyboard. */
 export function Dock({ children, onHeight }: DockProps) {
-  const { bottom } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <KeyboardStickyView offset={{ opened: bottom }} style={styles.dock}>
       <Backdrop />

@@ -9,6 +9,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
 import { size, space, type Tone } from '@/theme/tokens';
 import { Dock } from './dock';
+import { useBottomInset } from './insets';
 import { Column, Inline } from './stack';
 import { Divider } from './surface';
 import { Heading, Text } from './text';
@@ -51,7 +52,8 @@ function TitleBlock({ title, fact, factTone, trailing }: FrameProps) {
 /** The bars around a scrolling page, and the props that keep its content clear of them. */
 function useFrame({ title, back, onBack, action, footer }: FrameProps) {
   const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   const [scrolled, setScrolled] = useState<'top' | 'moved' | 'pastTitle'>('top');
   const [footerHeight, setFooterHeight] = useState(0);
 
@@ -66,8 +68,8 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
     keyboardDismissMode: 'interactive',
   } as const;
   const padding = {
-    paddingTop: insets.top + (back || action ? size.target + space.xs : space.xl),
-    paddingBottom: (footer ? footerHeight : insets.bottom) + space.lg,
+    paddingTop: top + (back || action ? size.target + space.xs : space.xl),
+    paddingBottom: (footer ? footerHeight : bottom) + space.lg,
     paddingHorizontal: size.margin,
   };
   const wrap = (page: ReactNode) => (

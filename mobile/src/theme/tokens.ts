@@ -15,6 +15,7 @@ const sand = {
   scrim: 'rgba(21, 21, 20, 0.4)',
   glassTint: 'rgba(251, 250, 247, 0.45)',
   glassEdge: 'rgba(28, 27, 24, 0.14)',
+  glassBar: 'rgba(240, 237, 229, 0.85)',
 };
 
 export type Colors = typeof sand;
@@ -33,6 +34,7 @@ const night: Colors = {
   scrim: 'rgba(0, 0, 0, 0.6)',
   glassTint: 'rgba(35, 35, 33, 0.4)',
   glassEdge: 'rgba(243, 242, 238, 0.2)',
+  glassBar: 'rgba(35, 35, 33, 0.85)',
 };
 
 export const PALETTE_COLORS: Record<Display['palette'], Colors> = { sand, night };
@@ -82,6 +84,7 @@ export const typography = {
   label: font(15, 20, '500'),
   caption: font(15, 20, '400'),
   axis: font(13, 18, '400'),
+  tab: font(11, 14, '500'),
 };
 
 export type TextVariant = keyof typeof typography;

@@ -1,0 +1,76 @@
+import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
+import { useIsFocused } from 'expo-router';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Backdrop } from '@/components/backdrop';
+import { Icon } from '@/components/icon';
+import { TabBarHeightContext } from '@/components/insets';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { size, space } from '@/theme/tokens';
+import { TABS } from './tabs';
+
+function PillBar({ state, navigation, insets }: BottomTabBarProps) {
+  const current = state.routes[state.index]?.name;
+  return (
+    <View
+      role="tablist"
+      aria-label="Main"
+      style={[styles.bar, { bottom: insets.bottom + space.lg }]}
+    >
+      <Backdrop fill="surface" radius={size.tabBar / 2} />
+      {TABS.map(({ name, label, icon }) => {
+        const tone = name === current ? 'text' : 'caption';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            aria-selected={name === current}
+            onPress={() => navigation.navigate(name)}
+            style={styles.tab}
+          >
+            <Icon name={icon} size={22} tone={tone} />
+            <Text variant="tab" tone={tone}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+/** The navigator only stacks a hidden tab behind the current one, where a keyboard still reaches it. */
+function Scene({ children }: { children: ReactNode }) {
+  return <View style={useIsFocused() ? styles.scene : styles.hidden}>{children}</View>;
+}
+
+export function TabsLayout() {
+  return (
+    <TabBarHeightContext value={size.tabBar + space.lg}>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        tabBar={(props) => <PillBar {...props} />}
+      >
+        {TABS.map(({ name }) => (
+          <Tabs.Screen key={name} name={name} />
+        ))}
+      </Tabs>
+    </TabBarHeightContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  scene: { flex: 1 },
+  hidden: { display: 'none' },
+  bar: {
+    position: 'absolute',
+    left: size.margin,
+    right: size.margin,
+    flexDirection: 'row',
+    height: size.tabBar,
+    paddingHorizontal: space.xs,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: space.xxs },
+});

@@ -1,0 +1,49 @@
+import { requestCode, signIn } from '@tracker/client/account';
+import { signInCode } from '@tracker/domain/schema/sync';
+import { z } from 'zod';
+import { Button } from '@/components/button';
+import { FormField, useZodForm } from '@/components/form';
+import { Screen } from '@/components/screen';
+import { showToast } from '@/components/toast';
+import { useAppDispatch } from '@/state/store';
+
+const schema = z.object({ code: signInCode });
+
+export function CodeStep({ email, onBack }: { email: string; onBack: () => void }) {
+  const dispatch = useAppDispatch();
+  const form = useZodForm(schema, { code: '' });
+  const submit = form.handleSubmit(async ({ code }) => {
+    const outcome = await dispatch(signIn(email, code));
+    if (!outcome.ok) form.setError('code', { message: outcome.message });
+  });
+  const resend = async () => {
+    const outcome = await dispatch(requestCode(email));
+    if (outcome.ok) showToast('New code sent');
+    else form.setError('code', { message: outcome.message });
+  };
+  return (
+    <Screen
+      title="Enter the code"
+      fact={`Sent to ${email}`}
+      back="Email"
+      onBack={onBack}
+      footer={
+        <>
+          <Button label="Sign in" busy={form.formState.isSubmitting} onPress={submit} />
+          <Button kind="text" tone="caption" label="Send again" onPress={resend} />
+        </>
+      }
+    >
+      <FormField
+        control={form.control}
+        name="code"
+        label="Code"
+        inputMode="numeric"
+        autoComplete="one-time-code"
+        autoFocus
+        enterKeyHint="go"
+        onSubmitEditing={() => submit()}
+      />
+    </Screen>
+  );
+}

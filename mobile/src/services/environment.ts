@@ -1,0 +1,17 @@
+import { systemClock, type Environment } from '@tracker/client/environment';
+import { newId } from '@/state/ids';
+import { apiUrl } from './api-url';
+import { reportError } from './crash-reports';
+import { storage } from './storage';
+import { tokenStore } from './token-store';
+
+export const deviceEnvironment = (): Environment => ({
+  storage,
+  tokenStore,
+  apiUrl: apiUrl(),
+  fetch: (url, request) => fetch(url, request),
+  clock: systemClock,
+  newId,
+  random: Math.random,
+  reportError,
+});

@@ -1,0 +1,31 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import { File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+
+export interface OutgoingFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array;
+}
+
+/** Its size is known before its bytes are read. */
+export interface PickedFile {
+  name: string;
+  size: number;
+  bytes(): Promise<Uint8Array>;
+}
+
+export async function shareFile({ name, mimeType, bytes }: OutgoingFile) {
+  const file = new File(Paths.cache, name);
+  file.create({ overwrite: true });
+  file.write(bytes);
+  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+}
+
+/** Any type may be picked, because Android's providers disagree on what a CSV file is. */
+export async function pickFile(): Promise<PickedFile | undefined> {
+  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  if (!asset) return undefined;
+  const file = new File(asset.uri);
+  return { name: asset.name, size: file.size, bytes: () => file.bytes() };
+}
