@@ -41,7 +41,7 @@ const HARDER_IDS = new Map(
   ),
 );
 
-export const CATALOG: readonly Exercise[] = [CHEST, BACK, LEGS, HIPS, SHOULDERS, ARMS, CORE]
+export const CATALOG: readonly Exercise[] = [CHEST, BACK, SHOULDERS, ARMS, LEGS, HIPS, CORE]
   .flat()
   .map((exercise) => {
     const harderId = HARDER_IDS.get(exercise.id);

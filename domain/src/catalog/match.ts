@@ -6,16 +6,16 @@ const FILLER = new Set(['the', 'with', 'w', 'on', 'grip', 'weighted', 'alternati
 
 /** Words that leave an exercise what it is, tried only when the whole name is unknown. */
 const INCIDENTAL: Partial<Record<Pattern, readonly string[]>> = {
-  horizontalPush: ['flat', 'seated', 'horizontal'],
+  horizontalPush: ['flat'],
   verticalPush: ['standing', 'seated'],
-  horizontalPull: ['seated', 'bar', 'vbar', 'v', 'close', 'neutral', 'incline'],
+  horizontalPull: ['seated', 'bar', 'vbar', 'v', 'close', 'neutral'],
   verticalPull: ['overhand', 'bar'],
   fly: ['flat', 'seated', 'standing'],
   shoulderRaise: ['seated', 'standing', 'onearm', 'bar'],
-  rearDelt: ['seated', 'standing', 'rope', 'bent', 'over'],
+  rearDelt: ['seated', 'standing', 'rope', 'bent', 'over', 'chest', 'supported'],
   pullover: ['rope', 'bar'],
   shrug: ['standing'],
-  elbowFlexion: ['seated', 'standing', 'rope', 'straight', 'bar', 'bicep'],
+  elbowFlexion: ['seated', 'standing', 'rope', 'straight', 'bar', 'bicep', 'kneeling'],
   elbowExtension: ['seated', 'standing', 'rope', 'straight', 'bar', 'vbar', 'overhand'],
   wrist: ['seated'],
   kneeExtension: ['seated'],
@@ -36,7 +36,7 @@ const keyOf = (movement: readonly string[], equipment: readonly Equipment[]) =>
   `${movement.join(' ')}|${equipment.join(' ')}`;
 
 /** Every reading under which an entry is known: with its equipment, and bare if it is named so. */
-export function matchKeysOf({ name, aliases, equipment, loading }: Exercise) {
+function matchKeysOf({ name, aliases, equipment, loading }: Exercise) {
   return [name, ...aliases]
     .map(read)
     .flatMap((reading) => [

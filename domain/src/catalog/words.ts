@@ -1,4 +1,5 @@
 import type { Equipment } from '../schema/exercise';
+import { toEnglish } from './translations';
 
 /** Spellings of one thing, applied in order to lower-case singular words. */
 const SPELLINGS: readonly (readonly [RegExp, string])[] = [
@@ -10,16 +11,17 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   ],
   [/\b(db|dumb?ell?|dumbbel)\b/g, 'dumbbell'],
   [/\b(bb|barbel)\b/g, 'barbell'],
-  [/\bkb\b/g, 'kettlebell'],
+  [/\b(kb|kettle bell)\b/g, 'kettlebell'],
   [/\b(ez|e z|sz)( curl)? ?bar\b/g, 'ez'],
   [/\b(trap|hex) ?bar\b/g, 'trapbar'],
   [/\b(t|v) bar\b/g, '$1bar'],
   [/\bsmith machine\b/g, 'smith'],
-  [/\b(plate loaded|selectorized|lever)\b/g, 'machine'],
+  [/\b(plate loaded|selector|selectorized|lever|hammer strength)\b/g, 'machine'],
   [/\bcable machine\b|\bpulley\b/g, 'cable'],
   [/\b(resistance band|banded)\b/g, 'band'],
   [/\b(bw|body weight)\b/g, 'bodyweight'],
   [/\b(single|one|1) (arm|hand|handed)\b/g, 'onearm'],
+  [/\b(two|both) (arm|hand|handed)\b/g, ''],
   [/\b(one|1) leg(ged)?\b/g, 'single leg'],
   [/\blegged\b/g, 'leg'],
   [/\b(reverse|supinated) grip\b/g, 'underhand'],
@@ -27,10 +29,12 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/\bsitting\b/g, 'seated'],
   [/\bpause\b/g, 'paused'],
   [/\b(flye|flie)\b/g, 'fly'],
-  [/\b(chest|pec|pectoral) fly\b/g, 'fly'],
+  [/\b(chest|pec|pectoral)((?: cable| dumbbell| machine)?) fly\b/g, '$2 fly'],
+  [/\b(high|low) to (low|high)\b/g, '$1'],
   [/\brear (delt|deltoid)( reverse)?((?: \w+)?) fly\b/g, 'reverse$3 fly'],
   [/\b(side lateral|side|lat) raise\b/g, 'lateral raise'],
   [/\b(strict )?military press\b/g, 'overhead press'],
+  [/\b(seated|horizontal)((?: \w+)? chest press)\b/g, '$2'],
   [/\b(incline|decline)((?: \w+)?) chest press\b/g, '$1$2 press'],
   [/\bbench press\b/g, 'bench'],
   [/\bpressdown\b/g, 'pushdown'],
@@ -69,8 +73,7 @@ export const plainWordsOf = (text: string) =>
 export const wordsOf = (name: string) =>
   SPELLINGS.reduce(
     (text, [spelling, standard]) => text.replace(spelling, standard),
-    // Hevy writes a barbell as "(Bar)" in some languages. Elsewhere a bar is a handle or a grip.
-    plainWordsOf(name.replace(/\(bar\)/i, ' barbell')).join(' '),
+    plainWordsOf(toEnglish(name)).join(' '),
   )
     .split(' ')
     .filter(Boolean);

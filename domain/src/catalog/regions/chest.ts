@@ -38,6 +38,7 @@ export const CHEST = [
     'incline-dumbbell-fly': ['Incline dumbbell fly', 'dumbbell', 20],
     'incline-cable-fly': ['Incline cable fly', 'cable', 21],
     'low-cable-fly': ['Low cable fly', 'cable', 20, 'Low cable fly crossover', 'Low crossover'],
+    'high-cable-fly': ['High cable fly', 'cable', 27, 'High crossover'],
     'band-fly': ['Band fly', 'band', 15],
   }),
 ];

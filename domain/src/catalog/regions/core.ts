@@ -15,6 +15,7 @@ export const CORE = family('trunk', ['core'], {
   ],
   'toes-to-bar': ['Toes to bar', 'bodyweight', 0, 'T2B'],
   crunch: ['Crunch', 'bodyweight', 0, 'Ab crunch'],
+  'dumbbell-crunch': ['Dumbbell crunch', 'dumbbell', 20],
   'decline-crunch': ['Decline crunch', 'bodyweight', 0],
   'reverse-crunch': ['Reverse crunch', 'bodyweight', 0],
   'bicycle-crunch': ['Bicycle crunch', 'bodyweight', 0],
