@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { backUp, renewEpoch, restore } from '../db/backup';
+import { backUp, markRestored, restore } from '../db/backup';
 import { localGreeting, runServer } from './run';
 import { hostedDatabase, hostedSettings, localSettings } from './settings';
 
@@ -40,7 +40,7 @@ const COMMANDS = new Map<string, (...args: string[]) => Promise<string | undefin
       return `Restored ${file}. Devices will send again what it lacks.`;
     },
     async 'new-epoch'() {
-      await renewEpoch(database());
+      await markRestored(database());
       return 'Devices will exchange everything at their next sync.';
     },
     '--help': async () => USAGE,

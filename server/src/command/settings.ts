@@ -8,6 +8,10 @@ type Environment = Record<string, string | undefined>;
 const PORT_HINT = 'must be a whole number from 0 to 65535';
 const address = (protocol: RegExp, error: string) => z.url({ protocol, error });
 
+const proxy = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6(), z.literal('loopback')]);
+const isProxyList = (list: string) =>
+  list.split(',').every((entry) => proxy.safeParse(entry.trim()).success);
+
 const common = z.object({
   PORT: z.coerce
     .number(PORT_HINT)
@@ -30,7 +34,10 @@ const hosting = z.object({
     .string('must be set to the address that sign-in codes come from')
     .includes('@', 'must hold an address'),
   HOST: z.string().optional(),
-  TRUST_PROXY: z.string().optional(),
+  TRUST_PROXY: z
+    .string()
+    .refine(isProxyList, 'must list addresses or ranges, or be loopback')
+    .optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
 

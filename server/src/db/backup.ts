@@ -4,7 +4,7 @@ import { mkdir, open, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import { promisify } from 'node:util';
 import SQLite from 'better-sqlite3';
-import { newEpoch } from './epoch';
+import { renewEpoch } from './epoch';
 import { isPostgres, openDatabase } from './open';
 
 /** The password goes in the environment, since arguments show in process lists and in errors. */
@@ -41,14 +41,9 @@ export async function backUp(database: string, file: string) {
   }
 }
 
-/** Makes every device pull and push everything, which brings back what a backup lacked. */
-export async function renewEpoch(database: string) {
+export async function markRestored(database: string) {
   const db = await openDatabase(database);
-  await db
-    .updateTable('epoch')
-    .set({ id: newEpoch() })
-    .execute()
-    .finally(() => db.destroy());
+  await renewEpoch(db).finally(() => db.destroy());
 }
 
 /** Fills an empty database from a backup. It never writes over data. */
@@ -65,5 +60,5 @@ export async function restore(database: string, file: string) {
     await mkdir(dirname(database), { recursive: true, mode: 0o700 });
     await copySqlite(file, database);
   }
-  await renewEpoch(database);
+  await markRestored(database);
 }

@@ -7,8 +7,20 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-accounts-and-records': accountsAndRecords,
 };
 
+type Ledger = { kysely_migration: { name: string } };
+
 export async function migrate(db: Db) {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (!error) return;
+
+  const ran = await db
+    .withTables<Ledger>()
+    .selectFrom('kysely_migration')
+    .select('name')
+    .execute()
+    .catch(() => []);
+  const unknown = ran.find(({ name }) => !(name in MIGRATIONS));
+  if (!unknown) throw error;
+  throw new Error(`A newer version has changed this database (${unknown.name}). Run that version.`);
 }

@@ -1,12 +1,8 @@
-import { MINUTE_MS } from '@tracker/domain/calendar';
-import type { SyncRecord } from '@tracker/domain/schema/sync';
+import { CLOCK_TOLERANCE_MS, type SyncRecord } from '@tracker/domain/schema/sync';
 import type { Trx } from '../db/tables';
 
-/** Clocks that are set by the network differ by less than this. */
-const TOLERANCE_MS = MINUTE_MS;
-
 export const isFromTheFuture = ({ updatedAt }: SyncRecord, now: number) =>
-  updatedAt > now + TOLERANCE_MS;
+  updatedAt > now + CLOCK_TOLERANCE_MS;
 
 /**
  * Notes the future time that a device gave a record, and tells whether it is the device's latest.

@@ -2,9 +2,10 @@ import { lastOf } from '@tracker/domain/collections';
 import type { PullResponse } from '@tracker/domain/schema/sync';
 import { sql } from 'kysely';
 import type { Caller } from '../auth/accounts';
+import type { Context } from '../context';
 import type { Db } from '../db/tables';
 
-export const PAGE_RECORDS = 1000;
+export const PAGE_RECORDS = 2000;
 export const PAGE_BYTES = 1_000_000;
 
 /** A cursor that this database did not issue is answered from the start. */
@@ -40,14 +41,19 @@ async function countAfter(db: Db, userId: string, seq: number) {
 }
 
 /** A `PullResponse` as JSON. The stored texts are joined, so no record is parsed on the way. */
-export async function pull(db: Db, caller: Caller, since: string) {
+export async function pull({ db, clock }: Context, caller: Caller, since: string) {
   const { userId, epoch, seq: latest } = caller;
   const from = positionOf(since, caller);
   const rows = from < latest ? await pageAfter(db, userId, from) : [];
   const to = lastOf(rows)?.seq ?? from;
   const remaining = to < latest ? await countAfter(db, userId, to) : 0;
 
-  const head: Omit<PullResponse, 'records'> = { epoch, cursor: `${epoch}.${to}`, remaining };
+  const head: Omit<PullResponse, 'records'> = {
+    epoch,
+    serverTime: clock.now(),
+    cursor: `${epoch}.${to}`,
+    remaining,
+  };
   const records = rows.map(({ body }) => body).join(',');
   return `${JSON.stringify(head).slice(0, -1)},"records":[${records}]}`;
 }

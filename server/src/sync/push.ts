@@ -21,7 +21,8 @@ async function settle({ trx, caller, now }: Push, held: SyncRecord | undefined, 
   if (!isFromTheFuture(sent, now)) return mergeRecords(held, sent);
   const isLatest = await isLatestClaim(trx, caller.tokenHash, sent);
   if (held && !isLatest) return held;
-  return mergeRecords(held, { ...sent, updatedAt: stampAfter(held, now) });
+  const updatedAt = Math.min(sent.updatedAt, stampAfter(held, now));
+  return mergeRecords(held, { ...sent, updatedAt });
 }
 
 /** Merges the admitted records into the stored ones, in the order sent. */

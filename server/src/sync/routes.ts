@@ -18,7 +18,7 @@ const pushBody = z.object(
 export async function syncRoutes(app: FastifyInstance, context: Context) {
   app.get('/sync', async (request, reply) => {
     const { since } = parseOrRefuse(pullQuery, request.query);
-    return reply.type('application/json').send(await pull(context.db, request.caller, since));
+    return reply.type('application/json').send(await pull(context, request.caller, since));
   });
 
   app.post('/sync', async ({ body, caller }) => {

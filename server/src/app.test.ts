@@ -1,0 +1,124 @@
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '@tracker/domain/schema/sync';
+import { describe, expect, it } from 'vitest';
+import { tempFolder } from '../test/databases';
+import { aWorkout, post, serve, serveHosted, signIn, workouts } from '../test/harness';
+import { REQUESTS_PER_MINUTE } from './app';
+
+describe('local mode', () => {
+  it.each([
+    { host: 'tracker.example.com' },
+    { host: 'localhost.example.com' },
+    { origin: 'https://example.com' },
+    { host: 'localhost:3000', origin: 'http://localhost:8080' },
+    { origin: 'null' },
+    { 'x-forwarded-for': '192.0.2.1' },
+    { forwarded: 'for=192.0.2.1' },
+  ])('refuses a request with %o', async (headers) => {
+    const body = { email: 'ada@example.com', code: '000000' };
+    expect((await post(await serve(), '/auth/verify', body, { headers })).statusCode).toBe(403);
+  });
+
+  it('lets its own page set the clock, which a hosted server does not', async () => {
+    const server = await serve();
+    const headers = { host: '127.0.0.1:3000', origin: 'http://127.0.0.1:3000' };
+    await post(server, '/local/clock', { now: 1234 }, { headers });
+    expect((await (await signIn(server)).pull()).serverTime).toBe(1234);
+    expect((await post(await serveHosted(), '/local/clock', { now: 1234 })).statusCode).toBe(404);
+  });
+});
+
+describe('limits', () => {
+  it.each(
+    [
+      [workouts(MAX_PUSH_RECORDS + 1), 413, 'Send at most 500 records at once'],
+      [['x'.repeat(MAX_PUSH_BYTES)], 413, 'Send at most 1000000 bytes at once'],
+      ['all of them', 400, 'Send a list of records'],
+    ].map(([records, status, message]) => ({ records, status, message })),
+  )('refuses with "$message"', async ({ records, status, message }) => {
+    const ada = await signIn(await serve());
+    const answer = await ada.call('POST', '/sync', { userId: ada.userId, records });
+    expect([answer.statusCode, answer.json()]).toEqual([status, { message }]);
+  });
+
+  it('slows one account down and leaves the others alone', async () => {
+    const server = await serveHosted();
+    const [ada, bob] = [await signIn(server), await signIn(server, 'bob@example.com')];
+    for (let turn = 0; turn < REQUESTS_PER_MINUTE; turn++) await ada.pull();
+    const refused = await ada.call('GET', '/sync');
+    expect([refused.statusCode, refused.json().message]).toEqual([
+      429,
+      expect.stringMatching(/^Too many requests/),
+    ]);
+    expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0);
+    expect((await bob.call('GET', '/sync')).statusCode).toBe(200);
+  });
+});
+
+it('logs requests and failures without tokens, addresses, codes or training data', async () => {
+  const lines = [];
+  const server = await serveHosted({
+    log: { level: 'info', stream: { write: (line) => lines.push(JSON.parse(line)) } },
+  });
+  const ada = await signIn(server);
+  const push = { userId: ada.userId, records: [aWorkout('a', { name: 'Secret squats' })] };
+  server.pushListeners.push(() => Promise.reject(new Error('Cannot store\n"Secret squats"')));
+  const failure = await ada.call('POST', '/sync', push);
+  await ada.call('GET', `/nowhere/${ada.token}`);
+  await ada.call('GET', `/%E0/${ada.token}`);
+
+  expect(failure.json()).toEqual({ message: 'The server failed. Try again' });
+  expect(lines).toContainEqual(expect.objectContaining({ route: '/sync', status: 500 }));
+  const log = JSON.stringify(lines.map(({ time, pid, ...line }) => line));
+  expect(log).toContain('app.test.ts');
+  for (const secret of [ada.token, 'ada@', ...server.codes.values(), 'Secret', '127.0.0.1']) {
+    expect(log).not.toContain(secret);
+  }
+});
+
+it('is healthy only while its database answers', async () => {
+  const { app, db } = await serve();
+  expect((await app.inject('/health')).json()).toEqual({ status: 'ok' });
+  await db.destroy();
+  expect((await app.inject('/health')).statusCode).toBe(500);
+});
+
+it('serves the catalogues to read, not to write', async () => {
+  const server = await serve();
+  const { exercises } = (await server.app.inject('/catalog/exercises')).json();
+  expect(exercises).toContainEqual(expect.objectContaining({ id: 'back-squat' }));
+  expect((await post(server, '/catalog/exercises', {})).statusCode).toBe(404);
+});
+
+describe('the web app', () => {
+  const BUNDLE = `entry-${'0f'.repeat(16)}.js`;
+
+  async function get(url, headers = {}) {
+    const folder = tempFolder();
+    writeFileSync(join(folder, 'index.html'), '<title>App</title>');
+    writeFileSync(join(folder, BUNDLE), 'run();'.repeat(1000));
+    return (await serve({ webRoot: folder })).app.inject({ url, headers });
+  }
+
+  it.each(['/', '/lift/back-squat'])(
+    'opens at %s, never stale and never in a frame',
+    async (url) => {
+      const { body, headers } = await get(url, { accept: 'text/html' });
+      expect([body, headers['cache-control']]).toEqual(['<title>App</title>', 'no-cache']);
+      expect(headers['content-security-policy']).toMatch(
+        /script-src 'self';.*frame-ancestors 'none'/,
+      );
+    },
+  );
+
+  it('sends a bundle compressed, to be kept', async () => {
+    const { headers } = await get(`/${BUNDLE}`, { 'accept-encoding': 'br, gzip' });
+    expect(headers['content-encoding']).toBe('gzip');
+    expect(headers['cache-control']).toContain('immutable');
+  });
+
+  it('does not pass the page off as a missing script', async () => {
+    expect((await get('/gone.js')).statusCode).toBe(404);
+  });
+});

@@ -1,0 +1,149 @@
+import { MINUTE_MS } from '@tracker/domain/calendar';
+import { expect, it } from 'vitest';
+import { onEachDatabase } from '../../test/databases';
+import { deviceOf, NOW, post, serve, serveHosted, signIn } from '../../test/harness';
+import { CODE_MINUTES, MAX_ATTEMPTS } from './codes';
+import { QUOTAS } from './quotas';
+
+const email = 'ada@example.com';
+
+const ask = (server, address = email, more = {}) =>
+  post(server, '/auth/email', { email: address }, more);
+const verify = async (server, code, address = email) =>
+  (await post(server, '/auth/verify', { email: address, code })).statusCode;
+const times = (count, call) =>
+  Promise.all(Array.from({ length: count }, (_, index) => call(index)));
+
+onEachDatabase((newDatabase) => {
+  async function withCodeSent() {
+    const server = await serveHosted({ database: await newDatabase() });
+    await ask(server);
+    return { server, code: server.codes.get(email) };
+  }
+
+  it('takes a code once, even when it is sent several times together', async () => {
+    const { server, code } = await withCodeSent();
+    expect((await times(4, () => verify(server, code))).sort()).toEqual([200, 400, 400, 400]);
+  });
+
+  it("refuses the local code, another address's code and a replaced code", async () => {
+    const { server, code } = await withCodeSent();
+    expect(await verify(server, '000000')).toBe(400);
+    expect(await verify(server, code, 'bob@example.com')).toBe(400);
+    await ask(server);
+    expect(await verify(server, code)).toBe(400);
+    expect(await verify(server, server.codes.get(email))).toBe(200);
+  });
+
+  it('lets a code expire', async () => {
+    const { server, code } = await withCodeSent();
+    server.clock.set(NOW + CODE_MINUTES * MINUTE_MS);
+    expect(await verify(server, code)).toBe(400);
+  });
+
+  it.each([
+    [MAX_ATTEMPTS - 1, 200],
+    [MAX_ATTEMPTS, 400],
+  ])('answers the right code after %i wrong ones with %i', async (wrong, status) => {
+    const { server, code } = await withCodeSent();
+    await times(wrong, () => verify(server, '000000'));
+    expect(await verify(server, code)).toBe(status);
+  });
+
+  it('counts the codes for an address across servers, and sends again after the wait', async () => {
+    const database = await newDatabase();
+    const servers = [await serveHosted({ database }), await serveHosted({ database })];
+    const { max, windowMs } = QUOTAS.codesPerAddress;
+    for (let turn = 0; turn < max; turn++) {
+      expect((await ask(servers[turn % 2])).statusCode).toBe(204);
+    }
+    const refused = await ask(servers[1]);
+    expect([refused.statusCode, refused.headers['retry-after']]).toEqual([429, '900']);
+    expect(refused.json()).toEqual({ message: 'Too many tries. Try again in 15 min' });
+
+    servers[1].clock.set(NOW + windowMs);
+    expect((await ask(servers[1])).statusCode).toBe(204);
+  });
+
+  it('opens one account for an address, whatever its case and spaces', async () => {
+    const server = await serve({ database: await newDatabase() });
+    const devices = await Promise.all([signIn(server), signIn(server, ' Ada@Example.COM ')]);
+    expect(devices[0].userId).toBe(devices[1].userId);
+    expect(devices[0].token).not.toBe(devices[1].token);
+  });
+
+  it('stores neither tokens nor codes', async () => {
+    const server = await serveHosted({ database: await newDatabase() });
+    const { token } = await signIn(server);
+    await ask(server);
+    const hashesIn = (table) => server.db.selectFrom(table).select('hash').execute();
+    const stored = [...(await hashesIn('tokens')), ...(await hashesIn('sign_in_codes'))];
+    expect(stored).toEqual(Array(2).fill({ hash: expect.stringMatching(/^[0-9a-f]{64}$/) }));
+    expect(JSON.stringify(stored)).not.toContain(token);
+  });
+
+  it('does not let a token from the local code open a hosted server', async () => {
+    const database = await newDatabase();
+    const trial = await signIn(await serve({ database }));
+    const onHosted = deviceOf(await serveHosted({ database }), trial);
+    expect((await onHosted.call('GET', '/sync')).statusCode).toBe(401);
+  });
+});
+
+it('takes only 000000 in local mode, and says what is wrong with an address', async () => {
+  const server = await serve();
+  expect(await verify(server, '123456')).toBe(400);
+  expect((await ask(server, 'ada@example.com\r\nBcc: bob@example.com')).json()).toEqual({
+    message: 'Enter an email address',
+  });
+});
+
+it('caps the codes for an address in a day', async () => {
+  const server = await serveHosted();
+  const statuses = [];
+  for (let turn = 0; turn <= QUOTAS.dailyCodesPerAddress.max; turn++) {
+    server.clock.set(NOW + turn * QUOTAS.codesPerAddress.windowMs);
+    statuses.push((await ask(server)).statusCode);
+  }
+  expect(statuses.indexOf(429)).toBe(QUOTAS.dailyCodesPerAddress.max);
+});
+
+it('caps the guesses from one network', async () => {
+  const server = await serveHosted();
+  await times(QUOTAS.guessesPerNetwork.max, (index) =>
+    verify(server, '123456', `${index}${email}`),
+  );
+  expect(await verify(server, '123456')).toBe(429);
+});
+
+const forwardedFor = (chain) => ({ headers: { 'x-forwarded-for': chain } });
+
+// These addresses are only labels on injected requests.
+it.each([
+  ['ignores X-Forwarded-For by default', undefined, (n) => forwardedFor(`192.0.2.${n}`), 1],
+  [
+    'tells callers apart behind a trusted proxy',
+    'loopback',
+    (n) => forwardedFor(`192.0.2.${n}`),
+    0,
+  ],
+  [
+    "believes only the proxy's own entry",
+    'loopback',
+    (n) => forwardedFor(`192.0.2.${n}, 198.51.100.1`),
+    1,
+  ],
+  ['counts an IPv6 /64 as one', undefined, (n) => ({ remoteAddress: `2001:db8::${n}` }), 1],
+  [
+    'tells mapped IPv4 addresses apart',
+    undefined,
+    (n) => ({ remoteAddress: `::ffff:192.0.2.${n}` }),
+    0,
+  ],
+])('%s', async (_, trustProxy, from, refusals) => {
+  const server = await serveHosted({ trustProxy });
+  const answers = await times(QUOTAS.codesPerNetwork.max + 1, (n) =>
+    ask(server, `${n}${email}`, from(n)),
+  );
+  expect(answers.filter(({ statusCode }) => statusCode === 429)).toHaveLength(refusals);
+});
