@@ -1,9 +1,8 @@
 import { dayNumber, type LocalDate } from '../calendar';
-import { maxBy } from '../collections';
 import type { Performance } from '../logbook/logbook';
 import type { Level } from '../schema/athlete';
-import { daysBefore, type Lift } from './forecast-days';
-import { strengthOn, trendOf } from './trend';
+import { daysBefore, fellShort, type Lift, type LiftDay } from './forecast-days';
+import { strengthOn, trendThrough } from './trend';
 
 export interface PlateauQuery extends Lift {
   /** Only earlier days are read. */
@@ -21,19 +20,59 @@ export interface Plateau {
   sessions: number;
 }
 
+const WEEKS_WITHOUT_BEST: Record<Level, number> = { intermediate: 6, advanced: 10 };
+const MIN_SESSIONS = 6;
+const DAYS_READ = 52;
+const LONGEST_GAP_DAYS = 14;
+const LATEST_DAYS = 3;
+/** A smaller difference is a conversion or a trade of weight for reps, and no gain. */
+const GAIN = 1.005;
+
+/** The last day that beat all before it, and the highest strength of all. */
+function standingBest(days: readonly LiftDay[], lift: Lift) {
+  let [place, strength] = [0, 0];
+  days.forEach((day, index) => {
+    const own = strengthOn(day, lift);
+    if (own > strength * GAIN) place = index;
+    strength = Math.max(strength, own);
+  });
+  return { place, strength };
+}
+
+function isRegular(days: readonly LiftDay[], firstDay: number, today: number) {
+  const marks = [firstDay, ...days.map(({ day }) => day), today];
+  return marks.every((day, index) => day - (marks[index - 1] ?? day) <= LONGEST_GAP_DAYS);
+}
+
+/** Whoever has just climbed back to their best without a miss is more likely to pass it than stuck. */
+function isBackAtBest(days: readonly LiftDay[], best: number, lift: Lift) {
+  const isAtBest = (day: LiftDay) => strengthOn(day, lift) * GAIN >= best;
+  return (
+    !days.every(isAtBest) &&
+    days.slice(-LATEST_DAYS).some((day) => isAtBest(day) && !day.sets.some(fellShort))
+  );
+}
+
+/** No best for weeks, in spite of regular training, and no sign that one is coming. */
 export function plateauOf(
   history: readonly Performance[],
   query: PlateauQuery,
 ): Plateau | undefined {
-  const days = daysBefore(history, query.date, 60);
-  const best = maxBy(days, (day) => strengthOn(day, query));
-  if (!best) return undefined;
-  const sessions = days.length - 1 - days.indexOf(best);
-  const weeks = Math.floor((dayNumber(query.date) - best.day) / 7);
-  if (sessions < 6 || weeks < (query.level === 'advanced' ? 10 : 6)) return undefined;
-  if (trendOf(history, { first: best.date, last: query.date }, query)?.direction === 'rising')
+  const today = dayNumber(query.date);
+  const firstDay = today - 7 * WEEKS_WITHOUT_BEST[query.level];
+  const days = daysBefore(history, query.date, DAYS_READ);
+  const recent = days.filter(({ day }) => day >= firstDay);
+  if (!isRegular(recent, firstDay, today)) return undefined;
+
+  const { place, strength } = standingBest(days, query);
+  const best = days[place];
+  const sessions = days.length - 1 - place;
+  if (!best || best.day > firstDay || sessions < MIN_SESSIONS) return undefined;
+
+  const trend = trendThrough(recent, query);
+  if (!trend || trend.direction === 'rising' || isBackAtBest(recent, strength, query))
     return undefined;
-  return { since: best.date, weeks, sessions };
+  return { since: best.date, weeks: Math.floor((today - best.day) / 7), sessions };
 }
 
 export const isPlateau = (history: readonly Performance[], query: PlateauQuery) =>

@@ -1,5 +1,6 @@
 import { sum } from '../arithmetic';
 import { addDays, daysBetween, type DateRange } from '../calendar';
+import { estimatedOneRepMax } from '../history/one-rep-max';
 import type { Performance } from '../logbook/logbook';
 import { daysBefore, loadOf, type Lift, type LiftDay } from './forecast-days';
 
@@ -9,45 +10,63 @@ export interface Trend {
   direction: 'rising' | 'falling' | 'unclear';
   /** From the first day trained to the last: 0.03 is 3% stronger. */
   change: number;
-  /** Half the width of the change's 90% interval. */
+  /** Half the width of the change's 95% interval. */
   margin: number;
   days: number;
 }
 
 const MIN_DAYS = 4;
+/** Plates and whole reps can make a few days line up better than strength is ever known. */
 const LEAST_NOISE = 0.005;
 
-export const strengthOn = ({ sets }: LiftDay, lift: Lift) =>
-  Math.max(
-    0,
-    ...sets.map((set) => (set.reps ? loadOf(set.weightKg, lift) * (1 + set.reps / 30) : 0)),
-  );
+/** The day's best estimated 1RM, of the whole load that was moved. */
+export function strengthOn({ sets }: LiftDay, lift: Lift) {
+  let best = 0;
+  for (const { weightKg, reps } of sets) {
+    if (reps) best = Math.max(best, estimatedOneRepMax({ weightKg: loadOf(weightKg, lift), reps }));
+  }
+  return best;
+}
 
-export function trendOf(
-  history: readonly Performance[],
-  range: DateRange,
-  lift: Lift,
-): Trend | undefined {
-  const points = daysBefore(
-    history,
-    addDays(range.last, 1),
-    daysBetween(range.first, range.last) + 1,
-  )
-    .filter(({ date }) => date >= range.first)
-    .map((day) => ({ x: day.day, y: Math.log(strengthOn(day, lift)) }))
-    .filter(({ y }) => y > -Infinity);
-  const n = points.length;
-  if (n < MIN_DAYS) return undefined;
-  const xs = points.map(({ x }) => x);
-  const [mx, my] = [sum(xs) / n, sum(points.map(({ y }) => y)) / n];
-  const sxx = sum(xs.map((x) => (x - mx) ** 2));
-  const slope = sum(points.map(({ x, y }) => (x - mx) * (y - my))) / sxx;
-  const noise = Math.sqrt(
-    sum(points.map(({ x, y }) => (y - my - slope * (x - mx)) ** 2)) / (n - 2),
-  );
-  const span = Math.max(...xs) - Math.min(...xs);
+/** Student's t for a 95% interval, to within 2%. */
+const criticalValue = (freedom: number) => 1.96 + 2.37 / freedom + 4.4 / freedom ** 2;
+
+function centred(values: readonly number[]) {
+  const middle = sum(values) / values.length;
+  return values.map((value) => value - middle);
+}
+
+const dot = (a: readonly number[], b: readonly number[]) =>
+  sum(a.map((value, index) => value * (b[index] ?? 0)));
+
+/** The trend through some days, with the athlete's own scatter around the line as its noise. */
+export function trendThrough(days: readonly LiftDay[], lift: Lift): Trend | undefined {
+  const points = days
+    .map((day) => ({ day: day.day, strength: strengthOn(day, lift) }))
+    .filter(({ strength }) => strength > 0);
+  if (points.length < MIN_DAYS) return undefined;
+
+  const times = centred(points.map(({ day }) => day));
+  const levels = centred(points.map(({ strength }) => Math.log(strength)));
+  const slope = dot(times, levels) / dot(times, times);
+  const freedom = points.length - 2;
+  const variance = (dot(levels, levels) - slope * dot(times, levels)) / freedom;
+  const slopeError = Math.sqrt(Math.max(variance, LEAST_NOISE ** 2) / dot(times, times));
+
+  const span = Math.max(...times) - Math.min(...times);
   const change = Math.expm1(slope * span);
-  const margin = ((1.645 + 2.4 / (n - 2)) * Math.max(noise, LEAST_NOISE) * span) / Math.sqrt(sxx);
+  // Scaled from log units, so that the change exceeds the margin exactly when the slope does.
+  const scale = slope === 0 ? span : change / slope;
+  const margin = criticalValue(freedom) * slopeError * scale;
   const direction = Math.abs(change) <= margin ? 'unclear' : change > 0 ? 'rising' : 'falling';
-  return { direction, change, margin, days: n };
+  return { direction, change, margin, days: points.length };
+}
+
+/** Nothing with fewer than four full days in the range. */
+export function trendOf(history: readonly Performance[], { first, last }: DateRange, lift: Lift) {
+  const days = daysBefore(history, addDays(last, 1), daysBetween(first, last) + 1);
+  return trendThrough(
+    days.filter(({ date }) => date >= first),
+    lift,
+  );
 }
