@@ -4,10 +4,30 @@ import type {
   PullResponse,
   PushRequest,
   PushResponse,
+  PushResult,
+  SyncRecord,
 } from '@tracker/domain/schema/sync';
+import { z } from 'zod';
 import type { Environment } from './environment';
 
 const TIMEOUT_MS = 30_000;
+
+/** The server has checked the records, and a page holds thousands. */
+const list = <Item>() => z.custom<Item[]>(Array.isArray);
+
+const credentials: z.ZodType<Credentials> = z.object({ token: z.string(), userId: z.string() });
+const pullResponse: z.ZodType<PullResponse> = z.object({
+  epoch: z.string(),
+  serverTime: z.number(),
+  records: list<SyncRecord>(),
+  cursor: z.string(),
+  remaining: z.number(),
+});
+const pushResponse: z.ZodType<PushResponse> = z.object({
+  epoch: z.string(),
+  serverTime: z.number(),
+  results: list<PushResult>(),
+});
 
 /** No answer came, or none from the app's server. */
 export class Unreachable extends Error {}
@@ -47,13 +67,13 @@ async function exchange({ apiUrl, fetch }: Connection, call: Call, signal: Abort
   return { status: response.status, body: (text ? JSON.parse(text) : {}) as unknown };
 }
 
-async function send<Answer>(connection: Connection, call: Call) {
+async function send(connection: Connection, call: Call) {
   const controller = new AbortController();
   const cancelTimeout = connection.clock.after(TIMEOUT_MS, () => controller.abort());
   const { status, body } = await exchange(connection, call, controller.signal)
     .catch(() => Promise.reject(new Unreachable('Offline')))
     .finally(cancelTimeout);
-  if (status < 300) return body as Answer;
+  if (status < 300) return body;
   const { message = `The server answered ${status}` } = body as Partial<ErrorResponse>;
   throw new Refused(status, message);
 }
@@ -63,7 +83,9 @@ export const createApi = (connection: Connection) => ({
     send(connection, { method: 'POST', path: '/auth/email', body: { email } }),
 
   verify: (email: string, code: string) =>
-    send<Credentials>(connection, { method: 'POST', path: '/auth/verify', body: { email, code } }),
+    send(connection, { method: 'POST', path: '/auth/verify', body: { email, code } }).then(
+      (answer) => credentials.parse(answer),
+    ),
 
   signOut: (token: string) => send(connection, { method: 'POST', path: '/auth/sign-out', token }),
 
@@ -73,14 +95,16 @@ export const createApi = (connection: Connection) => ({
     send(connection, { method: 'POST', path: `/reports/${encodeURIComponent(id)}/retry`, token }),
 
   pull: (token: string, cursor: string) =>
-    send<PullResponse>(connection, {
+    send(connection, {
       method: 'GET',
       path: `/sync?since=${encodeURIComponent(cursor)}`,
       token,
-    }),
+    }).then((answer) => pullResponse.parse(answer)),
 
   push: (token: string, body: PushRequest) =>
-    send<PushResponse>(connection, { method: 'POST', path: '/sync', token, body }),
+    send(connection, { method: 'POST', path: '/sync', token, body }).then((answer) =>
+      pushResponse.parse(answer),
+    ),
 });
 
 export type Api = ReturnType<typeof createApi>;

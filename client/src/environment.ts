@@ -21,7 +21,12 @@ export interface Clock {
 
 export type Fetch = (
   url: string,
-  request: { method: string; headers: Record<string, string>; body?: string; signal: AbortSignal },
+  request: {
+    method: 'GET' | 'POST' | 'DELETE';
+    headers: Record<string, string>;
+    body?: string;
+    signal: AbortSignal;
+  },
 ) => Promise<{ status: number; text(): Promise<string> }>;
 
 /** Everything that the client needs from the platform. */

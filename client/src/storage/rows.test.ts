@@ -1,0 +1,26 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { fromRows, toRows } from './rows';
+
+const key = fc.constantFrom('a', 'b', 'c', '0', '__proto__');
+const value = fc.oneof(fc.constantFrom(undefined, null, 0, 1, 'x'), fc.jsonValue({ maxDepth: 2 }));
+const record = fc
+  .tuple(fc.constantFrom('a', 'b'), fc.array(fc.tuple(key, value), { maxLength: 2 }))
+  .map(([id, fields]) =>
+    Object.fromEntries([['type', 'set'], ['id', id], ...fields, ['updatedAt', 1]]),
+  );
+
+it('gives back any records as the same JSON text, by which ties are broken', () => {
+  fc.assert(
+    fc.property(fc.array(record, { minLength: 8 }), (records) => {
+      const read = fromRows(JSON.parse(JSON.stringify(toRows(records))));
+      expect(JSON.stringify(read)).toBe(JSON.stringify(records));
+    }),
+    { numRuns: 2_000 },
+  );
+});
+
+it('stores only what differs from the record before', () => {
+  const first = { type: 'weighIn', id: '2027-01-04', weightKg: 80, updatedAt: 1 };
+  expect(toRows([first, { ...first, id: '2027-01-05' }])).toEqual([[first], { id: '2027-01-05' }]);
+});
