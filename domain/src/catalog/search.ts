@@ -34,20 +34,26 @@ function fitOf(exercise: Exercise, typed: readonly string[][]) {
   return isAmong(name) ? 2 : isAmong(all) ? 1 : 0;
 }
 
-/** Favourites first, then the closest names, then what the athlete has trained before. */
-export function searchExercises(logbook: Logbook, { text, muscle, equipment }: ExerciseQuery) {
+/**
+ * Favourites first, then the closest names, then what the athlete has trained before. Until
+ * something is typed, `suggested` exercises lead in their own order.
+ */
+export function searchExercises(
+  logbook: Logbook,
+  { text, muscle, equipment }: ExerciseQuery,
+  suggested: readonly Exercise[] = [],
+) {
   const typed = bothSpellings(text);
-  const found = allExercises(logbook).filter(
-    (exercise) =>
-      exercise.muscle === (muscle ?? exercise.muscle) &&
-      exercise.equipment === (equipment ?? exercise.equipment) &&
-      fitOf(exercise, typed) > 0,
-  );
-  return rankBy(
-    found,
+  const ranked = rankBy(
+    allExercises(logbook).filter((exercise) => fitOf(exercise, typed) > 0),
     (exercise) =>
       10 * Number(isFavorite(logbook, exercise.id)) +
       2 * fitOf(exercise, typed) +
       Number(logbook.history.byExercise.has(exercise.id)),
+  );
+  return [...new Set(text.trim() ? ranked : [...suggested, ...ranked])].filter(
+    (exercise) =>
+      exercise.muscle === (muscle ?? exercise.muscle) &&
+      exercise.equipment === (equipment ?? exercise.equipment),
   );
 }

@@ -54,10 +54,3 @@ export function deleteWorkout(logbook: Logbook, id: string, date: LocalDate): Ch
   if (!scheduleOn(logbook, date).includes(id)) return removals;
   return [...removals, replanWeek(logbook, date, (before) => (before === id ? null : before))];
 }
-
-/** `ids` with one of them moved by `places`, as the Move up and Move down commands do. */
-export function moved(ids: readonly string[], id: string, places: number) {
-  const others = ids.filter((other) => other !== id);
-  others.splice(Math.max(0, ids.indexOf(id) + places), 0, id);
-  return others;
-}

@@ -12,7 +12,7 @@ import {
   setSuperset,
   swapPlannedExercise,
 } from './edit-exercises';
-import { addWorkout, assignDay, deleteWorkout, moved } from './edit-workouts';
+import { addWorkout, assignDay, deleteWorkout } from './edit-workouts';
 import { setOwnStep } from './exercise-settings';
 import { bodyForm, customExerciseForm, targetsForm } from './forms';
 import { isMainLift, weeklySetsByMuscle } from './volume';
@@ -68,7 +68,7 @@ describe('a workout', () => {
   });
 
   test('is reordered without writing any weight', () => {
-    const changes = orderExercises(logbook, 'a', moved([squat.id, curl.id, row.id], row.id, -1));
+    const changes = orderExercises(logbook, 'a', [squat.id, row.id, curl.id]);
     expect(changes.map(({ type }) => type)).toEqual(['order']);
     expect(plannedExercisesOf(after(changes), 'a')).toEqual([squat, row, curl]);
   });

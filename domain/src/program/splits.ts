@@ -93,11 +93,11 @@ const SIX_DAYS = [
 
 /** By training days a week. Each trains every large muscle twice, and never on two days running. */
 export const SPLITS = [
-  { days: 2, summary: 'Full body, twice', workouts: TWO_DAYS },
-  { days: 3, summary: 'Full body, three times', workouts: THREE_DAYS },
-  { days: 4, summary: 'Upper and lower body, twice each', workouts: FOUR_DAYS },
-  { days: 5, summary: 'Upper, lower, legs, push and pull', workouts: FIVE_DAYS },
-  { days: 6, summary: 'Push, pull and legs, twice each', workouts: SIX_DAYS },
+  { days: 2, workouts: TWO_DAYS },
+  { days: 3, workouts: THREE_DAYS },
+  { days: 4, workouts: FOUR_DAYS },
+  { days: 5, workouts: FIVE_DAYS },
+  { days: 6, workouts: SIX_DAYS },
 ];
 
 export const splitFor = (daysPerWeek: number): readonly WorkoutTemplate[] =>

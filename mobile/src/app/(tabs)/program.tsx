@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function ProgramRoute() {
-  return <Screen title="Program" />;
-}
+export { ProgramScreen as default } from '@/screens/program/program-screen';

@@ -1,0 +1,1 @@
+export { WorkoutEditorScreen as default } from '@/screens/workout-editor/workout-editor-screen';

@@ -1,0 +1,32 @@
+import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@tracker/domain/catalog/labels';
+import { isFavorite } from '@tracker/domain/catalog/lookup';
+import { setFavorite } from '@tracker/domain/program/exercise-settings';
+import type { Exercise } from '@tracker/domain/schema/exercise';
+import { IconButton } from '@/components/button';
+import { Row } from '@/components/row';
+import { useCommit } from '@/state/commit';
+import { useLogbookSelector } from '@/state/logbook';
+
+export function ExerciseRow({ exercise, onPress }: { exercise: Exercise; onPress: () => void }) {
+  const commit = useCommit();
+  const { id, name, muscle, equipment } = exercise;
+  const favorite = useLogbookSelector((logbook) => isFavorite(logbook, id));
+  return (
+    <Row
+      testID="exercise"
+      title={name}
+      subtitle={`${MUSCLE_LABELS[muscle]}, ${EQUIPMENT_LABELS[equipment]}`}
+      onPress={onPress}
+      trailing={
+        <IconButton
+          role="checkbox"
+          aria-checked={favorite}
+          label={`Favourite ${name}`}
+          icon={favorite ? 'heart' : 'heart-outline'}
+          tone={favorite ? 'text' : 'caption'}
+          onPress={() => commit(setFavorite(id, !favorite))}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,127 @@
+import type { trainingForm } from '@tracker/domain/program/forms';
+import { FACILITY_LABELS, GOAL_LABELS, LEVEL_LABELS } from '@tracker/domain/program/labels';
+import { SPLITS } from '@tracker/domain/program/splits';
+import {
+  FACILITIES,
+  GOALS,
+  LEVELS,
+  type Facility,
+  type Goal,
+} from '@tracker/domain/schema/athlete';
+import { useController, type Control } from 'react-hook-form';
+import type { z } from 'zod';
+import { Field } from '@/components/field';
+import { FormChips } from '@/components/form';
+import { Icon } from '@/components/icon';
+import { optionsOf } from '@/components/options';
+import { Row } from '@/components/row';
+import { Surface } from '@/components/surface';
+
+type Training = z.infer<typeof trainingForm>;
+
+export interface TrainingFieldsProps {
+  control: Control<Training, unknown, Training>;
+}
+
+const GOAL_FACTS: Record<Goal, string> = {
+  strength: 'Heavy sets and long rests',
+  hypertrophy: 'More sets and reps, for muscle',
+  fatLoss: 'Shorter sessions that keep strength',
+};
+
+const FACILITY_FACTS: Record<Facility, string> = {
+  gym: 'Barbells, dumbbells and machines',
+  dumbbells: 'With a bench',
+  bodyweight: 'With a bar to hang from',
+};
+
+interface ChoiceRowProps {
+  role: 'radio' | 'checkbox';
+  title: string;
+  subtitle: string;
+  checked: boolean;
+  onPress: () => void;
+}
+
+function ChoiceRow({ checked, ...row }: ChoiceRowProps) {
+  const [on, off] =
+    row.role === 'radio'
+      ? (['checkmark-circle', 'ellipse-outline'] as const)
+      : (['checkbox', 'square-outline'] as const);
+  return (
+    <Row
+      {...row}
+      aria-checked={checked}
+      accessory={<Icon name={checked ? on : off} size={24} tone={checked ? 'text' : 'caption'} />}
+    />
+  );
+}
+
+function GoalField({ control }: TrainingFieldsProps) {
+  const { field, fieldState } = useController({ control, name: 'goal' });
+  return (
+    <Field label="Goal" error={fieldState.error?.message}>
+      <Surface role="radiogroup" aria-label="Goal">
+        {GOALS.map((goal) => (
+          <ChoiceRow
+            key={goal}
+            role="radio"
+            title={GOAL_LABELS[goal]}
+            subtitle={GOAL_FACTS[goal]}
+            checked={field.value === goal}
+            onPress={() => field.onChange(goal)}
+          />
+        ))}
+      </Surface>
+    </Field>
+  );
+}
+
+function EquipmentField({ control }: TrainingFieldsProps) {
+  const { field, fieldState } = useController({ control, name: 'equipment' });
+  const toggle = (toggled: Facility) =>
+    field.onChange(FACILITIES.filter((each) => field.value.includes(each) !== (each === toggled)));
+  return (
+    <Field label="Equipment" error={fieldState.error?.message}>
+      <Surface role="group" aria-label="Equipment">
+        {FACILITIES.map((facility) => (
+          <ChoiceRow
+            key={facility}
+            role="checkbox"
+            title={FACILITY_LABELS[facility]}
+            subtitle={FACILITY_FACTS[facility]}
+            checked={field.value.includes(facility)}
+            onPress={() => toggle(facility)}
+          />
+        ))}
+      </Surface>
+    </Field>
+  );
+}
+
+export function TrainingFields({ control }: TrainingFieldsProps) {
+  return (
+    <>
+      <GoalField control={control} />
+      <FormChips
+        control={control}
+        name="level"
+        label="Level"
+        options={optionsOf(LEVELS, LEVEL_LABELS)}
+      />
+      <EquipmentField control={control} />
+    </>
+  );
+}
+
+const DAY_OPTIONS = SPLITS.map(({ days }) => ({
+  value: days,
+  label: String(days),
+  spoken: `${days} days`,
+}));
+
+export function DaysField({ control }: TrainingFieldsProps) {
+  return (
+    <FormChips control={control} name="daysPerWeek" label="Days a week" options={DAY_OPTIONS} />
+  );
+}

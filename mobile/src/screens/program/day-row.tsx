@@ -1,0 +1,20 @@
+import { Row } from '@/components/row';
+import { Span } from '@/components/text';
+
+interface DayRowProps {
+  day: string;
+  workoutName: string | undefined;
+  onPress?: () => void;
+}
+
+export function DayRow({ day, workoutName, onPress }: DayRowProps) {
+  return (
+    <Row
+      title={day}
+      tone={workoutName ? 'text' : 'caption'}
+      value={workoutName ?? <Span tone="caption">Rest</Span>}
+      aria-label={`${day}, ${workoutName ?? 'Rest'}`}
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,34 @@
+import { trainingForm } from '@tracker/domain/program/forms';
+import { generateProgram } from '@tracker/domain/program/generate';
+import type { Profile } from '@tracker/domain/schema/athlete';
+import { Button } from '@/components/button';
+import { useZodForm } from '@/components/form';
+import { Sheet } from '@/components/sheet';
+import { now } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { newId } from '@/state/ids';
+import { useReadLogbook } from '@/state/logbook';
+import { DaysField, TrainingFields } from '../onboarding/training-fields';
+
+export function RebuildSheet({ profile, onClose }: { profile: Profile; onClose: () => void }) {
+  const commit = useCommit();
+  const readLogbook = useReadLogbook();
+  const form = useZodForm(trainingForm, profile);
+  const rebuild = form.handleSubmit((choices) => {
+    onClose();
+    commit(generateProgram(readLogbook(), { ...profile, ...choices }, now().date, newId()), {
+      undo: 'Program rebuilt',
+    });
+  });
+  return (
+    <Sheet
+      title="Rebuild program"
+      fact="Replaces every workout. History stays."
+      onClose={onClose}
+      footer={<Button label="Rebuild" onPress={rebuild} />}
+    >
+      <DaysField control={form.control} />
+      <TrainingFields control={form.control} />
+    </Sheet>
+  );
+}

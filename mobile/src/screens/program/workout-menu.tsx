@@ -1,0 +1,45 @@
+import { deleteWorkout, renameWorkout } from '@tracker/domain/program/edit-workouts';
+import type { Workout } from '@tracker/domain/schema/plan';
+import { useState } from 'react';
+import { MenuButton, type MenuAction } from '@/components/menu';
+import { now } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useReadLogbook } from '@/state/logbook';
+import { NameSheet } from './name-sheet';
+
+interface WorkoutMenuProps {
+  workout: Workout;
+  moves?: MenuAction[];
+  onDelete?: () => void;
+}
+
+export function WorkoutMenu({ workout, moves = [], onDelete }: WorkoutMenuProps) {
+  const commit = useCommit();
+  const readLogbook = useReadLogbook();
+  const [isRenaming, setRenaming] = useState(false);
+  const remove = () => {
+    onDelete?.();
+    commit(deleteWorkout(readLogbook(), workout.id, now().date), {
+      undo: `${workout.name} deleted`,
+    });
+  };
+  return (
+    <>
+      <MenuButton
+        title={workout.name}
+        actions={[
+          { label: 'Rename', icon: 'pencil-outline', onPress: () => setRenaming(true) },
+          ...moves,
+          { label: 'Delete', icon: 'trash-outline', destructive: true, onPress: remove },
+        ]}
+      />
+      {isRenaming && (
+        <NameSheet
+          name={workout.name}
+          onSave={(name) => commit(renameWorkout(workout, name))}
+          onClose={() => setRenaming(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,76 @@
+import { exerciseOf, isFavorite } from '@tracker/domain/catalog/lookup';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { isLinkedToNext } from '@tracker/domain/logbook/plan';
+import { unitOf } from '@tracker/domain/logbook/settings';
+import { removePlannedExercise, setSuperset } from '@tracker/domain/program/edit-exercises';
+import { setFavorite } from '@tracker/domain/program/exercise-settings';
+import type { Unit } from '@tracker/domain/schema/athlete';
+import type { Loading } from '@tracker/domain/schema/exercise';
+import type { PlannedExercise } from '@tracker/domain/schema/plan';
+import { formatLoad, formatScheme } from '@tracker/domain/wording/loads';
+import { Icon } from '@/components/icon';
+import { MenuButton, type MenuAction } from '@/components/menu';
+import { Row } from '@/components/row';
+import { useCommit } from '@/state/commit';
+
+interface PlannedRowProps {
+  logbook: Logbook;
+  planned: PlannedExercise;
+  next: PlannedExercise | undefined;
+  moves: MenuAction[];
+  onEdit: () => void;
+  onSwap: () => void;
+}
+
+/** `3 × 5 at 100 kg`, `4 × 3 at about 140 kg, then 90%`, or `3 × 12` without a load. */
+function wordTargets(planned: PlannedExercise, unit: Unit, loading: Loading) {
+  const { weightKg, estimated, backoffPercent } = planned;
+  if (weightKg === 0 && loading !== 'external') return formatScheme(planned);
+  const load = `${estimated ? 'about ' : ''}${formatLoad(weightKg, unit, loading)}`;
+  return `${formatScheme(planned)} at ${load}${backoffPercent ? `, then ${backoffPercent}%` : ''}`;
+}
+
+export function PlannedRow({ logbook, planned, next, moves, onEdit, onSwap }: PlannedRowProps) {
+  const commit = useCommit();
+  const { id, name, loading } = exerciseOf(logbook, planned.exerciseId);
+  const favorite = isFavorite(logbook, id);
+  const nextName = next && exerciseOf(logbook, next.exerciseId).name;
+  const isLinked = next !== undefined && isLinkedToNext(logbook, planned.workoutId, planned.id);
+  const lines = [
+    wordTargets(planned, unitOf(logbook), loading),
+    `Rest ${planned.restSec} s`,
+    ...(isLinked ? [`Superset with ${nextName}`] : []),
+  ];
+  const actions: MenuAction[] = [
+    {
+      label: favorite ? 'Remove from favourites' : 'Add to favourites',
+      icon: favorite ? 'heart' : 'heart-outline',
+      onPress: () => commit(setFavorite(id, !favorite)),
+    },
+    { label: 'Swap exercise', icon: 'swap-horizontal', onPress: onSwap },
+    {
+      label: isLinked ? 'End superset' : 'Superset with next',
+      subtitle: nextName,
+      icon: isLinked ? 'unlink' : 'link',
+      disabled: !next,
+      onPress: () => commit(setSuperset(logbook, planned, !isLinked)),
+    },
+    ...moves,
+    {
+      label: 'Remove',
+      icon: 'trash-outline',
+      destructive: true,
+      onPress: () => commit(removePlannedExercise(logbook, planned), { undo: `${name} removed` }),
+    },
+  ];
+  return (
+    <Row
+      testID="planned-exercise"
+      title={name}
+      subtitle={lines.join('\n')}
+      accessory={favorite && <Icon name="heart" size={16} label="Favourite" />}
+      onPress={onEdit}
+      trailing={<MenuButton title={name} actions={actions} />}
+    />
+  );
+}

@@ -1,0 +1,97 @@
+import { WEIGHT_LABELS } from '@tracker/domain/catalog/labels';
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import { defaultStep } from '@tracker/domain/loads/loadable';
+import { fromKg } from '@tracker/domain/loads/units';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { ownStepKgOf, rackOf, unitOf } from '@tracker/domain/logbook/settings';
+import { editPlannedExercise } from '@tracker/domain/program/edit-exercises';
+import { setOwnStep } from '@tracker/domain/program/exercise-settings';
+import { targetsForm } from '@tracker/domain/program/forms';
+import type { PlannedExercise } from '@tracker/domain/schema/plan';
+import { StyleSheet } from 'react-native';
+import { FormField, useZodForm } from '@/components/form';
+import { FormSheet } from '@/components/form-sheet';
+import { Section } from '@/components/section';
+import { Inline } from '@/components/stack';
+import { useCommit } from '@/state/commit';
+
+interface TargetsSheetProps {
+  logbook: Logbook;
+  planned: PlannedExercise;
+  onClose: () => void;
+}
+
+const textOf = (value: number | undefined) => value?.toString() ?? '';
+
+export function TargetsSheet({ logbook, planned, onClose }: TargetsSheetProps) {
+  const commit = useCommit();
+  const unit = unitOf(logbook);
+  const exercise = exerciseOf(logbook, planned.exerciseId);
+  const ownStepKg = ownStepKgOf(logbook, exercise.id);
+  const form = useZodForm(targetsForm(unit), {
+    sets: textOf(planned.sets),
+    reps: textOf(planned.reps),
+    weightKg: textOf(fromKg(planned.weightKg, unit)),
+    restSec: textOf(planned.restSec),
+    minReps: textOf(planned.minReps),
+    backoffPercent: textOf(planned.backoffPercent),
+    stepKg: textOf(ownStepKg && fromKg(ownStepKg, unit)),
+  });
+  const save = form.handleSubmit(({ stepKg, ...targets }) => {
+    const changes = [
+      ...editPlannedExercise(planned, targets),
+      ...setOwnStep(logbook, exercise.id, stepKg),
+    ];
+    if (commit(changes)) onClose();
+  });
+
+  const field = { control: form.control, selectTextOnFocus: true, inputMode: 'numeric' } as const;
+  const half = { ...field, style: styles.half };
+  return (
+    <FormSheet
+      title={exercise.name}
+      submitLabel="Save"
+      isDirty={form.formState.isDirty}
+      onSubmit={save}
+      onClose={onClose}
+    >
+      <Inline gap="md" style={styles.pair}>
+        <FormField {...half} name="sets" label="Sets" />
+        <FormField {...half} name="reps" label="Reps" />
+      </Inline>
+      <Inline gap="md" style={styles.pair}>
+        <FormField
+          {...half}
+          name="weightKg"
+          label={WEIGHT_LABELS[exercise.loading]}
+          suffix={unit}
+          inputMode="decimal"
+          hint={planned.estimated ? 'Estimated' : undefined}
+        />
+        <FormField {...half} name="restSec" label="Rest" suffix="s" />
+      </Inline>
+      <Section title="Optional">
+        <Inline gap="md" style={styles.pair}>
+          <FormField {...half} name="minReps" label="Range from" hint="Fewer reps are a miss" />
+          <FormField
+            {...half}
+            name="backoffPercent"
+            label="Back-off"
+            suffix="%"
+            hint="Of the first set"
+          />
+        </Inline>
+      </Section>
+      <FormField
+        {...field}
+        name="stepKg"
+        label="Own step"
+        suffix={unit}
+        inputMode="decimal"
+        hint={`Usually ${defaultStep(exercise, rackOf(logbook))} ${unit}. With 0 it progresses by reps.`}
+      />
+    </FormSheet>
+  );
+}
+
+const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' }, half: { flex: 1 } });
