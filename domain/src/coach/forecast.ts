@@ -32,7 +32,10 @@ const RANGE_SHARE = 0.8;
 /** Beyond this share of a load, that load tells nothing. */
 const REACH = 0.5;
 
-function topSetsOf({ day, sets }: LiftDay, lift: Lift): TopSets {
+/** A heavy single added after the planned sets is not what the next session will repeat. */
+function topSetsOf({ day, sets: lifted }: LiftDay, lift: Lift): TopSets {
+  const work = lifted.filter(({ kind }) => kind === 'work');
+  const sets = work.length ? work : lifted;
   const { weightKg } = maxBy(sets, (set) => loadOf(set.weightKg, lift)) as SetLog;
   const [first, ...later] = sets.filter((set) => isSameWeight(set.weightKg, weightKg));
   return { day, load: loadOf(weightKg, lift), first: first as SetLog, later };
@@ -54,7 +57,7 @@ export function oddsOf(
 
   const attempt = { load, daysOff: dayNumber(query.date) - last.day };
   const voted = oddsByVote(tops, attempt, model);
-  const { floor, ceiling } = limitsAfter(last, attempt, model);
+  const { floor, ceiling } = limitsAfter(tops, attempt, model);
   const chanceOf = (reps: number, aim: number) =>
     reps <= 0 ? 1 : Math.min(ceiling(reps), Math.max(voted(reps), reps <= aim ? floor(reps) : 0));
   return { chanceOf, lastReps: last.first.reps };
