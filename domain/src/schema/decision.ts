@@ -1,5 +1,48 @@
 import { z } from 'zod';
-import { childId, instant, localDate } from './fields';
+import { childId, id, instant, localDate, targetReps } from './fields';
+import { prescription } from './plan';
+
+/** Offers that leave the plan alone, and run and end by their own terms. */
+export const INTERVENTIONS = ['moreSets', 'rebuild', 'extraVolume', 'variation'] as const;
+
+const LIFT_OFFER_KINDS = [
+  'increase',
+  'moreReps',
+  'nearestLoadable',
+  'twoSteps',
+  'stay',
+  'buildReps',
+  'harder',
+  'calibrate',
+  'stepBack',
+  'addSets',
+  'moreRest',
+  ...INTERVENTIONS,
+] as const;
+
+const source = z.object({ type: z.enum(['session', 'report']), id });
+
+/** It holds targets and not steps, so that applying it twice is applying it once. */
+const liftOffer = z.object({
+  kind: z.enum(LIFT_OFFER_KINDS),
+  source,
+  plannedId: id,
+  exerciseId: id,
+  /** The plan entry that it was made for. */
+  before: prescription,
+  /** The plan entry once it is accepted. */
+  plan: prescription,
+  /** The next session's targets once it is accepted. */
+  next: prescription,
+  /** The exercise that takes over: for good if harder, for a time if a variation. */
+  otherExerciseId: id.optional(),
+  /** The reps to work up to at the same load. */
+  aimReps: targetReps.optional(),
+});
+
+const deloadOffer = z.object({ kind: z.literal('deload'), source });
+
+export const offer = z.discriminatedUnion('kind', [liftOffer, deloadOffer]);
 
 /** The athlete's answer to an offer. Its id is `planned exercise/session or report`. */
 export const decision = z.object({
@@ -7,6 +50,15 @@ export const decision = z.object({
   id: childId,
   date: localDate,
   decidedAt: instant,
+  answer: z.enum(['accepted', 'declined']),
+  offer,
+  /** The plan's weight was an estimate, which Undo makes it again. */
+  wasEstimated: z.boolean().optional(),
 });
 
+export type InterventionKind = (typeof INTERVENTIONS)[number];
+export type LiftOffer = z.infer<typeof liftOffer>;
+export type DeloadOffer = z.infer<typeof deloadOffer>;
+export type Offer = z.infer<typeof offer>;
 export type Decision = z.infer<typeof decision>;
+export type LiftDecision = Decision & { offer: LiftOffer };

@@ -1,0 +1,102 @@
+import { lastOf } from '../collections';
+import { isHarderLoad } from '../history/bests';
+import { isSameWeight } from '../loads/units';
+import { MAX_REPS } from '../schema/fields';
+import type { Prescription } from '../schema/plan';
+import { percentHarder, repsAt } from './difficulty';
+import type { Proposal } from './offers';
+import { isTypical, type Outing } from './outing';
+import type { Outlook } from './outlook';
+import type { PlannedLift } from './planned-lift';
+import { floorOf, withReps } from './prescription';
+import { loadableStep, steppedWeight } from './progression';
+
+/** A session that earned a step, and what that step would be. */
+export interface Success {
+  lift: PlannedLift;
+  outing: Outing;
+  /** The plan at the weight just lifted. */
+  current: Prescription;
+  suggested: Prescription;
+  /** The suggestion at a weight that can be loaded. */
+  step: Prescription;
+  outlook?: Outlook;
+}
+
+const LOW_CHANCE = 0.35;
+const BIG_STEP_PERCENT = 5;
+const MOST_AT_ONCE_PERCENT = 10;
+const PLENTY_TO_SPARE = 4;
+const OUTGROWN = { sets: 3, reps: 15, pullUpReps: 12, sessions: 2, restartShare: 0.5 };
+
+const weakestReps = ({ sets }: Outing) => Math.min(...sets.map(({ reps }) => reps));
+
+/** The reps that every set had in it, done or left. */
+const repsInHand = (outing: Outing) => weakestReps(outing) + (lastOf(outing.sets)?.repsLeft ?? 0);
+
+export function harderVariation({ lift, outing, current }: Success): Proposal | undefined {
+  const { harderId, pattern } = lift.gear.exercise;
+  if (harderId === undefined || current.weightKg > 0) return undefined;
+  const reps = pattern === 'verticalPull' ? OUTGROWN.pullUpReps : OUTGROWN.reps;
+  const easy = lift.outings
+    .filter(isTypical)
+    .slice(-OUTGROWN.sessions)
+    .filter((each) => each.sets.length >= OUTGROWN.sets && weakestReps(each) >= reps);
+  if (easy.length < OUTGROWN.sessions) return undefined;
+  const plan = withReps(current, Math.round(weakestReps(outing) * OUTGROWN.restartShare));
+  return {
+    terms: { kind: 'harder', plan, otherExerciseId: harderId },
+    reason: { kind: 'outgrown', sets: OUTGROWN.sets, reps },
+  };
+}
+
+export function twoSteps({ lift: { gear }, outing, current, step }: Success): Proposal | undefined {
+  const spare = repsInHand(outing) - current.reps;
+  if (spare < PLENTY_TO_SPARE || isSameWeight(step.weightKg, current.weightKg)) return undefined;
+  const weightKg = loadableStep(step.weightKg, steppedWeight(step.weightKg, gear), gear);
+  if (weightKg === undefined) return undefined;
+  if (Math.round(percentHarder(current.weightKg, weightKg, gear)) > MOST_AT_ONCE_PERCENT)
+    return undefined;
+  return {
+    terms: { kind: 'twoSteps', plan: { ...current, weightKg } },
+    reason: { kind: 'repsToSpare', reps: spare },
+  };
+}
+
+/** The reps at the current weight that are worth the target reps at the next. */
+export const repsWorthTheStep = ({ lift, current, step }: Success) =>
+  Math.round(repsAt({ ...step, reps: floorOf(step) }, current.weightKg, lift.gear));
+
+export function buildReps(success: Success): Proposal | undefined {
+  const { lift, outing, current, step } = success;
+  const percent = percentHarder(current.weightKg, step.weightKg, lift.gear);
+  const aimReps = repsWorthTheStep(success);
+  if (Math.round(percent * 10) <= BIG_STEP_PERCENT * 10) return undefined;
+  if (aimReps <= repsInHand(outing) || aimReps > MAX_REPS) return undefined;
+  return {
+    terms: { kind: 'buildReps', plan: current, aimReps },
+    reason: { kind: 'bigStep', weightKg: step.weightKg, percent: Math.round(percent) },
+  };
+}
+
+export function stay({ outing, current, step, outlook }: Success): Proposal | undefined {
+  if (!outlook || outlook.chance >= LOW_CHANCE) return undefined;
+  return {
+    terms: { kind: 'stay', plan: current, aimReps: Math.min(MAX_REPS, weakestReps(outing) + 1) },
+    reason: {
+      kind: 'lowChance',
+      chance: outlook.chance,
+      reps: floorOf(step),
+      weightKg: step.weightKg,
+    },
+  };
+}
+
+export function nearestLoadable({ lift, current, suggested, step }: Success): Proposal | undefined {
+  if (isSameWeight(suggested.weightKg, step.weightKg)) return undefined;
+  if (!isHarderLoad(step.weightKg, current.weightKg, lift.gear.loading)) return undefined;
+  return {
+    terms: { kind: 'nearestLoadable', plan: step },
+    reason: { kind: 'notLoadable', weightKg: suggested.weightKg },
+  };
+}

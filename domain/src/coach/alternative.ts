@@ -1,0 +1,97 @@
+import { lastOf } from '../collections';
+import {
+  buildReps,
+  harderVariation,
+  nearestLoadable,
+  stay,
+  twoSteps,
+  type Success,
+} from './after-success';
+import { isAsleep } from './answers';
+import { calibrated } from './calibration';
+import { isRunning } from './courses/course';
+import { interventionOf, runningAim, runningRest } from './courses/current';
+import { proposeMoreRest } from './courses/more-rest';
+import { directionOf } from './difficulty';
+import { ladderStep } from './ladder';
+import type { Proposal } from './offers';
+import { isReduced, wasAdjusted, type Outing } from './outing';
+import type { PlannedLift } from './planned-lift';
+import { comebackOf } from './returning';
+import type { LiftStatus } from './status';
+
+// The coach's one alternative: the first rule, in order of weight, that has something to say.
+
+export interface Situation {
+  lift: PlannedLift;
+  status: LiftStatus;
+  success?: Success;
+  /** A deload comes before any one lift's troubles. */
+  isDeloadDue(): boolean;
+}
+
+type Rule = () => Proposal | undefined;
+
+const MISSES_ON_RETURN = 2;
+
+function recalibration(lift: PlannedLift, outing: Outing, success?: Success) {
+  const isStuckOnReturn = (comebackOf(lift)?.misses ?? 0) >= MISSES_ON_RETURN;
+  if (isReduced(outing) || !(wasAdjusted(outing, 'calibration') || isStuckOnReturn))
+    return undefined;
+  const proposal = calibrated(lift, outing);
+  if (!proposal || !success) return proposal;
+  // After a success it is worth a button only if it goes beyond the suggestion.
+  const direction = directionOf(success.step, proposal.terms.plan, lift.gear.loading);
+  return direction === 'up' ? proposal : undefined;
+}
+
+/** The extra sets brought a new best, so they may stay in the plan. */
+function keptSets(lift: PlannedLift, outing: Outing, success?: Success): Proposal | undefined {
+  const course = interventionOf(lift);
+  if (!course || isRunning(course) || course.exit !== 'newBest' || course.outing !== outing)
+    return undefined;
+  const { sets } = outing.target;
+  const isStepLikely = success && !buildReps(success) && !stay(success);
+  return {
+    terms: { kind: 'addSets', plan: { ...(isStepLikely ? success.step : lift.plan), sets } },
+    reason: { kind: 'newBest', sets },
+  };
+}
+
+function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
+  const outing = lastOf(lift.outings);
+  const ladder: Rule = () => {
+    // After a deload the lift gets a fresh try first.
+    const step = outing && wasAdjusted(outing, 'deload') ? undefined : ladderStep(lift, status);
+    return step && !isDeloadDue() ? step : undefined;
+  };
+  if (!outing) return [ladder];
+
+  const first: Rule[] = [
+    () => recalibration(lift, outing, success),
+    () => keptSets(lift, outing, success),
+  ];
+  if (!success) {
+    const mayRestMore = ['holding', 'plateau'].includes(status.kind) && !runningRest(lift);
+    return [...first, ladder, () => (mayRestMore ? proposeMoreRest(outing) : undefined)];
+  }
+  if (runningAim(lift) && buildReps(success)) return [() => nearestLoadable(success)];
+  return [
+    ...first,
+    () => harderVariation(success),
+    () => twoSteps(success),
+    // A step that is within reach ends a plateau more simply than the ladder would.
+    () => ((buildReps(success) ?? stay(success)) ? ladder() : undefined),
+    () => buildReps(success),
+    () => stay(success),
+    () => nearestLoadable(success),
+  ];
+}
+
+export function alternativeIn(situation: Situation) {
+  for (const rule of rulesFor(situation)) {
+    const proposal = rule();
+    if (proposal && !isAsleep(situation.lift, proposal.terms.kind)) return proposal;
+  }
+  return undefined;
+}

@@ -1,0 +1,41 @@
+import type { Logbook } from '../logbook/logbook';
+import { INTERVENTIONS, type LiftOffer, type Offer } from '../schema/decision';
+import { outingsSince, type PlannedLift } from './planned-lift';
+
+/** `optional` may be accepted, but is not pressed on the athlete. */
+export type OfferState = 'none' | 'waiting' | 'optional' | 'accepted' | 'declined' | 'void';
+
+export const isOpen = (state: OfferState) => state === 'waiting' || state === 'optional';
+
+/** A deload belongs to no planned exercise, and is filed under this instead. */
+export const DELOAD_KEY = 'deload';
+export const SLEEP_SESSIONS = 3;
+
+const LADDER: readonly string[] = [...INTERVENTIONS, 'stepBack'];
+
+const keyOf = (offer: Offer) => (offer.kind === 'deload' ? DELOAD_KEY : offer.plannedId);
+
+/** One decision answers all that a session offered for a lift, on whichever screen or device. */
+export const decisionIdOf = (offer: Offer) => `${keyOf(offer)}/${offer.source.id}`;
+
+export function decisionAt({ decisions }: Logbook, key: string, sourceId: string) {
+  const own = decisions.get(key) ?? [];
+  // From the newest, since that is nearly always the one.
+  for (let index = own.length - 1; index >= 0; index--)
+    if (own[index]?.offer.source.id === sourceId) return own[index];
+  return undefined;
+}
+
+export const decisionOn = (logbook: Logbook, offer: Offer) =>
+  decisionAt(logbook, keyOf(offer), offer.source.id);
+
+/** Declining one step of the ladder rests all of it. */
+export function isAsleep(lift: PlannedLift, kind: LiftOffer['kind']) {
+  const kinds = LADDER.includes(kind) ? LADDER : [kind];
+  return lift.decisions.some(
+    (decision) =>
+      decision.answer === 'declined' &&
+      kinds.includes(decision.offer.kind) &&
+      outingsSince(lift, decision).length < SLEEP_SESSIONS,
+  );
+}

@@ -1,0 +1,94 @@
+import { lastOf } from '../../collections';
+import { isHeavier } from '../../loads/units';
+import { scheduleOn } from '../../logbook/plan';
+import { liftedSets } from '../../logbook/sets';
+import { weeklySetsByMuscle } from '../../program/volume';
+import { MAX_SETS } from '../../schema/fields';
+import type { Prescription } from '../../schema/plan';
+import { acceptedDeloads } from '../deload';
+import { directionOf, gentlestOf, stepDown, stepToward, strengthOf } from '../difficulty';
+import { fatigueOn } from '../fatigue';
+import type { Terms } from '../offers';
+import {
+  asLifted,
+  bestStrengthOf,
+  completes,
+  isMiss,
+  isTypical,
+  wasAdjusted,
+  wasMade,
+  type Outing,
+} from '../outing';
+import { isAfterDecision, type PlannedLift } from '../planned-lift';
+import { endedBy, type CourseRules, type Run } from './course';
+
+// Step 4: more work for six weeks, to see whether it is what the lift was missing.
+
+const WEEKLY_SETS = { added: 2, most: 20 };
+export const EXTRA_VOLUME_DAYS = 42;
+const PERFORMANCES_TO_BEAT = 12;
+
+/** `start` is the load to do them at: after a stall, one that the athlete can complete. */
+export function proposeExtraVolume(lift: PlannedLift, plan: Prescription, start: Prescription) {
+  const { logbook, date, planned, gear } = lift;
+  const days = scheduleOn(logbook, date).filter((id) => id === planned.workoutId).length || 1;
+  const added = Math.ceil(WEEKLY_SETS.added / days);
+  const weekly = weeklySetsByMuscle(logbook, date).get(gear.exercise.muscle) ?? 0;
+  const sets = plan.sets + added;
+  if (weekly + added * days > WEEKLY_SETS.most || sets > MAX_SETS) return undefined;
+  return { kind: 'extraVolume', plan, next: { ...start, sets } } satisfies Terms;
+}
+
+function newBestOf({ lift, decision, offer, outings }: Run) {
+  const { gear, performances } = lift;
+  const before = performances
+    .filter(({ session }) => !isAfterDecision(session, decision))
+    .slice(-PERFORMANCES_TO_BEAT);
+  const toBeat = Math.max(0, ...before.flatMap(liftedSets).map((set) => strengthOf(set, gear)));
+  const wasStalled = directionOf(offer.plan, offer.next, gear.loading) === 'down';
+  return outings.find(
+    (outing) =>
+      wasMade(outing) &&
+      (isHeavier(bestStrengthOf(outing, gear), toBeat) ||
+        (wasStalled && completes(outing, offer.plan, gear.loading))),
+  );
+}
+
+/** Down after a miss, and up towards the plan after a load was made twice. */
+function loadAfter(outings: readonly Outing[], { plan, gear }: PlannedLift) {
+  const [previous, last] = [outings[outings.length - 2], lastOf(outings)];
+  if (!last) return undefined;
+  if (completes(last, last.plan, gear.loading)) return plan;
+  const lifted = gentlestOf(plan, asLifted(last), gear.loading);
+  if (isMiss(last)) return stepDown(lifted, gear);
+  const isSecure = previous && wasMade(last) && completes(previous, lifted, gear.loading);
+  return isSecure ? stepToward(lifted, plan, gear) : lifted;
+}
+
+/** The day on which fatigue took the sets away, after which they do not come back. */
+function fatiguedOn({ lift, decision, outings, lastDay }: Run) {
+  const deload = acceptedDeloads(lift.logbook).find((each) => each.decidedAt > decision.decidedAt);
+  const without = outings.find((each) => isTypical(each) && !wasAdjusted(each, 'extraVolume'));
+  const date = without?.date ?? deload?.date;
+  if (date !== undefined && date <= lift.date && date <= lastDay) return date;
+  const isTiredNow =
+    outings.length > 0 && lift.date <= lastDay && fatigueOn(lift.logbook, lift.date);
+  return isTiredNow ? lift.date : undefined;
+}
+
+export const extraVolume: CourseRules = {
+  days: EXTRA_VOLUME_DAYS,
+  survivesEdits: true,
+  follow(run) {
+    const { lift, offer, outings, lastDay } = run;
+    const [best, tiredOn] = [newBestOf(run), fatiguedOn(run)];
+    if (best && (tiredOn === undefined || best.date <= tiredOn)) return endedBy(best, 'newBest');
+    if (tiredOn !== undefined) return { exit: 'fatigued', on: tiredOn };
+    const added = offer.next.sets - offer.plan.sets;
+    const load = loadAfter(outings, lift) ?? gentlestOf(lift.plan, offer.next, lift.gear.loading);
+    return {
+      next: { ...load, sets: Math.min(MAX_SETS, lift.plan.sets + added) },
+      reason: { kind: 'extraVolume', sets: added, until: lastDay },
+    };
+  },
+};

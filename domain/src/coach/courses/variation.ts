@@ -1,0 +1,63 @@
+import { lastOf } from '../../collections';
+import { estimateStartWeight } from '../../program/start-weight';
+import { closeVariationOf } from '../../program/swaps';
+import type { Prescription } from '../../schema/plan';
+import { nextHarder, percentHarder, stepDown, weightForReps } from '../difficulty';
+import { gearOf, type Gear } from '../gear';
+import type { Terms } from '../offers';
+import { asLifted, isMiss, type Outing } from '../outing';
+import type { PlannedLift } from '../planned-lift';
+import { floorOf, withReps } from '../prescription';
+import { progressesByReps } from '../progression';
+import type { CourseRules } from './course';
+
+// Step 5: four weeks of something close to the lift, with the plan waiting as it was.
+
+export const VARIATION_DAYS = 28;
+const REPS_IN_HAND = 2;
+const LARGEST_STEP_PERCENT = 8;
+
+/** Low reps go higher, and high reps lower. With no load to change, the sets get shorter. */
+function otherRepRange(made: Prescription, gear: Gear): Prescription {
+  const { sets, restSec } = made;
+  const floor = floorOf(made);
+  if (made.weightKg === 0)
+    return { ...withReps(made, Math.ceil(made.reps / 2)), sets: Math.max(sets, 5) };
+  const reps = floor < 8 ? floor + 4 : Math.round(floor * 0.6);
+  const weightKg = weightForReps({ ...made, reps: floor }, reps + REPS_IN_HAND, gear);
+  return { sets, reps, weightKg, restSec };
+}
+
+/** `made` is work that the athlete can complete on the lift itself. */
+export function proposeVariation(lift: PlannedLift, plan: Prescription, made: Prescription): Terms {
+  const { logbook, gear } = lift;
+  const other = plan.weightKg > 0 ? closeVariationOf(logbook, gear.exercise) : undefined;
+  if (other?.loading !== gear.loading)
+    return { kind: 'variation', plan, next: otherRepRange(made, gear) };
+  const { weightKg } = estimateStartWeight(logbook, other, plan.reps);
+  return { kind: 'variation', plan, next: { ...plan, weightKg }, otherExerciseId: other.id };
+}
+
+/** The plan is not in play, so the load moves by itself. */
+function after(outing: Outing, gear: Gear): Prescription {
+  const lifted = asLifted(outing);
+  if (isMiss(outing)) return stepDown(lifted, gear);
+  if (outing.verdict !== 'success') return lifted;
+  const weightKg = nextHarder(lifted.weightKg, gear);
+  const isBigStep = percentHarder(lifted.weightKg, weightKg, gear) > LARGEST_STEP_PERCENT;
+  return isBigStep || progressesByReps(lifted.weightKg, gear)
+    ? withReps(lifted, lifted.reps + 1)
+    : { ...lifted, weightKg };
+}
+
+export const variation: CourseRules = {
+  days: VARIATION_DAYS,
+  follow({ lift, offer, outings, lastDay }) {
+    const gear = gearOf(lift.logbook, offer.otherExerciseId ?? offer.exerciseId, lift.date);
+    const last = lastOf(outings);
+    return {
+      next: last ? after(last, gear) : offer.next,
+      reason: { kind: 'variation', until: lastDay },
+    };
+  },
+};

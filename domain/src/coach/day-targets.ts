@@ -1,0 +1,68 @@
+import type { LocalDate } from '../calendar';
+import { compareText, lastOf } from '../collections';
+import type { Logbook } from '../logbook/logbook';
+import { plannedExercisesOf } from '../logbook/plan';
+import type { Readiness } from '../schema/session';
+import { deloadOn } from './deload';
+import { minutesFor } from './duration';
+import { exerciseTargets, type ExerciseTargets } from './exercise-targets';
+import { liftDayOf } from './lift-day';
+import { returnPath } from './path';
+import { liftOn, type PlannedLift } from './planned-lift';
+import { percentOffFor, readinessScore } from './readiness';
+import { fitInto } from './short-day';
+
+export interface DayOptions {
+  /** Off, every goal is its target. What is under way still runs to its end. */
+  coaching: boolean;
+  readiness?: Readiness;
+  lightDay?: boolean;
+  /** The time available. */
+  minutes?: number;
+}
+
+/** A reduction that spans days, and the last day of it. A return's is if every session goes well. */
+export interface Notice {
+  kind: 'deload' | 'return';
+  endsOn: LocalDate;
+}
+
+export interface DayTargets {
+  exercises: ExerciseTargets[];
+  /** Left out for lack of time. */
+  dropped: ExerciseTargets[];
+  /** The likely duration, at the athlete's own pace. */
+  minutes: number;
+  readiness?: { score: number; percentOff: number };
+  notice?: Notice;
+}
+
+function returnNotice(lifts: readonly PlannedLift[]): Notice | undefined {
+  const lastDays = lifts.flatMap((lift) => lastOf(returnPath(lift).slice(0, -1))?.date ?? []);
+  const endsOn = lastOf(lastDays.sort(compareText));
+  return endsOn === undefined ? undefined : { kind: 'return', endsOn };
+}
+
+/** What to lift in a workout on a date. Today, Fitness of the Day and Start all ask here. */
+export function dayTargets(
+  logbook: Logbook,
+  workoutId: string,
+  date: LocalDate,
+  { coaching, readiness, lightDay, minutes }: DayOptions,
+): DayTargets {
+  const deload = deloadOn(logbook, date);
+  const score = readiness && readinessScore(readiness);
+  const reductions = { isDeload: deload !== undefined, isLight: lightDay, readinessScore: score };
+  const lifts = plannedExercisesOf(logbook, workoutId).map((each) => liftOn(logbook, each, date));
+  const all = lifts.map((lift) => exerciseTargets(lift, liftDayOf(lift, reductions), coaching));
+  const { exercises, dropped } =
+    minutes === undefined ? { exercises: all, dropped: [] } : fitInto(logbook, all, minutes);
+  const work = exercises.map(({ prescription }) => prescription);
+  return {
+    exercises,
+    dropped,
+    minutes: Math.round(minutesFor(logbook.history, work)),
+    readiness: score === undefined ? undefined : { score, percentOff: percentOffFor(score) },
+    notice: deload ? { kind: 'deload', endsOn: deload.last } : returnNotice(lifts),
+  };
+}

@@ -1,0 +1,109 @@
+import { isHarderLoad, type Lifted } from '../history/bests';
+import { estimatedOneRepMax } from '../history/one-rep-max';
+import { isSameWeight } from '../loads/units';
+import type { Loading } from '../schema/exercise';
+import type { Prescription } from '../schema/plan';
+import { loadOf } from './forecast-days';
+import type { Gear } from './gear';
+import { withReps } from './prescription';
+
+// Work gets harder with more weight, with less assistance, or, where there is no load, with more
+// reps. This module knows which, so that the rules need not.
+
+export type Direction = 'up' | 'down' | 'same';
+
+const EPLEY_REPS = 30;
+
+/** The weight to write down for a load moved: the inverse of `loadOf`. */
+function weightOfLoad(loadKg: number, gear: Gear) {
+  if (gear.loading === 'external') return loadKg;
+  const added = loadKg - loadOf(0, gear);
+  return gear.loading === 'assisted' ? -added : added;
+}
+
+export const easierOf = (aKg: number, bKg: number, loading: Loading) =>
+  isHarderLoad(aKg, bKg, loading) ? bKg : aKg;
+
+export const nextHarder = (kg: number, { grid, loading }: Gear) =>
+  loading === 'assisted' ? grid.below(kg) : grid.above(kg);
+
+const nextEasier = (kg: number, { grid, loading }: Gear) =>
+  easierOf(kg, loading === 'assisted' ? grid.above(kg) : grid.below(kg), loading);
+
+/** The load decides, and at the same load the reps. */
+export function directionOf(from: Lifted, to: Lifted, loading: Loading): Direction {
+  if (!isSameWeight(from.weightKg, to.weightKg))
+    return isHarderLoad(to.weightKg, from.weightKg, loading) ? 'up' : 'down';
+  return to.reps === from.reps ? 'same' : to.reps > from.reps ? 'up' : 'down';
+}
+
+/** An estimated 1RM that counts the body where the body is lifted. */
+export const strengthOf = ({ weightKg, reps }: Lifted, gear: Gear) =>
+  reps > 0 ? estimatedOneRepMax({ weightKg: loadOf(weightKg, gear), reps }) : 0;
+
+/** The reps at `weightKg` that are as hard as `set`, unrounded. */
+export const repsAt = (set: Lifted, weightKg: number, gear: Gear) =>
+  isSameWeight(set.weightKg, weightKg)
+    ? set.reps
+    : Math.max(0, EPLEY_REPS * (strengthOf(set, gear) / loadOf(weightKg, gear) - 1));
+
+/** The loadable weight at which `reps` are no harder than `set`, or failing that the easiest. */
+export function weightForReps(set: Lifted, reps: number, gear: Gear) {
+  const loadKg = (loadOf(set.weightKg, gear) * (EPLEY_REPS + set.reps)) / (EPLEY_REPS + reps);
+  const exact = weightOfLoad(loadKg, gear);
+  const nearest = gear.grid.nearest(exact);
+  return isHarderLoad(nearest, exact, gear.loading) ? nextEasier(nearest, gear) : nearest;
+}
+
+/** How much harder `toKg` is, as a percentage of the load moved. */
+export const percentHarder = (fromKg: number, toKg: number, gear: Gear) =>
+  100 * (loadOf(toKg, gear) / loadOf(fromKg, gear) - 1);
+
+/** The nearest loadable weight to `percent` off, and never a harder one. */
+export function weightLess(kg: number, percent: number, gear: Gear) {
+  const exact = weightOfLoad(loadOf(kg, gear) * (1 - percent / 100), gear);
+  return easierOf(kg, gear.grid.nearest(exact), gear.loading);
+}
+
+/** With no load to take off, reps come off instead. */
+export function eased(prescription: Prescription, percent: number, gear: Gear): Prescription {
+  if (percent === 0) return prescription;
+  if (prescription.weightKg === 0 && gear.loading !== 'assisted')
+    return withReps(prescription, Math.round(prescription.reps * (1 - percent / 100)));
+  return { ...prescription, weightKg: weightLess(prescription.weightKg, percent, gear) };
+}
+
+/** One weight down, or a rep down where there is none. */
+export function stepDown(prescription: Prescription, gear: Gear): Prescription {
+  const weightKg = nextEasier(prescription.weightKg, gear);
+  return isSameWeight(weightKg, prescription.weightKg)
+    ? withReps(prescription, prescription.reps - 1)
+    : { ...prescription, weightKg };
+}
+
+/** Like `eased`, but on a coarse rack it still comes down. */
+export function easedByAtLeastAStep(prescription: Prescription, percent: number, gear: Gear) {
+  const easier = eased(prescription, percent, gear);
+  return directionOf(prescription, easier, gear.loading) === 'down'
+    ? easier
+    : stepDown(prescription, gear);
+}
+
+/** Up by about `stepKg` and at least one weight, never past `ceiling`. Reps follow the load. */
+export function stepToward(from: Prescription, ceiling: Lifted, gear: Gear, stepKg = 0) {
+  const { loading, grid } = gear;
+  if (!isHarderLoad(ceiling.weightKg, from.weightKg, loading))
+    return withReps({ ...from, weightKg: ceiling.weightKg }, Math.min(ceiling.reps, from.reps + 1));
+  const next = nextHarder(from.weightKg, gear);
+  const wanted = grid.nearest(from.weightKg + (loading === 'assisted' ? -stepKg : stepKg));
+  const weightKg = isHarderLoad(wanted, next, loading) ? wanted : next;
+  return { ...from, weightKg: easierOf(ceiling.weightKg, weightKg, loading) };
+}
+
+/** Reductions do not add up: the largest of each kind wins. */
+export const gentlestOf = (a: Prescription, b: Prescription, loading: Loading): Prescription => ({
+  ...(b.reps < a.reps ? b : a),
+  sets: Math.min(a.sets, b.sets),
+  weightKg: easierOf(a.weightKg, b.weightKg, loading),
+  restSec: Math.max(a.restSec, b.restSec),
+});

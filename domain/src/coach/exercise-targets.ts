@@ -1,0 +1,97 @@
+import { sum } from '../arithmetic';
+import { lastOf } from '../collections';
+import { isLinkedToNext } from '../logbook/plan';
+import { liftedSets } from '../logbook/sets';
+import type { Exercise } from '../schema/exercise';
+import type { PlannedExercise, Prescription } from '../schema/plan';
+import type { Adjustment } from '../schema/session';
+import { runningAim } from './courses/current';
+import { directionOf, type Direction } from './difficulty';
+import { goalsAfter, plainGoals, type Goals } from './goals';
+import type { LiftDay } from './lift-day';
+import { asLifted, isReduced, REDUCED_DAYS, type Outing } from './outing';
+import type { PlannedLift } from './planned-lift';
+import type { Reason } from './reason';
+import { setWeights } from './set-targets';
+
+export interface SetTarget {
+  weightKg: number;
+  /** What earns an increase. */
+  targetReps: number;
+  /** What to aim for today. */
+  goalReps: number;
+}
+
+export interface ExerciseTargets {
+  planned: PlannedExercise;
+  /** Today's, which during a variation is not the planned one. */
+  exercise: Exercise;
+  prescription: Prescription;
+  adjustments: Adjustment[];
+  sets: SetTarget[];
+  linkedToNext: boolean;
+  /** Since the last full session. */
+  change: Direction;
+  reason: Reason;
+}
+
+const EASY_DAYS: readonly Adjustment[] = [...REDUCED_DAYS, 'return', 'calibration'];
+
+const lastFullOuting = ({ outings }: PlannedLift, { gear }: LiftDay) =>
+  lastOf(
+    outings.filter(
+      (outing) => !isReduced(outing) && outing.performance.entry.exerciseId === gear.exercise.id,
+    ),
+  );
+
+function goalsOf(lift: PlannedLift, day: LiftDay, last: Outing | undefined): Goals {
+  const { prescription, adjustments, gear } = day;
+  if (!last) return plainGoals(prescription);
+  const isEasyDay = adjustments.some((adjustment) => EASY_DAYS.includes(adjustment));
+  if (adjustments.includes('return')) return plainGoals(prescription);
+  const aimReps = isEasyDay ? undefined : runningAim(lift)?.decision.offer.aimReps;
+  return goalsAfter(last, prescription, gear, aimReps);
+}
+
+/** Only the way of doing the lift changed when a set scheme did, and no arrow is due. */
+function changeSince(last: Outing | undefined, { prescription, gear }: LiftDay): Direction {
+  if (!last) return 'same';
+  const before = asLifted(last);
+  const reps = before.sets === prescription.sets ? prescription.reps : before.reps;
+  return directionOf(before, { ...prescription, reps }, gear.loading);
+}
+
+function lastTimeOf({ performances }: PlannedLift, last: Outing | undefined): Reason {
+  const performance = last?.performance ?? lastOf(performances);
+  if (!performance) return { kind: 'firstTime' };
+  return { kind: 'lastTime', sets: last?.sets ?? liftedSets(performance) };
+}
+
+export function exerciseTargets(lift: PlannedLift, day: LiftDay, coaching: boolean) {
+  const { logbook, planned } = lift;
+  const { prescription, adjustments, gear } = day;
+  const last = lastFullOuting(lift, day);
+  const goals = coaching ? goalsOf(lift, day, last) : undefined;
+  const change = changeSince(last, day);
+
+  const ownReason = (): Reason => {
+    if (goals?.gain) return { kind: 'oneMoreRep', set: goals.gain.set };
+    if (change === 'up' && last?.verdict === 'success')
+      return { kind: 'earned', total: sum(last.sets.map(({ reps }) => reps)) };
+    return lastTimeOf(lift, last);
+  };
+  return {
+    planned,
+    exercise: gear.exercise,
+    prescription,
+    adjustments,
+    sets: setWeights(prescription, gear).map((weightKg, index) => ({
+      weightKg,
+      targetReps: prescription.reps,
+      goalReps: goals?.reps[index] ?? prescription.reps,
+    })),
+    linkedToNext: isLinkedToNext(logbook, planned.workoutId, planned.id),
+    change,
+    reason: day.reason ?? ownReason(),
+  } satisfies ExerciseTargets;
+}

@@ -1,0 +1,70 @@
+import { median } from '../arithmetic';
+import { addDays, daysBetween, type LocalDate } from '../calendar';
+import { compareText } from '../collections';
+import { isHarderLoad } from '../history/bests';
+import { sessionsIn } from '../history/sessions';
+import type { Logbook } from '../logbook/logbook';
+import { isMainLift } from '../program/volume';
+import type { Exercise } from '../schema/exercise';
+import { bestStrengthOf, isMiss, isTypical, trailing, wasAdjusted, type Outing } from './outing';
+import { liftOn, type PlannedLift } from './planned-lift';
+import { LOW_READINESS, readinessScore } from './readiness';
+
+export type Fatigue =
+  | { kind: 'lifts'; exercises: Exercise[]; percentDown: number }
+  | { kind: 'readiness'; scores: number[] };
+
+const READINESS = { days: 14, lowScores: 3 };
+const LIFTS = { count: 2, percentDown: 5, running: 2, withinDays: 21 };
+const BASELINE = { most: 6, least: 3 };
+
+function lowScores(logbook: Logbook, date: LocalDate) {
+  return sessionsIn(logbook.history, { first: addDays(date, 1 - READINESS.days), last: date })
+    .flatMap(({ session }) => (session.readiness ? readinessScore(session.readiness) : []))
+    .filter((score) => score <= LOW_READINESS);
+}
+
+/** Lifting less because the plan said so, as in a rebuild, is no sign of anything. */
+const fellShort = (outing: Outing, { gear }: PlannedLift) =>
+  isMiss(outing) ||
+  outing.verdict === 'inRange' ||
+  isHarderLoad(outing.target.weightKg, outing.loadKg, gear.loading);
+
+/** How far the better of the last two sessions is under the median before them, in percent. */
+function percentDown(lift: PlannedLift) {
+  const sinceBreak = trailing(lift.outings, (outing) => !wasAdjusted(outing, 'return'));
+  const outings = sinceBreak.filter((each) => isTypical(each) && !wasAdjusted(each, 'moreSets'));
+  const recent = outings.slice(-LIFTS.running);
+  const before = outings.slice(-LIFTS.running - BASELINE.most, -LIFTS.running);
+  const isTelling = (outing: Outing) =>
+    fellShort(outing, lift) && daysBetween(outing.date, lift.date) <= LIFTS.withinDays;
+  if (before.length < BASELINE.least || !recent.every(isTelling)) return 0;
+  const strengths = (some: Outing[]) => some.map((outing) => bestStrengthOf(outing, lift.gear));
+  const usual = median(strengths(before));
+  return usual ? 100 * (1 - Math.max(...strengths(recent)) / usual) : 0;
+}
+
+function sinkingLifts(logbook: Logbook, date: LocalDate) {
+  const byExercise = new Map<Exercise, number>();
+  for (const planned of logbook.tables.plannedExercise.values()) {
+    if (!isMainLift(logbook, planned)) continue;
+    const lift = liftOn(logbook, planned, date);
+    const percent = percentDown(lift);
+    const { exercise } = lift.gear;
+    if (percent >= LIFTS.percentDown)
+      byExercise.set(exercise, Math.max(percent, byExercise.get(exercise) ?? 0));
+  }
+  return byExercise;
+}
+
+export function fatigueOn(logbook: Logbook, date: LocalDate): Fatigue | undefined {
+  const scores = lowScores(logbook, date);
+  if (scores.length >= READINESS.lowScores) return { kind: 'readiness', scores };
+  const sinking = sinkingLifts(logbook, date);
+  if (sinking.size < LIFTS.count) return undefined;
+  return {
+    kind: 'lifts',
+    exercises: [...sinking.keys()].sort((a, b) => compareText(a.id, b.id)),
+    percentDown: Math.round(Math.min(...sinking.values())),
+  };
+}

@@ -1,0 +1,65 @@
+import { clamp } from '../arithmetic';
+import { lastOf } from '../collections';
+import { isSameWeight } from '../loads/units';
+import type { Prescription } from '../schema/plan';
+import { repsAt } from './difficulty';
+import type { Gear } from './gear';
+import { repsAtLoad, type Outing } from './outing';
+import { floorOf } from './prescription';
+
+// A goal is what the athlete can honestly expect today, so that one tap logs the truth.
+
+export interface Goals {
+  reps: number[];
+  /** Where last time is beaten: in one set, counted from 1, or in all. */
+  gain?: { set?: number };
+}
+
+const each = <Item>(count: number, at: (index: number) => Item) =>
+  Array.from({ length: count }, (_, index) => at(index));
+
+/** With nothing to go by, a range starts at its bottom. */
+export const plainGoals = (today: Prescription): Goals => ({
+  reps: each(today.sets, () => floorOf(today)),
+});
+
+const metEveryGoal = ({ sets }: Outing) =>
+  sets.every(({ reps, goalReps }) => goalReps !== undefined && reps >= goalReps);
+
+/** After 5, 4, 3 comes 5, 4, 4. Someone who met every goal and is not missing gets a rep in each. */
+function oneMore(done: number[], ceiling: number, isOnARoll: boolean): Goals {
+  const weakest = Math.min(...done);
+  if (weakest >= ceiling) return { reps: done };
+  if (isOnARoll && done.length > 1 && Math.max(...done) < ceiling)
+    return { reps: done.map((reps) => reps + 1), gain: {} };
+  const place = done.indexOf(weakest);
+  return {
+    reps: done.map((reps, index) => (index === place ? reps + 1 : reps)),
+    gain: { set: place + 1 },
+  };
+}
+
+/** `aimReps` lifts the ceiling above the target, while the athlete builds reps at one load. */
+export function goalsAfter(last: Outing, today: Prescription, gear: Gear, aimReps?: number): Goals {
+  const lastReps = repsAtLoad(last, gear);
+  const repsIn = (index: number) => lastReps[index] ?? lastOf(lastReps) ?? 0;
+  const floor = floorOf(today);
+
+  if (!isSameWeight(last.loadKg, today.weightKg)) {
+    const expected = (index: number) =>
+      repsAt({ weightKg: last.loadKg, reps: repsIn(index) }, today.weightKg, gear);
+    return {
+      reps: each(today.sets, (index) => clamp(Math.floor(expected(index)), floor, today.reps)),
+    };
+  }
+
+  const ceiling = Math.max(today.reps, aimReps ?? 0);
+  // A target that was raised after a success is the goal, since that is what was accepted.
+  const least = last.verdict === 'miss' ? 0 : floor;
+  const done = each(today.sets, (index) => clamp(repsIn(index), least, ceiling));
+  const isNewScheme = last.target.reps !== today.reps;
+  const goals = isNewScheme
+    ? { reps: done }
+    : oneMore(done, ceiling, last.verdict !== 'miss' && metEveryGoal(last));
+  return { ...goals, reps: goals.reps.map((reps) => Math.max(1, reps)) };
+}

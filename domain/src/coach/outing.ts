@@ -1,0 +1,111 @@
+import { sum } from '../arithmetic';
+import type { LocalDate } from '../calendar';
+import { isHarderLoad } from '../history/bests';
+import type { Performance } from '../logbook/logbook';
+import type { Loading } from '../schema/exercise';
+import type { Prescription } from '../schema/plan';
+import type { Adjustment, SetLog } from '../schema/session';
+import { easierOf, repsAt, strengthOf } from './difficulty';
+import type { Gear } from './gear';
+import { floorOf } from './prescription';
+
+/** `inRange` is every set done within a rep range, but not all at its top. */
+export type Verdict = 'success' | 'inRange' | 'miss' | 'unfinished';
+
+/** One performance of a planned exercise, judged against that day's own targets. */
+export interface Outing {
+  performance: Performance;
+  date: LocalDate;
+  /** The plan entry as it stood. */
+  plan: Prescription;
+  target: Prescription;
+  /** The planned sets that were lifted. Warm-ups and added sets never decide. */
+  sets: readonly SetLog[];
+  /** The weight that the verdict is about. */
+  loadKg: number;
+  verdict: Verdict;
+}
+
+export const REDUCED_DAYS = ['readiness', 'deload', 'light', 'short'] as const;
+const NOT_TYPICAL: readonly Adjustment[] = [...REDUCED_DAYS, 'return', 'calibration', 'variation'];
+
+function verdictOn(sets: readonly SetLog[], target: Prescription): Verdict {
+  const floor = floorOf(target);
+  if (sets.some(({ reps }) => reps < floor)) return 'miss';
+  if (sets.length < target.sets) return 'unfinished';
+  return sets.every(({ reps }) => reps >= target.reps) ? 'success' : 'inRange';
+}
+
+export const easiestWeightOf = (sets: readonly SetLog[], loading: Loading) =>
+  sets.map(({ weightKg }) => weightKg).reduce((a, b) => easierOf(a, b, loading));
+
+/** Nothing for a performance without targets, as an imported one is, or without a planned set. */
+export function outingOf(performance: Performance, loading: Loading): Outing | undefined {
+  const { plan, target = plan } = performance.entry;
+  if (!plan || !target) return undefined;
+  const sets = performance.sets.filter((set) => set.validated && set.kind === 'work');
+  const [first] = sets;
+  if (!first) return undefined;
+  const verdict = verdictOn(sets, target);
+  // Going lighter after a miss does not change which weight was missed.
+  const isFirstSetsWeight = verdict === 'miss' || target.backoffPercent !== undefined;
+  const loadKg = isFirstSetsWeight ? first.weightKg : easiestWeightOf(sets, loading);
+  return { performance, date: performance.session.date, plan, target, sets, loadKg, verdict };
+}
+
+export const wasAdjusted = ({ performance }: Outing, ...kinds: readonly Adjustment[]) =>
+  performance.entry.adjustments?.some((adjustment) => kinds.includes(adjustment)) ?? false;
+
+export const isReduced = (outing: Outing) => wasAdjusted(outing, ...REDUCED_DAYS);
+
+/** A full day of the lift itself, which is all that its status is read from. */
+export const isTypical = (outing: Outing) => !wasAdjusted(outing, ...NOT_TYPICAL);
+
+export const isMiss = ({ verdict }: Outing) => verdict === 'miss';
+
+/** Every set was done and none missed. */
+export const wasMade = ({ verdict }: Outing) => verdict === 'success' || verdict === 'inRange';
+
+/** The day's targets at the weight that was really lifted. */
+export const asLifted = ({ target, loadKg }: Outing): Prescription => ({
+  ...target,
+  weightKg: loadKg,
+});
+
+/** The plan entry at the weight that was really lifted. */
+export const planAsLifted = ({ plan, loadKg }: Outing): Prescription => ({
+  ...plan,
+  weightKg: loadKg,
+});
+
+/** The load and the reps of `plan` were completed. */
+export const completes = (outing: Outing, plan: Prescription, loading: Loading) =>
+  wasMade(outing) &&
+  !isHarderLoad(plan.weightKg, outing.loadKg, loading) &&
+  outing.sets.every(({ reps }) => reps >= floorOf(plan));
+
+/** A set that was lightened on the day, where the plan has no back-off sets. */
+export const wasLightened = (set: SetLog, { loadKg, target }: Outing, loading: Loading) =>
+  target.backoffPercent === undefined && isHarderLoad(loadKg, set.weightKg, loading);
+
+/** Each set's reps. A lightened set counts for what it would have been at the full load. */
+export const repsAtLoad = (outing: Outing, gear: Gear) =>
+  outing.sets.map((set) =>
+    wasLightened(set, outing, gear.loading)
+      ? Math.round(repsAt(set, outing.loadKg, gear))
+      : set.reps,
+  );
+
+/** Reps past the target in one set do not make up for another's. */
+export const totalReps = (outing: Outing, gear: Gear) =>
+  sum(repsAtLoad(outing, gear).map((reps) => Math.min(reps, outing.target.reps)));
+
+export const bestStrengthOf = ({ sets }: Outing, gear: Gear) =>
+  Math.max(...sets.map((set) => strengthOf(set, gear)));
+
+/** The unbroken run at the end of `outings` that passes `test`. */
+export function trailing(outings: readonly Outing[], test: (outing: Outing) => boolean) {
+  let start = outings.length;
+  while (start > 0 && test(outings[start - 1] as Outing)) start--;
+  return outings.slice(start);
+}

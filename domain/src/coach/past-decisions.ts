@@ -1,0 +1,68 @@
+import type { LocalDate } from '../calendar';
+import { firstIndexWhere } from '../collections';
+import type { Logbook } from '../logbook/logbook';
+import type { LiftDecision } from '../schema/decision';
+import type { PlannedExercise } from '../schema/plan';
+import type { SetLog } from '../schema/session';
+import { isRunning, type Exit } from './courses/course';
+import { courseOf } from './courses/current';
+import { isMiss, isReduced, wasAdjusted } from './outing';
+import { isAfterDecision, isLiftDecision, liftOn, outingsSince } from './planned-lift';
+
+export type Outcome = 'declined' | 'untried' | 'running' | Exit;
+
+export interface PastDecision {
+  decision: LiftDecision;
+  outcome: Outcome;
+  /** The sets that settled it, and their day. */
+  sets?: readonly SetLog[];
+  on?: LocalDate;
+}
+
+const DECISIONS_SHOWN = 20;
+/** More than any course takes, and few enough that its start is still read. */
+const PERFORMANCES_AHEAD = 20;
+
+/** The lift as it stood a while after the decision, so that old ones are judged as well as new. */
+function liftLater(
+  logbook: Logbook,
+  planned: PlannedExercise,
+  made: LiftDecision,
+  today: LocalDate,
+) {
+  const { kind, exerciseId: ownId, otherExerciseId = ownId } = made.offer;
+  const performances = logbook.history.byExercise.get(otherExerciseId) ?? [];
+  const first = firstIndexWhere(performances, ({ session }) => isAfterDecision(session, made));
+  const later = performances[first + PERFORMANCES_AHEAD]?.session.date ?? today;
+  const exerciseId = kind === 'harder' ? otherExerciseId : ownId;
+  return liftOn(logbook, { ...planned, exerciseId }, later < today ? later : today);
+}
+
+function judge(
+  logbook: Logbook,
+  planned: PlannedExercise,
+  decision: LiftDecision,
+  today: LocalDate,
+): PastDecision {
+  if (decision.answer === 'declined') return { decision, outcome: 'declined' };
+  const lift = liftLater(logbook, planned, decision, today);
+  const course = courseOf(lift, decision);
+  if (isRunning(course)) return { decision, outcome: 'running' };
+  if (course) return { decision, outcome: course.exit, sets: course.outing?.sets, on: course.on };
+  const tried = outingsSince(lift, decision).find(
+    (outing) =>
+      !isReduced(outing) && outing.verdict !== 'unfinished' && !wasAdjusted(outing, 'return'),
+  );
+  if (!tried) return { decision, outcome: 'untried' };
+  const outcome = isMiss(tried) ? 'missed' : 'completed';
+  return { decision, outcome, sets: tried.sets, on: tried.date };
+}
+
+/** The latest answers for a planned exercise and what came of each, newest first. */
+export const pastDecisions = (logbook: Logbook, planned: PlannedExercise, today: LocalDate) =>
+  (logbook.decisions.get(planned.id) ?? [])
+    .slice(-DECISIONS_SHOWN)
+    .filter(isLiftDecision)
+    .filter(({ date }) => date <= today)
+    .map((decision) => judge(logbook, planned, decision, today))
+    .reverse();

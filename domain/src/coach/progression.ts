@@ -1,0 +1,103 @@
+import { clamp } from '../arithmetic';
+import { isHarderLoad } from '../history/bests';
+import { defaultStep } from '../loads/loadable';
+import { fromKg, isSameWeight, toKg } from '../loads/units';
+import { liftedSets } from '../logbook/sets';
+import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
+import type { SetLog } from '../schema/session';
+import { easierOf, nextHarder } from './difficulty';
+import type { Gear } from './gear';
+import type { Terms } from './offers';
+import { easiestWeightOf, isReduced, wasAdjusted, type Outing } from './outing';
+import { withReps } from './prescription';
+import { backoffWeight } from './set-targets';
+
+// The standard rule: every planned set at its reps earns one step. It reads a single session, so
+// nothing in the history can change what it says.
+
+const toMultiple = (amount: number, of: number) => Math.round(amount / of) * of;
+
+function nextMultiple(amount: number, step: number, sign: number) {
+  const steps = amount / step;
+  // Pounds come back from kilograms a hair off.
+  const hair = 0.01;
+  return step * (sign > 0 ? Math.floor(steps + hair) + 1 : Math.ceil(steps - hair) - 1);
+}
+
+/** One step harder than `currentKg`, worked out in the athlete's unit. */
+export function steppedWeight(currentKg: number, { exercise, rack, ownStepKg, loading }: Gear) {
+  const unit = rack.id;
+  const sign = loading === 'assisted' ? -1 : 1;
+  const amount = fromKg(currentKg, unit);
+  const step = defaultStep(exercise, rack);
+  // 100 kg reads 220.46 lb, which stands for 220.
+  const isConverted = unit === 'lb' && amount !== toMultiple(amount, 0.25);
+  const next = ownStepKg
+    ? nextMultiple(amount, fromKg(ownStepKg, unit), sign)
+    : toMultiple(amount + sign * step, isConverted ? step : 0.5);
+  return clamp(toKg(fromKg(toKg(next, unit), unit), unit), 0, MAX_WEIGHT_KG);
+}
+
+/** There is nothing to add, or nothing left to take away. */
+export function progressesByReps(weightKg: number, { exercise, ownStepKg, loading }: Gear) {
+  if (ownStepKg === 0) return true;
+  if (weightKg > 0) return false;
+  const takesNoLoad = loading === 'bodyweight' || exercise.equipment === 'band';
+  return loading === 'assisted' || (takesNoLoad && ownStepKg === undefined);
+}
+
+/** The weight that `sets` stand for, or nothing if mixing weights left them short of the plan. */
+function currentWeight(sets: readonly SetLog[], { plan }: Outing, gear: Gear) {
+  const [first, ...later] = sets;
+  if (!first) return undefined;
+  const isUnder = (kg: number, wantedKg: number) => isHarderLoad(wantedKg, kg, gear.loading);
+  if (plan.backoffPercent !== undefined) {
+    const topKg = easierOf(first.weightKg, plan.weightKg, gear.loading);
+    const leastKg = backoffWeight(topKg, plan.backoffPercent, gear);
+    return later.some(({ weightKg }) => isUnder(weightKg, leastKg)) ? undefined : first.weightKg;
+  }
+  const lightest = easiestWeightOf(sets, gear.loading);
+  const isShared = later.every(({ weightKg }) => isSameWeight(weightKg, first.weightKg));
+  return isShared || !isUnder(lightest, plan.weightKg) ? lightest : undefined;
+}
+
+/** A return plans fewer sets, so whoever adds them back has done the plan all the same. */
+const decidingSets = (outing: Outing) =>
+  wasAdjusted(outing, 'return')
+    ? liftedSets(outing.performance).slice(0, outing.plan.sets)
+    : outing.sets;
+
+/** The weight at which the plan's sets and reps were all done, if they were. */
+export function earnedWeight(outing: Outing, gear: Gear) {
+  const { plan } = outing;
+  const sets = decidingSets(outing);
+  if (isReduced(outing) || sets.length < plan.sets || sets.some(({ reps }) => reps < plan.reps))
+    return undefined;
+  if (outing.performance.entry.exerciseId !== gear.exercise.id) return undefined;
+  const weightKg = currentWeight(sets, outing, gear);
+  if (weightKg === undefined) return undefined;
+  // Below the plan's weight these climb by themselves.
+  const isClimbing = wasAdjusted(outing, 'return', 'rebuild', 'extraVolume', 'variation');
+  return isClimbing && isHarderLoad(plan.weightKg, weightKg, gear.loading) ? undefined : weightKg;
+}
+
+export function suggestionAfter(outing: Outing, gear: Gear): Terms | undefined {
+  const currentKg = earnedWeight(outing, gear);
+  if (currentKg === undefined) return undefined;
+  const plan = { ...outing.plan, weightKg: currentKg };
+  if (progressesByReps(currentKg, gear))
+    return plan.reps < MAX_REPS
+      ? { kind: 'moreReps', plan: withReps(plan, plan.reps + 1) }
+      : undefined;
+  const weightKg = steppedWeight(currentKg, gear);
+  return isSameWeight(weightKg, currentKg)
+    ? undefined
+    : { kind: 'increase', plan: { ...plan, weightKg } };
+}
+
+/** The loadable weight nearest to `wantedKg` that is still harder than `currentKg`, if any is. */
+export function loadableStep(currentKg: number, wantedKg: number, gear: Gear) {
+  return [gear.grid.nearest(wantedKg), nextHarder(currentKg, gear)].find((kg) =>
+    isHarderLoad(kg, currentKg, gear.loading),
+  );
+}

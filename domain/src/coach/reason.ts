@@ -1,0 +1,53 @@
+import type { LocalDate } from '../calendar';
+import type { Lifted } from '../history/bests';
+import type { Prescription } from '../schema/plan';
+import type { REDUCED_DAYS } from './outing';
+
+export type ReducedDay = (typeof REDUCED_DAYS)[number];
+
+/** What happened in a session. */
+type Result =
+  | { kind: 'allReps'; total: number; repsLeft?: number }
+  | { kind: 'someReps'; total: number; of: number; gain?: number }
+  | { kind: 'wentLighter'; missedKg: number }
+  | { kind: 'mixedWeights'; lightestKg: number }
+  | { kind: 'unfinished'; sets: number; of: number }
+  | { kind: 'reducedDay'; day: ReducedDay };
+
+/** Why the coach has an alternative. */
+type Argument =
+  | { kind: 'lowChance'; chance: number; reps: number; weightKg: number }
+  | { kind: 'bigStep'; weightKg: number; percent: number }
+  | { kind: 'repsToSpare'; reps: number }
+  | { kind: 'outgrown'; sets: number; reps: number }
+  | { kind: 'notLoadable'; weightKg: number }
+  | { kind: 'calibrated'; set: Lifted }
+  | { kind: 'laterSetsFailed'; restSec: number }
+  | { kind: 'stalled'; loadKg: number; misses: number; totals?: number[]; of: number }
+  | { kind: 'plateau'; weeks: number }
+  | { kind: 'stillFlat' }
+  | { kind: 'newBest'; sets: number };
+
+/** What is under way. */
+type Course =
+  | { kind: 'rebuilding'; to: Prescription }
+  | { kind: 'catchingUp'; to: Prescription }
+  | { kind: 'moreSets'; to: Prescription; successesLeft: number }
+  | { kind: 'extraVolume'; sets: number; until: LocalDate }
+  | { kind: 'variation'; until: LocalDate }
+  | { kind: 'buildingReps'; aimReps: number }
+  | { kind: 'moreRest'; restSec: number };
+
+/** Why today's targets are what they are. */
+type Guidance =
+  | { kind: 'firstTime' }
+  | { kind: 'estimate' }
+  | { kind: 'recalibrating' }
+  | { kind: 'layoff'; days: number }
+  | { kind: 'eased'; percent: number; from: Prescription }
+  | { kind: 'trimmed'; sets: number; of: number }
+  | { kind: 'earned'; total: number }
+  | { kind: 'oneMoreRep'; set?: number }
+  | { kind: 'lastTime'; sets: readonly Lifted[] };
+
+export type Reason = Result | Argument | Course | Guidance;

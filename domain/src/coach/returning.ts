@@ -1,0 +1,92 @@
+import { daysBetween, type LocalDate } from '../calendar';
+import { lastOf } from '../collections';
+import type { Prescription } from '../schema/plan';
+import { eased, gentlestOf, stepToward } from './difficulty';
+import { loadOf } from './forecast-days';
+import type { Gear } from './gear';
+import { asLifted, isMiss, isReduced, trailing, wasAdjusted, wasMade } from './outing';
+import type { PlannedLift } from './planned-lift';
+import { isSameWork } from './prescription';
+
+export interface Comeback {
+  next: Prescription;
+  /** Only before the first session back. */
+  layoffDays?: number;
+  /** So long away that the old load says little. */
+  recalibrates: boolean;
+  /** Misses in a row on the way back. */
+  misses: number;
+}
+
+export const LONGEST_HARMLESS_GAP = 14;
+const CATCH_UP_PERCENT = 5;
+const MOST_SESSIONS = 12;
+/** Other workouts may have resumed the exercise this recently while this one has not. */
+const OTHERS_READ = 3;
+
+const oneFewer = (sets: number) => Math.max(1, sets - 1);
+const two = (sets: number) => Math.min(2, sets);
+
+const RECALIBRATION = { percentOff: 40, sets: two };
+const RETURNS = [
+  { upToDays: 28, percentOff: 5, sets: oneFewer },
+  { upToDays: 56, percentOff: 15, sets: oneFewer },
+  { upToDays: 112, percentOff: 25, sets: two },
+];
+
+/** The length of the break that this planned exercise has yet to come back from. */
+export function layoffOf({ date, performances, outings }: PlannedLift) {
+  const own = lastOf(outings)?.date ?? '';
+  const since = performances
+    .slice(-OTHERS_READ)
+    .map(({ session }) => session.date)
+    .filter((other) => other > own);
+  const dates: LocalDate[] = own && since.length < OTHERS_READ ? [own, ...since] : since;
+  let later = date;
+  for (const earlier of dates.reverse()) {
+    if (daysBetween(later, date) > LONGEST_HARMLESS_GAP) return undefined;
+    const days = daysBetween(earlier, later);
+    if (days > LONGEST_HARMLESS_GAP) return days;
+    later = earlier;
+  }
+  return undefined;
+}
+
+/** What follows a completed session of a return. */
+export function caughtUp(from: Prescription, plan: Prescription, gear: Gear): Prescription {
+  const stepKg = (loadOf(plan.weightKg, gear) * CATCH_UP_PERCENT) / 100;
+  return { ...stepToward(from, plan, gear, stepKg), sets: Math.min(plan.sets, from.sets + 1) };
+}
+
+function firstSessionBack({ plan, gear, planned }: PlannedLift, layoffDays: number): Comeback {
+  const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
+  // An estimate was made knowing of the break.
+  const percentOff = planned.estimated ? 0 : terms.percentOff;
+  const next = { ...eased(plan, percentOff, gear), sets: terms.sets(plan.sets) };
+  return { next, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
+}
+
+function sessionsBack({ outings }: PlannedLift) {
+  let later: LocalDate | undefined;
+  return trailing(outings, (outing) => {
+    const isSameReturn = !later || daysBetween(outing.date, later) <= LONGEST_HARMLESS_GAP;
+    later = outing.date;
+    return isSameReturn && wasAdjusted(outing, 'return');
+  });
+}
+
+/** The way back from a break, read from the sessions since. It ends once it has reached the plan. */
+export function comebackOf(lift: PlannedLift): Comeback | undefined {
+  const layoffDays = layoffOf(lift);
+  if (layoffDays !== undefined) return firstSessionBack(lift, layoffDays);
+
+  const { plan, gear } = lift;
+  const back = sessionsBack(lift);
+  const full = back.filter((outing) => !isReduced(outing));
+  const last = lastOf(full) ?? lastOf(back);
+  if (!last || back.length >= MOST_SESSIONS) return undefined;
+  const lifted = gentlestOf(plan, { ...asLifted(last), restSec: plan.restSec }, gear.loading);
+  const next = wasMade(last) ? caughtUp(lifted, plan, gear) : lifted;
+  if (isSameWork(next, plan)) return undefined;
+  return { next, recalibrates: false, misses: trailing(full, isMiss).length };
+}

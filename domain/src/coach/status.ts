@@ -1,0 +1,93 @@
+import { sum } from '../arithmetic';
+import { addDays, daysBetween, type LocalDate } from '../calendar';
+import { lastOf } from '../collections';
+import { profileOf } from '../logbook/settings';
+import type { Prescription } from '../schema/plan';
+import { isUntested } from './calibration';
+import { isRunning } from './courses/course';
+import { interventionOf } from './courses/current';
+import { directionOf } from './difficulty';
+import { asLifted, isMiss, isTypical, wasAdjusted, wasMade } from './outing';
+import type { Outing } from './outing';
+import { outingsSince, type PlannedLift } from './planned-lift';
+import { plateauOf, type Plateau } from './plateau';
+import { isSameWork } from './prescription';
+import type { Reason } from './reason';
+import { comebackOf } from './returning';
+import { missesInARow, stallIn, type Stall } from './stall';
+
+export type LiftStatus =
+  | { kind: 'calibrating' }
+  | { kind: 'returning'; to: Prescription; layoffDays?: number }
+  /** A step of the ladder is under way. */
+  | { kind: 'rebuilding'; course: Reason }
+  | ({ kind: 'stalled' } & Stall)
+  | ({ kind: 'plateau' } & Plateau)
+  | { kind: 'progressing'; lastGain: LocalDate }
+  | { kind: 'holding'; loadKg: number; misses: number };
+
+const GAIN_IS_RECENT_DAYS = 21;
+
+function stallOf(lift: PlannedLift): Stall | undefined {
+  const course = interventionOf(lift);
+  const outings = course ? outingsSince(lift, course.decision) : lift.outings;
+  const full = outings.filter(isTypical);
+  const last = lastOf(full);
+  // Having changed the plan, the athlete is no longer stuck on it.
+  if (!last || !isSameWork(last.plan, lift.plan)) return undefined;
+  if (course && !isRunning(course) && course.exit === 'missed' && course.outing) {
+    const hasOnlyMissed = full.slice(full.indexOf(course.outing)).every(isMiss);
+    if (hasOnlyMissed) return { misses: full.filter(isMiss), last };
+  }
+  return stallIn(outings, lift.gear);
+}
+
+/** The last day on which the athlete completed more than in any recent session before it. */
+function lastGainOf({ outings, gear }: PlannedLift) {
+  let best: Outing | undefined;
+  let gainedOn: LocalDate | undefined;
+  for (const outing of outings) {
+    if (!wasMade(outing) || !isTypical(outing) || wasAdjusted(outing, 'moreSets')) continue;
+    const direction = best && directionOf(asLifted(best), asLifted(outing), gear.loading);
+    const hasMoreReps =
+      best &&
+      direction === 'same' &&
+      outing.sets.length === best.sets.length &&
+      repsDone(outing) > repsDone(best);
+    if (direction === 'up' || hasMoreReps) gainedOn = outing.date;
+    if (!best || gainedOn === outing.date) best = outing;
+  }
+  return gainedOn;
+}
+
+const repsDone = ({ sets }: Outing) => sum(sets.map(({ reps }) => reps));
+
+function plateauOn({ logbook, date, performances, gear }: PlannedLift) {
+  const { loading, bodyWeightKg } = gear;
+  const level = profileOf(logbook)?.level ?? 'intermediate';
+  return plateauOf(performances, { date: addDays(date, 1), level, loading, bodyWeightKg });
+}
+
+export function statusOf(lift: PlannedLift): LiftStatus {
+  const comeback = comebackOf(lift);
+  if (comeback) return { kind: 'returning', to: lift.plan, layoffDays: comeback.layoffDays };
+  const course = interventionOf(lift);
+  if (isRunning(course)) return { kind: 'rebuilding', course: course.reason };
+  if (isUntested(lift) || !lift.performances.length) return { kind: 'calibrating' };
+  const stall = stallOf(lift);
+  if (stall) return { kind: 'stalled', ...stall };
+
+  const lastGain = lastGainOf(lift);
+  const hasGained =
+    lastGain !== undefined && daysBetween(lastGain, lift.date) <= GAIN_IS_RECENT_DAYS;
+  const plateau = hasGained ? undefined : plateauOn(lift);
+  if (plateau) return { kind: 'plateau', ...plateau };
+
+  const misses = missesInARow(lift.outings);
+  const last = lastOf(lift.outings.filter(isTypical));
+  if (hasGained && !misses.length) return { kind: 'progressing', lastGain };
+  // A first success has nothing to beat, and has earned its step all the same.
+  if (last?.verdict === 'success' && lift.outings.filter(isTypical).length === 1)
+    return { kind: 'progressing', lastGain: last.date };
+  return { kind: 'holding', loadKg: last?.loadKg ?? lift.plan.weightKg, misses: misses.length };
+}

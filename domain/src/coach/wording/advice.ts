@@ -1,0 +1,73 @@
+import type { LiftOffer } from '../../schema/decision';
+import { formatShortDate } from '../../wording/dates';
+import { formatScheme } from '../../wording/loads';
+import { countOf } from '../../wording/numbers';
+import type { Advice } from '../advice';
+import { asLifted } from '../outing';
+import type { LiftStatus } from '../status';
+import { timeOff, wordReason } from './reasons';
+import { load, sentenceCase, work, type Voice } from './voice';
+
+/** The value that a row shows: the next load, or the scheme where it is the reps that move. */
+export function wordNext({ next, suggestion }: Advice, voice: Voice) {
+  return suggestion?.kind === 'moreReps' ? formatScheme(next) : sentenceCase(work(next, voice));
+}
+
+/** The caption under that value. */
+export function wordOutlook({ outlook, change, state, decision, suggestion, next }: Advice) {
+  const isSuggested =
+    state === 'accepted' ? decision?.offer.kind === suggestion?.kind : change !== 'same';
+  if (outlook && isSuggested) {
+    const { low, high } = outlook;
+    return `Likely ${low === high ? countOf(high, 'rep') : `${low} to ${high} reps`}`;
+  }
+  const isNewScheme = decision?.answer === 'accepted' && next.sets !== decision.offer.before.sets;
+  if (change === 'same' && !isNewScheme) return 'Stays';
+  return next.weightKg > 0 ? formatScheme(next) : 'Bodyweight';
+}
+
+const TO_REVIEW: Partial<Record<LiftOffer['kind'], string>> = {
+  calibrate: 'a correction',
+  stepBack: 'a step back',
+  addSets: 'keeping the sets',
+  moreRest: 'longer rest',
+  moreSets: 'shorter sets',
+  rebuild: 'a reset',
+  extraVolume: 'extra sets',
+  variation: 'a variation',
+};
+
+/** Today's line for an offer that has not been answered. */
+export function wordWaiting(advice: Advice, voice: Voice) {
+  const { state, suggestion, alternative, status } = advice;
+  if (state !== 'waiting') return undefined;
+  if (suggestion) return `${wordNext(advice, voice)} suggested`;
+  const review = `review ${(alternative && TO_REVIEW[alternative.kind]) ?? 'an offer'}`;
+  const isStuck = status.kind === 'stalled' || status.kind === 'plateau';
+  return sentenceCase(isStuck ? `${status.kind}, ${review}` : review);
+}
+
+export function wordStatus(status: LiftStatus, voice: Voice): string {
+  switch (status.kind) {
+    case 'calibrating':
+      return 'Finding your working weight';
+    case 'returning':
+      return status.layoffDays === undefined
+        ? `Returning, catching up to ${work(status.to, voice)}`
+        : `Returning after ${timeOff(status.layoffDays)} off`;
+    case 'rebuilding':
+      return wordReason(status.course, voice);
+    case 'stalled':
+      return `Stalled at ${work(asLifted(status.last), voice)} for ${countOf(status.misses.length, 'session')}`;
+    case 'plateau':
+      return `Plateau, no best since ${formatShortDate(status.since, voice.today)}`;
+    case 'progressing':
+      return `Progressing, last gain on ${formatShortDate(status.lastGain, voice.today)}`;
+    case 'holding': {
+      const holding = `Holding at ${load(status.loadKg, voice)}`;
+      return status.misses
+        ? `${holding} after ${countOf(status.misses, 'miss', 'misses')}`
+        : holding;
+    }
+  }
+}

@@ -1,0 +1,43 @@
+import type { LocalDate } from '../../calendar';
+import { formatDate, formatShortDate } from '../../wording/dates';
+import { formatScheme } from '../../wording/loads';
+import { listOf } from '../../wording/numbers';
+import type { DayTargets, Notice } from '../day-targets';
+import type { ExerciseTargets } from '../exercise-targets';
+import type { Fatigue } from '../fatigue';
+import { LOW_READINESS } from '../readiness';
+import { inSentence, sentenceCase } from './voice';
+
+const MOST_GOALS_LISTED = 6;
+
+/** `3 × 5`, or `8, 8, 7` where the goals differ. */
+export function wordGoals({ sets }: ExerciseTargets) {
+  const goals = sets.map(({ goalReps }) => goalReps);
+  const [minReps, reps] = [Math.min(...goals), Math.max(...goals)];
+  return minReps === reps || goals.length > MOST_GOALS_LISTED
+    ? formatScheme({ sets: goals.length, minReps, reps })
+    : goals.join(', ');
+}
+
+export function wordNotice({ kind, endsOn }: Notice, today: LocalDate) {
+  const day = `${formatDate(endsOn, 'EEE')} ${formatShortDate(endsOn, today)}`;
+  if (kind === 'deload') return endsOn === today ? 'Last day of the deload' : `Deload until ${day}`;
+  return endsOn <= today
+    ? 'Easing in after a break, today only'
+    : `Easing in after a break until ${day}`;
+}
+
+export function wordReadiness({ score, percentOff }: NonNullable<DayTargets['readiness']>) {
+  const effect =
+    percentOff === 0
+      ? 'the plan stands'
+      : `−${percentOff}% weight, ${score > LOW_READINESS ? 'one set fewer' : 'at most 2 sets, 30 s more rest'}`;
+  return `Score ${score} of 15: ${effect}`;
+}
+
+export function wordFatigue(fatigue: Fatigue) {
+  if (fatigue.kind === 'readiness')
+    return `Readiness was ${listOf(fatigue.scores.map(String))} of 15 within two weeks`;
+  const names = listOf(fatigue.exercises.map(({ name }) => inSentence(name)));
+  return sentenceCase(`${names} were ${fatigue.percentDown}% or more under usual, twice running`);
+}

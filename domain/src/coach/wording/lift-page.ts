@@ -1,0 +1,172 @@
+import type { LiftOffer } from '../../schema/decision';
+import { formatClock, formatShortDate } from '../../wording/dates';
+import { formatScheme } from '../../wording/loads';
+import { countOf, formatNumber, listOf } from '../../wording/numbers';
+import { isOpen } from '../answers';
+import type { Circumstances } from '../circumstances';
+import { EXTRA_VOLUME_DAYS } from '../courses/extra-volume';
+import { VARIATION_DAYS } from '../courses/variation';
+import type { LiftPage } from '../lift-page';
+import type { PathStep } from '../path';
+import type { Trend } from '../trend';
+import { addedSets, otherName, weeks } from './offers';
+import { wordReason } from './reasons';
+import { fullWork, percentChance, sentenceCase, work, type Voice } from './voice';
+
+export interface Explanation {
+  heading: string;
+  text: string;
+}
+
+const MOST_ROWS = 4;
+
+const sentences = (...parts: (string | false | undefined)[]) =>
+  parts.flatMap((part) => (part ? `${sentenceCase(part)}.` : [])).join(' ');
+
+/** Says only what the log shows. */
+function wordCircumstances({ rest, readiness, othersRising, othersStuck }: Circumstances) {
+  const normal = [rest === 'normal' && 'rest', readiness === 'normal' && 'readiness'].flatMap(
+    (name) => name || [],
+  );
+  const facts = [
+    normal.length > 0 && `${listOf(normal)} ${normal.length > 1 ? 'were' : 'was'} normal`,
+    rest === 'short' && 'you rested less than planned',
+    readiness === 'low' && 'readiness was low',
+    othersStuck > 0
+      ? `${countOf(othersStuck, 'other main lift is', 'other main lifts are')} stuck too`
+      : othersRising > 0 &&
+        `${countOf(othersRising, 'other main lift is', 'other main lifts are')} rising`,
+  ];
+  return listOf(facts.flatMap((fact) => fact || []));
+}
+
+function wordTrend({ direction, change, days }: Trend) {
+  const over = `over the last ${countOf(days, 'session')}`;
+  if (direction === 'unclear') return `no clear change ${over}`;
+  const percent = formatNumber(Math.abs(change) * 100);
+  return `estimated strength is ${direction === 'rising' ? 'up' : 'down'} ${percent}% ${over}`;
+}
+
+function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string] {
+  const [next, plan] = [work(offer.next, voice), work(offer.plan, voice)];
+  const scheme = formatScheme(offer.next);
+  switch (offer.kind) {
+    case 'increase':
+    case 'moreReps':
+      return ['Move up', 'completing every planned set earns one step'];
+    case 'nearestLoadable':
+      return ['Move up', `${next} is the nearest weight that you can load`];
+    case 'twoSteps':
+      return ['Take two steps', 'one step would still be easy'];
+    case 'stay':
+      return ['Stay and add a rep', `a rep more at ${next} improves the odds for the next step`];
+    case 'buildReps':
+      return [
+        'Build reps first',
+        `${offer.aimReps} reps at ${next} are worth the next weight, so your goals climb until you have them`,
+      ];
+    case 'harder':
+      return ['A harder exercise', `the plan moves on to ${otherName(offer)}, at ${scheme}`];
+    case 'calibrate':
+      return ['Correct the plan', `${next} fits what you lifted`];
+    case 'stepBack':
+      return [
+        'Hold what you have',
+        `the plan goes to ${next}, which you can complete, and moves up again when the odds are good`,
+      ];
+    case 'addSets':
+      return ['Keep the extra sets', `the plan becomes ${fullWork(offer.plan, voice)}`];
+    case 'moreRest':
+      return [
+        'Rest longer',
+        `the first set held, so rest goes to ${formatClock(offer.next.restSec)} until every set is made`,
+      ];
+    case 'moreSets':
+      return [
+        'Same load, shorter sets',
+        `you are within 2 reps, so ${scheme} gives the same work without failing. Two successes bring back ${formatScheme(offer.plan)}`,
+      ];
+    case 'rebuild':
+      return [
+        'Reset and rebuild',
+        `this lift steps back, and climbs by itself after each completed session until you make ${plan}`,
+      ];
+    case 'extraVolume':
+      return [
+        'More sets',
+        `it gets ${addedSets(offer)} more for up to ${weeks(EXTRA_VOLUME_DAYS)}. A new best lets you keep them, and fatigue takes them away`,
+      ];
+    case 'variation':
+      return [
+        'A change for a while',
+        `${weeks(VARIATION_DAYS)} of ${otherName(offer) ?? scheme}, and then one session finds your level on the plan again`,
+      ];
+  }
+}
+
+function ofStatus({ advice: { status }, trend }: LiftPage): Explanation {
+  const trendLine = trend && wordTrend(trend);
+  switch (status.kind) {
+    case 'calibrating':
+      return {
+        heading: 'First session',
+        text: sentences('your reps, and the reps you had left, set the weight from here'),
+      };
+    case 'returning':
+      return {
+        heading: 'Easing back in',
+        text: sentences(
+          'each completed session adds about 5% and a set, until you are back at your plan',
+        ),
+      };
+    case 'plateau':
+      return {
+        heading: 'Hold steady',
+        text: sentences(trendLine, 'keeping this strength counts, above all while losing fat'),
+      };
+    default:
+      return {
+        heading: 'Next',
+        text: sentences(trendLine, 'completing every planned set earns the next step'),
+      };
+  }
+}
+
+/** Why the coach offers what it offers, or else what is under way. */
+export function explain(page: LiftPage, voice: Voice): Explanation {
+  const { advice, course, circumstances } = page;
+  const { alternative, alternativeReason, suggestion, outlook, state } = advice;
+  const open = isOpen(state) ? (alternative ?? suggestion) : undefined;
+  const offer = state === 'waiting' ? open : (course?.offer ?? open);
+  if (!offer) return ofStatus(page);
+
+  const [heading, how] = ofOffer(offer, voice);
+  const why = circumstances
+    ? wordCircumstances(circumstances)
+    : offer === alternative && alternativeReason && wordReason(alternativeReason, voice);
+  const odds =
+    offer === suggestion &&
+    outlook &&
+    `your history gives the first set a ${percentChance(outlook.chance)} chance`;
+  return { heading, text: sentences(why, how, odds) };
+}
+
+/** The first steps and the last, which has the date. */
+export function wordPath({ path, advice }: LiftPage, voice: Voice) {
+  const last = path.length - 1;
+  const isRetry = path.length > 1 && advice.status.kind !== 'returning';
+  const when = ({ date, prescription }: PathStep, place: number) => {
+    if (place === 0) return 'Next session';
+    if (place < last) return 'Then';
+    const isSameLift = path[0]?.exercise === path[last]?.exercise;
+    const wasEasier = isSameLift && prescription.sets === path[0]?.prescription.sets;
+    return `${isRetry && wasEasier ? 'Retry' : 'Back'} around ${formatShortDate(date, voice.today)}`;
+  };
+  const what = ({ prescription, exercise }: PathStep) =>
+    exercise.id === advice.planned.exerciseId
+      ? sentenceCase(fullWork(prescription, voice))
+      : `${exercise.name}, ${fullWork(prescription, voice)}`;
+  return path
+    .map((step, place) => ({ when: when(step, place), what: what(step) }))
+    .filter((_, place) => place < MOST_ROWS - 1 || place === last);
+}

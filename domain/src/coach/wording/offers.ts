@@ -1,0 +1,149 @@
+import { CATALOG_BY_ID } from '../../catalog/exercises';
+import type { LiftOffer, Offer } from '../../schema/decision';
+import { formatClock } from '../../wording/dates';
+import { formatScheme, formatSets } from '../../wording/loads';
+import { countOf } from '../../wording/numbers';
+import { EXTRA_VOLUME_DAYS } from '../courses/extra-volume';
+import { VARIATION_DAYS } from '../courses/variation';
+import { DELOAD } from '../deload';
+import type { Outcome, PastDecision } from '../past-decisions';
+import { fullWork, inSentence, sentenceCase, shortWork, work, type Voice } from './voice';
+
+export const addedSets = ({ before, next }: LiftOffer) => countOf(next.sets - before.sets, 'set');
+export const weeks = (days: number) => countOf(days / 7, 'week');
+
+/** Harder exercises and variations come from the catalogue. */
+export const otherName = ({ otherExerciseId = '' }: LiftOffer) => {
+  const name = CATALOG_BY_ID.get(otherExerciseId)?.name;
+  return name && inSentence(name);
+};
+
+/** For the button that accepts it. */
+export function offerLabel(offer: Offer, voice: Voice): string {
+  switch (offer.kind) {
+    case 'increase':
+      return `Accept ${shortWork(offer.next, voice)}`;
+    case 'moreReps':
+      return `Accept ${formatScheme(offer.next)}`;
+    case 'nearestLoadable':
+      return `Take ${shortWork(offer.next, voice)}`;
+    case 'twoSteps':
+      return `Jump to ${shortWork(offer.next, voice)}`;
+    case 'stay':
+      return `Stay, aim for ${offer.aimReps}`;
+    case 'buildReps':
+      return `Build to ${offer.aimReps} reps`;
+    case 'harder':
+      return `Move to ${otherName(offer) ?? 'a harder one'}`;
+    case 'calibrate':
+      return `Set to ${shortWork(offer.next, voice)}`;
+    case 'stepBack':
+      return `Hold at ${shortWork(offer.next, voice)}`;
+    case 'addSets':
+      return offer.source.type === 'report'
+        ? `Add ${addedSets(offer)}`
+        : `${offer.next.sets} sets at ${shortWork(offer.next, voice)}`;
+    case 'moreRest':
+      return `Rest ${formatClock(offer.next.restSec)}`;
+    case 'moreSets':
+      return `Try ${formatScheme(offer.next)}`;
+    case 'rebuild':
+      return `Reset to ${shortWork(offer.next, voice)}`;
+    case 'extraVolume':
+      return `Add ${addedSets(offer)}`;
+    case 'variation':
+      return `Try ${otherName(offer) ?? formatScheme(offer.next)}`;
+    case 'deload':
+      return 'Start the deload';
+  }
+}
+
+export function declineLabel(offer: Offer, voice: Voice) {
+  if (offer.kind === 'deload') return 'Train as planned';
+  const { kind, before } = offer;
+  if (kind === 'moreRest') return `Keep ${formatClock(before.restSec)}`;
+  if (kind === 'variation' || kind === 'harder') return 'Keep this lift';
+  const isAboutSets = ['moreReps', 'moreSets', 'extraVolume', 'addSets'].includes(kind);
+  return `Keep ${isAboutSets ? formatScheme(before) : work(before, voice)}`;
+}
+
+/** For a list of offers across lifts. */
+export function offerTitle(offer: Offer, exerciseName: string): string {
+  const name = inSentence(exerciseName);
+  switch (offer.kind) {
+    case 'increase':
+    case 'nearestLoadable':
+    case 'twoSteps':
+      return `Move ${name} up`;
+    case 'moreReps':
+    case 'stay':
+      return `Add a rep to ${name}`;
+    case 'buildReps':
+      return `Build reps on ${name}`;
+    case 'harder':
+      return `Move on from ${name}`;
+    case 'calibrate':
+      return `Correct ${name}`;
+    case 'stepBack':
+      return `Hold ${name}`;
+    case 'addSets':
+    case 'extraVolume':
+      return `Add ${addedSets(offer)} of ${name}`;
+    case 'moreRest':
+      return `Rest longer on ${name}`;
+    case 'moreSets':
+      return `Split ${name} into more sets`;
+    case 'rebuild':
+      return `Reset ${name}`;
+    case 'variation':
+      return `Vary ${name}`;
+    case 'deload':
+      return `Deload for ${countOf(DELOAD.days, 'day')}`;
+  }
+}
+
+function detailOf(offer: Offer, voice: Voice): string {
+  switch (offer.kind) {
+    case 'stay':
+    case 'buildReps':
+      return offer.next.weightKg > 0
+        ? `${work(offer.next, voice)}, aiming for ${offer.aimReps} reps`
+        : `aiming for ${offer.aimReps} reps`;
+    case 'harder':
+      return `${otherName(offer)}, ${formatScheme(offer.next)}`;
+    case 'moreRest':
+      return `${formatClock(offer.next.restSec)} between sets`;
+    case 'moreSets':
+      return `${fullWork(offer.next, voice)}, twice`;
+    case 'rebuild':
+      return `${work(offer.next, voice)}, then rebuild`;
+    case 'extraVolume':
+      return `${fullWork(offer.next, voice)} for ${weeks(EXTRA_VOLUME_DAYS)}`;
+    case 'variation':
+      return `${otherName(offer) ?? fullWork(offer.next, voice)} for ${weeks(VARIATION_DAYS)}`;
+    case 'deload':
+      return `half the sets, ${DELOAD.percentOff}% lighter`;
+    default:
+      return fullWork(offer.next, voice);
+  }
+}
+
+/** What accepting it comes to. */
+export const offerDetail = (offer: Offer, voice: Voice) => sentenceCase(detailOf(offer, voice));
+
+const OUTCOMES: Record<Outcome, string> = {
+  declined: 'Declined',
+  untried: 'Not tried yet',
+  running: 'Under way',
+  completed: 'Made',
+  missed: 'Missed',
+  stalled: 'Stalled again',
+  newBest: 'New best',
+  fatigued: 'Stopped for fatigue',
+  expired: 'Ran its time',
+  layoff: 'Ended by a break',
+  planEdited: 'Ended by a plan change',
+};
+
+export const wordOutcome = ({ outcome, sets }: PastDecision, { unit, loading }: Voice) =>
+  sets ? `${OUTCOMES[outcome]}: ${formatSets(sets, unit, loading)}` : OUTCOMES[outcome];

@@ -1,0 +1,135 @@
+import { formatClock, formatShortDate } from '../../wording/dates';
+import { formatScheme, formatSet, formatSets } from '../../wording/loads';
+import { countOf } from '../../wording/numbers';
+import { directionOf } from '../difficulty';
+import type { Reason, ReducedDay } from '../reason';
+import { load, percentChance, sentenceCase, work, type Voice } from './voice';
+
+/** What fits beside a value on a phone. */
+export const LINE_LENGTH = 36;
+
+type Of<Kind> = Extract<Reason, { kind: Kind }>;
+
+const REDUCED_DAY_NAMES: Record<ReducedDay, string> = {
+  readiness: 'Adjusted day',
+  deload: 'Deload',
+  light: 'Light day',
+  short: 'Short day',
+};
+const ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Sixth'];
+
+const fitting = (full: string, short: string) => (full.length <= LINE_LENGTH ? full : short);
+
+function allReps({ total, repsLeft }: Of<'allReps'>) {
+  const reps = total === 1 ? 'The rep was made' : `All ${total} reps`;
+  if (repsLeft === undefined) return reps;
+  const left = repsLeft === 0 ? 'none' : repsLeft >= 4 ? '4 or more' : `about ${repsLeft}`;
+  return `${reps}, ${left} left`;
+}
+
+function someReps({ total, of, gain }: Of<'someReps'>) {
+  const reps = `${total} of ${of} reps`;
+  if (gain === undefined) return reps;
+  if (gain === 0) return `${reps}, as last time`;
+  const more = gain > 0;
+  return fitting(
+    `${reps}, ${Math.abs(gain)} ${more ? 'more' : 'less'} than last time`,
+    `${reps}, ${more ? 'up' : 'down'} ${Math.abs(gain)}`,
+  );
+}
+
+function stalled({ misses, totals, of, loadKg }: Of<'stalled'>, voice: Voice) {
+  const ordinal = ORDINALS[misses - 1];
+  const count = ordinal ? `${ordinal} miss` : `${misses} misses`;
+  return totals ? `${count}: ${totals.join(', ')} of ${of}` : `${count} at ${load(loadKg, voice)}`;
+}
+
+function lastTime({ sets }: Of<'lastTime'>, { unit, loading }: Voice) {
+  const all = formatSets(sets, unit, loading);
+  const hardest = sets.reduce((best, set) =>
+    directionOf(best, set, loading) === 'up' ? set : best,
+  );
+  return fitting(`Last time ${all}`, `Last top set ${formatSet(hardest, unit, loading)}`);
+}
+
+export const timeOff = (days: number) =>
+  days < 21
+    ? countOf(days, 'day')
+    : days < 120
+      ? countOf(Math.round(days / 7), 'week')
+      : countOf(Math.round(days / 30.4), 'month');
+
+/** One line of the athlete's own numbers. */
+export function wordReason(reason: Reason, voice: Voice): string {
+  switch (reason.kind) {
+    case 'allReps':
+      return allReps(reason);
+    case 'someReps':
+      return someReps(reason);
+    case 'wentLighter':
+      return `Missed at ${load(reason.missedKg, voice)}, then eased`;
+    case 'mixedWeights':
+      return `Dropped to ${load(reason.lightestKg, voice)}, under plan`;
+    case 'unfinished':
+      return `${reason.sets} of ${reason.of} sets done`;
+    case 'reducedDay':
+      return `${REDUCED_DAY_NAMES[reason.day]}, plan unchanged`;
+
+    case 'lowChance':
+      return `${percentChance(reason.chance)} chance of ${reason.reps} at ${load(reason.weightKg, voice)}`;
+    case 'bigStep':
+      return sentenceCase(`${load(reason.weightKg, voice)} is a jump of ${reason.percent}%`);
+    case 'repsToSpare':
+      return `${reason.reps} or more reps to spare`;
+    case 'outgrown':
+      return `${formatScheme(reason)} twice running`;
+    case 'notLoadable':
+      return `${load(reason.weightKg, voice)} cannot be loaded`;
+    case 'calibrated':
+      return `From your set of ${formatSet(reason.set, voice.unit, voice.loading)}`;
+    case 'laterSetsFailed':
+      return `Later sets fell short on ${formatClock(reason.restSec)} rest`;
+    case 'stalled':
+      return stalled(reason, voice);
+    case 'plateau':
+      return `No best in ${countOf(reason.weeks, 'week')}`;
+    case 'stillFlat':
+      return 'No best with the extra sets';
+    case 'newBest':
+      return `New best on ${countOf(reason.sets, 'set')}`;
+
+    case 'rebuilding':
+      return `Rebuilding to ${work(reason.to, voice)}`;
+    case 'catchingUp':
+      return `Catching up to ${work(reason.to, voice)}`;
+    case 'moreSets':
+      return `${reason.successesLeft} more like this, then ${formatScheme(reason.to)}`;
+    case 'extraVolume':
+      return `${countOf(reason.sets, 'extra set')} until ${formatShortDate(reason.until, voice.today)}`;
+    case 'variation':
+      return `Variation until ${formatShortDate(reason.until, voice.today)}`;
+    case 'buildingReps':
+      return `Building to ${countOf(reason.aimReps, 'rep')}`;
+    case 'moreRest':
+      return `Resting ${formatClock(reason.restSec)} between sets`;
+
+    case 'firstTime':
+      return 'First time';
+    case 'estimate':
+      return 'Estimate, set by the first session';
+    case 'recalibrating':
+      return 'Back after the variation';
+    case 'layoff':
+      return `Easing in after ${timeOff(reason.days)} off`;
+    case 'eased':
+      return `${reason.percent}% easier than ${work(reason.from, voice)}`;
+    case 'trimmed':
+      return `${reason.sets} of ${reason.of} sets, to save time`;
+    case 'earned':
+      return reason.total === 1 ? 'Made last time' : `All ${reason.total} reps last time`;
+    case 'oneMoreRep':
+      return `One more rep on ${reason.set === undefined ? 'every set' : `set ${reason.set}`}`;
+    case 'lastTime':
+      return lastTime(reason, voice);
+  }
+}

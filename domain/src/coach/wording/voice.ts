@@ -1,0 +1,48 @@
+import type { LocalDate } from '../../calendar';
+import { fromKg } from '../../loads/units';
+import type { Unit } from '../../schema/athlete';
+import type { Loading } from '../../schema/exercise';
+import type { Prescription } from '../../schema/plan';
+import { formatAmount, formatLoad, formatScheme } from '../../wording/loads';
+
+/** What the coach must know to speak in the athlete's own numbers. */
+export interface Voice {
+  unit: Unit;
+  loading: Loading;
+  today: LocalDate;
+}
+
+export const load = (kg: number, { unit, loading }: Voice) =>
+  kg === 0 && loading !== 'external' ? 'bodyweight' : formatLoad(kg, unit, loading);
+
+const isUnloaded = ({ weightKg }: Prescription, { unit, loading }: Voice) =>
+  fromKg(weightKg, unit) === 0 && loading !== 'assisted';
+
+/** What makes a prescription hard: `102.5 kg`, or `3 × 12` where there is no load. */
+export const work = (prescription: Prescription, voice: Voice) =>
+  isUnloaded(prescription, voice) ? formatScheme(prescription) : load(prescription.weightKg, voice);
+
+/** The same for a button, which has no room for the unit. */
+export function shortWork(prescription: Prescription, voice: Voice) {
+  const { weightKg } = prescription;
+  const isPlain = voice.loading === 'external' && weightKg > 0;
+  return isPlain ? formatAmount(weightKg, voice.unit) : work(prescription, voice);
+}
+
+/** `52.5 kg, 3 × 5`. */
+export const fullWork = (prescription: Prescription, voice: Voice) =>
+  isUnloaded(prescription, voice)
+    ? formatScheme(prescription)
+    : `${load(prescription.weightKg, voice)}, ${formatScheme(prescription)}`;
+
+export const sentenceCase = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
+
+/** A name inside a sentence. `Romanian deadlift` and `EZ-bar curl` keep their capitals. */
+export const inSentence = (name: string) =>
+  /^(Romanian|Bulgarian|Arnold|Pendlay|Smith|Nordic|Zercher|Pallof|Russian|[A-Z][A-Z-])/.test(name)
+    ? name
+    : name.charAt(0).toLowerCase() + name.slice(1);
+
+/** To the nearest 5%, and never certain either way. */
+export const percentChance = (chance: number) =>
+  `${Math.min(95, Math.max(5, Math.round(chance * 20) * 5))}%`;
