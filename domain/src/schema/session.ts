@@ -36,6 +36,8 @@ export const sessionEntry = z.object({
   key: id,
   exerciseId: id,
   plannedId: id.optional(),
+  /** The planned exercise that it replaces for the day. It decides nothing for that plan entry. */
+  standsInFor: id.optional(),
   /** The plan entry as it stood. */
   plan: prescription.optional(),
   /** The day's targets, where they differ from the plan. */
@@ -57,6 +59,7 @@ export const session = z.object({
   endedAt: instant.nullable(),
   status: z.enum(['active', 'completed', 'partial']),
   readiness: readiness.optional(),
+  lightDay: z.boolean().optional(),
   countsTowardLimit: z.boolean(),
   deviceId: id.optional(),
   importId: id.optional(),
@@ -85,6 +88,10 @@ export const setLog = z.object({
   restSec,
   validated: z.boolean(),
   validatedAt: instant.optional(),
+  skipped: z.boolean().optional(),
+  /** Its weight was chosen for it, and so does not follow the set before. */
+  ownWeight: z.boolean().optional(),
+  /** From its validation to the next one. The limit stands for that long or longer. */
   restTakenSec: restSec.optional(),
   /** Four stands for four or more. */
   repsLeft: wholeNumber(0, 4).optional(),

@@ -1,0 +1,95 @@
+import { minutesFor } from '../coach/duration';
+import type { ExerciseTargets } from '../coach/exercise-targets';
+import { fitInto } from '../coach/short-day';
+import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import type { Change } from '../schema/records';
+import type { Session, SessionEntry, SetLog } from '../schema/session';
+import { isOpen, openRowsOf } from './rows';
+import { removeSet } from './sets';
+import { entryTargets, rowsFor, withTargets } from './targets';
+
+interface Revision {
+  entry: SessionEntry;
+  rows: Change[];
+}
+
+const revised = (session: Session, revisions: readonly Revision[]): Change[] => [
+  {
+    ...session,
+    entries: session.entries.map(
+      (entry) => revisions.find((revision) => revision.entry.key === entry.key)?.entry ?? entry,
+    ),
+  },
+  ...revisions.flatMap(({ rows }) => rows),
+];
+
+const markedShort = (entry: SessionEntry): SessionEntry => ({
+  ...entry,
+  adjustments: [...new Set([...(entry.adjustments ?? []), 'short' as const])],
+});
+
+/** New weights and goals for the rows not yet lifted. Their number and their rest stay. */
+function retarget(session: Session, { entry, sets }: Performance, targets: ExerciseTargets) {
+  const { sets: count } = entry.target ?? entry.plan ?? targets.prescription;
+  const prescription = { ...targets.prescription, sets: count };
+  const fresh = withTargets(entry, { ...targets, prescription });
+  const freshRows = rowsFor(session, fresh, targets);
+  const rows = sets.flatMap((set): SetLog | [] => {
+    const { goalReps, ownWeight, ...kept } = set;
+    const row = freshRows[set.index];
+    return row && set.kind === 'work' && !set.validated
+      ? { ...kept, ...row, restSec: set.restSec }
+      : [];
+  });
+  return { entry: entry.adjustments?.includes('short') ? markedShort(fresh) : fresh, rows };
+}
+
+/** A light day leaves the plan alone: it is no miss, earns no increase and stays out of trends. */
+export function setLightDay(logbook: Logbook, logged: LoggedSession, lightDay: boolean) {
+  const session = { ...logged.session, lightDay };
+  const revisions = logged.performances.flatMap((performance) => {
+    const targets = entryTargets(logbook, session, performance.entry);
+    return targets ? retarget(session, performance, targets) : [];
+  });
+  return revised(session, revisions);
+}
+
+const workLeftIn = (performance: Performance) => {
+  const rows = openRowsOf(performance);
+  return rows[0] ? { sets: rows.length, restSec: rows[0].restSec } : undefined;
+};
+
+/** How long the open rows will take, at the athlete's own pace. */
+export const minutesLeft = ({ history }: Logbook, { performances }: LoggedSession) =>
+  minutesFor(
+    history,
+    performances.flatMap((performance) => workLeftIn(performance) ?? []),
+  );
+
+/** Skips what does not fit into `minutes` from now, keeping the main lifts. None of it is a miss. */
+export function trimToMinutes(logbook: Logbook, logged: LoggedSession, minutes: number) {
+  const { session, performances } = logged;
+  const left = performances.flatMap((performance) => {
+    const work = workLeftIn(performance);
+    const targets = work && entryTargets(logbook, session, performance.entry);
+    if (!targets) return [];
+    return {
+      performance,
+      targets: { ...targets, prescription: { ...targets.prescription, ...work } },
+    };
+  });
+  const all = left.map(({ targets }) => targets);
+  const planned = minutesFor(
+    logbook.history,
+    all.map(({ prescription }) => prescription),
+  );
+  const { exercises } = fitInto(logbook, all, minutes - (minutesLeft(logbook, logged) - planned));
+
+  const revisions = left.flatMap(({ performance: { entry, sets }, targets }): Revision | [] => {
+    const fitted = exercises.find(({ planned: { id } }) => id === targets.planned.id);
+    if (!fitted) return { entry: { ...entry, skipped: true }, rows: [] };
+    const cut = sets.filter(isOpen).slice(fitted.prescription.sets);
+    return cut.length ? { entry: markedShort(entry), rows: cut.flatMap(removeSet) } : [];
+  });
+  return revisions.length ? revised(session, revisions) : [];
+}

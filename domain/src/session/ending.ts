@@ -1,0 +1,38 @@
+import { HOUR_MS } from '../calendar';
+import type { LoggedSession } from '../logbook/logbook';
+import { allSets, wasLifted } from '../logbook/sets';
+import { removalOf, type Change } from '../schema/records';
+import { latestSetOf } from './rows';
+
+const IDLE_MS = 6 * HOUR_MS;
+
+/** Without a lifted set there is nothing to finish, and the session may be discarded. */
+export const hasLiftedSet = (logged: LoggedSession) => allSets(logged).some(wasLifted);
+
+export const lastActivityOf = (logged: LoggedSession) =>
+  latestSetOf(logged)?.validatedAt ?? logged.session.startedAt;
+
+/** Left open for so long that it was probably forgotten. */
+export const isIdle = (logged: LoggedSession, at: number) => at - lastActivityOf(logged) >= IDLE_MS;
+
+/** A forgotten session ends at its last set, so that the night does not count as training. */
+function end(logged: LoggedSession, status: 'completed' | 'partial', at: number): Change[] {
+  const lastActivity = lastActivityOf(logged);
+  const endedAt = isIdle(logged, at) ? lastActivity : Math.max(at, lastActivity);
+  return [{ ...logged.session, status, endedAt }];
+}
+
+export const finishSession = (logged: LoggedSession, at: number) =>
+  hasLiftedSet(logged) ? end(logged, 'completed', at) : [];
+
+export const abandonSession = (logged: LoggedSession, at: number) => end(logged, 'partial', at);
+
+/** Removes a session in which nothing was lifted. It does not count toward the free limit. */
+export const discardSession = (logged: LoggedSession): Change[] =>
+  hasLiftedSet(logged) ? [] : [logged.session, ...allSets(logged)].map(removalOf);
+
+/** Removes a finished session. It still counts toward the free limit. */
+export const deleteSession = (logged: LoggedSession): Change[] => [
+  { ...removalOf(logged.session), countsTowardLimit: logged.session.countsTowardLimit },
+  ...allSets(logged).map(removalOf),
+];

@@ -1,0 +1,53 @@
+import { exerciseOf } from '../catalog/lookup';
+import { plainGoals } from '../coach/goals';
+import type { Logbook, Performance } from '../logbook/logbook';
+import { prescriptionOf } from '../logbook/plan';
+import { defaultPrescription } from '../program/edit-exercises';
+import type { Change } from '../schema/records';
+import type { Session, SessionEntry } from '../schema/session';
+import { rowsFor } from './targets';
+
+/** The session with `entries` in the place of one. */
+export const replaceEntry = (session: Session, key: string, ...entries: SessionEntry[]) => ({
+  ...session,
+  entries: session.entries.flatMap((entry) => (entry.key === key ? entries : entry)),
+});
+
+export function freeKey({ entries }: Session) {
+  let place = entries.length;
+  while (entries.some(({ key }) => key === `e${place}`)) place++;
+  return `e${place}`;
+}
+
+/** What it has lifted stays. The rest is neither an increase nor a miss. */
+export const skipExercise = ({ session, entry }: Performance): Change[] => [
+  replaceEntry(session, entry.key, { ...entry, skipped: true }),
+];
+
+export function restoreExercise({ session, entry }: Performance): Change[] {
+  const { skipped, ...restored } = entry;
+  return [replaceEntry(session, entry.key, restored)];
+}
+
+/** An exercise outside the plan, at a weight from its own history or a marked estimate. */
+export function unplannedExercise(logbook: Logbook, session: Session, exerciseId: string) {
+  const start = defaultPrescription(logbook, exerciseOf(logbook, exerciseId));
+  const prescription = prescriptionOf(start);
+  const entry: SessionEntry = {
+    key: freeKey(session),
+    exerciseId,
+    target: prescription,
+    ...(start.estimated && { adjustments: ['calibration'] }),
+  };
+  const sets = plainGoals(prescription).reps.map((goalReps) => ({
+    weightKg: start.weightKg,
+    targetReps: start.reps,
+    goalReps,
+  }));
+  return { entry, rows: rowsFor(session, entry, { sets, prescription }) };
+}
+
+export function addExercise(logbook: Logbook, session: Session, exerciseId: string): Change[] {
+  const { entry, rows } = unplannedExercise(logbook, session, exerciseId);
+  return [{ ...session, entries: [...session.entries, entry] }, ...rows];
+}

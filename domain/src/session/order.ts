@@ -1,0 +1,53 @@
+import { lastOf, maxBy } from '../collections';
+import type { LoggedSession, Performance } from '../logbook/logbook';
+import type { SetLog } from '../schema/session';
+import { isOpen, latestSetOf, openRowsOf, rowsOf } from './rows';
+
+const hasWorkLeft = (performance: Performance) => openRowsOf(performance).length > 0;
+
+const roundsDone = (performance: Performance) =>
+  rowsOf(performance).filter((set) => !isOpen(set)).length;
+
+/** The exercises in order, with those of a superset together. */
+function blocksOf({ performances }: LoggedSession) {
+  const blocks: Performance[][] = [];
+  for (const performance of performances) {
+    const block = lastOf(blocks);
+    if (block && lastOf(block)?.entry.linkedToNext) block.push(performance);
+    else blocks.push([performance]);
+  }
+  return blocks;
+}
+
+const holds = (block: readonly Performance[], entryKey: string | undefined) =>
+  block.some(({ entry }) => entry.key === entryKey);
+
+/** The others in an exercise's superset. */
+export const partnersOf = (logged: LoggedSession, entryKey: string) =>
+  (blocksOf(logged).find((block) => holds(block, entryKey)) ?? []).filter(
+    ({ entry }) => entry.key !== entryKey && !entry.skipped,
+  );
+
+/**
+ * The exercise to do after the given one, by default after the latest set. In a superset that is
+ * the one furthest behind. What was passed over comes round again at the end.
+ */
+export function nextExercise(logged: LoggedSession, afterKey = latestSetOf(logged)?.entryKey) {
+  const blocks = blocksOf(logged);
+  const from = Math.max(
+    0,
+    blocks.findIndex((block) => holds(block, afterKey)),
+  );
+  const block = [...blocks.slice(from), ...blocks.slice(0, from)].find((own) =>
+    own.some(hasWorkLeft),
+  );
+  return maxBy((block ?? []).filter(hasWorkLeft), (performance) => -roundsDone(performance));
+}
+
+/** The rest that follows `set`, just validated: none inside a superset's round, or at the very end. */
+export function restSecAfter(logged: LoggedSession, set: SetLog) {
+  const next = nextExercise(logged, set.entryKey);
+  if (!next) return 0;
+  const done = partnersOf(logged, next.entry.key).find(({ entry }) => entry.key === set.entryKey);
+  return done && roundsDone(next) < roundsDone(done) ? 0 : set.restSec;
+}

@@ -1,0 +1,61 @@
+import { exerciseOf } from '../catalog/lookup';
+import { maxBy } from '../collections';
+import type { LoadGrid } from '../loads/loadable';
+import { isSameWeight } from '../loads/units';
+import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import { allSets } from '../logbook/sets';
+import { gridOf } from '../logbook/settings';
+import type { SetLog } from '../schema/session';
+
+export type SetValues = Pick<SetLog, 'weightKg' | 'reps'>;
+
+/** What has been typed into rows and not yet validated, by the row's id. */
+export type RowEdits = Readonly<Record<string, Partial<SetValues>>>;
+
+/** Still to be lifted. */
+export const isOpen = (set: SetLog) => !set.validated && !set.skipped;
+
+export const rowsOf = ({ sets }: Performance) => sets.filter(({ kind }) => kind !== 'warmup');
+
+export const openRowsOf = (performance: Performance) =>
+  performance.entry.skipped ? [] : rowsOf(performance).filter(isOpen);
+
+/** The reps aimed for today, which a missed set is measured against. */
+export const goalOf = (set: SetLog) => set.goalReps ?? set.targetReps;
+
+export const performanceOf = ({ performances }: LoggedSession, entryKey: string) =>
+  performances.find(({ entry }) => entry.key === entryKey);
+
+/** The set validated last. Of two in the same instant, the later in the workout. */
+export const latestSetOf = (logged: LoggedSession) =>
+  maxBy(
+    allSets(logged)
+      .filter(({ validated }) => validated)
+      .reverse(),
+    ({ validatedAt }) => validatedAt ?? 0,
+  );
+
+/** A change of weight carries on. A back-off set keeps its proportion to the set before. */
+function carriedWeight(set: SetLog, before: SetLog | undefined, grid: LoadGrid) {
+  if (!before || set.ownWeight) return set.weightKg;
+  const [from, to] = [before.targetWeightKg, set.targetWeightKg];
+  if (from === undefined || to === undefined || isSameWeight(from, to)) return before.weightKg;
+  if (isSameWeight(before.weightKg, from) || from === 0) return to;
+  return grid.nearest((before.weightKg * to) / from);
+}
+
+/**
+ * An exercise's rows as the athlete sees them. The carried weight is derived here and never
+ * written, so validating a set stores one row however many follow it.
+ */
+export function prefilledRows(logbook: Logbook, performance: Performance, edits: RowEdits = {}) {
+  const grid = gridOf(logbook, exerciseOf(logbook, performance.entry.exerciseId));
+  let before: SetLog | undefined;
+  return rowsOf(performance).map((set) => {
+    const row: SetLog = isOpen(set)
+      ? { ...set, weightKg: carriedWeight(set, before, grid), ...edits[set.id] }
+      : set;
+    if (!set.skipped) before = row;
+    return row;
+  });
+}

@@ -1,0 +1,58 @@
+import type { Moment } from '../calendar';
+import type { Logbook } from '../logbook/logbook';
+import { plannedExercisesOf } from '../logbook/plan';
+import type { Change } from '../schema/records';
+import type { Session } from '../schema/session';
+import { rowsFor, targetsOf, withTargets } from './targets';
+
+/** What the athlete says about the day before it begins. */
+export interface DayChoices extends Pick<Session, 'readiness' | 'lightDay'> {
+  /** The time available. */
+  minutes?: number;
+}
+
+interface Start extends DayChoices {
+  id: string;
+  deviceId: string;
+  moment: Moment;
+}
+
+/**
+ * A session with all its rows, which copy the day's targets and so outlive any edit of the plan.
+ * What did not fit the time is there too, skipped, in case the time is found.
+ */
+export function startSession(logbook: Logbook, workoutId: string, start: Start): Change[] {
+  const workout = logbook.tables.workout.get(workoutId);
+  if (!workout) return [];
+  const { moment, minutes, ...fields } = start;
+  const session: Session = {
+    type: 'session',
+    ...fields,
+    workoutId,
+    name: workout.name,
+    date: moment.date,
+    startedAt: moment.at,
+    endedAt: null,
+    status: 'active',
+    countsTowardLimit: true,
+    entries: [],
+  };
+  const { exercises, dropped } = targetsOf(logbook, session, minutes);
+  const parts = plannedExercisesOf(logbook, workoutId).flatMap(({ id: plannedId }, place) => {
+    const targets = [...exercises, ...dropped].find(({ planned }) => planned.id === plannedId);
+    if (!targets) return [];
+    const entry = withTargets(
+      {
+        key: `e${place}`,
+        exerciseId: targets.exercise.id,
+        plannedId,
+        ...(targets.linkedToNext && { linkedToNext: true }),
+        ...(dropped.includes(targets) && { skipped: true }),
+      },
+      targets,
+    );
+    return { entry, rows: rowsFor(session, entry, targets) };
+  });
+  const entries = parts.map(({ entry }) => entry);
+  return [{ ...session, entries }, ...parts.flatMap(({ rows }) => rows)];
+}

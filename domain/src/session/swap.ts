@@ -1,0 +1,53 @@
+import { applyChanges } from '../logbook/apply';
+import type { Logbook, Performance } from '../logbook/logbook';
+import { liftedSets } from '../logbook/sets';
+import { swapPlannedExercise } from '../program/edit-exercises';
+import { removalOf, type Change } from '../schema/records';
+import type { SessionEntry } from '../schema/session';
+import { freeKey, replaceEntry, unplannedExercise } from './exercises';
+import { entryTargets, rowsFor, slotOf, withTargets } from './targets';
+
+/** What would take an exercise's place: the plan's own exercise, or else a stand-in for it. */
+export function replacementFor(logbook: Logbook, performance: Performance, exerciseId: string) {
+  const { session } = performance;
+  const slot = slotOf(performance.entry);
+  const bare = { key: freeKey(session), exerciseId };
+  const isPlanned = logbook.tables.plannedExercise.get(slot ?? '')?.exerciseId === exerciseId;
+  const asPlanned = isPlanned ? [{ ...bare, plannedId: slot }] : [];
+  for (const candidate of [...asPlanned, { ...bare, standsInFor: slot }]) {
+    const targets = entryTargets(logbook, session, candidate);
+    if (!targets) continue;
+    const entry = withTargets(candidate, targets);
+    return { entry, rows: rowsFor(session, entry, targets) };
+  }
+  return unplannedExercise(logbook, session, exerciseId);
+}
+
+/** Whatever was lifted before the swap stays in the log, and the new exercise takes the sets left. */
+export function swapForToday(logbook: Logbook, old: Performance, exerciseId: string): Change[] {
+  const { session } = old;
+  const { entry, rows } = replacementFor(logbook, old, exerciseId);
+  const setsLeft = Math.max(1, rows.length - liftedSets(old).length);
+  const newRows = rows.map((row) => (row.index < setsLeft ? row : { ...row, skipped: true }));
+  const newEntry = { ...entry, ...(old.entry.linkedToNext && { linkedToNext: true }) };
+  if (!old.sets.some(({ validated }) => validated))
+    return [replaceEntry(session, old.entry.key, newEntry), ...old.sets.map(removalOf), ...newRows];
+
+  // It now stands between the new exercise and any partner before it, and has to pass the link on.
+  const linkedToNext = session.entries[session.entries.indexOf(old.entry) - 1]?.linkedToNext;
+  const kept: SessionEntry = { ...old.entry, skipped: true, linkedToNext };
+  return [replaceEntry(session, old.entry.key, kept, newEntry), ...newRows];
+}
+
+/** The plan entry that a swap for good would change. */
+export const plannedFor = (logbook: Logbook, entry: SessionEntry) =>
+  logbook.tables.plannedExercise.get(slotOf(entry) ?? '');
+
+export function swapForGood(logbook: Logbook, old: Performance, exerciseId: string): Change[] {
+  const planned = plannedFor(logbook, old.entry);
+  const edits =
+    planned && planned.exerciseId !== exerciseId
+      ? swapPlannedExercise(logbook, planned, exerciseId)
+      : [];
+  return [...edits, ...swapForToday(applyChanges(logbook, edits), old, exerciseId)];
+}

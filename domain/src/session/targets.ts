@@ -1,0 +1,64 @@
+import { dayTargets } from '../coach/day-targets';
+import type { ExerciseTargets } from '../coach/exercise-targets';
+import { isSamePrescription } from '../coach/prescription';
+import { applyChanges } from '../logbook/apply';
+import type { Logbook } from '../logbook/logbook';
+import { prescriptionOf } from '../logbook/plan';
+import { swapPlannedExercise } from '../program/edit-exercises';
+import type { Session, SessionEntry, SetLog } from '../schema/session';
+import { mayUse } from '../tiers';
+import { rowAt } from './sets';
+
+/** The plan entry whose place an exercise holds today. */
+export const slotOf = (entry: SessionEntry) => entry.plannedId ?? entry.standsInFor;
+
+/** The coach's targets for a session's workout, given what the athlete said about the day. */
+export function targetsOf(logbook: Logbook, session: Session, minutes?: number) {
+  const { workoutId = '', date, startedAt, readiness, lightDay } = session;
+  const coaching = mayUse(logbook, 'progression', startedAt);
+  return dayTargets(logbook, workoutId, date, { coaching, readiness, lightDay, minutes });
+}
+
+/** The logbook as if a stand-in were in the plan, so that the day's reductions reach it too. */
+function withStandIn(logbook: Logbook, { standsInFor = '', exerciseId }: SessionEntry): Logbook {
+  const planned = logbook.tables.plannedExercise.get(standsInFor);
+  if (!planned) return logbook;
+  const decisions = new Map(logbook.decisions);
+  decisions.delete(planned.id);
+  return { ...applyChanges(logbook, swapPlannedExercise(logbook, planned, exerciseId)), decisions };
+}
+
+/** Nothing for an exercise that was added today, or whose place has left the plan. */
+export const entryTargets = (logbook: Logbook, session: Session, entry: SessionEntry) =>
+  targetsOf(withStandIn(logbook, entry), session).exercises.find(
+    ({ planned, exercise }) => planned.id === slotOf(entry) && exercise.id === entry.exerciseId,
+  );
+
+/** A stand-in gets the day's targets and no plan, which it must not move. */
+export function withTargets(entry: SessionEntry, targets: ExerciseTargets): SessionEntry {
+  const { target: _target, adjustments: _adjustments, ...rest } = entry;
+  const { planned, prescription, adjustments } = targets;
+  const plan = entry.plannedId === undefined ? undefined : (entry.plan ?? prescriptionOf(planned));
+  return {
+    ...rest,
+    ...(plan && { plan }),
+    ...(!(plan && isSamePrescription(plan, prescription)) && { target: prescription }),
+    ...(adjustments.length > 0 && { adjustments }),
+  };
+}
+
+export const rowsFor = (
+  session: Session,
+  entry: SessionEntry,
+  { sets, prescription }: Pick<ExerciseTargets, 'sets' | 'prescription'>,
+) =>
+  sets.map(({ weightKg, targetReps, goalReps }, index): SetLog => ({
+    ...rowAt(session, entry, index),
+    kind: slotOf(entry) === undefined ? 'added' : 'work',
+    targetReps,
+    targetWeightKg: weightKg,
+    ...(goalReps !== targetReps && { goalReps }),
+    reps: goalReps,
+    weightKg,
+    restSec: prescription.restSec,
+  }));

@@ -1,0 +1,70 @@
+import { exerciseOf } from '../catalog/lookup';
+import { lastOf } from '../collections';
+import { isHeavier } from '../loads/units';
+import type { Logbook, Performance } from '../logbook/logbook';
+import { gridOf } from '../logbook/settings';
+import type { Exercise } from '../schema/exercise';
+import type { SetLog } from '../schema/session';
+import { rowAt } from './sets';
+
+interface Step {
+  /** Of the work weight. Zero is the empty bar. */
+  share: number;
+  reps: number;
+  /** Only before work sets of at most this many reps. */
+  upToReps?: number;
+}
+
+const RAMPS: Partial<Record<Exercise['equipment'], readonly Step[]>> = {
+  barbell: [
+    { share: 0, reps: 8 },
+    { share: 0.4, reps: 5 },
+    { share: 0.6, reps: 3 },
+    { share: 0.8, reps: 2 },
+    { share: 0.9, reps: 1, upToReps: 5 },
+  ],
+  dumbbell: [
+    { share: 0.5, reps: 8 },
+    { share: 0.75, reps: 3 },
+  ],
+};
+
+/** A barbell lift warms up its pattern for whatever follows, and dumbbells only for dumbbells. */
+function isAlreadyWarm(logbook: Logbook, { session, entry }: Performance, exercise: Exercise) {
+  return session.entries
+    .slice(0, Math.max(0, session.entries.indexOf(entry)))
+    .filter(({ skipped }) => !skipped)
+    .map(({ exerciseId }) => exerciseOf(logbook, exerciseId))
+    .some(
+      ({ pattern, equipment }) =>
+        pattern === exercise.pattern &&
+        pattern !== 'other' &&
+        (equipment === 'barbell' || equipment === exercise.equipment),
+    );
+}
+
+/**
+ * The sets that lead up to `firstSet`. A warm-up is stored only once it is ticked, so until then
+ * the ramp follows the work weight and ignoring it leaves nothing behind.
+ */
+export function warmUpRamp(logbook: Logbook, performance: Performance, firstSet: SetLog) {
+  const { session, entry, sets } = performance;
+  const exercise = exerciseOf(logbook, entry.exerciseId);
+  const steps = RAMPS[exercise.equipment] ?? [];
+  const isNeeded =
+    exercise.loading === 'external' && !isAlreadyWarm(logbook, performance, exercise);
+  const grid = gridOf(logbook, exercise);
+  const workReps = firstSet.targetReps ?? firstSet.reps;
+  const ramp: SetLog[] = [];
+  steps.forEach(({ share, reps, upToReps = Infinity }, place) => {
+    const index = place - steps.length;
+    const ticked = sets.find((set) => set.index === index);
+    const weightKg = grid.nearest(firstSet.weightKg * share);
+    const climbs =
+      isHeavier(weightKg, lastOf(ramp)?.weightKg ?? 0) && isHeavier(firstSet.weightKg, weightKg);
+    if (ticked) ramp.push(ticked);
+    else if (isNeeded && climbs && workReps <= upToReps)
+      ramp.push({ ...rowAt(session, entry, index), kind: 'warmup', weightKg, reps, restSec: 0 });
+  });
+  return ramp;
+}
