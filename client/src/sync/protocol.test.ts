@@ -2,7 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@tracker/domain/calendar';
 import { MAX_PUSH_BYTES } from '@tracker/domain/schema/sync';
 import { describe, expect, it } from 'vitest';
 import { profile } from '../../../domain/test/builders';
-import { aWorkout, createWorld, nameOf, NOW, twoDevices, workouts } from '../../test/harness';
+import { aWorkout, nameOf, NOW, twoDevices, workouts } from '../../test/harness';
 import { commit } from '../commit';
 import { selectUser } from '../selectors';
 import { discardRefused, retryRefused, syncNow } from './commands';
