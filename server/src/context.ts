@@ -1,6 +1,7 @@
 import type { SyncRecord } from '@tracker/domain/schema/sync';
 import type { Clock } from './clock';
 import type { Db, Trx } from './db/tables';
+import type { Transact } from './db/transact';
 
 export type SendCode = (email: string, code: string) => Promise<void>;
 
@@ -19,6 +20,8 @@ export type PushListener = (trx: Trx, userId: string, changed: SyncRecord[]) => 
 /** What every part of the server is given. */
 export interface Context {
   db: Db;
+  /** For frequent writes, in place of `db.transaction()`. */
+  transact: Transact;
   clock: Clock;
   access: Access;
   model?: ModelSettings;

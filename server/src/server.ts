@@ -1,7 +1,8 @@
 import { buildApp, type AppOptions } from './app';
 import { createClock } from './clock';
 import type { Access, Context, ModelSettings } from './context';
-import { IN_MEMORY, openDatabase } from './db/open';
+import { IN_MEMORY, isPostgres, openDatabase } from './db/open';
+import { separateCommits, sharedCommits } from './db/transact';
 
 const LOOPBACK = '127.0.0.1';
 const SWEEP_MS = 50;
@@ -24,7 +25,16 @@ export interface ServerOptions extends AppOptions {
 export async function createServer(options: ServerOptions) {
   const { access, database = IN_MEMORY, now, model } = options;
   const db = await openDatabase(database);
-  const context: Context = { db, clock: createClock(now), access, model, pushListeners: [] };
+  const isFile = database !== IN_MEMORY && !isPostgres(database);
+  const transact = isFile ? sharedCommits(db) : separateCommits(db);
+  const context: Context = {
+    transact,
+    db,
+    clock: createClock(now),
+    access,
+    model,
+    pushListeners: [],
+  };
   const app = await buildApp(context, options);
 
   /** Lets running requests and jobs finish, then closes the database. */

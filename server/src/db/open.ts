@@ -1,7 +1,7 @@
 import { mkdirSync } from 'node:fs';
 import { dirname } from 'node:path';
 import SQLite from 'better-sqlite3';
-import { Kysely, PostgresDialect, SqliteDialect } from 'kysely';
+import { Kysely, PostgresDialect, SqliteDialect, type SqliteDatabase } from 'kysely';
 import pg from 'pg';
 import { migrate } from './migrate';
 import type { Db, Tables } from './tables';
@@ -9,6 +9,22 @@ import type { Db, Tables } from './tables';
 export const IN_MEMORY = ':memory:';
 
 export const isPostgres = (location: string) => /^postgres(ql)?:\/\//.test(location);
+
+/** Longer statements hold a batch, whose size seldom repeats. */
+const MAX_KEPT_SQL = 600;
+
+/** Kysely would compile each statement anew, which takes longer than running most of them. */
+function keepingStatements(database: SQLite.Database): SqliteDatabase {
+  const kept = new Map<string, SQLite.Statement>();
+  return {
+    close: () => database.close(),
+    prepare(sql) {
+      const statement = kept.get(sql) ?? database.prepare(sql);
+      if (sql.length <= MAX_KEPT_SQL) kept.set(sql, statement);
+      return statement;
+    },
+  };
+}
 
 function sqlite(file: string) {
   mkdirSync(dirname(file), { recursive: true, mode: 0o700 });
@@ -19,7 +35,7 @@ function sqlite(file: string) {
   database.pragma('foreign_keys = ON');
   // A deleted account leaves no readable pages behind.
   database.pragma('secure_delete = ON');
-  return new SqliteDialect({ database });
+  return new SqliteDialect({ database: keepingStatements(database) });
 }
 
 function postgres(connectionString: string) {

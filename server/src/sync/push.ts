@@ -51,7 +51,7 @@ async function merge(push: Push, admissions: Admission[]) {
 /** Answers for each record, and only once all of them are committed. */
 export function push(context: Context, caller: Caller, sent: unknown[]): Promise<PushResponse> {
   const admissions = sent.map(admit);
-  return context.db.transaction().execute(async (trx) => {
+  return context.transact(async (trx) => {
     const stream = await lockStream(trx, caller.userId);
     if (!stream) throw signedOut();
 

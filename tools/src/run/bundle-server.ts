@@ -1,16 +1,13 @@
-import { join } from 'node:path';
 import { build } from 'esbuild';
-import { ROOT } from '../paths';
 
 const PREAMBLE = `#!/usr/bin/env node
 import { createRequire as requireFrom } from 'node:module';
 const require = requireFrom(import.meta.url);`;
 
-/** The server's command as one file, with the locked version of every library but the native one. */
-export async function bundleServer(folder: string) {
-  const outfile = join(folder, 'cli.js');
+/** A server as one file, with the locked version of every library but the native one. */
+export async function bundleServer(entry: string, outfile: string) {
   await build({
-    entryPoints: [join(ROOT, 'server/src/command/main.ts')],
+    entryPoints: [entry],
     outfile,
     bundle: true,
     platform: 'node',
@@ -19,5 +16,4 @@ export async function bundleServer(folder: string) {
     external: ['better-sqlite3'],
     banner: { js: PREAMBLE },
   });
-  return outfile;
 }
