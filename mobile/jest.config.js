@@ -22,7 +22,6 @@ const project = (platform) => {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    rootDir: __dirname,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],

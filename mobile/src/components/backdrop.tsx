@@ -1,7 +1,11 @@
 import { BlurView } from 'expo-blur';
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
-import { StyleSheet, View } from 'react-native';
+import { createContext, use, type RefObject } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/theme';
+
+/** The content beneath. Android blurs only a view that it is given. */
+export const BlurTargetContext = createContext<RefObject<View | null> | undefined>(undefined);
 
 interface BackdropProps {
   /** Its colour in the Matte style. */
@@ -12,18 +16,21 @@ interface BackdropProps {
 /** Fills its parent, behind a bar, a dock or a sheet: opaque in Matte, translucent in Glass. */
 export function Backdrop({ fill = 'page', radius = 0 }: BackdropProps) {
   const { colors, scheme, isGlass } = useTheme();
+  const target = use(BlurTargetContext);
   const frame = [styles.frame, { borderRadius: radius }];
   if (!isGlass) return <View style={[frame, { backgroundColor: colors[fill] }]} />;
   if (isLiquidGlassAvailable()) return <GlassView colorScheme={scheme} style={frame} />;
+  const isBlurred = Platform.OS !== 'android' || target !== undefined;
+  const backgroundColor = isBlurred ? colors.glassTint : colors.glassBar;
   return (
-    <BlurView tint={scheme} intensity={50} style={frame}>
-      <View
-        style={[
-          frame,
-          styles.edge,
-          { backgroundColor: colors.glassTint, borderColor: colors.glassEdge },
-        ]}
-      />
+    <BlurView
+      tint={scheme}
+      intensity={50}
+      blurTarget={target}
+      blurMethod={target ? 'dimezisBlurView' : 'none'}
+      style={frame}
+    >
+      <View style={[frame, styles.edge, { backgroundColor, borderColor: colors.glassEdge }]} />
     </BlurView>
   );
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Button } from './button';
-import { ConfirmDialog } from './confirm-dialog';
+import { DiscardDialog } from './discard-guard';
 import { Sheet, type SheetProps } from './sheet';
 
 interface FormSheetProps extends Pick<SheetProps, 'title' | 'fact' | 'onClose' | 'children'> {
@@ -26,16 +26,7 @@ export function FormSheet({
       footer={<Button label={submitLabel} onPress={onSubmit} />}
     >
       {children}
-      <ConfirmDialog
-        visible={isAsking}
-        title="Discard changes?"
-        message="They have not been saved."
-        confirmLabel="Discard"
-        cancelLabel="Keep editing"
-        destructive
-        onConfirm={onClose}
-        onCancel={() => setAsking(false)}
-      />
+      <DiscardDialog visible={isAsking} onConfirm={onClose} onCancel={() => setAsking(false)} />
     </Sheet>
   );
 }

@@ -1,5 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import { useState, type ReactNode, type Ref } from 'react';
+import { BlurTargetView } from 'expo-blur';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import {
   KeyboardAwareScrollView,
@@ -8,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
 import { size, space, type Tone } from '@/theme/tokens';
+import { BlurTargetContext } from './backdrop';
 import { Dock } from './dock';
 import { useBottomInset } from './insets';
 import { Column, Inline } from './stack';
@@ -56,6 +58,7 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
   const bottom = useBottomInset();
   const [scrolled, setScrolled] = useState<'top' | 'moved' | 'pastTitle'>('top');
   const [footerHeight, setFooterHeight] = useState(0);
+  const pageRef = useRef<View>(null);
 
   const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
     const { y } = nativeEvent.contentOffset;
@@ -74,14 +77,18 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
   };
   const wrap = (page: ReactNode) => (
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
-      <TopBar
-        leading={back && <BackLink label={back} onPress={onBack} />}
-        trailing={action}
-        title={scrolled === 'pastTitle' ? title : undefined}
-        covering={scrolled !== 'top'}
-      />
-      {page}
-      {footer ? <Dock onHeight={setFooterHeight}>{footer}</Dock> : null}
+      <BlurTargetContext value={pageRef}>
+        <TopBar
+          leading={back && <BackLink label={back} onPress={onBack} />}
+          trailing={action}
+          title={scrolled === 'pastTitle' ? title : undefined}
+          covering={scrolled !== 'top'}
+        />
+        <BlurTargetView ref={pageRef} style={styles.fill}>
+          {page}
+        </BlurTargetView>
+        {footer ? <Dock onHeight={setFooterHeight}>{footer}</Dock> : null}
+      </BlurTargetContext>{' '}
     </View>
   );
   return { wrap, scrollProps, padding, footerHeight };

@@ -12,10 +12,10 @@ const sand = {
   coach: '#B23C0A',
   record: '#8A6200',
   danger: '#B3261E',
-  scrim: 'rgba(21, 21, 20, 0.4)',
-  glassTint: 'rgba(251, 250, 247, 0.45)',
+  scrim: 'rgba(21, 21, 20, 0.25)',
+  glassTint: 'rgba(251, 250, 247, 0.55)',
   glassEdge: 'rgba(28, 27, 24, 0.14)',
-  glassBar: 'rgba(240, 237, 229, 0.85)',
+  glassBar: 'rgba(240, 237, 229, 0.9)',
 };
 
 export type Colors = typeof sand;
@@ -34,7 +34,7 @@ const night: Colors = {
   scrim: 'rgba(0, 0, 0, 0.6)',
   glassTint: 'rgba(35, 35, 33, 0.4)',
   glassEdge: 'rgba(243, 242, 238, 0.2)',
-  glassBar: 'rgba(35, 35, 33, 0.85)',
+  glassBar: 'rgba(35, 35, 33, 0.9)',
 };
 
 export const PALETTE_COLORS: Record<Display['palette'], Colors> = { sand, night };

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function SettingsRoute() {
-  return <Screen title="Settings" />;
-}
+export { SettingsScreen as default } from '@/screens/settings/settings-screen';

@@ -5,9 +5,12 @@ import { useEffect, useState } from 'react';
 import { claimStore } from '@/services/store-lock';
 import { useAppSelector } from '@/state/store';
 import { FirstPull, OtherTab, Unreadable } from './interludes';
+import { Notices } from './notices';
 import { Providers } from './providers';
 import { Routes } from './routes';
+import { useReminders } from './use-reminders';
 import { useSyncTriggers } from './use-sync-triggers';
+import { useTimeZone } from './use-time-zone';
 
 /** Starts the client once the store is ours. Until then, gives the way to take it from another tab. */
 function useLaunch(client: Client) {
@@ -28,7 +31,6 @@ function useLaunch(client: Client) {
 function Phases({ client }: { client: Client }) {
   const phase = useAppSelector(selectPhase);
   const rival = useLaunch(client);
-  useSyncTriggers();
   useEffect(() => {
     if (phase !== 'starting') SplashScreen.hide();
   }, [phase]);
@@ -41,14 +43,28 @@ function Phases({ client }: { client: Client }) {
     case 'firstPull':
       return <FirstPull />;
     default:
-      return <Routes phase={phase} />;
+      return (
+        <>
+          {phase !== 'signedOut' && <Notices />}
+          <Routes phase={phase} />
+        </>
+      );
   }
+}
+
+/** What goes on beside the screens. It stands apart so that it never redraws them. */
+function Upkeep() {
+  useSyncTriggers();
+  useReminders(useAppSelector(selectPhase));
+  useTimeZone();
+  return null;
 }
 
 export function App({ client }: { client: Client }) {
   return (
     <Providers store={client.store}>
       <Phases client={client} />
+      <Upkeep />
     </Providers>
   );
 }

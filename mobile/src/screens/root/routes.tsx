@@ -1,5 +1,6 @@
 import type { Phase } from '@tracker/client/selectors';
 import { Stack } from 'expo-router';
+import { FailedScreen } from './failures';
 
 const SIGNED_IN_ROUTES = [
   '(tabs)',
@@ -21,7 +22,7 @@ const SIGNED_IN_ROUTES = [
 
 export function Routes({ phase }: { phase: Phase }) {
   return (
-    <Stack screenOptions={{ headerShown: false }}>
+    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={FailedScreen}>
       <Stack.Protected guard={phase === 'ready'}>
         {SIGNED_IN_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />

@@ -3,6 +3,7 @@ import { NativeTabs } from 'expo-router/unstable-native-tabs';
 import { Platform } from 'react-native';
 import { TabBarHeightContext } from '@/components/insets';
 import { useTheme } from '@/theme/theme';
+import { FailedScreen } from './failures';
 import { TABS } from './tabs';
 
 // iOS counts its tab bar into the safe area. Material's navigation bar is 80 high.
@@ -23,6 +24,7 @@ export function TabsLayout() {
         indicatorColor={colors.hairline}
         rippleColor={colors.hairline}
         labelVisibilityMode="labeled"
+        unstable_screenErrorBoundary={FailedScreen}
       >
         {TABS.map(({ name, label, icon }) => (
           <NativeTabs.Trigger key={name} name={name} disableAutomaticContentInsets>

@@ -8,6 +8,7 @@ import { TabBarHeightContext } from '@/components/insets';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { size, space } from '@/theme/tokens';
+import { FailedScreen } from './failures';
 import { TABS } from './tabs';
 
 function PillBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -49,6 +50,7 @@ export function TabsLayout() {
   return (
     <TabBarHeightContext value={size.tabBar + space.lg}>
       <Tabs
+        unstable_screenErrorBoundary={FailedScreen}
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <Scene>{children}</Scene>}
         tabBar={(props) => <PillBar {...props} />}

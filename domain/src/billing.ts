@@ -1,0 +1,35 @@
+import { DAY_MS } from './calendar';
+import { TIERS, type Entitlement, type Tier } from './schema/athlete';
+import { tierAt, TRIAL_DAYS } from './tiers';
+
+export type PaidTier = Exclude<Tier, 'free'>;
+
+export const TIER_LABELS: Record<Tier, string> = { free: 'Free', pro: 'Pro', elite: 'Elite' };
+
+/** The trial is for those who have never subscribed. */
+export const isTrialEligible = ({ tier, trialUsed }: Entitlement) => !trialUsed && tier === 'free';
+
+export const trialEndFrom = (now: number) => now + TRIAL_DAYS * DAY_MS;
+
+/** A first purchase starts the trial, which ends by itself. Any later one has no end. */
+export const afterPurchase = (held: Entitlement, tier: PaidTier, now: number): Entitlement => ({
+  ...held,
+  tier,
+  trialUsed: true,
+  expiresAt: isTrialEligible(held) ? trialEndFrom(now) : null,
+});
+
+/** Whether `tier` is already held without an end, so that buying it would change nothing. */
+export const isSubscribedTo = (held: Entitlement, tier: Tier) =>
+  held.tier === tier && held.expiresAt === null;
+
+function outranks(a: Entitlement, b: Entitlement, now: number) {
+  const lead = TIERS.indexOf(tierAt(a, now)) - TIERS.indexOf(tierAt(b, now));
+  return lead > 0 || (lead === 0 && (a.expiresAt ?? Infinity) > (b.expiresAt ?? Infinity));
+}
+
+/** The entitlement to store, or nothing: a restore never takes away what another device bought. */
+export function afterRestore(held: Entitlement, bought: Entitlement, now: number) {
+  if (tierAt(bought, now) === 'free' || !outranks(bought, held, now)) return undefined;
+  return { ...held, tier: bought.tier, trialUsed: true, expiresAt: bought.expiresAt };
+}

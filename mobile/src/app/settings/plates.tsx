@@ -1,0 +1,1 @@
+export { PlatesScreen as default } from '@/screens/settings/plates-screen';

@@ -1,0 +1,61 @@
+import { isSubscribedTo, TIER_LABELS, trialEndFrom, type PaidTier } from '@tracker/domain/billing';
+import { FEATURE_TIERS, TRIAL_DAYS } from '@tracker/domain/tiers';
+import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { Chips } from '@/components/chips';
+import { Screen } from '@/components/screen';
+import { ErrorText, Text } from '@/components/text';
+import { goBack } from '@/components/top-bar';
+import { useNow } from '@/state/clock';
+import { useEntitlement, useTier } from '@/state/feature';
+import { Comparison } from './comparison';
+import { describeEnd, FEATURE_LABELS, FEATURES, formatEnd } from './plans';
+import { SimulatedStore } from './simulated-store';
+import { usePurchases } from './use-purchases';
+
+const OFFERS = (['pro', 'elite'] as const).map((value) => ({ value, label: TIER_LABELS[value] }));
+
+/** Opened with `?feature=`, it is headed by what was locked and offers the lowest tier that has it. */
+export function PaywallScreen() {
+  const params = useLocalSearchParams();
+  const feature = FEATURES.find((known) => known === params.feature);
+  const entitlement = useEntitlement();
+  const tier = useTier();
+  const { at } = useNow();
+  const { hasTrial, isBusy, problem, purchase, restore } = usePurchases();
+  const [chosen, setChosen] = useState<PaidTier>(
+    feature ? FEATURE_TIERS[feature] : tier === 'free' ? 'pro' : 'elite',
+  );
+
+  const name = TIER_LABELS[chosen];
+  const isHeld = isSubscribedTo(entitlement, chosen);
+  const offer = hasTrial ? `Try ${name} free for ${TRIAL_DAYS} days` : `Subscribe to ${name}`;
+  const terms = hasTrial ? `The trial ends ${formatEnd(trialEndFrom(at))}. ` : '';
+  return (
+    <Screen
+      title={feature ? FEATURE_LABELS[feature] : 'Subscription'}
+      fact={describeEnd(entitlement, tier === 'free') ?? `You are on ${TIER_LABELS[tier]}`}
+      action={<Button kind="text" tone="caption" label="Not now" onPress={goBack} />}
+      footer={
+        <>
+          <ErrorText>{problem}</ErrorText>
+          <Button
+            label={isHeld ? `${name} is your tier` : offer}
+            disabled={isHeld || hasTrial === undefined}
+            busy={isBusy}
+            onPress={() => purchase(chosen)}
+          />
+          <Text variant="axis" style={{ textAlign: 'center' }}>
+            {terms}This version charges nothing.
+          </Text>
+          <Button kind="text" label="Restore purchases" disabled={isBusy} onPress={restore} />
+        </>
+      }
+    >
+      <Chips label="Tier" options={OFFERS} value={chosen} onChange={setChosen} />
+      <Comparison chosen={chosen} />
+      <SimulatedStore />
+    </Screen>
+  );
+}

@@ -1,0 +1,72 @@
+import { afterRestore, TIER_LABELS, type PaidTier } from '@tracker/domain/billing';
+import type { Entitlement } from '@tracker/domain/schema/athlete';
+import { entitlementOf } from '@tracker/domain/tiers';
+import { useEffect, useMemo, useState } from 'react';
+import { showToast } from '@/components/toast';
+import { goBack } from '@/components/top-bar';
+import type { BillingResult } from '@/services/billing';
+import { haptics } from '@/services/haptics';
+import { localBilling } from '@/services/local-billing';
+import { now } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useEntitlement } from '@/state/feature';
+import { useReadLogbook } from '@/state/logbook';
+import { useOnline } from '@/state/online';
+import { useAppDispatch } from '@/state/store';
+
+const PROBLEMS = {
+  offline: 'Offline. Purchases need a connection.',
+  cancelled: 'Cancelled. Your tier is unchanged.',
+  failed: 'The store refused. Your tier is unchanged.',
+  nothing: 'No purchases to restore.',
+};
+
+/** The only place that writes the entitlement: after a purchase or a successful restore. */
+export function usePurchases() {
+  const dispatch = useAppDispatch();
+  const billing = useMemo(() => dispatch(localBilling()), [dispatch]);
+  const [commit, readLogbook, isOnline] = [useCommit(), useReadLogbook(), useOnline()];
+  const entitlement = useEntitlement();
+  const [hasTrial, setHasTrial] = useState<boolean>();
+  const [problem, setProblem] = useState<keyof typeof PROBLEMS>();
+  const [isBusy, setBusy] = useState(false);
+
+  useEffect(() => {
+    void billing.trialEligible().then(setHasTrial);
+  }, [billing, entitlement]);
+
+  async function transact(
+    ask: () => Promise<BillingResult>,
+    toStore: (bought: Entitlement) => Entitlement | undefined,
+  ) {
+    if (!isOnline) return setProblem('offline');
+    setProblem(undefined);
+    setBusy(true);
+    const result = await ask().finally(() => setBusy(false));
+    if (result.status !== 'done') return setProblem(result.status);
+    const stored = toStore(result.entitlement);
+    if (!stored) return setProblem('nothing');
+    commit([stored]);
+    haptics.success();
+    showToast(`${TIER_LABELS[stored.tier]} is active`);
+    goBack();
+  }
+
+  const held = () => entitlementOf(readLogbook());
+  return {
+    /** Undefined until the store has answered. */
+    hasTrial,
+    isBusy,
+    problem: problem && PROBLEMS[problem],
+    purchase: (tier: PaidTier) =>
+      transact(
+        () => billing.purchase(tier),
+        (bought) => ({ ...held(), ...bought }),
+      ),
+    restore: () =>
+      transact(
+        () => billing.restore(),
+        (bought) => afterRestore(held(), bought, now().at),
+      ),
+  };
+}

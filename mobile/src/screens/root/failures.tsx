@@ -1,0 +1,39 @@
+import { faultOf } from '@tracker/client/fault';
+import { router, type ErrorBoundaryProps } from 'expo-router';
+import { useEffect } from 'react';
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
+import { reportError } from '@/services/crash-reports';
+
+const goToToday = () => router.dismissTo('/');
+
+/** Where it failed, without the message, which may quote what the athlete typed. */
+function withoutMessage(error: Error) {
+  const fault = faultOf('A screen failed', error);
+  fault.stack = error.stack?.replace(error.message, '');
+  return fault;
+}
+
+export function FailedScreen({ error, retry }: ErrorBoundaryProps) {
+  useEffect(() => reportError(withoutMessage(error)), [error]);
+  return (
+    <Screen
+      title="This screen failed"
+      footer={
+        <>
+          <Button label="Try again" onPress={retry} />
+          <Button kind="secondary" label="Go to Today" onPress={goToToday} />
+        </>
+      }
+    >
+      <Text tone="settled">What you logged is saved.</Text>
+    </Screen>
+  );
+}
+
+export function NotFoundScreen() {
+  return (
+    <Screen title="No such page" footer={<Button label="Go to Today" onPress={goToToday} />} />
+  );
+}

@@ -1,0 +1,49 @@
+import { deleteAccount } from '@tracker/client/account';
+import { z } from 'zod';
+import { Button } from '@/components/button';
+import { FormField, useZodForm } from '@/components/form';
+import { Sheet } from '@/components/sheet';
+import { Text } from '@/components/text';
+import { showToast } from '@/components/toast';
+import { useAppDispatch } from '@/state/store';
+
+const WORD = 'DELETE';
+const schema = z.object({
+  word: z.string().refine((text) => text.trim() === WORD, `Type ${WORD} in capitals`),
+});
+
+export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
+  const dispatch = useAppDispatch();
+  const form = useZodForm(schema, { word: '' });
+  const submit = form.handleSubmit(async () => {
+    const outcome = await dispatch(deleteAccount());
+    if (outcome.ok) showToast('Account deleted');
+    else form.setError('word', { message: `${outcome.message}. The account was not deleted.` });
+  });
+  return (
+    <Sheet
+      title="Delete account"
+      onClose={onClose}
+      footer={
+        <Button
+          kind="destructive"
+          label="Delete everything"
+          busy={form.formState.isSubmitting}
+          onPress={submit}
+        />
+      }
+    >
+      <Text tone="settled">
+        Your program, sessions, meals, weigh-ins and reports are erased from the server and from
+        this device. This cannot be undone.
+      </Text>
+      <FormField
+        control={form.control}
+        name="word"
+        label={`Type ${WORD} to confirm`}
+        autoCapitalize="characters"
+        autoCorrect={false}
+      />
+    </Sheet>
+  );
+}

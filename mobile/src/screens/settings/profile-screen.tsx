@@ -1,0 +1,80 @@
+import { profileOf } from '@tracker/domain/logbook/settings';
+import { bodyForm, trainingForm } from '@tracker/domain/program/forms';
+import {
+  FACILITY_LABELS,
+  GOAL_LABELS,
+  LEVEL_LABELS,
+  SEX_LABELS,
+} from '@tracker/domain/program/labels';
+import { SPLITS } from '@tracker/domain/program/splits';
+import { FACILITIES, GOALS, LEVELS, SEXES, type Profile } from '@tracker/domain/schema/athlete';
+import { FormChips, FormField, FormMultiChips, useZodForm } from '@/components/form';
+import { optionsOf } from '@/components/options';
+import { Inline } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useToday } from '@/state/clock';
+import { useLogbookSelector, useUnit } from '@/state/logbook';
+import { FormPage } from './form-page';
+
+const DAY_COUNTS = SPLITS.map(({ days }) => ({ value: days, label: String(days) }));
+
+function ProfileForm({ profile }: { profile: Profile }) {
+  const schema = bodyForm(useUnit(), Number(useToday().slice(0, 4)))
+    .omit({ weightKg: true })
+    .extend(trainingForm.shape);
+  const form = useZodForm(schema, {
+    ...profile,
+    birthYear: String(profile.birthYear),
+    heightCm: String(profile.heightCm),
+  });
+  const { control } = form;
+  return (
+    <FormPage title="Profile" form={form} toChanges={(values) => [{ ...profile, ...values }]}>
+      <FormChips control={control} name="sex" label="Sex" options={optionsOf(SEXES, SEX_LABELS)} />
+      <Inline gap="md" style={{ alignItems: 'flex-start' }}>
+        <FormField
+          control={control}
+          name="birthYear"
+          label="Birth year"
+          inputMode="numeric"
+          style={{ flex: 1 }}
+        />
+        <FormField
+          control={control}
+          name="heightCm"
+          label="Height"
+          suffix="cm"
+          inputMode="decimal"
+          style={{ flex: 1 }}
+        />
+      </Inline>
+      <FormChips
+        control={control}
+        name="goal"
+        label="Goal"
+        options={optionsOf(GOALS, GOAL_LABELS)}
+      />
+      <FormChips
+        control={control}
+        name="level"
+        label="Level"
+        options={optionsOf(LEVELS, LEVEL_LABELS)}
+      />
+      <FormMultiChips
+        control={control}
+        name="equipment"
+        label="Equipment"
+        options={optionsOf(FACILITIES, FACILITY_LABELS)}
+      />
+      <FormChips control={control} name="daysPerWeek" label="Days a week" options={DAY_COUNTS} />
+      <Text variant="caption">
+        Nutrition goals follow your profile. Your program stays until you rebuild it in Program.
+      </Text>
+    </FormPage>
+  );
+}
+
+export function ProfileScreen() {
+  const profile = useLogbookSelector(profileOf);
+  return profile ? <ProfileForm profile={profile} /> : null;
+}

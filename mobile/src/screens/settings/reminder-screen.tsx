@@ -1,0 +1,77 @@
+import { scheduleOn } from '@tracker/domain/logbook/plan';
+import type { Reminder } from '@tracker/domain/schema/athlete';
+import { Linking } from 'react-native';
+import { Button } from '@/components/button';
+import { MultiChips } from '@/components/chips';
+import { DateTimeField } from '@/components/date-time-field';
+import { Field } from '@/components/field';
+import { Screen } from '@/components/screen';
+import { Surface } from '@/components/surface';
+import { SwitchRow } from '@/components/switch-row';
+import { Text } from '@/components/text';
+import { now } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useLogbookSelector, useReadLogbook } from '@/state/logbook';
+import { reminderOf, WEEKDAYS } from './reminder';
+import { usePermission } from './use-permission';
+
+export function ReminderScreen() {
+  const commit = useCommit();
+  const readLogbook = useReadLogbook();
+  const reminder = useLogbookSelector(reminderOf);
+  const { permission, isBlocked, request } = usePermission();
+  const isOn = reminder.days.length > 0;
+  const change = (fields: Partial<Reminder>) => commit([{ ...reminder, ...fields }]);
+
+  const turnOn = async () => {
+    const week = scheduleOn(readLogbook(), now().date);
+    const everyDay = WEEKDAYS.map(({ value }) => value);
+    const trainingDays = everyDay.filter((day) => week[day]);
+    await request();
+    change({ days: trainingDays.length ? trainingDays : everyDay });
+  };
+
+  return (
+    <Screen title="Reminder" back="Settings">
+      <Surface>
+        <SwitchRow
+          title="Remind me to train"
+          subtitle={permission === 'unsupported' ? 'On your phone, not in a browser' : undefined}
+          value={isOn}
+          onChange={(on) => (on ? turnOn() : change({ days: [] }))}
+        />
+      </Surface>
+      {isOn && isBlocked && (
+        <Surface padded>
+          <Text variant="row" tone="danger">
+            Notifications are off
+          </Text>
+          <Text variant="caption">No reminder can appear until you allow them.</Text>
+          {permission === 'denied' ? (
+            <Button label="Open system settings" onPress={() => Linking.openSettings()} />
+          ) : (
+            <Button label="Allow notifications" onPress={request} />
+          )}
+        </Surface>
+      )}
+      {isOn && (
+        <>
+          <Field label="Days">
+            <MultiChips
+              label="Days"
+              options={WEEKDAYS}
+              values={reminder.days}
+              onChange={(days) => change({ days })}
+            />
+          </Field>
+          <DateTimeField
+            mode="time"
+            label="Time"
+            value={reminder.time}
+            onChange={(time) => change({ time })}
+          />
+        </>
+      )}
+    </Screen>
+  );
+}
