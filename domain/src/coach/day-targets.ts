@@ -17,6 +17,8 @@ export interface DayOptions {
   coaching: boolean;
   readiness?: Readiness;
   lightDay?: boolean;
+  /** The athlete kept training elsewhere, so a gap in the log is no break. */
+  skipReturn?: boolean;
   /** The time available. */
   minutes?: number;
 }
@@ -48,11 +50,16 @@ export function dayTargets(
   logbook: Logbook,
   workoutId: string,
   date: LocalDate,
-  { coaching, readiness, lightDay, minutes }: DayOptions,
+  { coaching, readiness, lightDay, minutes, skipReturn }: DayOptions,
 ): DayTargets {
   const deload = deloadOn(logbook, date);
   const score = readiness && readinessScore(readiness);
-  const reductions = { isDeload: deload !== undefined, isLight: lightDay, readinessScore: score };
+  const reductions = {
+    isDeload: deload !== undefined,
+    isLight: lightDay,
+    readinessScore: score,
+    skipReturn,
+  };
   const lifts = plannedExercisesOf(logbook, workoutId).map((each) => liftOn(logbook, each, date));
   const all = lifts.map((lift) => exerciseTargets(lift, liftDayOf(lift, reductions), coaching));
   const { exercises, dropped } =
@@ -63,6 +70,8 @@ export function dayTargets(
     dropped,
     minutes: Math.round(minutesFor(logbook.history, work)),
     readiness: score === undefined ? undefined : { score, percentOff: percentOffFor(score) },
-    notice: deload ? { kind: 'deload', endsOn: deload.last } : returnNotice(lifts),
+    notice: deload
+      ? { kind: 'deload', endsOn: deload.last }
+      : returnNotice(skipReturn ? [] : lifts),
   };
 }

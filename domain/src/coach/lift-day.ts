@@ -20,8 +20,9 @@ export interface LiftDay {
   reason?: Reason;
 }
 
-/** What reduces every lift of a day alike. */
+/** What holds for every lift of a day alike. */
 export interface DayReductions {
+  skipReturn?: boolean;
   isDeload?: boolean;
   isLight?: boolean;
   readinessScore?: number;
@@ -31,9 +32,9 @@ const LIGHT_DAY_PERCENT = 20;
 const AFTER_VARIATION_PERCENT = 5;
 
 /** The lift's next session if the day is a full one. */
-export function fullDayOf(lift: PlannedLift): LiftDay {
+export function fullDayOf(lift: PlannedLift, skipReturn = false): LiftDay {
   const { logbook, date, plan, gear } = lift;
-  const comeback = comebackOf(lift);
+  const comeback = skipReturn ? undefined : comebackOf(lift);
   if (comeback) {
     const { next, layoffDays: days, recalibrates } = comeback;
     return {
@@ -94,7 +95,7 @@ function reductionsOf({ isDeload, isLight, readinessScore: score }: DayReduction
 
 /** Each reduction is taken from the plan and not from the last, so the largest wins. */
 export function liftDayOf(lift: PlannedLift, day: DayReductions): LiftDay {
-  const full = fullDayOf(lift);
+  const full = fullDayOf(lift, day.skipReturn);
   const { gear, adjustments } = full;
   const reductions = reductionsOf(day, gear);
   if (!reductions.length) return full;

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../../calendar';
+import { addDays, daysBetween, type LocalDate } from '../../calendar';
 import type { LiftDecision, LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/plan';
 import { isReduced, wasAdjusted, type Outing } from '../outing';
@@ -50,6 +50,9 @@ export const isRunning = <Some extends Running | Ended>(
 
 export const endedBy = (outing: Outing, exit: Exit): Ended => ({ exit, on: outing.date, outing });
 
+const followsBreak = (outing: Outing, previous: { date: LocalDate }) =>
+  wasAdjusted(outing, 'return') || daysBetween(previous.date, outing.date) > LONGEST_HARMLESS_GAP;
+
 export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseRules): Course {
   const { offer } = decision;
   const lastDay = addDays(decision.date, rules.days);
@@ -61,7 +64,9 @@ export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseR
     return ended('expired', lastDay < lift.date ? lastDay : lift.date);
 
   const since = all.filter(({ date }) => date <= lastDay);
-  const breaking = since.find((outing) => wasAdjusted(outing, 'return') || isEdited(outing.plan));
+  const breaking = since.find(
+    (outing, place) => followsBreak(outing, since[place - 1] ?? decision) || isEdited(outing.plan),
+  );
   const outings = (breaking ? since.slice(0, since.indexOf(breaking)) : since).filter(
     (outing) => !isReduced(outing),
   );

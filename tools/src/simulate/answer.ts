@@ -1,0 +1,25 @@
+import type { Moment } from '@tracker/domain/calendar';
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import type { Advice } from '@tracker/domain/coach/advice';
+import { acceptOffer } from '@tracker/domain/coach/decide';
+import { deloadAdvice } from '@tracker/domain/coach/deload';
+import type { Day, Policy } from './day';
+
+function choiceOf({ state, suggestion, alternative }: Advice, policy: Policy) {
+  if (policy === 'bare') return suggestion;
+  return state === 'waiting' ? (alternative ?? suggestion) : undefined;
+}
+
+/** Answers a Summary as the policy says. */
+export function answer(day: Day, advices: readonly Advice[], moment: Moment) {
+  const { ledger, body, policy, number } = day;
+  for (const advice of advices) {
+    const offer = choiceOf(advice, policy);
+    if (!offer) continue;
+    ledger.commit(acceptOffer(ledger.logbook, offer, moment));
+    if (offer.kind === 'harder' && offer.otherExerciseId !== undefined)
+      body.moveOn(advice.exercise, exerciseOf(ledger.logbook, offer.otherExerciseId), number);
+  }
+  const deload = policy === 'coach' ? deloadAdvice(ledger.logbook, moment.date) : undefined;
+  if (deload) ledger.commit(acceptOffer(ledger.logbook, deload.offer, moment));
+}
