@@ -1,6 +1,7 @@
 import { addDays, datesIn, weekOf, type DateRange, type LocalDate } from '../calendar';
 import type { Logbook } from '../logbook/logbook';
 import { scheduleOn, workoutIdOn } from '../logbook/plan';
+import type { Session } from '../schema/session';
 import { sessionsIn } from './sessions';
 
 /**
@@ -17,13 +18,19 @@ export function plannedDaysIn(logbook: Logbook, week: DateRange) {
   return perWeek > 0 ? Math.min(perWeek, asTheyStood) : asTheyStood;
 }
 
-export function isSuccessfulWeek(logbook: Logbook, week: DateRange) {
-  const planned = plannedDaysIn(logbook, week);
+/** The session that brought a week up to its planned days, if one has. */
+function decidingSession(logbook: Logbook, week: DateRange) {
   const completed = sessionsIn(logbook.history, week).filter(
     ({ session }) => session.status === 'completed',
   );
-  return planned > 0 && completed.length >= planned;
+  return completed[plannedDaysIn(logbook, week) - 1]?.session;
 }
+
+export const isSuccessfulWeek = (logbook: Logbook, week: DateRange) =>
+  decidingSession(logbook, week) !== undefined;
+
+export const completesWeek = (logbook: Logbook, session: Session) =>
+  decidingSession(logbook, weekOf(session.date))?.id === session.id;
 
 /** Successful weeks in a row. The current week adds to it once successful, and cannot break it. */
 export function streakOf(logbook: Logbook, today: LocalDate) {

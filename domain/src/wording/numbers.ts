@@ -16,3 +16,9 @@ export const listOf = (items: readonly string[]) =>
   items.length < 2
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
+
+/** `up 2.9`, `down 4%` or `no change`. */
+export function formatChange(change: number, decimals = 0, suffix = '') {
+  if (roundTo(Math.abs(change), decimals) === 0) return 'no change';
+  return `${change > 0 ? 'up' : 'down'} ${formatNumber(Math.abs(change), decimals)}${suffix}`;
+}

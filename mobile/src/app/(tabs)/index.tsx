@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function TodayRoute() {
-  return <Screen title="Today" />;
-}
+export { TodayScreen as default } from '@/screens/today/today-screen';

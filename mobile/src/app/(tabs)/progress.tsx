@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function ProgressRoute() {
-  return <Screen title="Progress" />;
-}
+export { ProgressScreen as default } from '@/screens/progress/progress-screen';

@@ -1,0 +1,52 @@
+import type { LocalDate } from '../calendar';
+import { adviceNow, type Advice } from '../coach/advice';
+import { dayTargets, type DayOptions, type DayTargets } from '../coach/day-targets';
+import type { ExerciseTargets } from '../coach/exercise-targets';
+import type { ScheduledWorkout } from '../coach/schedule-status';
+import type { Logbook } from '../logbook/logbook';
+import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
+
+export interface PreviewedExercise {
+  targets: ExerciseTargets;
+  /** An offer that the exercise's last session left unanswered. */
+  waiting?: Advice;
+}
+
+export interface Preview {
+  day: DayTargets;
+  exercises: PreviewedExercise[];
+}
+
+const ifWaiting = (advice: Advice) => (advice.state === 'waiting' ? advice : undefined);
+
+/** A workout as it will be lifted on its date, with the offers that could still change it today. */
+export function previewOf(
+  logbook: Logbook,
+  { workout, date }: ScheduledWorkout,
+  today: LocalDate,
+  options: DayOptions,
+): Preview {
+  const day = dayTargets(logbook, workout.id, date, options);
+  const exercises = day.exercises.map((targets) => ({
+    targets,
+    waiting: options.coaching ? ifWaiting(adviceNow(logbook, targets.planned, today)) : undefined,
+  }));
+  return { day, exercises };
+}
+
+/** The unanswered offers, by workout. */
+export const waitingOffers = (logbook: Logbook, today: LocalDate) =>
+  workoutsOf(logbook)
+    .map((workout) => ({
+      workout,
+      advices: plannedExercisesOf(logbook, workout.id).flatMap(
+        (planned) => ifWaiting(adviceNow(logbook, planned, today)) ?? [],
+      ),
+    }))
+    .filter(({ advices }) => advices.length > 0);
+
+const SHORT_DAYS = [15, 20, 30, 45, 60, 75, 90];
+
+/** The minutes that a workout can be trimmed to. */
+export const timeChoices = (fullMinutes: number) =>
+  SHORT_DAYS.filter((minutes) => minutes < fullMinutes);

@@ -1,0 +1,1 @@
+export { LiftScreen as default } from '@/screens/lift/lift-screen';

@@ -1,0 +1,93 @@
+import type { Advice } from '@tracker/domain/coach/advice';
+import { isOpen } from '@tracker/domain/coach/answers';
+import { wordNext, wordOutlook } from '@tracker/domain/coach/wording/advice';
+import { declineLabel, offerLabel } from '@tracker/domain/coach/wording/offers';
+import { wordReason } from '@tracker/domain/coach/wording/reasons';
+import { formatLoad } from '@tracker/domain/wording/loads';
+import { router } from 'expo-router';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { Inline } from '@/components/stack';
+import { Surface } from '@/components/surface';
+import { Text } from '@/components/text';
+import { space } from '@/theme/tokens';
+import { Answered } from './answered';
+import { MarkedLoad } from './marked-load';
+import { useAnswers, useVoice } from './use-coach';
+
+/** The standard suggestion first, then the coach's one alternative. */
+function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
+  const { suggestion, alternative, alternativeReason, loadableKg } = advice;
+  const voice = useVoice(advice.exercise);
+  const { accept, decline } = useAnswers();
+  return (
+    <>
+      {loadableKg !== undefined && (
+        <Text variant="caption">{`Nearest loadable ${formatLoad(loadableKg, voice.unit, voice.loading)}`}</Text>
+      )}
+      <Inline wrap>
+        {suggestion && (
+          <Button
+            compact
+            label={offerLabel(suggestion, voice)}
+            onPress={() => accept(suggestion)}
+          />
+        )}
+        {alternative && (
+          <Button
+            compact
+            kind="secondary"
+            label={offerLabel(alternative, voice)}
+            onPress={() => accept(alternative)}
+          />
+        )}
+        {suggestion && !alternative && (
+          <Button
+            compact
+            kind="secondary"
+            label={declineLabel(suggestion, voice)}
+            onPress={() => decline(suggestion)}
+          />
+        )}
+        {!suggestion && <Button compact kind="secondary" label="Why" onPress={onWhy} />}
+      </Inline>
+      {suggestion && alternativeReason && (
+        <Text variant="caption" tone="coach">
+          {wordReason(alternativeReason, voice)}
+        </Text>
+      )}
+    </>
+  );
+}
+
+/** What to lift next time, why, and the choice that there is to make. */
+export function AdviceCard({ advice, onLeave }: { advice: Advice; onLeave?: () => void }) {
+  const { exercise, planned, state, decision } = advice;
+  const voice = useVoice(exercise);
+  const openLift = () => {
+    onLeave?.();
+    router.push(`/lift/${planned.id}`);
+  };
+  const foot = decision ? (
+    <Answered decision={decision} subject={exercise.name} />
+  ) : (
+    isOpen(state) && <Choices advice={advice} onWhy={openLift} />
+  );
+  return (
+    <Surface role="group" aria-label={exercise.name}>
+      <View>
+        <Row
+          title={exercise.name}
+          value={<MarkedLoad text={wordNext(advice, voice)} change={advice.change} />}
+          subtitle={wordReason(advice.reason, voice)}
+          detail={wordOutlook(advice)}
+          onPress={openLift}
+        />
+        {foot && <View style={styles.foot}>{foot}</View>}
+      </View>
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({ foot: { paddingBottom: space.md } });

@@ -1,0 +1,38 @@
+import type { DeloadAdvice } from '@tracker/domain/coach/deload';
+import { wordFatigue } from '@tracker/domain/coach/wording/day';
+import { offerDetail, offerLabel } from '@tracker/domain/coach/wording/offers';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Inline } from '@/components/stack';
+import { Surface } from '@/components/surface';
+import { Text } from '@/components/text';
+import { useToday } from '@/state/clock';
+import { useUnit } from '@/state/logbook';
+import { Answered } from './answered';
+import { useAnswers } from './use-coach';
+
+export function DeloadCard({ advice: { offer, fatigue, decision } }: { advice: DeloadAdvice }) {
+  const voice = { unit: useUnit(), today: useToday(), loading: 'external' } as const;
+  const { accept, decline } = useAnswers();
+  return (
+    <Surface padded role="group" aria-label="Deload">
+      <View>
+        <Text variant="row">Deload</Text>
+        {fatigue && (
+          <Text variant="caption" tone={decision ? 'caption' : 'coach'}>
+            {wordFatigue(fatigue)}
+          </Text>
+        )}
+        <Text variant="caption">{offerDetail(offer, voice)}</Text>
+      </View>
+      {decision ? (
+        <Answered decision={decision} subject="the deload" />
+      ) : (
+        <Inline wrap>
+          <Button compact label={offerLabel(offer, voice)} onPress={() => accept(offer)} />
+          <Button compact kind="secondary" label="Not now" onPress={() => decline(offer)} />
+        </Inline>
+      )}
+    </Surface>
+  );
+}

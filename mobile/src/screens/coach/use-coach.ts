@@ -1,0 +1,25 @@
+import type { Advice } from '@tracker/domain/coach/advice';
+import { acceptAll, acceptOffer, declineOffer, undoDecision } from '@tracker/domain/coach/decide';
+import type { Decision, Offer } from '@tracker/domain/schema/decision';
+import type { Exercise } from '@tracker/domain/schema/exercise';
+import { now, useToday } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useReadLogbook, useUnit } from '@/state/logbook';
+
+/** What the coach's wording needs to know to speak of an exercise. */
+export function useVoice({ loading }: Exercise) {
+  return { unit: useUnit(), today: useToday(), loading };
+}
+
+/** The athlete's answers. Each is checked against the logbook as it is at the tap. */
+export function useAnswers() {
+  const commit = useCommit();
+  const read = useReadLogbook();
+  return {
+    accept: (offer: Offer) => commit(acceptOffer(read(), offer, now())),
+    decline: (offer: Offer) => commit(declineOffer(read(), offer, now())),
+    undo: (decision: Decision) => commit(undoDecision(read(), decision)),
+    acceptAll: (advices: readonly Advice[], undo?: string) =>
+      commit(acceptAll(read(), advices, now()), { undo }),
+  };
+}

@@ -1,0 +1,77 @@
+import type { DayTargets } from '@tracker/domain/coach/day-targets';
+import type { ExerciseTargets } from '@tracker/domain/coach/exercise-targets';
+import type { Unit } from '@tracker/domain/schema/athlete';
+import { formatClock } from '@tracker/domain/wording/dates';
+import { formatLoad, formatScheme } from '@tracker/domain/wording/loads';
+import { StyleSheet, View } from 'react-native';
+import { Inline } from '@/components/stack';
+import { Surface } from '@/components/surface';
+import { Text } from '@/components/text';
+import { useUnit } from '@/state/logbook';
+import { space, type Tone } from '@/theme/tokens';
+
+function Side({
+  targets,
+  unit,
+  tone,
+}: {
+  targets: ExerciseTargets | undefined;
+  unit: Unit;
+  tone: Tone;
+}) {
+  if (!targets)
+    return (
+      <Text variant="caption" style={styles.side}>
+        Left out
+      </Text>
+    );
+  const { prescription, exercise } = targets;
+  return (
+    <View style={styles.side}>
+      <Text variant="row" tone={tone}>
+        {formatLoad(prescription.weightKg, unit, exercise.loading)}
+      </Text>
+      <Text variant="caption">{`${formatScheme(prescription)}, rest ${formatClock(prescription.restSec)}`}</Text>
+    </View>
+  );
+}
+
+/** Each exercise as planned and as adjusted, side by side. */
+export function AdjustedWorkout({
+  planned,
+  adjusted,
+}: {
+  planned: DayTargets;
+  adjusted: DayTargets;
+}) {
+  const unit = useUnit();
+  const sideOf = ({ exercises }: DayTargets, id: string) =>
+    exercises.find((each) => each.planned.id === id);
+  const rows = [
+    ...planned.exercises,
+    ...planned.dropped.filter((each) => sideOf(adjusted, each.planned.id)),
+  ];
+  return (
+    <Surface>
+      <Inline style={styles.line}>
+        <Text variant="caption" style={styles.side}>
+          Planned
+        </Text>
+        <Text variant="caption" style={styles.side}>
+          Adjusted
+        </Text>
+      </Inline>
+      {rows.map(({ planned: { id }, exercise }) => (
+        <View key={id} accessible role="group" style={styles.line}>
+          <Text variant="label">{exercise.name}</Text>
+          <Inline>
+            <Side targets={sideOf(planned, id)} unit={unit} tone="caption" />
+            <Side targets={sideOf(adjusted, id)} unit={unit} tone="text" />
+          </Inline>
+        </View>
+      ))}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({ line: { paddingVertical: space.md }, side: { flex: 1 } });

@@ -1,0 +1,54 @@
+import Slider from '@react-native-community/slider';
+import { StyleSheet, View } from 'react-native';
+import { Inline } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useTheme } from '@/theme/theme';
+import { size } from '@/theme/tokens';
+
+interface AnswerSliderProps {
+  label: string;
+  /** The words at 1 and at 5. */
+  ends: readonly [string, string];
+  value: number | undefined;
+  onChange: (value: number) => void;
+}
+
+const MIDDLE = 3;
+
+/** From 1 to 5. Until it is touched its thumb rests grey in the middle, and it has no value. */
+export function AnswerSlider({ label, ends: [low, high], value, onChange }: AnswerSliderProps) {
+  const { colors } = useTheme();
+  const isSet = value !== undefined;
+  return (
+    <View>
+      <Inline spread>
+        <Text variant="row">{label}</Text>
+        <Text variant="row" tone={isSet ? 'text' : 'caption'}>
+          {isSet ? `${value} of 5` : 'Not set'}
+        </Text>
+      </Inline>
+      <Slider
+        aria-label={label}
+        aria-valuetext={isSet ? `${value} of 5` : 'Not set'}
+        style={styles.slider}
+        minimumValue={1}
+        maximumValue={5}
+        step={1}
+        tapToSeek
+        value={value ?? MIDDLE}
+        onValueChange={onChange}
+        // Choosing the middle moves nothing, so only the release tells of it.
+        onSlidingComplete={onChange}
+        minimumTrackTintColor={isSet ? colors.text : colors.hairline}
+        maximumTrackTintColor={colors.hairline}
+        thumbTintColor={isSet ? colors.text : colors.caption}
+      />
+      <Inline spread>
+        <Text variant="caption">{low}</Text>
+        <Text variant="caption">{high}</Text>
+      </Inline>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ slider: { height: size.target } });

@@ -1,0 +1,39 @@
+import { isOpen } from '@tracker/domain/coach/answers';
+import type { LiftPage } from '@tracker/domain/coach/lift-page';
+import { declineLabel, offerLabel } from '@tracker/domain/coach/wording/offers';
+import { Button } from '@/components/button';
+import { Answered } from '@/screens/coach/answered';
+import { useAnswers, useVoice } from '@/screens/coach/use-coach';
+
+const standingDecision = ({ advice, course }: LiftPage) => advice.decision ?? course;
+
+export const hasChoices = (page: LiftPage) =>
+  isOpen(page.advice.state) || standingDecision(page) !== undefined;
+
+/** The answers to an open offer, or the way back from the one given. */
+export function LiftChoices({ page }: { page: LiftPage }) {
+  const { exercise, state, suggestion, alternative } = page.advice;
+  const voice = useVoice(exercise);
+  const { accept, decline } = useAnswers();
+  const first = suggestion ?? alternative;
+  const decision = standingDecision(page);
+  if (!isOpen(state) || !first)
+    return decision && <Answered decision={decision} subject={exercise.name} />;
+  return (
+    <>
+      <Button label={offerLabel(first, voice)} onPress={() => accept(first)} />
+      {suggestion && alternative && (
+        <Button
+          kind="secondary"
+          label={offerLabel(alternative, voice)}
+          onPress={() => accept(alternative)}
+        />
+      )}
+      <Button
+        kind={suggestion && alternative ? 'text' : 'secondary'}
+        label={declineLabel(first, voice)}
+        onPress={() => decline(alternative ?? first)}
+      />
+    </>
+  );
+}

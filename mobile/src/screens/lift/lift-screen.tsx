@@ -1,0 +1,105 @@
+import { liftPage, type LiftPage } from '@tracker/domain/coach/lift-page';
+import { wordStatus } from '@tracker/domain/coach/wording/advice';
+import { explain, wordPath } from '@tracker/domain/coach/wording/lift-page';
+import { offerLabel, wordOutcome } from '@tracker/domain/coach/wording/offers';
+import { liftedSets } from '@tracker/domain/logbook/sets';
+import { formatDay } from '@tracker/domain/wording/dates';
+import { formatSets } from '@tracker/domain/wording/loads';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Rows, Surface } from '@/components/surface';
+import { Text } from '@/components/text';
+import { useVoice } from '@/screens/coach/use-coach';
+import { useToday } from '@/state/clock';
+import { useFeature } from '@/state/feature';
+import { useLogbook } from '@/state/logbook';
+import { hasChoices, LiftChoices } from './lift-choices';
+
+function Lift({ page }: { page: LiftPage }) {
+  const { advice, evidence, past } = page;
+  const { exercise, planned, status } = advice;
+  const voice = useVoice(exercise);
+  const { heading, text } = explain(page, voice);
+  const needsAction = status.kind === 'stalled' || status.kind === 'plateau';
+  return (
+    <Screen
+      title={exercise.name}
+      back="Back"
+      fact={wordStatus(status, voice)}
+      factTone={needsAction ? 'coach' : undefined}
+      footer={hasChoices(page) && <LiftChoices page={page} />}
+    >
+      {evidence.length > 0 && (
+        <Rows>
+          {evidence.map((performance) => (
+            <Row
+              key={`${performance.session.id}/${performance.entry.key}`}
+              title={formatDay(performance.session.date, voice.today)}
+              value={formatSets(liftedSets(performance), voice.unit, voice.loading)}
+              onPress={() => router.push(`/history/${performance.session.id}`)}
+            />
+          ))}
+        </Rows>
+      )}
+      <Section title={heading}>
+        <Text tone="settled">{text}</Text>
+        <Surface>
+          {wordPath(page, voice).map(({ when, what }, place) => (
+            <Row key={place} title={when} value={what} />
+          ))}
+        </Surface>
+      </Section>
+      {past.length > 0 && (
+        <Section title="Past offers">
+          <Rows>
+            {past.map((each) => (
+              <Row
+                key={each.decision.id}
+                title={offerLabel(each.decision.offer, voice)}
+                subtitle={wordOutcome(each, voice)}
+                detail={formatDay(each.decision.date, voice.today)}
+              />
+            ))}
+          </Rows>
+        </Section>
+      )}
+      <Rows>
+        <Row
+          title="Curve and records"
+          chevron
+          onPress={() => router.push(`/records/${exercise.id}`)}
+        />
+        <Row
+          title="Edit the workout"
+          chevron
+          onPress={() => router.push(`/workout/${planned.workoutId}`)}
+        />
+      </Rows>
+    </Screen>
+  );
+}
+
+export function LiftScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const logbook = useLogbook();
+  const today = useToday();
+  const { allowed, openPaywall } = useFeature('progression');
+  const planned = logbook.tables.plannedExercise.get(id);
+  const page = useMemo(
+    () => planned && liftPage(logbook, planned, today),
+    [logbook, planned, today],
+  );
+
+  if (!page) return <Screen title="Not in the plan" back="Back" />;
+  if (allowed) return <Lift page={page} />;
+  return (
+    <Screen title={page.advice.exercise.name} back="Back">
+      <Surface>
+        <Row title="Status and suggestions" locked onPress={openPaywall} />
+      </Surface>
+    </Screen>
+  );
+}

@@ -1,0 +1,111 @@
+import { groupBy } from '@tracker/domain/collections';
+import { recordsSetIn } from '@tracker/domain/history/session-records';
+import { minutesOf } from '@tracker/domain/history/sessions';
+import { volumeOf } from '@tracker/domain/history/volume';
+import type { History, Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
+import { unitOf } from '@tracker/domain/logbook/settings';
+import { formatDate, formatDay, formatMinutes } from '@tracker/domain/wording/dates';
+import { formatWeight } from '@tracker/domain/wording/loads';
+import { countOf } from '@tracker/domain/wording/numbers';
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { Empty } from '@/components/empty';
+import { Row } from '@/components/row';
+import { ListScreen } from '@/components/screen';
+import { Inline } from '@/components/stack';
+import { Heading, Text } from '@/components/text';
+import { useToday } from '@/state/clock';
+import { useLogbook } from '@/state/logbook';
+import { space } from '@/theme/tokens';
+import { ChartGate } from './chart-gate';
+import { RecordStar } from './record-star';
+import { VolumeChart } from './volume-chart';
+
+interface Month {
+  firstDay: string;
+  count: number;
+}
+
+/** Newest first, each month's heading before its sessions. */
+const itemsOf = ({ sessions }: History): (Month | LoggedSession)[] =>
+  [...groupBy([...sessions].reverse(), ({ session }) => session.date.slice(0, 7))].flatMap(
+    ([month, own]) => [{ firstDay: `${month}-01`, count: own.length }, ...own],
+  );
+
+function MonthHeading({ firstDay, count }: Month) {
+  return (
+    <Inline spread style={styles.month}>
+      <Heading variant="caption">{formatDate(firstDay, 'MMMM yyyy')}</Heading>
+      <Text variant="caption">{countOf(count, 'session')}</Text>
+    </Inline>
+  );
+}
+
+function SessionRow({
+  logbook,
+  logged,
+  today,
+}: {
+  logbook: Logbook;
+  logged: LoggedSession;
+  today: string;
+}) {
+  const { session } = logged;
+  const minutes = minutesOf(session);
+  const volumeKg = volumeOf(logbook, logged);
+  const records = recordsSetIn(logbook, logged).length;
+  return (
+    <Row
+      title={
+        <>
+          {session.name} {records > 0 && <RecordStar />}
+        </>
+      }
+      subtitle={formatDay(session.date, today) + (session.status === 'partial' ? ', partial' : '')}
+      value={minutes === undefined ? undefined : formatMinutes(minutes)}
+      detail={volumeKg > 0 ? formatWeight(volumeKg, unitOf(logbook), 0) : undefined}
+      onPress={() => router.push(`/history/${session.id}`)}
+    />
+  );
+}
+
+export function HistoryTab({ tabs }: { tabs: ReactNode }) {
+  const logbook = useLogbook();
+  const today = useToday();
+  const items = useMemo(() => itemsOf(logbook.history), [logbook.history]);
+  return (
+    <ListScreen
+      title="Progress"
+      list={{
+        data: items,
+        keyExtractor: (item) => ('session' in item ? item.session.id : item.firstDay),
+        getItemType: (item) => ('session' in item ? 'session' : 'month'),
+        renderItem: ({ item }) =>
+          'session' in item ? (
+            <SessionRow logbook={logbook} logged={item} today={today} />
+          ) : (
+            <MonthHeading {...item} />
+          ),
+        ListEmptyComponent: (
+          <Empty
+            title="No sessions yet"
+            message="A log from Strong, Hevy or FitNotes can be brought in."
+          >
+            <Button label="Import history" onPress={() => router.push('/import')} />
+          </Empty>
+        ),
+      }}
+    >
+      {tabs}
+      {items.length > 0 && (
+        <ChartGate title="Weekly volume">
+          <VolumeChart />
+        </ChartGate>
+      )}
+    </ListScreen>
+  );
+}
+
+const styles = StyleSheet.create({ month: { paddingTop: space.xl, paddingBottom: space.sm } });

@@ -1,0 +1,26 @@
+import { useState } from 'react';
+import { Chips } from '@/components/chips';
+import { Screen } from '@/components/screen';
+import { HistoryTab } from './history-tab';
+import { RecordsTab } from './records-tab';
+import { WeightTab } from './weight-tab';
+
+const TABS = ['Records', 'History', 'Weight', 'Reports'] as const;
+const OPTIONS = TABS.map((tab) => ({ value: tab, label: tab }));
+
+export function ProgressScreen() {
+  const [tab, setTab] = useState<(typeof TABS)[number]>('Records');
+  const tabs = (
+    <Chips tabs scroll label="Progress" options={OPTIONS} value={tab} onChange={setTab} />
+  );
+  switch (tab) {
+    case 'Records':
+      return <RecordsTab tabs={tabs} />;
+    case 'History':
+      return <HistoryTab tabs={tabs} />;
+    case 'Weight':
+      return <WeightTab tabs={tabs} />;
+    case 'Reports':
+      return <Screen title="Progress">{tabs}</Screen>;
+  }
+}

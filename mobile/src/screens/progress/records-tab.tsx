@@ -1,0 +1,41 @@
+import { allPersonalRecords } from '@tracker/domain/history/session-records';
+import { formatShortDate } from '@tracker/domain/wording/dates';
+import { formatSet } from '@tracker/domain/wording/loads';
+import { wordOtherBest } from '@tracker/domain/wording/records';
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { Empty } from '@/components/empty';
+import { Row } from '@/components/row';
+import { ListScreen } from '@/components/screen';
+import { useToday } from '@/state/clock';
+import { useLogbook, useUnit } from '@/state/logbook';
+
+export function RecordsTab({ tabs }: { tabs: ReactNode }) {
+  const logbook = useLogbook();
+  const unit = useUnit();
+  const today = useToday();
+  const records = useMemo(() => allPersonalRecords(logbook), [logbook]);
+  return (
+    <ListScreen
+      title="Progress"
+      list={{
+        data: records,
+        keyExtractor: ({ exercise }) => exercise.id,
+        ListEmptyComponent: (
+          <Empty title="No records yet" message="A lift’s first session sets its baseline." />
+        ),
+        renderItem: ({ item: { exercise, record } }) => (
+          <Row
+            title={exercise.name}
+            subtitle={wordOtherBest(record, unit, exercise.loading)}
+            value={formatSet(record.top, unit, exercise.loading)}
+            detail={formatShortDate(record.session.date, today)}
+            onPress={() => router.push(`/records/${exercise.id}`)}
+          />
+        ),
+      }}
+    >
+      {tabs}
+    </ListScreen>
+  );
+}

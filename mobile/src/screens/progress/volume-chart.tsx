@@ -1,0 +1,78 @@
+import { clamp } from '@tracker/domain/arithmetic';
+import { lastOf } from '@tracker/domain/collections';
+import { weeklyVolumes } from '@tracker/domain/history/volume';
+import { fromKg } from '@tracker/domain/loads/units';
+import { formatShortDate } from '@tracker/domain/wording/dates';
+import { formatAmount } from '@tracker/domain/wording/loads';
+import { useMemo, useState } from 'react';
+import { Rect } from 'react-native-svg';
+import { ChartFrame } from '@/components/charts/chart-frame';
+import { Figure } from '@/components/charts/figure';
+import { Column } from '@/components/stack';
+import { useToday } from '@/state/clock';
+import { useLogbook, useUnit } from '@/state/logbook';
+import { useTheme } from '@/theme/theme';
+import { space } from '@/theme/tokens';
+
+const WEEKS = 12;
+const HEIGHT = 96;
+/** A week without training still shows where it stands. */
+const LEAST_HEIGHT = 2;
+
+export function VolumeChart() {
+  const { colors } = useTheme();
+  const logbook = useLogbook();
+  const unit = useUnit();
+  const today = useToday();
+  const weeks = useMemo(() => weeklyVolumes(logbook, today, WEEKS), [logbook, today]);
+  const [touched, setTouched] = useState<number>();
+
+  const thisWeek = lastOf(weeks);
+  const latestTrained = lastOf(weeks.filter(({ volumeKg }) => volumeKg > 0));
+  const current = touched === undefined ? (latestTrained ?? thisWeek) : weeks[touched];
+  if (!current || !weeks[0]) return null;
+  const most = Math.max(1, ...weeks.map(({ volumeKg }) => volumeKg));
+
+  return (
+    <Column gap="md">
+      <Figure
+        value={fromKg(current.volumeKg, unit)}
+        unit={unit}
+        caption={
+          current === thisWeek
+            ? 'Volume this week'
+            : `Volume in the week of ${formatShortDate(current.monday, today)}`
+        }
+      />
+      <ChartFrame
+        label={`Weekly volume in ${unit}, oldest first: ${weeks.map(({ volumeKg }) => formatAmount(volumeKg, unit, 0)).join('; ')}`}
+        height={HEIGHT}
+        first={formatShortDate(weeks[0].monday, today)}
+        last="This week"
+        onScrub={(share) =>
+          setTouched(
+            share === undefined ? undefined : clamp(Math.floor(share * WEEKS), 0, WEEKS - 1),
+          )
+        }
+      >
+        {(width) =>
+          weeks.map((week, index) => {
+            const pitch = (width + space.sm) / WEEKS;
+            const height = Math.max(LEAST_HEIGHT, (HEIGHT * week.volumeKg) / most);
+            return (
+              <Rect
+                key={week.monday}
+                x={index * pitch}
+                y={HEIGHT - height}
+                width={pitch - space.sm}
+                height={height}
+                rx={space.xs}
+                fill={week === current ? colors.text : colors.hairline}
+              />
+            );
+          })
+        }
+      </ChartFrame>
+    </Column>
+  );
+}

@@ -1,0 +1,88 @@
+import { lastOf } from '@tracker/domain/collections';
+import { saveWeighIn } from '@tracker/domain/history/body-weight';
+import { typedWeight } from '@tracker/domain/loads/typed';
+import { fromKg } from '@tracker/domain/loads/units';
+import { bodyWeightKg, type WeighIn } from '@tracker/domain/schema/nutrition';
+import { removalOf } from '@tracker/domain/schema/records';
+import { Controller } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '@/components/button';
+import { DateTimeField } from '@/components/date-time-field';
+import { FormField, useZodForm } from '@/components/form';
+import { Sheet } from '@/components/sheet';
+import { useToday } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useUnit } from '@/state/logbook';
+
+interface WeighInSheetProps {
+  weighIns: readonly WeighIn[];
+  editing: WeighIn | undefined;
+  onClose: () => void;
+}
+
+export function WeighInSheet({ weighIns, editing, onClose }: WeighInSheetProps) {
+  const commit = useCommit();
+  const unit = useUnit();
+  const today = useToday();
+  const form = useZodForm(
+    z.object({
+      date: z.iso
+        .date('Choose a date')
+        .refine((date) => date <= today, 'Choose today or an earlier day'),
+      weight: typedWeight(unit, bodyWeightKg),
+    }),
+    { date: editing?.id ?? today, weight: editing ? String(fromKg(editing.weightKg, unit)) : '' },
+  );
+  const latest = lastOf(weighIns);
+
+  const save = form.handleSubmit(({ date, weight }) => {
+    const replacesAnother = weighIns.some((other) => other.id === date && other !== editing);
+    commit(
+      saveWeighIn(date, weight, editing),
+      replacesAnother ? { undo: 'That day’s weigh-in was replaced' } : undefined,
+    );
+    onClose();
+  });
+  const remove = (weighIn: WeighIn) => {
+    commit([removalOf(weighIn)], { undo: 'Weigh-in removed' });
+    onClose();
+  };
+
+  const footer = (
+    <>
+      <Button label="Save" onPress={save} />
+      {/* The nutrition goals and start weights need one weigh-in. */}
+      {editing && weighIns.length > 1 && (
+        <Button kind="destructive" label="Remove" onPress={() => remove(editing)} />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={editing ? 'Edit weigh-in' : 'Add weigh-in'} onClose={onClose} footer={footer}>
+      <FormField
+        control={form.control}
+        name="weight"
+        label="Weight"
+        suffix={unit}
+        inputMode="decimal"
+        autoFocus
+        placeholder={latest && String(fromKg(latest.weightKg, unit))}
+        onSubmitEditing={() => save()}
+      />
+      <Controller
+        control={form.control}
+        name="date"
+        render={({ field, fieldState }) => (
+          <DateTimeField
+            mode="date"
+            label="Date"
+            max={today}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+    </Sheet>
+  );
+}

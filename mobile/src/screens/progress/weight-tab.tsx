@@ -1,0 +1,60 @@
+import { weighInsOf } from '@tracker/domain/history/body-weight';
+import { fromKg } from '@tracker/domain/loads/units';
+import type { WeighIn } from '@tracker/domain/schema/nutrition';
+import { formatDay } from '@tracker/domain/wording/dates';
+import { formatWeight } from '@tracker/domain/wording/loads';
+import { useMemo, useState, type ReactNode } from 'react';
+import { Button } from '@/components/button';
+import { Empty } from '@/components/empty';
+import { Row } from '@/components/row';
+import { ListScreen } from '@/components/screen';
+import { useToday } from '@/state/clock';
+import { useLogbook, useUnit } from '@/state/logbook';
+import { ChartGate } from './chart-gate';
+import { Trend } from './trend';
+import { WeighInSheet } from './weigh-in-sheet';
+
+export function WeightTab({ tabs }: { tabs: ReactNode }) {
+  const weighIns = weighInsOf(useLogbook());
+  const unit = useUnit();
+  const today = useToday();
+  const [sheet, setSheet] = useState<{ editing?: WeighIn }>();
+  const newestFirst = useMemo(() => [...weighIns].reverse(), [weighIns]);
+  const readings = useMemo(
+    () => weighIns.map(({ id, weightKg }) => ({ date: id, value: fromKg(weightKg, unit) })),
+    [weighIns, unit],
+  );
+
+  return (
+    <>
+      <ListScreen
+        title="Progress"
+        list={{
+          data: newestFirst,
+          keyExtractor: ({ id }) => id,
+          ListEmptyComponent: <Empty title="No weigh-ins yet" />,
+          renderItem: ({ item }) => (
+            <Row
+              title={formatDay(item.id, today)}
+              value={formatWeight(item.weightKg, unit)}
+              onPress={() => setSheet({ editing: item })}
+            />
+          ),
+        }}
+      >
+        {tabs}
+        <ChartGate title="Weight over time">
+          <Trend name="Body weight" unit={unit} readings={readings} />
+        </ChartGate>
+        <Button label="Add weigh-in" onPress={() => setSheet({})} />
+      </ListScreen>
+      {sheet && (
+        <WeighInSheet
+          editing={sheet.editing}
+          weighIns={weighIns}
+          onClose={() => setSheet(undefined)}
+        />
+      )}
+    </>
+  );
+}

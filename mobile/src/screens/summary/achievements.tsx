@@ -1,0 +1,53 @@
+import { recordsSetIn } from '@tracker/domain/history/session-records';
+import { completesWeek, streakOf } from '@tracker/domain/history/streak';
+import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
+import { unitOf } from '@tracker/domain/logbook/settings';
+import { formatSet } from '@tracker/domain/wording/loads';
+import { wordNewRecord, wordStreak } from '@tracker/domain/wording/records';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import Animated from 'react-native-reanimated';
+import { Icon } from '@/components/icon';
+import { Row } from '@/components/row';
+import { RecordStar } from '@/screens/progress/record-star';
+import { useEntrance } from '@/theme/motion';
+
+function Pop({ children }: { children: ReactNode }) {
+  return <Animated.View style={useEntrance('pop')}>{children}</Animated.View>;
+}
+
+/** The two things that celebrate: records, and a week done as planned. */
+export function Achievements({ logbook, logged }: { logbook: Logbook; logged: LoggedSession }) {
+  const unit = unitOf(logbook);
+  const records = recordsSetIn(logbook, logged);
+  const isWeekDone = completesWeek(logbook, logged.session);
+  if (!records.length && !isWeekDone) return null;
+  return (
+    <View>
+      {records.map(({ exercise, ...record }) => (
+        <Row
+          key={exercise.id}
+          leading={
+            <Pop>
+              <RecordStar />
+            </Pop>
+          }
+          title={`${exercise.name} record`}
+          value={formatSet(record.set, unit, exercise.loading)}
+          subtitle={wordNewRecord(record, unit, exercise.loading)}
+        />
+      ))}
+      {isWeekDone && (
+        <Row
+          leading={
+            <Pop>
+              <Icon name="checkmark" size={15} tone="done" />
+            </Pop>
+          }
+          title="Week complete"
+          value={wordStreak(streakOf(logbook, logged.session.date))}
+        />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,64 @@
+import { sessionAdvice } from '@tracker/domain/coach/advice';
+import { deloadAdvice } from '@tracker/domain/coach/deload';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { Surface } from '@/components/surface';
+import { AdviceCard } from '@/screens/coach/advice-card';
+import { DeloadCard } from '@/screens/coach/deload-card';
+import { useAnswers } from '@/screens/coach/use-coach';
+import { useToday } from '@/state/clock';
+import { useFeature } from '@/state/feature';
+import { size } from '@/theme/tokens';
+
+interface NextTimeProps {
+  logbook: Logbook;
+  sessionId: string;
+}
+
+function Suggestions({ logbook, sessionId }: NextTimeProps) {
+  const today = useToday();
+  const { acceptAll } = useAnswers();
+  const advices = sessionAdvice(logbook, sessionId, today);
+  const deload = deloadAdvice(logbook, today);
+  const waiting = advices.filter(({ state, suggestion }) => state === 'waiting' && suggestion);
+  if (!advices.length) return null;
+
+  const action = (
+    <View style={styles.action}>
+      {waiting.length > 1 && (
+        <Button compact kind="secondary" label="Accept all" onPress={() => acceptAll(advices)} />
+      )}
+    </View>
+  );
+  return (
+    <Section quiet title="Next time" trailing={action}>
+      {deload?.offer.source.id === sessionId && <DeloadCard advice={deload} />}
+      {advices.map((advice) => (
+        <AdviceCard key={advice.planned.id} advice={advice} />
+      ))}
+    </Section>
+  );
+}
+
+export function NextTime(props: NextTimeProps) {
+  const { allowed, openPaywall } = useFeature('progression');
+  if (allowed) return <Suggestions {...props} />;
+  return (
+    <Section quiet title="Next time">
+      <Surface>
+        <Row
+          title="Weight suggestions"
+          subtitle="With Pro and Elite"
+          locked
+          onPress={openPaywall}
+        />
+      </Surface>
+    </Section>
+  );
+}
+
+// The cards stay put when the button goes.
+const styles = StyleSheet.create({ action: { minHeight: size.target } });

@@ -1,0 +1,46 @@
+import { minutesOf } from '@tracker/domain/history/sessions';
+import { volumeChangeOf, volumeOf } from '@tracker/domain/history/volume';
+import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
+import { liftedSets } from '@tracker/domain/logbook/sets';
+import { unitOf } from '@tracker/domain/logbook/settings';
+import { formatMinutes } from '@tracker/domain/wording/dates';
+import { formatWeight } from '@tracker/domain/wording/loads';
+import { formatChange, formatNumber } from '@tracker/domain/wording/numbers';
+import { View } from 'react-native';
+import { Inline } from '@/components/stack';
+import { Text } from '@/components/text';
+
+function Fact({ value, caption }: { value: string; caption: string }) {
+  return (
+    <View accessible>
+      <Text variant="value">{value}</Text>
+      <Text variant="caption">{caption}</Text>
+    </View>
+  );
+}
+
+/** Duration and volume. A session without any load counts its reps instead. */
+export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: LoggedSession }) {
+  const minutes = minutesOf(logged.session);
+  const volumeKg = volumeOf(logbook, logged);
+  const change =
+    logged.session.status === 'completed' ? volumeChangeOf(logbook, logged) : undefined;
+  const reps = logged.performances.flatMap(liftedSets).reduce((total, set) => total + set.reps, 0);
+  return (
+    <Inline gap="xxl" wrap>
+      {minutes !== undefined && (
+        <Fact value={formatMinutes(Math.max(1, minutes))} caption="Duration" />
+      )}
+      {volumeKg > 0 ? (
+        <Fact
+          value={formatWeight(volumeKg, unitOf(logbook), 0)}
+          caption={
+            change === undefined ? 'Volume' : `Volume, ${formatChange(100 * change, 0, '%')}`
+          }
+        />
+      ) : (
+        <Fact value={formatNumber(reps)} caption="Reps" />
+      )}
+    </Inline>
+  );
+}

@@ -1,0 +1,24 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { Button } from '@/components/button';
+import { Screen } from '@/components/screen';
+import { useLogbook } from '@/state/logbook';
+import { Achievements } from './achievements';
+import { NextTime } from './next-time';
+import { SessionFigures } from './session-figures';
+
+export function SummaryScreen() {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const logbook = useLogbook();
+  const logged = logbook.history.byId.get(id);
+  const done = <Button kind="done" label="Done" onPress={() => router.dismissTo('/')} />;
+  if (!logged) return <Screen title="No such session" footer={done} />;
+
+  const { name, status } = logged.session;
+  return (
+    <Screen title={status === 'completed' ? `${name} done` : `${name}, partial`} footer={done}>
+      <SessionFigures logbook={logbook} logged={logged} />
+      <Achievements logbook={logbook} logged={logged} />
+      <NextTime logbook={logbook} sessionId={id} />
+    </Screen>
+  );
+}

@@ -1,0 +1,89 @@
+import { adviceNow } from '@tracker/domain/coach/advice';
+import { deloadAdvice } from '@tracker/domain/coach/deload';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { waitingOffers } from '@tracker/domain/today/preview';
+import { countOf, listOf } from '@tracker/domain/wording/numbers';
+import { useMemo, useState } from 'react';
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { Sheet } from '@/components/sheet';
+import { Surface } from '@/components/surface';
+import { AdviceCard } from '@/screens/coach/advice-card';
+import { DeloadCard } from '@/screens/coach/deload-card';
+import { useAnswers } from '@/screens/coach/use-coach';
+import { useToday } from '@/state/clock';
+
+type Groups = ReturnType<typeof waitingOffers>;
+
+/** It lists the offers that were waiting when it opened, so that one just answered can be undone. */
+function OffersSheet({
+  logbook,
+  opened,
+  onClose,
+}: {
+  logbook: Logbook;
+  opened: Groups;
+  onClose: () => void;
+}) {
+  const today = useToday();
+  const { acceptAll } = useAnswers();
+  const groups = opened.map(({ workout, advices }) => ({
+    workout,
+    advices: advices.flatMap(({ planned }) => {
+      const current = logbook.tables.plannedExercise.get(planned.id);
+      return current ? adviceNow(logbook, current, today) : [];
+    }),
+  }));
+  const all = groups.flatMap(({ advices }) => advices);
+  const canAccept = all.some(({ state, suggestion }) => state === 'waiting' && suggestion);
+  return (
+    <Sheet
+      title="Offers"
+      onClose={onClose}
+      footer={
+        <Button
+          label={canAccept ? 'Accept all' : 'Done'}
+          onPress={canAccept ? () => acceptAll(all) : onClose}
+        />
+      }
+    >
+      {groups.map(({ workout, advices }) => (
+        <Section quiet key={workout.id} title={workout.name}>
+          {advices.map((advice) => (
+            <AdviceCard key={advice.planned.id} advice={advice} onLeave={onClose} />
+          ))}
+        </Section>
+      ))}
+    </Sheet>
+  );
+}
+
+/** Every unanswered offer, of any workout. */
+export function WaitingOffers({ logbook }: { logbook: Logbook }) {
+  const today = useToday();
+  const [opened, setOpened] = useState<Groups>();
+  const groups = useMemo(() => waitingOffers(logbook, today), [logbook, today]);
+  const deload = useMemo(() => deloadAdvice(logbook, today), [logbook, today]);
+  const count = groups.flatMap(({ advices }) => advices).length;
+  const isDeloadNews = deload && (deload.decision?.date ?? today) === today;
+  return (
+    <>
+      {isDeloadNews && <DeloadCard advice={deload} />}
+      {count > 0 && (
+        <Surface>
+          <Row
+            tone="coach"
+            title={`${countOf(count, 'offer')} waiting`}
+            chevron
+            onPress={() => setOpened(groups)}
+            aria-label={`${countOf(count, 'offer')} waiting for ${listOf(groups.map(({ workout }) => workout.name))}`}
+          />
+        </Surface>
+      )}
+      {opened && (
+        <OffersSheet logbook={logbook} opened={opened} onClose={() => setOpened(undefined)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,95 @@
+import { weekdayOf, type LocalDate } from '@tracker/domain/calendar';
+import { weekDays, type WeekDay } from '@tracker/domain/coach/schedule-status';
+import { lastOf } from '@tracker/domain/collections';
+import { sessionsIn } from '@tracker/domain/history/sessions';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { workoutOn } from '@tracker/domain/logbook/plan';
+import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
+import { router } from 'expo-router';
+import { View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Inline } from '@/components/stack';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { makeStyles } from '@/theme/theme';
+import { radius, size } from '@/theme/tokens';
+
+interface WeekStripProps {
+  logbook: Logbook;
+  today: LocalDate;
+  onChoose: (workoutId: string) => void;
+}
+
+function Day({
+  day: { date, state },
+  logbook,
+  today,
+  onChoose,
+}: WeekStripProps & { day: WeekDay }) {
+  const styles = useStyles();
+  const name = WEEKDAY_NAMES[weekdayOf(date)] ?? '';
+  const session = lastOf(sessionsIn(logbook.history, { first: date, last: date }))?.session;
+  const workout = state === 'rest' ? undefined : workoutOn(logbook, date);
+  const subject = session ?? workout;
+  const label = `${name}${date === today ? ', today' : ''}: ${subject ? `${subject.name}, ` : ''}${state}`;
+  const circle = (
+    <View style={[styles.circle, styles[state], date === today && !session && styles.today]}>
+      {session ? (
+        <Icon name="checkmark" size={18} tone="page" />
+      ) : (
+        <Text
+          variant="label"
+          tone={state === 'planned' || date === today ? 'text' : 'caption'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {name[0]}
+        </Text>
+      )}
+    </View>
+  );
+  if (!subject)
+    return (
+      <View accessible role="img" aria-label={label} style={styles.day}>
+        {circle}
+      </View>
+    );
+  return (
+    <Touchable
+      aria-label={label}
+      style={styles.day}
+      onPress={() => (session ? router.push(`/history/${session.id}`) : onChoose(subject.id))}
+    >
+      {circle}
+    </Touchable>
+  );
+}
+
+/** The week as seven circles. A trained day opens its session, and a planned one offers its workout for today. */
+export function WeekStrip(props: WeekStripProps) {
+  const styles = useStyles();
+  return (
+    <Inline spread role="group" aria-label="This week" style={styles.week}>
+      {weekDays(props.logbook, props.today).map((day) => (
+        <Day key={day.date} day={day} {...props} />
+      ))}
+    </Inline>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  // The circles, and not the targets around them, line up with the page's edges.
+  week: { columnGap: 0, marginHorizontal: (size.chip - size.target) / 2 },
+  day: { width: size.target, minWidth: 0, flexShrink: 1, alignItems: 'center' },
+  circle: {
+    width: size.chip,
+    height: size.chip,
+    borderRadius: radius.pill,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  done: { backgroundColor: colors.done },
+  planned: { backgroundColor: colors.surface },
+  missed: { borderWidth: size.hairline, borderColor: colors.hairline },
+  rest: {},
+  today: { borderWidth: 2, borderColor: colors.text, backgroundColor: colors.page },
+}));
