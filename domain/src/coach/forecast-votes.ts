@@ -4,23 +4,23 @@ import type { SetLog } from '../schema/session';
 /** The forecast's fitted numbers. `npm run backtest -- DIR --fit` derives them from real logs. */
 export const FITTED_MODEL = {
   /** The share of a vote that goes to exactly the same reps, for an athlete who never repeats them. */
-  habit: 0.39,
+  habit: 0.37,
   /** What is added to that share for an athlete who always does. */
-  habitOfRepeater: 0.42,
+  habitOfRepeater: 0.46,
   /** How widely the rest of the vote is spread, for each rep of the set and `SPREAD_BASE_REPS`. */
-  spread: 0.075,
+  spread: 0.072,
   /** Reps credited for each rep by which the later sets at that weight beat the first. */
-  stamina: 0.5,
+  stamina: 0.49,
   /** Reps gained from one day to the next on a new lift, divided by the days known. */
-  learning: 3.9,
+  learning: 4.2,
   /** Reps lost each time that the break since the last day doubles, from a week. */
-  rust: 0.15,
+  rust: 0.12,
   /** By how much, in log odds, a vote is discounted because its weight differs at all. */
-  otherWeight: 0.9,
+  otherWeight: 1.06,
   /** The further discount for each unit in the log of the weights' ratio. */
-  distance: 5,
+  distance: 3.2,
   /** How much of `otherWeight` each rep left takes off, for a lighter set's vote in favour. */
-  effort: 0.2,
+  effort: 0.27,
 };
 
 export type Model = typeof FITTED_MODEL;

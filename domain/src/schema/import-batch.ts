@@ -1,12 +1,26 @@
 import { z } from 'zod';
-import { id, instant, name } from './fields';
+import { id, instant, localDate, name, weightKg } from './fields';
 
-/** One imported file, kept so that the import can be undone. */
+/** With both lists full, a batch still fits one record. */
+export const MAX_REMEMBERED_CHOICES = 150;
+export const MAX_START_WEIGHTS = 100;
+
+/**
+ * One imported file, kept so that the import can be undone. Every record that it made carries its
+ * id as `importId`.
+ */
 export const importBatch = z.object({
   type: z.literal('import'),
   id,
   fileName: name,
+  date: localDate,
   importedAt: instant,
+  /** The matches that the athlete made by hand, from the file's exercise to the chosen one. */
+  choices: z.array(z.tuple([id, id])).max(MAX_REMEMBERED_CHOICES),
+  /** The plan's estimates that it replaced. */
+  startWeights: z
+    .array(z.object({ plannedId: id, exerciseId: id, beforeKg: weightKg, afterKg: weightKg }))
+    .max(MAX_START_WEIGHTS),
 });
 
 export type ImportBatch = z.infer<typeof importBatch>;

@@ -1,0 +1,66 @@
+import type { Moment } from '../calendar';
+import { applyChanges } from '../logbook/apply';
+import type { Logbook } from '../logbook/logbook';
+import { refreshStartWeights } from '../program/start-weight';
+import {
+  MAX_REMEMBERED_CHOICES,
+  MAX_START_WEIGHTS,
+  type ImportBatch,
+} from '../schema/import-batch';
+import { isTombstone, type Change } from '../schema/records';
+import { nameOf } from './cells';
+import { hashOf } from './hash';
+import { matchesOf, type Choices } from './matches';
+import { isEmpty, newsIn } from './news';
+import type { Reading } from './reading';
+
+interface Import {
+  fileName: string;
+  reading: Reading;
+  choices: Choices;
+}
+
+function startWeightsIn(logbook: Logbook, changes: readonly Change[]): ImportBatch['startWeights'] {
+  return changes.flatMap((after) => {
+    const before = logbook.tables.plannedExercise.get(after.id);
+    if (!before || isTombstone(after) || after.type !== 'plannedExercise') return [];
+    const { id: plannedId, exerciseId } = after;
+    return { plannedId, exerciseId, beforeKg: before.weightKg, afterKg: after.weightKg };
+  });
+}
+
+/**
+ * Stores what is new in a file, and bases the plan's estimates on it. The batch comes first, so
+ * that an import which is cut short can still be undone.
+ */
+export function importChanges(
+  logbook: Logbook,
+  { fileName, reading, choices }: Import,
+  { at, date }: Moment,
+): Change[] {
+  const news = newsIn(logbook, reading, matchesOf(logbook, reading, choices));
+  if (isEmpty(news)) return [];
+  const { exercises, sessions, weighIns, foodEntries } = news;
+  const made = [...sessions.map(({ session }) => session), ...weighIns, ...foodEntries];
+  const importId = `import-${hashOf(made.map(({ id }) => id).join())}`;
+
+  const records: Change[] = [
+    ...[...exercises, ...weighIns, ...foodEntries].map((record) => ({ ...record, importId })),
+    ...sessions.flatMap(({ session, sets }) => [
+      // A session that was trained here and deleted counted, and bringing it back changes nothing.
+      { ...session, importId, countsTowardLimit: logbook.spentSessionIds.has(session.id) },
+      ...sets,
+    ]),
+  ];
+  const plan = refreshStartWeights(applyChanges(logbook, records));
+  const batch: ImportBatch = {
+    type: 'import',
+    id: importId,
+    fileName: nameOf(fileName) || 'File',
+    date,
+    importedAt: at,
+    choices: [...choices].slice(0, MAX_REMEMBERED_CHOICES),
+    startWeights: startWeightsIn(logbook, plan).slice(0, MAX_START_WEIGHTS),
+  };
+  return [batch, ...records, ...plan];
+}

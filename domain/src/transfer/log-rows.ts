@@ -1,0 +1,143 @@
+import { roundTo } from '../arithmetic';
+import { addDays, type LocalDate } from '../calendar';
+import { guessExercise } from '../catalog/guess';
+import { toKg } from '../loads/units';
+import type { Unit } from '../schema/athlete';
+import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
+import type { SetKind } from '../schema/session';
+import { amountOf, labelOf, nameOf, numberOf, onceEach, unitOf } from './cells';
+import { stampOf, type Stamp } from './dates';
+import { repsLeftAt } from './effort';
+import type { Layout } from './layouts';
+import type { DateOrder, Question, SkipReason } from './reading';
+import { cellAt, type Row, type Table } from './table';
+
+/** One row of another app's log that is a set. */
+export interface LoggedSet {
+  row: Row;
+  stamp: Stamp;
+  exercise: string;
+  /** Its number among the exercise's sets, if the app gave it one. */
+  number: number | undefined;
+  kind: SetKind;
+  weightKg: number;
+  reps: number;
+  repsLeft: number | undefined;
+}
+
+const NOT_A_SET = /^(rest timer|note)$/;
+const WARM_UP = /^(w|warm ?up)$/;
+const DROP = /^(d|drop( ?set)?)$/;
+const FAILURE = /^(f|failure)$/;
+/** In pounds this is a leg press to some and a fraction of a plate to others. */
+const THOUSAND_OR_ONE = /^\s*1,\d{3}\s*$/;
+const CONVERSION_ERROR_KG = 1e-4;
+
+function markOf(cell: string) {
+  const label = labelOf(cell);
+  const number = label ? numberOf(cell) : NaN;
+  const kind: SetKind = WARM_UP.test(label) ? 'warmup' : DROP.test(label) ? 'drop' : 'work';
+  return {
+    kind,
+    number: Number.isNaN(number) ? undefined : number,
+    isFailure: FAILURE.test(label),
+    isNoSet: NOT_A_SET.test(label),
+    isUnknownWord: Number.isNaN(number) && kind === 'work' && !/^(|f|failure|normal)$/.test(label),
+  };
+}
+
+/** The apps convert between units without rounding: 44.09245243697551 lb was typed as 20 kg. */
+function kilogramsOf(amount: number, unit: Unit) {
+  const kg = toKg(amount, unit);
+  return Math.abs(kg - roundTo(kg, 2)) < CONVERSION_ERROR_KG ? roundTo(kg, 2) : kg;
+}
+
+/** A negative weight is assistance, which makes it another exercise than the plain one. */
+function assistedNameOf(name: string) {
+  const { loading } = guessExercise(name);
+  if (loading === 'external') return undefined;
+  return loading === 'assisted' ? name : nameOf(`Assisted ${name}`);
+}
+
+/** The row with as many cells as the header, or nothing if its cells may have slipped. */
+function aligned(row: Row, { header, layout: { columns } }: Table<Layout>): Row | undefined {
+  const extra = row.cells.length - header.cells.length;
+  if (extra === 0) return row;
+  if (row.isMalformed) return undefined;
+  const { exercise = 0, category, reps = 0, weight = 0 } = columns;
+  if (extra < 0) return row.cells.length > Math.max(reps, weight) ? row : undefined;
+
+  // FitNotes does not quote a name with a comma. A number in the category's place is another fault.
+  if (category !== exercise + 1 || !Number.isNaN(numberOf(cellAt(row, category + extra))))
+    return undefined;
+  const cells = [...row.cells];
+  cells.splice(exercise, extra + 1, cells.slice(exercise, exercise + extra + 1).join(','));
+  return { ...row, cells };
+}
+
+interface RowOptions {
+  dateOrder: DateOrder;
+  unit: Unit | undefined;
+  today: LocalDate;
+}
+
+/** Reads each row of `table` as a set, as a reason to leave it out, or as a question. */
+export function logRowReader(table: Table<Layout>, options: RowOptions) {
+  const { columns } = table.layout;
+  const fileUnit = unitOf(cellAt(table.header, columns.weight)) ?? options.unit;
+  // The file may come from a time zone that is a day ahead.
+  const lastDate = addDays(options.today, 1);
+  const read = {
+    stamp: onceEach((cell) => stampOf(cell, options.dateOrder)),
+    name: onceEach(nameOf),
+    assistedName: onceEach(assistedNameOf),
+    mark: onceEach(markOf),
+    number: onceEach(numberOf),
+    amount: onceEach(amountOf),
+    unit: onceEach(unitOf),
+  };
+
+  function loadIn(row: Row, name: string) {
+    const cell = cellAt(row, columns.weight);
+    const { amount, unit: typedUnit } = read.amount(cell);
+    const exercise = amount < 0 ? read.assistedName(name) : name;
+    if (Number.isNaN(amount) || !exercise) return 'badNumber';
+    if (amount === 0) return { exercise, weightKg: 0 };
+    const unit = typedUnit ?? read.unit(cellAt(row, columns.weightUnit)) ?? fileUnit;
+    if (!unit) return { about: 'unit', line: row.line, exercise, amount } as const;
+    if (unit === 'lb' && amount < 2 && THOUSAND_OR_ONE.test(cell)) return 'badNumber';
+    const weightKg = kilogramsOf(Math.abs(amount), unit);
+    return weightKg > MAX_WEIGHT_KG ? 'tooHeavy' : { exercise, weightKg };
+  }
+
+  return (written: Row): LoggedSet | SkipReason | Question => {
+    const row = aligned(written, table);
+    if (!row) return 'damaged';
+    const stamp = read.stamp(cellAt(row, columns.date));
+    if (!stamp) return 'badDate';
+    if (stamp.date > lastDate) return 'futureDate';
+
+    const mark = read.mark(cellAt(row, columns.setType ?? columns.order));
+    const reps = read.number(cellAt(row, columns.reps));
+    if (mark.isNoSet || (mark.isUnknownWord && !reps)) return 'notASet';
+    if (!(reps >= 0)) return 'badNumber';
+    if (reps < 1) return 'noReps';
+    if (reps > MAX_REPS) return 'tooManyReps';
+
+    const name = read.name(cellAt(row, columns.exercise));
+    if (!name) return 'noExercise';
+    const load = loadIn(row, name);
+    if (typeof load === 'string' || load.about) return load;
+    const rated = repsLeftAt(read.number(cellAt(row, columns.rpe)));
+    return {
+      row,
+      stamp,
+      exercise: load.exercise,
+      number: read.mark(cellAt(row, columns.order)).number,
+      kind: mark.kind,
+      weightKg: load.weightKg,
+      reps: Math.floor(reps),
+      repsLeft: mark.isFailure ? 0 : rated,
+    };
+  };
+}

@@ -1,0 +1,48 @@
+import { allExercises } from '../catalog/lookup';
+import { matchExercise } from '../catalog/match';
+import { compareText, groupBy } from '../collections';
+import type { Logbook } from '../logbook/logbook';
+import type { CustomExercise, Exercise } from '../schema/exercise';
+import { fold } from './cells';
+import type { Reading } from './reading';
+import { importsOf } from './undo';
+
+/** From the id of a file's exercise to the athlete's choice. Its own id keeps it as a custom one. */
+export type Choices = ReadonlyMap<string, string>;
+
+export interface Match {
+  found: CustomExercise;
+  sets: number;
+  /** What its sets will count as. Without one, `found` becomes a custom exercise. */
+  target: Exercise | undefined;
+}
+
+/**
+ * What each of a file's exercises stands for, the most used first. The athlete's choice comes first,
+ * now or in an earlier import, then a custom exercise of that id or name, then the catalogue.
+ */
+export function matchesOf(
+  logbook: Logbook,
+  reading: Reading,
+  choices: Choices = new Map(),
+): Match[] {
+  const known = allExercises(logbook);
+  const byId = new Map(known.map((exercise) => [exercise.id, exercise]));
+  const customs = new Map(known.filter((one) => one.isCustom).map((one) => [fold(one.name), one]));
+  const earlier = importsOf(logbook).flatMap((batch) => batch.choices);
+  const chosen = new Map([...earlier.reverse(), ...choices]);
+
+  function targetOf({ id, name }: CustomExercise) {
+    const choice = chosen.get(id);
+    if (choice === id || (choice && byId.has(choice))) return byId.get(choice);
+    const own = byId.get(id) ?? customs.get(fold(name));
+    // In the app's own export an exercise is custom because the athlete made it so.
+    return own ?? (reading.source === 'export' ? undefined : matchExercise(name));
+  }
+
+  const done = reading.sessions.flatMap(({ sets }) => sets.filter(({ validated }) => validated));
+  const setsOf = groupBy(done, ({ exerciseId }) => exerciseId);
+  return reading.exercises
+    .map((found) => ({ found, sets: setsOf.get(found.id)?.length ?? 0, target: targetOf(found) }))
+    .sort((a, b) => b.sets - a.sets || compareText(a.found.name, b.found.name));
+}

@@ -1,0 +1,79 @@
+import Papa from 'papaparse';
+
+export interface Row {
+  /** The line of the file on which it begins, from 1. */
+  line: number;
+  cells: string[];
+  /** Its quotes do not pair up. */
+  isMalformed: boolean;
+}
+
+/** The rows under a header that `recognize` knew as `layout`. */
+export interface Table<Layout> {
+  layout: Layout;
+  header: Row;
+  rows: Row[];
+}
+
+/** Finds the header among a file's first rows. */
+export type Recognizer<Layout> = (top: readonly Row[]) => Omit<Table<Layout>, 'rows'> | undefined;
+
+/** With a space first, or the quote after that space would be taken for text. */
+const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const TOP_LINES = 40;
+const TOP_CHARACTERS = 50_000;
+
+const isBlank = (cells: readonly string[]) => cells.every((cell) => !cell.trim());
+
+function countLines(text: string) {
+  let count = 1;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) count++;
+  return count;
+}
+
+/** Each line by itself, so that an open quote cannot run on into the next. */
+const rowsByLine = (lines: readonly string[], delimiter: string, firstLine: number) =>
+  lines.flatMap((text, index): Row[] => {
+    const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+    const cells = data[0] ?? [];
+    return isBlank(cells) ? [] : [{ line: firstLine + index, cells, isMalformed: !!errors.length }];
+  });
+
+function rowsOf(text: string, delimiter: string) {
+  const rows: Row[] = [];
+  let [line, start] = [1, 0];
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    step({ data: cells, errors, meta: { cursor } }) {
+      const written = text.slice(start, text[cursor - 1] === '\n' ? cursor - 1 : cursor);
+      if (errors.length) {
+        for (const row of rowsByLine(written.split('\n'), delimiter, line)) rows.push(row);
+      } else if (!isBlank(cells)) rows.push({ line, cells, isMalformed: false });
+      line += countLines(written);
+      start = cursor;
+    },
+  });
+  return rows;
+}
+
+/** A CSV text's table, whatever its separator and line ends, and whatever stands above it. */
+export function readTable<Layout>(
+  written: string,
+  recognize: Recognizer<Layout>,
+): Table<Layout> | undefined {
+  const text = written.replace(/^\ufeff+/, '').replace(/\r\n?/g, '\n');
+  const top = text.slice(0, TOP_CHARACTERS).split('\n', TOP_LINES);
+  for (const delimiter of DELIMITERS) {
+    const found = recognize(rowsByLine(top, delimiter, 1));
+    if (found) {
+      const rows = rowsOf(text, delimiter).filter(({ line }) => line > found.header.line);
+      return { ...found, rows };
+    }
+  }
+  return undefined;
+}
+
+/** An absent column reads as blank. */
+export const cellAt = ({ cells }: Pick<Row, 'cells'>, column: number | undefined) =>
+  column === undefined ? '' : (cells[column] ?? '');

@@ -1,0 +1,73 @@
+import { compareText } from '../collections';
+import { isSameWeight } from '../loads/units';
+import { applyChanges } from '../logbook/apply';
+import type { Logbook } from '../logbook/logbook';
+import { allSets } from '../logbook/sets';
+import type { ImportBatch } from '../schema/import-batch';
+import { removalOf, type AnyRecord, type Change } from '../schema/records';
+
+const importIdOf = (record: AnyRecord) =>
+  'importId' in record && typeof record.importId === 'string' ? record.importId : undefined;
+
+/** Newest first. */
+export const importsOf = ({ tables }: Logbook) =>
+  [...tables.import.values()].sort(
+    (a, b) => b.importedAt - a.importedAt || compareText(a.id, b.id),
+  );
+
+/** What an import made and is still there. */
+export function madeBy({ history, tables, meals }: Logbook, { id }: ImportBatch) {
+  const isOwn = (record: AnyRecord) => importIdOf(record) === id;
+  return {
+    sessions: history.sessions.filter(({ session }) => isOwn(session)),
+    weighIns: [...tables.weighIn.values()].filter(isOwn),
+    foodEntries: [...meals.values()].flatMap((entries) => entries.filter(isOwn)),
+  };
+}
+
+/** Custom exercises whose import is gone, and that nothing uses. */
+function abandonedExercises({ tables, history, openSessions }: Logbook) {
+  const used = new Set([
+    ...[...history.sessions, ...openSessions.values()].flatMap(({ performances }) =>
+      performances.map(({ entry }) => entry.exerciseId),
+    ),
+    ...[...tables.plannedExercise.values()].map(({ exerciseId }) => exerciseId),
+    ...tables.favorite.keys(),
+    ...tables.exerciseSetting.keys(),
+  ]);
+  return [...tables.exercise.values()].filter((exercise) => {
+    const importId = importIdOf(exercise);
+    return importId !== undefined && !tables.import.has(importId) && !used.has(exercise.id);
+  });
+}
+
+/** An estimate comes back unless the plan entry was changed or trained since. */
+const restoredEstimates = ({ tables, history }: Logbook, { startWeights }: ImportBatch) =>
+  startWeights.flatMap(({ plannedId, exerciseId, beforeKg, afterKg }) => {
+    const planned = tables.plannedExercise.get(plannedId);
+    const isTrained = history.byExercise
+      .get(exerciseId)
+      ?.some(({ entry }) => entry.plannedId === plannedId);
+    const isUntouched =
+      planned?.exerciseId === exerciseId && isSameWeight(planned.weightKg, afterKg);
+    return isUntouched && !isTrained ? { ...planned, weightKg: beforeKg, estimated: true } : [];
+  });
+
+/** Removes what an import made and nothing else uses. The batch goes last, once all else has. */
+export function undoImport(logbook: Logbook, batch: ImportBatch): Change[] {
+  const { sessions, weighIns, foodEntries } = madeBy(logbook, batch);
+  const removals: Change[] = [
+    ...sessions.flatMap((logged) => [
+      { ...removalOf(logged.session), countsTowardLimit: logged.session.countsTowardLimit },
+      ...allSets(logged).map(removalOf),
+    ]),
+    ...[...weighIns, ...foodEntries].map(removalOf),
+  ];
+  const after = applyChanges(logbook, [...removals, removalOf(batch)]);
+  return [
+    ...removals,
+    ...abandonedExercises(after).map(removalOf),
+    ...restoredEstimates(after, batch),
+    removalOf(batch),
+  ];
+}
