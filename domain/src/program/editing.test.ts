@@ -136,7 +136,7 @@ describe('forms', () => {
   test.each([
     [{ weightKg: '501' }, 'weightKg'],
     [{ restSec: '601' }, 'restSec'],
-    [{ minReps: '8' }, 'minReps'],
+    [{ minReps: '9' }, 'minReps'],
     [{ sets: '1', backoffPercent: '90' }, 'backoffPercent'],
   ])('refuse %o beside its field', (fields, field) => {
     expect(faults(targetsForm('kg').safeParse({ ...typed, ...fields }))).toEqual([field]);

@@ -1,3 +1,4 @@
+import { isSameWeight } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
 import type { ExerciseSetting } from '../schema/exercise';
 import { removalOf, type Change } from '../schema/records';
@@ -13,7 +14,8 @@ export function setFavorite(id: string, isFavorite: boolean): Change[] {
 /** Without a step, the exercise goes back to the usual one. */
 export function setOwnStep(logbook: Logbook, id: string, stepKg: number | undefined): Change[] {
   const { stepKg: before, ...rest } = settingOf(logbook, id);
-  if (stepKg === before) return [];
+  const isUnchanged = stepKg && before ? isSameWeight(stepKg, before) : stepKg === before;
+  if (isUnchanged) return [];
   return [stepKg === undefined ? rest : { ...rest, stepKg }];
 }
 

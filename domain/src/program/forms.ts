@@ -47,9 +47,9 @@ export const targetsForm = (unit: Unit) =>
       restSec: typedNumber(restSec),
       stepKg: optional(typedWeight(unit, exerciseSetting.shape.stepKg.unwrap())),
     })
-    .refine(({ minReps, reps }) => minReps === undefined || minReps < reps, {
+    .refine(({ minReps, reps }) => minReps === undefined || minReps <= reps, {
       path: ['minReps'],
-      message: 'Enter fewer than the reps, or leave it empty',
+      message: 'Enter at most the reps, or leave it empty',
     })
     .refine(({ backoffPercent, sets }) => backoffPercent === undefined || sets > 1, {
       path: ['backoffPercent'],

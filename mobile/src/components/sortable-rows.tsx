@@ -56,6 +56,7 @@ export function SortableRows<Item extends { id: string }>({
         scrollableRef={pageRef}
         overDrag="vertical"
         dragActivationDelay={0}
+        dragActivationFailOffset={Infinity}
         enableActiveItemSnap={false}
         activeItemScale={1.02}
         activeItemShadowOpacity={0}

@@ -1,3 +1,4 @@
+import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Span } from '@/components/text';
 
@@ -14,6 +15,7 @@ export function DayRow({ day, workoutName, onPress }: DayRowProps) {
       tone={workoutName ? 'text' : 'caption'}
       value={workoutName ?? <Span tone="caption">Rest</Span>}
       aria-label={`${day}, ${workoutName ?? 'Rest'}`}
+      accessory={onPress && <Icon name="chevron-down" size={16} tone="caption" />}
       onPress={onPress}
     />
   );

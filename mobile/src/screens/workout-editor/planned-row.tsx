@@ -66,9 +66,12 @@ export function PlannedRow({ logbook, planned, next, moves, onEdit, onSwap }: Pl
   return (
     <Row
       testID="planned-exercise"
-      title={name}
+      title={
+        <>
+          {name} {favorite && <Icon name="heart" size={16} label="Favourite" />}
+        </>
+      }
       subtitle={lines.join('\n')}
-      accessory={favorite && <Icon name="heart" size={16} label="Favourite" />}
       onPress={onEdit}
       trailing={<MenuButton title={name} actions={actions} />}
     />

@@ -24,12 +24,14 @@ import { newId } from '@/state/ids';
 import { useLogbook, useReadLogbook } from '@/state/logbook';
 import { ExercisePicker } from '../exercise-picker/exercise-picker';
 import { WorkoutMenu } from '../program/workout-menu';
+import { useStartWorkout } from '../session/use-start-workout';
 import { PlannedRow } from './planned-row';
 import { TargetsSheet } from './targets-sheet';
 
 function Editor({ logbook, workout }: { logbook: Logbook; workout: Workout }) {
   const commit = useCommit();
   const readLogbook = useReadLogbook();
+  const start = useStartWorkout();
   const pageRef = usePageRef();
   const week = scheduleOn(logbook, useToday());
   const [sheet, setSheet] = useState<{ kind: 'add' | 'targets' | 'swap'; plannedId?: string }>();
@@ -42,6 +44,11 @@ function Editor({ logbook, workout }: { logbook: Logbook; workout: Workout }) {
     <Screen
       title={workout.name}
       fact={`${countOf(exercises.length, 'exercise')}, ${days.length ? `on ${listOf(days)}` : 'on no day yet'}`}
+      trailing={
+        exercises.length > 0 && (
+          <Button compact kind="secondary" label="Start" onPress={() => start(workout.id)} />
+        )
+      }
       back="Program"
       action={<WorkoutMenu workout={workout} onDelete={goBack} />}
       scrollRef={pageRef}
