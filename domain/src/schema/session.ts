@@ -59,6 +59,10 @@ export const session = z.object({
   endedAt: instant.nullable(),
   status: z.enum(['active', 'completed', 'partial']),
   readiness: readiness.optional(),
+  /** The athlete gave the answers above, and then chose not to have the workout adjusted. */
+  asPlanned: z.boolean().optional(),
+  /** The athlete chose the plan over an eased return from a break. */
+  skipReturn: z.boolean().optional(),
   lightDay: z.boolean().optional(),
   countsTowardLimit: z.boolean(),
   deviceId: id.optional(),

@@ -1,4 +1,6 @@
 import { exerciseOf } from '../catalog/lookup';
+import { forecastOf } from '../coach/forecast';
+import { gearOf } from '../coach/gear';
 import { lastOf } from '../collections';
 import { bestsOf } from '../history/bests';
 import { personalRecordOf, wouldBeRecord } from '../history/records';
@@ -6,6 +8,9 @@ import { isHeavier } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { allSets, liftedSets } from '../logbook/sets';
 import type { SetLog } from '../schema/session';
+import { mayUse } from '../tiers';
+import { isCalibrating } from './offers';
+import { latestSetOf, openRowsOf, performanceOf } from './rows';
 
 const PERFORMANCES_READ = 6;
 const SUSPICIOUS_GAIN = 1.2;
@@ -15,7 +20,7 @@ export function lastTimeOf({ history }: Logbook, { entry }: Performance) {
   const recent = (history.byExercise.get(entry.exerciseId) ?? []).slice(-PERFORMANCES_READ);
   const own = recent.filter((past) => entry.plannedId && past.entry.plannedId === entry.plannedId);
   const last = lastOf(own) ?? lastOf(recent);
-  return last && { date: last.session.date, sets: liftedSets(last) };
+  return last ? liftedSets(last) : [];
 }
 
 /** The rows that set a record, or would if they were lifted in turn as they stand. */
@@ -46,4 +51,27 @@ export function bestFarBelow(logbook: Logbook, logged: LoggedSession, set: SetLo
   if (!bestKg || exercise.loading === 'assisted') return undefined;
   const wasConfirmed = today.some((own) => own.validated && !isHeavier(set.weightKg, own.weightKg));
   return isHeavier(set.weightKg, bestKg * SUSPICIOUS_GAIN) && !wasConfirmed ? bestKg : undefined;
+}
+
+/** The forecast for a row, on a paid tier. It speaks only of an exercise's first set. */
+export function likelyReps(logbook: Logbook, performance: Performance, row: SetLog) {
+  const { date, startedAt } = performance.session;
+  if (liftedSets(performance).length > 0 || !mayUse(logbook, 'progression', startedAt))
+    return undefined;
+  const { loading, bodyWeightKg } = gearOf(logbook, row.exerciseId, date);
+  return forecastOf(logbook.history.byExercise.get(row.exerciseId) ?? [], {
+    date,
+    loading,
+    bodyWeightKg,
+    weightKg: row.weightKg,
+    targetReps: Math.max(row.targetReps ?? row.reps, row.goalReps ?? 0),
+  });
+}
+
+/** The set to ask the reps left of: an exercise's last, or any while its weight is a guess. */
+export function setToRate(logged: LoggedSession) {
+  const set = latestSetOf(logged);
+  const performance = set && performanceOf(logged, set.entryKey);
+  if (!performance || set.kind === 'warmup' || set.reps === 0) return undefined;
+  return isCalibrating(performance) || openRowsOf(performance).length === 0 ? set : undefined;
 }

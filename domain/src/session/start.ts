@@ -6,7 +6,10 @@ import type { Session } from '../schema/session';
 import { rowsFor, targetsOf, withTargets } from './targets';
 
 /** What the athlete says about the day before it begins. */
-export interface DayChoices extends Pick<Session, 'readiness' | 'lightDay'> {
+export interface DayChoices extends Pick<
+  Session,
+  'readiness' | 'asPlanned' | 'skipReturn' | 'lightDay'
+> {
   /** The time available. */
   minutes?: number;
 }

@@ -14,9 +14,16 @@ export const slotOf = (entry: SessionEntry) => entry.plannedId ?? entry.standsIn
 
 /** The coach's targets for a session's workout, given what the athlete said about the day. */
 export function targetsOf(logbook: Logbook, session: Session, minutes?: number) {
-  const { workoutId = '', date, startedAt, readiness, lightDay } = session;
+  const { workoutId = '', date, startedAt, asPlanned, skipReturn, lightDay } = session;
+  const readiness = asPlanned ? undefined : session.readiness;
   const coaching = mayUse(logbook, 'progression', startedAt);
-  return dayTargets(logbook, workoutId, date, { coaching, readiness, lightDay, minutes });
+  return dayTargets(logbook, workoutId, date, {
+    coaching,
+    readiness,
+    skipReturn,
+    lightDay,
+    minutes,
+  });
 }
 
 /** The logbook as if a stand-in were in the plan, so that the day's reductions reach it too. */

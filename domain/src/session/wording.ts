@@ -1,0 +1,78 @@
+import { platesPerSide } from '../loads/plates';
+import { isSameWeight } from '../loads/units';
+import type { Rack, Unit } from '../schema/athlete';
+import type { Exercise, Loading } from '../schema/exercise';
+import type { Adjustment, SessionEntry, SetLog } from '../schema/session';
+import { formatAmount, formatLoad, formatScheme } from '../wording/loads';
+import { countOf, formatNumber } from '../wording/numbers';
+import { repsShortOf, type SetOffer } from './offers';
+import { goalOf, type SetValues } from './rows';
+
+const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
+  readiness: 'Fitness of the Day',
+  deload: 'Deload',
+  light: 'Light day',
+  short: 'Short of time',
+  return: 'Back from a break',
+  calibration: 'Estimated weight',
+  moreSets: 'More sets',
+  rebuild: 'Rebuilding',
+  extraVolume: 'Extra sets',
+  variation: 'Variation',
+};
+
+/** `Deload, planned 100 kg`: why today's targets are not the plan's. */
+export function wordAdjustments(entry: SessionEntry, unit: Unit, loading: Loading) {
+  const { adjustments = [], plan, target } = entry;
+  if (!adjustments.length) return undefined;
+  const names = adjustments.map((adjustment) => ADJUSTMENT_NAMES[adjustment]).join(', ');
+  if (!plan || !target || adjustments.includes('variation')) return names;
+  const isSameLoad = isSameWeight(plan.weightKg, target.weightKg);
+  return `${names}, planned ${isSameLoad ? formatScheme(plan) : formatLoad(plan.weightKg, unit, loading)}`;
+}
+
+/** `1 more` at the same load, `Last 100 × 5` at another, and nothing for the same set again. */
+export function wordAgainstLastTime(set: SetValues, last: SetValues, unit: Unit) {
+  // The figures are joined by spaces that do not break, for a narrow screen.
+  if (!isSameWeight(set.weightKg, last.weightKg))
+    return `Last ${formatAmount(last.weightKg, unit)}\u00a0×\u00a0${last.reps}`;
+  const more = set.reps - last.reps;
+  if (more === 0) return undefined;
+  return more > 0 ? `${more} more` : `${-more} fewer`;
+}
+
+/** `20 + 10 a side`, or nothing where the exercise has no bar to load. */
+export function wordPlates(weightKg: number, { equipment, loading }: Exercise, rack: Rack) {
+  if (equipment !== 'barbell' || loading !== 'external') return undefined;
+  const plates = platesPerSide(weightKg, rack);
+  if (!plates) return 'Not with your plates';
+  if (!plates.length) return 'Empty bar';
+  const runs = [...new Set(plates)].map((plate) => {
+    const count = plates.filter((own) => own === plate).length;
+    const size = formatNumber(plate, 3);
+    return count > 2 ? `${count}×${size}` : Array.from({ length: count }, () => size).join(' + ');
+  });
+  return `${runs.join(' + ')} a side`;
+}
+
+function wordResult(set: SetLog) {
+  if (repsShortOf(set) > 0) return `${set.reps} of ${countOf(goalOf(set) ?? 0, 'rep')}`;
+  const left = set.repsLeft === 4 ? '4+' : set.repsLeft;
+  return countOf(set.reps, 'rep') + (left ? ` with ${left} left` : '');
+}
+
+/** An offer's one line of the athlete's own numbers, and its two answers. */
+export function wordSetOffer(offer: SetOffer, unit: Unit, loading: Loading) {
+  const reason = wordResult(offer.set);
+  if (offer.kind === 'moreRest')
+    return { reason, accept: `Rest ${offer.seconds} s more`, decline: 'Keep rest' };
+  if (offer.kind === 'end') {
+    const why = offer.set.reps === 0 ? reason : `Second miss, ${reason}`;
+    return { reason: why, accept: 'End exercise', decline: 'Carry on' };
+  }
+  const { from, to } = offer;
+  if (to.reps !== from.reps)
+    return { reason, accept: `Aim for ${to.reps}`, decline: `Keep ${from.reps}` };
+  const load = ({ weightKg }: SetValues) => formatLoad(weightKg, unit, loading).toLowerCase();
+  return { reason, accept: `Use ${load(to)}`, decline: `Keep ${load(from)}` };
+}

@@ -1,0 +1,90 @@
+import type { Change } from '@tracker/domain/schema/records';
+import { setLightDay } from '@tracker/domain/session/day';
+import { skipExercise } from '@tracker/domain/session/exercises';
+import { openRowsOf, rowsOf } from '@tracker/domain/session/rows';
+import { addSet, removeSet } from '@tracker/domain/session/sets';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { Menu, type MenuAction } from '@/components/menu';
+import { Inline } from '@/components/stack';
+import { goBack } from '@/components/top-bar';
+import { useCommit } from '@/state/commit';
+import { space } from '@/theme/tokens';
+import { AddExercise } from './add-exercise';
+import { NoteSheet } from './note-sheet';
+import { numberOf, type Stage } from './stage';
+import { SwapSheet } from './swap-sheet';
+import { TimeSheet } from './time-sheet';
+import { useTurns } from './use-turns';
+
+type SheetName = 'more' | 'swap' | 'note' | 'add' | 'time';
+
+function useMoreActions(stage: Stage, open: (sheet: SheetName) => void): MenuAction[] {
+  const { logbook, logged, performance, exercise, current, place } = stage;
+  const commit = useCommit();
+  const { goOnFrom } = useTurns(place);
+  const skip = (changes: Change[], undo: string) => {
+    commit(changes, { undo });
+    goOnFrom(performance.entry.key);
+  };
+  // The stored row, since the one on stage holds a carried weight.
+  const set = rowsOf(performance).find(({ id }) => id === current?.id);
+  const isSkippable = set?.kind === 'work' && !set.validated;
+  const isLight = logged.session.lightDay === true;
+  const actions: (MenuAction | false | undefined)[] = [
+    set && {
+      label: `${isSkippable ? 'Skip' : 'Remove'} set ${numberOf(stage, set)}`,
+      icon: 'remove-circle-outline',
+      onPress: () => skip(removeSet(set), isSkippable ? 'Set skipped' : 'Set removed'),
+    },
+    openRowsOf(performance).length > 0 && {
+      label: 'Skip exercise',
+      icon: 'play-skip-forward-outline',
+      onPress: () => skip(skipExercise(performance), `${exercise.name} skipped`),
+    },
+    { label: 'Note', icon: 'create-outline', onPress: () => open('note') },
+    { label: 'Add exercise', icon: 'add-circle-outline', onPress: () => open('add') },
+    {
+      label: 'Light day',
+      subtitle: 'Lighter today, and the plan stays',
+      icon: 'leaf-outline',
+      selected: isLight,
+      onPress: () => commit(setLightDay(logbook, logged, !isLight)),
+    },
+    { label: 'Short of time', icon: 'time-outline', onPress: () => open('time') },
+    {
+      label: 'Back to Today',
+      subtitle: 'The session stays open',
+      icon: 'chevron-back',
+      onPress: goBack,
+    },
+  ];
+  return actions.flatMap((action) => action || []);
+}
+
+/** For when the day goes differently. */
+export function ExerciseActions({ stage }: { stage: Stage }) {
+  const { logged, performance, exercise } = stage;
+  const commit = useCommit();
+  const [sheet, setSheet] = useState<SheetName>();
+  const actions = useMoreActions(stage, setSheet);
+  const onClose = () => setSheet(undefined);
+  const quiet = { kind: 'text', tone: 'caption', compact: true } as const;
+  return (
+    <Inline wrap gap="xl" style={styles.actions}>
+      {!performance.entry.skipped && (
+        <Button {...quiet} icon="add" label="Add set" onPress={() => commit(addSet(performance))} />
+      )}
+      <Button {...quiet} icon="swap-horizontal" label="Swap" onPress={() => setSheet('swap')} />
+      <Button {...quiet} icon="ellipsis-horizontal" label="More" onPress={() => setSheet('more')} />
+      {sheet === 'more' && <Menu title={exercise.name} actions={actions} onClose={onClose} />}
+      {sheet === 'swap' && <SwapSheet stage={stage} onClose={onClose} />}
+      {sheet === 'note' && <NoteSheet stage={stage} onClose={onClose} />}
+      {sheet === 'time' && <TimeSheet stage={stage} onClose={onClose} />}
+      {sheet === 'add' && <AddExercise logged={logged} onClose={onClose} />}
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { marginTop: space.xs } });

@@ -1,0 +1,86 @@
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import type { Performance } from '@tracker/domain/logbook/logbook';
+import { liftedSets } from '@tracker/domain/logbook/sets';
+import { openRowsOf } from '@tracker/domain/session/rows';
+import { Fragment, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useReducedMotion } from 'react-native-reanimated';
+import { Chip } from '@/components/chips';
+import { Icon } from '@/components/icon';
+import { size, space } from '@/theme/tokens';
+import type { Stage } from './stage';
+import { useTurns } from './use-turns';
+
+const LONGEST_LABEL = 24;
+/** How much of the exercise before stays in view. */
+const LEAD = 120;
+
+const MARKS = { done: 'checkmark', skipped: 'remove' } as const;
+
+const shortened = (name: string) =>
+  name.length > LONGEST_LABEL ? `${name.slice(0, LONGEST_LABEL - 1).trimEnd()}…` : name;
+
+function stateOf(performance: Performance) {
+  if (openRowsOf(performance).length > 0) return undefined;
+  return liftedSets(performance).length > 0 ? 'done' : 'skipped';
+}
+
+/** The workout's index: every exercise, with a check on those that are done. */
+export function ExerciseStrip({
+  stage: { logbook, logged, performance, place },
+}: {
+  stage: Stage;
+}) {
+  const { show } = useTurns(place);
+  const animated = !useReducedMotion();
+  const strip = useRef<ScrollView>(null);
+  const [offsets, setOffsets] = useState<Record<string, number>>({});
+  const offset = offsets[performance.entry.key] ?? 0;
+  useEffect(() => {
+    strip.current?.scrollTo({ x: Math.max(0, offset - LEAD), animated });
+  }, [offset, animated]);
+
+  return (
+    <ScrollView
+      ref={strip}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+    >
+      <View role="tablist" aria-label="Exercises" style={styles.chips}>
+        {logged.performances.map((own) => {
+          const { key, exerciseId, linkedToNext } = own.entry;
+          const { name } = exerciseOf(logbook, exerciseId);
+          const selected = own === performance;
+          const state = stateOf(own);
+          const tone = selected ? 'page' : state === 'done' ? 'done' : 'caption';
+          return (
+            <Fragment key={key}>
+              <Chip
+                role="tab"
+                label={shortened(name)}
+                aria-label={state ? `${name}, ${state}` : name}
+                selected={selected}
+                accessory={state && <Icon name={MARKS[state]} size={16} tone={tone} />}
+                onPress={() => show(key)}
+                onLayout={({ nativeEvent: { layout } }) =>
+                  setOffsets((known) => ({ ...known, [key]: layout.x }))
+                }
+              />
+              {linkedToNext && <Icon name="link" size={16} tone="caption" />}
+            </Fragment>
+          );
+        })}
+      </View>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  chips: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: size.margin,
+  },
+});

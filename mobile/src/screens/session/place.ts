@@ -1,0 +1,43 @@
+import { deviceValue } from '@tracker/client/device-value';
+import { z } from 'zod';
+import { useAppDispatch, useAppSelector, useAppStore } from '@/state/store';
+
+const text = z.string().optional();
+
+/** A weight is kept under its unit, so that a change of unit cannot reread it. */
+const draft = z.object({ kg: text, lb: text, reps: text });
+
+const place = z.object({
+  sessionId: z.string(),
+  entryKey: z.string().optional(),
+  /** The row in the wells, where it is not the next one to lift. */
+  setId: z.string().optional(),
+  /** What was typed and not yet validated, by the row's id, whether or not it is a number. */
+  drafts: z.record(z.string(), draft),
+  rest: z.object({ setId: z.string(), startedAt: z.number(), endsAt: z.number() }).optional(),
+  /** The sets whose offer has been answered. */
+  answered: z.array(z.string()),
+});
+
+export type Draft = z.infer<typeof draft>;
+/** Where the athlete is in a session. It is stored on this device alone, and survives a kill. */
+export type Place = z.infer<typeof place>;
+export type Rest = NonNullable<Place['rest']>;
+
+const stored = deviceValue('place', place);
+
+const placeIn = (sessionId: string, held: Place | undefined): Place =>
+  held?.sessionId === sessionId ? held : { sessionId, drafts: {}, answered: [] };
+
+export const usePlace = (sessionId: string) => placeIn(sessionId, useAppSelector(stored.select));
+
+/** Changes part of the place, on top of any change made earlier in the same tap. */
+export function useMove(sessionId: string) {
+  const store = useAppStore();
+  const dispatch = useAppDispatch();
+  return (change: Partial<Place>) =>
+    dispatch(stored.set({ ...placeIn(sessionId, stored.select(store.getState())), ...change }));
+}
+
+export const withoutDrafts = ({ drafts }: Place, rows: readonly { id: string }[]) =>
+  Object.fromEntries(Object.entries(drafts).filter(([id]) => !rows.some((row) => row.id === id)));

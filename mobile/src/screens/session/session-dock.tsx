@@ -1,0 +1,85 @@
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import { rackOf } from '@tracker/domain/logbook/settings';
+import type { SetLog } from '@tracker/domain/schema/session';
+import { nextExercise } from '@tracker/domain/session/order';
+import { wordPlates } from '@tracker/domain/session/wording';
+import { formatClock } from '@tracker/domain/wording/dates';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/components/button';
+import { Dock } from '@/components/dock';
+import { Icon } from '@/components/icon';
+import { Inline } from '@/components/stack';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { space } from '@/theme/tokens';
+import { Prompt } from './prompts';
+import { RestSheet } from './rest-sheet';
+import { RestTimer } from './rest-timer';
+import { numberOf, type Stage } from './stage';
+import type { Logging } from './use-logging';
+import { useTurns } from './use-turns';
+import { Wells } from './wells';
+
+interface DockProps {
+  stage: Stage;
+  logging: Logging;
+  onFinish: () => void;
+  onHeight: (height: number) => void;
+}
+
+function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; logging: Logging }) {
+  const [isEditingRest, setEditingRest] = useState(false);
+  const number = numberOf(stage, row);
+  return (
+    <>
+      <Wells stage={stage} row={row} wasRefused={logging.refusedId === row.id} />
+      <Inline style={styles.facts}>
+        <Text variant="caption" style={styles.plates}>
+          {wordPlates(row.weightKg, stage.exercise, rackOf(stage.logbook))}
+        </Text>
+        <Touchable onPress={() => setEditingRest(true)} style={styles.rest}>
+          <Text variant="caption">Rest {formatClock(row.restSec)}</Text>
+          <Icon name="chevron-forward" size={14} tone="caption" />
+        </Touchable>
+      </Inline>
+      <Button
+        kind={row.validated ? 'primary' : 'done'}
+        label={`${row.validated ? 'Save' : 'Validate'} set ${number}`}
+        onPress={() => logging.submit(row)}
+      />
+      {isEditingRest && <RestSheet stage={stage} row={row} onClose={() => setEditingRest(false)} />}
+    </>
+  );
+}
+
+function OnwardButton({ stage, onFinish }: Pick<DockProps, 'stage' | 'onFinish'>) {
+  const { show } = useTurns(stage.place);
+  const next = nextExercise(stage.logged, stage.performance.entry.key)?.entry;
+  if (!next) return <Button kind="done" label="Finish session" onPress={onFinish} />;
+  const { name } = exerciseOf(stage.logbook, next.exerciseId);
+  return <Button label={`Go to ${name}`} onPress={() => show(next.key)} />;
+}
+
+/** All that is used between sets, at the thumb. It grows upwards, so the button never moves. */
+export function SessionDock({ stage, logging, onFinish, onHeight }: DockProps) {
+  const { place, current } = stage;
+  return (
+    <Dock onHeight={onHeight}>
+      <Prompt stage={stage} />
+      {place.rest && <RestTimer place={place} rest={place.rest} />}
+      {current ? (
+        <SetControls stage={stage} row={current} logging={logging} />
+      ) : (
+        <OnwardButton stage={stage} onFinish={onFinish} />
+      )}
+    </Dock>
+  );
+}
+
+const styles = StyleSheet.create({
+  // The rest button's target is the whole gap between the wells and the button.
+  facts: { marginVertical: -space.sm },
+  plates: { flex: 1 },
+  rest: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
+});

@@ -1,0 +1,73 @@
+import type { Session } from '@tracker/domain/schema/session';
+import { formatClock } from '@tracker/domain/wording/dates';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Backdrop } from '@/components/backdrop';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { size } from '@/theme/tokens';
+import { useSecondsSince } from './use-seconds';
+
+/** Three words have to share one line. */
+const MOST_TEXT_SCALE = 1.3;
+
+function Elapsed({ since }: { since: number }) {
+  return (
+    <Text variant="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+      {formatClock(useSecondsSince(since))}
+    </Text>
+  );
+}
+
+interface SessionHeaderProps {
+  session: Session;
+  onAbandon: () => void;
+  onFinish: () => void;
+  /** Reports the room that content has to leave for it. */
+  onHeight: (height: number) => void;
+  children: ReactNode;
+}
+
+export function SessionHeader({
+  session,
+  onAbandon,
+  onFinish,
+  onHeight,
+  children,
+}: SessionHeaderProps) {
+  const { top } = useSafeAreaInsets();
+  return (
+    <View
+      onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
+      style={[styles.header, { paddingTop: top }]}
+    >
+      <Backdrop />
+      <View style={styles.bar}>
+        <View style={styles.side}>
+          <Touchable onPress={() => onAbandon()}>
+            <Text tone="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+              Abandon
+            </Text>
+          </Touchable>
+        </View>
+        <Elapsed since={session.startedAt} />
+        <View style={[styles.side, styles.end]}>
+          <Touchable onPress={() => onFinish()}>
+            <Text variant="button" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+              Finish
+            </Text>
+          </Touchable>
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: size.margin },
+  side: { flex: 1, flexDirection: 'row' },
+  end: { justifyContent: 'flex-end' },
+});

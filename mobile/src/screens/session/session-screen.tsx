@@ -1,0 +1,96 @@
+import type { LoggedSession } from '@tracker/domain/logbook/logbook';
+import { hasLiftedSet, isIdle } from '@tracker/domain/session/ending';
+import { useKeepAwake } from 'expo-keep-awake';
+import { Redirect } from 'expo-router';
+import { useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Button } from '@/components/button';
+import { Empty } from '@/components/empty';
+import { useNow } from '@/state/clock';
+import { useLogbook } from '@/state/logbook';
+import { makeStyles } from '@/theme/theme';
+import { size } from '@/theme/tokens';
+import { AddExercise } from './add-exercise';
+import { AbandonSheet, IdleSheet } from './ending-sheets';
+import { ExerciseStage } from './exercise-stage';
+import { ExerciseStrip } from './exercise-strip';
+import { usePlace } from './place';
+import { SessionHeader } from './session-header';
+import { stageOf } from './stage';
+import { useEnding } from './use-ending';
+import { useRestSignal } from './use-rest-signal';
+import { useMarkResumed } from './use-resume-at-launch';
+import { useOpenSession } from './use-start-workout';
+
+function NoExercises({ logged, top }: { logged: LoggedSession; top: number }) {
+  const [isAdding, setAdding] = useState(false);
+  return (
+    <View style={{ paddingTop: top, paddingHorizontal: size.margin }}>
+      <Empty title={`${logged.session.name} has no exercises`}>
+        <Button label="Add exercise" onPress={() => setAdding(true)} />
+      </Empty>
+      {isAdding && <AddExercise logged={logged} onClose={() => setAdding(false)} />}
+    </View>
+  );
+}
+
+interface LiveSessionProps {
+  logged: LoggedSession;
+  hasEnded: boolean;
+  onEnd: () => void;
+}
+
+function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
+  const styles = useStyles();
+  const place = usePlace(logged.session.id);
+  const stage = stageOf(useLogbook(), logged, place);
+  const ending = useEnding(logged, place, onEnd);
+  const { at } = useNow();
+  const { top } = useSafeAreaInsets();
+  const [headerHeight, setHeaderHeight] = useState(top + 2 * size.target);
+  const [isAbandoning, setAbandoning] = useState(false);
+  const [staysOpen, setStaysOpen] = useState(false);
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useMarkResumed(logged.session.id);
+  useRestSignal(place.rest?.endsAt);
+
+  const askToAbandon = () => setAbandoning(true);
+  const finish = hasLiftedSet(logged) ? ending.finish : askToAbandon;
+  return (
+    <View style={styles.screen}>
+      <SessionHeader
+        session={logged.session}
+        onAbandon={askToAbandon}
+        onFinish={finish}
+        onHeight={setHeaderHeight}
+      >
+        {stage && <ExerciseStrip stage={stage} />}
+      </SessionHeader>
+      {stage ? (
+        <ExerciseStage stage={stage} headerHeight={headerHeight} onFinish={finish} />
+      ) : (
+        <NoExercises logged={logged} top={headerHeight} />
+      )}
+      {!hasEnded && isAbandoning && (
+        <AbandonSheet logged={logged} ending={ending} onClose={() => setAbandoning(false)} />
+      )}
+      {!hasEnded && !staysOpen && isIdle(logged, at) && (
+        <IdleSheet logged={logged} ending={ending} at={at} onClose={() => setStaysOpen(true)} />
+      )}
+    </View>
+  );
+}
+
+export function SessionScreen() {
+  const open = useOpenSession();
+  // Still drawn while the next screen comes in.
+  const [ended, setEnded] = useState<LoggedSession>();
+  const logged = ended ?? open;
+  if (!logged) return <Redirect href="/" />;
+  return (
+    <LiveSession logged={logged} hasEnded={ended !== undefined} onEnd={() => setEnded(logged)} />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({ screen: { flex: 1, backgroundColor: colors.page } }));

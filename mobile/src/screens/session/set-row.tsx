@@ -1,0 +1,112 @@
+import type { SetLog } from '@tracker/domain/schema/session';
+import { restoreSet } from '@tracker/domain/session/sets';
+import { wordAgainstLastTime } from '@tracker/domain/session/wording';
+import { formatSet } from '@tracker/domain/wording/loads';
+import { View } from 'react-native';
+import { Button } from '@/components/button';
+import { Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { RecordStar } from '@/screens/progress/record-star';
+import { useCommit } from '@/state/commit';
+import { makeStyles } from '@/theme/theme';
+import { radius, size, space } from '@/theme/tokens';
+import { Check } from './check';
+import { numberOf, type Stage } from './stage';
+import { useIsCramped } from './use-cramped';
+import type { Logging } from './use-logging';
+import { useTurns } from './use-turns';
+
+interface SetRowProps {
+  stage: Stage;
+  row: SetLog;
+  lastTime: SetLog | undefined;
+  isRecord: boolean;
+  logging: Logging;
+}
+
+export function SetRow({ stage, row, lastTime, isRecord, logging }: SetRowProps) {
+  const { unit, exercise, current, place } = stage;
+  const styles = useStyles();
+  const commit = useCommit();
+  const { show } = useTurns(place);
+  const isCramped = useIsCramped();
+  const number = numberOf(stage, row);
+  const isCurrent = row.id === current?.id;
+  const label = (
+    <Text variant="caption" style={styles.number}>
+      {number}
+    </Text>
+  );
+  const frame = [styles.row, isCramped && styles.cramped, isCurrent && styles.current];
+
+  if (row.skipped)
+    return (
+      <View style={frame}>
+        <View style={styles.line}>
+          {label}
+          <Text tone="caption">Skipped</Text>
+        </View>
+        <Button
+          kind="text"
+          label="Restore"
+          aria-label={`Restore set ${number}`}
+          onPress={() => commit(restoreSet(row))}
+        />
+      </View>
+    );
+
+  const values = formatSet(row, unit, exercise.loading);
+  const comparison = lastTime && wordAgainstLastTime(row, lastTime, unit);
+  const spoken = [`Edit set ${number}`, values, isRecord && 'record', comparison];
+  return (
+    <View style={frame}>
+      <Touchable
+        aria-label={spoken.filter(Boolean).join(', ')}
+        onPress={() => show(row.entryKey, row.id)}
+        style={styles.line}
+      >
+        {label}
+        <Text
+          variant={isCramped ? 'lede' : 'value'}
+          tone={isCurrent ? 'text' : row.validated ? 'settled' : 'caption'}
+          style={styles.values}
+        >
+          {values}
+        </Text>
+        {isRecord && <RecordStar />}
+        <Text variant={isCramped ? 'axis' : 'caption'} numberOfLines={2} style={styles.comparison}>
+          {comparison}
+        </Text>
+      </Touchable>
+      <Check
+        label={`Set ${number}`}
+        checked={row.validated}
+        isNext={isCurrent}
+        onPress={() => (row.validated ? logging.undo(row) : logging.submit(row))}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    minHeight: size.button,
+    marginHorizontal: -space.md,
+    paddingHorizontal: space.md,
+    borderRadius: radius.surface,
+  },
+  cramped: { minHeight: size.target },
+  current: { backgroundColor: colors.surface },
+  line: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: space.sm,
+  },
+  number: { minWidth: space.md },
+  values: { flexShrink: 1 },
+  comparison: { flex: 1, textAlign: 'right' },
+}));

@@ -1,0 +1,54 @@
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import { lastOf } from '@tracker/domain/collections';
+import { typedNumber, typedWeight } from '@tracker/domain/loads/typed';
+import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
+import { unitOf } from '@tracker/domain/logbook/settings';
+import type { Unit } from '@tracker/domain/schema/athlete';
+import { reps } from '@tracker/domain/schema/fields';
+import { nextExercise } from '@tracker/domain/session/order';
+import { isOpen, performanceOf, prefilledRows, type SetValues } from '@tracker/domain/session/rows';
+import type { Draft, Place } from './place';
+
+const WEIGHT_FIELDS = { kg: typedWeight('kg'), lb: typedWeight('lb') };
+const REPS_FIELD = typedNumber(reps);
+
+/** The values in a draft that can be read, and what is wrong with the others. */
+export function readDraft(draft: Draft | undefined, unit: Unit) {
+  const weight = WEIGHT_FIELDS[unit].optional().safeParse(draft?.[unit]);
+  const count = REPS_FIELD.optional().safeParse(draft?.reps);
+  const values: Partial<SetValues> = {
+    ...(weight.data !== undefined && { weightKg: weight.data }),
+    ...(count.data !== undefined && { reps: count.data }),
+  };
+  return {
+    values,
+    isValid: weight.success && count.success,
+    weightError: weight.error?.issues[0]?.message,
+    repsError: count.error?.issues[0]?.message,
+  };
+}
+
+/** What the screen shows: one exercise, its rows, and the row in the wells. */
+export function stageOf(logbook: Logbook, logged: LoggedSession, place: Place) {
+  const next = nextExercise(logged);
+  const performance =
+    performanceOf(logged, place.entryKey ?? '') ?? next ?? lastOf(logged.performances);
+  if (!performance) return undefined;
+  const unit = unitOf(logbook);
+  const edits = Object.fromEntries(
+    Object.entries(place.drafts).map(([id, draft]) => [id, readDraft(draft, unit).values]),
+  );
+  const rows = prefilledRows(logbook, performance, edits).filter(
+    ({ validated }) => validated || !performance.entry.skipped,
+  );
+  const current =
+    rows.find(({ id, skipped }) => id === place.setId && !skipped) ?? rows.find(isOpen);
+  const exercise = exerciseOf(logbook, performance.entry.exerciseId);
+  return { logbook, logged, place, unit, performance, exercise, rows, current };
+}
+
+export type Stage = NonNullable<ReturnType<typeof stageOf>>;
+
+/** A row's number on screen, from 1. */
+export const numberOf = ({ rows }: Stage, { id }: { id: string }) =>
+  rows.findIndex((row) => row.id === id) + 1;

@@ -1,0 +1,108 @@
+import { rankSwaps } from '@tracker/domain/program/swaps';
+import type { Exercise } from '@tracker/domain/schema/exercise';
+import { freeKey } from '@tracker/domain/session/exercises';
+import {
+  plannedFor,
+  replacementFor,
+  swapForGood,
+  swapForToday,
+} from '@tracker/domain/session/swap';
+import { formatLoad } from '@tracker/domain/wording/loads';
+import { useState } from 'react';
+import { Button } from '@/components/button';
+import { Icon } from '@/components/icon';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { Rows } from '@/components/surface';
+import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
+import { useCommit } from '@/state/commit';
+import type { Stage } from './stage';
+import { useTurns } from './use-turns';
+
+const SHOWN = 5;
+
+/** An alternative, with the load that it would start at. */
+function optionFor({ logbook, performance, unit }: Stage, exercise: Exercise) {
+  const { entry, rows } = replacementFor(logbook, performance, exercise.id);
+  return {
+    exercise,
+    load: formatLoad(rows[0]?.weightKg ?? 0, unit, exercise.loading),
+    source: entry.adjustments?.includes('calibration') ? 'Estimate' : 'From your history',
+  };
+}
+
+export function SwapSheet({ stage, onClose }: { stage: Stage; onClose: () => void }) {
+  const { logbook, logged, performance, exercise, place } = stage;
+  const commit = useCommit();
+  const { show } = useTurns(place);
+  const [ranked] = useState(() => rankSwaps(logbook, exercise));
+  const [options, setOptions] = useState(() =>
+    ranked.slice(0, SHOWN).map((other) => optionFor(stage, other)),
+  );
+  const [chosen, setChosen] = useState(ranked[0]);
+  const [isSearching, setSearching] = useState(false);
+
+  const addOption = (found: Exercise) => {
+    const others = options.filter((option) => option.exercise.id !== found.id);
+    setOptions([optionFor(stage, found), ...others]);
+    setChosen(found);
+  };
+  const swapWith = (swap: typeof swapForToday) => () => {
+    if (!chosen) return;
+    onClose();
+    commit(swap(logbook, performance, chosen.id), { undo: `Swapped for ${chosen.name}` });
+    show(freeKey(logged.session));
+  };
+
+  const footer = (
+    <>
+      <Button label="Swap for today" disabled={!chosen} onPress={swapWith(swapForToday)} />
+      {plannedFor(logbook, performance.entry) && (
+        <Button
+          kind="secondary"
+          label="Swap for good"
+          disabled={!chosen}
+          onPress={swapWith(swapForGood)}
+        />
+      )}
+    </>
+  );
+  return (
+    <Sheet title="Swap" fact={exercise.name} onClose={onClose} footer={footer}>
+      <Rows>
+        {options.map((option) => {
+          const isChosen = option.exercise.id === chosen?.id;
+          return (
+            <Row
+              key={option.exercise.id}
+              role="radio"
+              aria-checked={isChosen}
+              title={option.exercise.name}
+              subtitle={option.source}
+              value={option.load}
+              leading={
+                <Icon
+                  name={isChosen ? 'radio-button-on' : 'radio-button-off'}
+                  tone={isChosen ? 'text' : 'caption'}
+                />
+              }
+              onPress={() => setChosen(option.exercise)}
+            />
+          );
+        })}
+        <Row
+          title="All exercises"
+          leading={<Icon name="search" />}
+          onPress={() => setSearching(true)}
+        />
+      </Rows>
+      <ExercisePicker
+        visible={isSearching}
+        title="Swap for"
+        suggested={ranked}
+        onPick={addOption}
+        onClose={() => setSearching(false)}
+      />
+    </Sheet>
+  );
+}

@@ -1,0 +1,33 @@
+import type { LoggedSession } from '@tracker/domain/logbook/logbook';
+import type { Change } from '@tracker/domain/schema/records';
+import { abandonSession, discardSession, finishSession } from '@tracker/domain/session/ending';
+import { router } from 'expo-router';
+import { haptics } from '@/services/haptics';
+import { now } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import type { Place } from './place';
+import { useRest } from './use-rest';
+
+/** The three ways out of a session. `onEnd` is told before the screen is left. */
+export function useEnding(logged: LoggedSession, place: Place, onEnd: () => void) {
+  const commit = useCommit();
+  const rest = useRest(place);
+  const end = (changes: Change[], leave: () => void) => {
+    if (!commit(changes)) return;
+    rest.stop();
+    onEnd();
+    leave();
+  };
+  const toToday = () => router.dismissTo('/');
+  const toSummary = () => {
+    haptics.success();
+    router.replace(`/summary/${logged.session.id}`);
+  };
+  return {
+    finish: () => end(finishSession(logged, now().at), toSummary),
+    abandon: () => end(abandonSession(logged, now().at), toToday),
+    discard: () => end(discardSession(logged), toToday),
+  };
+}
+
+export type Ending = ReturnType<typeof useEnding>;

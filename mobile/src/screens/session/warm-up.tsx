@@ -1,0 +1,91 @@
+import { rackOf } from '@tracker/domain/logbook/settings';
+import type { SetLog } from '@tracker/domain/schema/session';
+import { undoValidation, validateSet } from '@tracker/domain/session/sets';
+import { warmUpRamp } from '@tracker/domain/session/warm-ups';
+import { wordPlates } from '@tracker/domain/session/wording';
+import { formatAmount, formatSet } from '@tracker/domain/wording/loads';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Icon } from '@/components/icon';
+import { Row } from '@/components/row';
+import { Sheet } from '@/components/sheet';
+import { Rows } from '@/components/surface';
+import { Span, Text } from '@/components/text';
+import { Touchable } from '@/components/touchable';
+import { haptics } from '@/services/haptics';
+import { now } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { space } from '@/theme/tokens';
+import { Check } from './check';
+import type { Stage } from './stage';
+import { useTurns } from './use-turns';
+
+interface RampProps {
+  stage: Stage;
+  ramp: readonly SetLog[];
+  onClose: () => void;
+}
+
+function RampSheet({ stage, ramp, onClose }: RampProps) {
+  const { logbook, logged, performance, exercise, place, unit } = stage;
+  const commit = useCommit();
+  const { show } = useTurns(place);
+  const open = ramp.filter(({ validated }) => !validated);
+  const toggle = (set: SetLog) => {
+    show(set.entryKey);
+    if (set.validated) return commit(undoValidation(logbook, performance, set));
+    commit(validateSet(logged, set, now().at));
+    haptics.tap();
+    if (open.length === 1) onClose();
+  };
+  return (
+    <Sheet title="Warm-up" fact={exercise.name} onClose={onClose}>
+      <Rows>
+        {ramp.map((set, position) => (
+          <Row
+            key={set.id}
+            title={formatSet(set, unit, exercise.loading)}
+            subtitle={wordPlates(set.weightKg, exercise, rackOf(logbook))}
+            trailing={
+              <Check
+                label={`Warm-up ${position + 1}`}
+                checked={set.validated}
+                isNext={set === open[0]}
+                onPress={() => toggle(set)}
+              />
+            }
+          />
+        ))}
+      </Rows>
+    </Sheet>
+  );
+}
+
+/** The ramp as one line, which is enough to follow it. Its sheet has the reps, plates and checks. */
+export function WarmUp({ stage }: { stage: Stage }) {
+  const { logbook, performance, rows, unit } = stage;
+  const [isOpen, setOpen] = useState(false);
+  const ramp = rows[0] ? warmUpRamp(logbook, performance, rows[0]) : [];
+  if (!ramp.length) return null;
+  return (
+    <>
+      <Touchable onPress={() => setOpen(true)} style={styles.line}>
+        <Text variant="caption" numberOfLines={1} style={styles.weights}>
+          <Span tone="settled">Warm-up </Span>
+          {ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')} {unit}
+        </Text>
+        {ramp.every(({ validated }) => validated) ? (
+          <Icon name="checkmark" size={16} tone="done" label="Done" />
+        ) : (
+          <Icon name="chevron-forward" size={14} tone="caption" />
+        )}
+      </Touchable>
+      {isOpen && <RampSheet stage={stage} ramp={ramp} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
+  weights: { flexShrink: 1 },
+});

@@ -1,0 +1,73 @@
+import { clamp } from '@tracker/domain/arithmetic';
+import { WEIGHT_LABELS } from '@tracker/domain/catalog/labels';
+import { fromKg } from '@tracker/domain/loads/units';
+import { gridOf } from '@tracker/domain/logbook/settings';
+import { MAX_REPS } from '@tracker/domain/schema/fields';
+import type { SetLog } from '@tracker/domain/schema/session';
+import { likelyReps } from '@tracker/domain/session/hints';
+import { StyleSheet, View } from 'react-native';
+import { Stepper } from '@/components/stepper';
+import { space } from '@/theme/tokens';
+import { useMove, type Draft } from './place';
+import { readDraft, type Stage } from './stage';
+
+const LONGEST_TEXT = 8;
+const UNIT_SUFFIXES = { external: '', bodyweight: ' added', assisted: ' assist' };
+
+interface WellsProps {
+  stage: Stage;
+  row: SetLog;
+  /** The athlete tried to validate it. Until then an empty well is only being retyped. */
+  wasRefused: boolean;
+}
+
+/** The current row's weight and reps, to type over or to nudge. */
+export function Wells({ stage, row, wasRefused }: WellsProps) {
+  const { logbook, performance, exercise, place, unit } = stage;
+  const move = useMove(place.sessionId);
+  const draft = place.drafts[row.id];
+  const { values, weightError, repsError } = readDraft(draft, unit);
+  const { weightKg, reps } = { ...row, ...values };
+  const weightText = draft?.[unit] ?? String(fromKg(weightKg, unit));
+  const repsText = draft?.reps ?? String(reps);
+  const likely = likelyReps(logbook, performance, row);
+
+  const type = (typed: Draft) =>
+    move({ drafts: { ...place.drafts, [row.id]: { ...draft, ...typed } } });
+  const stepWeight = (direction: 1 | -1) => {
+    const grid = gridOf(logbook, exercise);
+    const next = direction > 0 ? grid.above(weightKg) : Math.min(weightKg, grid.below(weightKg));
+    type({ [unit]: String(fromKg(next, unit)) });
+  };
+
+  return (
+    <View style={styles.wells}>
+      <Stepper
+        label={WEIGHT_LABELS[exercise.loading]}
+        unit={unit + UNIT_SUFFIXES[exercise.loading]}
+        value={weightText}
+        maxLength={LONGEST_TEXT}
+        error={weightText || wasRefused ? weightError : undefined}
+        onChangeText={(text) => type({ [unit]: text })}
+        onStep={stepWeight}
+        style={styles.well}
+      />
+      <Stepper
+        label="Reps"
+        unit={likely ? `likely ${[...new Set([likely.low, likely.high])].join('–')} reps` : 'reps'}
+        inputMode="numeric"
+        value={repsText}
+        maxLength={LONGEST_TEXT}
+        error={repsText || wasRefused ? repsError : undefined}
+        onChangeText={(text) => type({ reps: text })}
+        onStep={(direction) => type({ reps: String(clamp(reps + direction, 0, MAX_REPS)) })}
+        style={styles.well}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  wells: { flexDirection: 'row', gap: space.md },
+  well: { flex: 1 },
+});

@@ -1,0 +1,5 @@
+// A browser cannot schedule a notification. Its tab keeps running, so the sound ends the rest.
+export const restNotification = {
+  schedule: (_endsAt: number, _body: string) => undefined,
+  cancel: () => undefined,
+};
