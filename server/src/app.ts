@@ -15,6 +15,7 @@ import { Refusal } from './http/refusal';
 import { SECURITY_HEADERS, webApp } from './http/web-app';
 import { refuseOutsiders } from './local/guard';
 import { localRoutes } from './local/routes';
+import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
 
 export const REQUESTS_PER_MINUTE = 600;
@@ -63,6 +64,7 @@ async function signedInApi(scope: FastifyInstance, context: Context) {
   await limitRate(scope, context, ({ caller }) => caller.userId);
   await scope.register(accountRoutes, context);
   await scope.register(syncRoutes, context);
+  await scope.register(reportRoutes, context);
 }
 
 export async function buildApp(context: Context, { webRoot, trustProxy, log }: AppOptions) {

@@ -2,6 +2,7 @@ import type { SyncRecord } from '@tracker/domain/schema/sync';
 import type { Clock } from './clock';
 import type { Db, Trx } from './db/tables';
 import type { Transact } from './db/transact';
+import type { ReportTiming } from './reports/timing';
 
 export type SendCode = (email: string, code: string) => Promise<void>;
 
@@ -25,5 +26,6 @@ export interface Context {
   clock: Clock;
   access: Access;
   model?: ModelSettings;
+  reportTiming: ReportTiming;
   pushListeners: PushListener[];
 }

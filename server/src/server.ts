@@ -3,6 +3,7 @@ import { createClock } from './clock';
 import type { Access, Context, ModelSettings } from './context';
 import { IN_MEMORY, isPostgres, openDatabase } from './db/open';
 import { separateCommits, sharedCommits } from './db/transact';
+import { REPORT_TIMING, type ReportTiming } from './reports/timing';
 
 const LOOPBACK = '127.0.0.1';
 const SWEEP_MS = 50;
@@ -19,6 +20,7 @@ export interface ServerOptions extends AppOptions {
   /** The source of time, in place of the system's. */
   now?: () => number;
   model?: ModelSettings;
+  reportTiming?: Partial<ReportTiming>;
 }
 
 /** The whole server, not yet listening: `app.inject` reaches it without a socket. */
@@ -33,6 +35,7 @@ export async function createServer(options: ServerOptions) {
     clock: createClock(now),
     access,
     model,
+    reportTiming: { ...REPORT_TIMING, ...options.reportTiming },
     pushListeners: [],
   };
   const app = await buildApp(context, options);

@@ -1,10 +1,12 @@
 import { Migrator, type Migration } from 'kysely';
 import { accountsAndRecords } from './migrations/001-accounts-and-records';
+import { reportJobs } from './migrations/002-report-jobs';
 import type { Db } from './tables';
 
 /** The latest name that a database has run is its format version. */
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts-and-records': accountsAndRecords,
+  '002-report-jobs': reportJobs,
 };
 
 type Ledger = { kysely_migration: { name: string } };

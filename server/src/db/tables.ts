@@ -1,4 +1,5 @@
 import type { Kysely, Transaction } from 'kysely';
+import type { JobRow, ScheduleRow } from '../reports/tables';
 
 export interface Tables {
   /** One row. A restore renews it, which tells devices to exchange everything again. */
@@ -30,6 +31,8 @@ export interface Tables {
   };
   /** The latest future time that a device claimed for a record. */
   future_claims: { token_hash: string; type: string; id: string; claimed_at: number };
+  report_schedules: ScheduleRow;
+  report_jobs: JobRow;
 }
 
 export type Db = Kysely<Tables>;

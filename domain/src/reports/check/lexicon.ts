@@ -1,0 +1,92 @@
+const anyOf = (words: string) =>
+  new RegExp(`\\b(?:${words.trim().split(/\s+/).join('|')})\\b`, 'g');
+
+/**
+ * What a passage can assert, and the words that assert it; a dot stands for a space or a hyphen.
+ * Earlier entries take their words first, so that "fell short" is a miss and not a decline.
+ */
+export const CLAIM_WORDS = {
+  refused: anyOf('turned.down passed.on ignored rejected refused'),
+  missed: anyOf(`(?:fell|falls?|falling|fallen|came.up|coming.up).short short miss(?:e[sd]|ing)?
+    fail(?:s|ed|ure)?(?!.to) shortfall incomplete unfinished`),
+  skipped: anyOf('skip\\w* left.out omitted dropped.from'),
+  stalled: anyOf('stall\\w* stuck plateau\\w* stagna\\w+ standstill hit.a.wall levell?ed.off'),
+  flat: anyOf(`no.(?:clear|real|measurable).(?:change|trend|movement|direction) no.change
+    (?:not|\\w+n.t).(?:clearly.)?(?:changed?|moved?|budged?)(?!.(?:up|down)) held hold(?:s|ing)? steady flat
+    unchanged stable level same stay(?:s|ed|ing)? remain(?:s|ed|ing)? maintained`),
+  record: anyOf('records? bests? prs? pbs? all.time highest heaviest strongest new.high'),
+  reduced: anyOf('deload\\w* (?:reduced|light|lighter|easy).(?:days?|sessions?|week) eased'),
+  followed: anyOf('followed as.(?:advised|suggested) took.the.advice accepted applied adopted'),
+  completed: anyOf('complet(?:e[sd]?|ing|ion) finish\\w* in.full every.(?:planned.)?(?:rep|set)s?'),
+  working: anyOf('working works effective succe\\w+ on.track'),
+  unknown: anyOf('unknown untested untried unclear too.early'),
+  fatigued: anyOf('fatigue[sd]? tired\\w* exhaust\\w+'),
+  up: anyOf(`up(?:wards?)? ris(?:e[sn]?|ing) rose increas\\w+ climb\\w* gain\\w* improv\\w+ heavier higher
+    stronger progress\\w* advanc\\w+ grew grow\\w* better jump\\w* rais\\w+ above more ahead add(?:s|ed|ing)?
+    exceed\\w* beat surpass\\w* forward high doubled soar\\w* surg\\w+`),
+  down: anyOf(`down(?:wards?)? fell fall(?:s|en|ing)? drop\\w* declin\\w+ decreas\\w+ lower(?:ed)? lighter weak\\w+
+    slip\\w* dip\\w* los[et] losing loss regress\\w* worse\\w* worst lowest below fewer less under behind
+    reduc\\w+ slid\\w* backwards? low lag\\w* trail\\w* halved`),
+};
+
+export type Claim = keyof typeof CLAIM_WORDS;
+export type Stance = Claim | `not ${Claim}`;
+
+/** Other ways to say the same. */
+export const PARAPHRASES: Partial<Record<Stance, readonly Stance[]>> = {
+  stalled: ['flat', 'not up'],
+  flat: ['not up', 'not down'],
+  missed: ['not completed'],
+  skipped: ['not completed', 'missed'],
+  completed: ['not missed'],
+  refused: ['not followed'],
+  'not followed': ['refused'],
+  'not completed': ['missed'],
+};
+
+/** What follows from a claim, though it says less. */
+export const CONSEQUENCES: Partial<Record<Stance, readonly Stance[]>> = {
+  record: ['up'],
+  up: ['not down', 'not stalled'],
+  down: ['not up'],
+  stalled: ['not record'],
+  reduced: ['not down'],
+};
+
+export const NEGATION =
+  /\b(?:not|no|never|without|neither|nor|none|hardly|stopped|failed to|yet to)\b|n't\b/;
+
+/** Subjects that have no placeholder. */
+export const TOPIC_WORDS = {
+  protein: anyOf('protein'),
+  intake: anyOf('intake calori\\w+ diet'),
+  bodyWeight: anyOf('body.?weight your.weight the.scale you.weighed'),
+  readiness: anyOf('readiness'),
+  sleep: anyOf('sleep\\w* slept'),
+  soreness: anyOf('sore(?:ness)?'),
+  energy: anyOf('energy'),
+};
+
+/** Words that a passage may use only where its facts do, by the reason for refusing them. */
+export const GUARDED_WORDS = {
+  figure: anyOf(`\\d+ zero one two three four five six seven eight nine ten eleven twelve \\w+teen
+    (?:twen|thir|for|fif|six|seven|eigh|nine)ty hundreds? thousands? dozens? half quarter double triple
+    twice thrice second third fourth fifth sixth percent kgs? kilo\\w* lbs? pounds? grams? kcal minutes?
+    (?:mon|tues|wednes|thurs|fri|satur|sun|yester|to)days? tomorrow weekend fortnight years? january february
+    march april may june july august september october november december`),
+  lift: anyOf(`bench\\w* squat\\w* deadlift\\w* press\\w* (?:barbell|dumbbell|cable|the|your).rows? rows rowing curl\\w*
+    (?:pull|chin|push).?ups? pulldowns? lunges? shrugs? snatch\\w* thrusts? fl(?:y|ies|yes) extensions?
+    rdl ohp chest shoulders? [bt]r?iceps quads? hamstrings? glutes? calves legs? arms? abs lats cardio`),
+  cause:
+    anyOf(`because due.to caus\\w+ thanks.to owing.to as.a.result result(?:ed|ing).(?:in|from) le(?:d|ads?|ading).to
+    therefore thus hence so why explain\\w* driven.by help\\w* contribut\\w+ paid.off reflect\\w* indicat\\w+`),
+  diagnosis:
+    anyOf(`injur\\w+ pain\\w* overtrain\\w* overreach\\w* ill(?:ness)? sick\\w* disorder deficien\\w+
+    strain\\w* tendon\\w* joints? stress\\w* hormon\\w+ doctor technique form motivat\\w+ recover\\w*`),
+  advice: anyOf('should must ought try consider recommend\\w* need(?:s|ed)? aim will'),
+  praise:
+    anyOf(`great amazing awesome excellent impressive fantastic incredible outstanding congrat\\w+
+    well.done good.job proud crush\\w* perfect\\w* remarkable`),
+};
+
+export const wordsIn = (text: string, pattern: RegExp): string[] => text.match(pattern) ?? [];

@@ -1,0 +1,140 @@
+import { median } from '../../arithmetic';
+import { addDays, datesIn, daysBetween, weekOf } from '../../calendar';
+import { REDUCED_DAYS } from '../../coach/outing';
+import { LONGEST_HARMLESS_GAP } from '../../coach/returning';
+import { sessionsIn } from '../../history/sessions';
+import { plannedDaysIn } from '../../history/streak';
+import type { LoggedSession } from '../../logbook/logbook';
+import { workoutIdOn } from '../../logbook/plan';
+import { countOf, formatNumber } from '../../wording/numbers';
+import { figure, say, sayAll, type Finding, type Slot } from '../fact';
+import { shareText } from '../figures';
+import type { Study } from '../study';
+
+const USUAL_OF_WEEKS = 8;
+const FEWEST_WEEKS_FOR_A_HABIT = 4;
+
+/** The sessions of each earlier week that had any, once there are enough such weeks to show a habit. */
+export function usualWeeks({ logbook, period }: Study) {
+  const weeks = Array.from({ length: USUAL_OF_WEEKS }, (_, back) =>
+    sessionsIn(logbook.history, weekOf(addDays(period.first, -7 * (back + 1)))),
+  ).filter((sessions) => sessions.length > 0);
+  return weeks.length >= FEWEST_WEEKS_FOR_A_HABIT ? weeks : [];
+}
+
+/** Imported sessions were not trained under this app's schedule. */
+const isOnPlan = ({ sessions }: Study) =>
+  sessions.some(({ session }) => session.workoutId !== undefined);
+
+/** The workouts due in the period, one for each planned day. */
+const workoutsDue = (study: Study) =>
+  isOnPlan(study)
+    ? datesIn(study.period).flatMap((date) => workoutIdOn(study.logbook, date) ?? [])
+    : [];
+
+function untrainedWorkouts(study: Study): Slot[] {
+  return [...new Set(workoutsDue(study))]
+    .filter((id) => !study.sessions.some(({ session }) => session.workoutId === id))
+    .flatMap((id) => study.logbook.tables.workout.get(id) ?? [])
+    .map(({ name }) => ({ kind: 'workout', text: name, isVerbatim: true }));
+}
+
+export function plannedSessions(study: Study) {
+  if (!isOnPlan(study)) return 0;
+  return study.period.kind === 'week'
+    ? plannedDaysIn(study.logbook, study.period)
+    : workoutsDue(study).length;
+}
+
+function shortOfPlan(study: Study): Finding | undefined {
+  const [done, planned] = [study.sessions.length, plannedSessions(study)];
+  if (done >= planned) return undefined;
+  const trained = say`you trained ${figure('coverage', shareText(done, planned, 'planned session'))}`;
+  const left = untrainedWorkouts(study);
+  return {
+    weight: 75 - 50 * (done / planned),
+    fact: left.length > 0 ? say`${trained} and left out ${sayAll(left)}` : trained,
+    headline: { fact: trained, tone: 'bad' },
+  };
+}
+
+function offHabit(study: Study): Finding | undefined {
+  const usual = median(usualWeeks(study).map((sessions) => sessions.length));
+  const done = study.sessions.length;
+  if (usual === undefined || plannedSessions(study) > 0 || Math.abs(done - usual) < 2)
+    return undefined;
+  const fact = say`you trained ${figure('count', countOf(done, 'session'))} against ${figure('usual', `your usual ${formatNumber(usual)}`)}`;
+  return {
+    weight: done < usual ? 45 : 20,
+    fact,
+    headline: { fact, tone: done < usual ? 'bad' : 'neutral' },
+  };
+}
+
+export const weeklyAttendance = (study: Study) => shortOfPlan(study) ?? offHabit(study);
+
+export function monthlyAttendance(study: Study): Finding {
+  const { sessions, period } = study;
+  const planned = plannedSessions(study);
+  const perWeek = (7 * sessions.length) / datesIn(period).length;
+  const count = figure('count', countOf(sessions.length, 'session'));
+  if (planned === 0)
+    return {
+      weight: 20,
+      fact: say`you trained ${count}, or ${figure('amount', `${formatNumber(perWeek, 1)} a week`)}`,
+    };
+  const met = say`you trained ${count} against ${figure('planned', `${planned} planned`)}`;
+  return shortOfPlan(study) ?? { weight: 20, fact: met };
+}
+
+export function layoffBefore({ logbook, sessions }: Study): Finding | undefined {
+  const all = logbook.history.sessions;
+  const recent = all.slice(Math.max(0, all.length - sessions.length - 1));
+  const gaps = recent
+    .slice(1)
+    .map(({ session }, index) =>
+      daysBetween(recent[index]?.session.date ?? session.date, session.date),
+    );
+  const longest = Math.max(0, ...gaps);
+  if (longest <= LONGEST_HARMLESS_GAP) return undefined;
+  const fact = say`you came back from ${figure('span', `${longest - 1} days`)} without training`;
+  return { weight: 85, fact, headline: { fact, tone: 'neutral' } };
+}
+
+const hadDay =
+  (kinds: readonly string[]) =>
+  ({ session }: LoggedSession) =>
+    session.entries.some(({ adjustments = [] }) =>
+      adjustments.some((kind) => kinds.includes(kind)),
+    );
+
+export const reducedSessions = ({ sessions }: Study) => sessions.filter(hadDay(REDUCED_DAYS));
+
+export function reducedDays(study: Study): Finding | undefined {
+  const { sessions } = study;
+  const deloads = sessions.filter(hadDay(['deload']));
+  const reduced = reducedSessions(study);
+  if (reduced.length === 0) return undefined;
+  const share = (some: readonly unknown[]) =>
+    figure('coverage', shareText(some.length, sessions.length, 'session'));
+  if (deloads.length === 0)
+    return {
+      weight: 30,
+      fact: say`you took a reduced day in ${share(reduced)}, which the trends do not count`,
+    };
+  const fact = say`you deloaded in ${share(deloads)}`;
+  return {
+    weight: 2 * deloads.length >= sessions.length ? 95 : 40,
+    fact: say`the deload covered ${share(deloads)}, and its loads are not a decline`,
+    headline: { fact, tone: 'neutral' },
+  };
+}
+
+export function abandoned({ sessions }: Study): Finding | undefined {
+  const partial = sessions.filter(({ session }) => session.status === 'partial').length;
+  if (partial === 0) return undefined;
+  return {
+    weight: 28,
+    fact: say`you ended ${figure('coverage', shareText(partial, sessions.length, 'session'))} early`,
+  };
+}

@@ -1,0 +1,60 @@
+import { countOf } from '../wording/numbers';
+import { figure, say, sayAll, type Fact } from './fact';
+import { liftName, shareText } from './figures';
+import { weightTrendOf } from './findings/body';
+import { heading, namesOf, type LiftTrends } from './findings/lift-month';
+import { plateauIn, stallOf } from './findings/obstacles';
+import type { Passage } from './outline';
+import type { Study } from './study';
+
+const AIMS = { strength: say`strength`, hypertrophy: say`muscle gain`, fatLoss: say`fat loss` };
+
+const shareOf = (some: readonly LiftTrends[], judged: readonly LiftTrends[]) =>
+  figure('coverage', shareText(some.length, judged.length, 'main lift'));
+
+function forGains({ goal }: Study, judged: readonly LiftTrends[]): Fact {
+  const [rising, falling] = [heading(judged, 'rising'), heading(judged, 'falling')];
+  const aim = AIMS[goal];
+  if (falling.length > rising.length)
+    return say`the program is not working for ${aim}, with ${shareOf(falling, judged)} falling`;
+  if (rising.length === 0)
+    return say`there is no sign yet that the program is working for ${aim}, with no clear change in ${shareOf(judged, judged)}`;
+  const how = 2 * rising.length > judged.length ? say`working` : say`partly working`;
+  return say`the program is ${how} for ${aim}, with ${shareOf(rising, judged)} rising`;
+}
+
+/** While losing fat, keeping strength is success. */
+function forFatLoss(study: Study, judged: readonly LiftTrends[]): Fact {
+  const kept = judged.filter(({ direction }) => direction !== 'falling');
+  const strength = say`you held your strength in ${shareOf(kept, judged)}`;
+  const weight = weightTrendOf(study);
+  if (!weight) return say`${strength}, but fat loss is unknown without regular weigh-ins`;
+  if (weight.direction !== 'down') return say`${strength}, but body weight is not coming down`;
+  return 2 * kept.length > judged.length
+    ? say`the program is working for fat loss: ${strength}, and body weight fell`
+    : say`${strength} only, while body weight fell`;
+}
+
+function exceptionTo(study: Study, trends: readonly LiftTrends[]) {
+  const stuck = study.mainLifts.filter((lift) => stallOf(lift) ?? plateauIn(study, lift));
+  const falling = heading(trends, 'falling');
+  if (falling.length > 0 && falling.length <= heading(trends, 'rising').length)
+    return say`${namesOf(falling)} ${falling.length > 1 ? say`are` : say`is`} falling`;
+  const names = sayAll(stuck.slice(0, 2).map(({ exercise }) => liftName(exercise)));
+  return (
+    stuck.length > 0 &&
+    study.goal !== 'fatLoss' &&
+    say`${names} ${stuck.length > 1 ? say`are` : say`is`} stuck`
+  );
+}
+
+/** Whether the program works for the athlete's goal, and the main exception. */
+export function monthlyVerdict(study: Study, trends: readonly LiftTrends[]): Passage {
+  const judged = trends.filter(({ direction }) => direction !== undefined);
+  const sessions = figure('count', countOf(study.sessions.length, 'session'));
+  if (judged.length === 0 || study.sessions.length === 1)
+    return { facts: [say`it is too early to judge the program, on ${sessions} this month`] };
+  const exception = exceptionTo(study, trends);
+  const judgement = study.goal === 'fatLoss' ? forFatLoss(study, judged) : forGains(study, judged);
+  return { facts: exception ? [judgement, exception] : [judgement] };
+}

@@ -1,0 +1,135 @@
+import type { Present } from './actions/candidates';
+import { chooseActions } from './actions/choose';
+import { figure, say } from './fact';
+import { trendText } from './figures';
+import { layoffBefore, monthlyAttendance, reducedDays } from './findings/attendance';
+import {
+  intakeFact,
+  intakeIn,
+  monthWeightFact,
+  readinessFact,
+  weightTrendOf,
+} from './findings/body';
+import { changesOf } from './findings/changes';
+import { followUpOf } from './findings/follow-up';
+import { readingOf, trendsOf, type LiftTrends } from './findings/lift-month';
+import { recordsIn } from './findings/records';
+import { imbalances, weeklySets } from './findings/volume';
+import { toKeep, toStop } from './keep-and-stop';
+import { monthlyVerdict } from './monthly-verdict';
+import { paragraphsOf, type Draft, type DraftSection } from './outline';
+import { liftRow, recordRow, weekRow } from './rows';
+import type { Study } from './study';
+import { countOf } from '../wording/numbers';
+
+const MOST_RECORDS = 5;
+const MOST_IMBALANCES = 2;
+/** With fewer days logged, the average says more about which days were logged than about the month. */
+const LEAST_SHARE_LOGGED = 0.5;
+
+const trendRow = ({ lift, short, long }: LiftTrends) =>
+  liftRow(
+    lift,
+    long
+      ? [`4 weeks: ${trendText(short)}`, `12 weeks: ${trendText(long)}`]
+      : ['Too few sessions for a trend'],
+  );
+
+function recordsSection(study: Study): DraftSection {
+  const records = recordsIn(study);
+  const more = records.length - MOST_RECORDS;
+  return {
+    heading: 'Records',
+    lifts: records.slice(0, MOST_RECORDS).map((record) => recordRow(study, record)),
+    passages: paragraphsOf([
+      more > 0 && say`you also set a record on ${figure('count', countOf(more, 'other exercise'))}`,
+    ]),
+  };
+}
+
+function bodySection(study: Study): DraftSection {
+  const { share, hasEntries } = intakeIn(study, study.period);
+  const heading = 'Weight and food';
+  if (!hasEntries && !weightTrendOf(study))
+    return {
+      heading,
+      passages: paragraphsOf([readinessFact(study)]),
+      note: 'No food and too few weigh-ins were logged to set weight against intake.',
+    };
+  const intake = (share >= LEAST_SHARE_LOGGED || !hasEntries) && intakeFact(study, 'kcal');
+  return {
+    heading,
+    passages: paragraphsOf([
+      monthWeightFact(study),
+      intake,
+      hasEntries && intakeFact(study, 'proteinG'),
+      readinessFact(study),
+    ]),
+    ...(!intake && { note: 'Too few days were logged to set weight against intake.' }),
+  };
+}
+
+/** One session shows no trend, no habit and no balance. */
+const shortSections = (study: Study, present: Present): DraftSection[] => [
+  { heading: 'Next month', actions: chooseActions(present, study, []), passages: [] },
+  {
+    heading: 'Main lifts',
+    lifts: study.mainLifts.map((lift) => weekRow(study, lift)),
+    passages: [],
+  },
+  recordsSection(study),
+];
+
+function fullSections(
+  study: Study,
+  present: Present,
+  trends: readonly LiftTrends[],
+): DraftSection[] {
+  const gaps = imbalances(study).slice(0, MOST_IMBALANCES);
+  const [keep, stop] = [toKeep(study, trends), toStop(study)];
+  const training = [monthlyAttendance(study), layoffBefore(study), reducedDays(study)];
+  return [
+    { heading: 'Keep', actions: keep, passages: [] },
+    { heading: 'Change', actions: chooseActions(present, study, gaps), passages: [] },
+    {
+      heading: 'Stop',
+      actions: stop,
+      passages: [],
+      ...(stop.length === 0 && { note: 'Nothing in the log needs stopping.' }),
+    },
+    {
+      heading: 'Main lifts',
+      lifts: trends.map(trendRow),
+      passages: paragraphsOf(trends.map((each) => readingOf(study, each))),
+      ...(trends.some(({ long }) => long) && {
+        note: 'Trends are of estimated strength on full days. A change within its ± is no clear change.',
+      }),
+    },
+    recordsSection(study),
+    {
+      heading: 'Advice and what came of it',
+      passages: [...paragraphsOf(followUpOf(study).facts), ...paragraphsOf(changesOf(study))],
+    },
+    {
+      heading: 'Training',
+      passages: [
+        ...paragraphsOf(training.map((finding) => finding?.fact)),
+        ...paragraphsOf([weeklySets(study), ...gaps.map(({ fact }) => fact)]),
+      ],
+    },
+    bodySection(study),
+  ];
+}
+
+/** Whether the program works, and what to keep, change and stop. */
+export function monthlyDraft(study: Study, present: Present): Draft {
+  const trends = study.mainLifts.map((lift) => trendsOf(study, lift));
+  return {
+    period: study.period,
+    verdict: monthlyVerdict(study, trends),
+    sections:
+      study.sessions.length === 1
+        ? shortSections(study, present)
+        : fullSections(study, present, trends),
+  };
+}

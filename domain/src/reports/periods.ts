@@ -1,0 +1,42 @@
+import { addDays, weekOf, type DateRange, type LocalDate } from '../calendar';
+import type { PeriodKind, Report } from '../schema/report';
+import type { Feature } from '../tiers';
+import { formatDate } from '../wording/dates';
+
+/** A calendar week, Monday to Sunday, or a calendar month. */
+export interface Period extends DateRange {
+  kind: PeriodKind;
+}
+
+export const REPORT_FEATURES = {
+  week: 'weeklyReport',
+  month: 'monthlyReport',
+} as const satisfies Record<PeriodKind, Feature>;
+
+const firstOfMonth = (date: LocalDate) => `${date.slice(0, 8)}01`;
+
+/** The week or month that holds `date`. */
+export function periodAround(kind: PeriodKind, date: LocalDate): Period {
+  if (kind === 'week') return { kind, ...weekOf(date) };
+  const first = firstOfMonth(date);
+  return { kind, first, last: addDays(firstOfMonth(addDays(first, 31)), -1) };
+}
+
+export const periodBefore = ({ kind, first }: Period) => periodAround(kind, addDays(first, -1));
+export const periodAfter = ({ kind, last }: Period) => periodAround(kind, addDays(last, 1));
+
+export const lastFinishedPeriod = (kind: PeriodKind, today: LocalDate) =>
+  periodBefore(periodAround(kind, today));
+
+export const periodOf = ({ period, periodStart }: Pick<Report, 'period' | 'periodStart'>) =>
+  periodAround(period, periodStart);
+
+/** A period has one report, so the report is named after it. */
+export const reportIdOf = ({ kind, first }: Period) => `${kind}-${first}`;
+
+/** `4 to 10 January`, `28 December to 3 January` or `January 2027`. */
+export function titleOf({ kind, first, last }: Period) {
+  if (kind === 'month') return formatDate(first, 'MMMM yyyy');
+  const withinMonth = firstOfMonth(first) === firstOfMonth(last);
+  return `${formatDate(first, withinMonth ? 'd' : 'd MMMM')} to ${formatDate(last, 'd MMMM')}`;
+}

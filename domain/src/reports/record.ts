@@ -1,0 +1,35 @@
+import { compareText } from '../collections';
+import type { Logbook } from '../logbook/logbook';
+import type { Report } from '../schema/report';
+import type { Written } from './compose';
+import { periodOf, reportIdOf, type Period } from './periods';
+
+export const unwrittenReport = (
+  period: Period,
+  status: Report['status'],
+  createdAt: number,
+): Report => ({
+  type: 'report',
+  id: reportIdOf(period),
+  period: period.kind,
+  periodStart: period.first,
+  status,
+  text: '',
+  createdAt,
+});
+
+export const readyReport = (period: Period, written: Written, createdAt: number): Report => ({
+  ...unwrittenReport(period, 'ready', createdAt),
+  ...written,
+});
+
+/** By the day on which their periods ended. */
+export const newestFirst = (reports: Iterable<Report>) =>
+  [...reports].sort(
+    (a, b) => compareText(periodOf(b).last, periodOf(a).last) || compareText(b.id, a.id),
+  );
+
+/** What the report on `period` advised, if there is one. */
+export const actionsAdvisedFor = ({ tables }: Pick<Logbook, 'tables'>, period: Period) =>
+  tables.report.get(reportIdOf(period))?.content?.sections.flatMap(({ actions = [] }) => actions) ??
+  [];

@@ -1,0 +1,90 @@
+import { countOf } from '../wording/numbers';
+import { figure, ranked, say, sayAll, type Fact, type Finding, type Tone } from './fact';
+import { liftName } from './figures';
+import type { LiftNews } from './findings/lift-week';
+import type { Passage } from './outline';
+import type { Study } from './study';
+
+export interface Headline {
+  fact: Fact;
+  tone: Tone;
+  weight: number;
+}
+
+type Phrase = (names: Fact, isPlural: boolean) => Fact;
+
+const PHRASES: Partial<Record<LiftNews['kind'], [Tone, Phrase]>> = {
+  stall: ['bad', (names, many) => (many ? say`${names} have stalled` : say`${names} has stalled`)],
+  record: [
+    'good',
+    (names, many) => (many ? say`${names} set records` : say`${names} set a record`),
+  ],
+  miss: ['bad', (names) => say`${names} fell short of the plan`],
+  gain: ['good', (names) => say`${names} moved up`],
+  dip: [
+    'bad',
+    (names, many) => (many ? say`${names} were below usual` : say`${names} was below usual`),
+  ],
+  plateau: [
+    'bad',
+    (names, many) => (many ? say`${names} are on a plateau` : say`${names} is on a plateau`),
+  ],
+  baseline: [
+    'neutral',
+    (names, many) => (many ? say`${names} have their baselines` : say`${names} has its baseline`),
+  ],
+  comeback: ['neutral', (names) => say`you returned to ${names}`],
+  eased: [
+    'neutral',
+    (names, many) =>
+      many ? say`${names} were eased on purpose` : say`${names} was eased on purpose`,
+  ],
+};
+
+const MOST_NAMES = 3;
+const HEADLINES_OFFERED = 3;
+
+function liftHeadlines(news: readonly LiftNews[]) {
+  return Object.entries(PHRASES).map(([kind, [tone, phrase]]): Headline | undefined => {
+    const own = news.filter((each) => each.kind === kind).slice(0, MOST_NAMES);
+    const names = sayAll(own.map(({ lift }) => liftName(lift.exercise)));
+    return (
+      own[0] && { tone, weight: own[0].weight + own.length, fact: phrase(names, own.length > 1) }
+    );
+  });
+}
+
+/** The weightiest, beside the weightiest that points the other way, good news first. */
+export function sentenceFrom(lead: Headline, others: readonly Headline[]) {
+  const second = others.find(({ tone }) => tone !== lead.tone && tone !== 'neutral') ?? others[0];
+  if (!second) return lead.fact;
+  if (lead.tone === 'good' && second.tone === 'bad') return say`${lead.fact}, but ${second.fact}`;
+  if (lead.tone === 'bad' && second.tone === 'good') return say`${second.fact}, but ${lead.fact}`;
+  return say`${lead.fact}, and ${second.fact}`;
+}
+
+function quietWeek({ sessions, mainLifts }: Study): Headline {
+  const count = figure('count', countOf(sessions.length, 'session'));
+  const names = sayAll(mainLifts.slice(0, MOST_NAMES).map(({ exercise }) => liftName(exercise)));
+  const fact =
+    mainLifts.length > 0
+      ? say`${names} showed no clear change in ${count}`
+      : say`you logged ${count}`;
+  return { weight: 0, tone: 'neutral', fact };
+}
+
+export function weeklyVerdict(
+  study: Study,
+  news: readonly LiftNews[],
+  training: readonly Finding[],
+): Passage {
+  const isDeload = training.some(({ weight, headline }) => headline && weight >= 95);
+  const [lead = quietWeek(study), ...others] = ranked([
+    ...liftHeadlines(news.filter(({ kind }) => !(isDeload && kind === 'eased'))),
+    ...training.map(({ headline, weight }) => headline && { ...headline, weight }),
+  ]);
+  return {
+    facts: [lead, ...others].slice(0, HEADLINES_OFFERED).map(({ fact }) => fact),
+    summary: sentenceFrom(lead, others),
+  };
+}

@@ -1,0 +1,76 @@
+import { reportsOwed, type Owed } from '@tracker/domain/reports/schedule';
+import { isTombstone } from '@tracker/domain/schema/records';
+import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
+import type { Context, PushListener } from '../context';
+import type { Trx } from '../db/tables';
+import { lockStream, readHeld } from '../sync/store';
+import { addJobs } from './jobs';
+
+const BATCH = 50;
+const AT_ONCE = 0;
+
+/** A new tier or time zone changes what is owed and when. */
+export const watchSubscriptions: PushListener = async (trx, userId, changed) => {
+  if (!changed.some(({ type }) => type === 'entitlement' || type === 'profile')) return;
+  await trx
+    .insertInto('report_schedules')
+    .values({ user_id: userId, check_at: AT_ONCE })
+    .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ check_at: AT_ONCE }))
+    .execute();
+};
+
+async function readSubscriber(trx: Trx, userId: string) {
+  const held = await readHeld(trx, userId, [
+    { type: 'entitlement', id: 'entitlement' },
+    { type: 'profile', id: 'profile' },
+  ]);
+  const [entitlement, profile] = [held.get('entitlement entitlement'), held.get('profile profile')];
+  if (entitlement?.type !== 'entitlement' || isTombstone(entitlement)) return undefined;
+  if (profile?.type !== 'profile' || isTombstone(profile)) return undefined;
+  return { entitlement, since: entitlement.updatedAt, timeZone: profile.timeZone };
+}
+
+async function scheduleFor(trx: Trx, userId: string, now: number) {
+  if (!(await lockStream(trx, userId))) return;
+  const schedule = await trx
+    .deleteFrom('report_schedules')
+    .where('user_id', '=', userId)
+    .returningAll()
+    .executeTakeFirst();
+  const subscriber = schedule && (await readSubscriber(trx, userId));
+  if (!subscriber) return;
+
+  const owed = (kind: PeriodKind) =>
+    reportsOwed(kind, subscriber, now, schedule[kind] ?? undefined);
+  const all: Record<PeriodKind, Owed> = { week: owed('week'), month: owed('month') };
+  await addJobs(
+    trx,
+    userId,
+    PERIOD_KINDS.flatMap((kind) => all[kind].periods),
+    now,
+  );
+
+  const dueTimes = PERIOD_KINDS.flatMap((kind) => all[kind].next?.dueAt ?? []);
+  if (dueTimes.length === 0) return;
+  const next = { week: all.week.next?.first, month: all.month.next?.first };
+  await trx
+    .insertInto('report_schedules')
+    .values({ user_id: userId, check_at: Math.min(...dueTimes), ...next })
+    .execute();
+}
+
+/** Subscribers whose period has ended or whose subscription has changed, a batch at a time. */
+export async function dueSubscribers({ db, clock }: Context) {
+  const rows = await db
+    .selectFrom('report_schedules')
+    .select('user_id')
+    .where('check_at', '<=', clock.now())
+    .orderBy('check_at')
+    .limit(BATCH)
+    .execute();
+  return rows.map((row) => row.user_id);
+}
+
+/** Adds a job for each period that the subscriber is owed. Doing so twice adds nothing. */
+export const scheduleReports = ({ transact, clock }: Context, userId: string) =>
+  transact((trx) => scheduleFor(trx, userId, clock.now()));
