@@ -1,20 +1,16 @@
 import type { ExpoConfig } from 'expo/config';
-import { existsSync } from 'node:fs';
-import { join } from 'node:path';
+import firebase from './plugins/firebase-files';
 
 const APP_ID = 'app.workoutprogress.tracker';
 const PAGE = { sand: '#FBFAF7', night: '#151514' };
 
-const present = (file: string) => (existsSync(join(__dirname, file)) ? file : undefined);
-const firebase = {
-  android: present('./google-services.json'),
-  ios: present('./GoogleService-Info.plist'),
-};
-
-// Firebase's plugins fail a build that lacks its files.
 const crashlyticsPlugins =
   firebase.android || firebase.ios
-    ? ['@react-native-firebase/app', '@react-native-firebase/crashlytics']
+    ? [
+        '@react-native-firebase/app',
+        '@react-native-firebase/crashlytics',
+        './plugins/with-dynamic-frameworks',
+      ]
     : [];
 
 const config: ExpoConfig = {
@@ -37,6 +33,10 @@ const config: ExpoConfig = {
     googleServicesFile: firebase.android,
     // Without it, the notice that a rest has ended can come minutes late.
     permissions: ['android.permission.SCHEDULE_EXACT_ALARM'],
+    blockedPermissions: [
+      'android.permission.RECORD_AUDIO',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+    ],
   },
   web: { output: 'single', themeColor: PAGE.sand, favicon: './assets/favicon.png' },
   extra: {

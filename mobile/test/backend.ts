@@ -19,7 +19,10 @@ export function cannedBackend(records: readonly Change[]) {
         code === '000000' ? [200, LOGIN] : [400, { message: 'That code is wrong' }],
       'GET /sync': (_body, query) => {
         const page = query === 'since=0' ? records.map((each) => ({ ...each, updatedAt: 1 })) : [];
-        return [200, { epoch: 'epoch', cursor: 'end', remaining: 0, records: page }];
+        return [
+          200,
+          { epoch: 'epoch', serverTime: Date.now(), cursor: 'end', remaining: 0, records: page },
+        ];
       },
       'POST /sync': (push) => {
         const results = push.records.map(() => ({ status: 'stored' }));

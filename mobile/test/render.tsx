@@ -1,4 +1,4 @@
-import { act } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { systemClock, type Environment } from '@tracker/client/environment';
 import { memoryStorage, memoryTokenStore } from '@tracker/client/memory';
 import { selectLogbook } from '@tracker/client/selectors';
@@ -36,8 +36,17 @@ export function testClient(records: Records, overrides: Partial<Environment> = {
   return { client, store: client.store, backend, logbook };
 }
 
+/** Text outside a `Text` crashes a phone, and neither the test renderer nor a browser minds it. */
+function strayTexts(node): string[] {
+  if (typeof node === 'string') return [node];
+  return node.type === 'Text' ? [] : node.children.flatMap(strayTexts);
+}
+
 /** Lets timers run and promises settle. */
-export const advance = (ms = 0) => act(() => jest.advanceTimersByTimeAsync(ms));
+export async function advance(ms = 0) {
+  await act(() => jest.advanceTimersByTimeAsync(ms));
+  expect(strayTexts(screen.UNSAFE_root)).toEqual([]);
+}
 
 interface ScreenOptions {
   records?: Records;

@@ -3,6 +3,7 @@ import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
 import { createContext, use, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/theme';
+import { size } from '@/theme/tokens';
 
 /** The content beneath. Android blurs only a view that it is given. */
 export const BlurTargetContext = createContext<RefObject<View | null> | undefined>(undefined);
@@ -25,17 +26,24 @@ export function Backdrop({ fill = 'page', radius = 0 }: BackdropProps) {
   return (
     <BlurView
       tint={scheme}
-      intensity={50}
+      intensity={60}
       blurTarget={target}
       blurMethod={target ? 'dimezisBlurView' : 'none'}
       style={frame}
     >
-      <View style={[frame, styles.edge, { backgroundColor, borderColor: colors.glassEdge }]} />
+      <View
+        style={[
+          frame,
+          radius ? styles.outline : styles.edges,
+          { backgroundColor, borderColor: colors.glassEdge },
+        ]}
+      />
     </BlurView>
   );
 }
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },
-  edge: { borderWidth: 1 },
+  outline: { borderWidth: size.hairline },
+  edges: { borderTopWidth: size.hairline, borderBottomWidth: size.hairline },
 });

@@ -39,6 +39,8 @@ export function Row({
   onPress,
   ...props
 }: RowProps) {
+  // A lone value lines up with the chevron beside it.
+  const isCentred = chevron && detail === undefined;
   const content = (
     <>
       {leading}
@@ -47,7 +49,7 @@ export function Row({
           <Text variant="row" tone={tone} style={styles.start}>
             {title}
           </Text>
-          {value !== undefined && (
+          {value !== undefined && !isCentred && (
             <Text variant="row" style={styles.end}>
               {value}
             </Text>
@@ -66,6 +68,11 @@ export function Row({
           </View>
         )}
       </View>
+      {value !== undefined && isCentred && (
+        <Text variant="row" style={styles.end}>
+          {value}
+        </Text>
+      )}
       {accessory}
       {locked && <LockBadge />}
       {chevron && <Icon name="chevron-forward" size={16} tone="caption" />}

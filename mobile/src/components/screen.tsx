@@ -88,7 +88,7 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
           {page}
         </BlurTargetView>
         {footer ? <Dock onHeight={setFooterHeight}>{footer}</Dock> : null}
-      </BlurTargetContext>{' '}
+      </BlurTargetContext>
     </View>
   );
   return { wrap, scrollProps, padding, footerHeight };

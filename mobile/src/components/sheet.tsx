@@ -5,7 +5,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated from 'react-native-reanimated';
 import { SafeAreaProvider, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useEntrance } from '@/theme/motion';
-import { makeStyles, OnSurfaceContext } from '@/theme/theme';
+import { makeStyles, OnSurfaceContext, sheetThemeOf, ThemeContext, useTheme } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 import { Backdrop } from './backdrop';
 import { IconButton } from './button';
@@ -70,6 +70,7 @@ function Panel({ onClose, title, fact, footer, tall, children }: SheetProps) {
 
 /** Detail over a screen. Its content is mounted only while it shows, so a form in it starts fresh. */
 export function Sheet({ visible = true, ...props }: SheetProps) {
+  const theme = useTheme();
   if (!visible) return null;
   return (
     <Modal
@@ -82,7 +83,9 @@ export function Sheet({ visible = true, ...props }: SheetProps) {
       <GestureHandlerRootView>
         <SafeAreaProvider>
           <OnSurfaceContext value={false}>
-            <Panel {...props} />
+            <ThemeContext value={sheetThemeOf(theme)}>
+              <Panel {...props} />
+            </ThemeContext>
           </OnSurfaceContext>
         </SafeAreaProvider>
       </GestureHandlerRootView>

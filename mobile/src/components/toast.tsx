@@ -17,13 +17,14 @@ const LONG_MS = 7000;
 
 export function showToast(message: string, notice: Notice = {}) {
   const visibilityTime = notice.action || notice.isError ? LONG_MS : BRIEF_MS;
-  Toast.show({ type: 'notice', text1: message, props: notice, visibilityTime });
+  Toast.show({ text1: message, props: notice, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
 
-function ToastBody({ text1, isVisible, props: { action, isError } }: ToastConfigParams<Notice>) {
+function ToastBody({ text1, isVisible, props }: ToastConfigParams<Notice>) {
   const styles = useStyles();
   if (!isVisible) return null;
+  const { action, isError } = props;
   return (
     <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
       <Text variant="label" tone="page" style={styles.message}>
@@ -50,7 +51,9 @@ const ANIMATION = { type: 'timing', duration: duration.settle } as const;
 /** At the top, where it covers nothing that a workout needs. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
-  return <Toast config={CONFIG} topOffset={top + space.sm} animationConfig={ANIMATION} />;
+  return (
+    <Toast type="notice" config={CONFIG} topOffset={top + space.sm} animationConfig={ANIMATION} />
+  );
 }
 
 const useStyles = makeStyles((colors) => ({

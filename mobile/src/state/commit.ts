@@ -1,10 +1,10 @@
 import { commit, InvalidChange } from '@tracker/client/commit';
+import { selectLogbook, selectUser } from '@tracker/client/selectors';
 import { reversalOf } from '@tracker/domain/logbook/find';
 import type { Change } from '@tracker/domain/schema/records';
 import { useCallback } from 'react';
 import { showToast } from '@/components/toast';
-import { useReadLogbook } from './logbook';
-import { useAppDispatch } from './store';
+import { useAppDispatch, useAppStore } from './store';
 
 interface CommitOptions {
   /** What happened, for a toast that offers Undo. */
@@ -14,10 +14,10 @@ interface CommitOptions {
 /** Writes changes and tells whether they were valid. If they were not, a toast says why. */
 export function useCommit() {
   const dispatch = useAppDispatch();
-  const readLogbook = useReadLogbook();
+  const store = useAppStore();
   return useCallback(
     (changes: readonly Change[], { undo }: CommitOptions = {}) => {
-      const before = readLogbook();
+      const before = store.getState();
       try {
         dispatch(commit(changes));
       } catch (error) {
@@ -26,11 +26,15 @@ export function useCommit() {
         return false;
       }
       if (undo) {
-        const onPress = () => dispatch(commit(reversalOf(before, changes)));
+        const onPress = () => {
+          // The toast can outlast a sign-out.
+          if (selectUser(store.getState()) === selectUser(before))
+            dispatch(commit(reversalOf(selectLogbook(before), changes)));
+        };
         showToast(undo, { action: { label: 'Undo', onPress } });
       }
       return true;
     },
-    [dispatch, readLogbook],
+    [dispatch, store],
   );
 }

@@ -16,6 +16,13 @@ export const themeOf = (palette: Display['palette'], style: Display['style']): T
   isGlass: style === 'glass',
 });
 
+/** The theme inside a sheet. On glass an opaque surface would match whatever shows through. */
+export const sheetThemeOf = memoize((theme: Theme): Theme =>
+  theme.isGlass
+    ? { ...theme, colors: { ...theme.colors, surface: theme.colors.glassSurface } }
+    : theme,
+);
+
 export const ThemeContext = createContext(themeOf('sand', 'matte'));
 
 export const useTheme = () => use(ThemeContext);

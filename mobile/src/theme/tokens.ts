@@ -12,9 +12,10 @@ const sand = {
   coach: '#B23C0A',
   record: '#8A6200',
   danger: '#B3261E',
-  scrim: 'rgba(21, 21, 20, 0.25)',
+  scrim: 'rgba(21, 21, 20, 0.2)',
   glassTint: 'rgba(251, 250, 247, 0.55)',
   glassEdge: 'rgba(28, 27, 24, 0.14)',
+  glassSurface: 'rgba(120, 100, 50, 0.1)',
   glassBar: 'rgba(240, 237, 229, 0.9)',
 };
 
@@ -34,6 +35,7 @@ const night: Colors = {
   scrim: 'rgba(0, 0, 0, 0.6)',
   glassTint: 'rgba(35, 35, 33, 0.4)',
   glassEdge: 'rgba(243, 242, 238, 0.2)',
+  glassSurface: 'rgba(243, 242, 238, 0.07)',
   glassBar: 'rgba(35, 35, 33, 0.9)',
 };
 

@@ -7,36 +7,38 @@ import { Icon } from '@/components/icon';
 import { TabBarHeightContext } from '@/components/insets';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
+import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 import { FailedScreen } from './failures';
 import { TABS } from './tabs';
 
 function PillBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { colors, isGlass } = useTheme();
   const current = state.routes[state.index]?.name;
+  // In Matte the page stops behind the bar, which has the same colour as a passing surface.
+  const backgroundColor = isGlass ? undefined : colors.page;
   return (
-    <View
-      role="tablist"
-      aria-label="Main"
-      style={[styles.bar, { bottom: insets.bottom + space.lg }]}
-    >
-      <Backdrop fill="surface" radius={size.tabBar / 2} />
-      {TABS.map(({ name, label, icon }) => {
-        const tone = name === current ? 'text' : 'caption';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            aria-selected={name === current}
-            onPress={() => navigation.navigate(name)}
-            style={styles.tab}
-          >
-            <Icon name={icon} size={22} tone={tone} />
-            <Text variant="tab" tone={tone}>
-              {label}
-            </Text>
-          </Touchable>
-        );
-      })}
+    <View style={[styles.band, { backgroundColor, paddingBottom: insets.bottom + space.lg }]}>
+      <View role="tablist" aria-label="Main" style={styles.bar}>
+        <Backdrop fill="surface" radius={size.tabBar / 2} />
+        {TABS.map(({ name, label, icon }) => {
+          const tone = name === current ? 'text' : 'caption';
+          return (
+            <Touchable
+              key={name}
+              role="tab"
+              aria-selected={name === current}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon name={icon} size={22} tone={tone} />
+              <Text variant="tab" tone={tone}>
+                {label}
+              </Text>
+            </Touchable>
+          );
+        })}
+      </View>
     </View>
   );
 }
@@ -66,10 +68,15 @@ export function TabsLayout() {
 const styles = StyleSheet.create({
   scene: { flex: 1 },
   hidden: { display: 'none' },
-  bar: {
+  band: {
     position: 'absolute',
-    left: size.margin,
-    right: size.margin,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingTop: space.sm,
+    paddingHorizontal: size.margin,
+  },
+  bar: {
     flexDirection: 'row',
     height: size.tabBar,
     paddingHorizontal: space.xs,

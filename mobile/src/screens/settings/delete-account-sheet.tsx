@@ -18,7 +18,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const submit = form.handleSubmit(async () => {
     const outcome = await dispatch(deleteAccount());
     if (outcome.ok) showToast('Account deleted');
-    else form.setError('word', { message: `${outcome.message}. The account was not deleted.` });
+    else form.setError('word', { message: outcome.message });
   });
   return (
     <Sheet

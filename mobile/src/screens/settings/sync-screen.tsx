@@ -46,7 +46,7 @@ function Refused({ refused }: Pick<SyncStatus, 'refused'>) {
         visible={isAsking}
         title={`Discard ${countOf(refused.length, 'change')}?`}
         message="This device goes back to what the server holds."
-        confirmLabel="Discard"
+        confirmLabel="Discard changes"
         destructive
         onCancel={() => setAsking(false)}
         onConfirm={() => dispatch(discardRefused())}

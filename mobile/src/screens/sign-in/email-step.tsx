@@ -1,11 +1,19 @@
 import { requestCode } from '@tracker/client/account';
 import { email } from '@tracker/domain/schema/sync';
+import { Image, StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField, useZodForm } from '@/components/form';
 import { Screen } from '@/components/screen';
+import { Column } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useAppDispatch } from '@/state/store';
+import { useTheme } from '@/theme/theme';
+
+const MARKS = {
+  light: require('../../../assets/splash.png'),
+  dark: require('../../../assets/splash-dark.png'),
+};
 
 const schema = z.object({ email });
 
@@ -16,6 +24,7 @@ interface EmailStepProps {
 
 export function EmailStep({ initial, onSent }: EmailStepProps) {
   const dispatch = useAppDispatch();
+  const { scheme } = useTheme();
   const form = useZodForm(schema, { email: initial });
   const submit = form.handleSubmit(async (values) => {
     const outcome = await dispatch(requestCode(values.email));
@@ -27,9 +36,6 @@ export function EmailStep({ initial, onSent }: EmailStepProps) {
       title="Sign in"
       footer={<Button label="Send code" busy={form.formState.isSubmitting} onPress={submit} />}
     >
-      <Text variant="lede" tone="settled">
-        Know what to lift next, and why.
-      </Text>
       <FormField
         control={form.control}
         name="email"
@@ -42,6 +48,18 @@ export function EmailStep({ initial, onSent }: EmailStepProps) {
         enterKeyHint="send"
         onSubmitEditing={() => submit()}
       />
+      <Column gap="lg" style={styles.brand}>
+        <Image aria-hidden source={MARKS[scheme]} style={styles.mark} />
+        <Text variant="lede" tone="settled" style={styles.line}>
+          Know what to lift next, and why.
+        </Text>
+      </Column>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
+  mark: { width: 120, height: 120 },
+  line: { textAlign: 'center' },
+});
