@@ -9,8 +9,10 @@ import { fromKg } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
 import { unitOf } from '../logbook/settings';
+import type { Unit } from '../schema/athlete';
 import { parentIdOf } from '../schema/fields';
 import type { FoodEntry } from '../schema/nutrition';
+import type { SetLog } from '../schema/session';
 import { DETAILS, NEEDS_APOSTROPHE, SHEETS, type Fields, type Sheet } from './sheets';
 
 /** Without it, Excel reads accented names in the system's old code page. */
@@ -35,27 +37,15 @@ function csvOf({ columns }: Sheet, records: readonly Fields[]) {
   return `${BYTE_ORDER_MARK}${csv}\r\n`;
 }
 
-function setRows(logbook: Logbook) {
-  const unit = unitOf(logbook);
-  return logbook.history.sessions.flatMap((logged) =>
-    allSets(logged).map((set) => {
-      const { id: sessionId, date, name: workout } = logged.session;
-      const { name: exercise, muscle, equipment, loading } = exerciseOf(logbook, set.exerciseId);
-      const weight = fromKg(set.weightKg, unit);
-      return {
-        ...set,
-        sessionId,
-        date,
-        workout,
-        exercise,
-        muscle,
-        equipment,
-        loading,
-        weight,
-        unit,
-      };
-    }),
-  );
+const asShown = (kg: number, unit: Unit) => ({ weight: fromKg(kg, unit), unit });
+
+function setRow(logbook: Logbook, set: SetLog) {
+  const sessionId = parentIdOf(set.id);
+  const session = logbook.history.byId.get(sessionId)?.session;
+  const { name: exercise, muscle, equipment, loading } = exerciseOf(logbook, set.exerciseId);
+  const where = { sessionId, date: session?.date, workout: session?.name };
+  const shown = asShown(set.weightKg, unitOf(logbook));
+  return { ...set, ...where, ...shown, exercise, muscle, equipment, loading };
 }
 
 function foodRow(entry: FoodEntry) {
@@ -70,29 +60,35 @@ function foodRow(entry: FoodEntry) {
   };
 }
 
-/** The four CSV files: finished sessions, their sets, weigh-ins and food entries, oldest first. */
+/** What each file is made from, oldest first. A session that is still open is not history yet. */
+function contentsOf(logbook: Logbook) {
+  const { sessions } = logbook.history;
+  const days = [...logbook.meals].sort(([a], [b]) => compareText(a, b));
+  return {
+    sessions: sessions.map(({ session }) => session),
+    sets: sessions.flatMap(allSets),
+    weighIns: weighInsOf(logbook),
+    foodEntries: days.flatMap(([, entries]) => entries),
+  };
+}
+
+const PARTS = ['sessions', 'sets', 'weighIns', 'foodEntries'] as const;
+
+export function exportCounts(logbook: Logbook) {
+  const contents = contentsOf(logbook);
+  return PARTS.map((part) => ({ name: SHEETS[part].file, rows: contents[part].length }));
+}
+
 export function exportFiles(logbook: Logbook) {
   const unit = unitOf(logbook);
-  const days = [...logbook.meals].sort(([a], [b]) => compareText(a, b));
-  const file = (sheet: Sheet, rows: readonly Fields[]) => ({
-    name: sheet.file,
-    text: csvOf(sheet, rows),
-  });
-  return [
-    file(
-      SHEETS.sessions,
-      logbook.history.sessions.map(({ session }) => session),
-    ),
-    file(SHEETS.sets, setRows(logbook)),
-    file(
-      SHEETS.weighIns,
-      weighInsOf(logbook).map((one) => ({ ...one, weight: fromKg(one.weightKg, unit), unit })),
-    ),
-    file(
-      SHEETS.foodEntries,
-      days.flatMap(([, entries]) => entries.map(foodRow)),
-    ),
-  ];
+  const { sessions, sets, weighIns, foodEntries } = contentsOf(logbook);
+  const rows = {
+    sessions,
+    sets: sets.map((set) => setRow(logbook, set)),
+    weighIns: weighIns.map((one) => ({ ...one, ...asShown(one.weightKg, unit) })),
+    foodEntries: foodEntries.map(foodRow),
+  };
+  return PARTS.map((part) => ({ name: SHEETS[part].file, text: csvOf(SHEETS[part], rows[part]) }));
 }
 
 /** The export as one ZIP file, ready to share. */

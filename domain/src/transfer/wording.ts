@@ -1,5 +1,5 @@
 import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
-import { formatNumber, listOf } from '../wording/numbers';
+import { countOf, formatNumber, listOf } from '../wording/numbers';
 import type { Question, SkipReason, Source } from './reading';
 import type { SkippedGroup } from './summary';
 
@@ -43,3 +43,13 @@ export const wordQuestion = (question: Question) =>
   question.about === 'unit'
     ? `The file does not name its unit. Line ${question.line} has ${question.exercise} at ${formatNumber(question.amount, 2)}.`
     : `The date ${question.cell.trim()} on line ${question.line} can be read with the day or the month first.`;
+
+type Contents = Record<'sessions' | 'weighIns' | 'foodEntries', readonly unknown[]>;
+
+/** `12 sessions and 3 weigh-ins`. */
+export const wordContents = ({ sessions, weighIns, foodEntries }: Contents) =>
+  listOf([
+    countOf(sessions.length, 'session'),
+    ...(weighIns.length ? [countOf(weighIns.length, 'weigh-in')] : []),
+    ...(foodEntries.length ? [countOf(foodEntries.length, 'food entry', 'food entries')] : []),
+  ]);

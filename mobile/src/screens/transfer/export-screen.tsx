@@ -1,0 +1,49 @@
+import { exportArchive, exportCounts } from '@tracker/domain/transfer/export';
+import { countOf } from '@tracker/domain/wording/numbers';
+import { useMemo, useState } from 'react';
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Surface } from '@/components/surface';
+import { ErrorText } from '@/components/text';
+import { shareFile } from '@/services/files';
+import { now } from '@/state/clock';
+import { useLogbook } from '@/state/logbook';
+import { afterPaint } from './after-paint';
+
+export function ExportScreen() {
+  const logbook = useLogbook();
+  const files = useMemo(() => exportCounts(logbook), [logbook]);
+  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+
+  async function share() {
+    setState('busy');
+    await afterPaint();
+    try {
+      await shareFile(await exportArchive(logbook, now().date));
+      setState('idle');
+    } catch {
+      setState('failed');
+    }
+  }
+
+  return (
+    <Screen
+      title="Export data"
+      fact="One ZIP file of four CSV files"
+      back="Settings"
+      footer={
+        <>
+          {state === 'failed' && <ErrorText>The file could not be shared. Try again.</ErrorText>}
+          <Button label="Export" busy={state === 'busy'} onPress={share} />
+        </>
+      }
+    >
+      <Surface>
+        {files.map(({ name, rows }) => (
+          <Row key={name} title={name} value={countOf(rows, 'row')} />
+        ))}
+      </Surface>
+    </Screen>
+  );
+}

@@ -1,0 +1,54 @@
+import type { Reading } from '@tracker/domain/transfer/reading';
+import { skippedByReason, summaryOf } from '@tracker/domain/transfer/summary';
+import { wordSkipped } from '@tracker/domain/transfer/wording';
+import { formatDate } from '@tracker/domain/wording/dates';
+import { formatWeight } from '@tracker/domain/wording/loads';
+import { countOf, formatNumber } from '@tracker/domain/wording/numbers';
+import { useMemo } from 'react';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { Surface } from '@/components/surface';
+import { useUnit } from '@/state/logbook';
+
+const DATE = 'd MMM yyyy';
+
+export function Findings({ reading, newSessions }: { reading: Reading; newSessions: number }) {
+  const unit = useUnit();
+  const { sessions, sets, first, last, heaviestKg } = useMemo(() => summaryOf(reading), [reading]);
+  const skipped = useMemo(() => skippedByReason(reading.skipped), [reading]);
+  const known = sessions - newSessions;
+  const counts = {
+    Sets: sets,
+    'Weigh-ins': reading.weighIns.length,
+    'Food entries': reading.foodEntries.length,
+  };
+  return (
+    <>
+      <Surface>
+        <Row
+          title="Sessions"
+          value={formatNumber(sessions)}
+          detail={known ? `${formatNumber(known)} already here` : undefined}
+        />
+        {Object.entries(counts).map(
+          ([title, count]) =>
+            count > 0 && <Row key={title} title={title} value={formatNumber(count)} />,
+        )}
+        {first && <Row title="First session" value={formatDate(first, DATE)} />}
+        {last && <Row title="Last session" value={formatDate(last, DATE)} />}
+        {heaviestKg > 0 && <Row title="Heaviest set" value={formatWeight(heaviestKg, unit, 1)} />}
+      </Surface>
+      {skipped.length > 0 && (
+        <Section title="Left out">
+          <Surface>
+            {skipped.map((group) => {
+              const { title, lines } = wordSkipped(group);
+              const rows = countOf(group.lines.length, 'row');
+              return <Row key={title + lines} title={title} subtitle={lines} value={rows} />;
+            })}
+          </Surface>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,87 @@
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import type { CustomExercise } from '@tracker/domain/schema/exercise';
+import type { Choices, Match } from '@tracker/domain/transfer/matches';
+import { countOf } from '@tracker/domain/wording/numbers';
+import { useState, type ReactNode } from 'react';
+import { Chips } from '@/components/chips';
+import { Menu } from '@/components/menu';
+import { Row } from '@/components/row';
+import { ListScreen } from '@/components/screen';
+import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
+import { useLogbook } from '@/state/logbook';
+
+interface MatchStepProps {
+  /** As they were before any choice, so that a row stays where it is. */
+  matches: readonly Match[];
+  choices: Choices;
+  onChoose: (foundId: string, exerciseId: string) => void;
+  onBack: () => void;
+  footer: ReactNode;
+}
+
+export function MatchStep({ matches, choices, onChoose, onBack, footer }: MatchStepProps) {
+  const logbook = useLogbook();
+  const lists = {
+    'Not matched': matches.filter(({ target }) => !target),
+    Matched: matches.filter(({ target }) => target),
+  };
+  const tabs = (['Not matched', 'Matched'] as const).filter((name) => lists[name].length);
+  const [tab, setTab] = useState(tabs[0] ?? 'Matched');
+  const [asking, setAsking] = useState<CustomExercise>();
+  const [picking, setPicking] = useState<CustomExercise>();
+
+  const fateOf = ({ found, target }: Match) => {
+    const id = choices.get(found.id) ?? target?.id ?? found.id;
+    return id === found.id ? 'Custom exercise' : `Counts as ${exerciseOf(logbook, id).name}`;
+  };
+  return (
+    <>
+      <ListScreen
+        title="Exercises"
+        fact="Sets count toward the exercise they match"
+        back="File"
+        onBack={onBack}
+        footer={footer}
+        list={{
+          data: lists[tab],
+          extraData: choices,
+          keyExtractor: ({ found }) => found.id,
+          renderItem: ({ item }) => (
+            <Row
+              chevron
+              title={item.found.name}
+              subtitle={fateOf(item)}
+              detail={countOf(item.sets, 'set')}
+              onPress={() => setAsking(item.found)}
+            />
+          ),
+        }}
+      >
+        <Chips
+          tabs
+          label="Exercises"
+          options={tabs.map((value) => ({ value, label: `${value} (${lists[value].length})` }))}
+          value={tab}
+          onChange={setTab}
+        />
+      </ListScreen>
+      {asking && (
+        <Menu
+          title={asking.name}
+          onClose={() => setAsking(undefined)}
+          actions={[
+            { label: 'Choose an exercise', onPress: () => setPicking(asking) },
+            { label: 'Keep as a custom exercise', onPress: () => onChoose(asking.id, asking.id) },
+          ]}
+        />
+      )}
+      {picking && (
+        <ExercisePicker
+          title={picking.name}
+          onPick={({ id }) => onChoose(picking.id, id)}
+          onClose={() => setPicking(undefined)}
+        />
+      )}
+    </>
+  );
+}

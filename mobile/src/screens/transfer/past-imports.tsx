@@ -1,0 +1,59 @@
+import type { ImportBatch } from '@tracker/domain/schema/import-batch';
+import { importsOf, madeBy } from '@tracker/domain/transfer/undo';
+import { wordContents } from '@tracker/domain/transfer/wording';
+import { formatShortDate } from '@tracker/domain/wording/dates';
+import { useMemo, useState } from 'react';
+import { Button } from '@/components/button';
+import { ConfirmDialog } from '@/components/confirm-dialog';
+import { Row } from '@/components/row';
+import { Section } from '@/components/section';
+import { Surface } from '@/components/surface';
+import { useToday } from '@/state/clock';
+import { useLogbook } from '@/state/logbook';
+
+export function PastImports({ onUndo }: { onUndo: (batch: ImportBatch) => void }) {
+  const logbook = useLogbook();
+  const today = useToday();
+  const imports = useMemo(
+    () =>
+      importsOf(logbook).map((batch) => ({
+        batch,
+        contents: wordContents(madeBy(logbook, batch)),
+      })),
+    [logbook],
+  );
+  const [undoing, setUndoing] = useState<(typeof imports)[number]>();
+  if (!imports.length) return null;
+  return (
+    <Section quiet title="Imported">
+      <Surface>
+        {imports.map(({ batch, contents }) => (
+          <Row
+            key={batch.id}
+            title={batch.fileName}
+            subtitle={`${contents}, added ${formatShortDate(batch.date, today)}`}
+            trailing={
+              <Button
+                compact
+                kind="secondary"
+                label="Undo"
+                aria-label={`Undo the import of ${batch.fileName}`}
+                onPress={() => setUndoing({ batch, contents })}
+              />
+            }
+          />
+        ))}
+      </Surface>
+      {undoing && (
+        <ConfirmDialog
+          destructive
+          title="Undo this import?"
+          message={`This removes ${undoing.contents} from all your devices, with any corrections made to them. What you logged here stays.`}
+          confirmLabel="Undo import"
+          onConfirm={() => onUndo(undoing.batch)}
+          onCancel={() => setUndoing(undefined)}
+        />
+      )}
+    </Section>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ImportBatch } from '@tracker/domain/schema/import-batch';
+import { Button } from '@/components/button';
+import { Row } from '@/components/row';
+import { Screen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { Surface } from '@/components/surface';
+import { ErrorText } from '@/components/text';
+import { PastImports } from './past-imports';
+
+interface PickStepProps {
+  error?: string;
+  onPick: () => void;
+  onUndo: (batch: ImportBatch) => void;
+}
+
+export function PickStep({ error, onPick, onUndo }: PickStepProps) {
+  return (
+    <Screen
+      title="Import history"
+      fact="You see what a file holds before it is stored"
+      back="Back"
+      footer={
+        <>
+          {error && <ErrorText>{error}</ErrorText>}
+          <Button label="Choose file" onPress={onPick} />
+        </>
+      }
+    >
+      <PastImports onUndo={onUndo} />
+      <Section quiet title="Files that import">
+        <Surface>
+          <Row title="Strong, Hevy or FitNotes" subtitle="The CSV export in that app’s settings" />
+          <Row title="This app" subtitle="The ZIP file from Export data" />
+        </Surface>
+      </Section>
+    </Screen>
+  );
+}

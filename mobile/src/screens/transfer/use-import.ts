@@ -1,0 +1,90 @@
+import { commitInSteps, InvalidChange } from '@tracker/client/commit';
+import type { ImportBatch } from '@tracker/domain/schema/import-batch';
+import type { Change } from '@tracker/domain/schema/records';
+import { importChanges } from '@tracker/domain/transfer/import';
+import type { Choices } from '@tracker/domain/transfer/matches';
+import { openFile } from '@tracker/domain/transfer/open-file';
+import { readImport } from '@tracker/domain/transfer/read';
+import {
+  UnreadableFile,
+  type Answers,
+  type Outcome,
+  type Reading,
+} from '@tracker/domain/transfer/reading';
+import { undoImport } from '@tracker/domain/transfer/undo';
+import { useState } from 'react';
+import { showToast } from '@/components/toast';
+import { pickFile } from '@/services/files';
+import { now } from '@/state/clock';
+import { useReadLogbook } from '@/state/logbook';
+import { useAppDispatch } from '@/state/store';
+import { afterPaint } from './after-paint';
+
+interface OpenedFile {
+  name: string;
+  texts: string[];
+  answers: Answers;
+}
+
+type Step =
+  | { kind: 'pick'; error?: string }
+  | { kind: 'busy'; title: string; share?: number }
+  | { kind: 'read'; file: OpenedFile; outcome: Outcome };
+
+/** Pick, read, review, store. Nothing is written before `store`. */
+export function useImport() {
+  const dispatch = useAppDispatch();
+  const readLogbook = useReadLogbook();
+  const [step, setStep] = useState<Step>({ kind: 'pick' });
+
+  async function read(open: () => Promise<OpenedFile | undefined>) {
+    try {
+      const file = await open();
+      if (!file) return;
+      setStep({ kind: 'busy', title: 'Reading the file' });
+      await afterPaint();
+      const outcome = readImport(file.texts, { ...file.answers, today: now().date });
+      setStep({ kind: 'read', file, outcome });
+    } catch (error) {
+      const isExplained = error instanceof UnreadableFile;
+      setStep({
+        kind: 'pick',
+        error: isExplained ? error.message : 'The file could not be opened.',
+      });
+    }
+  }
+
+  async function write(title: string, changesOf: () => Change[], done: string) {
+    const showProgress = (share: number) => setStep({ kind: 'busy', title, share });
+    showProgress(0);
+    await afterPaint();
+    try {
+      // A save that fails is retried, and the app's own notice says so.
+      if (await dispatch(commitInSteps(changesOf(), showProgress))) showToast(done);
+      setStep({ kind: 'pick' });
+    } catch (error) {
+      if (!(error instanceof InvalidChange)) throw error;
+      setStep({ kind: 'pick', error: `Nothing was stored. ${error.message}.` });
+    }
+  }
+
+  return {
+    step,
+    pick: () =>
+      read(async () => {
+        const picked = await pickFile();
+        return picked && { name: picked.name, texts: await openFile(picked), answers: {} };
+      }),
+    answer: (file: OpenedFile, answers: Answers) =>
+      read(async () => ({ ...file, answers: { ...file.answers, ...answers } })),
+    cancel: () => setStep({ kind: 'pick' }),
+    store: (fileName: string, reading: Reading, choices: Choices) =>
+      write(
+        'Importing',
+        () => importChanges(readLogbook(), { fileName, reading, choices }, now()),
+        'History imported',
+      ),
+    undo: (batch: ImportBatch) =>
+      write('Undoing the import', () => undoImport(readLogbook(), batch), 'Import undone'),
+  };
+}
