@@ -1,8 +1,9 @@
 import { email as emailSchema } from '@tracker/domain/schema/sync';
 import { isUnauthorized, Refused, Unreachable } from './api';
 import { faultOf } from './fault';
-import { closeData, enter } from './launch';
-import type { AppThunk, Link } from './runtime';
+import { enter } from './launch';
+import { closeAccount } from './open-account';
+import { inTurn, type AppThunk, type Link } from './runtime';
 import { eraseUser } from './storage/device';
 import { unlink } from './sync/link';
 
@@ -36,14 +37,13 @@ const attemptSignedIn = (work: (link: Link) => AppThunk<Promise<unknown>>) =>
     }
   });
 
-const erase =
-  (userId: string): AppThunk<Promise<void>> =>
-  async (dispatch, _getState, { environment }) => {
-    await dispatch(closeData());
+const erase = (userId: string) =>
+  inTurn(async (dispatch, _getState, { environment }) => {
+    await dispatch(closeAccount());
     await eraseUser(environment, userId).catch((error) =>
       environment.reportError(faultOf('Erasing failed', error)),
     );
-  };
+  });
 
 export const requestCode = (email: string) =>
   attempt((_dispatch, _getState, { api }) => api.requestCode(email));
@@ -60,7 +60,8 @@ export const signIn = (email: string, code: string) =>
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch, _getState, runtime) => {
   const { link } = runtime;
   if (!link) return;
-  const { userId, replica } = link.data;
+  const { userId, data } = link.account;
+  const { replica } = data();
   await dispatch(unlink());
   // Signing out works offline too, so nothing waits for the token to be revoked.
   void dispatch(attempt(() => runtime.api.signOut(link.token)));
@@ -68,10 +69,10 @@ export const signOut = (): AppThunk<Promise<void>> => async (dispatch, _getState
 };
 
 export const deleteAccount = () =>
-  attemptSignedIn(({ token, data }) => async (dispatch, _getState, { api }) => {
+  attemptSignedIn(({ token, account }) => async (dispatch, _getState, { api }) => {
     await api.deleteAccount(token);
     await dispatch(unlink());
-    await dispatch(erase(data.userId));
+    await dispatch(erase(account.userId));
   });
 
 export const retryReport = (id: string) =>

@@ -1,5 +1,6 @@
 import { groupBy } from '@tracker/domain/collections';
 import type { Change } from '@tracker/domain/schema/records';
+import { nextTurn } from './next-turn';
 import { afterEdit } from './replica/reconcile';
 import { shardNameOf } from './replica/shards';
 import { nextStamp } from './replica/stamps';
@@ -51,12 +52,13 @@ export const commitInSteps =
     onProgress?: (fraction: number) => void,
   ): AppThunk<Promise<boolean>> =>
   async (dispatch, _getState, runtime) => {
-    const data = requireData(runtime);
+    const { account } = runtime;
+    const { saver } = requireData(runtime);
     const steps = inSteps(changes);
     let done = 0;
     const finishStep = () => {
       onProgress?.(++done / (2 * steps.length));
-      return new Promise<void>((resolve) => runtime.environment.clock.after(0, resolve));
+      return nextTurn(runtime.environment.clock);
     };
 
     for (const step of steps) {
@@ -64,11 +66,10 @@ export const commitInSteps =
       await finishStep();
     }
     for (const step of steps) {
-      const isSameAccount = runtime.data === data;
-      if (!isSameAccount) return false;
+      if (runtime.account !== account) return false;
       dispatch(write(step));
-      await data.saver.flush();
+      await saver.flush();
       await finishStep();
     }
-    return data.saver.flush();
+    return saver.flush();
   };

@@ -12,9 +12,9 @@ export function deviceValue<Value>(name: string, schema: z.ZodType<Value>) {
   );
   const set =
     (value: Value | undefined): AppThunk =>
-    (dispatch, getState, { data }) => {
+    (dispatch, getState, { account }) => {
       // A screen may clear its value as it closes, after the account has gone.
-      if (data) dispatch(update([], { values: { ...getState().head.values, [name]: value } }));
+      if (account) dispatch(update([], { values: { ...getState().head.values, [name]: value } }));
     };
   return { select, set };
 }

@@ -6,17 +6,24 @@ import type { RootState } from './state/root';
 import type { Saver } from './storage/saver';
 import type { Scheduler } from './sync/scheduler';
 
-/** An account's data while it is in memory. It outlives a 401, so nothing unsaved is dropped. */
-export interface OpenData {
-  userId: string;
+export interface Data {
   replica: Replica;
   saver: Saver;
+}
+
+/** An account while its data is in memory. It outlives a 401, so nothing unsaved is dropped. */
+export interface OpenAccount {
+  userId: string;
+  /** Finishes loading first, where that is still going on in the background. */
+  data(): Data;
+  /** Resolves once the background has loaded everything. */
+  loading: Promise<void>;
 }
 
 /** Lasts from a sign-in to the sign-out or the 401. */
 export interface Link {
   token: string;
-  data: OpenData;
+  account: OpenAccount;
   scheduler: Scheduler;
 }
 
@@ -24,14 +31,24 @@ export interface Link {
 export interface Runtime {
   environment: Environment;
   api: Api;
-  data?: OpenData;
+  account?: OpenAccount;
   link?: Link;
+  /** The latest opening or erasing of an account. */
+  transition: Promise<unknown>;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, Runtime, UnknownAction>;
 export type AppThunk<Result = void> = ThunkAction<Result, RootState, Runtime, UnknownAction>;
 
-export function requireData({ data }: Runtime) {
-  if (!data) throw new Error('Sign in first');
-  return data;
+export function requireData({ account }: Runtime) {
+  if (!account) throw new Error('Sign in first');
+  return account.data();
 }
+
+/** Opening and erasing take turns, so that a double tap cannot give one store two writers. */
+export const inTurn =
+  (work: AppThunk<Promise<void>>): AppThunk<Promise<void>> =>
+  (dispatch, _getState, runtime) => {
+    const start = () => dispatch(work);
+    return (runtime.transition = runtime.transition.then(start, start));
+  };

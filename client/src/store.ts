@@ -10,7 +10,11 @@ export type { AppDispatch, AppThunk } from './runtime';
 export type { RootState } from './state/root';
 
 export function createClient(environment: Environment) {
-  const runtime: Runtime = { environment, api: createApi(environment) };
+  const runtime: Runtime = {
+    environment,
+    api: createApi(environment),
+    transition: Promise.resolve(),
+  };
   const store = configureStore({
     reducer: rootReducer,
     devTools: false,
@@ -31,8 +35,7 @@ export function createClient(environment: Environment) {
     async stop() {
       runtime.link?.scheduler.stop();
       runtime.link = undefined;
-      await runtime.data?.saver.flush();
-      await runtime.data?.saver.close();
+      await runtime.account?.data().saver.close();
     },
   };
 }

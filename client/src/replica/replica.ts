@@ -42,8 +42,9 @@ export class Replica {
     return changed;
   }
 
-  entries() {
-    return NO_ENTRIES.concat(...this.shards.values());
+  entries(inShard: (name: string) => boolean = () => true) {
+    const chosen = Array.from(this.shards).filter(([name]) => inShard(name));
+    return NO_ENTRIES.concat(...chosen.map(([, shard]) => shard));
   }
 
   /** The front of the queue. */

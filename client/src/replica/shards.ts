@@ -1,3 +1,4 @@
+import type { LocalDate } from '@tracker/domain/calendar';
 import { parentIdOf } from '@tracker/domain/schema/fields';
 import type { RecordKey } from '@tracker/domain/schema/records';
 import { keyOf, type Entry } from './entry';
@@ -31,6 +32,10 @@ export function shardNameOf({ type, id }: RecordKey) {
       return `${type}/${bucketOf(id)}`;
   }
 }
+
+/** Whether a shard holds the meals of a month that ended before `date`'s began. */
+export const holdsMealsBefore = (name: string, date: LocalDate) =>
+  name.startsWith('foodEntry/') && name < shardNameOf({ type: 'foodEntry', id: date });
 
 export function indexOf(entries: readonly Entry[]) {
   const index = new Map<string, Entry>();

@@ -18,6 +18,7 @@ export const openingFailed = createAction('device/openingFailed');
 export const signedIn = createAction<User>('account/signedIn');
 export const signedOut = createAction('account/signedOut');
 
+/** Comes twice: with what the first screen needs, and then with the rest. */
 export const dataLoaded = createAction<News & { head: Head; damaged: boolean }>('data/loaded');
 export const dataUpdated = createAction<News & Update>('data/updated');
 export const dataClosed = createAction('data/closed');

@@ -1,5 +1,5 @@
 import type { Action } from '@reduxjs/toolkit';
-import { applyChanges, buildLogbook } from '@tracker/domain/logbook/apply';
+import { applyChanges } from '@tracker/domain/logbook/apply';
 import { EMPTY_LOGBOOK } from '@tracker/domain/logbook/logbook';
 import { FIRST_HEAD } from '../replica/head';
 import { dataClosed, dataLoaded, dataUpdated } from './actions';
@@ -7,9 +7,8 @@ import { dataClosed, dataLoaded, dataUpdated } from './actions';
 // Plain reducers, since immer would walk and freeze years of records.
 
 export function logbookReducer(logbook = EMPTY_LOGBOOK, action: Action) {
-  if (dataUpdated.match(action) && action.payload.records.length)
+  if ((dataUpdated.match(action) || dataLoaded.match(action)) && action.payload.records.length)
     return applyChanges(logbook, action.payload.records);
-  if (dataLoaded.match(action)) return buildLogbook(action.payload.records);
   return dataClosed.match(action) ? EMPTY_LOGBOOK : logbook;
 }
 

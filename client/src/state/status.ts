@@ -56,7 +56,9 @@ const status = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(dataClosed, () => initialState)
-      .addCase(dataLoaded, (_, { payload }) => ({ ...initialState, damaged: payload.damaged }))
+      .addCase(dataLoaded, (state, { payload }) => {
+        state.damaged = payload.damaged;
+      })
       .addCase(signedOut, (state) => {
         state.activity = 'idle';
       })

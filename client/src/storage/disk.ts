@@ -22,7 +22,7 @@ const SHARDS_AT_ONCE = 25;
 
 /**
  * One account's stored values: shards, and a journal of the changes that they lack. A call that
- * fails or is cut short between any two keys leaves a state that `load` reads, and may be repeated.
+ * fails or is cut short between any two keys leaves a state that can be loaded, and may be repeated.
  */
 export class Disk {
   private head: Head;

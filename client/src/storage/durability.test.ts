@@ -128,7 +128,7 @@ describe('a corrupt value', () => {
     '{"format":1,"sequence":3,"ro',
     '',
     'null',
-    '{"format":1,"sequence":1,"rows":[7]}',
+    '{"format":1,"sequence":1,"cells":[7]}',
     '{"format":2}',
   ];
 

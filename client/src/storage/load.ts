@@ -17,25 +17,12 @@ export interface Loaded {
   damaged: Map<string, string>;
 }
 
-async function readPages(storage: Storage, keys: Keys) {
-  const ownKeys = (await storage.getAllKeys()).filter(
-    (key) => key.startsWith(keys.all) && !key.startsWith(keys.damaged),
-  );
-  const pages = new Map<string, Page>();
-  const damaged = new Map<string, string>();
-  for (const [key, text] of await storage.multiGet(ownKeys)) {
-    try {
-      pages.set(key, decodePage(text ?? ''));
-    } catch {
-      damaged.set(key, text ?? '');
-    }
-  }
-  return { pages, damaged };
-}
-
-/** Reads the shards, and plays over each the steps of the journal that it does not include. */
-export async function load(storage: Storage, keys: Keys): Promise<Loaded> {
-  const { pages, damaged } = await readPages(storage, keys);
+/** Plays over each shard the steps of the journal that it does not include. */
+function replay(
+  keys: Keys,
+  pages: ReadonlyMap<string, Page>,
+  damaged: Map<string, string>,
+): Loaded {
   const shards = new Map<string, Shard>();
   const journal: [key: string, step: Page][] = [];
   let sequence = 0;
@@ -60,4 +47,43 @@ export async function load(storage: Storage, keys: Keys): Promise<Loaded> {
 
   if (damaged.size) head = { ...head, position: rewound(head.position) };
   return { shards, head, sequence, journalKeys: journal.map(([key]) => key), stale, damaged };
+}
+
+/** An account's stored values, which can be decoded a few at a time. */
+export class Loader {
+  private readonly pages = new Map<string, Page>();
+  private readonly damaged = new Map<string, string>();
+
+  private constructor(
+    private readonly keys: Keys,
+    private readonly texts: Map<string, string | null>,
+  ) {}
+
+  static async read(storage: Storage, keys: Keys) {
+    const ownKeys = (await storage.getAllKeys()).filter(
+      (key) => key.startsWith(keys.all) && !key.startsWith(keys.damaged),
+    );
+    return new Loader(keys, new Map(await storage.multiGet(ownKeys)));
+  }
+
+  get undecodedKeys() {
+    return Array.from(this.texts.keys());
+  }
+
+  decode(keys: readonly string[]) {
+    for (const key of keys) {
+      const text = this.texts.get(key) ?? '';
+      this.texts.delete(key);
+      try {
+        this.pages.set(key, decodePage(text));
+      } catch {
+        this.damaged.set(key, text);
+      }
+    }
+  }
+
+  /** The account as far as it has been decoded. */
+  result() {
+    return replay(this.keys, this.pages, this.damaged);
+  }
 }

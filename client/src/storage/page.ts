@@ -1,6 +1,6 @@
 import { sent, unsent, type Entry } from '../replica/entry';
 import { head, type Head } from '../replica/head';
-import { fromRows, toRows, type Row } from './rows';
+import { fromCells, toCells } from './cells';
 
 export const FORMAT = 1;
 
@@ -15,8 +15,8 @@ export interface Page {
 interface StoredPage {
   format: number;
   sequence: number;
-  rows: Row[];
-  /** Places in `rows`: a record and its mark share a value, so they cannot be parted. */
+  cells: unknown[];
+  /** Places among the records: a record and its mark share a value, so they cannot be parted. */
   unsent: number[];
   refused: [place: number, reason: string][];
   head?: unknown;
@@ -25,8 +25,8 @@ interface StoredPage {
 const partOfHead = head.partial();
 
 export function encodePage({ sequence, entries, head }: Page) {
-  const rows = toRows(entries.map(({ record }) => record));
-  const stored: StoredPage = { format: FORMAT, sequence, rows, unsent: [], refused: [], head };
+  const cells = toCells(entries.map(({ record }) => record));
+  const stored: StoredPage = { format: FORMAT, sequence, cells, unsent: [], refused: [], head };
   entries.forEach((entry, place) => {
     if (entry.state === 'unsent') stored.unsent.push(place);
     else if (entry.state === 'refused') stored.refused.push([place, entry.reason]);
@@ -40,7 +40,7 @@ export function decodePage(text: string): Page {
   if (stored.format !== FORMAT || !Number.isInteger(stored.sequence))
     throw new TypeError('A stored value has an unknown format');
 
-  const entries = fromRows(stored.rows).map(sent);
+  const entries = fromCells(stored.cells).map(sent);
   const recordAt = (place: number) => {
     const entry = entries[place];
     if (!entry) throw new RangeError('A stored mark has no record');

@@ -48,11 +48,11 @@ export class Saver {
     return (this.running ??= this.run());
   }
 
-  /** Resolves once nothing more will be written. */
+  /** Makes a last try, and resolves once nothing more will be written. */
   async close() {
+    await this.flush();
     this.isClosed = true;
     this.cancelRetry?.();
-    await this.running;
   }
 
   private async run() {

@@ -1,6 +1,6 @@
 import { isUnauthorized, Refused, Unreachable } from '../api';
 import { faultOf } from '../fault';
-import { requireData, type AppThunk, type Link } from '../runtime';
+import type { AppThunk, Link, OpenAccount } from '../runtime';
 import { signedIn, signedOut } from '../state/actions';
 import { syncFailed, syncFinished, syncStarted } from '../state/status';
 import type { Login } from '../storage/device';
@@ -45,12 +45,12 @@ const runRound =
     }
   };
 
-/** Starts syncing the open data. */
+/** Starts syncing an open account. */
 export const linkUp =
-  ({ token, userId, email }: Login): AppThunk =>
+  ({ token, userId, email }: Login, account: OpenAccount): AppThunk =>
   (dispatch, _getState, runtime) => {
     const scheduler: Scheduler = new Scheduler(() => dispatch(runRound(link)), runtime.environment);
-    const link = { token, data: requireData(runtime), scheduler };
+    const link = { token, account, scheduler };
     runtime.link?.scheduler.stop();
     runtime.link = link;
     dispatch(signedIn({ userId, email }));

@@ -25,7 +25,8 @@ const pullAll =
 const pushAll =
   (link: Link): AppThunk<Promise<void>> =>
   async (dispatch, getState, runtime) => {
-    const { userId, replica, saver } = link.data;
+    const { userId, data } = link.account;
+    const { replica, saver } = data();
     // Later writes wait for the next round, whose pull checks their timestamps first.
     const { issued } = getState().head.stamps;
     while (runtime.link === link && replica.unsentCount) {
@@ -44,6 +45,7 @@ const pushAll =
 export const exchange =
   (link: Link): AppThunk<Promise<void>> =>
   async (dispatch) => {
+    await link.account.loading;
     await dispatch(pullAll(link));
     await dispatch(pushAll(link));
   };

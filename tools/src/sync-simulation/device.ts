@@ -45,7 +45,9 @@ export class Device {
   }
 
   get replica() {
-    return this.client?.store.dispatch((_dispatch, _getState, { data }) => data?.replica);
+    return this.client?.store.dispatch(
+      (_dispatch, _getState, { account }) => account?.data().replica,
+    );
   }
 
   async launch() {
