@@ -1,4 +1,5 @@
 import { exerciseOf } from '../catalog/lookup';
+import { isSamePrescription } from '../coach/prescription';
 import { isSameWeight } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
 import { isLinkedToNext, plannedExercisesOf, prescriptionOf } from '../logbook/plan';
@@ -89,8 +90,7 @@ function withTargets(planned: PlannedExercise, targets: Prescription, estimated?
 export function editPlannedExercise(planned: PlannedExercise, typed: Prescription): Change[] {
   const keepsWeight = isSameWeight(typed.weightKg, planned.weightKg);
   const targets = keepsWeight ? { ...typed, weightKg: planned.weightKg } : typed;
-  if (JSON.stringify(prescriptionOf(targets)) === JSON.stringify(prescriptionOf(planned)))
-    return [];
+  if (isSamePrescription(targets, planned)) return [];
   return [withTargets(planned, targets, keepsWeight && planned.estimated)];
 }
 

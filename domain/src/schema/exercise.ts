@@ -31,7 +31,7 @@ export const EQUIPMENT = [
   'band',
   'other',
 ] as const;
-export const PATTERNS = [
+export const COMPOUND_PATTERNS = [
   'squat',
   'hinge',
   'lunge',
@@ -41,6 +41,9 @@ export const PATTERNS = [
   'horizontalPull',
   'verticalPull',
   'olympic',
+] as const;
+export const PATTERNS = [
+  ...COMPOUND_PATTERNS,
   'fly',
   'shoulderRaise',
   'rearDelt',
