@@ -1,7 +1,7 @@
 import { addDays, weekOf, type DateRange, type LocalDate } from '../calendar';
 import type { PeriodKind, Report } from '../schema/report';
 import type { Feature } from '../tiers';
-import { formatDate } from '../wording/dates';
+import { formatDate, isYearObvious } from '../wording/dates';
 
 /** A calendar week, Monday to Sunday, or a calendar month. */
 export interface Period extends DateRange {
@@ -40,3 +40,9 @@ export function titleOf({ kind, first, last }: Period) {
   const withinMonth = firstOfMonth(first) === firstOfMonth(last);
   return `${formatDate(first, withinMonth ? 'd' : 'd MMMM')} to ${formatDate(last, 'd MMMM')}`;
 }
+
+/** The same, with a week's year once that is no longer obvious. */
+export const datedTitleOf = (period: Period, today: LocalDate) =>
+  period.kind === 'week' && !isYearObvious(period.last, today)
+    ? `${titleOf(period)} ${formatDate(period.last, 'yyyy')}`
+    : titleOf(period);

@@ -5,7 +5,7 @@ import { addDays, daysBetween, type LocalDate } from '../calendar';
 /** Words a date by a date-fns pattern. */
 export const formatDate = (date: LocalDate, pattern: string) => format(parseISO(date), pattern);
 
-const isYearObvious = (date: LocalDate, today: LocalDate) =>
+export const isYearObvious = (date: LocalDate, today: LocalDate) =>
   Math.abs(daysBetween(date, today)) < 300;
 
 /** `6 Jan`, with the year once it is no longer obvious. */

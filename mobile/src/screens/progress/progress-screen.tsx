@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { Chips } from '@/components/chips';
-import { Screen } from '@/components/screen';
+import { ReportsTab } from '@/screens/reports/reports-tab';
 import { HistoryTab } from './history-tab';
 import { RecordsTab } from './records-tab';
 import { WeightTab } from './weight-tab';
@@ -21,6 +21,6 @@ export function ProgressScreen() {
     case 'Weight':
       return <WeightTab tabs={tabs} />;
     case 'Reports':
-      return <Screen title="Progress">{tabs}</Screen>;
+      return <ReportsTab tabs={tabs} />;
   }
 }

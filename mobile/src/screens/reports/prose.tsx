@@ -1,0 +1,17 @@
+import { useMemo } from 'react';
+import { useMarkdown } from 'react-native-marked';
+import { Column } from '@/components/stack';
+import { useTheme } from '@/theme/theme';
+import { typography } from '@/theme/tokens';
+
+export function Prose({ markdown }: { markdown: string }) {
+  const { colors } = useTheme();
+  const styles = useMemo(
+    () => ({
+      text: { ...typography.body, color: colors.settled },
+      paragraph: { paddingVertical: 0 },
+    }),
+    [colors],
+  );
+  return <Column gap="md">{useMarkdown(markdown, { styles })}</Column>;
+}

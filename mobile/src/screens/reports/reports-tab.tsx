@@ -1,0 +1,70 @@
+import { syncNow } from '@tracker/client/sync/commands';
+import { reportsToList, wordNextReport } from '@tracker/domain/reports/awaited';
+import { REPORT_FEATURES } from '@tracker/domain/reports/periods';
+import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useMemo, type ReactNode } from 'react';
+import { Row } from '@/components/row';
+import { ListScreen } from '@/components/screen';
+import { Surface } from '@/components/surface';
+import { useToday } from '@/state/clock';
+import { useFeature, useTier } from '@/state/feature';
+import { useLogbook } from '@/state/logbook';
+import { useOnline } from '@/state/online';
+import { useAppDispatch } from '@/state/store';
+import { ReportRow } from './report-row';
+
+const ASK_AGAIN_MS = 3000;
+
+const KINDS = {
+  week: { title: 'Weekly report', offer: 'What to do next, each Monday. With Elite.' },
+  month: { title: 'Monthly report', offer: 'Whether your program works, on the 1st. With Pro.' },
+};
+
+function NextReport({ kind }: { kind: PeriodKind }) {
+  const [logbook, today] = [useLogbook(), useToday()];
+  const { allowed, openPaywall } = useFeature(REPORT_FEATURES[kind]);
+  const { title, offer } = KINDS[kind];
+  if (!allowed) return <Row title={title} subtitle={offer} locked onPress={openPaywall} />;
+  return <Row title={title} subtitle={wordNextReport(logbook, kind, today)} />;
+}
+
+/** Reports arrive by sync, which by itself asks only once a minute. */
+function useSyncWhile(isWaiting: boolean) {
+  const dispatch = useAppDispatch();
+  useFocusEffect(
+    useCallback(() => {
+      if (!isWaiting) return undefined;
+      const sync = () => void dispatch(syncNow());
+      const timer = setInterval(sync, ASK_AGAIN_MS);
+      sync();
+      return () => clearInterval(timer);
+    }, [dispatch, isWaiting]),
+  );
+}
+
+export function ReportsTab({ tabs }: { tabs: ReactNode }) {
+  const [logbook, tier, today, isOnline] = [useLogbook(), useTier(), useToday(), useOnline()];
+  const reports = useMemo(() => reportsToList(logbook, tier, today), [logbook, tier, today]);
+  useSyncWhile(isOnline && reports.some(({ status }) => status === 'pending'));
+  return (
+    <ListScreen
+      title="Progress"
+      list={{
+        data: reports,
+        keyExtractor: ({ id }) => id,
+        renderItem: ({ item }) => <ReportRow report={item} />,
+      }}
+    >
+      {tabs}
+      <Surface>
+        {!isOnline && (
+          <Row title="Offline" subtitle="Saved reports can be read. New ones need a connection." />
+        )}
+        {PERIOD_KINDS.map((kind) => (
+          <NextReport key={kind} kind={kind} />
+        ))}
+      </Surface>
+    </ListScreen>
+  );
+}
