@@ -30,6 +30,8 @@ export const foodEntry = z.object({
   meal: z.enum(MEALS),
   foodId: id,
   ...foodFacts,
+  // The catalogue's descriptions run longer than a typed name may.
+  name: z.string().min(1).max(200),
   grams: decimal(0.1, 5000),
   loggedAt: instant,
 });

@@ -1,5 +1,1 @@
-import { Screen } from '@/components/screen';
-
-export default function NutritionRoute() {
-  return <Screen title="Nutrition" />;
-}
+export { NutritionScreen as default } from '@/screens/nutrition/nutrition-screen';

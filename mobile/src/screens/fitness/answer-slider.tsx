@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useTheme } from '@/theme/theme';
-import { size } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 
 interface AnswerSliderProps {
   label: string;
@@ -20,7 +20,7 @@ export function AnswerSlider({ label, ends: [low, high], value, onChange }: Answ
   const { colors } = useTheme();
   const isSet = value !== undefined;
   return (
-    <View>
+    <View style={styles.question}>
       <Inline spread>
         <Text variant="row">{label}</Text>
         <Text variant="row" tone={isSet ? 'text' : 'caption'}>
@@ -43,7 +43,7 @@ export function AnswerSlider({ label, ends: [low, high], value, onChange }: Answ
         maximumTrackTintColor={colors.hairline}
         thumbTintColor={isSet ? colors.text : colors.caption}
       />
-      <Inline spread>
+      <Inline spread style={styles.ends}>
         <Text variant="caption">{low}</Text>
         <Text variant="caption">{high}</Text>
       </Inline>
@@ -51,4 +51,9 @@ export function AnswerSlider({ label, ends: [low, high], value, onChange }: Answ
   );
 }
 
-const styles = StyleSheet.create({ slider: { height: size.target } });
+const styles = StyleSheet.create({
+  question: { paddingBottom: space.sm },
+  // The track is thin within its 44 points, so the words move up to it.
+  slider: { height: size.target, marginTop: -space.xs },
+  ends: { marginTop: -space.sm, pointerEvents: 'none' },
+});

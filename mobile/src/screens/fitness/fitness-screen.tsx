@@ -20,7 +20,11 @@ const QUESTIONS = [
 ] as const;
 
 export function FitnessScreen() {
-  const params = useLocalSearchParams<{ workoutId: string; minutes?: string }>();
+  const params = useLocalSearchParams<{
+    workoutId: string;
+    minutes?: string;
+    skipReturn?: string;
+  }>();
   const logbook = useLogbook();
   const today = useToday();
   const start = useStartWorkout();
@@ -30,13 +34,16 @@ export function FitnessScreen() {
   const workout = logbook.tables.workout.get(params.workoutId);
   if (!workout || !allowed) return <Redirect href="/" />;
 
-  const minutes = Number(params.minutes) || undefined;
+  const choices = {
+    minutes: Number(params.minutes) || undefined,
+    skipReturn: params.skipReturn ? (true as const) : undefined,
+  };
   const readiness = readinessSchema.safeParse(answers).data;
   const targets = (given?: Readiness) =>
-    dayTargets(logbook, workout.id, today, { coaching: true, minutes, readiness: given });
+    dayTargets(logbook, workout.id, today, { ...choices, coaching: true, readiness: given });
   const adjusted = readiness && targets(readiness);
   const begin = (asPlanned?: true) =>
-    start(workout.id, { readiness, asPlanned, minutes, replace: true });
+    start(workout.id, { ...choices, readiness, asPlanned, replace: true });
 
   const footer = (
     <>

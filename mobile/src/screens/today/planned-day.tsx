@@ -1,7 +1,7 @@
 import { selectDeviceId } from '@tracker/client/selectors';
-import { wordNotice } from '@tracker/domain/coach/wording/day';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { sessionElsewhere } from '@tracker/domain/session/resume';
+import type { DayChoices } from '@tracker/domain/session/start';
 import { agendaOf } from '@tracker/domain/today/agenda';
 import { previewOf } from '@tracker/domain/today/preview';
 import { wordAgenda, wordDropped, wordMissed } from '@tracker/domain/today/wording';
@@ -18,6 +18,7 @@ import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useAppSelector } from '@/state/store';
 import { AnotherWorkout, ShortOfTime } from './day-menus';
+import { DayNotice } from './day-notice';
 import { ExerciseList } from './exercise-list';
 import { StartButtons } from './start-buttons';
 import { TodayFrame } from './today-frame';
@@ -44,8 +45,10 @@ function OpenElsewhere({ logbook }: { logbook: Logbook }) {
 export function PlannedDay({ logbook }: { logbook: Logbook }) {
   const today = useToday();
   const coaching = useFeature('progression').allowed;
-  const [{ chosenId, minutes }, setChoice] = useState<{ chosenId?: string; minutes?: number }>({});
-  const choose = (workoutId: string) => setChoice({ chosenId: workoutId });
+  const [{ chosenId, ...choices }, setChoices] = useState<DayChoices & { chosenId?: string }>({});
+  const { minutes, skipReturn } = choices;
+  const choose = (workoutId: string) => setChoices({ chosenId: workoutId });
+  const amend = (choice: DayChoices) => setChoices({ chosenId, ...choices, ...choice });
 
   const agenda = useMemo(() => agendaOf(logbook, today, chosenId), [logbook, today, chosenId]);
   const { shown, isDue, missed } = agenda;
@@ -54,8 +57,8 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
     [logbook, shown, today, coaching],
   );
   const preview =
-    shown && minutes !== undefined
-      ? previewOf(logbook, shown, today, { coaching, minutes })
+    shown && (minutes ?? skipReturn)
+      ? previewOf(logbook, shown, today, { ...choices, coaching })
       : whole;
 
   return (
@@ -63,10 +66,8 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
       <Column>
         <OpenElsewhere logbook={logbook} />
         {coaching && <WaitingOffers logbook={logbook} />}
-        {preview?.day.notice && (
-          <Text variant="label" tone="coach">
-            {wordNotice(preview.day.notice, today)}
-          </Text>
+        {whole?.day.notice && (
+          <DayNotice notice={whole.day.notice} skipReturn={skipReturn} onChange={amend} />
         )}
         {preview && preview.exercises.length > 0 && (
           <ExerciseList key={shown?.workout.id} exercises={preview.exercises} />
@@ -82,7 +83,7 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
           <StartButtons
             logbook={logbook}
             workout={shown.workout}
-            minutes={minutes}
+            choices={choices}
             emphasis={isDue ? 'due' : missed ? 'missed' : 'preview'}
           />
         ) : (
@@ -110,7 +111,7 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
             <ShortOfTime
               fullMinutes={whole.day.minutes}
               minutes={minutes}
-              onChange={(available) => setChoice({ chosenId, minutes: available })}
+              onChange={(available) => amend({ minutes: available })}
             />
           )}
           <AnotherWorkout logbook={logbook} onChoose={choose} />

@@ -1,5 +1,6 @@
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import type { Workout } from '@tracker/domain/schema/plan';
+import type { DayChoices } from '@tracker/domain/session/start';
 import { sessionsLeft } from '@tracker/domain/tiers';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { router } from 'expo-router';
@@ -15,22 +16,29 @@ interface StartButtonsProps {
   workout: Workout;
   /** A workout that is only previewed can be started too, but is not pressed on the athlete. */
   emphasis: 'due' | 'missed' | 'preview';
-  minutes: number | undefined;
+  choices: DayChoices;
 }
 
-export function StartButtons({ logbook, workout, emphasis, minutes }: StartButtonsProps) {
+export function StartButtons({ logbook, workout, emphasis, choices }: StartButtonsProps) {
   const start = useStartWorkout();
   const fitness = useFeature('fitnessOfTheDay');
   const left = sessionsLeft(logbook, now().at);
   const openFitness = () =>
-    router.push({ pathname: '/fitness', params: { workoutId: workout.id, minutes } });
+    router.push({
+      pathname: '/fitness',
+      params: {
+        workoutId: workout.id,
+        minutes: choices.minutes,
+        skipReturn: choices.skipReturn ? 1 : undefined,
+      },
+    });
   return (
     <>
       <Button
         kind={emphasis === 'preview' ? 'secondary' : 'primary'}
         label={emphasis === 'due' ? 'Start' : `Start ${workout.name} today`}
         locked={left === 0}
-        onPress={() => start(workout.id, { minutes })}
+        onPress={() => start(workout.id, choices)}
       />
       {left < Infinity && (
         <Text variant="caption" style={styles.centred}>{`${countOf(left, 'session')} left`}</Text>

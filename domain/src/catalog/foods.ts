@@ -1,0 +1,26 @@
+import type { Food } from '../schema/nutrition';
+import generated from './foods.generated.json' with { type: 'json' };
+
+/** A food of the catalogue, of the athlete's own, or as an entry copied it. */
+export type FoodFacts = Omit<Food, 'type'>;
+
+const ID_PREFIX = 'usda-';
+
+export const isCatalogFoodId = (id: string) => id.startsWith(ID_PREFIX);
+
+const foodOf = (row: unknown[]): FoodFacts => {
+  const [number, name, kcal100, protein100, carbs100, fat100] = row as [
+    string,
+    string,
+    number,
+    number,
+    number,
+    number,
+  ];
+  return { id: ID_PREFIX + number, name, kcal100, protein100, carbs100, fat100 };
+};
+
+export const STAPLE_FOODS: readonly FoodFacts[] = generated.staples.map(foodOf);
+
+/** Plainest first. */
+export const OTHER_FOODS: readonly FoodFacts[] = generated.others.map(foodOf);

@@ -1,0 +1,65 @@
+import type { LocalDate } from '../calendar';
+import type { FoodFacts } from '../catalog/foods';
+import { compareText, memoize } from '../collections';
+import type { Logbook, Tables } from '../logbook/logbook';
+import type { FoodEntry, Meal } from '../schema/nutrition';
+
+const RECENT_FOODS = 10;
+
+export interface Helping {
+  id: string;
+  date: LocalDate;
+  meal: Meal;
+  grams: number;
+  loggedAt: number;
+}
+
+const factsOf = ({ name, kcal100, protein100, carbs100, fat100 }: Omit<FoodFacts, 'id'>) => ({
+  name,
+  kcal100,
+  protein100,
+  carbs100,
+  fat100,
+});
+
+export const entryFor = (food: FoodFacts, { id, date, ...helping }: Helping): FoodEntry => ({
+  type: 'foodEntry',
+  id: `${date}/${id}`,
+  foodId: food.id,
+  ...factsOf(food),
+  ...helping,
+});
+
+export const entriesOf = ({ meals }: Pick<Logbook, 'meals'>, date: LocalDate, meal: Meal) =>
+  (meals.get(date) ?? []).filter((entry) => entry.meal === meal);
+
+const byName = memoize((foods: Tables['food']) =>
+  [...foods.values()].sort((a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase())),
+);
+
+export const savedFoodsOf = ({ tables }: Pick<Logbook, 'tables'>) => byName(tables.food);
+
+/** The last ten distinct foods logged, each with the grams of that time. A saved food is as it now stands. */
+export function recentFoodsOf({ meals, tables }: Pick<Logbook, 'meals' | 'tables'>) {
+  const latest = new Map<string, FoodEntry>();
+  meals.forEach((entries) => {
+    for (const entry of entries) {
+      if (entry.loggedAt >= (latest.get(entry.foodId)?.loggedAt ?? 0))
+        latest.set(entry.foodId, entry);
+    }
+  });
+  return [...latest.values()]
+    .sort((a, b) => b.loggedAt - a.loggedAt)
+    .slice(0, RECENT_FOODS)
+    .map((entry) => ({
+      food: tables.food.get(entry.foodId) ?? { id: entry.foodId, ...factsOf(entry) },
+      grams: entry.grams,
+    }));
+}
+
+/** No 100 g of food holds more than 100 g of macros, give or take a label's rounding. */
+export const hasPossibleMacros = ({
+  protein100,
+  carbs100,
+  fat100,
+}: Omit<FoodFacts, 'id' | 'name'>) => protein100 + carbs100 + fat100 <= 102;

@@ -1,0 +1,1 @@
+export { FoodSearchScreen as default } from '@/screens/nutrition/food-search-screen';

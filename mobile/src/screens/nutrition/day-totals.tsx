@@ -1,0 +1,42 @@
+import type { Macros } from '@tracker/domain/nutrition/totals';
+import { formatNumber } from '@tracker/domain/wording/numbers';
+import { ProgressBar } from '@/components/progress-bar';
+import { Column, Inline } from '@/components/stack';
+import { Span, Text } from '@/components/text';
+
+const LINES = [
+  ['kcal', 'Calories', 'kcal'],
+  ['proteinG', 'Protein', 'g'],
+  ['carbsG', 'Carbohydrates', 'g'],
+  ['fatG', 'Fat', 'g'],
+] as const;
+
+export function DayTotals({
+  totals,
+  goal,
+}: {
+  totals: Macros | undefined;
+  goal: Macros | undefined;
+}) {
+  return (
+    <Column gap="md">
+      {LINES.map(([key, name, unit]) => (
+        <Column key={key} gap="xs" role="group" aria-label={name}>
+          <Inline spread wrap>
+            <Text variant="row">{name}</Text>
+            <Text variant="row">
+              {formatNumber(totals?.[key] ?? 0)}
+              <Span tone="caption">
+                {goal ? ` of ${formatNumber(goal[key])} ${unit}` : ` ${unit}`}
+              </Span>
+            </Text>
+          </Inline>
+          <ProgressBar
+            label={`${name} against the goal`}
+            share={goal?.[key] ? (totals?.[key] ?? 0) / goal[key] : 0}
+          />
+        </Column>
+      ))}
+    </Column>
+  );
+}

@@ -1,0 +1,159 @@
+import type { FoodFacts } from '@tracker/domain/catalog/foods';
+import { entryFor, recentFoodsOf, savedFoodsOf } from '@tracker/domain/nutrition/diary';
+import { prepareFoodSearch, searchFoods } from '@tracker/domain/nutrition/search';
+import { totalsOf } from '@tracker/domain/nutrition/totals';
+import { MEAL_NAMES, wordKcal } from '@tracker/domain/nutrition/wording';
+import { localDate } from '@tracker/domain/schema/fields';
+import { foodEntry, type Food, type FoodEntry } from '@tracker/domain/schema/nutrition';
+import { formatDay } from '@tracker/domain/wording/dates';
+import { formatNumber } from '@tracker/domain/wording/numbers';
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { z } from 'zod';
+import { Button, IconButton } from '@/components/button';
+import { Empty } from '@/components/empty';
+import { Row } from '@/components/row';
+import { ListScreen } from '@/components/screen';
+import { Section } from '@/components/section';
+import { TextField } from '@/components/text-field';
+import { goBack } from '@/components/top-bar';
+import { now, useToday } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useFeature } from '@/state/feature';
+import { newId } from '@/state/ids';
+import { useLogbook } from '@/state/logbook';
+import { HelpingSheet } from './helping-sheet';
+import { OwnFoodSheet } from './own-food-sheet';
+
+const place = z.object({ date: localDate, meal: foodEntry.shape.meal });
+
+interface Choice {
+  food: FoodFacts;
+  /** What was eaten of it last time. */
+  grams?: number;
+}
+
+const under = (heading: string, choices: readonly Choice[]) =>
+  choices.length ? [heading, ...choices] : [];
+const asChoices = (foods: readonly FoodFacts[]) => foods.map((food) => ({ food }));
+
+function FoodRow({
+  food,
+  grams = 100,
+  onPress,
+  onEdit,
+}: Choice & { onPress: () => void; onEdit?: () => void }) {
+  const totals = totalsOf([{ ...food, grams }]);
+  return (
+    <Row
+      title={food.name}
+      subtitle={`${wordKcal(totals)} and ${formatNumber(totals.proteinG)} g protein in ${formatNumber(grams, 1)} g`}
+      onPress={onPress}
+      trailing={
+        onEdit && (
+          <IconButton
+            icon="pencil-outline"
+            tone="caption"
+            label={`Edit ${food.name}`}
+            onPress={onEdit}
+          />
+        )
+      }
+    />
+  );
+}
+
+function FoodSearch({ date, meal }: z.infer<typeof place>) {
+  const logbook = useLogbook();
+  const commit = useCommit();
+  const today = useToday();
+  const [text, setText] = useState('');
+  const [sheet, setSheet] = useState<{ choice?: Choice; own?: Food | string }>({});
+  const query = useDeferredValue(text.trim());
+  const saved = savedFoodsOf(logbook);
+  const recent = useMemo(() => recentFoodsOf(logbook), [logbook]);
+  const items: (string | Choice)[] = useMemo(
+    () =>
+      query
+        ? asChoices(searchFoods(query, saved))
+        : [...under('Recent', recent), ...under('Saved', asChoices(saved))],
+    [query, recent, saved],
+  );
+  useEffect(prepareFoodSearch, []);
+
+  const close = () => setSheet({});
+  const add = (food: FoodFacts, helping: Pick<FoodEntry, 'grams' | 'meal'>) => {
+    if (commit([entryFor(food, { ...helping, date, id: newId(), loggedAt: now().at })])) goBack();
+  };
+  const renderItem = ({ item }: { item: string | Choice }) => {
+    if (typeof item === 'string') return <Section quiet title={item} />;
+    const own = logbook.tables.food.get(item.food.id);
+    return (
+      <FoodRow
+        {...item}
+        onPress={() => setSheet({ choice: item })}
+        onEdit={own && (() => setSheet({ own }))}
+      />
+    );
+  };
+  const { choice, own } = sheet;
+
+  return (
+    <>
+      <ListScreen
+        title={MEAL_NAMES[meal]}
+        fact={formatDay(date, today)}
+        back="Nutrition"
+        trailing={
+          <Button
+            compact
+            kind="secondary"
+            label="Create food"
+            onPress={() => setSheet({ own: query })}
+          />
+        }
+        list={{
+          data: items,
+          getItemType: (item) => typeof item,
+          renderItem,
+          ListEmptyComponent: query ? (
+            <Empty title="No food found" message="Try fewer words, or create it." />
+          ) : null,
+        }}
+      >
+        <TextField
+          label="Search foods"
+          hideLabel
+          icon="search"
+          placeholder="Search foods"
+          inputMode="search"
+          autoCorrect={false}
+          value={text}
+          onChangeText={setText}
+        />
+      </ListScreen>
+      {choice && (
+        <HelpingSheet
+          {...choice}
+          meal={meal}
+          submitLabel="Add"
+          onSubmit={(helping) => add(choice.food, helping)}
+          onClose={close}
+        />
+      )}
+      {own !== undefined && (
+        <OwnFoodSheet
+          subject={own}
+          onCreated={(food) => setSheet({ choice: { food } })}
+          onClose={close}
+        />
+      )}
+    </>
+  );
+}
+
+export function FoodSearchScreen() {
+  const params = place.safeParse(useLocalSearchParams()).data;
+  const { allowed } = useFeature('nutrition');
+  return params && allowed ? <FoodSearch {...params} /> : <Redirect href="/nutrition" />;
+}

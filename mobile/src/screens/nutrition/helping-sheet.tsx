@@ -1,0 +1,75 @@
+import type { FoodFacts } from '@tracker/domain/catalog/foods';
+import { typedNumber } from '@tracker/domain/loads/typed';
+import { totalsOf } from '@tracker/domain/nutrition/totals';
+import { MEAL_NAMES, wordKcal, wordMacros } from '@tracker/domain/nutrition/wording';
+import { foodEntry, MEALS, type FoodEntry, type Meal } from '@tracker/domain/schema/nutrition';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '@/components/button';
+import { FormChips, FormField, useZodForm } from '@/components/form';
+import { Sheet } from '@/components/sheet';
+
+const helping = z.object({ grams: typedNumber(foodEntry.shape.grams), meal: foodEntry.shape.meal });
+const MEAL_OPTIONS = MEALS.map((meal) => ({ value: meal, label: MEAL_NAMES[meal] }));
+
+interface HelpingSheetProps {
+  food: FoodFacts;
+  meal: Meal;
+  grams?: number;
+  submitLabel: string;
+  onSubmit: (helping: Pick<FoodEntry, 'grams' | 'meal'>) => void;
+  onRemove?: () => void;
+  onClose: () => void;
+}
+
+/** How much of a food, and at which meal. */
+export function HelpingSheet({
+  food,
+  meal,
+  grams,
+  submitLabel,
+  onSubmit,
+  onRemove,
+  onClose,
+}: HelpingSheetProps) {
+  const form = useZodForm(helping, { grams: String(grams ?? ''), meal });
+  const typed = helping.shape.grams.safeParse(
+    useWatch({ control: form.control, name: 'grams' }),
+  ).data;
+  const totals = totalsOf([{ ...food, grams: typed ?? 100 }]);
+  const submit = form.handleSubmit((values) => {
+    onClose();
+    onSubmit(values);
+  });
+  const remove = () => {
+    onClose();
+    onRemove?.();
+  };
+
+  const footer = (
+    <>
+      <Button label={submitLabel} onPress={submit} />
+      {onRemove && <Button kind="destructive" label="Remove" onPress={remove} />}
+    </>
+  );
+  return (
+    <Sheet
+      title={food.name}
+      fact={`${wordKcal(totals)} in ${typed ?? 100} g\n${wordMacros(totals)}`}
+      onClose={onClose}
+      footer={footer}
+    >
+      <FormField
+        control={form.control}
+        name="grams"
+        label="Grams"
+        suffix="g"
+        inputMode="decimal"
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => submit()}
+      />
+      <FormChips control={form.control} name="meal" label="Meal" options={MEAL_OPTIONS} />
+    </Sheet>
+  );
+}

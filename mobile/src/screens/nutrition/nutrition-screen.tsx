@@ -1,0 +1,92 @@
+import { addDays, type LocalDate } from '@tracker/domain/calendar';
+import { entriesOf } from '@tracker/domain/nutrition/diary';
+import { nutritionGoalOn } from '@tracker/domain/nutrition/goals';
+import { totalsOn } from '@tracker/domain/nutrition/totals';
+import { MEALS, type FoodEntry } from '@tracker/domain/schema/nutrition';
+import { removalOf } from '@tracker/domain/schema/records';
+import { formatDay } from '@tracker/domain/wording/dates';
+import { useState } from 'react';
+import { Button, IconButton } from '@/components/button';
+import { Empty } from '@/components/empty';
+import { Screen } from '@/components/screen';
+import { Inline } from '@/components/stack';
+import { Text } from '@/components/text';
+import { useToday } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useFeature } from '@/state/feature';
+import { useLogbook } from '@/state/logbook';
+import { DayTotals } from './day-totals';
+import { HelpingSheet } from './helping-sheet';
+import { MealSection } from './meal-section';
+
+function Diary() {
+  const logbook = useLogbook();
+  const commit = useCommit();
+  const today = useToday();
+  // Nothing stands for today, so that the page moves on at midnight.
+  const [otherDate, setOtherDate] = useState<LocalDate>();
+  const [editing, setEditing] = useState<FoodEntry>();
+  const date = otherDate ?? today;
+  const show = (day: LocalDate) => setOtherDate(day === today ? undefined : day);
+
+  return (
+    <Screen
+      title="Nutrition"
+      trailing={
+        otherDate && <Button compact kind="secondary" label="Today" onPress={() => show(today)} />
+      }
+    >
+      <Inline spread>
+        <IconButton
+          icon="chevron-back"
+          label="Previous day"
+          onPress={() => show(addDays(date, -1))}
+        />
+        <Text variant="row" aria-live="polite">
+          {formatDay(date, today)}
+        </Text>
+        <IconButton
+          icon="chevron-forward"
+          label="Next day"
+          onPress={() => show(addDays(date, 1))}
+        />
+      </Inline>
+      <DayTotals totals={totalsOn(logbook, date)} goal={nutritionGoalOn(logbook, date)} />
+      {MEALS.map((meal) => (
+        <MealSection
+          key={meal}
+          date={date}
+          meal={meal}
+          entries={entriesOf(logbook, date, meal)}
+          onEdit={setEditing}
+        />
+      ))}
+      {editing && (
+        <HelpingSheet
+          food={editing}
+          meal={editing.meal}
+          grams={editing.grams}
+          submitLabel="Save"
+          onSubmit={(helping) => commit([{ ...editing, ...helping }])}
+          onRemove={() => commit([removalOf(editing)], { undo: 'Food removed' })}
+          onClose={() => setEditing(undefined)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+export function NutritionScreen() {
+  const { allowed, openPaywall } = useFeature('nutrition');
+  if (allowed) return <Diary />;
+  return (
+    <Screen title="Nutrition">
+      <Empty
+        title="Meals and macro goals"
+        message="With Pro and Elite. Anything that you logged is kept, and is in your export."
+      >
+        <Button label="See plans" locked onPress={openPaywall} />
+      </Empty>
+    </Screen>
+  );
+}

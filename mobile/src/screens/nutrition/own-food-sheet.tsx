@@ -1,0 +1,85 @@
+import { typedNumber } from '@tracker/domain/loads/typed';
+import { hasPossibleMacros } from '@tracker/domain/nutrition/diary';
+import { food as foodSchema, type Food } from '@tracker/domain/schema/nutrition';
+import { removalOf } from '@tracker/domain/schema/records';
+import { z } from 'zod';
+import { Button } from '@/components/button';
+import { FormField, useZodForm } from '@/components/form';
+import { Sheet } from '@/components/sheet';
+import { useCommit } from '@/state/commit';
+import { newId } from '@/state/ids';
+
+const { shape } = foodSchema;
+const facts = z
+  .object({
+    name: shape.name,
+    kcal100: typedNumber(shape.kcal100),
+    protein100: typedNumber(shape.protein100),
+    carbs100: typedNumber(shape.carbs100),
+    fat100: typedNumber(shape.fat100),
+  })
+  .refine(hasPossibleMacros, {
+    path: ['fat100'],
+    message: 'Protein, carbohydrates and fat come to more than 100 g',
+  });
+
+const NUMBERS = [
+  ['kcal100', 'Calories', 'kcal'],
+  ['protein100', 'Protein', 'g'],
+  ['carbs100', 'Carbohydrates', 'g'],
+  ['fat100', 'Fat', 'g'],
+] as const;
+
+interface OwnFoodSheetProps {
+  /** The food to edit, or the name that a new one starts with. */
+  subject: Food | string;
+  onCreated: (food: Food) => void;
+  onClose: () => void;
+}
+
+export function OwnFoodSheet({ subject, onCreated, onClose }: OwnFoodSheetProps) {
+  const commit = useCommit();
+  const editing = typeof subject === 'string' ? undefined : subject;
+  const form = useZodForm(facts, {
+    name: typeof subject === 'string' ? subject : subject.name,
+    ...Object.fromEntries(NUMBERS.map(([key]) => [key, String(editing?.[key] ?? '')])),
+  });
+
+  const save = form.handleSubmit((values) => {
+    const food: Food = { type: 'food', id: newId(), ...editing, ...values };
+    commit([food]);
+    if (editing) onClose();
+    else onCreated(food);
+  });
+  const remove = (food: Food) => {
+    commit([removalOf(food)], { undo: 'Food deleted' });
+    onClose();
+  };
+
+  const footer = (
+    <>
+      <Button label="Save food" onPress={save} />
+      {editing && <Button kind="destructive" label="Delete food" onPress={() => remove(editing)} />}
+    </>
+  );
+  return (
+    <Sheet
+      title={editing ? 'Edit food' : 'Create food'}
+      fact="For 100 g"
+      onClose={onClose}
+      footer={footer}
+    >
+      <FormField control={form.control} name="name" label="Name" />
+      {NUMBERS.map(([key, label, unit]) => (
+        <FormField
+          key={key}
+          control={form.control}
+          name={key}
+          label={label}
+          suffix={unit}
+          inputMode="decimal"
+        />
+      ))}
+    </Sheet>
+  );
+}
