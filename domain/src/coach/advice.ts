@@ -32,13 +32,14 @@ export interface Advice {
   reason: Reason;
   /** The next session: as accepted, or else as suggested, or else as it stands. */
   next: Prescription;
-  /** From the plan that the session was trained under. */
+  /** From what was lifted. */
   change: Direction;
   /** The standard rule's, which is always shown first. */
   suggestion?: LiftOffer;
   /** Beside a suggestion that cannot be loaded. */
   loadableKg?: number;
   alternative?: LiftOffer;
+  /** Only where it adds to `reason`. */
   alternativeReason?: Reason;
   /** For the suggestion. */
   outlook?: Outlook;
@@ -82,20 +83,21 @@ function adviceAfter(lift: PlannedLift, { session }: Performance, today: LocalDa
 
   const source = { type: 'session', id: session.id } as const;
   const day = fullDayOf(lift);
-  const isPutOff =
-    terms && success && (isAsleep(lift, terms.kind) || (runningAim(lift) && buildReps(success)));
+  const building = success && buildReps(success) && runningAim(lift);
+  const isPutOff = building ?? (terms && isAsleep(lift, terms.kind));
+  const reason = building?.reason ?? reasonOf(lift, status, terms !== undefined);
   const isLoadable = !success || isSameWeight(success.suggested.weightKg, success.step.weightKg);
   return {
     planned,
     exercise: day.gear.exercise,
     status,
-    reason: reasonOf(lift, status, terms !== undefined),
+    reason,
     next: terms?.plan ?? day.prescription,
     change: 'same',
     suggestion: terms && offerOf(planned, source, terms),
     loadableKg: isLoadable ? undefined : success.step.weightKg,
     alternative: proposal && offerOf(planned, source, proposal.terms),
-    alternativeReason: proposal?.reason,
+    alternativeReason: proposal?.reason.kind === reason.kind ? undefined : proposal?.reason,
     outlook: success?.outlook,
     state: isPutOff ? 'optional' : (terms ?? proposal) ? 'waiting' : 'none',
   };

@@ -1,14 +1,13 @@
-import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
 import { isSameWeight } from '../loads/units';
 import { MAX_REPS } from '../schema/fields';
 import type { Prescription } from '../schema/plan';
 import { percentHarder, repsAt } from './difficulty';
 import type { Proposal } from './offers';
-import { isTypical, type Outing } from './outing';
+import { isTypical, repsLeftIn, wasMade, type Outing } from './outing';
 import type { Outlook } from './outlook';
 import type { PlannedLift } from './planned-lift';
-import { floorOf, withReps } from './prescription';
+import { floorOf } from './prescription';
 import { loadableStep, steppedWeight } from './progression';
 
 /** A session that earned a step, and what that step would be. */
@@ -32,18 +31,21 @@ const OUTGROWN = { sets: 3, reps: 15, pullUpReps: 12, sessions: 2, restartShare:
 const weakestReps = ({ sets }: Outing) => Math.min(...sets.map(({ reps }) => reps));
 
 /** The reps that every set had in it, done or left. */
-const repsInHand = (outing: Outing) => weakestReps(outing) + (lastOf(outing.sets)?.repsLeft ?? 0);
+const repsInHand = (outing: Outing) => weakestReps(outing) + (repsLeftIn(outing) ?? 0);
 
-export function harderVariation({ lift, outing, current }: Success): Proposal | undefined {
+export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | undefined {
   const { harderId, pattern } = lift.gear.exercise;
-  if (harderId === undefined || current.weightKg > 0) return undefined;
+  if (harderId === undefined || outing.loadKg > 0) return undefined;
+  if (!wasMade(outing) || !isTypical(outing)) return undefined;
   const reps = pattern === 'verticalPull' ? OUTGROWN.pullUpReps : OUTGROWN.reps;
   const easy = lift.outings
     .filter(isTypical)
     .slice(-OUTGROWN.sessions)
     .filter((each) => each.sets.length >= OUTGROWN.sets && weakestReps(each) >= reps);
   if (easy.length < OUTGROWN.sessions) return undefined;
-  const plan = withReps(current, Math.round(weakestReps(outing) * OUTGROWN.restartShare));
+  // How hard the next one is for this athlete is a guess, so it starts on a wide range.
+  const top = Math.round(reps * OUTGROWN.restartShare);
+  const plan = { ...lift.plan, weightKg: 0, reps: top, minReps: Math.ceil(top / 2) };
   return {
     terms: { kind: 'harder', plan, otherExerciseId: harderId },
     reason: { kind: 'outgrown', sets: OUTGROWN.sets, reps },
@@ -59,12 +61,12 @@ export function twoSteps({ lift: { gear }, outing, current, step }: Success): Pr
     return undefined;
   return {
     terms: { kind: 'twoSteps', plan: { ...current, weightKg } },
-    reason: { kind: 'repsToSpare', reps: spare },
+    reason: { kind: 'repsToSpare', reps: PLENTY_TO_SPARE },
   };
 }
 
 /** The reps at the current weight that are worth the target reps at the next. */
-export const repsWorthTheStep = ({ lift, current, step }: Success) =>
+const repsWorthTheStep = ({ lift, current, step }: Success) =>
   Math.round(repsAt({ ...step, reps: floorOf(step) }, current.weightKg, lift.gear));
 
 export function buildReps(success: Success): Proposal | undefined {

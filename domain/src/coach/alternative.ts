@@ -10,7 +10,7 @@ import {
 import { isAsleep } from './answers';
 import { calibrated } from './calibration';
 import { isRunning } from './courses/course';
-import { interventionOf, runningAim, runningRest } from './courses/current';
+import { interventionOf, runningAim, runningIntervention, runningRest } from './courses/current';
 import { proposeMoreRest } from './courses/more-rest';
 import { directionOf } from './difficulty';
 import { ladderStep } from './ladder';
@@ -70,6 +70,7 @@ function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
   const first: Rule[] = [
     () => recalibration(lift, outing, success),
     () => keptSets(lift, outing, success),
+    () => (runningIntervention(lift) ? undefined : harderVariation(lift, outing)),
   ];
   if (!success) {
     const mayRestMore = ['holding', 'plateau'].includes(status.kind) && !runningRest(lift);
@@ -78,7 +79,6 @@ function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
   if (runningAim(lift) && buildReps(success)) return [() => nearestLoadable(success)];
   return [
     ...first,
-    () => harderVariation(success),
     () => twoSteps(success),
     // A step that is within reach ends a plateau more simply than the ladder would.
     () => ((buildReps(success) ?? stay(success)) ? ladder() : undefined),

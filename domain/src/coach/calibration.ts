@@ -2,7 +2,7 @@ import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
 import { directionOf, easedByAtLeastAStep, easierOf, weightForReps } from './difficulty';
 import type { Proposal } from './offers';
-import { isMiss, isReduced, wasAdjusted, type Outing } from './outing';
+import { isMiss, isReduced, repsLeftIn, wasAdjusted, type Outing } from './outing';
 import type { PlannedLift } from './planned-lift';
 import { floorOf, withReps } from './prescription';
 
@@ -30,7 +30,8 @@ export function calibrated({ gear }: PlannedLift, outing: Outing): Proposal | un
   const set = plan.backoffPercent === undefined ? lastOf(sets) : sets[0];
   if (!set) return undefined;
   const floor = floorOf(plan);
-  const inHand = Math.min(set.reps + (set.repsLeft ?? 0), plan.reps + MOST_REPS_TRUSTED);
+  const left = set === lastOf(sets) ? (repsLeftIn(outing) ?? 0) : 0;
+  const inHand = Math.min(set.reps + left, plan.reps + MOST_REPS_TRUSTED);
 
   const fitted = () => {
     const lifted = { ...plan, weightKg: set.weightKg };

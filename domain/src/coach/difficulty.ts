@@ -12,7 +12,7 @@ import { withReps } from './prescription';
 
 export type Direction = 'up' | 'down' | 'same';
 
-const EPLEY_REPS = 30;
+export const EPLEY_REPS = 30;
 
 /** The weight to write down for a load moved: the inverse of `loadOf`. */
 function weightOfLoad(loadKg: number, gear: Gear) {

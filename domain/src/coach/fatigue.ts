@@ -1,6 +1,6 @@
 import { median } from '../arithmetic';
 import { addDays, daysBetween, type LocalDate } from '../calendar';
-import { compareText } from '../collections';
+import { compareText, memoize } from '../collections';
 import { isHarderLoad } from '../history/bests';
 import { sessionsIn } from '../history/sessions';
 import type { Logbook } from '../logbook/logbook';
@@ -57,7 +57,7 @@ function sinkingLifts(logbook: Logbook, date: LocalDate) {
   return byExercise;
 }
 
-export function fatigueOn(logbook: Logbook, date: LocalDate): Fatigue | undefined {
+function findFatigue(logbook: Logbook, date: LocalDate): Fatigue | undefined {
   const scores = lowScores(logbook, date);
   if (scores.length >= READINESS.lowScores) return { kind: 'readiness', scores };
   const sinking = sinkingLifts(logbook, date);
@@ -67,4 +67,13 @@ export function fatigueOn(logbook: Logbook, date: LocalDate): Fatigue | undefine
     exercises: [...sinking.keys()].sort((a, b) => compareText(a.id, b.id)),
     percentDown: Math.round(Math.min(...sinking.values())),
   };
+}
+
+const knownByDate = memoize((_: Logbook) => new Map<LocalDate, Fatigue | undefined>());
+
+/** Every lift of a workout may ask, and it reads all main lifts, so it is worked out once. */
+export function fatigueOn(logbook: Logbook, date: LocalDate) {
+  const known = knownByDate(logbook);
+  if (!known.has(date)) known.set(date, findFatigue(logbook, date));
+  return known.get(date);
 }

@@ -3,6 +3,7 @@ import { lastOf } from '../collections';
 import { isSameWeight } from '../loads/units';
 import type { Prescription } from '../schema/plan';
 import { repsAt } from './difficulty';
+import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
 import { repsAtLoad, type Outing } from './outing';
 import { floorOf } from './prescription';
@@ -22,9 +23,6 @@ const each = <Item>(count: number, at: (index: number) => Item) =>
 export const plainGoals = (today: Prescription): Goals => ({
   reps: each(today.sets, () => floorOf(today)),
 });
-
-const metEveryGoal = ({ sets }: Outing) =>
-  sets.every(({ reps, goalReps }) => goalReps !== undefined && reps >= goalReps);
 
 /** After 5, 4, 3 comes 5, 4, 4. Someone who met every goal and is not missing gets a rep in each. */
 function oneMore(done: number[], ceiling: number, isOnARoll: boolean): Goals {
@@ -60,6 +58,6 @@ export function goalsAfter(last: Outing, today: Prescription, gear: Gear, aimRep
   const isNewScheme = last.target.reps !== today.reps;
   const goals = isNewScheme
     ? { reps: done }
-    : oneMore(done, ceiling, last.verdict !== 'miss' && metEveryGoal(last));
+    : oneMore(done, ceiling, last.verdict !== 'miss' && !last.sets.some(fellShort));
   return { ...goals, reps: goals.reps.map((reps) => Math.max(1, reps)) };
 }

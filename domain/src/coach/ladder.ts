@@ -21,15 +21,18 @@ import type { LiftStatus } from './status';
 
 const MEMORY_DAYS = 84;
 const STEP_BACK_PERCENT = 3;
+const EXTRA_VOLUME_PERCENT = 7;
+/** After an intervention the plan gets this many tries before the lift is called flat again. */
+const TRIES = 2;
 
 /** The last intervention, if it ran its course within twelve weeks. */
 function recentStep(lift: PlannedLift) {
   const course = interventionOf(lift);
   if (!course || isRunning(course) || daysBetween(course.on, lift.date) > MEMORY_DAYS)
     return undefined;
-  const { exit, decision } = course;
+  const { exit, on, decision } = course;
   const saysNothing = exit === 'layoff' || exit === 'planEdited' || exit === 'newBest';
-  return saysNothing ? undefined : { kind: decision.offer.kind, exit };
+  return saysNothing ? undefined : { kind: decision.offer.kind, exit, on };
 }
 
 const isCutting = ({ logbook }: PlannedLift) => profileOf(logbook)?.goal === 'fatLoss';
@@ -45,8 +48,11 @@ function withinReach({ outings, gear }: PlannedLift, stalled: Prescription): Pre
   return directionOf(stalled, asLifted(made), gear.loading) === 'down' ? easier : stepped;
 }
 
-const moreWork = (lift: PlannedLift, plan: Prescription, made: Prescription) =>
-  proposeExtraVolume(lift, plan, made) ?? proposeVariation(lift, plan, made);
+/** More sets of a load that is not being completed would only be more misses. */
+function moreWork(lift: PlannedLift, plan: Prescription, made: Prescription) {
+  const start = made === plan ? plan : easedByAtLeastAStep(plan, EXTRA_VOLUME_PERCENT, lift.gear);
+  return proposeExtraVolume(lift, plan, start) ?? proposeVariation(lift, plan, made);
+}
 
 function afterStall(lift: PlannedLift, stall: Stall): Terms {
   const recent = recentStep(lift);
@@ -65,9 +71,11 @@ function afterStall(lift: PlannedLift, stall: Stall): Terms {
 function afterPlateau(lift: PlannedLift, weeks: number): Proposal | undefined {
   const recent = recentStep(lift);
   if (isCutting(lift) || recent?.kind === 'variation') return undefined;
-  const last = lastOf(lift.outings.filter(isTypical));
+  const full = lift.outings.filter(isTypical);
+  if (recent && full.filter(({ date }) => date > recent.on).length < TRIES) return undefined;
   const { plan } = lift;
-  const made = last?.verdict === 'miss' ? withinReach(lift, plan) : plan;
+  const isCompleted = (lastOf(full)?.verdict ?? 'success') === 'success';
+  const made = isCompleted ? plan : withinReach(lift, plan);
   return recent?.kind === 'extraVolume'
     ? { terms: proposeVariation(lift, plan, made), reason: { kind: 'stillFlat' } }
     : { terms: moreWork(lift, plan, made), reason: { kind: 'plateau', weeks } };

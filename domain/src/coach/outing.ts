@@ -1,5 +1,6 @@
 import { sum } from '../arithmetic';
 import type { LocalDate } from '../calendar';
+import { lastOf, memoize } from '../collections';
 import { isHarderLoad } from '../history/bests';
 import type { Performance } from '../logbook/logbook';
 import type { Loading } from '../schema/exercise';
@@ -28,6 +29,7 @@ export interface Outing {
 
 export const REDUCED_DAYS = ['readiness', 'deload', 'light', 'short'] as const;
 const NOT_TYPICAL: readonly Adjustment[] = [...REDUCED_DAYS, 'return', 'calibration', 'variation'];
+const OPEN_ENDED = { said: 4, meant: 6 };
 
 function verdictOn(sets: readonly SetLog[], target: Prescription): Verdict {
   const floor = floorOf(target);
@@ -39,8 +41,7 @@ function verdictOn(sets: readonly SetLog[], target: Prescription): Verdict {
 export const easiestWeightOf = (sets: readonly SetLog[], loading: Loading) =>
   sets.map(({ weightKg }) => weightKg).reduce((a, b) => easierOf(a, b, loading));
 
-/** Nothing for a performance without targets, as an imported one is, or without a planned set. */
-export function outingOf(performance: Performance, loading: Loading): Outing | undefined {
+function judge(performance: Performance, loading: Loading): Outing | undefined {
   const { plan, target = plan } = performance.entry;
   if (!plan || !target) return undefined;
   const sets = performance.sets.filter((set) => set.validated && set.kind === 'work');
@@ -52,6 +53,13 @@ export function outingOf(performance: Performance, loading: Loading): Outing | u
   const loadKg = isFirstSetsWeight ? first.weightKg : easiestWeightOf(sets, loading);
   return { performance, date: performance.session.date, plan, target, sets, loadKg, verdict };
 }
+
+const judgeLoaded = memoize((performance: Performance) => judge(performance, 'external'));
+const judgeAssisted = memoize((performance: Performance) => judge(performance, 'assisted'));
+
+/** Nothing for a performance without targets, as an imported one is, or without a planned set. */
+export const outingOf = (performance: Performance, loading: Loading) =>
+  loading === 'assisted' ? judgeAssisted(performance) : judgeLoaded(performance);
 
 export const wasAdjusted = ({ performance }: Outing, ...kinds: readonly Adjustment[]) =>
   performance.entry.adjustments?.some((adjustment) => kinds.includes(adjustment)) ?? false;
@@ -96,9 +104,19 @@ export const repsAtLoad = (outing: Outing, gear: Gear) =>
       : set.reps,
   );
 
-/** Reps past the target in one set do not make up for another's. */
-export const totalReps = (outing: Outing, gear: Gear) =>
-  sum(repsAtLoad(outing, gear).map((reps) => Math.min(reps, outing.target.reps)));
+/** Reps past `most` in one set do not make up for another's. */
+export const totalReps = (outing: Outing, gear: Gear, most = outing.target.reps) =>
+  sum(repsAtLoad(outing, gear).map((reps) => Math.min(reps, most)));
+
+/** The reps that counted towards missing no set. */
+export const repsTowardFloor = (outing: Outing, gear: Gear) =>
+  totalReps(outing, gear, floorOf(outing.target));
+
+/** The answer "4 or more" is taken as six, since lifters underestimate what they have left. */
+export function repsLeftIn({ sets }: Outing) {
+  const said = lastOf(sets)?.repsLeft;
+  return said === OPEN_ENDED.said ? OPEN_ENDED.meant : said;
+}
 
 export const bestStrengthOf = ({ sets }: Outing, gear: Gear) =>
   Math.max(...sets.map((set) => strengthOf(set, gear)));

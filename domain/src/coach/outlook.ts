@@ -1,15 +1,18 @@
 import { addDays } from '../calendar';
 import type { Prescription } from '../schema/plan';
 import { forecastOf } from './forecast';
+import { lastSetOutlook } from './last-set';
 import type { PlannedLift } from './planned-lift';
 import { floorOf } from './prescription';
 
-/** What to expect of the first set next time. */
+/** What to expect next time. */
 export interface Outlook {
+  /** In the first set. */
   reps: number;
+  /** In any set. */
   low: number;
   high: number;
-  /** Of reaching the reps below which a set is a miss. */
+  /** Of missing no set. */
   chance: number;
 }
 
@@ -26,5 +29,7 @@ export function outlookOf(lift: PlannedLift, next: Prescription): Outlook | unde
   });
   if (!forecast) return undefined;
   const { reps, low, high } = forecast;
-  return { reps, low, high, chance: forecast.chanceOf(floorOf(next)) };
+  const chance = forecast.chanceOf(floorOf(next));
+  const last = lastSetOutlook(lift, next) ?? { reps: low, chance };
+  return { reps, low: Math.min(low, last.reps), high, chance: Math.min(chance, last.chance) };
 }

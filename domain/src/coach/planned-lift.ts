@@ -48,11 +48,15 @@ const performancesUntil = ({ history }: Logbook, exerciseId: string, isLater: Is
 const decisionsUntil = ({ decisions }: Logbook, plannedId: string, isLater: IsLater<Decision>) =>
   lastBefore(decisions.get(plannedId), DECISIONS_READ, isLater).filter(isLiftDecision);
 
-const ownOutings = (performances: readonly Performance[], plannedId: string, gear: Gear) =>
-  performances
-    .filter(({ entry }) => entry.plannedId === plannedId)
-    .slice(-OUTINGS_READ)
-    .flatMap((performance) => outingOf(performance, gear.loading) ?? []);
+function ownOutings(performances: readonly Performance[], plannedId: string, gear: Gear) {
+  const outings: Outing[] = [];
+  for (let index = performances.length; index-- && outings.length < OUTINGS_READ;) {
+    const performance = performances[index] as Performance;
+    const outing = performance.entry.plannedId === plannedId && outingOf(performance, gear.loading);
+    if (outing) outings.push(outing);
+  }
+  return outings.reverse();
+}
 
 function readLift(
   logbook: Logbook,

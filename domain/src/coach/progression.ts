@@ -4,12 +4,12 @@ import { defaultStep } from '../loads/loadable';
 import { fromKg, isSameWeight, toKg } from '../loads/units';
 import { liftedSets } from '../logbook/sets';
 import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
+import type { Prescription } from '../schema/plan';
 import type { SetLog } from '../schema/session';
 import { easierOf, nextHarder } from './difficulty';
 import type { Gear } from './gear';
 import type { Terms } from './offers';
 import { easiestWeightOf, isReduced, wasAdjusted, type Outing } from './outing';
-import { withReps } from './prescription';
 import { backoffWeight } from './set-targets';
 
 // The standard rule: every planned set at its reps earns one step. It reads a single session, so
@@ -81,14 +81,20 @@ export function earnedWeight(outing: Outing, gear: Gear) {
   return isClimbing && isHarderLoad(plan.weightKg, weightKg, gear.loading) ? undefined : weightKg;
 }
 
+/** The bottom of a range follows at about two thirds of its top, since long sets fade more. */
+function withOneMoreRep(plan: Prescription): Prescription {
+  const reps = plan.reps + 1;
+  if (plan.minReps === undefined) return { ...plan, reps };
+  const wanted = Math.round((reps * 2) / 3);
+  return { ...plan, reps, minReps: clamp(wanted, plan.minReps, plan.minReps + 1) };
+}
+
 export function suggestionAfter(outing: Outing, gear: Gear): Terms | undefined {
   const currentKg = earnedWeight(outing, gear);
   if (currentKg === undefined) return undefined;
   const plan = { ...outing.plan, weightKg: currentKg };
   if (progressesByReps(currentKg, gear))
-    return plan.reps < MAX_REPS
-      ? { kind: 'moreReps', plan: withReps(plan, plan.reps + 1) }
-      : undefined;
+    return plan.reps < MAX_REPS ? { kind: 'moreReps', plan: withOneMoreRep(plan) } : undefined;
   const weightKg = steppedWeight(currentKg, gear);
   return isSameWeight(weightKg, currentKg)
     ? undefined

@@ -9,6 +9,7 @@ export type ReducedDay = (typeof REDUCED_DAYS)[number];
 type Result =
   | { kind: 'allReps'; total: number; repsLeft?: number }
   | { kind: 'someReps'; total: number; of: number; gain?: number }
+  | { kind: 'underRange'; set: number; reps: number; target: Prescription }
   | { kind: 'wentLighter'; missedKg: number }
   | { kind: 'mixedWeights'; lightestKg: number }
   | { kind: 'unfinished'; sets: number; of: number }

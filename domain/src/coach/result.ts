@@ -7,6 +7,7 @@ import {
   isMiss,
   isReduced,
   REDUCED_DAYS,
+  repsTowardFloor,
   totalReps,
   wasAdjusted,
   wasLightened,
@@ -32,7 +33,7 @@ export function stallReason({ misses, last }: Stall, gear: Gear): Reason {
     kind: 'stalled',
     loadKg: last.loadKg,
     misses: misses.length,
-    totals: areComparable ? shown.map((miss) => totalReps(miss, gear)) : undefined,
+    totals: areComparable ? shown.map((miss) => repsTowardFloor(miss, gear)) : undefined,
     of: last.target.sets * floorOf(last.target),
   };
 }
@@ -57,6 +58,15 @@ export function resultOf(lift: PlannedLift, outing: Outing): Reason {
     return { kind: 'unfinished', sets: sets.length, of: target.sets };
   if (isMiss(outing) && wentLighter(outing, gear))
     return { kind: 'wentLighter', missedKg: outing.loadKg };
+  if (verdict === 'miss' && floorOf(target) < target.reps) {
+    const reps = Math.min(...sets.map((set) => set.reps));
+    return {
+      kind: 'underRange',
+      set: sets.findIndex((set) => set.reps === reps) + 1,
+      reps,
+      target,
+    };
+  }
   if (verdict === 'miss' || verdict === 'inRange') {
     const [total, of] = [totalReps(outing, gear), target.sets * target.reps];
     return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, outing) };

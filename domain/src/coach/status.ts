@@ -7,7 +7,7 @@ import { isUntested } from './calibration';
 import { isRunning } from './courses/course';
 import { interventionOf } from './courses/current';
 import { directionOf } from './difficulty';
-import { asLifted, isMiss, isTypical, wasAdjusted, wasMade } from './outing';
+import { asLifted, isMiss, isReduced, isTypical, wasAdjusted, wasMade } from './outing';
 import type { Outing } from './outing';
 import { outingsSince, type PlannedLift } from './planned-lift';
 import { plateauOf, type Plateau } from './plateau';
@@ -26,7 +26,8 @@ export type LiftStatus =
   | { kind: 'progressing'; lastGain: LocalDate }
   | { kind: 'holding'; loadKg: number; misses: number };
 
-const GAIN_IS_RECENT_DAYS = 21;
+const GAIN_DAYS = { progressing: 21, notFlat: 42 };
+const NO_GAIN = ['moreSets', 'variation', 'return'] as const;
 
 function stallOf(lift: PlannedLift): Stall | undefined {
   const course = interventionOf(lift);
@@ -43,18 +44,21 @@ function stallOf(lift: PlannedLift): Stall | undefined {
 }
 
 /** The last day on which the athlete completed more than in any recent session before it. */
-function lastGainOf({ outings, gear }: PlannedLift) {
+function lastGainOf({ outings, gear }: PlannedLift, knownBest?: Outing) {
   let best: Outing | undefined;
   let gainedOn: LocalDate | undefined;
   for (const outing of outings) {
-    if (!wasMade(outing) || !isTypical(outing) || wasAdjusted(outing, 'moreSets')) continue;
+    if (!wasMade(outing) || isReduced(outing) || wasAdjusted(outing, ...NO_GAIN)) continue;
     const direction = best && directionOf(asLifted(best), asLifted(outing), gear.loading);
     const hasMoreReps =
       best &&
       direction === 'same' &&
       outing.sets.length === best.sets.length &&
       repsDone(outing) > repsDone(best);
-    if (direction === 'up' || hasMoreReps) gainedOn = outing.date;
+    // A first success has nothing to beat, and has earned its step all the same.
+    const isFirst = outings.length === 1 && outing.verdict === 'success';
+    if (direction === 'up' || hasMoreReps || isFirst || outing === knownBest)
+      gainedOn = outing.date;
     if (!best || gainedOn === outing.date) best = outing;
   }
   return gainedOn;
@@ -77,17 +81,16 @@ export function statusOf(lift: PlannedLift): LiftStatus {
   const stall = stallOf(lift);
   if (stall) return { kind: 'stalled', ...stall };
 
-  const lastGain = lastGainOf(lift);
-  const hasGained =
-    lastGain !== undefined && daysBetween(lastGain, lift.date) <= GAIN_IS_RECENT_DAYS;
-  const plateau = hasGained ? undefined : plateauOn(lift);
+  const hasEndedOnBest = course?.exit === 'newBest';
+  const lastGain = lastGainOf(lift, hasEndedOnBest ? course.outing : undefined);
+  const daysSinceGain = lastGain === undefined ? Infinity : daysBetween(lastGain, lift.date);
+  // A best set can stand for weeks while the later sets catch up with it.
+  const plateau = daysSinceGain < GAIN_DAYS.notFlat ? undefined : plateauOn(lift);
   if (plateau) return { kind: 'plateau', ...plateau };
 
   const misses = missesInARow(lift.outings);
   const last = lastOf(lift.outings.filter(isTypical));
-  if (hasGained && !misses.length) return { kind: 'progressing', lastGain };
-  // A first success has nothing to beat, and has earned its step all the same.
-  if (last?.verdict === 'success' && lift.outings.filter(isTypical).length === 1)
-    return { kind: 'progressing', lastGain: last.date };
+  if (lastGain && daysSinceGain <= GAIN_DAYS.progressing && !misses.length)
+    return { kind: 'progressing', lastGain };
   return { kind: 'holding', loadKg: last?.loadKg ?? lift.plan.weightKg, misses: misses.length };
 }

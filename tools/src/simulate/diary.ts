@@ -41,6 +41,6 @@ export function diaryOf(lifter: Lifter, seed: number) {
     },
   });
   return [...groupBy(entries, ({ advice }) => advice.planned.id).values()]
-    .map((own) => [own[0]?.advice.exercise.name, ...own.map(({ line }) => line)].join('\n'))
+    .map((own) => [`# ${own[0]?.advice.exercise.name}`, ...own.map(({ line }) => line)].join('\n'))
     .join('\n\n');
 }

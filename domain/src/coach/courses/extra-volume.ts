@@ -26,16 +26,17 @@ import { endedBy, type CourseRules, type Run } from './course';
 
 const WEEKLY_SETS = { added: 2, most: 20 };
 export const EXTRA_VOLUME_DAYS = 42;
-const PERFORMANCES_TO_BEAT = 12;
+const MOST_SETS_OF_A_LIFT = 7;
+const PERFORMANCES_TO_BEAT = 24;
 
-/** `start` is the load to do them at: after a stall, one that the athlete can complete. */
+/** `start` is a load at which the athlete can complete them. */
 export function proposeExtraVolume(lift: PlannedLift, plan: Prescription, start: Prescription) {
   const { logbook, date, planned, gear } = lift;
   const days = scheduleOn(logbook, date).filter((id) => id === planned.workoutId).length || 1;
   const added = Math.ceil(WEEKLY_SETS.added / days);
   const weekly = weeklySetsByMuscle(logbook, date).get(gear.exercise.muscle) ?? 0;
   const sets = plan.sets + added;
-  if (weekly + added * days > WEEKLY_SETS.most || sets > MAX_SETS) return undefined;
+  if (weekly + added * days > WEEKLY_SETS.most || sets > MOST_SETS_OF_A_LIFT) return undefined;
   return { kind: 'extraVolume', plan, next: { ...start, sets } } satisfies Terms;
 }
 
@@ -45,23 +46,29 @@ function newBestOf({ lift, decision, offer, outings }: Run) {
     .filter(({ session }) => !isAfterDecision(session, decision))
     .slice(-PERFORMANCES_TO_BEAT);
   const toBeat = Math.max(0, ...before.flatMap(liftedSets).map((set) => strengthOf(set, gear)));
-  const wasStalled = directionOf(offer.plan, offer.next, gear.loading) === 'down';
+  // The plan that could not be completed before is a best too, once it is.
+  const wasOutOfReach = directionOf(offer.plan, offer.next, gear.loading) === 'down';
+  const isPlanDone = (outing: Outing) =>
+    completes(outing, offer.plan, gear.loading) &&
+    outing.sets.every(({ reps }) => reps >= offer.plan.reps);
   return outings.find(
     (outing) =>
-      wasMade(outing) &&
-      (isHeavier(bestStrengthOf(outing, gear), toBeat) ||
-        (wasStalled && completes(outing, offer.plan, gear.loading))),
+      (wasMade(outing) && isHeavier(bestStrengthOf(outing, gear), toBeat)) ||
+      (wasOutOfReach && isPlanDone(outing)),
   );
 }
 
-/** Down after a miss, and up towards the plan after a load was made twice. */
+/** Down after a miss, and up towards the plan after two successes at a load. */
 function loadAfter(outings: readonly Outing[], { plan, gear }: PlannedLift) {
   const [previous, last] = [outings[outings.length - 2], lastOf(outings)];
   if (!last) return undefined;
-  if (completes(last, last.plan, gear.loading)) return plan;
+  if (completes(last, last.plan, gear.loading) && last.target.reps >= last.plan.reps) return plan;
   const lifted = gentlestOf(plan, asLifted(last), gear.loading);
   if (isMiss(last)) return stepDown(lifted, gear);
-  const isSecure = previous && wasMade(last) && completes(previous, lifted, gear.loading);
+  const isSecure =
+    last.verdict === 'success' &&
+    previous?.verdict === 'success' &&
+    completes(previous, lifted, gear.loading);
   return isSecure ? stepToward(lifted, plan, gear) : lifted;
 }
 

@@ -1,7 +1,7 @@
 import { MAX_SETS } from '../../schema/fields';
 import type { Gear } from '../gear';
 import type { Terms } from '../offers';
-import { isMiss, planAsLifted, totalReps, wasMade } from '../outing';
+import { isMiss, planAsLifted, repsTowardFloor, wasMade } from '../outing';
 import { floorOf } from '../prescription';
 import type { Stall } from '../stall';
 import { endedBy, type CourseRules } from './course';
@@ -17,7 +17,7 @@ const MISSES = 2;
 export function proposeMoreSets({ last }: Stall, gear: Gear): Terms | undefined {
   const plan = planAsLifted(last);
   const wanted = plan.sets * floorOf(plan);
-  if (wanted - totalReps(last, gear) > MOST_REPS_SHORT) return undefined;
+  if (wanted - repsTowardFloor(last, gear) > MOST_REPS_SHORT) return undefined;
   // More sets at a back-off weight would not be more practice at the load.
   if (plan.backoffPercent !== undefined || floorOf(plan) === 1) return undefined;
   const reps = Math.max(floorOf(plan) - REPS_OFF_EACH_SET, Math.ceil(floorOf(plan) / 2));

@@ -1,6 +1,7 @@
 import { lastOf } from '../../collections';
 import { estimateStartWeight } from '../../program/start-weight';
 import { closeVariationOf } from '../../program/swaps';
+import type { Exercise } from '../../schema/exercise';
 import type { Prescription } from '../../schema/plan';
 import { nextHarder, percentHarder, stepDown, weightForReps } from '../difficulty';
 import { gearOf, type Gear } from '../gear';
@@ -15,26 +16,46 @@ import type { CourseRules } from './course';
 
 export const VARIATION_DAYS = 28;
 const REPS_IN_HAND = 2;
+const SHORT_SETS = 5;
 const LARGEST_STEP_PERCENT = 8;
 
 /** Low reps go higher, and high reps lower. With no load to change, the sets get shorter. */
 function otherRepRange(made: Prescription, gear: Gear): Prescription {
   const { sets, restSec } = made;
   const floor = floorOf(made);
-  if (made.weightKg === 0)
-    return { ...withReps(made, Math.ceil(made.reps / 2)), sets: Math.max(sets, 5) };
+  if (made.weightKg === 0 && gear.loading !== 'assisted')
+    return {
+      sets: Math.max(sets, SHORT_SETS),
+      reps: Math.ceil(made.reps / 2),
+      weightKg: 0,
+      restSec,
+    };
   const reps = floor < 8 ? floor + 4 : Math.round(floor * 0.6);
   const weightKg = weightForReps({ ...made, reps: floor }, reps + REPS_IN_HAND, gear);
   return { sets, reps, weightKg, restSec };
 }
 
+/** From the variation's own history, or else in the usual proportion to the lift. */
+function startWeightOf({ logbook, date, gear }: PlannedLift, other: Exercise, made: Prescription) {
+  const estimate = estimateStartWeight(logbook, other, made.reps + REPS_IN_HAND);
+  const { relativeMax, equipment } = gear.exercise;
+  if (estimate.source === 'own' || !relativeMax || !other.relativeMax) return estimate.weightKg;
+  if (other.equipment !== equipment || other.loading !== 'external') return estimate.weightKg;
+  const alike = {
+    weightKg: (made.weightKg * other.relativeMax) / relativeMax,
+    reps: floorOf(made),
+  };
+  return weightForReps(alike, alike.reps + REPS_IN_HAND, gearOf(logbook, other.id, date));
+}
+
 /** `made` is work that the athlete can complete on the lift itself. */
 export function proposeVariation(lift: PlannedLift, plan: Prescription, made: Prescription): Terms {
   const { logbook, gear } = lift;
-  const other = plan.weightKg > 0 ? closeVariationOf(logbook, gear.exercise) : undefined;
-  if (other?.loading !== gear.loading)
+  const other = closeVariationOf(logbook, gear.exercise);
+  // Without a load to set, nothing says how hard another exercise would be.
+  if (!other || made.weightKg === 0)
     return { kind: 'variation', plan, next: otherRepRange(made, gear) };
-  const { weightKg } = estimateStartWeight(logbook, other, plan.reps);
+  const weightKg = startWeightOf(lift, other, made);
   return { kind: 'variation', plan, next: { ...plan, weightKg }, otherExerciseId: other.id };
 }
 

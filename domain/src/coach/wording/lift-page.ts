@@ -147,7 +147,7 @@ export function explain(page: LiftPage, voice: Voice): Explanation {
   const odds =
     offer === suggestion &&
     outlook &&
-    `your history gives the first set a ${percentChance(outlook.chance)} chance`;
+    `by your history, the chance of making every set is ${percentChance(outlook.chance)}`;
   return { heading, text: sentences(why, how, odds) };
 }
 

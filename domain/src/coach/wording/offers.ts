@@ -40,9 +40,10 @@ export function offerLabel(offer: Offer, voice: Voice): string {
     case 'stepBack':
       return `Hold at ${shortWork(offer.next, voice)}`;
     case 'addSets':
-      return offer.source.type === 'report'
-        ? `Add ${addedSets(offer)}`
-        : `${offer.next.sets} sets at ${shortWork(offer.next, voice)}`;
+      if (offer.source.type === 'report') return `Add ${addedSets(offer)}`;
+      return offer.next.weightKg > 0
+        ? `${offer.next.sets} sets at ${shortWork(offer.next, voice)}`
+        : `Keep ${offer.next.sets} sets`;
     case 'moreRest':
       return `Rest ${formatClock(offer.next.restSec)}`;
     case 'moreSets':

@@ -2,6 +2,7 @@ import { formatClock, formatShortDate } from '../../wording/dates';
 import { formatScheme, formatSet, formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
 import { directionOf } from '../difficulty';
+import { floorOf } from '../prescription';
 import type { Reason, ReducedDay } from '../reason';
 import { load, percentChance, sentenceCase, work, type Voice } from './voice';
 
@@ -33,7 +34,7 @@ function someReps({ total, of, gain }: Of<'someReps'>) {
   if (gain === 0) return `${reps}, as last time`;
   const more = gain > 0;
   return fitting(
-    `${reps}, ${Math.abs(gain)} ${more ? 'more' : 'less'} than last time`,
+    `${reps}, ${Math.abs(gain)} ${more ? 'more' : 'fewer'} than last time`,
     `${reps}, ${more ? 'up' : 'down'} ${Math.abs(gain)}`,
   );
 }
@@ -66,6 +67,8 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return allReps(reason);
     case 'someReps':
       return someReps(reason);
+    case 'underRange':
+      return `${countOf(reason.reps, 'rep')} in set ${reason.set}, under ${floorOf(reason.target)}–${reason.target.reps}`;
     case 'wentLighter':
       return `Missed at ${load(reason.missedKg, voice)}, then eased`;
     case 'mixedWeights':

@@ -1,0 +1,45 @@
+import { sum } from '../arithmetic';
+import type { Prescription } from '../schema/plan';
+import { EPLEY_REPS, repsAt } from './difficulty';
+import { fellShort } from './forecast-days';
+import type { Gear } from './gear';
+import { isTypical, repsAtLoad, repsLeftIn, type Outing } from './outing';
+import type { PlannedLift } from './planned-lift';
+import { floorOf } from './prescription';
+
+// The forecast is about the first set, but an increase is usually lost in the last. Only planned
+// sessions show that: a set that fell short of its goal marks a limit, and one that met it did not.
+
+const OUTINGS_READ = 4;
+/** A failed rep was on average half made, and a set that met its goal had about one more in it. */
+const UNSEEN_REPS = { short: 0.5, met: 1 };
+/** Of the logistic curve, as a share of strength. It comes to a deviation of about 2.5%. */
+const SCATTER = 0.014;
+
+const showsLimit = (outing: Outing) =>
+  repsLeftIn(outing) !== undefined || outing.sets.some(fellShort);
+
+/** The reps that the weakest set could have reached at `weightKg`. */
+function weakestAt(outing: Outing, weightKg: number, gear: Gear) {
+  const unseen = outing.sets.some(fellShort) ? UNSEEN_REPS.short : UNSEEN_REPS.met;
+  const left = repsLeftIn(outing);
+  const reps =
+    Math.min(...repsAtLoad(outing, gear)) +
+    (left === undefined ? unseen : left + UNSEEN_REPS.short);
+  return repsAt({ weightKg: outing.loadKg, reps }, weightKg, gear);
+}
+
+/** Nothing while the athlete has met every goal lately, and said nothing of effort. */
+export function lastSetOutlook({ outings, gear }: PlannedLift, next: Prescription) {
+  const recent = outings
+    .filter((outing) => isTypical(outing) && outing.sets.length === next.sets)
+    .slice(-OUTINGS_READ);
+  if (next.backoffPercent !== undefined || !recent.some(showsLimit)) return undefined;
+  const weights = recent.map((_, place) => 1 / (recent.length - place));
+  const weighted = recent.map(
+    (outing, place) => weakestAt(outing, next.weightKg, gear) * (weights[place] ?? 0),
+  );
+  const reps = sum(weighted) / sum(weights);
+  const scale = SCATTER * (EPLEY_REPS + reps);
+  return { reps: Math.floor(reps), chance: 1 / (1 + Math.exp((floorOf(next) - reps) / scale)) };
+}
