@@ -88,6 +88,8 @@ it('serves the catalogues to read, not to write', async () => {
   const server = await serve();
   const { exercises } = (await server.app.inject('/catalog/exercises')).json();
   expect(exercises).toContainEqual(expect.objectContaining({ id: 'back-squat' }));
+  const { foods } = (await server.app.inject('/catalog/foods')).json();
+  expect(foods.length).toBeGreaterThan(5000);
   expect((await post(server, '/catalog/exercises', {})).statusCode).toBe(404);
 });
 

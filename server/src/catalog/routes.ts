@@ -1,8 +1,9 @@
 import { CATALOG } from '@tracker/domain/catalog/exercises';
+import { OTHER_FOODS, STAPLE_FOODS } from '@tracker/domain/catalog/foods';
 import type { FastifyInstance } from 'fastify';
 
 /** The lists that the app bundles, for whoever wants them without the app. */
-const CATALOGS = { exercises: CATALOG };
+const CATALOGS = { exercises: CATALOG, foods: [...STAPLE_FOODS, ...OTHER_FOODS] };
 
 export async function catalogRoutes(app: FastifyInstance) {
   for (const [name, entries] of Object.entries(CATALOGS)) {

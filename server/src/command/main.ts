@@ -17,6 +17,9 @@ Settings: PORT, HOST, DATA_DIR, DATABASE_URL, TRUST_PROXY, MODEL_URL, MODEL_NAME
 const WEB_ROOT = fileURLToPath(new URL('web', import.meta.url));
 const HOSTED_DATA = '.data/hosted';
 
+// The database is for this user alone, even in a folder that others can read.
+process.umask(0o077);
+
 const { env } = process;
 const database = () => hostedDatabase(env, HOSTED_DATA);
 

@@ -1,3 +1,4 @@
+import { STAPLE_FOODS } from '@tracker/domain/catalog/foods';
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { aWorkout } from '../../test/harness';
@@ -19,6 +20,7 @@ it.each([
   ['a mistyped tombstone', tombstone('session', 'a', { countsTowardLimit: 0 }), /^counts/],
   ['a report', { type: 'report', id: 'a', updatedAt: 1 }, /Only the server/],
   ["a report's tombstone", tombstone('report', 'a'), /Only the server/],
+  ['a catalogue food', tombstone('food', STAPLE_FOODS[0].id), /read-only/],
   ['a catalogue exercise', tombstone('exercise', 'back-squat'), /read-only/],
 ])('refuses %s', (_, sent, reason) => {
   expect(admit(sent)).toEqual({ reason: expect.stringMatching(reason) });

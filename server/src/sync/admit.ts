@@ -1,4 +1,5 @@
 import { CATALOG_BY_ID } from '@tracker/domain/catalog/exercises';
+import { isCatalogFoodId } from '@tracker/domain/catalog/foods';
 import { isTombstone, recordSchemas, type RecordType } from '@tracker/domain/schema/records';
 import {
   envelope,
@@ -16,6 +17,9 @@ const tombstoneFields = z.object({ countsTowardLimit: z.boolean().optional() });
 
 const isKnown = (type: string): type is RecordType => Object.hasOwn(recordSchemas, type);
 
+const isInCatalog = ({ type, id }: SyncRecord) =>
+  (type === 'exercise' && CATALOG_BY_ID.has(id)) || (type === 'food' && isCatalogFoodId(id));
+
 const isDeeperThan = (depth: number, value: unknown): boolean =>
   typeof value === 'object' &&
   value !== null &&
@@ -30,7 +34,7 @@ function faultInContent(record: SyncRecord) {
   const type: string = record.type;
   if (!isKnown(type)) return undefined;
   if (type === 'report') return 'Only the server writes reports';
-  if (type === 'exercise' && CATALOG_BY_ID.has(record.id)) return 'The catalogue is read-only';
+  if (isInCatalog(record)) return 'The catalogue is read-only';
   if (!isTombstone(record)) return faultIn(recordSchemas[type], record);
   return faultIn(recordSchemas[type].shape.id, record.id) ?? faultIn(tombstoneFields, record);
 }
