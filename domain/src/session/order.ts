@@ -1,12 +1,9 @@
 import { lastOf, maxBy } from '../collections';
 import type { LoggedSession, Performance } from '../logbook/logbook';
 import type { SetLog } from '../schema/session';
-import { isOpen, latestSetOf, openRowsOf, rowsOf } from './rows';
+import { latestSetOf, openRowsOf, roundsDone } from './rows';
 
 const hasWorkLeft = (performance: Performance) => openRowsOf(performance).length > 0;
-
-const roundsDone = (performance: Performance) =>
-  rowsOf(performance).filter((set) => !isOpen(set)).length;
 
 /** The exercises in order, with those of a superset together. */
 function blocksOf({ performances }: LoggedSession) {

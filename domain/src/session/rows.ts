@@ -20,6 +20,12 @@ export const rowsOf = ({ sets }: Performance) => sets.filter(({ kind }) => kind 
 export const openRowsOf = (performance: Performance) =>
   performance.entry.skipped ? [] : rowsOf(performance).filter(isOpen);
 
+/** How many of its sets are behind it. An exercise swapped in halfway counts on from there. */
+export function roundsDone(performance: Performance) {
+  const rows = rowsOf(performance);
+  return (rows[0]?.index ?? 0) + rows.filter((set) => !isOpen(set)).length;
+}
+
 /** The reps aimed for today, which a missed set is measured against. */
 export const goalOf = (set: SetLog) => set.goalReps ?? set.targetReps;
 

@@ -1,10 +1,11 @@
 import { applyChanges } from '../logbook/apply';
 import type { Logbook, Performance } from '../logbook/logbook';
-import { liftedSets } from '../logbook/sets';
+import { wasLifted } from '../logbook/sets';
 import { swapPlannedExercise } from '../program/edit-exercises';
 import { removalOf, type Change } from '../schema/records';
-import type { SessionEntry } from '../schema/session';
+import type { SessionEntry, SetLog } from '../schema/session';
 import { freeKey, replaceEntry, unplannedExercise } from './exercises';
+import { roundsDone, rowsOf } from './rows';
 import { entryTargets, rowsFor, slotOf, withTargets } from './targets';
 
 /** What would take an exercise's place: the plan's own exercise, or else a stand-in for it. */
@@ -23,12 +24,19 @@ export function replacementFor(logbook: Logbook, performance: Performance, exerc
   return unplannedExercise(logbook, session, exerciseId);
 }
 
+/** Of a new exercise's rows, those that the old one had not reached, and no more than fit the day. */
+function rowsLeft(old: Performance, rows: SetLog[]) {
+  const isShort = old.entry.adjustments?.includes('short');
+  const done = old.sets.some(wasLifted) ? roundsDone(old) : 0;
+  const left = rows.slice(done, isShort ? rowsOf(old).length : undefined);
+  return left.length ? left : rows;
+}
+
 /** Whatever was lifted before the swap stays in the log, and the new exercise takes the sets left. */
 export function swapForToday(logbook: Logbook, old: Performance, exerciseId: string): Change[] {
   const { session } = old;
   const { entry, rows } = replacementFor(logbook, old, exerciseId);
-  const setsLeft = Math.max(1, rows.length - liftedSets(old).length);
-  const newRows = rows.map((row) => (row.index < setsLeft ? row : { ...row, skipped: true }));
+  const newRows = rowsLeft(old, rows);
   const newEntry = { ...entry, ...(old.entry.linkedToNext && { linkedToNext: true }) };
   if (!old.sets.some(({ validated }) => validated))
     return [replaceEntry(session, old.entry.key, newEntry), ...old.sets.map(removalOf), ...newRows];

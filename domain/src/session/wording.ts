@@ -1,3 +1,4 @@
+import { floorOf } from '../coach/prescription';
 import { platesPerSide } from '../loads/plates';
 import { isSameWeight } from '../loads/units';
 import type { Rack, Unit } from '../schema/athlete';
@@ -10,25 +11,31 @@ import { goalOf, type SetValues } from './rows';
 
 const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
   readiness: 'Fitness of the Day',
-  deload: 'Deload',
-  light: 'Light day',
-  short: 'Short of time',
-  return: 'Back from a break',
-  calibration: 'Estimated weight',
-  moreSets: 'More sets',
-  rebuild: 'Rebuilding',
-  extraVolume: 'Extra sets',
-  variation: 'Variation',
+  deload: 'deload',
+  light: 'light day',
+  short: 'short of time',
+  return: 'back from a break',
+  calibration: 'estimated weight',
+  moreSets: 'more sets',
+  rebuild: 'rebuilding',
+  extraVolume: 'extra sets',
+  variation: 'variation',
 };
 
-/** `Deload, planned 100 kg`: why today's targets are not the plan's. */
-export function wordAdjustments(entry: SessionEntry, unit: Unit, loading: Loading) {
-  const { adjustments = [], plan, target } = entry;
-  if (!adjustments.length) return undefined;
-  const names = adjustments.map((adjustment) => ADJUSTMENT_NAMES[adjustment]).join(', ');
-  if (!plan || !target || adjustments.includes('variation')) return names;
+function wordPlan({ adjustments, plan, target }: SessionEntry, unit: Unit, loading: Loading) {
+  if (!plan || !target || !adjustments || adjustments.includes('variation')) return undefined;
   const isSameLoad = isSameWeight(plan.weightKg, target.weightKg);
-  return `${names}, planned ${isSameLoad ? formatScheme(plan) : formatLoad(plan.weightKg, unit, loading)}`;
+  return `planned ${isSameLoad ? formatScheme(plan) : formatLoad(plan.weightKg, unit, loading)}`;
+}
+
+/** What the rows cannot show: a rep range, and why today is not the plan. `Deload, planned 100 kg`. */
+export function wordToday(entry: SessionEntry, unit: Unit, loading: Loading) {
+  const { adjustments = [], plan, target = plan } = entry;
+  const range =
+    target && floorOf(target) < target.reps && `${floorOf(target)} to ${target.reps} reps`;
+  const names = adjustments.map((adjustment) => ADJUSTMENT_NAMES[adjustment]);
+  const line = [range, ...names, wordPlan(entry, unit, loading)].filter(Boolean).join(', ');
+  return line.charAt(0).toUpperCase() + line.slice(1);
 }
 
 /** `1 more` at the same load, `Last 100 × 5` at another, and nothing for the same set again. */

@@ -12,8 +12,8 @@ export function AddExercise({ logged, onClose }: { logged: LoggedSession; onClos
   const move = useMove(session.id);
   // Read at the tap, since the exercise may have been created in the picker.
   const readLogbook = useReadLogbook();
-  const add = ({ id, name }: Exercise) => {
-    if (commit(addExercise(readLogbook(), session, id), { undo: `${name} added` }))
+  const add = ({ id }: Exercise) => {
+    if (commit(addExercise(readLogbook(), session, id)))
       move({ entryKey: freeKey(session), setId: undefined });
   };
   return <ExercisePicker visible title="Add exercise" onPick={add} onClose={onClose} />;

@@ -21,10 +21,11 @@ import { useTurns } from './use-turns';
 type SheetName = 'more' | 'swap' | 'note' | 'add' | 'time';
 
 function useMoreActions(stage: Stage, open: (sheet: SheetName) => void): MenuAction[] {
-  const { logbook, logged, performance, exercise, current, place } = stage;
+  const { logbook, logged, performance, current, place } = stage;
   const commit = useCommit();
   const { goOnFrom } = useTurns(place);
-  const skip = (changes: Change[], undo: string) => {
+  // What is skipped stays on screen, with Restore beside it.
+  const skip = (changes: Change[], undo?: string) => {
     commit(changes, { undo });
     goOnFrom(performance.entry.key);
   };
@@ -36,12 +37,12 @@ function useMoreActions(stage: Stage, open: (sheet: SheetName) => void): MenuAct
     set && {
       label: `${isSkippable ? 'Skip' : 'Remove'} set ${numberOf(stage, set)}`,
       icon: 'remove-circle-outline',
-      onPress: () => skip(removeSet(set), isSkippable ? 'Set skipped' : 'Set removed'),
+      onPress: () => skip(removeSet(set), set.validated ? 'Set removed' : undefined),
     },
     openRowsOf(performance).length > 0 && {
       label: 'Skip exercise',
       icon: 'play-skip-forward-outline',
-      onPress: () => skip(skipExercise(performance), `${exercise.name} skipped`),
+      onPress: () => skip(skipExercise(performance)),
     },
     { label: 'Note', icon: 'create-outline', onPress: () => open('note') },
     { label: 'Add exercise', icon: 'add-circle-outline', onPress: () => open('add') },

@@ -1,13 +1,14 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { partnersOf } from '@tracker/domain/session/order';
-import { wordAdjustments } from '@tracker/domain/session/wording';
+import { wordToday } from '@tracker/domain/session/wording';
 import { formatSets } from '@tracker/domain/wording/loads';
 import { listOf } from '@tracker/domain/wording/numbers';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Heading, Text } from '@/components/text';
 import { size, space, typography } from '@/theme/tokens';
 import type { Stage } from './stage';
+import { useIsCramped } from './use-cramped';
 
 const TITLE_LETTER_WIDTH = typography.title.fontSize / 2;
 
@@ -19,26 +20,26 @@ interface ExerciseHeadingProps {
 export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
   const { logbook, logged, performance, exercise, unit } = stage;
   const { width } = useWindowDimensions();
+  const isCramped = useIsCramped();
   // A long name steps down a size, so that the rows start at the same height for every exercise.
-  const fitsLarge = exercise.name.length * TITLE_LETTER_WIDTH <= width - 2 * size.margin;
-  const adjustments = wordAdjustments(performance.entry, unit, exercise.loading);
+  const fitsLarge =
+    !isCramped && exercise.name.length * TITLE_LETTER_WIDTH <= width - 2 * size.margin;
+  const today = wordToday(performance.entry, unit, exercise.loading);
   const partners = partnersOf(logged, performance.entry.key).map(
     ({ entry }) => exerciseOf(logbook, entry.exerciseId).name,
   );
   const note = logbook.tables.exerciseSetting.get(exercise.id)?.note;
   return (
     <View style={styles.heading}>
-      <View style={styles.title}>
+      <View style={isCramped ? styles.crampedTitle : styles.title}>
         <Heading level={1} variant={fitsLarge ? 'title' : 'heading'}>
           {exercise.name}
         </Heading>
       </View>
-      <Text variant="caption">
-        {lastTime.length
-          ? `Last time ${formatSets(lastTime, unit, exercise.loading)}`
-          : 'First time'}
-      </Text>
-      {adjustments && <Text variant="caption">{adjustments}</Text>}
+      {lastTime.length > 0 && (
+        <Text variant="caption">Last time {formatSets(lastTime, unit, exercise.loading)}</Text>
+      )}
+      {(today || !lastTime.length) && <Text variant="caption">{today || 'First time'}</Text>}
       {partners.length > 0 && <Text variant="caption">Superset with {listOf(partners)}</Text>}
       {note ? (
         <Text variant="caption" tone="settled" numberOfLines={3}>
@@ -51,5 +52,6 @@ export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.xxs },
+  crampedTitle: { marginTop: space.xxs },
   title: { minHeight: typography.title.lineHeight, justifyContent: 'flex-end' },
 });

@@ -1,8 +1,9 @@
+import { sum } from '@tracker/domain/arithmetic';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import { openRowsOf } from '@tracker/domain/session/rows';
-import { Fragment, useEffect, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '@/components/chips';
@@ -13,7 +14,7 @@ import { useTurns } from './use-turns';
 
 const LONGEST_LABEL = 24;
 /** How much of the exercise before stays in view. */
-const LEAD = 120;
+const LEAD = 72;
 
 const MARKS = { done: 'checkmark', skipped: 'remove' } as const;
 
@@ -34,8 +35,10 @@ export function ExerciseStrip({
   const { show } = useTurns(place);
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
-  const [offsets, setOffsets] = useState<Record<string, number>>({});
-  const offset = offsets[performance.entry.key] ?? 0;
+  // Widths, because on the web a chip that only moves reports no new layout.
+  const [widths, setWidths] = useState<Record<string, number>>({});
+  const before = logged.performances.slice(0, logged.performances.indexOf(performance));
+  const offset = sum(before.map(({ entry }) => (widths[entry.key] ?? 0) + space.sm));
   useEffect(() => {
     strip.current?.scrollTo({ x: Math.max(0, offset - LEAD), animated });
   }, [offset, animated]);
@@ -55,7 +58,13 @@ export function ExerciseStrip({
           const state = stateOf(own);
           const tone = selected ? 'page' : state === 'done' ? 'done' : 'caption';
           return (
-            <Fragment key={key}>
+            <View
+              key={key}
+              style={styles.item}
+              onLayout={({ nativeEvent: { layout } }) =>
+                setWidths((known) => ({ ...known, [key]: layout.width }))
+              }
+            >
               <Chip
                 role="tab"
                 label={shortened(name)}
@@ -63,12 +72,9 @@ export function ExerciseStrip({
                 selected={selected}
                 accessory={state && <Icon name={MARKS[state]} size={16} tone={tone} />}
                 onPress={() => show(key)}
-                onLayout={({ nativeEvent: { layout } }) =>
-                  setOffsets((known) => ({ ...known, [key]: layout.x }))
-                }
               />
               {linkedToNext && <Icon name="link" size={16} tone="caption" />}
-            </Fragment>
+            </View>
           );
         })}
       </View>
@@ -77,10 +83,6 @@ export function ExerciseStrip({
 }
 
 const styles = StyleSheet.create({
-  chips: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: size.margin,
-  },
+  chips: { flexDirection: 'row', gap: space.sm, paddingHorizontal: size.margin },
+  item: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
 });

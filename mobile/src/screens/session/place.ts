@@ -31,6 +31,8 @@ const placeIn = (sessionId: string, held: Place | undefined): Place =>
 
 export const usePlace = (sessionId: string) => placeIn(sessionId, useAppSelector(stored.select));
 
+export const useRestDeadline = () => useAppSelector((state) => stored.select(state)?.rest?.endsAt);
+
 /** Changes part of the place, on top of any change made earlier in the same tap. */
 export function useMove(sessionId: string) {
   const store = useAppStore();

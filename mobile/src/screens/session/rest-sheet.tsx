@@ -48,6 +48,7 @@ export function RestSheet({
   return (
     <Sheet title={`Rest after set ${numberOf(stage, row)}`} onClose={onClose} footer={footer}>
       <Chips
+        scroll
         label="Usual rests"
         options={USUAL_RESTS}
         value={typed}

@@ -16,10 +16,10 @@ import { AbandonSheet, IdleSheet } from './ending-sheets';
 import { ExerciseStage } from './exercise-stage';
 import { ExerciseStrip } from './exercise-strip';
 import { usePlace } from './place';
+import { RestSignal } from './rest-signal';
 import { SessionHeader } from './session-header';
 import { stageOf } from './stage';
 import { useEnding } from './use-ending';
-import { useRestSignal } from './use-rest-signal';
 import { useMarkResumed } from './use-resume-at-launch';
 import { useOpenSession } from './use-start-workout';
 
@@ -53,12 +53,12 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
   const [staysOpen, setStaysOpen] = useState(false);
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useMarkResumed(logged.session.id);
-  useRestSignal(place.rest?.endsAt);
 
   const askToAbandon = () => setAbandoning(true);
   const finish = hasLiftedSet(logged) ? ending.finish : askToAbandon;
   return (
     <View style={styles.screen}>
+      <RestSignal />
       <SessionHeader
         session={logged.session}
         onAbandon={askToAbandon}

@@ -50,7 +50,8 @@ export function SwapSheet({ stage, onClose }: { stage: Stage; onClose: () => voi
   const swapWith = (swap: typeof swapForToday) => () => {
     if (!chosen) return;
     onClose();
-    commit(swap(logbook, performance, chosen.id), { undo: `Swapped for ${chosen.name}` });
+    const undo = swap === swapForGood ? 'Program changed' : undefined;
+    commit(swap(logbook, performance, chosen.id), { undo });
     show(freeKey(logged.session));
   };
 

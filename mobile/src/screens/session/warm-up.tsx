@@ -5,7 +5,7 @@ import { warmUpRamp } from '@tracker/domain/session/warm-ups';
 import { wordPlates } from '@tracker/domain/session/wording';
 import { formatAmount, formatSet } from '@tracker/domain/wording/loads';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
@@ -66,7 +66,7 @@ export function WarmUp({ stage }: { stage: Stage }) {
   const { logbook, performance, rows, unit } = stage;
   const [isOpen, setOpen] = useState(false);
   const ramp = rows[0] ? warmUpRamp(logbook, performance, rows[0]) : [];
-  if (!ramp.length) return null;
+  if (!ramp.length) return <View style={styles.none} />;
   return (
     <>
       <Touchable onPress={() => setOpen(true)} style={styles.line}>
@@ -87,5 +87,6 @@ export function WarmUp({ stage }: { stage: Stage }) {
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
+  none: { height: space.sm },
   weights: { flexShrink: 1 },
 });

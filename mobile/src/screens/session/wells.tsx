@@ -50,7 +50,7 @@ export function Wells({ stage, row, wasRefused }: WellsProps) {
         error={weightText || wasRefused ? weightError : undefined}
         onChangeText={(text) => type({ [unit]: text })}
         onStep={stepWeight}
-        style={styles.well}
+        style={styles.weight}
       />
       <Stepper
         label="Reps"
@@ -61,7 +61,7 @@ export function Wells({ stage, row, wasRefused }: WellsProps) {
         error={repsText || wasRefused ? repsError : undefined}
         onChangeText={(text) => type({ reps: text })}
         onStep={(direction) => type({ reps: String(clamp(reps + direction, 0, MAX_REPS)) })}
-        style={styles.well}
+        style={styles.reps}
       />
     </View>
   );
@@ -69,5 +69,7 @@ export function Wells({ stage, row, wasRefused }: WellsProps) {
 
 const styles = StyleSheet.create({
   wells: { flexDirection: 'row', gap: space.md },
-  well: { flex: 1 },
+  // A weight has up to six characters, and reps have two.
+  weight: { flex: 6 },
+  reps: { flex: 5 },
 });

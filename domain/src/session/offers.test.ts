@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { display, planned, session, tier, workout } from '../../test/builders';
+import { training } from '../../test/training';
+import { exerciseOf } from '../catalog/lookup';
+import { gridOf } from '../logbook/settings';
+import { setToRate } from './hints';
+import { acceptSetOffer, offerAfterSet } from './offers';
+import { openRowsOf } from './rows';
+import { wordSetOffer } from './wording';
+
+function trainingOf(id, fields = {}, ...records) {
+  const gym = training([workout('Day', [planned(id, fields)]), tier('pro'), ...records]);
+  const offer = () => offerAfterSet(gym.logbook, gym.exercise());
+  const accept = () => gym.apply(acceptSetOffer(gym.exercise(), offer()));
+  return { gym, offer, accept };
+}
+
+describe('after a missed set', () => {
+  it('offers 60 s more rest for one rep short, within the limit', () => {
+    const { gym, offer, accept } = trainingOf('back-squat', { restSec: 570 });
+    gym.lift({ reps: 4 });
+    expect(offer()).toMatchObject({ kind: 'moreRest', seconds: 30 });
+    accept();
+    expect(gym.rows()[0].restSec).toBe(600);
+
+    const usual = trainingOf('back-squat');
+    usual.gym.lift({ reps: 4 });
+    expect(wordSetOffer(usual.offer(), 'kg', 'external')).toEqual({
+      reason: '4 of 5 reps',
+      accept: 'Rest 60 s more',
+      decline: 'Keep rest',
+    });
+  });
+
+  it.each([
+    [8, 182.5],
+    [7, 175],
+    [6, 170],
+    [1, 170],
+  ])('offers 3%% a rep and 3%%, at most 15%%, off 200 kg for %i of 10', (reps, weightKg) => {
+    const { gym, offer } = trainingOf('back-squat', { weightKg: 200, reps: 10 });
+    gym.lift({ reps });
+    expect(offer()).toMatchObject({ kind: 'lighter', to: { weightKg, reps: 10 } });
+  });
+
+  it('changes nothing until it is accepted, and never the target', () => {
+    const { gym, offer, accept } = trainingOf('back-squat');
+    gym.lift({ reps: 3 });
+    expect(gym.shown()).toEqual(['100×3', '100×5', '100×5']);
+    accept();
+    expect(gym.shown()).toEqual(['100×3', '90×5', '90×5']);
+    expect(gym.rows()[1]).toMatchObject({ targetWeightKg: 100, targetReps: 5 });
+    expect(offer()).toBeUndefined();
+  });
+
+  it('offers to end after a second miss, or after no reps', () => {
+    const { gym, offer, accept } = trainingOf('back-squat');
+    gym.lift({ reps: 3 });
+    accept();
+    gym.lift({ reps: 4 });
+    expect(offer().kind).toBe('end');
+    accept();
+    expect(openRowsOf(gym.exercise())).toEqual([]);
+
+    const failed = trainingOf('back-squat');
+    failed.gym.lift({ reps: 0 });
+    expect(failed.offer().kind).toBe('end');
+  });
+
+  it("measures against today's goal", () => {
+    const lastTime = session('2026-12-28', [{ of: planned('back-squat'), reps: [5, 4, 3] }]);
+    const { gym, offer } = trainingOf('back-squat', {}, lastTime);
+    gym.lift();
+    gym.lift({ reps: 4 });
+    expect(offer()).toBeUndefined();
+  });
+
+  it('adds assistance on an assisted lift, and takes reps off where there is no load', () => {
+    const assisted = trainingOf('assisted-pull-up', { weightKg: 30, reps: 8 });
+    assisted.gym.lift({ reps: 5 });
+    expect(assisted.offer().to.weightKg).toBeGreaterThan(30);
+
+    const { gym, accept } = trainingOf('push-up', { weightKg: 0, reps: 20 });
+    gym.lift({ reps: 16 });
+    accept();
+    expect(gym.shown()).toEqual(['0×16', '0×17', '0×17']);
+  });
+
+  it('offers nothing on Free, or when no set is left', () => {
+    const free = trainingOf('back-squat', {}, tier('free'));
+    free.gym.lift({ reps: 3 });
+    expect(free.offer()).toBeUndefined();
+    const single = trainingOf('back-squat', { sets: 1 });
+    single.gym.lift({ reps: 3 });
+    expect(single.offer()).toBeUndefined();
+  });
+
+  it('never offers anything harder, or a weight that cannot be loaded', () => {
+    const cases = fc.record({
+      id: fc.constantFrom('back-squat', 'dumbbell-curl', 'leg-press', 'pull-up'),
+      weightKg: fc.integer({ min: 0, max: 1000 }).map((halves) => halves / 2),
+      reps: fc.integer({ min: 0, max: 9 }),
+      estimated: fc.boolean(),
+      weightUnit: fc.constantFrom('kg', 'lb'),
+    });
+    fc.assert(
+      fc.property(cases, ({ id, reps, weightUnit, ...plan }) => {
+        const { gym, offer } = trainingOf(id, { ...plan, reps: 10 }, display({ weightUnit }));
+        gym.lift({ reps });
+        const { from, to } = offer() ?? {};
+        if (!to) return;
+        expect(to.weightKg).toBeLessThanOrEqual(from.weightKg);
+        expect(to.reps).toBeLessThanOrEqual(from.reps);
+        if (to.weightKg !== from.weightKg)
+          expect(gridOf(gym.logbook, exerciseOf(gym.logbook, id)).holds(to.weightKg)).toBe(true);
+      }),
+    );
+  });
+});
+
+describe('an estimated start weight', () => {
+  const guessed = (id = 'back-squat', fields = {}) =>
+    trainingOf(id, { estimated: true, ...fields }, tier('free'));
+
+  it.each([
+    [{ reps: 5 }, undefined],
+    [{ reps: 5, repsLeft: 2 }, undefined],
+    [{ reps: 5, repsLeft: 4 }, 110],
+    [{ reps: 12 }, 112.5],
+    [{ reps: 40 }, 120],
+    [{ reps: 3 }, 87.5],
+    [{ reps: 0 }, 80],
+  ])('after %j becomes %s kg, on any tier', (result, weightKg) => {
+    const { gym, offer } = guessed();
+    gym.lift(result);
+    expect(offer()?.to.weightKg).toBe(weightKg);
+  });
+
+  it('goes up by a whole step where the steps are coarse', () => {
+    const { gym, accept } = guessed('dumbbell-curl', { weightKg: 5, reps: 12 });
+    gym.lift({ repsLeft: 4 });
+    accept();
+    expect(gym.shown()).toEqual(['5×12', '6×12', '6×12']);
+  });
+
+  it('takes assistance off when it was too easy', () => {
+    const { gym, offer } = guessed('assisted-pull-up', { weightKg: 30, reps: 8 });
+    gym.lift({ repsLeft: 4 });
+    expect(offer().to.weightKg).toBeLessThan(30);
+  });
+
+  it('asks the reps left after every set, where a known weight asks after the last', () => {
+    const { gym } = guessed();
+    const first = gym.lift();
+    expect(setToRate(gym.logged)).toEqual(first);
+
+    const known = trainingOf('back-squat', { sets: 2 }).gym;
+    known.lift();
+    expect(setToRate(known.logged)).toBeUndefined();
+    const last = known.lift();
+    expect(setToRate(known.logged)).toEqual(last);
+  });
+});

@@ -1,0 +1,42 @@
+import { applyChanges } from '../src/logbook/apply';
+import { findSession } from '../src/logbook/find';
+import { recordSchemas, isTombstone, type Change } from '../src/schema/records';
+import type { SetLog } from '../src/schema/session';
+import { nextExercise } from '../src/session/order';
+import { isOpen, prefilledRows } from '../src/session/rows';
+import { validateSet } from '../src/session/sets';
+import { startSession, type DayChoices } from '../src/session/start';
+import { logbookOf, profile, weighIn } from './builders';
+
+export const DATE = '2027-01-04';
+export const STARTED_AT = Date.parse(`${DATE}T17:00:00Z`);
+
+/** Workout `a`, started and trained through the real commands. Every write is checked as a store would. */
+export function training(records: (Change | Change[])[], choices: DayChoices = {}) {
+  const gym = {
+    logbook: logbookOf(profile(), weighIn('2026-01-01', 80), ...records),
+    at: STARTED_AT,
+    get logged() {
+      return findSession(gym.logbook, 'today');
+    },
+    apply(changes: Change[]) {
+      for (const change of changes)
+        if (!isTombstone(change)) recordSchemas[change.type].parse(change);
+      gym.logbook = applyChanges(gym.logbook, changes);
+      return changes;
+    },
+    exercise: (place = 0) => gym.logged.performances[place],
+    rows: (place = 0) => prefilledRows(gym.logbook, gym.exercise(place)),
+    /** Each row as `100×5`. */
+    shown: (place = 0) => gym.rows(place).map(({ weightKg, reps }) => `${weightKg}×${reps}`),
+    /** Validates the next set, two minutes after the last, and returns it. */
+    lift(values: Partial<SetLog> = {}, performance = nextExercise(gym.logged)) {
+      const row = prefilledRows(gym.logbook, performance).find(isOpen);
+      gym.at += 120_000;
+      return gym.apply(validateSet(gym.logged, { ...row, ...values }, gym.at))[0] as SetLog;
+    },
+  };
+  const moment = { at: STARTED_AT, date: DATE };
+  gym.apply(startSession(gym.logbook, 'a', { id: 'today', deviceId: 'phone', moment, ...choices }));
+  return gym;
+}
