@@ -2,7 +2,7 @@ import { groupBy } from '@tracker/domain/collections';
 import type { Change } from '@tracker/domain/schema/records';
 import { nextTurn } from './next-turn';
 import { afterEdit } from './replica/reconcile';
-import { shardNameOf } from './replica/shards';
+import { shardNameOf } from './replica/shard-names';
 import { nextStamp } from './replica/stamps';
 import { requireData, type AppThunk } from './runtime';
 import { update } from './update';

@@ -2,7 +2,7 @@ import { DAY_MS, dateOfDay } from '@tracker/domain/calendar';
 import type { Clock } from './environment';
 import { nextTurn } from './next-turn';
 import { Replica } from './replica/replica';
-import { holdsMealsBefore } from './replica/shards';
+import { holdsMealsBefore } from './replica/shard-names';
 import type { AppThunk, Data, OpenAccount } from './runtime';
 import { dataClosed, dataLoaded } from './state/actions';
 import { saveFailingChanged } from './state/status';
@@ -19,7 +19,7 @@ const show =
   ({ shards, head, damaged }: Loaded, isNew: (name: string) => boolean): AppThunk<Replica> =>
   (dispatch) => {
     const replica = new Replica(shards);
-    const records = replica.entries(isNew).map(({ record }) => record);
+    const records = replica.records(isNew);
     const queue = { unsent: replica.unsentCount, refused: replica.refusals() };
     dispatch(dataLoaded({ records, head, damaged: damaged.size > 0, ...queue }));
     return replica;

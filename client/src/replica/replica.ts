@@ -2,14 +2,14 @@ import { groupBy, memoize } from '@tracker/domain/collections';
 import type { RecordKey } from '@tracker/domain/schema/records';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
 import { keyOf, type Entry } from './entry';
-import { indexOf, patchShard, shardNameOf, type Shard } from './shards';
+import { shardNameOf } from './shard-names';
+import { entriesOf, indexOf, patchShard, recordAt, type Shard } from './shards';
 
 export interface Refusal extends RecordKey {
   reason: string;
 }
 
-const cachedIndexOf = memoize(indexOf);
-const NO_ENTRIES: Shard = [];
+const cachedIndexOf = memoize((shard: Shard) => indexOf(entriesOf(shard)));
 
 /**
  * Every record of one account, with the tombstones and unknown types that the logbook leaves out.
@@ -35,16 +35,21 @@ export class Replica {
   put(entries: readonly Entry[]) {
     const changed = new Map<string, Shard>();
     groupBy(entries, ({ record }) => shardNameOf(record)).forEach((own, name) => {
-      const shard = patchShard(this.shards.get(name) ?? NO_ENTRIES, own);
+      const shard = patchShard(this.shards.get(name), own);
       this.setShard(name, shard);
       changed.set(name, shard);
     });
     return changed;
   }
 
-  entries(inShard: (name: string) => boolean = () => true) {
-    const chosen = Array.from(this.shards).filter(([name]) => inShard(name));
-    return NO_ENTRIES.concat(...chosen.map(([, shard]) => shard));
+  entries() {
+    return Array.from(this.shards.values()).flatMap(entriesOf);
+  }
+
+  records(inShard: (name: string) => boolean = () => true) {
+    const lists: (readonly SyncRecord[])[] = [];
+    this.shards.forEach(({ records }, name) => inShard(name) && lists.push(records));
+    return ([] as SyncRecord[]).concat(...lists);
   }
 
   /** The front of the queue. */
@@ -62,13 +67,11 @@ export class Replica {
   }
 
   private setShard(name: string, shard: Shard) {
-    const waiting: SyncRecord[] = [];
-    const refusals: Refusal[] = [];
-    for (const entry of shard) {
-      if (entry.state === 'unsent') waiting.push(entry.record);
-      else if (entry.state === 'refused')
-        refusals.push({ type: entry.record.type, id: entry.record.id, reason: entry.reason });
-    }
+    const waiting = shard.unsent.map((place) => recordAt(shard, place));
+    const refusals = shard.refused.map(([place, reason]): Refusal => {
+      const { type, id } = recordAt(shard, place);
+      return { type, id, reason };
+    });
     this.unsentCount += waiting.length - (this.queue.get(name)?.length ?? 0);
     this.shards.set(name, shard);
     setOrDelete(this.queue, name, waiting);

@@ -1,47 +1,48 @@
-import type { LocalDate } from '@tracker/domain/calendar';
-import { parentIdOf } from '@tracker/domain/schema/fields';
-import type { RecordKey } from '@tracker/domain/schema/records';
-import { keyOf, type Entry } from './entry';
+import type { SyncRecord } from '@tracker/domain/schema/sync';
+import { keyOf, sent, type Entry } from './entry';
 
-/** Records that are stored as one value. A change makes a new list. */
-export type Shard = readonly Entry[];
-
-const BUCKETS = 16;
-const MONTH_LENGTH = 'YYYY-MM'.length;
-
-function bucketOf(id: string) {
-  let total = 0;
-  for (let index = 0; index < id.length; index++) total += id.charCodeAt(index);
-  return total % BUCKETS;
+/** Records that are stored as one value. Nearly all are sent, so only the others carry a mark. */
+export interface Shard {
+  records: readonly SyncRecord[];
+  /** Places in `records`. */
+  unsent: readonly number[];
+  refused: readonly (readonly [place: number, reason: string])[];
 }
 
-/** A session shares a shard with its sets, so that no kill can part them. */
-export function shardNameOf({ type, id }: RecordKey) {
-  switch (type) {
-    case 'set':
-      return `session/${parentIdOf(id)}`;
-    case 'session':
-    case 'report':
-      return `${type}/${id}`;
-    case 'decision':
-      return `${type}/${parentIdOf(id)}`;
-    case 'foodEntry':
-    case 'weighIn':
-      return `${type}/${id.slice(0, MONTH_LENGTH)}`;
-    default:
-      return `${type}/${bucketOf(id)}`;
-  }
+export function recordAt({ records }: Shard, place: number) {
+  const record = records[place];
+  if (!record) throw new RangeError('A mark has no record');
+  return record;
 }
 
-/** Whether a shard holds the meals of a month that ended before `date`'s began. */
-export const holdsMealsBefore = (name: string, date: LocalDate) =>
-  name.startsWith('foodEntry/') && name < shardNameOf({ type: 'foodEntry', id: date });
+export function shardOf(entries: readonly Entry[]): Shard {
+  const unsent: number[] = [];
+  const refused: [number, string][] = [];
+  const records = entries.map((entry, place) => {
+    if (entry.state === 'unsent') unsent.push(place);
+    else if (entry.state === 'refused') refused.push([place, entry.reason]);
+    return entry.record;
+  });
+  return { records, unsent, refused };
+}
 
+export const EMPTY_SHARD = shardOf([]);
+
+export function entriesOf(shard: Shard) {
+  const entries = shard.records.map(sent);
+  for (const place of shard.unsent)
+    entries[place] = { record: recordAt(shard, place), state: 'unsent' };
+  for (const [place, reason] of shard.refused)
+    entries[place] = { record: recordAt(shard, place), state: 'refused', reason };
+  return entries;
+}
+
+/** By key. Of two entries for one record, the later stands. */
 export function indexOf(entries: readonly Entry[]) {
   const index = new Map<string, Entry>();
   for (const entry of entries) index.set(keyOf(entry.record), entry);
   return index;
 }
 
-export const patchShard = (shard: Shard, entries: readonly Entry[]): Shard =>
-  Array.from(indexOf(shard.concat(entries)).values());
+export const patchShard = (shard: Shard | undefined, entries: readonly Entry[]) =>
+  shardOf(Array.from(indexOf(entriesOf(shard ?? EMPTY_SHARD).concat(entries)).values()));

@@ -55,9 +55,10 @@ export function fromCells(cells: readonly unknown[]) {
       shapes.push({ keys: Object.keys(cell as Fields), last: cell as Fields });
       continue;
     }
-    const record = { ...shape.last };
+    const { keys, last } = shape;
+    const record = { ...last };
     for (let mask = cells[place++] as number, bit = 0; mask > 0; mask >>= 1, bit++)
-      if (mask & 1) record[shape.keys[bit] as string] = cells[place++];
+      if (mask & 1) record[keys[bit] as string] = cells[place++];
     records.push(asRecord(record));
     shape.last = record;
   }

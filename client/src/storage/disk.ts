@@ -1,7 +1,7 @@
 import type { Storage } from '../environment';
 import type { Entry } from '../replica/entry';
 import type { Head } from '../replica/head';
-import type { Shard } from '../replica/shards';
+import { EMPTY_SHARD, shardOf, type Shard } from '../replica/shards';
 import type { Keys } from './keys';
 import type { Loaded } from './load';
 import { encodePage } from './page';
@@ -63,7 +63,7 @@ export class Disk {
   /** Stores an update as one value, so that all of it survives a kill or none. */
   async append(update: Update) {
     const sequence = this.sequence + 1;
-    const text = encodePage({ sequence, entries: update.entries, head: update.head });
+    const text = encodePage({ sequence, shard: shardOf(update.entries), head: update.head });
     if (text.length > MAX_STEP_LENGTH) return this.fold(update);
     const key = this.stepKeyOf(sequence);
     await this.storage.multiSet([[key, text]]);
@@ -81,11 +81,11 @@ export class Disk {
       await this.storage.multiSet(
         stale
           .slice(start, start + SHARDS_AT_ONCE)
-          .map(([name, entries]) => [this.keys.shards + name, encodePage({ sequence, entries })]),
+          .map(([name, shard]) => [this.keys.shards + name, encodePage({ sequence, shard })]),
       );
     }
     this.stale.clear();
-    const headText = encodePage({ sequence, entries: [], head: this.head });
+    const headText = encodePage({ sequence, shard: EMPTY_SHARD, head: this.head });
     await this.storage.multiSet([[this.keys.head, headText]]);
     if (this.journalKeys.length) await this.storage.multiRemove(this.journalKeys);
     this.journalKeys = [];

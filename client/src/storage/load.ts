@@ -1,7 +1,8 @@
 import { groupBy } from '@tracker/domain/collections';
 import type { Storage } from '../environment';
 import { FIRST_HEAD, rewound, type Head } from '../replica/head';
-import { patchShard, shardNameOf, type Shard } from '../replica/shards';
+import { shardNameOf } from '../replica/shard-names';
+import { entriesOf, patchShard, type Shard } from '../replica/shards';
 import type { Keys } from './keys';
 import { decodePage, type Page } from './page';
 
@@ -28,7 +29,7 @@ function replay(
   let sequence = 0;
   pages.forEach((page, key) => {
     sequence = Math.max(sequence, page.sequence);
-    if (key.startsWith(keys.shards)) shards.set(key.slice(keys.shards.length), page.entries);
+    if (key.startsWith(keys.shards)) shards.set(key.slice(keys.shards.length), page.shard);
     else if (key.startsWith(keys.journal)) journal.push([key, page]);
   });
 
@@ -37,9 +38,9 @@ function replay(
   let head = { ...FIRST_HEAD, ...pages.get(keys.head)?.head };
   for (const [, step] of journal.sort(([, a], [, b]) => a.sequence - b.sequence)) {
     if (isNewTo(keys.head, step)) head = { ...head, ...step.head };
-    groupBy(step.entries, ({ record }) => shardNameOf(record)).forEach((entries, name) => {
+    groupBy(entriesOf(step.shard), ({ record }) => shardNameOf(record)).forEach((entries, name) => {
       if (!isNewTo(keys.shards + name, step)) return;
-      const shard = patchShard(shards.get(name) ?? [], entries);
+      const shard = patchShard(shards.get(name), entries);
       shards.set(name, shard);
       stale.set(name, shard);
     });

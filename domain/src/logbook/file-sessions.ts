@@ -59,10 +59,11 @@ function refile(
   gone.forEach((id) => byId.delete(id));
   for (const logged of added) byId.set(logged.session.id, logged);
 
-  const arrivals = groupBy(
-    added.flatMap(({ performances }) => performances.filter(({ sets }) => sets.some(wasLifted))),
-    ({ entry }) => entry.exerciseId,
-  );
+  const lifted: Performance[] = [];
+  for (const { performances } of added)
+    for (const performance of performances)
+      if (performance.sets.some(wasLifted)) lifted.push(performance);
+  const arrivals = groupBy(lifted, ({ entry }) => entry.exerciseId);
   const departures = removed.flatMap(({ performances }) =>
     performances.map(({ entry }) => entry.exerciseId),
   );

@@ -124,7 +124,7 @@ class Schedule {
     this.ledger.check('The server', (key) => held.get(keyOf(key)));
 
     const compare = (device: Device, when: string) => {
-      const own = device.replica?.entries().map(({ record }) => record) ?? [];
+      const own = device.replica?.records() ?? [];
       const differs = `The ${device.name} differs from the server ${when}`;
       deepStrictEqual(byKey(own), held, differs);
       deepStrictEqual(device.client?.store.getState().logbook, buildLogbook(records), differs);

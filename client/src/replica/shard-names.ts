@@ -1,0 +1,34 @@
+import type { LocalDate } from '@tracker/domain/calendar';
+import { parentIdOf } from '@tracker/domain/schema/fields';
+import type { RecordKey } from '@tracker/domain/schema/records';
+
+const BUCKETS = 16;
+const MONTH_LENGTH = 'YYYY-MM'.length;
+
+function bucketOf(id: string) {
+  let total = 0;
+  for (let index = 0; index < id.length; index++) total += id.charCodeAt(index);
+  return total % BUCKETS;
+}
+
+/** A session shares a shard with its sets, so that no kill can part them. */
+export function shardNameOf({ type, id }: RecordKey) {
+  switch (type) {
+    case 'set':
+      return `session/${parentIdOf(id)}`;
+    case 'session':
+    case 'report':
+      return `${type}/${id}`;
+    case 'decision':
+      return `${type}/${parentIdOf(id)}`;
+    case 'foodEntry':
+    case 'weighIn':
+      return `${type}/${id.slice(0, MONTH_LENGTH)}`;
+    default:
+      return `${type}/${bucketOf(id)}`;
+  }
+}
+
+/** Whether a shard holds the meals of a month that ended before `date`'s began. */
+export const holdsMealsBefore = (name: string, date: LocalDate) =>
+  name.startsWith('foodEntry/') && name < shardNameOf({ type: 'foodEntry', id: date });
