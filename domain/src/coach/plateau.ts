@@ -74,6 +74,3 @@ export function plateauOf(
     return undefined;
   return { since: best.date, weeks: Math.floor((today - best.day) / 7), sessions };
 }
-
-export const isPlateau = (history: readonly Performance[], query: PlateauQuery) =>
-  plateauOf(history, query) !== undefined;

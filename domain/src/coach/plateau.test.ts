@@ -1,0 +1,63 @@
+import { describe, expect, it } from 'vitest';
+import { liftHistory, weekNumber, type LiftedDay } from '../../test/lift-history';
+import { plateauOf } from './plateau';
+
+const at100 = (...reps: number[]): LiftedDay[] => reps.map((done) => ({ kg: 100, reps: [done] }));
+const STUCK = at100(6, 5, 4, 5, 5, 4, 5);
+
+const plateau = (days: LiftedDay[], query = {}) =>
+  plateauOf(liftHistory(days), {
+    date: weekNumber(days.length),
+    level: 'intermediate',
+    loading: 'external',
+    ...query,
+  });
+
+describe('plateau', () => {
+  it('is called after six weeks and six sessions without a best', () => {
+    expect(plateau(STUCK)).toEqual({ since: weekNumber(0), weeks: 7, sessions: 6 });
+    expect(plateau(STUCK.slice(0, -1))).toBeUndefined();
+  });
+
+  it('takes ten weeks for an advanced athlete', () => {
+    expect(plateau(STUCK, { level: 'advanced' })).toBeUndefined();
+    expect(plateau([...STUCK, ...at100(5, 4, 5)], { level: 'advanced' })).toMatchObject({
+      weeks: 10,
+    });
+  });
+
+  it('is called when every session is the same', () => {
+    expect(plateau(at100(5, 5, 5, 5, 5, 5, 5))).toMatchObject({ sessions: 6 });
+  });
+
+  it('ends with a new best, but not with a rounding error', () => {
+    expect(plateau([...STUCK, { kg: 102.5, reps: [6] }])).toBeUndefined();
+    expect(plateau([...at100(5, 5, 5, 5, 5, 5), { kg: 100.2, reps: [5] }])).toBeDefined();
+  });
+
+  it('needs regular training, up to the date', () => {
+    expect(plateau(STUCK, { date: weekNumber(9) })).toBeUndefined();
+    const interrupted = [
+      ...STUCK,
+      ...at100(5, 5).map((day, place) => ({ ...day, week: 9 + place })),
+    ];
+    expect(plateau(interrupted, { date: weekNumber(11) })).toBeUndefined();
+  });
+
+  it('is not called during a climb back', () => {
+    const rebuilding = [100, 85, 87.5, 90, 92.5, 95, 97.5].map((kg) => ({ kg, reps: [5] }));
+    expect(plateau(rebuilding)).toBeUndefined();
+  });
+
+  it('waits when the best was just matched, unless that day was a miss too', () => {
+    expect(plateau([...STUCK, ...at100(6)])).toBeUndefined();
+    expect(plateau([...STUCK, { kg: 100, reps: [6, 4, 3], target: 6 }])).toBeDefined();
+  });
+
+  it('does not count reduced days as sessions', () => {
+    const days = STUCK.map((day, place) =>
+      place === 3 ? { ...day, adjustments: ['deload'] } : day,
+    );
+    expect(plateau(days)).toBeUndefined();
+  });
+});
