@@ -35,10 +35,12 @@ export const nameOf = (cell: string) =>
     .replace(/[ \ud800-\udbff]+$/, '');
 
 const NUMBER = /^[+-]?(\d+([.,]\d*)?|[.,]\d+)(e[+-]?\d+)?$/;
+/** Only where it cannot be a decimal mark: a space, or a mark with the other one after it. */
+const THOUSANDS = /^(\d{1,3})(?:[ '’](?=\d{3}\b)|,(?=\d{3}\.)|\.(?=\d{3},))/;
 
 /** With either decimal mark. A blank is zero, and anything else is NaN. */
 export function numberOf(cell: string) {
-  const text = fold(cell);
+  const text = fold(cell).replace(THOUSANDS, '$1');
   if (!text) return 0;
   return NUMBER.test(text) ? Number(text.replace(',', '.')) : NaN;
 }

@@ -13,23 +13,32 @@ import type { Unit } from '../schema/athlete';
 import { parentIdOf } from '../schema/fields';
 import type { FoodEntry } from '../schema/nutrition';
 import type { SetLog } from '../schema/session';
-import { DETAILS, NEEDS_APOSTROPHE, SHEETS, type Fields, type Sheet } from './sheets';
+import {
+  DETAILS,
+  NEEDS_APOSTROPHE,
+  NO,
+  SHEETS,
+  YES,
+  type CellKind,
+  type Fields,
+  type Sheet,
+} from './sheets';
 
 /** Without it, Excel reads accented names in the system's old code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 /** These say how this account came by a record, and mean nothing in another. */
 const BOOKKEEPING = ['type', 'updatedAt', 'importId', 'countsTowardLimit', 'deviceId'];
 
+function cellOf(value: unknown, kind: CellKind) {
+  if (kind === 'flag') return value ? YES : NO;
+  return kind === 'instant' && typeof value === 'number' ? new Date(value).toISOString() : value;
+}
+
 function csvOf({ columns }: Sheet, records: readonly Fields[]) {
   const written = new Set([...BOOKKEEPING, ...columns.map(({ field }) => field)]);
   const rows = records.map((record) => {
     const others = Object.entries(record).filter(([field]) => !written.has(field));
-    const cells = columns.map(({ field, kind }) => {
-      const value = record[field];
-      return kind === 'instant' && typeof value === 'number'
-        ? new Date(value).toISOString()
-        : value;
-    });
+    const cells = columns.map(({ field, kind }) => cellOf(record[field], kind));
     return [...cells, others.length ? JSON.stringify(Object.fromEntries(others)) : ''];
   });
   const header = [...columns.map((column) => column.header), DETAILS];

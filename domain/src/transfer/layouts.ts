@@ -106,4 +106,8 @@ const translated: Recognizer<Layout> = (top) => {
 };
 
 /** Finds the header of a log that Strong, Hevy or FitNotes wrote. */
-export const recognizeLog: Recognizer<Layout> = (top) => named(top) ?? translated(top);
+export const recognizeLog: Recognizer<Layout> = (top) => {
+  const english = named(top);
+  // Other languages share `Date`, `kg` and `Reps` with English, but not the exercise's column.
+  return english?.layout.columns.exercise === undefined ? (translated(top) ?? english) : english;
+};

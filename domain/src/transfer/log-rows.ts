@@ -30,7 +30,7 @@ const WARM_UP = /^(w|warm ?up)$/;
 const DROP = /^(d|drop( ?set)?)$/;
 const FAILURE = /^(f|failure)$/;
 /** In pounds this is a leg press to some and a fraction of a plate to others. */
-const THOUSAND_OR_ONE = /^\s*1,\d{3}\s*$/;
+const THOUSAND_OR_ONE = /^\s*1,\d{3}(?!\d)/;
 const CONVERSION_ERROR_KG = 1e-4;
 
 function markOf(cell: string) {

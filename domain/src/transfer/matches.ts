@@ -5,6 +5,7 @@ import type { Logbook } from '../logbook/logbook';
 import type { CustomExercise, Exercise } from '../schema/exercise';
 import { fold } from './cells';
 import type { Reading } from './reading';
+import { wasDone } from './summary';
 import { importsOf } from './undo';
 
 /** From the id of a file's exercise to the athlete's choice. Its own id keeps it as a custom one. */
@@ -15,6 +16,12 @@ export interface Match {
   sets: number;
   /** What its sets will count as. Without one, `found` becomes a custom exercise. */
   target: Exercise | undefined;
+}
+
+/** A `Squat` that was never loaded is not the barbell lift. */
+function catalogueMatchOf({ name, loading }: CustomExercise) {
+  const match = matchExercise(name);
+  return match?.loading === 'external' && loading === 'bodyweight' ? undefined : match;
 }
 
 /**
@@ -32,15 +39,16 @@ export function matchesOf(
   const earlier = importsOf(logbook).flatMap((batch) => batch.choices);
   const chosen = new Map([...earlier.reverse(), ...choices]);
 
-  function targetOf({ id, name }: CustomExercise) {
+  function targetOf(found: CustomExercise) {
+    const { id, name } = found;
     const choice = chosen.get(id);
     if (choice === id || (choice && byId.has(choice))) return byId.get(choice);
     const own = byId.get(id) ?? customs.get(fold(name));
     // In the app's own export an exercise is custom because the athlete made it so.
-    return own ?? (reading.source === 'export' ? undefined : matchExercise(name));
+    return own ?? (reading.source === 'export' ? undefined : catalogueMatchOf(found));
   }
 
-  const done = reading.sessions.flatMap(({ sets }) => sets.filter(({ validated }) => validated));
+  const done = reading.sessions.flatMap(({ sets }) => sets.filter(wasDone));
   const setsOf = groupBy(done, ({ exerciseId }) => exerciseId);
   return reading.exercises
     .map((found) => ({ found, sets: setsOf.get(found.id)?.length ?? 0, target: targetOf(found) }))

@@ -7,6 +7,7 @@ import { allSets } from '../logbook/sets';
 import type { SetLog } from '../schema/session';
 import type { Match } from './matches';
 import type { FoundSession, Reading } from './reading';
+import { wasDone } from './summary';
 
 const contentOf = ({ exerciseId, reps, weightKg }: SetLog) =>
   `${exerciseId} ${reps} ${roundTo(weightKg, 1)}`;
@@ -31,9 +32,10 @@ function isHeldAlready(logbook: Logbook, found: FoundSession, fileIds: ReadonlyS
   const others = sessionsIn(logbook.history, { first: date, last: date }).filter(
     ({ session }) => !fileIds.has(session.id),
   );
-  if (!others.length || !found.sets.length) return false;
-  const held = groupBy(others.flatMap(allSets), contentOf);
-  return found.sets.every((set) => held.get(contentOf(set))?.pop());
+  const sets = found.sets.filter(wasDone);
+  if (!others.length || !sets.length) return false;
+  const held = groupBy(others.flatMap(allSets).filter(wasDone), contentOf);
+  return sets.every((set) => held.get(contentOf(set))?.pop());
 }
 
 /** The part of a file that the logbook lacks, with its exercises as matched. */

@@ -16,8 +16,13 @@ import {
   type SkippedRow,
   type SkipReason,
 } from './reading';
-import { DETAILS, SHEETS, type CellKind, type Fields, type Sheet } from './sheets';
+import { DETAILS, NO, SHEETS, YES, type CellKind, type Fields, type Sheet } from './sheets';
 import { cellAt, type Recognizer, type Row, type Table } from './table';
+
+const FLAGS = new Map([
+  [YES, true],
+  [NO, false],
+]);
 
 const details = z.record(z.string(), z.unknown());
 
@@ -38,7 +43,7 @@ export const recognizeSheet: Recognizer<Sheet> = (top) => {
 const cellReaders = (order: DateOrder): Record<CellKind, (cell: string) => unknown> => ({
   text: (cell) => (cell.startsWith("'") ? cell.slice(1) : cell.trim()),
   number: onceEach(numberOf),
-  flag: onceEach((cell) => (['false', 'true'].includes(fold(cell)) ? fold(cell) === 'true' : cell)),
+  flag: onceEach((cell) => FLAGS.get(fold(cell)) ?? cell),
   date: onceEach((cell) => stampOf(cell, order)?.date ?? cell),
   instant: (cell) => Date.parse(cell.trim()),
 });

@@ -16,6 +16,8 @@ export interface Sheet {
 }
 
 export const DETAILS = 'details';
+/** Plain words, since a spreadsheet translates `true` and `false` when it saves. */
+export const [YES, NO] = ['yes', 'no'];
 
 const column = (header: string, kind: CellKind, field = header) => ({ header, field, kind });
 

@@ -1,4 +1,5 @@
 import { compareText, groupBy, lastOf } from '../collections';
+import type { SetLog } from '../schema/session';
 import type { Reading, SkippedRow } from './reading';
 
 export interface SkippedGroup extends Omit<SkippedRow, 'line'> {
@@ -14,10 +15,13 @@ export const skippedByReason = (skipped: readonly SkippedRow[]): SkippedGroup[] 
       return { reason, file, lines: rows.map(({ line }) => line).sort((a, b) => a - b) };
     });
 
-/** What a file holds. Its sets are those that were done, warm-ups included. */
+/** Warm-ups included. The app's own export also holds the rows that were skipped. */
+export const wasDone = ({ validated }: SetLog) => validated;
+
+/** What a file holds. */
 export function summaryOf({ sessions }: Pick<Reading, 'sessions'>) {
   const dates = [...new Set(sessions.map(({ session }) => session.date))].sort(compareText);
-  const done = sessions.flatMap(({ sets }) => sets.filter(({ validated }) => validated));
+  const done = sessions.flatMap(({ sets }) => sets.filter(wasDone));
   return {
     sessions: sessions.length,
     days: dates.length,

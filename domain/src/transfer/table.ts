@@ -1,4 +1,5 @@
 import Papa from 'papaparse';
+import { maxBy } from '../collections';
 
 export interface Row {
   /** The line of the file on which it begins, from 1. */
@@ -64,14 +65,16 @@ export function readTable<Layout>(
 ): Table<Layout> | undefined {
   const text = written.replace(/^\ufeff+/, '').replace(/\r\n?/g, '\n');
   const top = text.slice(0, TOP_CHARACTERS).split('\n', TOP_LINES);
-  for (const delimiter of DELIMITERS) {
-    const found = recognize(rowsByLine(top, delimiter, 1));
-    if (found) {
-      const rows = rowsOf(text, delimiter).filter(({ line }) => line > found.header.line);
-      return { ...found, rows };
-    }
-  }
-  return undefined;
+  const candidates = DELIMITERS.flatMap((delimiter) => {
+    const rows = rowsByLine(top, delimiter, 1);
+    const found = recognize(rows);
+    const misfits = rows.filter(({ cells }) => cells.length !== found?.header.cells.length);
+    return found ? { ...found, delimiter, misfits: misfits.length } : [];
+  });
+  const best = maxBy(candidates, ({ misfits }) => -misfits);
+  if (!best) return undefined;
+  const { layout, header, delimiter } = best;
+  return { layout, header, rows: rowsOf(text, delimiter).filter(({ line }) => line > header.line) };
 }
 
 /** An absent column reads as blank. */

@@ -1,0 +1,142 @@
+import { describe, expect, it } from 'vitest';
+import { logbookOf, planned, profile, session, workout } from '../../test/builders';
+import { readingOf, sampleLog, TODAY } from '../../test/imports';
+import { forecastOf } from '../coach/forecast';
+import { applyChanges } from '../logbook/apply';
+import { recordSchemas } from '../schema/records';
+import { sessionsLeft } from '../tiers';
+import { importChanges } from './import';
+import { matchesOf } from './matches';
+import { importsOf, undoImport } from './undo';
+
+const STRONG = sampleLog('strong');
+const EARLIER = STRONG.split('\n').slice(0, 10).join('\n');
+const LATER_SLED = '2027-01-02 10:00:00,"Legs",1h,"garage sled special",1,45,12,0,0,,,';
+const SLED = readingOf(STRONG).exercises.find(({ name }) => name.startsWith('Garage'));
+
+const squat = planned('back-squat', { weightKg: 60, estimated: true });
+const START = logbookOf(profile(), workout('Legs', [squat]));
+
+let clock = 0;
+const changesOf = (logbook, text: string, choices = {}) =>
+  importChanges(
+    logbook,
+    { fileName: 'strong.csv', reading: readingOf(text), choices: new Map(Object.entries(choices)) },
+    { at: ++clock, date: TODAY },
+  );
+const imported = (logbook, text: string, choices = {}) =>
+  applyChanges(logbook, changesOf(logbook, text, choices));
+const undone = (logbook, place = 0) =>
+  applyChanges(logbook, undoImport(logbook, importsOf(logbook)[place]));
+const squatOf = (logbook) => logbook.tables.plannedExercise.get(squat.id);
+
+describe('import', () => {
+  it('stores valid records under matched exercises, outside the free limit', () => {
+    for (const change of changesOf(START, STRONG)) recordSchemas[change.type].parse(change);
+    const logbook = imported(START, STRONG);
+    expect([...logbook.history.byExercise.keys()].sort()).toEqual([
+      'back-squat',
+      SLED.id,
+      'pull-up',
+    ]);
+    expect([...logbook.tables.exercise.values()]).toMatchObject([{ name: 'Garage Sled Special' }]);
+    expect(sessionsLeft(logbook, 0)).toBe(3);
+  });
+
+  it('feeds the forecast and replaces an estimated start weight, but not a confirmed one', () => {
+    const logbook = imported(START, STRONG);
+    const query = { date: TODAY, weightKg: 100, loading: 'external' };
+    expect(forecastOf(logbook.history.byExercise.get('back-squat'), query).reps).toBe(5);
+    expect(squatOf(logbook)).toMatchObject({ weightKg: 100, estimated: false });
+    const confirmed = applyChanges(START, [{ ...squat, estimated: false }]);
+    expect(squatOf(imported(confirmed, STRONG)).weightKg).toBe(60);
+  });
+
+  it('makes the same records on two devices', () => {
+    const ids = () => changesOf(START, STRONG).map(({ type, id }) => `${type} ${id}`);
+    expect(ids()).toEqual(ids());
+  });
+
+  it('adds nothing the second time, even renamed or after a spreadsheet', () => {
+    const logbook = imported(START, STRONG);
+    expect(changesOf(logbook, STRONG)).toEqual([]);
+    expect(changesOf(logbook, STRONG.replaceAll('Legs', 'Lower'))).toEqual([]);
+    expect(
+      changesOf(logbook, STRONG.replace(/(\d+)-(\d+)-(\d+) (\d+:\d+):\d+/g, '$2/$3/$1 $4')),
+    ).toEqual([]);
+    expect(changesOf(logbook, STRONG.replace(/ \d+:\d+:\d+/g, ''))).toEqual([]);
+  });
+
+  it('adds only the new sessions of a later export', () => {
+    const changes = changesOf(imported(START, EARLIER), STRONG);
+    expect(changes.filter(({ type }) => type === 'session').map(({ date }) => date)).toEqual([
+      '2026-12-21',
+      '2026-12-28',
+    ]);
+  });
+
+  it('keeps a second, equal workout on one day', () => {
+    const at = (time: string) => `2026-01-05 ${time},A,,Pull Up,1,0,8`;
+    const [header] = STRONG.split('\n');
+    const logbook = imported(START, [header, at('07:00')].join('\n'));
+    expect(
+      imported(logbook, [header, at('07:00'), at('19:00')].join('\n')).history.sessions,
+    ).toHaveLength(2);
+  });
+
+  it('follows the athlete’s matches, also in a later export', () => {
+    const pullUp = readingOf(STRONG).exercises.find(({ name }) => name === 'Pull Up');
+    const first = imported(START, STRONG, { [SLED.id]: 'leg-press', [pullUp.id]: pullUp.id });
+    expect([...first.tables.exercise.keys()]).toEqual([pullUp.id]);
+    expect(imported(first, STRONG + LATER_SLED).history.byExercise.get('leg-press')).toHaveLength(
+      2,
+    );
+  });
+
+  it('does not take an unloaded squat for the barbell lift', () => {
+    const targetAt = (kg: number) =>
+      matchesOf(START, readingOf(`Date,Exercise,Weight,Reps\n2026-01-05,Squat,${kg},20`))[0].target;
+    expect([targetAt(0), targetAt(60)?.id]).toEqual([undefined, 'back-squat']);
+  });
+
+  it('matches a custom exercise of the same name', () => {
+    const logbook = applyChanges(START, [{ ...SLED, id: 'mine', name: 'garage sled special' }]);
+    expect(
+      matchesOf(logbook, readingOf(STRONG)).map(({ target, sets }) => [target.id, sets]),
+    ).toEqual([
+      ['back-squat', 9],
+      ['mine', 2],
+      ['pull-up', 1],
+    ]);
+  });
+});
+
+describe('undo', () => {
+  it('leaves the logbook as it was, and the file can be imported again', () => {
+    const logbook = undone(imported(START, STRONG));
+    expect(logbook).toEqual(START);
+    expect(imported(logbook, STRONG).history.sessions).toHaveLength(4);
+  });
+
+  it('keeps another import, and their shared exercise until both are gone', () => {
+    const logbook = undone(imported(imported(START, STRONG), STRONG + LATER_SLED), 1);
+    expect(logbook.history.sessions.map(({ session }) => session.date)).toEqual(['2027-01-02']);
+    expect(logbook.tables.exercise.has(SLED.id)).toBe(true);
+    expect(undone(logbook).tables.exercise.size).toBe(0);
+  });
+
+  it('keeps an exercise that the plan uses, and a weight that was changed or trained', () => {
+    const logbook = imported(START, STRONG);
+    const edited = undone(
+      applyChanges(logbook, [planned(SLED.id), { ...squatOf(logbook), weightKg: 90 }]),
+    );
+    expect(edited.tables.exercise.has(SLED.id)).toBe(true);
+    expect(squatOf(edited).weightKg).toBe(90);
+
+    const trained = undone(
+      applyChanges(logbook, session(TODAY, [{ of: squatOf(logbook), reps: [5] }])),
+    );
+    expect(trained.history.sessions).toHaveLength(1);
+    expect(squatOf(trained).weightKg).toBe(100);
+  });
+});

@@ -1,0 +1,76 @@
+import type { Page } from '@playwright/test';
+import { planned, profile, schedule, tier, workout } from '../domain/test/builders';
+import { sampleLog } from '../domain/test/imports';
+import { expect, openTab, test, TODAY } from './support/test';
+import { button, finishWorkout, liftSets, startWorkout } from './support/training';
+
+async function chooseFile(page: Page, text: string) {
+  const [chooser] = await Promise.all([
+    page.waitForEvent('filechooser'),
+    button(page, 'Choose file').click(),
+  ]);
+  await chooser.setFiles({ name: 'strong.csv', mimeType: 'text/csv', buffer: Buffer.from(text) });
+}
+
+async function openImport(page: Page) {
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: 'Import history' }).click();
+}
+
+test('an imported history gives a forecast in the first session, and can be undone', async ({
+  page,
+  world,
+}) => {
+  const storedSessions = async () => (await world.logbook()).history.sessions.length;
+  await world.begin(
+    profile(),
+    tier('pro'),
+    workout('Legs', [planned('back-squat', { weightKg: 60, estimated: true })]),
+    schedule(TODAY, { 0: 'a' }),
+  );
+  await openImport(page);
+  await chooseFile(page, 'name,age\nAda,36');
+  await expect(page.getByText(/^No header with a date/)).toBeVisible();
+
+  await chooseFile(page, sampleLog('strong'));
+  await button(page, 'Kilograms').click();
+  await expect(page.getByText('7 Dec 2026')).toBeVisible();
+  await expect(page.getByText('Heavier than 500 kg')).toBeVisible();
+  await expect(page.getByText('Line 13')).toBeVisible();
+
+  await button(page, 'Review exercises').click();
+  await page.getByRole('button', { name: /Garage Sled Special/ }).click();
+  await button(page, 'Choose an exercise').click();
+  await page.getByLabel('Search exercises').fill('leg press');
+  await page
+    .getByRole('button', { name: /^Leg press/ })
+    .first()
+    .click();
+  await expect(page.getByText('Counts as Leg press')).toBeVisible();
+  expect(await storedSessions()).toBe(0);
+
+  await button(page, 'Import 4 sessions').click();
+  await expect(page.getByText('4 sessions, added 4 Jan')).toBeVisible();
+  await expect.poll(storedSessions).toBe(4);
+  expect((await world.logbook()).history.byExercise.has('leg-press')).toBe(true);
+
+  await chooseFile(page, sampleLog('strong'));
+  await button(page, 'Kilograms').click();
+  await expect(page.getByText('Everything in this file is already here.')).toBeVisible();
+
+  await page.goto('/');
+  await startWorkout(page);
+  await expect(page.getByRole('textbox', { name: 'Weight' })).toHaveValue('100');
+  await liftSets(page, [5, 5, 5]);
+  await finishWorkout(page);
+  await expect(page.getByRole('group', { name: 'Squat' })).toContainText(
+    /102\.5 kg.*Likely (4 to )?5 reps/,
+  );
+  await button(page, 'Done').click();
+
+  await openImport(page);
+  await button(page, 'Undo the import of strong.csv').click();
+  await button(page, 'Undo import').click();
+  await expect(page.getByText('Import undone')).toBeVisible();
+  await expect.poll(storedSessions).toBe(1);
+});
