@@ -26,7 +26,14 @@ const project = (platform) => {
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: {
-      [source]: [transformer, { ...options, configFile: require.resolve('./babel.config') }],
+      [source]: [
+        transformer,
+        {
+          ...options,
+          configFile: require.resolve('./babel.config'),
+          plugins: ['@babel/plugin-transform-dynamic-import'],
+        },
+      ],
     },
     transformIgnorePatterns: [
       `/node_modules/(?!(${UNTRANSFORMED.join('|')}))`,

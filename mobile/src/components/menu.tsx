@@ -30,11 +30,11 @@ export function Menu({ actions, ...sheet }: MenuProps) {
   return (
     <Sheet {...sheet}>
       <Rows>
-        {actions.map((action) => {
+        {actions.map((action, index) => {
           const tone = action.destructive ? 'danger' : 'text';
           return (
             <Row
-              key={action.label}
+              key={index}
               title={action.label}
               subtitle={action.subtitle}
               tone={tone}

@@ -1,5 +1,11 @@
-import type { Ref } from 'react';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { useState, type Ref } from 'react';
+import {
+  StyleSheet,
+  TextInput,
+  useWindowDimensions,
+  View,
+  type TextInputProps,
+} from 'react-native';
 import { useQuietFill, useTheme } from '@/theme/theme';
 import { maxFontScale, radius, size, space, typography } from '@/theme/tokens';
 import { IconButton } from './button';
@@ -14,16 +20,26 @@ interface StepperProps extends Omit<FieldProps, 'hideLabel'>, Omit<TextInputProp
   ref?: Ref<TextInput>;
 }
 
-/** Longer numbers, such as 102.5, step down a size to stay between the buttons. */
-const variantFor = (text: string) =>
-  text.length <= 3 ? 'title' : text.length <= 4 ? 'value' : 'heading';
+/** Widths in ems of a bold tabular figure and of the decimal mark. */
+const FIGURE = 0.64;
+const MARK = 0.28;
+
+/** The largest type in which a number, such as 102.5, stays between the buttons. */
+function variantFor(text: string, room: number) {
+  const figures = text.replace(/[.,]/g, '').length;
+  const ems = figures * FIGURE + (text.length - figures) * MARK;
+  const fits = (variant: 'title' | 'value') => ems * typography[variant].fontSize <= room;
+  return fits('title') ? 'title' : fits('value') ? 'value' : 'heading';
+}
 
 /** A number to type over, or to nudge with − and +. */
 export function Stepper({ label, unit, hint, error, style, onStep, ...input }: StepperProps) {
   const { colors, scheme } = useTheme();
   const backgroundColor = useQuietFill();
   const borderColor = error ? colors.danger : backgroundColor;
-  const variant = variantFor(input.value);
+  const [width, setWidth] = useState(Infinity);
+  const scale = Math.min(useWindowDimensions().fontScale, maxFontScale('title'));
+  const variant = variantFor(input.value, width / scale);
   const step = (direction: 1 | -1) => (
     <IconButton
       icon={direction > 0 ? 'add' : 'remove'}
@@ -43,6 +59,7 @@ export function Stepper({ label, unit, hint, error, style, onStep, ...input }: S
           accessibilityHint={error ?? unit}
           inputMode="decimal"
           selectTextOnFocus
+          onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
           keyboardAppearance={scheme}
           maxFontSizeMultiplier={maxFontScale('title')}
           style={[styles.input, { color: colors.text, fontSize: typography[variant].fontSize }]}

@@ -2,6 +2,7 @@ import { selectPhase } from '@tracker/client/selectors';
 import type { Client } from '@tracker/client/store';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { RestSignal } from '@/screens/session/rest-signal';
 import { claimStore } from '@/services/store-lock';
 import { useAppSelector } from '@/state/store';
 import { FirstPull, OtherTab, Unreadable } from './interludes';
@@ -65,6 +66,7 @@ export function App({ client }: { client: Client }) {
     <Providers store={client.store}>
       <Phases client={client} />
       <Upkeep />
+      <RestSignal />
     </Providers>
   );
 }
