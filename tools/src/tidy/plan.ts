@@ -1,4 +1,4 @@
-import { clamp } from '@tracker/domain/arithmetic';
+import { clamp, median } from '@tracker/domain/arithmetic';
 import { addDays, mondayOf, weekdayOf } from '@tracker/domain/calendar';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { lastOf } from '@tracker/domain/collections';
@@ -18,8 +18,8 @@ const LOWER_BODY: readonly Muscle[] = [
   'calves',
   'lowerBack',
 ];
-/** Lighter sets than this share of the top set are taken for warm-ups. */
-const WORK_SHARE = 0.85;
+/** Later sets at no less than this share of the top set are planned at its weight. */
+const STRAIGHT_SHARE = 0.95;
 
 function plannedFrom(
   logbook: Logbook,
@@ -29,14 +29,17 @@ function plannedFrom(
   const exercise = exerciseOf(logbook, entry.exerciseId);
   const top = bestsOf(sets, exercise.loading)?.top;
   if (!top) return [];
-  const workSets = sets.filter(({ weightKg }) => weightKg >= WORK_SHARE * top.weightKg).length;
+  // What comes before the heaviest weight is taken for a warm-up.
+  const [, ...later] = sets.slice(sets.findIndex(({ weightKg }) => weightKg === top.weightKg));
+  const share = median(later.map(({ weightKg }) => weightKg / top.weightKg)) ?? 1;
   return [
     {
       type: 'plannedExercise',
       id: `${workoutId}-${entry.key}`,
       workoutId,
       exerciseId: exercise.id,
-      sets: clamp(workSets, 1, 6),
+      sets: clamp(later.length + 1, 1, 6),
+      ...(share < STRAIGHT_SHARE && { backoffPercent: Math.max(50, Math.round(100 * share)) }),
       reps: Math.min(top.reps, 20),
       weightKg: top.weightKg,
       restSec: exercise.isCompound ? 150 : 90,

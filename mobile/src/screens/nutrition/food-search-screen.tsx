@@ -12,9 +12,9 @@ import { useDeferredValue, useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { Button, IconButton } from '@/components/button';
 import { Empty } from '@/components/empty';
+import { ListHeading } from '@/components/list-heading';
 import { Row } from '@/components/row';
 import { ListScreen } from '@/components/screen';
-import { Section } from '@/components/section';
 import { TextField } from '@/components/text-field';
 import { goBack } from '@/components/top-bar';
 import { now, useToday } from '@/state/clock';
@@ -86,7 +86,7 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
     if (commit([entryFor(food, { ...helping, date, id: newId(), loggedAt: now().at })])) goBack();
   };
   const renderItem = ({ item }: { item: string | Choice }) => {
-    if (typeof item === 'string') return <Section quiet title={item} />;
+    if (typeof item === 'string') return <ListHeading title={item} />;
     const own = logbook.tables.food.get(item.food.id);
     return (
       <FoodRow

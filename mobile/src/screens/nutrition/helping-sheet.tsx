@@ -7,10 +7,11 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormChips, FormField, useZodForm } from '@/components/form';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
+import { optionsOf } from '@/components/options';
 
 const helping = z.object({ grams: typedNumber(foodEntry.shape.grams), meal: foodEntry.shape.meal });
-const MEAL_OPTIONS = MEALS.map((meal) => ({ value: meal, label: MEAL_NAMES[meal] }));
+const MEAL_OPTIONS = optionsOf(MEALS, MEAL_NAMES);
 
 interface HelpingSheetProps {
   food: FoodFacts;
@@ -46,18 +47,14 @@ export function HelpingSheet({
     onRemove?.();
   };
 
-  const footer = (
-    <>
-      <Button label={submitLabel} onPress={submit} />
-      {onRemove && <Button kind="destructive" label="Remove" onPress={remove} />}
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={food.name}
       fact={`${wordKcal(totals)} in ${typed ?? 100} g\n${wordMacros(totals)}`}
       onClose={onClose}
-      footer={footer}
+      submitLabel={submitLabel}
+      onSubmit={submit}
+      isDirty={form.formState.isDirty}
     >
       <FormField
         control={form.control}
@@ -70,6 +67,7 @@ export function HelpingSheet({
         onSubmitEditing={() => submit()}
       />
       <FormChips control={form.control} name="meal" label="Meal" options={MEAL_OPTIONS} />
-    </Sheet>
+      {onRemove && <Button kind="destructive" label="Remove" onPress={remove} />}
+    </FormSheet>
   );
 }

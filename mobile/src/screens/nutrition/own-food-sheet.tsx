@@ -5,7 +5,7 @@ import { removalOf } from '@tracker/domain/schema/records';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField, useZodForm } from '@/components/form';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
 import { useCommit } from '@/state/commit';
 import { newId } from '@/state/ids';
 
@@ -56,18 +56,14 @@ export function OwnFoodSheet({ subject, onCreated, onClose }: OwnFoodSheetProps)
     onClose();
   };
 
-  const footer = (
-    <>
-      <Button label="Save food" onPress={save} />
-      {editing && <Button kind="destructive" label="Delete food" onPress={() => remove(editing)} />}
-    </>
-  );
   return (
-    <Sheet
+    <FormSheet
       title={editing ? 'Edit food' : 'Create food'}
       fact="For 100 g"
       onClose={onClose}
-      footer={footer}
+      submitLabel="Save food"
+      onSubmit={save}
+      isDirty={form.formState.isDirty}
     >
       <FormField control={form.control} name="name" label="Name" />
       {NUMBERS.map(([key, label, unit]) => (
@@ -80,6 +76,7 @@ export function OwnFoodSheet({ subject, onCreated, onClose }: OwnFoodSheetProps)
           inputMode="decimal"
         />
       ))}
-    </Sheet>
+      {editing && <Button kind="destructive" label="Delete food" onPress={() => remove(editing)} />}
+    </FormSheet>
   );
 }

@@ -8,7 +8,7 @@ import { editSet, removeSet } from '@tracker/domain/session/sets';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField, useZodForm } from '@/components/form';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
 import { useCommit } from '@/state/commit';
 import { useUnit } from '@/state/logbook';
 
@@ -38,14 +38,15 @@ export function CorrectSetSheet({
     onClose();
   };
 
-  const footer = (
-    <>
-      <Button label="Save" onPress={save} />
-      <Button kind="destructive" label="Delete set" onPress={remove} />
-    </>
-  );
   return (
-    <Sheet title="Correct set" fact={exercise.name} onClose={onClose} footer={footer}>
+    <FormSheet
+      title="Correct set"
+      fact={exercise.name}
+      onClose={onClose}
+      submitLabel="Save"
+      onSubmit={save}
+      isDirty={form.formState.isDirty}
+    >
       <FormField
         control={form.control}
         name="weightKg"
@@ -54,6 +55,7 @@ export function CorrectSetSheet({
         inputMode="decimal"
       />
       <FormField control={form.control} name="reps" label="Reps" inputMode="numeric" />
-    </Sheet>
+      <Button kind="destructive" label="Delete set" onPress={remove} />
+    </FormSheet>
   );
 }

@@ -9,16 +9,13 @@ import { formatWeight } from '@tracker/domain/wording/loads';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Empty } from '@/components/empty';
+import { ListHeading } from '@/components/list-heading';
 import { Row } from '@/components/row';
 import { ListScreen } from '@/components/screen';
-import { Inline } from '@/components/stack';
-import { Heading, Text } from '@/components/text';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
-import { space } from '@/theme/tokens';
 import { ChartGate } from './chart-gate';
 import { RecordStar } from './record-star';
 import { VolumeChart } from './volume-chart';
@@ -33,15 +30,6 @@ const itemsOf = ({ sessions }: History): (Month | LoggedSession)[] =>
   [...groupBy([...sessions].reverse(), ({ session }) => session.date.slice(0, 7))].flatMap(
     ([month, own]) => [{ firstDay: `${month}-01`, count: own.length }, ...own],
   );
-
-function MonthHeading({ firstDay, count }: Month) {
-  return (
-    <Inline spread style={styles.month}>
-      <Heading variant="caption">{formatDate(firstDay, 'MMMM yyyy')}</Heading>
-      <Text variant="caption">{countOf(count, 'session')}</Text>
-    </Inline>
-  );
-}
 
 function SessionRow({
   logbook,
@@ -86,7 +74,10 @@ export function HistoryTab({ tabs }: { tabs: ReactNode }) {
           'session' in item ? (
             <SessionRow logbook={logbook} logged={item} today={today} />
           ) : (
-            <MonthHeading {...item} />
+            <ListHeading
+              title={formatDate(item.firstDay, 'MMMM yyyy')}
+              detail={countOf(item.count, 'session')}
+            />
           ),
         ListEmptyComponent: (
           <Empty
@@ -107,5 +98,3 @@ export function HistoryTab({ tabs }: { tabs: ReactNode }) {
     </ListScreen>
   );
 }
-
-const styles = StyleSheet.create({ month: { paddingTop: space.xl, paddingBottom: space.sm } });

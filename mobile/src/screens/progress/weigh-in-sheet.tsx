@@ -9,7 +9,7 @@ import { z } from 'zod';
 import { Button } from '@/components/button';
 import { DateTimeField } from '@/components/date-time-field';
 import { FormField, useZodForm } from '@/components/form';
-import { Sheet } from '@/components/sheet';
+import { FormSheet } from '@/components/form-sheet';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useUnit } from '@/state/logbook';
@@ -48,17 +48,14 @@ export function WeighInSheet({ weighIns, editing, onClose }: WeighInSheetProps) 
     onClose();
   };
 
-  const footer = (
-    <>
-      <Button label="Save" onPress={save} />
-      {/* The nutrition goals and start weights need one weigh-in. */}
-      {editing && weighIns.length > 1 && (
-        <Button kind="destructive" label="Remove" onPress={() => remove(editing)} />
-      )}
-    </>
-  );
   return (
-    <Sheet title={editing ? 'Edit weigh-in' : 'Add weigh-in'} onClose={onClose} footer={footer}>
+    <FormSheet
+      title={editing ? 'Edit weigh-in' : 'Add weigh-in'}
+      onClose={onClose}
+      submitLabel="Save"
+      onSubmit={save}
+      isDirty={form.formState.isDirty}
+    >
       <FormField
         control={form.control}
         name="weight"
@@ -83,6 +80,10 @@ export function WeighInSheet({ weighIns, editing, onClose }: WeighInSheetProps) 
           />
         )}
       />
-    </Sheet>
+      {/* The nutrition goals and start weights need one weigh-in. */}
+      {editing && weighIns.length > 1 && (
+        <Button kind="destructive" label="Remove" onPress={() => remove(editing)} />
+      )}
+    </FormSheet>
   );
 }
