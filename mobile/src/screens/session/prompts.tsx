@@ -6,13 +6,14 @@ import { isOpen } from '@tracker/domain/session/rows';
 import { setRepsLeft } from '@tracker/domain/session/sets';
 import { wordSetOffer } from '@tracker/domain/session/wording';
 import { View } from 'react-native';
-import { Button } from '@/components/button';
+import { Button, IconButton } from '@/components/button';
 import { Chips } from '@/components/chips';
 import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useCommit } from '@/state/commit';
 import { useMove, withoutDrafts } from './place';
 import type { Stage } from './stage';
+import { useIsCramped } from './use-cramped';
 import { useRest } from './use-rest';
 import { useTurns } from './use-turns';
 
@@ -24,6 +25,7 @@ function OfferPrompt({ stage, offer }: { stage: Stage; offer: SetOffer }) {
   const move = useMove(place.sessionId);
   const rest = useRest(place);
   const { goOnFrom } = useTurns(place);
+  const isCramped = useIsCramped();
   const words = wordSetOffer(offer, unit, exercise.loading);
 
   const close = () => move({ answered: [...place.answered.slice(-2), offer.set.id] });
@@ -41,7 +43,11 @@ function OfferPrompt({ stage, offer }: { stage: Stage; offer: SetOffer }) {
       </Text>
       <Inline wrap>
         <Button compact label={words.accept} onPress={accept} />
-        <Button compact kind="secondary" label={words.decline} onPress={close} />
+        {isCramped ? (
+          <IconButton icon="close" tone="caption" label={words.decline} onPress={close} />
+        ) : (
+          <Button compact kind="secondary" label={words.decline} onPress={close} />
+        )}
       </Inline>
     </View>
   );

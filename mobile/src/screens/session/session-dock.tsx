@@ -80,6 +80,6 @@ export function SessionDock({ stage, logging, onFinish, onHeight }: DockProps) {
 const styles = StyleSheet.create({
   // The rest button's target is the whole gap between the wells and the button.
   facts: { marginVertical: -space.sm },
-  plates: { flex: 1 },
+  plates: { flex: 1, paddingVertical: space.xs },
   rest: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 });

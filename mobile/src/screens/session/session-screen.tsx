@@ -16,7 +16,6 @@ import { AbandonSheet, IdleSheet } from './ending-sheets';
 import { ExerciseStage } from './exercise-stage';
 import { ExerciseStrip } from './exercise-strip';
 import { usePlace } from './place';
-import { RestSignal } from './rest-signal';
 import { SessionHeader } from './session-header';
 import { stageOf } from './stage';
 import { useEnding } from './use-ending';
@@ -58,7 +57,6 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
   const finish = hasLiftedSet(logged) ? ending.finish : askToAbandon;
   return (
     <View style={styles.screen}>
-      <RestSignal />
       <SessionHeader
         session={logged.session}
         onAbandon={askToAbandon}

@@ -2,7 +2,7 @@ import type { SetLog } from '@tracker/domain/schema/session';
 import { restoreSet } from '@tracker/domain/session/sets';
 import { wordAgainstLastTime } from '@tracker/domain/session/wording';
 import { formatSet } from '@tracker/domain/wording/loads';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -30,6 +30,7 @@ export function SetRow({ stage, row, lastTime, isRecord, logging }: SetRowProps)
   const commit = useCommit();
   const { show } = useTurns(place);
   const isCramped = useIsCramped();
+  const { fontScale } = useWindowDimensions();
   const number = numberOf(stage, row);
   const isCurrent = row.id === current?.id;
   const label = (
@@ -69,14 +70,18 @@ export function SetRow({ stage, row, lastTime, isRecord, logging }: SetRowProps)
         <Text
           variant={isCramped ? 'lede' : 'value'}
           tone={isCurrent ? 'text' : row.validated ? 'settled' : 'caption'}
-          style={styles.values}
         >
           {values}
         </Text>
         {isRecord && <RecordStar />}
-        <Text variant={isCramped ? 'axis' : 'caption'} numberOfLines={2} style={styles.comparison}>
-          {comparison}
-        </Text>
+        {comparison && (
+          <Text
+            variant={isCramped ? 'axis' : 'caption'}
+            style={[styles.comparison, { flexBasis: space.xxxl * fontScale }]}
+          >
+            {comparison}
+          </Text>
+        )}
       </Touchable>
       <Check
         label={`Set ${number}`}
@@ -103,10 +108,12 @@ const useStyles = makeStyles((colors) => ({
     flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'flex-start',
-    gap: space.sm,
+    columnGap: space.sm,
   },
   number: { minWidth: space.md },
-  values: { flexShrink: 1 },
-  comparison: { flex: 1, textAlign: 'right' },
+  // Where it has no room beside the figures, it goes under them.
+  comparison: { flexGrow: 1, textAlign: 'right' },
 }));
