@@ -117,7 +117,9 @@ const isOvertaken = (now: PlannedLift, then: PlannedLift, performance: Performan
 /** The advice after `performance`, with what has become of it since. */
 function settle(now: PlannedLift, performance: Performance): Advice {
   const { logbook, planned } = now;
-  const then = liftAfter(logbook, planned, performance);
+  const after = liftAfter(logbook, planned, performance);
+  // An import had no plan of its own, so it is held against today's.
+  const then = now.outings.length ? after : { ...after, date: now.date };
   const advice = adviceAfter(then, performance, now.date);
   const stored = decisionAt(logbook, planned.id, performance.session.id);
   const decision = stored && isLiftDecision(stored) ? stored : undefined;

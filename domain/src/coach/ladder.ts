@@ -1,5 +1,6 @@
 import { daysBetween } from '../calendar';
 import { lastOf } from '../collections';
+import { isHarderLoad } from '../history/bests';
 import { profileOf } from '../logbook/settings';
 import type { Prescription } from '../schema/plan';
 import { isRunning } from './courses/course';
@@ -84,5 +85,7 @@ function afterPlateau(lift: PlannedLift, weeks: number): Proposal | undefined {
 export function ladderStep(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
   if (status.kind === 'plateau') return afterPlateau(lift, status.weeks);
   if (status.kind !== 'stalled') return undefined;
+  // Whoever keeps missing above the plan has the plan to go back to.
+  if (isHarderLoad(status.last.loadKg, lift.plan.weightKg, lift.gear.loading)) return undefined;
   return { terms: afterStall(lift, status), reason: stallReason(status, lift.gear) };
 }

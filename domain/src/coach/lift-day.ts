@@ -1,4 +1,4 @@
-import type { InterventionKind } from '../schema/decision';
+import { isIntervention } from '../schema/decision';
 import type { Prescription } from '../schema/plan';
 import type { Adjustment } from '../schema/session';
 import { isBackFromVariation, isUntested } from './calibration';
@@ -51,7 +51,7 @@ export function fullDayOf(lift: PlannedLift, skipReturn = false): LiftDay {
     return {
       gear: otherExerciseId === undefined ? gear : gearOf(logbook, otherExerciseId, date),
       prescription: { ...course.next, restSec: plan.restSec },
-      adjustments: [kind as InterventionKind],
+      adjustments: [kind].filter(isIntervention),
       reason: course.reason,
     };
   }

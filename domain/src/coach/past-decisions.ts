@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar';
-import { firstIndexWhere } from '../collections';
+import { compareText, firstIndexWhere } from '../collections';
 import type { Logbook } from '../logbook/logbook';
-import type { LiftDecision } from '../schema/decision';
+import { isIntervention, type LiftDecision } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
 import type { SetLog } from '../schema/session';
 import { isRunning, type Exit } from './courses/course';
@@ -23,6 +23,9 @@ const DECISIONS_SHOWN = 20;
 /** More than any course takes, and few enough that its start is still read. */
 const PERFORMANCES_AHEAD = 20;
 
+const recentDecisions = ({ decisions }: Logbook, { id }: PlannedExercise) =>
+  (decisions.get(id) ?? []).slice(-DECISIONS_SHOWN).filter(isLiftDecision);
+
 /** The lift as it stood a while after the decision, so that old ones are judged as well as new. */
 function liftLater(
   logbook: Logbook,
@@ -33,9 +36,17 @@ function liftLater(
   const { kind, exerciseId: ownId, otherExerciseId = ownId } = made.offer;
   const performances = logbook.history.byExercise.get(otherExerciseId) ?? [];
   const first = firstIndexWhere(performances, ({ session }) => isAfterDecision(session, made));
-  const later = performances[first + PERFORMANCES_AHEAD]?.session.date ?? today;
+  const successor = recentDecisions(logbook, planned).find(
+    ({ decidedAt, answer, offer }) =>
+      decidedAt > made.decidedAt && answer === 'accepted' && isIntervention(offer.kind),
+  );
+  const [date = today] = [
+    today,
+    successor?.date ?? today,
+    performances[first + PERFORMANCES_AHEAD]?.session.date ?? today,
+  ].sort(compareText);
   const exerciseId = kind === 'harder' ? otherExerciseId : ownId;
-  return liftOn(logbook, { ...planned, exerciseId }, later < today ? later : today);
+  return liftOn(logbook, { ...planned, exerciseId }, date);
 }
 
 function judge(
@@ -60,9 +71,7 @@ function judge(
 
 /** The latest answers for a planned exercise and what came of each, newest first. */
 export const pastDecisions = (logbook: Logbook, planned: PlannedExercise, today: LocalDate) =>
-  (logbook.decisions.get(planned.id) ?? [])
-    .slice(-DECISIONS_SHOWN)
-    .filter(isLiftDecision)
+  recentDecisions(logbook, planned)
     .filter(({ date }) => date <= today)
     .map((decision) => judge(logbook, planned, decision, today))
     .reverse();

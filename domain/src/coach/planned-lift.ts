@@ -80,6 +80,7 @@ function readLift(
     outings.push(...ownOutings(others, planned.id, gearOf(logbook, otherId, date)));
     ensureSorted(outings, (a, b) => compareSessions(a.performance.session, b.performance.session));
   }
+  outings.splice(0, outings.length - OUTINGS_READ);
   const plan = prescriptionOf(planned);
   return { logbook, date, planned, plan, gear, performances, outings, decisions };
 }

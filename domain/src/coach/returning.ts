@@ -1,12 +1,15 @@
 import { daysBetween, type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
+import { isHarderLoad } from '../history/bests';
+import { liftedSets } from '../logbook/sets';
 import type { Prescription } from '../schema/plan';
+import type { SetLog } from '../schema/session';
 import { eased, gentlestOf, stepToward } from './difficulty';
 import { loadOf } from './forecast-days';
 import type { Gear } from './gear';
 import { asLifted, isMiss, isReduced, trailing, wasAdjusted, wasMade } from './outing';
 import type { PlannedLift } from './planned-lift';
-import { isSameWork } from './prescription';
+import { floorOf, isSameWork } from './prescription';
 
 export interface Comeback {
   next: Prescription;
@@ -35,18 +38,21 @@ const RETURNS = [
 ];
 
 /** The length of the break that this planned exercise has yet to come back from. */
-export function layoffOf({ date, performances, outings }: PlannedLift) {
-  const own = lastOf(outings)?.date ?? '';
-  const since = performances
+export function layoffOf({ date, performances, outings, plan, gear }: PlannedLift) {
+  const own = lastOf(outings);
+  const others = performances
     .slice(-OTHERS_READ)
-    .map(({ session }) => session.date)
-    .filter((other) => other > own);
-  const dates: LocalDate[] = own && since.length < OTHERS_READ ? [own, ...since] : since;
+    .filter(({ session }) => session.date > (own?.date ?? ''));
+  const known = own && others.length < OTHERS_READ ? [own.performance, ...others] : others;
+  const reachesPlan = ({ weightKg, reps }: SetLog) =>
+    reps >= floorOf(plan) && !isHarderLoad(plan.weightKg, weightKg, gear.loading);
+
   let later = date;
-  for (const earlier of dates.reverse()) {
-    if (daysBetween(later, date) > LONGEST_HARMLESS_GAP) return undefined;
-    const days = daysBetween(earlier, later);
-    if (days > LONGEST_HARMLESS_GAP) return days;
+  for (const performance of known.reverse()) {
+    const earlier = performance.session.date;
+    if (daysBetween(earlier, later) > LONGEST_HARMLESS_GAP) return daysBetween(earlier, later);
+    const isOld = daysBetween(earlier, date) > LONGEST_HARMLESS_GAP;
+    if (isOld || liftedSets(performance).some(reachesPlan)) return undefined;
     later = earlier;
   }
   return undefined;

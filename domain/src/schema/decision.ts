@@ -56,9 +56,12 @@ export const decision = z.object({
   wasEstimated: z.boolean().optional(),
 });
 
-export type InterventionKind = (typeof INTERVENTIONS)[number];
+type InterventionKind = (typeof INTERVENTIONS)[number];
 export type LiftOffer = z.infer<typeof liftOffer>;
 export type DeloadOffer = z.infer<typeof deloadOffer>;
 export type Offer = z.infer<typeof offer>;
 export type Decision = z.infer<typeof decision>;
 export type LiftDecision = Decision & { offer: LiftOffer };
+
+export const isIntervention = (kind: Offer['kind']): kind is InterventionKind =>
+  INTERVENTIONS.some((each) => each === kind);

@@ -3,7 +3,7 @@ import { estimateStartWeight } from '../../program/start-weight';
 import { closeVariationOf } from '../../program/swaps';
 import type { Exercise } from '../../schema/exercise';
 import type { Prescription } from '../../schema/plan';
-import { nextHarder, percentHarder, stepDown, weightForReps } from '../difficulty';
+import { easierOf, nextHarder, percentHarder, stepDown, weightForReps } from '../difficulty';
 import { gearOf, type Gear } from '../gear';
 import type { Terms } from '../offers';
 import { asLifted, isMiss, type Outing } from '../outing';
@@ -53,10 +53,17 @@ export function proposeVariation(lift: PlannedLift, plan: Prescription, made: Pr
   const { logbook, gear } = lift;
   const other = closeVariationOf(logbook, gear.exercise);
   // Without a load to set, nothing says how hard another exercise would be.
-  if (!other || made.weightKg === 0)
-    return { kind: 'variation', plan, next: otherRepRange(made, gear) };
-  const weightKg = startWeightOf(lift, other, made);
-  return { kind: 'variation', plan, next: { ...plan, weightKg }, otherExerciseId: other.id };
+  const isOther = other !== undefined && made.weightKg > 0;
+  const start = isOther
+    ? { ...plan, weightKg: startWeightOf(lift, other, made) }
+    : otherRepRange(made, gear);
+  const last = lastOf(lift.outings);
+  const { grid } = isOther ? gearOf(logbook, other.id, lift.date) : gear;
+  // Not even fewer reps or another exercise make a heavier weight right after a miss.
+  const madeKg = easierOf(made.weightKg, grid.nearest(made.weightKg), gear.loading);
+  const mostKg = last && isMiss(last) ? madeKg : start.weightKg;
+  const next = { ...start, weightKg: easierOf(start.weightKg, mostKg, gear.loading) };
+  return { kind: 'variation', plan, next, ...(isOther && { otherExerciseId: other.id }) };
 }
 
 /** The plan is not in play, so the load moves by itself. */

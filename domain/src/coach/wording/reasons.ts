@@ -42,7 +42,8 @@ function someReps({ total, of, gain }: Of<'someReps'>) {
 function stalled({ misses, totals, of, loadKg }: Of<'stalled'>, voice: Voice) {
   const ordinal = ORDINALS[misses - 1];
   const count = ordinal ? `${ordinal} miss` : `${misses} misses`;
-  return totals ? `${count}: ${totals.join(', ')} of ${of}` : `${count} at ${load(loadKg, voice)}`;
+  const short = `${count} at ${load(loadKg, voice)}`;
+  return totals ? fitting(`${count}: ${totals.join(', ')} of ${of}`, short) : short;
 }
 
 function lastTime({ sets }: Of<'lastTime'>, { unit, loading }: Voice) {

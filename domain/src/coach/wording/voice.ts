@@ -37,9 +37,13 @@ export const fullWork = (prescription: Prescription, voice: Voice) =>
 
 export const sentenceCase = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
-/** A name inside a sentence. `Romanian deadlift` and `EZ-bar curl` keep their capitals. */
+const PROPER_NOUN =
+  /^(Arnold|Bulgarian|Cossack|Meadows|Nordic|Pallof|Pendlay|Romanian|Russian|Smith|Spoto|Zercher|Zottman|[A-Z][A-Z-])/;
+const TITLE_CASE = / [A-Z][a-z]/;
+
+/** A name inside a sentence. `Romanian deadlift`, `EZ-bar curl` and `Chest Fly` stay as they are. */
 export const inSentence = (name: string) =>
-  /^(Romanian|Bulgarian|Arnold|Pendlay|Smith|Nordic|Zercher|Pallof|Russian|[A-Z][A-Z-])/.test(name)
+  PROPER_NOUN.test(name) || TITLE_CASE.test(name)
     ? name
     : name.charAt(0).toLowerCase() + name.slice(1);
 

@@ -1,0 +1,244 @@
+import { describe, expect, test } from 'vitest';
+import { display, planned, session } from '../../test/builders';
+import { times, Trainee } from '../../test/trainee';
+import { MINUTE_MS } from '../calendar';
+import { fromKg, toKg } from '../loads/units';
+import type { PlannedExercise } from '../schema/plan';
+import type { Change } from '../schema/records';
+import { wordGoals, wordNotice } from './wording/day';
+import { wordReason } from './wording/reasons';
+
+const lifter = (
+  id: string,
+  plan: Partial<PlannedExercise> = {},
+  ...others: (Change | Change[])[]
+) => new Trainee([planned(id, plan)], ...others);
+const squatter = (plan?: Partial<PlannedExercise>, ...others: (Change | Change[])[]) =>
+  lifter('back-squat', plan, ...others);
+
+/** Answers that come to a score from 3 to 15. */
+const scoring = (score: number) => {
+  const sleep = Math.min(5, score - 2);
+  const energy = Math.min(5, score - sleep - 1);
+  return { readiness: { sleep, energy, soreness: 6 - (score - sleep - energy) } };
+};
+
+function rowOf(athlete: Trainee) {
+  const targets = athlete.targets();
+  return [wordGoals(targets), targets.change, wordReason(targets.reason, athlete.voice)];
+}
+
+describe('goals', () => {
+  test('after 5, 4, 3 aim for 5, 4, 4, while the target stays 5', () => {
+    const athlete = squatter().train([5, 4, 3]).wait(7);
+    expect(rowOf(athlete)).toEqual(['5, 4, 4', 'same', 'One more rep on set 3']);
+    expect(athlete.targets().sets.map(({ targetReps }) => targetReps)).toEqual([5, 5, 5]);
+    expect(athlete.train([5, 4, 4]).summary.suggestion).toBeUndefined();
+  });
+
+  test('a new weight says what earned it', () => {
+    expect(rowOf(squatter().train().accept().wait(7))).toEqual([
+      '3 × 5',
+      'up',
+      'All 15 reps last time',
+    ]);
+  });
+
+  test('a range starts low at a new weight, and climbs faster while goals are met', () => {
+    const athlete = squatter({ minReps: 8, reps: 12, weightKg: 30 }).train();
+    athlete.accept(athlete.summary.suggestion).wait(7);
+    expect(rowOf(athlete)[0]).toBe('3 × 8');
+    expect(rowOf(athlete.train([9, 8, 8]).wait(7))).toEqual([
+      '10, 9, 9',
+      'same',
+      'One more rep on every set',
+    ]);
+    expect(rowOf(athlete.train([10, 9, 8]).wait(7))[0]).toBe('10, 9, 9');
+  });
+
+  test('a lightened set counts for what it was worth at the full load', () => {
+    expect(
+      rowOf(
+        squatter()
+          .train({ reps: [3, 5, 5], kg: [100, 92.5, 92.5] })
+          .wait(7),
+      )[0],
+    ).toBe('3, 3, 2');
+  });
+
+  test('without coaching every goal is the target', () => {
+    const { sets } = squatter().train([5, 4, 3]).wait(7).targets({ coaching: false });
+    expect(sets.map(({ goalReps }) => goalReps)).toEqual([5, 5, 5]);
+  });
+
+  test('a swap for the day leaves the lift as it was', () => {
+    const swapped = session('2027-01-11', [{ of: 'leg-press', reps: [10, 10], kg: 150 }]);
+    const athlete = squatter().train().commit(swapped).wait(8);
+    expect(athlete.advice).toMatchObject({ state: 'waiting', next: { weightKg: 102.5 } });
+  });
+});
+
+describe('Fitness of the Day', () => {
+  test.each([
+    [15, 0, { weightKg: 100, sets: 4, restSec: 90 }],
+    [12, 0, { weightKg: 100, sets: 4, restSec: 90 }],
+    [11, 10, { weightKg: 90, sets: 3, restSec: 90 }],
+    [8, 10, { weightKg: 90, sets: 3, restSec: 90 }],
+    [7, 20, { weightKg: 80, sets: 2, restSec: 120 }],
+    [3, 20, { weightKg: 80, sets: 2, restSec: 120 }],
+  ])('a score of %i takes %i% off', (score, percentOff, prescription) => {
+    const adjustments = percentOff ? ['readiness'] : [];
+    expect(squatter({ sets: 4 }).day(scoring(score))).toMatchObject({
+      readiness: { score, percentOff },
+      exercises: [{ prescription, adjustments }],
+    });
+  });
+
+  test('gives the nearest loadable weight', () => {
+    expect(squatter({ weightKg: 102.5 }).targets(scoring(10)).prescription.weightKg).toBe(92.5);
+    const inPounds = squatter({ weightKg: toKg(140, 'lb') }, display({ weightUnit: 'lb' }));
+    expect(fromKg(inPounds.targets(scoring(10)).prescription.weightKg, 'lb')).toBe(125);
+  });
+
+  test('keeps one set, and rest within 600 s', () => {
+    const athlete = squatter({ sets: 1, restSec: 590 });
+    expect(athlete.targets(scoring(10)).prescription.sets).toBe(1);
+    expect(athlete.targets(scoring(5)).prescription).toMatchObject({ sets: 1, restSec: 600 });
+  });
+
+  test('adds assistance, lightens an added load, and takes off reps where there is none', () => {
+    const tired = (id: string, plan: Partial<PlannedExercise>) =>
+      lifter(id, plan).targets(scoring(5)).prescription;
+    expect(tired('assisted-pull-up', { weightKg: 30 }).weightKg).toBe(40);
+    expect(tired('pull-up', { weightKg: 25 }).weightKg).toBe(20);
+    expect(tired('push-up', { weightKg: 0, reps: 15 })).toMatchObject({ weightKg: 0, reps: 12 });
+  });
+
+  test('reductions do not add up: the largest wins', () => {
+    const rebuilding = squatter()
+      .weekly(...times(3, [4, 4, 3]))
+      .accept()
+      .wait(7);
+    expect(rebuilding.targets(scoring(10)).prescription).toMatchObject({ weightKg: 90, sets: 2 });
+    expect(rebuilding.targets({ ...scoring(10), lightDay: true }).prescription.weightKg).toBe(80);
+    expect(squatter().train().wait(60).targets(scoring(10)).prescription.weightKg).toBe(75);
+  });
+});
+
+describe('returning', () => {
+  const away = (days: number) => squatter({ sets: 4 }).train().wait(days);
+
+  test.each([
+    [14, 100, 4],
+    [15, 95, 3],
+    [28, 95, 3],
+    [29, 85, 3],
+    [56, 85, 3],
+    [57, 75, 2],
+    [112, 75, 2],
+    [113, 60, 2],
+  ])('after %i days: %i kg for %i sets', (days, weightKg, sets) => {
+    expect(away(days).targets().prescription).toMatchObject({ weightKg, sets });
+  });
+
+  test('no increase is offered from before the gap', () => {
+    expect(away(14).advice.state).toBe('waiting');
+    expect(away(15).advice).toMatchObject({ state: 'none', status: { kind: 'returning' } });
+    expect(away(15).summary.state).toBe('void');
+  });
+
+  test('catches up by 5% after each success, and names its end', () => {
+    const athlete = away(35);
+    expect(rowOf(athlete)[2]).toBe('Easing in after 5 weeks off');
+    const { notice } = athlete.day();
+    expect(notice && wordNotice(notice, athlete.today)).toBe(
+      'Easing in after a break until Mon 22 Feb',
+    );
+    const weeks = [{}, [5, 5, 5, 4], {}, {}].map((effort) => {
+      expect(athlete.train(effort).summary.suggestion).toBeUndefined();
+      return athlete.wait(7).targets().prescription.weightKg;
+    });
+    expect(weeks).toEqual([90, 90, 95, 100]);
+    expect(athlete.day()).toMatchObject({ notice: undefined, exercises: [{ adjustments: [] }] });
+  });
+
+  test('two misses on the way back offer a lower plan, which ends the return', () => {
+    const athlete = away(35).train([4, 3, 3]).weekly([4, 3, 3]).accept().wait(7);
+    expect(athlete.targets()).toMatchObject({
+      adjustments: ['return'],
+      prescription: { weightKg: 77.5 },
+    });
+    expect(athlete.train().wait(7).targets().adjustments).toEqual([]);
+  });
+
+  test('a long break recalibrates the plan', () => {
+    const athlete = away(200).train({ repsLeft: 4 });
+    expect(athlete.summary.alternative).toMatchObject({
+      kind: 'calibrate',
+      plan: { weightKg: 67.5, sets: 4 },
+    });
+  });
+
+  test('an imported history shows the break too', () => {
+    const old = session('2026-11-30', [{ of: 'back-squat', reps: [5, 5, 5], kg: 100 }]);
+    const since = (kg: number) => session('2026-12-31', [{ of: 'back-squat', reps: [5], kg }]);
+    const firstWeight = (...sessions: Change[][]) =>
+      squatter({}, ...sessions).targets().prescription.weightKg;
+    expect([firstWeight(old), firstWeight(old, since(80)), firstWeight(old, since(100))]).toEqual([
+      85, 85, 100,
+    ]);
+  });
+
+  test('a lift on two days eases in on both, and keeps going on one', () => {
+    const light = planned('back-squat', { id: 'light', workoutId: 'b', weightKg: 70 });
+    const twoDays = () => squatter({}, { type: 'workout', id: 'b', name: 'B' }, light).train();
+    expect(twoDays().wait(35).train({}, {}, 'b').wait(2).targets().prescription.weightKg).toBe(85);
+    const busy = twoDays();
+    for (let week = 0; week < 5; week++) busy.wait(7).train({}, {}, 'b');
+    expect(busy.targets().adjustments).toEqual([]);
+  });
+
+  test('it can be skipped by someone who trained elsewhere', () => {
+    expect(away(35).day({ skipReturn: true })).toMatchObject({
+      notice: undefined,
+      exercises: [{ adjustments: [] }],
+    });
+  });
+});
+
+describe('time', () => {
+  const ids = ['back-squat', 'bench-press', 'barbell-row', 'dumbbell-curl'];
+  const lifts = ids.map((id) => planned(id, { sets: 4, restSec: 120 }));
+  const setsIn = (minutes: number) =>
+    new Trainee(lifts).day({ minutes }).exercises.map(({ prescription }) => prescription.sets);
+
+  test("the estimate follows the athlete's own pace", () => {
+    const startedAt = Date.parse('2027-01-02');
+    const slow = session(
+      '2027-01-02',
+      lifts.map((of) => ({ of, reps: times(4, 5) })),
+      {
+        startedAt,
+        endedAt: startedAt + 70 * MINUTE_MS,
+      },
+    );
+    expect(new Trainee(lifts).day().minutes).toBe(45);
+    expect(new Trainee(lifts, slow).day().minutes).toBe(70);
+  });
+
+  test('a short day trims from the end, and keeps the main lifts', () => {
+    expect(setsIn(60)).toEqual([4, 4, 4, 4]);
+    expect(setsIn(40)).toEqual([4, 4, 4, 2]);
+    expect(setsIn(30)).toEqual([4, 4, 2]);
+    expect(setsIn(23)).toEqual([4, 4]);
+    expect(setsIn(5)).toEqual([2, 2]);
+  });
+
+  test('what was kept whole progresses, and what was trimmed is no miss', () => {
+    const { summaries } = new Trainee(lifts).train([{}, {}, { reps: [3, 3] }, { reps: [] }], {
+      minutes: 30,
+    });
+    expect(summaries.map(({ state }) => state)).toEqual(['waiting', 'waiting', 'none']);
+    expect(summaries[2]?.status).toMatchObject({ misses: 0 });
+  });
+});

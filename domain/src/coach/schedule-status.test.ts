@@ -1,0 +1,61 @@
+import { expect, test } from 'vitest';
+import { logbookOf, planned, schedule, session, workout } from '../../test/builders';
+import { scheduleStatus, weekDays } from './schedule-status';
+
+const [MON, TUE, WED, THU, FRI] = [
+  '2027-01-04',
+  '2027-01-05',
+  '2027-01-06',
+  '2027-01-07',
+  '2027-01-08',
+] as const;
+const upper = planned('bench-press');
+const lower = planned('back-squat', { workoutId: 'b' });
+
+const trained = (...days: [string, typeof upper][]) =>
+  logbookOf(
+    workout('Upper', [upper]),
+    workout('Lower', [lower]),
+    schedule(MON, { 0: 'a', 3: 'b' }),
+    ...days.map(([date, of]) => session(date, [{ of, reps: [5] }])),
+  );
+const circles = (...args: Parameters<typeof weekDays>) =>
+  weekDays(...args)
+    .map(({ state }) => state)
+    .join(' ');
+
+test('a planned day names its workout', () => {
+  expect(scheduleStatus(trained(), MON)).toMatchObject({
+    kind: 'planned',
+    workout: { name: 'Upper' },
+    missed: undefined,
+  });
+});
+
+test('a finished day and a rest day show what comes next', () => {
+  const next = { workout: { name: 'Lower' }, date: THU };
+  expect(scheduleStatus(trained([MON, upper]), MON)).toMatchObject({ kind: 'done', next });
+  expect(scheduleStatus(trained([MON, upper]), TUE)).toMatchObject({ kind: 'rest', next });
+});
+
+test('a missed workout can be done on the days after', () => {
+  const missed = { workout: { name: 'Upper' }, date: MON };
+  expect(scheduleStatus(trained(), TUE)).toMatchObject({ kind: 'missed', missed });
+  expect(scheduleStatus(trained(), THU)).toMatchObject({ kind: 'planned', missed });
+  expect(circles(trained(), TUE)).toBe('missed rest rest planned rest rest rest');
+});
+
+test('a workout that was made up, or done a day early, is not missed', () => {
+  expect(scheduleStatus(trained([TUE, upper]), WED).kind).toBe('rest');
+  expect(scheduleStatus(trained([MON, upper], [WED, lower]), FRI).kind).toBe('rest');
+  expect(circles(trained([TUE, upper]), WED)).toBe('rest done rest planned rest rest rest');
+});
+
+test('nothing is missed from before the program began, and an empty week has no next', () => {
+  const newcomer = logbookOf(workout('Upper', [upper]), schedule(TUE, { 0: 'a' }));
+  expect(scheduleStatus(newcomer, TUE)).toMatchObject({
+    kind: 'rest',
+    next: { date: '2027-01-11' },
+  });
+  expect(scheduleStatus(logbookOf(), TUE)).toEqual({ kind: 'rest', next: undefined });
+});
