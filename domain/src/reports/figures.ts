@@ -8,7 +8,7 @@ import type { Exercise, Muscle } from '../schema/exercise';
 import { formatShortDate } from '../wording/dates';
 import { formatLoad, formatSets } from '../wording/loads';
 import { countOf, formatNumber } from '../wording/numbers';
-import { figure, type Slot } from './fact';
+import { figure, say, type Slot } from './fact';
 import type { Study } from './study';
 
 export const liftName = (exercise: Exercise): Slot => ({
@@ -29,8 +29,20 @@ export const loadText = (kg: number, unit: Unit, { loading }: Exercise) =>
 export const loadOf = (kg: number, { unit }: Study, exercise: Exercise) =>
   figure('load', loadText(kg, unit, exercise));
 
-export const setsOf = (sets: readonly Lifted[], { unit }: Study, { loading }: Exercise) =>
-  figure('set', formatSets(sets, unit, loading));
+/** ` at 100 kg`, or nothing where there is no load. */
+export const atLoad = (kg: number, study: Study, exercise: Exercise) =>
+  kg > 0 && say` at ${loadOf(kg, study, exercise)}`;
+
+const MOST_SETS_LISTED = 6;
+
+/** `100 kg × 5, 5, 4`, or of many sets the first and their number. */
+export function setsText(sets: readonly Lifted[], { unit }: Study, { loading }: Exercise) {
+  if (sets.length <= MOST_SETS_LISTED) return formatSets(sets, unit, loading);
+  return `${formatSets(sets.slice(0, 1), unit, loading)} and ${sets.length - 1} more sets`;
+}
+
+export const setsOf = (sets: readonly Lifted[], study: Study, exercise: Exercise) =>
+  figure('set', setsText(sets, study, exercise));
 
 export const dateText = (date: LocalDate, { period }: Study) => formatShortDate(date, period.last);
 
@@ -44,15 +56,25 @@ export function shareText(part: number, whole: number, singular: string, plural?
   return whole === 2 ? `both ${all.slice(2)}` : `all ${all}`;
 }
 
-const percentText = (share: number) => `${formatNumber(Math.abs(100 * share), 1)}%`;
+const percentText = (share: number) =>
+  `${formatNumber(Math.abs(100 * share), Math.abs(share) < 0.1 ? 1 : 0)}%`;
 
-/** `4.1% (± 1.5)`, without its direction. */
+/** `4.1% (± 1.5%)`, without its direction. */
 export const sizeText = ({ change, margin }: Trend) =>
-  `${percentText(change)} (± ${formatNumber(100 * margin, 1)})`;
+  `${percentText(change)} (± ${percentText(margin)})`;
+
+/** A margin this wide comes from light and heavy days mixed, or from several machines under one name. */
+const WIDEST_TELLING_MARGIN = 0.15;
+
+export const isTelling = (trend: Trend | undefined): trend is Trend =>
+  trend !== undefined && (trend.direction !== 'unclear' || trend.margin <= WIDEST_TELLING_MARGIN);
 
 export function trendText(trend: Trend | undefined) {
   if (!trend) return 'too few sessions';
-  if (trend.direction === 'unclear')
-    return `no clear change (${trend.change < 0 ? '−' : '+'}${percentText(trend.change)} ± ${formatNumber(100 * trend.margin, 1)})`;
-  return `${trend.direction === 'rising' ? 'up' : 'down'} ${sizeText(trend)}`;
+  const { direction, margin } = trend;
+  if (direction !== 'unclear')
+    return `${direction === 'rising' ? 'up' : 'down'} ${sizeText(trend)}`;
+  return margin > WIDEST_TELLING_MARGIN
+    ? 'too uneven to tell'
+    : `no clear change (± ${percentText(margin)})`;
 }

@@ -5,7 +5,7 @@ import { isSlot, type Fact, type Slot } from './fact';
 // What opens emphasis, code, a link, a tag, an entity or a bare address, anywhere in a line.
 const INLINE_MARKS = /[\\`*_[\]<>~|&@#]|:(?=\/\/)/g;
 const BARE_HOST = /(www)\./gi;
-const LIST_MARK = /^(\d*)([-+]|[.)](?= |$))/;
+const LIST_MARK = /^(\d*)([-+.)])(?= |$)/;
 
 /** Markdown that shows exactly `text`, on one line. */
 export const escapeMarkdown = (text: string) =>

@@ -9,24 +9,26 @@ import type { Study } from './study';
 
 const AIMS = { strength: say`strength`, hypertrophy: say`muscle gain`, fatLoss: say`fat loss` };
 
-const shareOf = (some: readonly LiftTrends[], judged: readonly LiftTrends[]) =>
-  figure('coverage', shareText(some.length, judged.length, 'main lift'));
+const shareOf = (some: readonly LiftTrends[], { mainLifts }: Study) =>
+  figure('coverage', shareText(some.length, mainLifts.length, 'main lift'));
 
-function forGains({ goal }: Study, judged: readonly LiftTrends[]): Fact {
+function forGains(study: Study, judged: readonly LiftTrends[]): Fact {
   const [rising, falling] = [heading(judged, 'rising'), heading(judged, 'falling')];
-  const aim = AIMS[goal];
+  const aim = AIMS[study.goal];
   if (falling.length > rising.length)
-    return say`the program is not working for ${aim}, with ${shareOf(falling, judged)} falling`;
+    return say`the program is not working for ${aim}, with ${shareOf(falling, study)} falling`;
   if (rising.length === 0)
-    return say`there is no sign yet that the program is working for ${aim}, with no clear change in ${shareOf(judged, judged)}`;
+    return say`there is no sign yet that the program is working for ${aim}, with no clear change in ${shareOf(judged, study)}`;
+  if (rising.length === falling.length)
+    return say`results are mixed for ${aim}, with ${shareOf(rising, study)} rising`;
   const how = 2 * rising.length > judged.length ? say`working` : say`partly working`;
-  return say`the program is ${how} for ${aim}, with ${shareOf(rising, judged)} rising`;
+  return say`the program is ${how} for ${aim}, with ${shareOf(rising, study)} rising`;
 }
 
 /** While losing fat, keeping strength is success. */
 function forFatLoss(study: Study, judged: readonly LiftTrends[]): Fact {
   const kept = judged.filter(({ direction }) => direction !== 'falling');
-  const strength = say`you held your strength in ${shareOf(kept, judged)}`;
+  const strength = say`you held your strength in ${shareOf(kept, study)}`;
   const weight = weightTrendOf(study);
   if (!weight) return say`${strength}, but fat loss is unknown without regular weigh-ins`;
   if (weight.direction !== 'down') return say`${strength}, but body weight is not coming down`;
@@ -52,8 +54,8 @@ function exceptionTo(study: Study, trends: readonly LiftTrends[]) {
 export function monthlyVerdict(study: Study, trends: readonly LiftTrends[]): Passage {
   const judged = trends.filter(({ direction }) => direction !== undefined);
   const sessions = figure('count', countOf(study.sessions.length, 'session'));
-  if (judged.length === 0 || study.sessions.length === 1)
-    return { facts: [say`it is too early to judge the program, on ${sessions} this month`] };
+  if (judged.length === 0 || 3 * judged.length < trends.length || study.sessions.length === 1)
+    return { facts: [say`it is unclear whether the program works, after ${sessions} this month`] };
   const exception = exceptionTo(study, trends);
   const judgement = study.goal === 'fatLoss' ? forFatLoss(study, judged) : forGains(study, judged);
   return { facts: exception ? [judgement, exception] : [judgement] };

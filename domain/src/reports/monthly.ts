@@ -1,8 +1,15 @@
+import type { ReportAction } from '../schema/report';
+import { countOf } from '../wording/numbers';
 import type { Present } from './actions/candidates';
 import { chooseActions } from './actions/choose';
 import { figure, say } from './fact';
 import { trendText } from './figures';
-import { layoffBefore, monthlyAttendance, reducedDays } from './findings/attendance';
+import {
+  layoffBefore,
+  monthlyAttendance,
+  reducedDays,
+  reducedSessions,
+} from './findings/attendance';
 import {
   intakeFact,
   intakeIn,
@@ -12,20 +19,20 @@ import {
 } from './findings/body';
 import { changesOf } from './findings/changes';
 import { followUpOf } from './findings/follow-up';
-import { readingOf, trendsOf, type LiftTrends } from './findings/lift-month';
+import { monthNewsOf, trendsOf, turningDown, type LiftTrends } from './findings/lift-month';
+import { tellByKind } from './findings/news';
 import { recordsIn } from './findings/records';
 import { imbalances, weeklySets } from './findings/volume';
-import { toKeep, toStop } from './keep-and-stop';
+import { toChange, toKeep, toStop } from './keep-change-stop';
 import { monthlyVerdict } from './monthly-verdict';
 import { paragraphsOf, type Draft, type DraftSection } from './outline';
 import { liftRow, recordRow, weekRow } from './rows';
 import type { Study } from './study';
-import { countOf } from '../wording/numbers';
 
 const MOST_RECORDS = 5;
-const MOST_IMBALANCES = 2;
-/** With fewer days logged, the average says more about which days were logged than about the month. */
-const LEAST_SHARE_LOGGED = 0.5;
+const MOST_IMBALANCES = 1;
+/** The odd reduced day is ordinary. */
+const NOTABLE_SHARE_REDUCED = 0.2;
 
 const trendRow = ({ lift, short, long }: LiftTrends) =>
   liftRow(
@@ -48,7 +55,7 @@ function recordsSection(study: Study): DraftSection {
 }
 
 function bodySection(study: Study): DraftSection {
-  const { share, hasEntries } = intakeIn(study, study.period);
+  const { isWellLogged, hasEntries } = intakeIn(study, study.period);
   const heading = 'Weight and food';
   if (!hasEntries && !weightTrendOf(study))
     return {
@@ -56,7 +63,7 @@ function bodySection(study: Study): DraftSection {
       passages: paragraphsOf([readinessFact(study)]),
       note: 'No food and too few weigh-ins were logged to set weight against intake.',
     };
-  const intake = (share >= LEAST_SHARE_LOGGED || !hasEntries) && intakeFact(study, 'kcal');
+  const intake = (isWellLogged || !hasEntries) && intakeFact(study, 'kcal');
   return {
     heading,
     passages: paragraphsOf([
@@ -80,27 +87,48 @@ const shortSections = (study: Study, present: Present): DraftSection[] => [
   recordsSection(study),
 ];
 
+const listOrNote = (heading: string, actions: ReportAction[], note: string): DraftSection =>
+  actions.length > 0 ? { heading, actions, passages: [] } : { heading, note, passages: [] };
+
 function fullSections(
   study: Study,
   present: Present,
   trends: readonly LiftTrends[],
 ): DraftSection[] {
   const gaps = imbalances(study).slice(0, MOST_IMBALANCES);
-  const [keep, stop] = [toKeep(study, trends), toStop(study)];
-  const training = [monthlyAttendance(study), layoffBefore(study), reducedDays(study)];
+  const news = monthNewsOf(study, trends);
+  const actions = chooseActions(present, study, gaps, news);
+  const isOftenReduced =
+    reducedSessions(study).length >= NOTABLE_SHARE_REDUCED * study.sessions.length;
+  const training = [
+    monthlyAttendance(study),
+    layoffBefore(study),
+    isOftenReduced ? reducedDays(study) : undefined,
+  ];
   return [
-    { heading: 'Keep', actions: keep, passages: [] },
-    { heading: 'Change', actions: chooseActions(present, study, gaps), passages: [] },
     {
-      heading: 'Stop',
-      actions: stop,
+      heading: 'Keep',
+      actions: toKeep(
+        study,
+        trends,
+        actions.filter(({ offer }) => !offer),
+      ),
       passages: [],
-      ...(stop.length === 0 && { note: 'Nothing in the log needs stopping.' }),
     },
+    listOrNote(
+      'Change',
+      toChange(
+        study,
+        actions.filter(({ offer }) => offer),
+        gaps,
+      ),
+      'Nothing for now. Follow the plan as it stands.',
+    ),
+    listOrNote('Stop', toStop(study), 'Nothing in the log needs stopping.'),
     {
       heading: 'Main lifts',
       lifts: trends.map(trendRow),
-      passages: paragraphsOf(trends.map((each) => readingOf(study, each))),
+      passages: paragraphsOf([...tellByKind(news), turningDown(trends)]),
       ...(trends.some(({ long }) => long) && {
         note: 'Trends are of estimated strength on full days. A change within its ± is no clear change.',
       }),

@@ -34,11 +34,12 @@ export const periodOf = ({ period, periodStart }: Pick<Report, 'period' | 'perio
 /** A period has one report, so the report is named after it. */
 export const reportIdOf = ({ kind, first }: Period) => `${kind}-${first}`;
 
-/** `4 to 10 January`, `28 December to 3 January` or `January 2027`. */
+/** `4 to 10 January`, `28 Dec to 3 Jan` or `January 2027`. */
 export function titleOf({ kind, first, last }: Period) {
   if (kind === 'month') return formatDate(first, 'MMMM yyyy');
-  const withinMonth = firstOfMonth(first) === firstOfMonth(last);
-  return `${formatDate(first, withinMonth ? 'd' : 'd MMMM')} to ${formatDate(last, 'd MMMM')}`;
+  if (firstOfMonth(first) === firstOfMonth(last))
+    return `${formatDate(first, 'd')} to ${formatDate(last, 'd MMMM')}`;
+  return `${formatDate(first, 'd MMM')} to ${formatDate(last, 'd MMM')}`;
 }
 
 /** The same, with a week's year once that is no longer obvious. */

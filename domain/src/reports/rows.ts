@@ -1,9 +1,11 @@
 import { roundTo } from '../arithmetic';
 import { fullWork } from '../coach/wording/voice';
 import { lastOf } from '../collections';
+import { isSameWeight } from '../loads/units';
 import type { ReportLift } from '../schema/report';
-import { formatSet, formatSets } from '../wording/loads';
-import { dateText } from './figures';
+import { formatSet } from '../wording/loads';
+import { wordNewRecord } from '../wording/records';
+import { dateText, setsText } from './figures';
 import type { PeriodRecord } from './findings/records';
 import { weeklyBests } from './showing';
 import type { LiftStudy, Study } from './study';
@@ -24,18 +26,25 @@ export function weekRow(study: Study, lift: LiftStudy) {
   const { best, earlier, exercise } = lift;
   const { loading } = exercise;
   const previous = lastOf(weeklyBests(earlier));
-  const against = best.outing
-    ? `Planned ${fullWork(best.outing.target, { unit, loading, today: period.last })}`
+  const { outing } = best;
+  const wasMet =
+    outing?.verdict === 'success' && isSameWeight(outing.loadKg, outing.target.weightKg);
+  const against = outing
+    ? wasMet
+      ? 'Plan met'
+      : `Planned ${fullWork(outing.target, { unit, loading, today: period.last })}`
     : previous &&
-      `On ${dateText(previous.date, study)}, ${formatSets(previous.sets, unit, loading)}`;
-  return liftRow(lift, [formatSets(best.sets, unit, loading), ...(against ? [against] : [])]);
+      `On ${dateText(previous.date, study)}, ${setsText(previous.sets, study, exercise)}`;
+  return liftRow(lift, [setsText(best.sets, study, exercise), ...(against ? [against] : [])]);
 }
 
-export function recordRow(study: Study, { lift, set, previous, date }: PeriodRecord): ReportLift {
-  const word = (each: typeof set) => formatSet(each, study.unit, lift.exercise.loading);
+export function recordRow(study: Study, record: PeriodRecord): ReportLift {
+  const { lift, set, date } = record;
+  const { unit } = study;
+  const { loading } = lift.exercise;
   const lines = [
-    `${word(set)} on ${dateText(date, study)}`,
-    `The best before was ${word(previous)}`,
+    `${formatSet(set, unit, loading)} on ${dateText(date, study)}`,
+    wordNewRecord(record, unit, loading),
   ];
   return { ...liftRow(lift, lines), sparkline: [] };
 }

@@ -13,7 +13,7 @@ import type { Adjustment, SetLog } from '../schema/session';
 /** One performance as a report reads it, with or without targets. */
 export interface Showing {
   date: LocalDate;
-  /** The planned sets. Without a plan, those at the top weight, since logs leave warm-ups unmarked. */
+  /** The planned sets. Without a plan, the heaviest and the strongest, since logs leave warm-ups unmarked. */
   sets: readonly SetLog[];
   top: SetLog;
   /** The best estimated 1RM, of the whole load moved. */
@@ -28,11 +28,14 @@ const EASED: readonly Adjustment[] = [...REDUCED_DAYS, 'return', 'rebuild'];
 export function showingOf(performance: Performance, gear: Gear): Showing | undefined {
   const lifted = liftedSets(performance);
   const outing = outingOf(performance, gear.loading);
-  const top = bestsOf(outing?.sets ?? lifted, gear.loading)?.top ?? lifted[0];
+  const bests = bestsOf(outing?.sets ?? lifted, gear.loading);
+  const top = bests?.top ?? lifted[0];
+  const standsOut = (set: SetLog) =>
+    set === bests?.strongest || isSameWeight(set.weightKg, top?.weightKg ?? 0);
   return (
     top && {
       date: performance.session.date,
-      sets: outing?.sets ?? lifted.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg)),
+      sets: outing?.sets ?? lifted.filter(standsOut),
       top,
       strength: Math.max(...lifted.map((set) => strengthOf(set, gear))),
       isEased: performance.entry.adjustments?.some((kind) => EASED.includes(kind)) ?? false,

@@ -44,7 +44,7 @@ export interface Study {
   mainLifts: readonly LiftStudy[];
 }
 
-const LONG_VIEW_WEEKS = 12;
+export const LONG_VIEW_WEEKS = 12;
 const MOST_MAIN_LIFTS = 5;
 const END_OF_TIME = '9999-12-31';
 

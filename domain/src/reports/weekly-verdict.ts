@@ -1,11 +1,11 @@
 import { countOf } from '../wording/numbers';
 import { figure, ranked, say, sayAll, type Fact, type Finding, type Tone } from './fact';
-import { liftName } from './figures';
-import type { LiftNews } from './findings/lift-week';
+import { liftName, shareText } from './figures';
+import type { LiftNews } from './findings/news';
 import type { Passage } from './outline';
 import type { Study } from './study';
 
-export interface Headline {
+interface Headline {
   fact: Fact;
   tone: Tone;
   weight: number;
@@ -34,20 +34,21 @@ const PHRASES: Partial<Record<LiftNews['kind'], [Tone, Phrase]>> = {
     (names, many) => (many ? say`${names} have their baselines` : say`${names} has its baseline`),
   ],
   comeback: ['neutral', (names) => say`you returned to ${names}`],
-  eased: [
-    'neutral',
-    (names, many) =>
-      many ? say`${names} were eased on purpose` : say`${names} was eased on purpose`,
-  ],
+  return: ['neutral', (names) => say`you are easing back into ${names}`],
+  rebuild: ['neutral', (names) => say`you are rebuilding ${names}`],
+  eased: ['neutral', (names) => say`you took a reduced day on ${names}`],
 };
 
-const MOST_NAMES = 3;
+const MOST_NAMES = 2;
 const HEADLINES_OFFERED = 3;
 
-function liftHeadlines(news: readonly LiftNews[]) {
+function liftHeadlines({ mainLifts }: Study, news: readonly LiftNews[]) {
   return Object.entries(PHRASES).map(([kind, [tone, phrase]]): Headline | undefined => {
-    const own = news.filter((each) => each.kind === kind).slice(0, MOST_NAMES);
-    const names = sayAll(own.map(({ lift }) => liftName(lift.exercise)));
+    const own = news.filter((each) => each.kind === kind);
+    const names =
+      own.length > MOST_NAMES
+        ? say`${figure('coverage', shareText(own.length, mainLifts.length, 'main lift'))}`
+        : sayAll(own.map(({ lift }) => liftName(lift.exercise)));
     return (
       own[0] && { tone, weight: own[0].weight + own.length, fact: phrase(names, own.length > 1) }
     );
@@ -55,7 +56,7 @@ function liftHeadlines(news: readonly LiftNews[]) {
 }
 
 /** The weightiest, beside the weightiest that points the other way, good news first. */
-export function sentenceFrom(lead: Headline, others: readonly Headline[]) {
+function sentenceFrom(lead: Headline, others: readonly Headline[]) {
   const second = others.find(({ tone }) => tone !== lead.tone && tone !== 'neutral') ?? others[0];
   if (!second) return lead.fact;
   if (lead.tone === 'good' && second.tone === 'bad') return say`${lead.fact}, but ${second.fact}`;
@@ -63,13 +64,9 @@ export function sentenceFrom(lead: Headline, others: readonly Headline[]) {
   return say`${lead.fact}, and ${second.fact}`;
 }
 
-function quietWeek({ sessions, mainLifts }: Study): Headline {
+function quietWeek({ sessions }: Study): Headline {
   const count = figure('count', countOf(sessions.length, 'session'));
-  const names = sayAll(mainLifts.slice(0, MOST_NAMES).map(({ exercise }) => liftName(exercise)));
-  const fact =
-    mainLifts.length > 0
-      ? say`${names} showed no clear change in ${count}`
-      : say`you logged ${count}`;
+  const fact = say`your main lifts showed no clear change in ${count}`;
   return { weight: 0, tone: 'neutral', fact };
 }
 
@@ -80,7 +77,10 @@ export function weeklyVerdict(
 ): Passage {
   const isDeload = training.some(({ weight, headline }) => headline && weight >= 95);
   const [lead = quietWeek(study), ...others] = ranked([
-    ...liftHeadlines(news.filter(({ kind }) => !(isDeload && kind === 'eased'))),
+    ...liftHeadlines(
+      study,
+      news.filter(({ kind }) => !(isDeload && kind === 'eased')),
+    ),
     ...training.map(({ headline, weight }) => headline && { ...headline, weight }),
   ]);
   return {

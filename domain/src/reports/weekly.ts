@@ -1,40 +1,58 @@
 import type { Present } from './actions/candidates';
 import { chooseActions } from './actions/choose';
-import { ranked, say, sayAll, type Fact } from './fact';
-import { liftName, setsOf } from './figures';
+import { figure, ranked, say, sayAll } from './fact';
+import { liftName, sizeText } from './figures';
 import { abandoned, layoffBefore, reducedDays, weeklyAttendance } from './findings/attendance';
 import { intakeFact, intakeIn, readinessFact, weekWeightFact } from './findings/body';
 import { followUpOf } from './findings/follow-up';
-import { newsOf, type LiftNews } from './findings/lift-week';
-import { stallFinding } from './findings/obstacles';
-import { recordsIn } from './findings/records';
+import { trendsOf } from './findings/lift-month';
+import { newsOf } from './findings/lift-week';
+import { tellByKind, tellTogether, type LiftNews, type Reader } from './findings/news';
+import { stallNews, stallOf } from './findings/obstacles';
+import { recordNews } from './findings/records';
 import { unusualVolumes } from './findings/volume';
 import { paragraphsOf, type Draft } from './outline';
 import { periodBefore } from './periods';
 import { weekRow } from './rows';
-import type { Study } from './study';
+import { LONG_VIEW_WEEKS, type Study } from './study';
 import { weeklyVerdict } from './weekly-verdict';
 
-const MOST = { lifts: 4, otherRecords: 3, otherStalls: 1, muscles: 2 };
+const MOST = { liftFacts: 2, otherRecords: 3, trends: 2 };
 
 /** What the follow-up on a lift would only be saying again. */
-const TOLD_BY_FOLLOW_UP: readonly LiftNews['kind'][] = ['miss', 'gain', 'eased', 'steady'];
+const TOLD_BY_FOLLOW_UP: readonly LiftNews['kind'][] = ['miss', 'gain', 'rebuild', 'steady'];
 
-function otherLifts(study: Study): Fact[] {
+/** Of the smaller lifts, only a stall or a record is worth a line. */
+function otherLifts(study: Study) {
   const others = study.lifts.filter((lift) => !study.mainLifts.includes(lift));
-  const stalls = ranked(others.map((lift) => stallFinding(study, lift))).slice(0, MOST.otherStalls);
-  const records = recordsIn(study)
-    .filter(({ lift }) => others.includes(lift))
-    .slice(0, MOST.otherRecords);
-  const named = records.map(
-    ({ lift: { exercise }, set }) =>
-      say`${liftName(exercise)} with ${setsOf([set], study, exercise)}`,
-  );
+  const read = (reader: Reader) =>
+    others.flatMap((lift) => {
+      const reading = reader(study, lift);
+      return reading ? [{ ...reading, lift }] : [];
+    });
+  const records = read(recordNews)
+    .slice(0, MOST.otherRecords)
+    .map(({ lift, detail }) => say`${liftName(lift.exercise)} ${detail}`);
   const opening = records.length > 1 ? say`there were records on` : say`there was a record on`;
-  return [
-    ...stalls.map(({ fact }) => fact),
-    ...(named.length > 0 ? [say`${opening} ${sayAll(named)}`] : []),
-  ];
+  return [tellTogether(read(stallNews)), records.length > 0 && say`${opening} ${sayAll(records)}`];
+}
+
+/** Where the main lifts are heading, which no single week shows. */
+function longView(study: Study) {
+  const trends = study.mainLifts.map((lift) => trendsOf(study, lift));
+  const lifts = (direction: string) =>
+    trends
+      .flatMap(({ lift, long }) =>
+        long?.direction === direction && !stallOf(lift)
+          ? [say`${liftName(lift.exercise)} by ${figure('change', sizeText(long))}`]
+          : [],
+      )
+      .slice(0, MOST.trends);
+  const span = figure('span', `${LONG_VIEW_WEEKS} weeks`);
+  const [rising, falling] = [lifts('rising'), lifts('falling')];
+  if (falling.length > 0)
+    return say`over ${span}, estimated strength is down on ${sayAll(falling)}`;
+  return rising.length > 0 && say`over ${span}, estimated strength is up on ${sayAll(rising)}`;
 }
 
 /** An athlete who never logs food is not told so every week, unless the goal turns on it. */
@@ -52,28 +70,28 @@ export function weeklyDraft(study: Study, present: Present): Draft {
   const layoff = layoffBefore(study);
   const training = ranked([layoff, attendance, reduced, abandoned(study)]);
   // A missed session or a break already accounts for the sets.
-  const gaps = attendance || layoff ? [] : unusualVolumes(study).slice(0, MOST.muscles);
+  const gaps = attendance || layoff ? [] : unusualVolumes(study);
   const followUp = followUpOf(study);
   const isTold = ({ kind, lift }: LiftNews) =>
     (TOLD_BY_FOLLOW_UP.includes(kind) && followUp.exerciseIds.includes(lift.exercise.id)) ||
     (kind === 'eased' && reduced !== undefined) ||
     (kind === 'comeback' && layoff !== undefined) ||
-    kind === 'baseline';
-  const liftFacts = news
-    .filter((each) => !isTold(each))
-    .slice(0, MOST.lifts)
-    .map(({ fact }) => fact);
+    kind === 'baseline' ||
+    kind === 'return';
+  const liftFacts = tellByKind(news.filter((each) => !isTold(each)));
+  // A week with little news of its own is read against the longer trend.
+  const context = liftFacts.length < MOST.liftFacts && study.sessions.length > 1 && longView(study);
 
   return {
     period: study.period,
     verdict: weeklyVerdict(study, news, training),
     sections: [
-      { heading: 'Next week', actions: chooseActions(present, study, gaps), passages: [] },
+      { heading: 'Next week', actions: chooseActions(present, study, gaps, news), passages: [] },
       { heading: 'Last week’s advice', passages: paragraphsOf(followUp.facts) },
       {
         heading: 'Main lifts',
         lifts: study.mainLifts.map((lift) => weekRow(study, lift)),
-        passages: paragraphsOf([...liftFacts, ...otherLifts(study)]),
+        passages: paragraphsOf([...liftFacts, context, ...otherLifts(study)]),
       },
       {
         heading: 'Training',

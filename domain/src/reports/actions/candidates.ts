@@ -17,6 +17,7 @@ import { isMainLift } from '../../program/volume';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
 import type { ReportAction } from '../../schema/report';
+import { countOf } from '../../wording/numbers';
 
 /** The athlete's present, which is what advice must fit, however old the period. */
 export interface Present {
@@ -93,18 +94,15 @@ function waitingOffer(present: Present, advice: Advice): Candidate | undefined {
   const voice = voiceFor(present, exercise);
   const why = wordReason(suggestion ? advice.reason : (alternativeReason ?? advice.reason), voice);
   if (!suggestion) {
-    const isStuck = status.kind === 'stalled' || status.kind === 'plateau';
-    return { weight: isStuck ? 70 : 45, action: offerAction(offer, exercise, voice, [why]) };
+    const weight = status.kind === 'stalled' ? 70 : status.kind === 'plateau' ? 36 : 45;
+    return { weight, action: offerAction(offer, exercise, voice, [why]) };
   }
   if (!alternative || !alternativeReason)
     return {
       weight: 40,
-      action: offerAction(
-        offer,
-        exercise,
-        voice,
-        outlook ? [why, `${wordOutlook(advice)} on the first set`] : [why],
-      ),
+      action: offerAction(offer, exercise, voice, [
+        outlook ? `${why}. ${wordOutlook(advice)} next` : why,
+      ]),
     };
   const other = `Or ${inSentence(offerLabel(alternative, voice))}: ${inSentence(wordReason(alternativeReason, voice))}`;
   return {
@@ -137,10 +135,10 @@ function prizeFor(
   { exercise, prescription: { weightKg, reps } }: ExerciseTargets,
 ) {
   const gear = gearOf(present.logbook, exercise.id, present.today);
-  const next = progressesByReps(weightKg, gear)
-    ? 'another rep'
-    : load(steppedWeight(weightKg, gear), voiceFor(present, exercise));
-  return `${reps} on every set earns ${next}`;
+  const prize = progressesByReps(weightKg, gear)
+    ? 'raises the target'
+    : `earns ${load(steppedWeight(weightKg, gear), voiceFor(present, exercise))}`;
+  return `${countOf(reps, 'rep')} on every set ${prize}`;
 }
 
 function standingPlan(present: Present, { targets }: Upcoming): Candidate | undefined {
@@ -164,16 +162,16 @@ function standingPlan(present: Present, { targets }: Upcoming): Candidate | unde
     case 'rebuilding':
       return advise(35, `Keep rebuilding ${name}`);
     case 'oneMoreRep':
-    case 'buildingReps':
-      return advise(
-        25,
-        `Add a rep to ${name}`,
-        reason.kind === 'oneMoreRep' ? prizeFor(present, targets) : why,
-      );
+    case 'buildingReps': {
+      const isPastTarget = targets.sets.some(({ goalReps, targetReps }) => goalReps > targetReps);
+      return advise(25, `Add a rep to ${name}`, isPastTarget ? why : prizeFor(present, targets));
+    }
+    case 'extraVolume':
+      return advise(18, `Keep the extra sets of ${name}`);
     case 'earned':
     case 'lastTime':
       return change === 'up'
-        ? advise(22, `Take the new load on ${name}`)
+        ? advise(22, `Step up on ${name}`)
         : advise(15, `Earn the next step on ${name}`, prizeFor(present, targets));
     default:
       return advise(30, `Stay the course on ${name}`);

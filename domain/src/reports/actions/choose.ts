@@ -7,6 +7,8 @@ import { sessionsIn, within } from '../../history/sessions';
 import { weeklySetsByMuscle } from '../../program/volume';
 import type { ReportAction } from '../../schema/report';
 import { ranked } from '../fact';
+import type { LiftNews } from '../findings/news';
+import { recordIn } from '../findings/records';
 import type { VolumeGap } from '../findings/volume';
 import { lastFinishedPeriod, reportIdOf } from '../periods';
 import { actionsAdvisedFor } from '../record';
@@ -28,6 +30,7 @@ const EXTRA_SETS = 2;
 const MOST_SETS_OF_AN_EXERCISE = 5;
 /** A lift that the report speaks of comes before an equal one that it does not. */
 const DISCUSSED_BONUS = 8;
+const REPEAT_PENALTY = 12;
 
 /** More sets would void a waiting offer, and muddy an intervention or a return. */
 const canTakeSets = ({ advice: { state, status, planned } }: Upcoming) =>
@@ -50,7 +53,7 @@ function volumeCandidate(
     );
     const title = left && `Get ${inSentence(left.targets.exercise.name)} back in`;
     return left && title && left.advice.state !== 'waiting'
-      ? { weight: 55, action: guidance(present, left.targets, title, gap.reason) }
+      ? { weight: 62, action: guidance(present, left.targets, title, gap.reason) }
       : undefined;
   }
   const open = own.filter(canTakeSets);
@@ -60,29 +63,57 @@ function volumeCandidate(
   const { planned: entry, exercise } = host.targets;
   const offer = addSetsOffer(entry, EXTRA_SETS, reportIdOf(study.period));
   return {
-    weight: 55,
+    weight: 62,
     action: offerAction(offer, exercise, voiceFor(present, exercise), [gap.reason]),
   };
 }
 
-function freshActions(present: Present, study: Study, gaps: readonly VolumeGap[]) {
+/** Advice fits the report around it: no cure for a plateau on a lift that it says has just risen. */
+function fitOf(study: Study, news: readonly LiftNews[], { targets, advice }: Upcoming) {
+  const lift = study.lifts.find(({ exercise }) => exercise.id === targets.exercise.id);
+  if (!lift) return 0;
+  const isCure =
+    advice.status.kind === 'plateau' && advice.state === 'waiting' && !advice.suggestion;
+  if (
+    isCure &&
+    (recordIn(study, lift) || news.some((each) => each.lift === lift && each.kind === 'gain'))
+  )
+    return -Infinity;
+  return study.mainLifts.includes(lift) ? DISCUSSED_BONUS : 0;
+}
+
+/** Each repeat of a kind of advice counts for less, since three alike say little more than one. */
+function varied(candidates: readonly Candidate[]) {
+  const kindOf = ({ action }: Candidate) => action.offer?.kind ?? action.title.split(' ')[0];
+  return ranked(
+    candidates.map((candidate, place) => {
+      const repeats = candidates
+        .slice(0, place)
+        .filter((other) => kindOf(other) === kindOf(candidate)).length;
+      return { ...candidate, weight: candidate.weight - REPEAT_PENALTY * repeats };
+    }),
+  );
+}
+
+function freshActions(
+  present: Present,
+  study: Study,
+  gaps: readonly VolumeGap[],
+  news: readonly LiftNews[],
+) {
   // A deload changes every load, so it is the only advice.
   const deload = deloadCandidate(present);
   if (deload) return [deload.action];
   const upcoming = upcomingOf(present);
   const lifts = upcoming.map((each) => {
     const found = liftCandidate(present, each);
-    const isDiscussed = study.mainLifts.some(
-      ({ exercise }) => exercise.id === each.targets.exercise.id,
-    );
-    return found && { ...found, weight: found.weight + (isDiscussed ? DISCUSSED_BONUS : 0) };
+    return found && { ...found, weight: found.weight + fitOf(study, news, each) };
   });
   const [volume] = gaps.flatMap(
     (gap) => (gap.sets < gap.wanted && volumeCandidate(present, study, upcoming, gap)) || [],
   );
-  const ordered = ranked([...lifts, volume]).map(({ action }) => action);
-  // Three increases say less than two and the muscle that is falling behind.
-  return volume ? [...ordered.slice(0, MOST_ACTIONS - 1), volume.action, ...ordered] : ordered;
+  const usable = ranked([...lifts, volume]).filter(({ weight }) => weight >= 0);
+  return varied(usable).map(({ action }) => action);
 }
 
 function wasActedOn({ logbook, today }: Present, { period }: Study, { offer, aim }: ReportAction) {
@@ -92,7 +123,7 @@ function wasActedOn({ logbook, today }: Present, { period }: Study, { offer, aim
 }
 
 /** A newer report has the say about what comes next. */
-export function isOvertaken({ logbook, today }: Present, { period }: Study) {
+function isOvertaken({ logbook, today }: Present, { period }: Study) {
   const since = {
     first: addDays(period.last, 1),
     last: lastFinishedPeriod(period.kind, today).last,
@@ -101,14 +132,19 @@ export function isOvertaken({ logbook, today }: Present, { period }: Study) {
 }
 
 /** At most three, one for a lift. When a report is rewritten, advice that was acted on stays as it was. */
-export function chooseActions(present: Present, study: Study, gaps: readonly VolumeGap[]) {
+export function chooseActions(
+  present: Present,
+  study: Study,
+  gaps: readonly VolumeGap[],
+  news: readonly LiftNews[] = [],
+) {
   const held = actionsAdvisedFor(present.logbook, study.period).filter(
     ({ aim, offer }) => aim ?? offer,
   );
   if (isOvertaken(present, study)) return held;
   const actions = [
     ...held.filter((action) => wasActedOn(present, study, action)),
-    ...freshActions(present, study, gaps),
+    ...freshActions(present, study, gaps, news),
   ];
   const liftOf = ({ aim }: ReportAction) => aim?.exerciseId;
   return actions

@@ -1,3 +1,4 @@
+import { lastOf } from '../../collections';
 import { isSubject } from '../fact';
 import { PLACEHOLDER, type Brief } from '../placeholders';
 import { CLAIM_WORDS, NEGATION, TOPIC_WORDS, wordsIn, type Claim, type Stance } from './lexicon';
@@ -10,9 +11,12 @@ export interface Clause {
   isInherited: boolean;
   figures: string[];
   stances: Stance[];
+  /** "And B at 100 kg", which leaves its verb to the clause before. */
+  isElliptical?: boolean;
 }
 
 const BETWEEN_CLAUSES = /[,;:()]|\b(?:and|but|while|whereas|although|though|after|then)\b/;
+const ONLY_LINKS = /^(?:\s|\b(?:on|with|at|by|for|since|to|so|as|did|was|also|too)\b)*$/;
 const OPENS_WITH_PRONOUN = /^(?:it|its|that|this|they|both)\b/;
 
 export const sentencesOf = (text: string) =>
@@ -49,6 +53,7 @@ function readClause(words: string, { slots }: Brief): Clause {
     isInherited: false,
     figures: placeholders.filter((placeholder) => !named.includes(placeholder)),
     stances: stancesIn(words),
+    isElliptical: named.length > 0 && ONLY_LINKS.test(words.replace(PLACEHOLDER, '')),
   };
 }
 
@@ -61,10 +66,13 @@ function joinLists(clauses: readonly Clause[]) {
   for (const clause of clauses) {
     waiting = [...waiting, ...clause.subjects];
     if (assertsNothing(clause)) continue;
-    joined.push({ ...clause, subjects: waiting });
+    const verb = clause.isElliptical
+      ? lastOf(joined.filter(({ subjects }) => subjects.length > 0))
+      : undefined;
+    joined.push({ ...clause, subjects: waiting, stances: verb?.stances ?? clause.stances });
     waiting = [];
   }
-  const last = joined[joined.length - 1];
+  const last = lastOf(joined);
   if (last) last.subjects.push(...waiting);
   else joined.push({ subjects: waiting, isInherited: false, figures: [], stances: [] });
   return joined;

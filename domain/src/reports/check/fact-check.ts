@@ -80,7 +80,8 @@ const eachSubject = ({ subjects }: Clause) => (subjects.length > 0 ? subjects : 
 
 /** A clause that names nobody speaks of whatever its figures belong to. */
 function attributed(evidence: Evidence) {
-  const everyone = [...new Set(subjectsOf(evidence.support.flat()))];
+  const given = evidence.support.flat();
+  const everyone = stancesOn(undefined, given).length > 0 ? [] : [...new Set(subjectsOf(given))];
   return evidence.clauses.map((clause) => {
     if (!clause.isInherited) return clause;
     const { figures, subjects } = clause;

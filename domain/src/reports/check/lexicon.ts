@@ -16,14 +16,16 @@ export const CLAIM_WORDS = {
     unchanged stable level same stay(?:s|ed|ing)? remain(?:s|ed|ing)? maintained`),
   record: anyOf('records? bests? prs? pbs? all.time highest heaviest strongest new.high'),
   reduced: anyOf('deload\\w* (?:reduced|light|lighter|easy).(?:days?|sessions?|week) eased'),
-  followed: anyOf('followed as.(?:advised|suggested) took.the.advice accepted applied adopted'),
+  followed: anyOf(
+    'followed as.(?:advised|suggested) took.the.advice accepted appl(?:y|ied) adopted follow',
+  ),
   completed: anyOf('complet(?:e[sd]?|ing|ion) finish\\w* in.full every.(?:planned.)?(?:rep|set)s?'),
   working: anyOf('working works effective succe\\w+ on.track'),
   unknown: anyOf('unknown untested untried unclear too.early'),
   fatigued: anyOf('fatigue[sd]? tired\\w* exhaust\\w+'),
   up: anyOf(`up(?:wards?)? ris(?:e[sn]?|ing) rose increas\\w+ climb\\w* gain\\w* improv\\w+ heavier higher
     stronger progress\\w* advanc\\w+ grew grow\\w* better jump\\w* rais\\w+ above more ahead add(?:s|ed|ing)?
-    exceed\\w* beat surpass\\w* forward high doubled soar\\w* surg\\w+`),
+    exceed\\w* beat\\w* surpass\\w* forward high doubled soar\\w* surg\\w+`),
   down: anyOf(`down(?:wards?)? fell fall(?:s|en|ing)? drop\\w* declin\\w+ decreas\\w+ lower(?:ed)? lighter weak\\w+
     slip\\w* dip\\w* los[et] losing loss regress\\w* worse\\w* worst lowest below fewer less under behind
     reduc\\w+ slid\\w* backwards? low lag\\w* trail\\w* halved`),

@@ -2,13 +2,15 @@ import { median } from '../../arithmetic';
 import { addDays, datesIn, daysBetween, weekOf } from '../../calendar';
 import { REDUCED_DAYS } from '../../coach/outing';
 import { LONGEST_HARMLESS_GAP } from '../../coach/returning';
+import { timeOff } from '../../coach/wording/reasons';
+import { maxBy } from '../../collections';
 import { sessionsIn } from '../../history/sessions';
 import { plannedDaysIn } from '../../history/streak';
 import type { LoggedSession } from '../../logbook/logbook';
 import { workoutIdOn } from '../../logbook/plan';
 import { countOf, formatNumber } from '../../wording/numbers';
 import { figure, say, sayAll, type Finding, type Slot } from '../fact';
-import { shareText } from '../figures';
+import { dateText, shareText } from '../figures';
 import type { Study } from '../study';
 
 const USUAL_OF_WEEKS = 8;
@@ -54,7 +56,10 @@ function shortOfPlan(study: Study): Finding | undefined {
   return {
     weight: 75 - 50 * (done / planned),
     fact: left.length > 0 ? say`${trained} and left out ${sayAll(left)}` : trained,
-    headline: { fact: trained, tone: 'bad' },
+    headline: {
+      fact: say`you missed ${figure('count', countOf(planned - done, 'planned session'))}`,
+      tone: 'bad',
+    },
   };
 }
 
@@ -63,12 +68,11 @@ function offHabit(study: Study): Finding | undefined {
   const done = study.sessions.length;
   if (usual === undefined || plannedSessions(study) > 0 || Math.abs(done - usual) < 2)
     return undefined;
-  const fact = say`you trained ${figure('count', countOf(done, 'session'))} against ${figure('usual', `your usual ${formatNumber(usual)}`)}`;
-  return {
-    weight: done < usual ? 45 : 20,
-    fact,
-    headline: { fact, tone: done < usual ? 'bad' : 'neutral' },
-  };
+  const count = figure('count', countOf(done, 'session'));
+  const fact = say`you trained ${count} against ${figure('usual', `your usual ${formatNumber(usual)}`)}`;
+  return done > usual
+    ? { weight: 20, fact }
+    : { weight: 45, fact, headline: { fact: say`you trained only ${count}`, tone: 'bad' } };
 }
 
 export const weeklyAttendance = (study: Study) => shortOfPlan(study) ?? offHabit(study);
@@ -87,18 +91,26 @@ export function monthlyAttendance(study: Study): Finding {
   return shortOfPlan(study) ?? { weight: 20, fact: met };
 }
 
-export function layoffBefore({ logbook, sessions }: Study): Finding | undefined {
-  const all = logbook.history.sessions;
-  const recent = all.slice(Math.max(0, all.length - sessions.length - 1));
-  const gaps = recent
-    .slice(1)
-    .map(({ session }, index) =>
-      daysBetween(recent[index]?.session.date ?? session.date, session.date),
-    );
-  const longest = Math.max(0, ...gaps);
-  if (longest <= LONGEST_HARMLESS_GAP) return undefined;
-  const fact = say`you came back from ${figure('span', `${longest - 1} days`)} without training`;
-  return { weight: 85, fact, headline: { fact, tone: 'neutral' } };
+export function layoffBefore(study: Study): Finding | undefined {
+  const dates = study.logbook.history.sessions
+    .slice(-study.sessions.length - 1)
+    .map(({ session }) => session.date);
+  const gaps = dates.slice(1).map((back, index) => ({ left: dates[index] ?? back, back }));
+  const gap = maxBy(gaps, ({ left, back }) => daysBetween(left, back));
+  const days = gap ? daysBetween(gap.left, gap.back) : 0;
+  if (!gap || days <= LONGEST_HARMLESS_GAP) return undefined;
+  const between = figure(
+    'date',
+    `between ${dateText(gap.left, study)} and ${dateText(gap.back, study)}`,
+  );
+  return {
+    weight: 85,
+    fact: say`nothing was logged ${between}, and loads from before a break are a poor yardstick`,
+    headline: {
+      fact: say`you came back after ${figure('span', timeOff(days))} off`,
+      tone: 'neutral',
+    },
+  };
 }
 
 const hadDay =

@@ -13,7 +13,9 @@ import type { Study } from '../study';
 
 /** A day with less than this share of its calories logged was logged only in part. */
 const FULL_DAY_SHARE = 0.5;
-const NEAR_GOAL = 0.05;
+/** With fewer days logged, an average tells more of which days were logged than of the month. */
+const LEAST_SHARE_LOGGED = 0.5;
+export const NEAR_GOAL = 0.05;
 /** Less than this is within what water and meals do to a weigh-in. */
 const LEAST_WEIGHT_CHANGE_KG = 0.3;
 const TREND = { weighIns: 4, days: 10 };
@@ -95,10 +97,16 @@ export function intakeIn({ logbook }: Study, range: DateRange) {
   return {
     goal,
     hasEntries: logged.length > 0,
-    share: full.length / dates.length,
+    isWellLogged: full.length >= LEAST_SHARE_LOGGED * dates.length,
     coverage: `${full.length} of ${dates.length} days logged${partial > 0 ? ' in full' : ''}`,
     averageOf: (macro: keyof Macros) => mean(full.map((day) => day[macro])),
   };
+}
+
+export function loggedAgainstGoal(study: Study, macro: keyof Macros) {
+  const { goal, averageOf, isWellLogged } = intakeIn(study, study.period);
+  const average = averageOf(macro);
+  return goal && isWellLogged && average !== undefined ? { average, goal: goal[macro] } : undefined;
 }
 
 const MACROS = {

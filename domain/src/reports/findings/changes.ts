@@ -1,8 +1,9 @@
 import { isWithin } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
-import { pastDecisions, type Outcome, type PastDecision } from '../../coach/past-decisions';
+import type { Exit } from '../../coach/courses/course';
+import { pastDecisions, type PastDecision } from '../../coach/past-decisions';
 import type { LiftOffer } from '../../schema/decision';
-import { figure, ranked, say, type Fact } from '../fact';
+import { figure, ranked, say, sayAll, type Fact } from '../fact';
 import { dateOf, liftName, setsOf, shareText } from '../figures';
 import type { Study } from '../study';
 
@@ -19,17 +20,15 @@ const INTERVENTIONS: Partial<Record<LiftOffer['kind'], Fact>> = {
 
 const STEPS: readonly LiftOffer['kind'][] = ['increase', 'moreReps', 'nearestLoadable', 'twoSteps'];
 
-const ENDINGS: Record<Exclude<Outcome, 'declined'>, Fact> = {
-  untried: say`it is still untested`,
-  running: say`it is still under way`,
-  completed: say`you completed it`,
-  missed: say`you fell short again`,
-  stalled: say`it stalled again`,
-  newBest: say`a new best came`,
-  fatigued: say`it was stopped for fatigue`,
-  expired: say`it ran its time without a clear result`,
-  layoff: say`a break ended it`,
-  planEdited: say`a change of plan ended it`,
+const ENDINGS: Record<Exit, Fact> = {
+  completed: say`then completed the load`,
+  missed: say`fell short again`,
+  stalled: say`stalled again`,
+  newBest: say`then reached a new best`,
+  fatigued: say`was stopped for fatigue`,
+  expired: say`ran its course`,
+  layoff: say`was interrupted by a break`,
+  planEdited: say`was interrupted by a change of plan`,
 };
 
 const MOST_INTERVENTIONS = 3;
@@ -44,17 +43,21 @@ function decisionsIn({ logbook, period }: Study) {
     );
 }
 
-function interventionFinding(study: Study, { decision, outcome, sets }: PastDecision) {
-  const what = INTERVENTIONS[decision.offer.kind];
+function interventionOf(study: Study, { decision, outcome, sets }: PastDecision) {
+  const { kind, exerciseId, otherExerciseId } = decision.offer;
+  const what = INTERVENTIONS[kind];
   if (!what || outcome === 'declined') return undefined;
-  const exercise = exerciseOf(study.logbook, decision.offer.exerciseId);
-  const isMain = study.mainLifts.some((lift) => lift.exercise.id === exercise.id);
-  const result =
-    sets && !decision.offer.otherExerciseId && say`, with ${setsOf(sets, study, exercise)}`;
+  const exercise = exerciseOf(study.logbook, exerciseId);
+  const isMain = study.mainLifts.some((lift) => lift.exercise.id === exerciseId);
+  const [name, date] = [liftName(exercise), dateOf(decision.date, study)];
+  const weight = (isMain ? 2 : 0) + (kind === 'moreRest' ? 0 : 3);
+  if (outcome === 'running' || outcome === 'untried')
+    return { weight, isOver: false, fact: say`${name} with ${what} since ${date}` };
+  const result = sets && !otherExerciseId && say`, with ${setsOf(sets, study, exercise)}`;
   return {
-    exerciseId: exercise.id,
-    weight: (isMain ? 2 : 0) + (sets ? 1 : 0) + (decision.offer.kind === 'moreRest' ? 0 : 3),
-    fact: say`${liftName(exercise)} took ${what} on ${dateOf(decision.date, study)}, and ${ENDINGS[outcome]}${result}`,
+    weight,
+    isOver: true,
+    fact: say`${name} took ${what} on ${date} and ${ENDINGS[outcome]}${result}`,
   };
 }
 
@@ -73,9 +76,16 @@ function stepsFact(decisions: readonly PastDecision[]) {
 /** What was changed on the coach's advice, and what came next: in order of time, not of cause. */
 export function changesOf(study: Study) {
   const decisions = decisionsIn(study);
-  const interventions = ranked(decisions.map((each) => interventionFinding(study, each)));
+  const interventions = ranked(decisions.map((each) => interventionOf(study, each)));
+  const factsOf = (areOver: boolean) =>
+    interventions
+      .filter(({ isOver }) => isOver === areOver)
+      .slice(0, MOST_INTERVENTIONS)
+      .map(({ fact }) => fact);
+  const running = factsOf(false);
   return [
-    ...interventions.slice(0, MOST_INTERVENTIONS).map(({ fact }) => fact),
+    ...factsOf(true),
+    running.length > 0 && say`it is too early to judge ${sayAll(running)}`,
     ...stepsFact(decisions),
   ];
 }

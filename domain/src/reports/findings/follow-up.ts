@@ -1,92 +1,101 @@
-import { decisionOn } from '../../coach/answers';
-import { isMiss } from '../../coach/outing';
 import { exerciseOf } from '../../catalog/lookup';
+import { decisionOn } from '../../coach/answers';
+import { isReduced } from '../../coach/outing';
+import { floorOf } from '../../coach/prescription';
+import { groupBy } from '../../collections';
 import { isHarderLoad } from '../../history/bests';
 import { isSameWeight } from '../../loads/units';
+import type { Offer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
 import type { ReportAction } from '../../schema/report';
-import { countOf, listOf } from '../../wording/numbers';
+import { countOf } from '../../wording/numbers';
 import { figure, say, sayAll, type Fact } from '../fact';
-import { liftName, loadOf, loadText, setsOf } from '../figures';
+import { atLoad, liftName, setsOf } from '../figures';
 import { periodBefore } from '../periods';
 import { actionsAdvisedFor } from '../record';
-import { repsIn, type Showing } from '../showing';
+import type { Showing } from '../showing';
 import type { LiftStudy, Study } from '../study';
-import { missedReps } from './obstacles';
 
 type Aim = NonNullable<ReportAction['aim']>;
 
-/** What came of one piece of advice. */
+/** In the order told. Each opens a sentence that lists the lifts to which it happened. */
+const OPENINGS = {
+  made: say`you followed the advice and completed every rep on`,
+  inRange: say`you followed the advice and stayed within the rep range on`,
+  missed: say`you followed the advice but fell short on`,
+  tried: say`you took the advised load on`,
+  heavier: say`you went above the advised load on`,
+  lighter: say`you trained below the advised load on`,
+  declined: say`you turned down the advice on`,
+  unapplied: say`you did not apply the change advised for`,
+  untested: say`the advice is still untested on`,
+};
+
 interface Outcome {
+  kind: keyof typeof OPENINGS;
   exercise: Exercise;
-  /** Nothing if the lift was not trained. */
-  fact?: Fact;
-  /** The load, where the advice was followed and every rep was made. */
-  madeKg?: number;
+  detail?: Fact;
 }
 
-function firstTry({ plannedId }: Aim, { showings }: LiftStudy) {
+/** These change something besides the load, so lifting the load does not show that they were followed. */
+const MUST_BE_APPLIED: readonly Offer['kind'][] = [
+  'addSets',
+  'extraVolume',
+  'moreSets',
+  'moreRest',
+  'variation',
+];
+
+/** The first full day. Without targets there is no telling which day answered the advice, so the best does. */
+function answerTo({ plannedId }: Aim, { showings, best }: LiftStudy) {
   const own = showings.filter(({ outing }) => outing?.performance.entry.plannedId === plannedId);
-  return own.length > 0 ? own[0] : showings.find(({ outing }) => !outing);
+  if (own.length === 0) return best.outing ? undefined : best;
+  return own.find(({ outing }) => outing && !isReduced(outing));
 }
 
-function notFollowed(
-  study: Study,
-  action: ReportAction,
-  aim: Aim,
-  lift: LiftStudy,
-  showing: Showing,
-) {
-  const { exercise } = lift;
-  const name = liftName(exercise);
-  const lifted = setsOf(showing.sets, study, exercise);
-  const advised = figure(
-    'advice',
-    `the advised ${loadText(aim.target.weightKg, study.unit, exercise)}`,
-  );
-  const decision = action.offer && decisionOn(study.logbook, action.offer);
-  if (decision?.answer === 'declined')
-    return say`you turned down the advice on ${name} and lifted ${lifted}`;
-  if (showing.isEased)
-    return say`${name} had a reduced day at ${lifted}, which left ${advised} untested`;
-  if (isSameWeight(showing.top.weightKg, aim.target.weightKg))
-    return say`on ${name} you lifted ${lifted}, and not ${figure('advice', `the advised ${countOf(aim.target.sets, 'set')} of ${aim.target.reps}`)}`;
-  return isHarderLoad(showing.top.weightKg, aim.target.weightKg, exercise.loading)
-    ? say`on ${name} you went above ${advised}, with ${lifted}`
-    : say`on ${name} you lifted ${lifted}, below ${advised}`;
+function resultAtLoad({ target }: Aim, { sets, outing }: Showing): Outcome['kind'] {
+  const hasAllSets =
+    sets.length >= target.sets &&
+    sets.every(({ weightKg }) => outing || isSameWeight(weightKg, target.weightKg));
+  if (hasAllSets && sets.every(({ reps }) => reps >= target.reps)) return 'made';
+  if (!outing) return 'tried';
+  if (sets.some(({ reps }) => reps < floorOf(target))) return 'missed';
+  return hasAllSets ? 'inRange' : 'tried';
 }
 
-function outcomeOf(study: Study, action: ReportAction, aim: Aim): Outcome {
+function outcomeOf(study: Study, { offer }: ReportAction, aim: Aim): Outcome {
   const exercise = exerciseOf(study.logbook, aim.exerciseId);
+  const decision = offer && decisionOn(study.logbook, offer);
+  if (decision?.answer === 'declined') return { kind: 'declined', exercise };
+  if (offer && !decision && MUST_BE_APPLIED.includes(offer.kind))
+    return {
+      kind: 'unapplied',
+      exercise: offer.kind === 'deload' ? exercise : exerciseOf(study.logbook, offer.exerciseId),
+    };
+
+  // The coach's alternative is advice too.
+  const taken = decision?.offer.kind === 'deload' ? undefined : decision?.offer;
+  const advised = { ...aim, target: taken?.next ?? aim.target };
   const lift = study.lifts.find((each) => each.exercise.id === aim.exerciseId);
-  const own = lift && firstTry(aim, lift);
-  // Without targets there is no telling which day answered the advice, so the best one does.
-  const showing = own?.outing ? own : own && lift.best;
-  if (!lift || !showing) return { exercise };
+  const showing = lift && answerTo(advised, lift);
+  if (!showing) return { kind: 'untested', exercise };
 
-  const { target } = aim;
-  const { outing, top } = showing;
-  const isOtherScheme =
-    outing && (outing.target.sets !== target.sets || outing.target.reps !== target.reps);
-  if (!isSameWeight(top.weightKg, target.weightKg) || isOtherScheme)
-    return { exercise, fact: notFollowed(study, action, aim, lift, showing) };
-
-  const [name, load] = [liftName(exercise), loadOf(target.weightKg, study, exercise)];
-  if (outing && isMiss(outing))
+  const [liftedKg, advisedKg] = [
+    showing.outing?.loadKg ?? showing.top.weightKg,
+    advised.target.weightKg,
+  ];
+  const detail = say` with ${setsOf(showing.sets, study, exercise)}`;
+  if (!isSameWeight(liftedKg, advisedKg))
     return {
+      kind: isHarderLoad(liftedKg, advisedKg, exercise.loading) ? 'heavier' : 'lighter',
       exercise,
-      fact: say`you followed the advice on ${name} but fell short at ${load}, with ${missedReps(lift, outing)}`,
+      detail,
     };
-  if (outing?.verdict !== 'success')
-    return {
-      exercise,
-      fact: say`you followed the advice on ${name} and lifted ${setsOf(showing.sets, study, exercise)}`,
-    };
-  const reps = figure('reps', `all ${countOf(repsIn(showing), 'rep')}`);
+  const kind = resultAtLoad(advised, showing);
   return {
+    kind,
     exercise,
-    madeKg: target.weightKg,
-    fact: say`you followed the advice on ${name} and completed ${reps} at ${load}`,
+    detail: kind === 'made' ? say`${atLoad(advisedKg, study, exercise)}` : detail,
   };
 }
 
@@ -101,34 +110,21 @@ function deloadOutcome({ logbook, sessions }: Study, { offer }: ReportAction) {
     : [say`you did not deload, and trained ${count(sessions)} as usual`];
 }
 
-function allMade(study: Study, made: readonly Outcome[]) {
-  if (made.length < 2) return made.flatMap(({ fact }) => fact ?? []);
-  const loads = listOf(
-    made.map(({ exercise, madeKg = 0 }) => loadText(madeKg, study.unit, exercise)),
-  );
-  return [
-    say`you followed the advice on ${sayAll(made.map(({ exercise }) => liftName(exercise)))} and completed every rep, at ${figure('load', loads)}`,
-  ];
-}
-
-/** Whether the last report's advice was followed and what came of it, and the lifts that this covers. */
+/** Whether the last report's advice was followed and what came of it, and the lifts whose sets this gives. */
 export function followUpOf(study: Study) {
   const actions = actionsAdvisedFor(study.logbook, periodBefore(study.period));
   const outcomes = actions.flatMap((action) =>
     action.aim ? [outcomeOf(study, action, action.aim)] : [],
   );
-  const untried = outcomes.filter(({ fact }) => !fact).map(({ exercise }) => liftName(exercise));
-  const facts = [
-    ...actions.flatMap((action) => deloadOutcome(study, action)),
-    ...allMade(
-      study,
-      outcomes.filter(({ madeKg }) => madeKg !== undefined),
-    ),
-    ...outcomes.flatMap(({ fact, madeKg }) => (fact && madeKg === undefined ? [fact] : [])),
-    ...(untried.length > 0 ? [say`the advice on ${sayAll(untried)} is still untested`] : []),
-  ];
+  const byKind = groupBy(outcomes, ({ kind }): string => kind);
+  const facts = Object.entries(OPENINGS).flatMap(([kind, opening]) => {
+    const lifts = byKind
+      .get(kind)
+      ?.map(({ exercise, detail }) => say`${liftName(exercise)}${detail}`);
+    return lifts ? [say`${opening} ${sayAll(lifts)}`] : [];
+  });
   return {
-    facts,
-    exerciseIds: outcomes.filter(({ fact }) => fact).map(({ exercise }) => exercise.id),
+    facts: [...actions.flatMap((action) => deloadOutcome(study, action)), ...facts],
+    exerciseIds: outcomes.filter(({ detail }) => detail).map(({ exercise }) => exercise.id),
   };
 }

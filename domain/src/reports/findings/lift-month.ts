@@ -1,11 +1,12 @@
 import { trendOf, type Trend } from '../../coach/trend';
-import { figure, say, sayAll, type Fact } from '../fact';
-import { liftName } from '../figures';
+import { figure, ranked, say, sayAll } from '../fact';
+import { dateText, isTelling, liftName } from '../figures';
 import { formatSet } from '../../wording/loads';
 import { weeklyBests } from '../showing';
 import { lastOf } from '../../collections';
 import { longViewOf, weeksUpTo, type LiftStudy, type Study } from '../study';
-import { plateauFinding, stallFinding } from './obstacles';
+import type { LiftNews } from './news';
+import { plateauNews, stallNews, stallOf } from './obstacles';
 
 export interface LiftTrends {
   lift: LiftStudy;
@@ -21,7 +22,14 @@ export function trendsOf({ period }: Study, lift: LiftStudy): LiftTrends {
   const short = trendOf(lift.history, weeksUpTo(period.last, SHORT_VIEW_WEEKS), lift.gear);
   const long = trendOf(lift.history, longViewOf(period), lift.gear);
   const clear = [long, short].find((trend) => trend && trend.direction !== 'unclear');
-  return { lift, short, long, direction: (clear ?? long)?.direction };
+  const direction = clear?.direction ?? (isTelling(long) ? 'unclear' : undefined);
+  // What a stalled lift gained, it gained earlier.
+  return {
+    lift,
+    short,
+    long,
+    direction: direction === 'rising' && stallOf(lift) ? 'unclear' : direction,
+  };
 }
 
 export const heading = (trends: readonly LiftTrends[], direction: LiftTrends['direction']) =>
@@ -38,23 +46,28 @@ function journey(study: Study, { lift }: LiftTrends) {
   const word = ({ top }: typeof first) => formatSet(top, study.unit, lift.exercise.loading);
   return {
     gain: last.strength - first.strength,
-    change: figure('change', `from ${word(first)} to ${word(last)}`),
+    detail: say`${figure('change', `from ${word(first)} on ${dateText(first.date, study)} to ${word(last)}`)}`,
   };
 }
 
-/** What the two trends come to, where that is more than their figures say. */
-export function readingOf(study: Study, trends: LiftTrends): Fact | undefined {
-  const { lift, short, long, direction } = trends;
-  const name = liftName(lift.exercise);
-  const obstacle = stallFinding(study, lift) ?? plateauFinding(study, lift);
-  if (obstacle) return obstacle.fact;
-  if (long?.direction === 'rising' && short?.direction === 'falling')
-    return say`${name} is up over the long view but has slipped lately`;
-  if (long?.direction !== 'rising' && short?.direction === 'rising')
-    return say`${name} has only lately begun to rise`;
+function readingOf(study: Study, trends: LiftTrends): LiftNews | undefined {
+  const { lift, direction } = trends;
+  const [stall, plateau] = [stallNews(study, lift), plateauNews(study, lift)];
+  if (stall) return { ...stall, lift, kind: 'stall' };
   const path = journey(study, trends);
-  if (direction === 'rising' && path && path.gain > 0) return say`${name} went up ${path.change}`;
-  if (direction === 'falling' && path && path.gain < 0)
-    return say`${name} went down ${path.change}`;
-  return undefined;
+  if (path && direction === 'falling' && path.gain < 0)
+    return { lift, kind: 'dip', weight: 70, verb: say`went down`, detail: path.detail };
+  if (path && direction === 'rising' && path.gain > 0)
+    return { lift, kind: 'gain', weight: 60, verb: say`went up`, detail: path.detail };
+  return plateau && { ...plateau, lift, kind: 'plateau' };
+}
+
+export const monthNewsOf = (study: Study, trends: readonly LiftTrends[]) =>
+  ranked(trends.map((each) => readingOf(study, each)));
+
+export function turningDown(trends: readonly LiftTrends[]) {
+  const turning = trends.filter(
+    ({ long, short }) => long?.direction === 'rising' && short?.direction === 'falling',
+  );
+  return turning.length > 0 && say`lately the trend has turned down on ${namesOf(turning)}`;
 }

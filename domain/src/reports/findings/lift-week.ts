@@ -1,159 +1,141 @@
-import { median } from '../../arithmetic';
+import { median, sum } from '../../arithmetic';
 import { daysBetween } from '../../calendar';
-import { isMiss, wasMade } from '../../coach/outing';
+import { isMiss, REDUCED_DAYS, wasAdjusted, wasMade } from '../../coach/outing';
 import { LONGEST_HARMLESS_GAP } from '../../coach/returning';
-import { trendOf } from '../../coach/trend';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../history/bests';
-import { estimatedOneRepMax, isRoughEstimate } from '../../history/one-rep-max';
 import { isSameWeight } from '../../loads/units';
-import { formatSet, formatWeight } from '../../wording/loads';
+import type { Adjustment } from '../../schema/session';
 import { countOf, formatNumber } from '../../wording/numbers';
-import { figure, say, type Finding } from '../fact';
-import { dateOf, liftName, loadOf, loadText, setsOf, sizeText } from '../figures';
+import { figure, say, type Fact } from '../fact';
+import { atLoad, dateOf, loadText, setsOf } from '../figures';
 import { repsIn, weeklyBests, type Showing } from '../showing';
-import { longViewOf, type LiftStudy, type Study } from '../study';
-import { missedReps, plateauFinding, stallFinding } from './obstacles';
-import { recordIn } from './records';
+import type { LiftStudy, Study } from '../study';
+import type { LiftNews, Reader } from './news';
+import { missBefore, missedReps, plateauIn, plateauNews, stallNews } from './obstacles';
+import { recordIn, recordNews } from './records';
 
-/** The one thing most worth saying about a lift's week. */
-export interface LiftNews extends Finding {
-  lift: LiftStudy;
-  kind:
-    | 'stall'
-    | 'record'
-    | 'miss'
-    | 'gain'
-    | 'dip'
-    | 'plateau'
-    | 'comeback'
-    | 'baseline'
-    | 'steady'
-    | 'eased';
-}
-
-type Reader = (study: Study, lift: LiftStudy) => Finding | undefined;
-
-const USUAL_OF_WEEKS = 4;
+const USUAL_OF_WEEKS = { most: 4, least: 3 };
 /** About the day-to-day scatter of a trained lifter's best set. */
 const NOISE = 0.05;
+/** Top sets that differ by more reps than this belong to different kinds of day. */
+const COMPARABLE_REPS = 4;
+const SHORTEST_RUN = 3;
 
 const previousOf = ({ earlier }: LiftStudy) => lastOf(weeklyBests(earlier));
 
 function usualStrengthOf({ earlier }: LiftStudy) {
-  const recent = weeklyBests(earlier).slice(-USUAL_OF_WEEKS);
-  return recent.length >= 3 ? median(recent.map(({ strength }) => strength)) : undefined;
+  const recent = weeklyBests(earlier).slice(-USUAL_OF_WEEKS.most);
+  return recent.length >= USUAL_OF_WEEKS.least
+    ? median(recent.map(({ strength }) => strength))
+    : undefined;
 }
 
-const record: Reader = (study, lift) => {
-  const found = recordIn(study, lift);
-  if (!found) return undefined;
-  const { kind, set, previous } = found;
-  const { exercise } = lift;
-  const [name, lifted] = [liftName(exercise), setsOf([set], study, exercise)];
-  const before = figure(
-    'before',
-    `the old mark of ${formatSet(previous, study.unit, exercise.loading)}`,
-  );
-  const estimate =
-    kind === 'oneRepMax' &&
-    !isRoughEstimate(set) &&
-    figure(
-      'estimate',
-      `an estimated 1RM of ${formatWeight(estimatedOneRepMax(set), study.unit, 1)}`,
-    );
-  const what = kind === 'load' ? say`a weight record` : say`a record`;
-  return {
-    weight: 80,
-    fact: say`${name} set ${what} with ${lifted}${estimate && say`, ${estimate}`}, against ${before}`,
-  };
-};
-
+/** A miss that was made good later in the week is no news. */
 const miss: Reader = (study, lift) => {
-  const outing = lastOf(
-    lift.showings.filter(({ isEased, outing: own }) => !isEased && own && isMiss(own)),
-  )?.outing;
-  if (!outing) return undefined;
-  const { exercise } = lift;
-  const later = lift.showings.find(
+  const { showings, exercise } = lift;
+  const outings = showings.flatMap(({ isEased, outing }) => (outing && !isEased ? [outing] : []));
+  const missed = lastOf(outings.filter(isMiss));
+  const isMadeGood = outings.some(
     (each) =>
-      each.date > outing.date &&
-      each.outing &&
-      wasMade(each.outing) &&
-      !isHarderLoad(outing.loadKg, each.outing.loadKg, exercise.loading),
+      missed &&
+      each.date > missed.date &&
+      wasMade(each) &&
+      !isHarderLoad(missed.loadKg, each.loadKg, exercise.loading),
   );
-  if (later) return undefined;
+  if (!missed || isMadeGood) return undefined;
+  const record = recordIn(study, lift);
   return {
     weight: 65,
-    fact: say`${liftName(exercise)} fell short at ${loadOf(outing.loadKg, study, exercise)}, with ${missedReps(lift, outing)}`,
+    verb: say`fell short`,
+    detail: say`with ${missedReps(missed)}${atLoad(missed.loadKg, study, exercise)}`,
+    context:
+      record?.kind === 'oneRepMax'
+        ? say`though ${setsOf([record.set], study, exercise)} was a record`
+        : missBefore(lift, missed),
   };
 };
 
 function gainOver(previous: Showing, study: Study, { best, exercise }: LiftStudy) {
-  const [from, to] = [previous.top.weightKg, best.top.weightKg];
-  const name = liftName(exercise);
-  if (isHarderLoad(to, from, exercise.loading)) {
-    const change = figure(
-      'change',
-      `from ${loadText(from, study.unit, exercise)} to ${loadText(to, study.unit, exercise)}`,
+  const [from, to] = [previous.top, best.top];
+  if (isHarderLoad(to.weightKg, from.weightKg, exercise.loading)) {
+    const holds = best.outing
+      ? wasMade(best.outing)
+      : best.strength > previous.strength && from.reps - to.reps <= COMPARABLE_REPS;
+    const [before, after] = [from, to].map(({ weightKg }) =>
+      loadText(weightKg, study.unit, exercise),
     );
-    if (best.outing)
-      return wasMade(best.outing) && say`${name} went up ${change} with every set completed`;
-    if (best.top.reps >= previous.top.reps)
-      return say`${name} went up ${change} without losing a rep on the top set`;
-    return (
-      best.strength > previous.strength &&
-      say`${name} went up ${change}, for ${figure('reps', countOf(best.top.reps, 'rep'))} on the top set`
-    );
+    return holds && say`${figure('change', `from ${before} to ${after}`)}`;
   }
-  if (!isSameWeight(from, to)) return false;
-  const load = loadOf(to, study, exercise);
-  const onTop = best.top.reps - previous.top.reps;
-  const inAll = best.sets.length === previous.sets.length ? repsIn(best) - repsIn(previous) : 0;
-  if (inAll > 0) return say`${name} gained ${figure('reps', countOf(inAll, 'rep'))} at ${load}`;
+  const isSameWork =
+    best.sets.length === previous.sets.length &&
+    [...best.sets, ...previous.sets].every(({ weightKg }) => isSameWeight(weightKg, to.weightKg));
+  const reps = isSameWork ? repsIn(best) - repsIn(previous) : to.reps - from.reps;
+  const where = isSameWork || best.sets.length === 1 ? '' : ' on the top set';
+  const load = atLoad(to.weightKg, study, exercise);
   return (
-    onTop > 0 &&
-    inAll === 0 &&
-    say`${name} gained ${figure('reps', countOf(onTop, 'rep'))} on the top set at ${load}`
+    isSameWeight(from.weightKg, to.weightKg) &&
+    reps > 0 &&
+    say`by ${figure('reps', countOf(reps, 'rep') + where)}${load}`
   );
+}
+
+function risingRun({ earlier, best }: LiftStudy) {
+  const weeks = [...weeklyBests(earlier), best].map(({ strength }) => strength).reverse();
+  return weeks.findIndex((strength, back) => strength <= (weeks[back + 1] ?? strength));
 }
 
 /** Getting back to the usual after a light week is no gain. */
 const gain: Reader = (study, lift) => {
   const previous = previousOf(lift);
-  if (!previous || lift.best.isEased || lift.best.strength < (usualStrengthOf(lift) ?? 0))
-    return undefined;
-  const fact = gainOver(previous, study, lift);
-  return fact ? { weight: 60, fact } : undefined;
+  const detail =
+    previous &&
+    lift.best.strength >= (usualStrengthOf(lift) ?? 0) &&
+    gainOver(previous, study, lift);
+  if (!detail) return undefined;
+  const verb = say`went up`;
+  const plateau = plateauIn(study, lift);
+  if (plateau)
+    return {
+      weight: 45,
+      verb,
+      detail,
+      context: say`though it has had no new best since ${dateOf(plateau.since, study)}`,
+    };
+  const run = risingRun(lift);
+  return {
+    weight: 60,
+    verb,
+    detail,
+    context:
+      run >= SHORTEST_RUN && say`and has now risen ${figure('count', `${run} times running`)}`,
+  };
 };
 
 /** A lighter day that the plan asked for is no dip. */
 const dip: Reader = (_, lift) => {
-  const { best, exercise } = lift;
+  const { outing, strength } = lift.best;
   const usual = usualStrengthOf(lift);
   const wasPlanned =
-    best.isEased ||
-    (best.outing &&
-      !isHarderLoad(best.outing.target.weightKg, best.outing.loadKg, exercise.loading));
-  if (!usual || wasPlanned || best.strength > usual * (1 - NOISE)) return undefined;
-  const size = figure('change', `${formatNumber(100 * (1 - best.strength / usual))}%`);
+    outing && !isHarderLoad(outing.target.weightKg, outing.loadKg, lift.exercise.loading);
+  if (!usual || wasPlanned || strength > usual * (1 - NOISE)) return undefined;
   const isSecond = (previousOf(lift)?.strength ?? usual) <= usual * (1 - NOISE);
-  const reading = isSecond
-    ? say`as it also was the time before`
-    : say`which a single week cannot make a trend`;
   return {
     weight: isSecond ? 70 : 50,
-    fact: say`${liftName(exercise)} was ${size} below its usual estimated strength, ${reading}`,
+    verb: say`was below its usual estimated strength`,
+    detail: say`by ${figure('change', `${formatNumber(100 * (1 - strength / usual))}%`)}`,
+    context: isSecond ? say`for the second time running` : say`but a single week is not a trend`,
   };
 };
 
-const comeback: Reader = (study, { history, showings, exercise }) => {
+const comeback: Reader = (study, { history, showings: [first], showings }) => {
   const last = history[history.length - showings.length - 1]?.session.date;
-  const days = last && showings[0] ? daysBetween(last, showings[0].date) : 0;
-  if (!last || days <= 2 * LONGEST_HARMLESS_GAP) return undefined;
+  if (!last || !first || daysBetween(last, first.date) <= 2 * LONGEST_HARMLESS_GAP)
+    return undefined;
   return {
     weight: 40,
-    fact: say`${liftName(exercise)} was trained for the first time since ${dateOf(last, study)}`,
+    verb: say`was trained for the first time`,
+    detail: say`since ${dateOf(last, study)}`,
   };
 };
 
@@ -161,50 +143,54 @@ const baseline: Reader = (study, { history, showings, best, exercise }) =>
   history.length === showings.length
     ? {
         weight: 20,
-        fact: say`${liftName(exercise)} is new to the log, and ${setsOf([best.top], study, exercise)} is its baseline`,
+        verb: say`set its baseline`,
+        detail: say`with ${setsOf([best.top], study, exercise)}`,
       }
     : undefined;
 
-const eased: Reader = (study, { best, exercise }) =>
-  best.isEased
-    ? {
-        weight: 25,
-        fact: say`${liftName(exercise)} was eased on purpose to ${loadOf(best.top.weightKg, study, exercise)}, which is not a decline`,
-      }
-    : undefined;
+const easedBy =
+  (adjustments: readonly Adjustment[], weight: number, verb: Fact): Reader =>
+  (study, { best: { isEased, outing, sets }, exercise }) =>
+    isEased && outing && wasAdjusted(outing, ...adjustments)
+      ? {
+          weight,
+          verb,
+          detail: say`with ${setsOf(sets, study, exercise)}`,
+          context: say`which is not a decline`,
+        }
+      : undefined;
 
-/** A quiet week is best read against the longer trend. */
-const steady: Reader = (study, { history, gear, exercise }) => {
-  const trend = trendOf(history, longViewOf(study.period), gear);
-  if (!trend || trend.direction === 'unclear') return undefined;
-  const change = figure('change', `${sizeText(trend)} over 12 weeks`);
-  const name = liftName(exercise);
-  return {
-    weight: 30,
-    fact:
-      trend.direction === 'rising'
-        ? say`${name} is still up ${change}`
-        : say`${name} is down ${change}`,
-  };
+/** Reps within a range are neither a miss nor yet an increase. */
+const steady: Reader = (study, { best: { outing }, exercise }) => {
+  if (outing?.verdict !== 'inRange') return undefined;
+  const left =
+    outing.target.sets * outing.target.reps -
+    sum(outing.sets.map(({ reps }) => Math.min(reps, outing.target.reps)));
+  const detail = say`with ${figure('reps', `${countOf(left, 'rep')} to go`)}${atLoad(outing.loadKg, study, exercise)}`;
+  return { weight: 30, verb: say`stayed within its rep range`, detail };
 };
 
+/** In order of what a coach would mention first. */
 const READERS: [LiftNews['kind'], Reader][] = [
-  ['stall', stallFinding],
-  ['record', record],
+  ['stall', stallNews],
   ['miss', miss],
-  ['eased', eased],
+  ['record', recordNews],
+  ['return', easedBy(['return'], 60, say`is easing back in`)],
+  ['rebuild', easedBy(['rebuild'], 42, say`is rebuilding`)],
+  ['eased', easedBy(REDUCED_DAYS, 25, say`had a reduced day`)],
   ['comeback', comeback],
   ['gain', gain],
   ['dip', dip],
-  ['plateau', plateauFinding],
+  ['plateau', plateauNews],
   ['baseline', baseline],
   ['steady', steady],
 ];
 
+/** The one thing most worth saying about a lift's week. */
 export function newsOf(study: Study, lift: LiftStudy): LiftNews | undefined {
   for (const [kind, read] of READERS) {
-    const finding = read(study, lift);
-    if (finding) return { ...finding, kind, lift };
+    const reading = read(study, lift);
+    if (reading) return { ...reading, kind, lift };
   }
   return undefined;
 }

@@ -1,65 +1,92 @@
+import { sum } from '../../arithmetic';
 import { addDays } from '../../calendar';
-import { totalReps, type Outing } from '../../coach/outing';
+import type { Outing } from '../../coach/outing';
 import { plateauOf } from '../../coach/plateau';
-import { isSameWork } from '../../coach/prescription';
+import { floorOf, isSameWork } from '../../coach/prescription';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import { profileOf } from '../../logbook/settings';
 import { countOf } from '../../wording/numbers';
-import { figure, say, type Finding } from '../fact';
-import { dateOf, liftName, loadOf } from '../figures';
+import { figure, say } from '../fact';
+import { dateOf, loadOf } from '../figures';
 import type { LiftStudy, Study } from '../study';
+import type { Reader } from './news';
+import { recordIn } from './records';
 
-const plannedReps = ({ target }: Outing) => target.sets * target.reps;
+const plannedIdOf = ({ performance }: Outing) => performance.entry.plannedId;
 
-/** `13 of 15 reps`, and what the same work gave the time before. */
-export function missedReps({ earlier, showings, gear }: LiftStudy, outing: Outing) {
-  const reps = figure(
+/** Sets that were lightened after a miss were not at the load, and do not count. */
+function repsMade({ sets, target, loadKg }: Outing) {
+  const atLoad = sets.filter(
+    ({ weightKg }) => target.backoffPercent !== undefined || isSameWeight(weightKg, loadKg),
+  );
+  return sum(atLoad.map(({ reps }) => Math.min(reps, target.reps)));
+}
+
+const hasRange = ({ target }: Outing) => floorOf(target) < target.reps;
+
+/** `13 of 15 reps`. Within a rep range, only a set under its bottom is a miss. */
+export function missedReps(outing: Outing) {
+  const { sets, target } = outing;
+  if (!hasRange(outing))
+    return figure('reps', `${repsMade(outing)} of ${countOf(target.sets * target.reps, 'rep')}`);
+  return figure(
     'reps',
-    `${totalReps(outing, gear)} of ${countOf(plannedReps(outing), 'rep')}`,
+    `${Math.min(...sets.map(({ reps }) => reps))} of at least ${floorOf(target)} reps in a set`,
+  );
+}
+
+/** What the same work gave the time before, if it was the same work. */
+export function missBefore({ earlier, showings }: LiftStudy, outing: Outing) {
+  const outings = [...earlier, ...showings].flatMap((each) =>
+    each.outing && !each.isEased ? [each.outing] : [],
   );
   const previous = lastOf(
-    [...earlier, ...showings].filter(
-      (each) =>
-        !each.isEased &&
-        each.date < outing.date &&
-        each.outing?.performance.entry.plannedId === outing.performance.entry.plannedId,
-    ),
-  )?.outing;
+    outings.filter((each) => each.date < outing.date && plannedIdOf(each) === plannedIdOf(outing)),
+  );
   const isComparable =
     previous &&
+    !hasRange(outing) &&
     isSameWeight(previous.loadKg, outing.loadKg) &&
     isSameWork(previous.target, outing.target);
-  return say`${reps}${isComparable && say` against ${figure('before', `${totalReps(previous, gear)} the time before`)}`}`;
+  return isComparable
+    ? say`against ${figure('before', `${repsMade(previous)} the time before`)}`
+    : false;
 }
 
 export const stallOf = ({ statuses }: LiftStudy) =>
   statuses.find((status) => status.kind === 'stalled');
 
-export function stallFinding(study: Study, lift: LiftStudy): Finding | undefined {
+export const stallNews: Reader = (study, lift) => {
   const stall = stallOf(lift);
   if (!stall) return undefined;
-  const { exercise } = lift;
-  const misses = figure('count', `${stall.misses.length} sessions in a row`);
+  const misses = figure('count', `${stall.misses.length} sessions running`);
   return {
     weight: 90,
-    fact: say`${liftName(exercise)} has stalled at ${loadOf(stall.last.loadKg, study, exercise)}: it fell short in ${misses}, most recently with ${missedReps(lift, stall.last)}`,
+    verb: say`has stalled`,
+    detail: say`at ${loadOf(stall.last.loadKg, study, lift.exercise)}`,
+    context: say`falling short in ${misses}, most recently with ${missedReps(stall.last)}`,
   };
-}
+};
 
-/** The coach's word on a planned lift stands. The same rule is asked about any other. */
-export function plateauIn({ logbook, period }: Study, { statuses, history, gear }: LiftStudy) {
+/** The coach's word on a planned lift stands, and its rule is asked about any other. A record is the better news. */
+export function plateauIn(study: Study, lift: LiftStudy) {
+  const { logbook, period } = study;
+  const { statuses, history, gear } = lift;
+  if (recordIn(study, lift)) return undefined;
   if (statuses.length > 0) return statuses.find((status) => status.kind === 'plateau');
   const level = profileOf(logbook)?.level ?? 'intermediate';
   return plateauOf(history, { ...gear, date: addDays(period.last, 1), level });
 }
 
-export function plateauFinding(study: Study, lift: LiftStudy): Finding | undefined {
+export const plateauNews: Reader = (study, lift) => {
   const plateau = plateauIn(study, lift);
-  if (!plateau) return undefined;
-  const sessions = figure('count', countOf(plateau.sessions, 'session'));
-  return {
-    weight: study.goal === 'fatLoss' ? 35 : 55,
-    fact: say`${liftName(lift.exercise)} is on a plateau, with no new best in the ${sessions} since ${dateOf(plateau.since, study)}`,
-  };
-}
+  return (
+    plateau && {
+      weight: study.goal === 'fatLoss' ? 35 : 55,
+      verb: say`has been on a plateau`,
+      detail: say`since ${dateOf(plateau.since, study)}`,
+      context: say`with no new best in ${figure('count', countOf(plateau.sessions, 'session'))}`,
+    }
+  );
+};

@@ -2,7 +2,12 @@ import { estimatedOneRepMax, isRoughEstimate } from '../../history/one-rep-max';
 import { newRecordsOf, type NewRecord } from '../../history/records';
 import { within } from '../../history/sessions';
 import type { LocalDate } from '../../calendar';
+import { isHeavier } from '../../loads/units';
+import { formatSet, formatWeight } from '../../wording/loads';
+import { figure, say } from '../fact';
+import { loadText, setsOf } from '../figures';
 import type { LiftStudy, Study } from '../study';
+import type { Reader } from './news';
 
 /** The period's last record on a lift, against the best from before the period. */
 export interface PeriodRecord extends NewRecord {
@@ -12,18 +17,15 @@ export interface PeriodRecord extends NewRecord {
 
 /** In its first sessions a lift sets records just by being learnt and weighed in. */
 const SESSIONS_BEFORE_A_RECORD = 3;
-/** A leap beyond this is a slip of the thumb or another machine. */
+/** A leap beyond this is a slip of the thumb, or another machine. */
 const LARGEST_BELIEVABLE_GAIN = 1.25;
 
-function isBelievable({ kind, set, previous }: NewRecord) {
-  if (kind === 'oneRepMax')
-    return !isRoughEstimate(set) || set.weightKg >= previous.weightKg
-      ? estimatedOneRepMax(set) <= LARGEST_BELIEVABLE_GAIN * estimatedOneRepMax(previous)
-      : false;
+function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStudy) {
+  if (exercise.loading !== 'external' || kind === 'reps') return true;
+  const isFromLightSet = isRoughEstimate(set) && isHeavier(previous.weightKg, set.weightKg);
   return (
-    kind === 'reps' ||
-    set.weightKg <= 2 * LARGEST_BELIEVABLE_GAIN * previous.weightKg ||
-    previous.weightKg === 0
+    !isFromLightSet &&
+    estimatedOneRepMax(set) <= LARGEST_BELIEVABLE_GAIN * estimatedOneRepMax(previous)
   );
 }
 
@@ -34,7 +36,7 @@ export function recordIn({ logbook, period }: Study, lift: LiftStudy): PeriodRec
   if (settledFrom === undefined) return undefined;
   const records = within(lift.history, period).flatMap(({ session: { id, date } }) => {
     const record = bySession.get(id);
-    return record && date >= settledFrom && isBelievable(record) ? [{ ...record, date }] : [];
+    return record && date >= settledFrom && isBelievable(record, lift) ? [{ ...record, date }] : [];
   });
   const estimates = records.filter(({ kind }) => kind === 'oneRepMax');
   const latest = (estimates.length > 0 ? estimates : records).pop();
@@ -47,3 +49,25 @@ export function recordsIn(study: Study) {
   const { lifts, mainLifts } = study;
   return [...new Set([...mainLifts, ...lifts])].flatMap((lift) => recordIn(study, lift) ?? []);
 }
+
+export const recordNews: Reader = (study, lift) => {
+  const record = recordIn(study, lift);
+  if (!record) return undefined;
+  const { kind, set, previous } = record;
+  const { unit } = study;
+  const { exercise } = lift;
+  const earlier =
+    kind === 'load'
+      ? loadText(previous.weightKg, unit, exercise)
+      : formatSet(previous, unit, exercise.loading);
+  const estimate =
+    kind === 'oneRepMax' &&
+    !isRoughEstimate(set) &&
+    figure('estimate', `an estimated 1RM of ${formatWeight(estimatedOneRepMax(set), unit, 1)}`);
+  return {
+    weight: 80,
+    verb: say`set a record`,
+    detail: say`with ${setsOf([set], study, exercise)}`,
+    context: say`beating ${figure('before', `your earlier ${earlier}`)}${estimate && say` for ${estimate}`}`,
+  };
+};

@@ -24,6 +24,7 @@ export interface VolumeGap extends Finding {
 }
 
 const UNUSUAL = { sets: 4, share: 0.4 };
+const MOST_UNUSUAL = 2;
 const LOPSIDED = 2;
 /** Fewer weekly sets than this on the larger side are too few to call a ratio. */
 const FEWEST_SETS_COMPARED = 6;
@@ -57,7 +58,8 @@ export function unusualVolumes(study: Study): VolumeGap[] {
     const usual = Math.round(median(earlier) ?? 0);
     const gap = Math.abs(sets - usual);
     const alike = earlier.filter((other) => (sets < usual ? other <= sets : other >= sets)).length;
-    if (usual === 0 || gap < Math.max(UNUSUAL.sets, UNUSUAL.share * usual) || alike > 1) return [];
+    if (usual < UNUSUAL.sets || gap < Math.max(UNUSUAL.sets, UNUSUAL.share * usual) || alike > 1)
+      return [];
     const count = sets === 0 ? 'no sets' : countOf(sets, 'set');
     const side = sets < usual ? say`below` : say`above`;
     const fact = say`${muscleName(muscle)} had ${figure('count', count)}, ${side} ${figure('usual', `your usual ${usual}`)}`;
@@ -73,7 +75,11 @@ export function unusualVolumes(study: Study): VolumeGap[] {
       },
     ];
   });
-  return ranked(gaps);
+  const [surplus] = ranked(gaps.filter(({ sets, wanted }) => sets > wanted));
+  return ranked([...gaps.filter(({ sets, wanted }) => sets < wanted), surplus]).slice(
+    0,
+    MOST_UNUSUAL,
+  );
 }
 
 function weeklyTally({ logbook, sessions, period }: Study): Tally {

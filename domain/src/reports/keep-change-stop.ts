@@ -1,16 +1,18 @@
 import { isHarderLoad } from '../history/bests';
 import type { ReportAction } from '../schema/report';
-import { countOf, listOf } from '../wording/numbers';
-import { liftName, loadText, shareText } from './figures';
-import { plannedSessions } from './findings/attendance';
-import { intakeIn } from './findings/body';
+import { countOf, formatNumber, listOf } from '../wording/numbers';
+import { liftName, loadText, muscleName, shareText } from './figures';
+import { layoffBefore, plannedSessions } from './findings/attendance';
+import { loggedAgainstGoal, NEAR_GOAL, weightTrendOf } from './findings/body';
 import { heading, type LiftTrends } from './findings/lift-month';
 import { stallOf } from './findings/obstacles';
-import { habitualSkips } from './findings/volume';
+import { habitualSkips, type VolumeGap } from './findings/volume';
 import type { Study } from './study';
 
 const RELIABLE_SHARE = 0.9;
-const MOST_KEPT = 2;
+const MOST_KEPT = 3;
+const MOST_CHANGED = 4;
+const SHAKY_SHARE = 0.7;
 const MOST_STOPPED = 3;
 const FEWEST_OVERREACHES = 2;
 
@@ -35,19 +37,78 @@ function keepAttendance(study: Study) {
 }
 
 function keepProtein(study: Study) {
-  const { goal, averageOf, share } = intakeIn(study, study.period);
-  const isMet =
-    goal && share >= 0.5 && (averageOf('proteinG') ?? 0) >= RELIABLE_SHARE * goal.proteinG;
+  const protein = loggedAgainstGoal(study, 'proteinG');
+  const isMet = protein && protein.average >= RELIABLE_SHARE * protein.goal;
   return (
     isMet && { title: 'Your protein', lines: ['On the days logged it meets or nears your goal'] }
   );
 }
 
-export const toKeep = (study: Study, trends: readonly LiftTrends[]) =>
-  present([keepLifts(study, trends), keepAttendance(study), keepProtein(study)]).slice(
+/** What works, then the plan's next steps. */
+export const toKeep = (
+  study: Study,
+  trends: readonly LiftTrends[],
+  underWay: readonly ReportAction[],
+) =>
+  present([keepLifts(study, trends), ...underWay, keepAttendance(study), keepProtein(study)]).slice(
     0,
     MOST_KEPT,
   );
+
+function changeDays(study: Study) {
+  const [done, planned] = [study.sessions.length, plannedSessions(study)];
+  const lines = [
+    `${planned - done} planned sessions went undone`,
+    'A week that you can keep is easier to progress on',
+  ];
+  return (
+    done < SHAKY_SHARE * planned &&
+    !layoffBefore(study) && { title: 'Plan fewer training days', lines }
+  );
+}
+
+function changeProtein(study: Study) {
+  const protein = loggedAgainstGoal(study, 'proteinG');
+  if (!protein || protein.average >= RELIABLE_SHARE * protein.goal) return undefined;
+  return {
+    title: 'Eat more protein',
+    lines: [`${formatNumber(protein.goal - protein.average)} g more a day reaches your goal`],
+  };
+}
+
+/** Only where the scale and the food log point the same way. */
+function changeIntake(study: Study) {
+  const [kcal, weight] = [loggedAgainstGoal(study, 'kcal'), weightTrendOf(study)];
+  if (!kcal || !weight || Math.abs(kcal.average / kcal.goal - 1) <= NEAR_GOAL) return undefined;
+  const isOver = kcal.average > kcal.goal;
+  const isOffCourse = isOver
+    ? study.goal === 'fatLoss' && weight.direction !== 'down'
+    : study.goal !== 'fatLoss' && weight.direction === 'down';
+  const gap = `${formatNumber(Math.abs(kcal.average - kcal.goal))} kcal ${isOver ? 'less' : 'more'} a day reaches your goal`;
+  return isOffCourse && { title: 'Eat closer to your goal', lines: [gap] };
+}
+
+/** The coach's offers, then what no tap can change. */
+export function toChange(
+  study: Study,
+  offers: readonly ReportAction[],
+  gaps: readonly VolumeGap[],
+) {
+  const unanswered = gaps.filter(
+    ({ reason }) => !offers.some(({ lines }) => lines.includes(reason)),
+  );
+  const balance = unanswered.map(({ muscle, reason }) => ({
+    title: `Add work for your ${muscleName(muscle).text}`,
+    lines: [reason],
+  }));
+  return present([
+    ...offers,
+    changeDays(study),
+    changeIntake(study),
+    changeProtein(study),
+    ...balance,
+  ]).slice(0, MOST_CHANGED);
+}
 
 function stopOverreaching(study: Study) {
   return study.lifts.map(({ exercise, showings }) => {
