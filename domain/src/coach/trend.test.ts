@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { FIRST_DAY, liftHistory, weekNumber, type LiftedDay } from '../../test/lift-history';
-import { trendOf } from './trend';
+import { recentTrendOf, trendOf } from './trend';
 
 const fivesAt = (weights: number[]) => weights.map((kg) => ({ kg, reps: [5] }));
 const trend = (days: LiftedDay[], lift = {}, range = {}) =>
@@ -38,6 +38,20 @@ describe('trend', () => {
     expect(
       trend([...days.slice(1), { kg: 80, reps: [5], adjustments: ['light'] }]),
     ).toBeUndefined();
+  });
+
+  it('judges a short range by the noise of a longer one', () => {
+    const lastThree = (weights: number[]) =>
+      recentTrendOf(
+        liftHistory(fivesAt([...weights, 104, 106, 108])),
+        { first: weekNumber(weights.length), last: weekNumber(52) },
+        { first: FIRST_DAY, last: weekNumber(52) },
+        { loading: 'external' },
+      );
+    expect(lastThree([96, 98, 100, 102])).toMatchObject({ direction: 'rising', days: 3 });
+    expect(lastThree([96, 98, 100, 102]).change).toBeCloseTo(0.038, 3);
+    expect(lastThree([106, 92, 109, 95]).direction).toBe('unclear');
+    expect(lastThree([])).toBeUndefined();
   });
 
   it('counts less assistance and more unloaded reps as gains', () => {

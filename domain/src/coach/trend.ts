@@ -39,34 +39,53 @@ function centred(values: readonly number[]) {
 const dot = (a: readonly number[], b: readonly number[]) =>
   sum(a.map((value, index) => value * (b[index] ?? 0)));
 
-/** The trend through some days, with the athlete's own scatter around the line as its noise. */
-export function trendThrough(days: readonly LiftDay[], lift: Lift): Trend | undefined {
+/** The least-squares line through the log of each day's strength. */
+function lineThrough(days: readonly LiftDay[], lift: Lift) {
   const points = days
     .map((day) => ({ day: day.day, strength: strengthOn(day, lift) }))
     .filter(({ strength }) => strength > 0);
-  if (points.length < MIN_DAYS) return undefined;
-
   const times = centred(points.map(({ day }) => day));
   const levels = centred(points.map(({ strength }) => Math.log(strength)));
   const slope = dot(times, levels) / dot(times, times);
-  const freedom = points.length - 2;
-  const variance = (dot(levels, levels) - slope * dot(times, levels)) / freedom;
-  const slopeError = Math.sqrt(Math.max(variance, LEAST_NOISE ** 2) / dot(times, times));
+  return { times, slope, scatter: dot(levels, levels) - slope * dot(times, levels) };
+}
 
+/** The trend through some days, with the scatter of `noiseDays` around their line as its noise. */
+export function trendThrough(
+  days: readonly LiftDay[],
+  lift: Lift,
+  noiseDays?: readonly LiftDay[],
+): Trend | undefined {
+  const line = lineThrough(days, lift);
+  const noise = noiseDays ? lineThrough(noiseDays, lift) : line;
+  const { times, slope } = line;
+  if (times.length < 2 || noise.times.length < MIN_DAYS) return undefined;
+
+  const freedom = noise.times.length - 2;
+  const variance = Math.max(noise.scatter / freedom, LEAST_NOISE ** 2);
+  const slopeError = Math.sqrt(variance / dot(times, times));
   const span = Math.max(...times) - Math.min(...times);
   const change = Math.expm1(slope * span);
   // Scaled from log units, so that the change exceeds the margin exactly when the slope does.
   const scale = slope === 0 ? span : change / slope;
   const margin = criticalValue(freedom) * slopeError * scale;
   const direction = Math.abs(change) <= margin ? 'unclear' : change > 0 ? 'rising' : 'falling';
-  return { direction, change, margin, days: points.length };
+  return { direction, change, margin, days: times.length };
 }
 
-/** Nothing with fewer than four full days in the range. */
-export function trendOf(history: readonly Performance[], { first, last }: DateRange, lift: Lift) {
-  const days = daysBefore(history, addDays(last, 1), daysBetween(first, last) + 1);
-  return trendThrough(
-    days.filter(({ date }) => date >= first),
-    lift,
+const daysIn = (history: readonly Performance[], { first, last }: DateRange) =>
+  daysBefore(history, addDays(last, 1), daysBetween(first, last) + 1).filter(
+    ({ date }) => date >= first,
   );
-}
+
+/** Nothing with fewer than four full days in the range. */
+export const trendOf = (history: readonly Performance[], range: DateRange, lift: Lift) =>
+  trendThrough(daysIn(history, range), lift);
+
+/** For a range too short to show its own noise: two full days in it, and four in the `longer` one. */
+export const recentTrendOf = (
+  history: readonly Performance[],
+  recent: DateRange,
+  longer: DateRange,
+  lift: Lift,
+) => trendThrough(daysIn(history, recent), lift, daysIn(history, longer));
