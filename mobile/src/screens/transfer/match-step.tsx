@@ -38,7 +38,7 @@ export function MatchStep({ matches, choices, onChoose, onBack, footer }: MatchS
     <>
       <ListScreen
         title="Exercises"
-        fact="Sets count toward the exercise they match"
+        fact="What each name will count as"
         back="File"
         onBack={onBack}
         footer={footer}
@@ -59,6 +59,7 @@ export function MatchStep({ matches, choices, onChoose, onBack, footer }: MatchS
       >
         <Chips
           tabs
+          scroll
           label="Exercises"
           options={tabs.map((value) => ({ value, label: `${value} (${lists[value].length})` }))}
           value={tab}

@@ -17,7 +17,7 @@ export function PickStep({ error, onPick, onUndo }: PickStepProps) {
   return (
     <Screen
       title="Import history"
-      fact="You see what a file holds before it is stored"
+      fact="You review a file before it is stored"
       back="Back"
       footer={
         <>
