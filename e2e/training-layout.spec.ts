@@ -86,7 +86,10 @@ test('the frame stays put when rest starts and when the keyboard opens', async (
   await expectWells(page);
   const [stageBefore, dockBefore] = [await stage(), await dock()];
 
-  await validateSet(page);
+  await weightWell(page).fill('1');
+  expect((await stage())[1]).toEqual(stageBefore[1]);
+
+  await validateSet(page, { weight: 102.5 });
   await expectReachable(restTimer(page), button(page, 'Skip'), setCheck(page, 2));
   expect([await stage(), await dock()]).toEqual([stageBefore, dockBefore]);
 

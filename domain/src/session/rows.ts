@@ -10,7 +10,7 @@ import type { SetLog } from '../schema/session';
 export type SetValues = Pick<SetLog, 'weightKg' | 'reps'>;
 
 /** What has been typed into rows and not yet validated, by the row's id. */
-export type RowEdits = Readonly<Record<string, Partial<SetValues>>>;
+type RowEdits = Readonly<Record<string, Partial<SetValues>>>;
 
 /** Still to be lifted. */
 export const isOpen = (set: SetLog) => !set.validated && !set.skipped;

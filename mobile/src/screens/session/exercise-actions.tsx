@@ -1,18 +1,20 @@
 import type { Change } from '@tracker/domain/schema/records';
 import { setLightDay } from '@tracker/domain/session/day';
-import { skipExercise } from '@tracker/domain/session/exercises';
+import { restoreExercise, skipExercise } from '@tracker/domain/session/exercises';
 import { openRowsOf, rowsOf } from '@tracker/domain/session/rows';
 import { addSet, removeSet } from '@tracker/domain/session/sets';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Menu, type MenuAction } from '@/components/menu';
 import { Inline } from '@/components/stack';
+import { Text } from '@/components/text';
 import { goBack } from '@/components/top-bar';
 import { useCommit } from '@/state/commit';
 import { space } from '@/theme/tokens';
 import { AddExercise } from './add-exercise';
 import { NoteSheet } from './note-sheet';
+import { useMove } from './place';
 import { numberOf, type Stage } from './stage';
 import { SwapSheet } from './swap-sheet';
 import { TimeSheet } from './time-sheet';
@@ -20,9 +22,16 @@ import { useTurns } from './use-turns';
 
 type SheetName = 'more' | 'swap' | 'note' | 'add' | 'time';
 
-function useMoreActions(stage: Stage, open: (sheet: SheetName) => void): MenuAction[] {
+interface MoreMenuProps {
+  stage: Stage;
+  open: (sheet: SheetName) => void;
+  onClose: () => void;
+}
+
+function MoreMenu({ stage, open, onClose }: MoreMenuProps) {
   const { logbook, logged, performance, current, place } = stage;
   const commit = useCommit();
+  const move = useMove(place.sessionId);
   const { goOnFrom } = useTurns(place);
   // What is skipped stays on screen, with Restore beside it.
   const skip = (changes: Change[], undo?: string) => {
@@ -33,6 +42,10 @@ function useMoreActions(stage: Stage, open: (sheet: SheetName) => void): MenuAct
   const set = rowsOf(performance).find(({ id }) => id === current?.id);
   const isSkippable = set?.kind === 'work' && !set.validated;
   const isLight = logged.session.lightDay === true;
+  const toggleLight = () => {
+    commit(setLightDay(logbook, logged, !isLight));
+    move({ drafts: {} });
+  };
   const actions: (MenuAction | false | undefined)[] = [
     set && {
       label: `${isSkippable ? 'Skip' : 'Remove'} set ${numberOf(stage, set)}`,
@@ -51,7 +64,7 @@ function useMoreActions(stage: Stage, open: (sheet: SheetName) => void): MenuAct
       subtitle: 'Lighter today, and the plan stays',
       icon: 'leaf-outline',
       selected: isLight,
-      onPress: () => commit(setLightDay(logbook, logged, !isLight)),
+      onPress: toggleLight,
     },
     { label: 'Short of time', icon: 'time-outline', onPress: () => open('time') },
     {
@@ -61,30 +74,57 @@ function useMoreActions(stage: Stage, open: (sheet: SheetName) => void): MenuAct
       onPress: goBack,
     },
   ];
-  return actions.flatMap((action) => action || []);
+  const shown = actions.flatMap((action) => action || []);
+  return <Menu title={stage.exercise.name} actions={shown} onClose={onClose} />;
 }
+
+const QUIET = { kind: 'text', tone: 'caption', compact: true } as const;
+
+const SheetButtons = memo(function SheetButtons({ open }: { open: (sheet: SheetName) => void }) {
+  return (
+    <>
+      <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => open('swap')} />
+      <Button {...QUIET} icon="ellipsis-horizontal" label="More" onPress={() => open('more')} />
+    </>
+  );
+});
 
 /** For when the day goes differently. */
 export function ExerciseActions({ stage }: { stage: Stage }) {
-  const { logged, performance, exercise } = stage;
+  const { logged, performance, rows } = stage;
   const commit = useCommit();
   const [sheet, setSheet] = useState<SheetName>();
-  const actions = useMoreActions(stage, setSheet);
+  const { skipped } = performance.entry;
   const onClose = () => setSheet(undefined);
-  const quiet = { kind: 'text', tone: 'caption', compact: true } as const;
   return (
-    <Inline wrap gap="xl" style={styles.actions}>
-      {!performance.entry.skipped && (
-        <Button {...quiet} icon="add" label="Add set" onPress={() => commit(addSet(performance))} />
+    <>
+      {skipped && (
+        <Inline spread>
+          <Text tone="caption">{rows.length ? 'Ended early' : 'Skipped'}</Text>
+          <Button
+            kind="text"
+            label="Restore"
+            onPress={() => commit(restoreExercise(performance))}
+          />
+        </Inline>
       )}
-      <Button {...quiet} icon="swap-horizontal" label="Swap" onPress={() => setSheet('swap')} />
-      <Button {...quiet} icon="ellipsis-horizontal" label="More" onPress={() => setSheet('more')} />
-      {sheet === 'more' && <Menu title={exercise.name} actions={actions} onClose={onClose} />}
+      <Inline wrap gap="xl" style={styles.actions}>
+        {!skipped && (
+          <Button
+            {...QUIET}
+            icon="add"
+            label="Add set"
+            onPress={() => commit(addSet(performance))}
+          />
+        )}
+        <SheetButtons open={setSheet} />
+      </Inline>
+      {sheet === 'more' && <MoreMenu stage={stage} open={setSheet} onClose={onClose} />}
       {sheet === 'swap' && <SwapSheet stage={stage} onClose={onClose} />}
       {sheet === 'note' && <NoteSheet stage={stage} onClose={onClose} />}
       {sheet === 'time' && <TimeSheet stage={stage} onClose={onClose} />}
       {sheet === 'add' && <AddExercise logged={logged} onClose={onClose} />}
-    </Inline>
+    </>
   );
 }
 

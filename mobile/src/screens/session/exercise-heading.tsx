@@ -30,7 +30,7 @@ export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
   );
   const note = logbook.tables.exerciseSetting.get(exercise.id)?.note;
   return (
-    <View style={styles.heading}>
+    <View style={[styles.heading, !isCramped && styles.roomy]}>
       <View style={isCramped ? styles.crampedTitle : styles.title}>
         <Heading level={1} variant={fitsLarge ? 'title' : 'heading'}>
           {exercise.name}
@@ -52,6 +52,7 @@ export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
 
 const styles = StyleSheet.create({
   heading: { gap: space.xxs },
+  roomy: { paddingTop: space.lg, paddingBottom: space.sm },
   crampedTitle: { marginTop: space.xxs },
   title: { minHeight: typography.title.lineHeight, justifyContent: 'flex-end' },
 });

@@ -2,15 +2,16 @@ import { sum } from '@tracker/domain/arithmetic';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
+import type { SessionEntry } from '@tracker/domain/schema/session';
 import { openRowsOf } from '@tracker/domain/session/rows';
-import { useEffect, useRef, useState } from 'react';
+import { memo, useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '@/components/chips';
 import { Icon } from '@/components/icon';
 import { size, space } from '@/theme/tokens';
+import { useMove } from './place';
 import type { Stage } from './stage';
-import { useTurns } from './use-turns';
 
 const LONGEST_LABEL = 24;
 /** How much of the exercise before stays in view. */
@@ -21,18 +22,45 @@ const MARKS = { done: 'checkmark', skipped: 'remove' } as const;
 const shortened = (name: string) =>
   name.length > LONGEST_LABEL ? `${name.slice(0, LONGEST_LABEL - 1).trimEnd()}…` : name;
 
-function stateOf(performance: Performance) {
+function stateOf(performance: Performance): keyof typeof MARKS | undefined {
   if (openRowsOf(performance).length > 0) return undefined;
   return liftedSets(performance).length > 0 ? 'done' : 'skipped';
 }
 
+interface TabProps {
+  sessionId: string;
+  entry: SessionEntry;
+  name: string;
+  state: ReturnType<typeof stateOf>;
+  selected: boolean;
+  setWidths: Dispatch<SetStateAction<Record<string, number>>>;
+}
+
+const Tab = memo(function Tab({ sessionId, entry, name, state, selected, setWidths }: TabProps) {
+  const move = useMove(sessionId);
+  const tone = selected ? 'page' : state === 'done' ? 'done' : 'caption';
+  return (
+    <View
+      style={styles.item}
+      onLayout={({ nativeEvent: { layout } }) =>
+        setWidths((known) => ({ ...known, [entry.key]: layout.width }))
+      }
+    >
+      <Chip
+        role="tab"
+        label={shortened(name)}
+        aria-label={state ? `${name}, ${state}` : name}
+        selected={selected}
+        accessory={state && <Icon name={MARKS[state]} size={16} tone={tone} />}
+        onPress={() => move({ entryKey: entry.key, setId: undefined })}
+      />
+      {entry.linkedToNext && <Icon name="link" size={16} tone="caption" />}
+    </View>
+  );
+});
+
 /** The workout's index: every exercise, with a check on those that are done. */
-export function ExerciseStrip({
-  stage: { logbook, logged, performance, place },
-}: {
-  stage: Stage;
-}) {
-  const { show } = useTurns(place);
+export function ExerciseStrip({ stage: { logbook, logged, performance } }: { stage: Stage }) {
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
   // Widths, because on the web a chip that only moves reports no new layout.
@@ -51,32 +79,17 @@ export function ExerciseStrip({
       keyboardShouldPersistTaps="handled"
     >
       <View role="tablist" aria-label="Exercises" style={styles.chips}>
-        {logged.performances.map((own) => {
-          const { key, exerciseId, linkedToNext } = own.entry;
-          const { name } = exerciseOf(logbook, exerciseId);
-          const selected = own === performance;
-          const state = stateOf(own);
-          const tone = selected ? 'page' : state === 'done' ? 'done' : 'caption';
-          return (
-            <View
-              key={key}
-              style={styles.item}
-              onLayout={({ nativeEvent: { layout } }) =>
-                setWidths((known) => ({ ...known, [key]: layout.width }))
-              }
-            >
-              <Chip
-                role="tab"
-                label={shortened(name)}
-                aria-label={state ? `${name}, ${state}` : name}
-                selected={selected}
-                accessory={state && <Icon name={MARKS[state]} size={16} tone={tone} />}
-                onPress={() => show(key)}
-              />
-              {linkedToNext && <Icon name="link" size={16} tone="caption" />}
-            </View>
-          );
-        })}
+        {logged.performances.map((own) => (
+          <Tab
+            key={own.entry.key}
+            sessionId={logged.session.id}
+            entry={own.entry}
+            name={exerciseOf(logbook, own.entry.exerciseId).name}
+            state={stateOf(own)}
+            selected={own === performance}
+            setWidths={setWidths}
+          />
+        ))}
       </View>
     </ScrollView>
   );

@@ -1,4 +1,5 @@
 import { deviceValue } from '@tracker/client/device-value';
+import { useCallback } from 'react';
 import { z } from 'zod';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/state/store';
 
@@ -37,8 +38,11 @@ export const useRestDeadline = () => useAppSelector((state) => stored.select(sta
 export function useMove(sessionId: string) {
   const store = useAppStore();
   const dispatch = useAppDispatch();
-  return (change: Partial<Place>) =>
-    dispatch(stored.set({ ...placeIn(sessionId, stored.select(store.getState())), ...change }));
+  return useCallback(
+    (change: Partial<Place>) =>
+      dispatch(stored.set({ ...placeIn(sessionId, stored.select(store.getState())), ...change })),
+    [dispatch, store, sessionId],
+  );
 }
 
 export const withoutDrafts = ({ drafts }: Place, rows: readonly { id: string }[]) =>

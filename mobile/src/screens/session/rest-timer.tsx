@@ -1,7 +1,9 @@
 import { formatClock } from '@tracker/domain/wording/dates';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { ProgressBar } from '@/components/progress-bar';
+import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { space } from '@/theme/tokens';
 import type { Place, Rest } from './place';
@@ -11,57 +13,49 @@ import { useSecondsSince } from './use-seconds';
 
 const EXTRA_SEC = 15;
 
-/** The only part that is drawn again each second. */
-function Countdown({ startedAt, endsAt }: Rest) {
+interface CountdownProps {
+  rest: Rest;
+  /** The buttons are made outside, so that a tick does not draw them again. */
+  buttons: Record<'extend' | 'skip' | 'dismiss', ReactNode>;
+}
+
+function Countdown({ rest: { startedAt, endsAt }, buttons }: CountdownProps) {
   const secondsLeft = -useSecondsSince(endsAt, 0);
   const isCramped = useIsCramped();
   const isOver = secondsLeft === 0;
   const [label, value] = isOver ? ['Rest over', 'Go'] : ['Rest', formatClock(secondsLeft)];
   return (
-    <>
-      <View
-        accessible
-        role="timer"
-        aria-label={`${label}, ${value}`}
-        style={isCramped ? styles.inline : styles.stacked}
-      >
-        {!isCramped && <Text variant="caption">{label}</Text>}
-        <Text variant="value" tone={isOver ? 'done' : 'text'}>
-          {value}
-        </Text>
-      </View>
+    <View style={styles.timer}>
+      <Inline style={styles.line}>
+        <View accessible role="timer" aria-label={`${label}, ${value}`} style={styles.clock}>
+          {!isCramped && <Text variant="caption">{label}</Text>}
+          <Text variant="value" tone={isOver ? 'done' : 'text'}>
+            {value}
+          </Text>
+        </View>
+        {buttons.extend}
+        {isOver ? buttons.dismiss : buttons.skip}
+      </Inline>
       <ProgressBar label="Time left" share={(secondsLeft * 1000) / (endsAt - startedAt)} />
-    </>
+    </View>
   );
 }
 
 export function RestTimer({ place, rest }: { place: Place; rest: Rest }) {
   const { extend, stop } = useRest(place);
-  return (
-    <View style={styles.timer}>
-      <Countdown {...rest} />
-      <View style={styles.buttons}>
-        <Button
-          compact
-          kind="secondary"
-          label={`+${EXTRA_SEC} s`}
-          onPress={() => extend(rest.setId, EXTRA_SEC)}
-        />
-        <Button compact kind="secondary" label="Skip" onPress={stop} />
-      </View>
-    </View>
-  );
+  const quiet = { kind: 'secondary', compact: true } as const;
+  const buttons = {
+    extend: (
+      <Button {...quiet} label={`+${EXTRA_SEC} s`} onPress={() => extend(rest.setId, EXTRA_SEC)} />
+    ),
+    skip: <Button {...quiet} label="Skip" onPress={stop} />,
+    dismiss: <Button {...quiet} label="Hide" onPress={stop} />,
+  };
+  return <Countdown rest={rest} buttons={buttons} />;
 }
 
 const styles = StyleSheet.create({
-  timer: { gap: space.sm, marginBottom: space.xs },
-  stacked: { alignSelf: 'flex-start' },
-  inline: { alignSelf: 'flex-start', marginTop: space.xxs },
-  buttons: {
-    position: 'absolute',
-    right: 0,
-    bottom: space.sm,
-    flexDirection: 'row',
-    gap: space.sm,
-  },
+  timer: { gap: space.xs, marginBottom: space.xxs },
+  line: { alignItems: 'flex-end' },
+  clock: { flex: 1, paddingBottom: space.xs },
 });

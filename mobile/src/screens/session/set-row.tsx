@@ -102,7 +102,7 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: space.md,
     borderRadius: radius.surface,
   },
-  cramped: { minHeight: size.target },
+  cramped: { minHeight: size.target + space.xxs },
   current: { backgroundColor: colors.surface },
   line: {
     flex: 1,

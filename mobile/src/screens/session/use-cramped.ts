@@ -1,9 +1,12 @@
-import { useWindowDimensions } from 'react-native';
+import { Dimensions, useWindowDimensions } from 'react-native';
 
-const ROOMY_WIDTH = 360;
+const ROOMY = { width: 360, height: 700 };
 
-/** On the smallest phones, and with large text on the others, the session gives up some air. */
+// Read once, because in a browser the keyboard shortens the window.
+const IS_SHORT = Dimensions.get('window').height < ROOMY.height;
+
+/** On small phones, and with large text on the others, the session gives up some air. */
 export function useIsCramped() {
   const { width, fontScale } = useWindowDimensions();
-  return width / fontScale < ROOMY_WIDTH;
+  return IS_SHORT || width / fontScale < ROOMY.width;
 }

@@ -13,7 +13,7 @@ import { useRest } from './use-rest';
 import { useTurns } from './use-turns';
 
 /** A weight far above the athlete's best, waiting to be confirmed. */
-export interface Doubt {
+interface Doubt {
   set: SetLog;
   bestKg: number;
 }
@@ -40,8 +40,8 @@ export function useLogging(stage: Stage) {
     const changes = set.validated ? editSet(set, { weightKg, reps }) : validateSet(logged, set, at);
     if (!commit(changes)) return;
     move({ drafts: withoutDrafts(place, [set]) });
+    if (set.validated) return turns.show(set.entryKey);
     turns.goOnFrom(set.entryKey);
-    if (set.validated) return;
     restAfter(set, at);
     if (recordRowIds(logbook, logged, rows).has(set.id)) haptics.success();
     else haptics.tap();

@@ -61,11 +61,20 @@ function RampSheet({ stage, ramp, onClose }: RampProps) {
   );
 }
 
+/** It follows the typed weight, but neither comes nor goes with it, which would move the rows. */
+function rampOn({ logbook, performance, rows: [first] }: Stage) {
+  if (!first) return [];
+  const weightKg = first.targetWeightKg ?? first.weightKg;
+  const planned = warmUpRamp(logbook, performance, { ...first, weightKg });
+  const typed = warmUpRamp(logbook, performance, first);
+  return planned.length && typed.length ? typed : planned;
+}
+
 /** The ramp as one line, which is enough to follow it. Its sheet has the reps, plates and checks. */
 export function WarmUp({ stage }: { stage: Stage }) {
-  const { logbook, performance, rows, unit } = stage;
+  const { unit } = stage;
   const [isOpen, setOpen] = useState(false);
-  const ramp = rows[0] ? warmUpRamp(logbook, performance, rows[0]) : [];
+  const ramp = rampOn(stage);
   if (!ramp.length) return <View style={styles.none} />;
   return (
     <>

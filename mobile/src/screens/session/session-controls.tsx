@@ -7,7 +7,6 @@ import { formatClock } from '@tracker/domain/wording/dates';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
-import { Dock } from '@/components/dock';
 import { Icon } from '@/components/icon';
 import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -21,11 +20,10 @@ import type { Logging } from './use-logging';
 import { useTurns } from './use-turns';
 import { Wells } from './wells';
 
-interface DockProps {
+interface ControlsProps {
   stage: Stage;
   logging: Logging;
   onFinish: () => void;
-  onHeight: (height: number) => void;
 }
 
 function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; logging: Logging }) {
@@ -53,19 +51,19 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
   );
 }
 
-function OnwardButton({ stage, onFinish }: Pick<DockProps, 'stage' | 'onFinish'>) {
+function OnwardButton({ stage, onFinish }: Pick<ControlsProps, 'stage' | 'onFinish'>) {
   const { show } = useTurns(stage.place);
-  const next = nextExercise(stage.logged, stage.performance.entry.key)?.entry;
+  const next = nextExercise(stage.logged)?.entry;
   if (!next) return <Button kind="done" label="Finish session" onPress={onFinish} />;
   const { name } = exerciseOf(stage.logbook, next.exerciseId);
   return <Button label={`Go to ${name}`} onPress={() => show(next.key)} />;
 }
 
 /** All that is used between sets, at the thumb. It grows upwards, so the button never moves. */
-export function SessionDock({ stage, logging, onFinish, onHeight }: DockProps) {
+export function SessionControls({ stage, logging, onFinish }: ControlsProps) {
   const { place, current } = stage;
   return (
-    <Dock onHeight={onHeight}>
+    <>
       <Prompt stage={stage} />
       {place.rest && <RestTimer place={place} rest={place.rest} />}
       {current ? (
@@ -73,7 +71,7 @@ export function SessionDock({ stage, logging, onFinish, onHeight }: DockProps) {
       ) : (
         <OnwardButton stage={stage} onFinish={onFinish} />
       )}
-    </Dock>
+    </>
   );
 }
 
