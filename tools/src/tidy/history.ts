@@ -1,10 +1,11 @@
-import { clamp } from '@tracker/domain/arithmetic';
 import { HOUR_MS, MINUTE_MS } from '@tracker/domain/calendar';
+import { guessExercise } from '@tracker/domain/catalog/guess';
 import { matchExercise } from '@tracker/domain/catalog/match';
 import { groupBy } from '@tracker/domain/collections';
 import { MAX_NAME_LENGTH, MAX_REPS, MAX_WEIGHT_KG } from '@tracker/domain/schema/fields';
 import type { Change } from '@tracker/domain/schema/records';
 import { MAX_SESSION_ENTRIES, type SetLog } from '@tracker/domain/schema/session';
+import { repsLeftAt } from '@tracker/domain/transfer/effort';
 import type { TidySet } from './read';
 
 // A tidy log has no times, so each session is given a midday start and an ordinary pace.
@@ -34,7 +35,7 @@ function sessionRecords(
       weightKg,
       restSec: 0,
       validated: true,
-      ...(rpe !== undefined && { repsLeft: clamp(Math.round(10 - rpe), 0, 4) }),
+      ...(rpe !== undefined && { repsLeft: repsLeftAt(rpe) }),
     })),
   );
   const entries = exercises.map(([exerciseId], place) => ({ key: `${place}`, exerciseId }));
@@ -67,8 +68,8 @@ export function historyRecords(log: readonly TidySet[]): Change[] {
         type: 'exercise',
         id,
         name: name.slice(0, MAX_NAME_LENGTH),
-        muscle: 'other',
-        equipment: 'other',
+        ...guessExercise(name),
+        // A tidy log holds only loaded sets.
         loading: 'external',
       });
     ids.set(name, id);
