@@ -48,7 +48,7 @@ const config: ExpoConfig = {
     // Listed before expo-notifications, because the last plugin's edits are made first.
     './plugins/without-push-entitlement',
     './plugins/with-storage-size',
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     [
       'expo-splash-screen',
       {

@@ -12,16 +12,32 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   role?: 'radio' | 'checkbox' | 'tab';
   locked?: boolean;
   accessory?: ReactNode;
+  /** Takes a share of its row's spare width, in place of fixed padding. */
+  fill?: boolean;
 }
 
-export function Chip({ label, selected, role = 'radio', locked, accessory, ...props }: ChipProps) {
+export function Chip({
+  label,
+  selected,
+  role = 'radio',
+  locked,
+  accessory,
+  fill,
+  ...props
+}: ChipProps) {
   const { colors } = useTheme();
   const quiet = useQuietFill();
   const tone = selected ? 'page' : 'text';
   const state = role === 'tab' ? { 'aria-selected': selected } : { 'aria-checked': selected };
   return (
-    <Touchable role={role} {...state} {...props}>
-      <View style={[styles.chip, { backgroundColor: selected ? colors.text : quiet }]}>
+    <Touchable role={role} style={fill && styles.grow} {...state} {...props}>
+      <View
+        style={[
+          styles.chip,
+          fill && styles.tight,
+          { backgroundColor: selected ? colors.text : quiet },
+        ]}
+      >
         <Text variant="label" tone={tone}>
           {label}
         </Text>
@@ -67,10 +83,20 @@ interface ChipsProps<Value> extends GroupProps<Value> {
   onChange: (value: Value) => void;
   /** The chips switch what the screen shows. */
   tabs?: boolean;
+  /** The chips share one row from margin to margin. */
+  fill?: boolean;
 }
 
 /** A choice of one. */
-export function Chips<Value>({ label, options, scroll, value, onChange, tabs }: ChipsProps<Value>) {
+export function Chips<Value>({
+  label,
+  options,
+  scroll,
+  value,
+  onChange,
+  tabs,
+  fill,
+}: ChipsProps<Value>) {
   return (
     <Group role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} scroll={scroll}>
       {options.map((option) => (
@@ -80,6 +106,7 @@ export function Chips<Value>({ label, options, scroll, value, onChange, tabs }: 
           label={option.label}
           aria-label={option.spoken}
           locked={option.locked}
+          fill={fill}
           selected={option.value === value}
           onPress={() => onChange(option.value)}
         />
@@ -133,6 +160,8 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.lg,
     borderRadius: radius.pill,
   },
+  grow: { flexGrow: 1 },
+  tight: { paddingHorizontal: space.xs },
   group: { flexDirection: 'row', columnGap: space.sm },
   wrap: { flexWrap: 'wrap' },
   strip: { flexGrow: 0, flexShrink: 0, marginHorizontal: -size.margin },

@@ -1,7 +1,7 @@
 import { useReducedMotion } from 'react-native-reanimated';
 
 /** Milliseconds. */
-export const duration = { quick: 120, settle: 200 } as const;
+export const duration = { settle: 200 } as const;
 
 export const PRESSED_OPACITY = 0.6;
 export const DISABLED_OPACITY = 0.4;

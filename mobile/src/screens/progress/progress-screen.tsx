@@ -10,9 +10,7 @@ const OPTIONS = TABS.map((tab) => ({ value: tab, label: tab }));
 
 export function ProgressScreen() {
   const [tab, setTab] = useState<(typeof TABS)[number]>('Records');
-  const tabs = (
-    <Chips tabs scroll label="Progress" options={OPTIONS} value={tab} onChange={setTab} />
-  );
+  const tabs = <Chips tabs fill label="Progress" options={OPTIONS} value={tab} onChange={setTab} />;
   switch (tab) {
     case 'Records':
       return <RecordsTab tabs={tabs} />;
