@@ -1,14 +1,14 @@
-import { isHarderLoad } from '../history/bests';
+import { lastOf } from '../collections';
 import { isSameWeight } from '../loads/units';
 import { MAX_REPS } from '../schema/fields';
 import type { Prescription } from '../schema/plan';
 import { percentHarder, repsAt } from './difficulty';
-import type { Proposal } from './offers';
+import type { Proposal, Terms } from './offers';
 import { isTypical, repsLeftIn, wasMade, type Outing } from './outing';
-import type { Outlook } from './outlook';
+import { outlookOf, type Outlook } from './outlook';
 import type { PlannedLift } from './planned-lift';
 import { floorOf } from './prescription';
-import { loadableStep, steppedWeight } from './progression';
+import { earnedWeight, loadableStep, steppedWeight, suggestionFor } from './progression';
 
 /** A session that earned a step, and what that step would be. */
 export interface Success {
@@ -16,7 +16,7 @@ export interface Success {
   outing: Outing;
   /** The plan at the weight just lifted. */
   current: Prescription;
-  suggested: Prescription;
+  suggestion: Terms;
   /** The suggestion at a weight that can be loaded. */
   step: Prescription;
   outlook?: Outlook;
@@ -27,6 +27,21 @@ const BIG_STEP_PERCENT = 5;
 const MOST_AT_ONCE_PERCENT = 10;
 const PLENTY_TO_SPARE = 4;
 const OUTGROWN = { sets: 3, reps: 15, pullUpReps: 12, sessions: 2, restartShare: 0.5 };
+
+/** Nothing unless the lift's latest session earned a step. */
+export function successOf(lift: PlannedLift): Success | undefined {
+  const { gear } = lift;
+  const outing = lastOf(lift.outings);
+  const currentKg = outing && earnedWeight(outing, gear);
+  if (!outing || currentKg === undefined) return undefined;
+  const current = { ...outing.plan, weightKg: currentKg };
+  const suggestion = suggestionFor(current, gear);
+  if (!suggestion) return undefined;
+  const { kind, plan } = suggestion;
+  const loadableKg = kind === 'increase' ? loadableStep(currentKg, plan.weightKg, gear) : undefined;
+  const step = { ...plan, weightKg: loadableKg ?? plan.weightKg };
+  return { lift, outing, current, suggestion, step, outlook: outlookOf(lift, step) };
+}
 
 const weakestReps = ({ sets }: Outing) => Math.min(...sets.map(({ reps }) => reps));
 
@@ -94,11 +109,11 @@ export function stay({ outing, current, step, outlook }: Success): Proposal | un
   };
 }
 
-export function nearestLoadable({ lift, current, suggested, step }: Success): Proposal | undefined {
-  if (isSameWeight(suggested.weightKg, step.weightKg)) return undefined;
-  if (!isHarderLoad(step.weightKg, current.weightKg, lift.gear.loading)) return undefined;
+export function nearestLoadable({ suggestion, step }: Success): Proposal | undefined {
+  const { weightKg } = suggestion.plan;
+  if (isSameWeight(weightKg, step.weightKg)) return undefined;
   return {
     terms: { kind: 'nearestLoadable', plan: step },
-    reason: { kind: 'notLoadable', weightKg: suggested.weightKg },
+    reason: { kind: 'notLoadable', weightKg },
   };
 }

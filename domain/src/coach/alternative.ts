@@ -74,7 +74,7 @@ function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
   ];
   if (!success) {
     const mayRestMore = ['holding', 'plateau'].includes(status.kind) && !runningRest(lift);
-    return [...first, ladder, () => (mayRestMore ? proposeMoreRest(outing) : undefined)];
+    return [...first, ladder, () => (mayRestMore ? proposeMoreRest(lift, outing) : undefined)];
   }
   if (runningAim(lift) && buildReps(success)) return [() => nearestLoadable(success)];
   return [

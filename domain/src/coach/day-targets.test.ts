@@ -184,9 +184,12 @@ describe('returning', () => {
     const since = (kg: number) => session('2026-12-31', [{ of: 'back-squat', reps: [5], kg }]);
     const firstWeight = (...sessions: Change[][]) =>
       squatter({}, ...sessions).targets().prescription.weightKg;
-    expect([firstWeight(old), firstWeight(old, since(80)), firstWeight(old, since(100))]).toEqual([
-      85, 85, 100,
-    ]);
+    expect([
+      firstWeight(old),
+      firstWeight(old, since(80)),
+      firstWeight(old, since(95)),
+      firstWeight(old, since(100)),
+    ]).toEqual([85, 85, 95, 100]);
   });
 
   test('a lift on two days eases in on both, and keeps going on one', () => {
@@ -196,6 +199,14 @@ describe('returning', () => {
     const busy = twoDays();
     for (let week = 0; week < 5; week++) busy.wait(7).train({}, {}, 'b');
     expect(busy.targets().adjustments).toEqual([]);
+  });
+
+  test('one exercise that was left out is no break for the whole day', () => {
+    const athlete = new Trainee(
+      ['back-squat', 'bench-press', 'dumbbell-curl'].map((id) => planned(id)),
+    );
+    const { notice, exercises } = athlete.weekly({}, ...times(3, [{}, {}, { reps: [] }])).day();
+    expect([notice, exercises[2]?.adjustments]).toEqual([undefined, ['return']]);
   });
 
   test('it can be skipped by someone who trained elsewhere', () => {

@@ -42,7 +42,10 @@ export interface DayTargets {
 function returnNotice(lifts: readonly PlannedLift[]): Notice | undefined {
   const lastDays = lifts.flatMap((lift) => lastOf(returnPath(lift).slice(0, -1))?.date ?? []);
   const endsOn = lastOf(lastDays.sort(compareText));
-  return endsOn === undefined ? undefined : { kind: 'return', endsOn };
+  // One exercise that was left out for a while is no break, and its own row says so.
+  return endsOn === undefined || 2 * lastDays.length < lifts.length
+    ? undefined
+    : { kind: 'return', endsOn };
 }
 
 /** What to lift in a workout on a date. Today, Fitness of the Day and Start all ask here. */

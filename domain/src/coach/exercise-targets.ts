@@ -2,7 +2,7 @@ import { sum } from '../arithmetic';
 import { lastOf } from '../collections';
 import { isLinkedToNext } from '../logbook/plan';
 import { liftedSets } from '../logbook/sets';
-import type { Exercise } from '../schema/exercise';
+import type { Exercise, Loading } from '../schema/exercise';
 import type { PlannedExercise, Prescription } from '../schema/plan';
 import type { Adjustment } from '../schema/session';
 import { runningAim } from './courses/current';
@@ -35,7 +35,7 @@ export interface ExerciseTargets {
   reason: Reason;
 }
 
-const EASY_DAYS: readonly Adjustment[] = [...REDUCED_DAYS, 'return', 'calibration'];
+const EASY_DAYS: readonly Adjustment[] = [...REDUCED_DAYS, 'calibration'];
 
 const lastFullOuting = ({ outings }: PlannedLift, { gear }: LiftDay) =>
   lastOf(
@@ -46,19 +46,18 @@ const lastFullOuting = ({ outings }: PlannedLift, { gear }: LiftDay) =>
 
 function goalsOf(lift: PlannedLift, day: LiftDay, last: Outing | undefined): Goals {
   const { prescription, adjustments, gear } = day;
-  if (!last) return plainGoals(prescription);
+  if (!last || adjustments.includes('return')) return plainGoals(prescription);
   const isEasyDay = adjustments.some((adjustment) => EASY_DAYS.includes(adjustment));
-  if (adjustments.includes('return')) return plainGoals(prescription);
   const aimReps = isEasyDay ? undefined : runningAim(lift)?.decision.offer.aimReps;
   return goalsAfter(last, prescription, gear, aimReps);
 }
 
-/** Only the way of doing the lift changed when a set scheme did, and no arrow is due. */
-function changeSince(last: Outing | undefined, { prescription, gear }: LiftDay): Direction {
+/** Fewer reps in more sets are another way to do the same, and get no arrow. */
+export function changeSince(last: Outing | undefined, next: Prescription, loading: Loading) {
   if (!last) return 'same';
   const before = asLifted(last);
-  const reps = before.sets === prescription.sets ? prescription.reps : before.reps;
-  return directionOf(before, { ...prescription, reps }, gear.loading);
+  const reps = before.sets === next.sets ? next.reps : before.reps;
+  return directionOf(before, { ...next, reps }, loading);
 }
 
 function lastTimeOf({ performances }: PlannedLift, last: Outing | undefined): Reason {
@@ -72,7 +71,7 @@ export function exerciseTargets(lift: PlannedLift, day: LiftDay, coaching: boole
   const { prescription, adjustments, gear } = day;
   const last = lastFullOuting(lift, day);
   const goals = coaching ? goalsOf(lift, day, last) : undefined;
-  const change = changeSince(last, day);
+  const change = changeSince(last, prescription, gear.loading);
 
   const ownReason = (): Reason => {
     if (goals?.gain) return { kind: 'oneMoreRep', set: goals.gain.set };

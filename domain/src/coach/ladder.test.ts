@@ -4,6 +4,7 @@ import { FIRST_MONDAY, times, Trainee } from '../../test/trainee';
 import { addDays } from '../calendar';
 import type { PlannedExercise } from '../schema/plan';
 import type { Change } from '../schema/records';
+import { adviceNow } from './advice';
 import { deloadAdvice } from './deload';
 
 const squatter = (plan: Partial<PlannedExercise> = {}, ...others: (Change | Change[])[]) =>
@@ -86,6 +87,12 @@ describe('step 1, more rest', () => {
     expect([nextWeek(athlete).restSec, athlete.planned.restSec]).toEqual([150, 90]);
     expect(athlete.train(NEAR).summary.alternative).toBeUndefined();
     expect(nextWeek(athlete.weekly({})).restSec).toBe(90);
+  });
+
+  test('is offered for good when the miss returns without it', () => {
+    const athlete = squatter().train(NEAR).accept().weekly({}, NEAR);
+    expect(athlete.summary.alternative?.kind).toBe('keepRest');
+    expect(athlete.accept().planned.restSec).toBe(150);
   });
 
   test('ends with a stall', () => {
@@ -200,6 +207,15 @@ describe('step 4, more sets', () => {
     });
   });
 
+  test('is there for a small lift on a plateau, but does not wait on Today', () => {
+    const lifts = ['bench-press', 'barbell-row', 'back-squat'].map((id) => planned(id));
+    const { logbook, today } = new Trainee(lifts, flatImport());
+    expect(adviceNow(logbook, planned('back-squat'), today)).toMatchObject({
+      state: 'optional',
+      alternative: { kind: 'extraVolume' },
+    });
+  });
+
   test('adds one set to a workout that is trained twice a week', () => {
     const twice: Change = {
       type: 'schedule',
@@ -246,7 +262,7 @@ describe('step 5, a variation', () => {
   const stillStuck = () =>
     stalledTwice()
       .accept()
-      .weekly(...times(6, [5, 5, 5, 4, 4]), ...times(3, FAR));
+      .weekly(...times(6, [5, 5, 5, 4, 4]), FAR);
 
   test('follows six weeks of more sets without a best', () => {
     const athlete = stillStuck();

@@ -69,22 +69,33 @@ function afterStall(lift: PlannedLift, stall: Stall): Terms {
   return moreWork(lift, plan, made);
 }
 
-function afterPlateau(lift: PlannedLift, weeks: number): Proposal | undefined {
+/** The plan if its last try completed it, and otherwise something that can be. */
+function completable(lift: PlannedLift) {
+  const verdict = lastOf(lift.outings.filter(isTypical))?.verdict ?? 'success';
+  return verdict === 'success' ? lift.plan : withinReach(lift, lift.plan);
+}
+
+function afterNoGain(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
   const recent = recentStep(lift);
   if (isCutting(lift) || recent?.kind === 'variation') return undefined;
-  const full = lift.outings.filter(isTypical);
-  if (recent && full.filter(({ date }) => date > recent.on).length < TRIES) return undefined;
-  const { plan } = lift;
-  const isCompleted = (lastOf(full)?.verdict ?? 'success') === 'success';
-  const made = isCompleted ? plan : withinReach(lift, plan);
-  return recent?.kind === 'extraVolume'
-    ? { terms: proposeVariation(lift, plan, made), reason: { kind: 'stillFlat' } }
-    : { terms: moreWork(lift, plan, made), reason: { kind: 'plateau', weeks } };
+  const { plan, outings } = lift;
+  const tries = recent && outings.filter((each) => isTypical(each) && each.date > recent.on).length;
+  if (recent?.kind === 'extraVolume') {
+    // One session at the plan shows whether six weeks of extra sets did anything.
+    const hasFailed = status.kind === 'holding' && recent.exit === 'expired' && tries === 1;
+    if (!hasFailed && !(status.kind === 'plateau' && tries)) return undefined;
+    return {
+      terms: proposeVariation(lift, plan, completable(lift)),
+      reason: { kind: 'stillFlat' },
+    };
+  }
+  if (status.kind !== 'plateau' || (tries ?? TRIES) < TRIES) return undefined;
+  const reason = { kind: 'plateau', weeks: status.weeks } as const;
+  return { terms: moreWork(lift, plan, completable(lift)), reason };
 }
 
 export function ladderStep(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
-  if (status.kind === 'plateau') return afterPlateau(lift, status.weeks);
-  if (status.kind !== 'stalled') return undefined;
+  if (status.kind !== 'stalled') return afterNoGain(lift, status);
   // Whoever keeps missing above the plan has the plan to go back to.
   if (isHarderLoad(status.last.loadKg, lift.plan.weightKg, lift.gear.loading)) return undefined;
   return { terms: afterStall(lift, status), reason: stallReason(status, lift.gear) };

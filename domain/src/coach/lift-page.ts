@@ -32,7 +32,10 @@ const TREND_DAYS = 84;
 function evidenceFor({ outings, performances }: PlannedLift, { status }: Advice) {
   if (status.kind === 'stalled') return status.misses.map(({ performance }) => performance);
   if (status.kind === 'plateau') return performances.slice(-SESSIONS_SHOWN.ofPlateau);
-  const own = outings.length ? outings.map(({ performance }) => performance) : performances;
+  const own =
+    outings.length >= SESSIONS_SHOWN.usually
+      ? outings.map(({ performance }) => performance)
+      : performances;
   return own.slice(-SESSIONS_SHOWN.usually);
 }
 

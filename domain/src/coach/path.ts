@@ -32,7 +32,7 @@ function dayAfter({ logbook, planned }: PlannedLift, date: LocalDate) {
   return addDays(date, days ?? 7);
 }
 
-function nextDayOf(lift: PlannedLift) {
+export function nextDayOf(lift: PlannedLift) {
   const hasTrainedToday = lastOf(lift.outings)?.date === lift.date;
   return dayAfter(lift, hasTrainedToday ? lift.date : addDays(lift.date, -1));
 }

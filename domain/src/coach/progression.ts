@@ -89,10 +89,9 @@ function withOneMoreRep(plan: Prescription): Prescription {
   return { ...plan, reps, minReps: clamp(wanted, plan.minReps, plan.minReps + 1) };
 }
 
-export function suggestionAfter(outing: Outing, gear: Gear): Terms | undefined {
-  const currentKg = earnedWeight(outing, gear);
-  if (currentKg === undefined) return undefined;
-  const plan = { ...outing.plan, weightKg: currentKg };
+/** The step from `plan`, once it has been completed. Nothing at the limit of weight or reps. */
+export function suggestionFor(plan: Prescription, gear: Gear): Terms | undefined {
+  const currentKg = plan.weightKg;
   if (progressesByReps(currentKg, gear))
     return plan.reps < MAX_REPS ? { kind: 'moreReps', plan: withOneMoreRep(plan) } : undefined;
   const weightKg = steppedWeight(currentKg, gear);

@@ -24,6 +24,7 @@ type Argument =
   | { kind: 'notLoadable'; weightKg: number }
   | { kind: 'calibrated'; set: Lifted }
   | { kind: 'laterSetsFailed'; restSec: number }
+  | { kind: 'restHelped'; restSec: number }
   | { kind: 'stalled'; loadKg: number; misses: number; totals?: number[]; of: number }
   | { kind: 'plateau'; weeks: number }
   | { kind: 'stillFlat' }

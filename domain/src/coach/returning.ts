@@ -1,9 +1,10 @@
-import { daysBetween, type LocalDate } from '../calendar';
+import { addDays, daysBetween, type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
+import { within } from '../history/sessions';
+import type { Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
 import type { Prescription } from '../schema/plan';
-import type { SetLog } from '../schema/session';
 import { eased, gentlestOf, stepToward } from './difficulty';
 import { loadOf } from './forecast-days';
 import type { Gear } from './gear';
@@ -37,6 +38,12 @@ const RETURNS = [
   { upToDays: 112, percentOff: 25, sets: two },
 ];
 
+/** The weights of the sets that had at least half the plan's reps. */
+const weightsHandled = (performance: Performance, plan: Prescription) =>
+  liftedSets(performance)
+    .filter(({ reps }) => 2 * reps >= floorOf(plan))
+    .map(({ weightKg }) => weightKg);
+
 /** The length of the break that this planned exercise has yet to come back from. */
 export function layoffOf({ date, performances, outings, plan, gear }: PlannedLift) {
   const own = lastOf(outings);
@@ -44,15 +51,15 @@ export function layoffOf({ date, performances, outings, plan, gear }: PlannedLif
     .slice(-OTHERS_READ)
     .filter(({ session }) => session.date > (own?.date ?? ''));
   const known = own && others.length < OTHERS_READ ? [own.performance, ...others] : others;
-  const reachesPlan = ({ weightKg, reps }: SetLog) =>
-    reps >= floorOf(plan) && !isHarderLoad(plan.weightKg, weightKg, gear.loading);
+  const reachesPlan = (performance: Performance) =>
+    weightsHandled(performance, plan).some((kg) => !isHarderLoad(plan.weightKg, kg, gear.loading));
 
   let later = date;
   for (const performance of known.reverse()) {
     const earlier = performance.session.date;
     if (daysBetween(earlier, later) > LONGEST_HARMLESS_GAP) return daysBetween(earlier, later);
     const isOld = daysBetween(earlier, date) > LONGEST_HARMLESS_GAP;
-    if (isOld || liftedSets(performance).some(reachesPlan)) return undefined;
+    if (isOld || reachesPlan(performance)) return undefined;
     later = earlier;
   }
   return undefined;
@@ -64,11 +71,16 @@ export function caughtUp(from: Prescription, plan: Prescription, gear: Gear): Pr
   return { ...stepToward(from, plan, gear, stepKg), sets: Math.min(plan.sets, from.sets + 1) };
 }
 
-function firstSessionBack({ plan, gear, planned }: PlannedLift, layoffDays: number): Comeback {
+function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback {
+  const { date, plan, gear, planned, performances } = lift;
   const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
   // An estimate was made knowing of the break.
-  const percentOff = planned.estimated ? 0 : terms.percentOff;
-  const next = { ...eased(plan, percentOff, gear), sets: terms.sets(plan.sets) };
+  const start = eased(plan, planned.estimated ? 0 : terms.percentOff, gear);
+  // What another workout or app has logged since the break need not be climbed to again.
+  const weightKg = within(performances, { first: addDays(date, -LONGEST_HARMLESS_GAP), last: date })
+    .flatMap((performance) => weightsHandled(performance, plan))
+    .reduce((most, kg) => (isHarderLoad(kg, most, gear.loading) ? kg : most), start.weightKg);
+  const next = gentlestOf(plan, { ...start, weightKg, sets: terms.sets(plan.sets) }, gear.loading);
   return { next, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
 }
 

@@ -44,7 +44,7 @@ function stallOf(lift: PlannedLift): Stall | undefined {
 }
 
 /** The last day on which the athlete completed more than in any recent session before it. */
-function lastGainOf({ outings, gear }: PlannedLift, knownBest?: Outing) {
+function lastGainOf({ outings, performances, gear }: PlannedLift, knownBest?: Outing) {
   let best: Outing | undefined;
   let gainedOn: LocalDate | undefined;
   for (const outing of outings) {
@@ -56,7 +56,7 @@ function lastGainOf({ outings, gear }: PlannedLift, knownBest?: Outing) {
       outing.sets.length === best.sets.length &&
       repsDone(outing) > repsDone(best);
     // A first success has nothing to beat, and has earned its step all the same.
-    const isFirst = outings.length === 1 && outing.verdict === 'success';
+    const isFirst = performances.length === 1 && outing.verdict === 'success';
     if (direction === 'up' || hasMoreReps || isFirst || outing === knownBest)
       gainedOn = outing.date;
     if (!best || gainedOn === outing.date) best = outing;

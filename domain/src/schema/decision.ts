@@ -17,6 +17,7 @@ const LIFT_OFFER_KINDS = [
   'stepBack',
   'addSets',
   'moreRest',
+  'keepRest',
   ...INTERVENTIONS,
 ] as const;
 

@@ -11,7 +11,15 @@ import { layoffOf, LONGEST_HARMLESS_GAP } from '../returning';
 // the sessions since the decision are replayed to find where it stands.
 
 export type Exit =
-  'completed' | 'missed' | 'stalled' | 'newBest' | 'fatigued' | 'expired' | 'layoff' | 'planEdited';
+  | 'completed'
+  | 'shortOfAim'
+  | 'missed'
+  | 'stalled'
+  | 'newBest'
+  | 'fatigued'
+  | 'expired'
+  | 'layoff'
+  | 'planEdited';
 
 export interface Running {
   next: Prescription;

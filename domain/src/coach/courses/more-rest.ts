@@ -1,6 +1,8 @@
+import { daysBetween } from '../../calendar';
 import { MAX_REST_SEC } from '../../schema/fields';
 import type { Proposal } from '../offers';
 import { isMiss, isTypical, wasMade, type Outing } from '../outing';
+import type { PlannedLift } from '../planned-lift';
 import { floorOf } from '../prescription';
 import { stallIn } from '../stall';
 import { endedBy, type CourseRules } from './course';
@@ -8,24 +10,40 @@ import { endedBy, type CourseRules } from './course';
 // Step 1 of the ladder: a first set that held shows the strength is there, and the rest is not.
 
 const EXTRA_SEC = 60;
+const EXTRA_REST_DAYS = 42;
+const MOST_KEPT_SEC = 240;
 
-export function proposeMoreRest(outing: Outing): Proposal | undefined {
+/** Longer rest cured the same miss lately, so it belongs in the plan. */
+function hasHelped({ outings, plan }: PlannedLift, { date }: Outing) {
+  return outings.some(
+    (earlier) =>
+      daysBetween(earlier.date, date) <= EXTRA_REST_DAYS &&
+      isTypical(earlier) &&
+      wasMade(earlier) &&
+      earlier.target.restSec > plan.restSec,
+  );
+}
+
+export function proposeMoreRest(lift: PlannedLift, outing: Outing): Proposal | undefined {
   const { plan, target, sets } = outing;
   const hasFirstHeld = (sets[0]?.reps ?? 0) >= floorOf(target);
   if (!isTypical(outing) || !isMiss(outing) || !hasFirstHeld) return undefined;
   if (plan.restSec >= MAX_REST_SEC || target.restSec > plan.restSec) return undefined;
   const restSec = Math.min(MAX_REST_SEC, plan.restSec + EXTRA_SEC);
+  const next = { ...plan, restSec };
+  if (restSec <= MOST_KEPT_SEC && hasHelped(lift, outing))
+    return { terms: { kind: 'keepRest', plan: next }, reason: { kind: 'restHelped', restSec } };
   return {
-    terms: { kind: 'moreRest', plan, next: { ...plan, restSec } },
+    terms: { kind: 'moreRest', plan, next },
     reason: { kind: 'laterSetsFailed', restSec: plan.restSec },
   };
 }
 
 export const moreRest: CourseRules = {
-  days: 42,
+  days: EXTRA_REST_DAYS,
   follow({ lift, offer, outings }) {
     for (const outing of outings) {
-      if (wasMade(outing)) return endedBy(outing, 'completed');
+      if (outing.verdict === 'success') return endedBy(outing, 'completed');
       const soFar = lift.outings.slice(0, lift.outings.indexOf(outing) + 1);
       if (stallIn(soFar, lift.gear)) return endedBy(outing, 'stalled');
     }

@@ -31,6 +31,7 @@ const TO_REVIEW: Partial<Record<LiftOffer['kind'], string>> = {
   stepBack: 'a step back',
   addSets: 'keeping the sets',
   moreRest: 'longer rest',
+  keepRest: 'longer rest',
   moreSets: 'shorter sets',
   rebuild: 'a reset',
   extraVolume: 'extra sets',

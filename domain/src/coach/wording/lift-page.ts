@@ -81,6 +81,8 @@ function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string]
         'Rest longer',
         `the first set held, so rest goes to ${formatClock(offer.next.restSec)} until every set is made`,
       ];
+    case 'keepRest':
+      return ['Keep the longer rest', 'the misses came back without it, so it goes into the plan'];
     case 'moreSets':
       return [
         'Same load, shorter sets',

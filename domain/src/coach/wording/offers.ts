@@ -46,6 +46,8 @@ export function offerLabel(offer: Offer, voice: Voice): string {
         : `Keep ${offer.next.sets} sets`;
     case 'moreRest':
       return `Rest ${formatClock(offer.next.restSec)}`;
+    case 'keepRest':
+      return `Always rest ${formatClock(offer.next.restSec)}`;
     case 'moreSets':
       return `Try ${formatScheme(offer.next)}`;
     case 'rebuild':
@@ -62,7 +64,7 @@ export function offerLabel(offer: Offer, voice: Voice): string {
 export function declineLabel(offer: Offer, voice: Voice) {
   if (offer.kind === 'deload') return 'Train as planned';
   const { kind, before } = offer;
-  if (kind === 'moreRest') return `Keep ${formatClock(before.restSec)}`;
+  if (kind === 'moreRest' || kind === 'keepRest') return `Keep ${formatClock(before.restSec)}`;
   if (kind === 'variation' || kind === 'harder') return 'Keep this lift';
   const isAboutSets = ['moreReps', 'moreSets', 'extraVolume', 'addSets'].includes(kind);
   return `Keep ${isAboutSets ? formatScheme(before) : work(before, voice)}`;
@@ -91,6 +93,7 @@ export function offerTitle(offer: Offer, exerciseName: string): string {
     case 'extraVolume':
       return `Add ${addedSets(offer)} of ${name}`;
     case 'moreRest':
+    case 'keepRest':
       return `Rest longer on ${name}`;
     case 'moreSets':
       return `Split ${name} into more sets`;
@@ -113,6 +116,7 @@ function detailOf(offer: Offer, voice: Voice): string {
     case 'harder':
       return `${otherName(offer)}, ${formatScheme(offer.next)}`;
     case 'moreRest':
+    case 'keepRest':
       return `${formatClock(offer.next.restSec)} between sets`;
     case 'moreSets':
       return `${fullWork(offer.next, voice)}, twice`;
@@ -137,6 +141,7 @@ const OUTCOMES: Record<Outcome, string> = {
   untried: 'Not tried yet',
   running: 'Under way',
   completed: 'Made',
+  shortOfAim: 'Short of the aim',
   missed: 'Missed',
   stalled: 'Stalled again',
   newBest: 'New best',

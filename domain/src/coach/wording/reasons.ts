@@ -93,6 +93,8 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return `From your set of ${formatSet(reason.set, voice.unit, voice.loading)}`;
     case 'laterSetsFailed':
       return `Later sets fell short on ${formatClock(reason.restSec)} rest`;
+    case 'restHelped':
+      return `Every set held on ${formatClock(reason.restSec)} rest`;
     case 'stalled':
       return stalled(reason, voice);
     case 'plateau':

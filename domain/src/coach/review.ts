@@ -1,0 +1,80 @@
+import type { LocalDate } from '../calendar';
+import { lastOf } from '../collections';
+import { isSameWeight } from '../loads/units';
+import { isMainLift } from '../program/volume';
+import type { LiftOffer } from '../schema/decision';
+import { buildReps, successOf, type Success } from './after-success';
+import { alternativeIn } from './alternative';
+import { isAsleep } from './answers';
+import { runningAim } from './courses/current';
+import { deloadAdvice } from './deload';
+import { exerciseTargets } from './exercise-targets';
+import { fullDayOf, type LiftDay } from './lift-day';
+import { offerOf, type Proposal } from './offers';
+import { isReduced } from './outing';
+import type { Outlook } from './outlook';
+import { nextDayOf } from './path';
+import type { PlannedLift } from './planned-lift';
+import type { Reason } from './reason';
+import { resultOf, stallReason } from './result';
+import { statusOf, type LiftStatus } from './status';
+
+/** What the coach makes of a lift's latest session, before the athlete has answered. */
+export interface Review {
+  status: LiftStatus;
+  reason: Reason;
+  /** The standard rule's, which is always shown first. */
+  suggestion?: LiftOffer;
+  /** Beside a suggestion that cannot be loaded. */
+  loadableKg?: number;
+  /** For the suggestion. */
+  outlook?: Outlook;
+  alternative?: LiftOffer;
+  /** Only where it adds to `reason`. */
+  alternativeReason?: Reason;
+}
+
+function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: LiftDay, success?: Success) {
+  const outing = lastOf(lift.outings);
+  if (!outing)
+    return status.kind === 'plateau'
+      ? ({ kind: 'plateau', weeks: status.weeks } as const)
+      : exerciseTargets(lift, ahead, true).reason;
+  if (isReduced(outing)) return resultOf(lift, outing);
+  if (status.kind === 'stalled') return stallReason(status, lift.gear);
+  const isOnCourse = outing.verdict === 'success' && !success;
+  return (isOnCourse && ahead.reason) || resultOf(lift, outing);
+}
+
+/** Most small lifts are flat at any one time, and Today would be nothing but offers for them. */
+const isMinor = ({ logbook, planned }: PlannedLift, { reason }: Proposal) =>
+  reason.kind === 'plateau' && !isMainLift(logbook, planned);
+
+export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate) {
+  const { logbook, planned } = lift;
+  const status = statusOf(lift);
+  const success = successOf(lift);
+  const isDeloadDue = () => (deloadAdvice(logbook, today)?.state ?? 'declined') !== 'declined';
+  const proposal = alternativeIn({ lift, status, success, isDeloadDue });
+  // What is under way may have run out by the next session.
+  const ahead = fullDayOf({ ...lift, date: nextDayOf(lift) });
+  const building = success && buildReps(success) && runningAim(lift);
+  const reason = building?.reason ?? reasonOf(lift, status, ahead, success);
+
+  const source = { type: 'session', id: sessionId } as const;
+  const isLoadable =
+    !success || isSameWeight(success.suggestion.plan.weightKg, success.step.weightKg);
+  const review: Review = {
+    status,
+    reason,
+    suggestion: success && offerOf(planned, source, success.suggestion),
+    loadableKg: isLoadable ? undefined : success.step.weightKg,
+    outlook: success?.outlook,
+    alternative: proposal && offerOf(planned, source, proposal.terms),
+    alternativeReason: proposal?.reason.kind === reason.kind ? undefined : proposal?.reason,
+  };
+  const isPressing = success
+    ? !building && !isAsleep(lift, success.suggestion.kind)
+    : proposal !== undefined && !isMinor(lift, proposal);
+  return { review, ahead, isPressing };
+}
