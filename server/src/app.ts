@@ -1,4 +1,4 @@
-import compress from '@fastify/compress';
+import compress, { type FastifyCompressOptions } from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@tracker/domain/calendar';
@@ -19,6 +19,13 @@ import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
 
 export const REQUESTS_PER_MINUTE = 600;
+
+const COMPRESSION: FastifyCompressOptions = {
+  encodings: ['gzip'],
+  // A first pull is some 20 MB, and each chunk is a trip to another thread.
+  zlibOptions: { level: 3, chunkSize: 128 * 1024 },
+  globalDecompression: false,
+};
 
 export interface AppOptions {
   /** The folder of the built web app. */
@@ -83,7 +90,7 @@ export async function buildApp(context: Context, { webRoot, trustProxy, log }: A
   if (context.access.mode === 'local') app.addHook('onRequest', refuseOutsiders);
 
   await app.register(helmet, SECURITY_HEADERS);
-  await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  await app.register(compress, COMPRESSION);
   await app.register(publicApi, context);
   await app.register(signedInApi, context);
   if (webRoot) await app.register(webApp, { folder: webRoot });

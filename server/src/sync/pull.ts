@@ -1,5 +1,5 @@
 import { lastOf } from '@tracker/domain/collections';
-import type { PullResponse } from '@tracker/domain/schema/sync';
+import { MAX_RECORD_BYTES, type PullResponse } from '@tracker/domain/schema/sync';
 import { sql } from 'kysely';
 import type { Caller } from '../auth/accounts';
 import type { Context } from '../context';
@@ -7,6 +7,7 @@ import type { Db } from '../db/tables';
 
 export const PAGE_RECORDS = 2000;
 export const PAGE_BYTES = 1_000_000;
+const SURE_TO_FIT = Math.floor(PAGE_BYTES / MAX_RECORD_BYTES);
 
 /** A cursor that this database did not issue is answered from the start. */
 function positionOf(cursor: string, { epoch, seq }: Caller) {
@@ -17,11 +18,12 @@ function positionOf(cursor: string, { epoch, seq }: Caller) {
 const recordsAfter = (db: Db, userId: string, seq: number) =>
   db.selectFrom('records').where('user_id', '=', userId).where('seq', '>', seq);
 
-function pageAfter(db: Db, userId: string, seq: number) {
-  const next = recordsAfter(db, userId, seq)
-    .select(['seq', 'body', 'bytes'])
-    .orderBy('seq')
-    .limit(PAGE_RECORDS);
+function pageAfter(db: Db, { userId, seq: latest }: Caller, seq: number) {
+  const inOrder = recordsAfter(db, userId, seq).select(['seq', 'body', 'bytes']).orderBy('seq');
+  // Most pulls are a set or two, and adding up sizes would be most of their cost.
+  if (latest - seq <= SURE_TO_FIT) return inOrder.limit(SURE_TO_FIT).execute();
+
+  const next = inOrder.limit(PAGE_RECORDS);
   const measured = db
     .selectFrom(next.as('next'))
     .select(['seq', 'body', sql<number>`sum(bytes) over (order by seq)`.as('total')]);
@@ -44,7 +46,7 @@ async function countAfter(db: Db, userId: string, seq: number) {
 export async function pull({ db, clock }: Context, caller: Caller, since: string) {
   const { userId, epoch, seq: latest } = caller;
   const from = positionOf(since, caller);
-  const rows = from < latest ? await pageAfter(db, userId, from) : [];
+  const rows = from < latest ? await pageAfter(db, caller, from) : [];
   const to = lastOf(rows)?.seq ?? from;
   const remaining = to < latest ? await countAfter(db, userId, to) : 0;
 
