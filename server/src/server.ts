@@ -64,5 +64,3 @@ export async function startServer(options: ServerOptions) {
     throw error;
   }
 }
-
-export type RunningServer = Awaited<ReturnType<typeof startServer>>;
