@@ -100,6 +100,12 @@ test('the frame stays put when rest starts and when the keyboard opens', async (
 
   await validateSet(page, { weight: 9000 });
   await expectReachable(page.getByText(/^Enter a weight/), weightWell(page), validateButton(page));
+
+  await page.setViewportSize(SMALL_PHONE);
+  await validateSet(page, { weight: 102.5, reps: 7 });
+  await expectReachable(button(page, /^Use /), setCheck(page, 3));
+  await validateSet(page);
+  await expectReachable(page.getByRole('heading', { name: 'Barbell row' }), setCheck(page, 1));
 });
 
 test('a long name in large text leaves every control within reach', async ({ page, world }) => {

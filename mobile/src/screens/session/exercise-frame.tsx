@@ -2,7 +2,8 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Dock } from '@/components/dock';
-import { size } from '@/theme/tokens';
+import { duration } from '@/theme/motion';
+import { size, space } from '@/theme/tokens';
 
 interface ExerciseFrameProps {
   /** A new one starts at the top. */
@@ -16,6 +17,9 @@ interface ExerciseFrameProps {
   trail: ReactNode;
   dock: ReactNode;
 }
+
+/** The air under a row's check, which the dock may cover. */
+const ROW_MARGIN = space.xs;
 
 const heightOf = ({ nativeEvent }: LayoutChangeEvent) => nativeEvent.layout.height;
 
@@ -34,24 +38,19 @@ export function ExerciseFrame({
   dock,
 }: ExerciseFrameProps) {
   const page = useRef<ScrollView>(null);
-  const view = useRef({ height: 0, offset: 0 });
+  const [height, setHeight] = useState(0);
   const [leadHeight, setLeadHeight] = useState(0);
   const [rowHeight, setRowHeight] = useState(0);
   const [dockHeight, setDockHeight] = useState(0);
   const animated = !useReducedMotion();
 
+  const hidden = top + leadHeight + currentNumber * rowHeight - ROW_MARGIN - (height - dockHeight);
+  const y = height > 0 && currentNumber > 0 && hidden > 0 ? Math.max(hidden, leadHeight) : 0;
   useEffect(() => {
-    if (view.current.offset > 0) page.current?.scrollTo({ y: 0, animated: false });
-    view.current.offset = 0;
-  }, [pageKey, leadHeight]);
-
-  useEffect(() => {
-    const room = view.current.height - top - dockHeight;
-    const needed = leadHeight + currentNumber * rowHeight - room;
-    if (currentNumber === 0 || room < rowHeight || needed <= view.current.offset + 1) return;
-    view.current.offset = Math.max(needed, leadHeight);
-    page.current?.scrollTo({ y: view.current.offset, animated });
-  }, [pageKey, currentNumber, leadHeight, rowHeight, top, dockHeight, animated]);
+    // Measurements arrive one by one, and only the last of them is worth a move.
+    const timer = setTimeout(() => page.current?.scrollTo({ y, animated }), duration.quick);
+    return () => clearTimeout(timer);
+  }, [pageKey, y, animated]);
 
   return (
     <>
@@ -59,10 +58,12 @@ export function ExerciseFrame({
         ref={page}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
-        scrollEventThrottle={100}
-        onLayout={(event) => (view.current.height = heightOf(event))}
-        onScroll={({ nativeEvent }) => (view.current.offset = nativeEvent.contentOffset.y)}
-        contentContainerStyle={[styles.page, { paddingTop: top, paddingBottom: dockHeight }]}
+        // In a browser the keyboard shortens the page, which is no reason to move it.
+        onLayout={(event) => setHeight(Math.max(height, heightOf(event)))}
+        contentContainerStyle={[
+          styles.page,
+          { paddingTop: top, paddingBottom: dockHeight, minHeight: height + y },
+        ]}
       >
         <View onLayout={(event) => setLeadHeight(heightOf(event))}>{lead}</View>
         <View onLayout={(event) => setRowHeight(heightOf(event) / Math.max(1, rows.length))}>

@@ -25,7 +25,7 @@ function Countdown({ rest: { startedAt, endsAt }, buttons }: CountdownProps) {
   const isOver = secondsLeft === 0;
   const [label, value] = isOver ? ['Rest over', 'Go'] : ['Rest', formatClock(secondsLeft)];
   return (
-    <View style={styles.timer}>
+    <View style={[styles.timer, !isCramped && styles.roomy]}>
       <Inline style={styles.line}>
         <View accessible role="timer" aria-label={`${label}, ${value}`} style={styles.clock}>
           {!isCramped && <Text variant="caption">{label}</Text>}
@@ -55,7 +55,8 @@ export function RestTimer({ place, rest }: { place: Place; rest: Rest }) {
 }
 
 const styles = StyleSheet.create({
-  timer: { gap: space.xs, marginBottom: space.xxs },
+  timer: { gap: space.xs },
+  roomy: { marginVertical: space.xs },
   line: { alignItems: 'flex-end' },
   clock: { flex: 1, paddingBottom: space.xs },
 });

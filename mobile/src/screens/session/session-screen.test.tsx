@@ -23,7 +23,10 @@ jest.mock('expo-haptics', () => ({
   notificationAsync: jest.fn(),
 }));
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  ...jest.requireActual('expo-notifications/build/Notifications.types'),
+  ...jest.requireActual('expo-notifications/build/NotificationChannelManager.types'),
+  ...jest.requireActual('expo-notifications/build/scheduleNotificationAsync'),
+  ...jest.requireActual('expo-notifications/build/cancelScheduledNotificationAsync'),
   setNotificationChannelAsync: jest.fn(),
   getPermissionsAsync: jest.fn(),
   requestPermissionsAsync: jest.fn(),
@@ -42,7 +45,7 @@ const scheduler = jest.requireMock('expo-notifications/build/NotificationSchedul
 const wakeLock = jest.requireMock(
   '../../../../node_modules/expo-keep-awake/src/ExpoKeepAwake',
 ).default;
-const { player } = Audio;
+const { player } = jest.requireMock('expo-audio');
 
 const GRANTED = { granted: true, status: 'granted' };
 const bench = planned('bench-press');
@@ -207,7 +210,7 @@ describe('a day that goes differently', () => {
 
   it('ticks a warm-up without starting a rest', async () => {
     const { logbook } = await train();
-    await tap(/^Warm-up 20, 40, 60, 80, 90 kg/);
+    await tap(/^Warm-up 20, 40, 60, 80, 90$/);
     await tap('Warm-up 2', 'checkbox');
     const [{ performances }] = logbook().openSessions.values();
     expect(performances[0].sets[0]).toMatchObject({

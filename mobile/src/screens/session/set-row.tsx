@@ -106,6 +106,7 @@ const useStyles = makeStyles((colors) => ({
   current: { backgroundColor: colors.surface },
   line: {
     flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     flexWrap: 'wrap',

@@ -81,7 +81,7 @@ export function WarmUp({ stage }: { stage: Stage }) {
       <Touchable onPress={() => setOpen(true)} style={styles.line}>
         <Text variant="caption" numberOfLines={1} style={styles.weights}>
           <Span tone="settled">Warm-up </Span>
-          {ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')} {unit}
+          {ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')}
         </Text>
         {ramp.every(({ validated }) => validated) ? (
           <Icon name="checkmark" size={16} tone="done" label="Done" />
