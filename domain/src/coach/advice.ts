@@ -81,20 +81,25 @@ export function adviceOn(lift: PlannedLift): Advice {
   const performance = latestOf(lift);
   const status = statusOf(lift);
   const advice = performance && adviceAfter(lift, performance);
-  if (advice && advice.state !== 'void' && advice.state !== 'none') return { ...advice, status };
+  if (advice && isOpen(advice.state)) return { ...advice, status };
+  // Edits and breaks since then count, so the next session is read from today's targets.
   const { exercise, prescription, change, reason } = exerciseTargets(lift, fullDayOf(lift), true);
-  const isCurrent = advice?.state === 'none' && status.kind !== 'returning';
-  return {
-    planned: lift.planned,
-    exercise,
-    status,
-    reason: isCurrent ? advice.reason : reason,
-    next: prescription,
-    change,
-    state: 'none',
-  };
+  const today = { planned: lift.planned, status, exercise, next: prescription, change };
+  const isStale = !advice || advice.state === 'void' || status.kind === 'returning';
+  return isStale ? { ...today, reason, state: 'none' } : { ...advice, ...today };
 }
 
 /** A planned exercise as it stands today, with the offer that its last session left. */
 export const adviceNow = (logbook: Logbook, planned: PlannedExercise, today: LocalDate) =>
   adviceOn(liftOn(logbook, planned, today));
+
+/** Only an offer that waits on Today. An answered session is passed over without being reviewed. */
+export function waitingAdvice(logbook: Logbook, planned: PlannedExercise, today: LocalDate) {
+  const newest = lastOf(logbook.history.byExercise.get(planned.exerciseId) ?? []);
+  const isOwn = newest?.entry.plannedId === planned.id;
+  if (!newest || (isOwn && decisionAt(logbook, planned.id, newest.session.id))) return undefined;
+  const lift = liftOn(logbook, planned, today);
+  const performance = latestOf(lift);
+  const advice = performance && adviceAfter(lift, performance);
+  return advice?.state === 'waiting' ? advice : undefined;
+}

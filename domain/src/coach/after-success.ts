@@ -58,9 +58,10 @@ export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | u
     .slice(-OUTGROWN.sessions)
     .filter((each) => each.sets.length >= OUTGROWN.sets && weakestReps(each) >= reps);
   if (easy.length < OUTGROWN.sessions) return undefined;
-  // How hard the next one is for this athlete is a guess, so it starts on a wide range.
+  // The reps are a guess, which the first session corrects.
   const top = Math.round(reps * OUTGROWN.restartShare);
-  const plan = { ...lift.plan, weightKg: 0, reps: top, minReps: Math.ceil(top / 2) };
+  const range = lift.plan.minReps !== undefined && { minReps: Math.ceil(top / 2) };
+  const plan = { ...lift.plan, weightKg: 0, reps: top, ...range };
   return {
     terms: { kind: 'harder', plan, otherExerciseId: harderId },
     reason: { kind: 'outgrown', sets: OUTGROWN.sets, reps },
@@ -100,12 +101,7 @@ export function stay({ outing, current, step, outlook }: Success): Proposal | un
   if (!outlook || outlook.chance >= LOW_CHANCE) return undefined;
   return {
     terms: { kind: 'stay', plan: current, aimReps: Math.min(MAX_REPS, weakestReps(outing) + 1) },
-    reason: {
-      kind: 'lowChance',
-      chance: outlook.chance,
-      reps: floorOf(step),
-      weightKg: step.weightKg,
-    },
+    reason: { kind: 'lowChance', chance: outlook.chance, step },
   };
 }
 

@@ -1,13 +1,15 @@
 import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
-import { directionOf, easedByAtLeastAStep, easierOf, weightForReps } from './difficulty';
+import type { Prescription } from '../schema/plan';
+import { directionOf, easedByAtLeastAStep, gentlestOf, weightForReps } from './difficulty';
+import type { Gear } from './gear';
 import type { Proposal } from './offers';
-import { isMiss, isReduced, repsLeftIn, wasAdjusted, type Outing } from './outing';
+import { isMiss, isReduced, planAsLifted, repsLeftIn, wasAdjusted, type Outing } from './outing';
 import type { PlannedLift } from './planned-lift';
 import { floorOf, withReps } from './prescription';
 
 /** Epley's formula flatters long sets. */
-const MOST_REPS_TRUSTED = 8;
+const MOST_SPARE_REPS = 8;
 const AFTER_FAILURE_PERCENT = 20;
 /** A working weight leaves a rep in hand, so that the next sessions have somewhere to go. */
 const REPS_IN_HAND = 1;
@@ -24,37 +26,40 @@ export function isBackFromVariation({ outings }: PlannedLift) {
   return last !== undefined && wasAdjusted(last, 'variation');
 }
 
+/** The plan that fits a set with `inHand` reps in it, done or left. */
+function fittedTo(plan: Prescription, weightKg: number, inHand: number, gear: Gear): Prescription {
+  const lifted = { ...plan, weightKg };
+  const floor = floorOf(plan);
+  if (inHand === 0) return easedByAtLeastAStep(lifted, AFTER_FAILURE_PERCENT, gear);
+  if (inHand >= floor && inHand <= plan.reps + REPS_IN_HAND) return lifted;
+  if (weightKg === 0 && gear.loading !== 'assisted')
+    return withReps(lifted, inHand < floor ? plan.reps - floor + inHand : inHand - REPS_IN_HAND);
+  const reps = (inHand < floor ? floor : plan.reps) + REPS_IN_HAND;
+  return { ...plan, weightKg: weightForReps({ weightKg, reps: inHand }, reps, gear) };
+}
+
+/** Meeting a cautious target, with no word on effort, says nothing against the plan. */
+const wasUntelling = (outing: Outing, { loading }: Gear) =>
+  outing.verdict === 'success' &&
+  repsLeftIn(outing) === undefined &&
+  !isHarderLoad(outing.target.weightKg, outing.loadKg, loading);
+
 /** The plan that the last set of `outing` supports, from its reps and the effort given. */
 export function calibrated({ gear }: PlannedLift, outing: Outing): Proposal | undefined {
-  const { plan, sets, loadKg } = outing;
+  const { plan, sets } = outing;
   const set = plan.backoffPercent === undefined ? lastOf(sets) : sets[0];
   if (!set) return undefined;
-  const floor = floorOf(plan);
+  const { weightKg, reps } = set;
   const left = set === lastOf(sets) ? (repsLeftIn(outing) ?? 0) : 0;
-  const inHand = Math.min(set.reps + left, plan.reps + MOST_REPS_TRUSTED);
-
-  const fitted = () => {
-    const lifted = { ...plan, weightKg: set.weightKg };
-    if (inHand === 0) return easedByAtLeastAStep(lifted, AFTER_FAILURE_PERCENT, gear);
-    if (inHand >= floor && inHand <= plan.reps + REPS_IN_HAND) return lifted;
-    if (set.weightKg === 0 && gear.loading !== 'assisted')
-      return withReps(lifted, inHand < floor ? plan.reps - floor + inHand : inHand - REPS_IN_HAND);
-    const reps = (inHand < floor ? floor : plan.reps) + REPS_IN_HAND;
-    return { ...plan, weightKg: weightForReps({ ...set, reps: inHand }, reps, gear) };
-  };
-  const fit = fitted();
+  const fit = fittedTo(plan, weightKg, Math.min(reps + left, plan.reps + MOST_SPARE_REPS), gear);
   // Nothing harder follows a miss, however the last set went.
-  const settled = isMiss(outing)
-    ? withReps(
-        { ...fit, weightKg: easierOf(loadKg, fit.weightKg, gear.loading) },
-        Math.min(fit.reps, plan.reps),
-      )
-    : fit;
-  if (isMiss(outing) && isHarderLoad(settled.weightKg, plan.weightKg, gear.loading))
-    return undefined;
-  if (directionOf(plan, settled, gear.loading) === 'same') return undefined;
+  const settled = isMiss(outing) ? gentlestOf(fit, planAsLifted(outing), gear.loading) : fit;
+
+  const direction = directionOf(plan, settled, gear.loading);
+  const isFounded = direction === 'up' ? !isMiss(outing) : !wasUntelling(outing, gear);
+  if (direction === 'same' || !isFounded) return undefined;
   return {
     terms: { kind: 'calibrate', plan: settled },
-    reason: { kind: 'calibrated', set: { weightKg: set.weightKg, reps: set.reps } },
+    reason: { kind: 'calibrated', set: { weightKg, reps } },
   };
 }

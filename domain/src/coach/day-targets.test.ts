@@ -172,6 +172,7 @@ describe('returning', () => {
   });
 
   test('a long break recalibrates the plan', () => {
+    expect(away(200).train().summary).toMatchObject({ state: 'none', next: { weightKg: 65 } });
     const athlete = away(200).train({ repsLeft: 4 });
     expect(athlete.summary.alternative).toMatchObject({
       kind: 'calibrate',

@@ -58,6 +58,12 @@ test('two devices that accept one offer write the same records', () => {
   expect([athlete.planned.weightKg, athlete.page.past.length]).toEqual([102.5, 1]);
 });
 
+test('after an acceptance, the advice follows later edits and breaks', () => {
+  const athlete = squatter().train().accept();
+  expect(athlete.edit({ weightKg: 120 }).advice.next.weightKg).toBe(120);
+  expect(athlete.wait(60).advice).toMatchObject({ state: 'none', next: { weightKg: 90 } });
+});
+
 test('Accept all takes the suggestions and leaves the alternatives', () => {
   const athlete = new Trainee(
     ['back-squat', 'bench-press', 'barbell-row'].map((id) => planned(id)),

@@ -28,7 +28,7 @@ export const acceptedDeloads = (logbook: Logbook) =>
   deloadDecisions(logbook).filter(({ answer }) => answer === 'accepted');
 
 /** Accepted after training, it starts the next day. */
-export function deloadDays({ history }: Logbook, decision: Decision): DateRange {
+function deloadDays({ history }: Logbook, decision: Decision): DateRange {
   const { date } = decision;
   const hadTrained = sessionsIn(history, { first: date, last: date }).some(
     ({ session }) => !isAfterDecision(session, decision),

@@ -11,17 +11,17 @@ import { floorOf } from './prescription';
 // sessions show that: a set that fell short of its goal marks a limit, and one that met it did not.
 
 const OUTINGS_READ = 4;
-/** A failed rep was on average half made, and a set that met its goal had about one more in it. */
-const UNSEEN_REPS = { short: 0.5, met: 1 };
+/** A failed rep was on average half made, and a set that met its goal had nearly one more in it. */
+const UNSEEN_REPS = { short: 0.5, met: 0.75 };
 /** Of the logistic curve, as a share of strength. It comes to a deviation of about 2.5%. */
 const SCATTER = 0.014;
 
-const showsLimit = (outing: Outing) =>
-  repsLeftIn(outing) !== undefined || outing.sets.some(fellShort);
+const ranOut = ({ verdict, sets }: Outing) => verdict !== 'success' || sets.some(fellShort);
+const showsLimit = (outing: Outing) => ranOut(outing) || repsLeftIn(outing) !== undefined;
 
 /** The reps that the weakest set could have reached at `weightKg`. */
 function weakestAt(outing: Outing, weightKg: number, gear: Gear) {
-  const unseen = outing.sets.some(fellShort) ? UNSEEN_REPS.short : UNSEEN_REPS.met;
+  const unseen = ranOut(outing) ? UNSEEN_REPS.short : UNSEEN_REPS.met;
   const left = repsLeftIn(outing);
   const reps =
     Math.min(...repsAtLoad(outing, gear)) +

@@ -207,6 +207,7 @@ describe('the alternative after a success', () => {
     athlete.accept().wait(7);
     expect(athlete.targets().sets).toEqual(times(3, { weightKg: 100, targetReps: 5, goalReps: 6 }));
     expect(suggestedKg(athlete.train([6, 5, 5]))).toBe(102.5);
+    expect(athlete.page.past[0]?.outcome).toBe('shortOfAim');
   });
 
   test('for 8 reps at 22.5 from 20, build to 13 without being asked each time', () => {

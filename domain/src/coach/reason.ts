@@ -17,7 +17,7 @@ type Result =
 
 /** Why the coach has an alternative. */
 type Argument =
-  | { kind: 'lowChance'; chance: number; reps: number; weightKg: number }
+  | { kind: 'lowChance'; chance: number; step: Prescription }
   | { kind: 'bigStep'; weightKg: number; percent: number }
   | { kind: 'repsToSpare'; reps: number }
   | { kind: 'outgrown'; sets: number; reps: number }

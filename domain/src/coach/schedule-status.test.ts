@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { logbookOf, planned, schedule, session, workout } from '../../test/builders';
+import { applyChanges } from '../logbook/apply';
 import { scheduleStatus, weekDays } from './schedule-status';
 
 const [MON, TUE, WED, THU, FRI] = [
@@ -49,6 +50,20 @@ test('a workout that was made up, or done a day early, is not missed', () => {
   expect(scheduleStatus(trained([TUE, upper]), WED).kind).toBe('rest');
   expect(scheduleStatus(trained([MON, upper], [WED, lower]), FRI).kind).toBe('rest');
   expect(circles(trained([TUE, upper]), WED)).toBe('rest done rest planned rest rest rest');
+});
+
+test('a workout that gave its day to a missed one is due next, unless the two were swapped', () => {
+  expect(scheduleStatus(trained([THU, upper]), FRI)).toMatchObject({
+    missed: { workout: { name: 'Lower' } },
+  });
+  expect(scheduleStatus(trained([MON, lower], [THU, upper]), FRI).kind).toBe('rest');
+});
+
+test('a session abandoned before its first set leaves the day open', () => {
+  const abandoned = session(MON, [{ of: upper, reps: [5], set: { validated: false } }], {
+    status: 'partial',
+  });
+  expect(scheduleStatus(applyChanges(trained(), abandoned), MON).kind).toBe('planned');
 });
 
 test('nothing is missed from before the program began, and an empty week has no next', () => {

@@ -1,8 +1,9 @@
-import { addDays, datesIn, weekOf, type LocalDate } from '../calendar';
+import { addDays, datesIn, mondayOf, weekOf, type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
 import { sessionsIn } from '../history/sessions';
 import type { Logbook } from '../logbook/logbook';
 import { workoutOn } from '../logbook/plan';
+import { allSets, wasLifted } from '../logbook/sets';
 import type { Workout } from '../schema/plan';
 import type { Session } from '../schema/session';
 
@@ -25,8 +26,11 @@ export interface WeekDay {
 /** Any longer, and the workout's next turn is nearer than the one missed. */
 const MAKE_UP_DAYS = 3;
 
+/** A session that was abandoned before its first set leaves the day open. */
 const sessionsBetween = ({ history }: Logbook, first: LocalDate, last: LocalDate) =>
-  sessionsIn(history, { first, last }).map(({ session }) => session);
+  sessionsIn(history, { first, last })
+    .filter((logged) => allSets(logged).some(wasLifted))
+    .map(({ session }) => session);
 
 function scheduledIn(logbook: Logbook, first: LocalDate, last: LocalDate): ScheduledWorkout[] {
   return datesIn({ first, last }).flatMap((date) => {
@@ -35,17 +39,25 @@ function scheduledIn(logbook: Logbook, first: LocalDate, last: LocalDate): Sched
   });
 }
 
-/** It was trained a day early or since, on a day that was not its own. */
-function wasDoneOffDay(logbook: Logbook, { workout, date }: ScheduledWorkout, today: LocalDate) {
-  return sessionsBetween(logbook, addDays(date, -1), today).some(
-    (session) =>
-      session.workoutId === workout.id && workoutOn(logbook, session.date)?.id !== workout.id,
+/** An imported session names no workout, and stands for whichever was due. */
+const wasTrainedOnItsDay = (logbook: Logbook, { workout, date }: ScheduledWorkout) =>
+  sessionsBetween(logbook, date, date).some(
+    ({ workoutId = workout.id }) => workoutId === workout.id,
   );
-}
 
-const isMissed = (logbook: Logbook, scheduled: ScheduledWorkout, today: LocalDate) =>
-  sessionsBetween(logbook, scheduled.date, scheduled.date).length === 0 &&
-  !wasDoneOffDay(logbook, scheduled, today);
+/** Each time that a workout was trained on another day of that week makes up for one of its days. */
+function isMissed(logbook: Logbook, scheduled: ScheduledWorkout, today: LocalDate) {
+  if (wasTrainedOnItsDay(logbook, scheduled)) return false;
+  const { workout, date } = scheduled;
+  const sunday = addDays(mondayOf(date), -1);
+  const owed = scheduledIn(logbook, sunday, date).filter(
+    (each) => each.workout === workout && !wasTrainedOnItsDay(logbook, each),
+  );
+  const moved = sessionsBetween(logbook, sunday, today).filter(
+    (session) => session.workoutId === workout.id && workoutOn(logbook, session.date) !== workout,
+  );
+  return moved.length < owed.length;
+}
 
 function missedBefore(logbook: Logbook, today: LocalDate) {
   const last = lastOf(scheduledIn(logbook, addDays(today, -MAKE_UP_DAYS), addDays(today, -1)));

@@ -7,7 +7,7 @@ import type { Day, Policy } from './day';
 
 function choiceOf({ state, suggestion, alternative }: Advice, policy: Policy) {
   if (policy === 'bare') return suggestion;
-  return state === 'waiting' ? (alternative ?? suggestion) : undefined;
+  return alternative ?? (state === 'waiting' ? suggestion : undefined);
 }
 
 /** Answers a Summary as the policy says. */

@@ -32,6 +32,12 @@ function dumbbellSteps(logbook: Logbook, { dumbbellStepKg: stepKg }: Lifter): Ch
     .map(({ id }) => ({ type: 'exerciseSetting', id, stepKg }));
 }
 
+const fixedReps = ({ tables }: Logbook): Change[] =>
+  [...tables.plannedExercise.values()].map(({ minReps, ...planned }) => ({
+    ...planned,
+    reps: minReps ?? planned.reps,
+  }));
+
 function signUp({ lifter, first, dailyLife }: Simulation) {
   const ledger = new Ledger();
   ledger.commit(dumbbellSteps(ledger.logbook, lifter));
@@ -41,6 +47,7 @@ function signUp({ lifter, first, dailyLife }: Simulation) {
     { type: 'entitlement', id: 'entitlement', tier: 'elite', trialUsed: true, expiresAt: null },
     ...(dailyLife ? OWN_FOODS : []),
   ]);
+  if (lifter.hasFixedReps) ledger.commit(fixedReps(ledger.logbook));
   return ledger;
 }
 

@@ -15,6 +15,8 @@ export interface Lifter {
   /** Days without training, counted from the start. */
   timeOff?: { from: number; days: number };
   dumbbellStepKg?: number;
+  /** Turns the generated program's rep ranges into fixed reps, at their bottom. */
+  hasFixedReps?: boolean;
 }
 
 const ANSWERS: OnboardingAnswers = {
@@ -60,4 +62,8 @@ export const LIFTERS = {
     { goal: 'hypertrophy', equipment: ['dumbbells'] },
   ),
   bodyweight: like({ yearlyGain: 0.15 }, { equipment: ['bodyweight'], daysPerWeek: 3 }),
+  bodyweightFixed: like(
+    { yearlyGain: 0.15, hasFixedReps: true },
+    { equipment: ['bodyweight'], daysPerWeek: 3 },
+  ),
 } satisfies Record<string, Lifter>;

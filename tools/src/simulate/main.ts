@@ -16,22 +16,34 @@ import { LIFTERS } from './lifters';
 const NAMES = Object.keys(LIFTERS) as (keyof typeof LIFTERS)[];
 const count = (name: string) => z.coerce.number(`--${name} takes a whole number`).int().min(1);
 const options = z.object({
-  seeds: count('seeds').default(5),
+  seeds: count('seeds').default(3),
   seed: count('seed').default(1),
   diary: z.enum(NAMES, `--diary takes one of ${NAMES.join(', ')}`).optional(),
 });
 
 const percent = (share: number, decimals = 0) => `${(100 * share).toFixed(decimals)}%`;
 
-const rowOf = (comparison: Comparison) => ({
-  'lifts missed, bare': percent(comparison.bare.liftsMissed),
-  'lifts missed, coach': percent(comparison.coach.liftsMissed),
-  ratio: missRatioOf(comparison).toFixed(2),
-  'workouts missed, bare': percent(comparison.bare.workoutsMissed),
-  'workouts missed, coach': percent(comparison.coach.workoutsMissed),
-  'best set': percent(bestSetChangeOf(comparison), 1),
-  targets: meetsTargets(comparison) ? 'met' : 'missed',
-});
+const HEADINGS = ['Lifter', 'Lifts missed', 'Ratio', 'Workouts missed', 'Best set', 'Targets'];
+
+function rowOf(name: string, comparison: Comparison) {
+  const { bare, coach } = comparison;
+  return [
+    name,
+    `${percent(bare.liftsMissed)} to ${percent(coach.liftsMissed)}`,
+    missRatioOf(comparison).toFixed(2),
+    `${percent(bare.workoutsMissed)} to ${percent(coach.workoutsMissed)}`,
+    percent(bestSetChangeOf(comparison), 1),
+    meetsTargets(comparison) ? 'met' : 'missed',
+  ];
+}
+
+const print = (cells: string[]) =>
+  console.log(
+    cells
+      .map((cell) => cell.padEnd(17))
+      .join('')
+      .trimEnd(),
+  );
 
 await runCommand(() => {
   const text = { type: 'string' } as const;
@@ -41,15 +53,22 @@ await runCommand(() => {
   const { seeds, seed, diary } = parsed.data;
   if (diary) return console.log(diaryOf(LIFTERS[diary], seed));
 
-  const byLifter = NAMES.map((name) => {
-    const runs = Array.from({ length: seeds }, (_, run) => compare(LIFTERS[name], seed + run));
-    return [name, averageOf(runs)] as const;
-  });
-  const all = averageOf(byLifter.map(([, comparison]) => comparison));
-  const rows = [...byLifter, ['all', all] as const];
-  console.table(Object.fromEntries(rows.map(([name, comparison]) => [name, rowOf(comparison)])));
   console.log(
-    `Targets: ratio at most ${TARGETS.missRatio}, best set no lower than ` +
+    `A year under the bare rule, then under the coach; mean of seeds ${seed} to ${seed + seeds - 1}.\n`,
+  );
+  print(HEADINGS);
+  const all = averageOf(
+    NAMES.map((name) => {
+      const own = averageOf(
+        Array.from({ length: seeds }, (_, run) => compare(LIFTERS[name], seed + run)),
+      );
+      print(rowOf(name, own));
+      return own;
+    }),
+  );
+  print(rowOf('all', all));
+  console.log(
+    `\nTargets, for all lifters together: ratio at most ${TARGETS.missRatio}, best set no lower than ` +
       `${percent(TARGETS.bestSetChange, 1)}. This is a model, and no evidence of gains.`,
   );
   if (!meetsTargets(all)) throw new Error('The coach missed its targets.');

@@ -11,7 +11,7 @@ import { endedBy, type CourseRules } from './course';
 
 // Step 3: back off, and climb to the old load with a run-up.
 
-export const RESET_PERCENT = 10;
+const RESET_PERCENT = 10;
 /** Half steps from 10% under a heavy deadlift would take a season. */
 const MOST_STEPS = 8;
 

@@ -3,6 +3,7 @@ import { formatShortDate } from '../../wording/dates';
 import { formatScheme } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
 import type { Advice } from '../advice';
+import { isOpen } from '../answers';
 import { asLifted } from '../outing';
 import type { LiftStatus } from '../status';
 import { timeOff, wordReason } from './reasons';
@@ -13,16 +14,23 @@ export function wordNext({ next, suggestion }: Advice, voice: Voice) {
   return suggestion?.kind === 'moreReps' ? formatScheme(next) : sentenceCase(work(next, voice));
 }
 
+/** The load is the same, and yet the next session is another thing. */
+function isOtherWork({ status, decision, next }: Advice) {
+  if (status.kind === 'rebuilding' && status.course.kind === 'variation') return true;
+  if (decision?.answer !== 'accepted') return false;
+  return decision.offer.otherExerciseId !== undefined || next.sets !== decision.offer.before.sets;
+}
+
 /** The caption under that value. */
-export function wordOutlook({ outlook, change, state, decision, suggestion, next }: Advice) {
+export function wordOutlook(advice: Advice) {
+  const { outlook, change, state, decision, suggestion, next } = advice;
   const isSuggested =
-    state === 'accepted' ? decision?.offer.kind === suggestion?.kind : change !== 'same';
+    state === 'accepted' ? decision?.offer.kind === suggestion?.kind : isOpen(state);
   if (outlook && isSuggested) {
     const { low, high } = outlook;
     return `Likely ${low === high ? countOf(high, 'rep') : `${low} to ${high} reps`}`;
   }
-  const isNewScheme = decision?.answer === 'accepted' && next.sets !== decision.offer.before.sets;
-  if (change === 'same' && !isNewScheme) return 'Stays';
+  if (change === 'same' && !isOtherWork(advice)) return 'Stays';
   return next.weightKg > 0 ? formatScheme(next) : 'Bodyweight';
 }
 

@@ -39,6 +39,15 @@ function someReps({ total, of, gain }: Of<'someReps'>) {
   );
 }
 
+function lowChance({ chance, step }: Of<'lowChance'>, voice: Voice) {
+  const reps = floorOf(step);
+  const feat =
+    step.weightKg > 0
+      ? `${reps} at ${load(step.weightKg, voice)}`
+      : formatScheme({ sets: step.sets, reps });
+  return `${percentChance(chance)} chance of ${feat}`;
+}
+
 function stalled({ misses, totals, of, loadKg }: Of<'stalled'>, voice: Voice) {
   const ordinal = ORDINALS[misses - 1];
   const count = ordinal ? `${ordinal} miss` : `${misses} misses`;
@@ -80,7 +89,7 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return `${REDUCED_DAY_NAMES[reason.day]}, plan unchanged`;
 
     case 'lowChance':
-      return `${percentChance(reason.chance)} chance of ${reason.reps} at ${load(reason.weightKg, voice)}`;
+      return lowChance(reason, voice);
     case 'bigStep':
       return sentenceCase(`${load(reason.weightKg, voice)} is a jump of ${reason.percent}%`);
     case 'repsToSpare':
