@@ -59,7 +59,7 @@ export function fromCells(cells: readonly unknown[]) {
     const record = { ...last };
     for (let mask = cells[place++] as number, bit = 0; mask > 0; mask >>= 1, bit++)
       if (mask & 1) record[keys[bit] as string] = cells[place++];
-    records.push(asRecord(record));
+    records.push(record as Fields & SyncRecord);
     shape.last = record;
   }
   return records;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useAnimatedRef } from 'react-native-reanimated';
@@ -29,6 +29,8 @@ export function SortableRows<Item extends { id: string }>({
   pageRef,
 }: SortableRowsProps<Item>) {
   const styles = useStyles();
+  // While auto-scroll is on, the library runs a callback on every frame, dragging or not.
+  const [isDragging, setIsDragging] = useState(false);
   const move = (from: number, to: number) => {
     const ids = items.map(({ id }) => id);
     ids.splice(to, 0, ...ids.splice(from, 1));
@@ -62,8 +64,15 @@ export function SortableRows<Item extends { id: string }>({
         activeItemShadowOpacity={0}
         itemEntering={null}
         itemExiting={null}
-        onDragStart={haptics.tap}
-        onDragEnd={({ fromIndex, toIndex }) => fromIndex !== toIndex && move(fromIndex, toIndex)}
+        autoScrollEnabled={isDragging}
+        onDragStart={() => {
+          setIsDragging(true);
+          haptics.tap();
+        }}
+        onDragEnd={({ fromIndex, toIndex }) => {
+          setIsDragging(false);
+          if (fromIndex !== toIndex) move(fromIndex, toIndex);
+        }}
         renderItem={({ item, index }) => (
           <View style={styles.item}>
             <Sortable.Handle style={styles.handle}>

@@ -1,23 +1,32 @@
 import { selectLogbook } from '@tracker/client/selectors';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
-import { useIsFocused } from 'expo-router';
-import { useCallback } from 'react';
+import { useNavigation } from 'expo-router';
+import { useCallback, useEffect, useReducer } from 'react';
 import { useAppSelector, useAppStore } from './store';
 
 /**
  * A part of the logbook. A hidden screen keeps what it last showed and catches up when it comes
- * back, so that logging a set does not redraw the tabs beneath the session.
+ * back, so that logging a set does not redraw the tabs beneath the session. A change of focus alone
+ * redraws nothing.
  */
 export function useLogbookSelector<Part>(
   select: (logbook: Logbook) => Part,
   isEqual: (a: Part, b: Part) => boolean = Object.is,
 ) {
-  const isShown = useIsFocused();
-  return useAppSelector(
+  const navigation = useNavigation();
+  const readLogbook = useReadLogbook();
+  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const part = useAppSelector(
     (state) => select(selectLogbook(state)),
-    (a, b) => !isShown || isEqual(a, b),
+    (a, b) => !navigation.isFocused() || isEqual(a, b),
   );
+  useEffect(() =>
+    navigation.addListener('focus', () => {
+      if (!isEqual(part, select(readLogbook()))) redraw();
+    }),
+  );
+  return part;
 }
 
 const whole = (logbook: Logbook) => logbook;

@@ -1,6 +1,7 @@
 import type { Phase } from '@tracker/client/selectors';
 import { Stack } from 'expo-router';
 import { FailedScreen } from './failures';
+import { STACK_PROPS } from './stack-props';
 
 const SIGNED_IN_ROUTES = [
   '(tabs)',
@@ -22,7 +23,7 @@ const SIGNED_IN_ROUTES = [
 
 export function Routes({ phase }: { phase: Phase }) {
   return (
-    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={FailedScreen}>
+    <Stack {...STACK_PROPS} unstable_screenErrorBoundary={FailedScreen}>
       <Stack.Protected guard={phase === 'ready'}>
         {SIGNED_IN_ROUTES.map((name) => (
           <Stack.Screen key={name} name={name} />

@@ -1,6 +1,4 @@
 import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
 import { Icon } from '@/components/icon';
@@ -10,6 +8,7 @@ import { Touchable } from '@/components/touchable';
 import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 import { FailedScreen } from './failures';
+import { sceneLayout } from './scene';
 import { TABS } from './tabs';
 
 function PillBar({ state, navigation, insets }: BottomTabBarProps) {
@@ -43,18 +42,13 @@ function PillBar({ state, navigation, insets }: BottomTabBarProps) {
   );
 }
 
-/** The navigator only stacks a hidden tab behind the current one, where a keyboard still reaches it. */
-function Scene({ children }: { children: ReactNode }) {
-  return <View style={useIsFocused() ? styles.scene : styles.hidden}>{children}</View>;
-}
-
 export function TabsLayout() {
   return (
     <TabBarHeightContext value={size.tabBar + space.lg}>
       <Tabs
         unstable_screenErrorBoundary={FailedScreen}
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <Scene>{children}</Scene>}
+        screenLayout={sceneLayout}
         tabBar={(props) => <PillBar {...props} />}
       >
         {TABS.map(({ name }) => (
@@ -66,8 +60,6 @@ export function TabsLayout() {
 }
 
 const styles = StyleSheet.create({
-  scene: { flex: 1 },
-  hidden: { display: 'none' },
   band: {
     position: 'absolute',
     left: 0,
