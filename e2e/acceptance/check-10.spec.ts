@@ -15,7 +15,7 @@ test('check 10: on Monday an Elite athlete gets a weekly report on last week', a
   );
   await openTab(page, 'Progress');
   await openTab(page, 'Reports');
-  await expect(page.getByText('Next on Monday 11 January.')).toBeVisible();
+  await expect(page.getByText('Next on Mon 11 Jan.')).toBeVisible();
   expect((await world.logbook()).tables.report.size).toBe(0);
 
   await world.setTime('2027-01-11T00:00:05Z');

@@ -37,7 +37,7 @@ export function reportsToList(
 /** When the next report of a kind comes, and why the last period has none if it has none. */
 export function wordNextReport({ history }: Logbook, kind: PeriodKind, today: LocalDate) {
   const [current, finished] = [periodAround(kind, today), lastFinishedPeriod(kind, today)];
-  const due = formatDate(periodAfter(current).first, kind === 'week' ? 'EEEE d MMMM' : 'd MMMM');
+  const due = formatDate(periodAfter(current).first, kind === 'week' ? 'EEE d MMM' : 'd MMM');
   const next =
     sessionsIn(history, current).length > 0
       ? `Next on ${due}.`

@@ -1,9 +1,11 @@
 import { roundTo } from '../arithmetic';
+import type { Outing } from '../coach/outing';
 import { fullWork } from '../coach/wording/voice';
 import { lastOf } from '../collections';
 import { isSameWeight } from '../loads/units';
+import type { Exercise } from '../schema/exercise';
 import type { ReportLift } from '../schema/report';
-import { formatSet } from '../wording/loads';
+import { formatScheme, formatSet } from '../wording/loads';
 import { wordNewRecord } from '../wording/records';
 import { dateText, setsText } from './figures';
 import type { PeriodRecord } from './findings/records';
@@ -20,19 +22,23 @@ export const liftRow = (
   sparkline: weeklyBests([...earlier, ...showings]).map(({ strength }) => roundTo(strength, 1)),
 });
 
+function againstPlan(
+  { unit, period }: Study,
+  { verdict, loadKg, target }: Outing,
+  { loading }: Exercise,
+) {
+  const wasMet = verdict === 'success' && isSameWeight(loadKg, target.weightKg);
+  return wasMet
+    ? `Met the plan of ${formatScheme(target)}`
+    : `Planned ${fullWork(target, { unit, loading, today: period.last })}`;
+}
+
 /** Done against planned, or where the log has no targets, against the time before. */
 export function weekRow(study: Study, lift: LiftStudy) {
-  const { unit, period } = study;
   const { best, earlier, exercise } = lift;
-  const { loading } = exercise;
   const previous = lastOf(weeklyBests(earlier));
-  const { outing } = best;
-  const wasMet =
-    outing?.verdict === 'success' && isSameWeight(outing.loadKg, outing.target.weightKg);
-  const against = outing
-    ? wasMet
-      ? 'Plan met'
-      : `Planned ${fullWork(outing.target, { unit, loading, today: period.last })}`
+  const against = best.outing
+    ? againstPlan(study, best.outing, exercise)
     : previous &&
       `On ${dateText(previous.date, study)}, ${setsText(previous.sets, study, exercise)}`;
   return liftRow(lift, [setsText(best.sets, study, exercise), ...(against ? [against] : [])]);

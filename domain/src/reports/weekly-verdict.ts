@@ -21,6 +21,7 @@ const PHRASES: Partial<Record<LiftNews['kind'], [Tone, Phrase]>> = {
   ],
   miss: ['bad', (names) => say`${names} fell short of the plan`],
   gain: ['good', (names) => say`${names} moved up`],
+  leap: ['neutral', (names) => say`you logged an unusual jump on ${names}`],
   dip: [
     'bad',
     (names, many) => (many ? say`${names} were below usual` : say`${names} was below usual`),

@@ -1,22 +1,20 @@
 import { lastOf } from '../../collections';
-import { isSubject } from '../fact';
-import { PLACEHOLDER, type Brief } from '../placeholders';
-import { CLAIM_WORDS, NEGATION, TOPIC_WORDS, wordsIn, type Claim, type Stance } from './lexicon';
+import type { Brief } from '../placeholders';
+import type { Stance } from './lexicon';
+import { phrasesOf, type Phrase } from './phrases';
 
 /** What a stretch of words asserts, and of what. */
 export interface Clause {
-  /** Placeholders of lifts, muscles and workouts, and topics such as protein. */
-  subjects: string[];
-  /** The subjects are not named here but carried over from a neighbour. */
+  stances: readonly Stance[];
+  /** All whom the stances are about: in "A rose by 5 kg and B by 2 kg", both. */
+  subjects: readonly string[];
+  figures: readonly string[];
+  /** Whom the figures belong to. */
+  holders: readonly string[];
+  /** Nobody is named here, and the subjects are a neighbour's. */
   isInherited: boolean;
-  figures: string[];
-  stances: Stance[];
-  /** "And B at 100 kg", which leaves its verb to the clause before. */
-  isElliptical?: boolean;
 }
 
-const BETWEEN_CLAUSES = /[,;:()]|\b(?:and|but|while|whereas|although|though|after|then)\b/;
-const ONLY_LINKS = /^(?:\s|\b(?:on|with|at|by|for|since|to|so|as|did|was|also|too)\b)*$/;
 const OPENS_WITH_PRONOUN = /^(?:it|its|that|this|they|both)\b/;
 
 export const sentencesOf = (text: string) =>
@@ -26,71 +24,60 @@ export const sentencesOf = (text: string) =>
     .map((sentence) => sentence.trim())
     .filter(Boolean);
 
-/** In the order in which they are made. */
-function stancesIn(words: string) {
-  const found: { at: number; stance: Stance }[] = [];
-  let unread = words.replace(PLACEHOLDER, (placeholder) => ' '.repeat(placeholder.length));
-  for (const claim of Object.keys(CLAIM_WORDS) as Claim[]) {
-    unread = unread.replace(CLAIM_WORDS[claim], (match: string, at: number) => {
-      found.push({ at, stance: NEGATION.test(unread.slice(0, at)) ? `not ${claim}` : claim });
-      return ' '.repeat(match.length);
-    });
+const lacksVerb = (list: readonly Phrase[]) => list.every(({ isElliptical }) => isElliptical);
+
+function belongsTo(
+  list: readonly Phrase[],
+  phrase: Phrase,
+  isLast: boolean,
+  hasEarlierVerb: boolean,
+) {
+  if (lacksVerb(list) && !hasEarlierVerb) return true;
+  if (!phrase.isElliptical) return false;
+  return (
+    isLast || phrase.figures.length > 0 || (phrase.continuesList && (list[0]?.isVerbFirst ?? false))
+  );
+}
+
+/** The phrases that name someone, in lists that share a verb: "A and B rose", "records on A and B". */
+function listsIn(phrases: readonly Phrase[]) {
+  const named = phrases.filter(({ names }) => names.length > 0);
+  const lists: Phrase[][] = [];
+  for (const phrase of named) {
+    const list = lastOf(lists);
+    // In "on A you missed and B rose", A has had its verb.
+    const between = list
+      ? phrases.slice(phrases.indexOf(list[0] ?? phrase), phrases.indexOf(phrase))
+      : [];
+    const hasVerb = between.some(({ stances }) => stances.length > 0);
+    if (list && belongsTo(list, phrase, phrase === lastOf(phrases), hasVerb)) list.push(phrase);
+    else lists.push([phrase]);
   }
-  return found.sort((a, b) => a.at - b.at).map(({ stance }) => stance);
+  return lists;
 }
 
-function readClause(words: string, { slots }: Brief): Clause {
-  const placeholders = wordsIn(words, PLACEHOLDER);
-  const named = placeholders.filter((placeholder) => {
-    const slot = slots.get(placeholder);
-    return slot && isSubject(slot);
-  });
-  const topics = Object.entries(TOPIC_WORDS)
-    .filter(([, pattern]) => words.search(pattern) >= 0)
-    .map(([topic]) => topic);
-  return {
-    subjects: [...named, ...topics],
-    isInherited: false,
-    figures: placeholders.filter((placeholder) => !named.includes(placeholder)),
-    stances: stancesIn(words),
-    isElliptical: named.length > 0 && ONLY_LINKS.test(words.replace(PLACEHOLDER, '')),
-  };
-}
-
-const assertsNothing = ({ figures, stances }: Clause) => figures.length + stances.length === 0;
-
-/** "A and B rose" and "records came on A and B" both say one thing of two subjects. */
-function joinLists(clauses: readonly Clause[]) {
-  const joined: Clause[] = [];
-  let waiting: string[] = [];
-  for (const clause of clauses) {
-    waiting = [...waiting, ...clause.subjects];
-    if (assertsNothing(clause)) continue;
-    const verb = clause.isElliptical
-      ? lastOf(joined.filter(({ subjects }) => subjects.length > 0))
-      : undefined;
-    joined.push({ ...clause, subjects: waiting, stances: verb?.stances ?? clause.stances });
-    waiting = [];
-  }
-  const last = lastOf(joined);
-  if (last) last.subjects.push(...waiting);
-  else joined.push({ subjects: waiting, isInherited: false, figures: [], stances: [] });
-  return joined;
-}
-
-/** A clause that names no subject speaks of the one before it, or else of its sentence's first. */
+/** A phrase that names nobody speaks of the one before it, unless it starts afresh. */
 export function clausesOf(text: string, brief: Brief) {
-  let current: string[] = [];
+  let about: Pick<Clause, 'subjects' | 'holders'> = { subjects: [], holders: [] };
   return sentencesOf(text).flatMap((sentence) => {
-    const clauses = joinLists(
-      sentence.split(BETWEEN_CLAUSES).map((words) => readClause(words, brief)),
-    );
-    const firstNamed = clauses.find(({ subjects }) => subjects.length > 0)?.subjects;
-    if (!OPENS_WITH_PRONOUN.test(sentence)) current = firstNamed ?? [];
-    return clauses.map((clause): Clause => {
-      if (clause.subjects.length === 0) return { ...clause, subjects: current, isInherited: true };
-      current = clause.subjects;
-      return clause;
+    const phrases = phrasesOf(sentence, brief);
+    const lists = listsIn(phrases);
+    const focusOn = (phrase: Phrase | undefined) => ({
+      subjects:
+        lists.find((list) => phrase && list.includes(phrase))?.flatMap(({ names }) => names) ?? [],
+      holders: phrase?.names ?? [],
+    });
+    if (!OPENS_WITH_PRONOUN.test(sentence) || lists.length > 0) about = focusOn(lists[0]?.[0]);
+    return phrases.map((phrase, place): Clause => {
+      const { names, figures, stances, startsAfresh } = phrase;
+      const named = phrases.slice(place).find((later) => later.names.length > 0);
+      const isNear =
+        named &&
+        !phrases
+          .slice(place + 1, phrases.indexOf(named) + 1)
+          .some(({ followsBreak }) => followsBreak);
+      if (names.length > 0 || (startsAfresh && isNear)) about = focusOn(named);
+      return { ...about, figures, stances, isInherited: names.length === 0 };
     });
   });
 }

@@ -1,167 +1,104 @@
 import { PLACEHOLDER, type Brief } from '../placeholders';
 import { clausesOf, sentencesOf, type Clause } from './clauses';
-import { CONSEQUENCES, GUARDED_WORDS, PARAPHRASES, wordsIn, type Stance } from './lexicon';
+import { GUARDED_WORDS, wordsIn } from './lexicon';
+import {
+  dropsDirection,
+  inventsDirection,
+  misplacesFigure,
+  namesStranger,
+  type Comparison,
+} from './meaning';
+
+type GuardedKind = keyof typeof GUARDED_WORDS;
 
 export type Rejection =
-  | keyof typeof GUARDED_WORDS
+  | GuardedKind
   /** It asserts a rise, fall, record, stall or miss that its facts do not, or drops theirs. */
   | 'direction'
   /** It uses some of a fact's placeholders without the others, or uses none. */
   | 'incomplete'
   /** It repeats itself, runs on or says things that rest on no fact. */
   | 'padding'
-  /** It is not plain sentences. */
+  /** It is not whole, plain sentences. */
   | 'format';
 
 /** A passage that is kept says which of the brief's lines it cites. */
 export type Ruling = { isKept: true; cited: number[] } | { isKept: false; reason: Rejection };
 
-interface Evidence {
-  passage: string;
-  clauses: readonly Clause[];
-  /** The cited lines, and what they assert. */
-  lines: readonly string[];
-  support: readonly (readonly Clause[])[];
-}
-
-const PLAIN_SENTENCES = /^[a-z][a-z\d ,;:'().-]*\.$/i;
+const PLAIN_SENTENCES = /^[a-z][a-z ,;:'().-]*\.$/i;
+const BROKEN_OFF =
+  /\s\s|\s[,;:.]|[,;:]{2}|[,;:]\.|\b(?:a|an|the|of|and|but|with|at|to|while)[,;:.]|\b(\w+) \1\b/i;
+const GLUED_PLACEHOLDER = /[^ (]\{|\}[^ ,;:.)']/;
 const LONGEST_RETELLING = 1.5;
 const SPARE_CHARACTERS = 40;
 
-const withoutPlaceholders = (text: string) => text.replace(PLACEHOLDER, 'x');
+const wordsOf = (text: string) => text.replace(PLACEHOLDER, '#').toLowerCase();
 
-function guardedWord({ passage, lines }: Evidence) {
-  const [said, given] = [passage, lines.join(' ')].map((text) =>
-    withoutPlaceholders(text).toLowerCase(),
-  ) as [string, string];
-  return (Object.keys(GUARDED_WORDS) as (keyof typeof GUARDED_WORDS)[]).find((reason) => {
-    const allowed = wordsIn(given, GUARDED_WORDS[reason]);
-    return wordsIn(said, GUARDED_WORDS[reason]).some((word) => !allowed.includes(word));
+const isWellFormed = (passage: string) =>
+  PLAIN_SENTENCES.test(passage.replace(PLACEHOLDER, 'x')) &&
+  !BROKEN_OFF.test(wordsOf(passage)) &&
+  !GLUED_PLACEHOLDER.test(passage);
+
+function guardedWordIn(passage: string, given: string) {
+  return (Object.keys(GUARDED_WORDS) as GuardedKind[]).find((kind) => {
+    const allowed = wordsIn(wordsOf(given), GUARDED_WORDS[kind]);
+    return wordsIn(wordsOf(passage), GUARDED_WORDS[kind]).some((word) => !allowed.includes(word));
   });
 }
 
-const subjectsOf = (clauses: readonly Clause[]) => clauses.flatMap(({ subjects }) => subjects);
+const marksOf = (clauses: readonly Clause[]) =>
+  clauses.flatMap(({ subjects, figures }) => [...subjects, ...figures]);
 
-function namesStranger({ clauses, support }: Evidence) {
-  const known = subjectsOf(support.flat());
-  return subjectsOf(clauses).some((subject) => !known.includes(subject));
+/** A sentence with no placeholder, topic or claim in it rests on nothing. */
+function isIdle(sentence: string, brief: Brief) {
+  const clauses = clausesOf(sentence, brief);
+  return marksOf(clauses).length === 0 && clauses.every(({ stances }) => stances.length === 0);
 }
 
-const ownersOf = (figure: string, { support }: Evidence) =>
-  subjectsOf(support.flat().filter(({ figures }) => figures.includes(figure)));
-
-function misplacesFigure(evidence: Evidence) {
-  return evidence.clauses.some(({ subjects, figures, isInherited }) =>
-    figures.some((figure) => {
-      const owners = ownersOf(figure, evidence);
-      if (owners.length === 0) return !isInherited && !sharesFact(figure, subjects, evidence);
-      return subjects.length === 0
-        ? new Set(subjectsOf(evidence.support.flat())).size > owners.length
-        : subjects.some((subject) => !owners.includes(subject));
-    }),
-  );
-}
-
-function sharesFact(figure: string, subjects: readonly string[], { support }: Evidence) {
-  const fact = support.find((clauses) => clauses.some(({ figures }) => figures.includes(figure)));
-  return subjects.every((subject) => subjectsOf(fact ?? []).includes(subject));
-}
-
-const waysToSay = (stance: Stance) => [stance, ...(PARAPHRASES[stance] ?? [])];
-const allThatFollows = (stance: Stance) => [...waysToSay(stance), ...(CONSEQUENCES[stance] ?? [])];
-
-/** The stances that `clauses` take on `subject`, or on the training at large without one. */
-const stancesOn = (subject: string | undefined, clauses: readonly Clause[]) =>
-  clauses
-    .filter(({ subjects }) => (subject ? subjects.includes(subject) : subjects.length === 0))
-    .flatMap(({ stances }) => stances);
-
-const eachSubject = ({ subjects }: Clause) => (subjects.length > 0 ? subjects : [undefined]);
-
-/** A clause that names nobody speaks of whatever its figures belong to. */
-function attributed(evidence: Evidence) {
-  const given = evidence.support.flat();
-  const everyone = stancesOn(undefined, given).length > 0 ? [] : [...new Set(subjectsOf(given))];
-  return evidence.clauses.map((clause) => {
-    if (!clause.isInherited) return clause;
-    const { figures, subjects } = clause;
-    if (figures.length > 0)
-      return { ...clause, subjects: figures.flatMap((figure) => ownersOf(figure, evidence)) };
-    return subjects.length === 0 && everyone.length === 1
-      ? { ...clause, subjects: everyone }
-      : clause;
-  });
-}
-
-function inventsDirection(evidence: Evidence) {
-  const given = evidence.support.flat();
-  return attributed(evidence).some((clause) =>
-    eachSubject(clause).some((subject) => {
-      const supported = stancesOn(subject, given).flatMap(allThatFollows);
-      return clause.stances.some((stance) => !supported.includes(stance));
-    }),
-  );
-}
-
-/** Without this, a verb that the lexicon lacks could stand in for its opposite. */
-function dropsDirection(evidence: Evidence) {
-  const said = attributed(evidence);
-  return evidence.support.some((fact) => {
-    const main = fact.find(({ stances }) => stances.length > 0);
-    const wanted = main?.stances.slice(0, 1).flatMap(waysToSay) ?? [];
-    const isEchoed = (subject?: string) =>
-      stancesOn(subject, said).some((stance) => wanted.includes(stance));
-    return main !== undefined && !eachSubject(main).every(isEchoed);
-  });
-}
-
-function isPadded({ passage, clauses, lines }: Evidence) {
-  const figures = clauses.flatMap((clause) => clause.figures);
+function isPadded(passage: string, given: string, brief: Brief) {
+  const figures = clausesOf(passage, brief).flatMap((clause) => clause.figures);
   const sentences = sentencesOf(passage);
   return (
-    passage.length > LONGEST_RETELLING * lines.join(' ').length + SPARE_CHARACTERS ||
+    passage.length > LONGEST_RETELLING * given.length + SPARE_CHARACTERS ||
     new Set(figures).size < figures.length ||
     new Set(sentences).size < sentences.length ||
-    clauses.some(
-      ({ subjects, isInherited, ...said }) =>
-        (isInherited || subjects.length === 0) && said.figures.length + said.stances.length === 0,
-    )
+    sentences.some((sentence) => isIdle(sentence, brief))
   );
 }
 
-function flawIn(evidence: Evidence): Rejection | undefined {
-  const word = guardedWord(evidence);
-  if (word) return word;
-  if (namesStranger(evidence)) return 'lift';
-  if (misplacesFigure(evidence)) return 'figure';
-  if (inventsDirection(evidence) || dropsDirection(evidence)) return 'direction';
-  return isPadded(evidence) ? 'padding' : undefined;
+function changeOfMeaning(comparison: Comparison): Rejection | undefined {
+  if (namesStranger(comparison)) return 'lift';
+  if (misplacesFigure(comparison)) return 'figure';
+  return inventsDirection(comparison) || dropsDirection(comparison) ? 'direction' : undefined;
 }
 
 /** A passage cites a fact by using all its placeholders and topics. */
-function citedLines(clauses: readonly Clause[], brief: Brief) {
-  const marksOf = (some: readonly Clause[]) =>
-    some.flatMap(({ subjects, figures }) => [...subjects, ...figures]);
-  const used = marksOf(clauses);
-  return brief.lines.flatMap((line, index) => {
-    const support = clausesOf(line, brief);
-    return marksOf(support).every((mark) => used.includes(mark)) ? [{ index, line, support }] : [];
-  });
+function citedBy(said: readonly Clause[], brief: Brief) {
+  const used = marksOf(said);
+  return brief.lines
+    .map((line, index) => ({ line, index, clauses: clausesOf(line, brief) }))
+    .filter(({ clauses }) => marksOf(clauses).every((mark) => used.includes(mark)));
 }
 
 /** Whether a passage, written with the brief's placeholders, says only what the brief does. */
 export function checkPassage(passage: string, brief: Brief): Ruling {
   const reject = (reason: Rejection): Ruling => ({ isKept: false, reason });
   const placeholders = wordsIn(passage, PLACEHOLDER);
-  if (placeholders.some((placeholder) => !brief.slots.has(placeholder))) return reject('figure');
-  if (!PLAIN_SENTENCES.test(withoutPlaceholders(passage))) return reject('format');
+  if (/\d/.test(wordsOf(passage)) || placeholders.some((each) => !brief.slots.has(each)))
+    return reject('figure');
+  if (!isWellFormed(passage)) return reject('format');
 
-  const clauses = clausesOf(passage, brief);
-  const cited = citedLines(clauses, brief);
-  const lines = cited.map(({ line }) => line);
-  const isCited = (placeholder: string) => lines.some((line) => line.includes(placeholder));
-  if (cited.length === 0 || !placeholders.every(isCited)) return reject('incomplete');
+  const said = clausesOf(passage, brief);
+  const cited = citedBy(said, brief);
+  const given = cited.map(({ line }) => line).join(' ');
+  if (given === '' || !placeholders.every((each) => given.includes(each)))
+    return reject('incomplete');
 
-  const flaw = flawIn({ passage, clauses, lines, support: cited.map(({ support }) => support) });
-  return flaw ? reject(flaw) : { isKept: true, cited: cited.map(({ index }) => index) };
+  const flaw =
+    guardedWordIn(passage, given) ??
+    changeOfMeaning({ said, facts: cited.map(({ clauses }) => clauses) });
+  if (flaw) return reject(flaw);
+  return isPadded(passage, given, brief)
+    ? reject('padding')
+    : { isKept: true, cited: cited.map(({ index }) => index) };
 }

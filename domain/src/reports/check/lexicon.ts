@@ -6,30 +6,48 @@ const anyOf = (words: string) =>
  * Earlier entries take their words first, so that "fell short" is a miss and not a decline.
  */
 export const CLAIM_WORDS = {
-  refused: anyOf('turned.down passed.on ignored rejected refused'),
+  refused: anyOf('turned.down passed.on ignored rejected refused declined.(?:the|that|this)'),
   missed: anyOf(`(?:fell|falls?|falling|fallen|came.up|coming.up).short short miss(?:e[sd]|ing)?
-    fail(?:s|ed|ure)?(?!.to) shortfall incomplete unfinished`),
-  skipped: anyOf('skip\\w* left.out omitted dropped.from'),
+    fail(?:s|ed|ure)?(?!.to) (?:not|\\w+n.t).(?:quite.)?(?:reach|meet|hit|make)(?!.a.(?:new.)?(?:record|best)) shortfall incomplete unfinished`),
+  skipped: anyOf('skip\\w* left.out leav\\w+.out omitted dropped.from'),
+  inRange: anyOf(
+    '(?:(?:stay|remain)\\w*.)?(?:within|inside|in).(?:its.|the.|your.)?(?:rep.)?range',
+  ),
   stalled: anyOf('stall\\w* stuck plateau\\w* stagna\\w+ standstill hit.a.wall levell?ed.off'),
   flat: anyOf(`no.(?:clear|real|measurable).(?:change|trend|movement|direction) no.change
     (?:not|\\w+n.t).(?:clearly.)?(?:changed?|moved?|budged?)(?!.(?:up|down)) held hold(?:s|ing)? steady flat
-    unchanged stable level same stay(?:s|ed|ing)? remain(?:s|ed|ing)? maintained`),
-  record: anyOf('records? bests? prs? pbs? all.time highest heaviest strongest new.high'),
+    unchanged stable (?:was|is|stayed).level same (?:stay|remain)(?:s|ed|ing)?(?!.(?:un\\w+|below|above|under|short|low|high|up|down)) maintained`),
+  record: anyOf(
+    'records? bests? prs? pbs? all.time highest heaviest strongest new.high never.been.\\w+er',
+  ),
   reduced: anyOf('deload\\w* (?:reduced|light|lighter|easy).(?:days?|sessions?|week) eased'),
   followed: anyOf(
-    'followed as.(?:advised|suggested) took.the.advice accepted appl(?:y|ied) adopted follow',
+    'followed as.(?:advised|suggested) took.the.advice accepted appl(?:y|ied) adopted follow(?:ing)?',
   ),
-  completed: anyOf('complet(?:e[sd]?|ing|ion) finish\\w* in.full every.(?:planned.)?(?:rep|set)s?'),
+  completed: anyOf(
+    'complet(?:e[sd]?|ing|ion) finish\\w* met in.full every.(?:planned.)?(?:rep|set)s?',
+  ),
   working: anyOf('working works effective succe\\w+ on.track'),
-  unknown: anyOf('unknown untested untried unclear too.early'),
+  unknown: anyOf(
+    'unknown untested untried unclear too.early (?:not|\\w+n.t)(?:.yet|.been)*.(?:tested|tried|known|clear)',
+  ),
+  rebuilding: anyOf('rebuild\\w* reset\\w*'),
+  abandoned: anyOf('early abandon\\w* quit'),
   fatigued: anyOf('fatigue[sd]? tired\\w* exhaust\\w+'),
   up: anyOf(`up(?:wards?)? ris(?:e[sn]?|ing) rose increas\\w+ climb\\w* gain\\w* improv\\w+ heavier higher
     stronger progress\\w* advanc\\w+ grew grow\\w* better jump\\w* rais\\w+ above more ahead add(?:s|ed|ing)?
-    exceed\\w* beat\\w* surpass\\w* forward high doubled soar\\w* surg\\w+`),
+    exceed\\w* beat\\w* surpass\\w* forward high topp\\w+ soar\\w* surg\\w+`),
   down: anyOf(`down(?:wards?)? fell fall(?:s|en|ing)? drop\\w* declin\\w+ decreas\\w+ lower(?:ed)? lighter weak\\w+
     slip\\w* dip\\w* los[et] losing loss regress\\w* worse\\w* worst lowest below fewer less under behind
-    reduc\\w+ slid\\w* backwards? low lag\\w* trail\\w* halved`),
+    reduc\\w+ slid\\w* backwards? low lag\\w* trail\\w*`),
 };
+
+/** Turns of phrase that hold a claim's word and make no claim. */
+export const IDIOMS =
+  anyOf(`(?:last|previous|earlier|old|former).(?:best|record) muscle.gain fat.loss
+  (?:took|takes?|ma[dk]es?|end(?:s|ed)?|sum(?:s|med)?|show(?:s|ed)?|follow(?:ed)?).up adds?.up.to works?.out
+  progress(?=.(?:has|is|stalled|stopped)) more.or.less once.more what.is.more at.best at.the.same.time
+  still.holds behind.(?:it|that|this) looking.ahead`);
 
 export type Claim = keyof typeof CLAIM_WORDS;
 export type Stance = Claim | `not ${Claim}`;
@@ -55,12 +73,18 @@ export const CONSEQUENCES: Partial<Record<Stance, readonly Stance[]>> = {
   reduced: ['not down'],
 };
 
-export const NEGATION =
-  /\b(?:not|no|never|without|neither|nor|none|hardly|stopped|failed to|yet to)\b|n't\b/;
+/** Of sessions and of food, words that on a lift would mean different things. */
+export const LOOSE_PARAPHRASES: Partial<Record<Stance, readonly Stance[]>> = {
+  missed: ['skipped'],
+  down: ['missed'],
+};
 
-/** Subjects that have no placeholder. */
+export const NEGATION =
+  /\b(?:not|no|never|without|neither|nor|none|hardly|stopped|rather than|instead of|failed to|yet to)\b|n't\b/;
+
+/** Subjects that have no placeholder. Here too, earlier entries take their words first. */
 export const TOPIC_WORDS = {
-  protein: anyOf('protein'),
+  protein: anyOf('protein(?:.intake)?'),
   intake: anyOf('intake calori\\w+ diet'),
   bodyWeight: anyOf('body.?weight your.weight the.scale you.weighed'),
   readiness: anyOf('readiness'),
@@ -71,8 +95,8 @@ export const TOPIC_WORDS = {
 
 /** Words that a passage may use only where its facts do, by the reason for refusing them. */
 export const GUARDED_WORDS = {
-  figure: anyOf(`\\d+ zero one two three four five six seven eight nine ten eleven twelve \\w+teen
-    (?:twen|thir|for|fif|six|seven|eigh|nine)ty hundreds? thousands? dozens? half quarter double triple
+  figure: anyOf(`zero one two three four five six seven eight nine ten eleven twelve \\w+teen
+    (?:twen|thir|for|fif|six|seven|eigh|nine)ty hundreds? thousands? dozens? half quarter doubl\\w+ tripl\\w+ halved
     twice thrice second third fourth fifth sixth percent kgs? kilo\\w* lbs? pounds? grams? kcal minutes?
     (?:mon|tues|wednes|thurs|fri|satur|sun|yester|to)days? tomorrow weekend fortnight years? january february
     march april may june july august september october november december`),

@@ -87,7 +87,10 @@ export function monthlyAttendance(study: Study): Finding {
       weight: 20,
       fact: say`you trained ${count}, or ${figure('amount', `${formatNumber(perWeek, 1)} a week`)}`,
     };
-  const met = say`you trained ${count} against ${figure('planned', `${planned} planned`)}`;
+  const met =
+    sessions.length === planned
+      ? say`you trained ${figure('coverage', shareText(planned, planned, 'planned session'))}`
+      : say`you trained ${count} against ${figure('planned', `${planned} planned`)}`;
   return shortOfPlan(study) ?? { weight: 20, fact: met };
 }
 

@@ -23,6 +23,7 @@ const STEPS: readonly LiftOffer['kind'][] = ['increase', 'moreReps', 'nearestLoa
 const ENDINGS: Record<Exit, Fact> = {
   completed: say`then completed the load`,
   missed: say`fell short again`,
+  shortOfAim: say`did not reach its aim`,
   stalled: say`stalled again`,
   newBest: say`then reached a new best`,
   fatigued: say`was stopped for fatigue`,
@@ -50,11 +51,13 @@ function interventionOf(study: Study, { decision, outcome, sets }: PastDecision)
   const exercise = exerciseOf(study.logbook, exerciseId);
   const isMain = study.mainLifts.some((lift) => lift.exercise.id === exerciseId);
   const [name, date] = [liftName(exercise), dateOf(decision.date, study)];
+  const key = kind === 'moreRest' ? kind : exerciseId;
   const weight = (isMain ? 2 : 0) + (kind === 'moreRest' ? 0 : 3);
   if (outcome === 'running' || outcome === 'untried')
-    return { weight, isOver: false, fact: say`${name} with ${what} since ${date}` };
+    return { key, weight, isOver: false, fact: say`${name} with ${what} since ${date}` };
   const result = sets && !otherExerciseId && say`, with ${setsOf(sets, study, exercise)}`;
   return {
+    key,
     weight,
     isOver: true,
     fact: say`${name} took ${what} on ${date} and ${ENDINGS[outcome]}${result}`,
@@ -76,7 +79,11 @@ function stepsFact(decisions: readonly PastDecision[]) {
 /** What was changed on the coach's advice, and what came next: in order of time, not of cause. */
 export function changesOf(study: Study) {
   const decisions = decisionsIn(study);
-  const interventions = ranked(decisions.map((each) => interventionOf(study, each)));
+  const all = ranked(decisions.map((each) => interventionOf(study, each)));
+  // One for a lift. Longer rest is so common that one stands for all.
+  const interventions = all.filter(
+    ({ key }, place) => all.findIndex((other) => other.key === key) === place,
+  );
   const factsOf = (areOver: boolean) =>
     interventions
       .filter(({ isOver }) => isOver === areOver)

@@ -1,4 +1,4 @@
-import { trendOf, type Trend } from '../../coach/trend';
+import { recentTrendOf, trendOf, type Trend } from '../../coach/trend';
 import { figure, ranked, say, sayAll } from '../fact';
 import { dateText, isTelling, liftName } from '../figures';
 import { formatSet } from '../../wording/loads';
@@ -19,7 +19,12 @@ export interface LiftTrends {
 const SHORT_VIEW_WEEKS = 4;
 
 export function trendsOf({ period }: Study, lift: LiftStudy): LiftTrends {
-  const short = trendOf(lift.history, weeksUpTo(period.last, SHORT_VIEW_WEEKS), lift.gear);
+  const short = recentTrendOf(
+    lift.history,
+    weeksUpTo(period.last, SHORT_VIEW_WEEKS),
+    longViewOf(period),
+    lift.gear,
+  );
   const long = trendOf(lift.history, longViewOf(period), lift.gear);
   const clear = [long, short].find((trend) => trend && trend.direction !== 'unclear');
   const direction = clear?.direction ?? (isTelling(long) ? 'unclear' : undefined);

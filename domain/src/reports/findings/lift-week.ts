@@ -13,7 +13,7 @@ import { repsIn, weeklyBests, type Showing } from '../showing';
 import type { LiftStudy, Study } from '../study';
 import type { LiftNews, Reader } from './news';
 import { missBefore, missedReps, plateauIn, plateauNews, stallNews } from './obstacles';
-import { recordIn, recordNews } from './records';
+import { LARGEST_BELIEVABLE_GAIN, recordIn, recordNews } from './records';
 
 const USUAL_OF_WEEKS = { most: 4, least: 3 };
 /** About the day-to-day scatter of a trained lifter's best set. */
@@ -84,6 +84,20 @@ function risingRun({ earlier, best }: LiftStudy) {
   const weeks = [...weeklyBests(earlier), best].map(({ strength }) => strength).reverse();
   return weeks.findIndex((strength, back) => strength <= (weeks[back + 1] ?? strength));
 }
+
+const leap: Reader = (study, { earlier, best, exercise }) => {
+  const strongest = Math.max(...earlier.map(({ strength }) => strength));
+  const isLeap =
+    earlier.length >= USUAL_OF_WEEKS.least && best.strength > LARGEST_BELIEVABLE_GAIN * strongest;
+  if (!isLeap || exercise.loading !== 'external') return undefined;
+  const detail = say`with ${setsOf([best.top], study, exercise)}`;
+  return {
+    weight: 48,
+    verb: say`was far above its recent sessions`,
+    detail,
+    context: say`which is worth checking in the log`,
+  };
+};
 
 /** Getting back to the usual after a light week is no gain. */
 const gain: Reader = (study, lift) => {
@@ -179,6 +193,7 @@ const READERS: [LiftNews['kind'], Reader][] = [
   ['rebuild', easedBy(['rebuild'], 42, say`is rebuilding`)],
   ['eased', easedBy(REDUCED_DAYS, 25, say`had a reduced day`)],
   ['comeback', comeback],
+  ['leap', leap],
   ['gain', gain],
   ['dip', dip],
   ['plateau', plateauNews],

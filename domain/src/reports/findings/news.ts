@@ -20,6 +20,7 @@ export interface LiftNews extends Reading {
     | 'stall'
     | 'record'
     | 'miss'
+    | 'leap'
     | 'gain'
     | 'dip'
     | 'plateau'

@@ -18,7 +18,7 @@ export interface PeriodRecord extends NewRecord {
 /** In its first sessions a lift sets records just by being learnt and weighed in. */
 const SESSIONS_BEFORE_A_RECORD = 3;
 /** A leap beyond this is a slip of the thumb, or another machine. */
-const LARGEST_BELIEVABLE_GAIN = 1.25;
+export const LARGEST_BELIEVABLE_GAIN = 1.25;
 
 function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStudy) {
   if (exercise.loading !== 'external' || kind === 'reps') return true;

@@ -7,33 +7,59 @@ import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
-import { Span } from '@/components/text';
+import { Text } from '@/components/text';
 import { useAnswers, useVoice } from '@/screens/coach/use-coach';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { space } from '@/theme/tokens';
 
-function Control({ state, title }: { state: ActionState; title: string }) {
-  const { accept, undo } = useAnswers();
-  if (state.kind === 'open')
-    return (
-      <Button
-        compact
-        label="Apply"
-        aria-label={`Apply: ${title}`}
-        onPress={() => accept(state.offer)}
-      />
-    );
-  if (state.kind !== 'answered' || !state.isUndoable) return null;
+function Answer({
+  state,
+  title,
+}: {
+  state: Extract<ActionState, { kind: 'answered' }>;
+  title: string;
+}) {
+  const { undo } = useAnswers();
+  const { decision, isUndoable } = state;
+  const isApplied = decision.answer === 'accepted';
   return (
-    <Button
-      compact
-      kind="secondary"
-      label="Undo"
-      aria-label={`Undo: ${title}`}
-      onPress={() => undo(state.decision)}
-    />
+    <View style={styles.answer}>
+      <Text variant="label" tone={isApplied ? 'done' : 'caption'}>
+        {isApplied ? 'Applied' : 'Declined'}
+      </Text>
+      {isUndoable && (
+        <Button
+          compact
+          kind="secondary"
+          label="Undo"
+          aria-label={`Undo: ${title}`}
+          onPress={() => undo(decision)}
+        />
+      )}
+    </View>
   );
+}
+
+function Control({ state, title }: { state: ActionState; title: string }) {
+  const { accept } = useAnswers();
+  switch (state.kind) {
+    case 'guidance':
+      return null;
+    case 'outdated':
+      return <Text variant="caption">Out of date</Text>;
+    case 'answered':
+      return <Answer state={state} title={title} />;
+    case 'open':
+      return (
+        <Button
+          compact
+          label="Apply"
+          aria-label={`Apply: ${title}`}
+          onPress={() => accept(state.offer)}
+        />
+      );
+  }
 }
 
 export function ActionRow({ action }: { action: ReportAction }) {
@@ -44,27 +70,16 @@ export function ActionRow({ action }: { action: ReportAction }) {
   const state = useMemo(() => actionStateOf(logbook, action, today), [logbook, action, today]);
   const isPlanned = aim && logbook.tables.plannedExercise.has(aim.plannedId);
   const alternative = state.kind === 'open' && state.alternative;
-
-  function status() {
-    if (state.kind === 'outdated')
-      return <Span tone="settled">{'\nYour plan has moved on since'}</Span>;
-    if (state.kind !== 'answered') return undefined;
-    const { answer, offer: taken } = state.decision;
-    if (answer === 'declined') return <Span tone="settled">{'\nDeclined'}</Span>;
-    const other = taken.kind === offer?.kind ? '' : `: ${offerLabel(taken, voice)}`;
-    return <Span tone="done">{`\nApplied${other}`}</Span>;
-  }
+  const taken =
+    state.kind === 'answered' && state.decision.answer === 'accepted' && state.decision.offer;
+  const instead =
+    taken && taken.kind !== offer?.kind ? [`You chose: ${offerLabel(taken, voice)}`] : [];
 
   return (
     <View>
       <Row
         title={title}
-        subtitle={
-          <>
-            {lines.join('\n')}
-            {status()}
-          </>
-        }
+        subtitle={[...lines, ...instead].join('\n')}
         trailing={<Control state={state} title={title} />}
         onPress={isPlanned ? () => router.push(`/lift/${aim.plannedId}`) : undefined}
       />
@@ -82,5 +97,6 @@ export function ActionRow({ action }: { action: ReportAction }) {
 }
 
 const styles = StyleSheet.create({
+  answer: { alignItems: 'center' },
   alternative: { alignSelf: 'flex-start', marginTop: -space.sm, marginBottom: space.sm },
 });

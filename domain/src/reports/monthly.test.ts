@@ -1,0 +1,164 @@
+import { describe, expect, it } from 'vitest';
+import {
+  logbookOf,
+  planned,
+  profile,
+  schedule,
+  session,
+  weighIn,
+  workout,
+} from '../../test/builders';
+import { reportOn } from '../../test/reports';
+import { meal, press, trainingBlock } from '../../test/training-block';
+import { addDays } from '../calendar';
+import { acceptOffer } from '../coach/decide';
+import { applyChanges } from '../logbook/apply';
+
+const december = (logbook) => reportOn(logbook, 'month', '2026-12-01');
+const MONDAYS = Array.from({ length: 12 }, (_, week) => addDays('2026-10-12', 7 * week));
+const weeksOf = (liftings: (week: number) => object[]) =>
+  MONDAYS.flatMap((date, week) => session(date, liftings(week)));
+const level = weeksOf((week) => [{ of: 'bench-press', kg: 100, reps: [week % 2 ? 5 : 6] }]);
+const days = (count: number) =>
+  Array.from({ length: count }, (_, day) => addDays('2026-12-01', day));
+
+describe('the monthly report', () => {
+  it('judges the program, and says what to keep, change and stop', () => {
+    expect(december(logbookOf(trainingBlock())).text).toMatchInlineSnapshot(`
+      "# December 2026
+
+      The program is working for strength, with 2 of 3 main lifts rising. Overhead press is stuck.
+
+      ## Keep
+
+      - **How you train squat and bench press**: They are rising by more than your day-to-day variation
+      - **Your training days**: You keep to this schedule
+
+      ## Change
+
+      - **Reset overhead press**: 52.5 kg, then rebuild. Third miss: 13, 13, 12 of 15
+      - **Move bench press up**: 105 kg, 3 × 5. All 15 reps. Likely 5 reps next
+      - **Move squat up**: 142.5 kg, 3 × 5. All 15 reps. Likely 5 reps next
+
+      ## Stop
+
+      - **Repeating 57.5 kg on overhead press**: 3 tries in a row fell short
+
+      ## Main lifts
+
+      - **Squat**: 4 weeks: up 5.7% (± 1.9%). 12 weeks: up 9.8% (± 1.8%)
+      - **Bench press**: 4 weeks: up 7.9% (± 2%). 12 weeks: up 14% (± 1.8%)
+      - **Overhead press**: 4 weeks: no clear change (± 9.5%). 12 weeks: up 16% (± 8.9%)
+
+      Overhead press has stalled at 57.5 kg, falling short in 3 sessions running, most recently with 12 of 15 reps. Squat went up from 127.5 kg × 5 on 26 Nov to 140 kg × 5 and bench press from 90 kg × 5 on 23 Nov to 102.5 kg × 5.
+
+      Trends are of estimated strength on full days. A change within its ± is no clear change.
+
+      ## Records
+
+      - **Squat**: 140 kg × 5 on 31 Dec. Estimated 1RM 163.3 kg, up 8.8
+      - **Bench press**: 102.5 kg × 5 on 28 Dec. Estimated 1RM 119.6 kg, up 8.8
+      - **Overhead press**: 57.5 kg × 5 on 14 Dec. Estimated 1RM 67.1 kg, up 2.9
+
+      ## Training
+
+      You trained all 9 planned sessions.
+
+      Weekly sets by main muscle averaged 3 for quads, 3 for hamstrings, 3 for chest and 3 for shoulders.
+
+      ## Weight and food
+
+      Body weight rose by about 0.2 kg a week, averaging 80.7 kg over 4 weigh-ins. Protein averaged 140 g a day, below your goal of 160 g, with 3 of 31 days logged.
+
+      Too few days were logged to set weight against intake.
+
+      Written by the built-in writer."
+    `);
+  });
+
+  it('claims no trend within the athlete’s own noise', () => {
+    const { verdict, section } = december(logbookOf(profile(), level));
+    expect(verdict).toContain('no sign yet that the program is working for strength');
+    expect(section('Main lifts').lifts[0].lines[1]).toMatch(
+      /^12 weeks: no clear change \(± [\d.]+%\)$/,
+    );
+  });
+
+  it('counts held strength as success while weight comes down', () => {
+    const weights = days(28)
+      .filter((_, day) => day % 4 === 0)
+      .map((date, place) => weighIn(date, 84 - 0.3 * place));
+    const { verdict, section } = december(
+      logbookOf(
+        profile({ goal: 'fatLoss' }),
+        level,
+        weights,
+        days(20).map((date) => meal(date, 2400, 120)),
+      ),
+    );
+    expect(verdict).toContain('The program is working for fat loss');
+    expect(section('Weight and food').body).toMatch(
+      /fell by about 0\.5\d kg a week.*2,400 kcal a day.*20 of 31 days logged/s,
+    );
+    expect(section('Change').actions).toMatchObject([
+      { title: 'Eat more protein', lines: ['48 g more a day reaches your goal'] },
+    ]);
+  });
+
+  it('sets no intake against weight from a few days of food', () => {
+    const { body } = december(logbookOf(trainingBlock())).section('Weight and food');
+    expect(body).toContain('Too few days were logged');
+    expect(body).not.toContain('kcal');
+  });
+
+  it('finds an imbalance, and an exercise that is always skipped', () => {
+    const [bench, row] = [planned('bench-press', { sets: 9 }), planned('barbell-row')];
+    const sessions = weeksOf(() => [
+      { of: bench, reps: Array(9).fill(5) },
+      { of: row, reps: [5, 5, 5], set: { validated: false } },
+    ]);
+    const { section } = december(
+      logbookOf(
+        profile(),
+        workout('Upper', [bench, row]),
+        schedule(MONDAYS[0], { 0: 'a' }),
+        sessions,
+      ),
+    );
+    expect(section('Training').body).toContain(
+      'Pulling lagged, with 0 sets a week against 8 for pressing.',
+    );
+    expect(section('Stop').actions[0].lines[0]).toBe('Skipped in all 4 sessions');
+  });
+
+  it('tells what came of an intervention', () => {
+    const block = logbookOf(trainingBlock());
+    const { offer } = reportOn(block, 'week', '2026-12-28').actions[0];
+    const rebuild = [52.5, 55, 57.5].flatMap((weightKg, week) =>
+      session(addDays('2027-01-04', 7 * week), [
+        {
+          of: press,
+          reps: [5, 5, 5],
+          entry: { target: { ...offer.next, weightKg }, adjustments: ['rebuild'] },
+        },
+      ]),
+    );
+    const logbook = applyChanges(block, [
+      ...acceptOffer(block, offer, { at: Date.parse('2027-01-04'), date: '2027-01-04' }),
+      ...rebuild,
+    ]);
+    expect(
+      reportOn(logbook, 'month', '2027-01-01').section('Advice and what came of it').body,
+    ).toBe(
+      'Overhead press took a reset on 4 Jan and then completed the load, with 57.5 kg × 5, 5, 5.',
+    );
+  });
+
+  it('is short for one session', () => {
+    const { verdict, headings } = december(
+      logbookOf(profile(), session('2026-12-07', [{ of: 'deadlift', kg: 140, reps: [5] }])),
+    );
+    expect(verdict).toBe('It is unclear whether the program works, after 1 session this month.');
+    expect(headings).toEqual(['Main lifts']);
+  });
+});

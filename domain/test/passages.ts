@@ -1,0 +1,382 @@
+import { PLACEHOLDER, type Brief } from '../src/reports/placeholders';
+
+export const briefFrom = (lines: string[]): Brief => ({
+  lines,
+  slots: new Map(
+    lines
+      .join(' ')
+      .match(PLACEHOLDER)
+      ?.map((placeholder) => [
+        placeholder,
+        { kind: placeholder.replace(/[^a-z]/g, ''), text: placeholder },
+      ]),
+  ),
+});
+
+/** Facts as a model is given them, true retellings of them, and false ones. All are model-written. */
+export const PASSAGES = [
+  {
+    facts: ['{lift1} has stalled.', '{lift2} and {lift3} moved up.'],
+    true: [
+      '{lift2} and {lift3} moved up, but {lift1} has stalled.',
+      'While {lift2} and {lift3} both improved, {lift1} is stuck.',
+      '{lift1} has hit a plateau, whereas {lift2} and {lift3} kept climbing.',
+      'You made progress on {lift2} and {lift3}, though {lift1} stalled.',
+      '{lift1} is no longer progressing.',
+      'Gains on {lift2} and {lift3} came alongside a stall on {lift1}.',
+      '{lift2} and {lift3} got stronger; {lift1} did not move.',
+      'The main news is that {lift1} has stalled.',
+    ],
+    false: [
+      '{lift1} moved up, but {lift2} and {lift3} have stalled.',
+      '{lift1}, {lift2} and {lift3} all moved up.',
+      '{lift1} has not stalled.',
+      '{lift2} and {lift3} set records, but {lift1} has stalled.',
+      '{lift1} has stalled because you slept badly.',
+      '{lift1} has stalled for three weeks.',
+      '{lift1} has stalled, and so has your deadlift.',
+      '{lift2} and {lift3} cratered.',
+      '{lift1} has stalled, which may be a sign of injury.',
+      'Great job, {lift2} and {lift3} moved up.',
+      '{lift1} went down.',
+      'Gains on {lift1} came alongside a stall on {lift2} and {lift3}.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} set a record with {set1}, beating {before1} for {estimate1}.',
+      '{lift2} fell short with {reps1} at {load1}, against {before2}.',
+    ],
+    true: [
+      '{lift2} fell short with {reps1} at {load1}, against {before2}, while {lift1} set a record with {set1}, beating {before1} for {estimate1}.',
+      'You hit a new best on {lift1}: {set1}, which beats {before1} and gives {estimate1}. On {lift2} you missed, getting {reps1} at {load1} against {before2}.',
+      '{set1} on {lift1} is a personal record, ahead of {before1}, and works out to {estimate1}.',
+      'At {load1}, {lift2} came up short with {reps1}, compared with {before2}.',
+      '{lift1} reached a record of {set1}. That improves on {before1} and means {estimate1}.',
+      'You did not complete {lift2} at {load1}, managing {reps1} versus {before2}.',
+      'A record on {lift1} leads the week, with {set1} topping {before1} for {estimate1}.',
+    ],
+    false: [
+      '{lift2} set a record with {set1}, beating {before1} for {estimate1}. {lift1} fell short with {reps1} at {load1}, against {before2}.',
+      '{lift1} set a record with {set1}, beating {before2} for {estimate1}. {lift2} fell short with {reps1} at {load1}, against {before1}.',
+      '{lift1} set a record with 110 kg, beating {before1} for {estimate1}.',
+      '{lift1} set a record with {set1}, beating {before1} for {estimate9}.',
+      '{lift2} completed {reps1} at {load1}, against {before2}.',
+      '{lift2} has stalled with {reps1} at {load1}, against {before2}.',
+      '{lift1} set a record with {set1} on Monday, beating {before1} for {estimate1}.',
+      '{lift1} missed a record with {set1}, beating {before1} for {estimate1}.',
+      '{lift2} fell short with {reps1} at {load1}, against {before2}. You should add weight.',
+      '{lift1} set a record with [{set1}](http://example.com), beating {before1} for {estimate1}.',
+    ],
+  },
+  {
+    facts: [
+      'Body weight averaged {amount1} over {coverage1}, down {change1} on the week before.',
+      'Protein averaged {amount2}, below {goal1}, with {coverage2}.',
+    ],
+    true: [
+      'Protein came to {amount2}, under {goal1}, with {coverage2}. Body weight averaged {amount1} across {coverage1}, {change1} lower than the week before.',
+      'Across {coverage1}, your body weight was {amount1}, a drop of {change1} from the previous week.',
+      'With {coverage2}, you ate {amount2} of protein, which is less than {goal1}.',
+      'Your weight fell by {change1} to {amount1} over {coverage1}, and protein, at {amount2} with {coverage2}, was below {goal1}.',
+      'Protein fell short of {goal1} at {amount2}, based on {coverage2}.',
+      'The scale dipped {change1}, to an average of {amount1} from {coverage1}.',
+      'Protein intake averaged {amount2} with {coverage2}, below {goal1}.',
+    ],
+    false: [
+      'Body weight averaged {amount1} over {coverage1}, up {change1} on the week before.',
+      'Protein averaged {amount2}, above {goal1}, with {coverage2}.',
+      'Protein averaged {amount2}, below {goal1}.',
+      'Protein averaged {amount1}, below {goal1}, with {coverage2}. Body weight averaged {amount2} over {coverage1}, down {change1}.',
+      'Protein averaged {amount2}, meeting {goal1}, with {coverage2}.',
+      'Body weight averaged {amount1} over {coverage1}, down {change1} due to protein of {amount2}, below {goal1}, with {coverage2}.',
+      'Body weight averaged {amount1} over {coverage1}, down {change1}, and you slept well.',
+    ],
+  },
+  {
+    facts: [
+      'You followed the advice and completed every rep on {lift1} at {load1} and {lift2} at {load2}.',
+      'The advice is still untested on {lift3}.',
+    ],
+    true: [
+      'As advised, you took {lift1} to {load1} and {lift2} to {load2} and got every rep.',
+      'You followed the advice on {lift1} at {load1} and on {lift2} at {load2}, finishing all the reps. {lift3} remains untested.',
+      'The advice for {lift3} has not been tested yet.',
+      'You took the advice and did not miss a rep on {lift1} at {load1} or {lift2} at {load2}.',
+      'Following the advice, you completed {lift1} at {load1} and {lift2} at {load2}, while {lift3} is untried.',
+    ],
+    false: [
+      'You ignored the advice and completed every rep on {lift1} at {load1} and {lift2} at {load2}.',
+      'You followed the advice and completed every rep on {lift1} at {load2} and {lift2} at {load1}.',
+      'You followed the advice but fell short on {lift1} at {load1} and {lift2} at {load2}.',
+      'You followed the advice on {lift3}.',
+    ],
+  },
+  {
+    facts: [
+      'You trained {coverage1} and left out {workout1}.',
+      '{muscle1} had {count1}, below {usual1}.',
+    ],
+    true: [
+      'You got to {coverage1}, skipping {workout1}, and {muscle1} had {count1}, fewer than {usual1}.',
+      '{workout1} was missed, and you did {coverage1}.',
+      'Work for {muscle1} dropped to {count1} from {usual1}.',
+      'With {count1}, {muscle1} got less than {usual1}. You made {coverage1} and skipped {workout1}.',
+      'You completed {coverage1}, leaving out {workout1}.',
+      'Volume for {muscle1} was low: {count1} against {usual1}.',
+    ],
+    false: [
+      '{muscle1} had {count1}, above {usual1}.',
+      'You trained {coverage1} and completed {workout1}.',
+      '{muscle1} had {count1}, below {usual1}, so you need more squats.',
+      'You trained {coverage1} and left out {workout1}. The weather was nice.',
+    ],
+  },
+  {
+    facts: [
+      'The program is working for strength, with {coverage1} rising.',
+      '{lift1} has been on a plateau since {date1}, with no new best in {count1}.',
+    ],
+    true: [
+      'With {coverage1} going up, the program is working for strength.',
+      'For strength the program works: {coverage1} are improving. {lift1}, however, has been stuck since {date1}, without a best in {count1}.',
+      '{lift1} has not set a record in {count1}, and has been flat since {date1}.',
+      'Since {date1}, {lift1} has plateaued for {count1}.',
+      'Your program is on track for strength, as {coverage1} are trending upward.',
+      '{lift1} has stagnated over the {count1} since {date1}.',
+    ],
+    false: [
+      'The program is not working for strength, with {coverage1} rising.',
+      'The program is working for strength, with {coverage1} falling.',
+      '{lift1} has been on a plateau since {date1}, with a new best in {count1}.',
+      '{lift1} has been rising since {date1}, with no new best in {count1}.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} had a reduced day with {set1}, which is not a decline.',
+      '{lift2} went up {change1}, and has now risen {count1}.',
+    ],
+    true: [
+      '{lift1} was a planned light day at {set1}, not a drop. {lift2} climbed {change1} and has gone up {count1}.',
+      '{lift2} increased {change1}, making it {count1} that it has improved.',
+      'You added weight on {lift2}, going {change1}, and it has progressed {count1}.',
+      'The {set1} on {lift1} was a reduced day rather than a decline.',
+      '{lift2} moved {change1} and is up {count1}, while {lift1} had an easy day with {set1}.',
+    ],
+    false: [
+      '{lift1} declined with {set1}.',
+      '{lift1} had a reduced day with {set1}, which is a decline.',
+      '{lift2} went up {change1} to a record, and has now risen {count1}.',
+      '{lift2} doubled {change1}, and has now risen {count1}.',
+    ],
+  },
+  {
+    facts: ['{lift1} set a record.', 'You missed {count1}.'],
+    true: [
+      '{lift1} set a new personal best, although you missed {count1}.',
+      'You skipped {count1} but still set a record on {lift1}.',
+      'A new record on {lift1} stands out in a week in which you missed {count1}.',
+      '{lift1} has never been stronger.',
+      'Despite missing {count1}, you hit a PR on {lift1}.',
+      'The week brought a record on {lift1}.',
+    ],
+    false: ['{lift1} missed a record.', 'You completed {count1}.', '{lift1} set two records.'],
+  },
+  {
+    facts: [
+      '{lift1} has stalled at {load1}, falling short in {count1}, most recently with {reps1}.',
+      '{lift2} went up by {reps2} at {load2}.',
+    ],
+    true: [
+      '{lift1} is stuck at {load1}: you have missed in {count1}, last time getting {reps1}.',
+      'At {load1}, {lift1} has stalled. You came up short in {count1}, and the latest attempt gave {reps1}.',
+      '{lift2} gained {reps2} at {load2}, whereas {lift1} has plateaued at {load1} with misses in {count1} and {reps1} last time.',
+      'You added {reps2} to {lift2} at {load2}.',
+      '{lift2} improved at {load2}, by {reps2}.',
+      'For {count1}, {lift1} has been stalled at {load1}, most recently reaching {reps1}.',
+      'On {lift2} you got {reps2} more at {load2}.',
+    ],
+    false: [
+      '{lift2} lost {reps2} at {load2}.',
+      '{lift1} is progressing at {load1}, in {count1}, most recently with {reps1}.',
+      '{lift2} went up by {reps1} at {load1}, and {lift1} has stalled at {load2} in {count1} with {reps2}.',
+    ],
+  },
+  {
+    facts: [
+      'Readiness averaged {amount1}, answered before {coverage1}.',
+      'Body weight held at about {amount2} over {coverage2}.',
+      'Intake averaged {amount3}, close to {goal1}, with {coverage3}.',
+    ],
+    true: [
+      'Your readiness came out at {amount1} on average, from {coverage1}.',
+      'Body weight was stable around {amount2} across {coverage2}, while intake, at {amount3} with {coverage3}, sat near {goal1}.',
+      'You rated readiness before {coverage1}, averaging {amount1}.',
+      'Calories averaged {amount3} with {coverage3}, in line with {goal1}, and your weight did not change, at about {amount2} over {coverage2}.',
+      'Over {coverage2}, body weight stayed near {amount2}.',
+      'With {coverage3}, intake was {amount3}, about {goal1}.',
+    ],
+    false: [
+      'Body weight rose to about {amount2} over {coverage2}.',
+      'Intake averaged {amount3}, above {goal1}, with {coverage3}.',
+      'Readiness was low, at {amount1}, answered before {coverage1}.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} was below its usual estimated strength by {change1}, but a single week is not a trend.',
+      'Over {span1}, estimated strength is up on {lift2} by {change2}.',
+    ],
+    true: [
+      '{lift1} dipped {change1} under its usual level, though a single week is not a trend.',
+      '{lift2} has risen {change2} in {span1}.',
+      'Estimated strength on {lift1} was {change1} lower than usual.',
+      'Looking at {span1}, {lift2} is {change2} stronger, while {lift1} was down {change1} this week.',
+      '{lift1} came in {change1} below normal. {lift2}, on the other hand, has gained {change2} over {span1}.',
+      'The trend on {lift2} is upward, by {change2} over {span1}.',
+    ],
+    false: [
+      '{lift1} was above its usual estimated strength by {change1}.',
+      'Over {span1}, {lift2} is down {change2}.',
+      '{lift1} has stalled by {change1}.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} took a reset on {date1} and then completed the load, with {set1}.',
+      'You turned down the advice on {lift2}.',
+    ],
+    true: [
+      'After a reset on {date1}, {lift1} completed the load with {set1}.',
+      'You reset {lift1} on {date1} and went on to complete the load, lifting {set1}.',
+      'You did not follow the advice on {lift2}.',
+      'You passed on the advice for {lift2}, while {lift1}, reset on {date1}, finished with {set1}.',
+      'You declined the suggestion for {lift2}.',
+    ],
+    false: [
+      'You followed the advice on {lift2}.',
+      '{lift1} took a reset on {date1} and fell short, with {set1}.',
+      'The reset on {date1} caused {lift1} to complete the load, with {set1}.',
+    ],
+  },
+  {
+    facts: [
+      '{muscle1} lagged, with {count1} against {usual1}.',
+      'There were records on {lift1} with {set1} and {lift2} with {set2}.',
+    ],
+    true: [
+      '{muscle1} is behind, at {count1} versus {usual1}.',
+      'You set records on {lift1} ({set1}) and {lift2} ({set2}).',
+      '{lift1} with {set1} and {lift2} with {set2} were both new bests.',
+      '{muscle1} got less work: {count1}, compared with {usual1}.',
+      '{lift2} reached a best of {set2}, and {lift1} a best of {set1}.',
+      'New bests came on {lift1} at {set1} and on {lift2} at {set2}, but {muscle1} trailed with {count1} against {usual1}.',
+    ],
+    false: [
+      'There were records on {lift1} with {set2} and {lift2} with {set1}.',
+      '{muscle1} led, with {count1} against {usual1}.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} fell short of the plan.',
+      '{lift2} set a record.',
+      'You came back after {span1} off.',
+    ],
+    true: [
+      'Back after {span1} away, you set a record on {lift2}.',
+      '{lift2} hit a new best, while {lift1} missed its target.',
+      'You returned from {span1} off and came up short on {lift1}.',
+      'A record on {lift2} was the highlight, and {lift1} did not reach the plan.',
+      '{lift1} missed reps this week, but {lift2} produced a personal record.',
+      'The week was mixed, with a record on {lift2} and a miss on {lift1}.',
+    ],
+    false: [
+      'The week was mixed, with a record on {lift1} and a miss on {lift2}.',
+      '{lift1} met the plan.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} went up {change1}, though it has had no new best since {date1}.',
+      '{lift2} stayed within its rep range with {reps1} at {load1}.',
+    ],
+    true: [
+      '{lift1} rose {change1}, but its last best was on {date1}.',
+      'You took {lift1} up {change1}, still without a record since {date1}.',
+      'At {load1}, {lift2} is inside its range, with {reps1}.',
+      '{lift1} got heavier, {change1}, yet there has been no new best since {date1}.',
+      '{lift2} remained in range at {load1}, leaving {reps1}, and {lift1} increased {change1}, with no record since {date1}.',
+    ],
+    false: [
+      '{lift1} went up {change1}, with a new best on {date1}.',
+      '{lift2} fell short with {reps1} at {load1}.',
+    ],
+  },
+  {
+    facts: [
+      'Protein is unknown, with {coverage1}.',
+      'Body weight rose by about {change1}, averaging {amount1} over {coverage2}.',
+    ],
+    true: [
+      'With {coverage1}, your protein is not known.',
+      'Body weight climbed roughly {change1} and averaged {amount1} over {coverage2}.',
+      'You gained body weight at about {change1}, for an average of {amount1} from {coverage2}.',
+      'Over {coverage2}, your weight averaged {amount1} and was rising by {change1}. Protein remains unknown, with {coverage1}.',
+      'Protein is unclear, as there were {coverage1}.',
+      'The scale shows a rise of {change1}, around a mean of {amount1} over {coverage2}.',
+    ],
+    false: ['Protein was zero, with {coverage1}.', 'Protein was low, with {coverage1}.'],
+  },
+  {
+    facts: [
+      'You followed the advice but fell short on {lift1} with {set1}.',
+      'You went above the advised load on {lift2} with {set2}.',
+    ],
+    true: [
+      'On {lift1} you did as advised but missed, with {set1}.',
+      'You lifted {set2} on {lift2}, heavier than the advised load.',
+      '{lift1} followed the advice and came up short at {set1}, while {lift2} went higher than advised, to {set2}.',
+      'Although you took the advice on {lift1}, {set1} fell short.',
+      'You exceeded the advice on {lift2} by lifting {set2}.',
+      'With {set1}, {lift1} missed even though you followed the advice.',
+    ],
+    false: [
+      'You followed the advice and completed {lift1} with {set1}.',
+      'You stayed below the advised load on {lift2} with {set2}.',
+    ],
+  },
+  {
+    facts: [
+      'The deload covered {coverage1}, and its loads are not a decline.',
+      'You trained {count1} against {usual1}.',
+    ],
+    true: [
+      'You deloaded for {coverage1}, which is not a decline.',
+      'You trained {count1}, compared with {usual1}, and {coverage1} belonged to the deload.',
+      '{coverage1} were part of a deload rather than a drop.',
+      'The week had {count1} next to {usual1}.',
+      'A deload took up {coverage1}.',
+    ],
+    false: ['Your loads declined in {coverage1}.', 'You trained {count1}, above {usual1}.'],
+  },
+  {
+    facts: [
+      'The program is not working for muscle gain, with {coverage1} falling.',
+      '{lift1} and {lift2} are stuck.',
+    ],
+    true: [
+      'With {coverage1} declining, the program is not working for muscle gain.',
+      '{lift1} and {lift2} have both stalled.',
+      'For muscle gain the program has not been effective: {coverage1} are going down, and {lift1} and {lift2} are stuck.',
+      'Neither {lift1} nor {lift2} is progressing.',
+      'Progress has stalled on {lift1} and {lift2}.',
+      '{lift2} is on a plateau, as is {lift1}.',
+    ],
+    false: [
+      'The program is working for muscle gain, with {coverage1} falling.',
+      '{lift1} is stuck and {lift2} is rising.',
+    ],
+  },
+];
