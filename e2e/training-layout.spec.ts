@@ -15,6 +15,7 @@ import {
 
 const SMALL_PHONE = { width: 320, height: 568 };
 const ABOVE_KEYBOARD = { width: 320, height: 568 - 260 };
+const TIME_TO_MOVE_MS = 300;
 const LONG_NAME = 'Single-arm half-kneeling landmine press with a two-second pause at the bottom';
 
 const custom = {
@@ -79,7 +80,10 @@ test('the frame stays put when rest starts and when the keyboard opens', async (
 }) => {
   await world.begin(athlete('bench-press'));
   await startWorkout(page);
-  const boxesOf = (...parts: Locator[]) => Promise.all(parts.map((part) => part.boundingBox()));
+  const boxesOf = async (...parts: Locator[]) => {
+    await page.waitForTimeout(TIME_TO_MOVE_MS);
+    return Promise.all(parts.map((part) => part.boundingBox()));
+  };
   const stage = () =>
     boxesOf(page.getByRole('heading', { level: 1 }), setRow(page, 1), setRow(page, 2));
   const dock = () => boxesOf(weightWell(page), validateButton(page));

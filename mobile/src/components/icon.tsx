@@ -1,4 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
+import { memo } from 'react';
 import { View } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import type { Tone } from '@/theme/tokens';
@@ -13,7 +14,7 @@ interface IconProps {
   label?: string;
 }
 
-export function Icon({ name, size = 20, tone = 'text', label }: IconProps) {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text', label }: IconProps) {
   const { colors } = useTheme();
   const glyph = <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
   if (!label) return glyph;
@@ -22,4 +23,4 @@ export function Icon({ name, size = 20, tone = 'text', label }: IconProps) {
       {glyph}
     </View>
   );
-}
+});

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { maxFontScale, typography, type TextVariant, type Tone } from '@/theme/tokens';
@@ -9,7 +10,7 @@ export interface TextProps extends NativeTextProps {
 
 const QUIET: readonly TextVariant[] = ['caption', 'axis'];
 
-export function Text({ variant = 'body', tone, style, ...props }: TextProps) {
+export const Text = memo(function Text({ variant = 'body', tone, style, ...props }: TextProps) {
   const { colors } = useTheme();
   const color = colors[tone ?? (QUIET.includes(variant) ? 'caption' : 'text')];
   return (
@@ -19,7 +20,7 @@ export function Text({ variant = 'body', tone, style, ...props }: TextProps) {
       {...props}
     />
   );
-}
+});
 
 /** A run of another colour inside a `Text`, whose type it keeps. */
 export function Span({ tone, ...props }: NativeTextProps & { tone: Tone }) {

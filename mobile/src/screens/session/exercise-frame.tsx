@@ -2,7 +2,6 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { Dock } from '@/components/dock';
-import { duration } from '@/theme/motion';
 import { size, space } from '@/theme/tokens';
 
 interface ExerciseFrameProps {
@@ -20,6 +19,9 @@ interface ExerciseFrameProps {
 
 /** The air under a row's check, which the dock may cover. */
 const ROW_MARGIN = space.xs;
+
+/** Measurements arrive one by one, and only the last of them is worth a move. */
+const MEASURING_MS = 100;
 
 const heightOf = ({ nativeEvent }: LayoutChangeEvent) => nativeEvent.layout.height;
 
@@ -47,8 +49,7 @@ export function ExerciseFrame({
   const hidden = top + leadHeight + currentNumber * rowHeight - ROW_MARGIN - (height - dockHeight);
   const y = height > 0 && currentNumber > 0 && hidden > 0 ? Math.max(hidden, leadHeight) : 0;
   useEffect(() => {
-    // Measurements arrive one by one, and only the last of them is worth a move.
-    const timer = setTimeout(() => page.current?.scrollTo({ y, animated }), duration.quick);
+    const timer = setTimeout(() => page.current?.scrollTo({ y, animated }), MEASURING_MS);
     return () => clearTimeout(timer);
   }, [pageKey, y, animated]);
 

@@ -1,5 +1,7 @@
+import type { SetLog } from '@tracker/domain/schema/session';
 import { lastTimeOf, recordRowIds } from '@tracker/domain/session/hints';
-import { formatLoad } from '@tracker/domain/wording/loads';
+import { wordAgainstLastTime } from '@tracker/domain/session/wording';
+import { formatLoad, formatSet } from '@tracker/domain/wording/loads';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { ExerciseActions } from './exercise-actions';
 import { ExerciseFrame } from './exercise-frame';
@@ -8,6 +10,7 @@ import { SessionControls } from './session-controls';
 import { SetRow } from './set-row';
 import { numberOf, type Stage } from './stage';
 import { useLogging, type Logging } from './use-logging';
+import { useRowActions } from './use-row-actions';
 import { WarmUp } from './warm-up';
 
 function DoubtDialog({ stage, logging }: { stage: Stage; logging: Logging }) {
@@ -34,10 +37,26 @@ interface ExerciseStageProps {
 
 /** One exercise at a time. Rows are keyed by place, so that the next exercise reuses their views. */
 export function ExerciseStage({ stage, headerHeight, onFinish }: ExerciseStageProps) {
-  const { logbook, logged, performance, rows, current } = stage;
+  const { logbook, logged, performance, exercise, rows, current, unit } = stage;
   const logging = useLogging(stage);
   const lastTime = lastTimeOf(logbook, performance);
   const records = recordRowIds(logbook, logged, rows);
+  const onAction = useRowActions(stage, logging);
+  const drawRow = (row: SetLog, position: number) => {
+    const last = lastTime[position];
+    return (
+      <SetRow
+        key={position}
+        number={position + 1}
+        state={row.validated ? 'validated' : row.skipped ? 'skipped' : 'open'}
+        values={formatSet(row, unit, exercise.loading)}
+        comparison={last && wordAgainstLastTime(row, last, unit)}
+        isCurrent={row === current}
+        isRecord={records.has(row.id)}
+        onAction={onAction}
+      />
+    );
+  };
   return (
     <>
       <ExerciseFrame
@@ -50,14 +69,7 @@ export function ExerciseStage({ stage, headerHeight, onFinish }: ExerciseStagePr
             <WarmUp stage={stage} />
           </>
         }
-        rows={rows.map((row, position) => (
-          <SetRow
-            key={position}
-            {...{ stage, row, logging }}
-            lastTime={lastTime[position]}
-            isRecord={records.has(row.id)}
-          />
-        ))}
+        rows={rows.map(drawRow)}
         trail={<ExerciseActions stage={stage} />}
         dock={<SessionControls stage={stage} logging={logging} onFinish={onFinish} />}
       />

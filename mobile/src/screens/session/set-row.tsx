@@ -1,38 +1,32 @@
-import type { SetLog } from '@tracker/domain/schema/session';
-import { restoreSet } from '@tracker/domain/session/sets';
-import { wordAgainstLastTime } from '@tracker/domain/session/wording';
-import { formatSet } from '@tracker/domain/wording/loads';
+import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { RecordStar } from '@/screens/progress/record-star';
-import { useCommit } from '@/state/commit';
 import { makeStyles } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 import { Check } from './check';
-import { numberOf, type Stage } from './stage';
 import { useIsCramped } from './use-cramped';
-import type { Logging } from './use-logging';
-import { useTurns } from './use-turns';
 
+export type RowAction = 'edit' | 'check' | 'restore';
+
+/** Plain values only, so that a validation redraws two rows however many there are. */
 interface SetRowProps {
-  stage: Stage;
-  row: SetLog;
-  lastTime: SetLog | undefined;
+  number: number;
+  state: 'open' | 'validated' | 'skipped';
+  values: string;
+  comparison: string | undefined;
+  isCurrent: boolean;
   isRecord: boolean;
-  logging: Logging;
+  onAction: (action: RowAction, number: number) => void;
 }
 
-export function SetRow({ stage, row, lastTime, isRecord, logging }: SetRowProps) {
-  const { unit, exercise, current, place } = stage;
+export const SetRow = memo(function SetRow(props: SetRowProps) {
+  const { number, state, values, comparison, isCurrent, isRecord, onAction } = props;
   const styles = useStyles();
-  const commit = useCommit();
-  const { show } = useTurns(place);
   const isCramped = useIsCramped();
   const { fontScale } = useWindowDimensions();
-  const number = numberOf(stage, row);
-  const isCurrent = row.id === current?.id;
   const label = (
     <Text variant="caption" style={styles.number}>
       {number}
@@ -40,7 +34,7 @@ export function SetRow({ stage, row, lastTime, isRecord, logging }: SetRowProps)
   );
   const frame = [styles.row, isCramped && styles.cramped, isCurrent && styles.current];
 
-  if (row.skipped)
+  if (state === 'skipped')
     return (
       <View style={frame}>
         <View style={styles.line}>
@@ -51,25 +45,23 @@ export function SetRow({ stage, row, lastTime, isRecord, logging }: SetRowProps)
           kind="text"
           label="Restore"
           aria-label={`Restore set ${number}`}
-          onPress={() => commit(restoreSet(row))}
+          onPress={() => onAction('restore', number)}
         />
       </View>
     );
 
-  const values = formatSet(row, unit, exercise.loading);
-  const comparison = lastTime && wordAgainstLastTime(row, lastTime, unit);
   const spoken = [`Edit set ${number}`, values, isRecord && 'record', comparison];
   return (
     <View style={frame}>
       <Touchable
         aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => show(row.entryKey, row.id)}
+        onPress={() => onAction('edit', number)}
         style={styles.line}
       >
         {label}
         <Text
           variant={isCramped ? 'lede' : 'value'}
-          tone={isCurrent ? 'text' : row.validated ? 'settled' : 'caption'}
+          tone={isCurrent ? 'text' : state === 'validated' ? 'settled' : 'caption'}
         >
           {values}
         </Text>
@@ -85,13 +77,13 @@ export function SetRow({ stage, row, lastTime, isRecord, logging }: SetRowProps)
       </Touchable>
       <Check
         label={`Set ${number}`}
-        checked={row.validated}
+        checked={state === 'validated'}
         isNext={isCurrent}
-        onPress={() => (row.validated ? logging.undo(row) : logging.submit(row))}
+        onPress={() => onAction('check', number)}
       />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   row: {

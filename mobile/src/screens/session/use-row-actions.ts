@@ -1,0 +1,26 @@
+import { restoreSet } from '@tracker/domain/session/sets';
+import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useCommit } from '@/state/commit';
+import type { RowAction } from './set-row';
+import type { Stage } from './stage';
+import type { Logging } from './use-logging';
+import { useTurns } from './use-turns';
+
+/** One handler for all rows. It keeps its identity, and acts on the rows as they stand at the tap. */
+export function useRowActions({ rows, place }: Stage, logging: Logging) {
+  const commit = useCommit();
+  const { show } = useTurns(place);
+  const act = (action: RowAction, number: number) => {
+    const row = rows[number - 1];
+    if (!row) return;
+    if (action === 'edit') show(row.entryKey, row.id);
+    else if (action === 'restore') commit(restoreSet(row));
+    else if (row.validated) logging.undo(row);
+    else logging.submit(row);
+  };
+  const latest = useRef(act);
+  useLayoutEffect(() => {
+    latest.current = act;
+  });
+  return useCallback((action: RowAction, number: number) => latest.current(action, number), []);
+}
