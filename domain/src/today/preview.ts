@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import { adviceNow, type Advice } from '../coach/advice';
+import { waitingAdvice, type Advice } from '../coach/advice';
 import { dayTargets, type DayOptions, type DayTargets } from '../coach/day-targets';
 import type { ExerciseTargets } from '../coach/exercise-targets';
 import type { ScheduledWorkout } from '../coach/schedule-status';
@@ -17,8 +17,6 @@ export interface Preview {
   exercises: PreviewedExercise[];
 }
 
-const ifWaiting = (advice: Advice) => (advice.state === 'waiting' ? advice : undefined);
-
 /** A workout as it will be lifted on its date, with the offers that could still change it today. */
 export function previewOf(
   logbook: Logbook,
@@ -29,7 +27,7 @@ export function previewOf(
   const day = dayTargets(logbook, workout.id, date, options);
   const exercises = day.exercises.map((targets) => ({
     targets,
-    waiting: options.coaching ? ifWaiting(adviceNow(logbook, targets.planned, today)) : undefined,
+    waiting: options.coaching ? waitingAdvice(logbook, targets.planned, today) : undefined,
   }));
   return { day, exercises };
 }
@@ -40,7 +38,7 @@ export const waitingOffers = (logbook: Logbook, today: LocalDate) =>
     .map((workout) => ({
       workout,
       advices: plannedExercisesOf(logbook, workout.id).flatMap(
-        (planned) => ifWaiting(adviceNow(logbook, planned, today)) ?? [],
+        (planned) => waitingAdvice(logbook, planned, today) ?? [],
       ),
     }))
     .filter(({ advices }) => advices.length > 0);

@@ -8,7 +8,7 @@ import { foodEntry, type Food, type FoodEntry } from '@tracker/domain/schema/nut
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useDeferredValue, useEffect, useMemo, useState } from 'react';
+import { startTransition, useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { Button, IconButton } from '@/components/button';
 import { Empty } from '@/components/empty';
@@ -63,13 +63,33 @@ function FoodRow({
   );
 }
 
+/** It keeps the text to itself, so that a keystroke shows at once and the list follows. */
+function SearchField({ onQuery }: { onQuery: (query: string) => void }) {
+  const [text, setText] = useState('');
+  const type = (typed: string) => {
+    setText(typed);
+    startTransition(() => onQuery(typed.trim()));
+  };
+  return (
+    <TextField
+      label="Search foods"
+      hideLabel
+      icon="search"
+      placeholder="Search foods"
+      inputMode="search"
+      autoCorrect={false}
+      value={text}
+      onChangeText={type}
+    />
+  );
+}
+
 function FoodSearch({ date, meal }: z.infer<typeof place>) {
   const logbook = useLogbook();
   const commit = useCommit();
   const today = useToday();
-  const [text, setText] = useState('');
+  const [query, setQuery] = useState('');
   const [sheet, setSheet] = useState<{ choice?: Choice; own?: Food | string }>({});
-  const query = useDeferredValue(text.trim());
   const saved = savedFoodsOf(logbook);
   const recent = useMemo(() => recentFoodsOf(logbook), [logbook]);
   const items: (string | Choice)[] = useMemo(
@@ -114,6 +134,7 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
         }
         list={{
           data: items,
+          drawDistance: 100,
           getItemType: (item) => typeof item,
           renderItem,
           ListEmptyComponent: query ? (
@@ -121,16 +142,7 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
           ) : null,
         }}
       >
-        <TextField
-          label="Search foods"
-          hideLabel
-          icon="search"
-          placeholder="Search foods"
-          inputMode="search"
-          autoCorrect={false}
-          value={text}
-          onChangeText={setText}
-        />
+        <SearchField onQuery={setQuery} />
       </ListScreen>
       {choice && (
         <HelpingSheet

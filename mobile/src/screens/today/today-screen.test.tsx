@@ -1,0 +1,64 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import {
+  planned,
+  profile,
+  schedule,
+  session,
+  tier,
+  weighIn,
+  workout,
+} from '../../../../domain/test/builders';
+import { advance, renderScreen, TODAY } from '../../../test/render';
+import { FitnessScreen } from '../fitness/fitness-screen';
+import { LiftScreen } from '../lift/lift-screen';
+import { SummaryScreen } from '../summary/summary-screen';
+import { TodayScreen } from './today-screen';
+
+const squat = planned('back-squat');
+const records = [
+  profile(),
+  tier('elite'),
+  weighIn(TODAY, 80),
+  workout('Legs', [squat]),
+  schedule('2026-12-21', { 0: 'a' }),
+  session('2026-12-21', [{ of: { ...squat, weightKg: 97.5 }, reps: [5, 5, 5] }]),
+  session('2026-12-28', [{ of: squat, reps: [5, 5, 5] }]),
+];
+const plannedKg = (app) => app.logbook().tables.plannedExercise.get(squat.id).weightKg;
+
+const press = async (name) => {
+  fireEvent.press(screen.getByRole('button', { name }));
+  await advance(20);
+};
+
+test('an offer that waits on Today is accepted on the lift’s page', async () => {
+  const app = await renderScreen(TodayScreen, { records, routes: { 'lift/[id]': LiftScreen } });
+  expect(screen.getByText('2 weeks in a row')).toBeOnTheScreen();
+  await press(/102.5 kg suggested/);
+  await press('Accept 102.5');
+  expect(plannedKg(app)).toBe(102.5);
+});
+
+test('the summary shows the record, and an acceptance can be undone', async () => {
+  const app = await renderScreen(SummaryScreen, {
+    records,
+    route: 'summary/[id]',
+    url: '/summary/session-2026-12-28',
+  });
+  expect(screen.getByText('Squat record')).toBeOnTheScreen();
+  await press('Accept 102.5');
+  await press('Undo for Squat');
+  expect(plannedKg(app)).toBe(100);
+});
+
+test('Fitness of the Day starts a lighter session once all three sliders were touched', async () => {
+  const app = await renderScreen(TodayScreen, { records, routes: { fitness: FitnessScreen } });
+  await press('Fitness of the Day');
+  for (const question of ['Sleep', 'Soreness', 'Energy']) {
+    expect(screen.queryByRole('button', { name: 'Start' })).toBeNull();
+    fireEvent(screen.getByLabelText(question), 'slidingComplete', 3);
+  }
+  await press('Start');
+  const [{ performances }] = app.logbook().openSessions.values();
+  expect(performances[0].sets.map(({ weightKg }) => weightKg)).toEqual([90, 90]);
+});
