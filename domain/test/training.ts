@@ -9,7 +9,7 @@ import { startSession, type DayChoices } from '../src/session/start';
 import { logbookOf, profile, weighIn } from './builders';
 
 export const DATE = '2027-01-04';
-export const STARTED_AT = Date.parse(`${DATE}T17:00:00Z`);
+const STARTED_AT = Date.parse(`${DATE}T17:00:00Z`);
 
 /** Workout `a`, started and trained through the real commands. Every write is checked as a store would. */
 export function training(records: (Change | Change[])[], choices: DayChoices = {}) {

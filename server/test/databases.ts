@@ -18,7 +18,7 @@ export type NewDatabase = () => Promise<string>;
 
 export const newSqlite: NewDatabase = async () => join(tempFolder(), 'tracker.sqlite');
 
-export const newPostgres: NewDatabase = async () => {
+const newPostgres: NewDatabase = async () => {
   const { url, drop } = await createScratchPostgres(String(POSTGRES_URL));
   onTestFinished(drop);
   return url;

@@ -26,7 +26,7 @@ function decidingSession(logbook: Logbook, week: DateRange) {
   return completed[plannedDaysIn(logbook, week) - 1]?.session;
 }
 
-export const isSuccessfulWeek = (logbook: Logbook, week: DateRange) =>
+const isSuccessfulWeek = (logbook: Logbook, week: DateRange) =>
   decidingSession(logbook, week) !== undefined;
 
 export const completesWeek = (logbook: Logbook, session: Session) =>

@@ -7,7 +7,7 @@ import { fromKg, toKg } from './units';
 const TYPED_NUMBER = /^(\d+([.,]\d{0,2})?|[.,]\d{1,2}|0[.,]\d+)$/;
 
 /** Reads `82.5` and `82,5` alike. Anything else is NaN, which every field's schema refuses. */
-export function parseTypedNumber(text: string) {
+function parseTypedNumber(text: string) {
   const trimmed = text.trim();
   return TYPED_NUMBER.test(trimmed) ? Number(trimmed.replace(',', '.')) : NaN;
 }

@@ -109,5 +109,4 @@ export const exerciseSetting = z.object({
 });
 
 export type CustomExercise = z.infer<typeof customExercise>;
-export type Favorite = z.infer<typeof favorite>;
 export type ExerciseSetting = z.infer<typeof exerciseSetting>;

@@ -5,7 +5,7 @@ export const MAX_REPS = 100;
 export const MAX_REST_SEC = 600;
 export const MAX_SETS = 20;
 export const MAX_NAME_LENGTH = 80;
-export const MAX_NOTE_LENGTH = 500;
+const MAX_NOTE_LENGTH = 500;
 
 /** The id of a record that others are filed under, so it holds no slash. */
 export const id = z.string().regex(/^[\w:.-]{1,120}$/);

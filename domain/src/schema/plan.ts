@@ -60,4 +60,3 @@ export type Workout = z.infer<typeof workout>;
 export type Prescription = z.infer<typeof prescription>;
 export type PlannedExercise = z.infer<typeof plannedExercise>;
 export type Order = z.infer<typeof order>;
-export type Schedule = z.infer<typeof schedule>;

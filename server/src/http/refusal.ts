@@ -13,7 +13,7 @@ export class Refusal extends Error {
 
 export const signedOut = () => new Refusal(401, 'Sign in again', { 'www-authenticate': 'Bearer' });
 
-export const firstMessageOf = ({ issues: [issue] }: z.ZodError) => issue?.message ?? 'Invalid';
+const firstMessageOf = ({ issues: [issue] }: z.ZodError) => issue?.message ?? 'Invalid';
 
 export function parseOrRefuse<Output>(schema: z.ZodType<Output>, input: unknown) {
   const parsed = schema.safeParse(input);
