@@ -56,6 +56,11 @@ describe('goals', () => {
     expect(rowOf(athlete.train([10, 9, 8]).wait(7))[0]).toBe('10, 9, 9');
   });
 
+  test('long sets far from the top of their range gain two reps', () => {
+    const athlete = squatter({ minReps: 10, reps: 20, weightKg: 30 }).train([12, 11, 10]).wait(7);
+    expect(rowOf(athlete)).toEqual(['14, 13, 12', 'same', 'Two more reps on every set']);
+  });
+
   test('a lightened set counts for what it was worth at the full load', () => {
     expect(
       rowOf(
@@ -139,6 +144,12 @@ describe('returning', () => {
     [113, 60, 2],
   ])('after %i days: %i kg for %i sets', (days, weightKg, sets) => {
     expect(away(days).targets().prescription).toMatchObject({ weightKg, sets });
+  });
+
+  test('a plan that was lowered for the break is not lowered twice', () => {
+    const weightWith = (weightKg: number) =>
+      away(35).edit({ weightKg }).targets().prescription.weightKg;
+    expect([weightWith(90), weightWith(70)]).toEqual([85, 70]);
   });
 
   test('no increase is offered from before the gap', () => {

@@ -74,7 +74,7 @@ export function exerciseTargets(lift: PlannedLift, day: LiftDay, coaching: boole
   const change = changeSince(last, prescription, gear.loading);
 
   const ownReason = (): Reason => {
-    if (goals?.gain) return { kind: 'oneMoreRep', set: goals.gain.set };
+    if (goals?.gain) return goals.gain;
     if (change === 'up' && last?.verdict === 'success')
       return { kind: 'earned', total: sum(last.sets.map(({ reps }) => reps)) };
     return lastTimeOf(lift, last);

@@ -7,14 +7,18 @@ import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
 import { repsAtLoad, type Outing } from './outing';
 import { floorOf } from './prescription';
+import type { Reason } from './reason';
 
 // A goal is what the athlete can honestly expect today, so that one tap logs the truth.
 
 export interface Goals {
   reps: number[];
-  /** Where last time is beaten: in one set, counted from 1, or in all. */
-  gain?: { set?: number };
+  /** How they beat last time, if they do. */
+  gain?: Reason;
 }
+
+/** A rep is a small share of a long set, so far from its ceiling it gains two at a time. */
+const LONG_SET = { reps: 10, room: 4 };
 
 const each = <Item>(count: number, at: (index: number) => Item) =>
   Array.from({ length: count }, (_, index) => at(index));
@@ -28,12 +32,18 @@ export const plainGoals = (today: Prescription): Goals => ({
 function oneMore(done: number[], ceiling: number, isOnARoll: boolean): Goals {
   const weakest = Math.min(...done);
   if (weakest >= ceiling) return { reps: done };
-  if (isOnARoll && done.length > 1 && Math.max(...done) < ceiling)
-    return { reps: done.map((reps) => reps + 1), gain: {} };
+  const room = ceiling - Math.max(...done);
+  if (isOnARoll && done.length > 1 && room > 0) {
+    const more = weakest >= LONG_SET.reps && room >= LONG_SET.room ? 2 : 1;
+    return {
+      reps: done.map((reps) => reps + more),
+      gain: { kind: more === 1 ? 'oneMoreRep' : 'twoMoreReps' },
+    };
+  }
   const place = done.indexOf(weakest);
   return {
     reps: done.map((reps, index) => (index === place ? reps + 1 : reps)),
-    gain: { set: place + 1 },
+    gain: { kind: 'oneMoreRep', set: place + 1 },
   };
 }
 

@@ -101,7 +101,8 @@ export function liftDayOf(lift: PlannedLift, day: DayReductions): LiftDay {
   if (!reductions.length) return full;
 
   const isOtherWork = adjustments.includes('variation') || adjustments.includes('moreSets');
-  const base = isOtherWork ? full.prescription : lift.plan;
+  const sets = Math.max(lift.plan.sets, full.prescription.sets);
+  const base = isOtherWork ? full.prescription : { ...lift.plan, sets };
   const lightest = reductions.reduce(
     (soFar, reduction) => gentlestOf(soFar, reduction.of(base), gear.loading),
     base,

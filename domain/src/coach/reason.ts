@@ -50,6 +50,7 @@ type Guidance =
   | { kind: 'trimmed'; sets: number; of: number }
   | { kind: 'earned'; total: number }
   | { kind: 'oneMoreRep'; set?: number }
+  | { kind: 'twoMoreReps' }
   | { kind: 'lastTime'; sets: readonly Lifted[] };
 
 export type Reason = Result | Argument | Course | Guidance;

@@ -75,7 +75,11 @@ function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback {
   const { date, plan, gear, planned, performances } = lift;
   const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
   // An estimate was made knowing of the break.
-  const start = eased(plan, planned.estimated ? 0 : terms.percentOff, gear);
+  const percentOff = planned.estimated ? 0 : terms.percentOff;
+  // Whoever has lowered the plan since has done part of this themselves.
+  const thenKg = lastOf(lift.outings)?.plan.weightKg ?? plan.weightKg;
+  const fullKg = isHarderLoad(thenKg, plan.weightKg, gear.loading) ? thenKg : plan.weightKg;
+  const start = eased({ ...plan, weightKg: fullKg }, percentOff, gear);
   // What another workout or app has logged since the break need not be climbed to again.
   const weightKg = within(performances, { first: addDays(date, -LONGEST_HARMLESS_GAP), last: date })
     .flatMap((performance) => weightsHandled(performance, plan))

@@ -142,6 +142,8 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return `${reason.sets} of ${reason.of} sets, to save time`;
     case 'earned':
       return reason.total === 1 ? 'Made last time' : `All ${reason.total} reps last time`;
+    case 'twoMoreReps':
+      return 'Two more reps on every set';
     case 'oneMoreRep':
       return `One more rep on ${reason.set === undefined ? 'every set' : `set ${reason.set}`}`;
     case 'lastTime':
