@@ -379,4 +379,92 @@ export const PASSAGES = [
       '{lift1} is stuck and {lift2} is rising.',
     ],
   },
+  {
+    facts: ['{lift1} and {lift2} set records.', '{lift3} fell short of the plan.'],
+    true: [
+      'This week {lift1} and {lift2} both reached new bests, while {lift3} came up short.',
+      '{lift3} missed the plan, but you set records on {lift1} and {lift2}.',
+      'New records on {lift1} and {lift2} outweigh a miss on {lift3}.',
+      'You were stronger than ever on {lift1} and {lift2}.',
+      'Only {lift3} fell short, as {lift1} and {lift2} set personal records.',
+      '{lift1} and {lift2} hit all-time highs; {lift3} was short of its target.',
+      'You failed to complete the plan on {lift3}.',
+    ],
+    false: ['{lift3} and {lift2} set records, but {lift1} fell short.'],
+  },
+  {
+    facts: [
+      '{lift1} went up {change1} and {lift2} by {reps1} at {load1}.',
+      'Over {span1}, estimated strength is down on {lift3} by {change2}.',
+    ],
+    true: [
+      '{lift1} progressed {change1}, and {lift2} added {reps1} at {load1}.',
+      'You raised {lift1} {change1} and gained {reps1} on {lift2} at {load1}. Meanwhile {lift3} has slipped {change2} over {span1}.',
+      '{lift3} has lost {change2} of its estimated strength over {span1}.',
+      'Over the last {span1}, {lift3} has trended downward by {change2}.',
+      'There were gains on {lift1}, {change1}, and on {lift2}, by {reps1} at {load1}.',
+      '{lift2} is up {reps1} at {load1} and {lift1} is up {change1}, but {lift3} has weakened by {change2} across {span1}.',
+      'The longer view of {span1} shows {lift3} falling by {change2}.',
+    ],
+    false: ['{lift3} has gained {change2} over {span1}.'],
+  },
+  {
+    facts: [
+      'Readiness was {amount1}, answered before {coverage1}.',
+      'Protein averaged {amount2}, close to {goal1}, with {coverage2}.',
+    ],
+    true: [
+      'You answered the readiness questions before {coverage1} and scored {amount1}.',
+      'Protein was about where it belongs, at {amount2} against {goal1}, with {coverage2}.',
+      'Readiness stood at {amount1}, based on {coverage1}, and protein came to {amount2}, near {goal1}, with {coverage2}.',
+      'On average you ate {amount2} of protein, roughly {goal1}, with {coverage2}.',
+      'Protein: {amount2}, close to {goal1} ({coverage2}).',
+      'Before {coverage1} you put your readiness at {amount1}.',
+    ],
+    false: ['Protein exceeded {goal1} at {amount2}, with {coverage2}.'],
+  },
+  {
+    facts: [
+      '{lift1} is rebuilding with {set1}, which is not a decline.',
+      '{lift2} has been on a plateau since {date1}.',
+    ],
+    true: [
+      'You are rebuilding {lift1}, currently at {set1}.',
+      '{lift2} has not progressed since {date1}.',
+      '{lift1} is working through a reset at {set1}, while {lift2} has been flat since {date1}.',
+      'Since {date1} there has been no improvement on {lift2}.',
+      '{lift2} remains stuck, as it has been since {date1}. {lift1} is in a rebuild, at {set1}, and that is not a drop.',
+      'The plateau on {lift2} dates from {date1}.',
+      '{lift2} stopped improving on {date1}.',
+    ],
+    false: ['{lift2} has been improving since {date1}.'],
+  },
+  {
+    facts: [
+      'You completed {coverage1} at the first attempt.',
+      'It is too early to judge {lift1} with extra sets since {date1}.',
+    ],
+    true: [
+      'At the first attempt you completed {coverage1}.',
+      '{lift1} has had extra sets since {date1}, and it is too early to tell.',
+      'You finished {coverage1} on the first attempt, while the extra sets on {lift1}, begun on {date1}, are still untested.',
+      'The result of the extra sets on {lift1} since {date1} is not yet known.',
+      'It is too soon to judge the extra sets that {lift1} has had since {date1}.',
+    ],
+    false: ['The extra sets on {lift1} since {date1} are working.'],
+  },
+  {
+    facts: ['You trained {coverage1}.', '{muscle1} had {count1}, above {usual1}.'],
+    true: [
+      'You made it to {coverage1}.',
+      '{muscle1} got {count1}, more than {usual1}.',
+      'Attendance was {coverage1}, and {muscle1} was trained more than usual, with {count1} against {usual1}.',
+      'Sets for {muscle1} rose to {count1} from {usual1}.',
+      'You did {count1} for {muscle1}, well over {usual1}.',
+      'In {coverage1}, you gave {muscle1} {count1}, exceeding {usual1}.',
+      'You showed up for {coverage1}.',
+      '{muscle1} volume was high at {count1}, compared with {usual1}.',
+    ],
+    false: ['{muscle1} had {count1}, short of {usual1}.'],
+  },
 ];

@@ -26,8 +26,8 @@ function keepLifts({ goal }: Study, trends: readonly LiftTrends[]) {
   const why =
     goal === 'fatLoss'
       ? 'Holding strength is the aim while you lose fat'
-      : `${kept.length > 1 ? 'They are' : 'It is'} rising by more than your day-to-day variation`;
-  return kept.length > 0 && { title: `How you train ${names}`, lines: [why] };
+      : 'The gains are larger than your day-to-day variation';
+  return kept.length > 0 && { title: `Your current work on ${names}`, lines: [why] };
 }
 
 function keepAttendance(study: Study) {

@@ -31,7 +31,7 @@ describe('the monthly report', () => {
 
       ## Keep
 
-      - **How you train squat and bench press**: They are rising by more than your day-to-day variation
+      - **Your current work on squat and bench press**: The gains are larger than your day-to-day variation
       - **Your training days**: You keep to this schedule
 
       ## Change

@@ -1,6 +1,6 @@
 import type { ReportAction } from '../schema/report';
 import { countOf } from '../wording/numbers';
-import type { Present } from './actions/candidates';
+import type { Present } from './actions/upcoming';
 import { chooseActions } from './actions/choose';
 import { figure, say } from './fact';
 import { trendText } from './figures';
@@ -87,8 +87,26 @@ const shortSections = (study: Study, present: Present): DraftSection[] => [
   recordsSection(study),
 ];
 
-const listOrNote = (heading: string, actions: ReportAction[], note: string): DraftSection =>
-  actions.length > 0 ? { heading, actions, passages: [] } : { heading, note, passages: [] };
+/** What the three lists lack is said in one line, under the last. */
+function keepChangeStop(
+  keep: ReportAction[],
+  change: ReportAction[],
+  stop: ReportAction[],
+): DraftSection[] {
+  const needless = [change.length === 0 && 'changing', stop.length === 0 && 'stopping']
+    .filter(Boolean)
+    .join(' or ');
+  const lists = Object.entries({ Keep: keep, Change: change, Stop: stop }).filter(
+    ([, actions]) => actions.length > 0,
+  );
+  return lists.map(([heading, actions], place) => ({
+    heading,
+    actions,
+    passages: [],
+    ...(needless &&
+      place === lists.length - 1 && { note: `Nothing in the log needs ${needless}.` }),
+  }));
+}
 
 function fullSections(
   study: Study,
@@ -106,25 +124,19 @@ function fullSections(
     isOftenReduced ? reducedDays(study) : undefined,
   ];
   return [
-    {
-      heading: 'Keep',
-      actions: toKeep(
+    ...keepChangeStop(
+      toKeep(
         study,
         trends,
         actions.filter(({ offer }) => !offer),
       ),
-      passages: [],
-    },
-    listOrNote(
-      'Change',
       toChange(
         study,
         actions.filter(({ offer }) => offer),
         gaps,
       ),
-      'Nothing for now. Follow the plan as it stands.',
+      toStop(study),
     ),
-    listOrNote('Stop', toStop(study), 'Nothing in the log needs stopping.'),
     {
       heading: 'Main lifts',
       lifts: trends.map(trendRow),

@@ -1,8 +1,7 @@
 import { addDays, type DateRange } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { gearOf, type Gear } from '../coach/gear';
-import { liftOn } from '../coach/planned-lift';
-import { statusOf, type LiftStatus } from '../coach/status';
+import { liftOn, type PlannedLift } from '../coach/planned-lift';
 import { groupBy } from '../collections';
 import { sessionsIn, within } from '../history/sessions';
 import { applyChanges } from '../logbook/apply';
@@ -28,8 +27,8 @@ export interface LiftStudy {
   best: Showing;
   /** Those of the twelve weeks to the period's end that came before the period. */
   earlier: readonly Showing[];
-  /** The coach's, for each place that the lift has in the plan. */
-  statuses: readonly LiftStatus[];
+  /** The lift at the period's end, for each place that it has in the plan. */
+  planned(): PlannedLift[];
 }
 
 /** The log as it stood when the period ended, so that a report reads the same whenever it is written. */
@@ -75,11 +74,12 @@ function studyLift(logbook: Logbook, period: Period, exerciseId: string): LiftSt
   const showings = recent.filter(({ date }) => date >= period.first);
   const best = bestShowing(showings);
   if (!best) return [];
-  const statuses = [...logbook.tables.plannedExercise.values()]
-    .filter((planned) => planned.exerciseId === exerciseId)
-    .map((planned) => statusOf(liftOn(logbook, planned, period.last)));
+  const planned = () =>
+    [...logbook.tables.plannedExercise.values()]
+      .filter((entry) => entry.exerciseId === exerciseId)
+      .map((entry) => liftOn(logbook, entry, period.last));
   const earlier = recent.slice(0, recent.length - showings.length);
-  return [{ exercise: gear.exercise, gear, history, showings, best, earlier, statuses }];
+  return [{ exercise: gear.exercise, gear, history, showings, best, earlier, planned }];
 }
 
 /** The compound exercises that opened a session, which needs no plan to tell. */

@@ -34,7 +34,7 @@ const PHRASES: Partial<Record<LiftNews['kind'], [Tone, Phrase]>> = {
     'neutral',
     (names, many) => (many ? say`${names} have their baselines` : say`${names} has its baseline`),
   ],
-  comeback: ['neutral', (names) => say`you returned to ${names}`],
+  comeback: ['neutral', (names) => say`you returned to ${names} after more than four weeks`],
   return: ['neutral', (names) => say`you are easing back into ${names}`],
   rebuild: ['neutral', (names) => say`you are rebuilding ${names}`],
   eased: ['neutral', (names) => say`you took a reduced day on ${names}`],

@@ -162,8 +162,8 @@ describe('on a log without targets', () => {
   });
 
   it('takes no slip of the thumb for a record', () => {
-    expect(week(imported(...Array(4).fill([80, [5]]), [480, [5]])).text).not.toMatch(
-      /record|moved up/,
+    expect(week(imported(...Array(4).fill([80, [5]]), [480, [5]])).section('Main lifts').body).toBe(
+      'Bench press was far above its recent sessions with 480 kg × 5, which is worth checking in the log.',
     );
   });
 });

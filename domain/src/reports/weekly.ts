@@ -1,4 +1,4 @@
-import type { Present } from './actions/candidates';
+import type { Present } from './actions/upcoming';
 import { chooseActions } from './actions/choose';
 import { figure, ranked, say, sayAll } from './fact';
 import { liftName, sizeText } from './figures';

@@ -8,8 +8,10 @@ import { leaseMsOf } from './timing';
 import { builtInWriter } from './writer';
 
 const BATCH = 50;
+/** Quick jobs side by side share commits and round trips. A model gets one request at a time. */
+const LANES = 3;
 
-/** Works on reports, one at a time, until the function that it returns is called. */
+/** Works on reports until the function that it returns is called. */
 export function startWorker(context: Context, onError: (error: unknown) => void) {
   const { db, transact, clock, model, reportTiming } = context;
   const stopper = new AbortController();
@@ -23,26 +25,37 @@ export function startWorker(context: Context, onError: (error: unknown) => void)
     if (job) await runJob(workshop, job);
   }
 
-  /** One bad item holds up no other. SQLite never waits, so requests are given their turn here. */
-  async function keepUp<Item>(due: () => Promise<Item[]>, work: (item: Item) => Promise<void>) {
+  /** Whether anything got done. One bad item holds up no other. */
+  async function drain<Item>(queue: Item[], work: (item: Item) => Promise<void>) {
+    let hasDone = false;
+    for (let item = queue.shift(); item && !signal.aborted; item = queue.shift()) {
+      await work(item).then(() => (hasDone = true), onError);
+      // SQLite never waits, so requests are given their turn here.
+      await nextTurn();
+    }
+    return hasDone;
+  }
+
+  async function keepUp<Item>(
+    lanes: number,
+    due: () => Promise<Item[]>,
+    work: (item: Item) => Promise<void>,
+  ) {
     while (!signal.aborted) {
-      let done = 0;
-      for (const item of (await due().catch(onError)) ?? []) {
-        if (signal.aborted) return;
-        await work(item).then(() => done++, onError);
-        await nextTurn();
-      }
-      if (done === 0)
+      const queue = (await due().catch(onError)) ?? [];
+      const results = await Promise.all(Array.from({ length: lanes }, () => drain(queue, work)));
+      if (!results.includes(true))
         await sleep(reportTiming.pollMs, undefined, { signal }).catch(() => undefined);
     }
   }
 
   const loops = Promise.all([
     keepUp(
+      LANES,
       () => dueSubscribers(context),
       (userId) => scheduleReports(context, userId),
     ),
-    keepUp(() => dueJobs(db, clock.now(), BATCH), attempt),
+    keepUp(writer.isSlow ? 1 : LANES, () => dueJobs(db, clock.now(), BATCH), attempt),
   ]);
   return async function stop() {
     stopper.abort();

@@ -1,16 +1,17 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { addDays } from '@tracker/domain/calendar';
-import { periodAround } from '@tracker/domain/reports/periods';
+import type { Draft } from '@tracker/domain/reports/outline';
+import { periodAround, type Period } from '@tracker/domain/reports/periods';
 import type { PeriodKind } from '@tracker/domain/schema/report';
-import { accountOfLifter, accountOfLog, draftOf, type Account } from '../report/drafts';
+import { draftFromLifter, draftFromLog } from '../report/drafts';
 import { YEAR } from '../simulate/compare';
 import { LIFTERS } from '../simulate/lifters';
 import { readTidyLog } from '../tidy/read';
 
 interface Source {
   name: string;
-  account: Account;
+  draftOf(period: Period): Draft | undefined;
   /** The date that lies this share of the way through the athlete's log. */
   dateAt(share: number): string;
 }
@@ -23,7 +24,7 @@ const DAYS_SIMULATED = 200;
 const simulated = (seed: number) =>
   Object.entries(LIFTERS).map(([name, lifter]): Source => ({
     name,
-    account: accountOfLifter(lifter, seed),
+    draftOf: (period) => draftFromLifter(lifter, seed, period),
     dateAt: (share) => addDays(YEAR.first, Math.floor(share * DAYS_SIMULATED)),
   }));
 
@@ -33,17 +34,17 @@ const logged = (folder: string) =>
     .map((name): Source => {
       const log = readTidyLog(join(folder, name));
       const dateAt = (share: number) => log[Math.floor(share * log.length)]?.date ?? YEAR.first;
-      return { name, account: accountOfLog(log), dateAt };
+      return { name, draftOf: (period) => draftFromLog(log, period), dateAt };
     });
 
 /** Drafts from the simulated lifters, and from the tidy logs in `folder`, without end. */
 export function* casesOf(seed: number, folder?: string) {
   const sources = [...simulated(seed), ...(folder ? logged(folder) : [])];
   for (let round = 0; ; round++) {
-    for (const [place, { name, account, dateAt }] of sources.entries()) {
+    for (const [place, { name, draftOf, dateAt }] of sources.entries()) {
       const kind = KINDS[(round + place) % KINDS.length] ?? 'week';
       const period = periodAround(kind, dateAt(((seed + round + place) * GOLDEN_RATIO) % 1));
-      const draft = draftOf(account, period);
+      const draft = draftOf(period);
       if (draft) yield { name: `${name} ${kind} ${period.first}`, draft };
     }
   }

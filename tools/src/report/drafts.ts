@@ -1,6 +1,5 @@
 import { addDays } from '@tracker/domain/calendar';
 import { applyChanges, buildLogbook } from '@tracker/domain/logbook/apply';
-import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { composeReport } from '@tracker/domain/reports/compose';
 import { draftReport } from '@tracker/domain/reports/draft';
 import { periodBefore, type Period } from '@tracker/domain/reports/periods';
@@ -11,27 +10,19 @@ import type { Lifter } from '../simulate/lifters';
 import { athleteFromLog } from '../tidy/athlete';
 import type { TidySet } from '../tidy/read';
 
-/** An account as it would have stood when a period ended. */
-export type Account = (period: Period) => Logbook | undefined;
+/** Nobody who kept a tidy log saw a report on it, so there is no advice to follow up. */
+export function draftFromLog(log: readonly TidySet[], period: Period) {
+  const sets = log.filter(({ date }) => date <= period.last);
+  if (!sets.some(({ date }) => date >= period.first)) return undefined;
+  return draftReport(buildLogbook(athleteFromLog(sets)), period, addDays(period.last, 1));
+}
 
-export const accountOfLog =
-  (log: readonly TidySet[]): Account =>
-  ({ first, last }) => {
-    const sets = log.filter(({ date }) => date <= last);
-    return sets.some(({ date }) => date >= first) ? buildLogbook(athleteFromLog(sets)) : undefined;
-  };
-
-export const accountOfLifter =
-  (lifter: Lifter, seed: number): Account =>
-  ({ last }) =>
+/** With the report before it in place, so that its advice is followed up. */
+export function draftFromLifter(lifter: Lifter, seed: number, period: Period) {
+  const logbookAt = ({ last }: Period) =>
     simulateAthlete({ lifter, seed, first: YEAR.first, last, dailyLife: true }).logbook;
-
-/** The period's draft, with the report before it in place, so that its advice is followed up. */
-export function draftOf(account: Account, period: Period) {
   const before = periodBefore(period);
-  const earlier = account(before);
-  const previous = earlier && draftReport(earlier, before, period.first);
+  const previous = draftReport(logbookAt(before), before, period.first);
   const reports = previous ? [readyReport(before, composeReport(previous), 0)] : [];
-  const logbook = account(period);
-  return logbook && draftReport(applyChanges(logbook, reports), period, addDays(period.last, 1));
+  return draftReport(applyChanges(logbookAt(period), reports), period, addDays(period.last, 1));
 }

@@ -7,7 +7,7 @@ import { z } from 'zod';
 import { runCommand } from '../command';
 import { typedPath } from '../paths';
 import { readTidyLog } from '../tidy/read';
-import { accountOfLog, draftOf } from './drafts';
+import { draftFromLog } from './drafts';
 
 const USAGE = 'Usage: npm run report -- LOG --period week|month --start YYYY-MM-DD';
 
@@ -23,7 +23,7 @@ await runCommand(() => {
   const { positionals, values } = parsed.data;
 
   const period = periodAround(values.period, values.start);
-  const draft = draftOf(accountOfLog(readTidyLog(typedPath(positionals[0]))), period);
+  const draft = draftFromLog(readTidyLog(typedPath(positionals[0])), period);
   console.log(
     draft
       ? composeReport(draft).text

@@ -1,99 +1,77 @@
 import { addDays } from '../../calendar';
+import { waitingAdvice } from '../../coach/advice';
 import { decisionOn } from '../../coach/answers';
-import { deloadOn } from '../../coach/deload';
-import { addSetsOffer } from '../../coach/offers';
-import { inSentence } from '../../coach/wording/voice';
 import { sessionsIn, within } from '../../history/sessions';
-import { weeklySetsByMuscle } from '../../program/volume';
+import { isMainLift } from '../../program/volume';
 import type { ReportAction } from '../../schema/report';
 import { ranked } from '../fact';
 import type { LiftNews } from '../findings/news';
+import { stallOf } from '../findings/obstacles';
 import { recordIn } from '../findings/records';
 import type { VolumeGap } from '../findings/volume';
-import { lastFinishedPeriod, reportIdOf } from '../periods';
+import { lastFinishedPeriod } from '../periods';
 import { actionsAdvisedFor } from '../record';
-import type { Study } from '../study';
-import {
-  deloadCandidate,
-  guidance,
-  liftCandidate,
-  offerAction,
-  upcomingOf,
-  voiceFor,
-  type Candidate,
-  type Present,
-  type Upcoming,
-} from './candidates';
+import type { LiftStudy, Study } from '../study';
+import { guidanceCandidate } from './guidance';
+import { deloadAction, offerCandidate } from './offers';
+import { upcomingOf, type Candidate, type Present, type Upcoming } from './upcoming';
+import { volumeAction } from './volume';
 
 const MOST_ACTIONS = 3;
-const EXTRA_SETS = 2;
-const MOST_SETS_OF_AN_EXERCISE = 5;
+const VOLUME_WEIGHT = 62;
+const MAIN_LIFT_BONUS = 25;
 /** A lift that the report speaks of comes before an equal one that it does not. */
 const DISCUSSED_BONUS = 8;
 const REPEAT_PENALTY = 12;
 
-/** More sets would void a waiting offer, and muddy an intervention or a return. */
-const canTakeSets = ({ advice: { state, status, planned } }: Upcoming) =>
-  state !== 'waiting' &&
-  (status.kind === 'progressing' || status.kind === 'holding') &&
-  planned.sets + EXTRA_SETS <= MOST_SETS_OF_AN_EXERCISE;
+const studiedAs = ({ lifts }: Study, { planned }: Upcoming) =>
+  lifts.find(({ exercise }) => exercise.id === planned.exerciseId);
 
-/** Work that the plan holds only needs doing. Where the plan lacks it, sets are offered. */
-function volumeCandidate(
-  present: Present,
-  study: Study,
-  upcoming: readonly Upcoming[],
-  gap: VolumeGap,
-): Candidate | undefined {
-  const own = upcoming.filter(({ targets }) => targets.exercise.muscle === gap.muscle);
-  const planned = weeklySetsByMuscle(present.logbook, present.today).get(gap.muscle) ?? 0;
-  if (planned >= gap.wanted) {
-    const left = own.find(
-      ({ targets }) => !study.lifts.some(({ exercise }) => exercise.id === targets.exercise.id),
-    );
-    const title = left && `Get ${inSentence(left.targets.exercise.name)} back in`;
-    return left && title && left.advice.state !== 'waiting'
-      ? { weight: 62, action: guidance(present, left.targets, title, gap.reason) }
-      : undefined;
-  }
-  const open = own.filter(canTakeSets);
-  const host = open.find(({ targets }) => !targets.exercise.isCompound) ?? open[0];
-  if (!host || study.goal === 'fatLoss' || deloadOn(present.logbook, present.today))
-    return undefined;
-  const { planned: entry, exercise } = host.targets;
-  const offer = addSetsOffer(entry, EXTRA_SETS, reportIdOf(study.period));
-  return {
-    weight: 62,
-    action: offerAction(offer, exercise, voiceFor(present, exercise), [gap.reason]),
-  };
+/** A small lift needs a stall to get a place, unless the plan has too few main lifts to fill them. */
+function shortlist({ logbook }: Present, study: Study, upcoming: readonly Upcoming[]) {
+  const listed = upcoming.filter((each) => {
+    const lift = studiedAs(study, each);
+    return isMainLift(logbook, each.planned) || (lift && stallOf(lift));
+  });
+  return listed.length < MOST_ACTIONS ? upcoming : listed;
 }
 
-/** Advice fits the report around it: no cure for a plateau on a lift that it says has just risen. */
-function fitOf(study: Study, news: readonly LiftNews[], { targets, advice }: Upcoming) {
-  const lift = study.lifts.find(({ exercise }) => exercise.id === targets.exercise.id);
-  if (!lift) return 0;
-  const isCure =
-    advice.status.kind === 'plateau' && advice.state === 'waiting' && !advice.suggestion;
+const hasRisen = (study: Study, news: readonly LiftNews[], lift: LiftStudy) =>
+  recordIn(study, lift) ?? news.some((each) => each.lift === lift && each.kind === 'gain');
+
+function liftCandidate(
+  present: Present,
+  study: Study,
+  news: readonly LiftNews[],
+  upcoming: Upcoming,
+) {
+  const { logbook, today } = present;
+  const lift = studiedAs(study, upcoming);
+  const advice = waitingAdvice(logbook, upcoming.planned, today);
+  // A cure for a plateau makes no sense under a report that says the lift has just risen.
   if (
-    isCure &&
-    (recordIn(study, lift) || news.some((each) => each.lift === lift && each.kind === 'gain'))
+    advice?.status.kind === 'plateau' &&
+    !advice.suggestion &&
+    lift &&
+    hasRisen(study, news, lift)
   )
-    return -Infinity;
-  return study.mainLifts.includes(lift) ? DISCUSSED_BONUS : 0;
+    return undefined;
+  const candidate =
+    (advice && offerCandidate(present, advice)) ?? guidanceCandidate(present, upcoming);
+  const bonus =
+    (isMainLift(logbook, upcoming.planned) ? MAIN_LIFT_BONUS : 0) +
+    (lift && study.mainLifts.includes(lift) ? DISCUSSED_BONUS : 0);
+  return { ...candidate, weight: candidate.weight + bonus };
 }
 
 /** Each repeat of a kind of advice counts for less, since three alike say little more than one. */
-function varied(candidates: readonly Candidate[]) {
-  const kindOf = ({ action }: Candidate) => action.offer?.kind ?? action.title.split(' ')[0];
-  return ranked(
+const varied = (candidates: readonly Candidate[]) =>
+  ranked(
     candidates.map((candidate, place) => {
-      const repeats = candidates
-        .slice(0, place)
-        .filter((other) => kindOf(other) === kindOf(candidate)).length;
-      return { ...candidate, weight: candidate.weight - REPEAT_PENALTY * repeats };
+      const repeats = candidates.slice(0, place).filter(({ kind }) => kind === candidate.kind);
+      return { ...candidate, weight: candidate.weight - REPEAT_PENALTY * repeats.length };
     }),
   );
-}
 
 function freshActions(
   present: Present,
@@ -102,18 +80,15 @@ function freshActions(
   news: readonly LiftNews[],
 ) {
   // A deload changes every load, so it is the only advice.
-  const deload = deloadCandidate(present);
-  if (deload) return [deload.action];
+  const deload = deloadAction(present);
+  if (deload) return [deload];
   const upcoming = upcomingOf(present);
-  const lifts = upcoming.map((each) => {
-    const found = liftCandidate(present, each);
-    return found && { ...found, weight: found.weight + fitOf(study, news, each) };
-  });
-  const [volume] = gaps.flatMap(
-    (gap) => (gap.sets < gap.wanted && volumeCandidate(present, study, upcoming, gap)) || [],
+  const lifts = shortlist(present, study, upcoming).map((each) =>
+    liftCandidate(present, study, news, each),
   );
-  const usable = ranked([...lifts, volume]).filter(({ weight }) => weight >= 0);
-  return varied(usable).map(({ action }) => action);
+  const [action] = gaps.flatMap((gap) => volumeAction(present, study, upcoming, gap) ?? []);
+  const volume = action && { action, kind: 'volume', weight: VOLUME_WEIGHT };
+  return varied(ranked([...lifts, volume])).map((candidate) => candidate.action);
 }
 
 function wasActedOn({ logbook, today }: Present, { period }: Study, { offer, aim }: ReportAction) {

@@ -18,7 +18,7 @@ export const CLAIM_WORDS = {
     (?:not|\\w+n.t).(?:clearly.)?(?:changed?|moved?|budged?)(?!.(?:up|down)) held hold(?:s|ing)? steady flat
     unchanged stable (?:was|is|stayed).level same (?:stay|remain)(?:s|ed|ing)?(?!.(?:un\\w+|below|above|under|short|low|high|up|down)) maintained`),
   record: anyOf(
-    'records? bests? prs? pbs? all.time highest heaviest strongest new.high never.been.\\w+er',
+    'records? bests? prs? pbs? all.time highest heaviest strongest new.high never.been.\\w+er \\w+er.than.ever',
   ),
   reduced: anyOf('deload\\w* (?:reduced|light|lighter|easy).(?:days?|sessions?|week) eased'),
   followed: anyOf(
@@ -29,13 +29,13 @@ export const CLAIM_WORDS = {
   ),
   working: anyOf('working works effective succe\\w+ on.track'),
   unknown: anyOf(
-    'unknown untested untried unclear too.early (?:not|\\w+n.t)(?:.yet|.been)*.(?:tested|tried|known|clear)',
+    'unknown untested untried unclear too.(?:early|soon) (?:not|\\w+n.t)(?:.yet|.been)*.(?:tested|tried|known|clear)',
   ),
   rebuilding: anyOf('rebuild\\w* reset\\w*'),
   abandoned: anyOf('early abandon\\w* quit'),
   fatigued: anyOf('fatigue[sd]? tired\\w* exhaust\\w+'),
   up: anyOf(`up(?:wards?)? ris(?:e[sn]?|ing) rose increas\\w+ climb\\w* gain\\w* improv\\w+ heavier higher
-    stronger progress\\w* advanc\\w+ grew grow\\w* better jump\\w* rais\\w+ above more ahead add(?:s|ed|ing)?
+    stronger progress\\w* advanc\\w+ grew grow\\w* better jump\\w* rais\\w+ above (?:well|just|far).over more ahead add(?:s|ed|ing)?
     exceed\\w* beat\\w* surpass\\w* forward high topp\\w+ soar\\w* surg\\w+`),
   down: anyOf(`down(?:wards?)? fell fall(?:s|en|ing)? drop\\w* declin\\w+ decreas\\w+ lower(?:ed)? lighter weak\\w+
     slip\\w* dip\\w* los[et] losing loss regress\\w* worse\\w* worst lowest below fewer less under behind
@@ -45,7 +45,7 @@ export const CLAIM_WORDS = {
 /** Turns of phrase that hold a claim's word and make no claim. */
 export const IDIOMS =
   anyOf(`(?:last|previous|earlier|old|former).(?:best|record) muscle.gain fat.loss
-  (?:took|takes?|ma[dk]es?|end(?:s|ed)?|sum(?:s|med)?|show(?:s|ed)?|follow(?:ed)?).up adds?.up.to works?.out
+  (?:took|takes?|ma[dk]es?|end(?:s|ed)?|sum(?:s|med)?|show(?:s|ed)?|follow(?:ed)?).up adds?.up.to work\\w*.(?:out|through|on)
   progress(?=.(?:has|is|stalled|stopped)) more.or.less once.more what.is.more at.best at.the.same.time
   still.holds behind.(?:it|that|this) looking.ahead`);
 

@@ -35,6 +35,7 @@ const STRONG_JOINT = /;|, (?:and|but)|while|whereas|though/;
 const OPENING = /^\s*(?:you|over|across|since|at|with|as)\b/;
 const ONLY_LINKS =
   /^(?:\s|\b(?:on|with|at|by|for|since|to|so|as|did|is|are|has|have|was|were|also|too|both|came)\b)*$/;
+const TIME_OF_REPORT = /\b(?:this|last) (?:week|month)\b|\b(?:meanwhile|overall|only)\b/g;
 
 const blank = (text: string) => ' '.repeat(text.length);
 
@@ -71,8 +72,8 @@ function readPhrase(words: string, joint: string, { slots }: Brief): Phrase {
     names: [...named, ...topicsIn(words)],
     figures: placeholders.filter((placeholder) => !named.includes(placeholder)),
     stances: stances.map(({ stance }) => stance),
-    isElliptical: ONLY_LINKS.test(words.replace(PLACEHOLDER, '')),
-    isVerbFirst: named.length > 0 && !words.trim().startsWith(named[0] ?? ''),
+    isElliptical: ONLY_LINKS.test(words.replace(PLACEHOLDER, '').replace(TIME_OF_REPORT, '')),
+    isVerbFirst: stances.some(({ at }) => at < words.indexOf(named[0] ?? '')),
     continuesList: LIST_JOINT.test(joint.trim()),
     followsBreak: STRONG_JOINT.test(joint),
     startsAfresh: STRONG_JOINT.test(joint) && OPENING.test(words),

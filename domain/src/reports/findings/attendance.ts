@@ -48,6 +48,8 @@ export function plannedSessions(study: Study) {
     : workoutsDue(study).length;
 }
 
+const timesOf = (count: number) => figure('count', count === 1 ? 'once' : `${count} times`);
+
 function shortOfPlan(study: Study): Finding | undefined {
   const [done, planned] = [study.sessions.length, plannedSessions(study)];
   if (done >= planned) return undefined;
@@ -68,7 +70,7 @@ function offHabit(study: Study): Finding | undefined {
   const done = study.sessions.length;
   if (usual === undefined || plannedSessions(study) > 0 || Math.abs(done - usual) < 2)
     return undefined;
-  const count = figure('count', countOf(done, 'session'));
+  const count = timesOf(done);
   const fact = say`you trained ${count} against ${figure('usual', `your usual ${formatNumber(usual)}`)}`;
   return done > usual
     ? { weight: 20, fact }
@@ -81,7 +83,7 @@ export function monthlyAttendance(study: Study): Finding {
   const { sessions, period } = study;
   const planned = plannedSessions(study);
   const perWeek = (7 * sessions.length) / datesIn(period).length;
-  const count = figure('count', countOf(sessions.length, 'session'));
+  const count = timesOf(sessions.length);
   if (planned === 0)
     return {
       weight: 20,

@@ -1,9 +1,10 @@
 import { sum } from '../../arithmetic';
 import { addDays } from '../../calendar';
-import type { Outing } from '../../coach/outing';
+import { isMiss, type Outing } from '../../coach/outing';
 import { plateauOf } from '../../coach/plateau';
 import { floorOf, isSameWork } from '../../coach/prescription';
-import { lastOf } from '../../collections';
+import { statusOf } from '../../coach/status';
+import { lastOf, memoize } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import { profileOf } from '../../logbook/settings';
 import { countOf } from '../../wording/numbers';
@@ -54,8 +55,13 @@ export function missBefore({ earlier, showings }: LiftStudy, outing: Outing) {
     : false;
 }
 
-export const stallOf = ({ statuses }: LiftStudy) =>
-  statuses.find((status) => status.kind === 'stalled');
+const statusesOf = memoize((lift: LiftStudy) => lift.planned().map(statusOf));
+
+/** A stall is news only in a period with a miss, so no other lift's status is worked out. */
+export const stallOf = (lift: LiftStudy) =>
+  lift.showings.some(({ outing }) => outing && isMiss(outing))
+    ? statusesOf(lift).find((status) => status.kind === 'stalled')
+    : undefined;
 
 export const stallNews: Reader = (study, lift) => {
   const stall = stallOf(lift);
@@ -72,8 +78,9 @@ export const stallNews: Reader = (study, lift) => {
 /** The coach's word on a planned lift stands, and its rule is asked about any other. A record is the better news. */
 export function plateauIn(study: Study, lift: LiftStudy) {
   const { logbook, period } = study;
-  const { statuses, history, gear } = lift;
+  const { history, gear } = lift;
   if (recordIn(study, lift)) return undefined;
+  const statuses = statusesOf(lift);
   if (statuses.length > 0) return statuses.find((status) => status.kind === 'plateau');
   const level = profileOf(logbook)?.level ?? 'intermediate';
   return plateauOf(history, { ...gear, date: addDays(period.last, 1), level });

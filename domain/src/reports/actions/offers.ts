@@ -1,0 +1,64 @@
+import type { Advice } from '../../coach/advice';
+import { deloadAdvice } from '../../coach/deload';
+import { wordOutlook } from '../../coach/wording/advice';
+import { wordFatigue } from '../../coach/wording/day';
+import { offerDetail, offerLabel, offerTitle } from '../../coach/wording/offers';
+import { wordReason } from '../../coach/wording/reasons';
+import type { LiftOffer } from '../../schema/decision';
+import type { Exercise } from '../../schema/exercise';
+import type { ReportAction } from '../../schema/report';
+import { voiceFor, type Candidate, type Present } from './upcoming';
+
+export function deloadAction(present: Present): ReportAction | undefined {
+  const advice = deloadAdvice(present.logbook, present.today);
+  if (advice?.state !== 'waiting' || !advice.fatigue) return undefined;
+  const { offer, fatigue } = advice;
+  const detail = offerDetail(offer, voiceFor(present, 'external'));
+  return { title: offerTitle(offer, ''), lines: [detail, wordFatigue(fatigue)], offer };
+}
+
+export function offerAction(
+  present: Present,
+  offer: LiftOffer,
+  exercise: Exercise,
+  reasons: string[],
+): ReportAction {
+  const { plannedId, exerciseId, otherExerciseId = exerciseId, next } = offer;
+  return {
+    title: offerTitle(offer, exercise.name),
+    lines: [offerDetail(offer, voiceFor(present, exercise.loading)), ...reasons],
+    aim: { plannedId, exerciseId: otherExerciseId, target: next },
+    offer,
+  };
+}
+
+/** The standard suggestion leads here as on every screen, with the coach's alternative beside it. */
+export function offerCandidate(present: Present, advice: Advice): Candidate | undefined {
+  const {
+    suggestion,
+    alternative,
+    exercise,
+    status,
+    outlook,
+    reason,
+    alternativeReason = reason,
+  } = advice;
+  const voice = voiceFor(present, exercise.loading);
+  const candidate = (offer: LiftOffer, weight: number, reasons: string[], more = {}) => ({
+    kind: offer.kind,
+    weight,
+    action: { ...offerAction(present, offer, exercise, reasons), ...more },
+  });
+  const [why, whyOtherwise] = [wordReason(reason, voice), wordReason(alternativeReason, voice)];
+  if (suggestion && alternative)
+    return candidate(
+      suggestion,
+      38,
+      [why, `Or: ${offerLabel(alternative, voice)}. ${whyOtherwise}`],
+      { alternative },
+    );
+  if (suggestion)
+    return candidate(suggestion, 40, [outlook ? `${why}. ${wordOutlook(advice)} next` : why]);
+  const weight = status.kind === 'stalled' ? 70 : status.kind === 'plateau' ? 36 : 45;
+  return alternative && candidate(alternative, weight, [whyOtherwise]);
+}

@@ -1,0 +1,55 @@
+import { addDays, datesIn, type LocalDate } from '../../calendar';
+import { deloadOn } from '../../coach/deload';
+import { exerciseTargets } from '../../coach/exercise-targets';
+import { liftDayOf } from '../../coach/lift-day';
+import { liftOn } from '../../coach/planned-lift';
+import type { Voice } from '../../coach/wording/voice';
+import type { Logbook } from '../../logbook/logbook';
+import { plannedExercisesOf, workoutOn } from '../../logbook/plan';
+import { unitOf } from '../../logbook/settings';
+import type { Loading } from '../../schema/exercise';
+import type { PlannedExercise } from '../../schema/plan';
+import type { ReportAction } from '../../schema/report';
+
+/** The athlete's present, which is what advice must fit, however old the period. */
+export interface Present {
+  logbook: Logbook;
+  today: LocalDate;
+}
+
+/** A planned exercise and the day of its next session. */
+export interface Upcoming {
+  planned: PlannedExercise;
+  date: LocalDate;
+}
+
+export interface Candidate {
+  action: ReportAction;
+  /** Alike candidates share it. */
+  kind: string;
+  weight: number;
+}
+
+export const voiceFor = ({ logbook, today }: Present, loading: Loading): Voice => ({
+  unit: unitOf(logbook),
+  loading,
+  today,
+});
+
+export function upcomingOf({ logbook, today }: Present): Upcoming[] {
+  const dates = new Map<string, LocalDate>();
+  for (const date of datesIn({ first: today, last: addDays(today, 6) })) {
+    const workout = workoutOn(logbook, date);
+    if (workout && !dates.has(workout.id)) dates.set(workout.id, date);
+  }
+  return [...dates].flatMap(([workoutId, date]) =>
+    plannedExercisesOf(logbook, workoutId).map((planned) => ({ planned, date })),
+  );
+}
+
+/** The lift on its day, and its row as Today will show it. */
+export function nextSessionOf({ logbook }: Present, { planned, date }: Upcoming) {
+  const lift = liftOn(logbook, planned, date);
+  const day = liftDayOf(lift, { isDeload: deloadOn(logbook, date) !== undefined });
+  return { lift, targets: exerciseTargets(lift, day, true) };
+}
