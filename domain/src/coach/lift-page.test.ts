@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { planned } from '../../test/builders';
-import { present, times, Trainee } from '../../test/trainee';
+import { planned, session } from '../../test/builders';
+import { FIRST_MONDAY, present, times, Trainee } from '../../test/trainee';
+import { addDays } from '../calendar';
 import { wordNext, wordOutlook, wordStatus, wordWaiting } from './wording/advice';
 import { explain, wordPath } from './wording/lift-page';
 import { declineLabel, offerDetail, offerLabel, offerTitle } from './wording/offers';
@@ -77,6 +78,17 @@ test('a long way back is cut to its first steps and its last', () => {
     'Then: 85 kg, 3 × 5',
     'Back around 12 Apr: 100 kg, 3 × 5',
   ]);
+});
+
+test('an imported history that rises is progressing', () => {
+  const weeks = [80, 82.5, 85, 87.5, 90, 92.5].map((kg, week) =>
+    session(addDays(FIRST_MONDAY, 7 * (week - 6)), [{ of: 'back-squat', reps: [5, 5, 5], kg }]),
+  );
+  const { page, voice } = new Trainee([planned('back-squat')], ...weeks);
+  expect(wordStatus(page.advice.status, voice)).toBe('Progressing');
+  expect(explain(page, voice).text).toMatch(
+    /^Estimated strength is up 16% over the last 6 sessions/,
+  );
 });
 
 test('a suggestion has its likely reps once there is history to go by', () => {

@@ -1,4 +1,4 @@
-import { addDays, type LocalDate } from '../calendar';
+import type { LocalDate } from '../calendar';
 import type { Logbook, Performance } from '../logbook/logbook';
 import type { LiftDecision } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
@@ -9,7 +9,8 @@ import { runningAim, runningIntervention } from './courses/current';
 import { pastDecisions, type PastDecision } from './past-decisions';
 import { dated, offerPath, returnPath, type PathStep } from './path';
 import { liftOn, type PlannedLift } from './planned-lift';
-import { trendOf, type Trend } from './trend';
+import { recentTrendOf } from './status';
+import type { Trend } from './trend';
 
 export interface LiftPage {
   advice: Advice;
@@ -27,7 +28,6 @@ export interface LiftPage {
 }
 
 const SESSIONS_SHOWN = { usually: 3, ofPlateau: 6 };
-const TREND_DAYS = 84;
 
 function evidenceFor({ outings, performances }: PlannedLift, { status }: Advice) {
   if (status.kind === 'stalled') return status.misses.map(({ performance }) => performance);
@@ -63,11 +63,7 @@ export function liftPage(logbook: Logbook, planned: PlannedExercise, today: Loca
   return {
     advice,
     evidence: [...evidenceFor(lift, advice)].reverse(),
-    trend: trendOf(
-      lift.performances,
-      { first: addDays(today, -TREND_DAYS), last: today },
-      lift.gear,
-    ),
+    trend: recentTrendOf(lift),
     circumstances: status.kind === 'stalled' ? circumstancesOf(lift, status) : undefined,
     path: pathOf(lift, advice),
     course: (runningIntervention(lift) ?? runningAim(lift))?.decision,

@@ -71,7 +71,7 @@ export function caughtUp(from: Prescription, plan: Prescription, gear: Gear): Pr
   return { ...stepToward(from, plan, gear, stepKg), sets: Math.min(plan.sets, from.sets + 1) };
 }
 
-function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback {
+function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | undefined {
   const { date, plan, gear, planned, performances } = lift;
   const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
   // An estimate was made knowing of the break.
@@ -85,6 +85,7 @@ function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback {
     .flatMap((performance) => weightsHandled(performance, plan))
     .reduce((most, kg) => (isHarderLoad(kg, most, gear.loading) ? kg : most), start.weightKg);
   const next = gentlestOf(plan, { ...start, weightKg, sets: terms.sets(plan.sets) }, gear.loading);
+  if (isSameWork(next, plan)) return undefined;
   return { next, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
 }
 

@@ -7,14 +7,22 @@ import { isUntested } from './calibration';
 import { isRunning } from './courses/course';
 import { interventionOf } from './courses/current';
 import { directionOf } from './difficulty';
-import { asLifted, isMiss, isReduced, isTypical, wasAdjusted, wasMade } from './outing';
-import type { Outing } from './outing';
+import {
+  asLifted,
+  isMiss,
+  isReduced,
+  isTypical,
+  wasAdjusted,
+  wasMade,
+  type Outing,
+} from './outing';
 import { outingsSince, type PlannedLift } from './planned-lift';
 import { plateauOf, type Plateau } from './plateau';
 import { isSameWork } from './prescription';
 import type { Reason } from './reason';
 import { comebackOf } from './returning';
 import { missesInARow, stallIn, type Stall } from './stall';
+import { trendOf } from './trend';
 
 export type LiftStatus =
   | { kind: 'calibrating' }
@@ -23,10 +31,11 @@ export type LiftStatus =
   | { kind: 'rebuilding'; course: Reason }
   | ({ kind: 'stalled' } & Stall)
   | ({ kind: 'plateau' } & Plateau)
-  | { kind: 'progressing'; lastGain: LocalDate }
+  | { kind: 'progressing'; lastGain?: LocalDate }
   | { kind: 'holding'; loadKg: number; misses: number };
 
 const GAIN_DAYS = { progressing: 21, notFlat: 42 };
+const TREND_DAYS = 84;
 const NO_GAIN = ['moreSets', 'variation', 'return'] as const;
 
 function stallOf(lift: PlannedLift): Stall | undefined {
@@ -66,6 +75,9 @@ function lastGainOf({ outings, performances, gear }: PlannedLift, knownBest?: Ou
 
 const repsDone = ({ sets }: Outing) => sum(sets.map(({ reps }) => reps));
 
+export const recentTrendOf = ({ performances, date, gear }: PlannedLift) =>
+  trendOf(performances, { first: addDays(date, -TREND_DAYS), last: date }, gear);
+
 function plateauOn({ logbook, date, performances, gear }: PlannedLift) {
   const { loading, bodyWeightKg } = gear;
   const level = profileOf(logbook)?.level ?? 'intermediate';
@@ -87,6 +99,10 @@ export function statusOf(lift: PlannedLift): LiftStatus {
   // A best set can stand for weeks while the later sets catch up with it.
   const plateau = daysSinceGain < GAIN_DAYS.notFlat ? undefined : plateauOn(lift);
   if (plateau) return { kind: 'plateau', ...plateau };
+
+  // An imported history has no targets to have completed, so its trend speaks for it.
+  if (!lift.outings.length && recentTrendOf(lift)?.direction === 'rising')
+    return { kind: 'progressing' };
 
   const misses = missesInARow(lift.outings);
   const last = lastOf(lift.outings.filter(isTypical));

@@ -71,7 +71,9 @@ export function wordStatus(status: LiftStatus, voice: Voice): string {
     case 'plateau':
       return `Plateau, no best since ${formatShortDate(status.since, voice.today)}`;
     case 'progressing':
-      return `Progressing, last gain on ${formatShortDate(status.lastGain, voice.today)}`;
+      return status.lastGain
+        ? `Progressing, last gain on ${formatShortDate(status.lastGain, voice.today)}`
+        : 'Progressing';
     case 'holding': {
       const holding = `Holding at ${load(status.loadKg, voice)}`;
       return status.misses

@@ -96,12 +96,12 @@ function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string]
     case 'extraVolume':
       return [
         'More sets',
-        `it gets ${addedSets(offer)} more for up to ${weeks(EXTRA_VOLUME_DAYS)}. A new best lets you keep them, and fatigue takes them away`,
+        `this lift gets ${addedSets(offer)} more for up to ${weeks(EXTRA_VOLUME_DAYS)}. A new best lets you keep them, and fatigue takes them away`,
       ];
     case 'variation':
       return [
         'A change for a while',
-        `${weeks(VARIATION_DAYS)} of ${otherName(offer) ?? scheme}, and then one session finds your level on the plan again`,
+        `you train ${otherName(offer) ?? scheme} for ${weeks(VARIATION_DAYS)}, and then one session finds your level on the plan again`,
       ];
   }
 }
@@ -136,7 +136,7 @@ function ofStatus({ advice: { status }, trend }: LiftPage): Explanation {
 
 /** Why the coach offers what it offers, or else what is under way. */
 export function explain(page: LiftPage, voice: Voice): Explanation {
-  const { advice, course, circumstances } = page;
+  const { advice, course, circumstances, trend } = page;
   const { alternative, alternativeReason, suggestion, outlook, state } = advice;
   const open = isOpen(state) ? (alternative ?? suggestion) : undefined;
   const offer = state === 'waiting' ? open : (course?.offer ?? open);
@@ -150,7 +150,8 @@ export function explain(page: LiftPage, voice: Voice): Explanation {
     offer === suggestion &&
     outlook &&
     `by your history, the chance of making every set is ${percentChance(outlook.chance)}`;
-  return { heading, text: sentences(why, how, odds) };
+  const flat = advice.status.kind === 'plateau' && trend && wordTrend(trend);
+  return { heading, text: sentences(flat, why, how, odds) };
 }
 
 /** The first steps and the last, which has the date. */
