@@ -39,9 +39,7 @@ export function wordNextReport({ history }: Logbook, kind: PeriodKind, today: Lo
   const [current, finished] = [periodAround(kind, today), lastFinishedPeriod(kind, today)];
   const due = formatDate(periodAfter(current).first, kind === 'week' ? 'EEE d MMM' : 'd MMM');
   const next =
-    sessionsIn(history, current).length > 0
-      ? `Next on ${due}.`
-      : `Train once this ${kind} to get one on ${due}.`;
+    sessionsIn(history, current).length > 0 ? `Next on ${due}.` : `Next on ${due}, if you train.`;
   const wasEmpty = sessionsIn(history, finished).length === 0;
   return wasEmpty ? `No report for ${titleOf(finished)}, which had no session. ${next}` : next;
 }

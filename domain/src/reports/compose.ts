@@ -12,7 +12,7 @@ export interface Written {
 }
 
 /** What a model made of a draft's passages: unchecked, with placeholders. */
-export interface Retelling {
+interface Retelling {
   model: string;
   texts: ReadonlyMap<Passage, string>;
 }

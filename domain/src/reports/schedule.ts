@@ -16,7 +16,7 @@ import {
 /** A device with a wrong clock can date its purchase decades back. */
 const LONGEST_CATCH_UP_MS = 366 * DAY_MS;
 
-export interface Subscriber {
+interface Subscriber {
   entitlement: Entitlement;
   /** When the entitlement was bought or last renewed. */
   since: number;

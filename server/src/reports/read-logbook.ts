@@ -1,5 +1,6 @@
 import { setImmediate as nextTurn } from 'node:timers/promises';
-import { buildLogbook } from '@tracker/domain/logbook/apply';
+import { applyChanges } from '@tracker/domain/logbook/apply';
+import { EMPTY_LOGBOOK } from '@tracker/domain/logbook/logbook';
 import { periodBefore, reportIdOf, type Period } from '@tracker/domain/reports/periods';
 import type { Change } from '@tracker/domain/schema/records';
 import type { Db } from '../db/tables';
@@ -21,13 +22,15 @@ export async function readLogbook(db: Db, userId: string, period: Period) {
     .orderBy('seq')
     .limit(PAGE);
 
-  const records: Change[] = [];
-  for (let after = 0; ; await nextTurn()) {
+  let logbook = EMPTY_LOGBOOK;
+  for (let after = 0, isFull = true; isFull; await nextTurn()) {
     const rows = await wanted.where('seq', '>', after).execute();
-    for (const { seq, body } of rows) {
-      records.push(JSON.parse(body) as Change);
-      after = seq;
-    }
-    if (rows.length < PAGE) return buildLogbook(records);
+    logbook = applyChanges(
+      logbook,
+      rows.map(({ body }) => JSON.parse(body) as Change),
+    );
+    after = rows.at(-1)?.seq ?? after;
+    isFull = rows.length === PAGE;
   }
+  return logbook;
 }

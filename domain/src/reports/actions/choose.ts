@@ -2,6 +2,7 @@ import { addDays } from '../../calendar';
 import { waitingAdvice } from '../../coach/advice';
 import { decisionOn } from '../../coach/answers';
 import { sessionsIn, within } from '../../history/sessions';
+import { isSameWeight } from '../../loads/units';
 import { isMainLift } from '../../program/volume';
 import type { ReportAction } from '../../schema/report';
 import { ranked } from '../fact';
@@ -61,7 +62,9 @@ function liftCandidate(
   const bonus =
     (isMainLift(logbook, upcoming.planned) ? MAIN_LIFT_BONUS : 0) +
     (lift && study.mainLifts.includes(lift) ? DISCUSSED_BONUS : 0);
-  return { ...candidate, weight: candidate.weight + bonus };
+  // Of a lift that is planned on two days, the day that the report shows.
+  const isShown = lift && isSameWeight(upcoming.planned.weightKg, lift.best.top.weightKg);
+  return { ...candidate, weight: candidate.weight + bonus + (isShown ? 1 : 0) };
 }
 
 /** Each repeat of a kind of advice counts for less, since three alike say little more than one. */

@@ -71,7 +71,8 @@ export function guidanceCandidate(present: Present, upcoming: Upcoming): Candida
       return advise(20, `Ease back into ${name}`);
     case 'rebuilding':
       return advise(35, `Keep rebuilding ${name}`);
-    case 'moreReps':
+    case 'oneMoreRep':
+    case 'twoMoreReps':
     case 'buildingReps': {
       const isPastTarget = sets.some(({ goalReps, targetReps }) => goalReps > targetReps);
       return advise(

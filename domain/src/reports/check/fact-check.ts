@@ -11,7 +11,7 @@ import {
 
 type GuardedKind = keyof typeof GUARDED_WORDS;
 
-export type Rejection =
+type Rejection =
   | GuardedKind
   /** It asserts a rise, fall, record, stall or miss that its facts do not, or drops theirs. */
   | 'direction'

@@ -32,6 +32,7 @@ export const CLAIM_WORDS = {
     'unknown untested untried unclear too.(?:early|soon) (?:not|\\w+n.t)(?:.yet|.been)*.(?:tested|tried|known|clear)',
   ),
   rebuilding: anyOf('rebuild\\w* reset\\w*'),
+  returned: anyOf('return(?:ed|ing)? (?:came|coming|are|easing).back back.(?=after|from)'),
   abandoned: anyOf('early abandon\\w* quit'),
   fatigued: anyOf('fatigue[sd]? tired\\w* exhaust\\w+'),
   up: anyOf(`up(?:wards?)? ris(?:e[sn]?|ing) rose increas\\w+ climb\\w* gain\\w* improv\\w+ heavier higher

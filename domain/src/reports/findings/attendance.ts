@@ -48,7 +48,8 @@ export function plannedSessions(study: Study) {
     : workoutsDue(study).length;
 }
 
-const timesOf = (count: number) => figure('count', count === 1 ? 'once' : `${count} times`);
+const timesOf = (count: number) =>
+  figure('count', ['once', 'twice'][count - 1] ?? `${count} times`);
 
 function shortOfPlan(study: Study): Finding | undefined {
   const [done, planned] = [study.sessions.length, plannedSessions(study)];

@@ -102,10 +102,12 @@ const leap: Reader = (study, { earlier, best, exercise }) => {
 /** Getting back to the usual after a light week is no gain. */
 const gain: Reader = (study, lift) => {
   const previous = previousOf(lift);
-  const detail =
+  const { strength } = lift.best;
+  const isTelling =
     previous &&
-    lift.best.strength >= (usualStrengthOf(lift) ?? 0) &&
-    gainOver(previous, study, lift);
+    strength >= (usualStrengthOf(lift) ?? 0) &&
+    strength <= LARGEST_BELIEVABLE_GAIN * previous.strength;
+  const detail = isTelling && gainOver(previous, study, lift);
   if (!detail) return undefined;
   const verb = say`went up`;
   const plateau = plateauIn(study, lift);
@@ -133,7 +135,10 @@ const dip: Reader = (_, lift) => {
   const wasPlanned =
     outing && !isHarderLoad(outing.target.weightKg, outing.loadKg, lift.exercise.loading);
   if (!usual || wasPlanned || strength > usual * (1 - NOISE)) return undefined;
-  const isSecond = (previousOf(lift)?.strength ?? usual) <= usual * (1 - NOISE);
+  const previous = previousOf(lift)?.strength ?? usual;
+  // Better than last time is on the way back, and a collapse is another machine or kind of day.
+  if (strength > previous || LARGEST_BELIEVABLE_GAIN ** 2 * strength < usual) return undefined;
+  const isSecond = previous <= usual * (1 - NOISE);
   return {
     weight: isSecond ? 70 : 50,
     verb: say`was below its usual estimated strength`,

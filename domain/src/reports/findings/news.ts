@@ -32,7 +32,7 @@ export interface LiftNews extends Reading {
     | 'rebuild';
 }
 
-export const tellOf = ({ exercise }: LiftStudy, { verb, detail, context }: Reading) =>
+const tellOf = ({ exercise }: LiftStudy, { verb, detail, context }: Reading) =>
   say`${liftName(exercise)} ${verb} ${detail}${context && say`, ${context}`}`;
 
 const MOST_IN_A_SENTENCE = 3;
