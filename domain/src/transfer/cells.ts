@@ -45,7 +45,9 @@ export function numberOf(cell: string) {
   return NUMBER.test(text) ? Number(text.replace(',', '.')) : NaN;
 }
 
-const UNIT_AT_END = /(?:^|[^a-z])(?:(kgs?|kilo\w*|кг|公斤|千克)|lbs?|pounds?|磅)$/;
+export const isNumber = (cell: string) => !Number.isNaN(numberOf(cell));
+
+const UNIT_AT_END = /(?:^|[^a-z])(?:(kgs?|kilo\w*|кг|公斤|千克)|lbs?|pounds?|libras?|磅)$/;
 
 /** The unit with which a header or a cell ends. */
 export function unitOf(cell: string): Unit | undefined {

@@ -22,6 +22,8 @@ describe('dates', () => {
     '2026年4月17日 下午2:05',
     '2026. 4. 17. 오후 2:05',
     '46129,586910',
+    '17.4.2026 14.05',
+    '17 avr. 2026, 14 h 05',
   ])('reads %s', (cell) => {
     expect(stampOf(cell, 'dmy')).toEqual({ date: '2026-04-17', minutes: 14 * 60 + 5 });
   });
@@ -32,6 +34,8 @@ describe('dates', () => {
     ['Oca Şub Mar Nis May Haz Tem Ağu Eyl Eki Kas Ara'],
     ['janv. févr. mars avr. mai juin juil. août sept. oct. nov. déc.'],
     ['Jan. Feb. März Apr. Mai Juni Juli Aug. Sep. Okt. Nov. Dez.'],
+    ['Jän Febr Mrz Apr Mai Jun Jul Aug Sept Okt Nov Dez'],
+    ['jan fév mar avr mai juin juill. aoû sep oct nov déc'],
   ])('knows the months %s', (names) => {
     const months = names
       .split(' ')
@@ -52,10 +56,16 @@ describe('dates', () => {
     expect(stampOf('46129', 'dmy')).toEqual({ date: '2026-04-17' });
   });
 
-  it.each(['', 'Total', '2026-02-30', '2026-04-17 25:00', '17 Xyz 2026', '1899-12-30', '00012'])(
-    'refuses "%s"',
-    (cell) => expect(stampOf(cell, 'dmy')).toBeUndefined(),
-  );
+  it.each([
+    '',
+    'Total',
+    '2026-02-30',
+    '2026-04-17 25:00',
+    '17 Xyz 2026',
+    '17 jui 2026',
+    '1899-12-30',
+    '00012',
+  ])('refuses "%s"', (cell) => expect(stampOf(cell, 'dmy')).toBeUndefined());
 });
 
 describe('cells', () => {

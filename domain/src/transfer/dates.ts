@@ -12,7 +12,9 @@ export interface Stamp {
   minutes?: number;
 }
 
-const CLOCK = /(\d{1,2})[:h](\d\d)(?::\d\d(?:[.,]\d+)?)?(?:z|\s?[+-]\d\d:?\d\d$)?/;
+const CLOCK = /(\d{1,2})(?::| ?h ?)(\d\d)(?::\d\d(?:[.,]\d+)?)?(?:z|\s?[+-]\d\d:?\d\d$)?/;
+/** `17.4.2026 14.05`, as Finnish and Danish spreadsheets write it. */
+const DOTTED_CLOCK = /(\d{4}\D{0,6} \d\d?)\.(\d\d)(\.\d\d)?/;
 const MORNING = /(^|[^a-z])(a\.? ?m|oo)\b|上午|午前|오전/;
 const AFTERNOON = /(^|[^a-z])(p\.? ?m|os)\b|下午|晚上|午後|오후/;
 const YEAR_FIRST = /^\d{4}/;
@@ -52,7 +54,7 @@ function serialStamp(serial: number): Stamp | undefined {
 
 /** Reads a date in any form that the apps or a spreadsheet write. `order` settles `04/07/2026`. */
 export function stampOf(cell: string, order: DateOrder): Stamp | undefined {
-  const text = fold(cell).normalize('NFC');
+  const text = fold(cell).normalize('NFC').replace(DOTTED_CLOCK, '$1:$2');
   if (SERIAL.test(text)) return serialStamp(numberOf(text));
   const clock = CLOCK.exec(text);
   const date = dateIn(clock ? text.replace(clock[0], ' ') : text, order);

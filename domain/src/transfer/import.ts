@@ -11,8 +11,9 @@ import { isTombstone, type Change } from '../schema/records';
 import { nameOf } from './cells';
 import { hashOf } from './hash';
 import { matchesOf, type Choices } from './matches';
-import { isEmpty, newsIn } from './news';
+import { newsIn } from './news';
 import type { Reading } from './reading';
+import { isEmpty } from './summary';
 
 interface Import {
   fileName: string;

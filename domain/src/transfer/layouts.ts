@@ -1,5 +1,5 @@
 import { lastOf } from '../collections';
-import { amountOf, labelOf, numberOf, unitOf } from './cells';
+import { amountOf, isNumber, labelOf, numberOf, unitOf } from './cells';
 import { stampOf } from './dates';
 import type { Source } from './reading';
 import { cellAt, type Recognizer, type Row } from './table';
@@ -13,28 +13,27 @@ const LABELS = {
   category: /^category$/,
   order: /^set (order|index)$/,
   setType: /^set type$/,
-  weight: /^(weight|(weight )?(kgs?|lbs?))$/,
-  weightUnit: /^weight unit$/,
+  weight: /^(weight|(weight )?(kgs?|lbs?|kilograms|pounds))$/,
+  weightUnit: /^(weight )?unit$/,
   reps: /^reps$/,
   rpe: /^rpe$/,
 };
 
+const REQUIRED = ['date', 'exercise', 'weight', 'reps'] as const;
+
 type Column = keyof typeof LABELS;
+type FoundColumns = Partial<Record<Column, number>>;
 /** Where each column stands, if the file has it. */
-export type Columns = Partial<Record<Column, number>>;
+export type Columns = FoundColumns & Record<(typeof REQUIRED)[number], number>;
 
 export interface Layout {
   source: Source;
   columns: Columns;
 }
 
-export const REQUIRED_COLUMNS = ['date', 'exercise', 'weight', 'reps'] as const;
-/** Strong's shortest layout. */
-const LEAST_COLUMNS = 9;
-
 function columnsByName({ cells }: Row) {
   const labels = cells.map(labelOf);
-  const columns: Columns = {};
+  const columns: FoundColumns = {};
   for (const column of Object.keys(LABELS) as Column[]) {
     const place = labels.findIndex((label) => LABELS[column].test(label));
     if (place >= 0) columns[column] = place;
@@ -47,17 +46,18 @@ function sourceOf({ category, setType, end }: Columns): Source {
   return (setType ?? end) === undefined ? 'Strong' : 'Hevy';
 }
 
-/** A header in English. One required column may be missing, so that the refusal can name it. */
+const missingFrom = (columns: FoundColumns) =>
+  REQUIRED.filter((name) => columns[name] === undefined);
+const isComplete = (columns: FoundColumns): columns is Columns => !missingFrom(columns).length;
+
 const named: Recognizer<Layout> = (top) => {
   for (const header of top) {
     const columns = columnsByName(header);
-    if (REQUIRED_COLUMNS.filter((column) => columns[column] === undefined).length <= 1)
-      return { header, layout: { source: sourceOf(columns), columns } };
+    if (isComplete(columns)) return { header, layout: { source: sourceOf(columns), columns } };
   }
   return undefined;
 };
 
-const isNumber = (cell: string) => !Number.isNaN(numberOf(cell));
 const isDate = (cell: string) => Boolean(stampOf(cell, 'dmy') ?? stampOf(cell, 'mdy'));
 
 /** Strong's columns in their fixed order, if `row` reads as a set that way. */
@@ -73,7 +73,7 @@ function columnsByOrder(row: Row): Columns | undefined {
     !isNumber(cellAt(row, exercise)) &&
     /^\s*\d{1,2}([.,]0+)?\s*$/.test(cellAt(row, exercise + 1)) &&
     !Number.isNaN(amountOf(cellAt(row, weight)).amount) &&
-    isNumber(cellAt(row, reps));
+    numberOf(cellAt(row, reps)) >= 1;
   if (!isSet) return undefined;
   return {
     date,
@@ -87,16 +87,19 @@ function columnsByOrder(row: Row): Columns | undefined {
   };
 }
 
-const couldBeHeader = ({ cells }: Row) =>
-  cells.filter((cell) => cell.trim()).length >= LEAST_COLUMNS &&
-  !cells.some((cell) => /^\s*\d/.test(cell));
+/** It has a word over every column up to the reps, and none of them is the exercise's English one. */
+const couldBeTranslated = (row: Row, { reps }: Columns) =>
+  row.cells.length > reps &&
+  row.cells.slice(1, reps + 1).every((cell) => /^\s*[^\s\d]/.test(cell)) &&
+  columnsByName(row).exercise === undefined;
 
 /** Strong translates its header into many languages, and keeps the order of the columns in all. */
 const translated: Recognizer<Layout> = (top) => {
   for (const row of top) {
     const columns = columnsByOrder(row);
     const header =
-      columns && lastOf(top.filter((one) => one.line < row.line && couldBeHeader(one)));
+      columns &&
+      lastOf(top.filter((one) => one.line < row.line && couldBeTranslated(one, columns)));
     if (columns && header) {
       const { rpe } = columnsByName(header);
       return { header, layout: { source: 'Strong', columns: { ...columns, rpe } } };
@@ -106,8 +109,13 @@ const translated: Recognizer<Layout> = (top) => {
 };
 
 /** Finds the header of a log that Strong, Hevy or FitNotes wrote. */
-export const recognizeLog: Recognizer<Layout> = (top) => {
-  const english = named(top);
-  // Other languages share `Date`, `kg` and `Reps` with English, but not the exercise's column.
-  return english?.layout.columns.exercise === undefined ? (translated(top) ?? english) : english;
+export const recognizeLog: Recognizer<Layout> = (top) => named(top) ?? translated(top);
+
+/** Finds a header that lacks one required column, which is its layout. */
+export const recognizeLack: Recognizer<string> = (top) => {
+  for (const header of top) {
+    const [layout, another] = missingFrom(columnsByName(header));
+    if (layout && !another) return { header, layout };
+  }
+  return undefined;
 };

@@ -5,6 +5,7 @@ import { toKg } from '../loads/units';
 import type { Unit } from '../schema/athlete';
 import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
 import type { SetKind } from '../schema/session';
+import { rowAligner } from './align';
 import { amountOf, labelOf, nameOf, numberOf, onceEach, unitOf } from './cells';
 import { stampOf, type Stamp } from './dates';
 import { repsLeftAt } from './effort';
@@ -59,22 +60,6 @@ function assistedNameOf(name: string) {
   return loading === 'assisted' ? name : nameOf(`Assisted ${name}`);
 }
 
-/** The row with as many cells as the header, or nothing if its cells may have slipped. */
-function aligned(row: Row, { header, layout: { columns } }: Table<Layout>): Row | undefined {
-  const extra = row.cells.length - header.cells.length;
-  if (extra === 0) return row;
-  if (row.isMalformed) return undefined;
-  const { exercise = 0, category, reps = 0, weight = 0 } = columns;
-  if (extra < 0) return row.cells.length > Math.max(reps, weight) ? row : undefined;
-
-  // FitNotes does not quote a name with a comma. A number in the category's place is another fault.
-  if (category !== exercise + 1 || !Number.isNaN(numberOf(cellAt(row, category + extra))))
-    return undefined;
-  const cells = [...row.cells];
-  cells.splice(exercise, extra + 1, cells.slice(exercise, exercise + extra + 1).join(','));
-  return { ...row, cells };
-}
-
 interface RowOptions {
   dateOrder: DateOrder;
   unit: Unit | undefined;
@@ -87,6 +72,7 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
   const fileUnit = unitOf(cellAt(table.header, columns.weight)) ?? options.unit;
   // The file may come from a time zone that is a day ahead.
   const lastDate = addDays(options.today, 1);
+  const aligned = rowAligner(table);
   const read = {
     stamp: onceEach((cell) => stampOf(cell, options.dateOrder)),
     name: onceEach(nameOf),
@@ -111,7 +97,7 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
   }
 
   return (written: Row): LoggedSet | SkipReason | Question => {
-    const row = aligned(written, table);
+    const row = aligned(written);
     if (!row) return 'damaged';
     const stamp = read.stamp(cellAt(row, columns.date));
     if (!stamp) return 'badDate';

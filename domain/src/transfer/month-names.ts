@@ -37,8 +37,24 @@ export const monthNames = () =>
     ),
   );
 
+const SHORTEST = 3;
+/** How Excel and older phones shorten the German March. */
+const MRZ = ['mrz', 3] as const;
+
+/** Platforms shorten a name differently (`juil.`, `juill.`), so any start of only one month counts. */
+function monthsByWord() {
+  const names = monthNames();
+  const starts = new Map<string, number | undefined>([MRZ]);
+  for (const [name, month] of names)
+    for (let length = SHORTEST; length < name.length; length++) {
+      const start = name.slice(0, length);
+      starts.set(start, !starts.has(start) || starts.get(start) === month ? month : undefined);
+    }
+  return new Map([...starts, ...names]);
+}
+
 // Built on first use, since only an import needs it.
-let months: ReadonlyMap<string, number> | undefined;
+let months: ReadonlyMap<string, number | undefined> | undefined;
 
 /** The month that a folded word names, in any of the languages. */
-export const monthNamed = (word: string) => (months ??= new Map(monthNames())).get(word);
+export const monthNamed = (word: string) => (months ??= monthsByWord()).get(word);

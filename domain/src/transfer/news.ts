@@ -54,8 +54,3 @@ export function newsIn(logbook: Logbook, reading: Reading, matches: readonly Mat
     foodEntries: reading.foodEntries.filter((record) => !findRecord(logbook, record)),
   };
 }
-
-export type News = ReturnType<typeof newsIn>;
-
-export const isEmpty = ({ sessions, weighIns, foodEntries }: Omit<News, 'exercises'>) =>
-  !sessions.length && !weighIns.length && !foodEntries.length;

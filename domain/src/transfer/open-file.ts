@@ -1,4 +1,5 @@
 import JSZip from 'jszip';
+import { textOf } from './encoding';
 import { UnreadableFile } from './reading';
 
 const MAX_FILE_MB = 50;
@@ -12,15 +13,6 @@ interface ImportFile {
 function checkSize(size: number) {
   if (size > MAX_FILE_MB * 1_000_000)
     throw new UnreadableFile(`The file is larger than ${MAX_FILE_MB} MB.`);
-}
-
-function textOf(bytes: Uint8Array) {
-  checkSize(bytes.length);
-  try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
-  } catch {
-    throw new UnreadableFile('The file is not UTF-8 text. Save it as CSV UTF-8 and try again.');
-  }
 }
 
 const isArchive = ([first, second, third]: Uint8Array) =>
@@ -46,5 +38,6 @@ export async function openFile(file: ImportFile): Promise<string[]> {
   const files = await unpack(bytes);
   if (!files.length)
     throw new UnreadableFile('The file holds no CSV file. If it is a spreadsheet, save it as CSV.');
+  checkSize(files.reduce((size, { length }) => size + length, 0));
   return files.map(textOf);
 }

@@ -6,16 +6,9 @@ import { MAX_SESSION_ENTRIES, type SetLog } from '../schema/session';
 import { nameOf, onceEach, secondsOf } from './cells';
 import { dateOrderIn, instantOf, minutesBetween, stampOf } from './dates';
 import { hashOf } from './hash';
-import { REQUIRED_COLUMNS, type Columns, type Layout } from './layouts';
+import type { Columns, Layout } from './layouts';
 import { logRowReader, type LoggedSet } from './log-rows';
-import {
-  UnreadableFile,
-  type DateOrder,
-  type FoundSession,
-  type Outcome,
-  type ReadOptions,
-  type SkippedRow,
-} from './reading';
+import type { DateOrder, FoundSession, Outcome, ReadOptions, SkippedRow } from './reading';
 import { repeatsIn } from './repeats';
 import { cellAt, type Table } from './table';
 
@@ -97,10 +90,6 @@ function exercisesOf(logged: readonly LoggedSet[], { exerciseIdOf }: Context) {
 /** The sessions in a log of Strong, Hevy or FitNotes. */
 export function readLog(table: Table<Layout>, options: ReadOptions): Outcome {
   const { source, columns } = table.layout;
-  const missing = REQUIRED_COLUMNS.find((column) => columns[column] === undefined);
-  if (missing)
-    throw new UnreadableFile(`The header on line ${table.header.line} has no ${missing} column.`);
-
   const dateOrder = dateOrderIn(table.rows, columns.date, options.dateOrder);
   if (typeof dateOrder !== 'string') return { question: dateOrder };
 

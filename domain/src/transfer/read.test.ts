@@ -215,14 +215,45 @@ describe('a file that cannot be read', () => {
     expect(bytes).not.toHaveBeenCalled();
   });
 
-  it('is told how to be saved when it is not UTF-8, or is a workbook', async () => {
-    await expect(openFile(fileOf(Buffer.from('Übung', 'latin1')))).rejects.toThrow('CSV UTF-8');
+  it('may be in the encodings that Excel saves', async () => {
+    const text = 'Übung;Größe;août';
+    const utf16 = () => Buffer.from(`\ufeff${text}`, 'utf16le');
+    for (const bytes of [Buffer.from(text, 'latin1'), utf16(), utf16().swap16()])
+      expect((await openFile(fileOf(bytes)))[0].trim()).toBe(text);
+  });
+
+  it('is told how to be saved when it is in another code page, or is a workbook', async () => {
+    const [turkish, russian] = ['41f075', 'c4e0f2e0'].map((hex) => Buffer.from(hex, 'hex'));
+    await expect(openFile(fileOf(turkish))).rejects.toThrow('CSV UTF-8');
+    await expect(openFile(fileOf(russian))).rejects.toThrow('CSV UTF-8');
     const workbook = await new JSZip()
       .file('xl/workbook.xml', '')
       .generateAsync({ type: 'uint8array' });
     await expect(openFile(fileOf(workbook))).rejects.toThrow('save it as CSV');
     await expect(openFile(fileOf(workbook.slice(0, 20)))).rejects.toThrow('damaged');
   });
+});
+
+describe('less usual layouts', () => {
+  it.each([
+    [
+      'a translated header with few columns',
+      'Date,Séance,Exercice,Série,Poids,Réps\n2026-01-05,A,Squat,0,60,5',
+    ],
+    [
+      'a translated header over a first row without a unit',
+      'Datum;Name;Übung;Satz;Gewicht;Einheit;Wdh.\n2026-01-05;A;Plank;1;;;\n2026-01-05;A;Squat;1;60;kg;5',
+    ],
+    [
+      'an unquoted comma that a spreadsheet padded',
+      'Date,Exercise,Category,Weight (kgs),Reps,,\n2026-01-05,Squat, low, 2,Legs,60,5\n2026-01-05,Run,Cardio,,,,',
+    ],
+    ['lines saved as one cell each', log('"2026-01-05,""Legs, heavy"",Squat,1,60,5"')],
+    [
+      'unpaired quotes in a note',
+      `${HEADER},Notes\n2026-01-05,A,Squat,1,60,5,"a "slow", deep one"`,
+    ],
+  ])('reads %s', (_, text) => expect(lifted(text, { unit: 'kg' })).toEqual(['60x5']));
 });
 
 describe('any file', () => {

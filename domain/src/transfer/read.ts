@@ -1,31 +1,38 @@
-import { recognizeLog } from './layouts';
+import { recognizeLack, recognizeLog } from './layouts';
 import { readExport, recognizeSheet } from './read-export';
 import { readLog } from './read-log';
 import { UnreadableFile, type Outcome, type Reading, type ReadOptions } from './reading';
-import { skippedByReason } from './summary';
-import { readTable } from './table';
+import { isEmpty, skippedByReason } from './summary';
+import { readTable, type Recognizer } from './table';
 import { wordSkipped } from './wording';
 
-function outcomeOf(texts: readonly string[], options: ReadOptions) {
-  const sheets = texts.flatMap((text) => readTable(text, recognizeSheet) ?? []);
-  if (sheets.length) return readExport(sheets, options);
+const tablesIn = <Layout>(texts: readonly string[], recognize: Recognizer<Layout>) =>
+  texts.flatMap((text) => readTable(text, recognize) ?? []);
 
-  const [log, another] = texts.flatMap((text) => readTable(text, recognizeLog) ?? []);
-  if (another) throw new UnreadableFile('The ZIP file holds several logs. Import one at a time.');
-  if (log) return readLog(log, options);
-  throw new UnreadableFile(
-    texts.some((text) => text.trim())
-      ? 'No header with a date, an exercise, a weight and reps was found. Choose an export from Strong, Hevy, FitNotes or this app.'
-      : 'The file is empty.',
-  );
+function whyNoLog(texts: readonly string[]) {
+  const [near] = tablesIn(texts, recognizeLack);
+  if (near) return `The header on line ${near.header.line} has no ${near.layout} column.`;
+  return texts.some((text) => text.trim())
+    ? 'No header with a date, an exercise, a weight and reps was found. Choose an export from Strong, Hevy, FitNotes or this app.'
+    : 'The file is empty.';
 }
 
-function checkHoldsSomething({ sessions, weighIns, foodEntries, skipped }: Reading) {
-  if (sessions.length || weighIns.length || foodEntries.length) return;
-  const [commonest] = skippedByReason(skipped);
+function outcomeOf(texts: readonly string[], options: ReadOptions) {
+  const sheets = tablesIn(texts, recognizeSheet);
+  if (sheets.length) return readExport(sheets, options);
+
+  const [log, another] = tablesIn(texts, recognizeLog);
+  if (!log) throw new UnreadableFile(whyNoLog(texts));
+  if (another) throw new UnreadableFile('The ZIP file holds several logs. Import one at a time.');
+  return readLog(log, options);
+}
+
+function checkHoldsSomething(reading: Reading) {
+  if (!isEmpty(reading)) return;
+  const [commonest] = skippedByReason(reading.skipped).map(wordSkipped);
   throw new UnreadableFile(
     commonest
-      ? `No row could be read. ${wordSkipped(commonest).title}: ${wordSkipped(commonest).lines.toLowerCase()}.`
+      ? `No row could be read. ${commonest.title}: ${commonest.lines.toLowerCase()}.`
       : 'The file has a header and no rows.',
   );
 }

@@ -15,6 +15,11 @@ export const skippedByReason = (skipped: readonly SkippedRow[]): SkippedGroup[] 
       return { reason, file, lines: rows.map(({ line }) => line).sort((a, b) => a - b) };
     });
 
+export type Contents = Record<'sessions' | 'weighIns' | 'foodEntries', readonly unknown[]>;
+
+export const isEmpty = ({ sessions, weighIns, foodEntries }: Contents) =>
+  !sessions.length && !weighIns.length && !foodEntries.length;
+
 /** Warm-ups included. The app's own export also holds the rows that were skipped. */
 export const wasDone = ({ validated }: SetLog) => validated;
 

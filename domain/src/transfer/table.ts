@@ -21,7 +21,7 @@ export type Recognizer<Layout> = (top: readonly Row[]) => Omit<Table<Layout>, 'r
 
 /** With a space first, or the quote after that space would be taken for text. */
 const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
-const TOP_LINES = 40;
+const TOP_LINES = 100;
 const TOP_CHARACTERS = 50_000;
 
 const isBlank = (cells: readonly string[]) => cells.every((cell) => !cell.trim());
@@ -32,11 +32,19 @@ function countLines(text: string) {
   return count;
 }
 
+/** A spreadsheet that expects another separator takes a line for one cell, and saves it in quotes. */
+function unwrapped(cells: string[], delimiter: string) {
+  const [only] = cells;
+  if (cells.length > 1 || !only?.includes(delimiter)) return cells;
+  return Papa.parse<string[]>(only, { delimiter, newline: '\n' }).data[0] ?? cells;
+}
+
 /** Each line by itself, so that an open quote cannot run on into the next. */
 const rowsByLine = (lines: readonly string[], delimiter: string, firstLine: number) =>
   lines.flatMap((text, index): Row[] => {
     const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-    const cells = data[0] ?? [];
+    const [parsed = []] = data;
+    const cells = errors.length ? parsed : unwrapped(parsed, delimiter);
     return isBlank(cells) ? [] : [{ line: firstLine + index, cells, isMalformed: !!errors.length }];
   });
 
@@ -46,11 +54,14 @@ function rowsOf(text: string, delimiter: string) {
   Papa.parse<string[]>(text, {
     delimiter,
     newline: '\n',
-    step({ data: cells, errors, meta: { cursor } }) {
+    step({ data, errors, meta: { cursor } }) {
       const written = text.slice(start, text[cursor - 1] === '\n' ? cursor - 1 : cursor);
       if (errors.length) {
         for (const row of rowsByLine(written.split('\n'), delimiter, line)) rows.push(row);
-      } else if (!isBlank(cells)) rows.push({ line, cells, isMalformed: false });
+      } else {
+        const cells = unwrapped(data, delimiter);
+        if (!isBlank(cells)) rows.push({ line, cells, isMalformed: false });
+      }
       line += countLines(written);
       start = cursor;
     },

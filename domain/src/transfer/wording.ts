@@ -1,7 +1,7 @@
 import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
 import { countOf, formatNumber, listOf } from '../wording/numbers';
 import type { Question, SkipReason, Source } from './reading';
-import type { SkippedGroup } from './summary';
+import type { Contents, SkippedGroup } from './summary';
 
 const LINES_NAMED = 5;
 
@@ -43,8 +43,6 @@ export const wordQuestion = (question: Question) =>
   question.about === 'unit'
     ? `The file does not name its unit. Line ${question.line} has ${question.exercise} at ${formatNumber(question.amount, 2)}.`
     : `The date ${question.cell.trim()} on line ${question.line} can be read with the day or the month first.`;
-
-type Contents = Record<'sessions' | 'weighIns' | 'foodEntries', readonly unknown[]>;
 
 /** `12 sessions and 3 weigh-ins`. */
 export const wordContents = ({ sessions, weighIns, foodEntries }: Contents) =>

@@ -1,6 +1,7 @@
 import { matchesOf, type Choices } from '@tracker/domain/transfer/matches';
-import { isEmpty, newsIn } from '@tracker/domain/transfer/news';
+import { newsIn } from '@tracker/domain/transfer/news';
 import type { Reading } from '@tracker/domain/transfer/reading';
+import { isEmpty } from '@tracker/domain/transfer/summary';
 import { SOURCE_LABELS } from '@tracker/domain/transfer/wording';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useMemo, useState } from 'react';
