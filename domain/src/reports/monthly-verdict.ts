@@ -31,7 +31,7 @@ function forFatLoss(study: Study, judged: readonly LiftTrends[]): Fact {
   const strength = say`you held your strength in ${shareOf(kept, study)}`;
   const weight = weightTrendOf(study);
   if (!weight) return say`${strength}, but fat loss is unknown without regular weigh-ins`;
-  if (weight.direction !== 'down') return say`${strength}, but body weight is not coming down`;
+  if (weight.direction !== 'down') return say`${strength}, but body weight shows no clear fall`;
   return 2 * kept.length > judged.length
     ? say`the program is working for fat loss: ${strength}, and body weight fell`
     : say`${strength} only, while body weight fell`;

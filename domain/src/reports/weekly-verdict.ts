@@ -1,3 +1,5 @@
+import { fatigueOn } from '../coach/fatigue';
+import type { ReportAction } from '../schema/report';
 import { countOf } from '../wording/numbers';
 import { figure, ranked, say, sayAll, type Fact, type Finding, type Tone } from './fact';
 import { liftName, shareText } from './figures';
@@ -30,10 +32,7 @@ const PHRASES: Partial<Record<LiftNews['kind'], [Tone, Phrase]>> = {
     'bad',
     (names, many) => (many ? say`${names} are on a plateau` : say`${names} is on a plateau`),
   ],
-  baseline: [
-    'neutral',
-    (names, many) => (many ? say`${names} have their baselines` : say`${names} has its baseline`),
-  ],
+  baseline: ['neutral', (names) => say`you set a baseline on ${names}`],
   comeback: ['neutral', (names) => say`you returned to ${names} after more than four weeks`],
   return: ['neutral', (names) => say`you are easing back into ${names}`],
   rebuild: ['neutral', (names) => say`you are rebuilding ${names}`],
@@ -65,19 +64,39 @@ function sentenceFrom(lead: Headline, others: readonly Headline[]) {
   return say`${lead.fact}, and ${second.fact}`;
 }
 
-function quietWeek({ sessions }: Study): Headline {
+function quietWeek({ sessions, mainLifts }: Study): Headline {
   const count = figure('count', countOf(sessions.length, 'session'));
-  const fact = say`your main lifts showed no clear change in ${count}`;
+  const fact =
+    mainLifts.length > 0
+      ? say`your main lifts showed no clear change in ${count}`
+      : say`you logged ${count} without a set`;
   return { weight: 0, tone: 'neutral', fact };
+}
+
+/** The signs behind an advised deload, which outweigh any one lift's news. */
+function fatigueHeadline(
+  { logbook, period }: Study,
+  actions: readonly ReportAction[],
+): Headline | undefined {
+  const fatigue =
+    actions.some(({ offer }) => offer?.kind === 'deload') && fatigueOn(logbook, period.last);
+  if (!fatigue) return undefined;
+  const fact =
+    fatigue.kind === 'lifts'
+      ? say`${sayAll(fatigue.exercises.slice(0, MOST_NAMES).map(liftName))} show signs of fatigue`
+      : say`readiness was low on ${figure('count', `${fatigue.scores.length} recent days`)}`;
+  return { fact, tone: 'bad', weight: 94 };
 }
 
 export function weeklyVerdict(
   study: Study,
   news: readonly LiftNews[],
   training: readonly Finding[],
+  actions: readonly ReportAction[],
 ): Passage {
   const isDeload = training.some(({ weight, headline }) => headline && weight >= 95);
   const [lead = quietWeek(study), ...others] = ranked([
+    fatigueHeadline(study, actions),
     ...liftHeadlines(
       study,
       news.filter(({ kind }) => !(isDeload && kind === 'eased')),

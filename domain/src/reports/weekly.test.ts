@@ -116,6 +116,17 @@ describe('the weekly report', () => {
     );
   });
 
+  it('leads with fatigue, and advises nothing but the deload', () => {
+    const readiness = { sleep: 2, soreness: 5, energy: 2 };
+    const lowDays = ['01', '02', '03'].flatMap((day) =>
+      session(`2027-01-${day}`, [{ of: 'push-up', reps: [10] }], { readiness }),
+    );
+    const { verdict, actions, text } = week(applyChanges(block, lowDays));
+    expect(verdict).toContain('readiness was low on 3 recent days');
+    expect(actions).toMatchObject([{ offer: { kind: 'deload' } }]);
+    expect(text).toContain('Readiness averaged 5 of 15, answered before 3 of 5 sessions');
+  });
+
   it('names a missed workout, and says nothing of attendance otherwise', () => {
     const logbook = applyChanges(block, session(NEXT_WEEK, [{ of: bench, reps: [5, 5, 5] }]));
     expect(week(logbook, NEXT_WEEK).section('Training').body).toBe(
@@ -190,6 +201,15 @@ describe('last week’s advice', () => {
         'You followed the advice but fell short on bench press with 105 kg × 5, 5, 3. ' +
         'The advice is still untested on squat.',
     );
+  });
+
+  it('does not count the plan’s reps for the extra one that it asked for', () => {
+    const aim = { plannedId: bench.id, exerciseId: bench.exerciseId, target: bench, goalReps: 6 };
+    const sections = [{ heading: 'Next week', body: '', actions: [{ title: '', lines: [], aim }] }];
+    const asked = { ...record, content: { ...record.content, sections } };
+    const after = (reps) => followUp(asked, session(NEXT_WEEK, [{ of: bench, reps }]));
+    expect(after([5, 5, 5])).toContain('but not the extra rep on bench press');
+    expect(after([6, 6, 5])).toContain('completed every rep on bench press');
   });
 
   it('tells what was turned down or passed over', () => {

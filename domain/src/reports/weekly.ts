@@ -71,6 +71,7 @@ export function weeklyDraft(study: Study, present: Present): Draft {
   const training = ranked([layoff, attendance, reduced, abandoned(study)]);
   // A missed session or a break already accounts for the sets.
   const gaps = attendance || layoff ? [] : unusualVolumes(study);
+  const actions = chooseActions(present, study, gaps, news);
   const followUp = followUpOf(study);
   const isTold = ({ kind, lift }: LiftNews) =>
     (TOLD_BY_FOLLOW_UP.includes(kind) && followUp.exerciseIds.includes(lift.exercise.id)) ||
@@ -84,9 +85,9 @@ export function weeklyDraft(study: Study, present: Present): Draft {
 
   return {
     period: study.period,
-    verdict: weeklyVerdict(study, news, training),
+    verdict: weeklyVerdict(study, news, training, actions),
     sections: [
-      { heading: 'Next week', actions: chooseActions(present, study, gaps, news), passages: [] },
+      { heading: 'Next week', actions, passages: [] },
       { heading: 'Last week’s advice', passages: paragraphsOf(followUp.facts) },
       {
         heading: 'Main lifts',

@@ -23,11 +23,17 @@ export function guidance(
 ): ReportAction {
   const { planned, exercise, prescription, sets } = targets;
   const weight = sentenceCase(load(prescription.weightKg, voiceFor(present, exercise.loading)));
-  const isUneven = sets.some(({ goalReps }) => goalReps !== sets[0]?.goalReps);
+  const goalReps = Math.max(...sets.map((set) => set.goalReps));
+  const isUneven = sets.some((set) => set.goalReps < goalReps);
   return {
     title,
     lines: [`${weight}, ${isUneven ? 'aiming for ' : ''}${wordGoals(targets)}`, reason],
-    aim: { plannedId: planned.id, exerciseId: exercise.id, target: prescription },
+    aim: {
+      plannedId: planned.id,
+      exerciseId: exercise.id,
+      target: prescription,
+      ...(goalReps > prescription.reps && { goalReps }),
+    },
   };
 }
 

@@ -22,6 +22,7 @@ type Aim = NonNullable<ReportAction['aim']>;
 const OPENINGS = {
   made: say`you followed the advice and completed every rep on`,
   inRange: say`you followed the advice and stayed within the rep range on`,
+  level: say`you completed the plan but not the extra rep on`,
   missed: say`you followed the advice but fell short on`,
   tried: say`you took the advised load on`,
   heavier: say`you went above the advised load on`,
@@ -53,11 +54,12 @@ function answerTo({ plannedId }: Aim, { showings, best }: LiftStudy) {
   return own.find(({ outing }) => outing && !isReduced(outing));
 }
 
-function resultAtLoad({ target }: Aim, { sets, outing }: Showing): Outcome['kind'] {
+function resultAtLoad({ target, goalReps = 0 }: Aim, { sets, outing }: Showing): Outcome['kind'] {
   const hasAllSets =
     sets.length >= target.sets &&
     sets.every(({ weightKg }) => outing || isSameWeight(weightKg, target.weightKg));
-  if (hasAllSets && sets.every(({ reps }) => reps >= target.reps)) return 'made';
+  if (hasAllSets && sets.every(({ reps }) => reps >= target.reps))
+    return sets.some(({ reps }) => reps >= goalReps) ? 'made' : 'level';
   if (!outing) return 'tried';
   if (sets.some(({ reps }) => reps < floorOf(target))) return 'missed';
   return hasAllSets ? 'inRange' : 'tried';
