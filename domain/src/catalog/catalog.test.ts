@@ -75,7 +75,10 @@ describe('search', () => {
   ])('"%s" finds %s first', (text, first) => expect(idsFor({ text })[0]).toBe(first));
 
   test('filters by muscle and equipment together', () => {
-    expect(idsFor({ muscle: 'calves', equipment: 'dumbbell' })).toEqual(['dumbbell-calf-raise']);
+    expect(idsFor({ muscle: 'calves', equipment: 'dumbbell' })).toEqual([
+      'dumbbell-calf-raise',
+      'single-leg-dumbbell-calf-raise',
+    ]);
   });
 
   test('puts favourites first, then what has been trained', () => {

@@ -5,7 +5,7 @@ type Clue = readonly [words: RegExp, pattern: Pattern, muscle: Muscle];
 
 /** The first clue that fits wins, so "leg curl" stands before "curl". */
 const CLUES: readonly Clue[] = [
-  [/\b(calf|calve)\b/, 'calfRaise', 'calves'],
+  [/\bcalf\b/, 'calfRaise', 'calves'],
   [/\b(wrist|forearm)\b/, 'wrist', 'forearms'],
   [/\b(leg|hamstring|nordic) curl\b|\bham raise\b/, 'kneeFlexion', 'hamstrings'],
   [/\b(leg|quad) extension\b/, 'kneeExtension', 'quads'],

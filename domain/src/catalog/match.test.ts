@@ -31,12 +31,23 @@ test.each([
   ['Deadlift (Trap bar)', 'trap-bar-deadlift'],
   ['Press de Banca (Mancuerna)', 'dumbbell-bench-press'],
   ['Soulevé de Terre (Barre)', 'deadlift'],
+  ['Shoulder Press (Machine Plates)', 'plate-loaded-shoulder-press'],
+  ['Hammer Strength Row', 'machine-row'],
+  ['Push Up - Close Grip', 'close-grip-push-up'],
+  ['Lat Pulldown (Custom)', 'lat-pulldown'],
+  ['Supino (Halter)', 'dumbbell-bench-press'],
+  ['Rope Hammer Curl', 'cable-hammer-curl'],
+  ['Incline Hammer Strength Chest Press', 'incline-machine-press'],
   ['Barfiks (Ağırlıklı)', 'pull-up'],
 ])('%s is %s', (name, id) => expect(matchExercise(name)?.id).toBe(id));
 
 test.each([
   'Shoulder Press',
   'Leg Curl',
+  'Standing Dumbbell Fly',
+  'Seated Barbell Row',
+  'Chest Fly',
+  'Squat (Halter)',
   'Seated Dip',
   'Seated Calf Raise (Dumbbell)',
   'Squat (Band)',

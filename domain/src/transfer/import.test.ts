@@ -96,7 +96,17 @@ describe('import', () => {
   it('does not take an unloaded squat for the barbell lift', () => {
     const targetAt = (kg: number) =>
       matchesOf(START, readingOf(`Date,Exercise,Weight,Reps\n2026-01-05,Squat,${kg},20`))[0].target;
-    expect([targetAt(0), targetAt(60)?.id]).toEqual([undefined, 'back-squat']);
+    expect([targetAt(0).id, targetAt(60).id]).toEqual(['bodyweight-squat', 'back-squat']);
+  });
+
+  it('takes a bare Chest Fly for the machine only in a Strong log', () => {
+    const targetIn = (text: string) => matchesOf(START, readingOf(text))[0].target?.id;
+    expect(targetIn('Date,Exercise Name,Set Order,kg,Reps\n2026-01-05,Chest Fly,1,50,8')).toBe(
+      'machine-fly',
+    );
+    expect(
+      targetIn('Date,Exercise,Category,kg,Reps\n2026-01-05,Chest Fly,Chest,14,8'),
+    ).toBeUndefined();
   });
 
   it('matches a custom exercise of the same name', () => {

@@ -4,7 +4,7 @@ import { compareText, groupBy } from '../collections';
 import type { Logbook } from '../logbook/logbook';
 import type { CustomExercise, Exercise } from '../schema/exercise';
 import { fold } from './cells';
-import type { Reading } from './reading';
+import type { Reading, Source } from './reading';
 import { wasDone } from './summary';
 import { importsOf } from './undo';
 
@@ -18,10 +18,17 @@ export interface Match {
   target: Exercise | undefined;
 }
 
-/** A `Squat` that was never loaded is not the barbell lift. */
-function catalogueMatchOf({ name, loading }: CustomExercise) {
+/** Strong's name for the machine. Elsewhere it may as well mean dumbbells. */
+const STRONG_MACHINE = /^chest fly$/i;
+
+function catalogueMatchOf({ name, loading }: CustomExercise, source: Source) {
+  // In the app's own export an exercise is custom because the athlete made it so.
+  if (source === 'export') return undefined;
+  if (source === 'Strong' && STRONG_MACHINE.test(name)) return matchExercise(`${name} machine`);
   const match = matchExercise(name);
-  return match?.loading === 'external' && loading === 'bodyweight' ? undefined : match;
+  // A `Squat` that was never loaded is not the barbell lift.
+  const isUnloaded = loading === 'bodyweight' && match?.loading !== 'bodyweight';
+  return isUnloaded ? matchExercise(`${name} bodyweight`) : match;
 }
 
 /**
@@ -43,9 +50,7 @@ export function matchesOf(
     const { id, name } = found;
     const choice = chosen.get(id);
     if (choice === id || (choice && byId.has(choice))) return byId.get(choice);
-    const own = byId.get(id) ?? customs.get(fold(name));
-    // In the app's own export an exercise is custom because the athlete made it so.
-    return own ?? (reading.source === 'export' ? undefined : catalogueMatchOf(found));
+    return byId.get(id) ?? customs.get(fold(name)) ?? catalogueMatchOf(found, reading.source);
   }
 
   const done = reading.sessions.flatMap(({ sets }) => sets.filter(wasDone));
