@@ -33,3 +33,11 @@ export function afterRestore(held: Entitlement, bought: Entitlement, now: number
   if (tierAt(bought, now) === 'free' || !outranks(bought, held, now)) return undefined;
   return { ...held, tier: bought.tier, trialUsed: true, expiresAt: bought.expiresAt };
 }
+
+const NOTICE_DAYS = { before: 2, after: 7 };
+
+/** Whether a trial is about to end, or has just ended. */
+export const isNearTrialEnd = ({ expiresAt }: Entitlement, now: number) =>
+  expiresAt !== null &&
+  now >= expiresAt - NOTICE_DAYS.before * DAY_MS &&
+  now < expiresAt + NOTICE_DAYS.after * DAY_MS;

@@ -18,7 +18,7 @@ test('check 2: a Free athlete with 3 sessions taps Start, and the Paywall opens'
   await startWorkout(page);
   await liftSets(page, [5]);
   await finishWorkout(page);
-  await expect(button(page, /^Weight suggestions.*Locked$/)).toBeVisible();
+  await expect(button(page, /^What to lift next.*Locked$/)).toBeVisible();
   await button(page, 'Done').click();
 
   await expect(page.getByText('0 sessions left')).toBeVisible();

@@ -1,6 +1,7 @@
 import type { LocalDate } from '../calendar';
 import { lastOf } from '../collections';
 import type { History } from '../logbook/logbook';
+import { wasHeldBack } from '../logbook/reduced';
 import type { Exercise } from '../schema/exercise';
 import { bestsOf, type Bests } from './bests';
 import { estimatedOneRepMax } from './one-rep-max';
@@ -11,10 +12,12 @@ export interface CurvePoint {
   bests: Bests;
 }
 
-/** One point for each day on which the lift was done, oldest first. */
+/** One point for each day on which the lift was trained in full, oldest first. */
 export function curveOf(history: History, { id, loading }: Pick<Exercise, 'id' | 'loading'>) {
   const points: CurvePoint[] = [];
-  for (const { session, sets } of history.byExercise.get(id) ?? []) {
+  for (const performance of history.byExercise.get(id) ?? []) {
+    if (wasHeldBack(performance)) continue;
+    const { session, sets } = performance;
     const last = lastOf(points);
     const sameDay = last?.date === session.date ? last : undefined;
     const bests = bestsOf(sets, loading, sameDay?.bests);

@@ -97,3 +97,14 @@ test('a curve has one point a day, by the measure that suits the lift', () => {
   expect(figures(bench)).toEqual([[120, 90]]);
   expect(figures(pushUp)).toEqual([[15, 0]]);
 });
+
+test('a reduced day can set a record, and stays off the curve', () => {
+  const { history } = logbookOf(
+    session('2027-01-01', [{ of: bench.id, kg: 80, reps: [5] }]),
+    session('2027-01-02', [
+      { of: bench.id, kg: 75, reps: [12], entry: { adjustments: ['light'] } },
+    ]),
+  );
+  expect(newRecordsOf(history, bench).size).toBe(1);
+  expect(curveOf(history, bench).map(({ date }) => date)).toEqual(['2027-01-01']);
+});

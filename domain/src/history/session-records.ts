@@ -1,6 +1,6 @@
 import { exerciseOf } from '../catalog/lookup';
-import { compareText } from '../collections';
-import type { Logbook, LoggedSession } from '../logbook/logbook';
+import { lastOf } from '../collections';
+import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import type { Exercise } from '../schema/exercise';
 import { newRecordsOf, personalRecordOf, type NewRecord } from './records';
 import { compareSessions } from '../logbook/file-sessions';
@@ -21,17 +21,15 @@ export function recordsSetIn(
   });
 }
 
-/** Every exercise's standing record, the most recent first. */
+/** Every exercise's standing record: the lifts last trained first, in the order of their session. */
 export function allPersonalRecords(logbook: Logbook) {
-  return [...logbook.history.byExercise.keys()]
-    .flatMap((exerciseId) => {
-      const exercise = exerciseOf(logbook, exerciseId);
+  const placeOf = ({ session, entry }: Performance) => session.entries.indexOf(entry);
+  return Array.from(logbook.history.byExercise.values())
+    .flatMap((performances) => lastOf(performances) ?? [])
+    .sort((a, b) => compareSessions(b.session, a.session) || placeOf(a) - placeOf(b))
+    .flatMap(({ entry }) => {
+      const exercise = exerciseOf(logbook, entry.exerciseId);
       const record = personalRecordOf(logbook.history, exercise);
       return record ? [{ exercise, record }] : [];
-    })
-    .sort(
-      (a, b) =>
-        compareSessions(b.record.session, a.record.session) ||
-        compareText(a.exercise.name, b.exercise.name),
-    );
+    });
 }

@@ -1,7 +1,8 @@
 import { MINUTE_MS, type DateRange } from '../calendar';
 import { firstIndexWhere } from '../collections';
 import { compareSessions } from '../logbook/file-sessions';
-import type { History } from '../logbook/logbook';
+import type { History, LoggedSession } from '../logbook/logbook';
+import { wasHeldBack } from '../logbook/reduced';
 import type { Session } from '../schema/session';
 
 /** The sessions or performances, of a list that is oldest first, that began within `range`. */
@@ -22,16 +23,16 @@ export const minutesOf = ({ startedAt, endedAt }: Session) =>
 
 const SESSIONS_SEARCHED = 60;
 
-/** The last time that the same workout was completed before `session`. */
+/** Completed, and with nothing held back. */
+export const isFullSession = ({ session, performances }: LoggedSession) =>
+  session.status === 'completed' && !performances.some(wasHeldBack);
+
+/** The last time that the same workout was done in full before `session`. */
 export function previousOfWorkout({ sessions }: History, session: Session) {
+  if (session.workoutId === undefined) return undefined;
   const end = firstIndexWhere(sessions, (other) => compareSessions(other.session, session) >= 0);
   return sessions
     .slice(Math.max(0, end - SESSIONS_SEARCHED), end)
     .reverse()
-    .find(
-      ({ session: other }) =>
-        other.status === 'completed' &&
-        other.workoutId !== undefined &&
-        other.workoutId === session.workoutId,
-    );
+    .find((other) => other.session.workoutId === session.workoutId && isFullSession(other));
 }

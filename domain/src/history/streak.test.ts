@@ -40,3 +40,10 @@ test('moving a finished workout to later in the week does not ask for it twice',
 test('a week with no planned days is not successful', () => {
   expect(streakOf(logbookOf(schedule('2027-01-04', {}), trained('04')), '2027-01-11')).toBe(0);
 });
+
+test('an edit on Sunday neither rescues the week nor fails it', () => {
+  const fewer = schedule('2027-01-10', { 0: 'a' });
+  const more = schedule('2027-01-10', { 0: 'a', 3: 'b', 6: 'a' });
+  expect(streakOf(logbookOf(twiceAWeek, fewer, trained('04')), '2027-01-11')).toBe(0);
+  expect(streakOf(logbookOf(twiceAWeek, more, trained('04', '07')), '2027-01-11')).toBe(1);
+});

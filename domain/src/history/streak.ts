@@ -5,17 +5,15 @@ import type { Session } from '../schema/session';
 import { sessionsIn } from './sessions';
 
 /**
- * The days planned in a week, each as it stood on the day. Moving a workout that is already done to
- * later in the week does not make it count twice.
+ * The days planned in a week, each as it stood on the day, and no more than the week began with. So
+ * an edit on Sunday neither rescues the week nor fails it, and a workout that is moved counts once.
  */
 export function plannedDaysIn(logbook: Logbook, week: DateRange) {
-  const atEnd = scheduleOn(logbook, week.last);
-  const perWeek = atEnd.filter((workoutId) => workoutId !== null).length;
-  if (scheduleOn(logbook, week.first) === atEnd) return perWeek;
-  const asTheyStood = datesIn(week).filter(
-    (date) => workoutIdOn(logbook, date) !== undefined,
-  ).length;
-  return perWeek > 0 ? Math.min(perWeek, asTheyStood) : asTheyStood;
+  const atStart = scheduleOn(logbook, week.first);
+  const perWeek = atStart.filter((workoutId) => workoutId !== null).length;
+  if (scheduleOn(logbook, week.last) === atStart) return perWeek;
+  const asTheyStood = datesIn(week).filter((date) => workoutIdOn(logbook, date) !== undefined);
+  return Math.min(asTheyStood.length, perWeek || Infinity);
 }
 
 /** The session that brought a week up to its planned days, if one has. */

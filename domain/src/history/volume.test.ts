@@ -15,14 +15,16 @@ test('volume leaves out warm-ups and assistance', () => {
   expect(volumeOf(logbook, logbook.history.sessions[0])).toBe(1000);
 });
 
-test('volume is compared with the same workout, and summed by week', () => {
+test('volume is compared with the same workout done in full, and summed by week', () => {
   const logbook = logbookOf(
     session('2027-01-04', [{ of: squat, reps: [5, 5] }]),
     session('2027-01-10', [{ of: planned('deadlift', { workoutId: 'b' }), reps: [3] }]),
+    session('2027-01-09', [{ of: squat, reps: [0], entry: { adjustments: ['deload'] } }]),
     session('2027-01-18', [{ of: squat, kg: 104, reps: [5, 5] }]),
   );
-  const [first, , last] = logbook.history.sessions;
+  const [first, reduced, , last] = logbook.history.sessions;
   expect(volumeChangeOf(logbook, first)).toBeUndefined();
+  expect(volumeChangeOf(logbook, reduced)).toBeUndefined();
   expect(volumeChangeOf(logbook, last)).toBeCloseTo(0.04);
   expect(weeklyVolumes(logbook, '2027-01-20', 3).map(({ volumeKg }) => volumeKg)).toEqual([
     1300, 0, 1040,

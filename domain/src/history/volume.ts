@@ -3,7 +3,7 @@ import { addDays, weekOf, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
-import { previousOfWorkout, sessionsIn } from './sessions';
+import { isFullSession, previousOfWorkout, sessionsIn } from './sessions';
 
 /** Weight × reps in kilograms. Assistance is not weight that was lifted. */
 export const volumeOf = (logbook: Logbook, { performances }: LoggedSession) =>
@@ -14,9 +14,14 @@ export const volumeOf = (logbook: Logbook, { performances }: LoggedSession) =>
       .map(({ weightKg, reps }) => weightKg * reps),
   );
 
-/** The change in volume since the same workout was last completed, as a share of it. */
+export const repsOf = ({ performances }: LoggedSession) =>
+  sum(performances.flatMap(liftedSets).map(({ reps }) => reps));
+
+/** The change in volume between two full sessions of a workout, as a share of the earlier. */
 export function volumeChangeOf(logbook: Logbook, logged: LoggedSession) {
-  const previous = previousOfWorkout(logbook.history, logged.session);
+  const previous = isFullSession(logged)
+    ? previousOfWorkout(logbook.history, logged.session)
+    : undefined;
   const before = previous && volumeOf(logbook, previous);
   return before ? volumeOf(logbook, logged) / before - 1 : undefined;
 }
@@ -25,8 +30,7 @@ export function volumeChangeOf(logbook: Logbook, logged: LoggedSession) {
 export const weeklyVolumes = (logbook: Logbook, today: LocalDate, weeks: number) =>
   Array.from({ length: weeks }, (_, index) => {
     const week = weekOf(addDays(today, 7 * (index + 1 - weeks)));
-    const volumeKg = sum(
-      sessionsIn(logbook.history, week).map((logged) => volumeOf(logbook, logged)),
-    );
-    return { monday: week.first, volumeKg };
+    const sessions = sessionsIn(logbook.history, week);
+    const volumeKg = sum(sessions.map((logged) => volumeOf(logbook, logged)));
+    return { monday: week.first, volumeKg, reps: sum(sessions.map(repsOf)) };
   });

@@ -62,9 +62,10 @@ describe('loadable weights', () => {
     expect(loadGrid(pullUp, kg).below(2.5)).toBe(0);
   });
 
-  test('plates are the fewest that make the weight, heaviest first', () => {
+  test('the heaviest plate that leaves a loadable rest goes on first', () => {
     expect(platesPerSide(142.5, kg)).toEqual([25, 25, 10, 1.25]);
     expect(platesPerSide(80, { ...kg, plates: [20, 15] })).toEqual([15, 15]);
+    expect(platesPerSide(toKg(165, 'lb'), lb)).toEqual([45, 10, 5]);
     expect(platesPerSide(101, kg)).toBeUndefined();
   });
 

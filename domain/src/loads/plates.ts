@@ -12,26 +12,36 @@ export const STANDARD_RACKS: Record<Unit, Rack> = {
 const TICKS = 40;
 const ticksOf = (amount: number) => Math.round(amount * TICKS);
 
-/** For every load that one side of the bar can hold, the plates that make it, heaviest first. */
+/** Every load that the plates can make on one side of the bar. */
 const sidesOf = memoize((rack: Rack) => {
   const limit = ticksOf((fromKg(MAX_WEIGHT_KG, rack.id) - rack.bar) / 2);
-  const plates = [...rack.plates].sort((a, b) => b - a);
-  const sides = new Map<number, readonly number[]>([[0, []]]);
-  // A map's iteration visits what is added during it, so this searches breadth first: fewest plates.
-  sides.forEach((side, load) => {
-    for (const plate of plates) {
-      const next = load + ticksOf(plate);
-      if (next <= limit && !sides.has(next)) sides.set(next, [...side, plate]);
-    }
+  const plates = rack.plates.map(ticksOf);
+  const sides = new Set([0]);
+  // A set's iteration also visits what is added during it.
+  sides.forEach((side) => {
+    for (const plate of plates) if (side + plate <= limit) sides.add(side + plate);
   });
   return sides;
 });
 
 /** Every weight that the rack can put on the bar, in the rack's unit, lightest first. */
 export const barbellLoads = memoize((rack: Rack): readonly number[] =>
-  [...sidesOf(rack).keys()].sort((a, b) => a - b).map((side) => rack.bar + (2 * side) / TICKS),
+  Array.from(sidesOf(rack))
+    .sort((a, b) => a - b)
+    .map((side) => rack.bar + (2 * side) / TICKS),
 );
 
-/** The plates for each side, in the rack's unit, or nothing if the weight cannot be loaded. */
-export const platesPerSide = (kg: number, rack: Rack) =>
-  sidesOf(rack).get(ticksOf((fromKg(kg, rack.id) - rack.bar) / 2));
+/**
+ * The plates for each side, in the rack's unit, or nothing if the weight cannot be loaded. The
+ * heaviest that fits goes on first, as lifters load, so that the next weight changes few plates.
+ */
+export function platesPerSide(kg: number, rack: Rack) {
+  const sides = sidesOf(rack);
+  let left = ticksOf((fromKg(kg, rack.id) - rack.bar) / 2);
+  if (!sides.has(left)) return undefined;
+  const loaded: number[] = [];
+  for (const plate of [...rack.plates].sort((a, b) => b - a)) {
+    for (; sides.has(left - ticksOf(plate)); left -= ticksOf(plate)) loaded.push(plate);
+  }
+  return loaded;
+}

@@ -29,3 +29,7 @@ export function findRecord(logbook: Logbook, { type, id }: RecordKey): AnyRecord
 /** The changes that take `changes` back, given the logbook as it was before them. */
 export const reversalOf = (logbook: Logbook, changes: readonly Change[]): Change[] =>
   changes.map((change) => findRecord(logbook, change) ?? removalOf(change));
+
+/** Whether nothing has touched these records since `then`, so that a reversal would lose no later work. */
+export const areUntouched = (then: Logbook, now: Logbook, keys: readonly RecordKey[]) =>
+  keys.every((key) => findRecord(then, key) === findRecord(now, key));

@@ -3,7 +3,7 @@ import { expect, test } from 'vitest';
 import { logbookOf, planned, session, weighIn, workout } from '../../test/builders';
 import { removalOf } from '../schema/records';
 import { applyChanges, buildLogbook } from './apply';
-import { reversalOf } from './find';
+import { areUntouched, reversalOf } from './find';
 import { EMPTY_LOGBOOK } from './logbook';
 import { plannedExercisesOf } from './plan';
 
@@ -51,6 +51,13 @@ test('logging a set of an open session leaves the history and the tables untouch
   expect(after.openSessions.get('session-2027-01-08').performances[0].sets[1].reps).toBe(4);
   expect(after.history).toBe(before.history);
   expect(after.tables).toBe(before.tables);
+});
+
+test('a change can be taken back only until one of its records is touched again', () => {
+  const removal = [removalOf(squat)];
+  const after = applyChanges(buildLogbook(records), removal);
+  expect(areUntouched(after, applyChanges(after, [{ ...bench, sets: 5 }]), removal)).toBe(true);
+  expect(areUntouched(after, applyChanges(after, [{ ...squat, sets: 5 }]), removal)).toBe(false);
 });
 
 test('an exercise that the order does not name yet comes last', () => {

@@ -33,7 +33,9 @@ export function wordNewRecord({ kind, set, previous }: NewRecord, unit: Unit, lo
 
 /** What a lift's bests hold besides the top set. */
 export function wordOtherBest({ top, strongest, unloaded }: Bests, unit: Unit, loading: Loading) {
-  if (strongest) return wordEstimate(strongest, unit);
+  if (strongest === top) return wordEstimate(top, unit);
+  if (strongest)
+    return `${wordEstimate(strongest, unit)} from ${formatAmount(strongest.weightKg, unit)} × ${strongest.reps}`;
   if (unloaded && unloaded !== top) return `${formatSet(unloaded, unit, loading)} unloaded`;
   return top.weightKg > 0 ? LOAD_RECORDS[loading] : 'Most reps';
 }

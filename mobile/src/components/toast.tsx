@@ -48,11 +48,16 @@ function ToastBody({ text1, isVisible, props }: ToastConfigParams<Notice>) {
 const CONFIG = { notice: (params: ToastConfigParams<Notice>) => <ToastBody {...params} /> };
 const ANIMATION = { type: 'timing', duration: duration.settle } as const;
 
-/** At the top, where it covers nothing that a workout needs. */
+/** Under the top bar, where it covers no control that a workout needs. */
 export function ToastHost() {
   const { top } = useSafeAreaInsets();
   return (
-    <Toast type="notice" config={CONFIG} topOffset={top + space.sm} animationConfig={ANIMATION} />
+    <Toast
+      type="notice"
+      config={CONFIG}
+      topOffset={top + size.target}
+      animationConfig={ANIMATION}
+    />
   );
 }
 

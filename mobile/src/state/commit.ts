@@ -1,6 +1,6 @@
 import { commit, InvalidChange } from '@tracker/client/commit';
 import { selectLogbook, selectUser } from '@tracker/client/selectors';
-import { reversalOf } from '@tracker/domain/logbook/find';
+import { areUntouched, reversalOf } from '@tracker/domain/logbook/find';
 import type { Change } from '@tracker/domain/schema/records';
 import { useCallback } from 'react';
 import { showToast } from '@/components/toast';
@@ -26,10 +26,16 @@ export function useCommit() {
         return false;
       }
       if (undo) {
+        const after = selectLogbook(store.getState());
         const onPress = () => {
-          // The toast can outlast a sign-out.
-          if (selectUser(store.getState()) === selectUser(before))
+          const current = store.getState();
+          // The toast can outlast a sign-out, or the next edit.
+          if (
+            selectUser(current) === selectUser(before) &&
+            areUntouched(after, selectLogbook(current), changes)
+          )
             dispatch(commit(reversalOf(selectLogbook(before), changes)));
+          else showToast('Not undone, because it has changed since');
         };
         showToast(undo, { action: { label: 'Undo', onPress } });
       }

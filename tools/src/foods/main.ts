@@ -36,7 +36,11 @@ await runCommand(() => {
   });
   // The shorter a description, the plainer the food.
   const others = foods
-    .filter((food) => isGeneric(food) && !staples.some(({ number }) => number === food.number))
+    .filter(
+      (food) =>
+        isGeneric(food) &&
+        !staples.some(({ number, name }) => number === food.number || name === food.name),
+    )
     .sort((a, b) => a.name.length - b.name.length || compareText(a.name, b.name));
 
   const list = (rows: UsdaFood[]) => `[\n${rows.map(rowOf).join(',\n')}\n]`;

@@ -1,5 +1,6 @@
 import type { Advice } from '@tracker/domain/coach/advice';
 import { isOpen } from '@tracker/domain/coach/answers';
+import { editsPlan } from '@tracker/domain/coach/plan-edit';
 import { wordNext, wordOutlook } from '@tracker/domain/coach/wording/advice';
 import { declineLabel, offerLabel } from '@tracker/domain/coach/wording/offers';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
@@ -21,6 +22,8 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
   const { suggestion, alternative, alternativeReason, loadableKg } = advice;
   const voice = useVoice(advice.exercise);
   const { accept, decline } = useAnswers();
+  // An alternative that leaves the plan alone is already the way to decline.
+  const keepsPlan = alternative && !editsPlan(alternative);
   return (
     <>
       {loadableKg !== undefined && (
@@ -42,7 +45,7 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
             onPress={() => accept(alternative)}
           />
         )}
-        {suggestion && !alternative && (
+        {suggestion && !keepsPlan && (
           <Button
             compact
             kind="secondary"

@@ -9,17 +9,25 @@ import { useLogbookSelector } from '@/state/logbook';
 import { size } from '@/theme/tokens';
 import { useAnswers } from './use-coach';
 
+interface AnsweredProps {
+  decision: Decision;
+  /** Whose offer it was, for a screen reader. */
+  subject: string;
+  /** What was answered, where the screen does not show it. */
+  detail?: string;
+}
+
 /** Stands where an offer's buttons stood, at their height, so that nothing moves under the thumb. */
-export function Answered({ decision, subject }: { decision: Decision; subject: string }) {
+export function Answered({ decision, subject, detail }: AnsweredProps) {
   const { undo } = useAnswers();
   const isUndoable = useLogbookSelector((logbook) => canUndo(logbook, decision));
   const isAccepted = decision.answer === 'accepted';
   return (
     <Inline spread style={styles.line}>
-      <Inline gap="xs">
+      <Inline gap="xs" style={styles.answer}>
         {isAccepted && <Icon name="checkmark" size={17} tone="done" />}
-        <Text variant="label" tone={isAccepted ? 'done' : 'caption'}>
-          {isAccepted ? 'Accepted' : 'Declined'}
+        <Text variant="label" tone={isAccepted ? 'done' : 'caption'} style={styles.answer}>
+          {(isAccepted ? 'Accepted' : 'Declined') + (detail ? `: ${detail}` : '')}
         </Text>
       </Inline>
       {isUndoable && (
@@ -35,4 +43,4 @@ export function Answered({ decision, subject }: { decision: Decision; subject: s
   );
 }
 
-const styles = StyleSheet.create({ line: { minHeight: size.target } });
+const styles = StyleSheet.create({ line: { minHeight: size.target }, answer: { flexShrink: 1 } });

@@ -19,17 +19,19 @@ const MIDDLE = 3;
 export function AnswerSlider({ label, ends: [low, high], value, onChange }: AnswerSliderProps) {
   const { colors } = useTheme();
   const isSet = value !== undefined;
+  const answer = isSet ? `${value} of 5` : 'Not set';
   return (
     <View style={styles.question}>
       <Inline spread>
         <Text variant="row">{label}</Text>
         <Text variant="row" tone={isSet ? 'text' : 'caption'}>
-          {isSet ? `${value} of 5` : 'Not set'}
+          {answer}
         </Text>
       </Inline>
       <Slider
-        aria-label={label}
-        aria-valuetext={isSet ? `${value} of 5` : 'Not set'}
+        // The native slider is handed its props as they are, and knows no aria-label.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: answer }}
         style={styles.slider}
         minimumValue={1}
         maximumValue={5}

@@ -1,6 +1,6 @@
 import { isOpen } from '@tracker/domain/coach/answers';
 import type { LiftPage } from '@tracker/domain/coach/lift-page';
-import { declineLabel, offerLabel } from '@tracker/domain/coach/wording/offers';
+import { declineLabel, offerDetail, offerLabel } from '@tracker/domain/coach/wording/offers';
 import { Button } from '@/components/button';
 import { Answered } from '@/screens/coach/answered';
 import { useAnswers, useVoice } from '@/screens/coach/use-coach';
@@ -18,7 +18,15 @@ export function LiftChoices({ page }: { page: LiftPage }) {
   const first = suggestion ?? alternative;
   const decision = standingDecision(page);
   if (!isOpen(state) || !first)
-    return decision && <Answered decision={decision} subject={exercise.name} />;
+    return (
+      decision && (
+        <Answered
+          decision={decision}
+          subject={exercise.name}
+          detail={offerDetail(decision.offer, voice)}
+        />
+      )
+    );
   return (
     <>
       <Button label={offerLabel(first, voice)} onPress={() => accept(first)} />

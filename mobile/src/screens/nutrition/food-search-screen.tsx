@@ -1,4 +1,4 @@
-import type { FoodFacts } from '@tracker/domain/catalog/foods';
+import { STAPLE_FOODS, type FoodFacts } from '@tracker/domain/catalog/foods';
 import { entryFor, recentFoodsOf, savedFoodsOf } from '@tracker/domain/nutrition/diary';
 import { prepareFoodSearch, searchFoods } from '@tracker/domain/nutrition/search';
 import { totalsOf } from '@tracker/domain/nutrition/totals';
@@ -96,7 +96,11 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
     () =>
       query
         ? asChoices(searchFoods(query, saved))
-        : [...under('Recent', recent), ...under('Saved', asChoices(saved))],
+        : [
+            ...under('Recent', recent),
+            ...under('Saved', asChoices(saved)),
+            ...under('Staples', asChoices(STAPLE_FOODS)),
+          ],
     [query, recent, saved],
   );
   useEffect(prepareFoodSearch, []);
@@ -137,9 +141,9 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
           drawDistance: 100,
           getItemType: (item) => typeof item,
           renderItem,
-          ListEmptyComponent: query ? (
+          ListEmptyComponent: (
             <Empty title="No food found" message="Try fewer words, or create it." />
-          ) : null,
+          ),
         }}
       >
         <SearchField onQuery={setQuery} />

@@ -24,10 +24,12 @@ export function LiftTrend({
   if (!latest) return null;
 
   const measure = measureFor(latest.bests);
+  // Assistance is drawn below zero, so that needing less is a rising line.
+  const sign = exercise.loading === 'assisted' ? -1 : 1;
   const readings = curve.flatMap(({ date, bests }) => {
     const figure = MEASURES[measure](bests);
     if (figure === undefined) return [];
-    const value = measure === 'reps' ? figure : fromKg(figure, unit);
+    const value = measure === 'reps' ? figure : sign * fromKg(figure, unit);
     const estimate = measure === 'oneRepMax' && bests.strongest;
     return [
       {
@@ -39,7 +41,7 @@ export function LiftTrend({
   });
   const names = {
     oneRepMax: 'Estimated 1RM',
-    load: WEIGHT_LABELS[exercise.loading],
+    load: sign < 0 ? 'Assisted load' : WEIGHT_LABELS[exercise.loading],
     reps: 'Most reps',
   };
 
@@ -49,7 +51,7 @@ export function LiftTrend({
       secondName="Top weight"
       unit={measure === 'reps' ? 'reps' : unit}
       readings={readings}
-      better={measure === 'load' && exercise.loading === 'assisted' ? -1 : 1}
+      isUpBetter
     />
   );
 }

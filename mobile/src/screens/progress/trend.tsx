@@ -27,12 +27,12 @@ interface TrendProps {
   secondName?: string;
   unit: string;
   readings: readonly NamedReading[];
-  /** The direction that counts as progress, if one does. */
-  better?: 1 | -1;
+  /** Unset where neither direction is progress. */
+  isUpBetter?: boolean;
 }
 
 /** A range to choose, the latest figure with its change over that range, and the line. */
-export function Trend({ name, secondName, unit, readings, better }: TrendProps) {
+export function Trend({ name, secondName, unit, readings, isUpBetter }: TrendProps) {
   const today = useToday();
   const [days, setDays] = useState(182);
   const [touched, setTouched] = useState<NamedReading>();
@@ -53,9 +53,7 @@ export function Trend({ name, secondName, unit, readings, better }: TrendProps) 
       {touched ? formatDay(touched.date, today) : (current.name ?? name)}
       {current !== first && ', '}
       {current !== first && (
-        <Span tone={Math.sign(change) === better ? 'done' : 'caption'}>
-          {formatChange(change, 1)}
-        </Span>
+        <Span tone={isUpBetter && change > 0 ? 'done' : 'caption'}>{formatChange(change, 1)}</Span>
       )}
     </>
   );

@@ -49,12 +49,7 @@ export function NextTime(props: NextTimeProps) {
   return (
     <Section quiet title="Next time">
       <Surface>
-        <Row
-          title="Weight suggestions"
-          subtitle="With Pro and Elite"
-          locked
-          onPress={openPaywall}
-        />
+        <Row title="What to lift next" subtitle="With Pro and Elite" locked onPress={openPaywall} />
       </Surface>
     </Section>
   );

@@ -1,7 +1,6 @@
 import { minutesOf } from '@tracker/domain/history/sessions';
-import { volumeChangeOf, volumeOf } from '@tracker/domain/history/volume';
+import { repsOf, volumeChangeOf, volumeOf } from '@tracker/domain/history/volume';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
-import { liftedSets } from '@tracker/domain/logbook/sets';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatMinutes } from '@tracker/domain/wording/dates';
 import { formatWeight } from '@tracker/domain/wording/loads';
@@ -23,9 +22,7 @@ function Fact({ value, caption }: { value: string; caption: string }) {
 export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: LoggedSession }) {
   const minutes = minutesOf(logged.session);
   const volumeKg = volumeOf(logbook, logged);
-  const change =
-    logged.session.status === 'completed' ? volumeChangeOf(logbook, logged) : undefined;
-  const reps = logged.performances.flatMap(liftedSets).reduce((total, set) => total + set.reps, 0);
+  const change = volumeChangeOf(logbook, logged);
   return (
     <Inline gap="xxl" wrap>
       {minutes !== undefined && (
@@ -39,7 +36,7 @@ export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: 
           }
         />
       ) : (
-        <Fact value={formatNumber(reps)} caption="Reps" />
+        <Fact value={formatNumber(repsOf(logged))} caption="Reps" />
       )}
     </Inline>
   );

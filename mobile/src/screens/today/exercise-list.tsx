@@ -22,18 +22,17 @@ function ExerciseRow({ targets, waiting }: PreviewedExercise) {
   const { exercise, planned, prescription, change, reason } = targets;
   const voice = useVoice(exercise);
   const hasCoach = useFeature('progression').allowed;
+  const goals = wordGoals(targets);
+  const load = formatLoad(prescription.weightKg, voice.unit, voice.loading);
+  // With no load it is the reps that move, so they lead.
+  const [value, detail] = prescription.weightKg > 0 ? [load, goals] : [goals, load];
   return (
     <Row
       title={exercise.name}
-      value={
-        <MarkedLoad
-          text={formatLoad(prescription.weightKg, voice.unit, voice.loading)}
-          change={change}
-        />
-      }
+      value={<MarkedLoad text={value} change={change} />}
       subtitle={waiting ? wordWaiting(waiting, voice) : wordReason(reason, voice)}
       subtitleTone={waiting && 'coach'}
-      detail={wordGoals(targets)}
+      detail={detail}
       onPress={() => router.push(hasCoach ? `/lift/${planned.id}` : `/records/${exercise.id}`)}
     />
   );

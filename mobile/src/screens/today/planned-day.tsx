@@ -2,6 +2,7 @@ import { selectDeviceId } from '@tracker/client/selectors';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { sessionElsewhere } from '@tracker/domain/session/resume';
 import type { DayChoices } from '@tracker/domain/session/start';
+import { sessionsLeft } from '@tracker/domain/tiers';
 import { agendaOf } from '@tracker/domain/today/agenda';
 import { previewOf } from '@tracker/domain/today/preview';
 import { wordAgenda, wordDropped, wordMissed } from '@tracker/domain/today/wording';
@@ -14,7 +15,7 @@ import { Column, Inline } from '@/components/stack';
 import { Surface } from '@/components/surface';
 import { Text } from '@/components/text';
 import { useResumeSession } from '@/screens/session/use-start-workout';
-import { useToday } from '@/state/clock';
+import { now, useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useAppSelector } from '@/state/store';
 import { AnotherWorkout, ShortOfTime } from './day-menus';
@@ -45,6 +46,7 @@ function OpenElsewhere({ logbook }: { logbook: Logbook }) {
 export function PlannedDay({ logbook }: { logbook: Logbook }) {
   const today = useToday();
   const coaching = useFeature('progression').allowed;
+  const mayTrain = sessionsLeft(logbook, now().at) > 0;
   const [{ chosenId, ...choices }, setChoices] = useState<DayChoices & { chosenId?: string }>({});
   const { minutes, skipReturn } = choices;
   const choose = (workoutId: string) => setChoices({ chosenId: workoutId });
@@ -92,7 +94,7 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
             onPress={() => router.push(`/workout/${shown.workout.id}`)}
           />
         )}
-        {isDue && missed && (
+        {isDue && missed && mayTrain && (
           <Row
             title={missed.workout.name}
             subtitle={wordMissed(missed, today)}

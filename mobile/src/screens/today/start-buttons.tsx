@@ -1,3 +1,4 @@
+import { isNearTrialEnd } from '@tracker/domain/billing';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import type { Workout } from '@tracker/domain/schema/plan';
 import type { DayChoices } from '@tracker/domain/session/start';
@@ -7,9 +8,10 @@ import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Text } from '@/components/text';
+import { describeEnd } from '@/screens/paywall/plans';
 import { useStartWorkout } from '@/screens/session/use-start-workout';
 import { now } from '@/state/clock';
-import { useFeature } from '@/state/feature';
+import { useEntitlement, useFeature } from '@/state/feature';
 
 interface StartButtonsProps {
   logbook: Logbook;
@@ -22,7 +24,14 @@ interface StartButtonsProps {
 export function StartButtons({ logbook, workout, emphasis, choices }: StartButtonsProps) {
   const start = useStartWorkout();
   const fitness = useFeature('fitnessOfTheDay');
-  const left = sessionsLeft(logbook, now().at);
+  const entitlement = useEntitlement();
+  const { at } = now();
+  const left = sessionsLeft(logbook, at);
+  const isFree = left < Infinity;
+  const facts = [
+    isNearTrialEnd(entitlement, at) && describeEnd(entitlement, isFree),
+    isFree && `${countOf(left, 'session')} left on Free`,
+  ].filter(Boolean);
   const openFitness = () =>
     router.push({
       pathname: '/fitness',
@@ -40,8 +49,10 @@ export function StartButtons({ logbook, workout, emphasis, choices }: StartButto
         locked={left === 0}
         onPress={() => start(workout.id, choices)}
       />
-      {left < Infinity && (
-        <Text variant="caption" style={styles.centred}>{`${countOf(left, 'session')} left`}</Text>
+      {facts.length > 0 && (
+        <Text variant="caption" style={styles.centred}>
+          {facts.join('. ')}
+        </Text>
       )}
       <Button
         kind="secondary"

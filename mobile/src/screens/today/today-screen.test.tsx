@@ -62,3 +62,10 @@ test('Fitness of the Day starts a lighter session once all three sliders were to
   const [{ performances }] = app.logbook().openSessions.values();
   expect(performances[0].sets.map(({ weightKg }) => weightKg)).toEqual([90, 90]);
 });
+
+test('Today says that a trial has just ended', async () => {
+  await renderScreen(TodayScreen, {
+    records: [...records, tier('elite', Date.parse('2027-01-02T12:00'))],
+  });
+  expect(screen.getByText('Elite trial ended 2 Jan. 1 session left on Free')).toBeOnTheScreen();
+});
