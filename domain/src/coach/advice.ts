@@ -5,9 +5,9 @@ import type { Logbook, Performance } from '../logbook/logbook';
 import type { LiftDecision } from '../schema/decision';
 import type { Exercise } from '../schema/exercise';
 import type { PlannedExercise, Prescription } from '../schema/plan';
-import { decisionAt, isOpen, type OfferState } from './answers';
+import { decisionAt, isOpen, wasOverwritten, type OfferState } from './answers';
 import type { Direction } from './difficulty';
-import { changeSince, exerciseTargets } from './exercise-targets';
+import { changeFrom, exerciseTargets } from './exercise-targets';
 import { fullDayOf } from './lift-day';
 import { isReduced, outingOf } from './outing';
 import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from './planned-lift';
@@ -22,7 +22,7 @@ export interface Advice extends Review {
   exercise: Exercise;
   /** The next session: as accepted, or else as suggested, or else as it stands. */
   next: Prescription;
-  /** From what was lifted. */
+  /** From the session's own targets. */
   change: Direction;
   state: OfferState;
   decision?: LiftDecision;
@@ -32,12 +32,19 @@ export interface Advice extends Review {
 const latestOf = ({ outings, performances }: PlannedLift) =>
   lastOf(outings)?.performance ?? lastOf(performances);
 
-/** A newer session, an edit of the plan entry or a layoff leaves an unanswered offer behind. */
-const isOvertaken = (now: PlannedLift, then: PlannedLift, performance: Performance) =>
-  latestOf(now) !== performance ||
-  now.planned.exerciseId !== then.planned.exerciseId ||
-  !isSamePrescription(now.plan, then.plan) ||
-  layoffOf(now) !== undefined;
+/** A newer session or a layoff leaves an unanswered offer behind. */
+const isOvertaken = (now: PlannedLift, performance: Performance) =>
+  latestOf(now) !== performance || layoffOf(now) !== undefined;
+
+const isEdited = (now: PlannedLift, then: PlannedLift) =>
+  now.planned.exerciseId !== then.planned.exerciseId || !isSamePrescription(now.plan, then.plan);
+
+/** A reduced day and another exercise are nothing to compare with. */
+function changeAfter(then: PlannedLift, next: Prescription, { id, loading }: Exercise) {
+  const outing = lastOf(then.outings);
+  if (!outing || isReduced(outing) || outing.performance.entry.exerciseId !== id) return 'same';
+  return changeFrom(outing.target, next, loading);
+}
 
 /** The review of `performance`, with what has become of it since. */
 function adviceAfter(now: PlannedLift, performance: Performance): Advice {
@@ -45,24 +52,24 @@ function adviceAfter(now: PlannedLift, performance: Performance): Advice {
   const after = liftAfter(logbook, planned, performance);
   // An import had no plan of its own, so it is held against today's.
   const then = now.outings.length ? after : { ...after, date };
-  const { review, ahead, isPressing } = reviewOf(then, performance.session.id, date);
+  const { review, ahead, isPressing, isBuilding } = reviewOf(then, performance.session.id, date);
   const stored = decisionAt(logbook, planned.id, performance.session.id);
-  const decision = stored && isLiftDecision(stored) ? stored : undefined;
+  const isReopened = stored !== undefined && wasOverwritten(logbook, stored);
+  const decision = stored && !isReopened && isLiftDecision(stored) ? stored : undefined;
 
   const unanswered = (): OfferState => {
     if (!review.suggestion && !review.alternative) return 'none';
-    if (isOvertaken(now, then, performance)) return 'void';
+    if (isOvertaken(now, performance) || (isEdited(now, then) && !isReopened)) return 'void';
     return isPressing ? 'waiting' : 'optional';
   };
   const state = decision?.answer ?? unanswered();
-  const shown =
-    state === 'accepted' ? decision?.offer : isOpen(state) ? review.suggestion : undefined;
+  const suggested = isOpen(state) && !isBuilding ? review.suggestion : undefined;
+  const shown = state === 'accepted' ? decision?.offer : suggested;
   const next = shown?.next ?? ahead.prescription;
-  const exerciseId = shown ? (shown.otherExerciseId ?? shown.exerciseId) : ahead.gear.exercise.id;
-  const exercise = exerciseOf(logbook, exerciseId);
-  const outing = lastOf(then.outings);
-  const isComparable = outing && !isReduced(outing) && performance.entry.exerciseId === exerciseId;
-  const change = changeSince(isComparable ? outing : undefined, next, exercise.loading);
+  const exercise = shown
+    ? exerciseOf(logbook, shown.otherExerciseId ?? shown.exerciseId)
+    : ahead.gear.exercise;
+  const change = changeAfter(then, next, exercise);
   return { ...review, planned, exercise, next, change, state, decision };
 }
 
@@ -97,7 +104,8 @@ export const adviceNow = (logbook: Logbook, planned: PlannedExercise, today: Loc
 export function waitingAdvice(logbook: Logbook, planned: PlannedExercise, today: LocalDate) {
   const newest = lastOf(logbook.history.byExercise.get(planned.exerciseId) ?? []);
   const isOwn = newest?.entry.plannedId === planned.id;
-  if (!newest || (isOwn && decisionAt(logbook, planned.id, newest.session.id))) return undefined;
+  const answer = isOwn ? decisionAt(logbook, planned.id, newest.session.id) : undefined;
+  if (!newest || (answer && !wasOverwritten(logbook, answer))) return undefined;
   const lift = liftOn(logbook, planned, today);
   const performance = latestOf(lift);
   const advice = performance && adviceAfter(lift, performance);

@@ -25,6 +25,8 @@ export interface Success {
 const LOW_CHANCE = 0.35;
 const BIG_STEP_PERCENT = 5;
 const MOST_AT_ONCE_PERCENT = 10;
+/** Beyond this, reps say little about a heavier weight. */
+const MOST_AIM = { reps: 25, overTarget: 5 };
 const PLENTY_TO_SPARE = 4;
 const OUTGROWN = { sets: 3, reps: 15, pullUpReps: 12, sessions: 2, restartShare: 0.5 };
 
@@ -88,7 +90,10 @@ const repsWorthTheStep = ({ lift, current, step }: Success) =>
 export function buildReps(success: Success): Proposal | undefined {
   const { lift, outing, current, step } = success;
   const percent = percentHarder(current.weightKg, step.weightKg, lift.gear);
-  const aimReps = repsWorthTheStep(success);
+  const aimReps = Math.min(
+    repsWorthTheStep(success),
+    Math.max(MOST_AIM.reps, current.reps + MOST_AIM.overTarget),
+  );
   if (Math.round(percent * 10) <= BIG_STEP_PERCENT * 10) return undefined;
   if (aimReps <= repsInHand(outing) || aimReps > MAX_REPS) return undefined;
   return {

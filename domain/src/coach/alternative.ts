@@ -1,4 +1,5 @@
 import { lastOf } from '../collections';
+import { isHarderLoad } from '../history/bests';
 import {
   buildReps,
   harderVariation,
@@ -13,7 +14,7 @@ import { isRunning } from './courses/course';
 import { interventionOf, runningAim, runningIntervention, runningRest } from './courses/current';
 import { proposeMoreRest } from './courses/more-rest';
 import { directionOf } from './difficulty';
-import { ladderStep } from './ladder';
+import { afterTooBigAStep, ladderStep } from './ladder';
 import type { Proposal } from './offers';
 import { isReduced, wasAdjusted, type Outing } from './outing';
 import type { PlannedLift } from './planned-lift';
@@ -73,10 +74,14 @@ function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
     () => (runningIntervention(lift) ? undefined : harderVariation(lift, outing)),
   ];
   if (!success) {
-    const mayRestMore = ['holding', 'plateau'].includes(status.kind) && !runningRest(lift);
-    return [...first, ladder, () => (mayRestMore ? proposeMoreRest(lift, outing) : undefined)];
+    if (status.kind !== 'holding' && status.kind !== 'plateau') return [...first, ladder];
+    const moreRest: Rule = () => (runningRest(lift) ? undefined : proposeMoreRest(lift, outing));
+    return [...first, () => afterTooBigAStep(lift), ladder, moreRest];
   }
-  if (runningAim(lift) && buildReps(success)) return [() => nearestLoadable(success)];
+  if (runningAim(lift) && buildReps(success)) return [];
+  // Under the plan the choice is between the suggestion and keeping the plan.
+  if (isHarderLoad(outing.target.weightKg, success.current.weightKg, lift.gear.loading))
+    return [...first, () => nearestLoadable(success)];
   return [
     ...first,
     () => twoSteps(success),

@@ -1,5 +1,7 @@
+import { lastOf } from '../collections';
 import type { Logbook } from '../logbook/logbook';
-import { INTERVENTIONS, type LiftOffer, type Offer } from '../schema/decision';
+import { INTERVENTIONS, type Decision, type LiftOffer, type Offer } from '../schema/decision';
+import { editsPlan, isUnapplied } from './plan-edit';
 import { outingsSince, type PlannedLift } from './planned-lift';
 
 /** `optional` may be accepted, but is not pressed on the athlete. */
@@ -28,6 +30,15 @@ export function decisionAt({ decisions }: Logbook, key: string, sourceId: string
 
 export const decisionOn = (logbook: Logbook, offer: Offer) =>
   decisionAt(logbook, keyOf(offer), offer.source.id);
+
+/** The last acceptance is gone from the plan, as when a stale device edits another field of it. */
+export function wasOverwritten({ tables, decisions }: Logbook, decision: Decision) {
+  const { answer, offer } = decision;
+  if (answer !== 'accepted' || offer.kind === 'deload' || !editsPlan(offer)) return false;
+  const planned = tables.plannedExercise.get(offer.plannedId);
+  const isLatest = lastOf(decisions.get(offer.plannedId) ?? []) === decision;
+  return isLatest && planned !== undefined && isUnapplied(planned, offer);
+}
 
 /** Declining one step of the ladder rests all of it. */
 export function isAsleep(lift: PlannedLift, kind: LiftOffer['kind']) {

@@ -61,6 +61,20 @@ describe('goals', () => {
     expect(rowOf(athlete)).toEqual(['14, 13, 12', 'same', 'Two more reps on every set']);
   });
 
+  test('a rep that was added to a range is the next goal', () => {
+    const athlete = lifter('push-up', { minReps: 8, reps: 12, weightKg: 0 })
+      .train()
+      .accept()
+      .wait(7);
+    expect(rowOf(athlete)[0]).toBe('3 × 13');
+  });
+
+  test('goals run from the best set to the weakest, whatever the order last time', () => {
+    expect(rowOf(squatter({ minReps: 8, reps: 12 }).train([6, 11, 12]).wait(7))[0]).toBe(
+      '12, 11, 7',
+    );
+  });
+
   test('a lightened set counts for what it was worth at the full load', () => {
     expect(
       rowOf(

@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { planned } from '../../test/builders';
 import { present, times, Trainee } from '../../test/trainee';
 import { offer as offerSchema } from '../schema/decision';
+import { waitingAdvice } from './advice';
 import { acceptAll, acceptOffer, canUndo, offerState, undoDecision } from './decide';
 import { addSetsOffer } from './offers';
 import { wordOutcome } from './wording/offers';
@@ -62,6 +63,13 @@ test('after an acceptance, the advice follows later edits and breaks', () => {
   const athlete = squatter().train().accept();
   expect(athlete.edit({ weightKg: 120 }).advice.next.weightKg).toBe(120);
   expect(athlete.wait(60).advice).toMatchObject({ state: 'none', next: { weightKg: 90 } });
+});
+
+test('an increase that a stale device overwrote is offered again', () => {
+  const athlete = squatter().train().accept().edit({ weightKg: 100, restSec: 120 });
+  expect(waitingAdvice(athlete.logbook, athlete.planned, athlete.today)?.state).toBe('waiting');
+  expect(athlete.accept().planned).toMatchObject({ weightKg: 102.5, restSec: 120 });
+  expect(athlete.summary.state).toBe('accepted');
 });
 
 test('Accept all takes the suggestions and leaves the alternatives', () => {

@@ -1,34 +1,15 @@
 import type { LocalDate, Moment } from '../calendar';
 import type { Logbook } from '../logbook/logbook';
 import type { Decision, LiftOffer, Offer } from '../schema/decision';
-import type { PlannedExercise, Prescription } from '../schema/plan';
 import { removalOf, type Change } from '../schema/records';
 import { adviceNow, type Advice } from './advice';
-import { decisionIdOf, decisionOn, isOpen, type OfferState } from './answers';
+import { decisionIdOf, decisionOn, isOpen, wasOverwritten, type OfferState } from './answers';
 import { deloadAdvice } from './deload';
-import { differingFields, isSamePrescription } from './prescription';
+import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, written } from './plan-edit';
+import { isSamePrescription } from './prescription';
 
 const plannedOf = ({ tables }: Logbook, { plannedId }: LiftOffer) =>
   tables.plannedExercise.get(plannedId);
-
-/** A variation leaves the plan's exercise alone. */
-const exerciseIdAfter = ({ kind, exerciseId, otherExerciseId = exerciseId }: LiftOffer) =>
-  kind === 'harder' ? otherExerciseId : exerciseId;
-
-const editsPlan = ({ kind, before, plan }: LiftOffer) =>
-  kind === 'harder' || !isSamePrescription(before, plan);
-
-/** Whether the plan entry has `side`'s value in every field that the offer changes. */
-function holds(planned: PlannedExercise, offer: LiftOffer, side: Prescription) {
-  const differing = differingFields(planned, side);
-  return differingFields(offer.before, offer.plan).every((field) => !differing.includes(field));
-}
-
-/** Sets only the fields that the offer changes, so that other edits and unknown fields survive. */
-function written(planned: PlannedExercise, offer: LiftOffer, side: Prescription): PlannedExercise {
-  const fields = differingFields(offer.before, offer.plan);
-  return { ...planned, ...Object.fromEntries(fields.map((field) => [field, side[field]])) };
-}
 
 const isSameOffer = (a: LiftOffer | undefined, b: LiftOffer) =>
   a?.kind === b.kind &&
@@ -41,8 +22,7 @@ function unansweredState(logbook: Logbook, offer: Offer, today: LocalDate): Offe
     return deloadAdvice(logbook, today)?.state === 'waiting' ? 'waiting' : 'void';
   const planned = plannedOf(logbook, offer);
   if (planned?.exerciseId !== offer.exerciseId) return 'void';
-  if (offer.source.type === 'report')
-    return holds(planned, offer, offer.before) ? 'waiting' : 'void';
+  if (offer.source.type === 'report') return isUnapplied(planned, offer) ? 'waiting' : 'void';
   const { suggestion, alternative, state } = adviceNow(logbook, planned, today);
   const isStillMade = isSameOffer(suggestion, offer) || isSameOffer(alternative, offer);
   return isStillMade && isOpen(state) ? state : 'void';
@@ -51,7 +31,7 @@ function unansweredState(logbook: Logbook, offer: Offer, today: LocalDate): Offe
 /** Where an offer stands against today's plan and history, however long ago it was stored. */
 export function offerState(logbook: Logbook, offer: Offer, today: LocalDate): OfferState {
   const decision = decisionOn(logbook, offer);
-  if (!decision) return unansweredState(logbook, offer, today);
+  if (!decision || wasOverwritten(logbook, decision)) return unansweredState(logbook, offer, today);
   const tookAnother = decision.answer === 'accepted' && decision.offer.kind !== offer.kind;
   return tookAnother ? 'void' : decision.answer;
 }
@@ -86,17 +66,25 @@ export function acceptOffer(logbook: Logbook, offer: Offer, moment: Moment): Cha
 export const declineOffer = (logbook: Logbook, offer: Offer, moment: Moment): Change[] =>
   isOpen(offerState(logbook, offer, moment.date)) ? [decisionOf(offer, 'declined', moment)] : [];
 
-/** Takes every waiting suggestion. An alternative is always a choice of its own. */
+const ROUTINE_STEP_PERCENT = 10;
+
+/** A suggestion that needs no second look. A large jump is taken only by its own button. */
+export const isRoutine = ({ state, suggestion, alternativeReason: why }: Advice) =>
+  state === 'waiting' &&
+  suggestion !== undefined &&
+  !(why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
+
+/** Takes every routine suggestion. An alternative is always a choice of its own. */
 export const acceptAll = (logbook: Logbook, advices: readonly Advice[], moment: Moment) =>
-  advices.flatMap(({ state, suggestion }) =>
-    state === 'waiting' && suggestion ? acceptOffer(logbook, suggestion, moment) : [],
-  );
+  advices
+    .filter(isRoutine)
+    .flatMap(({ suggestion }) => (suggestion ? acceptOffer(logbook, suggestion, moment) : []));
 
 /** An acceptance can be taken back while the plan still holds what it wrote. */
 export function canUndo(logbook: Logbook, { answer, offer }: Decision) {
   if (answer === 'declined' || offer.kind === 'deload') return true;
   const planned = plannedOf(logbook, offer);
-  return planned?.exerciseId === exerciseIdAfter(offer) && holds(planned, offer, offer.plan);
+  return planned !== undefined && isApplied(planned, offer);
 }
 
 /** Also how an intervention or a deload is stopped early. */

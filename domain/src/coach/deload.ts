@@ -5,7 +5,7 @@ import type { Logbook } from '../logbook/logbook';
 import type { Decision, DeloadOffer } from '../schema/decision';
 import type { Prescription } from '../schema/plan';
 import { DELOAD_KEY, SLEEP_SESSIONS } from './answers';
-import { eased } from './difficulty';
+import { easedForADay } from './difficulty';
 import { fatigueOn, type Fatigue } from './fatigue';
 import type { Gear } from './gear';
 import { isAfterDecision } from './planned-lift';
@@ -49,7 +49,7 @@ export function deloadOn(logbook: Logbook, date: LocalDate) {
 }
 
 export const forDeload = (base: Prescription, gear: Gear): Prescription => ({
-  ...eased(base, DELOAD.percentOff, gear),
+  ...easedForADay(base, DELOAD.percentOff, gear),
   sets: Math.ceil(base.sets / 2),
 });
 

@@ -65,12 +65,23 @@ export function weightLess(kg: number, percent: number, gear: Gear) {
   return easierOf(kg, gear.grid.nearest(exact), gear.loading);
 }
 
+const withFewerReps = (prescription: Prescription, percent: number) =>
+  withReps(prescription, Math.round(prescription.reps * (1 - percent / 100)));
+
 /** With no load to take off, reps come off instead. */
 export function eased(prescription: Prescription, percent: number, gear: Gear): Prescription {
   if (percent === 0) return prescription;
   if (prescription.weightKg === 0 && gear.loading !== 'assisted')
-    return withReps(prescription, Math.round(prescription.reps * (1 - percent / 100)));
+    return withFewerReps(prescription, percent);
   return { ...prescription, weightKg: weightLess(prescription.weightKg, percent, gear) };
+}
+
+/** For one day's work: where the nearest loadable weight is the same one, reps come off instead. */
+export function easedForADay(prescription: Prescription, percent: number, gear: Gear) {
+  const easier = eased(prescription, percent, gear);
+  return directionOf(prescription, easier, gear.loading) === 'same'
+    ? withFewerReps(prescription, percent)
+    : easier;
 }
 
 /** One weight down, or a rep down where there is none. */

@@ -9,7 +9,7 @@ import { runningAim } from './courses/current';
 import { directionOf, type Direction } from './difficulty';
 import { goalsAfter, plainGoals, type Goals } from './goals';
 import type { LiftDay } from './lift-day';
-import { asLifted, isReduced, REDUCED_DAYS, type Outing } from './outing';
+import { isReduced, openingKgOf, REDUCED_DAYS, type Outing } from './outing';
 import type { PlannedLift } from './planned-lift';
 import type { Reason } from './reason';
 import { setWeights } from './set-targets';
@@ -53,9 +53,7 @@ function goalsOf(lift: PlannedLift, day: LiftDay, last: Outing | undefined): Goa
 }
 
 /** Fewer reps in more sets are another way to do the same, and get no arrow. */
-export function changeSince(last: Outing | undefined, next: Prescription, loading: Loading) {
-  if (!last) return 'same';
-  const before = asLifted(last);
+export function changeFrom(before: Prescription, next: Prescription, loading: Loading) {
   const reps = before.sets === next.sets ? next.reps : before.reps;
   return directionOf(before, { ...next, reps }, loading);
 }
@@ -71,7 +69,9 @@ export function exerciseTargets(lift: PlannedLift, day: LiftDay, coaching: boole
   const { prescription, adjustments, gear } = day;
   const last = lastFullOuting(lift, day);
   const goals = coaching ? goalsOf(lift, day, last) : undefined;
-  const change = changeSince(last, prescription, gear.loading);
+  const change = last
+    ? changeFrom({ ...last.target, weightKg: openingKgOf(last) }, prescription, gear.loading)
+    : 'same';
 
   const ownReason = (): Reason => {
     if (goals?.gain) return goals.gain;

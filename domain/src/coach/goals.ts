@@ -5,7 +5,7 @@ import type { Prescription } from '../schema/plan';
 import { repsAt } from './difficulty';
 import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
-import { repsAtLoad, type Outing } from './outing';
+import { openingKgOf, repsAtLoad, type Outing } from './outing';
 import { floorOf } from './prescription';
 import type { Reason } from './reason';
 
@@ -47,27 +47,28 @@ function oneMore(done: number[], ceiling: number, isOnARoll: boolean): Goals {
   };
 }
 
+/** Each set's reps at the weight that the session opened with, best first as fatigue would have it. */
+function repsToBeat(last: Outing, gear: Gear) {
+  const reps = repsAtLoad({ ...last, loadKg: openingKgOf(last) }, gear);
+  return last.target.backoffPercent === undefined ? reps.sort((a, b) => b - a) : reps;
+}
+
 /** `aimReps` lifts the ceiling above the target, while the athlete builds reps at one load. */
 export function goalsAfter(last: Outing, today: Prescription, gear: Gear, aimReps?: number): Goals {
-  const lastReps = repsAtLoad(last, gear);
-  const repsIn = (index: number) => lastReps[index] ?? lastOf(lastReps) ?? 0;
+  const [weightKg, lastReps] = [openingKgOf(last), repsToBeat(last, gear)];
+  const before = each(today.sets, (index) => lastReps[index] ?? lastOf(lastReps) ?? 0);
   const floor = floorOf(today);
 
-  if (!isSameWeight(last.loadKg, today.weightKg)) {
-    const expected = (index: number) =>
-      repsAt({ weightKg: last.loadKg, reps: repsIn(index) }, today.weightKg, gear);
-    return {
-      reps: each(today.sets, (index) => clamp(Math.floor(expected(index)), floor, today.reps)),
-    };
+  if (!isSameWeight(weightKg, today.weightKg)) {
+    const expected = before.map((reps) => repsAt({ weightKg, reps }, today.weightKg, gear));
+    return { reps: expected.map((reps) => clamp(Math.floor(reps), floor, today.reps)) };
   }
 
   const ceiling = Math.max(today.reps, aimReps ?? 0);
-  // A target that was raised after a success is the goal, since that is what was accepted.
-  const least = last.verdict === 'miss' ? 0 : floor;
-  const done = each(today.sets, (index) => clamp(repsIn(index), least, ceiling));
-  const isNewScheme = last.target.reps !== today.reps;
-  const goals = isNewScheme
-    ? { reps: done }
-    : oneMore(done, ceiling, last.verdict !== 'miss' && !last.sets.some(fellShort));
+  const isMiss = last.verdict === 'miss';
+  const done = before.map((reps) => clamp(reps, isMiss ? 0 : floor, ceiling));
+  // Reaching a higher floor than last time's is gain enough.
+  if (!isMiss && Math.min(...before) < floor) return { reps: done };
+  const goals = oneMore(done, ceiling, !isMiss && !last.sets.some(fellShort));
   return { ...goals, reps: goals.reps.map((reps) => Math.max(1, reps)) };
 }

@@ -1,6 +1,7 @@
 import { daysBetween } from '../calendar';
 import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
+import { isSameWeight } from '../loads/units';
 import { profileOf } from '../logbook/settings';
 import type { Prescription } from '../schema/plan';
 import { isRunning } from './courses/course';
@@ -9,9 +10,10 @@ import { proposeExtraVolume } from './courses/extra-volume';
 import { proposeMoreSets } from './courses/more-sets';
 import { proposeRebuild } from './courses/rebuild';
 import { proposeVariation } from './courses/variation';
-import { directionOf, easedByAtLeastAStep } from './difficulty';
+import { directionOf, easedByAtLeastAStep, percentHarder, stepDown } from './difficulty';
+import type { Gear } from './gear';
 import type { Proposal, Terms } from './offers';
-import { asLifted, isTypical, planAsLifted, wasAdjusted, wasMade } from './outing';
+import { asLifted, isReduced, isTypical, planAsLifted, wasAdjusted, wasMade } from './outing';
 import type { PlannedLift } from './planned-lift';
 import { floorOf, withReps } from './prescription';
 import { stallReason } from './result';
@@ -22,6 +24,8 @@ import type { LiftStatus } from './status';
 
 const MEMORY_DAYS = 84;
 const STEP_BACK_PERCENT = 3;
+const COARSE_PERCENT = 10;
+const FAR_SHORT_REPS = 2;
 const EXTRA_VOLUME_PERCENT = 7;
 /** After an intervention the plan gets this many tries before the lift is called flat again. */
 const TRIES = 2;
@@ -55,11 +59,34 @@ function moreWork(lift: PlannedLift, plan: Prescription, made: Prescription) {
   return proposeExtraVolume(lift, plan, start) ?? proposeVariation(lift, plan, made);
 }
 
+/** A coarse rack has no weights to climb through, so the way up is by reps at the lighter one. */
+function reset(stall: Stall, gear: Gear): Terms {
+  const plan = planAsLifted(stall.last);
+  const below = stepDown(plan, gear);
+  const isCoarse = percentHarder(below.weightKg, plan.weightKg, gear) > COARSE_PERCENT;
+  return isCoarse ? { kind: 'stepBack', plan: below } : proposeRebuild(stall, gear);
+}
+
+/** A big step that was missed by far needs no three sessions to show that it came too soon. */
+export function afterTooBigAStep({ outings, gear, plan }: PlannedLift): Proposal | undefined {
+  const last = lastOf(outings);
+  const made = lastOf(outings.filter((each) => wasMade(each) && !isReduced(each)));
+  if (!last || !made || !isTypical(last) || !isSameWeight(last.loadKg, plan.weightKg))
+    return undefined;
+  const percent = percentHarder(made.loadKg, last.loadKg, gear);
+  const repsShort = floorOf(last.target) - (last.sets[0]?.reps ?? 0);
+  if (percent <= COARSE_PERCENT || repsShort < FAR_SHORT_REPS) return undefined;
+  return {
+    terms: { kind: 'stepBack', plan: { ...plan, weightKg: made.loadKg } },
+    reason: { kind: 'bigStep', weightKg: last.loadKg, percent: Math.round(percent) },
+  };
+}
+
 function afterStall(lift: PlannedLift, stall: Stall): Terms {
   const recent = recentStep(lift);
   const { gear } = lift;
-  if (!recent) return proposeMoreSets(stall, gear) ?? proposeRebuild(stall, gear);
-  if (recent.kind === 'moreSets' && recent.exit === 'missed') return proposeRebuild(stall, gear);
+  if (!recent) return proposeMoreSets(stall, gear) ?? reset(stall, gear);
+  if (recent.kind === 'moreSets' && recent.exit === 'missed') return reset(stall, gear);
 
   const plan = planAsLifted(stall.last);
   const made = withinReach(lift, plan);

@@ -4,7 +4,7 @@ import type { Adjustment } from '../schema/session';
 import { isBackFromVariation, isUntested } from './calibration';
 import { runningIntervention, runningRest } from './courses/current';
 import { DELOAD, forDeload } from './deload';
-import { directionOf, eased, gentlestOf } from './difficulty';
+import { directionOf, eased, easedForADay, gentlestOf } from './difficulty';
 import { gearOf, type Gear } from './gear';
 import type { PlannedLift } from './planned-lift';
 import { forReadiness, percentOffFor } from './readiness';
@@ -87,7 +87,7 @@ function reductionsOf({ isDeload, isLight, readinessScore: score }: DayReduction
     isLight && {
       adjustment: 'light',
       percent: LIGHT_DAY_PERCENT,
-      of: (base) => eased(base, LIGHT_DAY_PERCENT, gear),
+      of: (base) => easedForADay(base, LIGHT_DAY_PERCENT, gear),
     },
   ];
   return all.filter((each): each is Reduction => Boolean(each && each.percent > 0));

@@ -74,6 +74,8 @@ export const isMiss = ({ verdict }: Outing) => verdict === 'miss';
 /** Every set was done and none missed. */
 export const wasMade = ({ verdict }: Outing) => verdict === 'success' || verdict === 'inRange';
 
+export const openingKgOf = ({ sets, loadKg }: Outing) => sets[0]?.weightKg ?? loadKg;
+
 /** The day's targets at the weight that was really lifted. */
 export const asLifted = ({ target, loadKg }: Outing): Prescription => ({
   ...target,

@@ -44,6 +44,7 @@ describe('the standard suggestion', () => {
   test('it starts from the weight lifted, and declining keeps the plan', () => {
     const athlete = squatter().train({ kg: 90 });
     expect(suggestedKg(athlete)).toBe(92.5);
+    expect(athlete.summary).toMatchObject({ change: 'down', alternative: undefined });
     expect(athlete.decline().planned.weightKg).toBe(100);
     expect(athlete.summary).toMatchObject({ state: 'declined', next: { weightKg: 100 } });
   });

@@ -1,7 +1,7 @@
 import { MAX_REST_SEC } from '../schema/fields';
 import type { Prescription } from '../schema/plan';
 import type { Readiness } from '../schema/session';
-import { eased } from './difficulty';
+import { easedForADay } from './difficulty';
 import { atFaceValue, type Gear } from './gear';
 
 const KEEPS_PLAN_FROM = 12;
@@ -16,7 +16,7 @@ export const percentOffFor = (score: number) =>
   score >= KEEPS_PLAN_FROM ? 0 : score > LOW_READINESS ? 10 : 20;
 
 export function forReadiness(base: Prescription, score: number, gear: Gear): Prescription {
-  const lighter = eased(base, percentOffFor(score), atFaceValue(gear));
+  const lighter = easedForADay(base, percentOffFor(score), atFaceValue(gear));
   if (score >= KEEPS_PLAN_FROM) return base;
   if (score > LOW_READINESS) return { ...lighter, sets: Math.max(1, base.sets - 1) };
   return {

@@ -1,5 +1,6 @@
 import { sum } from '../arithmetic';
 import { lastOf } from '../collections';
+import { isHarderLoad } from '../history/bests';
 import { isSameWeight } from '../loads/units';
 import type { Gear } from './gear';
 import {
@@ -7,7 +8,6 @@ import {
   isMiss,
   isReduced,
   REDUCED_DAYS,
-  repsTowardFloor,
   totalReps,
   wasAdjusted,
   wasLightened,
@@ -26,15 +26,16 @@ const wentLighter = (outing: Outing, { loading }: Gear) =>
 
 export function stallReason({ misses, last }: Stall, gear: Gear): Reason {
   const shown = misses.slice(-TOTALS_SHOWN);
-  const areComparable = shown.every(
-    (miss) => !wentLighter(miss, gear) && isSameWork(miss.target, last.target),
-  );
+  // In a range, a total would be out of its bottom here and out of its top everywhere else.
+  const areComparable =
+    floorOf(last.target) === last.target.reps &&
+    shown.every((miss) => !wentLighter(miss, gear) && isSameWork(miss.target, last.target));
   return {
     kind: 'stalled',
     loadKg: last.loadKg,
     misses: misses.length,
-    totals: areComparable ? shown.map((miss) => repsTowardFloor(miss, gear)) : undefined,
-    of: last.target.sets * floorOf(last.target),
+    totals: areComparable ? shown.map((miss) => totalReps(miss, gear)) : undefined,
+    of: last.target.sets * last.target.reps,
   };
 }
 
@@ -42,10 +43,21 @@ function gainSinceLastTime({ outings, gear }: PlannedLift, outing: Outing) {
   const previous = lastOf(outings.filter((each) => each !== outing && !isReduced(each)));
   const isComparable =
     previous &&
+    previous.sets.length === outing.sets.length &&
     isSameWeight(previous.loadKg, outing.loadKg) &&
     isSameWork(previous.target, outing.target) &&
     !wentLighter(previous, gear);
   return isComparable ? totalReps(outing, gear) - totalReps(previous, gear) : undefined;
+}
+
+/** No set was missed, but some were lighter than planned. */
+function droppedUnderPlan(outing: Outing, gear: Gear) {
+  const { sets, target, loadKg, verdict } = outing;
+  if (verdict === 'miss' || sets.every(({ weightKg }) => isSameWeight(weightKg, loadKg)))
+    return false;
+  return verdict === 'inRange'
+    ? isHarderLoad(target.weightKg, loadKg, gear.loading)
+    : earnedWeight(outing, gear) === undefined;
 }
 
 /** What happened in the lift's latest outing, as far as it bears on the next. */
@@ -67,13 +79,12 @@ export function resultOf(lift: PlannedLift, outing: Outing): Reason {
       target,
     };
   }
+  if (droppedUnderPlan(outing, gear))
+    return { kind: 'mixedWeights', lightestKg: easiestWeightOf(sets, gear.loading) };
   if (verdict === 'miss' || verdict === 'inRange') {
     const [total, of] = [totalReps(outing, gear), target.sets * target.reps];
     return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, outing) };
   }
-  const isMixed = sets.some(({ weightKg }) => !isSameWeight(weightKg, outing.loadKg));
-  if (isMixed && earnedWeight(outing, gear) === undefined)
-    return { kind: 'mixedWeights', lightestKg: easiestWeightOf(sets, gear.loading) };
   const total = sum(sets.map(({ reps }) => reps));
   return { kind: 'allReps', total, repsLeft: lastOf(sets)?.repsLeft };
 }

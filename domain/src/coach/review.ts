@@ -30,7 +30,7 @@ export interface Review {
   /** For the suggestion. */
   outlook?: Outlook;
   alternative?: LiftOffer;
-  /** Only where it adds to `reason`. */
+  /** Why not simply the suggestion, where that adds to `reason`. */
   alternativeReason?: Reason;
 }
 
@@ -58,9 +58,11 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
   const proposal = alternativeIn({ lift, status, success, isDeloadDue });
   // What is under way may have run out by the next session.
   const ahead = fullDayOf({ ...lift, date: nextDayOf(lift) });
-  const building = success && buildReps(success) && runningAim(lift);
+  const jump = success && buildReps(success)?.reason;
+  const building = jump && runningAim(lift);
   const reason = building?.reason ?? reasonOf(lift, status, ahead, success);
 
+  const why = building ? jump : proposal?.reason;
   const source = { type: 'session', id: sessionId } as const;
   const isLoadable =
     !success || isSameWeight(success.suggestion.plan.weightKg, success.step.weightKg);
@@ -71,10 +73,10 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
     loadableKg: isLoadable ? undefined : success.step.weightKg,
     outlook: success?.outlook,
     alternative: proposal && offerOf(planned, source, proposal.terms),
-    alternativeReason: proposal?.reason.kind === reason.kind ? undefined : proposal?.reason,
+    alternativeReason: why?.kind === reason.kind ? undefined : why,
   };
   const isPressing = success
     ? !building && !isAsleep(lift, success.suggestion.kind)
     : proposal !== undefined && !isMinor(lift, proposal);
-  return { review, ahead, isPressing };
+  return { review, ahead, isPressing, isBuilding: building !== undefined };
 }

@@ -6,6 +6,7 @@ import { easedByAtLeastAStep, gentlestOf, stepToward } from '../difficulty';
 import type { Gear } from '../gear';
 import type { Terms } from '../offers';
 import { asLifted, completes, planAsLifted, wasMade } from '../outing';
+import { isSameWork } from '../prescription';
 import { stallIn, type Stall } from '../stall';
 import { endedBy, type CourseRules } from './course';
 
@@ -37,6 +38,9 @@ export const rebuild: CourseRules = {
       if (wasMade(outing))
         next = rebuiltFrom(gentlestOf(offer.plan, asLifted(outing), gear.loading), offer, gear);
     }
-    return { next, reason: { kind: 'rebuilding', to: offer.plan } };
+    return {
+      next,
+      reason: { kind: 'rebuilding', to: offer.plan, isRetry: isSameWork(next, offer.plan) },
+    };
   },
 };

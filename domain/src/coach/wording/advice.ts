@@ -23,9 +23,11 @@ function isOtherWork({ status, decision, next }: Advice) {
 
 /** The caption under that value. */
 export function wordOutlook(advice: Advice) {
-  const { outlook, change, state, decision, suggestion, next } = advice;
+  const { outlook, change, state, decision, suggestion, next, reason } = advice;
   const isSuggested =
-    state === 'accepted' ? decision?.offer.kind === suggestion?.kind : isOpen(state);
+    state === 'accepted'
+      ? decision?.offer.kind === suggestion?.kind
+      : isOpen(state) && reason.kind !== 'buildingReps';
   if (outlook && isSuggested) {
     const { low, high } = outlook;
     return `Likely ${low === high ? countOf(high, 'rep') : `${low} to ${high} reps`}`;

@@ -71,7 +71,7 @@ function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string]
       return ['Correct the plan', `${next} fits what you lifted`];
     case 'stepBack':
       return [
-        'Hold what you have',
+        'Step back',
         `the plan goes to ${next}, which you can complete, and moves up again when the odds are good`,
       ];
     case 'addSets':

@@ -38,7 +38,7 @@ export function offerLabel(offer: Offer, voice: Voice): string {
     case 'calibrate':
       return `Set to ${shortWork(offer.next, voice)}`;
     case 'stepBack':
-      return `Hold at ${shortWork(offer.next, voice)}`;
+      return `Back to ${shortWork(offer.next, voice)}`;
     case 'addSets':
       if (offer.source.type === 'report') return `Add ${addedSets(offer)}`;
       return offer.next.weightKg > 0
@@ -88,7 +88,7 @@ export function offerTitle(offer: Offer, exerciseName: string): string {
     case 'calibrate':
       return `Correct ${name}`;
     case 'stepBack':
-      return `Hold ${name}`;
+      return `Step back on ${name}`;
     case 'addSets':
     case 'extraVolume':
       return `Add ${addedSets(offer)} of ${name}`;

@@ -34,7 +34,7 @@ function someReps({ total, of, gain }: Of<'someReps'>) {
   if (gain === 0) return `${reps}, as last time`;
   const more = gain > 0;
   return fitting(
-    `${reps}, ${Math.abs(gain)} ${more ? 'more' : 'fewer'} than last time`,
+    `${reps}, ${Math.abs(gain)} ${more ? 'more than last time' : 'fewer than before'}`,
     `${reps}, ${more ? 'up' : 'down'} ${Math.abs(gain)}`,
   );
 }
@@ -114,7 +114,7 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return `New best on ${countOf(reason.sets, 'set')}`;
 
     case 'rebuilding':
-      return `Rebuilding to ${work(reason.to, voice)}`;
+      return reason.isRetry ? 'Retry after the reset' : `Rebuilding to ${work(reason.to, voice)}`;
     case 'catchingUp':
       return `Catching up to ${work(reason.to, voice)}`;
     case 'moreSets':
