@@ -1,3 +1,4 @@
+import { exerciseOf } from '../catalog/lookup';
 import { lastOf } from '../collections';
 import { isSameWeight } from '../loads/units';
 import { MAX_REPS } from '../schema/fields';
@@ -7,7 +8,7 @@ import type { Proposal, Terms } from './offers';
 import { isTypical, repsLeftIn, wasMade, type Outing } from './outing';
 import { outlookOf, type Outlook } from './outlook';
 import type { PlannedLift } from './planned-lift';
-import { floorOf } from './prescription';
+import { floorOf, withReps } from './prescription';
 import { earnedWeight, loadableStep, steppedWeight, suggestionFor } from './progression';
 
 /** A session that earned a step, and what that step would be. */
@@ -28,7 +29,14 @@ const MOST_AT_ONCE_PERCENT = 10;
 /** Beyond this, reps say little about a heavier weight. */
 const MOST_AIM = { reps: 25, overTarget: 5 };
 const PLENTY_TO_SPARE = 4;
-const OUTGROWN = { sets: 3, reps: 15, pullUpReps: 12, sessions: 2, restartShare: 0.5 };
+const OUTGROWN = {
+  sets: 3,
+  reps: 15,
+  pullUpReps: 12,
+  sessions: 2,
+  restartShare: 0.5,
+  roomToGrow: 3,
+};
 
 /** Nothing unless the lift's latest session earned a step. */
 export function successOf(lift: PlannedLift): Success | undefined {
@@ -50,36 +58,50 @@ const weakestReps = ({ sets }: Outing) => Math.min(...sets.map(({ reps }) => rep
 /** The reps that every set had in it, done or left. */
 const repsInHand = (outing: Outing) => weakestReps(outing) + (repsLeftIn(outing) ?? 0);
 
+/** The next harder exercise that the program does not hold already. */
+function nextRung({ logbook, gear }: PlannedLift) {
+  const planned = [...logbook.tables.plannedExercise.values()].map(({ exerciseId }) => exerciseId);
+  let id = gear.exercise.harderId;
+  while (id !== undefined && planned.includes(id)) id = exerciseOf(logbook, id).harderId;
+  return id;
+}
+
 export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | undefined {
-  const { harderId, pattern } = lift.gear.exercise;
-  if (harderId === undefined || outing.loadKg > 0) return undefined;
-  if (!wasMade(outing) || !isTypical(outing)) return undefined;
-  const reps = pattern === 'verticalPull' ? OUTGROWN.pullUpReps : OUTGROWN.reps;
+  if (outing.loadKg > 0 || !wasMade(outing) || !isTypical(outing)) return undefined;
+  const isPullUp = lift.gear.exercise.pattern === 'verticalPull';
+  const enough = isPullUp ? OUTGROWN.pullUpReps : OUTGROWN.reps;
   const easy = lift.outings
     .filter(isTypical)
     .slice(-OUTGROWN.sessions)
-    .filter((each) => each.sets.length >= OUTGROWN.sets && weakestReps(each) >= reps);
-  if (easy.length < OUTGROWN.sessions) return undefined;
+    .filter((each) => each.sets.length >= OUTGROWN.sets && weakestReps(each) >= enough);
+  const otherExerciseId = easy.length === OUTGROWN.sessions ? nextRung(lift) : undefined;
+  if (otherExerciseId === undefined) return undefined;
+
   // The reps are a guess, which the first session corrects.
-  const top = Math.round(reps * OUTGROWN.restartShare);
-  const range = lift.plan.minReps !== undefined && { minReps: Math.ceil(top / 2) };
-  const plan = { ...lift.plan, weightKg: 0, reps: top, ...range };
+  const guess = Math.round(weakestReps(outing) * OUTGROWN.restartShare);
+  const reps = Math.min(guess, OUTGROWN.reps - OUTGROWN.roomToGrow);
+  const range = lift.plan.minReps !== undefined && { minReps: Math.ceil(reps / 2) };
   return {
-    terms: { kind: 'harder', plan, otherExerciseId: harderId },
-    reason: { kind: 'outgrown', sets: OUTGROWN.sets, reps },
+    terms: { kind: 'harder', plan: { ...lift.plan, weightKg: 0, reps, ...range }, otherExerciseId },
+    reason: { kind: 'outgrown', sets: OUTGROWN.sets, reps: Math.min(...easy.map(weakestReps)) },
   };
 }
 
 export function twoSteps({ lift: { gear }, outing, current, step }: Success): Proposal | undefined {
   const spare = repsInHand(outing) - current.reps;
-  if (spare < PLENTY_TO_SPARE || isSameWeight(step.weightKg, current.weightKg)) return undefined;
+  if (spare < PLENTY_TO_SPARE) return undefined;
+  const reason = { kind: 'repsToSpare', reps: PLENTY_TO_SPARE } as const;
+  if (step.reps > current.reps) {
+    const plan = withReps(current, current.reps + spare - 1);
+    return plan.reps > step.reps ? { terms: { kind: 'twoSteps', plan }, reason } : undefined;
+  }
   const weightKg = loadableStep(step.weightKg, steppedWeight(step.weightKg, gear), gear);
   if (weightKg === undefined) return undefined;
   if (Math.round(percentHarder(current.weightKg, weightKg, gear)) > MOST_AT_ONCE_PERCENT)
     return undefined;
   return {
     terms: { kind: 'twoSteps', plan: { ...current, weightKg } },
-    reason: { kind: 'repsToSpare', reps: PLENTY_TO_SPARE },
+    reason,
   };
 }
 

@@ -11,14 +11,19 @@ import {
 import { isAsleep } from './answers';
 import { calibrated } from './calibration';
 import { isRunning } from './courses/course';
-import { interventionOf, runningAim, runningIntervention, runningRest } from './courses/current';
+import {
+  comebackOf,
+  interventionOf,
+  runningAim,
+  runningIntervention,
+  runningRest,
+} from './courses/current';
 import { proposeMoreRest } from './courses/more-rest';
 import { directionOf } from './difficulty';
 import { afterTooBigAStep, ladderStep } from './ladder';
 import type { Proposal } from './offers';
 import { isReduced, wasAdjusted, type Outing } from './outing';
 import type { PlannedLift } from './planned-lift';
-import { comebackOf } from './returning';
 import type { LiftStatus } from './status';
 
 // The coach's one alternative: the first rule, in order of weight, that has something to say.

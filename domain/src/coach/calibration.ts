@@ -2,9 +2,18 @@ import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
 import type { Prescription } from '../schema/plan';
 import { directionOf, easedByAtLeastAStep, gentlestOf, weightForReps } from './difficulty';
+import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
 import type { Proposal } from './offers';
-import { isMiss, isReduced, planAsLifted, repsLeftIn, wasAdjusted, type Outing } from './outing';
+import {
+  isMiss,
+  isReduced,
+  planAsLifted,
+  repsLeftIn,
+  wasAdjusted,
+  wasMade,
+  type Outing,
+} from './outing';
 import type { PlannedLift } from './planned-lift';
 import { floorOf, withReps } from './prescription';
 
@@ -40,7 +49,8 @@ function fittedTo(plan: Prescription, weightKg: number, inHand: number, gear: Ge
 
 /** Meeting a cautious target, with no word on effort, says nothing against the plan. */
 const wasUntelling = (outing: Outing, { loading }: Gear) =>
-  outing.verdict === 'success' &&
+  wasMade(outing) &&
+  !outing.sets.some(fellShort) &&
   repsLeftIn(outing) === undefined &&
   !isHarderLoad(outing.target.weightKg, outing.loadKg, loading);
 

@@ -1,10 +1,9 @@
 import { median } from '../arithmetic';
-import { sessionsIn } from '../history/sessions';
 import { isMainLift } from '../program/volume';
 import { liftOn, type PlannedLift } from './planned-lift';
 import { percentOffFor, readinessScore } from './readiness';
 import type { Stall } from './stall';
-import { statusOf } from './status';
+import { statusOf, type LiftStatus } from './status';
 
 /** What else was going on during a stall. Each is absent where the log does not say. */
 export interface Circumstances {
@@ -28,12 +27,12 @@ function restIn({ misses }: Stall) {
   return usual < SHORT_REST_SHARE ? 'short' : 'normal';
 }
 
-function readinessIn({ logbook, date }: PlannedLift, { misses }: Stall) {
-  const scores = sessionsIn(logbook.history, {
-    first: misses[0]?.date ?? date,
-    last: date,
-  }).flatMap(({ session }) => (session.readiness ? readinessScore(session.readiness) : []));
-  const usual = median(scores);
+/** One answer says too little about several sessions. */
+function readinessIn({ misses }: Stall) {
+  const scores = misses.flatMap(({ performance: { session } }) =>
+    session.readiness ? readinessScore(session.readiness) : [],
+  );
+  const usual = scores.length > 1 ? median(scores) : undefined;
   if (usual === undefined) return undefined;
   return percentOffFor(usual) > 0 ? 'low' : 'normal';
 }
@@ -42,11 +41,13 @@ export function circumstancesOf(lift: PlannedLift, stall: Stall): Circumstances 
   const { logbook, date, planned } = lift;
   const others = [...logbook.tables.plannedExercise.values()]
     .filter((other) => other.exerciseId !== planned.exerciseId && isMainLift(logbook, other))
-    .map((other) => statusOf(liftOn(logbook, other, date)).kind);
+    .map((other) => ({ id: other.exerciseId, kind: statusOf(liftOn(logbook, other, date)).kind }));
+  const count = (...kinds: LiftStatus['kind'][]) =>
+    new Set(others.filter(({ kind }) => kinds.includes(kind)).map(({ id }) => id)).size;
   return {
     rest: restIn(stall),
-    readiness: readinessIn(lift, stall),
-    othersRising: others.filter((kind) => kind === 'progressing').length,
-    othersStuck: others.filter((kind) => kind === 'stalled' || kind === 'plateau').length,
+    readiness: readinessIn(stall),
+    othersRising: count('progressing'),
+    othersStuck: count('stalled', 'plateau'),
   };
 }

@@ -75,6 +75,21 @@ describe('goals', () => {
     );
   });
 
+  test('back-off sets are shown, and done as asked on a return they are no drop', () => {
+    const athlete = squatter({ sets: 4, reps: 3, backoffPercent: 90 });
+    expect(rowOf(athlete)[0]).toBe('1 × 3, 3 × 3 at 90%');
+    expect(athlete.train().wait(21).train().summary.reason.kind).toBe('allReps');
+  });
+
+  test('meeting the goals in a range reads as such, and a total never hides extra reps', () => {
+    const after = (...weeks: number[][]) => {
+      const { summary, voice } = squatter({ minReps: 8, reps: 12 }).weekly(...weeks);
+      return wordReason(summary.reason, voice);
+    };
+    expect(after([8, 8, 8])).toBe('Goals met, working up to 3 × 12');
+    expect(after([12, 12, 11], [15, 13, 11])).toBe('Set 3 was 1 short of 12');
+  });
+
   test('a lightened set counts for what it was worth at the full load', () => {
     expect(
       rowOf(

@@ -7,7 +7,7 @@ import type { PlannedExercise, Prescription } from '../schema/plan';
 import type { Adjustment } from '../schema/session';
 import { runningAim } from './courses/current';
 import { directionOf, type Direction } from './difficulty';
-import { goalsAfter, plainGoals, type Goals } from './goals';
+import { goalsAfter, plainGoals, sameGoals, type Goals } from './goals';
 import type { LiftDay } from './lift-day';
 import { isReduced, openingKgOf, REDUCED_DAYS, type Outing } from './outing';
 import type { PlannedLift } from './planned-lift';
@@ -46,7 +46,8 @@ const lastFullOuting = ({ outings }: PlannedLift, { gear }: LiftDay) =>
 
 function goalsOf(lift: PlannedLift, day: LiftDay, last: Outing | undefined): Goals {
   const { prescription, adjustments, gear } = day;
-  if (!last || adjustments.includes('return')) return plainGoals(prescription);
+  if (!last) return plainGoals(prescription, adjustments.includes('calibration'));
+  if (adjustments.includes('return')) return sameGoals(last, prescription, gear);
   const isEasyDay = adjustments.some((adjustment) => EASY_DAYS.includes(adjustment));
   const aimReps = isEasyDay ? undefined : runningAim(lift)?.decision.offer.aimReps;
   return goalsAfter(last, prescription, gear, aimReps);

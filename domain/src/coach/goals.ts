@@ -5,7 +5,7 @@ import type { Prescription } from '../schema/plan';
 import { repsAt } from './difficulty';
 import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
-import { openingKgOf, repsAtLoad, type Outing } from './outing';
+import { openingKgOf, repsAtLoad, wasLightened, type Outing } from './outing';
 import { floorOf } from './prescription';
 import type { Reason } from './reason';
 
@@ -23,9 +23,9 @@ const LONG_SET = { reps: 10, room: 4 };
 const each = <Item>(count: number, at: (index: number) => Item) =>
   Array.from({ length: count }, (_, index) => at(index));
 
-/** With nothing to go by, a range starts at its bottom. */
-export const plainGoals = (today: Prescription): Goals => ({
-  reps: each(today.sets, () => floorOf(today)),
+/** With nothing to go by a range starts at its bottom, unless the point is to find the limit. */
+export const plainGoals = (today: Prescription, isTest = false): Goals => ({
+  reps: each(today.sets, () => (isTest ? today.reps : floorOf(today))),
 });
 
 /** After 5, 4, 3 comes 5, 4, 4. Someone who met every goal and is not missing gets a rep in each. */
@@ -53,6 +53,16 @@ function repsToBeat(last: Outing, gear: Gear) {
   return last.target.backoffPercent === undefined ? reps.sort((a, b) => b - a) : reps;
 }
 
+/** On the way back from a break the load climbs, and the reps of last time are enough. */
+export function sameGoals(last: Outing, today: Prescription, gear: Gear): Goals {
+  const before = repsToBeat(last, gear);
+  return {
+    reps: each(today.sets, (index) =>
+      clamp(before[index] ?? lastOf(before) ?? 0, floorOf(today), today.reps),
+    ),
+  };
+}
+
 /** `aimReps` lifts the ceiling above the target, while the athlete builds reps at one load. */
 export function goalsAfter(last: Outing, today: Prescription, gear: Gear, aimReps?: number): Goals {
   const [weightKg, lastReps] = [openingKgOf(last), repsToBeat(last, gear)];
@@ -70,5 +80,8 @@ export function goalsAfter(last: Outing, today: Prescription, gear: Gear, aimRep
   // Reaching a higher floor than last time's is gain enough.
   if (!isMiss && Math.min(...before) < floor) return { reps: done };
   const goals = oneMore(done, ceiling, !isMiss && !last.sets.some(fellShort));
-  return { ...goals, reps: goals.reps.map((reps) => Math.max(1, reps)) };
+  // The reps of a lightened set were converted, and one more than that is no claim to make.
+  const isConverted = isMiss && last.sets.some((set) => wasLightened(set, last, gear.loading));
+  const gain = isConverted ? ({ kind: 'wentLighter', missedKg: weightKg } as const) : goals.gain;
+  return { reps: goals.reps.map((reps) => Math.max(1, reps)), gain };
 }

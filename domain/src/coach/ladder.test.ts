@@ -121,6 +121,11 @@ describe('step 2, the same load in more sets', () => {
     });
   });
 
+  test('a break ends it', () => {
+    const away = stalled(NEAR).accept().weekly({}).wait(35);
+    expect([away.targets().adjustments, outcome(away)]).toEqual([['return'], 'layoff']);
+  });
+
   test('two misses lead to a reset of the old scheme', () => {
     const { summary } = stalled(NEAR)
       .accept()
@@ -180,11 +185,14 @@ describe('step 3, reset and rebuild', () => {
     expect(weightsOf(athlete, 2)).toEqual([90, 92.5]);
   });
 
-  test('ends when the plan is edited, or with a break', () => {
+  test('waits through a break, which eases in from the step that it had reached', () => {
+    const athlete = stalled(FAR).accept().weekly({}).wait(21);
+    expect(weightsOf(athlete, 4)).toEqual([87.5, 92.5, 95, 97.5]);
+  });
+
+  test('ends when the plan is edited', () => {
     const edited = stalled(FAR).accept().weekly({}).edit({ weightKg: 80 });
     expect([nextWeek(edited).weightKg, outcome(edited)]).toEqual([80, 'planEdited']);
-    const away = stalled(FAR).accept().weekly({}).wait(35);
-    expect([away.targets().adjustments, outcome(away)]).toEqual([['return'], 'layoff']);
   });
 });
 

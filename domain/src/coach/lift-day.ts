@@ -2,14 +2,13 @@ import { isIntervention } from '../schema/decision';
 import type { Prescription } from '../schema/plan';
 import type { Adjustment } from '../schema/session';
 import { isBackFromVariation, isUntested } from './calibration';
-import { runningIntervention, runningRest } from './courses/current';
+import { comebackOf, runningIntervention, runningRest } from './courses/current';
 import { DELOAD, forDeload } from './deload';
 import { directionOf, eased, easedForADay, gentlestOf } from './difficulty';
 import { gearOf, type Gear } from './gear';
 import type { PlannedLift } from './planned-lift';
 import { forReadiness, percentOffFor } from './readiness';
 import type { Reason } from './reason';
-import { comebackOf } from './returning';
 
 /** One lift on one day: the plan under every overlay. */
 export interface LiftDay {
@@ -36,12 +35,12 @@ export function fullDayOf(lift: PlannedLift, skipReturn = false): LiftDay {
   const { logbook, date, plan, gear } = lift;
   const comeback = skipReturn ? undefined : comebackOf(lift);
   if (comeback) {
-    const { next, layoffDays: days, recalibrates } = comeback;
+    const { next, to, layoffDays: days, recalibrates } = comeback;
     return {
       gear,
       prescription: next,
       adjustments: recalibrates || isUntested(lift) ? ['return', 'calibration'] : ['return'],
-      reason: days === undefined ? { kind: 'catchingUp', to: plan } : { kind: 'layoff', days },
+      reason: days === undefined ? { kind: 'catchingUp', to } : { kind: 'layoff', days },
     };
   }
 

@@ -42,6 +42,8 @@ function evidenceFor({ outings, performances }: PlannedLift, { status }: Advice)
 function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Advice) {
   const offer = isOpen(state) ? (suggestion ?? alternative) : undefined;
   if (offer) return offerPath(lift, state === 'waiting' ? (alternative ?? offer) : offer);
+  const wayBack = returnPath(lift);
+  if (wayBack.length) return wayBack;
   const course = runningIntervention(lift);
   if (course) {
     const { decision, reason } = course;
@@ -52,8 +54,7 @@ function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Adv
       successesLeft,
     });
   }
-  const wayBack = returnPath(lift);
-  return wayBack.length ? wayBack : dated(lift, [next]);
+  return dated(lift, [next]);
 }
 
 export function liftPage(logbook: Logbook, planned: PlannedExercise, today: LocalDate): LiftPage {

@@ -65,7 +65,9 @@ function judge(
       !isReduced(outing) && outing.verdict !== 'unfinished' && !wasAdjusted(outing, 'return'),
   );
   if (!tried) return { decision, outcome: 'untried' };
-  const outcome = isMiss(tried) ? 'missed' : 'completed';
+  // An added rep that was not done leaves the lift where it was.
+  const isShort = decision.offer.kind === 'moreReps' && tried.verdict !== 'success';
+  const outcome = isMiss(tried) ? 'missed' : isShort ? 'shortOfAim' : 'completed';
   return { decision, outcome, sets: tried.sets, on: tried.date };
 }
 

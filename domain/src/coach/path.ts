@@ -5,13 +5,14 @@ import { scheduleOn } from '../logbook/plan';
 import type { LiftOffer } from '../schema/decision';
 import type { Exercise } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
+import { comebackOf } from './courses/current';
 import { SUCCESSES } from './courses/more-sets';
 import { rebuiltFrom } from './courses/rebuild';
 import { EXTRA_VOLUME_DAYS } from './courses/extra-volume';
 import { VARIATION_DAYS } from './courses/variation';
 import type { PlannedLift } from './planned-lift';
 import { isSameWork } from './prescription';
-import { caughtUp, comebackOf } from './returning';
+import { caughtUp } from './returning';
 
 /** A session ahead, if those before it go as planned. */
 export interface PathStep {
@@ -55,14 +56,11 @@ function climb(from: Prescription, to: Prescription, step: (at: Prescription) =>
 
 /** Every session of a return, and then the first one at the plan. Empty if there is no return. */
 export function returnPath(lift: PlannedLift) {
-  const { plan, gear } = lift;
-  const next = comebackOf(lift)?.next;
-  return next
-    ? dated(
-        lift,
-        climb(next, plan, (at) => caughtUp(at, plan, gear)),
-      )
-    : [];
+  const comeback = comebackOf(lift);
+  if (!comeback) return [];
+  const { next, to } = comeback;
+  const steps = climb(next, to, (at) => caughtUp(at, to, lift.gear));
+  return dated(lift, steps);
 }
 
 /** Where an offer stands: just accepted, unless it is already under way. */

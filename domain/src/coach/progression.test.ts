@@ -234,6 +234,30 @@ describe('the alternative after a success', () => {
     });
   });
 
+  test('far more reps than the target are worth more than one rep', () => {
+    expect(words(lifter('push-up', { reps: 8, weightKg: 0 }).train([16, 15, 14]))?.[0]).toBe(
+      'Jump to 3 × 13',
+    );
+  });
+
+  test('a harder exercise that the program holds already is passed over', () => {
+    const lifts = [
+      planned('push-up', { reps: 15, weightKg: 0 }),
+      planned('decline-push-up', { weightKg: 0 }),
+    ];
+    const { summaries } = new Trainee(lifts).weekly({}, {});
+    expect(summaries[0]?.alternative?.otherExerciseId).toBe(summaries[1]?.exercise.harderId);
+  });
+
+  test('an added rep that was not done is neither made nor a gain', () => {
+    const athlete = lifter('push-up', { minReps: 6, reps: 9, weightKg: 0 })
+      .train()
+      .accept()
+      .weekly([9, 9, 8]);
+    expect(athlete.page.past[0]?.outcome).toBe('shortOfAim');
+    expect(athlete.summary.status).toEqual({ kind: 'holding', loadKg: 0, misses: 0 });
+  });
+
   test('two steps with plenty left, but never more than 10%', () => {
     expect(words(squatter().train({ repsLeft: 4 }))).toEqual([
       'Jump to 105',

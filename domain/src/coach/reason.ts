@@ -9,6 +9,8 @@ export type ReducedDay = (typeof REDUCED_DAYS)[number];
 type Result =
   | { kind: 'allReps'; total: number; repsLeft?: number }
   | { kind: 'someReps'; total: number; of: number; gain?: number }
+  | { kind: 'goalsMet'; target: Prescription }
+  | { kind: 'shortSet'; set: number; reps: number; of: number }
   | { kind: 'underRange'; set: number; reps: number; target: Prescription }
   | { kind: 'wentLighter'; missedKg: number }
   | { kind: 'mixedWeights'; lightestKg: number }

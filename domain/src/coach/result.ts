@@ -2,6 +2,8 @@ import { sum } from '../arithmetic';
 import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
 import { isSameWeight } from '../loads/units';
+import type { SetLog } from '../schema/session';
+import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
 import {
   easiestWeightOf,
@@ -50,14 +52,30 @@ function gainSinceLastTime({ outings, gear }: PlannedLift, outing: Outing) {
   return isComparable ? totalReps(outing, gear) - totalReps(previous, gear) : undefined;
 }
 
-/** No set was missed, but some were lighter than planned. */
+/** No set was missed, but mixing in lighter ones than planned earned nothing. */
 function droppedUnderPlan(outing: Outing, gear: Gear) {
-  const { sets, target, loadKg, verdict } = outing;
-  if (verdict === 'miss' || sets.every(({ weightKg }) => isSameWeight(weightKg, loadKg)))
-    return false;
-  return verdict === 'inRange'
-    ? isHarderLoad(target.weightKg, loadKg, gear.loading)
-    : earnedWeight(outing, gear) === undefined;
+  const { sets, loadKg } = outing;
+  const isUnder = ({ weightKg, targetWeightKg = weightKg }: SetLog) =>
+    isHarderLoad(targetWeightKg, weightKg, gear.loading);
+  const isMixed = sets.some(({ weightKg }) => !isSameWeight(weightKg, loadKg));
+  return (
+    !isMiss(outing) && isMixed && sets.some(isUnder) && earnedWeight(outing, gear) === undefined
+  );
+}
+
+/** Why a session that lacked reps earned nothing. */
+function shortfallOf(lift: PlannedLift, outing: Outing): Reason {
+  const { sets, target } = outing;
+  const counts = sets.map(({ reps }) => reps);
+  const reps = Math.min(...counts);
+  const set = counts.indexOf(reps) + 1;
+  if (isMiss(outing) && floorOf(target) < target.reps)
+    return { kind: 'underRange', set, reps, target };
+  if (!isMiss(outing) && !sets.some(fellShort)) return { kind: 'goalsMet', target };
+  // A total would hide the reps that went past the target.
+  if (Math.max(...counts) > target.reps) return { kind: 'shortSet', set, reps, of: target.reps };
+  const [total, of] = [totalReps(outing, lift.gear), target.sets * target.reps];
+  return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, outing) };
 }
 
 /** What happened in the lift's latest outing, as far as it bears on the next. */
@@ -70,21 +88,9 @@ export function resultOf(lift: PlannedLift, outing: Outing): Reason {
     return { kind: 'unfinished', sets: sets.length, of: target.sets };
   if (isMiss(outing) && wentLighter(outing, gear))
     return { kind: 'wentLighter', missedKg: outing.loadKg };
-  if (verdict === 'miss' && floorOf(target) < target.reps) {
-    const reps = Math.min(...sets.map((set) => set.reps));
-    return {
-      kind: 'underRange',
-      set: sets.findIndex((set) => set.reps === reps) + 1,
-      reps,
-      target,
-    };
-  }
   if (droppedUnderPlan(outing, gear))
     return { kind: 'mixedWeights', lightestKg: easiestWeightOf(sets, gear.loading) };
-  if (verdict === 'miss' || verdict === 'inRange') {
-    const [total, of] = [totalReps(outing, gear), target.sets * target.reps];
-    return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, outing) };
-  }
+  if (verdict === 'miss' || verdict === 'inRange') return shortfallOf(lift, outing);
   const total = sum(sets.map(({ reps }) => reps));
   return { kind: 'allReps', total, repsLeft: lastOf(sets)?.repsLeft };
 }

@@ -8,12 +8,13 @@ import type { Prescription } from '../schema/plan';
 import { eased, gentlestOf, stepToward } from './difficulty';
 import { loadOf } from './forecast-days';
 import type { Gear } from './gear';
-import { asLifted, isMiss, isReduced, trailing, wasAdjusted, wasMade } from './outing';
+import { asLifted, isMiss, isReduced, isTypical, trailing, wasAdjusted, wasMade } from './outing';
 import type { PlannedLift } from './planned-lift';
 import { floorOf, isSameWork } from './prescription';
 
 export interface Comeback {
   next: Prescription;
+  to: Prescription;
   /** Only before the first session back. */
   layoffDays?: number;
   /** So long away that the old load says little. */
@@ -77,7 +78,7 @@ function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | und
   // An estimate was made knowing of the break.
   const percentOff = planned.estimated ? 0 : terms.percentOff;
   // Whoever has lowered the plan since has done part of this themselves.
-  const thenKg = lastOf(lift.outings)?.plan.weightKg ?? plan.weightKg;
+  const thenKg = lastOf(lift.outings.filter(isTypical))?.target.weightKg ?? plan.weightKg;
   const fullKg = isHarderLoad(thenKg, plan.weightKg, gear.loading) ? thenKg : plan.weightKg;
   const start = eased({ ...plan, weightKg: fullKg }, percentOff, gear);
   // What another workout or app has logged since the break need not be climbed to again.
@@ -86,7 +87,7 @@ function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | und
     .reduce((most, kg) => (isHarderLoad(kg, most, gear.loading) ? kg : most), start.weightKg);
   const next = gentlestOf(plan, { ...start, weightKg, sets: terms.sets(plan.sets) }, gear.loading);
   if (isSameWork(next, plan)) return undefined;
-  return { next, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
+  return { next, to: plan, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
 }
 
 function sessionsBack({ outings }: PlannedLift) {
@@ -99,7 +100,7 @@ function sessionsBack({ outings }: PlannedLift) {
 }
 
 /** The way back from a break, read from the sessions since. It ends once it has reached the plan. */
-export function comebackOf(lift: PlannedLift): Comeback | undefined {
+export function comebackTo(lift: PlannedLift): Comeback | undefined {
   const layoffDays = layoffOf(lift);
   if (layoffDays !== undefined) return firstSessionBack(lift, layoffDays);
 
@@ -111,5 +112,5 @@ export function comebackOf(lift: PlannedLift): Comeback | undefined {
   const lifted = gentlestOf(plan, { ...asLifted(last), restSec: plan.restSec }, gear.loading);
   const next = wasMade(last) ? caughtUp(lifted, plan, gear) : lifted;
   if (isSameWork(next, plan)) return undefined;
-  return { next, recalibrates: false, misses: trailing(full, isMiss).length };
+  return { next, to: plan, recalibrates: false, misses: trailing(full, isMiss).length };
 }

@@ -11,7 +11,7 @@ import { deloadAdvice } from './deload';
 import { exerciseTargets } from './exercise-targets';
 import { fullDayOf, type LiftDay } from './lift-day';
 import { offerOf, type Proposal } from './offers';
-import { isReduced } from './outing';
+import { isReduced, wasMade } from './outing';
 import type { Outlook } from './outlook';
 import { nextDayOf } from './path';
 import type { PlannedLift } from './planned-lift';
@@ -42,7 +42,7 @@ function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: LiftDay, success
       : exerciseTargets(lift, ahead, true).reason;
   if (isReduced(outing)) return resultOf(lift, outing);
   if (status.kind === 'stalled') return stallReason(status, lift.gear);
-  const isOnCourse = outing.verdict === 'success' && !success;
+  const isOnCourse = wasMade(outing) && !success;
   return (isOnCourse && ahead.reason) || resultOf(lift, outing);
 }
 

@@ -1,26 +1,18 @@
-import { sum } from '../arithmetic';
+import { mean } from '../arithmetic';
 import { addDays, daysBetween, type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
 import { profileOf } from '../logbook/settings';
+import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
 import { isUntested } from './calibration';
 import { isRunning } from './courses/course';
-import { interventionOf } from './courses/current';
+import { comebackOf, interventionOf } from './courses/current';
 import { directionOf } from './difficulty';
-import {
-  asLifted,
-  isMiss,
-  isReduced,
-  isTypical,
-  wasAdjusted,
-  wasMade,
-  type Outing,
-} from './outing';
+import { isMiss, isReduced, isTypical, wasAdjusted, wasMade, type Outing } from './outing';
 import { outingsSince, type PlannedLift } from './planned-lift';
 import { plateauOf, type Plateau } from './plateau';
 import { isSameWork } from './prescription';
 import type { Reason } from './reason';
-import { comebackOf } from './returning';
 import { missesInARow, stallIn, type Stall } from './stall';
 import { trendOf } from './trend';
 
@@ -52,31 +44,35 @@ function stallOf(lift: PlannedLift): Stall | undefined {
   return stallIn(outings, lift.gear);
 }
 
+const asDone = ({ loadKg, sets }: Outing) => ({
+  weightKg: loadKg,
+  reps: mean(sets.map(({ reps }) => reps)) ?? 0,
+});
+
+const beats = (outing: Outing, best: Outing, loading: Loading) =>
+  directionOf(asDone(best), asDone(outing), loading) === 'up';
+
 /** The last day on which the athlete completed more than in any recent session before it. */
 function lastGainOf({ outings, performances, gear }: PlannedLift, knownBest?: Outing) {
   let best: Outing | undefined;
   let gainedOn: LocalDate | undefined;
   for (const outing of outings) {
     if (!wasMade(outing) || isReduced(outing) || wasAdjusted(outing, ...NO_GAIN)) continue;
-    const direction = best && directionOf(asLifted(best), asLifted(outing), gear.loading);
-    const hasMoreReps =
-      best &&
-      direction === 'same' &&
-      outing.sets.length === best.sets.length &&
-      repsDone(outing) > repsDone(best);
     // A first success has nothing to beat, and has earned its step all the same.
     const isFirst = performances.length === 1 && outing.verdict === 'success';
-    if (direction === 'up' || hasMoreReps || isFirst || outing === knownBest)
+    if ((best && beats(outing, best, gear.loading)) || isFirst || outing === knownBest)
       gainedOn = outing.date;
     if (!best || gainedOn === outing.date) best = outing;
   }
   return gainedOn;
 }
 
-const repsDone = ({ sets }: Outing) => sum(sets.map(({ reps }) => reps));
-
 export const recentTrendOf = ({ performances, date, gear }: PlannedLift) =>
   trendOf(performances, { first: addDays(date, -TREND_DAYS), last: date }, gear);
+
+/** Another workout has taken the exercise up, so the imported weeks no longer speak for this one. */
+const awaitsFirstTry = ({ outings, performances }: PlannedLift) =>
+  !outings.length && lastOf(performances)?.entry.plannedId !== undefined;
 
 function plateauOn({ logbook, date, performances, gear }: PlannedLift) {
   const { loading, bodyWeightKg } = gear;
@@ -86,7 +82,7 @@ function plateauOn({ logbook, date, performances, gear }: PlannedLift) {
 
 export function statusOf(lift: PlannedLift): LiftStatus {
   const comeback = comebackOf(lift);
-  if (comeback) return { kind: 'returning', to: lift.plan, layoffDays: comeback.layoffDays };
+  if (comeback) return { kind: 'returning', to: comeback.to, layoffDays: comeback.layoffDays };
   const course = interventionOf(lift);
   if (isRunning(course)) return { kind: 'rebuilding', course: course.reason };
   if (isUntested(lift) || !lift.performances.length) return { kind: 'calibrating' };
@@ -97,7 +93,8 @@ export function statusOf(lift: PlannedLift): LiftStatus {
   const lastGain = lastGainOf(lift, hasEndedOnBest ? course.outing : undefined);
   const daysSinceGain = lastGain === undefined ? Infinity : daysBetween(lastGain, lift.date);
   // A best set can stand for weeks while the later sets catch up with it.
-  const plateau = daysSinceGain < GAIN_DAYS.notFlat ? undefined : plateauOn(lift);
+  const plateau =
+    daysSinceGain < GAIN_DAYS.notFlat || awaitsFirstTry(lift) ? undefined : plateauOn(lift);
   if (plateau) return { kind: 'plateau', ...plateau };
 
   // An imported history has no targets to have completed, so its trend speaks for it.

@@ -47,6 +47,8 @@ export interface CourseRules {
   days: number;
   /** It goes on when the plan's weight or reps change. */
   survivesEdits?: boolean;
+  /** It waits through a break and the return from it. */
+  survivesBreaks?: boolean;
   follow(run: Run): Running | Ended;
 }
 
@@ -73,16 +75,18 @@ export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseR
 
   const since = all.filter(({ date }) => date <= lastDay);
   const breaking = since.find(
-    (outing, place) => followsBreak(outing, since[place - 1] ?? decision) || isEdited(outing.plan),
+    (outing, place) =>
+      isEdited(outing.plan) ||
+      (!rules.survivesBreaks && followsBreak(outing, since[place - 1] ?? decision)),
   );
   const outings = (breaking ? since.slice(0, since.indexOf(breaking)) : since).filter(
-    (outing) => !isReduced(outing),
+    (outing) => !isReduced(outing) && !wasAdjusted(outing, 'return'),
   );
 
   const progress = rules.follow({ lift, decision, offer, outings, lastDay });
   if (!isRunning(progress)) return { ...progress, decision };
   if (breaking) return ended(isEdited(breaking.plan) ? 'planEdited' : 'layoff', breaking.date);
-  const layoffDays = layoffOf(lift);
+  const layoffDays = rules.survivesBreaks ? undefined : layoffOf(lift);
   if (layoffDays !== undefined) {
     const lapsedOn = addDays(lift.date, LONGEST_HARMLESS_GAP + 1 - layoffDays);
     if (lapsedOn <= lastDay) return ended('layoff', lapsedOn);

@@ -1,6 +1,7 @@
 import { memoize } from '../../collections';
 import { INTERVENTIONS, type LiftDecision, type LiftOffer } from '../../schema/decision';
 import { lastAccepted, type PlannedLift } from '../planned-lift';
+import { comebackTo } from '../returning';
 import { buildReps, stay } from './add-reps';
 import { isRunning, replay, type CourseRules } from './course';
 import { extraVolume } from './extra-volume';
@@ -44,3 +45,10 @@ export function runningIntervention(lift: PlannedLift) {
   const course = interventionOf(lift);
   return isRunning(course) ? course : undefined;
 }
+
+/** The return from a break. During a rebuild it leads to the step reached, and not to the old load. */
+export const comebackOf = memoize((lift: PlannedLift) => {
+  const course = runningIntervention(lift);
+  const isRebuilding = course?.decision.offer.kind === 'rebuild';
+  return comebackTo(isRebuilding ? { ...lift, plan: course.next } : lift);
+});

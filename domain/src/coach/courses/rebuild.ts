@@ -30,6 +30,7 @@ export function rebuiltFrom(from: Prescription, { plan, next }: LiftOffer, gear:
 
 export const rebuild: CourseRules = {
   days: 112,
+  survivesBreaks: true,
   follow({ lift: { gear }, offer, outings }) {
     let { next } = offer;
     for (const [index, outing] of outings.entries()) {

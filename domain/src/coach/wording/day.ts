@@ -1,29 +1,32 @@
 import type { LocalDate } from '../../calendar';
 import { formatDate, formatShortDate } from '../../wording/dates';
-import { formatScheme } from '../../wording/loads';
 import { listOf } from '../../wording/numbers';
 import type { DayTargets, Notice } from '../day-targets';
 import type { ExerciseTargets } from '../exercise-targets';
 import type { Fatigue } from '../fatigue';
 import { LOW_READINESS } from '../readiness';
-import { inSentence, sentenceCase } from './voice';
+import { inSentence, scheme, sentenceCase } from './voice';
 
 const MOST_GOALS_LISTED = 6;
 
 /** `3 × 5`, or `8, 8, 7` where the goals differ. */
-export function wordGoals({ sets }: ExerciseTargets) {
+export function wordGoals({ sets, prescription }: ExerciseTargets) {
   const goals = sets.map(({ goalReps }) => goalReps);
   const [minReps, reps] = [Math.min(...goals), Math.max(...goals)];
-  return minReps === reps || goals.length > MOST_GOALS_LISTED
-    ? formatScheme({ sets: goals.length, minReps, reps })
-    : goals.join(', ');
+  if (minReps === reps || goals.length > MOST_GOALS_LISTED)
+    return scheme({ ...prescription, minReps, reps });
+  const { backoffPercent } = prescription;
+  const [top, ...later] = goals;
+  return backoffPercent === undefined
+    ? goals.join(', ')
+    : `${top}, then ${later.join(', ')} at ${backoffPercent}%`;
 }
 
 export function wordNotice({ kind, endsOn }: Notice, today: LocalDate) {
   const day = `${formatDate(endsOn, 'EEE')} ${formatShortDate(endsOn, today)}`;
   if (kind === 'deload') return endsOn === today ? 'Last day of the deload' : `Deload until ${day}`;
   return endsOn <= today
-    ? 'Easing in after a break, today only'
+    ? 'Easing in after a break, for one session'
     : `Easing in after a break until ${day}`;
 }
 

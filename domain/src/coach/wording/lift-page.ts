@@ -1,3 +1,4 @@
+import { lastOf } from '../../collections';
 import type { LiftOffer } from '../../schema/decision';
 import { formatClock, formatShortDate } from '../../wording/dates';
 import { formatScheme } from '../../wording/loads';
@@ -18,7 +19,7 @@ export interface Explanation {
   text: string;
 }
 
-const MOST_ROWS = 4;
+const FIRST_ROWS = 2;
 
 const sentences = (...parts: (string | false | undefined)[]) =>
   parts.flatMap((part) => (part ? `${sentenceCase(part)}.` : [])).join(' ');
@@ -35,9 +36,9 @@ function wordCircumstances({ rest, readiness, othersRising, othersStuck }: Circu
     othersStuck > 0
       ? `${countOf(othersStuck, 'other main lift is', 'other main lifts are')} stuck too`
       : othersRising > 0 &&
-        `${countOf(othersRising, 'other main lift is', 'other main lifts are')} rising`,
+        `${countOf(othersRising, 'other main lift is', 'other main lifts are')} progressing`,
   ];
-  return listOf(facts.flatMap((fact) => fact || []));
+  return facts.flatMap((fact) => (fact ? sentenceCase(fact) : [])).join('. ');
 }
 
 function wordTrend({ direction, change, days }: Trend) {
@@ -57,7 +58,7 @@ function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string]
     case 'nearestLoadable':
       return ['Move up', `${next} is the nearest weight that you can load`];
     case 'twoSteps':
-      return ['Take two steps', 'one step would still be easy'];
+      return ['Take a bigger step', 'one step would still be easy'];
     case 'stay':
       return ['Stay and add a rep', `a rep more at ${next} improves the odds for the next step`];
     case 'buildReps':
@@ -139,7 +140,10 @@ export function explain(page: LiftPage, voice: Voice): Explanation {
   const { advice, course, circumstances, trend } = page;
   const { alternative, alternativeReason, suggestion, outlook, state } = advice;
   const open = isOpen(state) ? (alternative ?? suggestion) : undefined;
-  const offer = state === 'waiting' ? open : (course?.offer ?? open);
+  const offer =
+    state === 'waiting'
+      ? open
+      : ((advice.status.kind === 'returning' ? undefined : course?.offer) ?? open);
   if (!offer) return ofStatus(page);
 
   const [heading, how] = ofOffer(offer, voice);
@@ -169,7 +173,13 @@ export function wordPath({ path, advice }: LiftPage, voice: Voice) {
     exercise.id === advice.planned.exerciseId
       ? sentenceCase(fullWork(prescription, voice))
       : `${exercise.name}, ${fullWork(prescription, voice)}`;
-  return path
-    .map((step, place) => ({ when: when(step, place), what: what(step) }))
-    .filter((_, place) => place < MOST_ROWS - 1 || place === last);
+  const rows = path.map((step, place) => ({ when: when(step, place), what: what(step) }));
+  const skipped = path.slice(FIRST_ROWS, -1);
+  const highest = lastOf(skipped);
+  if (!highest || skipped.length < 2) return rows;
+  const between = {
+    when: countOf(skipped.length, 'more step'),
+    what: `Up to ${work(highest.prescription, voice)}`,
+  };
+  return [...rows.slice(0, FIRST_ROWS), between, ...rows.slice(-1)];
 }

@@ -28,7 +28,7 @@ export function offerLabel(offer: Offer, voice: Voice): string {
     case 'nearestLoadable':
       return `Take ${shortWork(offer.next, voice)}`;
     case 'twoSteps':
-      return `Jump to ${shortWork(offer.next, voice)}`;
+      return `Jump to ${offer.next.reps > offer.before.reps ? formatScheme(offer.next) : shortWork(offer.next, voice)}`;
     case 'stay':
       return `Stay, aim for ${offer.aimReps}`;
     case 'buildReps':

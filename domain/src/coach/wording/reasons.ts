@@ -77,6 +77,10 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return allReps(reason);
     case 'someReps':
       return someReps(reason);
+    case 'goalsMet':
+      return `Goals met, working up to ${reason.target.sets} × ${reason.target.reps}`;
+    case 'shortSet':
+      return `Set ${reason.set} was ${reason.of - reason.reps} short of ${reason.of}`;
     case 'underRange':
       return `${countOf(reason.reps, 'rep')} in set ${reason.set}, under ${floorOf(reason.target)}–${reason.target.reps}`;
     case 'wentLighter':
@@ -95,7 +99,7 @@ export function wordReason(reason: Reason, voice: Voice): string {
     case 'repsToSpare':
       return `${reason.reps} or more reps to spare`;
     case 'outgrown':
-      return `${formatScheme(reason)} twice running`;
+      return `${formatScheme(reason)} or more, twice running`;
     case 'notLoadable':
       return `${load(reason.weightKg, voice)} cannot be loaded`;
     case 'calibrated':

@@ -29,11 +29,19 @@ export function shortWork(prescription: Prescription, voice: Voice) {
   return isPlain ? formatAmount(weightKg, voice.unit) : work(prescription, voice);
 }
 
+/** `3 × 5`, or `1 × 3, 3 × 3 at 90%` with back-off sets. */
+export function scheme(prescription: Prescription) {
+  const { sets, backoffPercent } = prescription;
+  if (backoffPercent === undefined || sets === 1) return formatScheme(prescription);
+  const part = (count: number) => formatScheme({ ...prescription, sets: count });
+  return `${part(1)}, ${part(sets - 1)} at ${backoffPercent}%`;
+}
+
 /** `52.5 kg, 3 × 5`. */
 export const fullWork = (prescription: Prescription, voice: Voice) =>
   isUnloaded(prescription, voice)
     ? formatScheme(prescription)
-    : `${load(prescription.weightKg, voice)}, ${formatScheme(prescription)}`;
+    : `${load(prescription.weightKg, voice)}, ${scheme(prescription)}`;
 
 export const sentenceCase = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 
