@@ -12,7 +12,7 @@ interface Write {
   edited: Write | undefined;
 }
 
-export interface Commit {
+interface Commit {
   device: string;
   /** The true time, where the device could have known it. */
   at: number | undefined;
