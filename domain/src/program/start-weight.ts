@@ -11,7 +11,7 @@ import type { Logbook, Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
 import { gridOf, profileOf } from '../logbook/settings';
 import type { Exercise, Muscle } from '../schema/exercise';
-import type { Change } from '../schema/records';
+import type { PlannedExercise } from '../schema/plan';
 
 export interface StartWeight {
   weightKg: number;
@@ -21,8 +21,10 @@ export interface StartWeight {
 }
 
 const RECENT_DAYS = 3;
-const RELATED_WITHIN_DAYS = 120;
+const RECENT_WITHIN_DAYS = 120;
 const RELATED_CAUTION = 0.85;
+/** A dumbbell this far beyond what the barbell lifts imply was logged as the pair's total. */
+const PAIR_FACTOR = 1.75;
 const BODY_CAUTION = 0.8;
 const REFERENCE_BODY_KG = 80;
 const ADVANCED_FACTOR = 1.25;
@@ -46,7 +48,29 @@ function recentMax(logbook: Logbook, { id, loading }: Exercise) {
     const atTop = liftedSets(performance).filter((set) => isSameWeight(set.weightKg, top.weightKg));
     return mean(atTop.map(({ reps }) => estimatedOneRepMax({ weightKg, reps }))) ?? [];
   };
-  return median((logbook.history.byExercise.get(id) ?? []).slice(-RECENT_DAYS).flatMap(maxOf));
+  const days = (logbook.history.byExercise.get(id) ?? []).slice(-RECENT_DAYS);
+  const newest = lastOf(days)?.session.date;
+  const isRecent = ({ session }: Performance) =>
+    daysBetween(session.date, newest ?? session.date) <= RECENT_WITHIN_DAYS;
+  return median(days.filter(isRecent).flatMap(maxOf));
+}
+
+const halfOf = ({ muscle }: Exercise) => (LOWER_BODY.includes(muscle) ? 'lower' : 'upper');
+
+/** Other apps let a lifter log both dumbbells as one weight, and their files do not say so. */
+function isLoggedAsPair(logbook: Logbook, exercise: Exercise) {
+  const last = lastOf(logbook.history.byExercise.get(exercise.id) ?? []);
+  if (exercise.equipment !== 'dumbbell' || !last || !('importId' in last.session)) return false;
+  const strengthIn = (lift: Exercise) => {
+    const max = recentMax(logbook, lift);
+    return max && lift.relativeMax ? max / lift.relativeMax : undefined;
+  };
+  const withBarbell = median(
+    CATALOG.filter(
+      (lift) => lift.equipment === 'barbell' && halfOf(lift) === halfOf(exercise),
+    ).flatMap((lift) => strengthIn(lift) ?? []),
+  );
+  return (strengthIn(exercise) ?? 0) > PAIR_FACTOR * (withBarbell ?? Infinity);
 }
 
 /** A custom exercise is taken to be as light as the lightest of its kind. */
@@ -72,7 +96,8 @@ function relatedMax(logbook: Logbook, exercise: Exercise) {
   if (!newest || exercise.loading !== 'external') return undefined;
   const implied = CATALOG.filter((source) => tellsAbout(source, exercise)).flatMap((source) => {
     const last = lastOf(byExercise.get(source.id) ?? [])?.session.date;
-    if (!last || !source.relativeMax || daysBetween(last, newest) > RELATED_WITHIN_DAYS) return [];
+    if (!last || !source.relativeMax || daysBetween(last, newest) > RECENT_WITHIN_DAYS) return [];
+    if (isLoggedAsPair(logbook, source)) return [];
     const max = recentMax(logbook, source);
     return max ? (max / source.relativeMax) * relativeMaxOf(exercise) * RELATED_CAUTION : [];
   });
@@ -83,12 +108,11 @@ function typicalMax(logbook: Logbook, exercise: Exercise) {
   const profile = profileOf(logbook);
   // Strength grows with the two-thirds power of body mass.
   const scaledKg = REFERENCE_BODY_KG * (bodyKgOf(logbook) / REFERENCE_BODY_KG) ** (2 / 3);
-  const half = LOWER_BODY.includes(exercise.muscle) ? 'lower' : 'upper';
   const age = profile ? new Date(profile.createdAt).getUTCFullYear() - profile.birthYear : 0;
   return (
     (relativeMaxOf(exercise) / 100) *
     scaledKg *
-    (profile?.sex === 'female' ? FEMALE_FACTORS[half] : 1) *
+    (profile?.sex === 'female' ? FEMALE_FACTORS[halfOf(exercise)] : 1) *
     (profile?.level === 'advanced' ? ADVANCED_FACTOR : 1) *
     clamp(1 - (age - 40) / 100, 0.6, 1) *
     BODY_CAUTION
@@ -97,6 +121,7 @@ function typicalMax(logbook: Logbook, exercise: Exercise) {
 
 function bestKnownMax(logbook: Logbook, exercise: Exercise) {
   const own = recentMax(logbook, exercise);
+  if (own && isLoggedAsPair(logbook, exercise)) return { source: 'related', max: own / 2 } as const;
   if (own) return { source: 'own', max: own } as const;
   const related = relatedMax(logbook, exercise);
   if (related) return { source: 'related', max: related } as const;
@@ -146,7 +171,7 @@ export const isTooHeavyToStart = (logbook: Logbook, exercise: Exercise, reps: nu
   );
 
 /** Replaces the plan's guesses with what the history now shows. Confirmed weights stay. */
-export const refreshStartWeights = (logbook: Logbook): Change[] =>
+export const refreshStartWeights = (logbook: Logbook): PlannedExercise[] =>
   [...logbook.tables.plannedExercise.values()].flatMap((planned) => {
     if (!planned.estimated) return [];
     const exercise = exerciseOf(logbook, planned.exerciseId);

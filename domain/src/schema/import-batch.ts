@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { id, instant, localDate, name, weightKg } from './fields';
+import { id, instant, localDate, name, targetReps, weightKg } from './fields';
 
 /** With both lists full, a batch still fits one record. */
 export const MAX_REMEMBERED_CHOICES = 150;
@@ -17,9 +17,17 @@ export const importBatch = z.object({
   importedAt: instant,
   /** The matches that the athlete made by hand, from the file's exercise to the chosen one. */
   choices: z.array(z.tuple([id, id])).max(MAX_REMEMBERED_CHOICES),
-  /** The plan's estimates that it replaced. */
+  /** The plan's estimates that it replaced, and the bodyweight reps that it raised. */
   startWeights: z
-    .array(z.object({ plannedId: id, exerciseId: id, beforeKg: weightKg, afterKg: weightKg }))
+    .array(
+      z.object({
+        plannedId: id,
+        exerciseId: id,
+        beforeKg: weightKg,
+        afterKg: weightKg,
+        reps: z.tuple([targetReps, targetReps]).optional(),
+      }),
+    )
     .max(MAX_START_WEIGHTS),
 });
 

@@ -121,6 +121,29 @@ describe('import', () => {
   });
 });
 
+describe('the plan after an import', () => {
+  const logOf = (...rows: string[]) =>
+    ['Date,Exercise,Weight (kg),Reps', ...rows.map((row) => `2026-12-28,${row}`)].join('\n');
+  const entryOf = (logbook, { id }) => logbook.tables.plannedExercise.get(id);
+
+  it('asks for the bodyweight reps that were already done, until the import is undone', () => {
+    const pushUp = planned('push-up', { weightKg: 0, minReps: 8, reps: 12 });
+    const start = logbookOf(profile(), workout('A', [pushUp]));
+    const logbook = imported(start, logOf('Push Up,0,21', 'Push Up,0,18'));
+    expect(entryOf(logbook, pushUp).reps).toBe(18);
+    expect(undone(logbook)).toEqual(start);
+  });
+
+  it('halves a dumbbell weight that can only be the pair’s, and calls it an estimate', () => {
+    const curl = planned('dumbbell-curl', { weightKg: 8, reps: 10, estimated: true });
+    const start = logbookOf(profile(), workout('A', [curl]));
+    const curling = (kg: number) =>
+      entryOf(imported(start, logOf('Bench Press,75,5', `Dumbbell Curl,${kg},10`)), curl);
+    expect(curling(16)).toMatchObject({ weightKg: 16, estimated: false });
+    expect(curling(32)).toMatchObject({ weightKg: 16, estimated: true });
+  });
+});
+
 describe('undo', () => {
   it('leaves the logbook as it was, and the file can be imported again', () => {
     const logbook = undone(imported(START, STRONG));

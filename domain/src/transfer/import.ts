@@ -1,13 +1,15 @@
 import type { Moment } from '../calendar';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
+import { refreshStartReps } from '../program/start-reps';
 import { refreshStartWeights } from '../program/start-weight';
 import {
   MAX_REMEMBERED_CHOICES,
   MAX_START_WEIGHTS,
   type ImportBatch,
 } from '../schema/import-batch';
-import { isTombstone, type Change } from '../schema/records';
+import type { PlannedExercise } from '../schema/plan';
+import type { Change } from '../schema/records';
 import { nameOf } from './cells';
 import { hashOf } from './hash';
 import { matchesOf, type Choices } from './matches';
@@ -21,12 +23,15 @@ interface Import {
   choices: Choices;
 }
 
-function startWeightsIn(logbook: Logbook, changes: readonly Change[]): ImportBatch['startWeights'] {
-  return changes.flatMap((after) => {
-    const before = logbook.tables.plannedExercise.get(after.id);
-    if (!before || isTombstone(after) || after.type !== 'plannedExercise') return [];
-    const { id: plannedId, exerciseId } = after;
-    return { plannedId, exerciseId, beforeKg: before.weightKg, afterKg: after.weightKg };
+function startWeightsIn(
+  logbook: Logbook,
+  plan: readonly PlannedExercise[],
+): ImportBatch['startWeights'] {
+  return plan.flatMap(({ id: plannedId, exerciseId, weightKg, reps }) => {
+    const before = logbook.tables.plannedExercise.get(plannedId);
+    if (!before) return [];
+    const weights = { plannedId, exerciseId, beforeKg: before.weightKg, afterKg: weightKg };
+    return reps === before.reps ? weights : { ...weights, reps: [before.reps, reps] };
   });
 }
 
@@ -53,7 +58,8 @@ export function importChanges(
       ...sets,
     ]),
   ];
-  const plan = refreshStartWeights(applyChanges(logbook, records));
+  const after = applyChanges(logbook, records);
+  const plan = [...refreshStartWeights(after), ...refreshStartReps(after)];
   const batch: ImportBatch = {
     type: 'import',
     id: importId,

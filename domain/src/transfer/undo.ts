@@ -3,6 +3,7 @@ import { isSameWeight } from '../loads/units';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
+import { wasTrained } from '../program/start-reps';
 import type { ImportBatch } from '../schema/import-batch';
 import { removalOf, type AnyRecord, type Change } from '../schema/records';
 
@@ -41,16 +42,17 @@ function abandonedExercises({ tables, history, openSessions }: Logbook) {
   });
 }
 
-/** An estimate comes back unless the plan entry was changed or trained since. */
-const restoredEstimates = ({ tables, history }: Logbook, { startWeights }: ImportBatch) =>
-  startWeights.flatMap(({ plannedId, exerciseId, beforeKg, afterKg }) => {
-    const planned = tables.plannedExercise.get(plannedId);
-    const isTrained = history.byExercise
-      .get(exerciseId)
-      ?.some(({ entry }) => entry.plannedId === plannedId);
-    const isUntouched =
-      planned?.exerciseId === exerciseId && isSameWeight(planned.weightKg, afterKg);
-    return isUntouched && !isTrained ? { ...planned, weightKg: beforeKg, estimated: true } : [];
+/** A start weight or start reps come back unless the plan entry was changed or trained since. */
+const restoredPlan = (logbook: Logbook, { startWeights }: ImportBatch) =>
+  startWeights.flatMap(({ plannedId, exerciseId, beforeKg, afterKg, reps }) => {
+    const planned = logbook.tables.plannedExercise.get(plannedId);
+    if (planned?.exerciseId !== exerciseId || !isSameWeight(planned.weightKg, afterKg)) return [];
+    if (wasTrained(logbook, planned)) return [];
+    if (!reps) return { ...planned, weightKg: beforeKg, estimated: true };
+    const [before, after] = reps;
+    return planned.reps === after && before > (planned.minReps ?? 0)
+      ? { ...planned, reps: before }
+      : [];
   });
 
 /** Removes what an import made and nothing else uses. The batch goes last, once all else has. */
@@ -67,7 +69,7 @@ export function undoImport(logbook: Logbook, batch: ImportBatch): Change[] {
   return [
     ...removals,
     ...abandonedExercises(after).map(removalOf),
-    ...restoredEstimates(after, batch),
+    ...restoredPlan(after, batch),
     removalOf(batch),
   ];
 }
