@@ -18,7 +18,7 @@ test('nothing is stored until the third step, which builds the program', async (
   await press('button', 'Continue');
 
   await press('radio', /Fat loss/);
-  await press('radio', 'Advanced');
+  await press('radio', /Advanced/);
   await press('button', 'Continue');
   expect(screen.getByRole('alert')).toHaveTextContent('Choose at least one');
   await press('checkbox', /Bodyweight/);

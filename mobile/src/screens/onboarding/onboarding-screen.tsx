@@ -7,6 +7,7 @@ import type { z } from 'zod';
 import { Button } from '@/components/button';
 import { useZodForm } from '@/components/form';
 import { Screen } from '@/components/screen';
+import { Text } from '@/components/text';
 import { deviceTimeZone } from '@/services/time-zone';
 import { now, useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
@@ -84,6 +85,7 @@ export function OnboardingScreen() {
         >
           <DaysField control={training.control} />
           <WeekPreview control={training.control} />
+          <Text tone="settled">You can change the days later, in Program.</Text>
         </Screen>
       );
   }

@@ -7,6 +7,7 @@ import {
   LEVELS,
   type Facility,
   type Goal,
+  type Level,
 } from '@tracker/domain/schema/athlete';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
@@ -27,6 +28,11 @@ const GOAL_FACTS: Record<Goal, string> = {
   strength: 'Heavy sets and long rests',
   hypertrophy: 'More sets and reps, for muscle',
   fatLoss: 'Shorter sessions that keep strength',
+};
+
+const LEVEL_FACTS: Record<Level, string> = {
+  intermediate: 'You gain from week to week',
+  advanced: 'Years of training, and slow gains',
 };
 
 const FACILITY_FACTS: Record<Facility, string> = {
@@ -57,19 +63,32 @@ function ChoiceRow({ checked, ...row }: ChoiceRowProps) {
   );
 }
 
-function GoalField({ control }: TrainingFieldsProps) {
-  const { field, fieldState } = useController({ control, name: 'goal' });
+interface RadioFieldProps<Name extends 'goal' | 'level'> extends TrainingFieldsProps {
+  name: Name;
+  label: string;
+  options: readonly { value: Training[Name]; label: string }[];
+  facts: Record<Training[Name], string>;
+}
+
+function RadioField<Name extends 'goal' | 'level'>({
+  control,
+  name,
+  label,
+  options,
+  facts,
+}: RadioFieldProps<Name>) {
+  const { field, fieldState } = useController({ control, name });
   return (
-    <Field label="Goal" error={fieldState.error?.message}>
-      <Surface role="radiogroup" aria-label="Goal">
-        {GOALS.map((goal) => (
+    <Field label={label} error={fieldState.error?.message}>
+      <Surface role="radiogroup" aria-label={label}>
+        {options.map(({ value, label: title }) => (
           <ChoiceRow
-            key={goal}
+            key={value}
             role="radio"
-            title={GOAL_LABELS[goal]}
-            subtitle={GOAL_FACTS[goal]}
-            checked={field.value === goal}
-            onPress={() => field.onChange(goal)}
+            title={title}
+            subtitle={facts[value]}
+            checked={field.value === value}
+            onPress={() => field.onChange(value)}
           />
         ))}
       </Surface>
@@ -102,12 +121,19 @@ function EquipmentField({ control }: TrainingFieldsProps) {
 export function TrainingFields({ control }: TrainingFieldsProps) {
   return (
     <>
-      <GoalField control={control} />
-      <FormChips
+      <RadioField
+        control={control}
+        name="goal"
+        label="Goal"
+        options={optionsOf(GOALS, GOAL_LABELS)}
+        facts={GOAL_FACTS}
+      />
+      <RadioField
         control={control}
         name="level"
         label="Level"
         options={optionsOf(LEVELS, LEVEL_LABELS)}
+        facts={LEVEL_FACTS}
       />
       <EquipmentField control={control} />
     </>

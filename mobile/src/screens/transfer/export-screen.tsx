@@ -5,7 +5,7 @@ import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Surface } from '@/components/surface';
-import { ErrorText } from '@/components/text';
+import { ErrorText, Text } from '@/components/text';
 import { shareFile } from '@/services/files';
 import { now } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
@@ -44,6 +44,7 @@ export function ExportScreen() {
           <Row key={name} title={name} value={countOf(rows, 'row')} />
         ))}
       </Surface>
+      <Text tone="settled">Your program, settings, saved foods and reports are not included.</Text>
     </Screen>
   );
 }
