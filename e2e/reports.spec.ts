@@ -71,7 +71,7 @@ test('an exercise’s name stays text, and the report can be read offline', asyn
   );
   await world.begin(profile(), tier('elite'), own, ...sessions);
   await openReports(page);
-  await expect(page.getByText(`${name} moved up.`)).toBeVisible();
+  await expect(page.getByText(`${name} improved.`)).toBeVisible();
 
   await context.setOffline(true);
   await expect(page.getByText('Saved reports can be read')).toBeVisible();

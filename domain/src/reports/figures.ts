@@ -42,7 +42,7 @@ export function setsText(sets: readonly Lifted[], { unit }: Study, { loading }: 
 }
 
 export const setsOf = (sets: readonly Lifted[], study: Study, exercise: Exercise) =>
-  figure('set', setsText(sets, study, exercise));
+  figure('set', setsText(sets, study, exercise).replace(/; (.*)/, ' (then $1)'));
 
 export const dateText = (date: LocalDate, { period }: Study) => formatShortDate(date, period.last);
 

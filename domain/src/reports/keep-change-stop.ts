@@ -4,14 +4,14 @@ import { countOf, formatNumber, listOf } from '../wording/numbers';
 import { liftName, loadText, muscleName, shareText } from './figures';
 import { layoffBefore, plannedSessions } from './findings/attendance';
 import { loggedAgainstGoal, NEAR_GOAL, weightTrendOf } from './findings/body';
-import { heading, type LiftTrends } from './findings/lift-month';
-import { stallOf } from './findings/obstacles';
+import { trending, type LiftTrends } from './findings/lift-month';
+import { hasStruggled, stallOf } from './findings/obstacles';
 import { habitualSkips, type VolumeGap } from './findings/volume';
 import type { Study } from './study';
 
 const RELIABLE_SHARE = 0.9;
 const MOST_KEPT = 3;
-const MOST_CHANGED = 4;
+const MOST_CHANGED = 5;
 const SHAKY_SHARE = 0.7;
 const MOST_STOPPED = 3;
 const FEWEST_OVERREACHES = 2;
@@ -19,9 +19,12 @@ const FEWEST_OVERREACHES = 2;
 const present = (actions: readonly (ReportAction | false | undefined)[]) =>
   actions.flatMap((action) => action || []);
 
-function keepLifts({ goal }: Study, trends: readonly LiftTrends[]) {
-  const rising = heading(trends, 'rising').filter(({ lift }) => !stallOf(lift));
-  const kept = goal === 'fatLoss' ? [...rising, ...heading(trends, 'unclear')] : rising;
+function keepLifts(study: Study, trends: readonly LiftTrends[]) {
+  const { goal } = study;
+  const holding = goal === 'fatLoss' ? trending(trends, 'unclear') : [];
+  const kept = [...trending(trends, 'rising'), ...holding].filter(
+    ({ lift }) => !hasStruggled(study, lift),
+  );
   const names = listOf(kept.map(({ lift }) => liftName(lift.exercise).text));
   const why =
     goal === 'fatLoss'
@@ -88,6 +91,22 @@ function changeIntake(study: Study) {
   return isOffCourse && { title: 'Eat closer to your goal', lines: [gap] };
 }
 
+/** Lifts that kept falling short and have no action of their own, in one row. */
+function changeLoads(study: Study, actions: readonly ReportAction[]) {
+  const names = study.lifts
+    .filter(
+      (lift) =>
+        hasStruggled(study, lift) &&
+        !actions.some(({ aim }) => aim?.exerciseId === lift.exercise.id),
+    )
+    .map(({ exercise }) => liftName(exercise).text);
+  const lines = [
+    'Sets fell short again and again this month',
+    'Follow the coach’s reset, or lower the load until every set is made',
+  ];
+  return names.length > 0 && { title: `Review ${listOf(names.slice(0, MOST_KEPT))}`, lines };
+}
+
 /** The coach's offers, then what no tap can change. */
 export function toChange(
   study: Study,
@@ -103,6 +122,7 @@ export function toChange(
   }));
   return present([
     ...offers,
+    changeLoads(study, offers),
     changeDays(study),
     changeIntake(study),
     changeProtein(study),

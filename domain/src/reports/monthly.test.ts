@@ -150,7 +150,42 @@ describe('the monthly report', () => {
     expect(
       reportOn(logbook, 'month', '2027-01-01').section('Advice and what came of it').body,
     ).toBe(
-      'Overhead press took a reset on 4 Jan and then completed the load, with 57.5 kg × 5, 5, 5.',
+      'Overhead press was reset on 4 Jan and then completed every set, with 57.5 kg × 5, 5, 5.',
+    );
+  });
+
+  it('does not approve of a lift that kept falling short', () => {
+    const lift = planned('bench-press');
+    const sessions = weeksOf((week) => [
+      { of: { ...lift, weightKg: 75 + 2.5 * week }, reps: week < 9 ? [5, 5, 5] : [5, 4, 4] },
+    ]);
+    const { verdict, section } = december(
+      logbookOf(
+        profile(),
+        workout('Upper', [{ ...lift, weightKg: 102.5 }]),
+        schedule(MONDAYS[0], { 0: 'a' }),
+        sessions,
+      ),
+    );
+    expect(verdict).toContain('Bench press is stuck.');
+    expect(section('Change').actions[0].title).toContain('bench press');
+    expect(JSON.stringify(section('Keep'))).not.toContain('bench press');
+  });
+
+  it('compares a record with one of its own kind', () => {
+    const sets = [
+      [25, 10],
+      [25, 10],
+      [25, 10],
+      [25, 12],
+      [20, 7],
+      [20, 8],
+    ];
+    const sessions = sets.map(([kg, reps], day) =>
+      session(addDays('2026-12-01', 4 * day), [{ of: 'assisted-pull-up', kg, reps: [reps] }]),
+    );
+    expect(december(logbookOf(profile(), ...sessions)).section('Records').lifts[0].lines[1]).toBe(
+      'Least assistance, down 5',
     );
   });
 

@@ -5,6 +5,7 @@ import { chooseActions } from './actions/choose';
 import { figure, say } from './fact';
 import { trendText } from './figures';
 import {
+  abandoned,
   layoffBefore,
   monthlyAttendance,
   reducedDays,
@@ -19,28 +20,37 @@ import {
 } from './findings/body';
 import { changesOf } from './findings/changes';
 import { followUpOf } from './findings/follow-up';
-import { monthNewsOf, trendsOf, turningDown, type LiftTrends } from './findings/lift-month';
+import {
+  monthNewsOf,
+  trending,
+  trendsOf,
+  turningDown,
+  type LiftTrends,
+} from './findings/lift-month';
 import { tellByKind } from './findings/news';
+import { hasStruggled } from './findings/obstacles';
 import { recordsIn } from './findings/records';
 import { imbalances, weeklySets } from './findings/volume';
 import { toChange, toKeep, toStop } from './keep-change-stop';
 import { monthlyVerdict } from './monthly-verdict';
 import { paragraphsOf, type Draft, type DraftSection } from './outline';
-import { liftRow, recordRow, weekRow } from './rows';
+import { liftRow, recordRow, weekRows } from './rows';
 import type { Study } from './study';
 
+const BODY_HEADING = 'Weight and food';
 const MOST_RECORDS = 5;
 const MOST_IMBALANCES = 1;
 /** The odd reduced day is ordinary. */
 const NOTABLE_SHARE_REDUCED = 0.2;
 
-const trendRow = ({ lift, short, long }: LiftTrends) =>
-  liftRow(
-    lift,
-    long
-      ? [`4 weeks: ${trendText(short)}`, `12 weeks: ${trendText(long)}`]
-      : ['Too few sessions for a trend'],
-  );
+function trendRow({ lift, short, long }: LiftTrends) {
+  if (!long) return liftRow(lift, ['Too few sessions for a trend']);
+  const isNew = lift.earlier.length === 0;
+  return liftRow(lift, [
+    `4 weeks: ${trendText(short)}`,
+    `12 weeks: ${isNew ? 'nothing from before this month' : trendText(long)}`,
+  ]);
+}
 
 function recordsSection(study: Study): DraftSection {
   const records = recordsIn(study);
@@ -56,16 +66,15 @@ function recordsSection(study: Study): DraftSection {
 
 function bodySection(study: Study): DraftSection {
   const { isWellLogged, hasEntries } = intakeIn(study, study.period);
-  const heading = 'Weight and food';
   if (!hasEntries && !weightTrendOf(study))
     return {
-      heading,
+      heading: BODY_HEADING,
       passages: paragraphsOf([readinessFact(study)]),
       note: 'No food and too few weigh-ins were logged to set weight against intake.',
     };
   const intake = (isWellLogged || !hasEntries) && intakeFact(study, 'kcal');
   return {
-    heading,
+    heading: BODY_HEADING,
     passages: paragraphsOf([
       monthWeightFact(study),
       intake,
@@ -81,21 +90,28 @@ const shortSections = (study: Study, present: Present): DraftSection[] => [
   { heading: 'Next month', actions: chooseActions(present, study, []), passages: [] },
   {
     heading: 'Main lifts',
-    lifts: study.mainLifts.map((lift) => weekRow(study, lift)),
+    lifts: study.mainLifts.flatMap((lift) => weekRows(study, lift)),
     passages: [],
   },
   recordsSection(study),
 ];
+
+const WAITING =
+  'The coach has no change to offer yet. It steps in after repeated misses or a plateau.';
 
 /** What the three lists lack is said in one line, under the last. */
 function keepChangeStop(
   keep: ReportAction[],
   change: ReportAction[],
   stop: ReportAction[],
+  isGoingWell: boolean,
 ): DraftSection[] {
   const needless = [change.length === 0 && 'changing', stop.length === 0 && 'stopping']
     .filter(Boolean)
     .join(' or ');
+  const note = isGoingWell
+    ? needless && `Nothing in the log needs ${needless}.`
+    : change.length === 0 && WAITING;
   const lists = Object.entries({ Keep: keep, Change: change, Stop: stop }).filter(
     ([, actions]) => actions.length > 0,
   );
@@ -103,8 +119,7 @@ function keepChangeStop(
     heading,
     actions,
     passages: [],
-    ...(needless &&
-      place === lists.length - 1 && { note: `Nothing in the log needs ${needless}.` }),
+    ...(note && place === lists.length - 1 && { note }),
   }));
 }
 
@@ -116,10 +131,16 @@ function fullSections(
   const gaps = imbalances(study).slice(0, MOST_IMBALANCES);
   const news = monthNewsOf(study, trends);
   const actions = chooseActions(present, study, gaps, news);
+  const troubled = study.lifts
+    .filter((lift) => hasStruggled(study, lift))
+    .map(({ exercise }) => exercise.id);
+  const isChange = ({ offer, aim }: ReportAction) =>
+    offer !== undefined || troubled.includes(aim?.exerciseId ?? '');
   const isOftenReduced =
     reducedSessions(study).length >= NOTABLE_SHARE_REDUCED * study.sessions.length;
   const training = [
     monthlyAttendance(study),
+    abandoned(study),
     layoffBefore(study),
     isOftenReduced ? reducedDays(study) : undefined,
   ];
@@ -128,14 +149,11 @@ function fullSections(
       toKeep(
         study,
         trends,
-        actions.filter(({ offer }) => !offer),
+        actions.filter((action) => !isChange(action)),
       ),
-      toChange(
-        study,
-        actions.filter(({ offer }) => offer),
-        gaps,
-      ),
+      toChange(study, actions.filter(isChange), gaps),
       toStop(study),
+      study.goal === 'fatLoss' || trending(trends, 'rising').length > 0,
     ),
     {
       heading: 'Main lifts',

@@ -2,9 +2,10 @@ import { sum } from '../arithmetic';
 import { mondayOf, type LocalDate } from '../calendar';
 import { strengthOf } from '../coach/difficulty';
 import type { Gear } from '../coach/gear';
-import { outingOf, REDUCED_DAYS, type Outing } from '../coach/outing';
+import { outingOf, type Outing } from '../coach/outing';
 import { groupBy, maxBy } from '../collections';
 import { bestsOf } from '../history/bests';
+import { REDUCED_DAYS } from '../logbook/reduced';
 import { isSameWeight } from '../loads/units';
 import type { Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
@@ -12,6 +13,7 @@ import type { Adjustment, SetLog } from '../schema/session';
 
 /** One performance as a report reads it, with or without targets. */
 export interface Showing {
+  performance: Performance;
   date: LocalDate;
   /** The planned sets. Without a plan, the heaviest and the strongest, since logs leave warm-ups unmarked. */
   sets: readonly SetLog[];
@@ -34,6 +36,7 @@ export function showingOf(performance: Performance, gear: Gear): Showing | undef
     set === bests?.strongest || isSameWeight(set.weightKg, top?.weightKg ?? 0);
   return (
     top && {
+      performance,
       date: performance.session.date,
       sets: outing?.sets ?? lifted.filter(standsOut),
       top,

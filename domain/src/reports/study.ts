@@ -1,3 +1,4 @@
+import { median } from '../arithmetic';
 import { addDays, type DateRange } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { gearOf, type Gear } from '../coach/gear';
@@ -39,12 +40,13 @@ export interface Study {
   goal: Goal;
   sessions: readonly LoggedSession[];
   lifts: readonly LiftStudy[];
-  /** The most trained first. */
+  /** The most trained first, but in a week none that missed is left out. */
   mainLifts: readonly LiftStudy[];
 }
 
 export const LONG_VIEW_WEEKS = 12;
 const MOST_MAIN_LIFTS = 5;
+const SLIP_FACTOR = 2.5;
 const END_OF_TIME = '9999-12-31';
 
 export const weeksUpTo = (last: string, weeks: number): DateRange => ({
@@ -67,10 +69,27 @@ function asItStood(logbook: Logbook, { last }: Period) {
   );
 }
 
+/** Days far from the lift's usual, as 8.75 typed for 87.5 is. The period always keeps one to show. */
+function slipsAmong(showings: readonly Showing[], { first }: Period) {
+  const usual = median(showings.map(({ strength }) => strength)) ?? 0;
+  const isSlip = ({ strength }: Showing) =>
+    strength > 0 && (strength > SLIP_FACTOR * usual || SLIP_FACTOR * strength < usual);
+  const hasSoundDay = showings.some((each) => each.date >= first && !isSlip(each));
+  return showings.length < 3
+    ? []
+    : showings.filter((each) => isSlip(each) && (hasSoundDay || each.date < first));
+}
+
 function studyLift(logbook: Logbook, period: Period, exerciseId: string): LiftStudy[] {
   const gear = gearOf(logbook, exerciseId, period.last);
-  const history = logbook.history.byExercise.get(exerciseId) ?? [];
-  const recent = within(history, longViewOf(period)).flatMap((each) => showingOf(each, gear) ?? []);
+  const all = logbook.history.byExercise.get(exerciseId) ?? [];
+  const read = within(all, longViewOf(period)).flatMap((each) => showingOf(each, gear) ?? []);
+  const slips = slipsAmong(read, period);
+  const recent = read.filter((each) => !slips.includes(each));
+  const history =
+    slips.length > 0
+      ? all.filter((each) => !slips.some(({ performance }) => performance === each))
+      : all;
   const showings = recent.filter(({ date }) => date >= period.first);
   const best = bestShowing(showings);
   if (!best) return [];
@@ -100,10 +119,11 @@ function mainLiftsAmong(lifts: readonly LiftStudy[], logbook: Logbook, period: P
   const scored = lifts.map((lift) => {
     const led = leads.get(lift.exercise.id)?.length ?? 0;
     const isHabit = 2 * led >= lift.earlier.length + lift.showings.length;
-    return {
-      lift,
-      weight: led * (isHabit ? 2 : 1) + (led > 0 && lift.exercise.equipment === 'barbell' ? 2 : 0),
-    };
+    const hasMissed =
+      period.kind === 'week' && lift.showings.some(({ outing }) => outing?.verdict === 'miss');
+    const bonus =
+      (lift.exercise.equipment === 'barbell' ? 2 : 0) + (hasMissed ? sessions.length : 0);
+    return { lift, weight: led > 0 ? led * (isHabit ? 2 : 1) + bonus : 0 };
   });
   const leading = scored.filter(({ weight }) => weight > 0);
   const chosen = leading.length > 0 ? ranked(leading) : scored.slice(0, LEADING_PLACES);

@@ -22,7 +22,7 @@ const PHRASES: Partial<Record<LiftNews['kind'], [Tone, Phrase]>> = {
     (names, many) => (many ? say`${names} set records` : say`${names} set a record`),
   ],
   miss: ['bad', (names) => say`${names} fell short of the plan`],
-  gain: ['good', (names) => say`${names} moved up`],
+  gain: ['good', (names) => say`${names} improved`],
   leap: ['neutral', (names) => say`you logged an unusual jump on ${names}`],
   dip: [
     'bad',

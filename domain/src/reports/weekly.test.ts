@@ -45,8 +45,8 @@ describe('the weekly report', () => {
 
       ## Main lifts
 
-      - **Bench press**: 102.5 kg × 5, 5, 5. Met the plan of 3 × 5
       - **Overhead press**: 57.5 kg × 5, 4, 3. Planned 57.5 kg, 3 × 5
+      - **Bench press**: 102.5 kg × 5, 5, 5. Met the plan of 3 × 5
       - **Squat**: 140 kg × 5, 5, 5. Met the plan of 3 × 5
 
       Overhead press has stalled at 57.5 kg, falling short in 3 sessions running, most recently with 12 of 15 reps. Bench press set a record with 102.5 kg × 5 and squat with 140 kg × 5.
@@ -111,9 +111,10 @@ describe('the weekly report', () => {
     const { verdict, text, section } = week(logbook, NEXT_WEEK);
     expect(verdict).toBe('You deloaded in both sessions.');
     expect(text).not.toMatch(/below its|fell short|below your usual/);
-    expect(section('Main lifts').lifts[0].sparkline).toEqual(
-      week(block).section('Main lifts').lifts[0].sparkline,
-    );
+    expect(section('Main lifts').lifts[0]).toMatchObject({
+      lines: ['92.5 kg × 5, 5', 'A reduced day. The plan is 102.5 kg, 3 × 5'],
+      sparkline: [105, 107.9, 110.8, 113.8, 116.7, 119.6],
+    });
   });
 
   it('leads with fatigue, and advises nothing but the deload', () => {
@@ -125,6 +126,27 @@ describe('the weekly report', () => {
     expect(verdict).toContain('readiness was low on 3 recent days');
     expect(actions).toMatchObject([{ offer: { kind: 'deload' } }]);
     expect(text).toContain('Readiness averaged 5 of 15, answered before 3 of 5 sessions');
+  });
+
+  it('gives a lift that is planned on two days a row for each', () => {
+    const heavy = planned('bench-press', { id: 'heavy', workoutId: 'b', reps: 3, weightKg: 110 });
+    const logbook = applyChanges(block, [
+      heavy,
+      ...session('2027-01-02', [{ of: heavy, reps: [3, 2, 2] }], { name: 'Heavy' }),
+    ]);
+    expect(week(logbook).section('Main lifts').lifts).toContainEqual(
+      expect.objectContaining({
+        name: 'Bench press, Heavy',
+        lines: ['110 kg × 3, 2, 2', 'Planned 110 kg, 3 × 3'],
+      }),
+    );
+  });
+
+  it('reads no decline into a mistyped weight, and advises no step from it', () => {
+    const { text } = week(
+      applyChanges(block, session('2027-01-02', [{ of: squat, kg: 14, reps: [5, 5, 5] }])),
+    );
+    expect(text).not.toMatch(/\b1[46](\.5)? kg|below its usual/);
   });
 
   it('names a missed workout, and says nothing of attendance otherwise', () => {
@@ -155,7 +177,7 @@ describe('the weekly report', () => {
 describe('on a log without targets', () => {
   it('compares each lift with the time before', () => {
     const { verdict, section } = week(imported([100, [5, 5]], [100, [6, 5]]));
-    expect(verdict).toBe('Bench press moved up.');
+    expect(verdict).toBe('Bench press improved.');
     expect(section('Main lifts')).toMatchObject({
       lifts: [{ lines: ['100 kg × 6, 5', 'On 21 Dec, 100 kg × 5, 5'] }],
       body: 'Bench press went up by 1 rep at 100 kg.',
@@ -165,7 +187,7 @@ describe('on a log without targets', () => {
   it('sees no gain in a return to the usual, and no trend in one light week', () => {
     const usual = Array(3).fill([100, [5]]);
     expect(week(imported(...usual, [100, [5]], [80, [5]], [95, [5]])).verdict).not.toContain(
-      'moved up',
+      'improved',
     );
     expect(week(imported(...usual, [80, [5]])).text).toContain(
       'by 20%, but a single week is not a trend',
@@ -210,6 +232,16 @@ describe('last week’s advice', () => {
     const after = (reps) => followUp(asked, session(NEXT_WEEK, [{ of: bench, reps }]));
     expect(after([5, 5, 5])).toContain('but not the extra rep on bench press');
     expect(after([6, 6, 5])).toContain('completed every rep on bench press');
+  });
+
+  it('does not blame the athlete for lifting what Today prescribed', () => {
+    const entry = {
+      adjustments: ['return'],
+      target: { sets: 2, reps: 5, restSec: 90, weightKg: 97.5 },
+    };
+    expect(followUp(session(NEXT_WEEK, [{ of: bench, reps: [5, 5], entry }]))).toContain(
+      'A break or a change of plan overtook the advice on bench press.',
+    );
   });
 
   it('tells what was turned down or passed over', () => {

@@ -13,10 +13,12 @@ import { recordNews } from './findings/records';
 import { unusualVolumes } from './findings/volume';
 import { paragraphsOf, type Draft } from './outline';
 import { periodBefore } from './periods';
-import { weekRow } from './rows';
+import { weekRows } from './rows';
 import { LONG_VIEW_WEEKS, type Study } from './study';
 import { weeklyVerdict } from './weekly-verdict';
 
+/** A trend that only just clears its margin is not worth a line in a week. */
+const CLEAR_OF_MARGIN = 1.5;
 const MOST = { liftFacts: 2, otherRecords: 3, trends: 2 };
 
 /** What the follow-up on a lift would only be saying again. */
@@ -43,7 +45,9 @@ function longView(study: Study) {
   const lifts = (direction: string) =>
     trends
       .flatMap(({ lift, long }) =>
-        long?.direction === direction && !stallOf(lift)
+        long?.direction === direction &&
+        Math.abs(long.change) >= CLEAR_OF_MARGIN * long.margin &&
+        !stallOf(lift)
           ? [say`${liftName(lift.exercise)} by ${figure('change', sizeText(long))}`]
           : [],
       )
@@ -91,7 +95,7 @@ export function weeklyDraft(study: Study, present: Present): Draft {
       { heading: 'Last week’s advice', passages: paragraphsOf(followUp.facts) },
       {
         heading: 'Main lifts',
-        lifts: study.mainLifts.map((lift) => weekRow(study, lift)),
+        lifts: study.mainLifts.flatMap((lift) => weekRows(study, lift)),
         passages: paragraphsOf([...liftFacts, context, ...otherLifts(study)]),
       },
       {

@@ -12,7 +12,11 @@ const VERDICT = 'The two main facts, in one sentence:';
 
 /** The same for every request, so that a server reads them once and keeps them in its cache. */
 const EXAMPLES = [
-  [VERDICT, '{lift1} moved up. {lift2} has stalled.', '{lift1} moved up, but {lift2} has stalled.'],
+  [
+    VERDICT,
+    '{lift1} improved. {lift2} has stalled. {lift3} has been on a plateau.',
+    '{lift1} improved, but {lift2} has stalled.',
+  ],
   [
     PARAGRAPH,
     'Intake averaged {amount1}, below {goal1}, with {coverage1}.',
@@ -25,8 +29,13 @@ const EXAMPLES = [
   ],
   [
     PARAGRAPH,
-    'You trained {count1} against {usual1}. {muscle1} had {count2}, below {usual2}.',
-    'You trained {count1} against {usual1}, and {muscle1} had {count2}, below {usual2}.',
+    '{lift1} set a record with {set1}, beating {before1} for {estimate1}. There were records on {lift2} with {set2} and {lift3} with {set3}.',
+    '{lift1} set a record with {set1}, beating {before1} for {estimate1}, and there were records on {lift2} with {set2} and {lift3} with {set3}.',
+  ],
+  [
+    PARAGRAPH,
+    'You followed the advice and completed every rep on {lift1} at {load1}. You turned down the advice on {lift2}.',
+    'You followed the advice and completed every rep on {lift1} at {load1}, but you turned down the advice on {lift2}.',
   ],
 ] as const;
 

@@ -4,6 +4,7 @@ import { decisionOn } from '../../coach/answers';
 import { sessionsIn, within } from '../../history/sessions';
 import { isSameWeight } from '../../loads/units';
 import { isMainLift } from '../../program/volume';
+import type { LiftOffer } from '../../schema/decision';
 import type { ReportAction } from '../../schema/report';
 import { ranked } from '../fact';
 import type { LiftNews } from '../findings/news';
@@ -40,6 +41,8 @@ function shortlist({ logbook }: Present, study: Study, upcoming: readonly Upcomi
 const hasRisen = (study: Study, news: readonly LiftNews[], lift: LiftStudy) =>
   recordIn(study, lift) ?? news.some((each) => each.lift === lift && each.kind === 'gain');
 
+const isFarEasier = ({ before, next }: LiftOffer) => 2 * next.weightKg < before.weightKg;
+
 function liftCandidate(
   present: Present,
   study: Study,
@@ -55,6 +58,13 @@ function liftCandidate(
     !advice.suggestion &&
     lift &&
     hasRisen(study, news, lift)
+  )
+    return undefined;
+  // Nor does a step from a mistyped weight.
+  if (
+    advice?.suggestion &&
+    advice.exercise.loading === 'external' &&
+    isFarEasier(advice.suggestion)
   )
     return undefined;
   const candidate =

@@ -1,4 +1,4 @@
-import type { ExerciseTargets } from '../../coach/exercise-targets';
+import type { LiftTargets } from '../../coach/lift-targets';
 import { outlookOf } from '../../coach/outlook';
 import type { PlannedLift } from '../../coach/planned-lift';
 import { progressesByReps, steppedWeight } from '../../coach/progression';
@@ -17,7 +17,7 @@ import { nextSessionOf, voiceFor, type Candidate, type Present, type Upcoming } 
 /** What the plan already holds, so there is nothing to apply. */
 export function guidance(
   present: Present,
-  targets: ExerciseTargets,
+  targets: LiftTargets,
   title: string,
   reason: string,
 ): ReportAction {
@@ -39,7 +39,7 @@ export function guidance(
 
 function prizeFor(
   { gear }: PlannedLift,
-  { prescription: { sets, reps, weightKg } }: ExerciseTargets,
+  { prescription: { sets, reps, weightKg } }: LiftTargets,
   voice: Voice,
 ) {
   const prize = progressesByReps(weightKg, gear)
@@ -49,7 +49,7 @@ function prizeFor(
 }
 
 /** Where the last session left no result to go by, the lift's history gives the odds. */
-function oddsFor(lift: PlannedLift, { prescription }: ExerciseTargets) {
+function oddsFor(lift: PlannedLift, { prescription }: LiftTargets) {
   const outlook = outlookOf(lift, prescription);
   return outlook && `${percentChance(outlook.chance)} chance on the first set`;
 }
@@ -91,7 +91,7 @@ export function guidanceCandidate(present: Present, upcoming: Upcoming): Candida
       return advise(18, `Keep the extra sets of ${name}`);
     case 'earned':
     case 'lastTime':
-      if (change === 'up') return advise(22, `Step up on ${name}`);
+      if (reason.kind === 'earned' && change === 'up') return advise(22, `Step up on ${name}`);
       return advise(
         15,
         exercise.name,

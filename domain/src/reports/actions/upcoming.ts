@@ -1,6 +1,6 @@
 import { addDays, datesIn, type LocalDate } from '../../calendar';
 import { deloadOn } from '../../coach/deload';
-import { exerciseTargets } from '../../coach/exercise-targets';
+import { targetsForLift } from '../../coach/lift-targets';
 import { liftDayOf } from '../../coach/lift-day';
 import { liftOn } from '../../coach/planned-lift';
 import type { Voice } from '../../coach/wording/voice';
@@ -51,5 +51,5 @@ export function upcomingOf({ logbook, today }: Present): Upcoming[] {
 export function nextSessionOf({ logbook }: Present, { planned, date }: Upcoming) {
   const lift = liftOn(logbook, planned, date);
   const day = liftDayOf(lift, { isDeload: deloadOn(logbook, date) !== undefined });
-  return { lift, targets: exerciseTargets(lift, day, true) };
+  return { lift, targets: targetsForLift(lift, day, true) };
 }

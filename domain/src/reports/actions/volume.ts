@@ -39,7 +39,8 @@ function addSets(
     .map(({ planned }) => adviceNow(logbook, planned, today))
     .filter(
       ({ state, status }) =>
-        state !== 'waiting' && ['progressing', 'holding'].includes(status.kind),
+        state !== 'waiting' &&
+        (status.kind === 'progressing' || (status.kind === 'holding' && status.misses === 0)),
     );
   const host = open.find(({ exercise }) => !exercise.isCompound) ?? open[0];
   return (

@@ -27,7 +27,9 @@ export type Ruling = { isKept: true; cited: number[] } | { isKept: false; reason
 
 const PLAIN_SENTENCES = /^[a-z][a-z ,;:'().-]*\.$/i;
 const BROKEN_OFF =
-  /\s\s|\s[,;:.]|[,;:]{2}|[,;:]\.|\b(?:a|an|the|of|and|but|with|at|to|while)[,;:.]|\b(\w+) \1\b/i;
+  /\s\s|\s[,;:.]|[,;:]{2}|[,;:]\.|\b(?:a|an|the|of|and|but|with|at|to|on|by|for|while)[,;:.]|\b(\w+) \1\b/i;
+/** "Beating your best, while 120 kg": a figure left with no verb. */
+const STRANDED_FIGURE = /\b(?:while|but|you) \{(?!lift|muscle|workout)\w+\}[,.]/;
 const GLUED_PLACEHOLDER = /[^ (]\{|\}[^ ,;:.)']/;
 const LONGEST_RETELLING = 1.5;
 const SPARE_CHARACTERS = 40;
@@ -37,7 +39,8 @@ const wordsOf = (text: string) => text.replace(PLACEHOLDER, '#').toLowerCase();
 const isWellFormed = (passage: string) =>
   PLAIN_SENTENCES.test(passage.replace(PLACEHOLDER, 'x')) &&
   !BROKEN_OFF.test(wordsOf(passage)) &&
-  !GLUED_PLACEHOLDER.test(passage);
+  !GLUED_PLACEHOLDER.test(passage) &&
+  !STRANDED_FIGURE.test(passage);
 
 function guardedWordIn(passage: string, given: string) {
   return (Object.keys(GUARDED_WORDS) as GuardedKind[]).find((kind) => {

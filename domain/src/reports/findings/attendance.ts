@@ -1,6 +1,5 @@
 import { median } from '../../arithmetic';
 import { addDays, datesIn, daysBetween, weekOf } from '../../calendar';
-import { REDUCED_DAYS } from '../../coach/outing';
 import { LONGEST_HARMLESS_GAP } from '../../coach/returning';
 import { timeOff } from '../../coach/wording/reasons';
 import { maxBy } from '../../collections';
@@ -8,6 +7,7 @@ import { sessionsIn } from '../../history/sessions';
 import { plannedDaysIn } from '../../history/streak';
 import type { LoggedSession } from '../../logbook/logbook';
 import { workoutIdOn } from '../../logbook/plan';
+import { REDUCED_DAYS } from '../../logbook/reduced';
 import { countOf, formatNumber } from '../../wording/numbers';
 import { figure, say, sayAll, type Finding, type Slot } from '../fact';
 import { dateText, shareText } from '../figures';
@@ -16,16 +16,17 @@ import type { Study } from '../study';
 const USUAL_OF_WEEKS = 8;
 const FEWEST_WEEKS_FOR_A_HABIT = 4;
 
-/** The sessions of each earlier week that had any, once there are enough such weeks to show a habit. */
-export function usualWeeks({ logbook, period }: Study) {
+/** The sessions of each earlier week of the same sort, planned or imported, once there are enough such weeks to show a habit. */
+export function usualWeeks(study: Study) {
+  const { logbook, period } = study;
   const weeks = Array.from({ length: USUAL_OF_WEEKS }, (_, back) =>
     sessionsIn(logbook.history, weekOf(addDays(period.first, -7 * (back + 1)))),
-  ).filter((sessions) => sessions.length > 0);
+  ).filter((sessions) => sessions.length > 0 && isOnPlan({ sessions }) === isOnPlan(study));
   return weeks.length >= FEWEST_WEEKS_FOR_A_HABIT ? weeks : [];
 }
 
 /** Imported sessions were not trained under this app's schedule. */
-const isOnPlan = ({ sessions }: Study) =>
+const isOnPlan = ({ sessions }: Pick<Study, 'sessions'>) =>
   sessions.some(({ session }) => session.workoutId !== undefined);
 
 /** The workouts due in the period, one for each planned day. */

@@ -8,26 +8,26 @@ import { dateOf, liftName, setsOf, shareText } from '../figures';
 import type { Study } from '../study';
 
 const INTERVENTIONS: Partial<Record<LiftOffer['kind'], Fact>> = {
-  rebuild: say`a reset`,
-  moreSets: say`shorter sets`,
-  extraVolume: say`extra sets`,
-  addSets: say`extra sets`,
-  variation: say`a variation`,
-  stepBack: say`a step back`,
-  moreRest: say`longer rest`,
-  harder: say`a harder variation`,
+  rebuild: say`was reset`,
+  moreSets: say`went to shorter sets`,
+  extraVolume: say`got extra sets`,
+  addSets: say`got extra sets`,
+  variation: say`gave way to a variation`,
+  stepBack: say`stepped back`,
+  moreRest: say`got longer rest`,
+  harder: say`gave way to a harder exercise`,
 };
 
 const STEPS: readonly LiftOffer['kind'][] = ['increase', 'moreReps', 'nearestLoadable', 'twoSteps'];
 
 const ENDINGS: Record<Exit, Fact> = {
-  completed: say`then completed the load`,
+  completed: say`then completed every set`,
   missed: say`fell short again`,
   shortOfAim: say`did not reach its aim`,
   stalled: say`stalled again`,
   newBest: say`then reached a new best`,
   fatigued: say`was stopped for fatigue`,
-  expired: say`ran its course`,
+  expired: say`ran for the time allowed`,
   layoff: say`was interrupted by a break`,
   planEdited: say`was interrupted by a change of plan`,
 };
@@ -54,13 +54,13 @@ function interventionOf(study: Study, { decision, outcome, sets }: PastDecision)
   const key = kind === 'moreRest' ? kind : exerciseId;
   const weight = (isMain ? 2 : 0) + (kind === 'moreRest' ? 0 : 3);
   if (outcome === 'running' || outcome === 'untried')
-    return { key, weight, isOver: false, fact: say`${name} with ${what} since ${date}` };
+    return { key, weight, isOver: false, fact: say`${name} since ${date}` };
   const result = sets && !otherExerciseId && say`, with ${setsOf(sets, study, exercise)}`;
   return {
     key,
     weight,
     isOver: true,
-    fact: say`${name} took ${what} on ${date} and ${ENDINGS[outcome]}${result}`,
+    fact: say`${name} ${what} on ${date} and ${ENDINGS[outcome]}${result}`,
   };
 }
 
@@ -92,7 +92,7 @@ export function changesOf(study: Study) {
   const running = factsOf(false);
   return [
     ...factsOf(true),
-    running.length > 0 && say`it is too early to judge ${sayAll(running)}`,
+    running.length > 0 && say`it is too early to judge the change to ${sayAll(running)}`,
     ...stepsFact(decisions),
   ];
 }

@@ -27,6 +27,7 @@ const OPENINGS = {
   tried: say`you took the advised load on`,
   heavier: say`you went above the advised load on`,
   lighter: say`you trained below the advised load on`,
+  overtaken: say`a break or a change of plan overtook the advice on`,
   declined: say`you turned down the advice on`,
   unapplied: say`you did not apply the change advised for`,
   untested: say`the advice is still untested on`,
@@ -87,7 +88,13 @@ function outcomeOf(study: Study, { offer }: ReportAction, aim: Aim): Outcome {
     advised.target.weightKg,
   ];
   const detail = say` with ${setsOf(showing.sets, study, exercise)}`;
-  if (!isSameWeight(liftedKg, advisedKg))
+  const isOtherLoad = !isSameWeight(liftedKg, advisedKg);
+  // An offer that was never answered left the old target standing, which is not following it.
+  const wasPrescribed = showing.outing && isSameWeight(liftedKg, showing.outing.target.weightKg);
+  const wasPassedOver =
+    offer && !decision && offer.kind !== 'deload' && isSameWeight(liftedKg, offer.before.weightKg);
+  if (isOtherLoad && wasPrescribed && !wasPassedOver) return { kind: 'overtaken', exercise };
+  if (isOtherLoad)
     return {
       kind: isHarderLoad(liftedKg, advisedKg, exercise.loading) ? 'heavier' : 'lighter',
       exercise,

@@ -6,7 +6,7 @@ import { weeklyBests } from '../showing';
 import { lastOf } from '../../collections';
 import { longViewOf, weeksUpTo, type LiftStudy, type Study } from '../study';
 import type { LiftNews } from './news';
-import { plateauNews, stallNews, stallOf } from './obstacles';
+import { hasStruggled, plateauNews, stallNews } from './obstacles';
 
 export interface LiftTrends {
   lift: LiftStudy;
@@ -18,7 +18,8 @@ export interface LiftTrends {
 
 const SHORT_VIEW_WEEKS = 4;
 
-export function trendsOf({ period }: Study, lift: LiftStudy): LiftTrends {
+export function trendsOf(study: Study, lift: LiftStudy): LiftTrends {
+  const { period } = study;
   const short = recentTrendOf(
     lift.history,
     weeksUpTo(period.last, SHORT_VIEW_WEEKS),
@@ -28,16 +29,16 @@ export function trendsOf({ period }: Study, lift: LiftStudy): LiftTrends {
   const long = trendOf(lift.history, longViewOf(period), lift.gear);
   const clear = [long, short].find((trend) => trend && trend.direction !== 'unclear');
   const direction = clear?.direction ?? (isTelling(long) ? 'unclear' : undefined);
-  // What a stalled lift gained, it gained earlier.
+  // What a struggling lift gained, it gained earlier.
   return {
     lift,
     short,
     long,
-    direction: direction === 'rising' && stallOf(lift) ? 'unclear' : direction,
+    direction: direction === 'rising' && hasStruggled(study, lift) ? 'unclear' : direction,
   };
 }
 
-export const heading = (trends: readonly LiftTrends[], direction: LiftTrends['direction']) =>
+export const trending = (trends: readonly LiftTrends[], direction: LiftTrends['direction']) =>
   trends.filter((each) => each.direction === direction);
 
 export const namesOf = (trends: readonly LiftTrends[]) =>

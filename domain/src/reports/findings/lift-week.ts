@@ -1,9 +1,10 @@
 import { median, sum } from '../../arithmetic';
 import { daysBetween } from '../../calendar';
-import { isMiss, REDUCED_DAYS, wasAdjusted, wasMade } from '../../coach/outing';
+import { isMiss, wasAdjusted, wasMade } from '../../coach/outing';
 import { LONGEST_HARMLESS_GAP } from '../../coach/returning';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../history/bests';
+import { REDUCED_DAYS } from '../../logbook/reduced';
 import { isSameWeight } from '../../loads/units';
 import type { Adjustment } from '../../schema/session';
 import { countOf, formatNumber } from '../../wording/numbers';
@@ -180,8 +181,8 @@ const easedBy =
       : undefined;
 
 /** Reps within a range are neither a miss nor yet an increase. */
-const steady: Reader = (study, { best: { outing }, exercise }) => {
-  if (outing?.verdict !== 'inRange') return undefined;
+const steady: Reader = (study, { best: { outing, top }, exercise }) => {
+  if (outing?.verdict !== 'inRange' || !isSameWeight(outing.loadKg, top.weightKg)) return undefined;
   const left =
     outing.target.sets * outing.target.reps -
     sum(outing.sets.map(({ reps }) => Math.min(reps, outing.target.reps)));

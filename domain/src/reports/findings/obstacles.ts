@@ -1,6 +1,7 @@
 import { sum } from '../../arithmetic';
-import { addDays } from '../../calendar';
+import { addDays, isWithin } from '../../calendar';
 import { isMiss, type Outing } from '../../coach/outing';
+import { isLiftDecision } from '../../coach/planned-lift';
 import { plateauOf } from '../../coach/plateau';
 import { floorOf, isSameWork } from '../../coach/prescription';
 import { statusOf } from '../../coach/status';
@@ -13,6 +14,9 @@ import { dateOf, loadOf } from '../figures';
 import type { LiftStudy, Study } from '../study';
 import type { Reader } from './news';
 import { recordIn } from './records';
+
+const SESSIONS_TO_JUDGE_A_PLAN = 4;
+const STALL_CURES: readonly string[] = ['rebuild', 'moreSets'];
 
 const plannedIdOf = ({ performance }: Outing) => performance.entry.plannedId;
 
@@ -50,9 +54,11 @@ export function missBefore({ earlier, showings }: LiftStudy, outing: Outing) {
     !hasRange(outing) &&
     isSameWeight(previous.loadKg, outing.loadKg) &&
     isSameWork(previous.target, outing.target);
-  return isComparable
-    ? say`against ${figure('before', `${repsMade(previous)} the time before`)}`
-    : false;
+  if (!isComparable) return false;
+  const reps = repsMade(previous);
+  return reps === repsMade(outing)
+    ? say`as it did the time before`
+    : say`against ${figure('before', `${reps} the time before`)}`;
 }
 
 const statusesOf = memoize((lift: LiftStudy) => lift.planned().map(statusOf));
@@ -63,9 +69,31 @@ export const stallOf = (lift: LiftStudy) =>
     ? statusesOf(lift).find((status) => status.kind === 'stalled')
     : undefined;
 
+/** A stall that the athlete has already answered within the period. */
+function cureIn({ logbook, period }: Study, { showings }: LiftStudy) {
+  const plannedIds = new Set(
+    showings.flatMap(({ outing }) => (outing && plannedIdOf(outing)) ?? []),
+  );
+  return [...plannedIds]
+    .flatMap((plannedId) => logbook.decisions.get(plannedId) ?? [])
+    .filter(isLiftDecision)
+    .find(
+      ({ answer, offer, date }) =>
+        answer === 'accepted' && STALL_CURES.includes(offer.kind) && isWithin(date, period),
+    )?.offer;
+}
+
+const curedStall: Reader = (study, lift) => {
+  const cure = cureIn(study, lift);
+  const detail = cure && say`at ${loadOf(cure.before.weightKg, study, lift.exercise)}`;
+  const context =
+    cure?.kind === 'rebuild' ? say`and has been reset` : say`and has gone to shorter sets`;
+  return detail && { weight: 88, verb: say`stalled`, detail, context };
+};
+
 export const stallNews: Reader = (study, lift) => {
   const stall = stallOf(lift);
-  if (!stall) return undefined;
+  if (!stall) return curedStall(study, lift);
   const misses = figure('count', `${stall.misses.length} sessions running`);
   return {
     weight: 90,
@@ -79,7 +107,9 @@ export const stallNews: Reader = (study, lift) => {
 export function plateauIn(study: Study, lift: LiftStudy) {
   const { logbook, period } = study;
   const { history, gear } = lift;
-  if (recordIn(study, lift)) return undefined;
+  const outings = [...lift.earlier, ...lift.showings].filter(({ outing }) => outing).length;
+  const isNewPlan = outings > 0 && outings < SESSIONS_TO_JUDGE_A_PLAN;
+  if (isNewPlan || recordIn(study, lift)) return undefined;
   const statuses = statusesOf(lift);
   if (statuses.length > 0) return statuses.find((status) => status.kind === 'plateau');
   const level = profileOf(logbook)?.level ?? 'intermediate';
@@ -97,3 +127,15 @@ export const plateauNews: Reader = (study, lift) => {
     }
   );
 };
+
+/** It stalled in the period, or fell short in at least two and at least half of its full sessions. */
+export function hasStruggled(study: Study, lift: LiftStudy) {
+  const outings = lift.showings.flatMap(({ outing, isEased }) =>
+    outing && !isEased ? [outing] : [],
+  );
+  const misses = outings.filter(isMiss).length;
+  return (
+    (misses >= 2 && 2 * misses >= outings.length) ||
+    (stallOf(lift) ?? cureIn(study, lift)) !== undefined
+  );
+}

@@ -1,8 +1,9 @@
+import { lastOf } from '../../collections';
 import { estimatedOneRepMax, isRoughEstimate } from '../../history/one-rep-max';
 import { newRecordsOf, type NewRecord } from '../../history/records';
 import { within } from '../../history/sessions';
 import type { LocalDate } from '../../calendar';
-import { isHeavier } from '../../loads/units';
+import { isHeavier, isSameWeight } from '../../loads/units';
 import { formatSet, formatWeight } from '../../wording/loads';
 import { figure, say } from '../fact';
 import { loadText, setsOf } from '../figures';
@@ -20,6 +21,12 @@ const SESSIONS_BEFORE_A_RECORD = 3;
 /** A leap beyond this is a slip of the thumb, or another machine. */
 export const LARGEST_BELIEVABLE_GAIN = 1.25;
 
+/** The most telling first. */
+const RECORD_KINDS = ['oneRepMax', 'load', 'reps'] as const;
+
+const missedOn = ({ showings }: LiftStudy, date: LocalDate) =>
+  showings.some((each) => each.date === date && each.outing?.verdict === 'miss');
+
 function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStudy) {
   if (exercise.loading !== 'external' || kind === 'reps') return true;
   const isFromLightSet = isRoughEstimate(set) && isHeavier(previous.weightKg, set.weightKg);
@@ -36,11 +43,20 @@ export function recordIn({ logbook, period }: Study, lift: LiftStudy): PeriodRec
   if (settledFrom === undefined) return undefined;
   const records = within(lift.history, period).flatMap(({ session: { id, date } }) => {
     const record = bySession.get(id);
-    return record && date >= settledFrom && isBelievable(record, lift) ? [{ ...record, date }] : [];
+    // A heavier weight that could not be lifted for the planned reps is a miss.
+    const isMissedLoad = record?.kind === 'load' && missedOn(lift, date);
+    return record && !isMissedLoad && date >= settledFrom && isBelievable(record, lift)
+      ? [{ ...record, date }]
+      : [];
   });
-  const estimates = records.filter(({ kind }) => kind === 'oneRepMax');
-  const latest = (estimates.length > 0 ? estimates : records).pop();
-  const first = records.find(({ kind }) => kind === latest?.kind) ?? latest;
+  const [latest] = RECORD_KINDS.flatMap(
+    (kind) => lastOf(records.filter((each) => each.kind === kind)) ?? [],
+  );
+  // More reps are a gain only at one load.
+  const first = records.find(
+    ({ kind, set }) =>
+      kind === latest?.kind && (kind !== 'reps' || isSameWeight(set.weightKg, latest.set.weightKg)),
+  );
   return latest && first && { ...latest, previous: first.previous, lift };
 }
 

@@ -1,5 +1,5 @@
 import { retryReport } from '@tracker/client/account';
-import { datedTitleOf, periodOf } from '@tracker/domain/reports/periods';
+import { datedTitleOf, periodOf, REPORT_FEATURES } from '@tracker/domain/reports/periods';
 import type { Report } from '@tracker/domain/schema/report';
 import { router } from 'expo-router';
 import { useState } from 'react';
@@ -32,7 +32,9 @@ function Retry({ id, title }: { id: string; title: string }) {
 }
 
 export function ReportRow({ report }: { report: Report }) {
-  const { allowed, guard } = useFeature('monthlyReport');
+  // Any paid tier reads every report that it has, but the Paywall names the plan that writes this kind.
+  const { allowed } = useFeature('monthlyReport');
+  const { openPaywall } = useFeature(REPORT_FEATURES[report.period]);
   const isOnline = useOnline();
   const title = datedTitleOf(periodOf(report), useToday());
   switch (report.status) {
@@ -56,7 +58,7 @@ export function ReportRow({ report }: { report: Report }) {
           subtitle={allowed ? report.content?.verdict : undefined}
           chevron={allowed}
           locked={!allowed}
-          onPress={guard(() => router.push(`/report/${report.id}`))}
+          onPress={allowed ? () => router.push(`/report/${report.id}`) : openPaywall}
         />
       );
   }

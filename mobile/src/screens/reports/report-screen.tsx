@@ -38,8 +38,8 @@ function Part({ heading, actions = [], lifts = [], body }: ReportSection) {
       )}
       {lifts.length > 0 && (
         <Rows>
-          {lifts.map((lift) => (
-            <LiftRow key={lift.exerciseId} {...lift} />
+          {lifts.map((lift, place) => (
+            <LiftRow key={place} {...lift} />
           ))}
         </Rows>
       )}
