@@ -1,4 +1,5 @@
 import { isTombstone } from './records';
+import type { Session } from './session';
 import type { SyncRecord } from './sync';
 
 /** The later write wins. A tie goes to the greater JSON text, which every party can work out. */
@@ -26,10 +27,29 @@ function keepingWhatWasUsed(winner: SyncRecord, loser: SyncRecord): SyncRecord |
   return undefined;
 }
 
+const PROGRESS: Record<Session['status'], number> = { active: 0, partial: 1, completed: 2 };
+
+/** A tombstone that does not say otherwise deletes a set on purpose, whenever it was validated. */
+function undoneUpTo(record: SyncRecord) {
+  if ('undoneUpTo' in record && typeof record.undoneUpTo === 'number') return record.undoneUpTo;
+  return isTombstone(record) ? Infinity : 0;
+}
+
+/** Whether the winner's device wrote it without knowing of the training that the loser records. */
+function wouldEraseTraining(winner: SyncRecord, loser: SyncRecord) {
+  if (isTombstone(loser)) return false;
+  const written = isTombstone(winner) ? undefined : winner;
+  if (loser.type === 'session')
+    return written?.type === 'session' && PROGRESS[written.status] < PROGRESS[loser.status];
+  if (loser.type !== 'set' || !loser.validated) return false;
+  const isValidated = written?.type === 'set' && written.validated;
+  return !isValidated && undoneUpTo(winner) < (loser.validatedAt ?? 0);
+}
+
 /** The record that stands when `incoming` meets `held`. */
 export function mergeRecords(held: SyncRecord | undefined, incoming: SyncRecord): SyncRecord {
   if (!held) return incoming;
   const [winner, loser] = supersedes(incoming, held) ? [incoming, held] : [held, incoming];
-  const kept = keepingWhatWasUsed(winner, loser);
+  const kept = wouldEraseTraining(winner, loser) ? loser : keepingWhatWasUsed(winner, loser);
   return kept ? { ...kept, updatedAt: winner.updatedAt + 1 } : winner;
 }

@@ -66,6 +66,8 @@ export const session = z.object({
   lightDay: z.boolean().optional(),
   countsTowardLimit: z.boolean(),
   deviceId: id.optional(),
+  /** Given up with nothing lifted. It is open again if a set of it arrives from another device. */
+  discarded: z.boolean().optional(),
   importId: id.optional(),
   entries: z.array(sessionEntry).max(MAX_SESSION_ENTRIES),
 });
@@ -92,6 +94,8 @@ export const setLog = z.object({
   restSec,
   validated: z.boolean(),
   validatedAt: instant.optional(),
+  /** The latest validation that was taken back. A merge lets the row replace no later one. */
+  undoneUpTo: instant.optional(),
   skipped: z.boolean().optional(),
   /** Its weight was chosen for it, and so does not follow the set before. */
   ownWeight: z.boolean().optional(),

@@ -27,9 +27,17 @@ export const finishSession = (logged: LoggedSession, at: number) =>
 
 export const abandonSession = (logged: LoggedSession, at: number) => end(logged, 'partial', at);
 
-/** Removes a session in which nothing was lifted. It does not count toward the free limit. */
-export const discardSession = (logged: LoggedSession): Change[] =>
-  hasLiftedSet(logged) ? [] : [logged.session, ...allSets(logged)].map(removalOf);
+/**
+ * Puts away a session in which nothing was lifted. It does not count toward the free limit. Nothing
+ * is deleted, because another device may be training it without a connection.
+ */
+export function discardSession(logged: LoggedSession): Change[] {
+  const { deviceId, ...session } = logged.session;
+  return hasLiftedSet(logged) ? [] : [{ ...session, discarded: true }];
+}
+
+export const isDiscarded = (logged: LoggedSession) =>
+  logged.session.discarded === true && !hasLiftedSet(logged);
 
 /** Removes a finished session. It still counts toward the free limit. */
 export const deleteSession = (logged: LoggedSession): Change[] => [

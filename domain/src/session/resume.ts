@@ -1,12 +1,13 @@
 import { maxBy } from '../collections';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import type { Change } from '../schema/records';
+import { isDiscarded } from './ending';
 
 type WithOpenSessions = Pick<Logbook, 'openSessions'>;
 
 const newestOpen = ({ openSessions }: WithOpenSessions, isOf: (deviceId?: string) => boolean) =>
   maxBy(
-    [...openSessions.values()].filter(({ session }) => isOf(session.deviceId)),
+    [...openSessions.values()].filter((open) => isOf(open.session.deviceId) && !isDiscarded(open)),
     ({ session }) => session.startedAt,
   );
 
@@ -18,6 +19,7 @@ export const resumableSession = (logbook: WithOpenSessions, deviceId: string) =>
 export const sessionElsewhere = (logbook: WithOpenSessions, deviceId: string) =>
   newestOpen(logbook, (id) => id !== deviceId);
 
-export const takeOverSession = ({ session }: LoggedSession, deviceId: string): Change[] => [
-  { ...session, deviceId },
-];
+export function takeOverSession(logged: LoggedSession, deviceId: string): Change[] {
+  const { discarded, ...session } = logged.session;
+  return [{ ...session, deviceId }];
+}

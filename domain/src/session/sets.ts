@@ -1,11 +1,12 @@
 import { clamp } from '../arithmetic';
 import { lastOf } from '../collections';
+import type { Lifted } from '../history/bests';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { MAX_REST_SEC } from '../schema/fields';
 import { removalOf, type Change } from '../schema/records';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
-import { isOpen, latestSetOf, prefilledRows, rowsOf, type SetValues } from './rows';
+import { isOpen, latestSetOf, prefilledRows, rowsOf } from './rows';
 
 /** What ties a row to its place. Its id follows from that place, so a repeated tap adds nothing. */
 export const rowAt = (session: Pick<Session, 'id'>, entry: SessionEntry, index: number) => ({
@@ -42,11 +43,16 @@ export function undoValidation(logbook: Logbook, performance: Performance, set: 
 }
 
 function withoutResult({ validatedAt, restTakenSec, repsLeft, ...set }: SetLog): SetLog {
-  return { ...set, validated: false };
+  const undone = set.validated && { undoneUpTo: Math.max(validatedAt ?? 0, set.undoneUpTo ?? 0) };
+  return { ...set, ...undone, validated: false };
 }
 
+/** Deleting a row that was not lifted here must not delete a set that was lifted elsewhere. */
+export const removeRow = (set: SetLog) =>
+  set.validated ? removalOf(set) : { ...removalOf(set), undoneUpTo: set.undoneUpTo ?? 0 };
+
 /** Changes an open row, or corrects a lifted set in any session. */
-export function editSet(set: SetLog, values: Partial<SetValues>): Change[] {
+export function editSet(set: SetLog, values: Partial<Lifted>): Change[] {
   const isChosen = isOpen(set) && values.weightKg !== undefined;
   return [{ ...set, ...values, ...(isChosen && { ownWeight: true }) }];
 }
@@ -61,7 +67,7 @@ export const setRepsLeft = (set: SetLog, repsLeft: number): Change[] => [{ ...se
  * so that the sets which remain do not pass for the whole exercise.
  */
 export const removeSet = (set: SetLog): Change[] =>
-  set.kind === 'work' ? [{ ...withoutResult(set), skipped: true }] : [removalOf(set)];
+  set.kind === 'work' ? [{ ...withoutResult(set), skipped: true }] : [removeRow(set)];
 
 export const restoreSet = ({ skipped, ...set }: SetLog): Change[] => [set];
 

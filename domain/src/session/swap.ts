@@ -2,10 +2,11 @@ import { applyChanges } from '../logbook/apply';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { wasLifted } from '../logbook/sets';
 import { swapPlannedExercise } from '../program/edit-exercises';
-import { removalOf, type Change } from '../schema/records';
+import type { Change } from '../schema/records';
 import type { SessionEntry, SetLog } from '../schema/session';
 import { freeKey, replaceEntry, unplannedExercise } from './exercises';
 import { roundsDone, rowsOf } from './rows';
+import { removeRow } from './sets';
 import { entryTargets, rowsFor, slotOf, withTargets } from './targets';
 
 /** What would take an exercise's place: the plan's own exercise, or else a stand-in for it. */
@@ -39,7 +40,7 @@ export function swapForToday(logbook: Logbook, old: Performance, exerciseId: str
   const newRows = rowsLeft(old, rows);
   const newEntry = { ...entry, ...(old.entry.linkedToNext && { linkedToNext: true }) };
   if (!old.sets.some(({ validated }) => validated))
-    return [replaceEntry(session, old.entry.key, newEntry), ...old.sets.map(removalOf), ...newRows];
+    return [replaceEntry(session, old.entry.key, newEntry), ...old.sets.map(removeRow), ...newRows];
 
   // It now stands between the new exercise and any partner before it, and has to pass the link on.
   const linkedToNext = session.entries[session.entries.indexOf(old.entry) - 1]?.linkedToNext;
