@@ -3,14 +3,14 @@ import { planned, profile, schedule, session, tier, workout } from '../domain/te
 import { expect, test, TODAY } from './support/test';
 import {
   button,
-  repsWell,
+  repsField,
   restTimer,
   setCheck,
   setRow,
   startWorkout,
   validateButton,
   validateSet,
-  weightWell,
+  weightField,
 } from './support/training';
 
 const SMALL_PHONE = { width: 320, height: 568 };
@@ -53,8 +53,10 @@ async function expectReachable(...controls: Locator[]) {
 }
 
 const expectWells = async (page: Page) => {
-  await expectReachable(weightWell(page), repsWell(page), validateButton(page));
-  expect(await weightWell(page).evaluate((well) => well.scrollWidth - well.clientWidth)).toBe(0);
+  await expectReachable(weightField(page), repsField(page), validateButton(page));
+  expect(await weightField(page).evaluate((field) => field.scrollWidth - field.clientWidth)).toBe(
+    0,
+  );
 };
 
 /** A browser has no system text size, so this scales text as a phone would, large type by less. */
@@ -86,24 +88,24 @@ test('the frame stays put when rest starts and when the keyboard opens', async (
   };
   const stage = () =>
     boxesOf(page.getByRole('heading', { level: 1 }), setRow(page, 1), setRow(page, 2));
-  const dock = () => boxesOf(weightWell(page), validateButton(page));
+  const dock = () => boxesOf(weightField(page), validateButton(page));
   await expectWells(page);
   const [stageBefore, dockBefore] = [await stage(), await dock()];
 
-  await weightWell(page).fill('1');
+  await weightField(page).fill('1');
   expect((await stage())[1]).toEqual(stageBefore[1]);
 
   await validateSet(page, { weight: 102.5 });
   await expectReachable(restTimer(page), button(page, 'Skip'), setCheck(page, 2));
   expect([await stage(), await dock()]).toEqual([stageBefore, dockBefore]);
 
-  await weightWell(page).focus();
+  await weightField(page).focus();
   await page.setViewportSize(ABOVE_KEYBOARD);
   await expectWells(page);
   expect(await stage()).toEqual(stageBefore);
 
   await validateSet(page, { weight: 9000 });
-  await expectReachable(page.getByText(/^Enter a weight/), weightWell(page), validateButton(page));
+  await expectReachable(page.getByText(/^Enter a weight/), weightField(page), validateButton(page));
 
   await page.setViewportSize(SMALL_PHONE);
   await validateSet(page, { weight: 102.5, reps: 7 });

@@ -4,14 +4,14 @@ import {
   button,
   finishWorkout,
   liftEverything,
-  repsWell,
+  repsField,
   restTimer,
   setCheck,
   setRow,
   startWorkout,
   validateButton,
   validateSet,
-  weightWell,
+  weightField,
 } from './support/training';
 
 const bench = planned('bench-press');
@@ -66,7 +66,7 @@ test('a miss offers a lighter set, and a second miss the end', async ({ page, wo
   await expect(setRow(page, 2)).toContainText('100 kg × 5');
 
   await button(page, 'Use 90 kg').click();
-  await expect(weightWell(page)).toHaveValue('90');
+  await expect(weightField(page)).toHaveValue('90');
   await expect(setRow(page, 3)).toContainText('90 kg × 5');
   await expect(page.getByText('25 + 10 a side')).toBeVisible();
 
@@ -165,19 +165,19 @@ test('a kill in mid-rest loses neither the time, the place nor what was typed', 
   await page.clock.setFixedTime(`${TODAY}T17:10:00Z`);
   await validateSet(page);
   await button(page, '+15 s').click();
-  await weightWell(page).fill('82,5');
-  await repsWell(page).fill('8x');
+  await weightField(page).fill('82,5');
+  await repsField(page).fill('8x');
   await expect(setRow(page, 3)).toContainText('82.5 kg × 8');
 
   await page.clock.setFixedTime(`${TODAY}T17:10:40Z`);
   await page.goto('/');
   await expect(title(page)).toHaveText('Barbell row');
   await expect(restTimer(page)).toContainText('1:05');
-  await expect(weightWell(page)).toHaveValue('82,5');
+  await expect(weightField(page)).toHaveValue('82,5');
 
   await button(page, 'Validate set 2').click();
   await expect(page.getByText('Enter a whole number from 0 to 100')).toBeVisible();
-  await expect(repsWell(page)).toHaveValue('8x');
+  await expect(repsField(page)).toHaveValue('8x');
   await expect(setCheck(page, 2)).not.toBeChecked();
 
   await validateSet(page, { reps: 8 });
@@ -196,13 +196,14 @@ test('a slip is questioned once, and can be undone or corrected', async ({ page,
   await validateSet(page, { weight: 125 });
   await expect(page.getByText('Your best is 100 kg')).toBeVisible();
   await button(page, 'Log 125 kg').click();
-  await validateSet(page);
+  await validateButton(page).dblclick();
   await expect(setCheck(page, 2)).toBeChecked();
+  await expect(setCheck(page, 3)).not.toBeChecked();
 
   await setCheck(page, 2).click();
   await expect(restTimer(page)).toBeHidden();
   await setRow(page, 1).click();
-  await weightWell(page).fill('105');
+  await weightField(page).fill('105');
   await button(page, 'Decrease weight').click();
   await button(page, 'Save set 1').click();
   await expect(setRow(page, 1)).toHaveAccessibleName(/102.5 kg × 5, record/);

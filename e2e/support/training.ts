@@ -5,14 +5,16 @@ interface Lifted {
   reps?: number | string;
 }
 
+const PAUSE_MS = 300;
+
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
 
 export const validateButton = (page: Page) => button(page, /^Validate set \d+$/);
 export const restTimer = (page: Page) => page.getByRole('timer');
-export const weightWell = (page: Page) =>
+export const weightField = (page: Page) =>
   page.getByRole('textbox', { name: /^(Weight|Added weight|Assistance)$/ });
-export const repsWell = (page: Page) => page.getByRole('textbox', { name: 'Reps', exact: true });
+export const repsField = (page: Page) => page.getByRole('textbox', { name: 'Reps', exact: true });
 
 /** A set's row, by its number. Its text holds the weight and the reps. */
 export const setRow = (page: Page, number: number) =>
@@ -28,14 +30,16 @@ export async function startWorkout(page: Page) {
 
 /** Validates the current set, as it is prefilled unless told otherwise. */
 export async function validateSet(page: Page, { weight, reps }: Lifted = {}) {
-  if (weight !== undefined) await weightWell(page).fill(String(weight));
-  if (reps !== undefined) await repsWell(page).fill(String(reps));
+  if (weight !== undefined) await weightField(page).fill(String(weight));
+  if (reps !== undefined) await repsField(page).fill(String(reps));
+  // The click would wait out the pause after the last set anyway, only more slowly.
+  await page.clock.fastForward(PAUSE_MS);
   await validateButton(page).click();
 }
 
 /** Validates a set for each of `reps`. A weight is typed once, and carries on. */
 export async function liftSets(page: Page, reps: readonly number[], weight?: number) {
-  if (weight !== undefined) await weightWell(page).fill(String(weight));
+  if (weight !== undefined) await weightField(page).fill(String(weight));
   for (const count of reps) await validateSet(page, { reps: count });
 }
 

@@ -35,6 +35,26 @@ describe('a light day', () => {
     expect(advice.map(({ next }) => next.weightKg)).toEqual([100, 100, 100, 100]);
   });
 
+  it.each([
+    ['leaves an exercise that was done in full its increase', [false, true], 102.5],
+    ['keeps the plan of one that was done light, when it is unmarked', [true, false], 100],
+  ])('%s', (_, [before, after], nextKg) => {
+    const gym = training(fullBody, { lightDay: before });
+    for (let set = 0; set < 3; set++) gym.lift();
+    gym.apply(setLightDay(gym.logbook, gym.logged, after));
+    finish(gym);
+    expect(sessionAdvice(gym.logbook, 'today', DATE)[0].next.weightKg).toBe(nextKg);
+  });
+
+  it('still counts for an exercise that was begun light, whose other sets go back up', () => {
+    const gym = training(fullBody, { lightDay: true });
+    gym.lift();
+    gym.apply(setLightDay(gym.logbook, gym.logged, false));
+    expect(gym.shown()).toEqual(['80×5', '100×5', '100×5']);
+    expect(gym.exercise(0).entry.adjustments).toEqual(['light']);
+    expect(gym.exercise(1).entry.adjustments).toBeUndefined();
+  });
+
   it('can be unmarked, which restores the day exactly', () => {
     const gym = training(fullBody, { minutes: 22 });
     const contents = () => gym.logged.performances.map(({ entry, sets }) => ({ entry, sets }));

@@ -1,7 +1,8 @@
 import { minutesFor } from '../coach/duration';
-import type { ExerciseTargets } from '../coach/exercise-targets';
+import type { LiftTargets } from '../coach/lift-targets';
 import { fitInto } from '../coach/short-day';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import { wasLifted } from '../logbook/sets';
 import type { Change } from '../schema/records';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
 import { isOpen, openRowsOf } from './rows';
@@ -28,8 +29,14 @@ const markedShort = (entry: SessionEntry): SessionEntry => ({
   adjustments: [...new Set([...(entry.adjustments ?? []), 'short' as const])],
 });
 
-/** New weights and goals for the rows not yet lifted. Their number and their rest stay. */
-function retarget(session: Session, { entry, sets }: Performance, targets: ExerciseTargets) {
+const hasTarget = (set: SetLog, row = set) =>
+  set.targetWeightKg === row.targetWeightKg && set.targetReps === row.targetReps;
+
+/**
+ * New weights and goals for the rows not yet lifted. Their number and their rest stay. An exercise
+ * stays light once a light set of it is lifted.
+ */
+function retarget(session: Session, { entry, sets }: Performance, targets: LiftTargets) {
   const { sets: count } = entry.target ?? entry.plan ?? targets.prescription;
   const prescription = { ...targets.prescription, sets: count };
   const fresh = withTargets(entry, { ...targets, prescription });
@@ -41,14 +48,21 @@ function retarget(session: Session, { entry, sets }: Performance, targets: Exerc
       ? { ...kept, ...row, restSec: set.restSec }
       : [];
   });
+  const wasLiftedLighter = sets.some(
+    (set) => set.validated && set.kind === 'work' && !hasTarget(set, freshRows[set.index]),
+  );
+  if (wasLiftedLighter && entry.adjustments?.includes('light')) return { entry, rows };
   return { entry: entry.adjustments?.includes('short') ? markedShort(fresh) : fresh, rows };
 }
+
+const isOver = (performance: Performance) =>
+  performance.sets.some(wasLifted) && !openRowsOf(performance).some(({ kind }) => kind === 'work');
 
 /** A light day leaves the plan alone: it is no miss, earns no increase and stays out of trends. */
 export function setLightDay(logbook: Logbook, logged: LoggedSession, lightDay: boolean) {
   const session = { ...logged.session, lightDay };
   const revisions = logged.performances.flatMap((performance) => {
-    const targets = entryTargets(logbook, session, performance.entry);
+    const targets = !isOver(performance) && entryTargets(logbook, session, performance.entry);
     return targets ? retarget(session, performance, targets) : [];
   });
   return revised(session, revisions);

@@ -5,8 +5,10 @@ import { exerciseOf } from '../catalog/lookup';
 import { STANDARD_RACKS } from '../loads/plates';
 import { toKg } from '../loads/units';
 import { EMPTY_LOGBOOK } from '../logbook/logbook';
-import { bestFarBelow, lastTimeOf, likelyReps, recordRowIds } from './hints';
-import { wordAgainstLastTime, wordPlates, wordToday } from './wording';
+import { finishSession } from './ending';
+import { lastTimeOf, likelyReps, recordRowIds } from './hints';
+import { replacementFor } from './swap';
+import { wordAgainstLastTime, wordPlates, wordReplacement, wordToday } from './wording';
 
 const bench = planned('bench-press');
 const push = workout('Push', [bench]);
@@ -19,6 +21,26 @@ describe('beside the rows', () => {
     const light = planned('bench-press', { id: 'light', workoutId: 'b', weightKg: 70, reps: 10 });
     const gym = training([push, ...weeks, session('2026-12-31', [{ of: light, reps: [10, 10] }])]);
     expect(lastTimeOf(gym.logbook, gym.exercise()).map(({ reps }) => reps)).toEqual([5, 5, 4]);
+  });
+
+  it('passes over a reduced day', () => {
+    const light = training([push, ...weeks], { lightDay: true });
+    light.lift();
+    light.apply(finishSession(light.logged, light.at));
+    expect(lastTimeOf(light.logbook, light.exercise()).map(({ reps }) => reps)).toEqual([5, 5, 4]);
+  });
+
+  it('leaves out the ramp of a log without targets, and keeps its back-off set', () => {
+    const kgs = [40, 60, 80, 97.5, 100, 80];
+    const imported = session('2026-12-28', [
+      { of: 'bench-press', kg: 100, reps: kgs.map(() => 5) },
+    ]);
+    const ramped = imported.map((own) =>
+      own.type === 'set' ? { ...own, weightKg: kgs[own.index] } : own,
+    );
+    const gym = training([push, ramped]);
+    const last = lastTimeOf(gym.logbook, gym.exercise());
+    expect(last.map(({ weightKg }) => weightKg)).toEqual([97.5, 100, 80]);
   });
 
   it('marks the first row that would be a record, and no tie or baseline', () => {
@@ -45,27 +67,6 @@ describe('beside the rows', () => {
   });
 });
 
-describe('a weight far above the best', () => {
-  const asks = (gym, weightKg) =>
-    bestFarBelow(gym.logbook, gym.logged, { ...gym.rows()[2], weightKg });
-
-  it('is questioned beyond 20%, and only once', () => {
-    const gym = training([push, ...weeks]);
-    expect(asks(gym, 120)).toBeUndefined();
-    expect(asks(gym, 122.5)).toBe(100);
-    gym.lift({ weightKg: 122.5, reps: 0 });
-    expect(asks(gym, 122.5)).toBeUndefined();
-    expect(asks(gym, 225)).toBe(100);
-  });
-
-  it('is not questioned without a best, or when it is assistance', () => {
-    expect(asks(training([push]), 300)).toBeUndefined();
-    const gym = training([workout('Pull', [planned('assisted-pull-up', { weightKg: 20 })])]);
-    gym.lift();
-    expect(asks(gym, 40)).toBeUndefined();
-  });
-});
-
 describe('wording', () => {
   it.each([
     [80, 'kg', '25 + 5 a side'],
@@ -86,6 +87,23 @@ describe('wording', () => {
       '1 more',
       '2 fewer',
       'Last 80 × 6',
+    ]);
+  });
+
+  it('says where a replacement starts from, and whether it is harder', () => {
+    const done = session('2026-12-28', [{ of: 'decline-push-up', kg: 0, reps: [12] }]);
+    const gym = training([workout('Push', [planned('push-up', { weightKg: 0 })]), done]);
+    const words = (id) => {
+      const { entry } = replacementFor(gym.logbook, gym.exercise(), id);
+      return wordReplacement(gym.logbook, exerciseOf(gym.logbook, 'push-up'), entry);
+    };
+    expect(
+      ['decline-push-up', 'archer-push-up', 'incline-push-up', 'bench-press'].map(words),
+    ).toEqual([
+      'From your history, harder',
+      'First time, harder',
+      'First time, easier',
+      'Estimate',
     ]);
   });
 

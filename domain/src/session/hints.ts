@@ -2,25 +2,38 @@ import { exerciseOf } from '../catalog/lookup';
 import { forecastOf } from '../coach/forecast';
 import { gearOf } from '../coach/gear';
 import { lastOf } from '../collections';
-import { bestsOf } from '../history/bests';
-import { personalRecordOf, wouldBeRecord } from '../history/records';
-import { isHeavier } from '../loads/units';
+import { wouldBeRecord } from '../history/records';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import { REDUCED_DAYS } from '../logbook/reduced';
 import { allSets, liftedSets } from '../logbook/sets';
+import type { Loading } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { isCalibrating } from './offers';
 import { latestSetOf, openRowsOf, performanceOf } from './rows';
 
-const PERFORMANCES_READ = 6;
-const SUSPICIOUS_GAIN = 1.2;
+const PERFORMANCES_READ = 12;
+const LEAST_WORK_SHARE = 0.9;
 
-/** A lift that is trained on two days is compared with the same day, while that is recent. */
-export function lastTimeOf({ history }: Logbook, { entry }: Performance) {
-  const recent = (history.byExercise.get(entry.exerciseId) ?? []).slice(-PERFORMANCES_READ);
+const wasReduced = ({ entry }: Performance) =>
+  REDUCED_DAYS.some((reduction) => entry.adjustments?.includes(reduction));
+
+/** An imported log does not say which sets were warm-ups, so the light ones at its start count as such. */
+function workSetsOf(performance: Performance, loading: Loading) {
+  const sets = liftedSets(performance);
+  const { plan, target = plan } = performance.entry;
+  if (target || loading !== 'external') return sets;
+  const leastKg = LEAST_WORK_SHARE * Math.max(...sets.map(({ weightKg }) => weightKg));
+  return sets.slice(sets.findIndex(({ weightKg }) => weightKg >= leastKg));
+}
+
+/** The sets that today's goals come from: the last full day, of the same workout while that is recent. */
+export function lastTimeOf(logbook: Logbook, { entry }: Performance) {
+  const recent = (logbook.history.byExercise.get(entry.exerciseId) ?? []).slice(-PERFORMANCES_READ);
   const own = recent.filter((past) => entry.plannedId && past.entry.plannedId === entry.plannedId);
-  const last = lastOf(own) ?? lastOf(recent);
-  return last ? liftedSets(last) : [];
+  const comparable = own.length ? own : recent;
+  const last = lastOf(comparable.filter((past) => !wasReduced(past))) ?? lastOf(comparable);
+  return last ? workSetsOf(last, exerciseOf(logbook, entry.exerciseId).loading) : [];
 }
 
 /** The rows that set a record, or would if they were lifted in turn as they stand. */
@@ -37,20 +50,6 @@ export function recordRowIds(logbook: Logbook, logged: LoggedSession, rows: read
     earlier.push({ ...row, validated: true });
   }
   return ids;
-}
-
-/**
- * The athlete's best, if `set` is so far above it that it may be a slip of the thumb. Today's sets
- * count, so a weight that was confirmed is not questioned again.
- */
-export function bestFarBelow(logbook: Logbook, logged: LoggedSession, set: SetLog) {
-  const exercise = exerciseOf(logbook, set.exerciseId);
-  const today = allSets(logged).filter(({ exerciseId }) => exerciseId === exercise.id);
-  const standing = personalRecordOf(logbook.history, exercise);
-  const bestKg = bestsOf(today, exercise.loading, standing)?.top.weightKg;
-  if (!bestKg || exercise.loading === 'assisted') return undefined;
-  const wasConfirmed = today.some((own) => own.validated && !isHeavier(set.weightKg, own.weightKg));
-  return isHeavier(set.weightKg, bestKg * SUSPICIOUS_GAIN) && !wasConfirmed ? bestKg : undefined;
 }
 
 /** The forecast for a row, on a paid tier. It speaks only of an exercise's first set. */

@@ -76,6 +76,54 @@ describe('after a missed set', () => {
     expect(offer()).toBeUndefined();
   });
 
+  it('offers only rest inside a rep range, and never the end', () => {
+    const press = { weightKg: 50, minReps: 8, reps: 12 };
+    const lastTime = session('2026-12-28', [
+      { of: planned('overhead-press', press), reps: [12, 12, 11] },
+    ]);
+    const { gym, offer, accept } = trainingOf('overhead-press', press, lastTime);
+    gym.lift({ reps: 9 });
+    expect(offer().kind).toBe('moreRest');
+    accept();
+    gym.lift({ reps: 7 });
+    expect(offer().kind).toBe('lighter');
+  });
+
+  it('takes a coarse step only when the missing reps call for one as large', () => {
+    const afterReps = (reps) => {
+      const steps = { type: 'exerciseSetting', id: 'dumbbell-curl', stepKg: 2.5 };
+      const { gym, offer } = trainingOf('dumbbell-curl', { weightKg: 7.5, reps: 12 }, steps);
+      gym.lift({ reps });
+      return offer();
+    };
+    expect(afterReps(9).kind).toBe('moreRest');
+    expect(afterReps(2)).toMatchObject({ kind: 'lighter', to: { weightKg: 5 } });
+  });
+
+  it('raises low goals to what the lighter weight allows', () => {
+    const lastTime = session('2026-12-28', [{ of: planned('back-squat'), reps: [4, 3, 2] }]);
+    const { gym, offer, accept } = trainingOf('back-squat', {}, lastTime);
+    gym.lift({ reps: 2 });
+    expect(wordSetOffer(offer(), 'kg', 'external').accept).toBe('Use 90 kg');
+    accept();
+    expect(gym.shown()).toEqual(['100×2', '90×5', '90×5']);
+    expect(offer()).toBeUndefined();
+  });
+
+  it('offers no more rest before a back-off set, or once it was turned down', () => {
+    const top = trainingOf('back-squat', { backoffPercent: 90 });
+    top.gym.lift({ reps: 4 });
+    expect(top.offer()).toBeUndefined();
+
+    const { gym, offer, accept } = trainingOf('back-squat', { sets: 4 });
+    gym.lift({ reps: 4 });
+    accept();
+    gym.lift({ reps: 4 });
+    expect(offer().kind).toBe('moreRest');
+    gym.lift({ reps: 4 });
+    expect(offer()).toBeUndefined();
+  });
+
   it('adds assistance on an assisted lift, and takes reps off where there is no load', () => {
     const assisted = trainingOf('assisted-pull-up', { weightKg: 30, reps: 8 });
     assisted.gym.lift({ reps: 5 });

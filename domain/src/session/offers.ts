@@ -1,7 +1,15 @@
 import { lastOf } from '../collections';
-import { directionOf, easedByAtLeastAStep, nextHarder, weightForReps } from '../coach/difficulty';
+import {
+  directionOf,
+  easedByAtLeastAStep,
+  nextHarder,
+  percentHarder,
+  repsAt,
+  weightForReps,
+} from '../coach/difficulty';
 import { gearOf, type Gear } from '../coach/gear';
-import { isHarderLoad } from '../history/bests';
+import { floorOf } from '../coach/prescription';
+import { isHarderLoad, type Lifted } from '../history/bests';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
@@ -10,19 +18,21 @@ import type { Change } from '../schema/records';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { skipExercise } from './exercises';
-import { goalOf, isOpen, openRowsOf, prefilledRows, type SetValues } from './rows';
+import { goalOf, isOpen, openRowsOf, prefilledRows } from './rows';
 import { setRest } from './sets';
 
 /** What to do about the set just lifted. Nothing changes until it is accepted. */
 export type SetOffer = { set: SetLog } & (
   | { kind: 'moreRest'; seconds: number }
-  | { kind: 'lighter' | 'correction'; from: SetValues; to: SetValues }
+  | { kind: 'lighter' | 'correction'; from: Lifted; to: Lifted }
   | { kind: 'end' }
 );
 
 const MORE_REST_SEC = 60;
 const PERCENT_A_REP = 3;
 const MOST_PERCENT_OFF = 15;
+/** A coarse rack may take off this many times what the missing reps call for. */
+const MOST_OVERSHOOT = 1.5;
 
 const AFTER_FAILURE_PERCENT = 20;
 /** An early set should leave this many reps, so that the later ones can be made. */
@@ -37,31 +47,54 @@ export const repsShortOf = (set: SetLog) => Math.max(0, (goalOf(set) ?? 0) - set
 export const isCalibrating = ({ entry }: Performance) =>
   entry.adjustments?.includes('calibration') ?? false;
 
-const lighter = ({ weightKg, reps, restSec }: SetLog, percent: number, gear: Gear): SetValues =>
+const lighter = ({ weightKg, reps, restSec }: SetLog, percent: number, gear: Gear): Lifted =>
   easedByAtLeastAStep({ sets: 1, weightKg, reps, restSec }, percent, gear);
 
 /** An offer of other values for the next set, unless they are no different or it has its own. */
-function revise(kind: 'lighter' | 'correction', set: SetLog, next: SetLog, to: SetValues) {
+function revise(kind: 'lighter' | 'correction', set: SetLog, next: SetLog, to: Lifted) {
   const isNew = !isSameWeight(to.weightKg, next.weightKg) || to.reps !== next.reps;
-  const values = ({ weightKg, reps }: SetValues) => ({ weightKg, reps });
+  const values = ({ weightKg, reps }: Lifted) => ({ weightKg, reps });
   return isNew && !next.ownWeight ? { kind, set, from: values(next), to: values(to) } : undefined;
 }
 
-function afterMiss(lifted: readonly SetLog[], set: SetLog, next: SetLog, gear: Gear) {
-  const short = repsShortOf(set);
-  if (short === 0) return undefined;
-  if (set.reps === 0 || lifted.some((earlier) => earlier !== set && repsShortOf(earlier) >= 2))
+/** The offer to rest longer, unless the next set is easier anyway or the athlete has turned it down. */
+function moreRest(earlier: readonly SetLog[], set: SetLog, next: SetLog, { loading }: Gear) {
+  const seconds = Math.min(MORE_REST_SEC, MAX_REST_SEC - set.restSec);
+  const wasDeclined = earlier.some(
+    (own) =>
+      repsShortOf(own) > 0 &&
+      own.restSec <= set.restSec &&
+      isSameWeight(own.weightKg, set.weightKg),
+  );
+  const isUseful = seconds > 0 && !isHarderLoad(set.weightKg, next.weightKg, loading);
+  return isUseful && !wasDeclined ? { kind: 'moreRest' as const, set, seconds } : undefined;
+}
+
+/** An easier next set with the reps to expect of it, or nothing if the rack has only a far easier one. */
+function easedAfter(set: SetLog, next: SetLog, gear: Gear): Lifted | undefined {
+  const needed = PERCENT_A_REP * (repsShortOf(set) + 1);
+  const to = lighter(next, Math.min(MOST_PERCENT_OFF, needed), gear);
+  if (isSameWeight(to.weightKg, next.weightKg)) return to;
+  if (-percentHarder(next.weightKg, to.weightKg, gear) > needed * MOST_OVERSHOOT) return undefined;
+  const expected = Math.min(Math.floor(repsAt(set, to.weightKg, gear)), next.targetReps ?? 0);
+  return { ...to, reps: Math.max(next.reps, expected) };
+}
+
+/** Short of the goal but inside the rep range is no miss, and calls for no more than rest. */
+function afterShortSet(performance: Performance, set: SetLog, next: SetLog, gear: Gear) {
+  if (repsShortOf(set) === 0) return undefined;
+  const { plan, target = plan } = performance.entry;
+  const isMiss = (own: SetLog) => !target || own.reps < floorOf(target);
+  const isBadMiss = (own: SetLog) => isMiss(own) && repsShortOf(own) >= 2;
+  const earlier = liftedSets(performance).filter((own) => own !== set);
+  if (set.reps === 0 || (isMiss(set) && earlier.some(isBadMiss)))
     return { kind: 'end' as const, set };
-  if (short === 1) {
-    const seconds = Math.min(MORE_REST_SEC, MAX_REST_SEC - set.restSec);
-    return seconds > 0 ? { kind: 'moreRest' as const, set, seconds } : undefined;
-  }
-  const percent = Math.min(MOST_PERCENT_OFF, PERCENT_A_REP * (short + 1));
-  return revise('lighter', set, next, lighter(next, percent, gear));
+  const to = isBadMiss(set) && easedAfter(set, next, gear);
+  return to ? revise('lighter', set, next, to) : moreRest(earlier, set, next, gear);
 }
 
 /** What the next set should be when the weight was a guess, from the reps done and the reps left. */
-function corrected(set: SetLog, next: SetLog, gear: Gear): SetValues {
+function corrected(set: SetLog, next: SetLog, gear: Gear): Lifted {
   if (set.reps === 0) return lighter(next, AFTER_FAILURE_PERCENT, gear);
   const goal = goalOf(set) ?? set.reps;
   const left = set.repsLeft === 4 ? READ_FOUR_LEFT_AS : (set.repsLeft ?? 0);
@@ -86,15 +119,14 @@ function corrected(set: SetLog, next: SetLog, gear: Gear): SetValues {
  */
 export function offerAfterSet(logbook: Logbook, performance: Performance): SetOffer | undefined {
   const { session, entry } = performance;
-  const lifted = liftedSets(performance);
-  const set = lastOf(lifted);
+  const set = lastOf(liftedSets(performance));
   const next = prefilledRows(logbook, performance).find(isOpen);
   if (!set || !next || entry.skipped) return undefined;
   const gear = gearOf(logbook, entry.exerciseId, session.date);
   if (isCalibrating(performance))
     return revise('correction', set, next, corrected(set, next, gear));
   return mayUse(logbook, 'progression', session.startedAt)
-    ? afterMiss(lifted, set, next, gear)
+    ? afterShortSet(performance, set, next, gear)
     : undefined;
 }
 
@@ -104,7 +136,11 @@ export function acceptSetOffer(performance: Performance, offer: SetOffer): Chang
   if (offer.kind === 'moreRest') return setRest([offer.set], offer.set.restSec + offer.seconds);
   const { from, to } = offer;
   const rows = openRowsOf(performance);
-  return to.reps === from.reps
-    ? rows.slice(0, 1).map((row) => ({ ...row, weightKg: to.weightKg, ownWeight: true }))
-    : rows.map((row) => ({ ...row, reps: to.reps, goalReps: to.reps }));
+  const aimingAt = (row: SetLog) => ({ ...row, reps: to.reps, goalReps: to.reps });
+  if (isSameWeight(from.weightKg, to.weightKg)) return rows.map(aimingAt);
+  // The new weight carries on from the first row. A goal that was set for the old one may be too low.
+  return rows.map((row, place) => ({
+    ...(row.reps < to.reps ? aimingAt(row) : row),
+    ...(place === 0 && { weightKg: to.weightKg, ownWeight: true }),
+  }));
 }

@@ -1,5 +1,6 @@
 import { exerciseOf } from '../catalog/lookup';
 import { maxBy } from '../collections';
+import type { Lifted } from '../history/bests';
 import type { LoadGrid } from '../loads/loadable';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
@@ -7,10 +8,8 @@ import { allSets } from '../logbook/sets';
 import { gridOf } from '../logbook/settings';
 import type { SetLog } from '../schema/session';
 
-export type SetValues = Pick<SetLog, 'weightKg' | 'reps'>;
-
 /** What has been typed into rows and not yet validated, by the row's id. */
-type RowEdits = Readonly<Record<string, Partial<SetValues>>>;
+type RowEdits = Readonly<Record<string, Partial<Lifted>>>;
 
 /** Still to be lifted. */
 export const isOpen = (set: SetLog) => !set.validated && !set.skipped;

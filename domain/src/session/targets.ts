@@ -1,5 +1,5 @@
 import { dayTargets } from '../coach/day-targets';
-import type { ExerciseTargets } from '../coach/exercise-targets';
+import type { LiftTargets } from '../coach/lift-targets';
 import { isSamePrescription } from '../coach/prescription';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
@@ -42,7 +42,7 @@ export const entryTargets = (logbook: Logbook, session: Session, entry: SessionE
   );
 
 /** A stand-in gets the day's targets and no plan, which it must not move. */
-export function withTargets(entry: SessionEntry, targets: ExerciseTargets): SessionEntry {
+export function withTargets(entry: SessionEntry, targets: LiftTargets): SessionEntry {
   const { target: _target, adjustments: _adjustments, ...rest } = entry;
   const { planned, prescription, adjustments } = targets;
   const plan = entry.plannedId === undefined ? undefined : (entry.plan ?? prescriptionOf(planned));
@@ -57,7 +57,7 @@ export function withTargets(entry: SessionEntry, targets: ExerciseTargets): Sess
 export const rowsFor = (
   session: Session,
   entry: SessionEntry,
-  { sets, prescription }: Pick<ExerciseTargets, 'sets' | 'prescription'>,
+  { sets, prescription }: Pick<LiftTargets, 'sets' | 'prescription'>,
 ) =>
   sets.map(({ weightKg, targetReps, goalReps }, index): SetLog => ({
     ...rowAt(session, entry, index),

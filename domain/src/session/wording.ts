@@ -1,13 +1,17 @@
+import { exerciseOf } from '../catalog/lookup';
 import { floorOf } from '../coach/prescription';
+import type { Lifted } from '../history/bests';
 import { platesPerSide } from '../loads/plates';
 import { isSameWeight } from '../loads/units';
+import type { Logbook } from '../logbook/logbook';
 import type { Rack, Unit } from '../schema/athlete';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { Adjustment, SessionEntry, SetLog } from '../schema/session';
-import { formatAmount, formatLoad, formatScheme } from '../wording/loads';
+import { formatAmount, formatLoad, formatScheme, formatSet } from '../wording/loads';
 import { countOf, formatNumber } from '../wording/numbers';
+import type { Doubt } from './doubts';
 import { repsShortOf, type SetOffer } from './offers';
-import { goalOf, type SetValues } from './rows';
+import { goalOf } from './rows';
 
 const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
   readiness: 'Fitness of the Day',
@@ -39,7 +43,7 @@ export function wordToday(entry: SessionEntry, unit: Unit, loading: Loading) {
 }
 
 /** `1 more` at the same load, `Last 100 × 5` at another, and nothing for the same set again. */
-export function wordAgainstLastTime(set: SetValues, last: SetValues, unit: Unit) {
+export function wordAgainstLastTime(set: Lifted, last: Lifted, unit: Unit) {
   // The figures are joined by spaces that do not break, for a narrow screen.
   if (!isSameWeight(set.weightKg, last.weightKg))
     return `Last ${formatAmount(last.weightKg, unit)}\u00a0×\u00a0${last.reps}`;
@@ -62,6 +66,20 @@ export function wordPlates(weightKg: number, { equipment, loading }: Exercise, r
   return `${runs.join(' + ')} a side`;
 }
 
+function leadsTo(logbook: Logbook, { harderId }: Exercise, other: Exercise): boolean {
+  if (harderId === undefined) return false;
+  return harderId === other.id || leadsTo(logbook, exerciseOf(logbook, harderId), other);
+}
+
+/** Where a replacement's first set comes from, and how it compares if the two are on one ladder. */
+export function wordReplacement(logbook: Logbook, old: Exercise, entry: SessionEntry) {
+  const exercise = exerciseOf(logbook, entry.exerciseId);
+  const known = logbook.history.byExercise.has(exercise.id) ? 'From your history' : 'First time';
+  const source = entry.adjustments?.includes('calibration') ? 'Estimate' : known;
+  if (leadsTo(logbook, old, exercise)) return `${source}, harder`;
+  return leadsTo(logbook, exercise, old) ? `${source}, easier` : source;
+}
+
 function wordResult(set: SetLog) {
   if (repsShortOf(set) > 0) return `${set.reps} of ${countOf(goalOf(set) ?? 0, 'rep')}`;
   const left = set.repsLeft === 4 ? '4+' : set.repsLeft;
@@ -78,8 +96,20 @@ export function wordSetOffer(offer: SetOffer, unit: Unit, loading: Loading) {
     return { reason: why, accept: 'End exercise', decline: 'Carry on' };
   }
   const { from, to } = offer;
-  if (to.reps !== from.reps)
+  if (isSameWeight(from.weightKg, to.weightKg))
     return { reason, accept: `Aim for ${to.reps}`, decline: `Keep ${from.reps}` };
-  const load = ({ weightKg }: SetValues) => formatLoad(weightKg, unit, loading).toLowerCase();
+  const load = ({ weightKg }: Lifted) => formatLoad(weightKg, unit, loading).toLowerCase();
   return { reason, accept: `Use ${load(to)}`, decline: `Keep ${load(from)}` };
+}
+
+/** The question about a set that may be a slip, what it is measured against, and the answer yes. */
+export function wordDoubt({ kind, set, against }: Doubt, unit: Unit, loading: Loading) {
+  const load = ({ weightKg }: Lifted) => formatLoad(weightKg, unit, loading);
+  const typed = kind === 'manyReps' ? countOf(set.reps, 'rep') : load(set);
+  const reasons = {
+    heavy: `Your best is ${load(against)}.`,
+    light: `Today's weight is ${load(against)}.`,
+    manyReps: `Your best is ${formatSet(against, unit, loading)}.`,
+  };
+  return { question: `Was it ${typed}?`, reason: reasons[kind], confirm: `Log ${typed}` };
 }

@@ -51,7 +51,7 @@ export function Stepper({ label, unit, hint, error, style, onStep, ...input }: S
   );
   return (
     <Field hideLabel {...{ label, hint, error, style }}>
-      <View style={[styles.well, { backgroundColor, borderColor }]}>
+      <View style={[styles.box, { backgroundColor, borderColor }]}>
         {step(-1)}
         <TextInput
           aria-label={label}
@@ -75,7 +75,7 @@ export function Stepper({ label, unit, hint, error, style, onStep, ...input }: S
 }
 
 const styles = StyleSheet.create({
-  well: { paddingVertical: space.sm, borderRadius: radius.surface, borderWidth: size.hairline },
+  box: { paddingVertical: space.sm, borderRadius: radius.surface, borderWidth: size.hairline },
   input: {
     height: size.target,
     marginHorizontal: size.chip,

@@ -31,7 +31,7 @@ export function TextField({
   const borderColor = error ? colors.danger : focused ? colors.text : backgroundColor;
   return (
     <Field {...{ label, hideLabel, hint, error, style }}>
-      <View style={[styles.well, { backgroundColor, borderColor }]}>
+      <View style={[styles.box, { backgroundColor, borderColor }]}>
         {icon && <Icon name={icon} size={18} tone="caption" />}
         <TextInput
           aria-label={label}
@@ -58,7 +58,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  well: {
+  box: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.sm,
@@ -66,7 +66,7 @@ const styles = StyleSheet.create({
     borderRadius: radius.surface,
     borderWidth: size.hairline,
   },
-  // The well's border shows the focus, in place of the browser's outline.
+  // The box's border shows the focus, in place of the browser's outline.
   input: {
     flex: 1,
     minWidth: 0,

@@ -4,16 +4,18 @@ import { size } from '@/theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
+  /** Disabled for so short a time that dimming it would only flicker. */
+  paused?: boolean;
 }
 
 const TARGET = { minHeight: size.target, minWidth: size.target, justifyContent: 'center' } as const;
 
 /** Anything that can be tapped: a button by default, a thumb's size, and dimmed while pressed. */
-export function Touchable({ style, disabled, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, paused, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      disabled={disabled}
+      disabled={disabled || paused}
       style={({ pressed }) => [
         TARGET,
         style,

@@ -8,6 +8,7 @@ const CHANNEL = 'rest';
 /** iOS rounds the date down to a second, and refuses one that has passed. */
 const LEAST_NOTICE_MS = 1000;
 
+let hasAsked = false;
 let queue: Promise<unknown> = Promise.resolve();
 
 /** In turn, so that a Skip made while the permission prompt is up still cancels. */
@@ -21,8 +22,10 @@ async function mayNotify() {
     name: 'End of rest',
     importance: Notifications.AndroidImportance.HIGH,
   });
-  const { granted, status } = await Notifications.getPermissionsAsync();
-  if (granted || status !== Notifications.PermissionStatus.UNDETERMINED) return granted;
+  // The status does not tell: Android 13 answers "denied" before it has ever asked.
+  const { granted, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (granted || !canAskAgain || hasAsked) return granted;
+  hasAsked = true;
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 

@@ -34,7 +34,7 @@ export function AbandonSheet({ logged, ending, onClose }: EndingSheetProps) {
     <Sheet title={`Abandon ${logged.session.name}?`} onClose={onClose} footer={footer}>
       <Text tone="settled">
         {lifted === 0
-          ? 'No set is validated. Abandon keeps a partial session, and Discard keeps nothing.'
+          ? 'No set is validated. Abandon keeps a partial session, and Discard does not.'
           : `It is kept as a partial session, with ${countOf(lifted, 'set')}.`}
       </Text>
     </Sheet>

@@ -11,7 +11,7 @@ const draft = z.object({ kg: text, lb: text, reps: text });
 const place = z.object({
   sessionId: z.string(),
   entryKey: z.string().optional(),
-  /** The row in the wells, where it is not the next one to lift. */
+  /** The row in the fields, where it is not the next one to lift. */
   setId: z.string().optional(),
   /** What was typed and not yet validated, by the row's id, whether or not it is a number. */
   drafts: z.record(z.string(), draft),

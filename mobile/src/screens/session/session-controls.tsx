@@ -15,10 +15,10 @@ import { space } from '@/theme/tokens';
 import { Prompt } from './prompts';
 import { RestSheet } from './rest-sheet';
 import { RestTimer } from './rest-timer';
+import { SetFields } from './set-fields';
 import { numberOf, type Stage } from './stage';
 import type { Logging } from './use-logging';
 import { useTurns } from './use-turns';
-import { Wells } from './wells';
 
 interface ControlsProps {
   stage: Stage;
@@ -31,7 +31,7 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
   const number = numberOf(stage, row);
   return (
     <>
-      <Wells stage={stage} row={row} wasRefused={logging.refusedId === row.id} />
+      <SetFields stage={stage} row={row} wasRefused={logging.refusedId === row.id} />
       <Inline style={styles.facts}>
         <Text variant="caption" style={styles.plates}>
           {wordPlates(row.weightKg, stage.exercise, rackOf(stage.logbook))}
@@ -44,6 +44,7 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
       <Button
         kind={row.validated ? 'primary' : 'done'}
         label={`${row.validated ? 'Save' : 'Validate'} set ${number}`}
+        paused={logging.pausedNumber !== undefined}
         onPress={() => logging.submit(row)}
       />
       {isEditingRest && <RestSheet stage={stage} row={row} onClose={() => setEditingRest(false)} />}
@@ -51,12 +52,14 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
   );
 }
 
-function OnwardButton({ stage, onFinish }: Pick<ControlsProps, 'stage' | 'onFinish'>) {
+function OnwardButton({ stage, logging, onFinish }: ControlsProps) {
+  const paused = logging.pausedNumber !== undefined;
   const { show } = useTurns(stage.place);
   const next = nextExercise(stage.logged)?.entry;
-  if (!next) return <Button kind="done" label="Finish session" onPress={onFinish} />;
+  if (!next)
+    return <Button kind="done" label="Finish session" paused={paused} onPress={onFinish} />;
   const { name } = exerciseOf(stage.logbook, next.exerciseId);
-  return <Button label={`Go to ${name}`} onPress={() => show(next.key)} />;
+  return <Button label={`Go to ${name}`} paused={paused} onPress={() => show(next.key)} />;
 }
 
 /** All that is used between sets, at the thumb. It grows upwards, so the button never moves. */
@@ -69,14 +72,14 @@ export function SessionControls({ stage, logging, onFinish }: ControlsProps) {
       {current ? (
         <SetControls stage={stage} row={current} logging={logging} />
       ) : (
-        <OnwardButton stage={stage} onFinish={onFinish} />
+        <OnwardButton stage={stage} logging={logging} onFinish={onFinish} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  // The rest button's target is the whole gap between the wells and the button.
+  // The rest button's target is the whole gap between the fields and the button.
   facts: { marginVertical: -space.sm },
   plates: { flex: 1, paddingVertical: space.xs },
   rest: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },

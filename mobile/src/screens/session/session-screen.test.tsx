@@ -48,6 +48,8 @@ const wakeLock = jest.requireMock(
 const { player } = jest.requireMock('expo-audio');
 
 const GRANTED = { granted: true, status: 'granted' };
+/** As Android 13 answers on a fresh install. */
+const NEVER_ASKED = { granted: false, status: 'denied', canAskAgain: true };
 const bench = planned('bench-press');
 
 function Today() {
@@ -63,6 +65,12 @@ function Today() {
 async function tap(name, role = 'button') {
   fireEvent.press(screen.getByRole(role, { name }));
   await advance();
+}
+
+/** Validates, and waits until the next tap would be taken. */
+async function validate(number) {
+  await tap(`Validate set ${number}`);
+  await advance(300);
 }
 
 /** Chooses from the More menu, whose actions run a frame later. */
@@ -91,7 +99,7 @@ beforeEach(() => {
 describe('the phone', () => {
   it('taps for a set, and celebrates a record', async () => {
     await train([bench], session('2026-12-28', [{ of: bench, reps: [5, 5, 5] }]));
-    await tap('Validate set 1');
+    await validate(1);
     expect(Haptics.impactAsync).toHaveBeenCalledTimes(1);
     expect(Haptics.notificationAsync).not.toHaveBeenCalled();
     await tap('Increase weight');
@@ -107,6 +115,53 @@ describe('the phone', () => {
     await tap('Finish');
     expect(wakeLock.deactivate.mock.calls).toEqual(wakeLock.activate.mock.calls);
     expect(scheduler.cancelScheduledNotificationAsync).toHaveBeenCalledWith('rest-end');
+  });
+});
+
+describe('a slip of the finger', () => {
+  const lifted = (logged) => logged.performances[0].sets.filter(({ validated }) => validated);
+
+  it('logs one set for a double tap, on the button or the check, and does not finish', async () => {
+    const { logbook } = await train();
+    const count = () => lifted([...logbook().openSessions.values()][0]).length;
+    await tap('Validate set 1');
+    await validate(2);
+    expect(count()).toBe(1);
+    await tap('Set 2', 'checkbox');
+    await tap('Set 2', 'checkbox');
+    expect(count()).toBe(2);
+    await advance(300);
+    await tap('Validate set 3');
+    await tap('Finish session');
+    expect(count()).toBe(3);
+  });
+
+  async function correctFirstSet(reps) {
+    await validate(1);
+    await tap(/^Edit set 1/);
+    fireEvent.changeText(screen.getByLabelText('Reps'), reps);
+  }
+
+  it('keeps a correction when its row is left, or the session finished', async () => {
+    const { logbook } = await train();
+    await correctFirstSet('3');
+    await tap(/^Edit set 3/);
+    expectRow('Edit set 1, 100 kg × 3');
+    await tap(/^Edit set 1/);
+    await tap('Increase reps');
+    await tap('Finish');
+    expect(lifted(logbook().history.sessions[0])).toMatchObject([{ reps: 4 }]);
+  });
+
+  it('asks before it keeps an unlikely one', async () => {
+    await train([bench, planned('barbell-row')]);
+    await correctFirstSet('33');
+    await tap('Barbell row', 'tab');
+    await tap('Change it');
+    expect(screen.getByLabelText('Reps')).toHaveDisplayValue('33');
+    await tap(/^Edit set 2/);
+    await tap('Log 33 reps');
+    expectRow(/^Edit set 1, 100 kg × 33/);
   });
 });
 
@@ -158,9 +213,9 @@ describe('the end of a rest', () => {
     expect(scheduler.cancelScheduledNotificationAsync).toHaveBeenCalledWith('rest-end');
   });
 
-  it('cancels after scheduling when Skip comes during the permission prompt', async () => {
+  it('asks for permission once, and cancels after scheduling when Skip comes meanwhile', async () => {
     let allow;
-    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: 'undetermined' });
+    Notifications.getPermissionsAsync.mockResolvedValue(NEVER_ASKED);
     Notifications.requestPermissionsAsync.mockReturnValue(
       new Promise((resolve) => (allow = resolve)),
     );
@@ -172,10 +227,13 @@ describe('the end of a rest', () => {
     await advance();
     expect(scheduler.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
     expect(scheduler.cancelScheduledNotificationAsync).toHaveBeenCalledTimes(1);
+    await advance(300);
+    await validate(2);
+    expect(Notifications.requestPermissionsAsync).toHaveBeenCalledTimes(1);
   });
 
   it('still counts down when notifications are refused, and does not ask again', async () => {
-    Notifications.getPermissionsAsync.mockResolvedValue({ granted: false, status: 'denied' });
+    Notifications.getPermissionsAsync.mockResolvedValue({ ...NEVER_ASKED, canAskAgain: false });
     await train();
     await tap('Validate set 1');
     expect(screen.getByLabelText('Rest, 1:30')).toBeOnTheScreen();

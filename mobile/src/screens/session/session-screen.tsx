@@ -13,7 +13,7 @@ import { makeStyles } from '@/theme/theme';
 import { size } from '@/theme/tokens';
 import { AddExercise } from './add-exercise';
 import { AbandonSheet, IdleSheet } from './ending-sheets';
-import { ExerciseStage } from './exercise-stage';
+import { ExercisePage } from './exercise-page';
 import { ExerciseStrip } from './exercise-strip';
 import { usePlace } from './place';
 import { SessionHeader } from './session-header';
@@ -66,7 +66,7 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
         {stage && <ExerciseStrip stage={stage} />}
       </SessionHeader>
       {stage ? (
-        <ExerciseStage stage={stage} headerHeight={headerHeight} onFinish={finish} />
+        <ExercisePage stage={stage} headerHeight={headerHeight} onFinish={finish} />
       ) : (
         <NoExercises logged={logged} top={headerHeight} />
       )}

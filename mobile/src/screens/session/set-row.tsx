@@ -19,11 +19,12 @@ interface SetRowProps {
   comparison: string | undefined;
   isCurrent: boolean;
   isRecord: boolean;
+  isPaused: boolean;
   onAction: (action: RowAction, number: number) => void;
 }
 
 export const SetRow = memo(function SetRow(props: SetRowProps) {
-  const { number, state, values, comparison, isCurrent, isRecord, onAction } = props;
+  const { number, state, values, comparison, isCurrent, isRecord, isPaused, onAction } = props;
   const styles = useStyles();
   const isCramped = useIsCramped();
   const { fontScale } = useWindowDimensions();
@@ -79,6 +80,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps) {
         label={`Set ${number}`}
         checked={state === 'validated'}
         isNext={isCurrent}
+        paused={isPaused}
         onPress={() => onAction('check', number)}
       />
     </View>

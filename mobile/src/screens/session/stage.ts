@@ -1,12 +1,14 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { lastOf } from '@tracker/domain/collections';
+import type { Lifted } from '@tracker/domain/history/bests';
 import { typedNumber, typedWeight } from '@tracker/domain/loads/typed';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
+import { allSets } from '@tracker/domain/logbook/sets';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import { reps } from '@tracker/domain/schema/fields';
 import { nextExercise } from '@tracker/domain/session/order';
-import { isOpen, performanceOf, prefilledRows, type SetValues } from '@tracker/domain/session/rows';
+import { isOpen, performanceOf, prefilledRows } from '@tracker/domain/session/rows';
 import type { Draft, Place } from './place';
 
 const WEIGHT_FIELDS = { kg: typedWeight('kg'), lb: typedWeight('lb') };
@@ -16,7 +18,7 @@ const REPS_FIELD = typedNumber(reps);
 export function readDraft(draft: Draft | undefined, unit: Unit) {
   const weight = WEIGHT_FIELDS[unit].optional().safeParse(draft?.[unit]);
   const count = REPS_FIELD.optional().safeParse(draft?.reps);
-  const values: Partial<SetValues> = {
+  const values: Partial<Lifted> = {
     ...(weight.data !== undefined && { weightKg: weight.data }),
     ...(count.data !== undefined && { reps: count.data }),
   };
@@ -28,7 +30,15 @@ export function readDraft(draft: Draft | undefined, unit: Unit) {
   };
 }
 
-/** What the screen shows: one exercise, its rows, and the row in the wells. */
+/** The validated sets into which a correction was typed and not yet saved, as corrected. */
+export const correctionsIn = (logged: LoggedSession, { drafts }: Place, unit: Unit) =>
+  allSets(logged).flatMap((set) => {
+    if (!set.validated || !drafts[set.id]) return [];
+    const { values, isValid } = readDraft(drafts[set.id], unit);
+    return isValid ? { ...set, ...values } : [];
+  });
+
+/** What the screen shows: one exercise, its rows, and the row in the fields. */
 export function stageOf(logbook: Logbook, logged: LoggedSession, place: Place) {
   const next = nextExercise(logged);
   const performance =

@@ -7,7 +7,8 @@ import {
   swapForGood,
   swapForToday,
 } from '@tracker/domain/session/swap';
-import { formatLoad } from '@tracker/domain/wording/loads';
+import { wordReplacement } from '@tracker/domain/session/wording';
+import { formatSets } from '@tracker/domain/wording/loads';
 import { useState } from 'react';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
@@ -21,13 +22,13 @@ import { useTurns } from './use-turns';
 
 const SHOWN = 5;
 
-/** An alternative, with the load that it would start at. */
-function optionFor({ logbook, performance, unit }: Stage, exercise: Exercise) {
+/** An alternative, with the set that it would start at. */
+function optionFor({ logbook, performance, exercise: old, unit }: Stage, exercise: Exercise) {
   const { entry, rows } = replacementFor(logbook, performance, exercise.id);
   return {
     exercise,
-    load: formatLoad(rows[0]?.weightKg ?? 0, unit, exercise.loading),
-    source: entry.adjustments?.includes('calibration') ? 'Estimate' : 'From your history',
+    firstSet: formatSets(rows.slice(0, 1), unit, exercise.loading),
+    source: wordReplacement(logbook, old, entry),
   };
 }
 
@@ -80,7 +81,7 @@ export function SwapSheet({ stage, onClose }: { stage: Stage; onClose: () => voi
               aria-checked={isChosen}
               title={option.exercise.name}
               subtitle={option.source}
-              value={option.load}
+              value={option.firstSet}
               leading={
                 <Icon
                   name={isChosen ? 'radio-button-on' : 'radio-button-off'}

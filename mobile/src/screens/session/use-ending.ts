@@ -5,15 +5,18 @@ import { router } from 'expo-router';
 import { haptics } from '@/services/haptics';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
+import { useUnit } from '@/state/logbook';
 import type { Place } from './place';
+import { correctionsIn } from './stage';
 import { useRest } from './use-rest';
 
 /** The three ways out of a session. `onEnd` is told before the screen is left. */
 export function useEnding(logged: LoggedSession, place: Place, onEnd: () => void) {
   const commit = useCommit();
+  const unit = useUnit();
   const rest = useRest(place);
   const end = (changes: Change[], leave: () => void) => {
-    if (!commit(changes)) return;
+    if (!commit([...correctionsIn(logged, place, unit), ...changes])) return;
     rest.stop();
     onEnd();
     leave();

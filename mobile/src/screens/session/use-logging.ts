@@ -1,32 +1,57 @@
 import type { SetLog } from '@tracker/domain/schema/session';
-import { bestFarBelow, recordRowIds } from '@tracker/domain/session/hints';
+import { doubtAbout, type Doubt } from '@tracker/domain/session/doubts';
+import { recordRowIds } from '@tracker/domain/session/hints';
 import { restSecAfter } from '@tracker/domain/session/order';
-import { editSet, undoValidation, validateSet } from '@tracker/domain/session/sets';
-import { useState } from 'react';
+import { undoValidation, validateSet } from '@tracker/domain/session/sets';
+import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { haptics } from '@/services/haptics';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useMove, withoutDrafts } from './place';
-import { readDraft, type Stage } from './stage';
+import { correctionsIn, numberOf, readDraft, type Stage } from './stage';
 import { useRest } from './use-rest';
 import { useTurns } from './use-turns';
 
-/** A weight far above the athlete's best, waiting to be confirmed. */
-interface Doubt {
-  set: SetLog;
-  bestKg: number;
+/** A second tap sooner than this is the bounce of a finger. */
+const BOUNCE_MS = 300;
+
+/** The number of the row just stored, for as long as a bounce could still land. */
+function usePause() {
+  const [number, setNumber] = useState<number>();
+  useEffect(() => {
+    if (number === undefined) return;
+    const timer = setTimeout(() => setNumber(undefined), BOUNCE_MS);
+    return () => clearTimeout(timer);
+  }, [number]);
+  return [number, setNumber] as const;
+}
+
+/** Saves a correction once the athlete has left its row. One that is in doubt waits for an answer. */
+function useLeftCorrection({ logbook, logged, place, unit, current }: Stage) {
+  const commit = useCommit();
+  const move = useMove(place.sessionId);
+  const set = correctionsIn(logged, place, unit).find(({ id }) => id !== current?.id);
+  const doubt = set && doubtAbout(logbook, logged, set);
+  useEffect(() => {
+    if (!set || doubt) return;
+    move({ drafts: withoutDrafts(place, [set]) });
+    commit([set]);
+  });
+  return doubt;
 }
 
 /** Validating, correcting and undoing the rows on stage. */
 export function useLogging(stage: Stage) {
-  const { logbook, logged, performance, place, rows, unit } = stage;
+  const { logbook, logged, performance, place, rows, current, unit } = stage;
   const commit = useCommit();
   const move = useMove(place.sessionId);
   const rest = useRest(place);
   const turns = useTurns(place);
   const [doubt, setDoubt] = useState<Doubt>();
   const [refusedId, setRefusedId] = useState<string>();
+  const [pausedNumber, pause] = usePause();
+  const leftDoubt = useLeftCorrection(stage);
 
   const restAfter = (set: SetLog, at: number) => {
     const after = turns.readSession();
@@ -36,11 +61,13 @@ export function useLogging(stage: Stage) {
   const write = (set: SetLog) => {
     setDoubt(undefined);
     const { at } = now();
-    const { weightKg, reps } = set;
-    const changes = set.validated ? editSet(set, { weightKg, reps }) : validateSet(logged, set, at);
-    if (!commit(changes)) return;
+    if (!commit(set.validated ? [set] : validateSet(logged, set, at))) return;
     move({ drafts: withoutDrafts(place, [set]) });
-    if (set.validated) return turns.show(set.entryKey);
+    pause(numberOf(stage, set));
+    if (set.validated) {
+      if (set.id === current?.id) turns.show(set.entryKey);
+      return;
+    }
     turns.goOnFrom(set.entryKey);
     restAfter(set, at);
     if (recordRowIds(logbook, logged, rows).has(set.id)) haptics.success();
@@ -54,9 +81,9 @@ export function useLogging(stage: Stage) {
     if (!isValid) return turns.show(row.entryKey, row.id);
     Keyboard.dismiss();
     const set = { ...row, ...values };
-    const bestKg = bestFarBelow(logbook, logged, set);
-    if (bestKg === undefined) write(set);
-    else setDoubt({ set, bestKg });
+    const found = doubtAbout(logbook, logged, set);
+    if (found) setDoubt(found);
+    else write(set);
   };
 
   const undo = (set: SetLog) => {
@@ -70,7 +97,15 @@ export function useLogging(stage: Stage) {
     turns.show(set.entryKey, set.id);
   };
 
-  return { submit, undo, refusedId, doubt, confirm: write, reconsider };
+  return {
+    submit,
+    undo,
+    refusedId,
+    pausedNumber,
+    doubt: doubt ?? leftDoubt,
+    confirm: write,
+    reconsider,
+  };
 }
 
 export type Logging = ReturnType<typeof useLogging>;

@@ -14,15 +14,15 @@ import { readDraft, type Stage } from './stage';
 const LONGEST_TEXT = 8;
 const UNIT_SUFFIXES = { external: '', bodyweight: ' added', assisted: ' assist' };
 
-interface WellsProps {
+interface SetFieldsProps {
   stage: Stage;
   row: SetLog;
-  /** The athlete tried to validate it. Until then an empty well is only being retyped. */
+  /** The athlete tried to validate it. Until then an empty field is only being retyped. */
   wasRefused: boolean;
 }
 
 /** The current row's weight and reps, to type over or to nudge. */
-export function Wells({ stage, row, wasRefused }: WellsProps) {
+export function SetFields({ stage, row, wasRefused }: SetFieldsProps) {
   const { logbook, performance, exercise, place, unit } = stage;
   const move = useMove(place.sessionId);
   const draft = place.drafts[row.id];
@@ -41,7 +41,7 @@ export function Wells({ stage, row, wasRefused }: WellsProps) {
   };
 
   return (
-    <View style={styles.wells}>
+    <View style={styles.fields}>
       <Stepper
         label={WEIGHT_LABELS[exercise.loading]}
         unit={unit + UNIT_SUFFIXES[exercise.loading]}
@@ -68,7 +68,7 @@ export function Wells({ stage, row, wasRefused }: WellsProps) {
 }
 
 const styles = StyleSheet.create({
-  wells: { flexDirection: 'row', gap: space.md },
+  fields: { flexDirection: 'row', gap: space.md },
   // A weight has up to six characters, and reps have two.
   weight: { flex: 6 },
   reps: { flex: 5 },

@@ -1,7 +1,8 @@
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { lastTimeOf, recordRowIds } from '@tracker/domain/session/hints';
-import { wordAgainstLastTime } from '@tracker/domain/session/wording';
-import { formatLoad, formatSet } from '@tracker/domain/wording/loads';
+import { wordAgainstLastTime, wordDoubt } from '@tracker/domain/session/wording';
+import { formatSet } from '@tracker/domain/wording/loads';
 import { ConfirmDialog } from '@/components/confirm-dialog';
 import { ExerciseActions } from './exercise-actions';
 import { ExerciseFrame } from './exercise-frame';
@@ -16,12 +17,13 @@ import { WarmUp } from './warm-up';
 function DoubtDialog({ stage, logging }: { stage: Stage; logging: Logging }) {
   const { doubt } = logging;
   if (!doubt) return null;
-  const load = (kg: number) => formatLoad(kg, stage.unit, stage.exercise.loading);
+  const { loading } = exerciseOf(stage.logbook, doubt.set.exerciseId);
+  const words = wordDoubt(doubt, stage.unit, loading);
   return (
     <ConfirmDialog
-      title={`Was it ${load(doubt.set.weightKg)}?`}
-      message={`Your best is ${load(doubt.bestKg)}.`}
-      confirmLabel={`Log ${load(doubt.set.weightKg)}`}
+      title={words.question}
+      message={words.reason}
+      confirmLabel={words.confirm}
       cancelLabel="Change it"
       onConfirm={() => logging.confirm(doubt.set)}
       onCancel={() => logging.reconsider(doubt)}
@@ -29,14 +31,14 @@ function DoubtDialog({ stage, logging }: { stage: Stage; logging: Logging }) {
   );
 }
 
-interface ExerciseStageProps {
+interface ExercisePageProps {
   stage: Stage;
   headerHeight: number;
   onFinish: () => void;
 }
 
 /** One exercise at a time. Rows are keyed by place, so that the next exercise reuses their views. */
-export function ExerciseStage({ stage, headerHeight, onFinish }: ExerciseStageProps) {
+export function ExercisePage({ stage, headerHeight, onFinish }: ExercisePageProps) {
   const { logbook, logged, performance, exercise, rows, current, unit } = stage;
   const logging = useLogging(stage);
   const lastTime = lastTimeOf(logbook, performance);
@@ -53,6 +55,7 @@ export function ExerciseStage({ stage, headerHeight, onFinish }: ExerciseStagePr
         comparison={last && wordAgainstLastTime(row, last, unit)}
         isCurrent={row === current}
         isRecord={records.has(row.id)}
+        isPaused={logging.pausedNumber === position + 1}
         onAction={onAction}
       />
     );

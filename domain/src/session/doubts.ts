@@ -1,0 +1,69 @@
+import { maxBy } from '../collections';
+import { strengthOf } from '../coach/difficulty';
+import { gearOf, type Gear } from '../coach/gear';
+import { bestsOf, type Bests, type Lifted } from '../history/bests';
+import { personalRecordOf } from '../history/records';
+import { isHeavier } from '../loads/units';
+import type { Logbook, LoggedSession } from '../logbook/logbook';
+import { allSets, wasLifted } from '../logbook/sets';
+import type { SetLog } from '../schema/session';
+
+/** A set that is so far from `against` that it may be a slip of the thumb. */
+export interface Doubt {
+  kind: 'heavy' | 'light' | 'manyReps';
+  set: SetLog;
+  against: Lifted;
+}
+
+interface Known {
+  gear: Gear;
+  bests: Bests | undefined;
+  /** The row before anything was typed into it. */
+  row: SetLog;
+  /** That row and today's lifted sets: what the app asked for, or the athlete has stood by. */
+  trusted: readonly SetLog[];
+}
+
+const SUSPICIOUS_GAIN = 1.2;
+const SUSPICIOUS_SHARE = 0.5;
+
+function tooHeavy(set: SetLog, { gear, bests, trusted }: Known): Doubt | undefined {
+  const bestKg = bests?.top.weightKg;
+  if (!bestKg || gear.loading === 'assisted') return undefined;
+  const limits = [bestKg * SUSPICIOUS_GAIN, gear.grid.above(bestKg)];
+  const mostKg = Math.max(...limits, ...trusted.map(({ weightKg }) => weightKg));
+  return isHeavier(set.weightKg, mostKg) ? { kind: 'heavy', set, against: bests.top } : undefined;
+}
+
+/** Leaving off a belt's weight, or the assistance, is ordinary. */
+function tooLight(set: SetLog, { gear, row, trusted }: Known): Doubt | undefined {
+  if (gear.loading !== 'external') return undefined;
+  const lightestKg = Math.min(...trusted.map(({ weightKg }) => weightKg));
+  const leastKg = Math.min(lightestKg * SUSPICIOUS_SHARE, gear.grid.below(lightestKg));
+  return isHeavier(leastKg, set.weightKg) ? { kind: 'light', set, against: row } : undefined;
+}
+
+function tooManyReps(set: SetLog, { gear, bests, row }: Known): Doubt | undefined {
+  const strength = (lifted: Lifted) => strengthOf(lifted, gear);
+  const records = [bests?.top, bests?.strongest, bests?.unloaded].flatMap((own) => own ?? []);
+  const against = maxBy(records, strength);
+  if (!against) return undefined;
+  const expected = Math.max(strength(against), strength({ ...set, reps: Math.max(1, row.reps) }));
+  return strength(set) > expected * SUSPICIOUS_GAIN
+    ? { kind: 'manyReps', set, against }
+    : undefined;
+}
+
+/** What to ask before `set` is stored. Today's sets count, so nothing is questioned twice. */
+export function doubtAbout(logbook: Logbook, logged: LoggedSession, set: SetLog) {
+  const gear = gearOf(logbook, set.exerciseId, logged.session.date);
+  const today = allSets(logged).filter(({ exerciseId }) => exerciseId === set.exerciseId);
+  const row = today.find(({ id }) => id === set.id) ?? set;
+  const known: Known = {
+    gear,
+    bests: bestsOf(today, gear.loading, personalRecordOf(logbook.history, gear.exercise)),
+    row,
+    trusted: [row, ...today.filter(wasLifted)],
+  };
+  return tooHeavy(set, known) ?? tooLight(set, known) ?? tooManyReps(set, known);
+}
