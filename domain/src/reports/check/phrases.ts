@@ -34,7 +34,7 @@ const LIST_JOINT = /^\)?\s*(?:,|and|or)$/;
 const STRONG_JOINT = /;|, (?:and|but)|while|whereas|though/;
 const OPENING = /^\s*(?:you|over|across|since|at|with|as)\b/;
 const ONLY_LINKS =
-  /^(?:\s|\b(?:on|with|at|by|for|since|to|so|as|did|is|are|has|have|was|were|also|too|both|came)\b)*$/;
+  /^(?:\s|\b(?:on|with|at|by|for|since|from|to|so|as|did|is|are|has|have|was|were|also|too|both|came)\b)*$/;
 const TIME_OF_REPORT = /\b(?:this|last) (?:week|month)\b|\b(?:meanwhile|overall|only)\b/g;
 
 const blank = (text: string) => ' '.repeat(text.length);

@@ -4,6 +4,7 @@ import { LOW_READINESS, readinessScore } from '../../coach/readiness';
 import { weighInsOf } from '../../history/body-weight';
 import { nutritionGoalOn } from '../../nutrition/goals';
 import { totalsOn, type Macros } from '../../nutrition/totals';
+import type { WeighIn } from '../../schema/nutrition';
 import { formatWeight } from '../../wording/loads';
 import { countOf, formatNumber } from '../../wording/numbers';
 import { figure, say, type Fact } from '../fact';
@@ -18,7 +19,7 @@ const LEAST_SHARE_LOGGED = 0.5;
 export const NEAR_GOAL = 0.05;
 /** Less than this is within what water and meals do to a weigh-in. */
 const LEAST_WEIGHT_CHANGE_KG = 0.3;
-const TREND = { weighIns: 4, days: 10 };
+const TREND = { weighInsEachSide: 2, days: 10 };
 
 export function readinessFact({ sessions }: Study): Fact | undefined {
   const scores = sessions.flatMap(({ session }) =>
@@ -57,23 +58,25 @@ export function weekWeightFact(study: Study): Fact | undefined {
   return say`${level}, ${now > before ? say`up` : say`down`} ${change} on the week before`;
 }
 
-/** From the earlier half of the weigh-ins to the later, which no single morning can swing. */
-export function weightTrendOf(study: Study) {
-  const own = weighInsIn(study, study.period);
-  const half = Math.floor(own.length / 2);
-  const [early, late] = [own.slice(0, half), own.slice(-half)];
-  const midDay = (some: typeof own) => mean(some.map(({ id }) => dayNumber(id))) ?? 0;
+function changeBetween(early: readonly WeighIn[], late: readonly WeighIn[]) {
+  const midDay = (some: readonly WeighIn[]) => mean(some.map(({ id }) => dayNumber(id))) ?? 0;
   const days = midDay(late) - midDay(early);
-  if (own.length < TREND.weighIns || days < TREND.days) return undefined;
+  if (Math.min(early.length, late.length) < TREND.weighInsEachSide || days < TREND.days)
+    return undefined;
   const changeKg = (averageKg(late) ?? 0) - (averageKg(early) ?? 0);
   const direction =
     Math.abs(changeKg) < LEAST_WEIGHT_CHANGE_KG ? 'flat' : changeKg > 0 ? 'up' : 'down';
-  return {
-    direction,
-    weeklyKg: (7 * Math.abs(changeKg)) / days,
-    averageKg: averageKg(own) ?? 0,
-    weighIns: own.length,
-  } as const;
+  return { direction, weeklyKg: (7 * Math.abs(changeKg)) / days } as const;
+}
+
+/** Between averages, which no single morning can swing. A slow drift shows only against the month before. */
+export function weightTrendOf(study: Study) {
+  const own = weighInsIn(study, study.period);
+  const half = Math.floor(own.length / 2);
+  const within = changeBetween(own.slice(0, half), own.slice(own.length - half));
+  const drift = changeBetween(weighInsIn(study, periodBefore(study.period)), own);
+  const trend = within && within.direction !== 'flat' ? within : (drift ?? within);
+  return trend && { ...trend, averageKg: averageKg(own) ?? 0 };
 }
 
 export function monthWeightFact(study: Study): Fact {

@@ -20,14 +20,13 @@ const INTERVENTIONS: Partial<Record<LiftOffer['kind'], Fact>> = {
 
 const STEPS: readonly LiftOffer['kind'][] = ['increase', 'moreReps', 'nearestLoadable', 'twoSteps'];
 
-const ENDINGS: Record<Exit, Fact> = {
+const ENDINGS: Record<Exclude<Exit, 'expired'>, Fact> = {
   completed: say`then completed every set`,
   missed: say`fell short again`,
   shortOfAim: say`did not reach its aim`,
   stalled: say`stalled again`,
   newBest: say`then reached a new best`,
   fatigued: say`was stopped for fatigue`,
-  expired: say`ran for the time allowed`,
   layoff: say`was interrupted by a break`,
   planEdited: say`was interrupted by a change of plan`,
 };
@@ -44,6 +43,9 @@ function decisionsIn({ logbook, period }: Study) {
     );
 }
 
+/** In the order told. Those with a result get a sentence each, and the others share one. */
+type Stage = 'settled' | 'expired' | 'running';
+
 function interventionOf(study: Study, { decision, outcome, sets }: PastDecision) {
   const { kind, exerciseId, otherExerciseId } = decision.offer;
   const what = INTERVENTIONS[kind];
@@ -51,23 +53,23 @@ function interventionOf(study: Study, { decision, outcome, sets }: PastDecision)
   const exercise = exerciseOf(study.logbook, exerciseId);
   const isMain = study.mainLifts.some((lift) => lift.exercise.id === exerciseId);
   const [name, date] = [liftName(exercise), dateOf(decision.date, study)];
-  const key = kind === 'moreRest' ? kind : exerciseId;
-  const weight = (isMain ? 2 : 0) + (kind === 'moreRest' ? 0 : 3);
+  const told = (stage: Stage, fact: Fact) => ({
+    stage,
+    fact,
+    key: kind === 'moreRest' ? kind : exerciseId,
+    weight: (isMain ? 2 : 0) + (kind === 'moreRest' ? 0 : 3),
+  });
   if (outcome === 'running' || outcome === 'untried')
-    return { key, weight, isOver: false, fact: say`${name} since ${date}` };
+    return told('running', say`${name} since ${date}`);
+  if (outcome === 'expired') return told('expired', say`${name} from ${date}`);
   const result = sets && !otherExerciseId && say`, with ${setsOf(sets, study, exercise)}`;
-  return {
-    key,
-    weight,
-    isOver: true,
-    fact: say`${name} ${what} on ${date} and ${ENDINGS[outcome]}${result}`,
-  };
+  return told('settled', say`${name} ${what} on ${date} and ${ENDINGS[outcome]}${result}`);
 }
 
 function stepsFact(decisions: readonly PastDecision[]) {
   const tried = decisions.filter(
     ({ decision, outcome }) =>
-      STEPS.includes(decision.offer.kind) && (outcome === 'completed' || outcome === 'missed'),
+      STEPS.includes(decision.offer.kind) && outcome !== 'declined' && outcome !== 'untried',
   );
   if (tried.length < FEWEST_STEPS) return [];
   const made = tried.filter(({ outcome }) => outcome === 'completed').length;
@@ -84,14 +86,15 @@ export function changesOf(study: Study) {
   const interventions = all.filter(
     ({ key }, place) => all.findIndex((other) => other.key === key) === place,
   );
-  const factsOf = (areOver: boolean) =>
+  const factsOf = (wanted: Stage) =>
     interventions
-      .filter(({ isOver }) => isOver === areOver)
+      .filter(({ stage }) => stage === wanted)
       .slice(0, MOST_INTERVENTIONS)
       .map(({ fact }) => fact);
-  const running = factsOf(false);
+  const [expired, running] = [factsOf('expired'), factsOf('running')];
   return [
-    ...factsOf(true),
+    ...factsOf('settled'),
+    expired.length > 0 && say`the time allowed has run out for the change to ${sayAll(expired)}`,
     running.length > 0 && say`it is too early to judge the change to ${sayAll(running)}`,
     ...stepsFact(decisions),
   ];
