@@ -37,6 +37,7 @@ export type Tables = { readonly [Type in TableType]: ReadonlyMap<string, RecordO
 export interface Logbook {
   tables: Tables;
   history: History;
+  /** Of every device, and discarded ones too: read it through `session/resume`. */
   openSessions: ReadonlyMap<string, LoggedSession>;
   /** By date, in the order logged. */
   meals: Groups<FoodEntry>;

@@ -3,7 +3,7 @@ import type { Session } from './session';
 import type { SyncRecord } from './sync';
 
 /** The later write wins. A tie goes to the greater JSON text, which every party can work out. */
-export function supersedes(incoming: SyncRecord, held: SyncRecord) {
+function supersedes(incoming: SyncRecord, held: SyncRecord) {
   if (incoming.updatedAt !== held.updatedAt) return incoming.updatedAt > held.updatedAt;
   return JSON.stringify(incoming) > JSON.stringify(held);
 }

@@ -29,7 +29,8 @@ export function AnswerSlider({ label, ends: [low, high], value, onChange }: Answ
         </Text>
       </Inline>
       <Slider
-        // The native slider is handed its props as they are, and knows no aria-label.
+        aria-valuetext={answer}
+        // The native slider is handed its props as they are, and knows no aria- ones.
         accessibilityLabel={label}
         accessibilityValue={{ text: answer }}
         style={styles.slider}
