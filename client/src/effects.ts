@@ -1,4 +1,5 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
+import { resumableSession } from '@tracker/domain/session/resume';
 import { faultOf } from './fault';
 import { requireData, type Runtime } from './runtime';
 import { dataUpdated } from './state/actions';
@@ -6,9 +7,7 @@ import type { RootState } from './state/root';
 import { saveFailingChanged } from './state/status';
 
 const isTraining = ({ logbook, access }: RootState) =>
-  Array.from(logbook.openSessions.values()).some(
-    ({ session }) => session.deviceId === access.deviceId,
-  );
+  resumableSession(logbook, access.deviceId) !== undefined;
 
 /** Every update is saved. A sync follows whenever there is something new that may be sent. */
 export function createEffects(runtime: Runtime) {
