@@ -7,11 +7,11 @@ import type { Exercise } from '../schema/exercise';
 import type { PlannedExercise, Prescription } from '../schema/plan';
 import { decisionAt, isOpen, wasOverwritten, type OfferState } from './answers';
 import type { Direction } from './difficulty';
-import { changeFrom, exerciseTargets } from './exercise-targets';
+import { changeFrom, targetsForLift } from './lift-targets';
 import { fullDayOf } from './lift-day';
 import { isReduced, outingOf } from './outing';
 import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from './planned-lift';
-import { isSamePrescription } from './prescription';
+import { isSamePrescription, isSameWork } from './prescription';
 import { layoffOf } from './returning';
 import { reviewOf, type Review } from './review';
 import { statusOf } from './status';
@@ -36,8 +36,10 @@ const latestOf = ({ outings, performances }: PlannedLift) =>
 const isOvertaken = (now: PlannedLift, performance: Performance) =>
   latestOf(now) !== performance || layoffOf(now) !== undefined;
 
-const isEdited = (now: PlannedLift, then: PlannedLift) =>
-  now.planned.exerciseId !== then.planned.exerciseId || !isSamePrescription(now.plan, then.plan);
+/** Rest has no bearing on a step that was earned. */
+const isEdited = (now: PlannedLift, then: PlannedLift, { suggestion }: Review) =>
+  now.planned.exerciseId !== then.planned.exerciseId ||
+  !(suggestion ? isSameWork : isSamePrescription)(now.plan, then.plan);
 
 /** A reduced day and another exercise are nothing to compare with. */
 function changeAfter(then: PlannedLift, next: Prescription, { id, loading }: Exercise) {
@@ -59,7 +61,8 @@ function adviceAfter(now: PlannedLift, performance: Performance): Advice {
 
   const unanswered = (): OfferState => {
     if (!review.suggestion && !review.alternative) return 'none';
-    if (isOvertaken(now, performance) || (isEdited(now, then) && !isReopened)) return 'void';
+    if (isOvertaken(now, performance) || (isEdited(now, then, review) && !isReopened))
+      return 'void';
     return isPressing ? 'waiting' : 'optional';
   };
   const state = decision?.answer ?? unanswered();
@@ -90,7 +93,7 @@ export function adviceOn(lift: PlannedLift): Advice {
   const advice = performance && adviceAfter(lift, performance);
   if (advice && isOpen(advice.state)) return { ...advice, status };
   // Edits and breaks since then count, so the next session is read from today's targets.
-  const { exercise, prescription, change, reason } = exerciseTargets(lift, fullDayOf(lift), true);
+  const { exercise, prescription, change, reason } = targetsForLift(lift, fullDayOf(lift), true);
   const today = { planned: lift.planned, status, exercise, next: prescription, change };
   const isStale = !advice || advice.state === 'void' || status.kind === 'returning';
   return isStale ? { ...today, reason, state: 'none' } : { ...advice, ...today };

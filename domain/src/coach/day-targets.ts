@@ -5,7 +5,7 @@ import { plannedExercisesOf } from '../logbook/plan';
 import type { Readiness } from '../schema/session';
 import { deloadOn } from './deload';
 import { minutesFor } from './duration';
-import { exerciseTargets, type ExerciseTargets } from './exercise-targets';
+import { targetsForLift, type LiftTargets } from './lift-targets';
 import { liftDayOf } from './lift-day';
 import { returnPath } from './path';
 import { liftOn, type PlannedLift } from './planned-lift';
@@ -30,12 +30,13 @@ export interface Notice {
 }
 
 export interface DayTargets {
-  exercises: ExerciseTargets[];
+  exercises: LiftTargets[];
   /** Left out for lack of time. */
-  dropped: ExerciseTargets[];
+  dropped: LiftTargets[];
   /** The likely duration, at the athlete's own pace. */
   minutes: number;
-  readiness?: { score: number; percentOff: number };
+  /** With no load in the workout, it is reps that come off. */
+  readiness?: { score: number; percentOff: number; of: 'weight' | 'reps' };
   notice?: Notice;
 }
 
@@ -64,15 +65,16 @@ export function dayTargets(
     skipReturn,
   };
   const lifts = plannedExercisesOf(logbook, workoutId).map((each) => liftOn(logbook, each, date));
-  const all = lifts.map((lift) => exerciseTargets(lift, liftDayOf(lift, reductions), coaching));
+  const all = lifts.map((lift) => targetsForLift(lift, liftDayOf(lift, reductions), coaching));
   const { exercises, dropped } =
     minutes === undefined ? { exercises: all, dropped: [] } : fitInto(logbook, all, minutes);
+  const of = lifts.some(({ plan }) => plan.weightKg > 0) ? 'weight' : 'reps';
   const work = exercises.map(({ prescription }) => prescription);
   return {
     exercises,
     dropped,
     minutes: Math.round(minutesFor(logbook.history, work)),
-    readiness: score === undefined ? undefined : { score, percentOff: percentOffFor(score) },
+    readiness: score === undefined ? undefined : { score, percentOff: percentOffFor(score), of },
     notice: deload
       ? { kind: 'deload', endsOn: deload.last }
       : returnNotice(skipReturn ? [] : lifts),

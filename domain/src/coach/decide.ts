@@ -68,10 +68,11 @@ export const declineOffer = (logbook: Logbook, offer: Offer, moment: Moment): Ch
 
 const ROUTINE_STEP_PERCENT = 10;
 
-/** A suggestion that needs no second look. A large jump is taken only by its own button. */
-export const isRoutine = ({ state, suggestion, alternativeReason: why }: Advice) =>
+/** A suggestion that needs no second look. A large jump or a lower plan takes its own button. */
+export const isRoutine = ({ state, suggestion, change, alternativeReason: why }: Advice) =>
   state === 'waiting' &&
   suggestion !== undefined &&
+  change !== 'down' &&
   !(why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
 
 /** Takes every routine suggestion. An alternative is always a choice of its own. */

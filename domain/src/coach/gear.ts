@@ -2,10 +2,12 @@ import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { bodyWeightOn } from '../history/body-weight';
 import type { LoadGrid } from '../loads/loadable';
+import { fromKg, toKg } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
 import { gridOf, ownStepKgOf, rackOf } from '../logbook/settings';
 import type { Rack } from '../schema/athlete';
 import type { Exercise } from '../schema/exercise';
+import type { Prescription } from '../schema/plan';
 import type { Lift } from './forecast-days';
 
 /** What one athlete can load on one exercise, and what a weight means there. */
@@ -26,6 +28,20 @@ export function gearOf(logbook: Logbook, exerciseId: string, date: LocalDate): G
     ownStepKg: ownStepKgOf(logbook, exerciseId),
     bodyWeightKg: exercise.loading === 'external' ? undefined : bodyWeightOn(logbook, date),
   };
+}
+
+const TYPED_EXACTLY_KG = 1e-6;
+
+/** 100 kg reads 220.46 lb, which nobody typed and no plates make. */
+export const isFromOtherUnit = (kg: number, { rack: { id: unit } }: Gear) =>
+  Math.abs(toKg(fromKg(kg, unit), unit) - kg) > TYPED_EXACTLY_KG;
+
+/** A weight set in the other unit is lifted as the nearest that can be loaded. The plan keeps it. */
+export function inOwnUnit(prescription: Prescription, gear: Gear): Prescription {
+  const { weightKg } = prescription;
+  return isFromOtherUnit(weightKg, gear)
+    ? { ...prescription, weightKg: gear.grid.nearest(weightKg) }
+    : prescription;
 }
 
 /** For percentages of the weight as written: on a weighted pull-up, of the added load alone. */

@@ -1,7 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { planned, profile, session, tier } from '../../test/builders';
+import { display, planned, profile, session, tier } from '../../test/builders';
 import { FIRST_MONDAY, times, Trainee } from '../../test/trainee';
 import { addDays } from '../calendar';
+import { fromKg } from '../loads/units';
 import type { PlannedExercise } from '../schema/plan';
 import type { Change } from '../schema/records';
 import { adviceNow } from './advice';
@@ -95,6 +96,12 @@ describe('step 1, more rest', () => {
     expect(athlete.accept().planned.restSec).toBe(150);
   });
 
+  test('is offered in a range whose last set keeps fading', () => {
+    const athlete = squatter({ minReps: 5, reps: 8 }).weekly(...times(2, [8, 8, 7]));
+    expect(athlete.summary.alternative).toBeUndefined();
+    expect(athlete.weekly([8, 8, 7]).summary.alternative?.kind).toBe('moreRest');
+  });
+
   test('ends with a stall', () => {
     const athlete = squatter().train(NEAR).accept().weekly(NEAR, NEAR);
     expect([outcome(athlete), nextWeek(athlete).restSec]).toEqual(['stalled', 90]);
@@ -176,6 +183,17 @@ describe('step 3, reset and rebuild', () => {
     expect(weightsOf(reset('assisted-pull-up', { weightKg: 30 }, FAR), 3)).toEqual([35, 32.5, 30]);
     const pushUps = reset('push-up', { weightKg: 0, reps: 20 }, [18, 17, 16]);
     expect([nextWeek(pushUps).reps, nextWeek(pushUps.train()).reps]).toEqual([18, 19]);
+  });
+
+  test('reaches the old load after a switch to pounds', () => {
+    const athlete = stalled(FAR)
+      .accept()
+      .commit([display({ weightUnit: 'lb' })]);
+    expect(weightsOf(athlete, 5).map((kg) => fromKg(kg, 'lb'))).toEqual([200, 205, 210, 215, 220]);
+    expect([outcome(athlete), fromKg(athlete.summary.next.weightKg, 'lb')]).toEqual([
+      'completed',
+      225,
+    ]);
   });
 
   test('runs on after the subscription lapses', () => {

@@ -71,7 +71,7 @@ function reset(stall: Stall, gear: Gear): Terms {
 export function afterTooBigAStep({ outings, gear, plan }: PlannedLift): Proposal | undefined {
   const last = lastOf(outings);
   const made = lastOf(outings.filter((each) => wasMade(each) && !isReduced(each)));
-  if (!last || !made || !isTypical(last) || !isSameWeight(last.loadKg, plan.weightKg))
+  if (!last || !made || !isTypical(last) || !isSameWeight(last.loadKg, last.target.weightKg))
     return undefined;
   const percent = percentHarder(made.loadKg, last.loadKg, gear);
   const repsShort = floorOf(last.target) - (last.sets[0]?.reps ?? 0);
@@ -124,6 +124,7 @@ function afterNoGain(lift: PlannedLift, status: LiftStatus): Proposal | undefine
 export function ladderStep(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
   if (status.kind !== 'stalled') return afterNoGain(lift, status);
   // Whoever keeps missing above the plan has the plan to go back to.
-  if (isHarderLoad(status.last.loadKg, lift.plan.weightKg, lift.gear.loading)) return undefined;
+  if (isHarderLoad(status.last.loadKg, status.last.target.weightKg, lift.gear.loading))
+    return undefined;
   return { terms: afterStall(lift, status), reason: stallReason(status, lift.gear) };
 }

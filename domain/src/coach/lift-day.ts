@@ -5,7 +5,7 @@ import { isBackFromVariation, isUntested } from './calibration';
 import { comebackOf, runningIntervention, runningRest } from './courses/current';
 import { DELOAD, forDeload } from './deload';
 import { directionOf, eased, easedForADay, gentlestOf } from './difficulty';
-import { gearOf, type Gear } from './gear';
+import { gearOf, inOwnUnit, type Gear } from './gear';
 import type { PlannedLift } from './planned-lift';
 import { forReadiness, percentOffFor } from './readiness';
 import type { Reason } from './reason';
@@ -30,8 +30,7 @@ export interface DayReductions {
 const LIGHT_DAY_PERCENT = 20;
 const AFTER_VARIATION_PERCENT = 5;
 
-/** The lift's next session if the day is a full one. */
-export function fullDayOf(lift: PlannedLift, skipReturn = false): LiftDay {
+function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
   const { logbook, date, plan, gear } = lift;
   const comeback = skipReturn ? undefined : comebackOf(lift);
   if (comeback) {
@@ -63,6 +62,12 @@ export function fullDayOf(lift: PlannedLift, skipReturn = false): LiftDay {
   }
   const restSec = Math.max(plan.restSec, runningRest(lift)?.next.restSec ?? 0);
   return { gear, prescription: { ...plan, restSec }, adjustments: [] };
+}
+
+/** The lift's next session if the day is a full one. */
+export function fullDayOf(lift: PlannedLift, skipReturn = false): LiftDay {
+  const day = underOverlays(lift, skipReturn);
+  return { ...day, prescription: inOwnUnit(day.prescription, day.gear) };
 }
 
 interface Reduction {
@@ -101,7 +106,7 @@ export function liftDayOf(lift: PlannedLift, day: DayReductions): LiftDay {
 
   const isOtherWork = adjustments.includes('variation') || adjustments.includes('moreSets');
   const sets = Math.max(lift.plan.sets, full.prescription.sets);
-  const base = isOtherWork ? full.prescription : { ...lift.plan, sets };
+  const base = isOtherWork ? full.prescription : { ...inOwnUnit(lift.plan, gear), sets };
   const lightest = reductions.reduce(
     (soFar, reduction) => gentlestOf(soFar, reduction.of(base), gear.loading),
     base,

@@ -3,6 +3,7 @@ import type { LocalDate } from '../calendar';
 import { lastOf, memoize } from '../collections';
 import { isHarderLoad } from '../history/bests';
 import type { Performance } from '../logbook/logbook';
+import { REDUCED_DAYS } from '../logbook/reduced';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
 import type { Adjustment, SetLog } from '../schema/session';
@@ -27,7 +28,6 @@ export interface Outing {
   verdict: Verdict;
 }
 
-export const REDUCED_DAYS = ['readiness', 'deload', 'light', 'short'] as const;
 const NOT_TYPICAL: readonly Adjustment[] = [...REDUCED_DAYS, 'return', 'calibration', 'variation'];
 const OPEN_ENDED = { said: 4, meant: 6 };
 

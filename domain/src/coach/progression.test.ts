@@ -121,7 +121,19 @@ describe('the standard suggestion', () => {
     expect(shown).toEqual([230, 235, 240]);
   });
 
+  test('changing the rest does not void it', () => {
+    const athlete = squatter().train().edit({ restSec: 120 }).accept();
+    expect(athlete.planned).toMatchObject({ weightKg: 102.5, restSec: 120 });
+  });
+
+  test('one far under the plan does not wait on Today', () => {
+    expect(squatter().train({ kg: 90 }).advice.state).toBe('waiting');
+    expect(squatter().train({ kg: 10 }).advice.state).toBe('optional');
+  });
+
   test('a weight planned in kilograms lands on whole plates in pounds', () => {
+    expect(fromKg(squatter({}, pounds).targets().prescription.weightKg, 'lb')).toBe(220);
+    expect(lifter('leg-press', { weightKg: 22.7 }).targets().prescription.weightKg).toBe(22.7);
     expect(fromKg(suggestedKg(squatter({}, pounds).train()) ?? 0, 'lb')).toBe(225);
   });
 

@@ -7,7 +7,7 @@ import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
 import type { Prescription } from '../schema/plan';
 import type { SetLog } from '../schema/session';
 import { easierOf, nextHarder } from './difficulty';
-import type { Gear } from './gear';
+import { inOwnUnit, isFromOtherUnit, type Gear } from './gear';
 import type { Terms } from './offers';
 import { easiestWeightOf, isReduced, wasAdjusted, type Outing } from './outing';
 import { backoffWeight } from './set-targets';
@@ -25,16 +25,15 @@ function nextMultiple(amount: number, step: number, sign: number) {
 }
 
 /** One step harder than `currentKg`, worked out in the athlete's unit. */
-export function steppedWeight(currentKg: number, { exercise, rack, ownStepKg, loading }: Gear) {
+export function steppedWeight(currentKg: number, gear: Gear) {
+  const { exercise, rack, ownStepKg, loading } = gear;
   const unit = rack.id;
   const sign = loading === 'assisted' ? -1 : 1;
   const amount = fromKg(currentKg, unit);
   const step = defaultStep(exercise, rack);
-  // 100 kg reads 220.46 lb, which stands for 220.
-  const isConverted = unit === 'lb' && amount !== toMultiple(amount, 0.25);
   const next = ownStepKg
     ? nextMultiple(amount, fromKg(ownStepKg, unit), sign)
-    : toMultiple(amount + sign * step, isConverted ? step : 0.5);
+    : toMultiple(amount + sign * step, isFromOtherUnit(currentKg, gear) ? step : 0.5);
   return clamp(toKg(fromKg(toKg(next, unit), unit), unit), 0, MAX_WEIGHT_KG);
 }
 
@@ -47,7 +46,7 @@ export function progressesByReps(weightKg: number, { exercise, ownStepKg, loadin
 }
 
 /** The weight that `sets` stand for, or nothing if mixing weights left them short of the plan. */
-function currentWeight(sets: readonly SetLog[], { plan }: Outing, gear: Gear) {
+function currentWeight(sets: readonly SetLog[], plan: Prescription, gear: Gear) {
   const [first, ...later] = sets;
   if (!first) return undefined;
   const isUnder = (kg: number, wantedKg: number) => isHarderLoad(wantedKg, kg, gear.loading);
@@ -69,12 +68,12 @@ const decidingSets = (outing: Outing) =>
 
 /** The weight at which the plan's sets and reps were all done, if they were. */
 export function earnedWeight(outing: Outing, gear: Gear) {
-  const { plan } = outing;
+  const plan = inOwnUnit(outing.plan, gear);
   const sets = decidingSets(outing);
   if (isReduced(outing) || sets.length < plan.sets || sets.some(({ reps }) => reps < plan.reps))
     return undefined;
   if (outing.performance.entry.exerciseId !== gear.exercise.id) return undefined;
-  const weightKg = currentWeight(sets, outing, gear);
+  const weightKg = currentWeight(sets, plan, gear);
   if (weightKg === undefined) return undefined;
   // Below the plan's weight these climb by themselves.
   const isClimbing = wasAdjusted(outing, 'return', 'rebuild', 'extraVolume', 'variation');

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar';
 import type { Lifted } from '../history/bests';
+import type { REDUCED_DAYS } from '../logbook/reduced';
 import type { Prescription } from '../schema/plan';
-import type { REDUCED_DAYS } from './outing';
 
 export type ReducedDay = (typeof REDUCED_DAYS)[number];
 

@@ -1,6 +1,7 @@
 import { sum } from '../arithmetic';
 import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
+import { REDUCED_DAYS } from '../logbook/reduced';
 import { isSameWeight } from '../loads/units';
 import type { SetLog } from '../schema/session';
 import { fellShort } from './forecast-days';
@@ -9,7 +10,6 @@ import {
   easiestWeightOf,
   isMiss,
   isReduced,
-  REDUCED_DAYS,
   totalReps,
   wasAdjusted,
   wasLightened,

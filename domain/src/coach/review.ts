@@ -8,7 +8,8 @@ import { alternativeIn } from './alternative';
 import { isAsleep } from './answers';
 import { runningAim } from './courses/current';
 import { deloadAdvice } from './deload';
-import { exerciseTargets } from './exercise-targets';
+import { percentHarder } from './difficulty';
+import { targetsForLift } from './lift-targets';
 import { fullDayOf, type LiftDay } from './lift-day';
 import { offerOf, type Proposal } from './offers';
 import { isReduced, wasMade } from './outing';
@@ -39,12 +40,18 @@ function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: LiftDay, success
   if (!outing)
     return status.kind === 'plateau'
       ? ({ kind: 'plateau', weeks: status.weeks } as const)
-      : exerciseTargets(lift, ahead, true).reason;
+      : targetsForLift(lift, ahead, true).reason;
   if (isReduced(outing)) return resultOf(lift, outing);
   if (status.kind === 'stalled') return stallReason(status, lift.gear);
   const isOnCourse = wasMade(outing) && !success;
   return (isOnCourse && ahead.reason) || resultOf(lift, outing);
 }
+
+const SLIP_PERCENT = 25;
+
+/** More likely a slip of the thumb, or an easy day, than a new plan. */
+const isFarUnderPlan = ({ lift, outing, current }: Success) =>
+  percentHarder(current.weightKg, outing.target.weightKg, lift.gear) > SLIP_PERCENT;
 
 /** Most small lifts are flat at any one time, and Today would be nothing but offers for them. */
 const isMinor = ({ logbook, planned }: PlannedLift, { reason }: Proposal) =>
@@ -76,7 +83,7 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
     alternativeReason: why?.kind === reason.kind ? undefined : why,
   };
   const isPressing = success
-    ? !building && !isAsleep(lift, success.suggestion.kind)
+    ? !building && !isFarUnderPlan(success) && !isAsleep(lift, success.suggestion.kind)
     : proposal !== undefined && !isMinor(lift, proposal);
   return { review, ahead, isPressing, isBuilding: building !== undefined };
 }

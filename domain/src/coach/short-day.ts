@@ -1,11 +1,11 @@
 import type { Logbook } from '../logbook/logbook';
 import { isMainLift } from '../program/volume';
 import { minutesFor } from './duration';
-import type { ExerciseTargets } from './exercise-targets';
+import type { LiftTargets } from './lift-targets';
 
 const LEAST_SETS = 2;
 
-function withSets(targets: ExerciseTargets, sets: number): ExerciseTargets {
+function withSets(targets: LiftTargets, sets: number): LiftTargets {
   if (sets === targets.prescription.sets) return targets;
   return {
     ...targets,
@@ -20,7 +20,7 @@ function withSets(targets: ExerciseTargets, sets: number): ExerciseTargets {
  * Trims from the end until the workout fits: first the other exercises' sets, then those exercises,
  * and only then the main lifts' sets. Main lifts are never dropped, nor is the first exercise.
  */
-export function fitInto(logbook: Logbook, all: readonly ExerciseTargets[], minutes: number) {
+export function fitInto(logbook: Logbook, all: readonly LiftTargets[], minutes: number) {
   const slots = all.map((targets, place) => ({
     targets,
     sets: targets.prescription.sets,

@@ -1,13 +1,13 @@
 import type { LocalDate } from '../calendar';
 import { waitingAdvice, type Advice } from '../coach/advice';
 import { dayTargets, type DayOptions, type DayTargets } from '../coach/day-targets';
-import type { ExerciseTargets } from '../coach/exercise-targets';
+import type { LiftTargets } from '../coach/lift-targets';
 import type { ScheduledWorkout } from '../coach/schedule-status';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
 
 export interface PreviewedExercise {
-  targets: ExerciseTargets;
+  targets: LiftTargets;
   /** An offer that the exercise's last session left unanswered. */
   waiting?: Advice;
 }

@@ -1,7 +1,8 @@
 import { daysBetween } from '../../calendar';
+import { isSameWeight } from '../../loads/units';
 import { MAX_REST_SEC } from '../../schema/fields';
 import type { Proposal } from '../offers';
-import { isMiss, isTypical, wasMade, type Outing } from '../outing';
+import { isMiss, isTypical, totalReps, wasMade, type Outing } from '../outing';
 import type { PlannedLift } from '../planned-lift';
 import { floorOf } from '../prescription';
 import { stallIn } from '../stall';
@@ -11,6 +12,7 @@ import { endedBy, type CourseRules } from './course';
 
 const EXTRA_SEC = 60;
 const EXTRA_REST_DAYS = 42;
+const FADING_SESSIONS = 3;
 const MOST_KEPT_SEC = 240;
 
 /** Longer rest cured the same miss lately, so it belongs in the plan. */
@@ -24,14 +26,25 @@ function hasHelped({ outings, plan }: PlannedLift, { date }: Outing) {
   );
 }
 
+/** In a range: the first set at its top and later ones short of it, for sessions without a gain. */
+function keepsFading({ outings, gear }: PlannedLift, last: Outing) {
+  const recent = outings.filter(isTypical).slice(-FADING_SESSIONS);
+  const fades = (outing: Outing) =>
+    outing.verdict === 'inRange' &&
+    (outing.sets[0]?.reps ?? 0) >= last.target.reps &&
+    isSameWeight(outing.loadKg, last.loadKg) &&
+    totalReps(outing, gear) >= totalReps(last, gear);
+  return recent.length === FADING_SESSIONS && recent.every(fades);
+}
+
 export function proposeMoreRest(lift: PlannedLift, outing: Outing): Proposal | undefined {
   const { plan, target, sets } = outing;
-  const hasFirstHeld = (sets[0]?.reps ?? 0) >= floorOf(target);
-  if (!isTypical(outing) || !isMiss(outing) || !hasFirstHeld) return undefined;
+  const hasFirstHeld = isMiss(outing) && (sets[0]?.reps ?? 0) >= floorOf(target);
+  if (!isTypical(outing) || !(hasFirstHeld || keepsFading(lift, outing))) return undefined;
   if (plan.restSec >= MAX_REST_SEC || target.restSec > plan.restSec) return undefined;
   const restSec = Math.min(MAX_REST_SEC, plan.restSec + EXTRA_SEC);
   const next = { ...plan, restSec };
-  if (restSec <= MOST_KEPT_SEC && hasHelped(lift, outing))
+  if (isMiss(outing) && restSec <= MOST_KEPT_SEC && hasHelped(lift, outing))
     return { terms: { kind: 'keepRest', plan: next }, reason: { kind: 'restHelped', restSec } };
   return {
     terms: { kind: 'moreRest', plan, next },

@@ -3,7 +3,7 @@ import { toKg } from '../../loads/units';
 import type { LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/plan';
 import { easedByAtLeastAStep, gentlestOf, stepToward } from '../difficulty';
-import type { Gear } from '../gear';
+import { inOwnUnit, type Gear } from '../gear';
 import type { Terms } from '../offers';
 import { asLifted, completes, planAsLifted, wasMade } from '../outing';
 import { isSameWork } from '../prescription';
@@ -34,7 +34,8 @@ export const rebuild: CourseRules = {
   follow({ lift: { gear }, offer, outings }) {
     let { next } = offer;
     for (const [index, outing] of outings.entries()) {
-      if (completes(outing, offer.plan, gear.loading)) return endedBy(outing, 'completed');
+      if (completes(outing, inOwnUnit(offer.plan, gear), gear.loading))
+        return endedBy(outing, 'completed');
       if (stallIn(outings.slice(0, index + 1), gear)) return endedBy(outing, 'stalled');
       if (wasMade(outing))
         next = rebuiltFrom(gentlestOf(offer.plan, asLifted(outing), gear.loading), offer, gear);

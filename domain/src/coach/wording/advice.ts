@@ -7,7 +7,7 @@ import { isOpen } from '../answers';
 import { asLifted } from '../outing';
 import type { LiftStatus } from '../status';
 import { timeOff, wordReason } from './reasons';
-import { load, sentenceCase, work, type Voice } from './voice';
+import { load, scheme, sentenceCase, work, type Voice } from './voice';
 
 /** The value that a row shows: the next load, or the scheme where it is the reps that move. */
 export function wordNext({ next, suggestion }: Advice, voice: Voice) {
@@ -33,7 +33,7 @@ export function wordOutlook(advice: Advice) {
     return `Likely ${low === high ? countOf(high, 'rep') : `${low} to ${high} reps`}`;
   }
   if (change === 'same' && !isOtherWork(advice)) return 'Stays';
-  return next.weightKg > 0 ? formatScheme(next) : 'Bodyweight';
+  return next.weightKg > 0 ? scheme(next) : 'Bodyweight';
 }
 
 const TO_REVIEW: Partial<Record<LiftOffer['kind'], string>> = {

@@ -2,7 +2,7 @@ import type { LocalDate } from '../../calendar';
 import { formatDate, formatShortDate } from '../../wording/dates';
 import { listOf } from '../../wording/numbers';
 import type { DayTargets, Notice } from '../day-targets';
-import type { ExerciseTargets } from '../exercise-targets';
+import type { LiftTargets } from '../lift-targets';
 import type { Fatigue } from '../fatigue';
 import { LOW_READINESS } from '../readiness';
 import { inSentence, scheme, sentenceCase } from './voice';
@@ -10,7 +10,7 @@ import { inSentence, scheme, sentenceCase } from './voice';
 const MOST_GOALS_LISTED = 6;
 
 /** `3 × 5`, or `8, 8, 7` where the goals differ. */
-export function wordGoals({ sets, prescription }: ExerciseTargets) {
+export function wordGoals({ sets, prescription }: LiftTargets) {
   const goals = sets.map(({ goalReps }) => goalReps);
   const [minReps, reps] = [Math.min(...goals), Math.max(...goals)];
   if (minReps === reps || goals.length > MOST_GOALS_LISTED)
@@ -30,11 +30,11 @@ export function wordNotice({ kind, endsOn }: Notice, today: LocalDate) {
     : `Easing in after a break until ${day}`;
 }
 
-export function wordReadiness({ score, percentOff }: NonNullable<DayTargets['readiness']>) {
+export function wordReadiness({ score, percentOff, of }: NonNullable<DayTargets['readiness']>) {
   const effect =
     percentOff === 0
       ? 'the plan stands'
-      : `−${percentOff}% weight, ${score > LOW_READINESS ? 'one set fewer' : 'at most 2 sets, 30 s more rest'}`;
+      : `−${percentOff}% ${of}, ${score > LOW_READINESS ? 'one set fewer than the plan' : 'at most 2 sets, 30 s more rest than the plan'}`;
   return `Score ${score} of 15: ${effect}`;
 }
 

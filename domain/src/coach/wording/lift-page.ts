@@ -97,7 +97,7 @@ function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string]
     case 'extraVolume':
       return [
         'More sets',
-        `this lift gets ${addedSets(offer)} more for up to ${weeks(EXTRA_VOLUME_DAYS)}. A new best lets you keep them, and fatigue takes them away`,
+        `this lift gets ${addedSets(offer)} more for up to ${weeks(EXTRA_VOLUME_DAYS)}, starting at ${next}, which leaves room for them. A new best lets you keep them, and fatigue takes them away`,
       ];
     case 'variation':
       return [

@@ -34,7 +34,7 @@ export function offerLabel(offer: Offer, voice: Voice): string {
     case 'buildReps':
       return `Build to ${offer.aimReps} reps`;
     case 'harder':
-      return `Move to ${otherName(offer) ?? 'a harder one'}`;
+      return `Move to ${otherName(offer) ?? 'a harder one'}, ${formatScheme(offer.next)}`;
     case 'calibrate':
       return `Set to ${shortWork(offer.next, voice)}`;
     case 'stepBack':

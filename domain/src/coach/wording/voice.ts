@@ -47,7 +47,7 @@ export const sentenceCase = (text: string) => text.charAt(0).toUpperCase() + tex
 
 const PROPER_NOUN =
   /^(Arnold|Bulgarian|Cossack|Meadows|Nordic|Pallof|Pendlay|Romanian|Russian|Smith|Spoto|Zercher|Zottman|[A-Z][A-Z-])/;
-const TITLE_CASE = / [A-Z][a-z]/;
+const TITLE_CASE = / (?!Romanian|Smith)[A-Z][a-z]/;
 
 /** A name inside a sentence. `Romanian deadlift`, `EZ-bar curl` and `Chest Fly` stay as they are. */
 export const inSentence = (name: string) =>

@@ -1,5 +1,5 @@
 import type { DayTargets } from '@tracker/domain/coach/day-targets';
-import type { ExerciseTargets } from '@tracker/domain/coach/exercise-targets';
+import type { LiftTargets } from '@tracker/domain/coach/lift-targets';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import { formatClock } from '@tracker/domain/wording/dates';
 import { formatLoad, formatScheme } from '@tracker/domain/wording/loads';
@@ -15,7 +15,7 @@ function Side({
   unit,
   tone,
 }: {
-  targets: ExerciseTargets | undefined;
+  targets: LiftTargets | undefined;
   unit: Unit;
   tone: Tone;
 }) {

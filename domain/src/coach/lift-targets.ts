@@ -2,6 +2,7 @@ import { sum } from '../arithmetic';
 import { lastOf } from '../collections';
 import { isLinkedToNext } from '../logbook/plan';
 import { liftedSets } from '../logbook/sets';
+import { REDUCED_DAYS } from '../logbook/reduced';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { PlannedExercise, Prescription } from '../schema/plan';
 import type { Adjustment } from '../schema/session';
@@ -9,12 +10,12 @@ import { runningAim } from './courses/current';
 import { directionOf, type Direction } from './difficulty';
 import { goalsAfter, plainGoals, sameGoals, type Goals } from './goals';
 import type { LiftDay } from './lift-day';
-import { isReduced, openingKgOf, REDUCED_DAYS, type Outing } from './outing';
+import { isReduced, openingKgOf, type Outing } from './outing';
 import type { PlannedLift } from './planned-lift';
 import type { Reason } from './reason';
 import { setWeights } from './set-targets';
 
-export interface SetTarget {
+export interface PrescribedSet {
   weightKg: number;
   /** What earns an increase. */
   targetReps: number;
@@ -22,13 +23,13 @@ export interface SetTarget {
   goalReps: number;
 }
 
-export interface ExerciseTargets {
+export interface LiftTargets {
   planned: PlannedExercise;
   /** Today's, which during a variation is not the planned one. */
   exercise: Exercise;
   prescription: Prescription;
   adjustments: Adjustment[];
-  sets: SetTarget[];
+  sets: PrescribedSet[];
   linkedToNext: boolean;
   /** Since the last full session. */
   change: Direction;
@@ -65,7 +66,7 @@ function lastTimeOf({ performances }: PlannedLift, last: Outing | undefined): Re
   return { kind: 'lastTime', sets: last?.sets ?? liftedSets(performance) };
 }
 
-export function exerciseTargets(lift: PlannedLift, day: LiftDay, coaching: boolean) {
+export function targetsForLift(lift: PlannedLift, day: LiftDay, coaching: boolean) {
   const { logbook, planned } = lift;
   const { prescription, adjustments, gear } = day;
   const last = lastFullOuting(lift, day);
@@ -93,5 +94,5 @@ export function exerciseTargets(lift: PlannedLift, day: LiftDay, coaching: boole
     linkedToNext: isLinkedToNext(logbook, planned.workoutId, planned.id),
     change,
     reason: day.reason ?? ownReason(),
-  } satisfies ExerciseTargets;
+  } satisfies LiftTargets;
 }
