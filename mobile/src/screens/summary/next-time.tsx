@@ -1,4 +1,5 @@
 import { sessionAdvice } from '@tracker/domain/coach/advice';
+import { isRoutine } from '@tracker/domain/coach/decide';
 import { deloadAdvice } from '@tracker/domain/coach/deload';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { StyleSheet, View } from 'react-native';
@@ -23,12 +24,11 @@ function Suggestions({ logbook, sessionId }: NextTimeProps) {
   const { acceptAll } = useAnswers();
   const advices = sessionAdvice(logbook, sessionId, today);
   const deload = deloadAdvice(logbook, today);
-  const waiting = advices.filter(({ state, suggestion }) => state === 'waiting' && suggestion);
   if (!advices.length) return null;
 
   const action = (
     <View style={styles.action}>
-      {waiting.length > 1 && (
+      {advices.filter(isRoutine).length > 1 && (
         <Button compact kind="secondary" label="Accept all" onPress={() => acceptAll(advices)} />
       )}
     </View>

@@ -1,4 +1,5 @@
 import { adviceNow } from '@tracker/domain/coach/advice';
+import { isRoutine } from '@tracker/domain/coach/decide';
 import { deloadAdvice } from '@tracker/domain/coach/deload';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { waitingOffers } from '@tracker/domain/today/preview';
@@ -36,7 +37,7 @@ function OffersSheet({
     }),
   }));
   const all = groups.flatMap(({ advices }) => advices);
-  const canAccept = all.some(({ state, suggestion }) => state === 'waiting' && suggestion);
+  const canAccept = all.some(isRoutine);
   return (
     <Sheet
       title="Offers"
