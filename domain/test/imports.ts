@@ -3,7 +3,7 @@ import { readImport } from '../src/transfer/read';
 
 export const TODAY = '2027-01-04';
 
-/** One of the hand-written exports in `logs/`. */
+/** One of the made-up exports in `logs/`. */
 export const sampleLog = (app: 'strong' | 'hevy' | 'fitnotes') =>
   readFileSync(new URL(`./logs/${app}.csv`, import.meta.url), 'utf8');
 
