@@ -1,4 +1,5 @@
 import { lastOf } from '../../collections';
+import { bestsOf } from '../../history/bests';
 import { estimatedOneRepMax, isRoughEstimate } from '../../history/one-rep-max';
 import { newRecordsOf, type NewRecord } from '../../history/records';
 import { within } from '../../history/sessions';
@@ -7,6 +8,7 @@ import { isHeavier, isSameWeight } from '../../loads/units';
 import { formatSet, formatWeight } from '../../wording/loads';
 import { figure, say } from '../fact';
 import { loadText, setsOf } from '../figures';
+import type { Showing } from '../showing';
 import type { LiftStudy, Study } from '../study';
 import type { Reader } from './news';
 
@@ -27,6 +29,18 @@ const RECORD_KINDS = ['oneRepMax', 'load', 'reps'] as const;
 const missedOn = ({ showings }: LiftStudy, date: LocalDate) =>
   showings.some((each) => each.date === date && each.outing?.verdict === 'miss');
 
+/** What does not beat twelve weeks cannot beat all time, which spares most lifts that search. */
+function beatsRecent({ exercise, earlier, showings }: LiftStudy) {
+  const measures = [({ strength }: Showing) => strength, heaviestOf];
+  return (
+    exercise.loading !== 'external' ||
+    measures.some((of) => Math.max(...showings.map(of)) > Math.max(0, ...earlier.map(of)))
+  );
+}
+
+const heaviestOf = ({ performance }: Showing) =>
+  bestsOf(performance.sets, 'external')?.top.weightKg ?? 0;
+
 function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStudy) {
   if (exercise.loading !== 'external' || kind === 'reps') return true;
   const isFromLightSet = isRoughEstimate(set) && isHeavier(previous.weightKg, set.weightKg);
@@ -38,6 +52,7 @@ function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStud
 
 /** A record that a lifter would call one: not on a new lift, and not an estimate from a light, long set. */
 export function recordIn({ logbook, period }: Study, lift: LiftStudy): PeriodRecord | undefined {
+  if (!beatsRecent(lift)) return undefined;
   const bySession = newRecordsOf(logbook.history, lift.exercise);
   const settledFrom = lift.history[SESSIONS_BEFORE_A_RECORD]?.session.date;
   if (settledFrom === undefined) return undefined;
