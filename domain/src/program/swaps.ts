@@ -1,3 +1,4 @@
+import { CATALOG_BY_ID } from '../catalog/exercises';
 import { allExercises, isFavorite } from '../catalog/lookup';
 import { rankBy } from '../catalog/rank';
 import type { Logbook } from '../logbook/logbook';
@@ -17,13 +18,29 @@ const CLOSEST_VARIATIONS = new Map([
   ['lat-pulldown', 'neutral-grip-pulldown'],
 ]);
 
+const NEUTRAL_RUNGS = 2;
+/** With much less load on the same equipment it is another exercise, as a kickback is. */
+const CLOSE_LOAD_SHARE = 0.7;
+
 export const sharesPattern = (a: Exercise, b: Exercise) =>
   a.pattern === b.pattern && a.pattern !== 'other';
 
 export const sharesMuscle = (a: Exercise, b: Exercise) =>
   a.muscle === b.muscle && a.muscle !== 'other';
 
-/** What can stand in for an exercise, best first: by pattern, muscle, favourites and equipment. */
+/** The hardest exercise that a bodyweight one leads to, and how many rungs away it is. */
+function ladderTopOf({ id, harderId }: Exercise, rungs = 0): { id: string; rungs: number } {
+  const harder = harderId === undefined ? undefined : CATALOG_BY_ID.get(harderId);
+  return harder ? ladderTopOf(harder, rungs + 1) : { id, rungs };
+}
+
+/** Bodyweight has no load to adjust, so a near rung counts for a swap and a far one against it. */
+function nearnessOf(a: Exercise, b: Exercise) {
+  const [topOfA, topOfB] = [ladderTopOf(a), ladderTopOf(b)];
+  return topOfA.id === topOfB.id ? NEUTRAL_RUNGS - Math.abs(topOfA.rungs - topOfB.rungs) : 0;
+}
+
+/** What can stand in for an exercise, best first: by difficulty, pattern, muscle, favourites and equipment. */
 export function rankSwaps(logbook: Logbook, exercise: Exercise): Exercise[] {
   const facilities = profileOf(logbook)?.equipment ?? FACILITIES;
   const isKnown = ({ id }: Exercise) => logbook.history.byExercise.has(id);
@@ -36,6 +53,7 @@ export function rankSwaps(logbook: Logbook, exercise: Exercise): Exercise[] {
   return rankBy(
     candidates,
     (other) =>
+      32 * nearnessOf(other, exercise) +
       16 * Number(sharesPattern(other, exercise)) +
       8 * Number(sharesMuscle(other, exercise)) +
       4 * Number(isFavorite(logbook, other.id)) +
@@ -43,6 +61,9 @@ export function rankSwaps(logbook: Logbook, exercise: Exercise): Exercise[] {
       Number(other.equipment === exercise.equipment),
   );
 }
+
+const isFarLighter = (other: Exercise, { equipment, relativeMax = 0 }: Exercise) =>
+  other.equipment === equipment && (other.relativeMax ?? 0) < CLOSE_LOAD_SHARE * relativeMax;
 
 /** The same movement done a little differently, and not in the program already. */
 export function closeVariationOf(logbook: Logbook, exercise: Exercise): Exercise | undefined {
@@ -52,6 +73,7 @@ export function closeVariationOf(logbook: Logbook, exercise: Exercise): Exercise
       sharesPattern(other, exercise) &&
       sharesMuscle(other, exercise) &&
       other.loading === exercise.loading &&
+      !isFarLighter(other, exercise) &&
       !planned.includes(other.id),
   );
   return close.find(({ id }) => id === CLOSEST_VARIATIONS.get(exercise.id)) ?? close[0];
