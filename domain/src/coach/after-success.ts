@@ -1,11 +1,14 @@
+import { addDays } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { lastOf } from '../collections';
+import { within } from '../history/sessions';
 import { isSameWeight } from '../loads/units';
+import { liftedSets } from '../logbook/sets';
 import { MAX_REPS } from '../schema/fields';
 import type { Prescription } from '../schema/plan';
 import { percentHarder, repsAt } from './difficulty';
 import type { Proposal, Terms } from './offers';
-import { isTypical, repsLeftIn, wasMade, type Outing } from './outing';
+import { isTypical, repsInHand, wasMade, weakestReps, type Outing } from './outing';
 import { outlookOf, type Outlook } from './outlook';
 import type { PlannedLift } from './planned-lift';
 import { floorOf, withReps } from './prescription';
@@ -36,6 +39,7 @@ const OUTGROWN = {
   sessions: 2,
   restartShare: 0.5,
   roomToGrow: 3,
+  historyDays: 112,
 };
 
 /** Nothing unless the lift's latest session earned a step. */
@@ -53,17 +57,22 @@ export function successOf(lift: PlannedLift): Success | undefined {
   return { lift, outing, current, suggestion, step, outlook: outlookOf(lift, step) };
 }
 
-const weakestReps = ({ sets }: Outing) => Math.min(...sets.map(({ reps }) => reps));
-
-/** The reps that every set had in it, done or left. */
-const repsInHand = (outing: Outing) => weakestReps(outing) + (repsLeftIn(outing) ?? 0);
-
 /** The next harder exercise that the program does not hold already. */
 function nextRung({ logbook, gear }: PlannedLift) {
   const planned = [...logbook.tables.plannedExercise.values()].map(({ exerciseId }) => exerciseId);
   let id = gear.exercise.harderId;
   while (id !== undefined && planned.includes(id)) id = exerciseOf(logbook, id).harderId;
   return id;
+}
+
+/** What every set of the harder exercise reached lately, or else a guess from the easier one. */
+function startRepsOf({ logbook, date }: PlannedLift, exerciseId: string, easier: Outing) {
+  const lately = { first: addDays(date, -OUTGROWN.historyDays), last: date };
+  const last = lastOf(within(logbook.history.byExercise.get(exerciseId) ?? [], lately));
+  const done = last ? liftedSets(last).flatMap(({ reps }) => reps || []) : [];
+  if (done.length) return Math.min(...done);
+  const guess = Math.round(weakestReps(easier) * OUTGROWN.restartShare);
+  return Math.min(guess, OUTGROWN.reps - OUTGROWN.roomToGrow);
 }
 
 export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | undefined {
@@ -77,9 +86,7 @@ export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | u
   const otherExerciseId = easy.length === OUTGROWN.sessions ? nextRung(lift) : undefined;
   if (otherExerciseId === undefined) return undefined;
 
-  // The reps are a guess, which the first session corrects.
-  const guess = Math.round(weakestReps(outing) * OUTGROWN.restartShare);
-  const reps = Math.min(guess, OUTGROWN.reps - OUTGROWN.roomToGrow);
+  const reps = startRepsOf(lift, otherExerciseId, outing);
   const range = lift.plan.minReps !== undefined && { minReps: Math.ceil(reps / 2) };
   return {
     terms: { kind: 'harder', plan: { ...lift.plan, weightKg: 0, reps, ...range }, otherExerciseId },

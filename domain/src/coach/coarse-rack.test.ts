@@ -5,6 +5,7 @@ import { acceptAll } from './decide';
 import { wordNext, wordOutlook } from './wording/advice';
 import { offerLabel } from './wording/offers';
 import { wordReason } from './wording/reasons';
+import { fullWork } from './wording/voice';
 
 const curler = (weightKg: number) =>
   new Trainee([planned('dumbbell-curl', { minReps: 12, reps: 15, weightKg })], {
@@ -60,4 +61,17 @@ test('dropping a weight within the range moves neither the plan nor the next fir
   expect(rowOf(athlete)).toEqual(['10 kg', 'Stays', 'Dropped to 7.5 kg, under plan', undefined]);
   const { change, sets } = athlete.wait(7).targets();
   expect([change, sets[0]?.goalReps]).toEqual(['same', 13]);
+});
+
+test('extra sets climb by reps, and do not go back to a weight that they missed', () => {
+  const athlete = curler(12.5).weekly(...times(8, [14, 13, 12]));
+  expect(athlete.summary.alternative).toMatchObject({
+    kind: 'extraVolume',
+    next: { weightKg: 10 },
+  });
+  athlete.accept();
+  const after = (reps: number[]) => fullWork(athlete.weekly(reps).summary.next, athlete.voice);
+  expect(after(times(5, 15))).toBe('10 kg, 5 × 12–16');
+  expect(after([14, 12, 11, 9, 8])).toBe('7.5 kg, 5 × 12–15');
+  expect(after(times(5, 26))).toBe('7.5 kg, 5 × 12–16');
 });

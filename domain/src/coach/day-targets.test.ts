@@ -87,7 +87,7 @@ describe('goals', () => {
       return wordReason(summary.reason, voice);
     };
     expect(after([8, 8, 8])).toBe('Goals met, working up to 3 × 12');
-    expect(after([12, 12, 11], [15, 13, 11])).toBe('Set 3 was 1 short of 12');
+    expect(after([12, 12, 11], [15, 13, 11])).toBe('In range, 1 rep to go for 3 × 12');
   });
 
   test('a lightened set counts for what it was worth at the full load', () => {
@@ -98,6 +98,20 @@ describe('goals', () => {
           .wait(7),
       )[0],
     ).toBe('3, 3, 2');
+  });
+
+  test('a return keeps the reps of last time, and not the bottom of the range', () => {
+    expect(rowOf(squatter({ minReps: 8, reps: 12 }).train([12, 11, 10]).wait(21))[0]).toBe(
+      '12, 11',
+    );
+  });
+
+  test('goals that were met in a range after a long break do not lower the plan', () => {
+    const athlete = squatter({ minReps: 6, reps: 8 }).train([6, 6, 6]).wait(450).train([6, 6]);
+    expect(athlete.summary).toMatchObject({
+      status: { kind: 'returning' },
+      alternative: undefined,
+    });
   });
 
   test('without coaching every goal is the target', () => {

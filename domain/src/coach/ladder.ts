@@ -53,9 +53,15 @@ function withinReach({ outings, gear }: PlannedLift, stalled: Prescription): Pre
   return directionOf(stalled, asLifted(made), gear.loading) === 'down' ? easier : stepped;
 }
 
+const lastVerdict = ({ outings }: PlannedLift) =>
+  lastOf(outings.filter(isTypical))?.verdict ?? 'success';
+
 /** More sets of a load that is not being completed would only be more misses. */
 function moreWork(lift: PlannedLift, plan: Prescription, made: Prescription) {
-  const start = made === plan ? plan : easedByAtLeastAStep(plan, EXTRA_VOLUME_PERCENT, lift.gear);
+  const start =
+    lastVerdict(lift) === 'success'
+      ? plan
+      : easedByAtLeastAStep(plan, EXTRA_VOLUME_PERCENT, lift.gear);
   return proposeExtraVolume(lift, plan, start) ?? proposeVariation(lift, plan, made);
 }
 
@@ -96,11 +102,9 @@ function afterStall(lift: PlannedLift, stall: Stall): Terms {
   return moreWork(lift, plan, made);
 }
 
-/** The plan if its last try completed it, and otherwise something that can be. */
-function completable(lift: PlannedLift) {
-  const verdict = lastOf(lift.outings.filter(isTypical))?.verdict ?? 'success';
-  return verdict === 'success' ? lift.plan : withinReach(lift, lift.plan);
-}
+/** The plan unless its last try missed, and then something that can be completed. */
+const completable = (lift: PlannedLift) =>
+  lastVerdict(lift) === 'miss' ? withinReach(lift, lift.plan) : lift.plan;
 
 function afterNoGain(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
   const recent = recentStep(lift);

@@ -120,6 +120,11 @@ export function repsLeftIn({ sets }: Outing) {
   return said === OPEN_ENDED.said ? OPEN_ENDED.meant : said;
 }
 
+export const weakestReps = ({ sets }: Outing) => Math.min(...sets.map(({ reps }) => reps));
+
+/** The reps that every set had in it, done or left. */
+export const repsInHand = (outing: Outing) => weakestReps(outing) + (repsLeftIn(outing) ?? 0);
+
 export const bestStrengthOf = ({ sets }: Outing, gear: Gear) =>
   Math.max(...sets.map((set) => strengthOf(set, gear)));
 

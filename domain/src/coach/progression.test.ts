@@ -215,7 +215,7 @@ describe('the alternative after a success', () => {
     expect(athlete.summary.outlook?.chance).toBeLessThan(0.35);
     expect(words(athlete)).toEqual([
       'Stay, aim for 6',
-      expect.stringMatching(/^\d+% chance of 5 at 102.5 kg$/),
+      expect.stringMatching(/^\d+% chance of all 3 × 5 at 102.5 kg$/),
     ]);
     athlete.accept().wait(7);
     expect(athlete.targets().sets).toEqual(times(3, { weightKg: 100, targetReps: 5, goalReps: 6 }));
@@ -261,6 +261,14 @@ describe('the alternative after a success', () => {
     expect(summaries[0]?.alternative?.otherExerciseId).toBe(summaries[1]?.exercise.harderId);
   });
 
+  test('a harder exercise starts from its own recent history, or else at half the reps', () => {
+    const repsAfter = (date: string) =>
+      lifter('push-up', { reps: 16, weightKg: 0 })
+        .commit(session(date, [{ of: 'decline-push-up', reps: [12, 12, 11] }]))
+        .weekly({}, {}).summary.alternative?.plan.reps;
+    expect([repsAfter('2026-12-20'), repsAfter('2025-12-20')]).toEqual([11, 8]);
+  });
+
   test('an added rep that was not done is neither made nor a gain', () => {
     const athlete = lifter('push-up', { minReps: 6, reps: 9, weightKg: 0 })
       .train()
@@ -296,6 +304,11 @@ describe('the alternative after a success', () => {
 
 describe('an estimated start weight', () => {
   const newcomer = () => squatter({ weightKg: 60, estimated: true });
+
+  test('is tested at the top of its range', () => {
+    const { sets } = squatter({ minReps: 8, reps: 12, estimated: true }).targets();
+    expect(sets.map(({ goalReps }) => goalReps)).toEqual([12, 12, 12]);
+  });
 
   test('is corrected upwards from reps and effort, after the standard suggestion', () => {
     const athlete = newcomer().train({ repsLeft: 4 });

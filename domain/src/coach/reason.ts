@@ -10,6 +10,7 @@ type Result =
   | { kind: 'allReps'; total: number; repsLeft?: number }
   | { kind: 'someReps'; total: number; of: number; gain?: number }
   | { kind: 'goalsMet'; target: Prescription }
+  | { kind: 'inRange'; toGo: number; target: Prescription }
   | { kind: 'shortSet'; set: number; reps: number; of: number }
   | { kind: 'underRange'; set: number; reps: number; target: Prescription }
   | { kind: 'wentLighter'; missedKg: number }

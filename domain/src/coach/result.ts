@@ -72,9 +72,12 @@ function shortfallOf(lift: PlannedLift, outing: Outing): Reason {
   if (isMiss(outing) && floorOf(target) < target.reps)
     return { kind: 'underRange', set, reps, target };
   if (!isMiss(outing) && !sets.some(fellShort)) return { kind: 'goalsMet', target };
-  // A total would hide the reps that went past the target.
-  if (Math.max(...counts) > target.reps) return { kind: 'shortSet', set, reps, of: target.reps };
   const [total, of] = [totalReps(outing, lift.gear), target.sets * target.reps];
+  // A total would hide the reps that went past the target.
+  if (Math.max(...counts) > target.reps)
+    return isMiss(outing)
+      ? { kind: 'shortSet', set, reps, of: target.reps }
+      : { kind: 'inRange', toGo: of - total, target };
   return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, outing) };
 }
 

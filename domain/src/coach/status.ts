@@ -1,6 +1,7 @@
 import { mean } from '../arithmetic';
 import { addDays, daysBetween, type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
+import { isSameWeight } from '../loads/units';
 import { profileOf } from '../logbook/settings';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
@@ -27,6 +28,8 @@ export type LiftStatus =
   | { kind: 'holding'; loadKg: number; misses: number };
 
 const GAIN_DAYS = { progressing: 21, notFlat: 42 };
+/** A rep a set, and a hair for the rounding of a mean. */
+const SLIP_REPS = 1.01;
 const TREND_DAYS = 84;
 const NO_GAIN = ['moreSets', 'variation', 'return'] as const;
 
@@ -52,19 +55,23 @@ const asDone = ({ loadKg, sets }: Outing) => ({
 const beats = (outing: Outing, best: Outing, loading: Loading) =>
   directionOf(asDone(best), asDone(outing), loading) === 'up';
 
-/** The last day on which the athlete completed more than in any recent session before it. */
+/** More than a rep a set under the best, at its load. */
+const hasSlipped = (outing: Outing, best: Outing) =>
+  isSameWeight(outing.loadKg, best.loadKg) && asDone(best).reps - asDone(outing).reps > SLIP_REPS;
+
+/** The last session in which the athlete completed more than in any recent one before it. */
 function lastGainOf({ outings, performances, gear }: PlannedLift, knownBest?: Outing) {
   let best: Outing | undefined;
-  let gainedOn: LocalDate | undefined;
+  let gain: Outing | undefined;
   for (const outing of outings) {
     if (!wasMade(outing) || isReduced(outing) || wasAdjusted(outing, ...NO_GAIN)) continue;
     // A first success has nothing to beat, and has earned its step all the same.
     const isFirst = performances.length === 1 && outing.verdict === 'success';
     if ((best && beats(outing, best, gear.loading)) || isFirst || outing === knownBest)
-      gainedOn = outing.date;
-    if (!best || gainedOn === outing.date) best = outing;
+      gain = outing;
+    if (!best || gain === outing) best = outing;
   }
-  return gainedOn;
+  return gain;
 }
 
 export const recentTrendOf = ({ performances, date, gear }: PlannedLift) =>
@@ -90,8 +97,8 @@ export function statusOf(lift: PlannedLift): LiftStatus {
   if (stall) return { kind: 'stalled', ...stall };
 
   const hasEndedOnBest = course?.exit === 'newBest';
-  const lastGain = lastGainOf(lift, hasEndedOnBest ? course.outing : undefined);
-  const daysSinceGain = lastGain === undefined ? Infinity : daysBetween(lastGain, lift.date);
+  const gain = lastGainOf(lift, hasEndedOnBest ? course.outing : undefined);
+  const daysSinceGain = gain ? daysBetween(gain.date, lift.date) : Infinity;
   // A best set can stand for weeks while the later sets catch up with it.
   const plateau =
     daysSinceGain < GAIN_DAYS.notFlat || awaitsFirstTry(lift) ? undefined : plateauOn(lift);
@@ -103,7 +110,8 @@ export function statusOf(lift: PlannedLift): LiftStatus {
 
   const misses = missesInARow(lift.outings);
   const last = lastOf(lift.outings.filter(isTypical));
-  if (lastGain && daysSinceGain <= GAIN_DAYS.progressing && !misses.length)
-    return { kind: 'progressing', lastGain };
+  const isSetBack = misses.length > 0 || (gain && last && hasSlipped(last, gain));
+  if (gain && daysSinceGain <= GAIN_DAYS.progressing && !isSetBack)
+    return { kind: 'progressing', lastGain: gain.date };
   return { kind: 'holding', loadKg: last?.loadKg ?? lift.plan.weightKg, misses: misses.length };
 }

@@ -1,4 +1,5 @@
 import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../history/bests';
 import { isHeavier } from '../../loads/units';
 import { scheduleOn } from '../../logbook/plan';
 import { liftedSets } from '../../logbook/sets';
@@ -6,7 +7,7 @@ import { weeklySetsByMuscle } from '../../program/volume';
 import { MAX_SETS } from '../../schema/fields';
 import type { Prescription } from '../../schema/plan';
 import { acceptedDeloads } from '../deload';
-import { directionOf, gentlestOf, stepDown, stepToward, strengthOf } from '../difficulty';
+import { directionOf, easierOf, gentlestOf, stepDown, stepToward, strengthOf } from '../difficulty';
 import { fatigueOn } from '../fatigue';
 import type { Terms } from '../offers';
 import {
@@ -20,6 +21,7 @@ import {
   type Outing,
 } from '../outing';
 import { isAfterDecision, type PlannedLift } from '../planned-lift';
+import { climbed, isBigStepFrom } from './climb';
 import { endedBy, type CourseRules, type Run } from './course';
 
 // Step 4: more work for six weeks, to see whether it is what the lift was missing.
@@ -58,13 +60,17 @@ function newBestOf({ lift, decision, offer, outings }: Run) {
   );
 }
 
-/** Down after a miss, and up towards the plan after two successes at a load. */
+/** Down after a miss, and up towards the plan after two successes, or by reps on a coarse rack. */
 function loadAfter(outings: readonly Outing[], { plan, gear }: PlannedLift) {
   const [previous, last] = [outings[outings.length - 2], lastOf(outings)];
   if (!last) return undefined;
   if (completes(last, last.plan, gear.loading) && last.target.reps >= last.plan.reps) return plan;
   const lifted = gentlestOf(plan, asLifted(last), gear.loading);
   if (isMiss(last)) return stepDown(lifted, gear);
+  if (isHarderLoad(plan.weightKg, last.loadKg, gear.loading) && isBigStepFrom(last.loadKg, gear)) {
+    const next = last.verdict === 'success' ? climbed(last, outings, plan, gear) : asLifted(last);
+    return { ...next, weightKg: easierOf(next.weightKg, plan.weightKg, gear.loading) };
+  }
   const isSecure =
     last.verdict === 'success' &&
     previous?.verdict === 'success' &&

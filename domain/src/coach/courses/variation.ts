@@ -1,28 +1,48 @@
 import { lastOf } from '../../collections';
+import { isHarderLoad, type Lifted } from '../../history/bests';
+import { isSameWeight } from '../../loads/units';
 import { estimateStartWeight } from '../../program/start-weight';
 import { closeVariationOf } from '../../program/swaps';
 import type { Exercise } from '../../schema/exercise';
 import type { Prescription } from '../../schema/plan';
-import { easierOf, nextHarder, percentHarder, stepDown, weightForReps } from '../difficulty';
+import { easierOf, stepDown, weightForReps } from '../difficulty';
 import { gearOf, type Gear } from '../gear';
 import type { Terms } from '../offers';
-import { asLifted, isMiss, type Outing } from '../outing';
+import { asLifted, isMiss, isTypical, weakestReps } from '../outing';
 import type { PlannedLift } from '../planned-lift';
 import { floorOf, withReps } from '../prescription';
-import { progressesByReps } from '../progression';
-import type { CourseRules } from './course';
+import { climbed, isBigStepFrom } from './climb';
+import type { CourseRules, Run } from './course';
 
 // Step 5: four weeks of something close to the lift, with the plan waiting as it was.
 
 export const VARIATION_DAYS = 28;
 const REPS_IN_HAND = 2;
 const SHORT_SETS = 5;
-const LARGEST_STEP_PERCENT = 8;
+const HIGHER_BY_REPS = 5;
+const LOWER = { fromReps: 8, share: 0.6 };
 
-/** Low reps go higher, and high reps lower. With no load to change, the sets get shorter. */
-function otherRepRange(made: Prescription, gear: Gear): Prescription {
+const hasJustMissed = ({ outings }: PlannedLift) => outings.slice(-1).some(isMiss);
+
+/** What every set at the weight of `made` can be trusted to reach. */
+function provenSet({ outings }: PlannedLift, made: Prescription): Lifted {
+  const last = lastOf(
+    outings.filter((each) => isTypical(each) && isSameWeight(each.loadKg, made.weightKg)),
+  );
+  return { weightKg: made.weightKg, reps: Math.max(floorOf(made), last ? weakestReps(last) : 0) };
+}
+
+/** It leaves reps in hand, unless on a coarse rack that would cost a whole big step. */
+function weightToStart(proven: Lifted, reps: number, gear: Gear) {
+  const cautiousKg = weightForReps(proven, reps + REPS_IN_HAND, gear);
+  return isBigStepFrom(cautiousKg, gear) ? weightForReps(proven, reps, gear) : cautiousKg;
+}
+
+/** Heavier for fewer reps where that suits the lift and can be loaded, or else lighter for more. */
+function otherRepRange(lift: PlannedLift, made: Prescription): Prescription {
+  const { gear } = lift;
   const { sets, restSec } = made;
-  const floor = floorOf(made);
+  // With no load to change, the sets get shorter.
   if (made.weightKg === 0 && gear.loading !== 'assisted')
     return {
       sets: Math.max(sets, SHORT_SETS),
@@ -30,22 +50,33 @@ function otherRepRange(made: Prescription, gear: Gear): Prescription {
       weightKg: 0,
       restSec,
     };
-  const reps = floor < 8 ? floor + 4 : Math.round(floor * 0.6);
-  const weightKg = weightForReps({ ...made, reps: floor }, reps + REPS_IN_HAND, gear);
-  return { sets, reps, weightKg, restSec };
+  const loaded = (scheme: Prescription) => ({
+    ...scheme,
+    weightKg: weightToStart(provenSet(lift, made), floorOf(scheme), gear),
+  });
+  const lower = loaded({
+    ...made,
+    minReps: undefined,
+    reps: Math.round(floorOf(made) * LOWER.share),
+  });
+  const goesLower =
+    gear.exercise.isCompound &&
+    floorOf(made) >= LOWER.fromReps &&
+    !hasJustMissed(lift) &&
+    isHarderLoad(lower.weightKg, lift.plan.weightKg, gear.loading);
+  return goesLower ? lower : loaded(withReps(made, made.reps + HIGHER_BY_REPS));
 }
 
 /** From the variation's own history, or else in the usual proportion to the lift. */
-function startWeightOf({ logbook, date, gear }: PlannedLift, other: Exercise, made: Prescription) {
+function startWeightOf(lift: PlannedLift, other: Exercise, made: Prescription) {
+  const { logbook, date, gear } = lift;
   const estimate = estimateStartWeight(logbook, other, made.reps + REPS_IN_HAND);
   const { relativeMax, equipment } = gear.exercise;
   if (estimate.source === 'own' || !relativeMax || !other.relativeMax) return estimate.weightKg;
   if (other.equipment !== equipment || other.loading !== 'external') return estimate.weightKg;
-  const alike = {
-    weightKg: (made.weightKg * other.relativeMax) / relativeMax,
-    reps: floorOf(made),
-  };
-  return weightForReps(alike, alike.reps + REPS_IN_HAND, gearOf(logbook, other.id, date));
+  const weightKg = (made.weightKg * other.relativeMax) / relativeMax;
+  const alike = { ...provenSet(lift, made), weightKg };
+  return weightToStart(alike, floorOf(made), gearOf(logbook, other.id, date));
 }
 
 /** `made` is work that the athlete can complete on the lift itself. */
@@ -56,36 +87,25 @@ export function proposeVariation(lift: PlannedLift, plan: Prescription, made: Pr
   const isOther = other !== undefined && made.weightKg > 0;
   const start = isOther
     ? { ...plan, weightKg: startWeightOf(lift, other, made) }
-    : otherRepRange(made, gear);
-  const last = lastOf(lift.outings);
+    : otherRepRange(lift, made);
   const { grid } = isOther ? gearOf(logbook, other.id, lift.date) : gear;
-  // Not even fewer reps or another exercise make a heavier weight right after a miss.
+  // Not even another exercise makes a heavier weight right after a miss.
   const madeKg = easierOf(made.weightKg, grid.nearest(made.weightKg), gear.loading);
-  const mostKg = last && isMiss(last) ? madeKg : start.weightKg;
+  const mostKg = hasJustMissed(lift) ? madeKg : start.weightKg;
   const next = { ...start, weightKg: easierOf(start.weightKg, mostKg, gear.loading) };
   return { kind: 'variation', plan, next, ...(isOther && { otherExerciseId: other.id }) };
 }
 
 /** The plan is not in play, so the load moves by itself. */
-function after(outing: Outing, gear: Gear): Prescription {
-  const lifted = asLifted(outing);
-  if (isMiss(outing)) return stepDown(lifted, gear);
-  if (outing.verdict !== 'success') return lifted;
-  const weightKg = nextHarder(lifted.weightKg, gear);
-  const isBigStep = percentHarder(lifted.weightKg, weightKg, gear) > LARGEST_STEP_PERCENT;
-  return isBigStep || progressesByReps(lifted.weightKg, gear)
-    ? withReps(lifted, lifted.reps + 1)
-    : { ...lifted, weightKg };
+function nextIn({ lift, offer, outings }: Run): Prescription {
+  const gear = gearOf(lift.logbook, offer.otherExerciseId ?? offer.exerciseId, lift.date);
+  const last = lastOf(outings);
+  if (!last) return offer.next;
+  if (isMiss(last)) return stepDown(asLifted(last), gear);
+  return last.verdict === 'success' ? climbed(last, outings, offer.next, gear) : asLifted(last);
 }
 
 export const variation: CourseRules = {
   days: VARIATION_DAYS,
-  follow({ lift, offer, outings, lastDay }) {
-    const gear = gearOf(lift.logbook, offer.otherExerciseId ?? offer.exerciseId, lift.date);
-    const last = lastOf(outings);
-    return {
-      next: last ? after(last, gear) : offer.next,
-      reason: { kind: 'variation', until: lastDay },
-    };
-  },
+  follow: (run) => ({ next: nextIn(run), reason: { kind: 'variation', until: run.lastDay } }),
 };

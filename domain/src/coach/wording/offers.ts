@@ -55,7 +55,7 @@ export function offerLabel(offer: Offer, voice: Voice): string {
     case 'extraVolume':
       return `Add ${addedSets(offer)}`;
     case 'variation':
-      return `Try ${otherName(offer) ?? formatScheme(offer.next)}`;
+      return `Try ${otherName(offer) ?? fullWork(offer.next, voice)}`;
     case 'deload':
       return 'Start the deload';
   }

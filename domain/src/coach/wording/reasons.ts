@@ -39,13 +39,13 @@ function someReps({ total, of, gain }: Of<'someReps'>) {
   );
 }
 
+/** The chance is for every set, where the forecast beside it is a range for any one. */
 function lowChance({ chance, step }: Of<'lowChance'>, voice: Voice) {
-  const reps = floorOf(step);
-  const feat =
-    step.weightKg > 0
-      ? `${reps} at ${load(step.weightKg, voice)}`
-      : formatScheme({ sets: step.sets, reps });
-  return `${percentChance(chance)} chance of ${feat}`;
+  const sets = step.backoffPercent === undefined ? step.sets : 1;
+  const at = step.weightKg > 0 ? ` at ${load(step.weightKg, voice)}` : '';
+  const feat = `${formatScheme({ sets, reps: floorOf(step) })}${at}`;
+  const odds = `${percentChance(chance)} chance of`;
+  return fitting(`${odds} ${sets > 1 ? 'all ' : ''}${feat}`, `${odds} ${feat}`);
 }
 
 function stalled({ misses, totals, of, loadKg }: Of<'stalled'>, voice: Voice) {
@@ -79,6 +79,8 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return someReps(reason);
     case 'goalsMet':
       return `Goals met, working up to ${reason.target.sets} × ${reason.target.reps}`;
+    case 'inRange':
+      return `In range, ${countOf(reason.toGo, 'rep')} to go for ${reason.target.sets} × ${reason.target.reps}`;
     case 'shortSet':
       return `Set ${reason.set} was ${reason.of - reason.reps} short of ${reason.of}`;
     case 'underRange':
