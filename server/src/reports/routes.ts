@@ -10,6 +10,7 @@ import { restartJob } from './jobs';
 import { watchLateChanges } from './late-changes';
 import { readReport } from './run-job';
 import { watchSubscriptions } from './scheduler';
+import { givingWayTo } from './give-way';
 import { startWorker } from './worker';
 
 const retryParams = z.object({ id });
@@ -40,7 +41,9 @@ export async function reportRoutes(app: FastifyInstance, context: Context) {
   context.pushListeners.push(watchSubscriptions, watchLateChanges);
   let stop: (() => Promise<void>) | undefined;
   app.addHook('onReady', async () => {
-    stop = startWorker(context, (err) => app.log.error({ err }, 'Report work failed'));
+    stop = startWorker(context, givingWayTo(app.server), (err) =>
+      app.log.error({ err }, 'Report work failed'),
+    );
   });
   app.addHook('onClose', async () => stop?.());
 }

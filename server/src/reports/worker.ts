@@ -1,4 +1,4 @@
-import { setImmediate as nextTurn, setTimeout as sleep } from 'node:timers/promises';
+import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
 import { dueJobs, leaseJob, type JobKey } from './jobs';
 import { modelWriter } from './model-writer';
@@ -12,7 +12,11 @@ const BATCH = 50;
 const LANES = 3;
 
 /** Works on reports until the function that it returns is called. */
-export function startWorker(context: Context, onError: (error: unknown) => void) {
+export function startWorker(
+  context: Context,
+  giveWay: () => Promise<void>,
+  onError: (error: unknown) => void,
+) {
   const { db, transact, clock, model, reportTiming } = context;
   const stopper = new AbortController();
   const { signal } = stopper;
@@ -30,8 +34,7 @@ export function startWorker(context: Context, onError: (error: unknown) => void)
     let hasDone = false;
     for (let item = queue.shift(); item && !signal.aborted; item = queue.shift()) {
       await work(item).then(() => (hasDone = true), onError);
-      // SQLite never waits, so requests are given their turn here.
-      await nextTurn();
+      await giveWay();
     }
     return hasDone;
   }
