@@ -3,6 +3,7 @@ import { useQuietFill, useTheme } from '@/theme/theme';
 import { radius, size, space, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from './icon';
 import { LockBadge } from './lock-badge';
+import { memoPressable } from './memo-pressable';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
@@ -28,9 +29,8 @@ const LABEL_TONES: Record<ButtonKind, Tone> = {
   text: 'text',
 };
 
-export function Button({
+export const Button = memoPressable(function Button({
   label,
-  onPress,
   kind = 'primary',
   compact,
   icon,
@@ -49,7 +49,7 @@ export function Button({
       : [compact ? styles.compact : styles.full, { backgroundColor: fills[kind] }];
   const variant = compact ? 'label' : kind === 'text' ? 'row' : 'button';
   return (
-    <Touchable aria-busy={busy} disabled={disabled || busy} onPress={() => onPress()} {...props}>
+    <Touchable aria-busy={busy} disabled={disabled || busy} {...props}>
       <View style={[styles.content, shape]}>
         {busy && <ActivityIndicator aria-hidden color={colors[tone]} />}
         {icon && <Icon name={icon} size={18} tone={tone} />}
@@ -60,7 +60,7 @@ export function Button({
       </View>
     </Touchable>
   );
-}
+});
 
 interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   icon: IconName;
@@ -69,13 +69,19 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   tone?: Tone;
 }
 
-export function IconButton({ icon, label, onPress, tone, style, ...props }: IconButtonProps) {
+export const IconButton = memoPressable(function IconButton({
+  icon,
+  label,
+  tone,
+  style,
+  ...props
+}: IconButtonProps) {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={[styles.icon, style]} {...props}>
+    <Touchable aria-label={label} style={[styles.icon, style]} {...props}>
       <Icon name={icon} size={22} tone={tone} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: {

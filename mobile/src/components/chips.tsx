@@ -3,11 +3,13 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useQuietFill, useTheme } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 import { LockBadge } from './lock-badge';
+import { memoPressable } from './memo-pressable';
 import { Text } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
-interface ChipProps extends Omit<TouchableProps, 'children'> {
+interface ChipProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;
+  onPress: () => void;
   selected: boolean;
   role?: 'radio' | 'checkbox' | 'tab';
   locked?: boolean;
@@ -16,7 +18,7 @@ interface ChipProps extends Omit<TouchableProps, 'children'> {
   fill?: boolean;
 }
 
-export function Chip({
+export const Chip = memoPressable(function Chip({
   label,
   selected,
   role = 'radio',
@@ -46,7 +48,7 @@ export function Chip({
       </View>
     </Touchable>
   );
-}
+});
 
 export interface Option<Value> {
   value: Value;

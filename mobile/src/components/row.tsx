@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { size, space, type Tone } from '@/theme/tokens';
 import { Icon } from './icon';
 import { LockBadge } from './lock-badge';
-import { Text } from './text';
+import { Text, type TextProps } from './text';
 import { Touchable, type TouchableProps } from './touchable';
 
 export interface RowProps extends Omit<TouchableProps, 'children' | 'style' | 'onPress'> {
@@ -22,6 +22,21 @@ export interface RowProps extends Omit<TouchableProps, 'children' | 'style' | 'o
   chevron?: boolean;
   locked?: boolean;
   onPress?: () => void;
+}
+
+/** Lists draw many rows, so a line with one text goes without a view around it. */
+function line(look: Pick<TextProps, 'variant' | 'tone'>, start: ReactNode, end: ReactNode) {
+  if (end === undefined) return <Text {...look}>{start}</Text>;
+  return (
+    <View style={styles.line}>
+      <Text {...look} style={styles.start}>
+        {start}
+      </Text>
+      <Text variant={look.variant} style={styles.end}>
+        {end}
+      </Text>
+    </View>
+  );
 }
 
 export function Row({
@@ -45,28 +60,9 @@ export function Row({
     <>
       {leading}
       <View style={styles.lines}>
-        <View style={styles.line}>
-          <Text variant="row" tone={tone} style={styles.start}>
-            {title}
-          </Text>
-          {value !== undefined && !isCentred && (
-            <Text variant="row" style={styles.end}>
-              {value}
-            </Text>
-          )}
-        </View>
-        {(subtitle !== undefined || detail !== undefined) && (
-          <View style={styles.line}>
-            <Text variant="caption" tone={subtitleTone} style={styles.start}>
-              {subtitle}
-            </Text>
-            {detail !== undefined && (
-              <Text variant="caption" style={styles.end}>
-                {detail}
-              </Text>
-            )}
-          </View>
-        )}
+        {line({ variant: 'row', tone }, title, isCentred ? undefined : value)}
+        {(subtitle !== undefined || detail !== undefined) &&
+          line({ variant: 'caption', tone: subtitleTone }, subtitle, detail)}
       </View>
       {value !== undefined && isCentred && (
         <Text variant="row" style={styles.end}>
@@ -78,17 +74,20 @@ export function Row({
       {chevron && <Icon name="chevron-forward" size={16} tone="caption" />}
     </>
   );
+  const style = [styles.main, trailing ? styles.start : undefined];
+  const main = onPress ? (
+    <Touchable style={style} onPress={() => onPress()} {...props}>
+      {content}
+    </Touchable>
+  ) : (
+    <View accessible style={style} testID={props.testID}>
+      {content}
+    </View>
+  );
+  if (!trailing) return main;
   return (
     <View style={styles.row}>
-      {onPress ? (
-        <Touchable style={styles.main} onPress={() => onPress()} {...props}>
-          {content}
-        </Touchable>
-      ) : (
-        <View accessible style={styles.main} testID={props.testID}>
-          {content}
-        </View>
-      )}
+      {main}
       {trailing}
     </View>
   );
@@ -97,7 +96,6 @@ export function Row({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   main: {
-    flex: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

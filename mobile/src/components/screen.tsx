@@ -116,6 +116,10 @@ export function Screen({ children, scrollRef, ...frame }: ScreenProps) {
   );
 }
 
+// The list passes each separator its neighbours, which would redraw it with every row.
+const DIVIDER = <Divider />;
+const Separator = () => DIVIDER;
+
 interface ListScreenProps<Item> extends FrameProps {
   /** What stands between the title and the list. */
   children?: ReactNode;
@@ -128,7 +132,7 @@ export function ListScreen<Item>({ children, list, ...frame }: ListScreenProps<I
   return wrap(
     <FlashList
       tabIndex={0}
-      ItemSeparatorComponent={Divider}
+      ItemSeparatorComponent={Separator}
       maintainVisibleContentPosition={{ disabled: true }}
       automaticallyAdjustKeyboardInsets
       {...scrollProps}

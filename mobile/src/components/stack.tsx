@@ -1,4 +1,4 @@
-import { View, type ViewProps } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme/tokens';
 
 interface StackProps extends ViewProps {
@@ -19,12 +19,19 @@ export function Inline({ gap = 'sm', wrap, spread, style, ...props }: InlineProp
   return (
     <View
       style={[
-        { flexDirection: 'row', alignItems: 'center', columnGap: space[gap] },
-        wrap && { flexWrap: 'wrap' },
-        spread && { justifyContent: 'space-between' },
+        styles.inline,
+        { columnGap: space[gap] },
+        wrap && styles.wrap,
+        spread && styles.spread,
         style,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  inline: { flexDirection: 'row', alignItems: 'center' },
+  wrap: { flexWrap: 'wrap' },
+  spread: { justifyContent: 'space-between' },
+});

@@ -46,7 +46,7 @@ export function Stepper({ label, unit, hint, error, style, onStep, ...input }: S
       label={`${direction > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
       tone="caption"
       onPress={() => onStep(direction)}
-      style={[styles.step, direction > 0 ? styles.right : styles.left]}
+      style={direction > 0 ? styles.increase : styles.decrease}
     />
   );
   return (
@@ -74,6 +74,14 @@ export function Stepper({ label, unit, hint, error, style, onStep, ...input }: S
   );
 }
 
+const STEP = {
+  position: 'absolute',
+  top: 0,
+  bottom: 0,
+  zIndex: 1,
+  paddingBottom: size.margin,
+} as const;
+
 const styles = StyleSheet.create({
   box: { paddingVertical: space.sm, borderRadius: radius.surface, borderWidth: size.hairline },
   input: {
@@ -86,7 +94,6 @@ const styles = StyleSheet.create({
     letterSpacing: typography.value.letterSpacing,
   },
   unit: { textAlign: 'center' },
-  step: { position: 'absolute', top: 0, bottom: 0, zIndex: 1, paddingBottom: size.margin },
-  left: { left: 0 },
-  right: { right: 0 },
+  decrease: { ...STEP, left: 0 },
+  increase: { ...STEP, right: 0 },
 });

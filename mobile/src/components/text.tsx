@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme } from '@/theme/theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { makeStyles } from '@/theme/theme';
 import { maxFontScale, typography, type TextVariant, type Tone } from '@/theme/tokens';
 
 export interface TextProps extends NativeTextProps {
@@ -10,13 +10,25 @@ export interface TextProps extends NativeTextProps {
 
 const QUIET: readonly TextVariant[] = ['caption', 'axis'];
 
+const variants = StyleSheet.create(typography);
+
+const useTones = makeStyles((colors) => ({
+  text: { color: colors.text },
+  settled: { color: colors.settled },
+  caption: { color: colors.caption },
+  done: { color: colors.done },
+  coach: { color: colors.coach },
+  record: { color: colors.record },
+  danger: { color: colors.danger },
+  page: { color: colors.page },
+}));
+
 export const Text = memo(function Text({ variant = 'body', tone, style, ...props }: TextProps) {
-  const { colors } = useTheme();
-  const color = colors[tone ?? (QUIET.includes(variant) ? 'caption' : 'text')];
+  const color = useTones()[tone ?? (QUIET.includes(variant) ? 'caption' : 'text')];
   return (
     <NativeText
       maxFontSizeMultiplier={maxFontScale(variant)}
-      style={[typography[variant], { color }, style]}
+      style={[variants[variant], color, style]}
       {...props}
     />
   );
@@ -24,8 +36,7 @@ export const Text = memo(function Text({ variant = 'body', tone, style, ...props
 
 /** A run of another colour inside a `Text`, whose type it keeps. */
 export function Span({ tone, ...props }: NativeTextProps & { tone: Tone }) {
-  const { colors } = useTheme();
-  return <NativeText style={{ color: colors[tone] }} {...props} />;
+  return <NativeText style={useTones()[tone]} {...props} />;
 }
 
 /** A heading for screen readers too. Level 1 is the screen's title. */

@@ -1,4 +1,10 @@
-import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
 import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/theme/motion';
 import { size } from '@/theme/tokens';
 
@@ -8,8 +14,6 @@ export interface TouchableProps extends Omit<PressableProps, 'style'> {
   paused?: boolean;
 }
 
-const TARGET = { minHeight: size.target, minWidth: size.target, justifyContent: 'center' } as const;
-
 /** Anything that can be tapped: a button by default, a thumb's size, and dimmed while pressed. */
 export function Touchable({ style, disabled, paused, ...props }: TouchableProps) {
   return (
@@ -17,12 +21,18 @@ export function Touchable({ style, disabled, paused, ...props }: TouchableProps)
       role="button"
       disabled={disabled || paused}
       style={({ pressed }) => [
-        TARGET,
+        styles.target,
         style,
-        pressed && { opacity: PRESSED_OPACITY },
-        disabled && { opacity: DISABLED_OPACITY },
+        pressed && styles.pressed,
+        disabled && styles.disabled,
       ]}
       {...props}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
+  pressed: { opacity: PRESSED_OPACITY },
+  disabled: { opacity: DISABLED_OPACITY },
+});

@@ -8,11 +8,12 @@ import { foodEntry, type Food, type FoodEntry } from '@tracker/domain/schema/nut
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { startTransition, useEffect, useMemo, useState } from 'react';
+import { memo, startTransition, useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { Button, IconButton } from '@/components/button';
 import { Empty } from '@/components/empty';
 import { ListHeading } from '@/components/list-heading';
+import { memoPressable } from '@/components/memo-pressable';
 import { Row } from '@/components/row';
 import { ListScreen } from '@/components/screen';
 import { TextField } from '@/components/text-field';
@@ -37,7 +38,7 @@ const under = (heading: string, choices: readonly Choice[]) =>
   choices.length ? [heading, ...choices] : [];
 const asChoices = (foods: readonly FoodFacts[]) => foods.map((food) => ({ food }));
 
-function FoodRow({
+const FoodRow = memoPressable(function FoodRow({
   food,
   grams = 100,
   onPress,
@@ -61,10 +62,10 @@ function FoodRow({
       }
     />
   );
-}
+});
 
 /** It keeps the text to itself, so that a keystroke shows at once and the list follows. */
-function SearchField({ onQuery }: { onQuery: (query: string) => void }) {
+const SearchField = memo(function SearchField({ onQuery }: { onQuery: (query: string) => void }) {
   const [text, setText] = useState('');
   const type = (typed: string) => {
     setText(typed);
@@ -82,7 +83,7 @@ function SearchField({ onQuery }: { onQuery: (query: string) => void }) {
       onChangeText={type}
     />
   );
-}
+});
 
 function FoodSearch({ date, meal }: z.infer<typeof place>) {
   const logbook = useLogbook();

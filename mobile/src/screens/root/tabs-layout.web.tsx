@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Backdrop } from '@/components/backdrop';
 import { Icon } from '@/components/icon';
 import { TabBarHeightContext } from '@/components/insets';
+import { memoPressable } from '@/components/memo-pressable';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { useTheme } from '@/theme/theme';
@@ -10,6 +11,24 @@ import { size, space } from '@/theme/tokens';
 import { FailedScreen } from './failures';
 import { sceneLayout } from './scene';
 import { TABS } from './tabs';
+
+interface TabProps {
+  tab: (typeof TABS)[number];
+  selected: boolean;
+  onPress: () => void;
+}
+
+const Tab = memoPressable(function Tab({ tab, selected, onPress }: TabProps) {
+  const tone = selected ? 'text' : 'caption';
+  return (
+    <Touchable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
+      <Icon name={tab.icon} size={22} tone={tone} />
+      <Text variant="tab" tone={tone}>
+        {tab.label}
+      </Text>
+    </Touchable>
+  );
+});
 
 function PillBar({ state, navigation, insets }: BottomTabBarProps) {
   const { colors, isGlass } = useTheme();
@@ -20,23 +39,14 @@ function PillBar({ state, navigation, insets }: BottomTabBarProps) {
     <View style={[styles.band, { backgroundColor, paddingBottom: insets.bottom + space.lg }]}>
       <View role="tablist" aria-label="Main" style={styles.bar}>
         <Backdrop fill="surface" radius={size.tabBar / 2} />
-        {TABS.map(({ name, label, icon }) => {
-          const tone = name === current ? 'text' : 'caption';
-          return (
-            <Touchable
-              key={name}
-              role="tab"
-              aria-selected={name === current}
-              onPress={() => navigation.navigate(name)}
-              style={styles.tab}
-            >
-              <Icon name={icon} size={22} tone={tone} />
-              <Text variant="tab" tone={tone}>
-                {label}
-              </Text>
-            </Touchable>
-          );
-        })}
+        {TABS.map((tab) => (
+          <Tab
+            key={tab.name}
+            tab={tab}
+            selected={tab.name === current}
+            onPress={() => navigation.navigate(tab.name)}
+          />
+        ))}
       </View>
     </View>
   );

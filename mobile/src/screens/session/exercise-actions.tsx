@@ -3,7 +3,7 @@ import { setLightDay } from '@tracker/domain/session/day';
 import { restoreExercise, skipExercise } from '@tracker/domain/session/exercises';
 import { openRowsOf, rowsOf } from '@tracker/domain/session/rows';
 import { addSet, removeSet } from '@tracker/domain/session/sets';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Menu, type MenuAction } from '@/components/menu';
@@ -80,15 +80,6 @@ function MoreMenu({ stage, open, onClose }: MoreMenuProps) {
 
 const QUIET = { kind: 'text', tone: 'caption', compact: true } as const;
 
-const SheetButtons = memo(function SheetButtons({ open }: { open: (sheet: SheetName) => void }) {
-  return (
-    <>
-      <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => open('swap')} />
-      <Button {...QUIET} icon="ellipsis-horizontal" label="More" onPress={() => open('more')} />
-    </>
-  );
-});
-
 /** For when the day goes differently. */
 export function ExerciseActions({ stage }: { stage: Stage }) {
   const { logged, performance, rows } = stage;
@@ -117,7 +108,13 @@ export function ExerciseActions({ stage }: { stage: Stage }) {
             onPress={() => commit(addSet(performance))}
           />
         )}
-        <SheetButtons open={setSheet} />
+        <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => setSheet('swap')} />
+        <Button
+          {...QUIET}
+          icon="ellipsis-horizontal"
+          label="More"
+          onPress={() => setSheet('more')}
+        />
       </Inline>
       {sheet === 'more' && <MoreMenu stage={stage} open={setSheet} onClose={onClose} />}
       {sheet === 'swap' && <SwapSheet stage={stage} onClose={onClose} />}

@@ -8,6 +8,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
+import { memoPressable } from '@/components/memo-pressable';
 import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
@@ -26,6 +27,20 @@ interface ControlsProps {
   onFinish: () => void;
 }
 
+interface RestButtonProps {
+  seconds: number;
+  onPress: () => void;
+}
+
+const RestButton = memoPressable(function RestButton({ seconds, onPress }: RestButtonProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.rest}>
+      <Text variant="caption">Rest {formatClock(seconds)}</Text>
+      <Icon name="chevron-forward" size={14} tone="caption" />
+    </Touchable>
+  );
+});
+
 function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; logging: Logging }) {
   const [isEditingRest, setEditingRest] = useState(false);
   const number = numberOf(stage, row);
@@ -36,10 +51,7 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
         <Text variant="caption" style={styles.plates}>
           {wordPlates(row.weightKg, stage.exercise, rackOf(stage.logbook))}
         </Text>
-        <Touchable onPress={() => setEditingRest(true)} style={styles.rest}>
-          <Text variant="caption">Rest {formatClock(row.restSec)}</Text>
-          <Icon name="chevron-forward" size={14} tone="caption" />
-        </Touchable>
+        <RestButton seconds={row.restSec} onPress={() => setEditingRest(true)} />
       </Inline>
       <Button
         kind={row.validated ? 'primary' : 'done'}

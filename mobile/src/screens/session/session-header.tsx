@@ -1,9 +1,10 @@
 import type { Session } from '@tracker/domain/schema/session';
 import { formatClock } from '@tracker/domain/wording/dates';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/backdrop';
+import { useSteadyHandler } from '@/components/memo-pressable';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/touchable';
 import { size } from '@/theme/tokens';
@@ -20,10 +21,35 @@ function Elapsed({ since }: { since: number }) {
   );
 }
 
-interface SessionHeaderProps {
-  session: Session;
+interface Exits {
   onAbandon: () => void;
   onFinish: () => void;
+}
+
+const Bar = memo(function Bar({ startedAt, onAbandon, onFinish }: Exits & { startedAt: number }) {
+  return (
+    <View style={styles.bar}>
+      <View style={styles.side}>
+        <Touchable onPress={() => onAbandon()}>
+          <Text tone="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+            Abandon
+          </Text>
+        </Touchable>
+      </View>
+      <Elapsed since={startedAt} />
+      <View style={[styles.side, styles.end]}>
+        <Touchable onPress={() => onFinish()}>
+          <Text variant="button" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+            Finish
+          </Text>
+        </Touchable>
+      </View>
+    </View>
+  );
+});
+
+interface SessionHeaderProps extends Exits {
+  session: Session;
   /** Reports the room that content has to leave for it. */
   onHeight: (height: number) => void;
   children: ReactNode;
@@ -37,29 +63,15 @@ export function SessionHeader({
   children,
 }: SessionHeaderProps) {
   const { top } = useSafeAreaInsets();
+  const abandon = useSteadyHandler(onAbandon);
+  const finish = useSteadyHandler(onFinish);
   return (
     <View
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       style={[styles.header, { paddingTop: top }]}
     >
       <Backdrop />
-      <View style={styles.bar}>
-        <View style={styles.side}>
-          <Touchable onPress={() => onAbandon()}>
-            <Text tone="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-              Abandon
-            </Text>
-          </Touchable>
-        </View>
-        <Elapsed since={session.startedAt} />
-        <View style={[styles.side, styles.end]}>
-          <Touchable onPress={() => onFinish()}>
-            <Text variant="button" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-              Finish
-            </Text>
-          </Touchable>
-        </View>
-      </View>
+      <Bar startedAt={session.startedAt} onAbandon={abandon} onFinish={finish} />
       {children}
     </View>
   );

@@ -1,5 +1,5 @@
 import { restoreSet } from '@tracker/domain/session/sets';
-import { useCallback, useLayoutEffect, useRef } from 'react';
+import { useSteadyHandler } from '@/components/memo-pressable';
 import { useCommit } from '@/state/commit';
 import type { RowAction } from './set-row';
 import type { Stage } from './stage';
@@ -10,17 +10,12 @@ import { useTurns } from './use-turns';
 export function useRowActions({ rows, place }: Stage, logging: Logging) {
   const commit = useCommit();
   const { show } = useTurns(place);
-  const act = (action: RowAction, number: number) => {
+  return useSteadyHandler((action: RowAction, number: number) => {
     const row = rows[number - 1];
     if (!row) return;
     if (action === 'edit') show(row.entryKey, row.id);
     else if (action === 'restore') commit(restoreSet(row));
     else if (row.validated) logging.undo(row);
     else logging.submit(row);
-  };
-  const latest = useRef(act);
-  useLayoutEffect(() => {
-    latest.current = act;
   });
-  return useCallback((action: RowAction, number: number) => latest.current(action, number), []);
 }
