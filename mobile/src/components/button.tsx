@@ -47,7 +47,7 @@ export const Button = memoPressable(function Button({
     kind === 'text'
       ? undefined
       : [compact ? styles.compact : styles.full, { backgroundColor: fills[kind] }];
-  const variant = compact ? 'label' : kind === 'text' ? 'row' : 'button';
+  const variant = compact ? 'label' : kind === 'text' ? 'item' : 'action';
   return (
     <Touchable aria-busy={busy} disabled={disabled || busy} {...props}>
       <View style={[styles.content, shape]}>

@@ -26,7 +26,7 @@ export function DateTimeField({ mode, value, onChange, max, ...field }: DateTime
           color: colors.text,
           colorScheme: scheme,
           fontFamily: '-apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, sans-serif',
-          fontSize: typography.body.fontSize,
+          fontSize: typography.prose.fontSize,
         }}
       />
     </Field>

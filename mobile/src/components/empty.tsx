@@ -16,7 +16,7 @@ export function Empty({ title, message, children }: EmptyProps) {
   return (
     <Column gap="lg" style={{ paddingVertical: space.xl }}>
       <View style={{ gap: space.xs }}>
-        <Text variant="lede">{title}</Text>
+        <Text variant="intro">{title}</Text>
         {message && <Text tone="caption">{message}</Text>}
       </View>
       {children}

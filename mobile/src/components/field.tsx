@@ -24,12 +24,12 @@ export function Field({
   return (
     <Column gap="xs" style={style}>
       {!hideLabel && (
-        <Text aria-hidden variant="caption">
+        <Text aria-hidden variant="aside">
           {label}
         </Text>
       )}
       {children}
-      {error ? <ErrorText>{error}</ErrorText> : hint ? <Text variant="caption">{hint}</Text> : null}
+      {error ? <ErrorText>{error}</ErrorText> : hint ? <Text variant="aside">{hint}</Text> : null}
     </Column>
   );
 }

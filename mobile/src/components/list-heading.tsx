@@ -7,8 +7,8 @@ import { Heading, Text } from './text';
 export function ListHeading({ title, detail }: { title: string; detail?: string }) {
   return (
     <Inline spread style={styles.heading}>
-      <Heading variant="caption">{title}</Heading>
-      {detail && <Text variant="caption">{detail}</Text>}
+      <Heading variant="aside">{title}</Heading>
+      {detail && <Text variant="aside">{detail}</Text>}
     </Inline>
   );
 }

@@ -15,7 +15,7 @@ interface RollingNumberProps {
 export function RollingNumber({
   value,
   decimals = 0,
-  variant = 'hero',
+  variant = 'figure',
   tone = 'text',
 }: RollingNumberProps) {
   const { colors } = useTheme();

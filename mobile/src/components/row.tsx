@@ -60,12 +60,12 @@ export function Row({
     <>
       {leading}
       <View style={styles.lines}>
-        {line({ variant: 'row', tone }, title, isCentred ? undefined : value)}
+        {line({ variant: 'item', tone }, title, isCentred ? undefined : value)}
         {(subtitle !== undefined || detail !== undefined) &&
-          line({ variant: 'caption', tone: subtitleTone }, subtitle, detail)}
+          line({ variant: 'aside', tone: subtitleTone }, subtitle, detail)}
       </View>
       {value !== undefined && isCentred && (
-        <Text variant="row" style={styles.end}>
+        <Text variant="item" style={styles.end}>
           {value}
         </Text>
       )}

@@ -43,7 +43,7 @@ function TitleBlock({ title, fact, factTone, trailing }: FrameProps) {
         {trailing}
       </Inline>
       {fact !== undefined && (
-        <Text variant="caption" tone={factTone}>
+        <Text variant="aside" tone={factTone}>
           {fact}
         </Text>
       )}

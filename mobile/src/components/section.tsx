@@ -15,7 +15,7 @@ export function Section({ title, quiet, trailing, children }: SectionProps) {
   return (
     <Column style={{ marginTop: space.sm }}>
       <Inline spread>
-        <Heading variant={quiet ? 'caption' : 'heading'} style={{ flexShrink: 1 }}>
+        <Heading variant={quiet ? 'aside' : 'heading'} style={{ flexShrink: 1 }}>
           {title}
         </Heading>
         {trailing}

@@ -46,7 +46,7 @@ function Panel({ onClose, title, fact, footer, tall, children }: SheetProps) {
           <Inline style={styles.header}>
             <View style={styles.fill}>
               <Heading>{title}</Heading>
-              {fact !== undefined && <Text variant="caption">{fact}</Text>}
+              {fact !== undefined && <Text variant="aside">{fact}</Text>}
             </View>
             <IconButton icon="close" label="Close" tone="caption" onPress={onClose} />
           </Inline>

@@ -28,8 +28,8 @@ const MARK = 0.28;
 function variantFor(text: string, room: number) {
   const figures = text.replace(/[.,]/g, '').length;
   const ems = figures * FIGURE + (text.length - figures) * MARK;
-  const fits = (variant: 'title' | 'value') => ems * typography[variant].fontSize <= room;
-  return fits('title') ? 'title' : fits('value') ? 'value' : 'heading';
+  const fits = (variant: 'title' | 'reading') => ems * typography[variant].fontSize <= room;
+  return fits('title') ? 'title' : fits('reading') ? 'reading' : 'heading';
 }
 
 /** A number to type over, or to nudge with − and +. */
@@ -65,7 +65,7 @@ export function Stepper({ label, unit, hint, error, style, onStep, ...input }: S
           style={[styles.input, { color: colors.text, fontSize: typography[variant].fontSize }]}
           {...input}
         />
-        <Text aria-hidden variant="caption" style={styles.unit}>
+        <Text aria-hidden variant="aside" style={styles.unit}>
           {unit ?? label}
         </Text>
         {step(1)}
@@ -91,7 +91,7 @@ const styles = StyleSheet.create({
     textAlign: 'center',
     fontWeight: typography.title.fontWeight,
     fontVariant: typography.title.fontVariant,
-    letterSpacing: typography.value.letterSpacing,
+    letterSpacing: typography.reading.letterSpacing,
   },
   unit: { textAlign: 'center' },
   decrease: { ...STEP, left: 0 },

@@ -39,7 +39,7 @@ export function TextField({
           accessibilityHint={error ?? suffix}
           placeholderTextColor={colors.caption}
           keyboardAppearance={scheme}
-          maxFontSizeMultiplier={maxFontScale('body')}
+          maxFontSizeMultiplier={maxFontScale('prose')}
           style={[styles.input, { color: colors.text }]}
           onFocus={(event) => {
             setFocused(true);
@@ -72,7 +72,7 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: size.button - 2 * size.hairline,
     paddingVertical: space.md,
-    fontSize: typography.body.fontSize,
+    fontSize: typography.prose.fontSize,
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

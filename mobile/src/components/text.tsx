@@ -8,7 +8,7 @@ export interface TextProps extends NativeTextProps {
   tone?: Tone;
 }
 
-const QUIET: readonly TextVariant[] = ['caption', 'axis'];
+const QUIET: readonly TextVariant[] = ['aside', 'axis'];
 
 const variants = StyleSheet.create(typography);
 
@@ -23,7 +23,7 @@ const useTones = makeStyles((colors) => ({
   page: { color: colors.page },
 }));
 
-export const Text = memo(function Text({ variant = 'body', tone, style, ...props }: TextProps) {
+export const Text = memo(function Text({ variant = 'prose', tone, style, ...props }: TextProps) {
   const color = useTones()[tone ?? (QUIET.includes(variant) ? 'caption' : 'text')];
   return (
     <NativeText
@@ -55,7 +55,7 @@ export function Heading({ level = 2, ...props }: TextProps & { level?: 1 | 2 | 3
 export function ErrorText({ children }: { children?: string }) {
   if (!children) return null;
   return (
-    <Text role="alert" aria-live="assertive" variant="caption" tone="danger">
+    <Text role="alert" aria-live="assertive" variant="aside" tone="danger">
       {children}
     </Text>
   );

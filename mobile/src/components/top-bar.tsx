@@ -46,7 +46,7 @@ export function TopBar({ leading, trailing, title, covering }: TopBarProps) {
           {title && (
             <Text
               aria-hidden
-              variant="button"
+              variant="action"
               numberOfLines={1}
               maxFontSizeMultiplier={1.4}
               style={styles.title}

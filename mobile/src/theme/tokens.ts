@@ -75,16 +75,16 @@ const font = (
   }) satisfies TextStyle;
 
 export const typography = {
-  hero: font(64, 72, '700', -2),
+  figure: font(64, 72, '700', -2),
   title: font(34, 41, '700', -1),
-  value: font(28, 34, '500', -0.5),
+  reading: font(28, 34, '500', -0.5),
   heading: font(22, 28, '700', -0.4),
-  lede: font(22, 28, '500', -0.4),
-  button: font(17, 22, '700'),
-  row: font(17, 22, '500'),
-  body: font(17, 24, '400'),
+  intro: font(22, 28, '500', -0.4),
+  action: font(17, 22, '700'),
+  item: font(17, 22, '500'),
+  prose: font(17, 24, '400'),
   label: font(15, 20, '500'),
-  caption: font(15, 20, '400'),
+  aside: font(15, 20, '400'),
   axis: font(13, 18, '400'),
   tab: font(11, 14, '500'),
 };

@@ -17,11 +17,11 @@ export function Figure({ value, decimals, unit, caption }: FigureProps) {
     <View>
       <Inline gap="xs" style={styles.line}>
         <RollingNumber value={value} decimals={decimals} />
-        <Text variant="value" tone="caption" style={styles.unit}>
+        <Text variant="reading" tone="caption" style={styles.unit}>
           {unit}
         </Text>
       </Inline>
-      <Text variant="caption">{caption}</Text>
+      <Text variant="aside">{caption}</Text>
     </View>
   );
 }

@@ -27,7 +27,7 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
   return (
     <>
       {loadableKg !== undefined && (
-        <Text variant="caption">{`Nearest loadable ${formatLoad(loadableKg, voice.unit, voice.loading)}`}</Text>
+        <Text variant="aside">{`Nearest loadable ${formatLoad(loadableKg, voice.unit, voice.loading)}`}</Text>
       )}
       <Inline wrap>
         {suggestion && (
@@ -56,7 +56,7 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
         {!suggestion && <Button compact kind="secondary" label="Why" onPress={onWhy} />}
       </Inline>
       {suggestion && alternativeReason && (
-        <Text variant="caption" tone="coach">
+        <Text variant="aside" tone="coach">
           {wordReason(alternativeReason, voice)}
         </Text>
       )}

@@ -17,13 +17,13 @@ export function DeloadCard({ advice: { offer, fatigue, decision } }: { advice: D
   return (
     <Surface padded role="group" aria-label="Deload">
       <View>
-        <Text variant="row">Deload</Text>
+        <Text variant="item">Deload</Text>
         {fatigue && (
-          <Text variant="caption" tone={decision ? 'caption' : 'coach'}>
+          <Text variant="aside" tone={decision ? 'aside' : 'coach'}>
             {wordFatigue(fatigue)}
           </Text>
         )}
-        <Text variant="caption">{offerDetail(offer, voice)}</Text>
+        <Text variant="aside">{offerDetail(offer, voice)}</Text>
       </View>
       {decision ? (
         <Answered decision={decision} subject="the deload" />

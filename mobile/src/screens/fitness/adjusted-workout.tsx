@@ -21,17 +21,17 @@ function Side({
 }) {
   if (!targets)
     return (
-      <Text variant="caption" style={styles.side}>
+      <Text variant="aside" style={styles.side}>
         Left out
       </Text>
     );
   const { prescription, exercise } = targets;
   return (
     <View style={styles.side}>
-      <Text variant="row" tone={tone}>
+      <Text variant="item" tone={tone}>
         {formatLoad(prescription.weightKg, unit, exercise.loading)}
       </Text>
-      <Text variant="caption">{`${formatScheme(prescription)}, rest ${formatClock(prescription.restSec)}`}</Text>
+      <Text variant="aside">{`${formatScheme(prescription)}, rest ${formatClock(prescription.restSec)}`}</Text>
     </View>
   );
 }
@@ -54,10 +54,10 @@ export function AdjustedWorkout({
   return (
     <Surface>
       <Inline style={styles.line}>
-        <Text variant="caption" style={styles.side}>
+        <Text variant="aside" style={styles.side}>
           Planned
         </Text>
-        <Text variant="caption" style={styles.side}>
+        <Text variant="aside" style={styles.side}>
           Adjusted
         </Text>
       </Inline>

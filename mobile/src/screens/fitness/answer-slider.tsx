@@ -23,8 +23,8 @@ export function AnswerSlider({ label, ends: [low, high], value, onChange }: Answ
   return (
     <View style={styles.question}>
       <Inline spread>
-        <Text variant="row">{label}</Text>
-        <Text variant="row" tone={isSet ? 'text' : 'caption'}>
+        <Text variant="item">{label}</Text>
+        <Text variant="item" tone={isSet ? 'text' : 'aside'}>
           {answer}
         </Text>
       </Inline>
@@ -47,8 +47,8 @@ export function AnswerSlider({ label, ends: [low, high], value, onChange }: Answ
         thumbTintColor={isSet ? colors.text : colors.caption}
       />
       <Inline spread style={styles.ends}>
-        <Text variant="caption">{low}</Text>
-        <Text variant="caption">{high}</Text>
+        <Text variant="aside">{low}</Text>
+        <Text variant="aside">{high}</Text>
       </Inline>
     </View>
   );

@@ -66,7 +66,7 @@ export function FitnessScreen() {
       ))}
       {adjusted?.readiness && (
         <>
-          <Text variant="row" aria-live="polite">
+          <Text variant="item" aria-live="polite">
             {wordReadiness(adjusted.readiness)}
           </Text>
           <AdjustedWorkout planned={targets()} adjusted={adjusted} />

@@ -23,8 +23,8 @@ export function DayTotals({
       {LINES.map(([key, name, unit]) => (
         <Column key={key} gap="xs" role="group" aria-label={name}>
           <Inline spread wrap>
-            <Text variant="row">{name}</Text>
-            <Text variant="row">
+            <Text variant="item">{name}</Text>
+            <Text variant="item">
               {formatNumber(totals?.[key] ?? 0)}
               <Span tone="caption">
                 {goal ? ` of ${formatNumber(goal[key])} ${unit}` : ` ${unit}`}

@@ -22,7 +22,7 @@ export function MealSection({ date, meal, entries, onEdit }: MealSectionProps) {
     <Section
       quiet
       title={MEAL_NAMES[meal]}
-      trailing={entries.length > 0 && <Text variant="caption">{wordKcal(totalsOf(entries))}</Text>}
+      trailing={entries.length > 0 && <Text variant="aside">{wordKcal(totalsOf(entries))}</Text>}
     >
       <Surface>
         {entries.map((entry) => {

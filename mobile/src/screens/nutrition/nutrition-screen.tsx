@@ -42,7 +42,7 @@ function Diary() {
           label="Previous day"
           onPress={() => show(addDays(date, -1))}
         />
-        <Text variant="row" aria-live="polite">
+        <Text variant="item" aria-live="polite">
           {formatDay(date, today)}
         </Text>
         <IconButton

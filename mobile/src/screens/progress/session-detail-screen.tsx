@@ -49,7 +49,7 @@ function ExerciseSets({ logbook, performance, recordSets, onCorrect }: ExerciseS
     <Section
       quiet
       title={name}
-      trailing={sets.length === 0 && <Text variant="caption">Skipped</Text>}
+      trailing={sets.length === 0 && <Text variant="aside">Skipped</Text>}
     >
       {sets.length > 0 && (
         <Surface>
@@ -62,7 +62,7 @@ function ExerciseSets({ logbook, performance, recordSets, onCorrect }: ExerciseS
                   {recordSets.includes(set) && <RecordStar />}
                 </>
               }
-              accessory={<Text variant="caption">{noteOn(set)}</Text>}
+              accessory={<Text variant="aside">{noteOn(set)}</Text>}
               onPress={() => onCorrect(set)}
             />
           ))}

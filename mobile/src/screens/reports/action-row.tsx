@@ -25,7 +25,7 @@ function Answer({
   const isApplied = decision.answer === 'accepted';
   return (
     <View style={styles.answer}>
-      <Text variant="label" tone={isApplied ? 'done' : 'caption'}>
+      <Text variant="label" tone={isApplied ? 'done' : 'aside'}>
         {isApplied ? 'Applied' : 'Declined'}
       </Text>
       {isUndoable && (
@@ -47,7 +47,7 @@ function Control({ state, title }: { state: ActionState; title: string }) {
     case 'guidance':
       return null;
     case 'outdated':
-      return <Text variant="caption">Out of date</Text>;
+      return <Text variant="aside">Out of date</Text>;
     case 'answered':
       return <Answer state={state} title={title} />;
     case 'open':

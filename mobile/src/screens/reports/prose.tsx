@@ -12,7 +12,7 @@ export function Prose({ markdown }: { markdown: string }) {
   const { colors } = useTheme();
   const styles = useMemo(
     () => ({
-      text: { ...typography.body, color: colors.settled },
+      text: { ...typography.prose, color: colors.settled },
       paragraph: { paddingVertical: 0 },
     }),
     [colors],

@@ -78,11 +78,11 @@ export function ReportScreen() {
     );
   return (
     <Screen title={title} back="Reports">
-      <Text variant="lede">{verdict}</Text>
+      <Text variant="intro">{verdict}</Text>
       {sections.map((section) => (
         <Part key={section.heading} {...section} />
       ))}
-      <Text variant="caption">{byline}</Text>
+      <Text variant="aside">{byline}</Text>
     </Screen>
   );
 }

@@ -37,12 +37,12 @@ export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
         </Heading>
       </View>
       {lastTime.length > 0 && (
-        <Text variant="caption">Last time {formatSets(lastTime, unit, exercise.loading)}</Text>
+        <Text variant="aside">Last time {formatSets(lastTime, unit, exercise.loading)}</Text>
       )}
-      {(today || !lastTime.length) && <Text variant="caption">{today || 'First time'}</Text>}
-      {partners.length > 0 && <Text variant="caption">Superset with {listOf(partners)}</Text>}
+      {(today || !lastTime.length) && <Text variant="aside">{today || 'First time'}</Text>}
+      {partners.length > 0 && <Text variant="aside">Superset with {listOf(partners)}</Text>}
       {note ? (
-        <Text variant="caption" tone="settled" numberOfLines={3}>
+        <Text variant="aside" tone="settled" numberOfLines={3}>
           {note}
         </Text>
       ) : null}

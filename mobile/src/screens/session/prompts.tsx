@@ -38,7 +38,7 @@ function OfferPrompt({ stage, offer }: { stage: Stage; offer: SetOffer }) {
   };
   return (
     <View>
-      <Text aria-live="polite" variant="caption" tone="coach">
+      <Text aria-live="polite" variant="aside" tone="coach">
         {words.reason}
       </Text>
       <Inline wrap>
@@ -62,7 +62,7 @@ function EffortPrompt({ stage: { logbook, place }, set }: { stage: Stage; set: S
   };
   return (
     <View>
-      <Text variant="caption" numberOfLines={1}>
+      <Text variant="aside" numberOfLines={1}>
         Reps left, {exerciseOf(logbook, set.exerciseId).name}
       </Text>
       <Chips label="Reps left" options={REPS_LEFT} value={set.repsLeft} onChange={rate} />

@@ -28,8 +28,8 @@ function Countdown({ rest: { startedAt, endsAt }, buttons }: CountdownProps) {
     <View style={[styles.timer, !isCramped && styles.roomy]}>
       <Inline style={styles.line}>
         <View accessible role="timer" aria-label={`${label}, ${value}`} style={styles.clock}>
-          {!isCramped && <Text variant="caption">{label}</Text>}
-          <Text variant="value" tone={isOver ? 'done' : 'text'}>
+          {!isCramped && <Text variant="aside">{label}</Text>}
+          <Text variant="reading" tone={isOver ? 'done' : 'text'}>
             {value}
           </Text>
         </View>

@@ -35,7 +35,7 @@ interface RestButtonProps {
 const RestButton = memoPressable(function RestButton({ seconds, onPress }: RestButtonProps) {
   return (
     <Touchable onPress={onPress} style={styles.rest}>
-      <Text variant="caption">Rest {formatClock(seconds)}</Text>
+      <Text variant="aside">Rest {formatClock(seconds)}</Text>
       <Icon name="chevron-forward" size={14} tone="caption" />
     </Touchable>
   );
@@ -48,7 +48,7 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
     <>
       <SetFields stage={stage} row={row} wasRefused={logging.refusedId === row.id} />
       <Inline style={styles.facts}>
-        <Text variant="caption" style={styles.plates}>
+        <Text variant="aside" style={styles.plates}>
           {wordPlates(row.weightKg, stage.exercise, rackOf(stage.logbook))}
         </Text>
         <RestButton seconds={row.restSec} onPress={() => setEditingRest(true)} />

@@ -15,7 +15,7 @@ const MOST_TEXT_SCALE = 1.3;
 
 function Elapsed({ since }: { since: number }) {
   return (
-    <Text variant="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+    <Text variant="aside" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
       {formatClock(useSecondsSince(since))}
     </Text>
   );
@@ -39,7 +39,7 @@ const Bar = memo(function Bar({ startedAt, onAbandon, onFinish }: Exits & { star
       <Elapsed since={startedAt} />
       <View style={[styles.side, styles.end]}>
         <Touchable onPress={() => onFinish()}>
-          <Text variant="button" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+          <Text variant="action" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
             Finish
           </Text>
         </Touchable>

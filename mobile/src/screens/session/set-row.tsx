@@ -29,7 +29,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps) {
   const isCramped = useIsCramped();
   const { fontScale } = useWindowDimensions();
   const label = (
-    <Text variant="caption" style={styles.number}>
+    <Text variant="aside" style={styles.number}>
       {number}
     </Text>
   );
@@ -61,7 +61,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps) {
       >
         {label}
         <Text
-          variant={isCramped ? 'lede' : 'value'}
+          variant={isCramped ? 'intro' : 'reading'}
           tone={isCurrent ? 'text' : state === 'validated' ? 'settled' : 'caption'}
         >
           {values}
@@ -69,7 +69,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps) {
         {isRecord && <RecordStar />}
         {comparison && (
           <Text
-            variant={isCramped ? 'axis' : 'caption'}
+            variant={isCramped ? 'axis' : 'aside'}
             style={[styles.comparison, { flexBasis: space.xxxl * fontScale }]}
           >
             {comparison}

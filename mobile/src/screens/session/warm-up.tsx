@@ -79,7 +79,7 @@ export function WarmUp({ stage }: { stage: Stage }) {
   return (
     <>
       <Touchable onPress={() => setOpen(true)} style={styles.line}>
-        <Text variant="caption" numberOfLines={1} style={styles.weights}>
+        <Text variant="aside" numberOfLines={1} style={styles.weights}>
           <Span tone="settled">Warm-up </Span>
           {ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')}
         </Text>

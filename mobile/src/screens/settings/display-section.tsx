@@ -27,7 +27,7 @@ function ChoiceRow<Name extends Choice>({ name, label, options }: ChoiceRowProps
   const display = useLogbookSelector(displayOf);
   return (
     <Inline spread wrap style={{ paddingVertical: space.xs }}>
-      <Text variant="row">{label}</Text>
+      <Text variant="item">{label}</Text>
       <Chips
         label={label}
         options={options}

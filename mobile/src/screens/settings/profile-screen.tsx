@@ -67,7 +67,7 @@ function ProfileForm({ profile }: { profile: Profile }) {
         options={optionsOf(FACILITIES, FACILITY_LABELS)}
       />
       <FormChips control={control} name="daysPerWeek" label="Days a week" options={DAY_COUNTS} />
-      <Text variant="caption">
+      <Text variant="aside">
         Nutrition goals follow your profile. Your program stays until you rebuild it in Program.
       </Text>
     </FormPage>

@@ -43,10 +43,10 @@ export function ReminderScreen() {
       </Surface>
       {isOn && isBlocked && (
         <Surface padded>
-          <Text variant="row" tone="danger">
+          <Text variant="item" tone="danger">
             Notifications are off
           </Text>
-          <Text variant="caption">No reminder can appear until you allow them.</Text>
+          <Text variant="aside">No reminder can appear until you allow them.</Text>
           {permission === 'denied' ? (
             <Button label="Open system settings" onPress={() => Linking.openSettings()} />
           ) : (

@@ -22,9 +22,7 @@ function Refused({ refused }: Pick<SyncStatus, 'refused'>) {
   const kinds = groupBy(refused, ({ type, reason }) => `${type} ${reason}`);
   return (
     <Section title="Refused by the server">
-      <Text variant="caption">
-        These stay on this device only, until you retry or discard them.
-      </Text>
+      <Text variant="aside">These stay on this device only, until you retry or discard them.</Text>
       <Surface>
         {[...kinds].map(
           ([key, [first, ...rest]]) =>
@@ -74,7 +72,7 @@ export function SyncScreen() {
         />
       </Surface>
       {damaged && (
-        <Text variant="caption" tone="danger">
+        <Text variant="aside" tone="danger">
           Part of this device’s copy was damaged. It is being fetched again.
         </Text>
       )}

@@ -50,7 +50,7 @@ export function EmailStep({ initial, onSent }: EmailStepProps) {
       />
       <Column gap="lg" style={styles.brand}>
         <Image aria-hidden source={MARKS[scheme]} style={styles.mark} />
-        <Text variant="lede" tone="settled" style={styles.line}>
+        <Text variant="intro" tone="settled" style={styles.line}>
           Know what to lift next, and why.
         </Text>
       </Column>

@@ -12,8 +12,8 @@ import { Text } from '@/components/text';
 function Fact({ value, caption }: { value: string; caption: string }) {
   return (
     <View accessible>
-      <Text variant="value">{value}</Text>
-      <Text variant="caption">{caption}</Text>
+      <Text variant="reading">{value}</Text>
+      <Text variant="aside">{caption}</Text>
     </View>
   );
 }

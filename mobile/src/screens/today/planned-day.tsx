@@ -75,7 +75,7 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
           <ExerciseList key={shown?.workout.id} exercises={preview.exercises} />
         )}
         {preview && preview.day.dropped.length > 0 && (
-          <Text variant="caption">{wordDropped(preview.day)}</Text>
+          <Text variant="aside">{wordDropped(preview.day)}</Text>
         )}
       </Column>
       <Column>

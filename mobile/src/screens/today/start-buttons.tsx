@@ -50,7 +50,7 @@ export function StartButtons({ logbook, workout, emphasis, choices }: StartButto
         onPress={() => start(workout.id, choices)}
       />
       {facts.length > 0 && (
-        <Text variant="caption" style={styles.centred}>
+        <Text variant="aside" style={styles.centred}>
           {facts.join('. ')}
         </Text>
       )}

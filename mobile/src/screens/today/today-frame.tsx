@@ -25,7 +25,7 @@ export function TodayFrame({ logbook, title, fact, onChoose, children }: TodayFr
     <Screen
       title={title}
       fact={fact}
-      trailing={<Text variant="caption">{streak > 0 ? wordStreak(streak) : 'No streak'}</Text>}
+      trailing={<Text variant="aside">{streak > 0 ? wordStreak(streak) : 'No streak'}</Text>}
     >
       <WeekStrip logbook={logbook} today={today} onChoose={onChoose} />
       {children}
