@@ -10,7 +10,7 @@ const monday = (week: number) => addDays(LAST_WEEK, 7 * (week - 5));
 export const bench = planned('bench-press', { weightKg: 102.5 });
 export const press = planned('overhead-press', { weightKg: 57.5 });
 export const squat = planned('back-squat', { workoutId: 'b', weightKg: 140 });
-export const legCurl = planned('lying-leg-curl', {
+const legCurl = planned('lying-leg-curl', {
   workoutId: 'b',
   weightKg: 40,
   reps: 12,

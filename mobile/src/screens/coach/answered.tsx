@@ -26,7 +26,7 @@ export function Answered({ decision, subject, detail }: AnsweredProps) {
     <Inline spread style={styles.line}>
       <Inline gap="xs" style={styles.answer}>
         {isAccepted && <Icon name="checkmark" size={17} tone="done" />}
-        <Text variant="label" tone={isAccepted ? 'done' : 'aside'} style={styles.answer}>
+        <Text variant="label" tone={isAccepted ? 'done' : 'caption'} style={styles.answer}>
           {(isAccepted ? 'Accepted' : 'Declined') + (detail ? `: ${detail}` : '')}
         </Text>
       </Inline>

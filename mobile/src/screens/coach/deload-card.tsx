@@ -19,7 +19,7 @@ export function DeloadCard({ advice: { offer, fatigue, decision } }: { advice: D
       <View>
         <Text variant="item">Deload</Text>
         {fatigue && (
-          <Text variant="aside" tone={decision ? 'aside' : 'coach'}>
+          <Text variant="aside" tone={decision ? 'caption' : 'coach'}>
             {wordFatigue(fatigue)}
           </Text>
         )}

@@ -24,7 +24,7 @@ export function AnswerSlider({ label, ends: [low, high], value, onChange }: Answ
     <View style={styles.question}>
       <Inline spread>
         <Text variant="item">{label}</Text>
-        <Text variant="item" tone={isSet ? 'text' : 'aside'}>
+        <Text variant="item" tone={isSet ? 'text' : 'caption'}>
           {answer}
         </Text>
       </Inline>

@@ -25,7 +25,7 @@ function Answer({
   const isApplied = decision.answer === 'accepted';
   return (
     <View style={styles.answer}>
-      <Text variant="label" tone={isApplied ? 'done' : 'aside'}>
+      <Text variant="label" tone={isApplied ? 'done' : 'caption'}>
         {isApplied ? 'Applied' : 'Declined'}
       </Text>
       {isUndoable && (

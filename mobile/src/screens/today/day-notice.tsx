@@ -17,7 +17,7 @@ export function DayNotice({ notice, skipReturn, onChange }: DayNoticeProps) {
   const today = useToday();
   return (
     <Inline spread>
-      <Text variant="label" tone={skipReturn ? 'aside' : 'coach'} style={styles.text}>
+      <Text variant="label" tone={skipReturn ? 'caption' : 'coach'} style={styles.text}>
         {skipReturn ? 'Full loads after a break' : wordNotice(notice, today)}
       </Text>
       {notice.kind === 'return' && (
