@@ -51,12 +51,9 @@ export function offerCandidate(present: Present, advice: Advice): Candidate | un
   });
   const [why, whyOtherwise] = [wordReason(reason, voice), wordReason(alternativeReason, voice)];
   if (suggestion && alternative)
-    return candidate(
-      suggestion,
-      38,
-      [why, `Or: ${offerLabel(alternative, voice)}. ${whyOtherwise}`],
-      { alternative },
-    );
+    return candidate(suggestion, 38, [why, whyOtherwise, `Or: ${offerLabel(alternative, voice)}`], {
+      alternative,
+    });
   if (suggestion)
     return candidate(suggestion, 40, [outlook ? `${why}. ${wordOutlook(advice)} next` : why]);
   const weight = status.kind === 'stalled' ? 70 : status.kind === 'plateau' ? 36 : 45;
