@@ -1,14 +1,17 @@
 import { spawnSync } from 'node:child_process';
 import { createRequire } from 'node:module';
+import { availableParallelism } from 'node:os';
 import { join } from 'node:path';
 import { ROOT } from '../paths';
 
 /** Runs `expo export` without the network, and shows its output only if it fails. */
 export function expoExport(outputDir: string, options: readonly string[]) {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
+  // The default leaves a core idle, which on two cores is half of them.
+  const workers = String(availableParallelism());
   const { status, stdout, stderr } = spawnSync(
     process.execPath,
-    [cli, 'export', '--output-dir', outputDir, ...options],
+    [cli, 'export', '--output-dir', outputDir, '--max-workers', workers, ...options],
     {
       cwd: join(ROOT, 'mobile'),
       env: {

@@ -11,6 +11,7 @@ await runCommand(() => {
     '--platform',
     'android',
     '--no-bytecode',
+    '--no-minify',
   ]);
   console.log('The iOS and Android bundles were exported.');
 });
