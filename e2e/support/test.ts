@@ -7,8 +7,9 @@ import {
 } from '@playwright/test';
 import { buildLogbook } from '@tracker/domain/logbook/apply';
 import type { Change } from '@tracker/domain/schema/records';
+import { LOCAL_CODE } from '@tracker/server/auth/codes';
 import { startServer } from '@tracker/server/server';
-import { LOCAL_CODE, localAccount } from '../../tools/src/local-account';
+import { localAccount } from '../../tools/src/local-account';
 
 export { expect };
 
