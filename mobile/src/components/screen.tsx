@@ -15,7 +15,7 @@ import { useBottomInset } from './insets';
 import { Column, Inline } from './stack';
 import { Divider } from './surface';
 import { Heading, Text } from './text';
-import { BackLink, TopBar } from './top-bar';
+import { BackLink, StepBackLink, TopBar } from './top-bar';
 
 export interface FrameProps {
   title: string;
@@ -26,6 +26,7 @@ export interface FrameProps {
   trailing?: ReactNode;
   /** The name of the screen that the back link returns to. */
   back?: string;
+  /** For a step within one route. Android's Back calls it too. */
   onBack?: () => void;
   /** Pinned opposite the back link. */
   action?: ReactNode;
@@ -79,7 +80,10 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
     <View style={[styles.fill, { backgroundColor: colors.page }]}>
       <BlurTargetContext value={pageRef}>
         <TopBar
-          leading={back && <BackLink label={back} onPress={onBack} />}
+          leading={
+            back &&
+            (onBack ? <StepBackLink label={back} onPress={onBack} /> : <BackLink label={back} />)
+          }
           trailing={action}
           title={scrolled === 'pastTitle' ? title : undefined}
           covering={scrolled !== 'top'}

@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '@/services/hardware-back';
 import { size, space } from '@/theme/tokens';
 import { Backdrop } from './backdrop';
 import { Icon } from './icon';
@@ -24,6 +25,12 @@ export function BackLink({ label, onPress = goBack }: { label: string; onPress?:
       </Text>
     </Touchable>
   );
+}
+
+/** Back to an earlier step of the same route, which the navigator knows nothing of. */
+export function StepBackLink({ label, onPress }: { label: string; onPress: () => void }) {
+  useHardwareBack(onPress);
+  return <BackLink label={label} onPress={onPress} />;
 }
 
 interface TopBarProps {
