@@ -1,10 +1,11 @@
-import type { LocalDate } from '../calendar';
+import { addDays, type LocalDate } from '../calendar';
 import type { FoodFacts } from '../catalog/foods';
 import { compareText, memoize } from '../collections';
 import type { Logbook, Tables } from '../logbook/logbook';
 import type { FoodEntry, Meal } from '../schema/nutrition';
 
 const RECENT_FOODS = 10;
+const REPEAT_WITHIN_DAYS = 7;
 
 export interface Helping {
   id: string;
@@ -22,6 +23,9 @@ const factsOf = ({ name, kcal100, protein100, carbs100, fat100 }: Omit<FoodFacts
   fat100,
 });
 
+const foodOf = ({ tables }: Pick<Logbook, 'tables'>, entry: FoodEntry) =>
+  tables.food.get(entry.foodId) ?? { id: entry.foodId, ...factsOf(entry) };
+
 export const entryFor = (food: FoodFacts, { id, date, ...helping }: Helping): FoodEntry => ({
   type: 'foodEntry',
   id: `${date}/${id}`,
@@ -32,6 +36,32 @@ export const entryFor = (food: FoodFacts, { id, date, ...helping }: Helping): Fo
 
 export const entriesOf = ({ meals }: Pick<Logbook, 'meals'>, date: LocalDate, meal: Meal) =>
   (meals.get(date) ?? []).filter((entry) => entry.meal === meal);
+
+/** That meal as it was last eaten in the week before `date`. */
+export function previousMeal(logbook: Pick<Logbook, 'meals'>, date: LocalDate, meal: Meal) {
+  for (let daysAgo = 1; daysAgo <= REPEAT_WITHIN_DAYS; daysAgo++) {
+    const earlier = addDays(date, -daysAgo);
+    const entries = entriesOf(logbook, earlier, meal);
+    if (entries.length) return { date: earlier, entries };
+  }
+  return undefined;
+}
+
+/** The same helpings on `date`, in their order. A saved food is as it now stands. */
+export const repeatEntries = (
+  logbook: Pick<Logbook, 'tables'>,
+  entries: readonly FoodEntry[],
+  { id, date, loggedAt }: Pick<Helping, 'id' | 'date' | 'loggedAt'>,
+) =>
+  entries.map((entry, place) =>
+    entryFor(foodOf(logbook, entry), {
+      id: `${id}-${place}`,
+      date,
+      meal: entry.meal,
+      grams: entry.grams,
+      loggedAt: loggedAt + place,
+    }),
+  );
 
 const byName = memoize((foods: Tables['food']) =>
   [...foods.values()].sort((a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase())),
@@ -52,7 +82,7 @@ export function recentFoodsOf({ meals, tables }: Pick<Logbook, 'meals' | 'tables
     .sort((a, b) => b.loggedAt - a.loggedAt)
     .slice(0, RECENT_FOODS)
     .map((entry) => ({
-      food: tables.food.get(entry.foodId) ?? { id: entry.foodId, ...factsOf(entry) },
+      food: foodOf({ tables }, entry),
       grams: entry.grams,
     }));
 }

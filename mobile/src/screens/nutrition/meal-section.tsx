@@ -1,7 +1,10 @@
 import type { LocalDate } from '@tracker/domain/calendar';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { entriesOf, previousMeal, repeatEntries } from '@tracker/domain/nutrition/diary';
 import { totalsOf } from '@tracker/domain/nutrition/totals';
-import { MEAL_NAMES, wordKcal } from '@tracker/domain/nutrition/wording';
+import { MEAL_NAMES, wordFoods, wordKcal } from '@tracker/domain/nutrition/wording';
 import type { FoodEntry, Meal } from '@tracker/domain/schema/nutrition';
+import { formatDay } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { router } from 'expo-router';
 import { Icon } from '@/components/icon';
@@ -9,15 +12,26 @@ import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { Surface } from '@/components/surface';
 import { Text } from '@/components/text';
+import { now, useToday } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { newId } from '@/state/ids';
 
 interface MealSectionProps {
+  logbook: Logbook;
   date: LocalDate;
   meal: Meal;
-  entries: readonly FoodEntry[];
   onEdit: (entry: FoodEntry) => void;
 }
 
-export function MealSection({ date, meal, entries, onEdit }: MealSectionProps) {
+export function MealSection({ logbook, date, meal, onEdit }: MealSectionProps) {
+  const today = useToday();
+  const commit = useCommit();
+  const entries = entriesOf(logbook, date, meal);
+  const previous = entries.length ? undefined : previousMeal(logbook, date, meal);
+  const repeat = (eaten: readonly FoodEntry[]) =>
+    commit(repeatEntries(logbook, eaten, { id: newId(), date, loggedAt: now().at }), {
+      undo: `${MEAL_NAMES[meal]} added`,
+    });
   return (
     <Section
       quiet
@@ -38,6 +52,15 @@ export function MealSection({ date, meal, entries, onEdit }: MealSectionProps) {
             />
           );
         })}
+        {previous && (
+          <Row
+            leading={<Icon name="repeat" size={20} />}
+            title={`Repeat ${meal}`}
+            value={wordKcal(totalsOf(previous.entries))}
+            subtitle={`${formatDay(previous.date, today)}: ${wordFoods(previous.entries)}`}
+            onPress={() => repeat(previous.entries)}
+          />
+        )}
         <Row
           leading={<Icon name="add" size={20} />}
           title="Add food"

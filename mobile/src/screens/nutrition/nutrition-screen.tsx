@@ -1,5 +1,4 @@
 import { addDays, type LocalDate } from '@tracker/domain/calendar';
-import { entriesOf } from '@tracker/domain/nutrition/diary';
 import { nutritionGoalOn } from '@tracker/domain/nutrition/goals';
 import { totalsOn } from '@tracker/domain/nutrition/totals';
 import { MEALS, type FoodEntry } from '@tracker/domain/schema/nutrition';
@@ -53,13 +52,7 @@ function Diary() {
       </Inline>
       <DayTotals totals={totalsOn(logbook, date)} goal={nutritionGoalOn(logbook, date)} />
       {MEALS.map((meal) => (
-        <MealSection
-          key={meal}
-          date={date}
-          meal={meal}
-          entries={entriesOf(logbook, date, meal)}
-          onEdit={setEditing}
-        />
+        <MealSection key={meal} logbook={logbook} date={date} meal={meal} onEdit={setEditing} />
       ))}
       {editing && (
         <HelpingSheet
