@@ -45,9 +45,13 @@ function evenRungs(step: number, { id: unit }: Rack, firstMultiple: number): Run
   };
 }
 
+/** The step between the athlete's dumbbells, where they gave one and the exercise uses them. */
+export const dumbbellStepOf = ({ equipment, loading }: Exercise, { dumbbellStep }: Rack) =>
+  equipment === 'dumbbell' && loading === 'external' ? dumbbellStep : undefined;
+
 /** The usual step for an exercise, in the rack's unit. */
-export const defaultStep = (exercise: Exercise, { id: unit }: Rack) =>
-  unit === 'lb' ? STEP_LB : exercise.incrementKg;
+export const defaultStep = (exercise: Exercise, rack: Rack) =>
+  dumbbellStepOf(exercise, rack) ?? (rack.id === 'lb' ? STEP_LB : exercise.incrementKg);
 
 /** A barbell takes what the plates allow. Everything else goes in steps: the athlete's, or the usual. */
 export function loadGrid(exercise: Exercise, rack: Rack, ownStepKg?: number): LoadGrid {

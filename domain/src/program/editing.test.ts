@@ -1,6 +1,9 @@
 import { describe, expect, test } from 'vitest';
 import { logbookOf, planned, profile, schedule, workout } from '../../test/builders';
 import { CATALOG_BY_ID } from '../catalog/exercises';
+import { gearOf } from '../coach/gear';
+import { steppedWeight } from '../coach/progression';
+import { STANDARD_RACKS } from '../loads/plates';
 import { applyChanges } from '../logbook/apply';
 import { reversalOf } from '../logbook/find';
 import { plannedExercisesOf, scheduleOn, workoutsOf } from '../logbook/plan';
@@ -13,7 +16,7 @@ import {
   swapPlannedExercise,
 } from './edit-exercises';
 import { addWorkout, assignDay, deleteWorkout } from './edit-workouts';
-import { setOwnStep } from './exercise-settings';
+import { setOwnStep, setRack } from './exercise-settings';
 import { bodyForm, customExerciseForm, targetsForm } from './forms';
 import { isMainLift, weeklySetsByMuscle } from './volume';
 
@@ -152,5 +155,32 @@ describe('forms', () => {
       loading: 'external',
     };
     expect(faults(customExerciseForm(logbook).safeParse(exercise))).toEqual(['name']);
+  });
+});
+
+describe('a coarse dumbbell rack', () => {
+  const rack = { ...STANDARD_RACKS.kg, dumbbellStep: 2.5 };
+  const start = logbookOf(
+    workout('A', [
+      planned('dumbbell-row', { weightKg: 21, estimated: true }),
+      planned('lateral-raise', { weightKg: 7, estimated: true }),
+      planned('dumbbell-curl', { weightKg: 11 }),
+    ]),
+  );
+  const weightsAfter = (changes) =>
+    plannedExercisesOf(applyChanges(start, changes), 'a').map(({ weightKg }) => weightKg);
+
+  test('moves the estimates onto it, and leaves a weight that is known', () => {
+    expect(weightsAfter(setRack(start, rack))).toEqual([20, 7.5, 11]);
+    expect(weightsAfter(setOwnStep(start, 'dumbbell-row', 4))).toEqual([20, 7, 11]);
+  });
+
+  test('is the step of every dumbbell exercise without its own', () => {
+    const racked = applyChanges(start, [rack, ...setOwnStep(start, 'lateral-raise', 1)]);
+    const stepped = (id, kg) => steppedWeight(kg, gearOf(racked, id, TODAY));
+    expect(stepped('dumbbell-row', 20)).toBe(22.5);
+    expect(stepped('dumbbell-curl', 11)).toBe(12.5);
+    expect(stepped('lateral-raise', 7)).toBe(8);
+    expect(stepped('kettlebell-swing', 24)).toBe(28);
   });
 });

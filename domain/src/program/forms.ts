@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { allExercises } from '../catalog/lookup';
 import { typedNumber, typedWeight } from '../loads/typed';
 import type { Logbook } from '../logbook/logbook';
-import { GOALS, LEVELS, profile, SEXES, type Unit } from '../schema/athlete';
+import { GOALS, LEVELS, profile, rack, SEXES, type Unit } from '../schema/athlete';
 import { EQUIPMENT, exerciseSetting, LOADINGS, MUSCLES } from '../schema/exercise';
 import { name, restSec, setCount, targetReps, wholeNumber } from '../schema/fields';
 import { bodyWeightKg } from '../schema/nutrition';
@@ -32,6 +32,12 @@ export const trainingForm = z.object({
   level: z.enum(LEVELS, CHOOSE_ONE),
   equipment: profile.shape.equipment,
   daysPerWeek: profile.shape.daysPerWeek,
+});
+
+export const rackForm = z.object({
+  bar: typedNumber(rack.shape.bar),
+  plates: rack.shape.plates,
+  dumbbellStep: optional(typedNumber(rack.shape.dumbbellStep.unwrap())),
 });
 
 export const workoutForm = z.object({ name });

@@ -57,12 +57,14 @@ export const entitlement = z.object({
   expiresAt: instant.nullable(),
 });
 
-/** The athlete's bar and plate sizes, one record for each unit and stated in that unit. */
+/** The athlete's bar, plates and dumbbells, one record for each unit and stated in that unit. */
 export const rack = z.object({
   type: z.literal('rack'),
   id: z.enum(UNITS),
   bar: decimal(1, 100),
   plates: z.array(decimal(0.125, 100)).min(1, 'Choose at least one plate').max(16),
+  /** From one dumbbell to the next. */
+  dumbbellStep: decimal(0.5, 20).optional(),
 });
 
 export type Profile = z.infer<typeof profile>;

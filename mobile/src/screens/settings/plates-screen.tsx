@@ -1,9 +1,9 @@
-import { typedNumber } from '@tracker/domain/loads/typed';
 import { rackOf } from '@tracker/domain/logbook/settings';
-import { rack as rackSchema, type Unit } from '@tracker/domain/schema/athlete';
-import { z } from 'zod';
+import { setRack } from '@tracker/domain/program/exercise-settings';
+import { rackForm } from '@tracker/domain/program/forms';
+import type { Unit } from '@tracker/domain/schema/athlete';
 import { FormField, FormMultiChips, useZodForm } from '@/components/form';
-import { useLogbookSelector } from '@/state/logbook';
+import { useLogbook } from '@/state/logbook';
 import { FormPage } from './form-page';
 
 const PLATE_SIZES: Record<Unit, number[]> = {
@@ -11,22 +11,22 @@ const PLATE_SIZES: Record<Unit, number[]> = {
   lb: [55, 45, 35, 25, 15, 10, 5, 2.5, 1.25, 1, 0.5],
 };
 
-const schema = z.object({
-  bar: typedNumber(rackSchema.shape.bar),
-  plates: rackSchema.shape.plates,
-});
-
 export function PlatesScreen() {
-  const rack = useLogbookSelector(rackOf);
+  const logbook = useLogbook();
+  const rack = rackOf(logbook);
   const unit = rack.id;
-  const form = useZodForm(schema, { bar: String(rack.bar), plates: rack.plates });
+  const form = useZodForm(rackForm, {
+    bar: String(rack.bar),
+    plates: rack.plates,
+    dumbbellStep: String(rack.dumbbellStep ?? ''),
+  });
   const sizes = [...new Set([...PLATE_SIZES[unit], ...rack.plates])].sort((a, b) => b - a);
   return (
     <FormPage
       title="Bar and plates"
-      fact="Barbell targets use only what you can load"
+      fact="Targets use only what you can load"
       form={form}
-      toChanges={(values) => [{ ...rack, ...values }]}
+      toChanges={(values) => setRack(logbook, { ...rack, ...values })}
     >
       <FormField control={form.control} name="bar" label="Bar" suffix={unit} inputMode="decimal" />
       <FormMultiChips
@@ -38,6 +38,14 @@ export function PlatesScreen() {
           label: String(value),
           spoken: `${value} ${unit}`,
         }))}
+      />
+      <FormField
+        control={form.control}
+        name="dumbbellStep"
+        label="Dumbbell step"
+        suffix={unit}
+        inputMode="decimal"
+        hint="From one dumbbell on your rack to the next"
       />
     </FormPage>
   );

@@ -2,6 +2,7 @@ import { WEIGHT_LABELS } from '@tracker/domain/catalog/labels';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { defaultStep } from '@tracker/domain/loads/loadable';
 import { fromKg } from '@tracker/domain/loads/units';
+import { applyChanges } from '@tracker/domain/logbook/apply';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { ownStepKgOf, rackOf, unitOf } from '@tracker/domain/logbook/settings';
 import { editPlannedExercise } from '@tracker/domain/program/edit-exercises';
@@ -38,11 +39,9 @@ export function TargetsSheet({ logbook, planned, onClose }: TargetsSheetProps) {
     stepKg: textOf(ownStepKg && fromKg(ownStepKg, unit)),
   });
   const save = form.handleSubmit(({ stepKg, ...targets }) => {
-    const changes = [
-      ...editPlannedExercise(planned, targets),
-      ...setOwnStep(logbook, exercise.id, stepKg),
-    ];
-    if (commit(changes)) onClose();
+    const edits = editPlannedExercise(planned, targets);
+    const step = setOwnStep(applyChanges(logbook, edits), exercise.id, stepKg);
+    if (commit([...edits, ...step])) onClose();
   });
 
   const field = { control: form.control, selectTextOnFocus: true, inputMode: 'numeric' } as const;
