@@ -1,5 +1,6 @@
-import { scheduleOn } from '@tracker/domain/logbook/plan';
+import { firstReminderDays, reminderOf } from '@tracker/domain/reminder';
 import type { Reminder } from '@tracker/domain/schema/athlete';
+import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { Linking } from 'react-native';
 import { Button } from '@/components/button';
 import { MultiChips } from '@/components/chips';
@@ -12,8 +13,13 @@ import { Text } from '@/components/text';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useLogbookSelector, useReadLogbook } from '@/state/logbook';
-import { reminderOf, WEEKDAYS } from './reminder';
 import { usePermission } from './use-permission';
+
+const WEEKDAYS = WEEKDAY_NAMES.map((name, value) => ({
+  value,
+  label: name.slice(0, 3),
+  spoken: name,
+}));
 
 export function ReminderScreen() {
   const commit = useCommit();
@@ -24,11 +30,8 @@ export function ReminderScreen() {
   const change = (fields: Partial<Reminder>) => commit([{ ...reminder, ...fields }]);
 
   const turnOn = async () => {
-    const week = scheduleOn(readLogbook(), now().date);
-    const everyDay = WEEKDAYS.map(({ value }) => value);
-    const trainingDays = everyDay.filter((day) => week[day]);
     await request();
-    change({ days: trainingDays.length ? trainingDays : everyDay });
+    change({ days: firstReminderDays(readLogbook(), now().date) });
   };
 
   return (

@@ -2,6 +2,7 @@ import { selectSyncStatus } from '@tracker/client/selectors';
 import { TIER_LABELS } from '@tracker/domain/billing';
 import { profileOf, rackOf } from '@tracker/domain/logbook/settings';
 import { GOAL_LABELS } from '@tracker/domain/program/labels';
+import { reminderOf, wordReminderDays } from '@tracker/domain/reminder';
 import { router, useIsFocused, type Href } from 'expo-router';
 import { Row, type RowProps } from '@/components/row';
 import { Screen } from '@/components/screen';
@@ -14,7 +15,6 @@ import { useLogbookSelector } from '@/state/logbook';
 import { useAppSelector } from '@/state/store';
 import { AccountSection } from './account-section';
 import { DisplaySection } from './display-section';
-import { describeDays, reminderOf } from './reminder';
 import { describeSync } from './sync-words';
 import { usePermission } from './use-permission';
 
@@ -36,7 +36,7 @@ function ReminderRow() {
   if (!days.length) return <LinkRow {...link} value="Off" />;
   if (isBlocked)
     return <LinkRow {...link} subtitle="Allow notifications to get it" subtitleTone="danger" />;
-  return <LinkRow {...link} value={time} subtitle={describeDays(days)} />;
+  return <LinkRow {...link} value={time} subtitle={wordReminderDays(days)} />;
 }
 
 function SubscriptionRow() {

@@ -1,0 +1,25 @@
+import type { LocalDate } from './calendar';
+import type { Logbook } from './logbook/logbook';
+import { scheduleOn } from './logbook/plan';
+import type { Reminder } from './schema/athlete';
+import { WEEKDAY_NAMES } from './wording/dates';
+
+const OFF: Reminder = { type: 'reminder', id: 'reminder', days: [], time: '18:00' };
+const EVERY_DAY = WEEKDAY_NAMES.map((_, weekday) => weekday);
+
+/** A reminder with no days is off. */
+export const reminderOf = ({ tables }: Logbook) => tables.reminder.get('reminder') ?? OFF;
+
+/** The days that a reminder starts with: those of the plan, or all of them without one. */
+export function firstReminderDays(logbook: Logbook, today: LocalDate) {
+  const week = scheduleOn(logbook, today);
+  const trainingDays = EVERY_DAY.filter((weekday) => week[weekday]);
+  return trainingDays.length ? trainingDays : EVERY_DAY;
+}
+
+/** `Mon, Thu` or `Every day`. */
+export function wordReminderDays(days: readonly number[]) {
+  const names = WEEKDAY_NAMES.filter((_, weekday) => days.includes(weekday));
+  if (names.length === EVERY_DAY.length) return 'Every day';
+  return names.map((name) => name.slice(0, 3)).join(', ');
+}
