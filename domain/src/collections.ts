@@ -5,6 +5,10 @@ export const compareText: Comparator<string> = (a, b) => (a < b ? -1 : a > b ? 1
 
 export const lastOf = <Item>(items: readonly Item[]): Item | undefined => items[items.length - 1];
 
+/** The items that are there, of a list that conditions have left gaps in. */
+export const compact = <Item>(items: readonly (Item | false | undefined)[]) =>
+  items.filter((item): item is Item => item !== false && item !== undefined);
+
 export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) => Key) {
   const groups = new Map<Key, Item[]>();
   for (const item of items) {

@@ -1,5 +1,6 @@
 import { median } from '../arithmetic';
 import { isMainLift } from '../program/volume';
+import type { Outing } from './outing';
 import { liftOn, type PlannedLift } from './planned-lift';
 import { percentOffFor, readinessScore } from './readiness';
 import type { Stall } from './stall';
@@ -16,8 +17,9 @@ export interface Circumstances {
 
 const SHORT_REST_SHARE = 0.8;
 
-function restIn({ misses }: Stall) {
-  const shares = misses
+/** The rest taken between the sets of `outings`, against what was planned. */
+export function restIn(outings: readonly Outing[]) {
+  const shares = outings
     .flatMap(({ sets }) => sets.slice(0, -1))
     .flatMap(({ restTakenSec, restSec }) =>
       restTakenSec === undefined || restSec === 0 ? [] : restTakenSec / restSec,
@@ -45,7 +47,7 @@ export function circumstancesOf(lift: PlannedLift, stall: Stall): Circumstances 
   const count = (...kinds: LiftStatus['kind'][]) =>
     new Set(others.filter(({ kind }) => kinds.includes(kind)).map(({ id }) => id)).size;
   return {
-    rest: restIn(stall),
+    rest: restIn(stall.misses),
     readiness: readinessIn(stall),
     othersRising: count('progressing'),
     othersStuck: count('stalled', 'plateau'),
