@@ -1,33 +1,50 @@
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { NumberFlow } from 'number-flow-react-native';
-import { View } from 'react-native';
+import { useMemo } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { Easing } from 'react-native-reanimated';
+import { MOTION_MS } from '@/theme/motion';
 import { useTheme } from '@/theme/theme';
-import { typography, type TextVariant, type Tone } from '@/theme/tokens';
+import { maxFontScale, typography, type TextVariant } from '@/theme/tokens';
 
 interface RollingNumberProps {
   value: number;
   decimals?: number;
   variant?: TextVariant;
-  tone?: Tone;
 }
 
+const TIMING = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
+
 /** A number whose digits roll as it changes. Every digit is drawn, so it is read by its label. */
-export function RollingNumber({
-  value,
-  decimals = 0,
-  variant = 'figure',
-  tone = 'text',
-}: RollingNumberProps) {
+export function RollingNumber({ value, decimals = 0, variant = 'figure' }: RollingNumberProps) {
   const { colors } = useTheme();
-  const { fontSize, fontWeight, fontVariant } = typography[variant];
+  const { fontScale } = useWindowDimensions();
+  const look = useMemo(() => {
+    const { fontSize, fontWeight, fontVariant } = typography[variant];
+    // The library takes no cap on the system's text size, so the size makes up for the excess.
+    const capped = fontSize * Math.min(1, maxFontScale(variant) / fontScale);
+    return {
+      format: { maximumFractionDigits: decimals },
+      // Unless it is named, a browser measures the digits in another font than it draws them in.
+      style: {
+        fontFamily: 'System',
+        fontSize: capped,
+        fontWeight,
+        fontVariant,
+        color: colors.text,
+      },
+    };
+  }, [colors, decimals, fontScale, variant]);
   return (
     <View accessible role="img" aria-label={formatNumber(value, decimals)}>
       <View aria-hidden>
         <NumberFlow
+          {...look}
           value={value}
           locales="en-US"
-          format={{ maximumFractionDigits: decimals }}
-          style={{ fontSize, fontWeight, fontVariant, color: colors[tone] }}
+          spinTiming={TIMING}
+          transformTiming={TIMING}
+          opacityTiming={TIMING}
         />
       </View>
     </View>

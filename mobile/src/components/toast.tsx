@@ -1,7 +1,7 @@
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
-import { duration } from '@/theme/motion';
+import { MOTION_MS } from '@/theme/motion';
 import { makeStyles } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 import { Button } from './button';
@@ -46,7 +46,7 @@ function ToastBody({ text1, isVisible, props }: ToastConfigParams<Notice>) {
 }
 
 const CONFIG = { notice: (params: ToastConfigParams<Notice>) => <ToastBody {...params} /> };
-const ANIMATION = { type: 'timing', duration: duration.settle } as const;
+const ANIMATION = { type: 'timing', duration: MOTION_MS } as const;
 
 /** Under the top bar, where it covers no control that a workout needs. */
 export function ToastHost() {

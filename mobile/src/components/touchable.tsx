@@ -5,7 +5,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { DISABLED_OPACITY, PRESSED_OPACITY } from '@/theme/motion';
+import { dimmed } from '@/theme/motion';
 import { size } from '@/theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
@@ -33,6 +33,6 @@ export function Touchable({ style, disabled, paused, ...props }: TouchableProps)
 
 const styles = StyleSheet.create({
   target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
-  pressed: { opacity: PRESSED_OPACITY },
-  disabled: { opacity: DISABLED_OPACITY },
+  pressed: { opacity: dimmed.pressed },
+  disabled: { opacity: dimmed.disabled },
 });

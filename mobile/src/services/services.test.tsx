@@ -23,6 +23,7 @@ jest.mock('@react-native-firebase/crashlytics', () => ({
 }));
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(),
   impactAsync: jest.fn(),
   notificationAsync: jest.fn(),
 }));
@@ -100,8 +101,10 @@ test('the token is kept in the secure store, on this device only', async () => {
 });
 
 test('haptics', () => {
+  haptics.tick();
   haptics.tap();
   haptics.success();
+  expect(Haptics.selectionAsync).toHaveBeenCalled();
   expect(Haptics.impactAsync).toHaveBeenCalledWith('light');
   expect(Haptics.notificationAsync).toHaveBeenCalledWith('success');
 });

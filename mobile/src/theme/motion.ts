@@ -1,15 +1,14 @@
 import { useReducedMotion } from 'react-native-reanimated';
 
-/** Milliseconds. */
-export const duration = { settle: 200 } as const;
+export const MOTION_MS = 200;
 
-export const PRESSED_OPACITY = 0.6;
-export const DISABLED_OPACITY = 0.4;
+/** The opacity of a control. */
+export const dimmed = { pressed: 0.6, disabled: 0.4 } as const;
 
 const entrance = (from: object) =>
   ({
     animationName: { from },
-    animationDuration: duration.settle,
+    animationDuration: MOTION_MS,
     animationTimingFunction: 'ease-out',
   }) as const;
 

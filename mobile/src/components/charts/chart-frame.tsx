@@ -1,6 +1,10 @@
+import type { ChartPoint } from '@tracker/domain/history/series';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
+import { View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
+import { haptics } from '@/services/haptics';
+import { makeStyles } from '@/theme/theme';
+import { space } from '@/theme/tokens';
 import { Column, Inline } from '../stack';
 import { Text } from '../text';
 
@@ -10,16 +14,28 @@ interface ChartFrameProps {
   height: number;
   first: string;
   last: string;
-  /** Where the finger is, from 0 at the left to 1 at the right, or nothing once it lifts. */
-  onScrub: (share: number | undefined) => void;
+  /** Names a second, thin line. */
+  thinLine?: string;
+  /** The point under a finger, which is from 0 at the left to 1 at the right. */
+  pointAt: (share: number) => ChartPoint | undefined;
+  touched: ChartPoint | undefined;
+  /** Told of nothing once the finger lifts. */
+  onTouch: (point: ChartPoint | undefined) => void;
   children: (width: number) => ReactNode;
 }
 
 /** A drawing as wide as the page, with its first and last date below, that is read by touch. */
-export function ChartFrame({ label, height, first, last, onScrub, children }: ChartFrameProps) {
+export function ChartFrame(props: ChartFrameProps) {
+  const { label, height, first, last, thinLine, pointAt, touched, onTouch, children } = props;
+  const styles = useStyles();
   const [width, setWidth] = useState(0);
-  const scrub = ({ nativeEvent }: GestureResponderEvent) => onScrub(nativeEvent.locationX / width);
-  const lift = () => onScrub(undefined);
+  const scrub = ({ nativeEvent }: GestureResponderEvent) => {
+    const point = pointAt(nativeEvent.locationX / width);
+    // Not as the finger lands, which may be the start of a scroll.
+    if (touched && point !== touched) haptics.tick();
+    onTouch(point);
+  };
+  const lift = () => onTouch(undefined);
   return (
     <Column gap="xs">
       <View
@@ -40,13 +56,28 @@ export function ChartFrame({ label, height, first, last, onScrub, children }: Ch
           </Svg>
         )}
       </View>
-      <Inline spread aria-hidden>
-        <Text variant="axis">{first}</Text>
-        {last !== first && <Text variant="axis">{last}</Text>}
+      <Inline spread wrap>
+        <Text aria-hidden variant="axis">
+          {first}
+        </Text>
+        {thinLine && (
+          <Inline gap="xs">
+            <View style={styles.swatch} />
+            <Text variant="axis">{thinLine}</Text>
+          </Inline>
+        )}
+        {last !== first && (
+          <Text aria-hidden variant="axis">
+            {last}
+          </Text>
+        )}
       </Inline>
     </Column>
   );
 }
 
-// Touches land on the frame and not on a line, so that their place is measured from its edge.
-const styles = StyleSheet.create({ canvas: { pointerEvents: 'box-only' } });
+const useStyles = makeStyles((colors) => ({
+  // Touches land on the frame and not on a line, so that their place is measured from its edge.
+  canvas: { pointerEvents: 'box-only' },
+  swatch: { width: space.md, height: 1.5, backgroundColor: colors.caption },
+}));

@@ -1,54 +1,46 @@
-import { dayNumber, type LocalDate } from '@tracker/domain/calendar';
+import { dayNumber } from '@tracker/domain/calendar';
 import { lastOf, maxBy } from '@tracker/domain/collections';
+import type { ChartPoint } from '@tracker/domain/history/series';
 import { formatShortDate } from '@tracker/domain/wording/dates';
+import { formatNumber } from '@tracker/domain/wording/numbers';
 import { Circle, Line, Polyline } from 'react-native-svg';
 import { useToday } from '@/state/clock';
 import { useTheme } from '@/theme/theme';
 import { ChartFrame } from './chart-frame';
 import { LINE, plotter, polylineOf } from './plot';
 
-export interface Reading {
-  date: LocalDate;
-  value: number;
-  /** The figure of a second, quieter line. */
-  second?: number;
-}
-
-interface LineChartProps<Item extends Reading> {
+interface LineChartProps {
   label: string;
   /** Oldest first. */
-  readings: readonly Item[];
-  touched: Item | undefined;
-  onTouch: (reading: Item | undefined) => void;
+  points: readonly ChartPoint[];
+  touched: ChartPoint | undefined;
+  onTouch: (point: ChartPoint | undefined) => void;
 }
 
 const HEIGHT = 200;
 const INSET = 6;
-/** With so few readings a bare line would suggest more data than there is. */
+/** With so few points a bare line would suggest more data than there is. */
 const MOST_DOTTED = 5;
 
-export function LineChart<Item extends Reading>({
-  label,
-  readings,
-  touched,
-  onTouch,
-}: LineChartProps<Item>) {
+const placeOf = ({ date, value }: ChartPoint) => ({ x: dayNumber(date), y: value });
+
+/** A bold line, and under it a thin one for the top weight where the points have one. */
+export function LineChart({ label, points, touched, onTouch }: LineChartProps) {
   const { colors } = useTheme();
   const today = useToday();
-  const [first, last] = [readings[0], lastOf(readings)];
+  const [first, last] = [points[0], lastOf(points)];
   if (!first || !last) return null;
 
-  const pointOf = ({ date, value }: Reading) => ({ x: dayNumber(date), y: value });
-  const main = readings.map(pointOf);
-  const quiet = readings.flatMap(({ date, second }) =>
-    second === undefined ? [] : [pointOf({ date, value: second })],
+  const bold = points.map(placeOf);
+  const thin = points.flatMap(({ date, topWeight }) =>
+    topWeight === undefined ? [] : placeOf({ date, value: topWeight }),
   );
-  const dotted = touched ? [touched] : readings.length <= MOST_DOTTED ? readings : [last];
+  const dotted = touched ? [touched] : points.length <= MOST_DOTTED ? points : [last];
+  const { topWeight } = touched ?? last;
 
-  const scrub = (share: number | undefined) => {
-    if (share === undefined) return onTouch(undefined);
+  const pointAt = (share: number) => {
     const day = dayNumber(first.date) * (1 - share) + dayNumber(last.date) * share;
-    onTouch(maxBy(readings, ({ date }) => -Math.abs(dayNumber(date) - day)));
+    return maxBy(points, ({ date }) => -Math.abs(dayNumber(date) - day));
   };
 
   return (
@@ -57,11 +49,14 @@ export function LineChart<Item extends Reading>({
       height={HEIGHT}
       first={formatShortDate(first.date, today)}
       last={formatShortDate(last.date, today)}
-      onScrub={scrub}
+      thinLine={topWeight === undefined ? undefined : `Top weight ${formatNumber(topWeight, 2)}`}
+      pointAt={pointAt}
+      touched={touched}
+      onTouch={onTouch}
     >
       {(width) => {
-        const plot = plotter([...main, ...quiet], { width, height: HEIGHT, inset: INSET });
-        const cursor = touched && plot(pointOf(touched)).x;
+        const plot = plotter([...bold, ...thin], { width, height: HEIGHT, inset: INSET });
+        const cursor = touched && plot(placeOf(touched)).x;
         return (
           <>
             {cursor !== undefined && (
@@ -69,19 +64,19 @@ export function LineChart<Item extends Reading>({
             )}
             <Polyline
               {...LINE}
-              points={polylineOf(quiet.map(plot))}
+              points={polylineOf(thin.map(plot))}
               stroke={colors.caption}
               strokeWidth={1.5}
             />
             <Polyline
               {...LINE}
-              points={polylineOf(main.map(plot))}
+              points={polylineOf(bold.map(plot))}
               stroke={colors.text}
               strokeWidth={2.75}
             />
-            {dotted.map((reading) => {
-              const { x, y } = plot(pointOf(reading));
-              return <Circle key={reading.date} cx={x} cy={y} r={5} fill={colors.text} />;
+            {dotted.map((point) => {
+              const { x, y } = plot(placeOf(point));
+              return <Circle key={point.date} cx={x} cy={y} r={5} fill={colors.text} />;
             })}
           </>
         );

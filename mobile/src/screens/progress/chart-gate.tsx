@@ -1,7 +1,7 @@
+import type { ReactNode } from 'react';
 import { Row } from '@/components/row';
 import { Surface } from '@/components/surface';
 import { useFeature } from '@/state/feature';
-import type { ReactNode } from 'react';
 
 /** A chart on Pro and Elite, and on Free a locked row in its place. */
 export function ChartGate({ title, children }: { title: string; children: ReactNode }) {

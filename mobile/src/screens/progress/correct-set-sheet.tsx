@@ -12,15 +12,13 @@ import { FormSheet } from '@/components/form-sheet';
 import { useCommit } from '@/state/commit';
 import { useUnit } from '@/state/logbook';
 
-export function CorrectSetSheet({
-  set,
-  exercise,
-  onClose,
-}: {
+interface CorrectSetSheetProps {
   set: SetLog;
   exercise: Exercise;
   onClose: () => void;
-}) {
+}
+
+export function CorrectSetSheet({ set, exercise, onClose }: CorrectSetSheetProps) {
   const commit = useCommit();
   const unit = useUnit();
   const form = useZodForm(z.object({ weightKg: typedWeight(unit), reps: typedNumber(reps) }), {
@@ -30,8 +28,8 @@ export function CorrectSetSheet({
 
   const save = form.handleSubmit(({ weightKg, reps }) => {
     // The field shows a rounded weight, which must not replace the exact one if it was left alone.
-    commit(editSet(set, isSameWeight(weightKg, set.weightKg) ? { reps } : { weightKg, reps }));
-    onClose();
+    const edit = isSameWeight(weightKg, set.weightKg) ? { reps } : { weightKg, reps };
+    if (commit(editSet(set, edit))) onClose();
   });
   const remove = () => {
     commit(removeSet(set), { undo: 'Set deleted' });

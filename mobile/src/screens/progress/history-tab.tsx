@@ -1,10 +1,11 @@
+import type { LocalDate } from '@tracker/domain/calendar';
 import { groupBy } from '@tracker/domain/collections';
 import { recordsSetIn } from '@tracker/domain/history/session-records';
 import { minutesOf } from '@tracker/domain/history/sessions';
-import { volumeOf } from '@tracker/domain/history/volume';
+import { repsOf, volumeOf } from '@tracker/domain/history/volume';
 import type { History, Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
-import { formatDate, formatDay, formatMinutes } from '@tracker/domain/wording/dates';
+import { formatDate, formatMinutes } from '@tracker/domain/wording/dates';
 import { formatWeight } from '@tracker/domain/wording/loads';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { router } from 'expo-router';
@@ -18,10 +19,11 @@ import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
 import { RecordStar } from './record-star';
+import { wordSessionDay } from './session-day';
 import { VolumeChart } from './volume-chart';
 
 interface Month {
-  firstDay: string;
+  firstDay: LocalDate;
   count: number;
 }
 
@@ -31,15 +33,13 @@ const itemsOf = ({ sessions }: History): (Month | LoggedSession)[] =>
     ([month, own]) => [{ firstDay: `${month}-01`, count: own.length }, ...own],
   );
 
-function SessionRow({
-  logbook,
-  logged,
-  today,
-}: {
+interface SessionRowProps {
   logbook: Logbook;
   logged: LoggedSession;
-  today: string;
-}) {
+  today: LocalDate;
+}
+
+function SessionRow({ logbook, logged, today }: SessionRowProps) {
   const { session } = logged;
   const minutes = minutesOf(session);
   const volumeKg = volumeOf(logbook, logged);
@@ -51,9 +51,11 @@ function SessionRow({
           {session.name} {records > 0 && <RecordStar />}
         </>
       }
-      subtitle={formatDay(session.date, today) + (session.status === 'partial' ? ', partial' : '')}
-      value={minutes === undefined ? undefined : formatMinutes(minutes)}
-      detail={volumeKg > 0 ? formatWeight(volumeKg, unitOf(logbook), 0) : undefined}
+      subtitle={wordSessionDay(session, today)}
+      value={minutes === undefined ? undefined : formatMinutes(Math.max(1, minutes))}
+      detail={
+        volumeKg > 0 ? formatWeight(volumeKg, unitOf(logbook), 0) : countOf(repsOf(logged), 'rep')
+      }
       onPress={() => router.push(`/history/${session.id}`)}
     />
   );
@@ -92,7 +94,7 @@ export function HistoryTab({ tabs }: { tabs: ReactNode }) {
       {tabs}
       {items.length > 0 && (
         <ChartGate title="Weekly volume">
-          <VolumeChart />
+          <VolumeChart logbook={logbook} />
         </ChartGate>
       )}
     </ListScreen>

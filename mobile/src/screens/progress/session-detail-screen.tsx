@@ -4,7 +4,6 @@ import type { Logbook, LoggedSession, Performance } from '@tracker/domain/logboo
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { SetKind, SetLog } from '@tracker/domain/schema/session';
 import { deleteSession } from '@tracker/domain/session/ending';
-import { formatDay } from '@tracker/domain/wording/dates';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
@@ -21,6 +20,7 @@ import { useCommit } from '@/state/commit';
 import { useLogbook } from '@/state/logbook';
 import { CorrectSetSheet } from './correct-set-sheet';
 import { RecordStar } from './record-star';
+import { wordSessionDay } from './session-day';
 
 const KIND_NOTES: Record<SetKind, string | undefined> = {
   warmup: 'Warm-up',
@@ -84,11 +84,7 @@ function SessionDetail({ logbook, logged }: { logbook: Logbook; logged: LoggedSe
     commit(deleteSession(logged), { undo: 'Session deleted' });
   };
   return (
-    <Screen
-      title={session.name}
-      back="Back"
-      fact={formatDay(session.date, today) + (session.status === 'partial' ? ', partial' : '')}
-    >
+    <Screen title={session.name} back="Back" fact={wordSessionDay(session, today)}>
       <SessionFigures logbook={logbook} logged={logged} />
       {performances.map((performance) => (
         <ExerciseSets

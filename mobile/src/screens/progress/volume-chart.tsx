@@ -1,10 +1,7 @@
 import { clamp } from '@tracker/domain/arithmetic';
-import type { LocalDate } from '@tracker/domain/calendar';
 import { lastOf } from '@tracker/domain/collections';
-import { weeklyVolumes } from '@tracker/domain/history/volume';
-import { fromKg } from '@tracker/domain/loads/units';
+import { volumeSeries, type ChartPoint } from '@tracker/domain/history/series';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
-import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { useMemo, useState } from 'react';
@@ -13,72 +10,47 @@ import { ChartFrame } from '@/components/charts/chart-frame';
 import { Figure } from '@/components/charts/figure';
 import { Column } from '@/components/stack';
 import { useToday } from '@/state/clock';
-import { useLogbook } from '@/state/logbook';
 import { useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';
 
 const WEEKS = 12;
-const HEIGHT = 96;
+const HEIGHT = 80;
 /** A week without training still shows where it stands. */
 const LEAST_HEIGHT = 2;
 
-/** An athlete who lifts no load has reps in place of volume. */
-function weeksOf(logbook: Logbook, today: LocalDate) {
-  const unit = unitOf(logbook);
-  const weeks = weeklyVolumes(logbook, today, WEEKS);
-  const countsReps =
-    weeks.some(({ reps }) => reps > 0) && weeks.every(({ volumeKg }) => volumeKg === 0);
-  return {
-    unit: countsReps ? 'reps' : unit,
-    weeks: weeks.map(({ monday, volumeKg, reps }) => ({
-      monday,
-      amount: countsReps ? reps : fromKg(volumeKg, unit),
-    })),
-  };
-}
-
-export function VolumeChart() {
+export function VolumeChart({ logbook }: { logbook: Logbook }) {
   const { colors } = useTheme();
-  const logbook = useLogbook();
   const today = useToday();
-  const { unit, weeks } = useMemo(() => weeksOf(logbook, today), [logbook, today]);
-  const [touched, setTouched] = useState<number>();
+  const series = useMemo(() => volumeSeries(logbook, today, WEEKS), [logbook, today]);
+  const { name, unit, points: weeks } = series;
+  const [touched, setTouched] = useState<ChartPoint>();
 
-  const thisWeek = lastOf(weeks);
-  const latestTrained = lastOf(weeks.filter(({ amount }) => amount > 0));
-  const current = touched === undefined ? (latestTrained ?? thisWeek) : weeks[touched];
-  if (!current || !weeks[0]) return null;
-  const most = Math.max(1, ...weeks.map(({ amount }) => amount));
+  const [first, thisWeek] = [weeks[0], lastOf(weeks)];
+  const current = touched ?? lastOf(weeks.filter(({ value }) => value > 0));
+  if (!first || !current) return null;
+  const most = Math.max(...weeks.map(({ value }) => value));
+  const when =
+    current === thisWeek ? 'this week' : `in the week of ${formatShortDate(current.date, today)}`;
 
   return (
     <Column gap="md">
-      <Figure
-        value={current.amount}
-        unit={unit}
-        caption={
-          current === thisWeek
-            ? 'Volume this week'
-            : `Volume in the week of ${formatShortDate(current.monday, today)}`
-        }
-      />
+      <Figure small value={current.value} unit={unit} caption={`${name} ${when}`} />
       <ChartFrame
-        label={`Weekly volume in ${unit}, oldest first: ${weeks.map(({ amount }) => formatNumber(amount)).join('; ')}`}
+        label={`Weekly volume in ${unit}, oldest first: ${weeks.map(({ value }) => formatNumber(value)).join('; ')}`}
         height={HEIGHT}
-        first={formatShortDate(weeks[0].monday, today)}
+        first={formatShortDate(first.date, today)}
         last="This week"
-        onScrub={(share) =>
-          setTouched(
-            share === undefined ? undefined : clamp(Math.floor(share * WEEKS), 0, WEEKS - 1),
-          )
-        }
+        pointAt={(share) => weeks[clamp(Math.floor(share * WEEKS), 0, WEEKS - 1)]}
+        touched={touched}
+        onTouch={setTouched}
       >
         {(width) =>
           weeks.map((week, index) => {
             const pitch = (width + space.sm) / WEEKS;
-            const height = Math.max(LEAST_HEIGHT, (HEIGHT * week.amount) / most);
+            const height = Math.max(LEAST_HEIGHT, (HEIGHT * week.value) / most);
             return (
               <Rect
-                key={week.monday}
+                key={week.date}
                 x={index * pitch}
                 y={HEIGHT - height}
                 width={pitch - space.sm}

@@ -1,5 +1,6 @@
 import { weighInsOf } from '@tracker/domain/history/body-weight';
-import { fromKg } from '@tracker/domain/loads/units';
+import { bodyWeightSeries } from '@tracker/domain/history/series';
+import { unitOf } from '@tracker/domain/logbook/settings';
 import type { WeighIn } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatWeight } from '@tracker/domain/wording/loads';
@@ -9,21 +10,18 @@ import { Empty } from '@/components/empty';
 import { Row } from '@/components/row';
 import { ListScreen } from '@/components/screen';
 import { useToday } from '@/state/clock';
-import { useLogbook, useUnit } from '@/state/logbook';
+import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
 import { Trend } from './trend';
 import { WeighInSheet } from './weigh-in-sheet';
 
 export function WeightTab({ tabs }: { tabs: ReactNode }) {
-  const weighIns = weighInsOf(useLogbook());
-  const unit = useUnit();
+  const logbook = useLogbook();
+  const weighIns = weighInsOf(logbook);
   const today = useToday();
   const [sheet, setSheet] = useState<{ editing?: WeighIn }>();
   const newestFirst = useMemo(() => [...weighIns].reverse(), [weighIns]);
-  const readings = useMemo(
-    () => weighIns.map(({ id, weightKg }) => ({ date: id, value: fromKg(weightKg, unit) })),
-    [weighIns, unit],
-  );
+  const series = useMemo(() => bodyWeightSeries(logbook), [logbook]);
 
   return (
     <>
@@ -36,7 +34,7 @@ export function WeightTab({ tabs }: { tabs: ReactNode }) {
           renderItem: ({ item }) => (
             <Row
               title={formatDay(item.id, today)}
-              value={formatWeight(item.weightKg, unit)}
+              value={formatWeight(item.weightKg, unitOf(logbook), 1)}
               onPress={() => setSheet({ editing: item })}
             />
           ),
@@ -44,7 +42,7 @@ export function WeightTab({ tabs }: { tabs: ReactNode }) {
       >
         {tabs}
         <ChartGate title="Weight over time">
-          <Trend name="Body weight" unit={unit} readings={readings} />
+          <Trend series={series} />
         </ChartGate>
         <Button label="Add weigh-in" onPress={() => setSheet({})} />
       </ListScreen>

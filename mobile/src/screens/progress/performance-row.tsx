@@ -1,0 +1,48 @@
+import { bestsOf } from '@tracker/domain/history/bests';
+import type { Voice } from '@tracker/domain/coach/wording/voice';
+import type { Performance } from '@tracker/domain/logbook/logbook';
+import { liftedSets } from '@tracker/domain/logbook/sets';
+import type { SetLog } from '@tracker/domain/schema/session';
+import { formatDay } from '@tracker/domain/wording/dates';
+import { formatSet, formatSets } from '@tracker/domain/wording/loads';
+import { unbroken } from '@tracker/domain/wording/unbroken';
+import { router } from 'expo-router';
+import { Row } from '@/components/row';
+import { RecordStar } from './record-star';
+
+/** As many letters as fit beside a date on a small phone. */
+const LONGEST_VALUE = 20;
+
+interface PerformanceRowProps {
+  performance: Performance;
+  voice: Voice;
+  /** The record that this lift set in the session, if it set one. */
+  record?: SetLog;
+}
+
+/** One day's sets of a lift. Where they are many, the best leads and all of them stand below. */
+export function PerformanceRow({ performance, voice, record }: PerformanceRowProps) {
+  const { unit, loading, today } = voice;
+  const { session } = performance;
+  const sets = liftedSets(performance);
+  const ownRecord = sets.find((set) => set === record);
+  const all = formatSets(sets, unit, loading);
+  const best = all.length > LONGEST_VALUE && (ownRecord ?? bestsOf(sets, loading)?.top);
+  const value = best ? formatSet(best, unit, loading) : all;
+  return (
+    <Row
+      title={formatDay(session.date, today)}
+      value={
+        ownRecord ? (
+          <>
+            <RecordStar /> {value}
+          </>
+        ) : (
+          value
+        )
+      }
+      subtitle={best ? unbroken(all) : undefined}
+      onPress={() => router.push(`/history/${session.id}`)}
+    />
+  );
+}
