@@ -277,7 +277,11 @@ describe('one file imported on two devices', () => {
   ].join('\n');
   const { reading } = readImport([LOG], { today: TODAY, unit: 'kg' });
   const bring = ({ logbook }) =>
-    importChanges(logbook, { fileName: 'log.csv', reading, choices: new Map() }, moment);
+    importChanges(
+      logbook,
+      { fileName: 'log.csv', reading, choices: new Map(), pairs: new Map() },
+      moment,
+    );
 
   it('gives one history, and Undo removes only what nothing else uses', async () => {
     const { phone, tablet, syncBoth } = await afterStaleWrite(

@@ -1,4 +1,4 @@
-import type { FoodEntry, Meal } from '../schema/nutrition';
+import type { Meal } from '../schema/nutrition';
 import { formatNumber } from '../wording/numbers';
 import type { Macros } from './totals';
 
@@ -13,7 +13,3 @@ export const wordKcal = ({ kcal }: Macros) => `${formatNumber(kcal)} kcal`;
 
 export const wordMacros = ({ proteinG, carbsG, fatG }: Macros) =>
   `${formatNumber(proteinG)} g protein, ${formatNumber(carbsG)} g carbs, ${formatNumber(fatG)} g fat`;
-
-/** `Oats and 2 more`. Names hold commas of their own, so they make no list. */
-export const wordFoods = ([first, ...others]: readonly FoodEntry[]) =>
-  others.length ? `${first?.name} and ${others.length} more` : first?.name;

@@ -43,6 +43,11 @@ describe('start weights', () => {
     expect(start(logbook, 'bench-press', 10).weightKg).toBe(87.5);
   });
 
+  test('stay under a top set that was done only once', () => {
+    const logbook = athlete(lifted('2027-01-04', 'bench-press', [125, 115, 110]));
+    expect(start(logbook, 'bench-press').weightKg).toBe(117.5);
+  });
+
   test('follow a related lift cautiously, but not a machine to a barbell', () => {
     expect(start(athlete(lifted('2027-01-04', 'back-squat', 150)), 'front-squat')).toEqual({
       weightKg: 100,

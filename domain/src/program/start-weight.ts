@@ -2,6 +2,7 @@ import { clamp, mean, median } from '../arithmetic';
 import { daysBetween } from '../calendar';
 import { CATALOG } from '../catalog/exercises';
 import { exerciseOf } from '../catalog/lookup';
+import { isLowerBody } from '../catalog/traits';
 import { lastOf, maxBy } from '../collections';
 import { bestsOf } from '../history/bests';
 import { weighInsOf } from '../history/body-weight';
@@ -10,7 +11,7 @@ import { isHeavier, isSameWeight } from '../loads/units';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
 import { gridOf, profileOf } from '../logbook/settings';
-import type { Exercise, Muscle } from '../schema/exercise';
+import type { Exercise } from '../schema/exercise';
 import type { PlannedExercise } from '../schema/plan';
 
 export interface StartWeight {
@@ -23,13 +24,12 @@ export interface StartWeight {
 const RECENT_DAYS = 3;
 const RECENT_WITHIN_DAYS = 120;
 const RELATED_CAUTION = 0.85;
-/** A dumbbell this far beyond what the barbell lifts imply was logged as the pair's total. */
-const PAIR_FACTOR = 1.75;
+/** A weight that was good for a single set is about two reps too much for several. */
+const LONE_SET_CAUTION = 0.95;
 const BODY_CAUTION = 0.8;
 const REFERENCE_BODY_KG = 80;
 const ADVANCED_FACTOR = 1.25;
 const FEMALE_FACTORS = { lower: 0.76, upper: 0.62 };
-const LOWER_BODY: readonly Muscle[] = ['quads', 'hamstrings', 'glutes', 'adductors', 'calves'];
 /** What a typical intermediate man can pull or dip once, himself included, in percent of his weight. */
 const ASSISTED_RELATIVE_MAX = 125;
 
@@ -46,31 +46,14 @@ function recentMax(logbook: Logbook, { id, loading }: Exercise) {
     if (!top) return [];
     const weightKg = bodyKg + (loading === 'assisted' ? -top.weightKg : top.weightKg);
     const atTop = liftedSets(performance).filter((set) => isSameWeight(set.weightKg, top.weightKg));
-    return mean(atTop.map(({ reps }) => estimatedOneRepMax({ weightKg, reps }))) ?? [];
+    const caution = atTop.length === 1 ? LONE_SET_CAUTION : 1;
+    return mean(atTop.map(({ reps }) => caution * estimatedOneRepMax({ weightKg, reps }))) ?? [];
   };
   const days = (logbook.history.byExercise.get(id) ?? []).slice(-RECENT_DAYS);
   const newest = lastOf(days)?.session.date;
   const isRecent = ({ session }: Performance) =>
     daysBetween(session.date, newest ?? session.date) <= RECENT_WITHIN_DAYS;
   return median(days.filter(isRecent).flatMap(maxOf));
-}
-
-const halfOf = ({ muscle }: Exercise) => (LOWER_BODY.includes(muscle) ? 'lower' : 'upper');
-
-/** Other apps let a lifter log both dumbbells as one weight, and their files do not say so. */
-function isLoggedAsPair(logbook: Logbook, exercise: Exercise) {
-  const last = lastOf(logbook.history.byExercise.get(exercise.id) ?? []);
-  if (exercise.equipment !== 'dumbbell' || !last || !('importId' in last.session)) return false;
-  const strengthIn = (lift: Exercise) => {
-    const max = recentMax(logbook, lift);
-    return max && lift.relativeMax ? max / lift.relativeMax : undefined;
-  };
-  const withBarbell = median(
-    CATALOG.filter(
-      (lift) => lift.equipment === 'barbell' && halfOf(lift) === halfOf(exercise),
-    ).flatMap((lift) => strengthIn(lift) ?? []),
-  );
-  return (strengthIn(exercise) ?? 0) > PAIR_FACTOR * (withBarbell ?? Infinity);
 }
 
 /** A custom exercise is taken to be as light as the lightest of its kind. */
@@ -97,7 +80,6 @@ function relatedMax(logbook: Logbook, exercise: Exercise) {
   const implied = CATALOG.filter((source) => tellsAbout(source, exercise)).flatMap((source) => {
     const last = lastOf(byExercise.get(source.id) ?? [])?.session.date;
     if (!last || !source.relativeMax || daysBetween(last, newest) > RECENT_WITHIN_DAYS) return [];
-    if (isLoggedAsPair(logbook, source)) return [];
     const max = recentMax(logbook, source);
     return max ? (max / source.relativeMax) * relativeMaxOf(exercise) * RELATED_CAUTION : [];
   });
@@ -112,7 +94,9 @@ function typicalMax(logbook: Logbook, exercise: Exercise) {
   return (
     (relativeMaxOf(exercise) / 100) *
     scaledKg *
-    (profile?.sex === 'female' ? FEMALE_FACTORS[halfOf(exercise)] : 1) *
+    (profile?.sex === 'female'
+      ? FEMALE_FACTORS[isLowerBody(exercise.muscle) ? 'lower' : 'upper']
+      : 1) *
     (profile?.level === 'advanced' ? ADVANCED_FACTOR : 1) *
     clamp(1 - (age - 40) / 100, 0.6, 1) *
     BODY_CAUTION
@@ -121,7 +105,6 @@ function typicalMax(logbook: Logbook, exercise: Exercise) {
 
 function bestKnownMax(logbook: Logbook, exercise: Exercise) {
   const own = recentMax(logbook, exercise);
-  if (own && isLoggedAsPair(logbook, exercise)) return { source: 'related', max: own / 2 } as const;
   if (own) return { source: 'own', max: own } as const;
   const related = relatedMax(logbook, exercise);
   if (related) return { source: 'related', max: related } as const;

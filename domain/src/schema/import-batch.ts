@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { id, instant, localDate, name, targetReps, weightKg } from './fields';
 
-/** With both lists full, a batch still fits one record. */
+/** With every list full, a batch still fits one record. */
 export const MAX_REMEMBERED_CHOICES = 150;
+export const MAX_REMEMBERED_PAIRS = 80;
 export const MAX_START_WEIGHTS = 100;
 
 /**
@@ -17,6 +18,8 @@ export const importBatch = z.object({
   importedAt: instant,
   /** The matches that the athlete made by hand, from the file's exercise to the chosen one. */
   choices: z.array(z.tuple([id, id])).max(MAX_REMEMBERED_CHOICES),
+  /** For each of the file's dumbbell exercises, whether its weights were the pair's and so halved. */
+  pairs: z.array(z.tuple([id, z.boolean()])).max(MAX_REMEMBERED_PAIRS),
   /** The plan's estimates that it replaced, and the bodyweight reps that it raised. */
   startWeights: z
     .array(

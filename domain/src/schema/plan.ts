@@ -10,6 +10,8 @@ import {
   wholeNumber,
 } from './fields';
 
+export const MIN_BACKOFF_PERCENT = 50;
+
 export const workout = z.object({ type: z.literal('workout'), id, name });
 
 /** What to lift for one exercise, in the plan or on one day. */
@@ -21,7 +23,7 @@ export const prescription = z.object({
   minReps: targetReps.optional(),
   weightKg,
   /** Sets after the first are done at this percentage of it. */
-  backoffPercent: wholeNumber(50, 99).optional(),
+  backoffPercent: wholeNumber(MIN_BACKOFF_PERCENT, 99).optional(),
   restSec,
 });
 

@@ -56,7 +56,7 @@ const imported = (logbook, texts: string[]) =>
     logbook,
     importChanges(
       logbook,
-      { fileName: 'a.zip', reading: readingOf(texts), choices: new Map() },
+      { fileName: 'a.zip', reading: readingOf(texts), choices: new Map(), pairs: new Map() },
       { at: 1, date: TODAY },
     ),
   );

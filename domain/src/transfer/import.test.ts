@@ -21,7 +21,12 @@ let clock = 0;
 const changesOf = (logbook, text: string, choices = {}) =>
   importChanges(
     logbook,
-    { fileName: 'strong.csv', reading: readingOf(text), choices: new Map(Object.entries(choices)) },
+    {
+      fileName: 'strong.csv',
+      reading: readingOf(text),
+      choices: new Map(Object.entries(choices)),
+      pairs: new Map(),
+    },
     { at: ++clock, date: TODAY },
   );
 const imported = (logbook, text: string, choices = {}) =>
@@ -132,15 +137,6 @@ describe('the plan after an import', () => {
     const logbook = imported(start, logOf('Push Up,0,21', 'Push Up,0,18'));
     expect(entryOf(logbook, pushUp).reps).toBe(18);
     expect(undone(logbook)).toEqual(start);
-  });
-
-  it('halves a dumbbell weight that can only be the pair’s, and calls it an estimate', () => {
-    const curl = planned('dumbbell-curl', { weightKg: 8, reps: 10, estimated: true });
-    const start = logbookOf(profile(), workout('A', [curl]));
-    const curling = (kg: number) =>
-      entryOf(imported(start, logOf('Bench Press,75,5', `Dumbbell Curl,${kg},10`)), curl);
-    expect(curling(16)).toMatchObject({ weightKg: 16, estimated: false });
-    expect(curling(32)).toMatchObject({ weightKg: 16, estimated: true });
   });
 });
 

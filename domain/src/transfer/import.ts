@@ -5,6 +5,7 @@ import { refreshStartReps } from '../program/start-reps';
 import { refreshStartWeights } from '../program/start-weight';
 import {
   MAX_REMEMBERED_CHOICES,
+  MAX_REMEMBERED_PAIRS,
   MAX_START_WEIGHTS,
   type ImportBatch,
 } from '../schema/import-batch';
@@ -14,13 +15,15 @@ import { nameOf } from './cells';
 import { hashOf } from './hash';
 import { matchesOf, type Choices } from './matches';
 import { newsIn } from './news';
+import { perDumbbell, type Pairs } from './pairs';
 import type { Reading } from './reading';
 import { isEmpty } from './summary';
 
-interface Import {
+export interface Import {
   fileName: string;
   reading: Reading;
   choices: Choices;
+  pairs: Pairs;
 }
 
 function startWeightsIn(
@@ -41,10 +44,10 @@ function startWeightsIn(
  */
 export function importChanges(
   logbook: Logbook,
-  { fileName, reading, choices }: Import,
+  { fileName, reading, choices, pairs }: Import,
   { at, date }: Moment,
 ): Change[] {
-  const news = newsIn(logbook, reading, matchesOf(logbook, reading, choices));
+  const news = newsIn(logbook, perDumbbell(reading, pairs), matchesOf(logbook, reading, choices));
   if (isEmpty(news)) return [];
   const { exercises, sessions, weighIns, foodEntries } = news;
   const made = [...sessions.map(({ session }) => session), ...weighIns, ...foodEntries];
@@ -67,6 +70,7 @@ export function importChanges(
     date,
     importedAt: at,
     choices: [...choices].slice(0, MAX_REMEMBERED_CHOICES),
+    pairs: [...pairs].slice(0, MAX_REMEMBERED_PAIRS),
     startWeights: startWeightsIn(logbook, plan).slice(0, MAX_START_WEIGHTS),
   };
   return [batch, ...records, ...plan];

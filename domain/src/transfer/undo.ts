@@ -16,6 +16,9 @@ export const importsOf = ({ tables }: Logbook) =>
     (a, b) => b.importedAt - a.importedAt || compareText(a.id, b.id),
   );
 
+export const importedSessions = ({ history }: Logbook) =>
+  history.sessions.filter(({ session }) => importIdOf(session) !== undefined);
+
 /** What an import made and is still there. */
 export function madeBy({ history, tables, meals }: Logbook, { id }: ImportBatch) {
   const isOwn = (record: AnyRecord) => importIdOf(record) === id;

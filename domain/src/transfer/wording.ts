@@ -1,5 +1,8 @@
+import type { Unit } from '../schema/athlete';
 import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
+import { formatWeight } from '../wording/loads';
 import { countOf, formatNumber, listOf } from '../wording/numbers';
+import type { DumbbellLift } from './pairs';
 import type { Question, SkipReason, Source } from './reading';
 import type { Contents, SkippedGroup } from './summary';
 
@@ -51,3 +54,9 @@ export const wordContents = ({ sessions, weighIns, foodEntries }: Contents) =>
     ...(weighIns.length ? [countOf(weighIns.length, 'weigh-in')] : []),
     ...(foodEntries.length ? [countOf(foodEntries.length, 'food entry', 'food entries')] : []),
   ]);
+
+/** `Last 60 kg, counts as 30 kg each`, or `Last 30 kg each`. */
+export const wordDumbbells = ({ lastKg, isPair }: DumbbellLift, unit: Unit) =>
+  isPair
+    ? `Last ${formatWeight(lastKg, unit, 1)}, counts as ${formatWeight(lastKg / 2, unit, 1)} each`
+    : `Last ${formatWeight(lastKg, unit, 1)} each`;

@@ -1,11 +1,14 @@
+import { clamp } from '@tracker/domain/arithmetic';
+import { mondayOf } from '@tracker/domain/calendar';
 import { fromKg, toKg } from '@tracker/domain/loads/units';
 import { buildLogbook } from '@tracker/domain/logbook/apply';
 import { displayOf } from '@tracker/domain/logbook/settings';
+import { replaceProgram } from '@tracker/domain/program/replace';
+import { routineIn } from '@tracker/domain/program/routine';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import type { Change } from '@tracker/domain/schema/records';
 import { NO_ENTITLEMENT } from '@tracker/domain/tiers';
 import { historyRecords } from './history';
-import { inferPlan } from './plan';
 import type { TidySet } from './read';
 
 /** A log's kilograms are rounded to hundredths, which hides at most this much of a pound. */
@@ -37,7 +40,9 @@ export function athleteFromLog(log: readonly TidySet[], timeZone = 'UTC'): Chang
     }),
   );
   const logbook = buildLogbook(history);
-  const { records: plan, daysPerWeek } = inferPlan(logbook);
+  const routine = routineIn(logbook, logbook.history.sessions);
+  if (!routine) throw new Error('The log has no sets.');
+  const trainingDays = routine.workouts.flatMap(({ weekdays }) => weekdays).length;
   return [
     {
       type: 'profile',
@@ -48,13 +53,13 @@ export function athleteFromLog(log: readonly TidySet[], timeZone = 'UTC'): Chang
       goal: 'strength',
       level: 'intermediate',
       equipment: ['gym'],
-      daysPerWeek,
+      daysPerWeek: clamp(trainingDays, 2, 6),
       timeZone,
       createdAt: logbook.history.sessions[0]?.session.startedAt ?? 0,
     },
     { ...displayOf(logbook), weightUnit },
     { ...NO_ENTITLEMENT, tier: 'elite' },
     ...history,
-    ...plan,
+    ...replaceProgram(logbook, routine, mondayOf(routine.read.first)),
   ];
 }

@@ -2,9 +2,10 @@ import type { LocalDate } from '@tracker/domain/calendar';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { entriesOf, previousMeal, repeatEntries } from '@tracker/domain/nutrition/diary';
 import { totalsOf } from '@tracker/domain/nutrition/totals';
-import { MEAL_NAMES, wordFoods, wordKcal } from '@tracker/domain/nutrition/wording';
+import { MEAL_NAMES, wordKcal } from '@tracker/domain/nutrition/wording';
 import type { FoodEntry, Meal } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';
+import { firstAndMore } from '@tracker/domain/wording/first-and-more';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { router } from 'expo-router';
 import { Icon } from '@/components/icon';
@@ -57,7 +58,7 @@ export function MealSection({ logbook, date, meal, onEdit }: MealSectionProps) {
             leading={<Icon name="repeat" size={20} />}
             title={`Repeat ${meal}`}
             value={wordKcal(totalsOf(previous.entries))}
-            subtitle={`${formatDay(previous.date, today)}: ${wordFoods(previous.entries)}`}
+            subtitle={`${formatDay(previous.date, today)}: ${firstAndMore(previous.entries.map(({ name }) => name))}`}
             onPress={() => repeat(previous.entries)}
           />
         )}

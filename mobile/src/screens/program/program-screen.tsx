@@ -1,9 +1,8 @@
 import { sum } from '@tracker/domain/arithmetic';
-import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { plannedExercisesOf, scheduleOn, workoutsOf } from '@tracker/domain/logbook/plan';
 import { profileOf } from '@tracker/domain/logbook/settings';
 import { addWorkout, MAX_WORKOUTS, orderWorkouts } from '@tracker/domain/program/edit-workouts';
+import { wordExercises } from '@tracker/domain/program/labels';
 import { weeklySetsByMuscle } from '@tracker/domain/program/volume';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { router } from 'expo-router';
@@ -26,14 +25,6 @@ import { WeeklySetsSheet } from './weekly-sets-sheet';
 import { WorkoutMenu } from './workout-menu';
 
 const openWorkout = (id: string) => router.push(`/workout/${id}`);
-
-/** `Bench press and 5 more`. */
-function contentsOf(logbook: Logbook, workoutId: string) {
-  const [first, ...others] = plannedExercisesOf(logbook, workoutId);
-  if (!first) return 'No exercises';
-  const { name } = exerciseOf(logbook, first.exerciseId);
-  return others.length ? `${name} and ${others.length} more` : name;
-}
 
 export function ProgramScreen() {
   const logbook = useLogbook();
@@ -82,7 +73,7 @@ export function ProgramScreen() {
               <Row
                 testID="workout"
                 title={workout.name}
-                subtitle={contentsOf(logbook, workout.id)}
+                subtitle={wordExercises(logbook, plannedExercisesOf(logbook, workout.id))}
                 onPress={() => openWorkout(workout.id)}
                 trailing={<WorkoutMenu workout={workout} moves={moves} />}
               />

@@ -28,11 +28,6 @@ export function ImportScreen() {
       onBack={cancel}
     />
   ) : (
-    <Review
-      fileName={file.name}
-      reading={outcome.reading}
-      onImport={(choices) => store(file.name, outcome.reading, choices)}
-      onBack={cancel}
-    />
+    <Review fileName={file.name} reading={outcome.reading} onImport={store} onBack={cancel} />
   );
 }

@@ -6,6 +6,7 @@ import { Section } from '@/components/section';
 import { Surface } from '@/components/surface';
 import { ErrorText } from '@/components/text';
 import { PastImports } from './past-imports';
+import { RoutineOffer } from './routine-offer';
 
 interface PickStepProps {
   error?: string;
@@ -26,6 +27,7 @@ export function PickStep({ error, onPick, onUndo }: PickStepProps) {
         </>
       }
     >
+      <RoutineOffer />
       <PastImports onUndo={onUndo} />
       <Section quiet title="Files that import">
         <Surface>

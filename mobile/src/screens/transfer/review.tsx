@@ -1,5 +1,7 @@
+import type { Import } from '@tracker/domain/transfer/import';
 import { matchesOf, type Choices } from '@tracker/domain/transfer/matches';
 import { newsIn } from '@tracker/domain/transfer/news';
+import { dumbbellLiftsIn, pairsOf, perDumbbell, type Pairs } from '@tracker/domain/transfer/pairs';
 import type { Reading } from '@tracker/domain/transfer/reading';
 import { isEmpty } from '@tracker/domain/transfer/summary';
 import { SOURCE_LABELS } from '@tracker/domain/transfer/wording';
@@ -9,49 +11,72 @@ import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
 import { useReadLogbook } from '@/state/logbook';
+import { DumbbellStep } from './dumbbell-step';
 import { Findings } from './findings';
 import { MatchStep } from './match-step';
 
 interface ReviewProps {
   fileName: string;
   reading: Reading;
-  onImport: (choices: Choices) => void;
+  onImport: (reviewed: Import) => void;
   onBack: () => void;
 }
 
-/** What the file holds, then what its exercises will count as. */
+/** What the file holds, what its exercises will count as, and what its dumbbell weights mean. */
 export function Review({ fileName, reading, onImport, onBack }: ReviewProps) {
   const readLogbook = useReadLogbook();
+  const [step, setStep] = useState<'findings' | 'matches' | 'dumbbells'>('findings');
   const [choices, setChoices] = useState<Choices>(new Map());
-  const [isMatching, setMatching] = useState(false);
+  const [answers, setAnswers] = useState<Pairs>(new Map());
   const { news, matches } = useMemo(() => {
     const logbook = readLogbook();
     const all = matchesOf(logbook, reading);
-    return { matches: all, news: newsIn(logbook, reading, all) };
+    const presumed = pairsOf(dumbbellLiftsIn(logbook, reading, all));
+    return { matches: all, news: newsIn(logbook, perDumbbell(reading, presumed), all) };
   }, [readLogbook, reading]);
+  const lifts = useMemo(() => {
+    const logbook = readLogbook();
+    return dumbbellLiftsIn(logbook, reading, matchesOf(logbook, reading, choices));
+  }, [readLogbook, reading, choices]);
+  const answered = lifts.map((lift) => ({ ...lift, isPair: answers.get(lift.id) ?? lift.isPair }));
 
   const count = news.sessions.length;
   const importButton = (
     <Button
       label={count ? `Import ${countOf(count, 'session')}` : 'Import'}
-      onPress={() => onImport(choices)}
+      onPress={() => onImport({ fileName, reading, choices, pairs: pairsOf(answered) })}
     />
   );
-  if (isMatching)
+  if (step === 'dumbbells')
+    return (
+      <DumbbellStep
+        lifts={answered}
+        onAnswer={(changed) => setAnswers(new Map([...answers, ...pairsOf(changed)]))}
+        onBack={() => setStep('matches')}
+        footer={importButton}
+      />
+    );
+  if (step === 'matches')
     return (
       <MatchStep
         matches={matches}
         choices={choices}
         onChoose={(foundId, id) => setChoices(new Map(choices).set(foundId, id))}
-        onBack={() => setMatching(false)}
-        footer={importButton}
+        onBack={() => setStep('findings')}
+        footer={
+          lifts.length ? (
+            <Button label="Review dumbbells" onPress={() => setStep('dumbbells')} />
+          ) : (
+            importButton
+          )
+        }
       />
     );
 
   const footer = isEmpty(news) ? (
     <Button label="Done" onPress={onBack} />
   ) : count && matches.length ? (
-    <Button label="Review exercises" onPress={() => setMatching(true)} />
+    <Button label="Review exercises" onPress={() => setStep('matches')} />
   ) : (
     importButton
   );

@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { workoutsOf } from '@tracker/domain/logbook/plan';
 import { pickFile, shareFile } from '@/services/files';
-import { profile, weighIn } from '../../../../domain/test/builders';
+import { planned, profile, weighIn, workout } from '../../../../domain/test/builders';
 import { advance, renderScreen } from '../../../test/render';
 import { ExportScreen } from './export-screen';
 import { ImportScreen } from './import-screen';
@@ -30,6 +31,39 @@ test('Import asks what the file cannot tell, and stores nothing before the last 
 
   await press('Import 1 session');
   expect(app.logbook().history.byExercise.get('deadlift')[0].session.date).toBe('2026-03-04');
+});
+
+test('Import halves the dumbbell weights that the athlete calls a pair’s total', async () => {
+  const app = await renderScreen(ImportScreen, { records: [profile()] });
+  offer('Date,Exercise,kg,Reps\n2026-12-28,Dumbbell Curl,32,10\n2026-12-28,Goblet Squat,30,10');
+  await press('Choose file');
+  await press('Review exercises');
+  await press('Review dumbbells');
+  await press('All');
+  fireEvent.press(screen.getByRole('switch', { name: /Goblet Squat/ }));
+  expect(screen.getByText('Last 32 kg, counts as 16 kg each')).toBeOnTheScreen();
+
+  await press('Import 1 session');
+  const [{ performances }] = app.logbook().history.sessions;
+  expect(performances.map(({ sets }) => sets[0].weightKg)).toEqual([16, 30]);
+});
+
+test('the imported workouts become the program on a tap, which can be undone', async () => {
+  const app = await renderScreen(ImportScreen, {
+    records: [profile(), workout('Generated', [planned('back-squat')])],
+  });
+  const names = () => workoutsOf(app.logbook()).map(({ name }) => name);
+  offer('Date,Workout Name,Exercise,kg,Reps\n2026-12-29,Pull day,Deadlift,140,5');
+  await press('Choose file');
+  await press('Review exercises');
+  await press('Import 1 session');
+  expect(screen.getByText('Tue')).toBeOnTheScreen();
+  expect(names()).toEqual(['Generated']);
+
+  await press('Use as my program');
+  expect(names()).toEqual(['Pull day']);
+  await press('Undo');
+  expect(names()).toEqual(['Generated']);
 });
 
 test('Import refuses a file over 50 MB without reading it', async () => {

@@ -1,16 +1,10 @@
 import { commitInSteps, InvalidChange } from '@tracker/client/commit';
 import type { ImportBatch } from '@tracker/domain/schema/import-batch';
 import type { Change } from '@tracker/domain/schema/records';
-import { importChanges } from '@tracker/domain/transfer/import';
-import type { Choices } from '@tracker/domain/transfer/matches';
+import { importChanges, type Import } from '@tracker/domain/transfer/import';
 import { openFile } from '@tracker/domain/transfer/open-file';
 import { readImport } from '@tracker/domain/transfer/read';
-import {
-  UnreadableFile,
-  type Answers,
-  type Outcome,
-  type Reading,
-} from '@tracker/domain/transfer/reading';
+import { UnreadableFile, type Answers, type Outcome } from '@tracker/domain/transfer/reading';
 import { undoImport } from '@tracker/domain/transfer/undo';
 import { useState } from 'react';
 import { showToast } from '@/components/toast';
@@ -78,12 +72,8 @@ export function useImport() {
     answer: (file: OpenedFile, answers: Answers) =>
       read(async () => ({ ...file, answers: { ...file.answers, ...answers } })),
     cancel: () => setStep({ kind: 'pick' }),
-    store: (fileName: string, reading: Reading, choices: Choices) =>
-      write(
-        'Importing',
-        () => importChanges(readLogbook(), { fileName, reading, choices }, now()),
-        'History imported',
-      ),
+    store: (reviewed: Import) =>
+      write('Importing', () => importChanges(readLogbook(), reviewed, now()), 'History imported'),
     undo: (batch: ImportBatch) =>
       write('Undoing the import', () => undoImport(readLogbook(), batch), 'Import undone'),
   };
