@@ -58,7 +58,7 @@ test('unanswered offers wait on Today, where all are accepted and one is undone'
     done(1, { of: squat, reps: [5, 5, 5] }, { of: press, reps: [5, 5, 5] }),
   );
   await expect(page.getByText('102.5 kg suggested')).toBeVisible();
-  await button(page, /^2 offers waiting/).click();
+  await button(page, /^2 suggestions waiting/).click();
   await button(page, 'Accept all').click();
   await button(page, 'Undo for Overhead press').click();
   await button(page, 'Close').click();
@@ -81,8 +81,8 @@ test('a missed workout can be done the next day, trimmed to the time there is', 
   await world.begin(mondayAthlete('pro', lifts));
   await expect(page.getByText('Monday was missed yesterday')).toBeVisible();
 
-  await button(page, 'Short of time').click();
-  await page.getByRole('dialog').getByText('20 min').click();
+  await button(page, 'Change today').click();
+  await page.getByRole('radio', { name: '20 min' }).click();
   await expect(page.getByText(/^Left out for time: .*Dumbbell curl/)).toBeVisible();
   await startWorkout(page);
   await liftEverything(page);

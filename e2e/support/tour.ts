@@ -61,7 +61,8 @@ export const TOURS = {
   async training(page, look) {
     const { sheet, visit } = walker(page, look);
     await look('Today');
-    await sheet('Offers', /offers waiting/);
+    await sheet('Suggestions', /suggestions waiting/);
+    await sheet('Change today', 'Change today');
     await visit('Lift', /^Overhead press/);
     await answerFitness(page, { Sleep: 4, Soreness: 2, Energy: 5 });
     await look('Fitness of the Day');

@@ -42,3 +42,13 @@ test('a weigh-in is added for today', async () => {
   await press('button', 'Save');
   expect(app.logbook().tables.weighIn.get(TODAY).weightKg).toBe(80.4);
 });
+
+test('a day of many loads leads with its best set, and lists them all below', async () => {
+  await renderScreen(CurveScreen, {
+    records: [profile(), session(TODAY, [{ of: 'deadlift', kg: [90, 100, 80], reps: [5, 5, 5] }])],
+    route: 'records/[id]',
+    url: '/records/deadlift',
+  });
+  expect(screen.getByText('100 kg × 5')).toBeOnTheScreen();
+  expect(screen.getByText('90 kg × 5; 100 kg × 5; 80 kg × 5')).toBeOnTheScreen();
+});

@@ -20,7 +20,6 @@ export function OpenDay({ logbook, logged }: { logbook: Logbook; logged: LoggedS
       logbook={logbook}
       title={name}
       fact={date === today ? 'In progress' : `Left open: ${formatDay(date, today)}`}
-      onChoose={() => resume(logged)}
     >
       <Button label="Resume" onPress={() => resume(logged)} />
       <Surface>

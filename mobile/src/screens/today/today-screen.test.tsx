@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import {
   planned,
   profile,
@@ -68,4 +69,41 @@ test('Today says that a trial has just ended', async () => {
     records: [...records, tier('elite', Date.parse('2027-01-02T12:00'))],
   });
   expect(screen.getByText('Elite trial ended 2 Jan. 1 session left on Free')).toBeOnTheScreen();
+});
+
+test('exercises fold away while the page overflows, and can be unfolded', async () => {
+  const lifts = ['back-squat', 'bench-press', 'deadlift', 'barbell-row', 'overhead-press'];
+  const plan = workout(
+    'Full',
+    lifts.map((id) => planned(id)),
+  );
+  await renderScreen(TodayScreen, { records: [profile(), plan, schedule(TODAY, { 0: 'a' })] });
+  expect(screen.getByText('Overhead press')).toBeOnTheScreen();
+
+  const layout = { y: 10, height: Dimensions.get('window').height };
+  fireEvent(screen.getByTestId('day'), 'layout', { nativeEvent: { layout } });
+  expect(screen.queryByText('Overhead press')).toBeNull();
+
+  await press('2 more exercises');
+  fireEvent(screen.getByTestId('day'), 'layout', { nativeEvent: { layout } });
+  expect(screen.getByText('Overhead press')).toBeOnTheScreen();
+  await press('Show fewer');
+  expect(screen.getByText('2 more exercises')).toBeOnTheScreen();
+});
+
+test('a workout chosen on a rest day can be given up again', async () => {
+  await renderScreen(TodayScreen, {
+    records: [profile(), workout('Legs', [squat]), schedule(TODAY, { 2: 'a' })],
+  });
+  await press(/^Wednesday/);
+  expect(screen.getByRole('heading', { name: 'Legs' })).toBeOnTheScreen();
+  await press('Change today');
+  await press('Back to the plan');
+  expect(screen.getByRole('heading', { name: 'Rest day' })).toBeOnTheScreen();
+});
+
+test('a session abandoned before its first set leaves its day’s letter in the week', async () => {
+  const abandoned = session(TODAY, [{ of: squat, reps: [] }], { status: 'partial' });
+  await renderScreen(TodayScreen, { records: [...records, abandoned] });
+  expect(screen.getByRole('button', { name: /^Monday, today/ })).toHaveTextContent('M');
 });

@@ -40,7 +40,7 @@ function OffersSheet({
   const canAccept = all.some(isRoutine);
   return (
     <Sheet
-      title="Offers"
+      title="Suggestions"
       onClose={onClose}
       footer={
         <Button
@@ -75,10 +75,10 @@ export function WaitingOffers({ logbook }: { logbook: Logbook }) {
         <Surface>
           <Row
             tone="coach"
-            title={`${countOf(count, 'offer')} waiting`}
+            title={`${countOf(count, 'suggestion')} waiting`}
             chevron
             onPress={() => setOpened(groups)}
-            aria-label={`${countOf(count, 'offer')} waiting for ${listOf(groups.map(({ workout }) => workout.name))}`}
+            aria-label={`${countOf(count, 'suggestion')} waiting for ${listOf(groups.map(({ workout }) => workout.name))}`}
           />
         </Surface>
       )}

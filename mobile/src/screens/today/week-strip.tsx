@@ -17,10 +17,10 @@ import { radius, size } from '@/theme/tokens';
 interface WeekStripProps {
   logbook: Logbook;
   today: LocalDate;
-  onChoose: (workoutId: string) => void;
+  onChoose?: (workoutId: string) => void;
 }
 
-function Day({
+function DayCircle({
   day: { date, state },
   logbook,
   today,
@@ -28,7 +28,8 @@ function Day({
 }: WeekStripProps & { day: WeekDay }) {
   const styles = useStyles();
   const name = WEEKDAY_NAMES[weekdayOf(date)] ?? '';
-  const session = lastOf(sessionsIn(logbook.history, { first: date, last: date }))?.session;
+  const sessions = state === 'done' ? sessionsIn(logbook.history, { first: date, last: date }) : [];
+  const session = lastOf(sessions)?.session;
   const workout = state === 'rest' ? undefined : workoutOn(logbook, date);
   const subject = session ?? workout;
   const label = `${name}${date === today ? ', today' : ''}: ${subject ? `${subject.name}, ` : ''}${state}`;
@@ -47,18 +48,17 @@ function Day({
       )}
     </View>
   );
-  if (!subject)
+  const onPress = session
+    ? () => router.push(`/history/${session.id}`)
+    : workout && onChoose && (() => onChoose(workout.id));
+  if (!onPress)
     return (
       <View accessible role="img" aria-label={label} style={styles.day}>
         {circle}
       </View>
     );
   return (
-    <Touchable
-      aria-label={label}
-      style={styles.day}
-      onPress={() => (session ? router.push(`/history/${session.id}`) : onChoose(subject.id))}
-    >
+    <Touchable aria-label={label} style={styles.day} onPress={onPress}>
       {circle}
     </Touchable>
   );
@@ -70,7 +70,7 @@ export function WeekStrip(props: WeekStripProps) {
   return (
     <Inline spread role="group" aria-label="This week" style={styles.week}>
       {weekDays(props.logbook, props.today).map((day) => (
-        <Day key={day.date} day={day} {...props} />
+        <DayCircle key={day.date} day={day} {...props} />
       ))}
     </Inline>
   );
