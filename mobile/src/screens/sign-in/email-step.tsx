@@ -1,12 +1,11 @@
 import { requestCode } from '@tracker/client/account';
 import { email } from '@tracker/domain/schema/sync';
-import { Image, StyleSheet } from 'react-native';
+import { Image, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField, useZodForm } from '@/components/form';
 import { Screen } from '@/components/screen';
-import { Column } from '@/components/stack';
-import { Text } from '@/components/text';
+import { Section } from '@/components/section';
 import { useAppDispatch } from '@/state/store';
 import { useTheme } from '@/theme/theme';
 
@@ -33,27 +32,27 @@ export function EmailStep({ initial, onSent }: EmailStepProps) {
   });
   return (
     <Screen
-      title="Sign in"
+      title="Know what to lift next, and why"
+      fact="Workout Progress Tracker"
       footer={<Button label="Send code" busy={form.formState.isSubmitting} onPress={submit} />}
     >
-      <FormField
-        control={form.control}
-        name="email"
-        label="Email"
-        hint="A new address starts a new account."
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        enterKeyHint="send"
-        onSubmitEditing={() => submit()}
-      />
-      <Column gap="lg" style={styles.brand}>
+      <View style={styles.brand}>
         <Image aria-hidden source={MARKS[scheme]} style={styles.mark} />
-        <Text variant="intro" tone="settled" style={styles.line}>
-          Know what to lift next, and why.
-        </Text>
-      </Column>
+      </View>
+      <Section title="Sign in">
+        <FormField
+          control={form.control}
+          name="email"
+          label="Email"
+          hint="A new address starts a new account."
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={() => submit()}
+        />
+      </Section>
     </Screen>
   );
 }
@@ -61,5 +60,4 @@ export function EmailStep({ initial, onSent }: EmailStepProps) {
 const styles = StyleSheet.create({
   brand: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
   mark: { width: 120, height: 120 },
-  line: { textAlign: 'center' },
 });
