@@ -6,9 +6,9 @@ import { StyleSheet, useWindowDimensions, View, type LayoutChangeEvent } from 'r
 import { useBottomInset } from '@/components/insets';
 import { Screen } from '@/components/screen';
 import { Text } from '@/components/text';
-import { MacroRings } from '@/screens/nutrition/macro-rings';
 import { useToday } from '@/state/clock';
 import { space } from '@/theme/tokens';
+import { MacroRings } from './macro-rings';
 import { WeekStrip } from './week-strip';
 
 interface TodayFrameProps {

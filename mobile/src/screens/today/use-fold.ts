@@ -33,8 +33,9 @@ export function useFold(workoutId: string | undefined, count: number) {
     canFold,
     toggle: () => setUnfoldedPage(isUnfolded ? undefined : page),
     onOverflow(excess: number) {
-      if (!isUnfolded && rows > FEWEST_ROWS)
-        setFitted({ page, rows: rows - Math.ceil(excess / rowHeight) });
+      // Rounded down, since rows that wrap are taller. The next layout tells if more have to go.
+      const surplus = Math.max(1, Math.floor(excess / rowHeight));
+      if (!isUnfolded && rows > FEWEST_ROWS) setFitted({ page, rows: rows - surplus });
     },
   };
 }

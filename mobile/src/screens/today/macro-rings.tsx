@@ -74,7 +74,8 @@ export function MacroRings({ logbook, date }: { logbook: Logbook; date: LocalDat
             )}
           </View>
           <Text variant="axis" style={styles.label}>
-            <Span tone="text">{formatNumber(eaten)}</Span> {name}
+            {(allowed || totals) && <Span tone="text">{formatNumber(eaten)} </Span>}
+            {name}
           </Text>
         </View>
       ))}
