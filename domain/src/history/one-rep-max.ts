@@ -1,6 +1,5 @@
 import type { SetLog } from '../schema/session';
-
-type Lifted = Pick<SetLog, 'weightKg' | 'reps'>;
+import type { Lifted } from './bests';
 
 const MOST_RELIABLE_REPS = 12;
 

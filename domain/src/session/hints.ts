@@ -4,7 +4,7 @@ import { gearOf } from '../coach/gear';
 import { lastOf } from '../collections';
 import { wouldBeRecord } from '../history/records';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
-import { REDUCED_DAYS } from '../logbook/reduced';
+import { wasReduced } from '../logbook/reduced';
 import { allSets, liftedSets } from '../logbook/sets';
 import type { Loading } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
@@ -14,9 +14,6 @@ import { latestSetOf, openRowsOf, performanceOf } from './rows';
 
 const PERFORMANCES_READ = 12;
 const LEAST_WORK_SHARE = 0.9;
-
-const wasReduced = ({ entry }: Performance) =>
-  REDUCED_DAYS.some((reduction) => entry.adjustments?.includes(reduction));
 
 /** An imported log does not say which sets were warm-ups, so the light ones at its start count as such. */
 function workSetsOf(performance: Performance, loading: Loading) {

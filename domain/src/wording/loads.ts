@@ -1,11 +1,9 @@
+import type { Lifted } from '../history/bests';
 import { fromKg, isSameWeight } from '../loads/units';
 import type { Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
-import type { SetLog } from '../schema/session';
 import { countOf, formatNumber } from './numbers';
-
-type Lifted = Pick<SetLog, 'weightKg' | 'reps'>;
 
 /** `102.5`, in the athlete's unit. */
 export const formatAmount = (kg: number, unit: Unit, decimals = 2) =>
