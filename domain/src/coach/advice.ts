@@ -9,7 +9,7 @@ import { decisionAt, isOpen, wasOverwritten, type OfferState } from './answers';
 import type { Direction } from './difficulty';
 import { changeFrom, targetsForLift } from './lift-targets';
 import { fullDayOf } from './lift-day';
-import { isReduced, outingOf } from './outing';
+import { isSetAside, outingOf } from './outing';
 import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from './planned-lift';
 import { isSamePrescription, isSameWork } from './prescription';
 import { layoffOf } from './returning';
@@ -44,7 +44,7 @@ const isEdited = (now: PlannedLift, then: PlannedLift, { suggestion }: Review) =
 /** A reduced day and another exercise are nothing to compare with. */
 function changeAfter(then: PlannedLift, next: Prescription, { id, loading }: Exercise) {
   const outing = lastOf(then.outings);
-  if (!outing || isReduced(outing) || outing.performance.entry.exerciseId !== id) return 'same';
+  if (!outing || isSetAside(outing) || outing.performance.entry.exerciseId !== id) return 'same';
   return changeFrom(outing.target, next, loading);
 }
 
@@ -54,7 +54,7 @@ function adviceAfter(now: PlannedLift, performance: Performance): Advice {
   const after = liftAfter(logbook, planned, performance);
   // An import had no plan of its own, so it is held against today's.
   const then = now.outings.length ? after : { ...after, date };
-  const { review, ahead, isPressing, isBuilding } = reviewOf(then, performance.session.id, date);
+  const { review, ahead, isPressing, keepsLoad } = reviewOf(then, performance.session.id, date);
   const stored = decisionAt(logbook, planned.id, performance.session.id);
   const isReopened = stored !== undefined && wasOverwritten(logbook, stored);
   const decision = stored && !isReopened && isLiftDecision(stored) ? stored : undefined;
@@ -66,7 +66,7 @@ function adviceAfter(now: PlannedLift, performance: Performance): Advice {
     return isPressing ? 'waiting' : 'optional';
   };
   const state = decision?.answer ?? unanswered();
-  const suggested = isOpen(state) && !isBuilding ? review.suggestion : undefined;
+  const suggested = isOpen(state) && !keepsLoad ? review.suggestion : undefined;
   const shown = state === 'accepted' ? decision?.offer : suggested;
   const next = shown?.next ?? ahead.prescription;
   const exercise = shown

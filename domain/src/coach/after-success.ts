@@ -1,6 +1,7 @@
 import { addDays } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { lastOf } from '../collections';
+import { isHarderLoad } from '../history/bests';
 import { within } from '../history/sessions';
 import { isSameWeight } from '../loads/units';
 import { liftedSets } from '../logbook/sets';
@@ -116,6 +117,10 @@ export function twoSteps({ lift: { gear }, outing, current, step }: Success): Pr
 const repsWorthTheStep = ({ lift, current, step }: Success) =>
   Math.round(repsAt({ ...step, reps: floorOf(step) }, current.weightKg, lift.gear));
 
+/** A set of that very session made its reps at the next weight. */
+const hasTriedTheStep = ({ lift, outing, step }: Success) =>
+  outing.sets.some(({ weightKg }) => !isHarderLoad(step.weightKg, weightKg, lift.gear.loading));
+
 export function buildReps(success: Success): Proposal | undefined {
   const { lift, outing, current, step } = success;
   const percent = percentHarder(current.weightKg, step.weightKg, lift.gear);
@@ -124,7 +129,8 @@ export function buildReps(success: Success): Proposal | undefined {
     Math.max(MOST_AIM.reps, current.reps + MOST_AIM.overTarget),
   );
   if (Math.round(percent * 10) <= BIG_STEP_PERCENT * 10) return undefined;
-  if (aimReps <= repsInHand(outing) || aimReps > MAX_REPS) return undefined;
+  if (aimReps <= repsInHand(outing) || aimReps > MAX_REPS || hasTriedTheStep(success))
+    return undefined;
   return {
     terms: { kind: 'buildReps', plan: current, aimReps },
     reason: { kind: 'bigStep', weightKg: step.weightKg, percent: Math.round(percent) },

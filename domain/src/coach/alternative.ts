@@ -9,7 +9,7 @@ import {
   type Success,
 } from './after-success';
 import { isAsleep } from './answers';
-import { calibrated } from './calibration';
+import { atOwnWeight, calibrated } from './calibration';
 import { isRunning } from './courses/course';
 import {
   comebackOf,
@@ -20,9 +20,9 @@ import {
 } from './courses/current';
 import { proposeMoreRest } from './courses/more-rest';
 import { directionOf } from './difficulty';
-import { afterTooBigAStep, ladderStep } from './ladder';
+import { afterTooBigAStep, FAR_SHORT_REPS, ladderStep } from './ladder';
 import type { Proposal } from './offers';
-import { isReduced, wasAdjusted, type Outing } from './outing';
+import { isSetAside, openingShortfall, wasAdjusted, type Outing } from './outing';
 import type { PlannedLift } from './planned-lift';
 import type { LiftStatus } from './status';
 
@@ -40,10 +40,20 @@ type Rule = () => Proposal | undefined;
 
 const MISSES_ON_RETURN = 2;
 
+/** The plan's weight was a guess, came from older training, or is out of reach after a break. */
+function testedThePlan(lift: PlannedLift, outing: Outing) {
+  const missesOnReturn = comebackOf(lift)?.misses ?? 0;
+  const shortfall = openingShortfall(outing);
+  const isFirstTry = lift.outings.length === 1 && lift.performances.length > 1;
+  return (
+    wasAdjusted(outing, 'calibration') ||
+    missesOnReturn >= (shortfall >= FAR_SHORT_REPS ? 1 : MISSES_ON_RETURN) ||
+    (isFirstTry && shortfall > 0)
+  );
+}
+
 function recalibration(lift: PlannedLift, outing: Outing, success?: Success) {
-  const isStuckOnReturn = (comebackOf(lift)?.misses ?? 0) >= MISSES_ON_RETURN;
-  if (isReduced(outing) || !(wasAdjusted(outing, 'calibration') || isStuckOnReturn))
-    return undefined;
+  if (isSetAside(outing) || !testedThePlan(lift, outing)) return undefined;
   const proposal = calibrated(lift, outing);
   if (!proposal || !success) return proposal;
   // After a success it is worth a button only if it goes beyond the suggestion.
@@ -75,6 +85,7 @@ function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
 
   const first: Rule[] = [
     () => recalibration(lift, outing, success),
+    () => atOwnWeight(outing),
     () => keptSets(lift, outing, success),
     () => (runningIntervention(lift) ? undefined : harderVariation(lift, outing)),
   ];

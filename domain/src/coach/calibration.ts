@@ -1,5 +1,6 @@
 import { lastOf } from '../collections';
 import { isHarderLoad } from '../history/bests';
+import { isSameWeight } from '../loads/units';
 import type { Prescription } from '../schema/plan';
 import { directionOf, easedByAtLeastAStep, gentlestOf, weightForReps } from './difficulty';
 import { fellShort } from './forecast-days';
@@ -7,15 +8,17 @@ import type { Gear } from './gear';
 import type { Proposal } from './offers';
 import {
   isMiss,
-  isReduced,
+  isSetAside,
+  isTypical,
   planAsLifted,
   repsLeftIn,
   wasAdjusted,
+  wasEasy,
   wasMade,
   type Outing,
 } from './outing';
 import type { PlannedLift } from './planned-lift';
-import { floorOf, withReps } from './prescription';
+import { floorOf, isSameWork, withReps } from './prescription';
 
 /** Epley's formula flatters long sets. */
 const MOST_SPARE_REPS = 8;
@@ -23,7 +26,7 @@ const AFTER_FAILURE_PERCENT = 20;
 /** A working weight leaves a rep in hand, so that the next sessions have somewhere to go. */
 const REPS_IN_HAND = 1;
 
-const hasFullOuting = ({ outings }: PlannedLift) => outings.some((outing) => !isReduced(outing));
+const hasFullOuting = ({ outings }: PlannedLift) => outings.some((outing) => !isSetAside(outing));
 
 /** An estimate stands until one full session has tested it, whatever the athlete answered then. */
 export const isUntested = (lift: PlannedLift) =>
@@ -31,7 +34,7 @@ export const isUntested = (lift: PlannedLift) =>
 
 /** A variation has ended, and no full session of the lift itself has followed. */
 export function isBackFromVariation({ outings }: PlannedLift) {
-  const last = lastOf(outings.filter((outing) => !isReduced(outing)));
+  const last = lastOf(outings.filter((outing) => !isSetAside(outing)));
   return last !== undefined && wasAdjusted(last, 'variation');
 }
 
@@ -47,12 +50,27 @@ function fittedTo(plan: Prescription, weightKg: number, inHand: number, gear: Ge
   return { ...plan, weightKg: weightForReps({ weightKg, reps: inHand }, reps, gear) };
 }
 
-/** Meeting a cautious target, with no word on effort, says nothing against the plan. */
+/** Meeting a cautious target, with no word on effort or with plenty left, says nothing against the plan. */
 const wasUntelling = (outing: Outing, { loading }: Gear) =>
   wasMade(outing) &&
   !outing.sets.some(fellShort) &&
-  repsLeftIn(outing) === undefined &&
+  (repsLeftIn(outing) === undefined || wasEasy(outing)) &&
   !isHarderLoad(outing.target.weightKg, outing.loadKg, loading);
+
+/** Every set was made within the range, all at one weight that is not the plan's. */
+export function atOwnWeight(outing: Outing): Proposal | undefined {
+  const { plan, target, sets, loadKg, verdict } = outing;
+  const [set] = sets;
+  const isOwn =
+    isSameWork(plan, target) &&
+    !isSameWeight(loadKg, plan.weightKg) &&
+    sets.every(({ weightKg }) => isSameWeight(weightKg, loadKg));
+  if (!set || !isOwn || verdict !== 'inRange' || !isTypical(outing)) return undefined;
+  return {
+    terms: { kind: 'calibrate', plan: planAsLifted(outing) },
+    reason: { kind: 'calibrated', set: { weightKg: loadKg, reps: set.reps } },
+  };
+}
 
 /** The plan that the last set of `outing` supports, from its reps and the effort given. */
 export function calibrated({ gear }: PlannedLift, outing: Outing): Proposal | undefined {

@@ -56,6 +56,29 @@ describe('goals', () => {
     expect(rowOf(athlete.train([10, 9, 8]).wait(7))[0]).toBe('10, 9, 9');
   });
 
+  test('reps that were left are asked for, all but one', () => {
+    const athlete = squatter({ minReps: 8, reps: 12 }).train({ reps: [8, 8, 8], repsLeft: 4 });
+    expect(rowOf(athlete.wait(7))).toEqual(['3 × 11', 'same', '4 or more reps left last time']);
+    expect(rowOf(athlete.train({ repsLeft: 3 }).edit({ weightKg: 110 }).wait(7))[0]).toBe('3 × 10');
+  });
+
+  test('a first session in a range starts from the history', () => {
+    const before = session('2027-01-01', [{ of: 'back-squat', reps: [11, 11, 10], kg: 100 }]);
+    expect(rowOf(squatter({ minReps: 8, reps: 12 }, before))[0]).toBe('3 × 10');
+  });
+
+  test('a weight rounded by the athlete loses no reps, and is offered as the plan', () => {
+    const athlete = lifter('goblet-squat', { minReps: 8, reps: 12, weightKg: 23 });
+    athlete.train({ kg: 22.5, reps: [10, 10, 10] });
+    expect(athlete.summary.alternative).toMatchObject({ plan: { weightKg: 22.5 } });
+    expect(rowOf(athlete.wait(7))[0]).toBe('3 × 11');
+  });
+
+  test('a light day asks for no more reps than last time', () => {
+    const athlete = squatter({ minReps: 8, reps: 12 }).train([9, 9, 8]).wait(7);
+    expect(wordGoals(athlete.targets({ lightDay: true }))).toBe('9, 9, 8');
+  });
+
   test('long sets far from the top of their range gain two reps', () => {
     const athlete = squatter({ minReps: 10, reps: 20, weightKg: 30 }).train([12, 11, 10]).wait(7);
     expect(rowOf(athlete)).toEqual(['14, 13, 12', 'same', 'Two more reps on every set']);
@@ -78,7 +101,7 @@ describe('goals', () => {
   test('back-off sets are shown, and done as asked on a return they are no drop', () => {
     const athlete = squatter({ sets: 4, reps: 3, backoffPercent: 90 });
     expect(rowOf(athlete)[0]).toBe('1 × 3, 3 × 3 at 90%');
-    expect(athlete.train().wait(21).train().summary.reason.kind).toBe('allReps');
+    expect(athlete.train().wait(21).train().summary.reason.kind).toBe('caughtUp');
   });
 
   test('meeting the goals in a range reads as such, and a total never hides extra reps', () => {
@@ -219,18 +242,39 @@ describe('returning', () => {
   test('two misses on the way back offer a lower plan, which ends the return', () => {
     const athlete = away(35).train([4, 3, 3]).weekly([4, 3, 3]).accept().wait(7);
     expect(athlete.targets()).toMatchObject({
-      adjustments: ['return'],
-      prescription: { weightKg: 77.5 },
+      adjustments: [],
+      prescription: { weightKg: 77.5, sets: 4 },
     });
-    expect(athlete.train().wait(7).targets().adjustments).toEqual([]);
+  });
+
+  test('a first set far short offers it at once', () => {
+    expect(away(35).train([4, 3, 3]).summary.alternative).toBeUndefined();
+    expect(away(35).train([3, 3, 2]).summary.alternative?.kind).toBe('calibrate');
+  });
+
+  test('an easy session back doubles the step, and never lowers the plan', () => {
+    expect(away(200).train({ repsLeft: 4 }).summary).toMatchObject({
+      state: 'none',
+      next: { weightKg: 70 },
+    });
+  });
+
+  test('the load waits while a goal in the range is not met', () => {
+    const athlete = squatter({ reps: 12, minReps: 8 }).train([11, 11, 11]).wait(35);
+    expect(athlete.train([11, 9]).summary.next.weightKg).toBe(85);
+    expect(athlete.weekly([11, 9]).summary.next.weightKg).toBe(90);
   });
 
   test('a long break recalibrates the plan', () => {
     expect(away(200).train().summary).toMatchObject({ state: 'none', next: { weightKg: 65 } });
-    const athlete = away(200).train({ repsLeft: 4 });
+    const athlete = away(200).train({ repsLeft: 3 });
     expect(athlete.summary.alternative).toMatchObject({
       kind: 'calibrate',
-      plan: { weightKg: 67.5, sets: 4 },
+      plan: { weightKg: 62.5, sets: 4 },
+    });
+    expect(athlete.accept().wait(7).targets().prescription).toMatchObject({
+      weightKg: 62.5,
+      sets: 4,
     });
   });
 

@@ -27,6 +27,8 @@ export interface DayOptions {
 export interface Notice {
   kind: 'deload' | 'return';
   endsOn: LocalDate;
+  /** How many exercises it is about, unless that is all of them. */
+  exercises?: number;
 }
 
 export interface DayTargets {
@@ -46,7 +48,11 @@ function returnNotice(lifts: readonly PlannedLift[]): Notice | undefined {
   // One exercise that was left out for a while is no break, and its own row says so.
   return endsOn === undefined || 2 * lastDays.length < lifts.length
     ? undefined
-    : { kind: 'return', endsOn };
+    : {
+        kind: 'return',
+        endsOn,
+        ...(lastDays.length < lifts.length && { exercises: lastDays.length }),
+      };
 }
 
 /** What to lift in a workout on a date. Today, Fitness of the Day and Start all ask here. */

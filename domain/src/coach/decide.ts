@@ -68,12 +68,22 @@ export const declineOffer = (logbook: Logbook, offer: Offer, moment: Moment): Ch
 
 const ROUTINE_STEP_PERCENT = 10;
 
-/** A suggestion that needs no second look. A large jump or a lower plan takes its own button. */
-export const isRoutine = ({ state, suggestion, change, alternativeReason: why }: Advice) =>
-  state === 'waiting' &&
-  suggestion !== undefined &&
-  change !== 'down' &&
-  !(why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
+/** The suggestion is a large jump, or has poor odds. */
+const isLongShot = ({ alternativeReason: why }: Advice) =>
+  why?.kind === 'lowChance' || (why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
+
+/** The offer that the coach would take, if it presses one. */
+export function advisedOffer(advice: Advice) {
+  if (advice.state !== 'waiting') return undefined;
+  return isLongShot(advice) ? advice.alternative : (advice.suggestion ?? advice.alternative);
+}
+
+/** A suggestion that needs no second look. A long shot or a lower plan takes its own button. */
+export const isRoutine = (advice: Advice) =>
+  advice.state === 'waiting' &&
+  advice.suggestion !== undefined &&
+  advice.change !== 'down' &&
+  !isLongShot(advice);
 
 /** Takes every routine suggestion. An alternative is always a choice of its own. */
 export const acceptAll = (logbook: Logbook, advices: readonly Advice[], moment: Moment) =>

@@ -3,8 +3,8 @@ import { estimatedOneRepMax } from '../history/one-rep-max';
 import { isSameWeight } from '../loads/units';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
-import { loadOf } from './forecast-days';
 import type { Gear } from './gear';
+import { loadOf, type Lift } from './lift-load';
 import { withReps } from './prescription';
 
 // Work gets harder with more weight, with less assistance, or, where there is no load, with more
@@ -38,8 +38,8 @@ export function directionOf(from: Lifted, to: Lifted, loading: Loading): Directi
 }
 
 /** An estimated 1RM that counts the body where the body is lifted. */
-export const strengthOf = ({ weightKg, reps }: Lifted, gear: Gear) =>
-  reps > 0 ? estimatedOneRepMax({ weightKg: loadOf(weightKg, gear), reps }) : 0;
+export const strengthOf = ({ weightKg, reps }: Lifted, lift: Lift) =>
+  reps > 0 ? estimatedOneRepMax({ weightKg: loadOf(weightKg, lift), reps }) : 0;
 
 /** The reps at `weightKg` that are as hard as `set`, unrounded. */
 export const repsAt = (set: Lifted, weightKg: number, gear: Gear) =>

@@ -22,8 +22,8 @@ function paceIn({ session, performances }: LoggedSession) {
     const sets = liftedSets(performance);
     return sets[0] ? { sets: sets.length, restSec: sets[0].restSec } : [];
   });
-  // An import has no planned rest to compare with.
-  const minutes = session.importId === undefined ? minutesOf(session) : undefined;
+  // A log from elsewhere has no planned rest to compare with.
+  const minutes = work.some(({ restSec }) => restSec > 0) ? minutesOf(session) : undefined;
   const pace = minutes === undefined ? 0 : minutes / bookMinutes(work);
   return pace === clamp(pace, PACE.fastest, PACE.slowest) ? pace : [];
 }

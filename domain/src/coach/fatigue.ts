@@ -1,11 +1,12 @@
 import { median } from '../arithmetic';
 import { addDays, daysBetween, type LocalDate } from '../calendar';
-import { compareText, memoize } from '../collections';
+import { compareText } from '../collections';
 import { isHarderLoad } from '../history/bests';
 import { sessionsIn } from '../history/sessions';
 import type { Logbook } from '../logbook/logbook';
 import { isMainLift } from '../program/volume';
 import type { Exercise } from '../schema/exercise';
+import { onceADay } from './once-a-day';
 import { bestStrengthOf, isMiss, isTypical, trailing, wasAdjusted, type Outing } from './outing';
 import { liftOn, type PlannedLift } from './planned-lift';
 import { LOW_READINESS, readinessScore } from './readiness';
@@ -69,11 +70,5 @@ function findFatigue(logbook: Logbook, date: LocalDate): Fatigue | undefined {
   };
 }
 
-const knownByDate = memoize((_: Logbook) => new Map<LocalDate, Fatigue | undefined>());
-
-/** Every lift of a workout may ask, and it reads all main lifts, so it is worked out once. */
-export function fatigueOn(logbook: Logbook, date: LocalDate) {
-  const known = knownByDate(logbook);
-  if (!known.has(date)) known.set(date, findFatigue(logbook, date));
-  return known.get(date);
-}
+/** Every lift of a workout may ask, and it reads all main lifts. */
+export const fatigueOn = onceADay(findFatigue);

@@ -4,7 +4,8 @@ import { isSameWeight } from '../loads/units';
 import type { Performance } from '../logbook/logbook';
 import { MAX_REPS } from '../schema/fields';
 import type { SetLog } from '../schema/session';
-import { daysBefore, loadOf, type Lift, type LiftDay } from './forecast-days';
+import { daysBefore, type LoggedDay } from './forecast-days';
+import { loadOf, type Lift } from './lift-load';
 import { limitsAfter } from './forecast-limits';
 import { FITTED_MODEL, oddsByVote, type Odds, type TopSets } from './forecast-votes';
 
@@ -33,12 +34,20 @@ const RANGE_SHARE = 0.8;
 const REACH = 0.5;
 
 /** A heavy single added after the planned sets is not what the next session will repeat. */
-function topSetsOf({ day, sets: lifted }: LiftDay, lift: Lift): TopSets {
+function topSetsOf({ day, sets: lifted }: LoggedDay, lift: Lift): TopSets {
   const work = lifted.filter(({ kind }) => kind === 'work');
   const sets = work.length ? work : lifted;
   const { weightKg } = maxBy(sets, (set) => loadOf(set.weightKg, lift)) as SetLog;
   const [first, ...later] = sets.filter((set) => isSameWeight(set.weightKg, weightKg));
   return { day, load: loadOf(weightKg, lift), first: first as SetLog, later };
+}
+
+/** Newest first, if they are enough to speak of the queried load. */
+function tellingTops(days: readonly LoggedDay[], query: ForecastQuery) {
+  const tops = days.map((day) => topSetsOf(day, query)).reverse();
+  const load = loadOf(query.weightKg, query);
+  const isWithinReach = tops.some((top) => Math.abs(load / top.load - 1) <= REACH);
+  return tops.length >= MIN_DAYS && isWithinReach ? tops : undefined;
 }
 
 /** The chance of so many reps at the queried load, for an athlete who goes for `aim`. */
@@ -47,15 +56,17 @@ export function oddsOf(
   query: ForecastQuery,
   model = FITTED_MODEL,
 ) {
-  const tops = daysBefore(history, query.date, DAYS_READ)
-    .reverse()
-    .map((day) => topSetsOf(day, query));
-  const [last] = tops;
-  const load = loadOf(query.weightKg, query);
-  const isWithinReach = tops.some((top) => Math.abs(load / top.load - 1) <= REACH);
-  if (!last || tops.length < MIN_DAYS || !isWithinReach) return undefined;
+  const tops =
+    tellingTops(daysBefore(history, query.date, DAYS_READ, query), query) ??
+    // An athlete who loads the weight of a seeming slip again had meant it.
+    tellingTops(daysBefore(history, query.date, DAYS_READ), query);
+  const last = tops?.[0];
+  if (!tops || !last) return undefined;
 
-  const attempt = { load, daysOff: dayNumber(query.date) - last.day };
+  const attempt = {
+    load: loadOf(query.weightKg, query),
+    daysOff: dayNumber(query.date) - last.day,
+  };
   const voted = oddsByVote(tops, attempt, model);
   const { floor, ceiling } = limitsAfter(tops, attempt, model);
   const chanceOf = (reps: number, aim: number) =>

@@ -1,14 +1,14 @@
 import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { bodyWeightOn } from '../history/body-weight';
-import type { LoadGrid } from '../loads/loadable';
+import { dumbbellStepOf, type LoadGrid } from '../loads/loadable';
 import { fromKg, toKg } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
 import { gridOf, ownStepKgOf, rackOf } from '../logbook/settings';
 import type { Rack } from '../schema/athlete';
 import type { Exercise } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
-import type { Lift } from './forecast-days';
+import type { Lift } from './lift-load';
 
 /** What one athlete can load on one exercise, and what a weight means there. */
 export interface Gear extends Lift {
@@ -20,12 +20,14 @@ export interface Gear extends Lift {
 
 export function gearOf(logbook: Logbook, exerciseId: string, date: LocalDate): Gear {
   const exercise = exerciseOf(logbook, exerciseId);
+  const rack = rackOf(logbook);
+  const dumbbellStep = dumbbellStepOf(exercise, rack);
   return {
     exercise,
     loading: exercise.loading,
-    rack: rackOf(logbook),
+    rack,
     grid: gridOf(logbook, exercise),
-    ownStepKg: ownStepKgOf(logbook, exerciseId),
+    ownStepKg: ownStepKgOf(logbook, exerciseId) ?? (dumbbellStep && toKg(dumbbellStep, rack.id)),
     bodyWeightKg: exercise.loading === 'external' ? undefined : bodyWeightOn(logbook, date),
   };
 }

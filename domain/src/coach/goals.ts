@@ -2,7 +2,7 @@ import { clamp } from '../arithmetic';
 import { lastOf } from '../collections';
 import { isSameWeight } from '../loads/units';
 import type { Prescription } from '../schema/plan';
-import { repsAt } from './difficulty';
+import { percentHarder, repsAt } from './difficulty';
 import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
 import { openingKgOf, repsAtLoad, wasLightened, type Outing } from './outing';
@@ -20,13 +20,28 @@ export interface Goals {
 /** A rep is a small share of a long set, so far from its ceiling it gains two at a time. */
 const LONG_SET = { reps: 10, room: 4 };
 
+const ROUNDING_PERCENT = 3;
+
 const each = <Item>(count: number, at: (index: number) => Item) =>
   Array.from({ length: count }, (_, index) => at(index));
 
-/** With nothing to go by a range starts at its bottom, unless the point is to find the limit. */
-export const plainGoals = (today: Prescription, isTest = false): Goals => ({
-  reps: each(today.sets, () => (isTest ? today.reps : floorOf(today))),
+/** The same in every set, and with nothing to go by, the bottom of the range. */
+export const plainGoals = (today: Prescription, reps = floorOf(today)): Goals => ({
+  reps: each(today.sets, () => clamp(reps, floorOf(today), today.reps)),
 });
+
+/** Of the reps that the athlete said were left, all but one can be asked for. */
+const spareRepsOf = ({ sets }: Outing) => Math.max(0, (lastOf(sets)?.repsLeft ?? 0) - 1);
+
+/** Nothing where that is no more than the usual rep. */
+function withSpareReps(done: number[], ceiling: number, last: Outing): Goals | undefined {
+  const spare = spareRepsOf(last);
+  if (Math.min(spare, ceiling - Math.min(...done)) < 2) return undefined;
+  return {
+    reps: done.map((reps) => Math.min(ceiling, reps + spare)),
+    gain: { kind: 'hadRepsLeft', reps: spare + 1 },
+  };
+}
 
 /** After 5, 4, 3 comes 5, 4, 4. Someone who met every goal and is not missing gets a rep in each. */
 function oneMore(done: number[], ceiling: number, isOnARoll: boolean): Goals {
@@ -53,7 +68,7 @@ function repsToBeat(last: Outing, gear: Gear) {
   return last.target.backoffPercent === undefined ? reps.sort((a, b) => b - a) : reps;
 }
 
-/** On the way back from a break the load climbs, and the reps of last time are enough. */
+/** On an easy day, or while the load climbs after a break, the reps of last time are enough. */
 export function sameGoals(last: Outing, today: Prescription, gear: Gear): Goals {
   const before = repsToBeat(last, gear);
   return {
@@ -63,14 +78,22 @@ export function sameGoals(last: Outing, today: Prescription, gear: Gear): Goals 
   };
 }
 
+/** As 22.5 for a planned 23. It will be lifted again, and converting would lose a rep every time. */
+const isOwnRounding = (last: Outing, today: Prescription, gear: Gear) =>
+  isSameWeight(last.target.weightKg, today.weightKg) &&
+  Math.abs(percentHarder(openingKgOf(last), today.weightKg, gear)) < ROUNDING_PERCENT;
+
 /** `aimReps` lifts the ceiling above the target, while the athlete builds reps at one load. */
 export function goalsAfter(last: Outing, today: Prescription, gear: Gear, aimReps?: number): Goals {
   const [weightKg, lastReps] = [openingKgOf(last), repsToBeat(last, gear)];
   const before = each(today.sets, (index) => lastReps[index] ?? lastOf(lastReps) ?? 0);
   const floor = floorOf(today);
 
-  if (!isSameWeight(weightKg, today.weightKg)) {
-    const expected = before.map((reps) => repsAt({ weightKg, reps }, today.weightKg, gear));
+  if (!isSameWeight(weightKg, today.weightKg) && !isOwnRounding(last, today, gear)) {
+    const spare = spareRepsOf(last);
+    const expected = before.map((reps) =>
+      repsAt({ weightKg, reps: reps + spare }, today.weightKg, gear),
+    );
     return { reps: expected.map((reps) => clamp(Math.floor(reps), floor, today.reps)) };
   }
 
@@ -79,7 +102,9 @@ export function goalsAfter(last: Outing, today: Prescription, gear: Gear, aimRep
   const done = before.map((reps) => clamp(reps, isMiss ? 0 : floor, ceiling));
   // Reaching a higher floor than last time's is gain enough.
   if (!isMiss && Math.min(...before) < floor) return { reps: done };
-  const goals = oneMore(done, ceiling, !isMiss && !last.sets.some(fellShort));
+  const isOnARoll = !isMiss && !last.sets.some(fellShort);
+  const goals =
+    (isOnARoll && withSpareReps(done, ceiling, last)) || oneMore(done, ceiling, isOnARoll);
   // The reps of a lightened set were converted, and one more than that is no claim to make.
   const isConverted = isMiss && last.sets.some((set) => wasLightened(set, last, gear.loading));
   const gain = isConverted ? ({ kind: 'wentLighter', missedKg: weightKg } as const) : goals.gain;

@@ -208,6 +208,32 @@ describe('step 3, reset and rebuild', () => {
     expect(weightsOf(athlete, 4)).toEqual([87.5, 92.5, 95, 97.5]);
   });
 
+  describe('that stalls on the way up', () => {
+    const stuck = () =>
+      stalled(FAR)
+        .accept()
+        .weekly({}, ...times(3, FAR));
+
+    test('stays at that load while its offer waits, or was declined', () => {
+      expect(stuck().summary).toMatchObject({
+        state: 'waiting',
+        next: { weightKg: 92.5 },
+        alternative: { kind: 'extraVolume' },
+      });
+      expect(nextWeek(stuck()).weightKg).toBe(92.5);
+      expect(nextWeek(stuck().decline().weekly(FAR)).weightKg).toBe(92.5);
+    });
+
+    test('climbs on once the load is made', () => {
+      expect(weightsOf(stuck(), 3)).toEqual([92.5, 95, 97.5]);
+    });
+
+    test('eases in from that load after a break, and gives way to an edit', () => {
+      expect(nextWeek(stuck().wait(21)).weightKg).toBe(87.5);
+      expect(nextWeek(stuck().edit({ weightKg: 97.5 })).weightKg).toBe(97.5);
+    });
+  });
+
   test('ends when the plan is edited', () => {
     const edited = stalled(FAR).accept().weekly({}).edit({ weightKg: 80 });
     expect([nextWeek(edited).weightKg, outcome(edited)]).toEqual([80, 'planEdited']);
@@ -222,6 +248,25 @@ describe('step 4, more sets', () => {
       kind: 'extraVolume',
       next: { sets: 5, weightKg: 92.5 },
     });
+  });
+
+  test('adds reps under a load that it has missed, and does not try that again', () => {
+    const athlete = stalledTwice().accept().weekly({}, {}, [5, 5, 4, 4, 3], {});
+    expect(nextWeek(athlete)).toMatchObject({ weightKg: 92.5, minReps: 5, reps: 6 });
+    expect(nextWeek(athlete.train([6, 5, 5, 5, 5])).weightKg).toBe(92.5);
+  });
+
+  test('gives way to a correction when the first try at an imported weight misses', () => {
+    expect(squatter({}, flatImport()).train(FAR).summary.alternative).toMatchObject({
+      kind: 'calibrate',
+      plan: { weightKg: 90 },
+    });
+  });
+
+  test('is not for a lift that meets every goal', () => {
+    const athlete = squatter({}, flatImport());
+    expect(athlete.weekly({}, {}).advice.status.kind).toBe('plateau');
+    expect(athlete.weekly({}).advice.status.kind).toBe('holding');
   });
 
   test('follows a plateau in an imported history', () => {

@@ -13,7 +13,15 @@ import { proposeVariation } from './courses/variation';
 import { directionOf, easedByAtLeastAStep, percentHarder, stepDown } from './difficulty';
 import type { Gear } from './gear';
 import type { Proposal, Terms } from './offers';
-import { asLifted, isReduced, isTypical, planAsLifted, wasAdjusted, wasMade } from './outing';
+import {
+  asLifted,
+  isSetAside,
+  isTypical,
+  openingShortfall,
+  planAsLifted,
+  wasAdjusted,
+  wasMade,
+} from './outing';
 import type { PlannedLift } from './planned-lift';
 import { floorOf, withReps } from './prescription';
 import { stallReason } from './result';
@@ -25,7 +33,7 @@ import type { LiftStatus } from './status';
 const MEMORY_DAYS = 84;
 const STEP_BACK_PERCENT = 3;
 const COARSE_PERCENT = 10;
-const FAR_SHORT_REPS = 2;
+export const FAR_SHORT_REPS = 2;
 const EXTRA_VOLUME_PERCENT = 7;
 /** After an intervention the plan gets this many tries before the lift is called flat again. */
 const TRIES = 2;
@@ -76,12 +84,11 @@ function reset(stall: Stall, gear: Gear): Terms {
 /** A big step that was missed by far needs no three sessions to show that it came too soon. */
 export function afterTooBigAStep({ outings, gear, plan }: PlannedLift): Proposal | undefined {
   const last = lastOf(outings);
-  const made = lastOf(outings.filter((each) => wasMade(each) && !isReduced(each)));
+  const made = lastOf(outings.filter((each) => wasMade(each) && !isSetAside(each)));
   if (!last || !made || !isTypical(last) || !isSameWeight(last.loadKg, last.target.weightKg))
     return undefined;
   const percent = percentHarder(made.loadKg, last.loadKg, gear);
-  const repsShort = floorOf(last.target) - (last.sets[0]?.reps ?? 0);
-  if (percent <= COARSE_PERCENT || repsShort < FAR_SHORT_REPS) return undefined;
+  if (percent <= COARSE_PERCENT || openingShortfall(last) < FAR_SHORT_REPS) return undefined;
   return {
     terms: { kind: 'stepBack', plan: { ...plan, weightKg: made.loadKg } },
     reason: { kind: 'bigStep', weightKg: last.loadKg, percent: Math.round(percent) },

@@ -1,4 +1,5 @@
 import { sum } from '../arithmetic';
+import { lastOf } from '../collections';
 import type { Prescription } from '../schema/plan';
 import { EPLEY_REPS, repsAt } from './difficulty';
 import { fellShort } from './forecast-days';
@@ -19,12 +20,12 @@ const SCATTER = 0.014;
 const ranOut = ({ verdict, sets }: Outing) => verdict !== 'success' || sets.some(fellShort);
 const showsLimit = (outing: Outing) => ranOut(outing) || repsLeftIn(outing) !== undefined;
 
-/** The reps that the weakest set could have reached at `weightKg`. */
-function weakestAt(outing: Outing, weightKg: number, gear: Gear) {
+/** The reps that the last set could have reached at `weightKg`. An earlier one with fewer was no limit. */
+function lastSetAt(outing: Outing, weightKg: number, gear: Gear) {
   const unseen = ranOut(outing) ? UNSEEN_REPS.short : UNSEEN_REPS.met;
   const left = repsLeftIn(outing);
   const reps =
-    Math.min(...repsAtLoad(outing, gear)) +
+    (lastOf(repsAtLoad(outing, gear)) ?? 0) +
     (left === undefined ? unseen : left + UNSEEN_REPS.short);
   return repsAt({ weightKg: outing.loadKg, reps }, weightKg, gear);
 }
@@ -37,7 +38,7 @@ export function lastSetOutlook({ outings, gear }: PlannedLift, next: Prescriptio
   if (next.backoffPercent !== undefined || !recent.some(showsLimit)) return undefined;
   const weights = recent.map((_, place) => 1 / (recent.length - place));
   const weighted = recent.map(
-    (outing, place) => weakestAt(outing, next.weightKg, gear) * (weights[place] ?? 0),
+    (outing, place) => lastSetAt(outing, next.weightKg, gear) * (weights[place] ?? 0),
   );
   const reps = sum(weighted) / sum(weights);
   const scale = SCATTER * (EPLEY_REPS + reps);

@@ -2,13 +2,15 @@ import { isIntervention } from '../schema/decision';
 import type { Prescription } from '../schema/plan';
 import type { Adjustment } from '../schema/session';
 import { isBackFromVariation, isUntested } from './calibration';
-import { comebackOf, runningIntervention, runningRest } from './courses/current';
+import { comebackOf, rebuildStepOf, runningIntervention, runningRest } from './courses/current';
 import { DELOAD, forDeload } from './deload';
 import { directionOf, eased, easedForADay, gentlestOf } from './difficulty';
 import { gearOf, inOwnUnit, type Gear } from './gear';
 import type { PlannedLift } from './planned-lift';
+import { isSameWork } from './prescription';
 import { forReadiness, percentOffFor } from './readiness';
 import type { Reason } from './reason';
+import { hasJustCaughtUp } from './returning';
 
 /** One lift on one day: the plan under every overlay. */
 export interface LiftDay {
@@ -54,6 +56,11 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
     };
   }
 
+  const held = rebuildStepOf(lift);
+  if (held && !isSameWork(held, plan)) {
+    const prescription = { ...held, restSec: plan.restSec };
+    return { gear, prescription, adjustments: ['rebuild'], reason: { kind: 'heldAfterStall' } };
+  }
   if (isUntested(lift))
     return { gear, prescription: plan, adjustments: ['calibration'], reason: { kind: 'estimate' } };
   if (isBackFromVariation(lift)) {
@@ -61,7 +68,8 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
     return { gear, prescription, adjustments: ['calibration'], reason: { kind: 'recalibrating' } };
   }
   const restSec = Math.max(plan.restSec, runningRest(lift)?.next.restSec ?? 0);
-  return { gear, prescription: { ...plan, restSec }, adjustments: [] };
+  const reason = hasJustCaughtUp(lift) ? ({ kind: 'caughtUp' } as const) : undefined;
+  return { gear, prescription: { ...plan, restSec }, adjustments: [], reason };
 }
 
 /** The lift's next session if the day is a full one. */

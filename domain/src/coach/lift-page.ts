@@ -2,13 +2,17 @@ import type { LocalDate } from '../calendar';
 import type { Logbook, Performance } from '../logbook/logbook';
 import type { LiftDecision } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
+import type { SetLog } from '../schema/session';
 import { adviceOn, type Advice } from './advice';
 import { isOpen } from './answers';
 import { circumstancesOf, type Circumstances } from './circumstances';
 import { runningAim, runningIntervention } from './courses/current';
+import { fullDayOf } from './lift-day';
+import { targetsForLift } from './lift-targets';
 import { pastDecisions, type PastDecision } from './past-decisions';
 import { dated, offerPath, returnPath, type PathStep } from './path';
 import { liftOn, type PlannedLift } from './planned-lift';
+import { slipsAt } from './slips';
 import { recentTrendOf } from './status';
 import type { Trend } from './trend';
 
@@ -16,18 +20,23 @@ export interface LiftPage {
   advice: Advice;
   /** The sessions that the status rests on, newest first. */
   evidence: Performance[];
+  /** Recent sessions with a set that looks mistyped, newest first. */
+  slips: { performance: Performance; set: SetLog }[];
   /** Over the last twelve weeks. */
   trend?: Trend;
   /** What else could explain a stall. */
   circumstances?: Circumstances;
   /** Of the waiting offer, or else of what is under way. */
   path: PathStep[];
+  /** The next session's reps, set by set, where they are not simply its target. */
+  goals?: number[];
   /** The accepted offer that is still running. Undoing it stops it. */
   course?: LiftDecision;
   past: PastDecision[];
 }
 
 const SESSIONS_SHOWN = { usually: 3, ofPlateau: 6 };
+const SLIPS_SHOWN = 3;
 
 function evidenceFor({ outings, performances }: PlannedLift, { status }: Advice) {
   if (status.kind === 'stalled') return status.misses.map(({ performance }) => performance);
@@ -38,6 +47,12 @@ function evidenceFor({ outings, performances }: PlannedLift, { status }: Advice)
       : performances;
   return own.slice(-SESSIONS_SHOWN.usually);
 }
+
+const slipsOf = ({ performances, gear }: PlannedLift) =>
+  performances.flatMap((performance, place) => {
+    const [set] = slipsAt(performances, place, gear);
+    return set ? { performance, set } : [];
+  });
 
 function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Advice) {
   const offer = isOpen(state) ? (suggestion ?? alternative) : undefined;
@@ -57,6 +72,12 @@ function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Adv
   return dated(lift, [next]);
 }
 
+function goalsOf(lift: PlannedLift) {
+  const { sets } = targetsForLift(lift, fullDayOf(lift), true);
+  const isTarget = sets.every(({ goalReps, targetReps }) => goalReps === targetReps);
+  return isTarget ? undefined : sets.map(({ goalReps }) => goalReps);
+}
+
 export function liftPage(logbook: Logbook, planned: PlannedExercise, today: LocalDate): LiftPage {
   const lift = liftOn(logbook, planned, today);
   const advice = adviceOn(lift);
@@ -64,9 +85,11 @@ export function liftPage(logbook: Logbook, planned: PlannedExercise, today: Loca
   return {
     advice,
     evidence: [...evidenceFor(lift, advice)].reverse(),
+    slips: slipsOf(lift).slice(-SLIPS_SHOWN).reverse(),
     trend: recentTrendOf(lift),
     circumstances: status.kind === 'stalled' ? circumstancesOf(lift, status) : undefined,
     path: pathOf(lift, advice),
+    goals: isOpen(advice.state) ? undefined : goalsOf(lift),
     course: (runningIntervention(lift) ?? runningAim(lift))?.decision,
     past: pastDecisions(logbook, planned, today),
   };

@@ -2,16 +2,17 @@ import { sum } from '../arithmetic';
 import { lastOf } from '../collections';
 import { isLinkedToNext } from '../logbook/plan';
 import { liftedSets } from '../logbook/sets';
-import { REDUCED_DAYS } from '../logbook/reduced';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { PlannedExercise, Prescription } from '../schema/plan';
 import type { Adjustment } from '../schema/session';
 import { runningAim } from './courses/current';
-import { directionOf, type Direction } from './difficulty';
+import { directionOf, percentHarder, repsAt, type Direction } from './difficulty';
 import { goalsAfter, plainGoals, sameGoals, type Goals } from './goals';
 import type { LiftDay } from './lift-day';
-import { isReduced, openingKgOf, type Outing } from './outing';
+import { isSetAside, openingKgOf, type Outing } from './outing';
+import { outlookOf } from './outlook';
 import type { PlannedLift } from './planned-lift';
+import { floorOf } from './prescription';
 import type { Reason } from './reason';
 import { setWeights } from './set-targets';
 
@@ -36,21 +37,34 @@ export interface LiftTargets {
   reason: Reason;
 }
 
-const EASY_DAYS: readonly Adjustment[] = [...REDUCED_DAYS, 'calibration'];
+const LIGHTENED: readonly Adjustment[] = ['readiness', 'deload', 'light'];
+const GENTLE_STEP_PERCENT = 10;
 
 const lastFullOuting = ({ outings }: PlannedLift, { gear }: LiftDay) =>
   lastOf(
     outings.filter(
-      (outing) => !isReduced(outing) && outing.performance.entry.exerciseId === gear.exercise.id,
+      (outing) => !isSetAside(outing) && outing.performance.entry.exerciseId === gear.exercise.id,
     ),
   );
 
+/** A range starts at its bottom, unless earlier training makes more than that likely. */
+function firstGoalOf(lift: PlannedLift, { prescription, gear }: LiftDay) {
+  if (gear !== lift.gear || floorOf(prescription) === prescription.reps) return undefined;
+  const lastSet = lastOf(lift.performances.slice(-1).flatMap(liftedSets));
+  const carried = lastSet && Math.floor(repsAt(lastSet, prescription.weightKg, gear));
+  return outlookOf(lift, prescription)?.low ?? carried;
+}
+
 function goalsOf(lift: PlannedLift, day: LiftDay, last: Outing | undefined): Goals {
   const { prescription, adjustments, gear } = day;
-  if (!last) return plainGoals(prescription, adjustments.includes('calibration'));
-  if (adjustments.includes('return')) return sameGoals(last, prescription, gear);
-  const isEasyDay = adjustments.some((adjustment) => EASY_DAYS.includes(adjustment));
-  const aimReps = isEasyDay ? undefined : runningAim(lift)?.decision.offer.aimReps;
+  const isTest = adjustments.includes('calibration');
+  if (!last) return plainGoals(prescription, isTest ? prescription.reps : firstGoalOf(lift, day));
+  const isLightened = adjustments.some((adjustment) => LIGHTENED.includes(adjustment));
+  const isGentleReturn =
+    adjustments.includes('return') &&
+    percentHarder(last.loadKg, prescription.weightKg, gear) <= GENTLE_STEP_PERCENT;
+  if (isLightened || isGentleReturn) return sameGoals(last, prescription, gear);
+  const aimReps = isTest ? undefined : runningAim(lift)?.decision.offer.aimReps;
   return goalsAfter(last, prescription, gear, aimReps);
 }
 
@@ -76,6 +90,8 @@ export function targetsForLift(lift: PlannedLift, day: LiftDay, coaching: boolea
     : 'same';
 
   const ownReason = (): Reason => {
+    const [slip] = lastOf(lift.outings)?.slips ?? [];
+    if (slip) return { kind: 'slip', set: slip };
     if (goals?.gain) return goals.gain;
     if (change === 'up' && last?.verdict === 'success')
       return { kind: 'earned', total: sum(last.sets.map(({ reps }) => reps)) };

@@ -2,8 +2,9 @@ import { sum } from '../arithmetic';
 import type { LocalDate } from '../calendar';
 import { lastOf, memoize } from '../collections';
 import { isHarderLoad } from '../history/bests';
+import { isSameWeight } from '../loads/units';
 import type { Performance } from '../logbook/logbook';
-import { REDUCED_DAYS } from '../logbook/reduced';
+import { REDUCED_DAYS, wasReduced } from '../logbook/reduced';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
 import type { Adjustment, SetLog } from '../schema/session';
@@ -26,6 +27,8 @@ export interface Outing {
   /** The weight that the verdict is about. */
   loadKg: number;
   verdict: Verdict;
+  /** Sets that look mistyped. Only a lift's own outings know theirs, from the sessions around. */
+  slips?: readonly SetLog[];
 }
 
 const NOT_TYPICAL: readonly Adjustment[] = [...REDUCED_DAYS, 'return', 'calibration', 'variation'];
@@ -64,10 +67,19 @@ export const outingOf = (performance: Performance, loading: Loading) =>
 export const wasAdjusted = ({ performance }: Outing, ...kinds: readonly Adjustment[]) =>
   performance.entry.adjustments?.some((adjustment) => kinds.includes(adjustment)) ?? false;
 
-export const isReduced = (outing: Outing) => wasAdjusted(outing, ...REDUCED_DAYS);
+export const isReduced = ({ performance }: Outing) => wasReduced(performance);
+
+/** The weight that the verdict is about rests on slips alone. */
+export const isMistyped = ({ slips, sets, loadKg }: Outing) =>
+  slips !== undefined &&
+  sets.every((set) => slips.includes(set) || !isSameWeight(set.weightKg, loadKg));
+
+/** It moves nothing forward and counts against nothing. */
+export const isSetAside = (outing: Outing) => isReduced(outing) || isMistyped(outing);
 
 /** A full day of the lift itself, which is all that its status is read from. */
-export const isTypical = (outing: Outing) => !wasAdjusted(outing, ...NOT_TYPICAL);
+export const isTypical = (outing: Outing) =>
+  !wasAdjusted(outing, ...NOT_TYPICAL) && !isMistyped(outing);
 
 export const isMiss = ({ verdict }: Outing) => verdict === 'miss';
 
@@ -120,13 +132,20 @@ export function repsLeftIn({ sets }: Outing) {
   return said === OPEN_ENDED.said ? OPEN_ENDED.meant : said;
 }
 
+/** The set's limit was out of sight, so the reps left are only a floor. */
+export const wasEasy = (outing: Outing) => repsLeftIn(outing) === OPEN_ENDED.meant;
+
+/** How far the first set ended under the least that was asked. */
+export const openingShortfall = ({ sets, target }: Outing) =>
+  floorOf(target) - (sets[0]?.reps ?? 0);
+
 export const weakestReps = ({ sets }: Outing) => Math.min(...sets.map(({ reps }) => reps));
 
 /** The reps that every set had in it, done or left. */
 export const repsInHand = (outing: Outing) => weakestReps(outing) + (repsLeftIn(outing) ?? 0);
 
-export const bestStrengthOf = ({ sets }: Outing, gear: Gear) =>
-  Math.max(...sets.map((set) => strengthOf(set, gear)));
+export const bestStrengthOf = ({ sets, slips }: Outing, gear: Gear) =>
+  Math.max(...sets.map((set) => (slips?.includes(set) ? 0 : strengthOf(set, gear))));
 
 /** The unbroken run at the end of `outings` that passes `test`. */
 export function trailing(outings: readonly Outing[], test: (outing: Outing) => boolean) {

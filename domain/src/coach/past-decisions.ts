@@ -6,7 +6,7 @@ import type { PlannedExercise } from '../schema/plan';
 import type { SetLog } from '../schema/session';
 import { isRunning, type Exit } from './courses/course';
 import { courseOf } from './courses/current';
-import { isMiss, isReduced, wasAdjusted } from './outing';
+import { isMiss, isSetAside, wasAdjusted } from './outing';
 import { isAfterDecision, isLiftDecision, liftOn, outingsSince } from './planned-lift';
 
 export type Outcome = 'declined' | 'untried' | 'running' | Exit;
@@ -62,7 +62,7 @@ function judge(
   if (course) return { decision, outcome: course.exit, sets: course.outing?.sets, on: course.on };
   const tried = outingsSince(lift, decision).find(
     (outing) =>
-      !isReduced(outing) && outing.verdict !== 'unfinished' && !wasAdjusted(outing, 'return'),
+      !isSetAside(outing) && outing.verdict !== 'unfinished' && !wasAdjusted(outing, 'return'),
   );
   if (!tried) return { decision, outcome: 'untried' };
   // An added rep that was not done leaves the lift where it was.

@@ -8,6 +8,7 @@ import type { PlannedExercise, Prescription } from '../schema/plan';
 import type { Session } from '../schema/session';
 import { gearOf, type Gear } from './gear';
 import { outingOf, type Outing } from './outing';
+import { slipsAt } from './slips';
 
 /**
  * All that the rules may read about one planned exercise at one point in time. Its lists are recent
@@ -53,7 +54,9 @@ function ownOutings(performances: readonly Performance[], plannedId: string, gea
   for (let index = performances.length; index-- && outings.length < OUTINGS_READ;) {
     const performance = performances[index] as Performance;
     const outing = performance.entry.plannedId === plannedId && outingOf(performance, gear.loading);
-    if (outing) outings.push(outing);
+    if (!outing) continue;
+    const slips = slipsAt(performances, index, gear);
+    outings.push(slips.length ? { ...outing, slips } : outing);
   }
   return outings.reverse();
 }

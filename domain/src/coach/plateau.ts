@@ -1,7 +1,9 @@
-import { dayNumber, type LocalDate } from '../calendar';
+import { addDays, dayNumber, type LocalDate } from '../calendar';
+import { within } from '../history/sessions';
 import type { Performance } from '../logbook/logbook';
 import type { Level } from '../schema/athlete';
-import { daysBefore, fellShort, type Lift, type LiftDay } from './forecast-days';
+import { daysBefore, fellShort, type LoggedDay } from './forecast-days';
+import type { Lift } from './lift-load';
 import { strengthOn, trendThrough } from './trend';
 
 export interface PlateauQuery extends Lift {
@@ -29,7 +31,7 @@ const LATEST_DAYS = 3;
 const GAIN = 1.005;
 
 /** The last day that beat all before it, and the highest strength of all. */
-function standingBest(days: readonly LiftDay[], lift: Lift) {
+function standingBest(days: readonly LoggedDay[], lift: Lift) {
   let [place, strength] = [0, 0];
   days.forEach((day, index) => {
     const own = strengthOn(day, lift);
@@ -39,14 +41,18 @@ function standingBest(days: readonly LiftDay[], lift: Lift) {
   return { place, strength };
 }
 
-function isRegular(days: readonly LiftDay[], firstDay: number, today: number) {
-  const marks = [firstDay, ...days.map(({ day }) => day), today];
+/** A reduced day is attendance too. */
+function isRegular(history: readonly Performance[], first: LocalDate, date: LocalDate) {
+  const dates = within(history, { first, last: addDays(date, -1) }).map(
+    ({ session }) => session.date,
+  );
+  const marks = [first, ...dates, date].map(dayNumber);
   return marks.every((day, index) => day - (marks[index - 1] ?? day) <= LONGEST_GAP_DAYS);
 }
 
 /** Whoever has just climbed back to their best without a miss is more likely to pass it than stuck. */
-function isBackAtBest(days: readonly LiftDay[], best: number, lift: Lift) {
-  const isAtBest = (day: LiftDay) => strengthOn(day, lift) * GAIN >= best;
+function isBackAtBest(days: readonly LoggedDay[], best: number, lift: Lift) {
+  const isAtBest = (day: LoggedDay) => strengthOn(day, lift) * GAIN >= best;
   return (
     !days.every(isAtBest) &&
     days.slice(-LATEST_DAYS).some((day) => isAtBest(day) && !day.sets.some(fellShort))
@@ -60,9 +66,9 @@ export function plateauOf(
 ): Plateau | undefined {
   const today = dayNumber(query.date);
   const firstDay = today - 7 * WEEKS_WITHOUT_BEST[query.level];
-  const days = daysBefore(history, query.date, DAYS_READ);
+  if (!isRegular(history, addDays(query.date, firstDay - today), query.date)) return undefined;
+  const days = daysBefore(history, query.date, DAYS_READ, query);
   const recent = days.filter(({ day }) => day >= firstDay);
-  if (!isRegular(recent, firstDay, today)) return undefined;
 
   const { place, strength } = standingBest(days, query);
   const best = days[place];

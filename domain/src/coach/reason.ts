@@ -16,6 +16,7 @@ type Result =
   | { kind: 'wentLighter'; missedKg: number }
   | { kind: 'mixedWeights'; lightestKg: number }
   | { kind: 'unfinished'; sets: number; of: number }
+  | { kind: 'slip'; set: Lifted }
   | { kind: 'reducedDay'; day: ReducedDay };
 
 /** Why the coach has an alternative. */
@@ -48,12 +49,15 @@ type Guidance =
   | { kind: 'firstTime' }
   | { kind: 'estimate' }
   | { kind: 'recalibrating' }
+  | { kind: 'caughtUp' }
+  | { kind: 'heldAfterStall' }
   | { kind: 'layoff'; days: number }
   | { kind: 'eased'; percent: number; from: Prescription }
   | { kind: 'trimmed'; sets: number; of: number }
   | { kind: 'earned'; total: number }
   | { kind: 'oneMoreRep'; set?: number }
   | { kind: 'twoMoreReps' }
+  | { kind: 'hadRepsLeft'; reps: number }
   | { kind: 'lastTime'; sets: readonly Lifted[] };
 
 export type Reason = Result | Argument | Course | Guidance;

@@ -9,7 +9,7 @@ import type { Gear } from './gear';
 import {
   easiestWeightOf,
   isMiss,
-  isReduced,
+  isSetAside,
   totalReps,
   wasAdjusted,
   wasLightened,
@@ -42,7 +42,7 @@ export function stallReason({ misses, last }: Stall, gear: Gear): Reason {
 }
 
 function gainSinceLastTime({ outings, gear }: PlannedLift, outing: Outing) {
-  const previous = lastOf(outings.filter((each) => each !== outing && !isReduced(each)));
+  const previous = lastOf(outings.filter((each) => each !== outing && !isSetAside(each)));
   const isComparable =
     previous &&
     previous.sets.length === outing.sets.length &&
@@ -85,6 +85,8 @@ function shortfallOf(lift: PlannedLift, outing: Outing): Reason {
 export function resultOf(lift: PlannedLift, outing: Outing): Reason {
   const { gear } = lift;
   const { sets, target, verdict } = outing;
+  const [slip] = outing.slips ?? [];
+  if (slip) return { kind: 'slip', set: slip };
   const day = REDUCED_DAYS.find((kind) => wasAdjusted(outing, kind));
   if (day) return { kind: 'reducedDay', day };
   if (verdict === 'unfinished' && earnedWeight(outing, gear) === undefined)

@@ -6,10 +6,22 @@ import type { Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
 import type { Prescription } from '../schema/plan';
 import { eased, gentlestOf, stepToward } from './difficulty';
-import { loadOf } from './forecast-days';
+import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
-import { asLifted, isMiss, isReduced, isTypical, trailing, wasAdjusted, wasMade } from './outing';
-import type { PlannedLift } from './planned-lift';
+import { loadOf } from './lift-load';
+import {
+  asLifted,
+  isMiss,
+  isMistyped,
+  isReduced,
+  isTypical,
+  trailing,
+  wasAdjusted,
+  wasEasy,
+  wasMade,
+  type Outing,
+} from './outing';
+import { lastAccepted, type PlannedLift } from './planned-lift';
 import { floorOf, isSameWork } from './prescription';
 
 export interface Comeback {
@@ -25,6 +37,7 @@ export interface Comeback {
 
 export const LONGEST_HARMLESS_GAP = 14;
 const CATCH_UP_PERCENT = 5;
+const EASY_CATCH_UP_PERCENT = 10;
 const MOST_SESSIONS = 12;
 /** Other workouts may have resumed the exercise this recently while this one has not. */
 const OTHERS_READ = 3;
@@ -67,8 +80,13 @@ export function layoffOf({ date, performances, outings, plan, gear }: PlannedLif
 }
 
 /** What follows a completed session of a return. */
-export function caughtUp(from: Prescription, plan: Prescription, gear: Gear): Prescription {
-  const stepKg = (loadOf(plan.weightKg, gear) * CATCH_UP_PERCENT) / 100;
+export function caughtUp(
+  from: Prescription,
+  plan: Prescription,
+  gear: Gear,
+  percent = CATCH_UP_PERCENT,
+): Prescription {
+  const stepKg = (loadOf(plan.weightKg, gear) * percent) / 100;
   return { ...stepToward(from, plan, gear, stepKg), sets: Math.min(plan.sets, from.sets + 1) };
 }
 
@@ -99,6 +117,24 @@ function sessionsBack({ outings }: PlannedLift) {
   });
 }
 
+/** A plan that was set from this session's own sets has nothing left to catch up with. */
+const wasCorrectedAfter = (lift: PlannedLift, { performance }: Outing) =>
+  lastAccepted(lift, ['calibrate'])?.offer.source.id === performance.session.id;
+
+/** Up after meeting every goal, and twice as far if that was easy. */
+function stepAfter(last: Outing, plan: Prescription, gear: Gear) {
+  const done = isMistyped(last) ? last.target : asLifted(last);
+  const lifted = gentlestOf(plan, { ...done, restSec: plan.restSec }, gear.loading);
+  if (!wasMade(last) || last.sets.some(fellShort)) return lifted;
+  return caughtUp(lifted, plan, gear, wasEasy(last) ? EASY_CATCH_UP_PERCENT : CATCH_UP_PERCENT);
+}
+
+/** The last session ended a return, and the next is the first at the whole plan. */
+export const hasJustCaughtUp = ({ outings, plan }: PlannedLift) =>
+  outings
+    .slice(-1)
+    .some((last) => wasAdjusted(last, 'return') && wasMade(last) && !isSameWork(last.target, plan));
+
 /** The way back from a break, read from the sessions since. It ends once it has reached the plan. */
 export function comebackTo(lift: PlannedLift): Comeback | undefined {
   const layoffDays = layoffOf(lift);
@@ -108,9 +144,8 @@ export function comebackTo(lift: PlannedLift): Comeback | undefined {
   const back = sessionsBack(lift);
   const full = back.filter((outing) => !isReduced(outing));
   const last = lastOf(full) ?? lastOf(back);
-  if (!last || back.length >= MOST_SESSIONS) return undefined;
-  const lifted = gentlestOf(plan, { ...asLifted(last), restSec: plan.restSec }, gear.loading);
-  const next = wasMade(last) ? caughtUp(lifted, plan, gear) : lifted;
+  if (!last || back.length >= MOST_SESSIONS || wasCorrectedAfter(lift, last)) return undefined;
+  const next = stepAfter(last, plan, gear);
   if (isSameWork(next, plan)) return undefined;
   return { next, to: plan, recalibrates: false, misses: trailing(full, isMiss).length };
 }

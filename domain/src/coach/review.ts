@@ -12,7 +12,7 @@ import { percentHarder } from './difficulty';
 import { targetsForLift } from './lift-targets';
 import { fullDayOf, type LiftDay } from './lift-day';
 import { offerOf, type Proposal } from './offers';
-import { isReduced, wasMade } from './outing';
+import { isMistyped, isSetAside, wasMade } from './outing';
 import type { Outlook } from './outlook';
 import { nextDayOf } from './path';
 import type { PlannedLift } from './planned-lift';
@@ -41,7 +41,7 @@ function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: LiftDay, success
     return status.kind === 'plateau'
       ? ({ kind: 'plateau', weeks: status.weeks } as const)
       : targetsForLift(lift, ahead, true).reason;
-  if (isReduced(outing)) return resultOf(lift, outing);
+  if (isSetAside(outing) || outing.slips) return resultOf(lift, outing);
   if (status.kind === 'stalled') return stallReason(status, lift.gear);
   const isOnCourse = wasMade(outing) && !success;
   return (isOnCourse && ahead.reason) || resultOf(lift, outing);
@@ -62,10 +62,12 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
   const status = statusOf(lift);
   const success = successOf(lift);
   const isDeloadDue = () => (deloadAdvice(logbook, today)?.state ?? 'declined') !== 'declined';
-  const proposal = alternativeIn({ lift, status, success, isDeloadDue });
+  // The standard rule takes a session as it was typed. The coach builds nothing on a slip.
+  const isDoubted = lift.outings.slice(-1).some(isMistyped);
+  const proposal = isDoubted ? undefined : alternativeIn({ lift, status, success, isDeloadDue });
   // What is under way may have run out by the next session.
   const ahead = fullDayOf({ ...lift, date: nextDayOf(lift) });
-  const jump = success && buildReps(success)?.reason;
+  const jump = success && !isDoubted ? buildReps(success)?.reason : undefined;
   const building = jump && runningAim(lift);
   const reason = building?.reason ?? reasonOf(lift, status, ahead, success);
 
@@ -78,12 +80,13 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
     reason,
     suggestion: success && offerOf(planned, source, success.suggestion),
     loadableKg: isLoadable ? undefined : success.step.weightKg,
-    outlook: success?.outlook,
+    outlook: isDoubted ? undefined : success?.outlook,
     alternative: proposal && offerOf(planned, source, proposal.terms),
     alternativeReason: why?.kind === reason.kind ? undefined : why,
   };
+  const keepsLoad = isDoubted || building !== undefined;
   const isPressing = success
-    ? !building && !isFarUnderPlan(success) && !isAsleep(lift, success.suggestion.kind)
+    ? !keepsLoad && !isFarUnderPlan(success) && !isAsleep(lift, success.suggestion.kind)
     : proposal !== undefined && !isMinor(lift, proposal);
-  return { review, ahead, isPressing, isBuilding: building !== undefined };
+  return { review, ahead, isPressing, keepsLoad };
 }

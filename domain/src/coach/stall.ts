@@ -2,7 +2,7 @@ import { daysBetween } from '../calendar';
 import { lastOf } from '../collections';
 import { isSameWeight } from '../loads/units';
 import type { Gear } from './gear';
-import { isMiss, isReduced, isTypical, totalReps, trailing, type Outing } from './outing';
+import { isMiss, isSetAside, isTypical, totalReps, trailing, type Outing } from './outing';
 
 export interface Stall {
   /** Oldest first. */
@@ -21,7 +21,7 @@ const isSameTask = (a: Outing, b: Outing) =>
 
 /** The misses in a row at one load. Reduced days and skipped sets neither count nor interrupt. */
 export function missesInARow(outings: readonly Outing[]) {
-  const judged = outings.filter((outing) => !isReduced(outing) && outing.verdict !== 'unfinished');
+  const judged = outings.filter((outing) => !isSetAside(outing) && outing.verdict !== 'unfinished');
   const last = lastOf(judged);
   if (!last) return [];
   return trailing(

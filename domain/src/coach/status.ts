@@ -9,7 +9,8 @@ import { isUntested } from './calibration';
 import { isRunning } from './courses/course';
 import { comebackOf, interventionOf } from './courses/current';
 import { directionOf } from './difficulty';
-import { isMiss, isReduced, isTypical, wasAdjusted, wasMade, type Outing } from './outing';
+import { fellShort } from './forecast-days';
+import { isMiss, isSetAside, isTypical, wasAdjusted, wasMade, type Outing } from './outing';
 import { outingsSince, type PlannedLift } from './planned-lift';
 import { plateauOf, type Plateau } from './plateau';
 import { isSameWork } from './prescription';
@@ -30,6 +31,7 @@ export type LiftStatus =
 const GAIN_DAYS = { progressing: 21, notFlat: 42 };
 /** A rep a set, and a hair for the rounding of a mean. */
 const SLIP_REPS = 1.01;
+const OUTINGS_AT_GOAL = 3;
 const TREND_DAYS = 84;
 const NO_GAIN = ['moreSets', 'variation', 'return'] as const;
 
@@ -64,7 +66,7 @@ function lastGainOf({ outings, performances, gear }: PlannedLift, knownBest?: Ou
   let best: Outing | undefined;
   let gain: Outing | undefined;
   for (const outing of outings) {
-    if (!wasMade(outing) || isReduced(outing) || wasAdjusted(outing, ...NO_GAIN)) continue;
+    if (!wasMade(outing) || isSetAside(outing) || wasAdjusted(outing, ...NO_GAIN)) continue;
     // A first success has nothing to beat, and has earned its step all the same.
     const isFirst = performances.length === 1 && outing.verdict === 'success';
     if ((best && beats(outing, best, gear.loading)) || isFirst || outing === knownBest)
@@ -80,6 +82,15 @@ export const recentTrendOf = ({ performances, date, gear }: PlannedLift) =>
 /** Another workout has taken the exercise up, so the imported weeks no longer speak for this one. */
 const awaitsFirstTry = ({ outings, performances }: PlannedLift) =>
   !outings.length && lastOf(performances)?.entry.plannedId !== undefined;
+
+/** Sets that stop at their goal show no limit, and so no plateau. */
+function meetsEveryGoal({ outings }: PlannedLift) {
+  const recent = outings.filter(isTypical).slice(-OUTINGS_AT_GOAL);
+  return (
+    recent.length === OUTINGS_AT_GOAL &&
+    recent.every((outing) => wasMade(outing) && !outing.sets.some(fellShort))
+  );
+}
 
 function plateauOn({ logbook, date, performances, gear }: PlannedLift) {
   const { loading, bodyWeightKg } = gear;
@@ -100,8 +111,8 @@ export function statusOf(lift: PlannedLift): LiftStatus {
   const gain = lastGainOf(lift, hasEndedOnBest ? course.outing : undefined);
   const daysSinceGain = gain ? daysBetween(gain.date, lift.date) : Infinity;
   // A best set can stand for weeks while the later sets catch up with it.
-  const plateau =
-    daysSinceGain < GAIN_DAYS.notFlat || awaitsFirstTry(lift) ? undefined : plateauOn(lift);
+  const isMoving = daysSinceGain < GAIN_DAYS.notFlat || meetsEveryGoal(lift);
+  const plateau = isMoving || awaitsFirstTry(lift) ? undefined : plateauOn(lift);
   if (plateau) return { kind: 'plateau', ...plateau };
 
   // An imported history has no targets to have completed, so its trend speaks for it.

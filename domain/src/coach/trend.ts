@@ -1,8 +1,9 @@
 import { sum } from '../arithmetic';
 import { addDays, daysBetween, type DateRange } from '../calendar';
-import { estimatedOneRepMax } from '../history/one-rep-max';
 import type { Performance } from '../logbook/logbook';
-import { daysBefore, loadOf, type Lift, type LiftDay } from './forecast-days';
+import { strengthOf } from './difficulty';
+import { daysBefore, type LoggedDay } from './forecast-days';
+import type { Lift } from './lift-load';
 
 /** A straight line through each day's best set. Shares are of the strength at the start. */
 export interface Trend {
@@ -20,13 +21,8 @@ const MIN_DAYS = 4;
 const LEAST_NOISE = 0.005;
 
 /** The day's best estimated 1RM, of the whole load that was moved. */
-export function strengthOn({ sets }: LiftDay, lift: Lift) {
-  let best = 0;
-  for (const { weightKg, reps } of sets) {
-    if (reps) best = Math.max(best, estimatedOneRepMax({ weightKg: loadOf(weightKg, lift), reps }));
-  }
-  return best;
-}
+export const strengthOn = ({ sets }: LoggedDay, lift: Lift) =>
+  sets.reduce((best, set) => Math.max(best, strengthOf(set, lift)), 0);
 
 /** Student's t for a 95% interval, to within 2%. */
 const criticalValue = (freedom: number) => 1.96 + 2.37 / freedom + 4.4 / freedom ** 2;
@@ -40,7 +36,7 @@ const dot = (a: readonly number[], b: readonly number[]) =>
   sum(a.map((value, index) => value * (b[index] ?? 0)));
 
 /** The least-squares line through the log of each day's strength. */
-function lineThrough(days: readonly LiftDay[], lift: Lift) {
+function lineThrough(days: readonly LoggedDay[], lift: Lift) {
   const points = days
     .map((day) => ({ day: day.day, strength: strengthOn(day, lift) }))
     .filter(({ strength }) => strength > 0);
@@ -52,9 +48,9 @@ function lineThrough(days: readonly LiftDay[], lift: Lift) {
 
 /** The trend through some days, with the scatter of `noiseDays` around their line as its noise. */
 export function trendThrough(
-  days: readonly LiftDay[],
+  days: readonly LoggedDay[],
   lift: Lift,
-  noiseDays?: readonly LiftDay[],
+  noiseDays?: readonly LoggedDay[],
 ): Trend | undefined {
   const line = lineThrough(days, lift);
   const noise = noiseDays ? lineThrough(noiseDays, lift) : line;
@@ -73,14 +69,14 @@ export function trendThrough(
   return { direction, change, margin, days: times.length };
 }
 
-const daysIn = (history: readonly Performance[], { first, last }: DateRange) =>
-  daysBefore(history, addDays(last, 1), daysBetween(first, last) + 1).filter(
+const daysIn = (history: readonly Performance[], { first, last }: DateRange, lift: Lift) =>
+  daysBefore(history, addDays(last, 1), daysBetween(first, last) + 1, lift).filter(
     ({ date }) => date >= first,
   );
 
 /** Nothing with fewer than four full days in the range. */
 export const trendOf = (history: readonly Performance[], range: DateRange, lift: Lift) =>
-  trendThrough(daysIn(history, range), lift);
+  trendThrough(daysIn(history, range, lift), lift);
 
 /** For a range too short to show its own noise: two full days in it, and four in the `longer` one. */
 export const recentTrendOf = (
@@ -88,4 +84,4 @@ export const recentTrendOf = (
   recent: DateRange,
   longer: DateRange,
   lift: Lift,
-) => trendThrough(daysIn(history, recent), lift, daysIn(history, longer));
+) => trendThrough(daysIn(history, recent, lift), lift, daysIn(history, longer, lift));

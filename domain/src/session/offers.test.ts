@@ -17,6 +17,18 @@ function trainingOf(id, fields = {}, ...records) {
 }
 
 describe('after a missed set', () => {
+  it('offers no rest inside a superset', () => {
+    const [squat, row] = [planned('back-squat'), planned('barbell-row')];
+    const order = { type: 'order', id: 'a', ids: [squat.id, row.id], linkedIds: [squat.id] };
+    const gym = training([workout('Day', [squat, row]), order, tier('pro')]);
+    gym.lift({ reps: 4 });
+    gym.lift({ reps: 4 });
+    expect([0, 1].map((place) => offerAfterSet(gym.logbook, gym.exercise(place)))).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
+
   it('offers 60 s more rest for one rep short, within the limit', () => {
     const { gym, offer, accept } = trainingOf('back-squat', { restSec: 570 });
     gym.lift({ reps: 4 });

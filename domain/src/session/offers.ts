@@ -80,6 +80,10 @@ function easedAfter(set: SetLog, next: SetLog, gear: Gear): Lifted | undefined {
   return { ...to, reps: Math.max(next.reps, expected) };
 }
 
+/** Its partner comes between its sets, so the rest that is running is not its own. */
+const isInSuperset = ({ session: { entries }, entry }: Performance) =>
+  entry.linkedToNext || entries[entries.indexOf(entry) - 1]?.linkedToNext;
+
 /** Short of the goal but inside the rep range is no miss, and calls for no more than rest. */
 function afterShortSet(performance: Performance, set: SetLog, next: SetLog, gear: Gear) {
   if (repsShortOf(set) === 0) return undefined;
@@ -90,7 +94,8 @@ function afterShortSet(performance: Performance, set: SetLog, next: SetLog, gear
   if (set.reps === 0 || (isMiss(set) && earlier.some(isBadMiss)))
     return { kind: 'end' as const, set };
   const to = isBadMiss(set) && easedAfter(set, next, gear);
-  return to ? revise('lighter', set, next, to) : moreRest(earlier, set, next, gear);
+  if (to) return revise('lighter', set, next, to);
+  return isInSuperset(performance) ? undefined : moreRest(earlier, set, next, gear);
 }
 
 /** What the next set should be when the weight was a guess, from the reps done and the reps left. */

@@ -32,6 +32,12 @@ describe('the warm-up ramp', () => {
     expect(ids.map((_, place) => rampOf(gym, place).length)).toEqual([5, 5, 0, 0]);
   });
 
+  it('is for a small dumbbell lift only at the start of a session', () => {
+    const [curl, squat] = [planned('dumbbell-curl', { weightKg: 20 }), planned('back-squat')];
+    expect(shown(day(curl, squat))).toEqual(['10×8', '15×3']);
+    expect(shown(day(squat, curl), 1)).toEqual([]);
+  });
+
   it('stores a set only while it is ticked, outside the volume', () => {
     const gym = day(planned('back-squat'));
     const [ticked] = gym.apply(validateSet(gym.logged, rampOf(gym)[1], gym.at));

@@ -51,8 +51,12 @@ export function warmUpRamp(logbook: Logbook, performance: Performance, firstSet:
   const { session, entry, sets } = performance;
   const exercise = exerciseOf(logbook, entry.exerciseId);
   const steps = RAMPS[exercise.equipment] ?? [];
+  // A small lift late in a session finds its muscle warm.
+  const isSmall = exercise.equipment === 'dumbbell' && !exercise.isCompound;
   const isNeeded =
-    exercise.loading === 'external' && !isAlreadyWarm(logbook, performance, exercise);
+    exercise.loading === 'external' &&
+    (!isSmall || session.entries[0] === entry) &&
+    !isAlreadyWarm(logbook, performance, exercise);
   const grid = gridOf(logbook, exercise);
   const workReps = firstSet.targetReps ?? firstSet.reps;
   const ramp: SetLog[] = [];

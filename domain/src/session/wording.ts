@@ -52,9 +52,10 @@ export function wordAgainstLastTime(set: Lifted, last: Lifted, unit: Unit) {
   return more > 0 ? `${more} more` : `${-more} fewer`;
 }
 
-/** `20 + 10 a side`, or nothing where the exercise has no bar to load. */
+/** What to pick up: `20 + 10 a side` on a bar, and that a dumbbell's weight is not the pair's. */
 export function wordPlates(weightKg: number, { equipment, loading }: Exercise, rack: Rack) {
-  if (equipment !== 'barbell' || loading !== 'external') return undefined;
+  if (loading !== 'external') return undefined;
+  if (equipment !== 'barbell') return equipment === 'dumbbell' ? 'Per dumbbell' : undefined;
   const plates = platesPerSide(weightKg, rack);
   if (!plates) return 'Not with your plates';
   if (!plates.length) return 'Empty bar';

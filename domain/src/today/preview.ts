@@ -2,6 +2,7 @@ import type { LocalDate } from '../calendar';
 import { waitingAdvice, type Advice } from '../coach/advice';
 import { dayTargets, type DayOptions, type DayTargets } from '../coach/day-targets';
 import type { LiftTargets } from '../coach/lift-targets';
+import { onceADay } from '../coach/once-a-day';
 import type { ScheduledWorkout } from '../coach/schedule-status';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
@@ -17,6 +18,18 @@ export interface Preview {
   exercises: PreviewedExercise[];
 }
 
+/** The unanswered offers, by workout. */
+export const waitingOffers = onceADay((logbook, today) =>
+  workoutsOf(logbook)
+    .map((workout) => ({
+      workout,
+      advices: plannedExercisesOf(logbook, workout.id).flatMap(
+        (planned) => waitingAdvice(logbook, planned, today) ?? [],
+      ),
+    }))
+    .filter(({ advices }) => advices.length > 0),
+);
+
 /** A workout as it will be lifted on its date, with the offers that could still change it today. */
 export function previewOf(
   logbook: Logbook,
@@ -25,23 +38,14 @@ export function previewOf(
   options: DayOptions,
 ): Preview {
   const day = dayTargets(logbook, workout.id, date, options);
+  const offers = options.coaching ? waitingOffers(logbook, today) : [];
+  const advices = offers.flatMap((group) => group.advices);
   const exercises = day.exercises.map((targets) => ({
     targets,
-    waiting: options.coaching ? waitingAdvice(logbook, targets.planned, today) : undefined,
+    waiting: advices.find(({ planned }) => planned.id === targets.planned.id),
   }));
   return { day, exercises };
 }
-
-/** The unanswered offers, by workout. */
-export const waitingOffers = (logbook: Logbook, today: LocalDate) =>
-  workoutsOf(logbook)
-    .map((workout) => ({
-      workout,
-      advices: plannedExercisesOf(logbook, workout.id).flatMap(
-        (planned) => waitingAdvice(logbook, planned, today) ?? [],
-      ),
-    }))
-    .filter(({ advices }) => advices.length > 0);
 
 const SHORT_DAYS = [15, 20, 30, 45, 60, 75, 90];
 

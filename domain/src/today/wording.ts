@@ -11,6 +11,8 @@ function when(date: LocalDate, today: LocalDate) {
   return `${days === 7 ? 'next' : 'on'} ${formatDate(date, 'EEEE')}`;
 }
 
+const roughly = (minutes: number) => Math.max(5, 5 * Math.round(minutes / 5));
+
 export const wordMissed = ({ date }: ScheduledWorkout, today: LocalDate) =>
   `Missed ${when(date, today)}`;
 
@@ -23,7 +25,9 @@ export function wordAgenda(
   if (shown && isDue) {
     return {
       title: shown.workout.name,
-      fact: day?.exercises.length ? `About ${formatMinutes(day.minutes)}` : 'No exercises yet',
+      fact: day?.exercises.length
+        ? `About ${formatMinutes(roughly(day.minutes))}`
+        : 'No exercises yet',
     };
   }
   const title = finished

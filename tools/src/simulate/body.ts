@@ -1,4 +1,4 @@
-import { loadOf } from '@tracker/domain/coach/forecast-days';
+import { loadOf } from '@tracker/domain/coach/lift-load';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { estimateStartWeight } from '@tracker/domain/program/start-weight';
 import type { Exercise } from '@tracker/domain/schema/exercise';

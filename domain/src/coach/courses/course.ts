@@ -1,7 +1,7 @@
 import { addDays, daysBetween, type LocalDate } from '../../calendar';
 import type { LiftDecision, LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/plan';
-import { isReduced, wasAdjusted, type Outing } from '../outing';
+import { isSetAside, wasAdjusted, type Outing } from '../outing';
 import { OUTINGS_READ, outingsSince, type PlannedLift } from '../planned-lift';
 import { isSameWork } from '../prescription';
 import type { Reason } from '../reason';
@@ -31,6 +31,8 @@ export interface Ended {
   on: LocalDate;
   /** The session that ended it, where one did. */
   outing?: Outing;
+  /** The work to stay at, where going back to the plan would be a step up after misses. */
+  holds?: Prescription;
 }
 
 export interface Run {
@@ -80,11 +82,14 @@ export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseR
       (!rules.survivesBreaks && followsBreak(outing, since[place - 1] ?? decision)),
   );
   const outings = (breaking ? since.slice(0, since.indexOf(breaking)) : since).filter(
-    (outing) => !isReduced(outing) && !wasAdjusted(outing, 'return'),
+    (outing) => !isSetAside(outing) && !wasAdjusted(outing, 'return'),
   );
 
   const progress = rules.follow({ lift, decision, offer, outings, lastDay });
-  if (!isRunning(progress)) return { ...progress, decision };
+  if (!isRunning(progress)) {
+    const isLeftBehind = breaking !== undefined || lift.date > lastDay || isEdited(lift.plan);
+    return { ...progress, decision, ...(isLeftBehind && { holds: undefined }) };
+  }
   if (breaking) return ended(isEdited(breaking.plan) ? 'planEdited' : 'layoff', breaking.date);
   const layoffDays = rules.survivesBreaks ? undefined : layoffOf(lift);
   if (layoffDays !== undefined) {

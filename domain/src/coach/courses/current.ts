@@ -46,9 +46,14 @@ export function runningIntervention(lift: PlannedLift) {
   return isRunning(course) ? course : undefined;
 }
 
+/** The step that a rebuild has reached, also while it is stalled there. */
+export function rebuildStepOf(lift: PlannedLift) {
+  const course = interventionOf(lift);
+  if (course?.decision.offer.kind !== 'rebuild') return undefined;
+  return isRunning(course) ? course.next : course.holds;
+}
+
 /** The return from a break. During a rebuild it leads to the step reached, and not to the old load. */
-export const comebackOf = memoize((lift: PlannedLift) => {
-  const course = runningIntervention(lift);
-  const isRebuilding = course?.decision.offer.kind === 'rebuild';
-  return comebackTo(isRebuilding ? { ...lift, plan: course.next } : lift);
-});
+export const comebackOf = memoize((lift: PlannedLift) =>
+  comebackTo({ ...lift, plan: rebuildStepOf(lift) ?? lift.plan }),
+);

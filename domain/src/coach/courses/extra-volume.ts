@@ -2,7 +2,6 @@ import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../history/bests';
 import { isHeavier } from '../../loads/units';
 import { scheduleOn } from '../../logbook/plan';
-import { liftedSets } from '../../logbook/sets';
 import { weeklySetsByMuscle } from '../../program/volume';
 import { MAX_SETS } from '../../schema/fields';
 import type { Prescription } from '../../schema/plan';
@@ -21,7 +20,8 @@ import {
   type Outing,
 } from '../outing';
 import { isAfterDecision, type PlannedLift } from '../planned-lift';
-import { climbed, isBigStepFrom } from './climb';
+import { soundSetsAt } from '../slips';
+import { climbed, isBigStepFrom, wasMissedAbove } from './climb';
 import { endedBy, type CourseRules, type Run } from './course';
 
 // Step 4: more work for six weeks, to see whether it is what the lift was missing.
@@ -45,9 +45,10 @@ export function proposeExtraVolume(lift: PlannedLift, plan: Prescription, start:
 function newBestOf({ lift, decision, offer, outings }: Run) {
   const { gear, performances } = lift;
   const before = performances
-    .filter(({ session }) => !isAfterDecision(session, decision))
-    .slice(-PERFORMANCES_TO_BEAT);
-  const toBeat = Math.max(0, ...before.flatMap(liftedSets).map((set) => strengthOf(set, gear)));
+    .flatMap(({ session }, place) => (isAfterDecision(session, decision) ? [] : place))
+    .slice(-PERFORMANCES_TO_BEAT)
+    .flatMap((place) => soundSetsAt(performances, place, gear));
+  const toBeat = Math.max(0, ...before.map((set) => strengthOf(set, gear)));
   // The plan that could not be completed before is a best too, once it is.
   const wasOutOfReach = directionOf(offer.plan, offer.next, gear.loading) === 'down';
   const isPlanDone = (outing: Outing) =>
@@ -60,14 +61,15 @@ function newBestOf({ lift, decision, offer, outings }: Run) {
   );
 }
 
-/** Down after a miss, and up towards the plan after two successes, or by reps on a coarse rack. */
+/** Down after a miss, and up towards the plan after two successes. By reps where that step is out. */
 function loadAfter(outings: readonly Outing[], { plan, gear }: PlannedLift) {
   const [previous, last] = [outings[outings.length - 2], lastOf(outings)];
   if (!last) return undefined;
   if (completes(last, last.plan, gear.loading) && last.target.reps >= last.plan.reps) return plan;
   const lifted = gentlestOf(plan, asLifted(last), gear.loading);
   if (isMiss(last)) return stepDown(lifted, gear);
-  if (isHarderLoad(plan.weightKg, last.loadKg, gear.loading) && isBigStepFrom(last.loadKg, gear)) {
+  const isStepOut = isBigStepFrom(last.loadKg, gear) || wasMissedAbove(last.loadKg, outings, gear);
+  if (isStepOut && isHarderLoad(plan.weightKg, last.loadKg, gear.loading)) {
     const next = last.verdict === 'success' ? climbed(last, outings, plan, gear) : asLifted(last);
     return { ...next, weightKg: easierOf(next.weightKg, plan.weightKg, gear.loading) };
   }

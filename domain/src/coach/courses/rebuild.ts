@@ -5,7 +5,7 @@ import type { Prescription } from '../../schema/plan';
 import { easedByAtLeastAStep, gentlestOf, stepToward } from '../difficulty';
 import { inOwnUnit, type Gear } from '../gear';
 import type { Terms } from '../offers';
-import { asLifted, completes, planAsLifted, wasMade } from '../outing';
+import { asLifted, completes, planAsLifted, wasMade, type Outing } from '../outing';
 import { isSameWork } from '../prescription';
 import { stallIn, type Stall } from '../stall';
 import { endedBy, type CourseRules } from './course';
@@ -33,13 +33,17 @@ export const rebuild: CourseRules = {
   survivesBreaks: true,
   follow({ lift: { gear }, offer, outings }) {
     let { next } = offer;
+    let stalledBy: Outing | undefined;
     for (const [index, outing] of outings.entries()) {
       if (completes(outing, inOwnUnit(offer.plan, gear), gear.loading))
         return endedBy(outing, 'completed');
-      if (stallIn(outings.slice(0, index + 1), gear)) return endedBy(outing, 'stalled');
-      if (wasMade(outing))
+      if (wasMade(outing)) {
         next = rebuiltFrom(gentlestOf(offer.plan, asLifted(outing), gear.loading), offer, gear);
+        // Whoever stayed on and got through a stall goes on climbing.
+        stalledBy = undefined;
+      } else if (stallIn(outings.slice(0, index + 1), gear)) stalledBy ??= outing;
     }
+    if (stalledBy) return { ...endedBy(stalledBy, 'stalled'), holds: next };
     return {
       next,
       reason: { kind: 'rebuilding', to: offer.plan, isRetry: isSameWork(next, offer.plan) },

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../../calendar';
 import { formatDate, formatShortDate } from '../../wording/dates';
-import { listOf } from '../../wording/numbers';
+import { countOf, listOf } from '../../wording/numbers';
 import type { DayTargets, Notice } from '../day-targets';
 import type { LiftTargets } from '../lift-targets';
 import type { Fatigue } from '../fatigue';
@@ -22,12 +22,13 @@ export function wordGoals({ sets, prescription }: LiftTargets) {
     : `${top}, then ${later.join(', ')} at ${backoffPercent}%`;
 }
 
-export function wordNotice({ kind, endsOn }: Notice, today: LocalDate) {
+export function wordNotice({ kind, endsOn, exercises }: Notice, today: LocalDate) {
   const day = `${formatDate(endsOn, 'EEE')} ${formatShortDate(endsOn, today)}`;
   if (kind === 'deload') return endsOn === today ? 'Last day of the deload' : `Deload until ${day}`;
-  return endsOn <= today
-    ? 'Easing in after a break, for one session'
-    : `Easing in after a break until ${day}`;
+  const easing = exercises
+    ? `Easing back into ${countOf(exercises, 'exercise')}`
+    : 'Easing in after a break';
+  return endsOn <= today ? `${easing}, for one session` : `${easing} until ${day}`;
 }
 
 export function wordReadiness({ score, percentOff, of }: NonNullable<DayTargets['readiness']>) {

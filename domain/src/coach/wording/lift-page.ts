@@ -19,6 +19,12 @@ export interface Explanation {
   text: string;
 }
 
+interface PathRow {
+  when: string;
+  what: string;
+  goals?: string;
+}
+
 const FIRST_ROWS = 2;
 
 const sentences = (...parts: (string | false | undefined)[]) =>
@@ -97,7 +103,7 @@ function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string]
     case 'extraVolume':
       return [
         'More sets',
-        `this lift gets ${addedSets(offer)} more for up to ${weeks(EXTRA_VOLUME_DAYS)}, starting at ${next}, which leaves room for them. A new best lets you keep them, and fatigue takes them away`,
+        `this lift gets ${addedSets(offer)} more for up to ${weeks(EXTRA_VOLUME_DAYS)}, starting at ${next} and moving up as you complete them. A new best lets you keep them, and fatigue takes them away`,
       ];
     case 'variation':
       return [
@@ -108,7 +114,9 @@ function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string]
 }
 
 function ofStatus({ advice: { status }, trend }: LiftPage): Explanation {
-  const trendLine = trend && wordTrend(trend);
+  // The status reads whole sessions and the trend only their best sets, which can lag behind.
+  const isBelied = status.kind === 'progressing' && trend?.direction !== 'rising';
+  const trendLine = trend && !isBelied && wordTrend(trend);
   switch (status.kind) {
     case 'calibrating':
       return {
@@ -159,7 +167,7 @@ export function explain(page: LiftPage, voice: Voice): Explanation {
 }
 
 /** The first steps and the last, which has the date. */
-export function wordPath({ path, advice }: LiftPage, voice: Voice) {
+export function wordPath({ path, advice, goals }: LiftPage, voice: Voice): PathRow[] {
   const last = path.length - 1;
   const isRetry = path.length > 1 && advice.status.kind !== 'returning';
   const when = ({ date, prescription }: PathStep, place: number) => {
@@ -173,7 +181,11 @@ export function wordPath({ path, advice }: LiftPage, voice: Voice) {
     exercise.id === advice.planned.exerciseId
       ? sentenceCase(fullWork(prescription, voice))
       : `${exercise.name}, ${fullWork(prescription, voice)}`;
-  const rows = path.map((step, place) => ({ when: when(step, place), what: what(step) }));
+  const rows = path.map((step, place) => ({
+    when: when(step, place),
+    what: what(step),
+    ...(place === 0 && goals && { goals: `Goal ${goals.join(', ')}` }),
+  }));
   const skipped = path.slice(FIRST_ROWS, -1);
   const highest = lastOf(skipped);
   if (!highest || skipped.length < 2) return rows;

@@ -1,5 +1,7 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
+import { isSameWeight } from '../../loads/units';
 import type { LiftOffer, Offer } from '../../schema/decision';
+import type { Prescription } from '../../schema/plan';
 import { formatClock } from '../../wording/dates';
 import { formatScheme, formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
@@ -53,7 +55,9 @@ export function offerLabel(offer: Offer, voice: Voice): string {
     case 'rebuild':
       return `Reset to ${shortWork(offer.next, voice)}`;
     case 'extraVolume':
-      return `Add ${addedSets(offer)}`;
+      return isSameWeight(offer.next.weightKg, offer.before.weightKg)
+        ? `Add ${addedSets(offer)}`
+        : `${offer.next.sets} sets at ${shortWork(offer.next, voice)}`;
     case 'variation':
       return `Try ${otherName(offer) ?? fullWork(offer.next, voice)}`;
     case 'deload':
@@ -61,13 +65,14 @@ export function offerLabel(offer: Offer, voice: Voice): string {
   }
 }
 
-export function declineLabel(offer: Offer, voice: Voice) {
+/** `kept` is what will be lifted instead, where that is not the plan. */
+export function declineLabel(offer: Offer, voice: Voice, kept?: Prescription) {
   if (offer.kind === 'deload') return 'Train as planned';
   const { kind, before } = offer;
   if (kind === 'moreRest' || kind === 'keepRest') return `Keep ${formatClock(before.restSec)}`;
   if (kind === 'variation' || kind === 'harder') return 'Keep this lift';
   const isAboutSets = ['moreReps', 'moreSets', 'extraVolume', 'addSets'].includes(kind);
-  return `Keep ${isAboutSets ? formatScheme(before) : work(before, voice)}`;
+  return `Keep ${isAboutSets ? formatScheme(before) : work(kept ?? before, voice)}`;
 }
 
 /** For a list of offers across lifts. */

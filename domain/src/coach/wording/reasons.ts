@@ -1,3 +1,4 @@
+import { isSameWeight } from '../../loads/units';
 import { formatClock, formatShortDate } from '../../wording/dates';
 import { formatScheme, formatSet, formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
@@ -60,7 +61,9 @@ function lastTime({ sets }: Of<'lastTime'>, { unit, loading }: Voice) {
   const hardest = sets.reduce((best, set) =>
     directionOf(best, set, loading) === 'up' ? set : best,
   );
-  return fitting(`Last time ${all}`, `Last top set ${formatSet(hardest, unit, loading)}`);
+  const top = `Last top set ${formatSet(hardest, unit, loading)}`;
+  const isOneLoad = sets.every(({ weightKg }) => isSameWeight(weightKg, hardest.weightKg));
+  return isOneLoad ? fitting(`Last time ${all}`, top) : top;
 }
 
 export const timeOff = (days: number) =>
@@ -91,6 +94,8 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return `Dropped to ${load(reason.lightestKg, voice)}, under plan`;
     case 'unfinished':
       return `${reason.sets} of ${reason.of} sets done`;
+    case 'slip':
+      return `${formatSet(reason.set, voice.unit, voice.loading)} looks mistyped`;
     case 'reducedDay':
       return `${REDUCED_DAY_NAMES[reason.day]}, plan unchanged`;
 
@@ -137,9 +142,13 @@ export function wordReason(reason: Reason, voice: Voice): string {
     case 'firstTime':
       return 'First time';
     case 'estimate':
-      return 'Estimate, set by the first session';
+      return 'Estimated weight';
     case 'recalibrating':
       return 'Back after the variation';
+    case 'caughtUp':
+      return 'Caught up after the break';
+    case 'heldAfterStall':
+      return 'Staying where the rebuild stalled';
     case 'layoff':
       return `Easing in after ${timeOff(reason.days)} off`;
     case 'eased':
@@ -148,6 +157,8 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return `${reason.sets} of ${reason.of} sets, to save time`;
     case 'earned':
       return reason.total === 1 ? 'Made last time' : `All ${reason.total} reps last time`;
+    case 'hadRepsLeft':
+      return `${reason.reps >= 4 ? '4 or more' : reason.reps} reps left last time`;
     case 'twoMoreReps':
       return 'Two more reps on every set';
     case 'oneMoreRep':

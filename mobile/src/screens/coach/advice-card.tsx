@@ -1,5 +1,6 @@
 import type { Advice } from '@tracker/domain/coach/advice';
 import { isOpen } from '@tracker/domain/coach/answers';
+import { advisedOffer } from '@tracker/domain/coach/decide';
 import { editsPlan } from '@tracker/domain/coach/plan-edit';
 import { wordNext, wordOutlook } from '@tracker/domain/coach/wording/advice';
 import { declineLabel, offerLabel } from '@tracker/domain/coach/wording/offers';
@@ -24,15 +25,22 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
   const { accept, decline } = useAnswers();
   // An alternative that leaves the plan alone is already the way to decline.
   const keepsPlan = alternative && !editsPlan(alternative);
+  const advised = advisedOffer(advice);
   return (
     <>
       {loadableKg !== undefined && (
         <Text variant="aside">{`Nearest loadable ${formatLoad(loadableKg, voice.unit, voice.loading)}`}</Text>
       )}
+      {alternativeReason && (
+        <Text variant="aside" tone="coach">
+          {wordReason(alternativeReason, voice)}
+        </Text>
+      )}
       <Inline wrap>
         {suggestion && (
           <Button
             compact
+            kind={advised === suggestion ? 'primary' : 'secondary'}
             label={offerLabel(suggestion, voice)}
             onPress={() => accept(suggestion)}
           />
@@ -40,7 +48,7 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
         {alternative && (
           <Button
             compact
-            kind="secondary"
+            kind={advised === alternative ? 'primary' : 'secondary'}
             label={offerLabel(alternative, voice)}
             onPress={() => accept(alternative)}
           />
@@ -55,18 +63,13 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
         )}
         {!suggestion && <Button compact kind="secondary" label="Why" onPress={onWhy} />}
       </Inline>
-      {suggestion && alternativeReason && (
-        <Text variant="aside" tone="coach">
-          {wordReason(alternativeReason, voice)}
-        </Text>
-      )}
     </>
   );
 }
 
 /** What to lift next time, why, and the choice that there is to make. */
 export function AdviceCard({ advice, onLeave }: { advice: Advice; onLeave?: () => void }) {
-  const { exercise, planned, state, decision } = advice;
+  const { exercise, planned, state, decision, reason } = advice;
   const voice = useVoice(exercise);
   const openLift = () => {
     onLeave?.();
@@ -83,7 +86,8 @@ export function AdviceCard({ advice, onLeave }: { advice: Advice; onLeave?: () =
         <Row
           title={exercise.name}
           value={<MarkedLoad text={wordNext(advice, voice)} change={advice.change} />}
-          subtitle={wordReason(advice.reason, voice)}
+          subtitle={wordReason(reason, voice)}
+          subtitleTone={reason.kind === 'slip' ? 'coach' : undefined}
           detail={wordOutlook(advice)}
           onPress={openLift}
         />
@@ -93,4 +97,4 @@ export function AdviceCard({ advice, onLeave }: { advice: Advice; onLeave?: () =
   );
 }
 
-const styles = StyleSheet.create({ foot: { paddingBottom: space.md } });
+const styles = StyleSheet.create({ foot: { paddingBottom: space.md, gap: space.xxs } });

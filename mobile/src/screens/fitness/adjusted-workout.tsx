@@ -1,8 +1,9 @@
 import type { DayTargets } from '@tracker/domain/coach/day-targets';
 import type { LiftTargets } from '@tracker/domain/coach/lift-targets';
+import { scheme } from '@tracker/domain/coach/wording/voice';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import { formatClock } from '@tracker/domain/wording/dates';
-import { formatLoad, formatScheme } from '@tracker/domain/wording/loads';
+import { formatLoad } from '@tracker/domain/wording/loads';
 import { StyleSheet, View } from 'react-native';
 import { Inline } from '@/components/stack';
 import { Surface } from '@/components/surface';
@@ -31,12 +32,12 @@ function Side({
       <Text variant="item" tone={tone}>
         {formatLoad(prescription.weightKg, unit, exercise.loading)}
       </Text>
-      <Text variant="aside">{`${formatScheme(prescription)}, rest ${formatClock(prescription.restSec)}`}</Text>
+      <Text variant="aside">{`${scheme(prescription)}, rest ${formatClock(prescription.restSec)}`}</Text>
     </View>
   );
 }
 
-/** Each exercise as planned and as adjusted, side by side. */
+/** Each exercise as planned and as adjusted, side by side, or once where the plan stands. */
 export function AdjustedWorkout({
   planned,
   adjusted,
@@ -45,6 +46,7 @@ export function AdjustedWorkout({
   adjusted: DayTargets;
 }) {
   const unit = useUnit();
+  const isAdjusted = adjusted.readiness?.percentOff !== 0;
   const sideOf = ({ exercises }: DayTargets, id: string) =>
     exercises.find((each) => each.planned.id === id);
   const rows = [
@@ -53,19 +55,21 @@ export function AdjustedWorkout({
   ];
   return (
     <Surface>
-      <Inline style={styles.line}>
-        <Text variant="aside" style={styles.side}>
-          Planned
-        </Text>
-        <Text variant="aside" style={styles.side}>
-          Adjusted
-        </Text>
-      </Inline>
+      {isAdjusted && (
+        <Inline style={styles.line}>
+          <Text variant="aside" style={styles.side}>
+            Planned
+          </Text>
+          <Text variant="aside" style={styles.side}>
+            Adjusted
+          </Text>
+        </Inline>
+      )}
       {rows.map(({ planned: { id }, exercise }) => (
         <View key={id} accessible role="group" style={styles.line}>
           <Text variant="label">{exercise.name}</Text>
           <Inline>
-            <Side targets={sideOf(planned, id)} unit={unit} tone="caption" />
+            {isAdjusted && <Side targets={sideOf(planned, id)} unit={unit} tone="caption" />}
             <Side targets={sideOf(adjusted, id)} unit={unit} tone="text" />
           </Inline>
         </View>

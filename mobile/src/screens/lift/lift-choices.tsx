@@ -1,4 +1,5 @@
 import { isOpen } from '@tracker/domain/coach/answers';
+import { advisedOffer } from '@tracker/domain/coach/decide';
 import type { LiftPage } from '@tracker/domain/coach/lift-page';
 import { declineLabel, offerDetail, offerLabel } from '@tracker/domain/coach/wording/offers';
 import { Button } from '@/components/button';
@@ -12,10 +13,11 @@ export const hasChoices = (page: LiftPage) =>
 
 /** The answers to an open offer, or the way back from the one given. */
 export function LiftChoices({ page }: { page: LiftPage }) {
-  const { exercise, state, suggestion, alternative } = page.advice;
+  const { exercise, state, suggestion, alternative, next } = page.advice;
   const voice = useVoice(exercise);
   const { accept, decline } = useAnswers();
   const first = suggestion ?? alternative;
+  const advised = advisedOffer(page.advice);
   const decision = standingDecision(page);
   if (!isOpen(state) || !first)
     return (
@@ -29,17 +31,21 @@ export function LiftChoices({ page }: { page: LiftPage }) {
     );
   return (
     <>
-      <Button label={offerLabel(first, voice)} onPress={() => accept(first)} />
+      <Button
+        kind={advised === first ? 'primary' : 'secondary'}
+        label={offerLabel(first, voice)}
+        onPress={() => accept(first)}
+      />
       {suggestion && alternative && (
         <Button
-          kind="secondary"
+          kind={advised === alternative ? 'primary' : 'secondary'}
           label={offerLabel(alternative, voice)}
           onPress={() => accept(alternative)}
         />
       )}
       <Button
         kind={suggestion && alternative ? 'text' : 'secondary'}
-        label={declineLabel(first, voice)}
+        label={declineLabel(first, voice, suggestion ? undefined : next)}
         onPress={() => decline(alternative ?? first)}
       />
     </>

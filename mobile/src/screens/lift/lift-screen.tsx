@@ -2,21 +2,22 @@ import { liftPage, type LiftPage } from '@tracker/domain/coach/lift-page';
 import { wordStatus } from '@tracker/domain/coach/wording/advice';
 import { explain, wordPath } from '@tracker/domain/coach/wording/lift-page';
 import { offerLabel, wordOutcome } from '@tracker/domain/coach/wording/offers';
-import { liftedSets } from '@tracker/domain/logbook/sets';
 import { formatDay } from '@tracker/domain/wording/dates';
-import { formatSets } from '@tracker/domain/wording/loads';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Section } from '@/components/section';
+import { Column } from '@/components/stack';
 import { Rows, Surface } from '@/components/surface';
 import { Text } from '@/components/text';
 import { useVoice } from '@/screens/coach/use-coach';
+import { PerformanceRow } from '@/screens/progress/performance-row';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useLogbook } from '@/state/logbook';
 import { hasChoices, LiftChoices } from './lift-choices';
+import { Slips } from './slips';
 
 function Lift({ page }: { page: LiftPage }) {
   const { advice, evidence, past } = page;
@@ -32,28 +33,30 @@ function Lift({ page }: { page: LiftPage }) {
       factTone={needsAction ? 'coach' : undefined}
       footer={hasChoices(page) && <LiftChoices page={page} />}
     >
+      <Slips slips={page.slips} exercise={exercise} />
       {evidence.length > 0 && (
         <Rows>
           {evidence.map((performance) => (
-            <Row
+            <PerformanceRow
               key={`${performance.session.id}/${performance.entry.key}`}
-              title={formatDay(performance.session.date, voice.today)}
-              value={formatSets(liftedSets(performance), voice.unit, voice.loading)}
-              onPress={() => router.push(`/history/${performance.session.id}`)}
+              performance={performance}
+              voice={voice}
             />
           ))}
         </Rows>
       )}
       <Section title={heading}>
-        <Text tone="settled">{text}</Text>
-        <Surface>
-          {wordPath(page, voice).map(({ when, what }, place) => (
-            <Row key={place} title={when} value={what} />
-          ))}
-        </Surface>
+        <Column>
+          <Text tone="settled">{text}</Text>
+          <Surface>
+            {wordPath(page, voice).map(({ when, what, goals }, place) => (
+              <Row key={place} title={when} value={what} detail={goals} />
+            ))}
+          </Surface>
+        </Column>
       </Section>
       {past.length > 0 && (
-        <Section title="Past offers">
+        <Section title="Past suggestions">
           <Rows>
             {past.map((each) => (
               <Row

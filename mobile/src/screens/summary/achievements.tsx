@@ -3,14 +3,18 @@ import { completesWeek, streakOf } from '@tracker/domain/history/streak';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatSet } from '@tracker/domain/wording/loads';
+import { countOf } from '@tracker/domain/wording/numbers';
 import { wordNewRecord, wordStreak } from '@tracker/domain/wording/records';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/row';
 import { RecordStar } from '@/screens/progress/record-star';
 import { useEntrance } from '@/theme/motion';
+
+/** More would push the decisions off the first screen. */
+const MOST_RECORDS = 3;
 
 function Pop({ children }: { children: ReactNode }) {
   return <Animated.View style={useEntrance('pop')}>{children}</Animated.View>;
@@ -21,10 +25,13 @@ export function Achievements({ logbook, logged }: { logbook: Logbook; logged: Lo
   const unit = unitOf(logbook);
   const records = recordsSetIn(logbook, logged);
   const isWeekDone = completesWeek(logbook, logged.session);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const shown =
+    isUnfolded || records.length <= MOST_RECORDS ? records : records.slice(0, MOST_RECORDS - 1);
   if (!records.length && !isWeekDone) return null;
   return (
     <View>
-      {records.map(({ exercise, ...record }) => (
+      {shown.map(({ exercise, ...record }) => (
         <Row
           key={exercise.id}
           leading={
@@ -37,6 +44,14 @@ export function Achievements({ logbook, logged }: { logbook: Logbook; logged: Lo
           subtitle={wordNewRecord(record, unit, exercise.loading)}
         />
       ))}
+      {shown.length < records.length && (
+        <Row
+          leading={<RecordStar />}
+          title={countOf(records.length - shown.length, 'more record')}
+          accessory={<Icon name="chevron-down" size={16} tone="caption" />}
+          onPress={() => setUnfolded(true)}
+        />
+      )}
       {isWeekDone && (
         <Row
           leading={

@@ -26,6 +26,9 @@ function Suggestions({ logbook, sessionId }: NextTimeProps) {
   const deload = deloadAdvice(logbook, today);
   if (!advices.length) return null;
 
+  const isAllReduced = advices.every(
+    ({ reason, state }) => reason.kind === 'reducedDay' && state === 'none',
+  );
   const action = (
     <View style={styles.action}>
       {advices.filter(isRoutine).length > 1 && (
@@ -36,9 +39,13 @@ function Suggestions({ logbook, sessionId }: NextTimeProps) {
   return (
     <Section quiet title="Next time" trailing={action}>
       {deload?.offer.source.id === sessionId && <DeloadCard advice={deload} />}
-      {advices.map((advice) => (
-        <AdviceCard key={advice.planned.id} advice={advice} />
-      ))}
+      {isAllReduced ? (
+        <Surface>
+          <Row title="The plan stays" subtitle="A reduced day is no miss and earns no step" />
+        </Surface>
+      ) : (
+        advices.map((advice) => <AdviceCard key={advice.planned.id} advice={advice} />)
+      )}
     </Section>
   );
 }

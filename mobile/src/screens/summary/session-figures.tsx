@@ -9,7 +9,7 @@ import { View } from 'react-native';
 import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 
-function Fact({ value, caption }: { value: string; caption: string }) {
+function Tally({ value, caption }: { value: string; caption: string }) {
   return (
     <View accessible>
       <Text variant="reading">{value}</Text>
@@ -26,17 +26,17 @@ export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: 
   return (
     <Inline gap="xxl" wrap>
       {minutes !== undefined && (
-        <Fact value={formatMinutes(Math.max(1, minutes))} caption="Duration" />
+        <Tally value={formatMinutes(Math.max(1, minutes))} caption="Duration" />
       )}
       {volumeKg > 0 ? (
-        <Fact
+        <Tally
           value={formatWeight(volumeKg, unitOf(logbook), 0)}
           caption={
             change === undefined ? 'Volume' : `Volume, ${formatChange(100 * change, 0, '%')}`
           }
         />
       ) : (
-        <Fact value={formatNumber(repsOf(logged))} caption="Reps" />
+        <Tally value={formatNumber(repsOf(logged))} caption="Reps" />
       )}
     </Inline>
   );

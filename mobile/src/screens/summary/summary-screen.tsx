@@ -3,6 +3,7 @@ import { Button } from '@/components/button';
 import { Screen } from '@/components/screen';
 import { useLogbook } from '@/state/logbook';
 import { Achievements } from './achievements';
+import { LiftedExercises } from './lifted-exercises';
 import { NextTime } from './next-time';
 import { SessionFigures } from './session-figures';
 
@@ -19,6 +20,7 @@ export function SummaryScreen() {
       <SessionFigures logbook={logbook} logged={logged} />
       <Achievements logbook={logbook} logged={logged} />
       <NextTime logbook={logbook} sessionId={id} />
+      <LiftedExercises logbook={logbook} logged={logged} />
     </Screen>
   );
 }

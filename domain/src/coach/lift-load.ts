@@ -1,0 +1,17 @@
+import type { Loading } from '../schema/exercise';
+
+/** What a set's weight means for this lift. */
+export interface Lift {
+  loading: Loading;
+  /** Counts as load on bodyweight and assisted lifts. */
+  bodyWeightKg?: number;
+}
+
+const TYPICAL_BODY_KG = 80;
+const LEAST_LOAD_KG = 0.5;
+
+/** The load that is moved, which rises with the difficulty of a set on every kind of lift. */
+export function loadOf(weightKg: number, { loading, bodyWeightKg = TYPICAL_BODY_KG }: Lift) {
+  if (loading === 'bodyweight') return bodyWeightKg + weightKg;
+  return Math.max(LEAST_LOAD_KG, loading === 'assisted' ? bodyWeightKg - weightKg : weightKg);
+}

@@ -1,0 +1,36 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { planned, profile, session, tier, workout } from '../../../../domain/test/builders';
+import { advance, renderScreen } from '../../../test/render';
+import { LiftScreen } from '../lift/lift-screen';
+import { SummaryScreen } from './summary-screen';
+
+const squat = planned('back-squat');
+const squatted = (date, lifting = {}) =>
+  session(date, [{ of: squat, reps: [5, 5, 5], ...lifting }]);
+
+const summaryOf = (...records) =>
+  renderScreen(SummaryScreen, {
+    records: [profile(), workout('Legs', [squat]), ...records],
+    route: 'summary/[id]',
+    url: '/summary/session-2027-01-04',
+    routes: { 'lift/[id]': LiftScreen },
+  });
+
+test('a first summary on Free shows what was lifted', async () => {
+  await summaryOf(squatted('2027-01-04', { reps: [5, 5, 4] }));
+  expect(screen.getByText('100 kg × 5, 5, 4')).toBeOnTheScreen();
+});
+
+test('a reduced day is one line, and no card for each lift', async () => {
+  await summaryOf(tier('pro'), squatted('2027-01-04', { entry: { adjustments: ['light'] } }));
+  expect(screen.getByText('The plan stays')).toBeOnTheScreen();
+  expect(screen.queryByText('Stays')).toBeNull();
+});
+
+test('a slip is named, and the lift’s page leads to its correction', async () => {
+  const before = ['2026-12-14', '2026-12-21', '2026-12-28'].flatMap((date) => squatted(date));
+  await summaryOf(tier('pro'), before, squatted('2027-01-04', { kg: 400 }));
+  fireEvent.press(screen.getByRole('button', { name: /400 kg × 5 looks mistyped/ }));
+  await advance(20);
+  expect(screen.getByRole('button', { name: /Today, left out until corrected/ })).toBeOnTheScreen();
+});
