@@ -64,6 +64,8 @@ interface GroupProps<Value> {
   options: readonly Option<Value>[];
   /** One line that scrolls from edge to edge, in place of wrapping. */
   scroll?: boolean;
+  /** The chips share one row from margin to margin. */
+  fill?: boolean;
 }
 
 function Group({ scroll, ...props }: ViewProps & { scroll?: boolean }) {
@@ -85,8 +87,6 @@ interface ChipsProps<Value> extends GroupProps<Value> {
   onChange: (value: Value) => void;
   /** The chips switch what the screen shows. */
   tabs?: boolean;
-  /** The chips share one row from margin to margin. */
-  fill?: boolean;
 }
 
 /** A choice of one. */
@@ -127,6 +127,7 @@ export function MultiChips<Value>({
   label,
   options,
   scroll,
+  fill,
   values,
   onChange,
 }: MultiChipsProps<Value>) {
@@ -144,6 +145,7 @@ export function MultiChips<Value>({
           role="checkbox"
           label={option.label}
           aria-label={option.spoken}
+          fill={fill}
           selected={values.includes(option.value)}
           onPress={() => toggle(option.value)}
         />

@@ -61,6 +61,7 @@ export function ReminderScreen() {
         <>
           <Field label="Days">
             <MultiChips
+              fill
               label="Days"
               options={WEEKDAYS}
               values={reminder.days}

@@ -79,7 +79,14 @@ export function WeekStrip(props: WeekStripProps) {
 const useStyles = makeStyles((colors) => ({
   // The circles, and not the targets around them, line up with the page's edges.
   week: { columnGap: 0, marginHorizontal: (size.chip - size.target) / 2 },
-  day: { width: size.target, minWidth: 0, flexShrink: 1, alignItems: 'center' },
+  day: {
+    width: size.target,
+    minWidth: 0,
+    height: size.target,
+    flexShrink: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   circle: {
     width: size.chip,
     height: size.chip,
