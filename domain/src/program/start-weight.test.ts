@@ -59,6 +59,17 @@ describe('start weights', () => {
     );
   });
 
+  test('follow a related lift that has outgrown a history of long ago', () => {
+    const frontSquatAfter = (date, kg) =>
+      start(
+        athlete(lifted(date, 'front-squat', kg), lifted('2027-01-04', 'back-squat', 150)),
+        'front-squat',
+      );
+    expect(frontSquatAfter('2026-06-01', 60)).toMatchObject({ weightKg: 100, estimated: true });
+    expect(frontSquatAfter('2026-06-01', 120)).toMatchObject({ weightKg: 120, estimated: false });
+    expect(frontSquatAfter('2026-12-01', 60)).toMatchObject({ weightKg: 60, estimated: false });
+  });
+
   test('add load to the body only for an athlete who does, and assist more for more reps', () => {
     expect(start(athlete(lifted('2027-01-04', 'pull-up', 0, [20])), 'pull-up').weightKg).toBe(0);
     expect(start(athlete(lifted('2027-01-04', 'pull-up', 20)), 'pull-up').weightKg).toBe(20);

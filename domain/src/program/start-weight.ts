@@ -72,14 +72,18 @@ const tellsAbout = (source: Exercise, { pattern, equipment }: Exercise) =>
   pattern !== 'other' &&
   ['barbell', 'dumbbell', equipment].includes(source.equipment);
 
+/** Whether the lift was trained in the months before the athlete's last session. */
+function isCurrent({ history }: Logbook, { id }: Exercise) {
+  const [last, newest] = [lastOf(history.byExercise.get(id) ?? []), lastOf(history.sessions)];
+  if (!last || !newest) return false;
+  return daysBetween(last.session.date, newest.session.date) <= RECENT_WITHIN_DAYS;
+}
+
 /** The median of what each related lift of the last months implies. */
 function relatedMax(logbook: Logbook, exercise: Exercise) {
-  const { sessions, byExercise } = logbook.history;
-  const newest = lastOf(sessions)?.session.date;
-  if (!newest || exercise.loading !== 'external') return undefined;
+  if (exercise.loading !== 'external') return undefined;
   const implied = CATALOG.filter((source) => tellsAbout(source, exercise)).flatMap((source) => {
-    const last = lastOf(byExercise.get(source.id) ?? [])?.session.date;
-    if (!last || !source.relativeMax || daysBetween(last, newest) > RECENT_WITHIN_DAYS) return [];
+    if (!source.relativeMax || !isCurrent(logbook, source)) return [];
     const max = recentMax(logbook, source);
     return max ? (max / source.relativeMax) * relativeMaxOf(exercise) * RELATED_CAUTION : [];
   });
@@ -105,9 +109,10 @@ function typicalMax(logbook: Logbook, exercise: Exercise) {
 
 function bestKnownMax(logbook: Logbook, exercise: Exercise) {
   const own = recentMax(logbook, exercise);
+  // A lift that was dropped long ago may have been outgrown by its relatives.
+  const related = own && isCurrent(logbook, exercise) ? undefined : relatedMax(logbook, exercise);
+  if (related && related > (own ?? 0)) return { source: 'related', max: related } as const;
   if (own) return { source: 'own', max: own } as const;
-  const related = relatedMax(logbook, exercise);
-  if (related) return { source: 'related', max: related } as const;
   return { source: 'body', max: typicalMax(logbook, exercise) } as const;
 }
 
