@@ -60,7 +60,7 @@ test('onboarding in pounds refuses bad answers, keeps them on the way back, and 
   await openTab(page, 'Program');
   await page.getByTestId('workout').first().click();
   await expect(page.getByTestId('planned-exercise').first()).toHaveText(
-    /Goblet squat.*at about \d*[05] lb/,
+    /Goblet squat.*About \d*[05] lb/,
   );
   await expect
     .poll(async () => fromKg((await world.logbook()).tables.weighIn.get(TODAY)?.weightKg, 'lb'))
@@ -149,7 +149,7 @@ test.describe('with a program', () => {
     await fromMenu(page, 'Squat', 'Superset with next');
 
     await expect(page.getByTestId('planned-exercise').first()).toContainText(
-      '4 × 4–6 at 122.5 kg, then 90% Rest 150 s Superset with Leg press',
+      '122.5 kg, 1 × 4–6, 3 × 4–6 at 90%, rest 2:30 Superset with Leg press',
     );
     const stored = async () => {
       const { tables } = await world.logbook();
@@ -185,7 +185,7 @@ test.describe('with a program', () => {
     await expect(page.getByTestId('planned-exercise')).toHaveText([
       /Squat/,
       /Seated leg curl/,
-      /Romanian deadlift.*about 60 kg/,
+      /Romanian deadlift.*About 60 kg/,
       /Anderson squat/,
     ]);
   });

@@ -1,4 +1,4 @@
-import type { CustomExercise, Muscle, Pattern } from '../schema/exercise';
+import type { CustomExercise, Equipment, Loading, Muscle, Pattern } from '../schema/exercise';
 import { equipmentNamedBy, wordsOf } from './words';
 
 type Clue = readonly [words: RegExp, pattern: Pattern, muscle: Muscle];
@@ -40,6 +40,9 @@ const clueIn = (text: string) => CLUES.find(([words]) => words.test(text));
 /** The movement that a name describes, if it says. */
 export const guessPattern = (name: string) => clueIn(wordsOf(name).join(' '))?.[1];
 
+export const usualLoadingOf = (equipment: Equipment | undefined): Loading =>
+  equipment === 'bodyweight' ? 'bodyweight' : 'external';
+
 /** What a name outside the catalogue tells about its exercise. What it does not tell is `other`. */
 export function guessExercise(
   name: string,
@@ -56,5 +59,5 @@ export function guessExercise(
       ? 'cable'
       : 'other';
   const equipment = named ?? implied;
-  return { muscle, equipment, loading: equipment === 'bodyweight' ? 'bodyweight' : 'external' };
+  return { muscle, equipment, loading: usualLoadingOf(equipment) };
 }

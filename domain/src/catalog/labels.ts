@@ -1,4 +1,4 @@
-import type { Equipment, Loading, Muscle } from '../schema/exercise';
+import type { Equipment, Exercise, Loading, Muscle } from '../schema/exercise';
 
 export const MUSCLE_LABELS: Record<Muscle, string> = {
   chest: 'Chest',
@@ -38,3 +38,10 @@ export const WEIGHT_LABELS: Record<Loading, string> = {
   bodyweight: 'Added weight',
   assisted: 'Assistance',
 };
+
+/** `Chest, barbell`. Smith is a name, and EZ is letters. */
+export function wordKind({ muscle, equipment }: Exercise) {
+  const label = EQUIPMENT_LABELS[equipment];
+  const keepsCase = equipment === 'smith' || equipment === 'ezBar';
+  return `${MUSCLE_LABELS[muscle]}, ${keepsCase ? label : label.toLowerCase()}`;
+}

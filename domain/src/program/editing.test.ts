@@ -147,7 +147,7 @@ describe('forms', () => {
 
   test('refuse a birth year of this year, and a name that the catalogue has', () => {
     const body = { sex: 'male', birthYear: '2027', heightCm: '180', weightKg: '180' };
-    expect(faults(bodyForm('lb', 2027).safeParse(body))).toEqual(['birthYear']);
+    expect(faults(bodyForm('lb', TODAY).safeParse(body))).toEqual(['birthYear']);
     const exercise = {
       name: ' bench PRESS',
       muscle: 'chest',

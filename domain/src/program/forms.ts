@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import type { LocalDate } from '../calendar';
 import { allExercises } from '../catalog/lookup';
 import { typedNumber, typedWeight } from '../loads/typed';
 import type { Logbook } from '../logbook/logbook';
@@ -19,13 +20,15 @@ const optional = (field: z.ZodType<number, string>) =>
     .transform((text) => text.trim() || undefined)
     .pipe(field.optional());
 
-export const bodyForm = (unit: Unit, thisYear: number) =>
-  z.object({
+export function bodyForm(unit: Unit, today: LocalDate) {
+  const thisYear = Number(today.slice(0, 4));
+  return z.object({
     sex: z.enum(SEXES, CHOOSE_ONE),
     birthYear: typedNumber(wholeNumber(thisYear - MAX_AGE, thisYear - MIN_AGE)),
     heightCm: typedNumber(profile.shape.heightCm),
     weightKg: typedWeight(unit, bodyWeightKg),
   });
+}
 
 export const trainingForm = z.object({
   goal: z.enum(GOALS, CHOOSE_ONE),

@@ -1,7 +1,12 @@
 import { exerciseOf } from '../catalog/lookup';
+import { scheme } from '../coach/wording/voice';
 import type { Logbook } from '../logbook/logbook';
-import type { Facility, Goal, Level, Sex } from '../schema/athlete';
+import type { Facility, Goal, Level, Sex, Unit } from '../schema/athlete';
+import type { Loading } from '../schema/exercise';
+import type { PlannedExercise } from '../schema/plan';
+import { formatClock } from '../wording/dates';
 import { firstAndMore } from '../wording/first-and-more';
+import { formatLoad } from '../wording/loads';
 
 export const SEX_LABELS: Record<Sex, string> = { male: 'Male', female: 'Female' };
 
@@ -26,3 +31,11 @@ export const FACILITY_LABELS: Record<Facility, string> = {
 export const wordExercises = (logbook: Logbook, exercises: readonly { exerciseId: string }[]) =>
   firstAndMore(exercises.map(({ exerciseId }) => exerciseOf(logbook, exerciseId).name)) ??
   'No exercises';
+
+/** `About 100 kg, 3 × 5, rest 3:00`, or `3 × 12, rest 1:00` without a load. */
+export function wordTargets(planned: PlannedExercise, unit: Unit, loading: Loading) {
+  const { weightKg, estimated, restSec } = planned;
+  const work = `${scheme(planned)}, rest ${formatClock(restSec)}`;
+  if (weightKg === 0 && loading !== 'external') return work;
+  return `${estimated ? 'About ' : ''}${formatLoad(weightKg, unit, loading)}, ${work}`;
+}

@@ -56,7 +56,7 @@ export function FormChips<Input extends FieldValues, Output, Name extends FieldP
   control,
   name,
   ...choice
-}: Bound<Input, Output, Name> & ChoiceProps<FieldPathValue<Input, Name>>) {
+}: Bound<Input, Output, Name> & ChoiceProps<FieldPathValue<Input, Name>> & { fill?: boolean }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <Field label={choice.label} error={fieldState.error?.message}>

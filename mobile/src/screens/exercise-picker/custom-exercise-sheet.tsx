@@ -1,4 +1,4 @@
-import { guessExercise } from '@tracker/domain/catalog/guess';
+import { guessExercise, usualLoadingOf } from '@tracker/domain/catalog/guess';
 import { EQUIPMENT_LABELS, MUSCLE_LABELS, WEIGHT_LABELS } from '@tracker/domain/catalog/labels';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { customExerciseForm } from '@tracker/domain/program/forms';
@@ -25,7 +25,7 @@ export function CustomExerciseSheet({ name, onCreated, onClose }: CustomExercise
   const commit = useCommit();
   const readLogbook = useReadLogbook();
   const guess = guessExercise(name);
-  const { control, formState, handleSubmit, setValue } = useZodForm(
+  const { control, formState, handleSubmit, resetField } = useZodForm(
     customExerciseForm(readLogbook()),
     {
       name,
@@ -36,10 +36,11 @@ export function CustomExerciseSheet({ name, onCreated, onClose }: CustomExercise
   );
 
   const equipment = useWatch({ control, name: 'equipment' });
+  // It follows the equipment until the name or the athlete says otherwise.
+  const isSettled = guess.loading === 'assisted' || formState.dirtyFields.loading;
   useEffect(() => {
-    if (guess.loading !== 'assisted')
-      setValue('loading', equipment === 'bodyweight' ? 'bodyweight' : 'external');
-  }, [equipment, guess.loading, setValue]);
+    if (!isSettled) resetField('loading', { defaultValue: usualLoadingOf(equipment) });
+  }, [equipment, isSettled, resetField]);
 
   const create = handleSubmit((values) => {
     const id = newId();

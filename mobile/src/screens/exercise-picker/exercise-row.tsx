@@ -1,4 +1,4 @@
-import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@tracker/domain/catalog/labels';
+import { wordKind } from '@tracker/domain/catalog/labels';
 import { isFavorite } from '@tracker/domain/catalog/lookup';
 import { setFavorite } from '@tracker/domain/program/exercise-settings';
 import type { Exercise } from '@tracker/domain/schema/exercise';
@@ -9,13 +9,13 @@ import { useLogbookSelector } from '@/state/logbook';
 
 export function ExerciseRow({ exercise, onPress }: { exercise: Exercise; onPress: () => void }) {
   const commit = useCommit();
-  const { id, name, muscle, equipment } = exercise;
+  const { id, name } = exercise;
   const favorite = useLogbookSelector((logbook) => isFavorite(logbook, id));
   return (
     <Row
       testID="exercise"
       title={name}
-      subtitle={`${MUSCLE_LABELS[muscle]}, ${EQUIPMENT_LABELS[equipment]}`}
+      subtitle={wordKind(exercise)}
       onPress={onPress}
       trailing={
         <IconButton

@@ -66,7 +66,7 @@ export function HelpingSheet({
         selectTextOnFocus
         onSubmitEditing={() => submit()}
       />
-      <FormChips control={form.control} name="meal" label="Meal" options={MEAL_OPTIONS} />
+      <FormChips fill control={form.control} name="meal" label="Meal" options={MEAL_OPTIONS} />
       {onRemove && <Button kind="destructive" label="Remove" onPress={remove} />}
     </FormSheet>
   );

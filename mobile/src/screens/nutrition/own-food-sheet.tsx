@@ -4,6 +4,7 @@ import { food as foodSchema, type Food } from '@tracker/domain/schema/nutrition'
 import { removalOf } from '@tracker/domain/schema/records';
 import { z } from 'zod';
 import { Button } from '@/components/button';
+import { FieldPair } from '@/components/field-pair';
 import { FormField, useZodForm } from '@/components/form';
 import { FormSheet } from '@/components/form-sheet';
 import { useCommit } from '@/state/commit';
@@ -66,15 +67,19 @@ export function OwnFoodSheet({ subject, onCreated, onClose }: OwnFoodSheetProps)
       isDirty={form.formState.isDirty}
     >
       <FormField control={form.control} name="name" label="Name" />
-      {NUMBERS.map(([key, label, unit]) => (
-        <FormField
-          key={key}
-          control={form.control}
-          name={key}
-          label={label}
-          suffix={unit}
-          inputMode="decimal"
-        />
+      {[NUMBERS.slice(0, 2), NUMBERS.slice(2)].map((pair, place) => (
+        <FieldPair key={place}>
+          {pair.map(([key, label, unit]) => (
+            <FormField
+              key={key}
+              control={form.control}
+              name={key}
+              label={label}
+              suffix={unit}
+              inputMode="decimal"
+            />
+          ))}
+        </FieldPair>
       ))}
       {editing && <Button kind="destructive" label="Delete food" onPress={() => remove(editing)} />}
     </FormSheet>

@@ -23,7 +23,7 @@ export function OnboardingScreen() {
   const readLogbook = useReadLogbook();
   const [step, setStep] = useState<1 | 2 | 3>(1);
   const [unit, setUnit] = useState<Unit>('kg');
-  const bodySchema = bodyForm(unit, Number(useToday().slice(0, 4)));
+  const bodySchema = bodyForm(unit, useToday());
   // Both forms live here, so that going back keeps the answers.
   const body = useZodForm(bodySchema, { birthYear: '', heightCm: '', weightKg: '' });
   const training = useZodForm(trainingForm, { equipment: [], daysPerWeek: 4 });

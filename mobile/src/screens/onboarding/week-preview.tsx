@@ -2,7 +2,7 @@ import { splitFor } from '@tracker/domain/program/splits';
 import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { useWatch } from 'react-hook-form';
 import { Surface } from '@/components/surface';
-import { DayRow } from '../program/day-row';
+import { DayRow } from '@/screens/program/day-row';
 import type { TrainingFieldsProps } from './training-fields';
 
 /** The week that the chosen number of days gives. */

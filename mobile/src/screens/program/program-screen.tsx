@@ -19,8 +19,8 @@ import { useCommit } from '@/state/commit';
 import { newId } from '@/state/ids';
 import { useLogbook } from '@/state/logbook';
 import { NameSheet } from './name-sheet';
+import { PlannedWeek } from './planned-week';
 import { RebuildSheet } from './rebuild-sheet';
-import { WeekSlots } from './week-slots';
 import { WeeklySetsSheet } from './weekly-sets-sheet';
 import { WorkoutMenu } from './workout-menu';
 
@@ -51,7 +51,7 @@ export function ProgramScreen() {
       fact={`${countOf(trainingDays.length, 'training day')} a week`}
       scrollRef={pageRef}
     >
-      <WeekSlots logbook={logbook} />
+      <PlannedWeek logbook={logbook} />
       <Section
         title="Workouts"
         trailing={

@@ -8,7 +8,7 @@ import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { newId } from '@/state/ids';
 import { useReadLogbook } from '@/state/logbook';
-import { DaysField, TrainingFields } from '../onboarding/training-fields';
+import { DaysField, TrainingFields } from '@/screens/onboarding/training-fields';
 
 export function RebuildSheet({ profile, onClose }: { profile: Profile; onClose: () => void }) {
   const commit = useCommit();

@@ -42,6 +42,7 @@ export function PlatesScreen() {
       <FormField
         control={form.control}
         name="dumbbellStep"
+        placeholder="Optional"
         label="Dumbbell step"
         suffix={unit}
         inputMode="decimal"

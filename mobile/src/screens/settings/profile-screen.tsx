@@ -8,9 +8,9 @@ import {
 } from '@tracker/domain/program/labels';
 import { SPLITS } from '@tracker/domain/program/splits';
 import { FACILITIES, GOALS, LEVELS, SEXES, type Profile } from '@tracker/domain/schema/athlete';
+import { FieldPair } from '@/components/field-pair';
 import { FormChips, FormField, FormMultiChips, useZodForm } from '@/components/form';
 import { optionsOf } from '@/components/options';
-import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { useToday } from '@/state/clock';
 import { useLogbookSelector, useUnit } from '@/state/logbook';
@@ -19,7 +19,7 @@ import { FormPage } from './form-page';
 const DAY_COUNTS = SPLITS.map(({ days }) => ({ value: days, label: String(days) }));
 
 function ProfileForm({ profile }: { profile: Profile }) {
-  const schema = bodyForm(useUnit(), Number(useToday().slice(0, 4)))
+  const schema = bodyForm(useUnit(), useToday())
     .omit({ weightKg: true })
     .extend(trainingForm.shape);
   const form = useZodForm(schema, {
@@ -31,23 +31,16 @@ function ProfileForm({ profile }: { profile: Profile }) {
   return (
     <FormPage title="Profile" form={form} toChanges={(values) => [{ ...profile, ...values }]}>
       <FormChips control={control} name="sex" label="Sex" options={optionsOf(SEXES, SEX_LABELS)} />
-      <Inline gap="md" style={{ alignItems: 'flex-start' }}>
-        <FormField
-          control={control}
-          name="birthYear"
-          label="Birth year"
-          inputMode="numeric"
-          style={{ flex: 1 }}
-        />
+      <FieldPair>
+        <FormField control={control} name="birthYear" label="Birth year" inputMode="numeric" />
         <FormField
           control={control}
           name="heightCm"
           label="Height"
           suffix="cm"
           inputMode="decimal"
-          style={{ flex: 1 }}
         />
-      </Inline>
+      </FieldPair>
       <FormChips
         control={control}
         name="goal"

@@ -1,3 +1,4 @@
+import { faultOf } from '@tracker/client/fault';
 import { exportArchive, exportCounts } from '@tracker/domain/transfer/export';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useMemo, useState } from 'react';
@@ -6,6 +7,7 @@ import { Row } from '@/components/row';
 import { Screen } from '@/components/screen';
 import { Surface } from '@/components/surface';
 import { ErrorText, Text } from '@/components/text';
+import { reportError } from '@/services/crash-reports';
 import { shareFile } from '@/services/files';
 import { now } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
@@ -22,7 +24,8 @@ export function ExportScreen() {
     try {
       await shareFile(await exportArchive(logbook, now().date));
       setState('idle');
-    } catch {
+    } catch (error) {
+      reportError(faultOf('The export could not be shared', error));
       setState('failed');
     }
   }

@@ -1,4 +1,5 @@
 import { commitInSteps, InvalidChange } from '@tracker/client/commit';
+import { faultOf } from '@tracker/client/fault';
 import type { ImportBatch } from '@tracker/domain/schema/import-batch';
 import type { Change } from '@tracker/domain/schema/records';
 import { importChanges, type Import } from '@tracker/domain/transfer/import';
@@ -8,6 +9,7 @@ import { UnreadableFile, type Answers, type Outcome } from '@tracker/domain/tran
 import { undoImport } from '@tracker/domain/transfer/undo';
 import { useState } from 'react';
 import { showToast } from '@/components/toast';
+import { reportError } from '@/services/crash-reports';
 import { pickFile } from '@/services/files';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
@@ -41,6 +43,7 @@ export function useImport() {
       setStep({ kind: 'read', file, outcome });
     } catch (error) {
       const isExplained = error instanceof UnreadableFile;
+      if (!isExplained) reportError(faultOf('A file could not be opened', error));
       setStep({
         kind: 'pick',
         error: isExplained ? error.message : 'The file could not be opened.',

@@ -4,10 +4,8 @@ import { isLinkedToNext } from '@tracker/domain/logbook/plan';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { removePlannedExercise, setSuperset } from '@tracker/domain/program/edit-exercises';
 import { setFavorite } from '@tracker/domain/program/exercise-settings';
-import type { Unit } from '@tracker/domain/schema/athlete';
-import type { Loading } from '@tracker/domain/schema/exercise';
+import { wordTargets } from '@tracker/domain/program/labels';
 import type { PlannedExercise } from '@tracker/domain/schema/plan';
-import { formatLoad, formatScheme } from '@tracker/domain/wording/loads';
 import { Icon } from '@/components/icon';
 import { MenuButton, type MenuAction } from '@/components/menu';
 import { Row } from '@/components/row';
@@ -22,14 +20,6 @@ interface PlannedRowProps {
   onSwap: () => void;
 }
 
-/** `3 × 5 at 100 kg`, `4 × 3 at about 140 kg, then 90%`, or `3 × 12` without a load. */
-function wordTargets(planned: PlannedExercise, unit: Unit, loading: Loading) {
-  const { weightKg, estimated, backoffPercent } = planned;
-  if (weightKg === 0 && loading !== 'external') return formatScheme(planned);
-  const load = `${estimated ? 'about ' : ''}${formatLoad(weightKg, unit, loading)}`;
-  return `${formatScheme(planned)} at ${load}${backoffPercent ? `, then ${backoffPercent}%` : ''}`;
-}
-
 export function PlannedRow({ logbook, planned, next, moves, onEdit, onSwap }: PlannedRowProps) {
   const commit = useCommit();
   const { id, name, loading } = exerciseOf(logbook, planned.exerciseId);
@@ -38,7 +28,6 @@ export function PlannedRow({ logbook, planned, next, moves, onEdit, onSwap }: Pl
   const isLinked = next !== undefined && isLinkedToNext(logbook, planned.workoutId, planned.id);
   const lines = [
     wordTargets(planned, unitOf(logbook), loading),
-    `Rest ${planned.restSec} s`,
     ...(isLinked ? [`Superset with ${nextName}`] : []),
   ];
   const actions: MenuAction[] = [

@@ -9,11 +9,9 @@ import { editPlannedExercise } from '@tracker/domain/program/edit-exercises';
 import { setOwnStep } from '@tracker/domain/program/exercise-settings';
 import { targetsForm } from '@tracker/domain/program/forms';
 import type { PlannedExercise } from '@tracker/domain/schema/plan';
-import { StyleSheet } from 'react-native';
+import { FieldPair } from '@/components/field-pair';
 import { FormField, useZodForm } from '@/components/form';
 import { FormSheet } from '@/components/form-sheet';
-import { Section } from '@/components/section';
-import { Inline } from '@/components/stack';
 import { useCommit } from '@/state/commit';
 
 interface TargetsSheetProps {
@@ -45,7 +43,6 @@ export function TargetsSheet({ logbook, planned, onClose }: TargetsSheetProps) {
   });
 
   const field = { control: form.control, selectTextOnFocus: true, inputMode: 'numeric' } as const;
-  const half = { ...field, style: styles.half };
   return (
     <FormSheet
       title={exercise.name}
@@ -54,36 +51,43 @@ export function TargetsSheet({ logbook, planned, onClose }: TargetsSheetProps) {
       onSubmit={save}
       onClose={onClose}
     >
-      <Inline gap="md" style={styles.pair}>
-        <FormField {...half} name="sets" label="Sets" />
-        <FormField {...half} name="reps" label="Reps" />
-      </Inline>
-      <Inline gap="md" style={styles.pair}>
+      <FieldPair>
+        <FormField {...field} name="sets" label="Sets" />
+        <FormField {...field} name="reps" label="Reps" />
+      </FieldPair>
+      <FieldPair>
         <FormField
-          {...half}
+          {...field}
           name="weightKg"
           label={WEIGHT_LABELS[exercise.loading]}
           suffix={unit}
           inputMode="decimal"
           hint={planned.estimated ? 'Estimated' : undefined}
         />
-        <FormField {...half} name="restSec" label="Rest" suffix="s" />
-      </Inline>
-      <Section title="Optional">
-        <Inline gap="md" style={styles.pair}>
-          <FormField {...half} name="minReps" label="Range from" hint="Fewer reps are a miss" />
-          <FormField
-            {...half}
-            name="backoffPercent"
-            label="Back-off"
-            suffix="%"
-            hint="Of the first set"
-          />
-        </Inline>
-      </Section>
+        <FormField {...field} name="restSec" label="Rest" suffix="s" />
+      </FieldPair>
+
+      <FieldPair>
+        <FormField
+          {...field}
+          name="minReps"
+          placeholder="Optional"
+          label="Range from"
+          hint="Fewer reps are a miss"
+        />
+        <FormField
+          {...field}
+          name="backoffPercent"
+          placeholder="Optional"
+          label="Back-off"
+          suffix="%"
+          hint="Of the first set"
+        />
+      </FieldPair>
       <FormField
         {...field}
         name="stepKg"
+        placeholder="Optional"
         label="Own step"
         suffix={unit}
         inputMode="decimal"
@@ -92,5 +96,3 @@ export function TargetsSheet({ logbook, planned, onClose }: TargetsSheetProps) {
     </FormSheet>
   );
 }
-
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' }, half: { flex: 1 } });

@@ -26,7 +26,7 @@ test('a weight typed in pounds replaces the estimate', async () => {
   await press(/^Squat/);
   fireEvent.changeText(screen.getByLabelText('Weight'), '225');
   await press('Save');
-  expect(screen.getByText(/3 × 5 at 225 lb/)).toBeOnTheScreen();
+  expect(screen.getByText('225 lb, 3 × 5, rest 1:30')).toBeOnTheScreen();
   expect(fromKg(plannedExercisesOf(app.logbook(), 'a')[0].weightKg, 'lb')).toBe(225);
 });
 

@@ -22,9 +22,9 @@ import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { newId } from '@/state/ids';
 import { useLogbook, useReadLogbook } from '@/state/logbook';
-import { ExercisePicker } from '../exercise-picker/exercise-picker';
-import { WorkoutMenu } from '../program/workout-menu';
-import { useStartWorkout } from '../session/use-start-workout';
+import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
+import { WorkoutMenu } from '@/screens/program/workout-menu';
+import { useStartWorkout } from '@/screens/session/use-start-workout';
 import { PlannedRow } from './planned-row';
 import { TargetsSheet } from './targets-sheet';
 
