@@ -7,6 +7,7 @@ import type { SetLog } from '@tracker/domain/schema/session';
 import { editSet, removeSet } from '@tracker/domain/session/sets';
 import { z } from 'zod';
 import { Button } from '@/components/button';
+import { FieldPair } from '@/components/field-pair';
 import { FormField, useZodForm } from '@/components/form';
 import { FormSheet } from '@/components/form-sheet';
 import { useCommit } from '@/state/commit';
@@ -45,14 +46,16 @@ export function CorrectSetSheet({ set, exercise, onClose }: CorrectSetSheetProps
       onSubmit={save}
       isDirty={form.formState.isDirty}
     >
-      <FormField
-        control={form.control}
-        name="weightKg"
-        label={WEIGHT_LABELS[exercise.loading]}
-        suffix={unit}
-        inputMode="decimal"
-      />
-      <FormField control={form.control} name="reps" label="Reps" inputMode="numeric" />
+      <FieldPair>
+        <FormField
+          control={form.control}
+          name="weightKg"
+          label={WEIGHT_LABELS[exercise.loading]}
+          suffix={unit}
+          inputMode="decimal"
+        />
+        <FormField control={form.control} name="reps" label="Reps" inputMode="numeric" />
+      </FieldPair>
       <Button kind="destructive" label="Delete set" onPress={remove} />
     </FormSheet>
   );
