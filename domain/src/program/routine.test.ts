@@ -28,7 +28,7 @@ const weekOf = (...sessions) =>
   workoutsIn(...sessions).map(({ name, weekdays }) => [name, ...weekdays]);
 
 describe('the week', () => {
-  test('is the latest with the usual number of days, and each workout is its latest full session', () => {
+  test('is the latest with the usual number of days, with each workout whole and at its latest weights', () => {
     const workouts = workoutsIn(
       ...[0, 7].flatMap((day) => [
         on(day, PUSH, 'Push'),
@@ -48,7 +48,7 @@ describe('the week', () => {
     ).toEqual([
       ['Push', [0], 3, 45],
       ['Pull', [2], 3, 40],
-      ['Legs', [4], 3, 40],
+      ['Legs', [4], 3, 45],
     ]);
   });
 
@@ -88,6 +88,15 @@ describe('the week', () => {
       ['barbell-row', 3],
       ['back-squat'],
     ]);
+  });
+
+  test('takes a weight from a later one-off, but not from another workout', () => {
+    const [heavy, light] = workoutsIn(
+      ...[0, 7].flatMap((day) => [on(day, PUSH, 'Heavy', 60), on(day + 1, PUSH, 'Light', 40)]),
+      on(15, ['overhead-press'], 'Hotel', 50),
+    ).map(({ exercises }) => exercises.map(({ weightKg }) => weightKg));
+    expect(heavy).toEqual([60, 50, 60]);
+    expect(light).toEqual([40, 50, 40]);
   });
 
   test('is nothing without a lifted set', () => {

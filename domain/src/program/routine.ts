@@ -26,9 +26,11 @@ export interface Routine extends DraftProgram {
   read: DateRange;
 }
 
-const exerciseIdsOf = ({ performances }: LoggedSession) =>
-  performances.filter((one) => liftedSets(one).length).map(({ entry }) => entry.exerciseId);
-const sizeOf = (logged: LoggedSession) => exerciseIdsOf(logged).length;
+const liftedIn = ({ performances }: LoggedSession) =>
+  performances.filter((one) => liftedSets(one).length);
+const exerciseIdsOf = (logged: LoggedSession) =>
+  liftedIn(logged).map(({ entry }) => entry.exerciseId);
+const sizeOf = (logged: LoggedSession) => liftedIn(logged).length;
 const usualSizeOf = (sessions: Sessions) => median(sessions.map(sizeOf)) ?? 0;
 
 const isNamed = ({ session }: LoggedSession) => !STOCK_NAME.test(session.name);
@@ -91,15 +93,21 @@ const toldApart = (workouts: readonly DraftWorkout[]) =>
     return { ...workout, name: `${workout.name.slice(0, MAX_NAME_LENGTH - 2)} ${letter}` };
   });
 
-const exercisesOf = (logbook: Logbook, { performances }: LoggedSession) =>
-  performances.slice(0, MAX_EXERCISES).flatMap((performance, place) => {
-    const exercise = exerciseOf(logbook, performance.entry.exerciseId);
-    const targets = loggedTargets(performance, exercise.loading);
-    if (!targets) return [];
-    const { restSec } = defaultPrescription(logbook, exercise, place < LEADING_PLACES);
-    const { plan = { ...targets, restSec } } = performance.entry;
-    return { exerciseId: exercise.id, ...prescriptionOf(plan) };
-  });
+/** The model's exercises, each as it was last done in `newestFirst`. */
+function exercisesOf(logbook: Logbook, model: LoggedSession, newestFirst: Sessions) {
+  const since = newestFirst.slice(0, newestFirst.indexOf(model)).flatMap(liftedIn);
+  return liftedIn(model)
+    .slice(0, MAX_EXERCISES)
+    .flatMap((modelled, place) => {
+      const exercise = exerciseOf(logbook, modelled.entry.exerciseId);
+      const performance = since.find(({ entry }) => entry.exerciseId === exercise.id) ?? modelled;
+      const targets = loggedTargets(performance, exercise.loading);
+      if (!targets) return [];
+      const { restSec } = defaultPrescription(logbook, exercise, place < LEADING_PLACES);
+      const { plan = { ...targets, restSec } } = performance.entry;
+      return { exerciseId: exercise.id, ...prescriptionOf(plan) };
+    });
+}
 
 /**
  * The program that the last four weeks of `sessions` follow: the workouts of a usual week on their
@@ -111,14 +119,22 @@ export function routineIn(logbook: Logbook, sessions: Sessions): Routine | undef
   const first = addDays(newest.date, 1 - DAYS_READ);
   const recent = sessions.filter((one) => one.session.date >= first && sizeOf(one) > 0).reverse();
   const week = usualWeekIn(recent, newest.date);
-  const workouts = workoutsIn(recent).flatMap(({ model, sessions: own }) => {
-    const weekdays = week
+  const kept = workoutsIn(recent).filter(
+    (workout) => workout.sessions.length > 1 || week.includes(workout.model),
+  );
+  const isOneOff = (logged: LoggedSession) => !kept.some((one) => one.sessions.includes(logged));
+  const workouts = kept.map(({ model, sessions: own }) => ({
+    name: nameOf(logbook, model),
+    weekdays: week
       .filter((day) => own.includes(day))
       .map(({ session }) => weekdayOf(session.date))
-      .sort((a, b) => a - b);
-    if (!weekdays.length && own.length === 1) return [];
-    return { name: nameOf(logbook, model), weekdays, exercises: exercisesOf(logbook, model) };
-  });
+      .sort((a, b) => a - b),
+    exercises: exercisesOf(
+      logbook,
+      model,
+      recent.filter((one) => own.includes(one) || isOneOff(one)),
+    ),
+  }));
   if (!workouts.length) return undefined;
   return {
     id: `routine-${newest.startedAt}`,

@@ -34,6 +34,7 @@ export function RoutineOffer() {
       <Text variant="aside">
         {`From the four weeks to ${formatShortDate(routine.read.last, today)}. They would replace every workout in Program.`}
       </Text>
+      <Button kind="secondary" label="Use as my program" onPress={adopt} />
       <Surface>
         {routine.workouts.map(({ name, weekdays, exercises }, place) => (
           <Row
@@ -44,7 +45,6 @@ export function RoutineOffer() {
           />
         ))}
       </Surface>
-      <Button kind="secondary" label="Use as my program" onPress={adopt} />
     </Section>
   );
 }
