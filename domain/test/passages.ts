@@ -1,4 +1,4 @@
-import { PLACEHOLDER, type Brief } from '../src/reports/placeholders';
+import { PLACEHOLDER, type Brief } from '../src/reports/prose/placeholders';
 
 export const briefFrom = (lines: string[]): Brief => ({
   lines,
@@ -466,5 +466,444 @@ export const PASSAGES = [
       '{muscle1} volume was high at {count1}, compared with {usual1}.',
     ],
     false: ['{muscle1} had {count1}, short of {usual1}.'],
+  },
+  {
+    facts: ['{lift1} and {lift2} set records.', '{lift3} fell short of the plan.'],
+    true: [
+      '{lift1} and {lift2} reached new bests, while {lift3} came up short of the plan.',
+      'You set records on {lift1} and {lift2} but missed the plan on {lift3}.',
+      'Although {lift3} fell short of the plan, {lift1} and {lift2} both set records.',
+      'New records on {lift1} and {lift2} led the week, and {lift3} missed its target.',
+      '{lift3} did not meet the plan, yet {lift1} and {lift2} each produced a record.',
+      'Records came on {lift1} and {lift2}, with {lift3} falling short of what was planned.',
+      '{lift1} and {lift2} hit personal bests, but {lift3} finished under its target.',
+    ],
+    false: [
+      '{lift1} and {lift3} set records, but {lift2} fell short of the plan.',
+      '{lift1} and {lift2} set records, and {lift3} met the plan.',
+      '{lift1} and {lift2} almost set records, but {lift3} fell short of the plan.',
+      '{lift1} and {lift2} set records, which left {lift3} short of the plan.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} has stalled at {load1}, falling short in {count1}, most recently with {reps1}.',
+    ],
+    true: [
+      '{lift1} is stuck at {load1}: it fell short in {count1}, most recently with {reps1}.',
+      'At {load1}, {lift1} has stalled, missing its target in {count1}, the latest with {reps1}.',
+      'You have fallen short on {lift1} in {count1}, most recently with {reps1}, and it has stalled at {load1}.',
+      '{lift1} remains stalled at {load1} after falling short in {count1}, the last time with {reps1}.',
+      'Progress on {lift1} has stopped at {load1}, with misses in {count1} and {reps1} in the latest.',
+      '{lift1} has stalled at {load1}. It came up short in {count1}, and the most recent try gave {reps1}.',
+      '{lift1} has not moved past {load1}, falling short in {count1} and ending on {reps1}.',
+    ],
+    false: [
+      '{lift1} has broken through at {load1}, after falling short in {count1}, most recently with {reps1}.',
+      '{lift1} has stalled at {load1} from poor technique, falling short in {count1}, most recently with {reps1}.',
+      '{lift1} has stalled at {load1}, succeeding in {count1}, most recently with {reps1}.',
+      '{lift1} has stalled at {load1}, falling short in {count1}, most recently on Friday with {reps1}.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} set a record with {set1}, beating {before1} for {estimate1}.',
+      '{lift2} went up {change1}.',
+    ],
+    true: [
+      '{lift1} reached a new best with {set1}, passing {before1} for {estimate1}, and {lift2} rose {change1}.',
+      'With {set1} you set a {lift1} record, topping {before1} for {estimate1}. {lift2} moved up {change1}.',
+      '{lift2} climbed {change1}, and {lift1} set a record with {set1}, which beats {before1} and gives {estimate1}.',
+      'Your {set1} on {lift1} is a record, ahead of {before1} and worth {estimate1}. {lift2} also improved, going {change1}.',
+      '{lift1} has a new record of {set1}, surpassing {before1} for {estimate1}. Meanwhile {lift2} increased {change1}.',
+      'You took {lift2} up {change1}. On {lift1}, {set1} beat {before1} to set a record, for {estimate1}.',
+      '{lift2} advanced {change1}.',
+    ],
+    false: [
+      '{lift2} set a record with {set1}, beating {before1} for {estimate1}.',
+      '{lift1} set a record with {set1}, matching {before1} for {estimate1}.',
+      '{lift2} went up {change1}, a new record.',
+      '{lift2} slipped {change1}.',
+    ],
+  },
+  {
+    facts: [
+      'You followed the advice and completed every rep on {lift1} at {load1}.',
+      'You followed the advice but fell short on {lift2} with {set1}.',
+      'The advice is still untested on {lift3}.',
+    ],
+    true: [
+      'As advised, you completed every rep on {lift1} at {load1}, but you fell short on {lift2} with {set1}.',
+      'You took the advice on {lift1} and made all your reps at {load1}. The advice on {lift3} remains untested.',
+      'Following the advice, you got every rep on {lift1} at {load1} and came up short on {lift2} with {set1}.',
+      'On {lift2} you followed the advice but missed reps, with {set1}. The advice on {lift3} has not been tried yet.',
+      'You stuck to the advice and finished every rep of {lift1} at {load1}.',
+      '{lift1} went as advised, with every rep completed at {load1}, whereas {lift2} fell short with {set1}.',
+      'You have yet to test the advice on {lift3}.',
+    ],
+    false: [
+      'You ignored the advice and completed every rep on {lift1} at {load1}.',
+      'You followed the advice and completed every rep on {lift2} with {set1}.',
+      'You followed the advice on {lift3}.',
+      'You followed the advice but fell short on {lift1} at {load1}.',
+    ],
+  },
+  {
+    facts: [
+      'Body weight averaged {amount1} over {coverage1}, down {change1} on the week before.',
+      'Protein averaged {amount2}, below {goal1}, with {coverage2}.',
+    ],
+    true: [
+      'Across {coverage1} your body weight averaged {amount1}, which is {change1} lower than the week before.',
+      'Body weight dropped {change1} from the previous week to an average of {amount1} over {coverage1}.',
+      'You weighed {amount1} on average over {coverage1}, down {change1} on the prior week.',
+      'With {coverage2}, protein came to {amount2} on average, short of {goal1}.',
+      'You ate {amount2} of protein on average, under {goal1}, with {coverage2}.',
+      'Body weight fell by {change1} on the week before, averaging {amount1} over {coverage1}, while protein stayed below {goal1} at {amount2}, with {coverage2}.',
+      'Average protein was {amount2}, less than {goal1}, based on {coverage2}.',
+    ],
+    false: [
+      'Body weight averaged {amount1} over {coverage1}, up {change1} on the week before.',
+      'Protein averaged {amount2}, meeting {goal1}, with {coverage2}.',
+      'Protein averaged {amount2}, below {goal1}.',
+      'Body weight averaged {amount1} over {coverage1}, down {change1} on the week before, mostly muscle.',
+      'Body weight averaged {amount2} over {coverage1}, down {change1} on the week before.',
+    ],
+  },
+  {
+    facts: [
+      'You trained {coverage1} and left out {workout1}.',
+      '{muscle1} had {count1}, below {usual1}.',
+    ],
+    true: [
+      'You completed {coverage1}, skipping {workout1}.',
+      'You made {coverage1} and missed {workout1}, and {muscle1} got {count1}, under {usual1}.',
+      '{workout1} was left out, and you trained {coverage1}.',
+      '{muscle1} received {count1}, fewer than {usual1}.',
+      'Volume for {muscle1} was {count1}, lower than {usual1}.',
+      'You did {coverage1}, with {workout1} the one left out.',
+      'At {count1}, {muscle1} came in below {usual1}.',
+    ],
+    false: [
+      'You trained {coverage1}, including {workout1}.',
+      '{muscle1} had {count1}, more than {usual1}.',
+      'You trained {coverage1} and left out {workout1}, so {muscle1} had {count1}, below {usual1}.',
+      '{muscle1} had {count1}, below {usual1}, and needs more work.',
+    ],
+  },
+  {
+    facts: ['{lift1} has been on a plateau since {date1}, with no new best in {count1}.'],
+    true: [
+      '{lift1} has plateaued since {date1}, going {count1} without a new best.',
+      'Since {date1}, {lift1} has been flat, with no new best in {count1}.',
+      'There has been no new best on {lift1} in {count1}, a plateau that dates from {date1}.',
+      '{lift1} has sat on a plateau since {date1} and has not set a new best in {count1}.',
+      '{lift1} levelled off on {date1}, and {count1} have passed without a new best.',
+      'The plateau on {lift1} goes back to {date1}, with no record in {count1}.',
+    ],
+    false: [
+      '{lift1} has been on a plateau since {date1}, with a new best in {count1}.',
+      '{lift1} has been declining since {date1}, with no new best in {count1}.',
+      '{lift1} came off its plateau on {date1}, with no new best in {count1}.',
+      '{lift1} has been on a plateau since {date1}, with no new best in {count1}, a sign of overtraining.',
+    ],
+  },
+  {
+    facts: ['The program is working for strength, with {coverage1} rising.', '{lift1} is stuck.'],
+    true: [
+      'With {coverage1} rising, the program is working for strength, although {lift1} is stuck.',
+      'Your program is working for strength, as {coverage1} are going up, but {lift1} has stalled.',
+      '{lift1} is stuck, but overall the program is working for strength, with {coverage1} improving.',
+      'The program is delivering for strength, with {coverage1} trending up.',
+      'For strength the program works: {coverage1} are on the rise, and {lift1} is not moving.',
+      'The program is doing its job for strength, with {coverage1} climbing, while {lift1} remains stuck.',
+    ],
+    false: [
+      'The program is not working for strength, with {coverage1} rising.',
+      'The program is working for fat loss, with {coverage1} rising.',
+      'The program is working brilliantly for strength, with {coverage1} rising.',
+      'The program is working for strength, with {coverage1} rising, and {lift1} is no longer stuck.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} was below its usual estimated strength by {change1}, but a single week is not a trend.',
+      '{lift2} fell short with {reps1} at {load1}, against {before1}.',
+    ],
+    true: [
+      '{lift1} came in {change1} under its usual estimated strength, though a single week is not a trend.',
+      'Estimated strength on {lift1} was {change1} below usual, but a single week does not make a trend.',
+      '{lift2} missed its target with {reps1} at {load1}, compared with {before1}.',
+      'At {load1} you managed {reps1} on {lift2}, short of the plan, after {before1}.',
+      '{lift1} dipped {change1} below its usual estimated strength, which is not yet a trend, and {lift2} fell short with {reps1} at {load1}, versus {before1}.',
+      'You came up short on {lift2}, getting {reps1} at {load1} against {before1}.',
+    ],
+    false: [
+      '{lift1} was below its usual estimated strength by {change1}, and that is a trend.',
+      '{lift1} was above its usual estimated strength by {change1}, but a single week is not a trend.',
+      '{lift2} has stalled with {reps1} at {load1}, against {before1}.',
+      '{lift1} fell short with {reps1} at {load1}, against {before1}.',
+    ],
+  },
+  {
+    facts: [
+      'The deload covered {coverage1}, and its loads are not a decline.',
+      'Readiness averaged {amount1}, answered before {coverage2}, and was low on {count1}.',
+    ],
+    true: [
+      'You deloaded in {coverage1}, and those loads are not a decline.',
+      'The deload took up {coverage1}, and its loads do not mean a decline.',
+      'The deload ran for {coverage1}, and its lighter loads are no decline.',
+      'You rated your readiness before {coverage2}, averaging {amount1}, and it was low on {count1}.',
+      'Readiness, answered before {coverage2}, came to {amount1} on average and was low on {count1}.',
+      'Average readiness was {amount1} across {coverage2}, with low scores on {count1}.',
+    ],
+    false: [
+      'The deload covered {coverage1}, and its loads show a decline.',
+      'Readiness averaged {amount1}, answered before {coverage2}, and was high on {count1}.',
+      'Readiness averaged {amount1}, answered before {coverage2}, and was low on {count1} after bad sleep.',
+      'The deload covered {coverage1}, and its loads are not a decline. Take another soon.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} was reset on {date1} and then completed every set, with {set1}.',
+      'It is too early to judge the change to {lift2} since {date2}.',
+    ],
+    true: [
+      'After its reset on {date1}, {lift1} completed every set, with {set1}.',
+      'You reset {lift1} on {date1} and went on to finish every set, with {set1}.',
+      '{lift1} was reset on {date1}, and you then made all sets with {set1}.',
+      'The change to {lift2} since {date2} is too recent to judge.',
+      'It is too soon to tell how the change to {lift2} since {date2} is going.',
+      'Following the reset on {date1}, every set of {lift1} was completed with {set1}, while it is too early to judge the change to {lift2} since {date2}.',
+    ],
+    false: [
+      '{lift1} was reset on {date1} and then stalled again, with {set1}.',
+      'Thanks to the reset on {date1}, {lift1} completed every set, with {set1}.',
+      'The change to {lift2} since {date2} has worked.',
+      '{lift1} was reset on {date2} and then completed every set, with {set1}.',
+    ],
+  },
+  {
+    facts: [
+      'Over {span1}, estimated strength is up on {lift1} by {change1} and {lift2} by {change2}.',
+      '{muscle1} lagged, with {count1} against {usual1}.',
+    ],
+    true: [
+      'Across {span1}, estimated strength has risen by {change1} on {lift1} and by {change2} on {lift2}.',
+      '{lift1} has gained {change1} in estimated strength over {span1}, and {lift2} {change2}.',
+      'Over the last {span1}, your estimated strength grew on {lift1} by {change1} and on {lift2} by {change2}.',
+      '{muscle1} trailed, with {count1} compared with {usual1}.',
+      '{muscle1} fell behind, at {count1} against {usual1}.',
+      'Estimated strength is higher over {span1}, on {lift1} by {change1} and {lift2} by {change2}, but {muscle1} lagged with {count1} against {usual1}.',
+    ],
+    false: [
+      'Over {span1}, estimated strength is up on {lift1} by {change2} and {lift2} by {change1}.',
+      'Over {span1}, estimated strength is up on {lift1} by {change1} and down on {lift2} by {change2}.',
+      '{muscle1} led, with {count1} against {usual1}.',
+      '{muscle1} lagged, with {count1} against {usual1}, which risks an injury.',
+      'Over {span1}, estimated strength doubled on {lift1} by {change1} and {lift2} by {change2}.',
+    ],
+  },
+  {
+    facts: ['{lift1} improved.', 'You missed {count1}.'],
+    true: [
+      'You missed {count1}, yet {lift1} still improved.',
+      'Despite missing {count1}, you improved on {lift1}.',
+      '{lift1} moved forward in a week in which you missed {count1}.',
+      '{lift1} got better, though {count1} went undone.',
+      '{lift1} took a step up, but you skipped {count1}.',
+      'There was progress on {lift1}, although you missed {count1}.',
+    ],
+    false: [
+      '{lift1} improved sharply, but you missed {count1}.',
+      '{lift1} improved, and you made up {count1}.',
+      '{lift1} would have improved had you not missed {count1}.',
+      '{lift1} reached a new high, but you missed {count1}.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} fell short with {reps1} at {load1} and {lift2} with {reps2} at {load2}.',
+      '{lift3} held its top set with {set1}, unchanged over {count1}.',
+    ],
+    true: [
+      '{lift1} missed with {reps1} at {load1}, and {lift2} missed with {reps2} at {load2}.',
+      'You fell short on {lift1} with {reps1} at {load1} and on {lift2} with {reps2} at {load2}.',
+      'Both {lift1}, with {reps1} at {load1}, and {lift2}, with {reps2} at {load2}, fell short.',
+      '{lift3} stayed at {set1} for its top set, with no change over {count1}.',
+      'The top set of {lift3} has held at {set1} over {count1}.',
+      '{lift3} repeated its top set of {set1}, the same over {count1}.',
+      'Your top set on {lift3} is unchanged at {set1} across {count1}.',
+    ],
+    false: [
+      '{lift1} fell short with {reps2} at {load1} and {lift2} with {reps1} at {load2}.',
+      '{lift3} raised its top set with {set1}, unchanged over {count1}.',
+      '{lift1} fell short again with {reps1} at {load1} and {lift2} with {reps2} at {load2}.',
+      '{lift3} lost ground with {set1}, unchanged over {count1}.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} went up {change1}, and has now risen {count1}.',
+      'There were records on {lift2} with {set1} and {lift3} with {set2}.',
+    ],
+    true: [
+      '{lift1} rose {change1} and has now gone up {count1}.',
+      'You added to {lift1}, {change1}, and it has climbed {count1}.',
+      '{lift1} increased {change1}, making it {count1} that it has risen.',
+      '{lift2} set a record with {set1}, as did {lift3} with {set2}.',
+      'You also reached new bests on {lift2} with {set1} and {lift3} with {set2}.',
+      '{lift1} is up {change1}, having risen {count1}, while {lift2} with {set1} and {lift3} with {set2} set records.',
+      'Records went to {lift2} with {set1} and to {lift3} with {set2}.',
+    ],
+    false: [
+      '{lift1} went up {change1}, and has now stalled {count1}.',
+      'There were records on {lift2} with {set2} and {lift3} with {set1}.',
+      '{lift1} went up {change1}, and has now risen {count1}, faster than expected.',
+      'There were failed record attempts on {lift2} with {set1} and {lift3} with {set2}.',
+    ],
+  },
+  {
+    facts: [
+      'You followed the advice but did not reach every rep aimed for on {lift1} with {set1}.',
+      'You turned down the advice on {lift2}.',
+      'You did not apply the change advised for {lift3}.',
+    ],
+    true: [
+      'You followed the advice on {lift1} but missed some of the reps aimed for, with {set1}.',
+      'With {set1} on {lift1}, you took the advice without reaching every rep.',
+      'You declined the advice on {lift2} and did not apply the change advised for {lift3}.',
+      'The advice on {lift2} was turned down.',
+      'The change advised for {lift3} was not applied.',
+      'You passed on the advice for {lift2}, and you never applied the change to {lift3}.',
+    ],
+    false: [
+      'You followed the advice and reached every rep aimed for on {lift1} with {set1}.',
+      'You accepted the advice on {lift2}.',
+      'You applied the change advised for {lift3}.',
+      'You were right to turn down the advice on {lift2}.',
+    ],
+  },
+  {
+    facts: [
+      'Body weight fell by about {change1}, averaging {amount1} over {coverage1}.',
+      'Intake averaged {amount2}, close to {goal1}, with {coverage2}.',
+    ],
+    true: [
+      'Your body weight came down by about {change1}, with an average of {amount1} over {coverage1}.',
+      'Over {coverage1}, body weight averaged {amount1} and declined by roughly {change1}.',
+      'You lost about {change1} of body weight, averaging {amount1} across {coverage1}.',
+      'With {coverage2}, intake averaged {amount2}, near {goal1}.',
+      'Calories came to {amount2} on average, in line with {goal1}, with {coverage2}.',
+      'Body weight went down by about {change1}, averaging {amount1} over {coverage1}, while intake averaged {amount2}, close to {goal1}, with {coverage2}.',
+    ],
+    false: [
+      'Body weight rose by about {change1}, averaging {amount1} over {coverage1}.',
+      'Intake averaged {amount2}, well above {goal1}, with {coverage2}.',
+      'Intake averaged {amount2}, far from {goal1}, with {coverage2}.',
+      'Body weight fell by about {change1}, averaging {amount1} over {coverage1}, a healthy pace.',
+    ],
+  },
+  {
+    facts: [
+      'You skipped {lift1}, as in {coverage1}.',
+      'Rest on {lift2} was about {amount1}, below {planned1}.',
+    ],
+    true: [
+      'You left out {lift1}, as you did in {coverage1}.',
+      '{lift1} was skipped, as it has been in {coverage1}.',
+      'You passed over {lift1}, as in {coverage1}.',
+      'You rested about {amount1} on {lift2}, less than {planned1}.',
+      'On {lift2}, rest ran to about {amount1}, under {planned1}.',
+      'Rest on {lift2} was shorter than {planned1}, at about {amount1}.',
+    ],
+    false: [
+      'You completed {lift1}, as in {coverage1}.',
+      'Rest on {lift2} was about {amount1}, longer than {planned1}.',
+      'Rest on {lift2} was about {amount1}, below {planned1}, which cost you reps.',
+      'You skipped {lift2}, as in {coverage1}.',
+    ],
+  },
+  {
+    facts: [
+      'The program is partly working for muscle gain, with {coverage1} rising.',
+      '{lift1} is falling.',
+    ],
+    true: [
+      'The program is working in part for muscle gain, with {coverage1} going up, but {lift1} is falling.',
+      'With {coverage1} rising, the program is partly working for muscle gain, while {lift1} is in decline.',
+      '{lift1} is trending down, though the program is partly working for muscle gain, with {coverage1} rising.',
+      'For muscle gain the program is partly effective, with {coverage1} improving.',
+      '{lift1} is losing ground.',
+      '{lift1} is getting weaker, but {coverage1} are rising, and the program is partly working for muscle gain.',
+    ],
+    false: [
+      'The program is fully working for muscle gain, with {coverage1} rising.',
+      'The program is partly working for muscle gain, with {coverage1} falling.',
+      '{lift1} has stopped falling.',
+      'The program is failing for muscle gain, with {coverage1} rising.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} got extra sets on {date1} and then reached a new best, with {set1}.',
+      'You completed {coverage1} at the first attempt.',
+    ],
+    true: [
+      'After getting extra sets on {date1}, {lift1} reached a new best with {set1}.',
+      'Extra sets were added to {lift1} on {date1}, and it then set a record with {set1}.',
+      '{lift1} took on extra sets on {date1} and later hit a new best of {set1}.',
+      'You made {coverage1} at the first attempt.',
+      'At the first attempt, you finished {coverage1}.',
+      'You got {coverage1} on the first try.',
+    ],
+    false: [
+      'The extra sets on {date1} gave {lift1} a new best, with {set1}.',
+      '{lift1} got extra sets on {date1} and then fell short, with {set1}.',
+      'You missed {coverage1} at the first attempt.',
+      'You completed {coverage1} at the second attempt.',
+    ],
+  },
+  {
+    facts: [
+      'Nothing was logged {date1}, and loads from before a break are a poor yardstick.',
+      'You ended {coverage1} early.',
+    ],
+    true: [
+      'You logged nothing {date1}, and loads from before a break are a poor guide.',
+      'No training was logged {date1}, and earlier loads are a poor yardstick after a break.',
+      'The log is empty {date1}, and loads from before the break say little.',
+      'You finished {coverage1} early.',
+      'You cut {coverage1} short.',
+      '{coverage1} ended early.',
+    ],
+    false: [
+      'You were ill {date1}, and loads from before a break are a poor yardstick.',
+      'You were on holiday {date1}, and loads from before a break are a poor yardstick.',
+      'You ended {coverage1} in full.',
+      'You ended {coverage1} early for lack of time.',
+    ],
+  },
+  {
+    facts: [
+      '{lift1} was under its recent peak by {change1} ({before1}).',
+      '{muscle1} had {count1}, above {usual1}.',
+    ],
+    true: [
+      '{lift1} was {change1} below its recent peak ({before1}).',
+      '{lift1} sat {change1} under its recent peak of {before1}.',
+      '{lift1} was {change1} off its recent peak, {before1}.',
+      '{muscle1} got {count1}, more than {usual1}.',
+      'At {count1}, {muscle1} was higher than {usual1}.',
+      'You gave {muscle1} {count1}, exceeding {usual1}.',
+    ],
+    false: [
+      '{lift1} was over its recent peak by {change1} ({before1}).',
+      '{muscle1} had {count1}, fewer than {usual1}.',
+      '{muscle1} had {count1}, above {usual1}, which is too much.',
+      '{lift1} has stalled under its recent peak by {change1} ({before1}).',
+    ],
   },
 ];

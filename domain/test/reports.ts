@@ -3,7 +3,7 @@ import type { Logbook } from '../src/logbook/logbook';
 import { composeReport } from '../src/reports/compose';
 import { draftReport } from '../src/reports/draft';
 import { periodAround } from '../src/reports/periods';
-import { readyReport } from '../src/reports/record';
+import { readyReport } from '../src/reports/stored';
 import type { PeriodKind } from '../src/schema/report';
 
 /** The built-in report on the period around `date`, written the day after it unless told otherwise. */

@@ -13,7 +13,7 @@ import {
   reportIdOf,
   titleOf,
 } from './periods';
-import { newestFirst, unwrittenReport } from './record';
+import { newestFirst, unwrittenReport } from './stored';
 
 const hasReports = (tier: Tier, kind: PeriodKind) => tierHas(tier, REPORT_FEATURES[kind]);
 

@@ -1,10 +1,11 @@
+import { compact } from '../collections';
 import type { ReportContent } from '../schema/report';
 import { checkPassage, type Ruling } from './check/fact-check';
 import { sentencesOf } from './check/clauses';
-import type { Draft, Passage } from './outline';
-import { escapeMarkdown, markdownOf, sentenceOf } from './markdown';
+import type { Draft, Passage } from './prose/outline';
+import { escapeMarkdown, markdownOf, sentenceOf } from './prose/markdown';
 import { titleOf } from './periods';
-import { briefOf, fill } from './placeholders';
+import { briefOf, fill } from './prose/placeholders';
 
 export interface Written {
   text: string;
@@ -43,7 +44,8 @@ function checkedWording(passage: Passage, text: string | undefined) {
 }
 
 function credit(kept: number, passages: number, model: string | undefined) {
-  if (kept === 0) return { writer: 'builtIn', byline: 'Written by the built-in writer.' } as const;
+  if (kept === 0)
+    return { writer: 'builtIn', byline: 'Written by the built-in writer, from your log.' } as const;
   const rest = kept < passages ? ' Passages that failed the check have the built-in wording.' : '';
   const byline = `Written by the language model ${model} and checked against your log.${rest}`;
   return { writer: 'model', byline } as const;
@@ -60,9 +62,11 @@ export function composeReport(draft: Draft, retelling?: Retelling): Written {
     verdict: word(draft.verdict),
     sections: draft.sections.map(({ passages: own, note, ...section }) => ({
       ...section,
-      body: [...own.map(word), ...(note ? [note] : [])].map(escapeMarkdown).join('\n\n'),
+      body: compact([...own.map(word), note])
+        .map(escapeMarkdown)
+        .join('\n\n'),
     })),
-    ...credit([...checked.values()].filter(Boolean).length, passages.length, retelling?.model),
+    ...credit(compact([...checked.values()]).length, passages.length, retelling?.model),
   };
   return { content, text: markdownOf(titleOf(draft.period), content) };
 }

@@ -7,7 +7,7 @@ import { checkPassage } from './check/fact-check';
 import { composeReport, passagesOf } from './compose';
 import { draftReport } from './draft';
 import { periodAround } from './periods';
-import { briefOf } from './placeholders';
+import { briefOf } from './prose/placeholders';
 
 const LAST = '2027-01-31';
 const PLAN = [

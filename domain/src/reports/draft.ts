@@ -1,10 +1,10 @@
 import type { LocalDate } from '../calendar';
 import type { Logbook } from '../logbook/logbook';
-import { monthlyDraft } from './monthly';
-import { hasContent, type Draft } from './outline';
+import { monthlyDraft } from './monthly/draft';
+import { hasContent, type Draft } from './prose/outline';
 import type { Period } from './periods';
-import { studyOf } from './study';
-import { weeklyDraft } from './weekly';
+import { studyOf } from './study/study';
+import { weeklyDraft } from './weekly/draft';
 
 const DRAFTERS = { week: weeklyDraft, month: monthlyDraft };
 

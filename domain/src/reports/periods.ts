@@ -31,6 +31,16 @@ export const lastFinishedPeriod = (kind: PeriodKind, today: LocalDate) =>
 export const periodOf = ({ period, periodStart }: Pick<Report, 'period' | 'periodStart'>) =>
   periodAround(period, periodStart);
 
+export const weeksUpTo = (last: LocalDate, weeks: number): DateRange => ({
+  first: addDays(last, 1 - 7 * weeks),
+  last,
+});
+
+/** How far back a report looks for what is usual, and for trends. */
+export const LONG_VIEW_WEEKS = 12;
+
+export const longViewOf = ({ last }: Period) => weeksUpTo(last, LONG_VIEW_WEEKS);
+
 /** A period has one report, so the report is named after it. */
 export const reportIdOf = ({ kind, first }: Period) => `${kind}-${first}`;
 

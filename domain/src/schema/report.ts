@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { offer } from './decision';
-import { id, instant, localDate, targetReps } from './fields';
+import { id, instant, localDate } from './fields';
 import { prescription } from './plan';
 
 export const PERIOD_KINDS = ['week', 'month'] as const;
@@ -11,15 +11,7 @@ const action = z.object({
   /** The load, then the reasons. */
   lines: z.array(z.string()),
   /** The lift and targets advised, so that the next report can tell what came of them. */
-  aim: z
-    .object({
-      plannedId: id,
-      exerciseId: id,
-      target: prescription,
-      /** The most reps asked of a set, where that is more than the target. */
-      goalReps: targetReps.optional(),
-    })
-    .optional(),
+  aim: z.object({ plannedId: id, exerciseId: id, target: prescription }).optional(),
   /** The coach's offer, where following the advice changes the plan. */
   offer: offer.optional(),
   /** The coach's other offer for the same lift. */

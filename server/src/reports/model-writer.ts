@@ -1,5 +1,5 @@
 import { composeReport, passagesOf } from '@tracker/domain/reports/compose';
-import type { Draft, Passage } from '@tracker/domain/reports/outline';
+import type { Draft, Passage } from '@tracker/domain/reports/prose/outline';
 import { z } from 'zod';
 import type { ModelSettings } from '../context';
 import { requestFor } from './prompt';

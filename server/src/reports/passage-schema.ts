@@ -1,4 +1,4 @@
-import { PLACEHOLDER, type Brief } from '@tracker/domain/reports/placeholders';
+import { PLACEHOLDER, type Brief } from '@tracker/domain/reports/prose/placeholders';
 
 /** How many words a model may add between two placeholders. */
 const SPARE_WORDS = 1;

@@ -1,5 +1,5 @@
-import type { Passage } from '@tracker/domain/reports/outline';
-import { briefOf } from '@tracker/domain/reports/placeholders';
+import type { Passage } from '@tracker/domain/reports/prose/outline';
+import { briefOf } from '@tracker/domain/reports/prose/placeholders';
 import { schemaFor } from './passage-schema';
 
 const RULES = `You are a strength coach who words a training report for an athlete.

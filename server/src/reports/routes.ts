@@ -1,4 +1,4 @@
-import { newestFirst } from '@tracker/domain/reports/record';
+import { newestFirst } from '@tracker/domain/reports/stored';
 import { id } from '@tracker/domain/schema/fields';
 import type { Report } from '@tracker/domain/schema/report';
 import type { FastifyInstance } from 'fastify';
@@ -6,11 +6,11 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { parseOrRefuse, Refusal, signedOut } from '../http/refusal';
 import { lockStream, readRecords, writeRecords } from '../sync/store';
+import { givingWayTo } from './give-way';
 import { restartJob } from './jobs';
 import { watchLateChanges } from './late-changes';
-import { readReport } from './run-job';
+import { readReport } from './read-report';
 import { watchSubscriptions } from './scheduler';
-import { givingWayTo } from './give-way';
 import { startWorker } from './worker';
 
 const retryParams = z.object({ id });

@@ -3,15 +3,16 @@ import { sessionsIn } from '@tracker/domain/history/sessions';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { draftReport } from '@tracker/domain/reports/draft';
 import { periodAround, reportIdOf } from '@tracker/domain/reports/periods';
-import { readyReport, unwrittenReport } from '@tracker/domain/reports/record';
+import { readyReport, unwrittenReport } from '@tracker/domain/reports/stored';
 import { dateFor } from '@tracker/domain/reports/schedule';
-import { isTombstone, removalOf, type Change } from '@tracker/domain/schema/records';
+import { removalOf, type Change } from '@tracker/domain/schema/records';
 import type { Report } from '@tracker/domain/schema/report';
 import type { Context } from '../context';
-import type { Trx } from '../db/tables';
-import { lockStream, readHeld, writeRecords } from '../sync/store';
+import { lockStream, writeRecords } from '../sync/store';
+import { withDeadline } from './deadline';
 import { updateLeased, type LeasedJob } from './jobs';
 import { readLogbook } from './read-logbook';
+import { readReport } from './read-report';
 import type { JobRow } from './tables';
 import type { Writer } from './writer';
 
@@ -27,17 +28,6 @@ type Revision = (held: Report | undefined) => Change | undefined;
 const SETTLED = { run_at: null, lease: null };
 
 const periodOfJob = ({ kind, first_day }: LeasedJob) => periodAround(kind, first_day);
-
-export async function readReport(
-  trx: Trx,
-  userId: string,
-  id: string,
-): Promise<Report | undefined> {
-  const [held] = (await readHeld(trx, userId, [{ type: 'report', id }])).values();
-  if (held?.type !== 'report' || isTombstone(held)) return undefined;
-  const { updatedAt, ...report } = held;
-  return report;
-}
 
 /** Changes the job and its report together, or neither if the lease is lost. */
 const revise = (
@@ -80,25 +70,6 @@ async function write(workshop: Workshop, job: LeasedJob, logbook: Logbook) {
   return revise(workshop, job, settled, (held) =>
     readyReport(period, written, held?.createdAt ?? now),
   );
-}
-
-// On Node 20, `AbortSignal.any` keeps every signal that it joins to a long-lived one.
-async function withDeadline<Result>(
-  closing: AbortSignal,
-  ms: number,
-  work: (signal: AbortSignal) => Promise<Result>,
-) {
-  closing.throwIfAborted();
-  const attempt = new AbortController();
-  const abort = () => attempt.abort();
-  const timer = setTimeout(abort, ms);
-  closing.addEventListener('abort', abort);
-  try {
-    return await work(attempt.signal);
-  } finally {
-    clearTimeout(timer);
-    closing.removeEventListener('abort', abort);
-  }
 }
 
 function recover(workshop: Workshop, job: LeasedJob) {

@@ -24,7 +24,9 @@ async function readSubscriber(trx: Trx, userId: string) {
     { type: 'entitlement', id: 'entitlement' },
     { type: 'profile', id: 'profile' },
   ]);
-  const [entitlement, profile] = [held.get('entitlement entitlement'), held.get('profile profile')];
+  const records = [...held.values()];
+  const entitlement = records.find((record) => record.type === 'entitlement');
+  const profile = records.find((record) => record.type === 'profile');
   if (entitlement?.type !== 'entitlement' || isTombstone(entitlement)) return undefined;
   if (profile?.type !== 'profile' || isTombstone(profile)) return undefined;
   return { entitlement, since: entitlement.updatedAt, timeZone: profile.timeZone };

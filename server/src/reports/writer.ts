@@ -1,5 +1,5 @@
 import { composeReport, type Written } from '@tracker/domain/reports/compose';
-import type { Draft } from '@tracker/domain/reports/outline';
+import type { Draft } from '@tracker/domain/reports/prose/outline';
 
 /** Puts a draft into words. The figures and the actions are the draft's, whoever writes. */
 export interface Writer {

@@ -1,7 +1,7 @@
 import { readdirSync } from 'node:fs';
 import { join } from 'node:path';
 import { addDays } from '@tracker/domain/calendar';
-import type { Draft } from '@tracker/domain/reports/outline';
+import type { Draft } from '@tracker/domain/reports/prose/outline';
 import { periodAround, type Period } from '@tracker/domain/reports/periods';
 import type { PeriodKind } from '@tracker/domain/schema/report';
 import { draftFromLifter, draftFromLog } from '../report/drafts';

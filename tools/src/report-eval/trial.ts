@@ -1,8 +1,8 @@
 import { composeReport, passagesOf, ruleOn } from '@tracker/domain/reports/compose';
-import { isSlot } from '@tracker/domain/reports/fact';
-import { sentenceOf } from '@tracker/domain/reports/markdown';
-import type { Draft, Passage } from '@tracker/domain/reports/outline';
-import { briefOf } from '@tracker/domain/reports/placeholders';
+import { isSlot } from '@tracker/domain/reports/prose/fact';
+import { sentenceOf } from '@tracker/domain/reports/prose/markdown';
+import type { Draft, Passage } from '@tracker/domain/reports/prose/outline';
+import { briefOf } from '@tracker/domain/reports/prose/placeholders';
 import type { ModelSettings } from '@tracker/server/context';
 import { retell } from '@tracker/server/reports/model-writer';
 import { REPORT_TIMING } from '@tracker/server/reports/timing';

@@ -3,7 +3,7 @@ import { applyChanges, buildLogbook } from '@tracker/domain/logbook/apply';
 import { composeReport } from '@tracker/domain/reports/compose';
 import { draftReport } from '@tracker/domain/reports/draft';
 import { periodBefore, type Period } from '@tracker/domain/reports/periods';
-import { readyReport } from '@tracker/domain/reports/record';
+import { readyReport } from '@tracker/domain/reports/stored';
 import { simulateAthlete } from '../simulate/athlete';
 import { YEAR } from '../simulate/compare';
 import type { Lifter } from '../simulate/lifters';

@@ -4,14 +4,11 @@ import type { PlannedLift } from '../../coach/planned-lift';
 import { progressesByReps, steppedWeight } from '../../coach/progression';
 import { wordGoals } from '../../coach/wording/day';
 import { wordReason } from '../../coach/wording/reasons';
-import {
-  inSentence,
-  load,
-  percentChance,
-  sentenceCase,
-  type Voice,
-} from '../../coach/wording/voice';
+import { inSentence, load, sentenceCase, type Voice } from '../../coach/wording/voice';
+import { compact } from '../../collections';
+import type { Prescription } from '../../schema/plan';
 import type { ReportAction } from '../../schema/report';
+import { countOf } from '../../wording/numbers';
 import { nextSessionOf, voiceFor, type Candidate, type Present, type Upcoming } from './upcoming';
 
 /** What the plan already holds, so there is nothing to apply. */
@@ -19,51 +16,46 @@ export function guidance(
   present: Present,
   targets: LiftTargets,
   title: string,
-  reason: string,
+  reasons: string[],
 ): ReportAction {
   const { planned, exercise, prescription, sets } = targets;
-  const weight = sentenceCase(load(prescription.weightKg, voiceFor(present, exercise.loading)));
-  const goalReps = Math.max(...sets.map((set) => set.goalReps));
-  const isUneven = sets.some((set) => set.goalReps < goalReps);
+  const { weightKg } = prescription;
+  const isUneven = new Set(sets.map(({ goalReps }) => goalReps)).size > 1;
+  const work = compact([
+    weightKg > 0 && load(weightKg, voiceFor(present, exercise.loading)),
+    `${isUneven ? 'aiming for ' : ''}${wordGoals(targets)}`,
+  ]);
   return {
     title,
-    lines: [`${weight}, ${isUneven ? 'aiming for ' : ''}${wordGoals(targets)}`, reason],
-    aim: {
-      plannedId: planned.id,
-      exerciseId: exercise.id,
-      target: prescription,
-      ...(goalReps > prescription.reps && { goalReps }),
-    },
+    lines: [sentenceCase(work.join(', ')), ...reasons],
+    aim: { plannedId: planned.id, exerciseId: exercise.id, target: prescription },
   };
 }
 
-function prizeFor(
-  { gear }: PlannedLift,
-  { prescription: { sets, reps, weightKg } }: LiftTargets,
-  voice: Voice,
-) {
-  const prize = progressesByReps(weightKg, gear)
-    ? 'a higher target'
-    : load(steppedWeight(weightKg, gear), voice);
-  return `${sets > 1 ? `All ${sets * reps} reps earn` : `A set of ${reps} earns`} ${prize}`;
-}
+/** What completing the plan earns. */
+const prizeFor = ({ gear }: PlannedLift, { weightKg }: Prescription, voice: Voice) =>
+  progressesByReps(weightKg, gear) ? 'a higher target' : load(steppedWeight(weightKg, gear), voice);
 
-/** Where the last session left no result to go by, the lift's history gives the odds. */
-function oddsFor(lift: PlannedLift, { prescription }: LiftTargets) {
+const wordTerms = ({ sets, reps }: Prescription, prize: string) =>
+  `${sets > 1 ? `All ${sets * reps} reps earn` : `A set of ${reps} earns`} ${prize}`;
+
+/** Where the last session left no result to go by, the lift's history says what to expect. */
+function forecastFor(lift: PlannedLift, { prescription }: LiftTargets) {
   const outlook = outlookOf(lift, prescription);
-  return outlook && `${percentChance(outlook.chance)} chance on the first set`;
+  return outlook && `Likely ${countOf(outlook.reps, 'rep')} in the first set`;
 }
 
 export function guidanceCandidate(present: Present, upcoming: Upcoming): Candidate {
   const { lift, targets } = nextSessionOf(present, upcoming);
-  const { reason, exercise, change, sets } = targets;
+  const { reason, exercise, change, prescription, sets } = targets;
   const voice = voiceFor(present, exercise.loading);
   const name = inSentence(exercise.name);
   const why = wordReason(reason, voice);
-  const advise = (weight: number, title: string, line = why) => ({
+  const prize = prizeFor(lift, prescription, voice);
+  const advise = (weight: number, title: string, lines = [why]) => ({
     kind: reason.kind,
     weight,
-    action: guidance(present, targets, title, line),
+    action: guidance(present, targets, title, lines),
   });
   switch (reason.kind) {
     case 'firstTime':
@@ -81,22 +73,16 @@ export function guidanceCandidate(present: Present, upcoming: Upcoming): Candida
     case 'twoMoreReps':
     case 'buildingReps': {
       const isPastTarget = sets.some(({ goalReps, targetReps }) => goalReps > targetReps);
-      return advise(
-        25,
-        `Add a rep to ${name}`,
-        isPastTarget ? why : prizeFor(lift, targets, voice),
-      );
+      return advise(25, `Add a rep to ${name}`, [
+        isPastTarget ? why : wordTerms(prescription, prize),
+      ]);
     }
     case 'extraVolume':
       return advise(18, `Keep the extra sets of ${name}`);
     case 'earned':
     case 'lastTime':
       if (reason.kind === 'earned' && change === 'up') return advise(22, `Step up on ${name}`);
-      return advise(
-        15,
-        exercise.name,
-        [oddsFor(lift, targets) ?? why, prizeFor(lift, targets, voice)].join('. '),
-      );
+      return advise(15, `Earn ${prize} on ${name}`, [forecastFor(lift, targets) ?? why]);
     default:
       return advise(30, `Stay the course on ${name}`);
   }

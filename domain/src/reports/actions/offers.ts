@@ -4,6 +4,8 @@ import { wordOutlook } from '../../coach/wording/advice';
 import { wordFatigue } from '../../coach/wording/day';
 import { offerDetail, offerLabel, offerTitle } from '../../coach/wording/offers';
 import { wordReason } from '../../coach/wording/reasons';
+import { inSentence } from '../../coach/wording/voice';
+import { compact } from '../../collections';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
 import type { ReportAction } from '../../schema/report';
@@ -34,28 +36,26 @@ export function offerAction(
 
 /** The standard suggestion leads here as on every screen, with the coach's alternative beside it. */
 export function offerCandidate(present: Present, advice: Advice): Candidate | undefined {
-  const {
-    suggestion,
-    alternative,
-    exercise,
-    status,
-    outlook,
-    reason,
-    alternativeReason = reason,
-  } = advice;
+  const { suggestion, alternative, exercise, status, outlook, reason } = advice;
   const voice = voiceFor(present, exercise.loading);
-  const candidate = (offer: LiftOffer, weight: number, reasons: string[], more = {}) => ({
-    kind: offer.kind,
-    weight,
-    action: { ...offerAction(present, offer, exercise, reasons), ...more },
-  });
-  const [why, whyOtherwise] = [wordReason(reason, voice), wordReason(alternativeReason, voice)];
-  if (suggestion && alternative)
-    return candidate(suggestion, 38, [why, whyOtherwise, `Or: ${offerLabel(alternative, voice)}`], {
-      alternative,
-    });
-  if (suggestion)
-    return candidate(suggestion, 40, [outlook ? `${why}. ${wordOutlook(advice)} next` : why]);
-  const weight = status.kind === 'stalled' ? 70 : status.kind === 'plateau' ? 36 : 45;
-  return alternative && candidate(alternative, weight, [whyOtherwise]);
+  const whyOtherwise = wordReason(advice.alternativeReason ?? reason, voice);
+  if (!suggestion)
+    return (
+      alternative && {
+        kind: alternative.kind,
+        weight: status.kind === 'stalled' ? 70 : status.kind === 'plateau' ? 36 : 45,
+        action: offerAction(present, alternative, exercise, [whyOtherwise]),
+      }
+    );
+
+  const earned = `Last time: ${inSentence(wordReason(reason, voice))}`;
+  const caveats = alternative
+    ? [whyOtherwise, `Or: ${offerLabel(alternative, voice)}`]
+    : compact([outlook && wordOutlook(advice)]);
+  const action = offerAction(present, suggestion, exercise, [earned, ...caveats]);
+  return {
+    kind: suggestion.kind,
+    weight: alternative ? 38 : 40,
+    action: alternative ? { ...action, alternative } : action,
+  };
 }

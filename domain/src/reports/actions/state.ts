@@ -1,6 +1,7 @@
 import { addDays, type LocalDate } from '../../calendar';
 import { decisionOn, isOpen } from '../../coach/answers';
 import { canUndo, offerState } from '../../coach/decide';
+import { DELOAD } from '../../coach/deload';
 import { within } from '../../history/sessions';
 import type { Logbook } from '../../logbook/logbook';
 import type { Decision, Offer } from '../../schema/decision';
@@ -14,11 +15,9 @@ export type ActionState =
   /** The plan or the log has moved on, and the coach no longer offers it. */
   | { kind: 'outdated' };
 
-const DELOAD_DAYS_LEFT_TO_UNDO = 7;
-
 /** Taking advice back after training on it would only rewrite the past. */
 function isSpent(logbook: Logbook, { offer, date, decidedAt }: Decision, today: LocalDate) {
-  if (offer.kind === 'deload') return today > addDays(date, DELOAD_DAYS_LEFT_TO_UNDO);
+  if (offer.kind === 'deload') return today > addDays(date, DELOAD.days);
   const performances =
     logbook.history.byExercise.get(offer.otherExerciseId ?? offer.exerciseId) ?? [];
   return within(performances, { first: date, last: today }).some(

@@ -8,7 +8,7 @@ import type { Logbook } from '../../logbook/logbook';
 import { plannedExercisesOf, workoutOn } from '../../logbook/plan';
 import { unitOf } from '../../logbook/settings';
 import type { Loading } from '../../schema/exercise';
-import type { PlannedExercise } from '../../schema/plan';
+import type { PlannedExercise, Workout } from '../../schema/plan';
 import type { ReportAction } from '../../schema/report';
 
 /** The athlete's present, which is what advice must fit, however old the period. */
@@ -17,9 +17,10 @@ export interface Present {
   today: LocalDate;
 }
 
-/** A planned exercise and the day of its next session. */
+/** A planned exercise and its next session. */
 export interface Upcoming {
   planned: PlannedExercise;
+  workout: Workout;
   date: LocalDate;
 }
 
@@ -37,13 +38,13 @@ export const voiceFor = ({ logbook, today }: Present, loading: Loading): Voice =
 });
 
 export function upcomingOf({ logbook, today }: Present): Upcoming[] {
-  const dates = new Map<string, LocalDate>();
+  const dates = new Map<Workout, LocalDate>();
   for (const date of datesIn({ first: today, last: addDays(today, 6) })) {
     const workout = workoutOn(logbook, date);
-    if (workout && !dates.has(workout.id)) dates.set(workout.id, date);
+    if (workout && !dates.has(workout)) dates.set(workout, date);
   }
-  return [...dates].flatMap(([workoutId, date]) =>
-    plannedExercisesOf(logbook, workoutId).map((planned) => ({ planned, date })),
+  return [...dates].flatMap(([workout, date]) =>
+    plannedExercisesOf(logbook, workout.id).map((planned) => ({ planned, workout, date })),
   );
 }
 

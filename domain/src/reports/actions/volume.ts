@@ -7,7 +7,7 @@ import { weeklySetsByMuscle } from '../../program/volume';
 import type { ReportAction } from '../../schema/report';
 import type { VolumeGap } from '../findings/volume';
 import { reportIdOf } from '../periods';
-import type { Study } from '../study';
+import { studyOfLift, type Study } from '../study/study';
 import { guidance } from './guidance';
 import { offerAction } from './offers';
 import { nextSessionOf, type Present, type Upcoming } from './upcoming';
@@ -15,14 +15,12 @@ import { nextSessionOf, type Present, type Upcoming } from './upcoming';
 const EXTRA_SETS = 2;
 const MOST_SETS_OF_AN_EXERCISE = 5;
 
-function bringBack(present: Present, { lifts }: Study, own: readonly Upcoming[], reason: string) {
-  const left = own.find(
-    ({ planned }) => !lifts.some(({ exercise }) => exercise.id === planned.exerciseId),
-  );
+function bringBack(present: Present, study: Study, own: readonly Upcoming[], reason: string) {
+  const left = own.find(({ planned }) => !studyOfLift(study, planned.exerciseId));
   if (!left || adviceNow(present.logbook, left.planned, present.today).state === 'waiting')
     return undefined;
   const { targets } = nextSessionOf(present, left);
-  return guidance(present, targets, `Get ${inSentence(targets.exercise.name)} back in`, reason);
+  return guidance(present, targets, `Get ${inSentence(targets.exercise.name)} back in`, [reason]);
 }
 
 function addSets(

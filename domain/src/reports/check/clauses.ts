@@ -1,5 +1,5 @@
 import { lastOf } from '../../collections';
-import type { Brief } from '../placeholders';
+import type { Brief } from '../prose/placeholders';
 import type { Stance } from './lexicon';
 import { phrasesOf, type Phrase } from './phrases';
 

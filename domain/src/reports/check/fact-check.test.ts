@@ -1,10 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { briefFrom, PASSAGES } from '../../../test/passages';
+import { UNSEEN_PASSAGES } from '../../../test/unseen-passages';
 import { checkPassage } from './fact-check';
 
-const rulings = (side: 'true' | 'false') =>
-  PASSAGES.flatMap((each) =>
+const rulings = (side: 'true' | 'false', passages = PASSAGES) =>
+  passages.flatMap((each) =>
     each[side].map((text) => ({ text, ...checkPassage(text, briefFrom(each.facts)) })),
   );
 
@@ -19,15 +20,30 @@ describe('the fact check', () => {
     expect(rulings('false').filter(({ isKept }) => isKept)).toEqual([]);
   });
 
+  it('has the figures that the docs give for passages that it was not adjusted to', () => {
+    const [trueOnes, falseOnes] = (['true', 'false'] as const).map((side) => {
+      const all = rulings(side, UNSEEN_PASSAGES);
+      return `${all.filter(({ isKept }) => isKept).length} of ${all.length}`;
+    });
+    expect({ trueOnes, falseOnes }).toEqual({ trueOnes: '50 of 60', falseOnes: '5 of 40' });
+  });
+
+  it('tells apart two facts that name nothing but the same lift', () => {
+    const both = briefFrom(['{lift1} has stalled.', 'You skipped {lift1}.']);
+    expect(checkPassage('You left out {lift1}.', both)).toEqual({ isKept: true, cited: [1] });
+    expect(checkPassage('{lift1} improved.', both).isKept).toBe(false);
+  });
+
   const brief = briefFrom(['{lift1} went up {change1}.', '{lift2} has stalled at {load1}.']);
 
   it.each([
     ['figure', '{lift1} went up {change1} in 3 days.'],
-    ['lift', '{lift1} went up {change1}, like your bench.'],
+    ['lift', '{lift1} went up {change1}, as did your protein.'],
+    ['invention', '{lift1} went up {change1}, a great result.'],
     ['direction', '{lift1} went down {change1}.'],
     ['cause', '{lift1} went up {change1} thanks to rest.'],
     ['incomplete', '{lift1} went up.'],
-    ['padding', '{lift1} went up {change1}. Nice weather.'],
+    ['padding', '{lift1} went up {change1}. That was the week.'],
     ['format', '{lift1} went **up** {change1}.'],
   ])('gives %s as its reason', (reason, text) => {
     expect(checkPassage(text, brief)).toEqual({ isKept: false, reason });

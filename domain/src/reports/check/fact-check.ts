@@ -1,4 +1,4 @@
-import { PLACEHOLDER, type Brief } from '../placeholders';
+import { PLACEHOLDER, type Brief } from '../prose/placeholders';
 import { clausesOf, sentencesOf, type Clause } from './clauses';
 import { GUARDED_WORDS, wordsIn } from './lexicon';
 import {
@@ -8,11 +8,16 @@ import {
   namesStranger,
   type Comparison,
 } from './meaning';
+import { hasStrangeWord } from './vocabulary';
 
 type GuardedKind = keyof typeof GUARDED_WORDS;
 
 type Rejection =
   | GuardedKind
+  /** It names a lift, muscle or topic that its facts do not. */
+  | 'lift'
+  /** It has a word that could carry praise, advice, a diagnosis or any other addition. */
+  | 'invention'
   /** It asserts a rise, fall, record, stall or miss that its facts do not, or drops theirs. */
   | 'direction'
   /** It uses some of a fact's placeholders without the others, or uses none. */
@@ -27,7 +32,7 @@ export type Ruling = { isKept: true; cited: number[] } | { isKept: false; reason
 
 const PLAIN_SENTENCES = /^[a-z][a-z ,;:'().-]*\.$/i;
 const BROKEN_OFF =
-  /\s\s|\s[,;:.]|[,;:]{2}|[,;:]\.|\b(?:a|an|the|of|and|but|with|at|to|on|by|for|while)[,;:.]|\b(\w+) \1\b/i;
+  /\s\s|\s[,;:.]|[,;:]{2}|[,;:]\.|\b(?:a|an|the|of|and|but|with|at|to|on|by|while)[,;:.]|\b(\w+) \1\b/i;
 /** "Beating your best, while 120 kg": a figure left with no verb. */
 const STRANDED_FIGURE = /\b(?:while|but|you) \{(?!lift|muscle|workout)\w+\}[,.]/;
 const GLUED_PLACEHOLDER = /[^ (]\{|\}[^ ,;:.)']/;
@@ -75,12 +80,22 @@ function changeOfMeaning(comparison: Comparison): Rejection | undefined {
   return inventsDirection(comparison) || dropsDirection(comparison) ? 'direction' : undefined;
 }
 
-/** A passage cites a fact by using all its placeholders and topics. */
+const hasMarksOf = (clauses: readonly Clause[], other: readonly Clause[]) =>
+  marksOf(other).every((mark) => marksOf(clauses).includes(mark));
+
+/**
+ * A passage cites a fact by using all its placeholders and topics. Where those are another fact's
+ * too, as with two facts about one lift, it must also make the fact's claim.
+ */
 function citedBy(said: readonly Clause[], brief: Brief) {
-  const used = marksOf(said);
-  return brief.lines
+  const named = brief.lines
     .map((line, index) => ({ line, index, clauses: clausesOf(line, brief) }))
-    .filter(({ clauses }) => marksOf(clauses).every((mark) => used.includes(mark)));
+    .filter(({ clauses }) => hasMarksOf(said, clauses));
+  return named.filter(
+    ({ clauses }) =>
+      !named.some((other) => other.clauses !== clauses && hasMarksOf(other.clauses, clauses)) ||
+      !dropsDirection({ said, facts: [clauses] }),
+  );
 }
 
 /** Whether a passage, written with the brief's placeholders, says only what the brief does. */
@@ -101,6 +116,7 @@ export function checkPassage(passage: string, brief: Brief): Ruling {
     guardedWordIn(passage, given) ??
     changeOfMeaning({ said, facts: cited.map(({ clauses }) => clauses) });
   if (flaw) return reject(flaw);
+  if (hasStrangeWord(wordsOf(passage), wordsOf(given))) return reject('invention');
   return isPadded(passage, given, brief)
     ? reject('padding')
     : { isKept: true, cited: cited.map(({ index }) => index) };

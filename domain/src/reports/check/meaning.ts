@@ -105,8 +105,10 @@ export function inventsDirection(comparison: Comparison) {
 export function dropsDirection(comparison: Comparison) {
   const said = attributed(comparison);
   return comparison.facts.some((fact) => {
-    const main = fact.find(({ stances }) => stances.length > 0);
-    const [stance] = main?.stances ?? [];
+    const claims = fact.flatMap((clause) => clause.stances.map((stance) => ({ clause, stance })));
+    // That advice was followed matters less than what came of it.
+    const { clause: main, stance } =
+      claims.find((claim) => claim.stance !== 'followed') ?? claims[0] ?? {};
     const isEchoed = (subject?: string) =>
       stance && stancesOn(subject, said).some((each) => waysToSay(stance, subject).includes(each));
     return main !== undefined && !eachSubject(main).every(isEchoed);

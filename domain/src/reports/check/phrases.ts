@@ -1,5 +1,5 @@
-import { isSubject } from '../fact';
-import { PLACEHOLDER, type Brief } from '../placeholders';
+import { isSubject } from '../prose/fact';
+import { PLACEHOLDER, type Brief } from '../prose/placeholders';
 import {
   CLAIM_WORDS,
   IDIOMS,
@@ -29,9 +29,9 @@ export interface Phrase {
 }
 
 const JOINTS =
-  /((?:[,;:()]|\b(?:and|or|but|while|whereas|although|though|alongside|after|then|which|when|despite)\b)(?:\s*\b(?:and|or|but|while|whereas|although|though)\b)*)/;
+  /((?:[,;:()]|\b(?:and|or|but|while|whereas|although|though|alongside|after|then|which|when|despite)\b)(?:\s*\b(?:and|or|but|yet|while|whereas|although|though)\b)*)/;
 const LIST_JOINT = /^\)?\s*(?:,|and|or)$/;
-const STRONG_JOINT = /;|, (?:and|but)|while|whereas|though/;
+const STRONG_JOINT = /;|, (?:and|but|yet)|while|whereas|though/;
 const OPENING = /^\s*(?:you|over|across|since|at|with|as)\b/;
 const ONLY_LINKS =
   /^(?:\s|\b(?:on|with|at|by|for|since|from|to|so|as|did|is|are|has|have|was|were|also|too|both|came)\b)*$/;

@@ -5,13 +5,13 @@ import { timeOff } from '../../coach/wording/reasons';
 import { maxBy } from '../../collections';
 import { sessionsIn } from '../../history/sessions';
 import { plannedDaysIn } from '../../history/streak';
-import type { LoggedSession } from '../../logbook/logbook';
 import { workoutIdOn } from '../../logbook/plan';
-import { REDUCED_DAYS } from '../../logbook/reduced';
-import { countOf, formatNumber } from '../../wording/numbers';
-import { figure, say, sayAll, type Finding, type Slot } from '../fact';
-import { dateText, shareText } from '../figures';
-import type { Study } from '../study';
+import { wasReduced } from '../../logbook/reduced';
+import { formatNumber } from '../../wording/numbers';
+import { periodBefore } from '../periods';
+import { figure, say, sayAll, type Finding, type Slot } from '../prose/fact';
+import { countIn, dateText, shareOf } from '../prose/figures';
+import type { Study } from '../study/study';
 
 const USUAL_OF_WEEKS = 8;
 const FEWEST_WEEKS_FOR_A_HABIT = 4;
@@ -26,7 +26,7 @@ export function usualWeeks(study: Study) {
 }
 
 /** Imported sessions were not trained under this app's schedule. */
-const isOnPlan = ({ sessions }: Pick<Study, 'sessions'>) =>
+export const isOnPlan = ({ sessions }: Pick<Study, 'sessions'>) =>
   sessions.some(({ session }) => session.workoutId !== undefined);
 
 /** The workouts due in the period, one for each planned day. */
@@ -55,13 +55,13 @@ const timesOf = (count: number) =>
 function shortOfPlan(study: Study): Finding | undefined {
   const [done, planned] = [study.sessions.length, plannedSessions(study)];
   if (done >= planned) return undefined;
-  const trained = say`you trained ${figure('coverage', shareText(done, planned, 'planned session'))}`;
+  const trained = say`you trained ${shareOf(done, planned, 'planned session')}`;
   const left = untrainedWorkouts(study);
   return {
     weight: 75 - 50 * (done / planned),
     fact: left.length > 0 ? say`${trained} and left out ${sayAll(left)}` : trained,
     headline: {
-      fact: say`you missed ${figure('count', countOf(planned - done, 'planned session'))}`,
+      fact: say`you missed ${countIn(planned - done, 'planned session')}`,
       tone: 'bad',
     },
   };
@@ -81,21 +81,25 @@ function offHabit(study: Study): Finding | undefined {
 
 export const weeklyAttendance = (study: Study) => shortOfPlan(study) ?? offHabit(study);
 
-export function monthlyAttendance(study: Study): Finding {
-  const { sessions, period } = study;
-  const planned = plannedSessions(study);
-  const perWeek = (7 * sessions.length) / datesIn(period).length;
-  const count = timesOf(sessions.length);
-  if (planned === 0)
-    return {
-      weight: 20,
-      fact: say`you trained ${count}, or ${figure('amount', `${formatNumber(perWeek, 1)} a week`)}`,
-    };
-  const met =
-    sessions.length === planned
-      ? say`you trained ${figure('coverage', shareText(planned, planned, 'planned session'))}`
-      : say`you trained ${count} against ${figure('planned', `${planned} planned`)}`;
-  return shortOfPlan(study) ?? { weight: 20, fact: met };
+/** Nothing where the log began in that month, or later. */
+export function sessionsOfMonthBefore({ logbook: { history }, period }: Study) {
+  const before = periodBefore(period);
+  const began = history.sessions[0]?.session.date ?? period.first;
+  return began < addDays(before.first, 7) ? sessionsIn(history, before) : undefined;
+}
+
+export function monthlyAttendance(study: Study) {
+  const [done, planned] = [study.sessions.length, plannedSessions(study)];
+  if (done === planned) return say`you trained ${shareOf(done, planned, 'planned session')}`;
+  if (planned > 0)
+    return (
+      shortOfPlan(study)?.fact ??
+      say`you trained ${timesOf(done)} against ${figure('planned', `${planned} planned`)}`
+    );
+  const perWeek = formatNumber((7 * done) / datesIn(study.period).length, 1);
+  const before = sessionsOfMonthBefore(study)?.length;
+  const against = !!before && say`, against ${figure('before', `${before} the month before`)}`;
+  return say`you trained ${timesOf(done)}, or ${figure('amount', `${perWeek} a week`)}${against}`;
 }
 
 export function layoffBefore(study: Study): Finding | undefined {
@@ -108,7 +112,7 @@ export function layoffBefore(study: Study): Finding | undefined {
   if (!gap || days <= LONGEST_HARMLESS_GAP) return undefined;
   const between = figure(
     'date',
-    `between ${dateText(gap.left, study)} and ${dateText(gap.back, study)}`,
+    `between ${dateText(gap.left, study.period)} and ${dateText(gap.back, study.period)}`,
   );
   return {
     weight: 85,
@@ -120,40 +124,35 @@ export function layoffBefore(study: Study): Finding | undefined {
   };
 }
 
-const hadDay =
-  (kinds: readonly string[]) =>
-  ({ session }: LoggedSession) =>
-    session.entries.some(({ adjustments = [] }) =>
-      adjustments.some((kind) => kinds.includes(kind)),
-    );
+export const reducedSessions = ({ sessions }: Study) =>
+  sessions.filter(({ performances }) => performances.some(wasReduced));
 
-export const reducedSessions = ({ sessions }: Study) => sessions.filter(hadDay(REDUCED_DAYS));
+export const deloadSessions = ({ sessions }: Study) =>
+  sessions.filter(({ session }) =>
+    session.entries.some(({ adjustments }) => adjustments?.includes('deload')),
+  );
 
 export function reducedDays(study: Study): Finding | undefined {
-  const { sessions } = study;
-  const deloads = sessions.filter(hadDay(['deload']));
-  const reduced = reducedSessions(study);
-  if (reduced.length === 0) return undefined;
-  const share = (some: readonly unknown[]) =>
-    figure('coverage', shareText(some.length, sessions.length, 'session'));
-  if (deloads.length === 0)
+  const [deloads, reduced] = [deloadSessions(study).length, reducedSessions(study).length];
+  const share = (count: number) => shareOf(count, study.sessions.length, 'session');
+  if (reduced === 0) return undefined;
+  if (deloads === 0) {
+    const fact = say`you took a reduced day in ${share(reduced)}`;
     return {
-      weight: 30,
-      fact: say`you took a reduced day in ${share(reduced)}, which the trends do not count`,
+      weight: 15,
+      fact: say`${fact}, which is not a decline`,
+      headline: { fact, tone: 'neutral' },
     };
-  const fact = say`you deloaded in ${share(deloads)}`;
+  }
   return {
-    weight: 2 * deloads.length >= sessions.length ? 95 : 40,
+    weight: 2 * deloads >= study.sessions.length ? 95 : 40,
     fact: say`the deload covered ${share(deloads)}, and its loads are not a decline`,
-    headline: { fact, tone: 'neutral' },
+    headline: { fact: say`you deloaded in ${share(deloads)}`, tone: 'neutral' },
   };
 }
 
 export function abandoned({ sessions }: Study): Finding | undefined {
   const partial = sessions.filter(({ session }) => session.status === 'partial').length;
   if (partial === 0) return undefined;
-  return {
-    weight: 28,
-    fact: say`you ended ${figure('coverage', shareText(partial, sessions.length, 'session'))} early`,
-  };
+  return { weight: 28, fact: say`you ended ${shareOf(partial, sessions.length, 'session')} early` };
 }

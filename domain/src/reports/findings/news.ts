@@ -1,10 +1,27 @@
-import { groupBy } from '../../collections';
-import { say, sayAll, type Fact } from '../fact';
-import { liftName } from '../figures';
-import type { LiftStudy, Study } from '../study';
+import { compact, groupBy } from '../../collections';
+import { ranked, say, sayAll, type Fact } from '../prose/fact';
+import { liftName } from '../prose/figures';
+import type { LiftStudy } from '../study/study';
+
+export type NewsKind =
+  | 'stall'
+  | 'miss'
+  | 'record'
+  | 'gain'
+  | 'dip'
+  | 'plateau'
+  | 'return'
+  | 'rebuild'
+  | 'comeback'
+  | 'baseline'
+  | 'met'
+  | 'inRange'
+  | 'repeat'
+  | 'offBest';
 
 /** A sentence about a lift, in pieces, so that like news of several lifts can share one. */
 export interface Reading {
+  kind: NewsKind;
   weight: number;
   verb: Fact;
   detail: Fact;
@@ -12,40 +29,41 @@ export interface Reading {
   context?: Fact | false;
 }
 
-export type Reader = (study: Study, lift: LiftStudy) => Reading | undefined;
+export type Reader = (lift: LiftStudy) => Reading | undefined;
 
 export interface LiftNews extends Reading {
   lift: LiftStudy;
-  kind:
-    | 'stall'
-    | 'record'
-    | 'miss'
-    | 'leap'
-    | 'gain'
-    | 'dip'
-    | 'plateau'
-    | 'comeback'
-    | 'baseline'
-    | 'steady'
-    | 'eased'
-    | 'return'
-    | 'rebuild';
 }
 
-const tellOf = ({ exercise }: LiftStudy, { verb, detail, context }: Reading) =>
-  say`${liftName(exercise)} ${verb} ${detail}${context && say`, ${context}`}`;
+/** The first of `readers` that has something to say about a lift. */
+export const firstOf =
+  (...readers: Reader[]): Reader =>
+  (lift) =>
+    readers.reduce<Reading | undefined>((found, read) => found ?? read(lift), undefined);
 
-const MOST_IN_A_SENTENCE = 3;
+/** Weightiest first. */
+export const newsOn = (lifts: readonly LiftStudy[], read: Reader): LiftNews[] =>
+  ranked(
+    lifts.map((lift) => {
+      const reading = read(lift);
+      return reading && { ...reading, lift };
+    }),
+  );
 
-/** `Squat went up from 100 kg to 105 kg, and deadlift by 2 reps at 140 kg`. */
-export function tellTogether([first, ...others]: readonly (Reading & { lift: LiftStudy })[]) {
-  if (!first || others.length === 0) return first && tellOf(first.lift, first);
+const tell = ({ lift, verb, detail, context }: LiftNews) =>
+  say`${liftName(lift.exercise)} ${verb} ${detail}${context && say`, ${context}`}`;
+
+const MOST_IN_A_SENTENCE = 5;
+
+/** `Squat went up from 100 kg to 105 kg and deadlift by 2 reps at 140 kg`. */
+function tellTogether([first, ...others]: readonly LiftNews[]) {
+  if (!first || others.length === 0) return first && tell(first);
   const rest = others
     .slice(0, MOST_IN_A_SENTENCE - 1)
     .map(({ lift, detail }) => say`${liftName(lift.exercise)} ${detail}`);
-  return sayAll([tellOf(first.lift, { ...first, context: false }), ...rest]);
+  return sayAll([tell({ ...first, context: false }), ...rest]);
 }
 
-/** One sentence for each kind of news, in the order given. */
-export const tellByKind = (news: readonly LiftNews[]) =>
-  [...groupBy(news, ({ kind }) => kind).values()].flatMap((alike) => tellTogether(alike) ?? []);
+/** One sentence for the lifts that share a verb, in the order given. */
+export const tellByVerb = (news: readonly LiftNews[]) =>
+  compact([...groupBy(news, ({ verb }) => verb.parts.join()).values()].map(tellTogether));

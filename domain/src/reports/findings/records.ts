@@ -1,15 +1,15 @@
-import { lastOf } from '../../collections';
-import { bestsOf } from '../../history/bests';
+import { load } from '../../coach/wording/voice';
+import { compact, lastOf } from '../../collections';
 import { estimatedOneRepMax, isRoughEstimate } from '../../history/one-rep-max';
 import { newRecordsOf, type NewRecord } from '../../history/records';
 import { within } from '../../history/sessions';
 import type { LocalDate } from '../../calendar';
 import { isHeavier, isSameWeight } from '../../loads/units';
-import { formatSet, formatWeight } from '../../wording/loads';
-import { figure, say } from '../fact';
-import { loadText, setsOf } from '../figures';
-import type { Showing } from '../showing';
-import type { LiftStudy, Study } from '../study';
+import { formatWeight } from '../../wording/loads';
+import { figure, say } from '../prose/fact';
+import { setsText, withSets } from '../prose/figures';
+import type { Showing } from '../study/showing';
+import type { LiftStudy, Study } from '../study/study';
 import type { Reader } from './news';
 
 /** The period's last record on a lift, against the best from before the period. */
@@ -20,7 +20,7 @@ export interface PeriodRecord extends NewRecord {
 
 /** In its first sessions a lift sets records just by being learnt and weighed in. */
 const SESSIONS_BEFORE_A_RECORD = 3;
-/** A leap beyond this is a slip of the thumb, or another machine. */
+/** A leap beyond this is another machine, or another way to do the lift. */
 export const LARGEST_BELIEVABLE_GAIN = 1.25;
 
 /** The most telling first. */
@@ -28,6 +28,8 @@ const RECORD_KINDS = ['oneRepMax', 'load', 'reps'] as const;
 
 const missedOn = ({ showings }: LiftStudy, date: LocalDate) =>
   showings.some((each) => each.date === date && each.outing?.verdict === 'miss');
+
+const heaviestOf = ({ work }: Showing) => Math.max(...work.map(({ weightKg }) => weightKg));
 
 /** What does not beat twelve weeks cannot beat all time, which spares most lifts that search. */
 function beatsRecent({ exercise, earlier, showings }: LiftStudy) {
@@ -37,9 +39,6 @@ function beatsRecent({ exercise, earlier, showings }: LiftStudy) {
     measures.some((of) => Math.max(...showings.map(of)) > Math.max(0, ...earlier.map(of)))
   );
 }
-
-const heaviestOf = ({ performance }: Showing) =>
-  bestsOf(performance.sets, 'external')?.top.weightKg ?? 0;
 
 function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStudy) {
   if (exercise.loading !== 'external' || kind === 'reps') return true;
@@ -51,7 +50,8 @@ function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStud
 }
 
 /** A record that a lifter would call one: not on a new lift, and not an estimate from a light, long set. */
-export function recordIn({ logbook, period }: Study, lift: LiftStudy): PeriodRecord | undefined {
+export function recordIn(lift: LiftStudy): PeriodRecord | undefined {
+  const { logbook, period } = lift;
   if (!beatsRecent(lift)) return undefined;
   const bySession = newRecordsOf(logbook.history, lift.exercise);
   const settledFrom = lift.history[SESSIONS_BEFORE_A_RECORD]?.session.date;
@@ -60,7 +60,8 @@ export function recordIn({ logbook, period }: Study, lift: LiftStudy): PeriodRec
     const record = bySession.get(id);
     // A heavier weight that could not be lifted for the planned reps is a miss.
     const isMissedLoad = record?.kind === 'load' && missedOn(lift, date);
-    return record && !isMissedLoad && date >= settledFrom && isBelievable(record, lift)
+    const isSlip = lift.showings.some(({ slip }) => slip && slip === record?.set);
+    return record && !isMissedLoad && !isSlip && date >= settledFrom && isBelievable(record, lift)
       ? [{ ...record, date }]
       : [];
   });
@@ -76,29 +77,27 @@ export function recordIn({ logbook, period }: Study, lift: LiftStudy): PeriodRec
 }
 
 /** Main lifts first. */
-export function recordsIn(study: Study) {
-  const { lifts, mainLifts } = study;
-  return [...new Set([...mainLifts, ...lifts])].flatMap((lift) => recordIn(study, lift) ?? []);
-}
+export const recordsIn = ({ lifts, mainLifts }: Study) =>
+  compact([...new Set([...mainLifts, ...lifts])].map(recordIn));
 
-export const recordNews: Reader = (study, lift) => {
-  const record = recordIn(study, lift);
+export const recordNews: Reader = (lift) => {
+  const record = recordIn(lift);
   if (!record) return undefined;
   const { kind, set, previous } = record;
-  const { unit } = study;
-  const { exercise } = lift;
-  const earlier =
-    kind === 'load'
-      ? loadText(previous.weightKg, unit, exercise)
-      : formatSet(previous, unit, exercise.loading);
+  const { voice } = lift;
+  const earlier = kind === 'load' ? load(previous.weightKg, voice) : setsText([previous], voice);
   const estimate =
     kind === 'oneRepMax' &&
     !isRoughEstimate(set) &&
-    figure('estimate', `an estimated 1RM of ${formatWeight(estimatedOneRepMax(set), unit, 1)}`);
+    figure(
+      'estimate',
+      `an estimated 1RM of ${formatWeight(estimatedOneRepMax(set), voice.unit, 1)}`,
+    );
   return {
+    kind: 'record',
     weight: 80,
     verb: say`set a record`,
-    detail: say`with ${setsOf([set], study, exercise)}`,
+    detail: withSets([set], voice),
     context: say`beating ${figure('before', `your earlier ${earlier}`)}${estimate && say` for ${estimate}`}`,
   };
 };

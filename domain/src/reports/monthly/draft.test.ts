@@ -7,12 +7,12 @@ import {
   session,
   weighIn,
   workout,
-} from '../../test/builders';
-import { reportOn } from '../../test/reports';
-import { meal, press, trainingBlock } from '../../test/training-block';
-import { addDays } from '../calendar';
-import { acceptOffer } from '../coach/decide';
-import { applyChanges } from '../logbook/apply';
+} from '../../../test/builders';
+import { reportOn } from '../../../test/reports';
+import { meal, press, trainingBlock } from '../../../test/training-block';
+import { addDays } from '../../calendar';
+import { acceptOffer } from '../../coach/decide';
+import { applyChanges } from '../../logbook/apply';
 
 const december = (logbook) => reportOn(logbook, 'month', '2026-12-01');
 const MONDAYS = Array.from({ length: 12 }, (_, week) => addDays('2026-10-12', 7 * week));
@@ -31,28 +31,31 @@ describe('the monthly report', () => {
 
       ## Keep
 
-      - **Your current work on squat and bench press**: The gains are larger than your day-to-day variation
-      - **Your training days**: You keep to this schedule
+      - **Your work on squat and bench press**: Still gaining on these sets and reps
+      - **Your training days**: All 9 planned sessions
 
       ## Change
 
       - **Reset overhead press**: 52.5 kg, then rebuild. Third miss: 13, 13, 12 of 15
-      - **Move bench press up**: 105 kg, 3 × 5. All 15 reps. Likely 5 reps next
-      - **Move squat up**: 142.5 kg, 3 × 5. All 15 reps. Likely 5 reps next
 
       ## Stop
 
       - **Repeating 57.5 kg on overhead press**: 3 tries in a row fell short
 
+      ## Next sessions
+
+      - **Move bench press up**: 105 kg, 3 × 5. Last time: all 15 reps. Likely 5 reps
+      - **Move squat up**: 142.5 kg, 3 × 5. Last time: all 15 reps. Likely 5 reps
+
       ## Main lifts
 
-      - **Squat**: 4 weeks: up 5.7% (± 1.9%). 12 weeks: up 9.8% (± 1.8%)
-      - **Bench press**: 4 weeks: up 7.9% (± 2%). 12 weeks: up 14% (± 1.8%)
-      - **Overhead press**: 4 weeks: no clear change (± 9.5%). 12 weeks: up 16% (± 8.9%)
+      - **Squat**: Best 140 kg × 5, Nov 127.5 kg × 5. 4 weeks: up 5.7% (± 1.9%). 6 weeks: up 9.8% (± 1.8%)
+      - **Bench press**: Best 102.5 kg × 5, Nov 92.5 kg × 5. 4 weeks: up 7.9% (± 2%). 6 weeks: up 14% (± 2%)
+      - **Overhead press**: Best 57.5 kg × 5, Nov 52.5 kg × 5. 4 weeks: no clear change (± 10%). 6 weeks: up 16% (± 9%)
 
-      Overhead press has stalled at 57.5 kg, falling short in 3 sessions running, most recently with 12 of 15 reps. Squat went up from 127.5 kg × 5 on 26 Nov to 140 kg × 5 and bench press from 90 kg × 5 on 23 Nov to 102.5 kg × 5.
+      Overhead press has stalled at 57.5 kg, falling short in 3 sessions running, most recently with 12 of 15 reps. Squat went up from 127.5 kg × 5, 5, 5 on 26 Nov to 140 kg × 5, 5, 5 and bench press from 92.5 kg × 5, 5, 5 on 30 Nov to 102.5 kg × 5, 5, 5.
 
-      Trends are of estimated strength on full days. A change within its ± is no clear change.
+      Trends are of estimated strength in the best set of each full day. A change within its ± is no clear change.
 
       ## Records
 
@@ -64,22 +67,22 @@ describe('the monthly report', () => {
 
       You trained all 9 planned sessions.
 
-      Weekly sets by main muscle averaged 3 for quads, 3 for hamstrings, 3 for chest and 3 for shoulders.
+      Weekly sets by main muscle averaged 3 for chest, 3 for shoulders, 3 for quads and 3 for hamstrings.
 
       ## Weight and food
 
       Body weight rose by about 0.2 kg a week, averaging 80.7 kg over 4 weigh-ins. Protein averaged 140 g a day, below your goal of 160 g, with 3 of 31 days logged.
 
-      Too few days were logged to set weight against intake.
+      Too few days of food were logged, so weight cannot be set against intake.
 
-      Written by the built-in writer."
+      Written by the built-in writer, from your log."
     `);
   });
 
   it('claims no trend within the athlete’s own noise', () => {
     const { verdict, section } = december(logbookOf(profile(), level));
     expect(verdict).toContain('no sign yet that the program is working for strength');
-    expect(section('Main lifts').lifts[0].lines[1]).toMatch(
+    expect(section('Main lifts').lifts[0].lines[2]).toMatch(
       /^12 weeks: no clear change \(± [\d.]+%\)$/,
     );
   });
@@ -107,7 +110,7 @@ describe('the monthly report', () => {
 
   it('sets no intake against weight from a few days of food', () => {
     const { body } = december(logbookOf(trainingBlock())).section('Weight and food');
-    expect(body).toContain('Too few days were logged');
+    expect(body).toContain('Too few days of food were logged');
     expect(body).not.toContain('kcal');
   });
 
@@ -170,6 +173,62 @@ describe('the monthly report', () => {
     expect(verdict).toContain('Bench press is stuck.');
     expect(section('Change').actions[0].title).toContain('bench press');
     expect(JSON.stringify(section('Keep'))).not.toContain('bench press');
+  });
+
+  it('gives each lift one standing throughout', () => {
+    const oldBest = session('2026-06-01', [{ of: 'bench-press', kg: 115, reps: [5] }]);
+    const rising = weeksOf((week) => [{ of: 'bench-press', kg: 90 + 2 * week, reps: [5] }]);
+    const comingBack = december(logbookOf(profile(), oldBest, rising));
+    expect(comingBack.verdict).not.toContain('stuck');
+    expect(comingBack.section('Keep').actions[0].title).toBe('Your work on bench press');
+
+    const falling = weeksOf((week) => [{ of: 'bench-press', kg: 112 - 2 * week, reps: [5] }]);
+    const { verdict, section } = december(logbookOf(profile(), falling));
+    expect(verdict).toContain('Bench press is falling.');
+    expect(section('Change')).toMatchObject({
+      actions: [{ title: 'Review bench press' }],
+      body: '',
+    });
+  });
+
+  it('goes by completed work where no set was taken to its limit', () => {
+    const pushUp = (reps) => planned('push-up', { weightKg: 0, reps });
+    const monthAfter = (targetOf) => {
+      const sessions = weeksOf((week) => {
+        const reps = targetOf(week);
+        return [{ of: pushUp(reps), reps: [week < 6 ? 22 - week : reps, reps, reps] }];
+      });
+      return december(logbookOf(profile(), sessions));
+    };
+    const raised = monthAfter((week) => Math.max(12, week + 3));
+    expect(raised.verdict).toContain('The program is working');
+    expect(raised.section('Main lifts').body).toContain('to 14, 14, 14 reps');
+    expect(monthAfter(() => 12).verdict).not.toContain('falling');
+  });
+
+  it('counts the lifts that open a workout before those that follow them', () => {
+    const pairs = [
+      ['front-squat', 'hip-thrust'],
+      ['bench-press', 'barbell-row'],
+      ['overhead-press', 'deadlift'],
+    ];
+    const sessions = [...pairs, ...pairs, ['back-squat'], ['back-squat']].map((ids, day) =>
+      session(
+        addDays('2026-12-01', day),
+        ids.map((of) => ({ of, kg: 60, reps: [5] })),
+      ),
+    );
+    const { lifts } = december(logbookOf(profile(), ...sessions)).section('Main lifts');
+    expect(lifts.map(({ name }) => name)).toContain('Squat');
+  });
+
+  it('sets sessions and sets against the month before', () => {
+    const sessions = weeksOf((week) => [
+      { of: 'bench-press', kg: 100, reps: Array(week < 8 ? 12 : 4).fill(5) },
+    ]);
+    const { body } = december(logbookOf(profile(), sessions)).section('Training');
+    expect(body).toContain('You trained 4 times, or 0.9 a week, against 5 the month before.');
+    expect(body).toContain('Chest went down from 14 to 4 sets a week since the month before.');
   });
 
   it('compares a record with one of its own kind', () => {

@@ -29,7 +29,8 @@ export const newestFirst = (reports: Iterable<Report>) =>
     (a, b) => compareText(periodOf(b).last, periodOf(a).last) || compareText(b.id, a.id),
   );
 
-/** What the report on `period` advised, if there is one. */
-export const actionsAdvisedFor = ({ tables }: Pick<Logbook, 'tables'>, period: Period) =>
-  tables.report.get(reportIdOf(period))?.content?.sections.flatMap(({ actions = [] }) => actions) ??
-  [];
+/** What the report on `period` advised and when it came out, if there is one. */
+export function adviceOn({ tables }: Pick<Logbook, 'tables'>, period: Period) {
+  const { content, createdAt = 0 } = tables.report.get(reportIdOf(period)) ?? {};
+  return { actions: content?.sections.flatMap(({ actions = [] }) => actions) ?? [], createdAt };
+}

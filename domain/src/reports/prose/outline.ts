@@ -1,6 +1,7 @@
-import type { ReportSection } from '../schema/report';
+import { compact } from '../../collections';
+import type { ReportSection } from '../../schema/report';
 import type { Fact } from './fact';
-import type { Period } from './periods';
+import type { Period } from '../periods';
 
 /** Facts that are told together, weightiest first. */
 export interface Passage {
@@ -11,7 +12,7 @@ export interface Passage {
 
 export interface DraftSection extends Omit<ReportSection, 'body'> {
   passages: readonly Passage[];
-  /** Fixed words, with no figure in them, for a section that has nothing else to say. */
+  /** Fixed words, with no figure in them, that close the section. */
   note?: string;
 }
 
@@ -22,11 +23,11 @@ export interface Draft {
   sections: readonly DraftSection[];
 }
 
-const FACTS_IN_A_PARAGRAPH = 3;
+export const FACTS_IN_A_PARAGRAPH = 3;
 
 /** Paragraphs of even length. */
 export function paragraphsOf(all: readonly (Fact | undefined | false)[]): Passage[] {
-  const facts = all.flatMap((fact) => fact || []);
+  const facts = compact(all);
   const count = Math.ceil(facts.length / FACTS_IN_A_PARAGRAPH);
   const edge = (index: number) => Math.ceil((index * facts.length) / count);
   return Array.from({ length: count }, (_, index) => ({

@@ -1,3 +1,5 @@
+import { compact } from '../../collections';
+
 const SUBJECT_KINDS = ['lift', 'muscle', 'workout'] as const;
 
 /**
@@ -19,7 +21,7 @@ type FigureKind =
   | 'usual'
   | 'goal'
   | 'estimate'
-  | 'advice';
+  | 'other';
 
 /** Something that only code may word: a name, a number or a date. */
 export interface Slot {
@@ -59,17 +61,24 @@ export function sayAll([first, ...rest]: readonly (Slot | Fact)[]): Fact {
 /** Whether a finding is welcome, which decides between "and" and "but". */
 export type Tone = 'good' | 'bad' | 'neutral';
 
+/** A few words that could lead the report. */
+export interface Headline {
+  fact: Fact;
+  tone: Tone;
+}
+
 export interface Finding {
   fact: Fact;
   /** How much it should matter to the athlete, from 0 to 100. */
   weight: number;
-  /** A few words for the verdict, where the finding could lead the report. */
-  headline?: { fact: Fact; tone: Tone };
+  headline?: Headline;
 }
 
 /** Weightiest first. Ties keep their order on every engine. */
-export const ranked = <Item extends { weight: number }>(items: readonly (Item | undefined)[]) =>
-  items
-    .flatMap((item, index) => (item ? [{ item, index }] : []))
+export const ranked = <Item extends { weight: number }>(
+  items: readonly (Item | false | undefined)[],
+) =>
+  compact(items)
+    .map((item, index) => ({ item, index }))
     .sort((a, b) => b.item.weight - a.item.weight || a.index - b.index)
     .map(({ item }) => item);

@@ -1,5 +1,5 @@
-import { sentenceCase } from '../coach/wording/voice';
-import type { ReportAction, ReportContent, ReportLift, ReportSection } from '../schema/report';
+import { sentenceCase } from '../../coach/wording/voice';
+import type { ReportAction, ReportContent, ReportLift, ReportSection } from '../../schema/report';
 import { isSlot, type Fact, type Slot } from './fact';
 
 // What opens emphasis, code, a link, a tag, an entity or a bare address, anywhere in a line.

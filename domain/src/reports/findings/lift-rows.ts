@@ -1,0 +1,56 @@
+import { roundTo } from '../../arithmetic';
+import { fellShort } from '../../coach/forecast-days';
+import { isReduced, wasMade, type Outing } from '../../coach/outing';
+import { fullWork, scheme } from '../../coach/wording/voice';
+import { compact, groupBy } from '../../collections';
+import { isSameWeight } from '../../loads/units';
+import type { ReportLift } from '../../schema/report';
+import { dateText, setsText } from '../prose/figures';
+import { bestShowing, placeOf, weeklyBests } from '../study/showing';
+import { previousOf, type LiftStudy } from '../study/study';
+
+export const liftRow = ({ exercise, earlier, showings }: LiftStudy, lines: string[]) =>
+  ({
+    exerciseId: exercise.id,
+    name: exercise.name,
+    lines,
+    sparkline: weeklyBests([...earlier, ...showings]).map(({ strength }) => roundTo(strength, 1)),
+  }) satisfies ReportLift;
+
+function againstPlan(outing: Outing, { voice }: LiftStudy) {
+  const { verdict, loadKg, sets, target, plan } = outing;
+  if (isReduced(outing)) return `A reduced day. The plan is ${fullWork(plan, voice)}`;
+  if (!wasMade(outing) || !isSameWeight(loadKg, target.weightKg))
+    return `Planned ${fullWork(target, voice)}`;
+  if (verdict === 'success') return `Met the plan of ${scheme(target)}`;
+  return `${sets.some(fellShort) ? 'Within' : 'Goals met, within'} the plan of ${scheme(target)}`;
+}
+
+function againstLastTime(lift: LiftStudy) {
+  const previous = previousOf(lift);
+  return (
+    previous && `On ${dateText(previous.date, lift.period)}, ${setsText(previous.work, lift.voice)}`
+  );
+}
+
+function doneRow(lift: LiftStudy) {
+  const { work, outing } = lift.best;
+  const against = outing ? againstPlan(outing, lift) : againstLastTime(lift);
+  return liftRow(lift, compact([setsText(work, lift.voice), against]));
+}
+
+/**
+ * Done against planned, or where the log has no targets, against the time before. A lift that is
+ * planned on two days has a row for each, named by its workout.
+ */
+export function doneRows(lift: LiftStudy) {
+  const places = [...groupBy(lift.showings.filter(placeOf), placeOf)];
+  if (places.length < 2) return [doneRow(lift)];
+  return places.flatMap(([place, showings]) => {
+    const best = bestShowing(showings);
+    if (!best) return [];
+    const earlier = lift.earlier.filter((each) => placeOf(each) === place);
+    const name = `${lift.exercise.name}, ${best.performance.session.name}`;
+    return [{ ...doneRow({ ...lift, showings, earlier, best }), name }];
+  });
+}

@@ -1,0 +1,55 @@
+import { asLifted, isMiss } from '../../coach/outing';
+import { work } from '../../coach/wording/voice';
+import { compact } from '../../collections';
+import { isHarderLoad } from '../../history/bests';
+import { isHabit, skipsIn } from '../findings/skips';
+import { stallOf } from '../findings/stalls';
+import { liftName, shareText } from '../prose/figures';
+import { fullOutings } from '../study/showing';
+import type { LiftStudy, Study } from '../study/study';
+
+const MOST_STOPPED = 3;
+const FEWEST_OVERREACHES = 2;
+
+function stopOverreaching({ exercise, showings }: LiftStudy) {
+  const over = fullOutings(showings).filter(({ loadKg, target }) =>
+    isHarderLoad(loadKg, target.weightKg, exercise.loading),
+  );
+  const missed = over.filter(isMiss).length;
+  return (
+    missed >= FEWEST_OVERREACHES && {
+      title: `Going over the plan on ${liftName(exercise).text}`,
+      lines: [
+        `You fell short in ${shareText(missed, over.length, 'session')} above the planned load`,
+      ],
+    }
+  );
+}
+
+function stopRepeating(lift: LiftStudy) {
+  const stall = stallOf(lift);
+  return (
+    stall && {
+      title: `Repeating ${work(asLifted(stall.last), lift.voice)} on ${liftName(lift.exercise).text}`,
+      lines: [`${stall.misses.length} tries in a row fell short`],
+    }
+  );
+}
+
+const stopSkipping = ({ logbook, sessions }: Study) =>
+  skipsIn(logbook, sessions)
+    .filter(isHabit)
+    .map(({ exercise, skips, due }) => ({
+      title: `Planning ${liftName(exercise).text} and skipping it`,
+      lines: [
+        `Skipped in ${shareText(skips, due, 'session')}`,
+        'Move it earlier, swap it or remove it',
+      ],
+    }));
+
+export const toStop = (study: Study) =>
+  compact([
+    ...stopSkipping(study),
+    ...study.lifts.map(stopOverreaching),
+    ...study.lifts.map(stopRepeating),
+  ]).slice(0, MOST_STOPPED);

@@ -1,0 +1,105 @@
+import { addDays } from '../../calendar';
+import { gearOf, type Gear } from '../../coach/gear';
+import { liftOn } from '../../coach/planned-lift';
+import { statusOf } from '../../coach/status';
+import type { Voice } from '../../coach/wording/voice';
+import { compact, firstIndexWhere, lastOf, memoize } from '../../collections';
+import { sessionsIn } from '../../history/sessions';
+import { applyChanges } from '../../logbook/apply';
+import type { Logbook, LoggedSession, Performance } from '../../logbook/logbook';
+import { profileOf, unitOf } from '../../logbook/settings';
+import type { Goal } from '../../schema/athlete';
+import type { Exercise } from '../../schema/exercise';
+import { removalOf } from '../../schema/records';
+import { longViewOf, type Period } from '../periods';
+import { mainLiftsAmong } from './main-lifts';
+import { bestShowing, isFull, placeOf, showingAt, weeklyBests, type Showing } from './showing';
+
+/** The log as it stood when the period ended, so that a report reads the same whenever it is written. */
+interface Setting {
+  logbook: Logbook;
+  period: Period;
+  goal: Goal;
+}
+
+/** A lift that was trained in the period. */
+export interface LiftStudy extends Setting {
+  exercise: Exercise;
+  gear: Gear;
+  voice: Voice;
+  /** Everything up to the period's end. */
+  history: readonly Performance[];
+  /** The period's, oldest first. */
+  showings: readonly Showing[];
+  best: Showing;
+  /** Those of the long view that came before the period. */
+  earlier: readonly Showing[];
+}
+
+export interface Study extends Setting {
+  sessions: readonly LoggedSession[];
+  lifts: readonly LiftStudy[];
+  mainLifts: readonly LiftStudy[];
+}
+
+const END_OF_TIME = '9999-12-31';
+
+export const voiceOn = ({ logbook, period }: Setting, { loading }: Exercise): Voice => ({
+  unit: unitOf(logbook),
+  loading,
+  today: period.last,
+});
+
+/** The coach's word at the period's end, for each place that the lift has in the plan. */
+export const statusesOf = memoize(({ logbook, period, exercise }: LiftStudy) =>
+  [...logbook.tables.plannedExercise.values()]
+    .filter(({ exerciseId }) => exerciseId === exercise.id)
+    .map((planned) => statusOf(liftOn(logbook, planned, period.last))),
+);
+
+export const studyOfLift = ({ lifts }: Study, exerciseId: string) =>
+  lifts.find(({ exercise }) => exercise.id === exerciseId);
+
+/** What the period's best is set against: the last full day of its plan entry, or the last week's best. */
+export function previousOf({ earlier, best }: LiftStudy) {
+  const own = earlier.filter(
+    (each) => best.outing && isFull(each) && placeOf(each) === placeOf(best),
+  );
+  return lastOf(own) ?? lastOf(weeklyBests(earlier));
+}
+
+function asItStood(logbook: Logbook, { last }: Period) {
+  const sessions = sessionsIn(logbook.history, { first: addDays(last, 1), last: END_OF_TIME });
+  const decisions = [...logbook.decisions.values()].flatMap((own) =>
+    own.filter(({ date }) => date > last),
+  );
+  return applyChanges(
+    logbook,
+    [...sessions.map(({ session }) => session), ...decisions].map(removalOf),
+  );
+}
+
+function studyLift(setting: Setting, exerciseId: string): LiftStudy | undefined {
+  const { logbook, period } = setting;
+  const gear = gearOf(logbook, exerciseId, period.last);
+  const history = logbook.history.byExercise.get(exerciseId) ?? [];
+  const { first } = longViewOf(period);
+  const start = firstIndexWhere(history, ({ session }) => session.date >= first);
+  const recent = compact(history.slice(start).map((_, at) => showingAt(history, start + at, gear)));
+  const showings = recent.filter(({ date }) => date >= period.first);
+  const earlier = recent.filter(({ date }) => date < period.first);
+  const [best, { exercise }] = [bestShowing(showings), gear];
+  const voice = voiceOn(setting, exercise);
+  return best && { ...setting, exercise, gear, voice, history, showings, best, earlier };
+}
+
+/** Nothing for a period without a session. */
+export function studyOf(current: Logbook, period: Period): Study | undefined {
+  const sessions = sessionsIn(current.history, period);
+  if (sessions.length === 0) return undefined;
+  const logbook = asItStood(current, period);
+  const setting = { logbook, period, goal: profileOf(logbook)?.goal ?? 'strength' };
+  const trained = sessions.flatMap(({ session }) => session.entries.map((each) => each.exerciseId));
+  const lifts = compact([...new Set(trained)].map((id) => studyLift(setting, id)));
+  return { ...setting, sessions, lifts, mainLifts: mainLiftsAmong(lifts, logbook, period) };
+}
