@@ -15,7 +15,7 @@ interface Notice {
 const BRIEF_MS = 3000;
 const LONG_MS = 7000;
 
-export function showToast(message: string, notice: Notice = {}) {
+export function announce(message: string, notice: Notice = {}) {
   const visibilityTime = notice.action || notice.isError ? LONG_MS : BRIEF_MS;
   Toast.show({ text1: message, props: notice, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
@@ -49,7 +49,7 @@ const CONFIG = { notice: (params: ToastConfigParams<Notice>) => <ToastBody {...p
 const ANIMATION = { type: 'timing', duration: MOTION_MS } as const;
 
 /** Under the top bar, where it covers no control that a workout needs. */
-export function ToastHost() {
+export function Announcements() {
   const { top } = useSafeAreaInsets();
   return (
     <Toast

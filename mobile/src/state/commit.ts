@@ -3,7 +3,7 @@ import { selectLogbook, selectUser } from '@tracker/client/selectors';
 import { areUntouched, reversalOf } from '@tracker/domain/logbook/find';
 import type { Change } from '@tracker/domain/schema/records';
 import { useCallback } from 'react';
-import { showToast } from '@/components/toast';
+import { announce } from '@/components/toast';
 import { useAppDispatch, useAppStore } from './store';
 
 interface CommitOptions {
@@ -22,7 +22,7 @@ export function useCommit() {
         dispatch(commit(changes));
       } catch (error) {
         if (!(error instanceof InvalidChange)) throw error;
-        showToast(error.message, { isError: true });
+        announce(error.message, { isError: true });
         return false;
       }
       if (undo) {
@@ -35,9 +35,9 @@ export function useCommit() {
             areUntouched(after, selectLogbook(current), changes)
           )
             dispatch(commit(reversalOf(selectLogbook(before), changes)));
-          else showToast('Not undone, because it has changed since');
+          else announce('Not undone, because it has changed since');
         };
-        showToast(undo, { action: { label: 'Undo', onPress } });
+        announce(undo, { action: { label: 'Undo', onPress } });
       }
       return true;
     },

@@ -2,7 +2,7 @@ import { afterRestore, TIER_LABELS, type PaidTier } from '@tracker/domain/billin
 import type { Entitlement } from '@tracker/domain/schema/athlete';
 import { entitlementOf } from '@tracker/domain/tiers';
 import { useEffect, useMemo, useState } from 'react';
-import { showToast } from '@/components/toast';
+import { announce } from '@/components/toast';
 import { goBack } from '@/components/top-bar';
 import type { BillingResult } from '@/services/billing';
 import { haptics } from '@/services/haptics';
@@ -48,7 +48,7 @@ export function usePurchases() {
     if (!stored) return setProblem('nothing');
     commit([stored]);
     haptics.success();
-    showToast(`${TIER_LABELS[stored.tier]} is active`);
+    announce(`${TIER_LABELS[stored.tier]} is active`);
     goBack();
   }
 

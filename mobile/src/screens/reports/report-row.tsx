@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
-import { showToast } from '@/components/toast';
+import { announce } from '@/components/toast';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useOnline } from '@/state/online';
@@ -18,7 +18,7 @@ function Retry({ id, title }: { id: string; title: string }) {
     setBusy(true);
     const outcome = await dispatch(retryReport(id));
     setBusy(false);
-    if (!outcome.ok) showToast(outcome.message, { isError: true });
+    if (!outcome.ok) announce(outcome.message, { isError: true });
   }
   return (
     <Button

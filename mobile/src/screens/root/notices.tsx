@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/text';
-import { showToast } from '@/components/toast';
+import { announce } from '@/components/toast';
 import { useOnline } from '@/state/online';
 import { useAppSelector } from '@/state/store';
 import { useTheme } from '@/theme/theme';
@@ -17,11 +17,11 @@ function useSyncToasts() {
   const isOnline = useOnline();
   const refused = useAppSelector((state) => selectSyncStatus(state).refused.length);
   useEffect(() => {
-    if (!isOnline) showToast('Offline');
+    if (!isOnline) announce('Offline');
   }, [isOnline]);
   useEffect(() => {
     if (refused)
-      showToast(`The server refused ${countOf(refused, 'change')}`, {
+      announce(`The server refused ${countOf(refused, 'change')}`, {
         action: REVIEW,
         isError: true,
       });

@@ -4,7 +4,7 @@ import { Button } from '@/components/button';
 import { FormField, useZodForm } from '@/components/form';
 import { Sheet } from '@/components/sheet';
 import { Text } from '@/components/text';
-import { showToast } from '@/components/toast';
+import { announce } from '@/components/toast';
 import { useAppDispatch } from '@/state/store';
 
 const WORD = 'DELETE';
@@ -17,7 +17,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
   const form = useZodForm(schema, { word: '' });
   const submit = form.handleSubmit(async () => {
     const outcome = await dispatch(deleteAccount());
-    if (outcome.ok) showToast('Account deleted');
+    if (outcome.ok) announce('Account deleted');
     else form.setError('word', { message: outcome.message });
   });
   return (

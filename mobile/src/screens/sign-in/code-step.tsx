@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Button } from '@/components/button';
 import { FormField, useZodForm } from '@/components/form';
 import { Screen } from '@/components/screen';
-import { showToast } from '@/components/toast';
+import { announce } from '@/components/toast';
 import { useAppDispatch } from '@/state/store';
 
 const schema = z.object({ code: signInCode });
@@ -18,7 +18,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   });
   const resend = async () => {
     const outcome = await dispatch(requestCode(email));
-    if (outcome.ok) showToast('New code sent');
+    if (outcome.ok) announce('New code sent');
     else form.setError('code', { message: outcome.message });
   };
   return (

@@ -8,7 +8,7 @@ import { readImport } from '@tracker/domain/transfer/read';
 import { UnreadableFile, type Answers, type Outcome } from '@tracker/domain/transfer/reading';
 import { undoImport } from '@tracker/domain/transfer/undo';
 import { useState } from 'react';
-import { showToast } from '@/components/toast';
+import { announce } from '@/components/toast';
 import { reportError } from '@/services/crash-reports';
 import { pickFile } from '@/services/files';
 import { now } from '@/state/clock';
@@ -57,7 +57,7 @@ export function useImport() {
     await afterPaint();
     try {
       // A save that fails is retried, and the app's own notice says so.
-      if (await dispatch(commitInSteps(changesOf(), showProgress))) showToast(done);
+      if (await dispatch(commitInSteps(changesOf(), showProgress))) announce(done);
       setStep({ kind: 'pick' });
     } catch (error) {
       if (!(error instanceof InvalidChange)) throw error;
