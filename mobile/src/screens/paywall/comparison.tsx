@@ -3,10 +3,11 @@ import { TIERS, type Tier } from '@tracker/domain/schema/athlete';
 import { FREE_SESSIONS, tierHas, type Feature } from '@tracker/domain/tiers';
 import { listOf } from '@tracker/domain/wording/numbers';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from '@/components/icon';
 import { Surface } from '@/components/surface';
 import { Text } from '@/components/text';
+import { makeStyles } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 import { FEATURE_LABELS, FEATURES } from './plans';
 
@@ -15,16 +16,18 @@ interface LineProps {
   /** The whole line as a sentence, since a screen reader cannot see the columns. */
   spoken: string;
   cell: (tier: Tier) => ReactNode;
+  chosen: Tier;
 }
 
-function Line({ label, spoken, cell }: LineProps) {
+function Line({ label, spoken, cell, chosen }: LineProps) {
+  const styles = useStyles();
   return (
     <View accessible role="img" aria-label={spoken} style={styles.line}>
       <Text variant="label" style={styles.label}>
         {label}
       </Text>
       {TIERS.map((tier) => (
-        <View key={tier} style={styles.cell}>
+        <View key={tier} style={[styles.cell, tier === chosen && styles.chosen]}>
           {cell(tier)}
         </View>
       ))}
@@ -44,24 +47,28 @@ export function Comparison({ chosen }: { chosen: Tier }) {
   );
   const check = (tier: Tier) => <Icon name="checkmark" tone={toneOf(tier)} />;
   const gated = (feature: Feature) => (tier: Tier) => {
-    if (tierHas(tier, feature)) return check(tier);
-    return word(tier, feature === 'unlimitedSessions' ? FREE_SESSIONS : '–');
+    const has = tierHas(tier, feature);
+    if (feature === 'unlimitedSessions') return word(tier, has ? '∞' : FREE_SESSIONS);
+    return has ? check(tier) : word(tier, '–');
   };
   return (
     <Surface>
       <Line
+        chosen={chosen}
         spoken={`Free, Pro and Elite compared. Free has ${FREE_SESSIONS} sessions.`}
         cell={(tier) => word(tier, TIER_LABELS[tier])}
       />
       <Line
+        chosen={chosen}
         label="Program, history, records"
         spoken="Program, history and records: every tier"
         cell={check}
       />
       {FEATURES.map((feature) => (
         <Line
+          chosen={chosen}
           key={feature}
-          label={FEATURE_LABELS[feature]}
+          label={feature === 'unlimitedSessions' ? 'Sessions' : FEATURE_LABELS[feature]}
           spoken={`${FEATURE_LABELS[feature]}: ${tiersWith(feature)}`}
           cell={gated(feature)}
         />
@@ -70,8 +77,14 @@ export function Comparison({ chosen }: { chosen: Tier }) {
   );
 }
 
-const styles = StyleSheet.create({
-  line: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
-  label: { flex: 1 },
-  cell: { width: size.target, alignItems: 'center' },
-});
+const useStyles = makeStyles((colors) => ({
+  line: { flexDirection: 'row' },
+  label: { flex: 1, paddingVertical: space.md },
+  cell: {
+    width: size.target,
+    alignItems: 'center',
+    justifyContent: 'center',
+    minHeight: size.target,
+  },
+  chosen: { backgroundColor: colors.hairline },
+}));

@@ -2,6 +2,7 @@ import { isSubscribedTo, TIER_LABELS, trialEndFrom, type PaidTier } from '@track
 import { FEATURE_TIERS, TRIAL_DAYS } from '@tracker/domain/tiers';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Chips } from '@/components/chips';
 import { Screen } from '@/components/screen';
@@ -40,22 +41,26 @@ export function PaywallScreen() {
       footer={
         <>
           <ErrorText>{problem}</ErrorText>
-          <Button
-            label={isHeld ? `${name} is your tier` : offer}
-            disabled={isHeld || hasTrial === undefined}
-            busy={isBusy}
-            onPress={() => purchase(chosen)}
-          />
-          <Text variant="axis" style={{ textAlign: 'center' }}>
-            {terms}This version charges nothing.
+          {!isHeld && (
+            <Button
+              label={offer}
+              disabled={hasTrial === undefined}
+              busy={isBusy}
+              onPress={() => purchase(chosen)}
+            />
+          )}
+          <Text variant="axis" style={styles.centred}>
+            {isHeld ? `${name} is your tier. ` : terms}This version charges nothing.
           </Text>
-          <Button kind="text" label="Restore purchases" disabled={isBusy} onPress={restore} />
         </>
       }
     >
       <Chips label="Tier" options={OFFERS} value={chosen} onChange={setChosen} />
       <Comparison chosen={chosen} />
       <SimulatedStore />
+      <Button kind="text" label="Restore purchases" disabled={isBusy} onPress={restore} />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ centred: { textAlign: 'center' } });

@@ -2,6 +2,7 @@ import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { offerLabel } from '@tracker/domain/coach/wording/offers';
 import { actionStateOf, type ActionState } from '@tracker/domain/reports/actions/state';
 import type { ReportAction } from '@tracker/domain/schema/report';
+import { unbroken } from '@tracker/domain/wording/unbroken';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -13,13 +14,13 @@ import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { space } from '@/theme/tokens';
 
-function Answer({
-  state,
-  title,
-}: {
-  state: Extract<ActionState, { kind: 'answered' }>;
+interface ControlProps<State = ActionState> {
+  state: State;
   title: string;
-}) {
+}
+
+/** Stacked, to fit where Apply stood. */
+function Answer({ state, title }: ControlProps<Extract<ActionState, { kind: 'answered' }>>) {
   const { undo } = useAnswers();
   const { decision, isUndoable } = state;
   const isApplied = decision.answer === 'accepted';
@@ -41,7 +42,7 @@ function Answer({
   );
 }
 
-function Control({ state, title }: { state: ActionState; title: string }) {
+function Control({ state, title }: ControlProps) {
   const { accept } = useAnswers();
   switch (state.kind) {
     case 'guidance':
@@ -79,7 +80,7 @@ export function ActionRow({ action }: { action: ReportAction }) {
     <View>
       <Row
         title={title}
-        subtitle={[...lines, ...instead].join('\n')}
+        subtitle={unbroken([...lines, ...instead].join('\n'))}
         trailing={<Control state={state} title={title} />}
         onPress={isPlanned ? () => router.push(`/lift/${aim.plannedId}`) : undefined}
       />

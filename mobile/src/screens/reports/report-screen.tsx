@@ -1,5 +1,6 @@
 import { datedTitleOf, periodOf } from '@tracker/domain/reports/periods';
 import type { ReportLift, ReportSection } from '@tracker/domain/schema/report';
+import { unbroken } from '@tracker/domain/wording/unbroken';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/button';
 import { Sparkline } from '@/components/charts/sparkline';
@@ -15,11 +16,11 @@ import { useLogbookSelector } from '@/state/logbook';
 import { ActionRow } from './action-row';
 import { Prose } from './prose';
 
-function LiftRow({ exerciseId, name, lines, sparkline }: ReportLift) {
+function LiftLine({ exerciseId, name, lines, sparkline }: ReportLift) {
   return (
     <Row
       title={name}
-      subtitle={lines.join('\n')}
+      subtitle={unbroken(lines.join('\n'))}
       accessory={sparkline.length > 1 && <Sparkline values={sparkline} />}
       onPress={() => router.push(`/records/${exerciseId}`)}
     />
@@ -39,7 +40,7 @@ function Part({ heading, actions = [], lifts = [], body }: ReportSection) {
       {lifts.length > 0 && (
         <Rows>
           {lifts.map((lift, place) => (
-            <LiftRow key={place} {...lift} />
+            <LiftLine key={place} {...lift} />
           ))}
         </Rows>
       )}

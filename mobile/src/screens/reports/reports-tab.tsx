@@ -4,6 +4,7 @@ import { REPORT_FEATURES } from '@tracker/domain/reports/periods';
 import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Row } from '@/components/row';
 import { ListScreen } from '@/components/screen';
 import { Surface } from '@/components/surface';
@@ -12,6 +13,7 @@ import { useFeature, useTier } from '@/state/feature';
 import { useLogbook } from '@/state/logbook';
 import { useOnline } from '@/state/online';
 import { useAppDispatch } from '@/state/store';
+import { space } from '@/theme/tokens';
 import { ReportRow } from './report-row';
 
 const ASK_AGAIN_MS = 3000;
@@ -27,6 +29,16 @@ function NextReport({ kind }: { kind: PeriodKind }) {
   const { title, offer } = KINDS[kind];
   if (!allowed) return <Row title={title} subtitle={offer} locked onPress={openPaywall} />;
   return <Row title={title} subtitle={wordNextReport(logbook, kind, today)} />;
+}
+
+function NextReports() {
+  return (
+    <Surface style={styles.next}>
+      {PERIOD_KINDS.map((kind) => (
+        <NextReport key={kind} kind={kind} />
+      ))}
+    </Surface>
+  );
 }
 
 /** Reports arrive by sync, which by itself asks only once a minute. */
@@ -54,17 +66,17 @@ export function ReportsTab({ tabs }: { tabs: ReactNode }) {
         data: reports,
         keyExtractor: ({ id }) => id,
         renderItem: ({ item }) => <ReportRow report={item} />,
+        ListFooterComponent: NextReports,
       }}
     >
       {tabs}
-      <Surface>
-        {!isOnline && (
+      {!isOnline && (
+        <Surface>
           <Row title="Offline" subtitle="Saved reports can be read. New ones need a connection." />
-        )}
-        {PERIOD_KINDS.map((kind) => (
-          <NextReport key={kind} kind={kind} />
-        ))}
-      </Surface>
+        </Surface>
+      )}
     </ListScreen>
   );
 }
+
+const styles = StyleSheet.create({ next: { marginTop: space.sm } });
