@@ -85,7 +85,9 @@ export function OnboardingScreen() {
         >
           <DaysField control={training.control} />
           <WeekPreview control={training.control} />
-          <Text tone="settled">You can change the days later, in Program.</Text>
+          <Text tone="settled">
+            Later you can change the days in Program, and your plates and dumbbells in Settings.
+          </Text>
         </Screen>
       );
   }
