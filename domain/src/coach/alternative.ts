@@ -9,7 +9,7 @@ import {
   type Success,
 } from './after-success';
 import { isAsleep } from './answers';
-import { atOwnWeight, calibrated } from './calibration';
+import { afterFarMiss, atOwnWeight, calibrated } from './calibration';
 import { isRunning } from './courses/course';
 import {
   comebackOf,
@@ -92,7 +92,13 @@ function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
   if (!success) {
     if (status.kind !== 'holding' && status.kind !== 'plateau') return [...first, ladder];
     const moreRest: Rule = () => (runningRest(lift) ? undefined : proposeMoreRest(lift, outing));
-    return [...first, () => afterTooBigAStep(lift), ladder, moreRest];
+    return [
+      ...first,
+      () => afterTooBigAStep(lift),
+      () => afterFarMiss(lift, outing),
+      ladder,
+      moreRest,
+    ];
   }
   if (runningAim(lift) && buildReps(success)) return [];
   // Under the plan the choice is between the suggestion and keeping the plan.

@@ -57,6 +57,12 @@ const wasUntelling = (outing: Outing, { loading }: Gear) =>
   (repsLeftIn(outing) === undefined || wasEasy(outing)) &&
   !isHarderLoad(outing.target.weightKg, outing.loadKg, loading);
 
+/** Under half the reps in every set is no near miss, and repeating it would show nothing. */
+export function afterFarMiss(lift: PlannedLift, outing: Outing) {
+  const isFar = outing.sets.every(({ reps }) => 2 * reps < floorOf(outing.target));
+  return isFar && isTypical(outing) ? calibrated(lift, outing) : undefined;
+}
+
 /** Every set was made within the range, all at one weight that is not the plan's. */
 export function atOwnWeight(outing: Outing): Proposal | undefined {
   const { plan, target, sets, loadKg, verdict } = outing;

@@ -247,6 +247,15 @@ describe('returning', () => {
     });
   });
 
+  test('a break within a return eases from the load that it had reached', () => {
+    expect(away(200).train().wait(21).targets().prescription.weightKg).toBe(57.5);
+  });
+
+  test('a step accepted before the break is not lifted first thing after it', () => {
+    const athlete = lifter('dumbbell-curl', { weightKg: 10 }).train().edit({ weightKg: 12 });
+    expect(athlete.wait(21).targets().prescription.weightKg).toBe(10);
+  });
+
   test('a first set far short offers it at once', () => {
     expect(away(35).train([4, 3, 3]).summary.alternative).toBeUndefined();
     expect(away(35).train([3, 3, 2]).summary.alternative?.kind).toBe('calibrate');

@@ -47,9 +47,8 @@ function limitsOfDay(top: TopSets, { load, daysOff }: Attempt, model: Model): Li
 }
 
 function outerCeiling(tops: readonly TopSets[], { load }: Attempt, model: Model) {
-  const most = Math.max(
-    ...tops.map((top) => (30 + top.first.reps + FREE_HEADROOM) * feltRatio(top.load, load) - 30),
-  );
+  const mostIn = (top: TopSets) => Math.max(top.first.reps + FREE_HEADROOM, possibleReps(top).most);
+  const most = Math.max(...tops.map((top) => (30 + mostIn(top)) * feltRatio(top.load, load) - 30));
   return chanceAround(most, Math.max(0, most), model);
 }
 

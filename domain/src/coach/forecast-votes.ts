@@ -8,17 +8,17 @@ export const FITTED_MODEL = {
   /** What is added to that share for an athlete who always does. */
   habitOfRepeater: 0.46,
   /** How widely the rest of the vote is spread, for each rep of the set and `SPREAD_BASE_REPS`. */
-  spread: 0.072,
+  spread: 0.073,
   /** Reps credited for each rep by which the later sets at that weight beat the first. */
-  stamina: 0.49,
+  stamina: 0.5,
   /** Reps gained from one day to the next on a new lift, divided by the days known. */
   learning: 4.2,
   /** Reps lost each time that the break since the last day doubles, from a week. */
   rust: 0.12,
   /** By how much, in log odds, a vote is discounted because its weight differs at all. */
-  otherWeight: 1.06,
+  otherWeight: 1.08,
   /** The further discount for each unit in the log of the weights' ratio. */
-  distance: 3.2,
+  distance: 2.9,
   /** How much of `otherWeight` each rep left takes off, for a lighter set's vote in favour. */
   effort: 0.27,
 };

@@ -73,6 +73,12 @@ describe('a stall', () => {
   });
 });
 
+test('under half the reps in every set offers a weight that fits, without three tries', () => {
+  const after = (reps: number[]) => squatter({ reps: 8 }).weekly({}, reps).summary.alternative;
+  expect(after([3, 3, 2])).toMatchObject({ kind: 'calibrate', plan: { weightKg: 80 } });
+  expect(after([5, 4, 3])).toBeUndefined();
+});
+
 describe('step 1, more rest', () => {
   test('is offered only if the first set held', () => {
     expect(squatter().train(NEAR).summary.alternative?.next).toMatchObject({

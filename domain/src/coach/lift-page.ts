@@ -1,4 +1,4 @@
-import type { LocalDate } from '../calendar';
+import { daysBetween, type LocalDate } from '../calendar';
 import type { Logbook, Performance } from '../logbook/logbook';
 import type { LiftDecision } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
@@ -36,7 +36,7 @@ export interface LiftPage {
 }
 
 const SESSIONS_SHOWN = { usually: 3, ofPlateau: 6 };
-const SLIPS_SHOWN = 3;
+const SLIP_DAYS_SHOWN = 84;
 
 function evidenceFor({ outings, performances }: PlannedLift, { status }: Advice) {
   if (status.kind === 'stalled') return status.misses.map(({ performance }) => performance);
@@ -48,8 +48,9 @@ function evidenceFor({ outings, performances }: PlannedLift, { status }: Advice)
   return own.slice(-SESSIONS_SHOWN.usually);
 }
 
-const slipsOf = ({ performances, gear }: PlannedLift) =>
+const slipsOf = ({ performances, gear, date }: PlannedLift) =>
   performances.flatMap((performance, place) => {
+    if (daysBetween(performance.session.date, date) > SLIP_DAYS_SHOWN) return [];
     const [set] = slipsAt(performances, place, gear);
     return set ? { performance, set } : [];
   });
@@ -85,7 +86,7 @@ export function liftPage(logbook: Logbook, planned: PlannedExercise, today: Loca
   return {
     advice,
     evidence: [...evidenceFor(lift, advice)].reverse(),
-    slips: slipsOf(lift).slice(-SLIPS_SHOWN).reverse(),
+    slips: slipsOf(lift).reverse(),
     trend: recentTrendOf(lift),
     circumstances: status.kind === 'stalled' ? circumstancesOf(lift, status) : undefined,
     path: pathOf(lift, advice),

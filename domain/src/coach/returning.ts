@@ -5,7 +5,7 @@ import { within } from '../history/sessions';
 import type { Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
 import type { Prescription } from '../schema/plan';
-import { eased, gentlestOf, stepToward } from './difficulty';
+import { eased, easierOf, gentlestOf, stepToward } from './difficulty';
 import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
 import { loadOf } from './lift-load';
@@ -14,7 +14,6 @@ import {
   isMiss,
   isMistyped,
   isReduced,
-  isTypical,
   trailing,
   wasAdjusted,
   wasEasy,
@@ -90,15 +89,25 @@ export function caughtUp(
   return { ...stepToward(from, plan, gear, stepKg), sets: Math.min(plan.sets, from.sets + 1) };
 }
 
+/** Eased from the load before the break, and never harder than the last that was asked for. */
+function easedStart({ outings, plan, gear }: PlannedLift, percentOff: number) {
+  const last = lastOf(
+    outings.filter((each) => !isReduced(each) && !wasAdjusted(each, 'variation')),
+  );
+  const lastKg = last?.target.weightKg ?? plan.weightKg;
+  // A plan lowered since has done part of the easing, and an earlier return had not reached it yet.
+  const isFromLast =
+    isHarderLoad(lastKg, plan.weightKg, gear.loading) || (last && wasAdjusted(last, 'return'));
+  const start = eased({ ...plan, weightKg: isFromLast ? lastKg : plan.weightKg }, percentOff, gear);
+  return { ...start, weightKg: easierOf(start.weightKg, lastKg, gear.loading) };
+}
+
 function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | undefined {
   const { date, plan, gear, planned, performances } = lift;
   const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
   // An estimate was made knowing of the break.
   const percentOff = planned.estimated ? 0 : terms.percentOff;
-  // Whoever has lowered the plan since has done part of this themselves.
-  const thenKg = lastOf(lift.outings.filter(isTypical))?.target.weightKg ?? plan.weightKg;
-  const fullKg = isHarderLoad(thenKg, plan.weightKg, gear.loading) ? thenKg : plan.weightKg;
-  const start = eased({ ...plan, weightKg: fullKg }, percentOff, gear);
+  const start = easedStart(lift, percentOff);
   // What another workout or app has logged since the break need not be climbed to again.
   const weightKg = within(performances, { first: addDays(date, -LONGEST_HARMLESS_GAP), last: date })
     .flatMap((performance) => weightsHandled(performance, plan))

@@ -25,6 +25,12 @@ const circles = (...args: Parameters<typeof weekDays>) =>
     .map(({ state }) => state)
     .join(' ');
 
+test('after weeks away no single workout is missed', () => {
+  const logbook = trained([MON, upper]);
+  expect(scheduleStatus(logbook, '2027-01-15').kind).toBe('missed');
+  expect(scheduleStatus(logbook, '2027-01-22').kind).toBe('rest');
+});
+
 test('a planned day names its workout', () => {
   expect(scheduleStatus(trained(), MON)).toMatchObject({
     kind: 'planned',

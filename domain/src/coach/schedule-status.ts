@@ -1,4 +1,4 @@
-import { addDays, datesIn, mondayOf, weekOf, type LocalDate } from '../calendar';
+import { addDays, datesIn, daysBetween, mondayOf, weekOf, type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
 import { sessionsIn } from '../history/sessions';
 import type { Logbook } from '../logbook/logbook';
@@ -6,6 +6,7 @@ import { workoutOn } from '../logbook/plan';
 import { allSets, wasLifted } from '../logbook/sets';
 import type { Workout } from '../schema/plan';
 import type { Session } from '../schema/session';
+import { LONGEST_HARMLESS_GAP } from './returning';
 
 export interface ScheduledWorkout {
   workout: Workout;
@@ -59,9 +60,15 @@ function isMissed(logbook: Logbook, scheduled: ScheduledWorkout, today: LocalDat
   return moved.length < owed.length;
 }
 
+/** After weeks away there is no one workout to make up. */
+function isOnABreak({ history }: Logbook, today: LocalDate) {
+  const newest = lastOf(history.sessions)?.session;
+  return newest !== undefined && daysBetween(newest.date, today) > LONGEST_HARMLESS_GAP;
+}
+
 function missedBefore(logbook: Logbook, today: LocalDate) {
   const last = lastOf(scheduledIn(logbook, addDays(today, -MAKE_UP_DAYS), addDays(today, -1)));
-  return last && isMissed(logbook, last, today) ? last : undefined;
+  return last && !isOnABreak(logbook, today) && isMissed(logbook, last, today) ? last : undefined;
 }
 
 /** What today is. An open session, which comes before all of these, is not its concern. */

@@ -75,6 +75,13 @@ describe('in a planned session', () => {
     });
   });
 
+  test('a set of no reps at the mistyped weight goes with it', () => {
+    const targets = after({ kg: 400, reps: [5, 0] })
+      .wait(7)
+      .targets();
+    expect(targets).toMatchObject({ change: 'same', sets: times(3, { goalReps: 5 }) });
+  });
+
   test('mistyped reps are named, and the step that the other sets earned stands', () => {
     const { summary } = after({ reps: [5, 55, 5] });
     expect(summary.reason).toMatchObject({ kind: 'slip', set: { reps: 55 } });

@@ -48,7 +48,10 @@ export function slipsAt(
   if (peak < Math.min(...witnesses) * FAR.below) return liftedIn(own);
   const most =
     Math.max(...witnesses) * (lift.loading === 'external' ? FAR.above : FAR_ABOVE_ON_BODY);
-  return liftedIn(own).filter((set) => strengthOf(set, lift) > most);
+  // A mistyped weight carries on to sets in which it cannot be moved at all.
+  return liftedIn(own).filter(
+    ({ weightKg, reps }) => strengthOf({ weightKg, reps: reps || 1 }, lift) > most,
+  );
 }
 
 /** The lifted sets of `history[place]`, without its slips. */

@@ -59,7 +59,7 @@ function stalled({ misses, totals, of, loadKg }: Of<'stalled'>, voice: Voice) {
 function lastTime({ sets }: Of<'lastTime'>, { unit, loading }: Voice) {
   const all = formatSets(sets, unit, loading);
   const hardest = sets.reduce((best, set) =>
-    directionOf(best, set, loading) === 'up' ? set : best,
+    !best.reps || (set.reps > 0 && directionOf(best, set, loading) === 'up') ? set : best,
   );
   const top = `Last top set ${formatSet(hardest, unit, loading)}`;
   const isOneLoad = sets.every(({ weightKg }) => isSameWeight(weightKg, hardest.weightKg));

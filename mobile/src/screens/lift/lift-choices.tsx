@@ -13,7 +13,7 @@ export const hasChoices = (page: LiftPage) =>
 
 /** The answers to an open offer, or the way back from the one given. */
 export function LiftChoices({ page }: { page: LiftPage }) {
-  const { exercise, state, suggestion, alternative, next } = page.advice;
+  const { exercise, state, suggestion, alternative, next, status } = page.advice;
   const voice = useVoice(exercise);
   const { accept, decline } = useAnswers();
   const first = suggestion ?? alternative;
@@ -45,7 +45,7 @@ export function LiftChoices({ page }: { page: LiftPage }) {
       )}
       <Button
         kind={suggestion && alternative ? 'text' : 'secondary'}
-        label={declineLabel(first, voice, suggestion ? undefined : next)}
+        label={declineLabel(first, voice, status.kind === 'stalled' ? next : undefined)}
         onPress={() => decline(alternative ?? first)}
       />
     </>

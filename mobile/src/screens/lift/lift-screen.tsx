@@ -46,7 +46,7 @@ function Lift({ page }: { page: LiftPage }) {
         </Rows>
       )}
       <Section title={heading}>
-        <Column>
+        <Column gap="md">
           <Text tone="settled">{text}</Text>
           <Surface>
             {wordPath(page, voice).map(({ when, what, goals }, place) => (

@@ -1,15 +1,17 @@
-import { sessionAdvice } from '@tracker/domain/coach/advice';
+import { sessionAdvice, type Advice } from '@tracker/domain/coach/advice';
 import { isRoutine } from '@tracker/domain/coach/decide';
 import { deloadAdvice } from '@tracker/domain/coach/deload';
+import { work } from '@tracker/domain/coach/wording/voice';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/button';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
 import { Surface } from '@/components/surface';
+import { Text } from '@/components/text';
 import { AdviceCard } from '@/screens/coach/advice-card';
 import { DeloadCard } from '@/screens/coach/deload-card';
-import { useAnswers } from '@/screens/coach/use-coach';
+import { useAnswers, useVoice } from '@/screens/coach/use-coach';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { size } from '@/theme/tokens';
@@ -17,6 +19,15 @@ import { size } from '@/theme/tokens';
 interface NextTimeProps {
   logbook: Logbook;
   sessionId: string;
+}
+
+function StandingRow({ advice: { exercise, next } }: { advice: Advice }) {
+  const voice = useVoice(exercise);
+  return (
+    <View role="group" aria-label={exercise.name}>
+      <Row title={exercise.name} value={work(next, voice)} />
+    </View>
+  );
 }
 
 function Suggestions({ logbook, sessionId }: NextTimeProps) {
@@ -40,9 +51,14 @@ function Suggestions({ logbook, sessionId }: NextTimeProps) {
     <Section quiet title="Next time" trailing={action}>
       {deload?.offer.source.id === sessionId && <DeloadCard advice={deload} />}
       {isAllReduced ? (
-        <Surface>
-          <Row title="The plan stays" subtitle="A reduced day is no miss and earns no step" />
-        </Surface>
+        <>
+          <Text variant="aside">After a reduced day the plan stays.</Text>
+          <Surface>
+            {advices.map((advice) => (
+              <StandingRow key={advice.planned.id} advice={advice} />
+            ))}
+          </Surface>
+        </>
       ) : (
         advices.map((advice) => <AdviceCard key={advice.planned.id} advice={advice} />)
       )}

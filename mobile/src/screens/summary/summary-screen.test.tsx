@@ -21,9 +21,9 @@ test('a first summary on Free shows what was lifted', async () => {
   expect(screen.getByText('100 kg × 5, 5, 4')).toBeOnTheScreen();
 });
 
-test('a reduced day is one line, and no card for each lift', async () => {
+test('a reduced day says once that the plan stays', async () => {
   await summaryOf(tier('pro'), squatted('2027-01-04', { entry: { adjustments: ['light'] } }));
-  expect(screen.getByText('The plan stays')).toBeOnTheScreen();
+  expect(screen.getByText('After a reduced day the plan stays.')).toBeOnTheScreen();
   expect(screen.queryByText('Stays')).toBeNull();
 });
 
