@@ -21,10 +21,11 @@ const SETTLE_MS = 600;
 /** The generated athlete stops at yesterday, whose meals before dinner are eaten again today. */
 function withMealsToday(records: Change[]) {
   const yesterday = addDays(TODAY, -1);
-  const meals = records
-    .filter(({ type, id }) => type === 'foodEntry' && id.startsWith(yesterday))
-    .filter((entry) => 'meal' in entry && entry.meal !== 'dinner')
-    .map((entry) => ({ ...entry, id: entry.id.replace(yesterday, TODAY) }));
+  const meals = records.flatMap((record) =>
+    'meal' in record && record.meal !== 'dinner' && record.id.startsWith(yesterday)
+      ? { ...record, id: record.id.replace(yesterday, TODAY) }
+      : [],
+  );
   return [...records, ...meals];
 }
 

@@ -17,6 +17,7 @@ function ExerciseRow({ targets, waiting, coaching }: PreviewedExercise & { coach
   const { exercise, planned, prescription, change, reason } = targets;
   const voice = useVoice(exercise);
   const goals = wordGoals(targets);
+  const suggested = waiting && wordWaiting(waiting, voice);
   // With no load it is the reps that move, so they lead.
   const [value, detail] =
     prescription.weightKg > 0
@@ -26,8 +27,8 @@ function ExerciseRow({ targets, waiting, coaching }: PreviewedExercise & { coach
     <Row
       title={exercise.name}
       value={<MarkedLoad text={value} change={change} />}
-      subtitle={unbroken(waiting ? wordWaiting(waiting, voice) : wordReason(reason, voice))}
-      subtitleTone={waiting && 'coach'}
+      subtitle={unbroken(suggested ?? wordReason(reason, voice))}
+      subtitleTone={suggested ? 'coach' : undefined}
       detail={detail}
       onPress={() => router.push(coaching ? `/lift/${planned.id}` : `/records/${exercise.id}`)}
     />
