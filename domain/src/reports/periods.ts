@@ -37,7 +37,7 @@ export const weeksUpTo = (last: LocalDate, weeks: number): DateRange => ({
 });
 
 /** How far back a report looks for what is usual, and for trends. */
-export const LONG_VIEW_WEEKS = 12;
+const LONG_VIEW_WEEKS = 12;
 
 export const longViewOf = ({ last }: Period) => weeksUpTo(last, LONG_VIEW_WEEKS);
 

@@ -14,8 +14,8 @@ const action = z.object({
   aim: z.object({ plannedId: id, exerciseId: id, target: prescription }).optional(),
   /** The coach's offer, where following the advice changes the plan. */
   offer: offer.optional(),
-  /** The coach's other offer for the same lift. */
-  alternative: offer.optional(),
+  /** The coach's other offer for the same lift, and its name. */
+  alternative: z.object({ offer, label: z.string() }).optional(),
 });
 
 /** A row about one lift. Its words are plain text. */

@@ -82,7 +82,7 @@ export function guidanceCandidate(present: Present, upcoming: Upcoming): Candida
     case 'earned':
     case 'lastTime':
       if (reason.kind === 'earned' && change === 'up') return advise(22, `Step up on ${name}`);
-      return advise(15, `Earn ${prize} on ${name}`, [forecastFor(lift, targets) ?? why]);
+      return advise(15, `Work toward ${prize} on ${name}`, [forecastFor(lift, targets) ?? why]);
     default:
       return advise(30, `Stay the course on ${name}`);
   }

@@ -49,13 +49,13 @@ export function offerCandidate(present: Present, advice: Advice): Candidate | un
     );
 
   const earned = `Last time: ${inSentence(wordReason(reason, voice))}`;
-  const caveats = alternative
-    ? [whyOtherwise, `Or: ${offerLabel(alternative, voice)}`]
-    : compact([outlook && wordOutlook(advice)]);
-  const action = offerAction(present, suggestion, exercise, [earned, ...caveats]);
+  // Why to think twice matters more than how the step was earned.
+  const reasons = alternative ? [whyOtherwise] : compact([earned, outlook && wordOutlook(advice)]);
+  const action = offerAction(present, suggestion, exercise, reasons);
+  const other = alternative && { offer: alternative, label: offerLabel(alternative, voice) };
   return {
     kind: suggestion.kind,
     weight: alternative ? 38 : 40,
-    action: alternative ? { ...action, alternative } : action,
+    action: other ? { ...action, alternative: other } : action,
   };
 }

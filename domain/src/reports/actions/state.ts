@@ -10,7 +10,7 @@ import type { ReportAction } from '../../schema/report';
 export type ActionState =
   /** It asks for no change to the plan. */
   | { kind: 'guidance' }
-  | { kind: 'open'; offer: Offer; alternative?: Offer }
+  | { kind: 'open'; offer: Offer; alternative?: ReportAction['alternative'] }
   | { kind: 'answered'; decision: Decision; isUndoable: boolean }
   /** The plan or the log has moved on, and the coach no longer offers it. */
   | { kind: 'outdated' };
@@ -41,5 +41,9 @@ export function actionStateOf(
     };
   const isOffered = (each: Offer | undefined) => each && isOpen(offerState(logbook, each, today));
   if (!isOffered(offer)) return { kind: 'outdated' };
-  return { kind: 'open', offer, alternative: isOffered(alternative) ? alternative : undefined };
+  return {
+    kind: 'open',
+    offer,
+    alternative: isOffered(alternative?.offer) ? alternative : undefined,
+  };
 }

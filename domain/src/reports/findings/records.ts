@@ -1,5 +1,5 @@
 import { load } from '../../coach/wording/voice';
-import { compact, lastOf } from '../../collections';
+import { compact, lastOf, memoize } from '../../collections';
 import { estimatedOneRepMax, isRoughEstimate } from '../../history/one-rep-max';
 import { newRecordsOf, type NewRecord } from '../../history/records';
 import { within } from '../../history/sessions';
@@ -50,7 +50,7 @@ function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStud
 }
 
 /** A record that a lifter would call one: not on a new lift, and not an estimate from a light, long set. */
-export function recordIn(lift: LiftStudy): PeriodRecord | undefined {
+export const recordIn = memoize((lift: LiftStudy): PeriodRecord | undefined => {
   const { logbook, period } = lift;
   if (!beatsRecent(lift)) return undefined;
   const bySession = newRecordsOf(logbook.history, lift.exercise);
@@ -74,7 +74,7 @@ export function recordIn(lift: LiftStudy): PeriodRecord | undefined {
       kind === latest?.kind && (kind !== 'reps' || isSameWeight(set.weightKg, latest.set.weightKg)),
   );
   return latest && first && { ...latest, previous: first.previous, lift };
-}
+});
 
 /** Main lifts first. */
 export const recordsIn = ({ lifts, mainLifts }: Study) =>

@@ -37,7 +37,7 @@ const struggleNews: Reader = (lift) => {
 };
 
 /** It stalled in the month, or kept falling short. */
-export const troubleNews = firstOf(stallNews, struggleNews);
+const troubleNews = firstOf(stallNews, struggleNews);
 
 /** The trend in sets that the athlete will remember lifting. */
 function journey({ earlier, showings, voice, period }: LiftStudy, kind: 'gain' | 'dip') {

@@ -30,7 +30,8 @@ export const sentenceOf = ({ parts }: Fact) => `${textOf(parts)}.`;
 const rowOf = (title: string, lines: readonly string[]) =>
   `- **${escapeMarkdown(title)}**: ${escapeMarkdown(lines.join('. '))}`;
 
-const actionRow = ({ title, lines }: ReportAction) => rowOf(title, lines);
+const actionRow = ({ title, lines, alternative }: ReportAction) =>
+  rowOf(title, alternative ? [...lines, `Or: ${alternative.label}`] : lines);
 const liftRow = ({ name, lines }: ReportLift) => rowOf(name, lines);
 
 const blocksOf = ({ heading, lifts = [], body, actions = [] }: ReportSection) => [

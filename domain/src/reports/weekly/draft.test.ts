@@ -178,6 +178,20 @@ describe('the weekly report', () => {
     expect(body).toContain('You skipped overhead press.');
   });
 
+  it('puts the coach’s alternative beside a step that is a big jump', () => {
+    const curl = planned('dumbbell-curl', { reps: 10, weightKg: 8 });
+    const { text, actions } = week(
+      logbookOf(
+        profile(),
+        workout('Arms', [curl]),
+        schedule(LAST_WEEK, { 0: 'a' }),
+        session(LAST_WEEK, [{ of: curl, reps: [10, 10, 10] }]),
+      ),
+    );
+    expect(actions[0].alternative.offer.kind).toBe('buildReps');
+    expect(text).toMatch(/9 kg, 3 × 10\. 9 kg is a jump of 13%\. Or: Build to \d+ reps/);
+  });
+
   it('tells the two days of a lift apart in its advice', () => {
     const heavy = planned('bench-press', { id: 'heavy', workoutId: 'b', reps: 3, weightKg: 110 });
     const { actions } = week(applyChanges(block, workout('Lower', [heavy])));

@@ -50,7 +50,7 @@ export function weeklyDraft(study: Study, present: Present): Draft {
   // A disrupted week already accounts for the sets.
   const gaps = disruptions.length > 0 ? [] : unusualVolumes(study);
   const habits = [shortRest(study), skipped(study), !layoff && leftOut(study), mistyped(study)];
-  const training = ranked([...disruptions, ...gaps, ...habits]);
+  const training = compact([...disruptions, ...habits, ...gaps]);
   const standstill = weightStandstill(study);
 
   const risen = news.filter(({ kind }) => kind === 'gain').map(({ lift }) => lift);

@@ -14,7 +14,7 @@ import { atLoad, dateOf, setsText, withSets } from '../prose/figures';
 import { isLifted } from '../study/main-lifts';
 import { fullOutings, isFull, placeOf } from '../study/showing';
 import type { LiftStudy } from '../study/study';
-import { dip, gain, offBest, repeat } from './movement';
+import { dip, gain, gainInContext, offBest, repeat } from './movement';
 
 const LONG_ABSENCE_DAYS = 2 * LONGEST_HARMLESS_GAP;
 
@@ -95,7 +95,7 @@ export const mainLiftNews = firstOf(
   recordNews,
   easedBy('return', 60, say`is easing back in`),
   easedBy('rebuild', 42, say`is rebuilding`),
-  onFullDay(firstOf(comeback, baseline, gain, dip, plateauNews, onPlan, repeat, offBest)),
+  onFullDay(firstOf(comeback, baseline, gainInContext, dip, plateauNews, onPlan, repeat, offBest)),
 );
 
 export const smallLiftNews = firstOf(stallNews, recordNews, miss, onFullDay(gain));

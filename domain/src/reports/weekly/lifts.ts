@@ -8,6 +8,8 @@ import { smallLiftNews } from './lift-news';
 
 /** A trend that only just clears its margin is not worth a line in a week. */
 const CLEAR_OF_MARGIN = 1.5;
+/** A larger change is a lift being learnt, or another machine. */
+const LARGEST_TELLING_CHANGE = 0.5;
 const MOST = { records: 3, names: 2 };
 
 /** News beside which a trend would read as a contradiction, or rests on sessions from before a break. */
@@ -23,6 +25,7 @@ function longView({ mainLifts }: Study, news: readonly LiftNews[]) {
     if (!trend || trend.direction === 'unclear') return [];
     const { direction, change, margin } = trend;
     const isMisleading =
+      Math.abs(change) > LARGEST_TELLING_CHANGE ||
       news.some((each) => each.lift === lift && AT_ODDS[direction].includes(each.kind)) ||
       (direction === 'falling' && keptToPlan(lift));
     if (isMisleading || Math.abs(change) < CLEAR_OF_MARGIN * margin) return [];

@@ -84,8 +84,13 @@ export const gain: Reader = (lift) => {
   if (!best.outing && best.strength < (usualStrengthOf(lift) ?? 0)) return undefined;
   const isHeavier = isHarderLoad(best.heaviest.weightKg, previous.heaviest.weightKg, gear.loading);
   const detail = (isHeavier ? loadGain : repGain)(previous, lift);
-  if (!detail) return undefined;
-  return { kind: 'gain', weight: 60, verb: say`went up`, detail, context: contextOfGain(lift) };
+  return detail ? { kind: 'gain', weight: 60, verb: say`went up`, detail } : undefined;
+};
+
+/** For main lifts only, since it asks the coach for the lift's status. */
+export const gainInContext: Reader = (lift) => {
+  const reading = gain(lift);
+  return reading && { ...reading, context: contextOfGain(lift) };
 };
 
 /** A lighter day that the plan asked for is no dip. */

@@ -88,9 +88,9 @@ export function ActionRow({ action }: { action: ReportAction }) {
         <Button
           compact
           kind="secondary"
-          label={offerLabel(alternative, voice)}
+          label={alternative.label}
           style={styles.alternative}
-          onPress={() => accept(alternative)}
+          onPress={() => accept(alternative.offer)}
         />
       )}
     </View>
