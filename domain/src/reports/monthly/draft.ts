@@ -40,7 +40,7 @@ function whyNoChange(study: Study, months: readonly LiftMonth[]) {
   if (standingAs(months, 'stuck', 'falling').length > 0)
     return 'Nothing new. Give the changes that were made their time.';
   return study.goal === 'fatLoss' || standingAs(months, 'rising').length > 0
-    ? 'Nothing in the log needs changing.'
+    ? 'Nothing in the sets, reps or loads needs changing.'
     : 'Nothing yet. The coach steps in after repeated misses or a plateau.';
 }
 

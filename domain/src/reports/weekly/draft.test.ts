@@ -326,9 +326,13 @@ describe('last week’s advice', () => {
     expect(body).toContain('You turned down the advice on squat.');
   });
 
-  it('is not answered by a session from before it was given', () => {
-    const late = { ...record, createdAt: Date.parse('2027-01-06') };
-    const body = followUp(late, session(NEXT_WEEK, [{ of: bench, reps: [5, 5, 5] }]));
-    expect(body).toMatch(/^The advice is still untested on .*bench press/);
+  it('is not answered by a session that was over before it was given', () => {
+    const givenAt = (time) =>
+      followUp(
+        { ...record, createdAt: Date.parse(time) },
+        session(NEXT_WEEK, [{ of: bench, reps: [5, 5, 5] }]),
+      );
+    expect(givenAt('2027-01-06')).toMatch(/^The advice is still untested on .*bench press/);
+    expect(givenAt('2027-01-04T10:01Z')).toContain('the change advised for bench press');
   });
 });

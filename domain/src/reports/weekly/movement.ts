@@ -63,10 +63,10 @@ function repGain(previous: Showing, { best, voice }: LiftStudy) {
   const reps = isSameWork
     ? repsIn(best) - repsIn(previous)
     : best.heaviest.reps - previous.heaviest.reps;
-  const where = isSameWork || best.sets.length === 1 ? '' : ' on the top set';
-  return (
-    reps > 0 && say`by ${figure('reps', countOf(reps, 'rep') + where)}${atLoad(weightKg, voice)}`
-  );
+  const isOneSet = best.sets.length === 1;
+  const count = countOf(reps, isSameWork && !isOneSet && reps > 1 ? 'total rep' : 'rep');
+  const where = isSameWork || isOneSet ? '' : ' on the top set';
+  return reps > 0 && say`by ${figure('reps', count + where)}${atLoad(weightKg, voice)}`;
 }
 
 function contextOfGain(lift: LiftStudy) {
