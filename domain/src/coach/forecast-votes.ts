@@ -16,9 +16,9 @@ export const FITTED_MODEL = {
   /** Reps lost each time that the break since the last day doubles, from a week. */
   rust: 0.12,
   /** By how much, in log odds, a vote is discounted because its weight differs at all. */
-  otherWeight: 1.08,
+  otherWeight: 1.09,
   /** The further discount for each unit in the log of the weights' ratio. */
-  distance: 2.9,
+  distance: 2.8,
   /** How much of `otherWeight` each rep left takes off, for a lighter set's vote in favour. */
   effort: 0.27,
 };

@@ -3,8 +3,9 @@ import { planned, session } from '../../test/builders';
 import { FIRST_MONDAY, present, times, Trainee } from '../../test/trainee';
 import { addDays } from '../calendar';
 import { wordNext, wordOutlook, wordStatus, wordWaiting } from './wording/advice';
-import { explain, wordPath } from './wording/lift-page';
+import { explain } from './wording/lift-page';
 import { declineLabel, offerDetail, offerLabel, offerTitle } from './wording/offers';
+import { wordPath } from './wording/path';
 import { wordReason } from './wording/reasons';
 
 /** The press has stalled while the bench went up. */
@@ -23,7 +24,9 @@ function stalledPress() {
 }
 
 const pathOf = ({ page, voice }: Trainee) =>
-  wordPath(page, voice).map(({ when, what }) => `${when}: ${what}`);
+  wordPath(page, voice).map(
+    ({ when, what, how, note }) => `${when}: ${[note, what, how].filter(Boolean).join(', ')}`,
+  );
 
 test('a stall reads the same on the Summary, on Today and in a report', () => {
   const { advice, voice } = stalledPress();
@@ -99,4 +102,11 @@ test('a suggestion has its likely reps once there is history to go by', () => {
   expect(athlete.summary.outlook).toBeUndefined();
   athlete.weekly(...times(2, { repsLeft: 1 }));
   expect(wordOutlook(athlete.summary)).toMatch(/^Likely (\d to )?5 reps$/);
+});
+
+test('the next session carries the goals that Today shows', () => {
+  const athlete = new Trainee([planned('back-squat')]).train([4, 4, 3]);
+  expect(wordPath(athlete.page, athlete.voice)).toEqual([
+    { when: 'Next session', what: '100 kg', how: '3 × 5', note: 'Goal 4, 4, 4' },
+  ]);
 });

@@ -17,8 +17,9 @@ import { deloadAdvice } from './deload';
 import { gearOf } from './gear';
 import { floorOf } from './prescription';
 import { wordNext, wordOutlook, wordStatus, wordWaiting } from './wording/advice';
-import { explain, wordPath } from './wording/lift-page';
+import { explain } from './wording/lift-page';
 import { offerDetail, offerLabel, wordOutcome } from './wording/offers';
+import { wordPath } from './wording/path';
 import { LINE_LENGTH, wordReason } from './wording/reasons';
 
 const RUNS = { numRuns: Number(process.env.COACH_RUNS ?? 30) };

@@ -72,3 +72,11 @@ export function warmUpRamp(logbook: Logbook, performance: Performance, firstSet:
   });
   return ramp;
 }
+
+/** It follows a typed weight, but neither comes nor goes with it, which would move the rows. */
+export function steadyRamp(logbook: Logbook, performance: Performance, first: SetLog) {
+  const weightKg = first.targetWeightKg ?? first.weightKg;
+  const planned = warmUpRamp(logbook, performance, { ...first, weightKg });
+  const typed = warmUpRamp(logbook, performance, first);
+  return planned.length && typed.length ? typed : planned;
+}

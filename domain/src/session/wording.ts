@@ -1,17 +1,21 @@
+import { HOUR_MS } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { floorOf } from '../coach/prescription';
 import type { Lifted } from '../history/bests';
 import { platesPerSide } from '../loads/plates';
 import { isSameWeight } from '../loads/units';
-import type { Logbook } from '../logbook/logbook';
+import type { Logbook, LoggedSession } from '../logbook/logbook';
+import { unitOf } from '../logbook/settings';
 import type { Rack, Unit } from '../schema/athlete';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { Adjustment, SessionEntry, SetLog } from '../schema/session';
 import { formatAmount, formatLoad, formatScheme, formatSet } from '../wording/loads';
 import { countOf, formatNumber } from '../wording/numbers';
 import type { Doubt } from './doubts';
+import { lastActivityOf } from './ending';
 import { repsShortOf, type SetOffer } from './offers';
-import { goalOf } from './rows';
+import { nextExercise } from './order';
+import { goalOf, isOpen, openRowsOf, prefilledRows } from './rows';
 
 const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
   readiness: 'Fitness of the Day',
@@ -81,10 +85,12 @@ export function wordReplacement(logbook: Logbook, old: Exercise, entry: SessionE
   return leadsTo(logbook, exercise, old) ? `${source}, easier` : source;
 }
 
+export const wordRepsLeft = (repsLeft: number) => (repsLeft === 4 ? '4+' : String(repsLeft));
+
 function wordResult(set: SetLog) {
   if (repsShortOf(set) > 0) return `${set.reps} of ${countOf(goalOf(set) ?? 0, 'rep')}`;
-  const left = set.repsLeft === 4 ? '4+' : set.repsLeft;
-  return countOf(set.reps, 'rep') + (left ? ` with ${left} left` : '');
+  const left = set.repsLeft ? ` with ${wordRepsLeft(set.repsLeft)} left` : '';
+  return countOf(set.reps, 'rep') + left;
 }
 
 /** An offer's one line of the athlete's own numbers, and its two answers. */
@@ -113,4 +119,26 @@ export function wordDoubt({ kind, set, against }: Doubt, unit: Unit, loading: Lo
     manyReps: `Your best is ${formatSet(against, unit, loading)}.`,
   };
   return { question: `Was it ${typed}?`, reason: reasons[kind], confirm: `Log ${typed}` };
+}
+
+/** `Squat, 100 kg × 5`, for the lock screen. */
+export function wordNextSet(logbook: Logbook, sessionId: string) {
+  const logged = logbook.openSessions.get(sessionId);
+  const next = logged && nextExercise(logged);
+  const row = next && prefilledRows(logbook, next).find(isOpen);
+  if (!row) return '';
+  const { name, loading } = exerciseOf(logbook, row.exerciseId);
+  return `${name}, ${formatSet(row, unitOf(logbook), loading)}`;
+}
+
+/** `2 exercises, 5 sets`. */
+export function wordWorkLeft({ openSessions }: Logbook, sessionId: string) {
+  const performances = openSessions.get(sessionId)?.performances ?? [];
+  const open = performances.map(openRowsOf).filter((rows) => rows.length > 0);
+  return `${countOf(open.length, 'exercise')}, ${countOf(open.flat().length, 'set')}`;
+}
+
+export function wordIdleTime(logged: LoggedSession, at: number) {
+  const hours = Math.floor((at - lastActivityOf(logged)) / HOUR_MS);
+  return hours < 48 ? countOf(hours, 'hour') : countOf(Math.floor(hours / 24), 'day');
 }

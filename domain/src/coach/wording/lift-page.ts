@@ -1,6 +1,5 @@
-import { lastOf } from '../../collections';
 import type { LiftOffer } from '../../schema/decision';
-import { formatClock, formatShortDate } from '../../wording/dates';
+import { formatClock } from '../../wording/dates';
 import { formatScheme } from '../../wording/loads';
 import { countOf, formatNumber, listOf } from '../../wording/numbers';
 import { isOpen } from '../answers';
@@ -8,7 +7,6 @@ import type { Circumstances } from '../circumstances';
 import { EXTRA_VOLUME_DAYS } from '../courses/extra-volume';
 import { VARIATION_DAYS } from '../courses/variation';
 import type { LiftPage } from '../lift-page';
-import type { PathStep } from '../path';
 import type { Trend } from '../trend';
 import { addedSets, otherName, weeks } from './offers';
 import { wordReason } from './reasons';
@@ -18,14 +16,6 @@ export interface Explanation {
   heading: string;
   text: string;
 }
-
-interface PathRow {
-  when: string;
-  what: string;
-  goals?: string;
-}
-
-const FIRST_ROWS = 2;
 
 const sentences = (...parts: (string | false | undefined)[]) =>
   parts.flatMap((part) => (part ? `${sentenceCase(part)}.` : [])).join(' ');
@@ -164,34 +154,4 @@ export function explain(page: LiftPage, voice: Voice): Explanation {
     `by your history, the chance of making every set is ${percentChance(outlook.chance)}`;
   const flat = advice.status.kind === 'plateau' && trend && wordTrend(trend);
   return { heading, text: sentences(flat, why, how, odds) };
-}
-
-/** The first steps and the last, which has the date. */
-export function wordPath({ path, advice, goals }: LiftPage, voice: Voice): PathRow[] {
-  const last = path.length - 1;
-  const isRetry = path.length > 1 && advice.status.kind !== 'returning';
-  const when = ({ date, prescription }: PathStep, place: number) => {
-    if (place === 0) return 'Next session';
-    if (place < last) return 'Then';
-    const isSameLift = path[0]?.exercise === path[last]?.exercise;
-    const wasEasier = isSameLift && prescription.sets === path[0]?.prescription.sets;
-    return `${isRetry && wasEasier ? 'Retry' : 'Back'} around ${formatShortDate(date, voice.today)}`;
-  };
-  const what = ({ prescription, exercise }: PathStep) =>
-    exercise.id === advice.planned.exerciseId
-      ? sentenceCase(fullWork(prescription, voice))
-      : `${exercise.name}, ${fullWork(prescription, voice)}`;
-  const rows = path.map((step, place) => ({
-    when: when(step, place),
-    what: what(step),
-    ...(place === 0 && goals && { goals: `Goal ${goals.join(', ')}` }),
-  }));
-  const skipped = path.slice(FIRST_ROWS, -1);
-  const highest = lastOf(skipped);
-  if (!highest || skipped.length < 2) return rows;
-  const between = {
-    when: countOf(skipped.length, 'more step'),
-    what: `Up to ${work(highest.prescription, voice)}`,
-  };
-  return [...rows.slice(0, FIRST_ROWS), between, ...rows.slice(-1)];
 }

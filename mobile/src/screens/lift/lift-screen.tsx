@@ -1,7 +1,8 @@
 import { liftPage, type LiftPage } from '@tracker/domain/coach/lift-page';
 import { wordStatus } from '@tracker/domain/coach/wording/advice';
-import { explain, wordPath } from '@tracker/domain/coach/wording/lift-page';
+import { explain } from '@tracker/domain/coach/wording/lift-page';
 import { offerLabel, wordOutcome } from '@tracker/domain/coach/wording/offers';
+import { wordPath } from '@tracker/domain/coach/wording/path';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
@@ -49,8 +50,8 @@ function Lift({ page }: { page: LiftPage }) {
         <Column gap="md">
           <Text tone="settled">{text}</Text>
           <Surface>
-            {wordPath(page, voice).map(({ when, what, goals }, place) => (
-              <Row key={place} title={when} value={what} detail={goals} />
+            {wordPath(page, voice).map(({ when, what, how, note }, place) => (
+              <Row key={place} title={when} value={what} subtitle={note} detail={how} />
             ))}
           </Surface>
         </Column>

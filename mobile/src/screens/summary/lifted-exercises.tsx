@@ -3,7 +3,6 @@ import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatSets } from '@tracker/domain/wording/loads';
-import { unbroken } from '@tracker/domain/wording/unbroken';
 import { router } from 'expo-router';
 import { Row } from '@/components/row';
 import { Section } from '@/components/section';
@@ -22,7 +21,7 @@ export function LiftedExercises({ logbook, logged }: { logbook: Logbook; logged:
             <Row
               key={performance.entry.key}
               title={name}
-              subtitle={unbroken(formatSets(liftedSets(performance), unitOf(logbook), loading))}
+              subtitle={formatSets(liftedSets(performance), unitOf(logbook), loading)}
               chevron
               onPress={() => router.push(`/history/${logged.session.id}`)}
             />

@@ -1,0 +1,54 @@
+import { lastOf } from '../../collections';
+import { formatShortDate } from '../../wording/dates';
+import { countOf } from '../../wording/numbers';
+import type { LiftPage } from '../lift-page';
+import type { PathStep } from '../path';
+import { scheme, sentenceCase, work, type Voice } from './voice';
+
+interface PathRow {
+  when: string;
+  what: string;
+  /** The sets and reps, where `what` is a load. */
+  how?: string;
+  /** Another exercise, or the reps to aim for. */
+  note?: string;
+}
+
+const FIRST_ROWS = 2;
+
+function whenOf({ path, advice }: LiftPage, step: PathStep, voice: Voice) {
+  const [first] = path;
+  if (step === first) return 'Next session';
+  if (step !== lastOf(path)) return 'Then';
+  const isRetry =
+    advice.status.kind !== 'returning' &&
+    step.exercise === first?.exercise &&
+    step.prescription.sets === first.prescription.sets;
+  return `${isRetry ? 'Retry' : 'Back'} around ${formatShortDate(step.date, voice.today)}`;
+}
+
+function rowOf(page: LiftPage, step: PathStep, voice: Voice): PathRow {
+  const { prescription, exercise } = step;
+  const goals = step === page.path[0] && page.goals && `Goal ${page.goals.join(', ')}`;
+  const note = exercise.id === page.advice.planned.exerciseId ? goals : exercise.name;
+  const [what, how] = [work(prescription, voice), scheme(prescription)];
+  return {
+    when: whenOf(page, step, voice),
+    what: sentenceCase(what),
+    ...(how !== what && { how }),
+    ...(note && { note }),
+  };
+}
+
+/** The first steps and the last, which has the date. */
+export function wordPath(page: LiftPage, voice: Voice): PathRow[] {
+  const rows = page.path.map((step) => rowOf(page, step, voice));
+  const skipped = page.path.slice(FIRST_ROWS, -1);
+  const highest = lastOf(skipped);
+  if (!highest || skipped.length < 2) return rows;
+  const between = {
+    when: countOf(skipped.length, 'more step'),
+    what: `Up to ${work(highest.prescription, voice)}`,
+  };
+  return [...rows.slice(0, FIRST_ROWS), between, ...rows.slice(-1)];
+}
