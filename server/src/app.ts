@@ -1,5 +1,4 @@
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@tracker/domain/calendar';
 import { MAX_PUSH_BYTES } from '@tracker/domain/schema/sync';
@@ -12,7 +11,7 @@ import { answerError } from './http/errors';
 import { loggerFor, logResponse, type LogSettings } from './http/logging';
 import { networkOf } from './http/network';
 import { Refusal } from './http/refusal';
-import { SECURITY_HEADERS, webApp } from './http/web-app';
+import { webApp } from './http/web-app';
 import { refuseOutsiders } from './local/guard';
 import { localRoutes } from './local/routes';
 import { reportRoutes } from './reports/routes';
@@ -87,9 +86,11 @@ export async function buildApp(context: Context, { webRoot, trustProxy, log }: A
   });
   app.setErrorHandler(answerError);
   app.addHook('onResponse', logResponse);
+  app.addHook('onRequest', async (_, reply) => {
+    reply.header('x-content-type-options', 'nosniff');
+  });
   if (context.access.mode === 'local') app.addHook('onRequest', refuseOutsiders);
 
-  await app.register(helmet, SECURITY_HEADERS);
   await app.register(compress, COMPRESSION);
   await app.register(publicApi, context);
   await app.register(signedInApi, context);

@@ -1,6 +1,7 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Credentials } from '@tracker/domain/schema/sync';
-import type { Context } from '../context';
+import type { Access, Context } from '../context';
+import { prepared } from '../db/prepared';
 import { digestOf } from './digest';
 
 /** Who sent a request, and where their records stood when it arrived. */
@@ -30,15 +31,23 @@ export function signIn({ db, clock, access }: Context, email: string): Promise<C
   });
 }
 
-export const callerWith = ({ db, access }: Context, token: string): Promise<Caller | undefined> =>
+const callersWith = prepared((db, hash: string, mode: Access['mode']) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.user_id')
     .crossJoin('epoch')
     .select(['users.id as userId', 'tokens.hash as tokenHash', 'users.seq', 'epoch.id as epoch'])
-    .where('tokens.hash', '=', digestOf(token))
-    .where('tokens.mode', '=', access.mode)
-    .executeTakeFirst();
+    .where('tokens.hash', '=', hash)
+    .where('tokens.mode', '=', mode),
+);
+
+export async function callerWith(
+  { db, access }: Context,
+  token: string,
+): Promise<Caller | undefined> {
+  const [caller] = await callersWith(db, digestOf(token), access.mode);
+  return caller;
+}
 
 export async function signOut({ db }: Context, { tokenHash }: Caller) {
   await db.deleteFrom('tokens').where('hash', '=', tokenHash).execute();

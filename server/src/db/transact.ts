@@ -8,6 +8,9 @@ export const separateCommits =
   (work) =>
     db.transaction().execute(work);
 
+/** Enough to spread the cost of the disk. In a larger group, the first would wait for the last. */
+const LARGEST_GROUP = 25;
+
 interface Waiting {
   /** Does the work, and returns how to announce its result. */
   run(trx: Trx): Promise<() => void>;
@@ -35,13 +38,18 @@ export function sharedCommits(db: Db): Transact {
     }
   }
 
+  function commitNext() {
+    void commit(waiting.splice(0, LARGEST_GROUP));
+    if (waiting.length > 0) setImmediate(commitNext);
+  }
+
   return (work) =>
     new Promise((resolve, reject) => {
       async function run(trx: Trx) {
         const result = await work(trx);
         return () => resolve(result);
       }
-      if (waiting.length === 0) setImmediate(() => void commit(waiting.splice(0)));
+      if (waiting.length === 0) setImmediate(commitNext);
       waiting.push({ run, reject });
     });
 }

@@ -1,4 +1,5 @@
 import { resolve } from 'node:path';
+import helmet from '@fastify/helmet';
 import fastifyStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
 import { Refusal } from './refusal';
@@ -6,7 +7,7 @@ import { Refusal } from './refusal';
 /** Expo names bundles and assets after their content, so such a file never changes. */
 const CONTENT_HASH = /[.-][0-9a-f]{32}(@\dx)?\.\w+$/;
 
-export const SECURITY_HEADERS = {
+const SECURITY_HEADERS = {
   // Whether a domain is HTTPS for good is its proxy's decision.
   strictTransportSecurity: false,
   contentSecurityPolicy: {
@@ -26,6 +27,7 @@ export const SECURITY_HEADERS = {
 
 /** Serves a single-page app: its files, and `index.html` for any other page. */
 export async function webApp(app: FastifyInstance, { folder }: { folder: string }) {
+  await app.register(helmet, SECURITY_HEADERS);
   await app.register(fastifyStatic, {
     root: resolve(folder),
     cacheControl: false,

@@ -7,7 +7,9 @@ import {
   type RecordType,
 } from '@tracker/domain/schema/records';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
-import type { Db, Trx } from '../db/tables';
+import type { Insertable } from 'kysely';
+import { prepared } from '../db/prepared';
+import type { Db, Tables, Trx } from '../db/tables';
 
 export const keyOf = ({ type, id }: { type: string; id: string }) => `${type} ${id}`;
 
@@ -22,15 +24,15 @@ export async function readRecords<Type extends RecordType>(db: Db, userId: strin
   return rows.map(recordIn).filter((record) => !isTombstone(record)) as RecordOf<Type>[];
 }
 
+const bodiesWithIds = prepared((db, userId: string, type: string, ...ids: string[]) =>
+  bodiesOf(db, userId).where('type', '=', type).where('id', 'in', ids),
+);
+
 /** What is stored under these keys, tombstones included, by `keyOf`. */
 export async function readHeld(db: Db, userId: string, keys: RecordKey[]) {
   const held = new Map<string, SyncRecord>();
   for (const [type, ofType] of groupBy(keys, (key) => key.type)) {
-    const ids = ofType.map(({ id }) => id);
-    const rows = await bodiesOf(db, userId)
-      .where('type', '=', type)
-      .where('id', 'in', ids)
-      .execute();
+    const rows = await bodiesWithIds(db, userId, type, ...ofType.map(({ id }) => id));
     for (const record of rows.map(recordIn)) held.set(keyOf(record), record);
   }
   return held;
@@ -43,19 +45,39 @@ export interface Stream {
   seq: number;
 }
 
+const touchUser = prepared((db, userId: string) =>
+  db
+    .updateTable('users')
+    .set((row) => ({ seq: row.ref('seq') }))
+    .where('id', '=', userId)
+    .returning('seq'),
+);
+
 /**
  * Locks the user's row, or finds the account gone. Writers take turns on it, so sequence numbers
  * follow commit order on any number of servers, and a pull can never pass an uncommitted record.
  */
 export async function lockStream(trx: Trx, userId: string): Promise<Stream | undefined> {
-  const user = await trx
-    .updateTable('users')
-    .set((row) => ({ seq: row.ref('seq') }))
-    .where('id', '=', userId)
-    .returning('seq')
-    .executeTakeFirst();
+  const [user] = await touchUser(trx, userId);
   return user && { trx, userId, seq: user.seq };
 }
+
+const upsertRecords = prepared((db, ...rows: Insertable<Tables['records']>[]) =>
+  db
+    .insertInto('records')
+    .values(rows)
+    .onConflict((conflict) =>
+      conflict.columns(['user_id', 'type', 'id']).doUpdateSet((row) => ({
+        seq: row.ref('excluded.seq'),
+        body: row.ref('excluded.body'),
+        bytes: row.ref('excluded.bytes'),
+      })),
+    ),
+);
+
+const setLatest = prepared((db, userId: string, seq: number) =>
+  db.updateTable('users').set({ seq }).where('id', '=', userId),
+);
 
 /** Stores records with distinct keys at the end of the stream. */
 export async function append(stream: Stream, records: SyncRecord[]) {
@@ -66,18 +88,8 @@ export async function append(stream: Stream, records: SyncRecord[]) {
     const body = JSON.stringify(record);
     return { user_id: userId, type, id, seq: ++stream.seq, body, bytes: Buffer.byteLength(body) };
   });
-  await trx
-    .insertInto('records')
-    .values(rows)
-    .onConflict((conflict) =>
-      conflict.columns(['user_id', 'type', 'id']).doUpdateSet((row) => ({
-        seq: row.ref('excluded.seq'),
-        body: row.ref('excluded.body'),
-        bytes: row.ref('excluded.bytes'),
-      })),
-    )
-    .execute();
-  await trx.updateTable('users').set({ seq: stream.seq }).where('id', '=', userId).execute();
+  await upsertRecords(trx, ...rows);
+  await setLatest(trx, userId, stream.seq);
 }
 
 /** The time for a write that must win over what is held. */
