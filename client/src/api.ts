@@ -94,10 +94,10 @@ export const createApi = (connection: Connection) => ({
   retryReport: (token: string, id: string) =>
     send(connection, { method: 'POST', path: `/reports/${encodeURIComponent(id)}/retry`, token }),
 
-  pull: (token: string, cursor: string) =>
+  pull: (token: string, cursor: string, limit?: number) =>
     send(connection, {
       method: 'GET',
-      path: `/sync?since=${encodeURIComponent(cursor)}`,
+      path: `/sync?since=${encodeURIComponent(cursor)}${limit ? `&limit=${limit}` : ''}`,
       token,
     }).then((answer) => pullResponse.parse(answer)),
 

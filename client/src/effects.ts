@@ -1,13 +1,10 @@
 import { createListenerMiddleware } from '@reduxjs/toolkit';
-import { resumableSession } from '@tracker/domain/session/resume';
 import { faultOf } from './fault';
 import { requireData, type Runtime } from './runtime';
+import { selectIsTraining } from './selectors';
 import { dataUpdated } from './state/actions';
 import type { RootState } from './state/root';
 import { saveFailingChanged } from './state/status';
-
-const isTraining = ({ logbook, access }: RootState) =>
-  resumableSession(logbook, access.deviceId) !== undefined;
 
 /** Every update is saved. A sync follows whenever there is something new that may be sent. */
 export function createEffects(runtime: Runtime) {
@@ -17,7 +14,7 @@ export function createEffects(runtime: Runtime) {
   listener.startListening({
     actionCreator: dataUpdated,
     effect({ payload }, { getState }) {
-      requireData(runtime).saver.save(payload, !isTraining(getState()));
+      requireData(runtime).saver.save(payload, !selectIsTraining(getState()));
       if (payload.entries.some(({ state }) => state === 'unsent')) runtime.link?.scheduler.soon();
     },
   });

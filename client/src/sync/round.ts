@@ -1,7 +1,11 @@
 import type { AppThunk, Link } from '../runtime';
+import { selectIsTraining } from '../selectors';
 import { pagePulled } from '../state/status';
 import { receivePage } from './pull';
 import { correctStamps, nextBatch, receiveResults } from './push';
+
+/** A full page would hold up a tap, so during a session a backlog comes in sips. */
+const TRAINING_PACE = { records: 100, restMs: 250 };
 
 // After each wait, `runtime.link` may be another's: an answer must never reach the next account.
 
@@ -11,14 +15,16 @@ const pullAll =
     const { clock } = runtime.environment;
     while (runtime.link === link) {
       const { position } = getState().head;
+      const pace = selectIsTraining(getState()) ? TRAINING_PACE : undefined;
       const sentAt = clock.now();
-      const page = await runtime.api.pull(link.token, position.cursor);
+      const page = await runtime.api.pull(link.token, position.cursor, pace?.records);
       if (runtime.link !== link) return;
       const wasRewound = getState().head.position !== position;
       if (wasRewound) continue;
       dispatch(receivePage(page, { sentAt, answeredAt: clock.now() }));
       dispatch(pagePulled({ count: page.records.length, remaining: page.remaining }));
       if (!page.remaining) return dispatch(correctStamps(page.serverTime));
+      if (pace) await new Promise<void>((resolve) => clock.after(pace.restMs, resolve));
     }
   };
 

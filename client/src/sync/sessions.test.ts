@@ -17,7 +17,7 @@ import { startSession } from '@tracker/domain/session/start';
 import { swapForToday } from '@tracker/domain/session/swap';
 import { describe, expect, it } from 'vitest';
 import { planned, profile, workout } from '../../../domain/test/builders';
-import { NOW, twoDevices } from '../../test/harness';
+import { nameOf, NOW, twoDevices, workouts } from '../../test/harness';
 
 const open = (device) => device.logbook.openSessions.get('s');
 const squatOn = (device) => open(device).performances[0];
@@ -120,4 +120,23 @@ describe('what is removed on purpose', () => {
     await syncBoth();
     expect([phone.logbook.history.sessions, phone.logbook.straySets.size]).toEqual([[], 0]);
   });
+});
+
+it('takes a backlog in small pages while the athlete trains, and in full ones otherwise', async () => {
+  const { phone, tablet } = await started();
+  tablet.isOffline = phone.isOffline = false;
+  await phone.save(takeOverSession(open(phone), phone.state.access.deviceId));
+  async function pullsFor(backlog) {
+    await tablet.save(backlog);
+    await tablet.sync();
+    phone.requests = [];
+    await phone.sync();
+    expect(backlog.every(({ id, name }) => nameOf(phone, id) === name)).toBe(true);
+    return phone.requests.filter(({ method }) => method === 'GET').map(({ at }) => at);
+  }
+
+  const times = await pullsFor(workouts(250));
+  expect(times.map((at) => at - times[0])).toEqual([0, 250, 500]);
+  await phone.save(discard(phone));
+  expect(await pullsFor(workouts(250).map((own) => ({ ...own, name: 'Pull' })))).toHaveLength(1);
 });

@@ -30,6 +30,21 @@ onEachDatabase((newDatabase) => {
     expect(rest.map(({ id }) => id)).toEqual([`w${PAGE_RECORDS}`, `w${PAGE_RECORDS + 1}`, 'w0']);
   });
 
+  it.each([5, 100])('gives no more of %i records than was asked for', async (count) => {
+    const phone = await newDevice();
+    await phone.push(...workouts(count));
+    const { records, remaining } = await phone.pull('0&limit=2');
+    expect([records.map(({ id }) => id), remaining]).toEqual([['w0', 'w1'], count - 2]);
+  });
+
+  it.each(['0', '1.5', 'all', PAGE_RECORDS + 1])('refuses a limit of %s', async (limit) => {
+    const answer = await (await newDevice()).call('GET', `/sync?limit=${limit}`);
+    expect([answer.statusCode, answer.json().message]).toEqual([
+      400,
+      expect.stringContaining('from 1 to 2000'),
+    ]);
+  });
+
   it('cuts a page of large records short', async () => {
     const phone = await newDevice();
     const large = workouts(40).map((record) => ({ ...record, more: 'x'.repeat(30_000) }));

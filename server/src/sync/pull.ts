@@ -3,6 +3,7 @@ import { MAX_RECORD_BYTES, type PullResponse } from '@tracker/domain/schema/sync
 import { sql } from 'kysely';
 import type { Caller } from '../auth/accounts';
 import type { Context } from '../context';
+import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 
 export const PAGE_RECORDS = 2000;
@@ -18,12 +19,18 @@ function positionOf(cursor: string, { epoch, seq }: Caller) {
 const recordsAfter = (db: Db, userId: string, seq: number) =>
   db.selectFrom('records').where('user_id', '=', userId).where('seq', '>', seq);
 
-function pageAfter(db: Db, { userId, seq: latest }: Caller, seq: number) {
-  const inOrder = recordsAfter(db, userId, seq).select(['seq', 'body', 'bytes']).orderBy('seq');
-  // Most pulls are a set or two, and adding up sizes would be most of their cost.
-  if (latest - seq <= SURE_TO_FIT) return inOrder.limit(SURE_TO_FIT).execute();
+const inOrderAfter = (db: Db, userId: string, seq: number) =>
+  recordsAfter(db, userId, seq).select(['seq', 'body', 'bytes']).orderBy('seq');
 
-  const next = inOrder.limit(PAGE_RECORDS);
+const fewAfter = prepared((db, userId: string, seq: number, limit: number) =>
+  inOrderAfter(db, userId, seq).limit(limit),
+);
+
+function pageAfter(db: Db, { userId, seq: latest }: Caller, seq: number, limit: number) {
+  // Most pulls are a set or two, and adding up sizes would be most of their cost.
+  if (latest - seq <= SURE_TO_FIT) return fewAfter(db, userId, seq, Math.min(limit, SURE_TO_FIT));
+
+  const next = inOrderAfter(db, userId, seq).limit(limit);
   const measured = db
     .selectFrom(next.as('next'))
     .select(['seq', 'body', sql<number>`sum(bytes) over (order by seq)`.as('total')]);
@@ -42,11 +49,16 @@ async function countAfter(db: Db, userId: string, seq: number) {
   return count;
 }
 
+interface PullQuery {
+  since: string;
+  limit: number;
+}
+
 /** A `PullResponse` as JSON. The stored texts are joined, so no record is parsed on the way. */
-export async function pull({ db, clock }: Context, caller: Caller, since: string) {
+export async function pull({ db, clock }: Context, caller: Caller, { since, limit }: PullQuery) {
   const { userId, epoch, seq: latest } = caller;
   const from = positionOf(since, caller);
-  const rows = from < latest ? await pageAfter(db, caller, from) : [];
+  const rows = from < latest ? await pageAfter(db, caller, from, limit) : [];
   const to = lastOf(rows)?.seq ?? from;
   const remaining = to < latest ? await countAfter(db, userId, to) : 0;
 

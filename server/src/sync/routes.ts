@@ -3,10 +3,20 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { parseOrRefuse, Refusal } from '../http/refusal';
-import { pull } from './pull';
+import { PAGE_RECORDS, pull } from './pull';
 import { push } from './push';
 
-const pullQuery = z.object({ since: z.string('Give one cursor').default(FIRST_CURSOR) });
+const LIMITS = `Give a limit from 1 to ${PAGE_RECORDS}`;
+
+const pullQuery = z.object({
+  since: z.string('Give one cursor').default(FIRST_CURSOR),
+  limit: z.coerce
+    .number(LIMITS)
+    .int(LIMITS)
+    .min(1, LIMITS)
+    .max(PAGE_RECORDS, LIMITS)
+    .default(PAGE_RECORDS),
+});
 const pushBody = z.object(
   {
     userId: z.string('Name the user whose records these are'),
@@ -17,8 +27,8 @@ const pushBody = z.object(
 
 export async function syncRoutes(app: FastifyInstance, context: Context) {
   app.get('/sync', async (request, reply) => {
-    const { since } = parseOrRefuse(pullQuery, request.query);
-    return reply.type('application/json').send(await pull(context, request.caller, since));
+    const query = parseOrRefuse(pullQuery, request.query);
+    return reply.type('application/json').send(await pull(context, request.caller, query));
   });
 
   app.post('/sync', async ({ body, caller }) => {
