@@ -28,6 +28,15 @@ export async function signIn(page: Page, email = EMAIL) {
 export const openTab = (page: Page, name: string) =>
   page.getByRole('tab', { name, exact: true }).click();
 
+/** Covered screens and tabs not yet visited are in the page too, but a test reads what shows. */
+function findingOnlyShown(page: Page) {
+  for (const by of ['getByText', 'getByLabel', 'getByTestId']) {
+    const find = page[by].bind(page);
+    page[by] = (...query) => find(...query).filter({ visible: true });
+  }
+  return page;
+}
+
 async function startWorld(server, browser: Browser, context: BrowserContext, page: Page) {
   const contexts = [context];
   const account = () => localAccount(server.url, EMAIL);
@@ -56,7 +65,7 @@ async function startWorld(server, browser: Browser, context: BrowserContext, pag
       const device = await browser.newContext({ baseURL: server.url });
       contexts.push(device);
       await device.clock.setSystemTime(server.clock.now());
-      return device.newPage();
+      return findingOnlyShown(await device.newPage());
     },
     close: () => Promise.all(contexts.slice(1).map((device) => device.close())),
   };
@@ -71,6 +80,7 @@ export const test = base.extend<{ server; world: Awaited<ReturnType<typeof start
     await use(server);
     await server.close();
   },
+  page: ({ page }, use) => use(findingOnlyShown(page)),
   baseURL: ({ server }, use) => use(server.url),
   world: [
     async ({ server, browser, context, page }, use) => {

@@ -1,16 +1,22 @@
-import { useIsFocused } from 'expo-router';
 import type { ReactNode } from 'react';
-import { View, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 
-const SHOWN: ViewStyle = { flex: 1 };
-const HIDDEN: ViewStyle & { visibility: string } = { flex: 1, visibility: 'hidden' };
+const SHOWN: ViewStyle & { contain: string } = {
+  position: 'absolute',
+  inset: 0,
+  contain: 'strict',
+};
+const HIDDEN: ViewStyle & { contentVisibility: string } = {
+  contentVisibility: 'hidden',
+  zIndex: -1,
+};
+
+const styles = StyleSheet.create({ shown: SHOWN, hidden: HIDDEN });
 
 /**
  * Hides a covered screen on the web, from the eye and from the keyboard. It keeps its layout: under
  * `display: none` a list measures its rows as flat, and draws all of them.
  */
-function Scene({ children }: { children: ReactNode }) {
-  return <View style={useIsFocused() ? SHOWN : HIDDEN}>{children}</View>;
+export function Scene({ isShown, children }: { isShown: boolean; children: ReactNode }) {
+  return <View style={[styles.shown, !isShown && styles.hidden]}>{children}</View>;
 }
-
-export const sceneLayout = ({ children }: { children: ReactNode }) => <Scene>{children}</Scene>;

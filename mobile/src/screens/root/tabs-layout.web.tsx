@@ -1,87 +1,72 @@
-import { Tabs, type BottomTabBarProps } from 'expo-router/js-tabs';
-import { StyleSheet, View } from 'react-native';
-import { Backdrop } from '@/components/backdrop';
-import { Icon } from '@/components/icon';
+import { Navigator, TabRouter, useNavigation } from 'expo-router';
+import { startTransition, useEffect, useState } from 'react';
 import { TabBarHeightContext } from '@/components/insets';
-import { memoPressable } from '@/components/memo-pressable';
-import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
-import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 import { FailedScreen } from './failures';
-import { sceneLayout } from './scene';
+import { PillBar } from './pill-bar';
+import { Scene } from './scene';
 import { TABS } from './tabs';
 
-interface TabProps {
-  tab: (typeof TABS)[number];
-  selected: boolean;
-  onPress: () => void;
+/** Between two tabs drawn ahead, so that a tap never waits for more than one. */
+const BREATHER_MS = 200;
+
+/** The tabs to draw: those visited, and in time the rest, so that a first visit is no slower. */
+function useDrawnTabs(current: string | undefined) {
+  const navigation = useNavigation();
+  const [drawn, setDrawn] = useState([current]);
+  if (!drawn.includes(current)) setDrawn([...drawn, current]);
+  const next = TABS.find(({ name }) => !drawn.includes(name))?.name;
+  useEffect(() => {
+    if (!next) return;
+    const timer = setInterval(() => {
+      if (!navigation.isFocused()) return;
+      clearInterval(timer);
+      startTransition(() => setDrawn((names) => [...names, next]));
+    }, BREATHER_MS);
+    return () => clearInterval(timer);
+  }, [next, navigation]);
+  return drawn;
 }
 
-const Tab = memoPressable(function Tab({ tab, selected, onPress }: TabProps) {
-  const tone = selected ? 'text' : 'caption';
-  return (
-    <Touchable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
-      <Icon name={tab.icon} size={22} tone={tone} />
-      <Text variant="tab" tone={tone}>
-        {tab.label}
-      </Text>
-    </Touchable>
-  );
-});
+type TabsProps = Pick<
+  ReturnType<typeof Navigator.useContext>,
+  'state' | 'descriptors' | 'navigation'
+>;
 
-function PillBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { colors, isGlass } = useTheme();
+function Tabs({ state, descriptors, navigation }: TabsProps) {
   const current = state.routes[state.index]?.name;
-  // In Matte the page stops behind the bar, which has the same colour as a passing surface.
-  const backgroundColor = isGlass ? undefined : colors.page;
+  const drawn = useDrawnTabs(current);
   return (
-    <View style={[styles.band, { backgroundColor, paddingBottom: insets.bottom + space.lg }]}>
-      <View role="tablist" aria-label="Main" style={styles.bar}>
-        <Backdrop fill="surface" radius={size.tabBar / 2} />
-        {TABS.map((tab) => (
-          <Tab
-            key={tab.name}
-            tab={tab}
-            selected={tab.name === current}
-            onPress={() => navigation.navigate(tab.name)}
-          />
-        ))}
-      </View>
-    </View>
+    <>
+      {state.routes.map(({ key, name }) => (
+        <Scene key={key} isShown={name === current}>
+          {drawn.includes(name) && descriptors[key]?.render()}
+        </Scene>
+      ))}
+      <PillBar current={current} onSelect={(name) => navigation.navigate(name)} />
+    </>
+  );
+}
+
+/** It holds no state, because `NavigationContent` throws if it is drawn without its navigator. */
+function TabsContent() {
+  const { NavigationContent, ...navigator } = Navigator.useContext();
+  return (
+    <NavigationContent>
+      <Tabs {...navigator} />
+    </NavigationContent>
   );
 }
 
 export function TabsLayout() {
   return (
     <TabBarHeightContext value={size.tabBar + space.lg}>
-      <Tabs
-        unstable_screenErrorBoundary={FailedScreen}
-        screenOptions={{ headerShown: false }}
-        screenLayout={sceneLayout}
-        tabBar={(props) => <PillBar {...props} />}
-      >
+      <Navigator router={TabRouter} unstable_screenErrorBoundary={FailedScreen}>
         {TABS.map(({ name }) => (
-          <Tabs.Screen key={name} name={name} />
+          <Navigator.Screen key={name} name={name} />
         ))}
-      </Tabs>
+        <TabsContent />
+      </Navigator>
     </TabBarHeightContext>
   );
 }
-
-const styles = StyleSheet.create({
-  band: {
-    position: 'absolute',
-    left: 0,
-    right: 0,
-    bottom: 0,
-    paddingTop: space.sm,
-    paddingHorizontal: size.margin,
-  },
-  bar: {
-    flexDirection: 'row',
-    height: size.tabBar,
-    paddingHorizontal: space.xs,
-  },
-  tab: { flex: 1, alignItems: 'center', gap: space.xxs },
-});
