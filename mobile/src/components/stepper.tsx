@@ -1,4 +1,4 @@
-import { useState, type Ref } from 'react';
+import { memo, useState, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -33,7 +33,15 @@ function variantFor(text: string, room: number) {
 }
 
 /** A number to type over, or to nudge with − and +. */
-export function Stepper({ label, unit, hint, error, style, onStep, ...input }: StepperProps) {
+export const Stepper = memo(function Stepper({
+  label,
+  unit,
+  hint,
+  error,
+  style,
+  onStep,
+  ...input
+}: StepperProps) {
   const { colors, scheme } = useTheme();
   const backgroundColor = useQuietFill();
   const borderColor = error ? colors.danger : backgroundColor;
@@ -72,7 +80,7 @@ export function Stepper({ label, unit, hint, error, style, onStep, ...input }: S
       </View>
     </Field>
   );
-}
+});
 
 const STEP = {
   position: 'absolute',

@@ -2,6 +2,7 @@ import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { SetKind, SetLog } from '@tracker/domain/schema/session';
+import { wordRepsLeft } from '@tracker/domain/session/wording';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
@@ -20,8 +21,7 @@ const KIND_NOTES: Record<SetKind, string | undefined> = {
 };
 
 function noteOn({ kind, repsLeft }: SetLog) {
-  const effort =
-    repsLeft === undefined ? undefined : `${repsLeft}${repsLeft === 4 ? '+' : ''} left`;
+  const effort = repsLeft === undefined ? undefined : `${wordRepsLeft(repsLeft)} left`;
   return KIND_NOTES[kind] ?? effort;
 }
 

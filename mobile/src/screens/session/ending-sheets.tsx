@@ -1,7 +1,7 @@
-import { HOUR_MS } from '@tracker/domain/calendar';
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
 import { allSets, wasLifted } from '@tracker/domain/logbook/sets';
-import { hasLiftedSet, lastActivityOf } from '@tracker/domain/session/ending';
+import { hasLiftedSet } from '@tracker/domain/session/ending';
+import { wordIdleTime } from '@tracker/domain/session/wording';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { Button } from '@/components/button';
 import { ConfirmDialog } from '@/components/confirm-dialog';
@@ -42,8 +42,7 @@ export function AbandonSheet({ logged, ending, onClose }: EndingSheetProps) {
 }
 
 export function IdleSheet({ logged, ending, onClose, at }: EndingSheetProps & { at: number }) {
-  const hours = Math.floor((at - lastActivityOf(logged)) / HOUR_MS);
-  const ago = hours < 48 ? countOf(hours, 'hour') : countOf(Math.floor(hours / 24), 'day');
+  const ago = wordIdleTime(logged, at);
   const wasTrained = hasLiftedSet(logged);
   return (
     <ConfirmDialog

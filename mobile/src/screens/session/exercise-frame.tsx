@@ -11,8 +11,8 @@ interface ExerciseFrameProps {
   top: number;
   lead: ReactNode;
   rows: readonly ReactNode[];
-  /** The current row's number from 1, or 0 for none. */
-  currentNumber: number;
+  /** The number from 1 of the row that the dock must not cover, or 0 for none. */
+  keptInView: number;
   trail: ReactNode;
   dock: ReactNode;
 }
@@ -35,7 +35,7 @@ export function ExerciseFrame({
   top,
   lead,
   rows,
-  currentNumber,
+  keptInView,
   trail,
   dock,
 }: ExerciseFrameProps) {
@@ -46,8 +46,8 @@ export function ExerciseFrame({
   const [dockHeight, setDockHeight] = useState(0);
   const animated = !useReducedMotion();
 
-  const hidden = top + leadHeight + currentNumber * rowHeight - ROW_MARGIN - (height - dockHeight);
-  const y = height > 0 && currentNumber > 0 && hidden > 0 ? Math.max(hidden, leadHeight) : 0;
+  const hidden = top + leadHeight + keptInView * rowHeight - ROW_MARGIN - (height - dockHeight);
+  const y = height > 0 && keptInView > 0 && hidden > 0 ? Math.max(hidden, leadHeight) : 0;
   useEffect(() => {
     const timer = setTimeout(() => page.current?.scrollTo({ y, animated }), MEASURING_MS);
     return () => clearTimeout(timer);

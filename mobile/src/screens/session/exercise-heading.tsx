@@ -4,6 +4,7 @@ import { partnersOf } from '@tracker/domain/session/order';
 import { wordToday } from '@tracker/domain/session/wording';
 import { formatSets } from '@tracker/domain/wording/loads';
 import { listOf } from '@tracker/domain/wording/numbers';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Heading, Text } from '@/components/text';
 import { size, space, typography } from '@/theme/tokens';
@@ -12,35 +13,30 @@ import { useIsCramped } from './use-cramped';
 
 const TITLE_LETTER_WIDTH = typography.title.fontSize / 2;
 
-interface ExerciseHeadingProps {
-  stage: Stage;
-  lastTime: readonly SetLog[];
+interface LinesProps {
+  name: string;
+  /** One a line. */
+  facts: string;
+  note: string | undefined;
 }
 
-export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
-  const { logbook, logged, performance, exercise, unit } = stage;
+const Lines = memo(function Lines({ name, facts, note }: LinesProps) {
   const { width } = useWindowDimensions();
   const isCramped = useIsCramped();
   // A long name steps down a size, so that the rows start at the same height for every exercise.
-  const fitsLarge =
-    !isCramped && exercise.name.length * TITLE_LETTER_WIDTH <= width - 2 * size.margin;
-  const today = wordToday(performance.entry, unit, exercise.loading);
-  const partners = partnersOf(logged, performance.entry.key).map(
-    ({ entry }) => exerciseOf(logbook, entry.exerciseId).name,
-  );
-  const note = logbook.tables.exerciseSetting.get(exercise.id)?.note;
+  const fitsLarge = !isCramped && name.length * TITLE_LETTER_WIDTH <= width - 2 * size.margin;
   return (
     <View style={[styles.heading, !isCramped && styles.roomy]}>
       <View style={isCramped ? styles.crampedTitle : styles.title}>
         <Heading level={1} variant={fitsLarge ? 'title' : 'heading'}>
-          {exercise.name}
+          {name}
         </Heading>
       </View>
-      {lastTime.length > 0 && (
-        <Text variant="aside">Last time {formatSets(lastTime, unit, exercise.loading)}</Text>
-      )}
-      {(today || !lastTime.length) && <Text variant="aside">{today || 'First time'}</Text>}
-      {partners.length > 0 && <Text variant="aside">Superset with {listOf(partners)}</Text>}
+      {facts.split('\n').map((fact, line) => (
+        <Text key={line} variant="aside">
+          {fact}
+        </Text>
+      ))}
       {note ? (
         <Text variant="aside" tone="settled" numberOfLines={3}>
           {note}
@@ -48,6 +44,25 @@ export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
       ) : null}
     </View>
   );
+});
+
+interface ExerciseHeadingProps {
+  stage: Stage;
+  lastTime: readonly SetLog[];
+}
+
+export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
+  const { logbook, logged, performance, exercise, unit } = stage;
+  const partners = partnersOf(logged, performance.entry.key).map(
+    ({ entry }) => exerciseOf(logbook, entry.exerciseId).name,
+  );
+  const facts = [
+    lastTime.length > 0 && `Last time ${formatSets(lastTime, unit, exercise.loading)}`,
+    wordToday(performance.entry, unit, exercise.loading) || (!lastTime.length && 'First time'),
+    partners.length > 0 && `Superset with ${listOf(partners)}`,
+  ];
+  const note = logbook.tables.exerciseSetting.get(exercise.id)?.note;
+  return <Lines name={exercise.name} facts={facts.filter(Boolean).join('\n')} note={note} />;
 }
 
 const styles = StyleSheet.create({

@@ -11,6 +11,7 @@ import { SessionControls } from './session-controls';
 import { SetRow } from './set-row';
 import { numberOf, type Stage } from './stage';
 import { useLogging, type Logging } from './use-logging';
+import type { Pause } from './use-pause';
 import { useRowActions } from './use-row-actions';
 import { WarmUp } from './warm-up';
 
@@ -33,17 +34,21 @@ function DoubtDialog({ stage, logging }: { stage: Stage; logging: Logging }) {
 
 interface ExercisePageProps {
   stage: Stage;
+  /** The exercise whose rows show. For the length of a pause, the dock is ahead of it. */
+  page: Stage;
+  pause: Pause;
   headerHeight: number;
   onFinish: () => void;
 }
 
 /** One exercise at a time. Rows are keyed by place, so that the next exercise reuses their views. */
-export function ExercisePage({ stage, headerHeight, onFinish }: ExercisePageProps) {
-  const { logbook, logged, performance, exercise, rows, current, unit } = stage;
-  const logging = useLogging(stage);
+export function ExercisePage({ stage, page, pause, headerHeight, onFinish }: ExercisePageProps) {
+  const { logbook, logged, performance, exercise, rows, current, unit } = page;
+  const logging = useLogging(stage, pause);
   const lastTime = lastTimeOf(logbook, performance);
   const records = recordRowIds(logbook, logged, rows);
-  const onAction = useRowActions(stage, logging);
+  const onAction = useRowActions(page, logging);
+  const inView = current ?? pause.after;
   const drawRow = (row: SetLog, position: number) => {
     const last = lastTime[position];
     return (
@@ -55,7 +60,7 @@ export function ExercisePage({ stage, headerHeight, onFinish }: ExercisePageProp
         comparison={last && wordAgainstLastTime(row, last, unit)}
         isCurrent={row === current}
         isRecord={records.has(row.id)}
-        isPaused={logging.pausedNumber === position + 1}
+        isPaused={row.id === pause.after?.id}
         onAction={onAction}
       />
     );
@@ -65,11 +70,11 @@ export function ExercisePage({ stage, headerHeight, onFinish }: ExercisePageProp
       <ExerciseFrame
         pageKey={performance.entry.key}
         top={headerHeight}
-        currentNumber={current ? numberOf(stage, current) : 0}
+        keptInView={inView ? numberOf(page, inView) : 0}
         lead={
           <>
-            <ExerciseHeading stage={stage} lastTime={lastTime} />
-            <WarmUp stage={stage} />
+            <ExerciseHeading stage={page} lastTime={lastTime} />
+            <WarmUp stage={page} />
           </>
         }
         rows={rows.map(drawRow)}

@@ -1,17 +1,18 @@
-import { sum } from '@tracker/domain/arithmetic';
+import { clamp, sum } from '@tracker/domain/arithmetic';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import type { Performance } from '@tracker/domain/logbook/logbook';
+import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { SessionEntry } from '@tracker/domain/schema/session';
 import { openRowsOf } from '@tracker/domain/session/rows';
 import { memo, useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { shallowEqual } from 'react-redux';
 import { Chip } from '@/components/chips';
 import { Icon } from '@/components/icon';
+import { useLogbookSelector } from '@/state/logbook';
 import { size, space } from '@/theme/tokens';
 import { useMove } from './place';
-import type { Stage } from './stage';
 
 const LONGEST_LABEL = 24;
 /** How much of the exercise before stays in view. */
@@ -59,17 +60,43 @@ const Tab = memo(function Tab({ sessionId, entry, name, state, selected, setWidt
   );
 });
 
+const tabsOf = (logbook: Logbook, sessionId: string) =>
+  (logbook.openSessions.get(sessionId)?.performances ?? []).map((own) => ({
+    entry: own.entry,
+    name: exerciseOf(logbook, own.entry.exerciseId).name,
+    state: stateOf(own),
+  }));
+
+type Tabs = ReturnType<typeof tabsOf>;
+
+/** A session that has ended has no tabs, and keeps its last ones while the next screen comes in. */
+const needNoRedraw = (shown: Tabs, next: Tabs) =>
+  !next.length ||
+  (shown.length === next.length && shown.every((tab, place) => shallowEqual(tab, next[place])));
+
+interface ExerciseStripProps {
+  sessionId: string;
+  shownKey: string;
+}
+
 /** The workout's index: every exercise, with a check on those that are done. */
-export function ExerciseStrip({ stage: { logbook, logged, performance } }: { stage: Stage }) {
+export const ExerciseStrip = memo(function ExerciseStrip({
+  sessionId,
+  shownKey,
+}: ExerciseStripProps) {
+  const tabs = useLogbookSelector((logbook) => tabsOf(logbook, sessionId), needNoRedraw);
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
+  const room = Math.min(useWindowDimensions().width, size.column) - 2 * size.margin;
   // Widths, because on the web a chip that only moves reports no new layout.
   const [widths, setWidths] = useState<Record<string, number>>({});
-  const before = logged.performances.slice(0, logged.performances.indexOf(performance));
-  const offset = sum(before.map(({ entry }) => (widths[entry.key] ?? 0) + space.sm));
+  const keys = tabs.map(({ entry }) => entry.key);
+  const before = keys.slice(0, Math.max(0, keys.indexOf(shownKey)));
+  const offset = sum(before.map((key) => (widths[key] ?? 0) + space.sm));
+  const x = Math.max(0, offset - clamp(room - (widths[shownKey] ?? 0), 0, LEAD));
   useEffect(() => {
-    strip.current?.scrollTo({ x: Math.max(0, offset - LEAD), animated });
-  }, [offset, animated]);
+    strip.current?.scrollTo({ x, animated });
+  }, [x, animated]);
 
   return (
     <ScrollView
@@ -79,21 +106,19 @@ export function ExerciseStrip({ stage: { logbook, logged, performance } }: { sta
       keyboardShouldPersistTaps="handled"
     >
       <View role="tablist" aria-label="Exercises" style={styles.chips}>
-        {logged.performances.map((own) => (
+        {tabs.map((tab) => (
           <Tab
-            key={own.entry.key}
-            sessionId={logged.session.id}
-            entry={own.entry}
-            name={exerciseOf(logbook, own.entry.exerciseId).name}
-            state={stateOf(own)}
-            selected={own === performance}
+            key={tab.entry.key}
+            {...tab}
+            sessionId={sessionId}
+            selected={tab.entry.key === shownKey}
             setWidths={setWidths}
           />
         ))}
       </View>
     </ScrollView>
   );
-}
+});
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: space.sm, paddingHorizontal: size.margin },

@@ -4,7 +4,7 @@ import { setToRate } from '@tracker/domain/session/hints';
 import { acceptSetOffer, offerAfterSet, type SetOffer } from '@tracker/domain/session/offers';
 import { isOpen } from '@tracker/domain/session/rows';
 import { setRepsLeft } from '@tracker/domain/session/sets';
-import { wordSetOffer } from '@tracker/domain/session/wording';
+import { wordRepsLeft, wordSetOffer } from '@tracker/domain/session/wording';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { Chips } from '@/components/chips';
@@ -17,7 +17,7 @@ import { useIsCramped } from './use-cramped';
 import { useRest } from './use-rest';
 import { useTurns } from './use-turns';
 
-const REPS_LEFT = ['0', '1', '2', '3', '4+'].map((label, value) => ({ label, value }));
+const REPS_LEFT = [0, 1, 2, 3, 4].map((value) => ({ value, label: wordRepsLeft(value) }));
 
 function OfferPrompt({ stage, offer }: { stage: Stage; offer: SetOffer }) {
   const { performance, exercise, place, rows, unit } = stage;

@@ -56,7 +56,7 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
       <Button
         kind={row.validated ? 'primary' : 'done'}
         label={`${row.validated ? 'Save' : 'Validate'} set ${number}`}
-        paused={logging.pausedNumber !== undefined}
+        paused={logging.isPaused}
         onPress={() => logging.submit(row)}
       />
       {isEditingRest && <RestSheet stage={stage} row={row} onClose={() => setEditingRest(false)} />}
@@ -65,7 +65,7 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
 }
 
 function OnwardButton({ stage, logging, onFinish }: ControlsProps) {
-  const paused = logging.pausedNumber !== undefined;
+  const paused = logging.isPaused;
   const { show } = useTurns(stage.place);
   const next = nextExercise(stage.logged)?.entry;
   if (!next)

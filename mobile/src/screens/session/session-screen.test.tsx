@@ -96,6 +96,16 @@ beforeEach(() => {
   Notifications.getPermissionsAsync.mockResolvedValue(GRANTED);
 });
 
+it('shows the check on an exercise’s last set before it turns to the next', async () => {
+  await train([planned('bench-press', { sets: 1 }), planned('back-squat')]);
+  await tap('Validate set 1');
+  expect(screen.getByRole('heading', { name: 'Bench press' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Set 1' })).toBeChecked();
+  await advance(300);
+  expect(screen.getByRole('heading', { name: 'Squat' })).toBeOnTheScreen();
+  expect(screen.getByRole('checkbox', { name: 'Set 1' })).not.toBeChecked();
+});
+
 describe('the phone', () => {
   it('taps for a set, and celebrates a record', async () => {
     await train([bench], session('2026-12-28', [{ of: bench, reps: [5, 5, 5] }]));

@@ -17,8 +17,9 @@ import { ExercisePage } from './exercise-page';
 import { ExerciseStrip } from './exercise-strip';
 import { usePlace } from './place';
 import { SessionHeader } from './session-header';
-import { stageOf } from './stage';
+import { lingeringOn, stageOf } from './stage';
 import { useEnding } from './use-ending';
+import { usePause } from './use-pause';
 import { useMarkResumed } from './use-resume-at-launch';
 import { useOpenSession } from './use-start-workout';
 
@@ -44,6 +45,8 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
   const styles = useStyles();
   const place = usePlace(logged.session.id);
   const stage = stageOf(useLogbook(), logged, place);
+  const pause = usePause();
+  const page = stage && lingeringOn(pause.after, stage);
   const ending = useEnding(logged, place, onEnd);
   const { at } = useNow();
   const { top } = useSafeAreaInsets();
@@ -63,10 +66,12 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
         onFinish={finish}
         onHeight={setHeaderHeight}
       >
-        {stage && <ExerciseStrip stage={stage} />}
+        {page && (
+          <ExerciseStrip sessionId={logged.session.id} shownKey={page.performance.entry.key} />
+        )}
       </SessionHeader>
-      {stage ? (
-        <ExercisePage stage={stage} headerHeight={headerHeight} onFinish={finish} />
+      {page ? (
+        <ExercisePage {...{ stage, page, pause, headerHeight }} onFinish={finish} />
       ) : (
         <NoExercises logged={logged} top={headerHeight} />
       )}

@@ -6,6 +6,7 @@ import { MAX_REPS } from '@tracker/domain/schema/fields';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { likelyReps } from '@tracker/domain/session/hints';
 import { StyleSheet, View } from 'react-native';
+import { useSteadyHandler } from '@/components/memo-pressable';
 import { Stepper } from '@/components/stepper';
 import { space } from '@/theme/tokens';
 import { useMove, type Draft } from './place';
@@ -34,11 +35,16 @@ export function SetFields({ stage, row, wasRefused }: SetFieldsProps) {
 
   const type = (typed: Draft) =>
     move({ drafts: { ...place.drafts, [row.id]: { ...draft, ...typed } } });
-  const stepWeight = (direction: 1 | -1) => {
+  const typeWeight = useSteadyHandler((text: string) => type({ [unit]: text }));
+  const typeReps = useSteadyHandler((text: string) => type({ reps: text }));
+  const stepWeight = useSteadyHandler((direction: 1 | -1) => {
     const grid = gridOf(logbook, exercise);
     const next = direction > 0 ? grid.above(weightKg) : Math.min(weightKg, grid.below(weightKg));
-    type({ [unit]: String(fromKg(next, unit)) });
-  };
+    typeWeight(String(fromKg(next, unit)));
+  });
+  const stepReps = useSteadyHandler((direction: 1 | -1) =>
+    typeReps(String(clamp(reps + direction, 0, MAX_REPS))),
+  );
 
   return (
     <View style={styles.fields}>
@@ -48,7 +54,7 @@ export function SetFields({ stage, row, wasRefused }: SetFieldsProps) {
         value={weightText}
         maxLength={LONGEST_TEXT}
         error={weightText || wasRefused ? weightError : undefined}
-        onChangeText={(text) => type({ [unit]: text })}
+        onChangeText={typeWeight}
         onStep={stepWeight}
         style={styles.weight}
       />
@@ -59,8 +65,8 @@ export function SetFields({ stage, row, wasRefused }: SetFieldsProps) {
         value={repsText}
         maxLength={LONGEST_TEXT}
         error={repsText || wasRefused ? repsError : undefined}
-        onChangeText={(text) => type({ reps: text })}
-        onStep={(direction) => type({ reps: String(clamp(reps + direction, 0, MAX_REPS)) })}
+        onChangeText={typeReps}
+        onStep={stepReps}
         style={styles.reps}
       />
     </View>

@@ -7,6 +7,7 @@ import { allSets } from '@tracker/domain/logbook/sets';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import { reps } from '@tracker/domain/schema/fields';
+import type { SetLog } from '@tracker/domain/schema/session';
 import { nextExercise } from '@tracker/domain/session/order';
 import { isOpen, performanceOf, prefilledRows } from '@tracker/domain/session/rows';
 import type { Draft, Place } from './place';
@@ -58,6 +59,14 @@ export function stageOf(logbook: Logbook, logged: LoggedSession, place: Place) {
 }
 
 export type Stage = NonNullable<ReturnType<typeof stageOf>>;
+
+/** The page lingers on the exercise of a set just stored, so that its check and any record are seen. */
+export function lingeringOn(stored: SetLog | undefined, stage: Stage) {
+  const { logbook, logged, place, performance } = stage;
+  if (!stored || stored.entryKey === performance.entry.key) return stage;
+  const left = stageOf(logbook, logged, { ...place, entryKey: stored.entryKey, setId: undefined });
+  return left ? { ...left, current: undefined } : stage;
+}
 
 /** A row's number on screen, from 1. */
 export const numberOf = ({ rows }: Stage, { id }: { id: string }) =>

@@ -9,23 +9,10 @@ import { haptics } from '@/services/haptics';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useMove, withoutDrafts } from './place';
-import { correctionsIn, numberOf, readDraft, type Stage } from './stage';
+import { correctionsIn, readDraft, type Stage } from './stage';
+import type { Pause } from './use-pause';
 import { useRest } from './use-rest';
 import { useTurns } from './use-turns';
-
-/** A second tap sooner than this is the bounce of a finger. */
-const BOUNCE_MS = 300;
-
-/** The number of the row just stored, for as long as a bounce could still land. */
-function usePause() {
-  const [number, setNumber] = useState<number>();
-  useEffect(() => {
-    if (number === undefined) return;
-    const timer = setTimeout(() => setNumber(undefined), BOUNCE_MS);
-    return () => clearTimeout(timer);
-  }, [number]);
-  return [number, setNumber] as const;
-}
 
 /** Saves a correction once the athlete has left its row. One that is in doubt waits for an answer. */
 function useLeftCorrection({ logbook, logged, place, unit, current }: Stage) {
@@ -42,7 +29,7 @@ function useLeftCorrection({ logbook, logged, place, unit, current }: Stage) {
 }
 
 /** Validating, correcting and undoing the rows on stage. */
-export function useLogging(stage: Stage) {
+export function useLogging(stage: Stage, pause: Pause) {
   const { logbook, logged, performance, place, rows, current, unit } = stage;
   const commit = useCommit();
   const move = useMove(place.sessionId);
@@ -50,7 +37,6 @@ export function useLogging(stage: Stage) {
   const turns = useTurns(place);
   const [doubt, setDoubt] = useState<Doubt>();
   const [refusedId, setRefusedId] = useState<string>();
-  const [pausedNumber, pause] = usePause();
   const leftDoubt = useLeftCorrection(stage);
 
   const restAfter = (set: SetLog, at: number) => {
@@ -63,7 +49,7 @@ export function useLogging(stage: Stage) {
     const { at } = now();
     if (!commit(set.validated ? [set] : validateSet(logged, set, at))) return;
     move({ drafts: withoutDrafts(place, [set]) });
-    pause(numberOf(stage, set));
+    pause.begin(set);
     if (set.validated) {
       if (set.id === current?.id) turns.show(set.entryKey);
       return;
@@ -101,7 +87,7 @@ export function useLogging(stage: Stage) {
     submit,
     undo,
     refusedId,
-    pausedNumber,
+    isPaused: pause.after !== undefined,
     doubt: doubt ?? leftDoubt,
     confirm: write,
     reconsider,

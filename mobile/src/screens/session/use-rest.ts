@@ -1,24 +1,9 @@
-import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { unitOf } from '@tracker/domain/logbook/settings';
-import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { MAX_REST_SEC } from '@tracker/domain/schema/fields';
-import { nextExercise } from '@tracker/domain/session/order';
-import { isOpen, prefilledRows } from '@tracker/domain/session/rows';
-import { formatSet } from '@tracker/domain/wording/loads';
+import { wordNextSet } from '@tracker/domain/session/wording';
 import { restNotification } from '@/services/rest-notification';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
 import { useMove, type Place, type Rest } from './place';
-
-/** `Squat, 100 kg × 5`, for the lock screen. */
-function wordNextSet(logbook: Logbook, sessionId: string) {
-  const logged = logbook.openSessions.get(sessionId);
-  const next = logged && nextExercise(logged);
-  const row = next && prefilledRows(logbook, next).find(isOpen);
-  if (!row) return '';
-  const { name, loading } = exerciseOf(logbook, row.exerciseId);
-  return `${name}, ${formatSet(row, unitOf(logbook), loading)}`;
-}
 
 /** The stored deadline and its notification always change together. */
 export function useRest({ sessionId, rest }: Place) {

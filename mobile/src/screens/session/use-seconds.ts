@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { onForeground } from '@/services/foreground';
-import { now } from '@/state/clock';
 
-const secondsSince = (instant: number) => Math.floor((now().at - instant) / 1000);
+const secondsSince = (instant: number) => Math.floor((Date.now() - instant) / 1000);
 
 /**
  * Whole seconds since an instant, negative before it, redrawing as each one turns until `until`.
@@ -14,11 +13,11 @@ export function useSecondsSince(instant: number, until = Infinity) {
     let timer: ReturnType<typeof setTimeout>;
     const wait = () => {
       const seconds = secondsSince(instant);
-      if (seconds < until) timer = setTimeout(tick, instant + (seconds + 1) * 1000 - now().at);
+      if (seconds < until) timer = setTimeout(tick, instant + (seconds + 1) * 1000 - Date.now());
     };
     const tick = () => {
       clearTimeout(timer);
-      redraw(now().at);
+      redraw(Date.now());
       wait();
     };
     wait();

@@ -1,12 +1,13 @@
 import { rackOf } from '@tracker/domain/logbook/settings';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { undoValidation, validateSet } from '@tracker/domain/session/sets';
-import { warmUpRamp } from '@tracker/domain/session/warm-ups';
+import { steadyRamp } from '@tracker/domain/session/warm-ups';
 import { wordPlates } from '@tracker/domain/session/wording';
 import { formatAmount, formatSet } from '@tracker/domain/wording/loads';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
+import { memoPressable } from '@/components/memo-pressable';
 import { Row } from '@/components/row';
 import { Sheet } from '@/components/sheet';
 import { Rows } from '@/components/surface';
@@ -61,34 +62,41 @@ function RampSheet({ stage, ramp, onClose }: RampProps) {
   );
 }
 
-/** It follows the typed weight, but neither comes nor goes with it, which would move the rows. */
-function rampOn({ logbook, performance, rows: [first] }: Stage) {
-  if (!first) return [];
-  const weightKg = first.targetWeightKg ?? first.weightKg;
-  const planned = warmUpRamp(logbook, performance, { ...first, weightKg });
-  const typed = warmUpRamp(logbook, performance, first);
-  return planned.length && typed.length ? typed : planned;
+interface RampLineProps {
+  weights: string;
+  isDone: boolean;
+  onPress: () => void;
 }
+
+const RampLine = memoPressable(function RampLine({ weights, isDone, onPress }: RampLineProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.line}>
+      <Text variant="aside" numberOfLines={1} style={styles.weights}>
+        <Span tone="settled">Warm-up </Span>
+        {weights}
+      </Text>
+      {isDone ? (
+        <Icon name="checkmark" size={16} tone="done" label="Done" />
+      ) : (
+        <Icon name="chevron-forward" size={14} tone="caption" />
+      )}
+    </Touchable>
+  );
+});
 
 /** The ramp as one line, which is enough to follow it. Its sheet has the reps, plates and checks. */
 export function WarmUp({ stage }: { stage: Stage }) {
-  const { unit } = stage;
+  const { logbook, performance, rows, unit } = stage;
   const [isOpen, setOpen] = useState(false);
-  const ramp = rampOn(stage);
+  const ramp = rows[0] ? steadyRamp(logbook, performance, rows[0]) : [];
   if (!ramp.length) return <View style={styles.none} />;
   return (
     <>
-      <Touchable onPress={() => setOpen(true)} style={styles.line}>
-        <Text variant="aside" numberOfLines={1} style={styles.weights}>
-          <Span tone="settled">Warm-up </Span>
-          {ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')}
-        </Text>
-        {ramp.every(({ validated }) => validated) ? (
-          <Icon name="checkmark" size={16} tone="done" label="Done" />
-        ) : (
-          <Icon name="chevron-forward" size={14} tone="caption" />
-        )}
-      </Touchable>
+      <RampLine
+        weights={ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')}
+        isDone={ramp.every(({ validated }) => validated)}
+        onPress={() => setOpen(true)}
+      />
       {isOpen && <RampSheet stage={stage} ramp={ramp} onClose={() => setOpen(false)} />}
     </>
   );
