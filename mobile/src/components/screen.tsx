@@ -13,7 +13,7 @@ import { BlurTargetContext } from './backdrop';
 import { Dock } from './dock';
 import { useBottomInset } from './insets';
 import { Column, Inline } from './stack';
-import { Divider } from './surface';
+import { Separator } from './surface';
 import { Heading, Text } from './text';
 import { BackLink, StepBackLink, TopBar } from './top-bar';
 
@@ -82,7 +82,11 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
         <TopBar
           leading={
             back &&
-            (onBack ? <StepBackLink label={back} onPress={onBack} /> : <BackLink label={back} />)
+            (onBack ? (
+              <StepBackLink label={back} onPress={onBack} />
+            ) : (
+              <BackLink label={back} isBare={scrolled === 'pastTitle'} />
+            ))
           }
           trailing={action}
           title={scrolled === 'pastTitle' ? title : undefined}
@@ -119,10 +123,6 @@ export function Screen({ children, scrollRef, ...frame }: ScreenProps) {
     </KeyboardAwareScrollView>,
   );
 }
-
-// The list passes each separator its neighbours, which would redraw it with every row.
-const DIVIDER = <Divider />;
-const Separator = () => DIVIDER;
 
 interface ListScreenProps<Item> extends FrameProps {
   /** What stands between the title and the list. */

@@ -7,6 +7,11 @@ export function Divider() {
   return <View style={useStyles().divider} />;
 }
 
+const DIVIDER = <Divider />;
+
+/** A `Divider` for a long list, which passes it its neighbours and would redraw it with every row. */
+export const Separator = () => DIVIDER;
+
 /** Its children with a hairline between each two. */
 export function Rows({ children }: { children: ReactNode }) {
   return (

@@ -12,7 +12,14 @@ import { Touchable } from './touchable';
 /** A link opened directly has nothing beneath it, and goes to Today. */
 export const goBack = () => (router.canGoBack() ? router.back() : router.replace('/'));
 
-export function BackLink({ label, onPress = goBack }: { label: string; onPress?: () => void }) {
+interface BackLinkProps {
+  label: string;
+  /** Only the chevron, which leaves room for a title. */
+  isBare?: boolean;
+  onPress?: () => void;
+}
+
+export function BackLink({ label, isBare, onPress = goBack }: BackLinkProps) {
   return (
     <Touchable
       aria-label={label === 'Back' ? label : `Back to ${label}`}
@@ -20,9 +27,11 @@ export function BackLink({ label, onPress = goBack }: { label: string; onPress?:
       style={styles.back}
     >
       <Icon name="chevron-back" size={16} tone="caption" />
-      <Text tone="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
-        {label}
-      </Text>
+      {!isBare && (
+        <Text tone="caption" numberOfLines={1} maxFontSizeMultiplier={1.4}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

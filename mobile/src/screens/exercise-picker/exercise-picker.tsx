@@ -1,20 +1,20 @@
-import { FlashList } from '@shopify/flash-list';
-import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@tracker/domain/catalog/labels';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { searchExercises, type ExerciseQuery } from '@tracker/domain/catalog/search';
-import { EQUIPMENT, MUSCLES, type Exercise } from '@tracker/domain/schema/exercise';
-import { useMemo, useState } from 'react';
+import type { Exercise } from '@tracker/domain/schema/exercise';
+import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
-import { Chips } from '@/components/chips';
 import { Empty } from '@/components/empty';
-import { optionsOf } from '@/components/options';
+import { useFirstMatches } from '@/components/first-matches';
+import { useSteadyHandler } from '@/components/memo-pressable';
 import { Sheet } from '@/components/sheet';
-import { Divider } from '@/components/surface';
+import { Separator } from '@/components/surface';
 import { TextField } from '@/components/text-field';
 import { useReadLogbook } from '@/state/logbook';
 import { space } from '@/theme/tokens';
 import { CustomExerciseSheet } from './custom-exercise-sheet';
 import { ExerciseRow } from './exercise-row';
+import { Filters } from './filters';
 
 interface ExercisePickerProps {
   visible?: boolean;
@@ -26,39 +26,30 @@ interface ExercisePickerProps {
   onClose: () => void;
 }
 
-const MUSCLE_FILTERS = [
-  { value: undefined, label: 'All muscles' },
-  ...optionsOf(MUSCLES, MUSCLE_LABELS),
-];
-const EQUIPMENT_FILTERS = [
-  { value: undefined, label: 'All equipment' },
-  ...optionsOf(EQUIPMENT, EQUIPMENT_LABELS),
-];
+interface SearchProps extends Pick<ExercisePickerProps, 'suggested' | 'onPick'> {
+  /** What else depends on the typed text. */
+  children: (text: string) => ReactNode;
+}
 
-function OpenPicker({ title, suggested, onPick, onClose }: ExercisePickerProps) {
+/** It keeps the query to itself, so that a key does not redraw the sheet. */
+function Search({ suggested, onPick, children }: SearchProps) {
   const readLogbook = useReadLogbook();
   // The logbook as it was on opening, so that marking a favourite does not move its row.
   const [logbook] = useState(readLogbook);
   const [query, setQuery] = useState<ExerciseQuery>({ text: '' });
-  const [isCreating, setCreating] = useState(false);
   const found = useMemo(
     () => searchExercises(logbook, query, suggested),
     [logbook, query, suggested],
   );
-  const refine = (change: Partial<ExerciseQuery>) => setQuery({ ...query, ...change });
-  const pick = (exercise: Exercise) => {
-    onClose();
-    onPick(exercise);
-  };
+  const typed = query.text.trim();
+  const matches = useFirstMatches(found, typed);
+  const list = useRef<FlashListRef<Exercise>>(null);
+  const refine = useSteadyHandler((change: Partial<ExerciseQuery>) => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+    setQuery({ ...query, ...change });
+  });
   return (
-    <Sheet
-      tall
-      title={title}
-      onClose={onClose}
-      footer={
-        <Button kind="secondary" label="Create custom exercise" onPress={() => setCreating(true)} />
-      }
-    >
+    <>
       <View>
         <TextField
           hideLabel
@@ -72,28 +63,14 @@ function OpenPicker({ title, suggested, onPick, onClose }: ExercisePickerProps) 
           onChangeText={(text) => refine({ text })}
           style={{ marginBottom: space.xs }}
         />
-        <Chips
-          scroll
-          label="Muscle filter"
-          options={MUSCLE_FILTERS}
-          value={query.muscle}
-          onChange={(muscle) => refine({ muscle })}
-        />
-        <Chips
-          scroll
-          label="Equipment filter"
-          options={EQUIPMENT_FILTERS}
-          value={query.equipment}
-          onChange={(equipment) => refine({ equipment })}
-        />
+        <Filters muscle={query.muscle} equipment={query.equipment} onChange={refine} />
       </View>
       <FlashList
-        // A new query starts at the top.
-        key={JSON.stringify(query)}
-        data={found}
-        keyExtractor={({ id }) => id}
-        renderItem={({ item }) => <ExerciseRow exercise={item} onPress={() => pick(item)} />}
-        ItemSeparatorComponent={Divider}
+        ref={list}
+        {...matches}
+        maintainVisibleContentPosition={{ disabled: true }}
+        renderItem={({ item }) => <ExerciseRow exercise={item} onPress={() => onPick(item)} />}
+        ItemSeparatorComponent={Separator}
         ListEmptyComponent={
           <Empty
             title="No exercise found"
@@ -102,13 +79,33 @@ function OpenPicker({ title, suggested, onPick, onClose }: ExercisePickerProps) 
         }
         keyboardShouldPersistTaps="handled"
       />
-      {isCreating && (
-        <CustomExerciseSheet
-          name={query.text.trim()}
-          onCreated={pick}
-          onClose={() => setCreating(false)}
-        />
-      )}
+      {children(typed)}
+    </>
+  );
+}
+
+function OpenPicker({ title, suggested, onPick, onClose }: ExercisePickerProps) {
+  const [isCreating, setCreating] = useState(false);
+  const pick = (exercise: Exercise) => {
+    onClose();
+    onPick(exercise);
+  };
+  return (
+    <Sheet
+      tall
+      title={title}
+      onClose={onClose}
+      footer={
+        <Button kind="secondary" label="Create custom exercise" onPress={() => setCreating(true)} />
+      }
+    >
+      <Search suggested={suggested} onPick={pick}>
+        {(text) =>
+          isCreating && (
+            <CustomExerciseSheet name={text} onCreated={pick} onClose={() => setCreating(false)} />
+          )
+        }
+      </Search>
     </Sheet>
   );
 }

@@ -3,11 +3,20 @@ import { isFavorite } from '@tracker/domain/catalog/lookup';
 import { setFavorite } from '@tracker/domain/program/exercise-settings';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import { IconButton } from '@/components/button';
+import { memoPressable } from '@/components/memo-pressable';
 import { Row } from '@/components/row';
 import { useCommit } from '@/state/commit';
 import { useLogbookSelector } from '@/state/logbook';
 
-export function ExerciseRow({ exercise, onPress }: { exercise: Exercise; onPress: () => void }) {
+interface ExerciseRowProps {
+  exercise: Exercise;
+  onPress: () => void;
+}
+
+export const ExerciseRow = memoPressable(function ExerciseRow({
+  exercise,
+  onPress,
+}: ExerciseRowProps) {
   const commit = useCommit();
   const { id, name } = exercise;
   const favorite = useLogbookSelector((logbook) => isFavorite(logbook, id));
@@ -29,4 +38,4 @@ export function ExerciseRow({ exercise, onPress }: { exercise: Exercise; onPress
       }
     />
   );
-}
+});

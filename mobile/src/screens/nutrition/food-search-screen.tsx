@@ -8,10 +8,11 @@ import { foodEntry, type Food, type FoodEntry } from '@tracker/domain/schema/nut
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { memo, startTransition, useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { Button, IconButton } from '@/components/button';
 import { Empty } from '@/components/empty';
+import { useFirstMatches } from '@/components/first-matches';
 import { ListHeading } from '@/components/list-heading';
 import { memoPressable } from '@/components/memo-pressable';
 import { Row } from '@/components/row';
@@ -64,32 +65,12 @@ const FoodRow = memoPressable(function FoodRow({
   );
 });
 
-/** It keeps the text to itself, so that a keystroke shows at once and the list follows. */
-const SearchField = memo(function SearchField({ onQuery }: { onQuery: (query: string) => void }) {
-  const [text, setText] = useState('');
-  const type = (typed: string) => {
-    setText(typed);
-    startTransition(() => onQuery(typed.trim()));
-  };
-  return (
-    <TextField
-      label="Search foods"
-      hideLabel
-      icon="search"
-      placeholder="Search foods"
-      inputMode="search"
-      autoCorrect={false}
-      value={text}
-      onChangeText={type}
-    />
-  );
-});
-
 function FoodSearch({ date, meal }: z.infer<typeof place>) {
   const logbook = useLogbook();
   const commit = useCommit();
   const today = useToday();
-  const [query, setQuery] = useState('');
+  const [text, setText] = useState('');
+  const query = text.trim();
   const [sheet, setSheet] = useState<{ choice?: Choice; own?: Food | string }>({});
   const saved = savedFoodsOf(logbook);
   const recent = useMemo(() => recentFoodsOf(logbook), [logbook]);
@@ -104,6 +85,7 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
           ],
     [query, recent, saved],
   );
+  const matches = useFirstMatches(items, query);
   useEffect(prepareFoodSearch, []);
 
   const close = () => setSheet({});
@@ -138,7 +120,7 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
           />
         }
         list={{
-          data: items,
+          ...matches,
           drawDistance: 100,
           getItemType: (item) => typeof item,
           renderItem,
@@ -147,7 +129,16 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
           ),
         }}
       >
-        <SearchField onQuery={setQuery} />
+        <TextField
+          label="Search foods"
+          hideLabel
+          icon="search"
+          placeholder="Search foods"
+          inputMode="search"
+          autoCorrect={false}
+          value={text}
+          onChangeText={setText}
+        />
       </ListScreen>
       {choice && (
         <HelpingSheet
