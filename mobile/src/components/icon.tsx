@@ -1,6 +1,5 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { memo } from 'react';
-import { View } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import type { Tone } from '@/theme/tokens';
 
@@ -14,13 +13,12 @@ interface IconProps {
   label?: string;
 }
 
+const UNNAMED = { 'aria-hidden': true };
+
 export const Icon = memo(function Icon({ name, size = 20, tone = 'text', label }: IconProps) {
   const { colors } = useTheme();
-  const glyph = <Ionicons aria-hidden name={name} size={size} color={colors[tone]} />;
-  if (!label) return glyph;
-  return (
-    <View accessible role="img" aria-label={label}>
-      {glyph}
-    </View>
-  );
+  const naming = label
+    ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
+    : UNNAMED;
+  return <Ionicons {...naming} name={name} size={size} color={colors[tone]} />;
 });

@@ -1,3 +1,4 @@
+import { unbroken } from '@tracker/domain/wording/unbroken';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space, type Tone } from '@/theme/tokens';
@@ -24,16 +25,18 @@ export interface RowProps extends Omit<TouchableProps, 'children' | 'style' | 'o
   onPress?: () => void;
 }
 
+const wrappable = (text: ReactNode) => (typeof text === 'string' ? unbroken(text) : text);
+
 /** Lists draw many rows, so a line with one text goes without a view around it. */
 function line(look: Pick<TextProps, 'variant' | 'tone'>, start: ReactNode, end: ReactNode) {
-  if (end === undefined) return <Text {...look}>{start}</Text>;
+  if (end === undefined) return <Text {...look}>{wrappable(start)}</Text>;
   return (
     <View style={styles.line}>
       <Text {...look} style={styles.start}>
-        {start}
+        {wrappable(start)}
       </Text>
       <Text variant={look.variant} style={styles.end}>
-        {end}
+        {wrappable(end)}
       </Text>
     </View>
   );

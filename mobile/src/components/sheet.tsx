@@ -44,7 +44,7 @@ function Panel({ onClose, title, fact, footer, tall, children }: SheetProps) {
         >
           <Backdrop radius={radius.sheet} />
           <Inline style={styles.header}>
-            <View style={styles.fill}>
+            <View style={styles.titles}>
               <Heading>{title}</Heading>
               {fact !== undefined && <Text variant="aside">{fact}</Text>}
             </View>
@@ -105,7 +105,13 @@ const useStyles = makeStyles((colors) => ({
     pointerEvents: 'box-none',
   },
   panel: { flexShrink: 1, marginHorizontal: space.sm, paddingBottom: size.margin },
-  header: { padding: space.md, paddingLeft: size.margin, paddingRight: space.sm },
+  titles: { flex: 1, paddingTop: space.sm },
+  header: {
+    alignItems: 'flex-start',
+    padding: space.md,
+    paddingLeft: size.margin,
+    paddingRight: space.sm,
+  },
   body: { gap: space.lg, paddingHorizontal: size.margin },
   footer: { paddingTop: space.lg, paddingHorizontal: size.margin },
 }));

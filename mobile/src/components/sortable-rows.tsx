@@ -81,7 +81,11 @@ export function SortableRows<Item extends { id: string }>({
               </View>
             </Sortable.Handle>
             <View style={styles.row}>
-              {index > 0 && <Divider />}
+              {index > 0 && (
+                <View style={styles.divider}>
+                  <Divider />
+                </View>
+              )}
               {renderRow(item, movesAt(index), index)}
             </View>
           </View>
@@ -95,5 +99,6 @@ const useStyles = makeStyles((colors) => ({
   surface: { paddingHorizontal: 0 },
   item: { flexDirection: 'row', borderRadius: radius.surface, backgroundColor: colors.surface },
   handle: { width: size.target, alignItems: 'center', justifyContent: 'center' },
+  divider: { marginRight: space.md },
   row: { flex: 1, marginRight: space.xs },
 }));

@@ -8,34 +8,45 @@ export function now(): Moment {
   return { at, date: lightFormat(at, 'yyyy-MM-dd') };
 }
 
-/**
- * Redraws when `isStale` finds that the held moment no longer serves. It asks on every minute of the
- * clock and on each return to the app, since a timer set for midnight would sleep with the phone.
- */
+const watchers = new Set<(current: Moment) => void>();
+let stopTicking: (() => void) | undefined;
+
+/** On every minute of the clock, and on each return, since a timer sleeps with the phone. */
+function startTicking() {
+  let timer: ReturnType<typeof setTimeout>;
+  const wait = () => {
+    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
+  };
+  const tick = () => {
+    clearTimeout(timer);
+    wait();
+    const current = now();
+    watchers.forEach((watcher) => watcher(current));
+  };
+  wait();
+  const stopListening = onForeground(tick);
+  return () => {
+    clearTimeout(timer);
+    stopListening();
+  };
+}
+
+function watchClock(watcher: (current: Moment) => void) {
+  if (!watchers.size) stopTicking = startTicking();
+  watchers.add(watcher);
+  return () => {
+    watchers.delete(watcher);
+    if (!watchers.size) stopTicking?.();
+  };
+}
+
+/** Redraws when `isStale` finds that the held moment no longer serves. */
 export function useMoment(isStale: (held: Moment, current: Moment) => boolean) {
   const [held, setHeld] = useState(now);
-  useEffect(() => {
-    const check = () => {
-      const current = now();
-      if (isStale(held, current)) setHeld(current);
-    };
-    let timer: ReturnType<typeof setTimeout>;
-    const wait = () => {
-      timer = setTimeout(
-        () => {
-          check();
-          wait();
-        },
-        MINUTE_MS - (Date.now() % MINUTE_MS),
-      );
-    };
-    wait();
-    const stopListening = onForeground(check);
-    return () => {
-      clearTimeout(timer);
-      stopListening();
-    };
-  }, [held, isStale]);
+  useEffect(
+    () => watchClock((current) => isStale(held, current) && setHeld(current)),
+    [held, isStale],
+  );
   return held;
 }
 

@@ -5,7 +5,6 @@ import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatSet, formatSets } from '@tracker/domain/wording/loads';
-import { unbroken } from '@tracker/domain/wording/unbroken';
 import { router } from 'expo-router';
 import { Row } from '@/components/row';
 import { RecordStar } from './record-star';
@@ -41,7 +40,7 @@ export function PerformanceRow({ performance, voice, record }: PerformanceRowPro
           value
         )
       }
-      subtitle={best ? unbroken(all) : undefined}
+      subtitle={best ? all : undefined}
       onPress={() => router.push(`/history/${session.id}`)}
     />
   );

@@ -2,7 +2,6 @@ import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { offerLabel } from '@tracker/domain/coach/wording/offers';
 import { actionStateOf, type ActionState } from '@tracker/domain/reports/actions/state';
 import type { ReportAction } from '@tracker/domain/schema/report';
-import { unbroken } from '@tracker/domain/wording/unbroken';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -80,7 +79,7 @@ export function ActionRow({ action }: { action: ReportAction }) {
     <View>
       <Row
         title={title}
-        subtitle={unbroken([...lines, ...instead].join('\n'))}
+        subtitle={[...lines, ...instead].join('\n')}
         trailing={<Control state={state} title={title} />}
         onPress={isPlanned ? () => router.push(`/lift/${aim.plannedId}`) : undefined}
       />

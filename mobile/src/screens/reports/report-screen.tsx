@@ -1,6 +1,5 @@
 import { datedTitleOf, periodOf } from '@tracker/domain/reports/periods';
 import type { ReportLift, ReportSection } from '@tracker/domain/schema/report';
-import { unbroken } from '@tracker/domain/wording/unbroken';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/button';
 import { Sparkline } from '@/components/charts/sparkline';
@@ -20,7 +19,7 @@ function LiftLine({ exerciseId, name, lines, sparkline }: ReportLift) {
   return (
     <Row
       title={name}
-      subtitle={unbroken(lines.join('\n'))}
+      subtitle={lines.join('\n')}
       accessory={sparkline.length > 1 && <Sparkline values={sparkline} />}
       onPress={() => router.push(`/records/${exerciseId}`)}
     />

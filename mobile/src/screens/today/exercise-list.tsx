@@ -27,7 +27,7 @@ function ExerciseRow({ targets, waiting, coaching }: PreviewedExercise & { coach
     <Row
       title={exercise.name}
       value={<MarkedLoad text={value} change={change} />}
-      subtitle={unbroken(suggested ?? wordReason(reason, voice))}
+      subtitle={suggested ?? wordReason(reason, voice)}
       subtitleTone={suggested ? 'coach' : undefined}
       detail={detail}
       onPress={() => router.push(coaching ? `/lift/${planned.id}` : `/records/${exercise.id}`)}
