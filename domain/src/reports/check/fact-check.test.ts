@@ -44,6 +44,7 @@ describe('the fact check', () => {
     ['cause', '{lift1} went up {change1} thanks to rest.'],
     ['incomplete', '{lift1} went up.'],
     ['padding', '{lift1} went up {change1}. That was the week.'],
+    ['format', '{lift1} went up {change1}, but you, {lift2} stalled at {load1}.'],
     ['format', '{lift1} went **up** {change1}.'],
   ])('gives %s as its reason', (reason, text) => {
     expect(checkPassage(text, brief)).toEqual({ isKept: false, reason });

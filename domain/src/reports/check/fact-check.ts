@@ -35,6 +35,8 @@ const BROKEN_OFF =
   /\s\s|\s[,;:.]|[,;:]{2}|[,;:]\.|\b(?:a|an|the|of|and|but|with|at|to|on|by|while)[,;:.]|\b(\w+) \1\b/i;
 /** "Beating your best, while 120 kg": a figure left with no verb. */
 const STRANDED_FIGURE = /\b(?:while|but|you) \{(?!lift|muscle|workout)\w+\}[,.]/;
+/** "But you, squat and 100 kg": a clause that is opened and never begun. */
+const STRANDED_SUBJECT = /\b(?:but|and|while) you(?:,| \{)/;
 const GLUED_PLACEHOLDER = /[^ (]\{|\}[^ ,;:.)']/;
 const LONGEST_RETELLING = 1.5;
 const SPARE_CHARACTERS = 40;
@@ -45,7 +47,8 @@ const isWellFormed = (passage: string) =>
   PLAIN_SENTENCES.test(passage.replace(PLACEHOLDER, 'x')) &&
   !BROKEN_OFF.test(wordsOf(passage)) &&
   !GLUED_PLACEHOLDER.test(passage) &&
-  !STRANDED_FIGURE.test(passage);
+  !STRANDED_FIGURE.test(passage) &&
+  !STRANDED_SUBJECT.test(passage);
 
 function guardedWordIn(passage: string, given: string) {
   return (Object.keys(GUARDED_WORDS) as GuardedKind[]).find((kind) => {

@@ -54,7 +54,7 @@ const MUST_BE_APPLIED: readonly LiftOffer['kind'][] = [
 /** The first full day. Without targets there is no telling which day answered the advice, so the best does. */
 function answerTo(plannedId: string, { showings }: LiftStudy, advisedAt: number) {
   const since = showings.filter(
-    ({ performance }) => (performance.session.endedAt ?? 0) >= advisedAt,
+    ({ performance: { session } }) => (session.endedAt ?? session.startedAt) >= advisedAt,
   );
   return (
     since.find((each) => placeOf(each) === plannedId && each.outing && !isReduced(each.outing)) ??

@@ -49,7 +49,7 @@ describe('the weekly report', () => {
       - **Bench press**: 102.5 kg × 5, 5, 5. Met the plan of 3 × 5
       - **Squat**: 140 kg × 5, 5, 5. Met the plan of 3 × 5
 
-      Overhead press has stalled at 57.5 kg, falling short in 3 sessions running, most recently with 12 of 15 reps. Bench press set a record with 102.5 kg × 5 and squat with 140 kg × 5. Over 6 weeks, estimated strength is up on bench press by 14% (± 2%) and squat by 9.8% (± 1.8%).
+      Overhead press has stalled at 57.5 kg, falling short in 3 sessions running, most recently with 12 of 15 reps. Bench press set a record with 102.5 kg × 5 and squat with 140 kg × 5. Estimated strength is up on bench press by 14% (± 2%) and squat by 9.8% (± 1.8%) over 6 weeks.
 
       ## Recovery and food
 

@@ -1,6 +1,6 @@
 import { compact } from '../../collections';
 import { newsOn, tellByVerb, type LiftNews, type NewsKind } from '../findings/news';
-import { keptToPlan, longTrendOf, sizeText, weeksSeen } from '../findings/trends';
+import { keptToPlan, longTrendOf, SHORT_VIEW_WEEKS, sizeText, weeksSeen } from '../findings/trends';
 import { figure, say, sayAll, type Fact } from '../prose/fact';
 import { countIn, liftName } from '../prose/figures';
 import type { Study } from '../study/study';
@@ -22,7 +22,7 @@ const AT_ODDS: Record<'rising' | 'falling', readonly NewsKind[]> = {
 function longView({ mainLifts }: Study, news: readonly LiftNews[]) {
   const clear = mainLifts.flatMap((lift) => {
     const trend = longTrendOf(lift);
-    if (!trend || trend.direction === 'unclear') return [];
+    if (!trend || trend.direction === 'unclear' || weeksSeen([lift]) <= SHORT_VIEW_WEEKS) return [];
     const { direction, change, margin } = trend;
     const isMisleading =
       Math.abs(change) > LARGEST_TELLING_CHANGE ||
@@ -40,7 +40,7 @@ function longView({ mainLifts }: Study, news: readonly LiftNews[]) {
   const span = figure('span', `${weeksSeen(told.map(({ lift }) => lift))} weeks`);
   return (
     told.length > 0 &&
-    say`over ${span}, estimated strength is ${direction === 'rising' ? say`up` : say`down`} on ${sayAll(told.map(({ fact }) => fact))}`
+    say`estimated strength is ${direction === 'rising' ? say`up` : say`down`} on ${sayAll(told.map(({ fact }) => fact))} over ${span}`
   );
 }
 

@@ -39,7 +39,7 @@ function runOf({ earlier, best }: LiftStudy, holds: (week: Showing, before: Show
 }
 
 const percentUnder = (strength: number, mark: number) =>
-  figure('change', `${formatNumber(100 * (1 - strength / mark))}%`);
+  `${formatNumber(100 * (1 - strength / mark))}%`;
 
 /** Another machine, or another kind of day. */
 const isFarUnder = (strength: number, mark: number) =>
@@ -108,7 +108,7 @@ export const dip: Reader = (lift) => {
     kind: 'dip',
     weight: isSecond ? 70 : 50,
     verb: say`was below its usual estimated strength`,
-    detail: say`by ${percentUnder(strength, usual)}`,
+    detail: say`by ${figure('change', percentUnder(strength, usual))}`,
     context: isSecond ? say`for the second time running` : say`but a single week is not a trend`,
   };
 };
@@ -143,6 +143,6 @@ export const offBest: Reader = ({ earlier, best, voice, period }) => {
     kind: 'offBest',
     weight: 18,
     verb: say`was under its recent peak`,
-    detail: say`by ${percentUnder(best.strength, peak.strength)} (${figure('before', mark)})`,
+    detail: say`by ${figure('change', `${percentUnder(best.strength, peak.strength)} (${mark})`)}`,
   };
 };
