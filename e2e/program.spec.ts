@@ -60,7 +60,7 @@ test('onboarding in pounds refuses bad answers, keeps them on the way back, and 
   await openTab(page, 'Program');
   await page.getByTestId('workout').first().click();
   await expect(page.getByTestId('planned-exercise').first()).toHaveText(
-    /Goblet squat.*About \d*[05] lb/,
+    /Goblet squat.*About \d*[05]\slb/,
   );
   await expect
     .poll(async () => fromKg((await world.logbook()).tables.weighIn.get(TODAY)?.weightKg, 'lb'))
@@ -185,7 +185,7 @@ test.describe('with a program', () => {
     await expect(page.getByTestId('planned-exercise')).toHaveText([
       /Squat/,
       /Seated leg curl/,
-      /Romanian deadlift.*About 60 kg/,
+      /Romanian deadlift.*About 60\skg/,
       /Anderson squat/,
     ]);
   });

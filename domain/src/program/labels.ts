@@ -35,7 +35,7 @@ export const wordExercises = (logbook: Logbook, exercises: readonly { exerciseId
 /** `About 100 kg, 3 × 5, rest 3:00`, or `3 × 12, rest 1:00` without a load. */
 export function wordTargets(planned: PlannedExercise, unit: Unit, loading: Loading) {
   const { weightKg, estimated, restSec } = planned;
-  const work = `${scheme(planned)}, rest ${formatClock(restSec)}`;
+  const work = `${scheme(planned)}, rest\u00a0${formatClock(restSec)}`;
   if (weightKg === 0 && loading !== 'external') return work;
   return `${estimated ? 'About ' : ''}${formatLoad(weightKg, unit, loading)}, ${work}`;
 }
