@@ -252,8 +252,7 @@ describe('returning', () => {
   });
 
   test('a step accepted before the break is not lifted first thing after it', () => {
-    const athlete = lifter('dumbbell-curl', { weightKg: 10 }).train().edit({ weightKg: 12 });
-    expect(athlete.wait(21).targets().prescription.weightKg).toBe(10);
+    expect(squatter().train().accept().wait(21).targets().prescription.weightKg).toBe(95);
   });
 
   test('a first set far short offers it at once', () => {
@@ -270,8 +269,8 @@ describe('returning', () => {
 
   test('the load waits while a goal in the range is not met', () => {
     const athlete = squatter({ reps: 12, minReps: 8 }).train([11, 11, 11]).wait(35);
-    expect(athlete.train([11, 9]).summary.next.weightKg).toBe(85);
-    expect(athlete.weekly([11, 9]).summary.next.weightKg).toBe(90);
+    expect(athlete.train([11, 9]).summary.next).toMatchObject({ weightKg: 85, sets: 3 });
+    expect(athlete.weekly([11, 9, 9]).summary.next.weightKg).toBe(90);
   });
 
   test('a long break recalibrates the plan', () => {

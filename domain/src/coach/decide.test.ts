@@ -62,7 +62,7 @@ test('two devices that accept one offer write the same records', () => {
 test('after an acceptance, the advice follows later edits and breaks', () => {
   const athlete = squatter().train().accept();
   expect(athlete.edit({ weightKg: 120 }).advice.next.weightKg).toBe(120);
-  expect(athlete.wait(60).advice).toMatchObject({ state: 'none', next: { weightKg: 90 } });
+  expect(athlete.wait(60).advice).toMatchObject({ state: 'none', next: { weightKg: 75 } });
 });
 
 test('an increase that a stale device overwrote is offered again', () => {

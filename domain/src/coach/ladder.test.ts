@@ -139,6 +139,15 @@ describe('step 2, the same load in more sets', () => {
     expect([away.targets().adjustments, outcome(away)]).toEqual([['return'], 'layoff']);
   });
 
+  test('a miss at the old load after that break is the same stall', () => {
+    const back = stalled(NEAR).accept().weekly({}).wait(21).train();
+    expect(back.summary.state).toBe('none');
+    expect(back.weekly(FAR).summary).toMatchObject({
+      reason: { kind: 'stalled', misses: 4 },
+      alternative: { kind: 'rebuild' },
+    });
+  });
+
   test('two misses lead to a reset of the old scheme', () => {
     const { summary } = stalled(NEAR)
       .accept()
@@ -211,7 +220,7 @@ describe('step 3, reset and rebuild', () => {
 
   test('waits through a break, which eases in from the step that it had reached', () => {
     const athlete = stalled(FAR).accept().weekly({}).wait(21);
-    expect(weightsOf(athlete, 4)).toEqual([87.5, 92.5, 95, 97.5]);
+    expect(weightsOf(athlete, 4)).toEqual([85, 90, 92.5, 95]);
   });
 
   describe('that stalls on the way up', () => {

@@ -41,7 +41,8 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
       gear,
       prescription: next,
       adjustments: recalibrates || isUntested(lift) ? ['return', 'calibration'] : ['return'],
-      reason: days === undefined ? { kind: 'catchingUp', to } : { kind: 'layoff', days },
+      reason:
+        days === undefined ? { kind: 'catchingUp', from: next, to } : { kind: 'layoff', days },
     };
   }
 

@@ -37,7 +37,7 @@ type Argument =
 /** What is under way. */
 type Course =
   | { kind: 'rebuilding'; to: Prescription; isRetry: boolean }
-  | { kind: 'catchingUp'; to: Prescription }
+  | { kind: 'catchingUp'; from: Prescription; to: Prescription }
   | { kind: 'moreSets'; to: Prescription; successesLeft: number }
   | { kind: 'extraVolume'; sets: number; until: LocalDate }
   | { kind: 'variation'; until: LocalDate }

@@ -5,7 +5,7 @@ import { within } from '../history/sessions';
 import type { Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
 import type { Prescription } from '../schema/plan';
-import { eased, easierOf, gentlestOf, stepToward } from './difficulty';
+import { eased, gentlestOf, stepToward } from './difficulty';
 import { fellShort } from './forecast-days';
 import type { Gear } from './gear';
 import { loadOf } from './lift-load';
@@ -14,6 +14,7 @@ import {
   isMiss,
   isMistyped,
   isReduced,
+  isSetAside,
   trailing,
   wasAdjusted,
   wasEasy,
@@ -89,17 +90,10 @@ export function caughtUp(
   return { ...stepToward(from, plan, gear, stepKg), sets: Math.min(plan.sets, from.sets + 1) };
 }
 
-/** Eased from the load before the break, and never harder than the last that was asked for. */
-function easedStart({ outings, plan, gear }: PlannedLift, percentOff: number) {
-  const last = lastOf(
-    outings.filter((each) => !isReduced(each) && !wasAdjusted(each, 'variation')),
-  );
-  const lastKg = last?.target.weightKg ?? plan.weightKg;
-  // A plan lowered since has done part of the easing, and an earlier return had not reached it yet.
-  const isFromLast =
-    isHarderLoad(lastKg, plan.weightKg, gear.loading) || (last && wasAdjusted(last, 'return'));
-  const start = eased({ ...plan, weightKg: isFromLast ? lastKg : plan.weightKg }, percentOff, gear);
-  return { ...start, weightKg: easierOf(start.weightKg, lastKg, gear.loading) };
+/** The load of the last full day. A plan that has moved since, or was never reached, is not it. */
+function loadBeforeBreak({ outings, plan }: PlannedLift) {
+  const own = outings.filter((each) => !isSetAside(each) && !wasAdjusted(each, 'variation'));
+  return lastOf(own)?.loadKg ?? plan.weightKg;
 }
 
 function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | undefined {
@@ -107,7 +101,7 @@ function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | und
   const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
   // An estimate was made knowing of the break.
   const percentOff = planned.estimated ? 0 : terms.percentOff;
-  const start = easedStart(lift, percentOff);
+  const start = eased({ ...plan, weightKg: loadBeforeBreak(lift) }, percentOff, gear);
   // What another workout or app has logged since the break need not be climbed to again.
   const weightKg = within(performances, { first: addDays(date, -LONGEST_HARMLESS_GAP), last: date })
     .flatMap((performance) => weightsHandled(performance, plan))
@@ -130,12 +124,18 @@ function sessionsBack({ outings }: PlannedLift) {
 const wasCorrectedAfter = (lift: PlannedLift, { performance }: Outing) =>
   lastAccepted(lift, ['calibrate'])?.offer.source.id === performance.session.id;
 
-/** Up after meeting every goal, and twice as far if that was easy. */
+/** A set more after no miss. The load follows once every goal is met, twice as far if that was easy. */
 function stepAfter(last: Outing, plan: Prescription, gear: Gear) {
   const done = isMistyped(last) ? last.target : asLifted(last);
   const lifted = gentlestOf(plan, { ...done, restSec: plan.restSec }, gear.loading);
-  if (!wasMade(last) || last.sets.some(fellShort)) return lifted;
-  return caughtUp(lifted, plan, gear, wasEasy(last) ? EASY_CATCH_UP_PERCENT : CATCH_UP_PERCENT);
+  if (!wasMade(last)) return lifted;
+  const next = caughtUp(
+    lifted,
+    plan,
+    gear,
+    wasEasy(last) ? EASY_CATCH_UP_PERCENT : CATCH_UP_PERCENT,
+  );
+  return last.sets.some(fellShort) ? { ...lifted, sets: next.sets } : next;
 }
 
 /** The last session ended a return, and the next is the first at the whole plan. */

@@ -6,7 +6,7 @@ import { profileOf } from '../logbook/settings';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
 import { isUntested } from './calibration';
-import { isRunning } from './courses/course';
+import { isRunning, type Course } from './courses/course';
 import { comebackOf, interventionOf } from './courses/current';
 import { directionOf } from './difficulty';
 import { fellShort } from './forecast-days';
@@ -35,9 +35,20 @@ const OUTINGS_AT_GOAL = 3;
 const TREND_DAYS = 84;
 const NO_GAIN = ['moreSets', 'variation', 'return'] as const;
 
+/** The sessions that can show a stall. Missing the old load after a break takes it up where it was. */
+function triesOf(lift: PlannedLift, course: Course | undefined) {
+  const since = course ? outingsSince(lift, course.decision) : lift.outings;
+  if (!since.slice(-1).some((last) => isTypical(last) && !wasAdjusted(last, 'moreSets')))
+    return since;
+  const wasCutShort = course && !isRunning(course) && course.exit === 'layoff';
+  return wasCutShort
+    ? lift.outings.filter((outing) => !wasAdjusted(outing, 'return', 'moreSets'))
+    : since.filter((outing) => !wasAdjusted(outing, 'return'));
+}
+
 function stallOf(lift: PlannedLift): Stall | undefined {
   const course = interventionOf(lift);
-  const outings = course ? outingsSince(lift, course.decision) : lift.outings;
+  const outings = triesOf(lift, course);
   const full = outings.filter(isTypical);
   const last = lastOf(full);
   // Having changed the plan, the athlete is no longer stuck on it.

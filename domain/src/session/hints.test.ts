@@ -56,6 +56,18 @@ describe('beside the rows', () => {
     expect(marks(training([push]))).toEqual([false, false, false]);
   });
 
+  it('gives no forecast straight after a session of a return', () => {
+    const lift = planned('back-squat');
+    const on = (date, entry = {}) => session(date, [{ of: lift, reps: [5, 5, 5], entry }]);
+    const before = ['2026-11-02', '2026-11-09', '2026-11-16'].flatMap((date) => on(date));
+    const likelyAfter = (last) => {
+      const gym = training([workout('Day', [lift]), tier('pro'), before, last]);
+      return likelyReps(gym.logbook, gym.exercise(), gym.rows()[0]);
+    };
+    expect(likelyAfter(on('2026-12-28'))).toBeDefined();
+    expect(likelyAfter(on('2026-12-28', { adjustments: ['return'] }))).toBeUndefined();
+  });
+
   it('forecasts the first set on a paid tier, and fewer reps for more weight', () => {
     const likely = (gym, weightKg) =>
       likelyReps(gym.logbook, gym.exercise(), { ...gym.rows()[0], weightKg });

@@ -55,7 +55,10 @@ export function likelyReps(logbook: Logbook, performance: Performance, row: SetL
   if (liftedSets(performance).length > 0 || !mayUse(logbook, 'progression', startedAt))
     return undefined;
   const { loading, bodyWeightKg } = gearOf(logbook, row.exerciseId, date);
-  return forecastOf(logbook.history.byExercise.get(row.exerciseId) ?? [], {
+  const history = logbook.history.byExercise.get(row.exerciseId) ?? [];
+  // It reads no session of a return, and would still speak of the time before the break.
+  if (lastOf(history)?.entry.adjustments?.includes('return')) return undefined;
+  return forecastOf(history, {
     date,
     loading,
     bodyWeightKg,

@@ -127,7 +127,9 @@ export function wordReason(reason: Reason, voice: Voice): string {
     case 'rebuilding':
       return reason.isRetry ? 'Retry after the reset' : `Rebuilding to ${work(reason.to, voice)}`;
     case 'catchingUp':
-      return `Catching up to ${work(reason.to, voice)}`;
+      return isSameWeight(reason.from.weightKg, reason.to.weightKg)
+        ? `Catching up to ${formatScheme(reason.to)}`
+        : `Catching up to ${work(reason.to, voice)}`;
     case 'moreSets':
       return `${reason.successesLeft} more like this, then ${formatScheme(reason.to)}`;
     case 'extraVolume':
