@@ -1,8 +1,10 @@
+import { isWithin, mondayOf, weekOf } from '../../calendar';
 import { sentenceCase } from '../../coach/wording/voice';
-import { compact } from '../../collections';
+import { compact, groupBy } from '../../collections';
+import { plannedDaysIn } from '../../history/streak';
 import type { ReportAction } from '../../schema/report';
 import { countOf } from '../../wording/numbers';
-import { layoffBefore, plannedSessions } from '../findings/attendance';
+import { plannedSessions } from '../findings/attendance';
 import { weightTrendOf } from '../findings/body-weight';
 import { againstGoal } from '../findings/intake';
 import { struggleOf } from '../findings/misses';
@@ -15,6 +17,17 @@ import type { Imbalance } from './volume';
 
 const MOST = { changes: 5, reviews: 2 };
 const SHAKY_SHARE = 0.7;
+const FEWEST_SHORT_WEEKS = 2;
+
+/** Weeks that were begun and not seen through. A week away says nothing about the schedule. */
+function shortWeeks({ logbook, period, sessions }: Study) {
+  const weeks = [...groupBy(sessions, ({ session }) => mondayOf(session.date))];
+  return weeks.filter(([monday, own]) => {
+    const week = weekOf(monday);
+    const isWhole = isWithin(week.first, period) && isWithin(week.last, period);
+    return isWhole && own.length < plannedDaysIn(logbook, week);
+  });
+}
 
 function changeDays(study: Study) {
   const [done, planned] = [study.sessions.length, plannedSessions(study)];
@@ -22,7 +35,7 @@ function changeDays(study: Study) {
     `${planned - done} planned sessions went undone`,
     'A week that you can keep is easier to progress on',
   ];
-  const isShaky = done < SHAKY_SHARE * planned && !layoffBefore(study);
+  const isShaky = done < SHAKY_SHARE * planned && shortWeeks(study).length >= FEWEST_SHORT_WEEKS;
   return isShaky && { title: 'Plan fewer training days', lines };
 }
 

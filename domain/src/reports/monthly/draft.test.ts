@@ -231,6 +231,21 @@ describe('the monthly report', () => {
     expect(body).toContain('Chest went down from 14 to 4 sets a week since the month before.');
   });
 
+  it('advises fewer days after short weeks, and not after a holiday', () => {
+    const lift = planned('bench-press');
+    const changesAfter = (...dates) => {
+      const logbook = logbookOf(
+        profile(),
+        workout('Upper', [lift]),
+        schedule(MONDAYS[0], { 0: 'a', 2: 'a', 4: 'a' }),
+        ...dates.map((day) => session(`2026-12-${day}`, [{ of: lift, reps: [5, 5, 5] }])),
+      );
+      return JSON.stringify(december(logbook).actions);
+    };
+    expect(changesAfter('02', '07', '09', '14', '21', '28')).toContain('fewer training days');
+    expect(changesAfter('02', '04', '07', '09', '11', '14', '16', '18')).not.toContain('fewer');
+  });
+
   it('compares a record with one of its own kind', () => {
     const sets = [
       [25, 10],

@@ -168,13 +168,13 @@ describe('the weekly report', () => {
   it('names a skipped exercise, and short rest beside a miss', () => {
     const logbook = applyChanges(block, [
       ...session(NEXT_WEEK, [
-        { of: bench, reps: [5, 4, 3], set: { restTakenSec: 60 } },
+        { of: bench, reps: [5, 4, 3], set: { restTakenSec: 100, restSec: 150 } },
         { of: press, reps: [5, 5, 5], set: { validated: false } },
       ]),
       ...session('2027-01-07', [{ of: squat, reps: [5, 5, 5] }]),
     ]);
     const { body } = week(logbook, NEXT_WEEK).section('Training');
-    expect(body).toContain('Rest on bench press was about 1:00, below the planned 1:30.');
+    expect(body).toContain('Rest on bench press was about 1:40, below the timer’s 2:30.');
     expect(body).toContain('You skipped overhead press.');
   });
 

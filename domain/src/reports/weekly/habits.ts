@@ -58,8 +58,11 @@ export function shortRest({ mainLifts }: Study): Finding | undefined {
   const facts = mainLifts.map((lift) => {
     const missed = standingMissOf(lift);
     if (!missed || restIn([missed]) !== 'short') return undefined;
-    const taken = median(compact(missed.sets.slice(0, -1).map((set) => set.restTakenSec))) ?? 0;
-    const planned = figure('planned', `the planned ${formatClock(missed.target.restSec)}`);
+    // The sets know of rest that was added on the day.
+    const rested = missed.sets.slice(0, -1);
+    const taken = median(compact(rested.map(({ restTakenSec }) => restTakenSec))) ?? 0;
+    const due = Math.round(median(rested.map(({ restSec }) => restSec)) ?? 0);
+    const planned = figure('planned', `the timer’s ${formatClock(due)}`);
     return (
       taken >= LEAST_REAL_REST_SEC &&
       say`rest on ${liftName(lift.exercise)} was about ${figure('amount', formatClock(Math.round(taken)))}, below ${planned}`
