@@ -11,6 +11,7 @@ import {
   startWorkout,
   validateButton,
   validateSet,
+  waitOutPause,
   weightField,
 } from './support/training';
 
@@ -133,9 +134,11 @@ test('a superset alternates, and rests after each round', async ({ page, world }
   for (const round of [1, 2]) {
     await expect(title(page)).toHaveText('Bench press');
     await button(page, `Validate set ${round}`).click();
+    await waitOutPause(page);
     await expect(title(page)).toHaveText('Barbell row');
     await expect(restTimer(page)).toBeHidden();
     await button(page, `Validate set ${round}`).click();
+    await waitOutPause(page);
     await expect(restTimer(page)).toBeVisible();
   }
 });
@@ -196,10 +199,12 @@ test('a slip is questioned once, and can be undone or corrected', async ({ page,
   await validateSet(page, { weight: 125 });
   await expect(page.getByText('Your best is 100 kg')).toBeVisible();
   await button(page, 'Log 125 kg').click();
+  await waitOutPause(page);
   await validateButton(page).dblclick();
   await expect(setCheck(page, 2)).toBeChecked();
   await expect(setCheck(page, 3)).not.toBeChecked();
 
+  await waitOutPause(page);
   await setCheck(page, 2).click();
   await expect(restTimer(page)).toBeHidden();
   await setRow(page, 1).click();

@@ -28,13 +28,15 @@ export async function startWorkout(page: Page) {
   await expect(validateButton(page)).toBeVisible();
 }
 
+/** Until the pause after a set is over, the next tap counts as a bounce. */
+export const waitOutPause = (page: Page) => page.clock.fastForward(PAUSE_MS);
+
 /** Validates the current set, as it is prefilled unless told otherwise. */
 export async function validateSet(page: Page, { weight, reps }: Lifted = {}) {
   if (weight !== undefined) await weightField(page).fill(String(weight));
   if (reps !== undefined) await repsField(page).fill(String(reps));
-  // The click would wait out the pause after the last set anyway, only more slowly.
-  await page.clock.fastForward(PAUSE_MS);
   await validateButton(page).click();
+  await waitOutPause(page);
 }
 
 /** Validates a set for each of `reps`. A weight is typed once, and carries on. */

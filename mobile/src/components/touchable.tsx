@@ -10,16 +10,14 @@ import { size } from '@/theme/tokens';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
-  /** Disabled for so short a time that dimming it would only flicker. */
-  paused?: boolean;
 }
 
 /** Anything that can be tapped: a button by default, a thumb's size, and dimmed while pressed. */
-export function Touchable({ style, disabled, paused, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
-      disabled={disabled || paused}
+      disabled={disabled}
       style={({ pressed }) => [
         styles.target,
         style,

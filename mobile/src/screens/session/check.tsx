@@ -9,19 +9,17 @@ interface CheckProps {
   checked: boolean;
   /** The one to tap next. */
   isNext: boolean;
-  paused?: boolean;
   onPress: () => void;
 }
 
 /** The round check that validates a set, or takes the validation back. */
-export function Check({ label, checked, isNext, paused, onPress }: CheckProps) {
+export function Check({ label, checked, isNext, onPress }: CheckProps) {
   const styles = useStyles();
   return (
     <Touchable
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      paused={paused}
       onPress={() => onPress()}
       style={styles.target}
     >

@@ -3,9 +3,10 @@ import { setLightDay } from '@tracker/domain/session/day';
 import { restoreExercise, skipExercise } from '@tracker/domain/session/exercises';
 import { openRowsOf, rowsOf } from '@tracker/domain/session/rows';
 import { addSet, removeSet } from '@tracker/domain/session/sets';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
+import { useSteadyHandler } from '@/components/memo-pressable';
 import { Menu, type MenuAction } from '@/components/menu';
 import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
@@ -80,6 +81,22 @@ function MoreMenu({ stage, open, onClose }: MoreMenuProps) {
 
 const QUIET = { kind: 'text', tone: 'caption', compact: true } as const;
 
+interface ButtonsProps {
+  mayAdd: boolean;
+  onAdd: () => void;
+  open: (sheet: SheetName) => void;
+}
+
+const Buttons = memo(function Buttons({ mayAdd, onAdd, open }: ButtonsProps) {
+  return (
+    <Inline wrap gap="xl" style={styles.actions}>
+      {mayAdd && <Button {...QUIET} icon="add" label="Add set" onPress={onAdd} />}
+      <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => open('swap')} />
+      <Button {...QUIET} icon="ellipsis-horizontal" label="More" onPress={() => open('more')} />
+    </Inline>
+  );
+});
+
 /** For when the day goes differently. */
 export function ExerciseActions({ stage }: { stage: Stage }) {
   const { logged, performance, rows } = stage;
@@ -87,6 +104,7 @@ export function ExerciseActions({ stage }: { stage: Stage }) {
   const [sheet, setSheet] = useState<SheetName>();
   const { skipped } = performance.entry;
   const onClose = () => setSheet(undefined);
+  const add = useSteadyHandler(() => commit(addSet(performance)));
   return (
     <>
       {skipped && (
@@ -99,23 +117,7 @@ export function ExerciseActions({ stage }: { stage: Stage }) {
           />
         </Inline>
       )}
-      <Inline wrap gap="xl" style={styles.actions}>
-        {!skipped && (
-          <Button
-            {...QUIET}
-            icon="add"
-            label="Add set"
-            onPress={() => commit(addSet(performance))}
-          />
-        )}
-        <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => setSheet('swap')} />
-        <Button
-          {...QUIET}
-          icon="ellipsis-horizontal"
-          label="More"
-          onPress={() => setSheet('more')}
-        />
-      </Inline>
+      <Buttons mayAdd={!skipped} onAdd={add} open={setSheet} />
       {sheet === 'more' && <MoreMenu stage={stage} open={setSheet} onClose={onClose} />}
       {sheet === 'swap' && <SwapSheet stage={stage} onClose={onClose} />}
       {sheet === 'note' && <NoteSheet stage={stage} onClose={onClose} />}

@@ -47,7 +47,7 @@ export function ExercisePage({ stage, page, pause, headerHeight, onFinish }: Exe
   const logging = useLogging(stage, pause);
   const lastTime = lastTimeOf(logbook, performance);
   const records = recordRowIds(logbook, logged, rows);
-  const onAction = useRowActions(page, logging);
+  const onAction = useRowActions(page, logging, pause);
   const inView = current ?? pause.after;
   const drawRow = (row: SetLog, position: number) => {
     const last = lastTime[position];
@@ -60,7 +60,6 @@ export function ExercisePage({ stage, page, pause, headerHeight, onFinish }: Exe
         comparison={last && wordAgainstLastTime(row, last, unit)}
         isCurrent={row === current}
         isRecord={records.has(row.id)}
-        isPaused={row.id === pause.after?.id}
         onAction={onAction}
       />
     );
@@ -79,7 +78,7 @@ export function ExercisePage({ stage, page, pause, headerHeight, onFinish }: Exe
         }
         rows={rows.map(drawRow)}
         trail={<ExerciseActions stage={stage} />}
-        dock={<SessionControls stage={stage} logging={logging} onFinish={onFinish} />}
+        dock={<SessionControls {...{ stage, logging, pause, onFinish }} />}
       />
       <DoubtDialog stage={stage} logging={logging} />
     </>

@@ -4,7 +4,15 @@ import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { SessionEntry } from '@tracker/domain/schema/session';
 import { openRowsOf } from '@tracker/domain/session/rows';
-import { memo, useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
+import {
+  memo,
+  useDeferredValue,
+  useEffect,
+  useRef,
+  useState,
+  type Dispatch,
+  type SetStateAction,
+} from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
 import { shallowEqual } from 'react-redux';
@@ -79,12 +87,11 @@ interface ExerciseStripProps {
   shownKey: string;
 }
 
-/** The workout's index: every exercise, with a check on those that are done. */
-export const ExerciseStrip = memo(function ExerciseStrip({
+const Strip = memo(function Strip({
   sessionId,
   shownKey,
-}: ExerciseStripProps) {
-  const tabs = useLogbookSelector((logbook) => tabsOf(logbook, sessionId), needNoRedraw);
+  tabs,
+}: ExerciseStripProps & { tabs: Tabs }) {
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
   const room = Math.min(useWindowDimensions().width, size.column) - 2 * size.margin;
@@ -118,6 +125,12 @@ export const ExerciseStrip = memo(function ExerciseStrip({
       </View>
     </ScrollView>
   );
+});
+
+/** The workout's index: every exercise, with a check on those that are done. */
+export const ExerciseStrip = memo(function ExerciseStrip(props: ExerciseStripProps) {
+  const tabs = useLogbookSelector((logbook) => tabsOf(logbook, props.sessionId), needNoRedraw);
+  return <Strip {...props} tabs={useDeferredValue(tabs)} />;
 });
 
 const styles = StyleSheet.create({

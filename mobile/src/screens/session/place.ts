@@ -39,8 +39,11 @@ export function useMove(sessionId: string) {
   const store = useAppStore();
   const dispatch = useAppDispatch();
   return useCallback(
-    (change: Partial<Place>) =>
-      dispatch(stored.set({ ...placeIn(sessionId, stored.select(store.getState())), ...change })),
+    (change: Partial<Place>) => {
+      const held = placeIn(sessionId, stored.select(store.getState()));
+      const moved = { ...held, ...change };
+      if (JSON.stringify(moved) !== JSON.stringify(held)) dispatch(stored.set(moved));
+    },
     [dispatch, store, sessionId],
   );
 }

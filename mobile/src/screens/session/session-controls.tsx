@@ -19,11 +19,13 @@ import { RestTimer } from './rest-timer';
 import { SetFields } from './set-fields';
 import { numberOf, type Stage } from './stage';
 import type { Logging } from './use-logging';
+import type { Pause } from './use-pause';
 import { useTurns } from './use-turns';
 
 interface ControlsProps {
   stage: Stage;
   logging: Logging;
+  pause: Pause;
   onFinish: () => void;
 }
 
@@ -43,7 +45,6 @@ const RestButton = memoPressable(function RestButton({ seconds, onPress }: RestB
 
 function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; logging: Logging }) {
   const [isEditingRest, setEditingRest] = useState(false);
-  const number = numberOf(stage, row);
   return (
     <>
       <SetFields stage={stage} row={row} wasRefused={logging.refusedId === row.id} />
@@ -53,39 +54,41 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
         </Text>
         <RestButton seconds={row.restSec} onPress={() => setEditingRest(true)} />
       </Inline>
-      <Button
-        kind={row.validated ? 'primary' : 'done'}
-        label={`${row.validated ? 'Save' : 'Validate'} set ${number}`}
-        paused={logging.isPaused}
-        onPress={() => logging.submit(row)}
-      />
       {isEditingRest && <RestSheet stage={stage} row={row} onClose={() => setEditingRest(false)} />}
     </>
   );
 }
 
-function OnwardButton({ stage, logging, onFinish }: ControlsProps) {
-  const paused = logging.isPaused;
-  const { show } = useTurns(stage.place);
-  const next = nextExercise(stage.logged)?.entry;
-  if (!next)
-    return <Button kind="done" label="Finish session" paused={paused} onPress={onFinish} />;
-  const { name } = exerciseOf(stage.logbook, next.exerciseId);
-  return <Button label={`Go to ${name}`} paused={paused} onPress={() => show(next.key)} />;
+/** One button in one place, whatever comes next. */
+function MainButton({ stage, logging, pause, onFinish }: ControlsProps) {
+  const { logbook, logged, place, current } = stage;
+  const { show } = useTurns(place);
+  const button = (kind: 'primary' | 'done', label: string, act: () => void) => (
+    <Button kind={kind} label={label} onPress={() => pause.isBounce() || act()} />
+  );
+  if (current) {
+    const set = `set ${numberOf(stage, current)}`;
+    const submit = () => logging.submit(current);
+    return current.validated
+      ? button('primary', `Save ${set}`, submit)
+      : button('done', `Validate ${set}`, submit);
+  }
+  const next = nextExercise(logged)?.entry;
+  if (!next) return button('done', 'Finish session', onFinish);
+  const { name } = exerciseOf(logbook, next.exerciseId);
+  return button('primary', `Go to ${name}`, () => show(next.key));
 }
 
 /** All that is used between sets, at the thumb. It grows upwards, so the button never moves. */
-export function SessionControls({ stage, logging, onFinish }: ControlsProps) {
+export function SessionControls(props: ControlsProps) {
+  const { stage, logging } = props;
   const { place, current } = stage;
   return (
     <>
       <Prompt stage={stage} />
       {place.rest && <RestTimer place={place} rest={place.rest} />}
-      {current ? (
-        <SetControls stage={stage} row={current} logging={logging} />
-      ) : (
-        <OnwardButton stage={stage} logging={logging} onFinish={onFinish} />
-      )}
+      {current && <SetControls stage={stage} row={current} logging={logging} />}
+      <MainButton {...props} />
     </>
   );
 }

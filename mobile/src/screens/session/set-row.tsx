@@ -19,12 +19,11 @@ interface SetRowProps {
   comparison: string | undefined;
   isCurrent: boolean;
   isRecord: boolean;
-  isPaused: boolean;
   onAction: (action: RowAction, number: number) => void;
 }
 
 export const SetRow = memo(function SetRow(props: SetRowProps) {
-  const { number, state, values, comparison, isCurrent, isRecord, isPaused, onAction } = props;
+  const { number, state, values, comparison, isCurrent, isRecord, onAction } = props;
   const styles = useStyles();
   const isCramped = useIsCramped();
   const { fontScale } = useWindowDimensions();
@@ -80,7 +79,6 @@ export const SetRow = memo(function SetRow(props: SetRowProps) {
         label={`Set ${number}`}
         checked={state === 'validated'}
         isNext={isCurrent}
-        paused={isPaused}
         onPress={() => onAction('check', number)}
       />
     </View>

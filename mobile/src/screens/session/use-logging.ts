@@ -87,7 +87,6 @@ export function useLogging(stage: Stage, pause: Pause) {
     submit,
     undo,
     refusedId,
-    isPaused: pause.after !== undefined,
     doubt: doubt ?? leftDoubt,
     confirm: write,
     reconsider,

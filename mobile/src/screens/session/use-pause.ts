@@ -6,13 +6,18 @@ const BOUNCE_MS = 300;
 
 /** The moment after a set is stored, in which its row stays in view and a bounce is ignored. */
 export function usePause() {
-  const [after, begin] = useState<SetLog>();
+  const [pause, setPause] = useState<{ after: SetLog; endsAt: number }>();
   useEffect(() => {
-    if (!after) return;
-    const timer = setTimeout(() => startTransition(() => begin(undefined)), BOUNCE_MS);
+    if (!pause) return;
+    const timer = setTimeout(() => startTransition(() => setPause(undefined)), BOUNCE_MS);
     return () => clearTimeout(timer);
-  }, [after]);
-  return { after, begin };
+  }, [pause]);
+  return {
+    after: pause?.after,
+    begin: (after: SetLog) => setPause({ after, endsAt: Date.now() + BOUNCE_MS }),
+    /** Handlers ask at the tap, because a disabled control would lose the focus. */
+    isBounce: () => pause !== undefined && Date.now() < pause.endsAt,
+  };
 }
 
 export type Pause = ReturnType<typeof usePause>;
