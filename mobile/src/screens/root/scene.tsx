@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 const SHOWN: ViewStyle & { contain: string } = {
@@ -18,5 +18,7 @@ const styles = StyleSheet.create({ shown: SHOWN, hidden: HIDDEN });
  * `display: none` a list measures its rows as flat, and draws all of them.
  */
 export function Scene({ isShown, children }: { isShown: boolean; children: ReactNode }) {
+  // From a caret left behind, every later layout would search the page for a visible place.
+  useLayoutEffect(() => (isShown ? () => getSelection()?.removeAllRanges() : undefined), [isShown]);
   return <View style={[styles.shown, !isShown && styles.hidden]}>{children}</View>;
 }
