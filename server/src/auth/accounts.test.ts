@@ -2,7 +2,7 @@ import { DAY_MS } from '@tracker/domain/calendar';
 import { expect, it } from 'vitest';
 import { session, tier, profile } from '../../../domain/test/builders';
 import { onEachDatabase } from '../../test/databases';
-import { aWorkout, NOW, post, serve, serveHosted, signIn } from '../../test/harness';
+import { aWorkout, deviceOf, NOW, post, serve, serveHosted, signIn } from '../../test/harness';
 
 async function everythingIn({ db }) {
   const tables = await db.introspection.getTables();
@@ -26,6 +26,18 @@ onEachDatabase((newDatabase) => {
     expect(await bob.pullAll((await ada.pull()).cursor)).toEqual([]);
     expect(await bob.pullAll()).toHaveLength(3);
     expect(await ada.pullAll()).toEqual([aWorkout('a'), aWorkout('b'), aWorkout('private')]);
+  });
+
+  it('tells apart the callers of requests that arrive together', async () => {
+    const { server, ada, bob } = await twoAccounts();
+    await ada.push(aWorkout('ada'));
+    await bob.push(aWorkout('bob'));
+    const stranger = deviceOf(server, { ...ada, token: 'unknown' });
+    const answers = await Promise.all(
+      [bob, stranger, ada, bob].map(({ call }) => call('GET', '/sync')),
+    );
+    const seen = answers.map((answer) => answer.json().records?.[0].id ?? answer.statusCode);
+    expect(seen).toEqual(['bob', 401, 'ada', 'bob']);
   });
 
   it('refuses a push that names another user', async () => {

@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { Credentials } from '@tracker/domain/schema/sync';
+import DataLoader from 'dataloader';
 import type { Access, Context } from '../context';
 import { prepared } from '../db/prepared';
 import { digestOf } from './digest';
@@ -31,22 +32,26 @@ export function signIn({ db, clock, access }: Context, email: string): Promise<C
   });
 }
 
-const callersWith = prepared((db, hash: string, mode: Access['mode']) =>
+const callersWith = prepared((db, mode: Access['mode'], ...hashes: string[]) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.user_id')
     .crossJoin('epoch')
     .select(['users.id as userId', 'tokens.hash as tokenHash', 'users.seq', 'epoch.id as epoch'])
-    .where('tokens.hash', '=', hash)
+    .where('tokens.hash', 'in', hashes)
     .where('tokens.mode', '=', mode),
 );
 
-export async function callerWith(
-  { db, access }: Context,
-  token: string,
-): Promise<Caller | undefined> {
-  const [caller] = await callersWith(db, digestOf(token), access.mode);
-  return caller;
+/** Finds who holds a token. Requests that arrive together share a query, and nothing is remembered. */
+export function callerFinder({ db, access }: Context) {
+  const loader = new DataLoader<string, Caller | undefined>(
+    async (hashes) => {
+      const callers = await callersWith(db, access.mode, ...hashes);
+      return hashes.map((hash) => callers.find(({ tokenHash }) => tokenHash === hash));
+    },
+    { cache: false, maxBatchSize: 25, batchScheduleFn: setImmediate },
+  );
+  return (token: string) => loader.load(digestOf(token));
 }
 
 export async function signOut({ db }: Context, { tokenHash }: Caller) {
