@@ -1,7 +1,6 @@
 import type { Phase } from '@tracker/client/selectors';
 import { Stack } from 'expo-router';
-import { FailedScreen } from './failures';
-import { STACK_PROPS } from './stack-props';
+import { Route, ScreenStack } from './screen-stack';
 
 const SIGNED_IN_ROUTES = [
   '(tabs)',
@@ -23,20 +22,20 @@ const SIGNED_IN_ROUTES = [
 
 export function Routes({ phase }: { phase: Phase }) {
   return (
-    <Stack {...STACK_PROPS} unstable_screenErrorBoundary={FailedScreen}>
+    <ScreenStack>
       <Stack.Protected guard={phase === 'ready'}>
         {SIGNED_IN_ROUTES.map((name) => (
-          <Stack.Screen key={name} name={name} />
+          <Route key={name} name={name} />
         ))}
-        <Stack.Screen name="session" options={{ gestureEnabled: false, animation: 'fade' }} />
-        <Stack.Screen name="paywall" options={{ animation: 'slide_from_bottom' }} />
+        <Route name="session" options={{ gestureEnabled: false, animation: 'fade' }} />
+        <Route name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack.Protected>
       <Stack.Protected guard={phase === 'onboarding'}>
-        <Stack.Screen name="onboarding" />
+        <Route name="onboarding" />
       </Stack.Protected>
       <Stack.Protected guard={phase === 'signedOut'}>
-        <Stack.Screen name="sign-in" />
+        <Route name="sign-in" />
       </Stack.Protected>
-    </Stack>
+    </ScreenStack>
   );
 }
