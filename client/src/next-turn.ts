@@ -1,4 +1,5 @@
 import type { Clock } from './environment';
 
 /** Lets the screen draw and answer taps in the middle of long work. */
-export const nextTurn = (clock: Clock) => new Promise<void>((resolve) => clock.after(0, resolve));
+export const nextTurn = (clock: Clock, delayMs = 0) =>
+  new Promise<void>((resolve) => clock.after(delayMs, resolve));

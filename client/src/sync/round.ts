@@ -1,3 +1,4 @@
+import { nextTurn } from '../next-turn';
 import type { AppThunk, Link } from '../runtime';
 import { selectIsTraining } from '../selectors';
 import { pagePulled } from '../state/status';
@@ -24,7 +25,7 @@ const pullAll =
       dispatch(receivePage(page, { sentAt, answeredAt: clock.now() }));
       dispatch(pagePulled({ count: page.records.length, remaining: page.remaining }));
       if (!page.remaining) return dispatch(correctStamps(page.serverTime));
-      if (pace) await new Promise<void>((resolve) => clock.after(pace.restMs, resolve));
+      if (pace) await nextTurn(clock, pace.restMs);
     }
   };
 
