@@ -1,8 +1,8 @@
-import type { SyncRecord } from '@tracker/domain/schema/sync';
 import type { Clock } from './clock';
 import type { Db, Trx } from './db/tables';
 import type { Transact } from './db/transact';
 import type { ReportTiming } from './reports/timing';
+import type { Owned } from './sync/store';
 
 export type SendCode = (email: string, code: string) => Promise<void>;
 
@@ -15,8 +15,8 @@ export interface ModelSettings {
   name: string;
 }
 
-/** Runs inside a push's transaction, with the records that the push changed. */
-export type PushListener = (trx: Trx, userId: string, changed: SyncRecord[]) => Promise<void>;
+/** Runs inside the transaction of some pushes, with the records that they changed. */
+export type PushListener = (trx: Trx, changed: Owned[]) => Promise<void>;
 
 /** What every part of the server is given. */
 export interface Context {

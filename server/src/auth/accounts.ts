@@ -3,6 +3,7 @@ import type { Credentials } from '@tracker/domain/schema/sync';
 import DataLoader from 'dataloader';
 import type { Access, Context } from '../context';
 import { prepared } from '../db/prepared';
+import { TOGETHER } from '../db/together';
 import { digestOf } from './digest';
 
 /** Who sent a request, and where their records stood when it arrived. */
@@ -44,13 +45,10 @@ const callersWith = prepared((db, mode: Access['mode'], ...hashes: string[]) =>
 
 /** Finds who holds a token. Requests that arrive together share a query, and nothing is remembered. */
 export function callerFinder({ db, access }: Context) {
-  const loader = new DataLoader<string, Caller | undefined>(
-    async (hashes) => {
-      const callers = await callersWith(db, access.mode, ...hashes);
-      return hashes.map((hash) => callers.find(({ tokenHash }) => tokenHash === hash));
-    },
-    { cache: false, maxBatchSize: 25, batchScheduleFn: setImmediate },
-  );
+  const loader = new DataLoader<string, Caller | undefined>(async (hashes) => {
+    const callers = await callersWith(db, access.mode, ...hashes);
+    return hashes.map((hash) => callers.find(({ tokenHash }) => tokenHash === hash));
+  }, TOGETHER);
   return (token: string) => loader.load(digestOf(token));
 }
 

@@ -1,28 +1,25 @@
 import { isWithin, type LocalDate } from '@tracker/domain/calendar';
+import { groupBy } from '@tracker/domain/collections';
 import { parentIdOf } from '@tracker/domain/schema/fields';
 import { isTombstone } from '@tracker/domain/schema/records';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
 import type { PushListener } from '../context';
 import type { Trx } from '../db/tables';
-import { readHeld } from '../sync/store';
+import { readHeld, type Owned } from '../sync/store';
 import { restartJob } from './jobs';
 
-/** The sessions that changed or whose sets did. An open one is in no report yet. */
-async function touchedSessions(trx: Trx, userId: string, changed: SyncRecord[]) {
-  const sessions = changed.filter(({ type }) => type === 'session');
-  const parentIds = new Set(
-    changed.flatMap(({ type, id }) => (type === 'set' ? parentIdOf(id) : [])),
-  );
-  sessions.forEach(({ id }) => parentIds.delete(id));
-  const parents = await readHeld(
+/** The sessions of these sets, as they are now stored. */
+const sessionsOf = (trx: Trx, changed: Owned[]) =>
+  readHeld(
     trx,
-    userId,
-    [...parentIds].map((id) => ({ type: 'session', id })),
+    changed.flatMap(({ userId, record: { type, id } }) =>
+      type === 'set' ? { userId, type: 'session', id: parentIdOf(id) } : [],
+    ),
   );
-  return [...sessions, ...parents.values()].filter(
-    (session) => !('status' in session) || session.status !== 'active',
-  );
-}
+
+/** An open session is in no report yet. */
+const isClosedSession = (record: SyncRecord) =>
+  record.type === 'session' && (isTombstone(record) || record.status !== 'active');
 
 function dateOf(record: SyncRecord): LocalDate[] {
   if (record.type === 'weighIn') return [record.id];
@@ -30,10 +27,10 @@ function dateOf(record: SyncRecord): LocalDate[] {
   return record.type === 'session' && !isTombstone(record) ? [record.date] : [];
 }
 
-/** Has a report written again when a session, a meal or a weigh-in of its period changes. */
-export const watchLateChanges: PushListener = async (trx, userId, changed) => {
-  const sessions = await touchedSessions(trx, userId, changed);
-  const dates = [...new Set([...changed, ...sessions].flatMap(dateOf))];
+async function restartStale(trx: Trx, userId: string, touched: SyncRecord[]) {
+  const sessions = touched.filter(isClosedSession);
+  const others = touched.filter(({ type }) => type !== 'session');
+  const dates = [...new Set([...others, ...sessions].flatMap(dateOf))];
   if (dates.length + sessions.length === 0) return;
 
   const sessionIds = new Set(sessions.map(({ id }) => id));
@@ -51,4 +48,15 @@ export const watchLateChanges: PushListener = async (trx, userId, changed) => {
       (hasDeletion && lease !== null),
   );
   for (const job of stale) await restartJob(trx, job);
+}
+
+/** Has a report written again when a session, a meal or a weigh-in of its period changes. */
+export const watchLateChanges: PushListener = async (trx, changed) => {
+  const touched = [...changed, ...(await sessionsOf(trx, changed))];
+  for (const [userId, own] of groupBy(touched, (owned) => owned.userId))
+    await restartStale(
+      trx,
+      userId,
+      own.map(({ record }) => record),
+    );
 };

@@ -8,7 +8,8 @@ export async function readReport(
   userId: string,
   id: string,
 ): Promise<Report | undefined> {
-  const [held] = (await readHeld(trx, userId, [{ type: 'report', id }])).values();
+  const [found] = await readHeld(trx, [{ userId, type: 'report', id }]);
+  const held = found?.record;
   if (held?.type !== 'report' || isTombstone(held)) return undefined;
   const { updatedAt, ...report } = held;
   return report;

@@ -5,7 +5,7 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { parseOrRefuse, Refusal, signedOut } from '../http/refusal';
-import { lockStream, readRecords, writeRecords } from '../sync/store';
+import { readRecords, writerFor } from '../sync/store';
 import { givingWayTo } from './give-way';
 import { restartJob } from './jobs';
 import { watchLateChanges } from './late-changes';
@@ -18,15 +18,15 @@ const retryParams = z.object({ id });
 /** Asking twice, or from two devices, is the same as asking once. */
 const retry = ({ transact, clock }: Context, userId: string, reportId: string) =>
   transact(async (trx) => {
-    const stream = await lockStream(trx, userId);
-    if (!stream) throw signedOut();
+    const write = await writerFor(trx, userId);
+    if (!write) throw signedOut();
     const report = await readReport(trx, userId, reportId);
     if (!report) throw new Refusal(404, 'There is no such report');
     if (report.status !== 'failed') return report;
 
     const pending: Report = { ...report, status: 'pending' };
     await restartJob(trx, { user_id: userId, kind: report.period, first_day: report.periodStart });
-    await writeRecords(stream, [pending], clock.now());
+    await write(pending, clock.now());
     return pending;
   });
 

@@ -8,7 +8,7 @@ import { dateFor } from '@tracker/domain/reports/schedule';
 import { removalOf, type Change } from '@tracker/domain/schema/records';
 import type { Report } from '@tracker/domain/schema/report';
 import type { Context } from '../context';
-import { lockStream, writeRecords } from '../sync/store';
+import { writerFor } from '../sync/store';
 import { withDeadline } from './deadline';
 import { updateLeased, type LeasedJob } from './jobs';
 import { readLogbook } from './read-logbook';
@@ -37,12 +37,11 @@ const revise = (
   revision: Revision,
 ) =>
   transact(async (trx) => {
-    const stream = await lockStream(trx, job.user_id);
-    if (!stream || !(await updateLeased(trx, job, fields))) return;
+    const store = await writerFor(trx, job.user_id);
+    if (!store || !(await updateLeased(trx, job, fields))) return;
     const held = await readReport(trx, job.user_id, reportIdOf(periodOfJob(job)));
     const change = revision(held);
-    if (change && !isDeepStrictEqual(change, held))
-      await writeRecords(stream, [change], clock.now());
+    if (change && !isDeepStrictEqual(change, held)) await store(change, clock.now());
   });
 
 /** A report that is being rewritten stays readable, whatever becomes of the rewrite. */

@@ -3,28 +3,33 @@ import { isTombstone } from '@tracker/domain/schema/records';
 import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
 import type { Context, PushListener } from '../context';
 import type { Trx } from '../db/tables';
-import { lockStream, readHeld } from '../sync/store';
+import { lockStreams, readHeld } from '../sync/store';
 import { addJobs } from './jobs';
 
 const BATCH = 50;
 const AT_ONCE = 0;
 
 /** A new tier or time zone changes what is owed and when. */
-export const watchSubscriptions: PushListener = async (trx, userId, changed) => {
-  if (!changed.some(({ type }) => type === 'entitlement' || type === 'profile')) return;
+export const watchSubscriptions: PushListener = async (trx, changed) => {
+  const userIds = new Set(
+    changed.flatMap(({ userId, record: { type } }) =>
+      type === 'entitlement' || type === 'profile' ? userId : [],
+    ),
+  );
+  if (userIds.size === 0) return;
   await trx
     .insertInto('report_schedules')
-    .values({ user_id: userId, check_at: AT_ONCE })
+    .values([...userIds].map((user_id) => ({ user_id, check_at: AT_ONCE })))
     .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ check_at: AT_ONCE }))
     .execute();
 };
 
 async function readSubscriber(trx: Trx, userId: string) {
-  const held = await readHeld(trx, userId, [
-    { type: 'entitlement', id: 'entitlement' },
-    { type: 'profile', id: 'profile' },
+  const held = await readHeld(trx, [
+    { userId, type: 'entitlement', id: 'entitlement' },
+    { userId, type: 'profile', id: 'profile' },
   ]);
-  const records = [...held.values()];
+  const records = held.map(({ record }) => record);
   const entitlement = records.find((record) => record.type === 'entitlement');
   const profile = records.find((record) => record.type === 'profile');
   if (entitlement?.type !== 'entitlement' || isTombstone(entitlement)) return undefined;
@@ -33,7 +38,7 @@ async function readSubscriber(trx: Trx, userId: string) {
 }
 
 async function scheduleFor(trx: Trx, userId: string, now: number) {
-  if (!(await lockStream(trx, userId))) return;
+  await lockStreams(trx, [userId]);
   const schedule = await trx
     .deleteFrom('report_schedules')
     .where('user_id', '=', userId)

@@ -1,9 +1,11 @@
 import { lastOf } from '@tracker/domain/collections';
 import { MAX_RECORD_BYTES, type PullResponse } from '@tracker/domain/schema/sync';
+import DataLoader from 'dataloader';
 import { sql } from 'kysely';
 import type { Caller } from '../auth/accounts';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
+import { TOGETHER } from '../db/together';
 import type { Db } from '../db/tables';
 
 export const PAGE_RECORDS = 2000;
@@ -19,18 +21,36 @@ function positionOf(cursor: string, { epoch, seq }: Caller) {
 const recordsAfter = (db: Db, userId: string, seq: number) =>
   db.selectFrom('records').where('user_id', '=', userId).where('seq', '>', seq);
 
-const inOrderAfter = (db: Db, userId: string, seq: number) =>
-  recordsAfter(db, userId, seq).select(['seq', 'body', 'bytes']).orderBy('seq');
+type Span = { userId: string; after: number; upTo: number };
 
-const fewAfter = prepared((db, userId: string, seq: number, limit: number) =>
-  inOrderAfter(db, userId, seq).limit(limit),
+const rowsIn = prepared((db, ...spans: Span[]) =>
+  db
+    .selectFrom('records')
+    .select(['user_id', 'seq', 'body'])
+    .where(({ eb, or, and }) =>
+      or(
+        spans.map(({ userId, after, upTo }) =>
+          and([eb('user_id', '=', userId), eb('seq', '>', after), eb('seq', '<=', upTo)]),
+        ),
+      ),
+    )
+    .orderBy('seq'),
 );
 
-function pageAfter(db: Db, { userId, seq: latest }: Caller, seq: number, limit: number) {
-  // Most pulls are a set or two, and adding up sizes would be most of their cost.
-  if (latest - seq <= SURE_TO_FIT) return fewAfter(db, userId, seq, Math.min(limit, SURE_TO_FIT));
+/** Most pulls are a set or two. Those that arrive together share a query, which adds up no sizes. */
+const spanLoader = (db: Db) =>
+  new DataLoader(async (spans: readonly Span[]) => {
+    const rows = await rowsIn(db, ...spans);
+    return spans.map(({ userId, after, upTo }) =>
+      rows.filter(({ user_id, seq }) => user_id === userId && seq > after && seq <= upTo),
+    );
+  }, TOGETHER);
 
-  const next = inOrderAfter(db, userId, seq).limit(limit);
+function pageAfter(db: Db, userId: string, seq: number, limit: number) {
+  const next = recordsAfter(db, userId, seq)
+    .select(['seq', 'body', 'bytes'])
+    .orderBy('seq')
+    .limit(limit);
   const measured = db
     .selectFrom(next.as('next'))
     .select(['seq', 'body', sql<number>`sum(bytes) over (order by seq)`.as('total')]);
@@ -54,20 +74,31 @@ interface PullQuery {
   limit: number;
 }
 
-/** A `PullResponse` as JSON. The stored texts are joined, so no record is parsed on the way. */
-export async function pull({ db, clock }: Context, caller: Caller, { since, limit }: PullQuery) {
-  const { userId, epoch, seq: latest } = caller;
-  const from = positionOf(since, caller);
-  const rows = from < latest ? await pageAfter(db, caller, from, limit) : [];
-  const to = lastOf(rows)?.seq ?? from;
-  const remaining = to < latest ? await countAfter(db, userId, to) : 0;
+/** Answers with a `PullResponse` as JSON. The stored texts are joined, so no record is parsed. */
+export function pullAnswerer({ db, clock }: Context) {
+  const spans = spanLoader(db);
 
-  const head: Omit<PullResponse, 'records'> = {
-    epoch,
-    serverTime: clock.now(),
-    cursor: `${epoch}.${to}`,
-    remaining,
+  async function rowsAfter(after: number, { userId, seq: latest }: Caller, limit: number) {
+    if (after === latest) return [];
+    return latest - after <= SURE_TO_FIT
+      ? (await spans.load({ userId, after, upTo: latest })).slice(0, limit)
+      : pageAfter(db, userId, after, limit);
+  }
+
+  return async (caller: Caller, { since, limit }: PullQuery) => {
+    const { userId, epoch, seq: latest } = caller;
+    const from = positionOf(since, caller);
+    const rows = await rowsAfter(from, caller, limit);
+    const to = lastOf(rows)?.seq ?? from;
+    const remaining = to < latest ? await countAfter(db, userId, to) : 0;
+
+    const head: Omit<PullResponse, 'records'> = {
+      epoch,
+      serverTime: clock.now(),
+      cursor: `${epoch}.${to}`,
+      remaining,
+    };
+    const records = rows.map(({ body }) => body).join(',');
+    return `${JSON.stringify(head).slice(0, -1)},"records":[${records}]}`;
   };
-  const records = rows.map(({ body }) => body).join(',');
-  return `${JSON.stringify(head).slice(0, -1)},"records":[${records}]}`;
 }

@@ -1,23 +1,47 @@
 import { mergeRecords } from '@tracker/domain/schema/merge';
-import type { PushResponse, PushResult, SyncRecord } from '@tracker/domain/schema/sync';
+import {
+  MAX_PUSH_RECORDS,
+  type PushResponse,
+  type PushResult,
+  type SyncRecord,
+} from '@tracker/domain/schema/sync';
 import type { Caller } from '../auth/accounts';
 import type { Context } from '../context';
 import type { Trx } from '../db/tables';
+import { LARGEST_GROUP } from '../db/together';
+import { inGroups } from '../db/transact';
 import { signedOut } from '../http/refusal';
 import { admit, type Admission } from './admit';
 import { isFromTheFuture, isLatestClaim } from './clamp';
-import { append, keyOf, lockStream, readHeld, stampAfter } from './store';
+import { addressOf, append, keyOf, lockStreams, readHeld, stampAfter, type Owned } from './store';
+
+/** A group of pushes this small is no more work than one of the largest. */
+const FEW_RECORDS = MAX_PUSH_RECORDS / LARGEST_GROUP;
 
 interface Push {
-  trx: Trx;
   caller: Caller;
-  now: number;
+  admissions: Admission[];
 }
+
+/** A transaction's view of the records that its pushes name, by `keyOf`. */
+interface Draft {
+  trx: Trx;
+  now: number;
+  held: Map<string, Owned>;
+  changed: Map<string, Owned>;
+}
+
+const keyOfOwned = ({ userId, record }: Owned) => keyOf(addressOf(userId, record));
 
 const isSame = (a: SyncRecord | undefined, b: SyncRecord) =>
   a === b || JSON.stringify(a) === JSON.stringify(b);
 
-async function settle({ trx, caller, now }: Push, held: SyncRecord | undefined, sent: SyncRecord) {
+async function settle(
+  { trx, now }: Draft,
+  caller: Caller,
+  held: SyncRecord | undefined,
+  sent: SyncRecord,
+) {
   if (!isFromTheFuture(sent, now)) return mergeRecords(held, sent);
   const isLatest = await isLatestClaim(trx, caller.tokenHash, sent);
   if (held && !isLatest) return held;
@@ -25,42 +49,53 @@ async function settle({ trx, caller, now }: Push, held: SyncRecord | undefined, 
   return mergeRecords(held, { ...sent, updatedAt });
 }
 
-/** Merges the admitted records into the stored ones, in the order sent. */
-async function merge(push: Push, admissions: Admission[]) {
-  const admitted = admissions.flatMap((entry) => ('record' in entry ? [entry.record] : []));
-  const held = await readHeld(push.trx, push.caller.userId, admitted);
-  const changed = new Map<string, SyncRecord>();
+/** Merges the admitted records into the draft, in the order sent. */
+async function merge(draft: Draft, { caller, admissions }: Push): Promise<PushResponse> {
+  const { userId, epoch } = caller;
   const results: PushResult[] = [];
-
   for (const admission of admissions) {
     if ('reason' in admission) {
       results.push({ status: 'refused', reason: admission.reason });
       continue;
     }
-    const key = keyOf(admission.record);
-    const before = changed.get(key) ?? held.get(key);
-    const record = await settle(push, before, admission.record);
-    if (!isSame(before, record)) changed.set(key, record);
-    results.push(
-      isSame(admission.record, record) ? { status: 'stored' } : { status: 'replaced', record },
-    );
+    const sent = admission.record;
+    const key = keyOfOwned({ userId, record: sent });
+    const before = (draft.changed.get(key) ?? draft.held.get(key))?.record;
+    const record = await settle(draft, caller, before, sent);
+    if (!isSame(before, record)) draft.changed.set(key, { userId, record });
+    results.push(isSame(sent, record) ? { status: 'stored' } : { status: 'replaced', record });
   }
-  return { changed: [...changed.values()], results };
+  return { epoch, serverTime: draft.now, results };
 }
 
-/** Answers for each record, and only once all of them are committed. */
-export function push(context: Context, caller: Caller, sent: unknown[]): Promise<PushResponse> {
-  const admissions = sent.map(admit);
-  return context.transact(async (trx) => {
-    const stream = await lockStream(trx, caller.userId);
-    if (!stream) throw signedOut();
+const addressesIn = ({ caller, admissions }: Push) =>
+  admissions.flatMap((entry) => ('record' in entry ? addressOf(caller.userId, entry.record) : []));
 
-    const now = context.clock.now();
-    const { changed, results } = await merge({ trx, caller, now }, admissions);
-    await append(stream, changed);
-    if (changed.length > 0) {
-      for (const listener of context.pushListeners) await listener(trx, caller.userId, changed);
-    }
-    return { epoch: caller.epoch, serverTime: now, results };
-  });
+/** Takes as many trips to the database for a group of pushes as for one. */
+async function store({ clock, pushListeners }: Context, trx: Trx, pushes: readonly Push[]) {
+  const streams = await lockStreams(
+    trx,
+    pushes.map(({ caller }) => caller.userId),
+  );
+  const found = await readHeld(trx, pushes.flatMap(addressesIn));
+  const held = new Map(found.map((owned) => [keyOfOwned(owned), owned]));
+  const draft: Draft = { trx, now: clock.now(), held, changed: new Map() };
+
+  const answers: (PushResponse | Error)[] = [];
+  for (const push of pushes)
+    answers.push(streams.latest.has(push.caller.userId) ? await merge(draft, push) : signedOut());
+
+  const changed = [...draft.changed.values()];
+  await append(streams, changed);
+  if (changed.length > 0) for (const listener of pushListeners) await listener(trx, changed);
+  return answers;
+}
+
+/** A push is answered for each record, and only once all of them are committed. */
+export function pushReceiver(context: Context) {
+  const inGroupsOf = (size: number) =>
+    inGroups<Push, PushResponse>(context.db, size, (trx, pushes) => store(context, trx, pushes));
+  const [together, alone] = [inGroupsOf(LARGEST_GROUP), inGroupsOf(1)];
+  return (caller: Caller, sent: unknown[]) =>
+    (sent.length <= FEW_RECORDS ? together : alone)({ caller, admissions: sent.map(admit) });
 }

@@ -3,8 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { parseOrRefuse, Refusal } from '../http/refusal';
-import { PAGE_RECORDS, pull } from './pull';
-import { push } from './push';
+import { PAGE_RECORDS, pullAnswerer } from './pull';
+import { pushReceiver } from './push';
 
 const LIMITS = `Give a limit from 1 to ${PAGE_RECORDS}`;
 
@@ -26,9 +26,12 @@ const pushBody = z.object(
 );
 
 export async function syncRoutes(app: FastifyInstance, context: Context) {
+  const answerPull = pullAnswerer(context);
+  const receivePush = pushReceiver(context);
+
   app.get('/sync', async (request, reply) => {
     const query = parseOrRefuse(pullQuery, request.query);
-    return reply.type('application/json').send(await pull(context, request.caller, query));
+    return reply.type('application/json').send(await answerPull(request.caller, query));
   });
 
   app.post('/sync', async ({ body, caller }) => {
@@ -37,6 +40,6 @@ export async function syncRoutes(app: FastifyInstance, context: Context) {
     if (records.length > MAX_PUSH_RECORDS) {
       throw new Refusal(413, `Send at most ${MAX_PUSH_RECORDS} records at once`);
     }
-    return push(context, caller, records);
+    return receivePush(caller, records);
   });
 }

@@ -1,65 +1,83 @@
-import { groupBy } from '@tracker/domain/collections';
 import {
   isTombstone,
   type Change,
-  type RecordKey,
   type RecordOf,
   type RecordType,
 } from '@tracker/domain/schema/records';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
-import type { Insertable } from 'kysely';
+import { PostgresIntrospector, sql, type Insertable } from 'kysely';
 import { prepared } from '../db/prepared';
 import type { Db, Tables, Trx } from '../db/tables';
 
-export const keyOf = ({ type, id }: { type: string; id: string }) => `${type} ${id}`;
+/** An id is unique only among one user's records of one type. */
+export type Address = Record<'userId' | 'type' | 'id', string>;
+
+export interface Owned {
+  userId: string;
+  record: SyncRecord;
+}
+
+export const addressOf = (userId: string, { type, id }: Omit<Address, 'userId'>): Address => ({
+  userId,
+  type,
+  id,
+});
+
+export const keyOf = ({ userId, type, id }: Address) => `${userId} ${type} ${id}`;
 
 const recordIn = ({ body }: { body: string }) => JSON.parse(body) as SyncRecord;
 
-const bodiesOf = (db: Db, userId: string) =>
-  db.selectFrom('records').select('body').where('user_id', '=', userId);
-
 /** The user's records of these types, without the deleted ones. */
 export async function readRecords<Type extends RecordType>(db: Db, userId: string, types: Type[]) {
-  const rows = await bodiesOf(db, userId).where('type', 'in', types).execute();
+  const rows = await db
+    .selectFrom('records')
+    .select('body')
+    .where('user_id', '=', userId)
+    .where('type', 'in', types)
+    .execute();
   return rows.map(recordIn).filter((record) => !isTombstone(record)) as RecordOf<Type>[];
 }
 
-const bodiesWithIds = prepared((db, userId: string, type: string, ...ids: string[]) =>
-  bodiesOf(db, userId).where('type', '=', type).where('id', 'in', ids),
-);
+const bodiesAt = prepared((db, ...addresses: Address[]) => {
+  const wanted = addresses.map(({ userId, type, id }) => sql`(${userId}, ${type}, ${id})`);
+  return db
+    .selectFrom('records')
+    .select(['user_id', 'body'])
+    .where(
+      sql<boolean>`(user_id, type, id) in (select * from (values ${sql.join(wanted)}) wanted)`,
+    );
+});
 
-/** What is stored under these keys, tombstones included, by `keyOf`. */
-export async function readHeld(db: Db, userId: string, keys: RecordKey[]) {
-  const held = new Map<string, SyncRecord>();
-  for (const [type, ofType] of groupBy(keys, (key) => key.type)) {
-    const rows = await bodiesWithIds(db, userId, type, ...ofType.map(({ id }) => id));
-    for (const record of rows.map(recordIn)) held.set(keyOf(record), record);
-  }
-  return held;
+/** What is stored at these addresses, tombstones included, in no order. */
+export async function readHeld(db: Db, addresses: Address[]): Promise<Owned[]> {
+  const rows = addresses.length > 0 ? await bodiesAt(db, ...addresses) : [];
+  return rows.map((row) => ({ userId: row.user_id, record: recordIn(row) }));
 }
 
-/** The right to add to one user's records, until the transaction ends. */
-export interface Stream {
+/** The right to add to some users' records, until the transaction ends. */
+export interface Streams {
   trx: Trx;
-  userId: string;
-  seq: number;
+  /** The number of each user's latest write. A deleted account has none. */
+  latest: Map<string, number>;
 }
 
-const touchUser = prepared((db, userId: string) =>
+// In one order, so that two servers never wait for each other. SQLite has one writer as it is.
+const lockUsers = prepared((db, ...userIds: string[]) =>
   db
-    .updateTable('users')
-    .set((row) => ({ seq: row.ref('seq') }))
-    .where('id', '=', userId)
-    .returning('seq'),
+    .selectFrom('users')
+    .select(['id', 'seq'])
+    .where('id', 'in', userIds)
+    .orderBy('id')
+    .$if(db.introspection instanceof PostgresIntrospector, (users) => users.forNoKeyUpdate()),
 );
 
 /**
- * Locks the user's row, or finds the account gone. Writers take turns on it, so sequence numbers
- * follow commit order on any number of servers, and a pull can never pass an uncommitted record.
+ * Locks the users' rows. Writers take turns on them, so sequence numbers follow commit order on any
+ * number of servers, and a pull can never pass an uncommitted record.
  */
-export async function lockStream(trx: Trx, userId: string): Promise<Stream | undefined> {
-  const [user] = await touchUser(trx, userId);
-  return user && { trx, userId, seq: user.seq };
+export async function lockStreams(trx: Trx, userIds: string[]): Promise<Streams> {
+  const users = await lockUsers(trx, ...userIds);
+  return { trx, latest: new Map(users.map(({ id, seq }) => [id, seq])) };
 }
 
 const upsertRecords = prepared((db, ...rows: Insertable<Tables['records']>[]) =>
@@ -75,32 +93,42 @@ const upsertRecords = prepared((db, ...rows: Insertable<Tables['records']>[]) =>
     ),
 );
 
-const setLatest = prepared((db, userId: string, seq: number) =>
-  db.updateTable('users').set({ seq }).where('id', '=', userId),
+const noteLatest = prepared((db, ...userIds: string[]) =>
+  db
+    .updateTable('users')
+    .set(({ selectFrom }) => ({
+      seq: selectFrom('records')
+        .select(({ fn }) => fn.max('records.seq').as('seq'))
+        .whereRef('records.user_id', '=', 'users.id'),
+    }))
+    .where('id', 'in', userIds),
 );
 
-/** Stores records with distinct keys at the end of the stream. */
-export async function append(stream: Stream, records: SyncRecord[]) {
-  if (records.length === 0) return;
-  const { trx, userId } = stream;
-  const rows = records.map((record) => {
-    const { type, id } = record;
-    const body = JSON.stringify(record);
-    return { user_id: userId, type, id, seq: ++stream.seq, body, bytes: Buffer.byteLength(body) };
+/** Stores records with distinct addresses, each at the end of its owner's stream. */
+export async function append({ trx, latest }: Streams, added: Owned[]) {
+  if (added.length === 0) return;
+  const rows = added.map(({ userId, record }) => {
+    const previous = latest.get(userId);
+    if (previous === undefined) throw new Error('The stream is not locked');
+    const [{ type, id }, seq, body] = [record, previous + 1, JSON.stringify(record)];
+    latest.set(userId, seq);
+    return { user_id: userId, type, id, seq, body, bytes: Buffer.byteLength(body) };
   });
   await upsertRecords(trx, ...rows);
-  await setLatest(trx, userId, stream.seq);
+  await noteLatest(trx, ...new Set(added.map(({ userId }) => userId)));
 }
 
 /** The time for a write that must win over what is held. */
 export const stampAfter = (held: SyncRecord | undefined, now: number) =>
   held ? Math.max(now, held.updatedAt + 1) : now;
 
-/** Writes records of the server's own making, which reach devices by their next pull. */
-export async function writeRecords(stream: Stream, changes: Change[], now: number) {
-  const held = await readHeld(stream.trx, stream.userId, changes);
-  await append(
-    stream,
-    changes.map((change) => ({ ...change, updatedAt: stampAfter(held.get(keyOf(change)), now) })),
-  );
+/** Locks one user's stream for records of the server's own making, or finds the account gone. */
+export async function writerFor(trx: Trx, userId: string) {
+  const streams = await lockStreams(trx, [userId]);
+  if (!streams.latest.has(userId)) return undefined;
+  return async function write(change: Change, now: number) {
+    const [held] = await readHeld(trx, [addressOf(userId, change)]);
+    const record = { ...change, updatedAt: stampAfter(held?.record, now) };
+    await append(streams, [{ userId, record }]);
+  };
 }
