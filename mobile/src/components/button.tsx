@@ -5,7 +5,8 @@ import { Icon, type IconName } from './icon';
 import { LockBadge } from './lock-badge';
 import { memoPressable } from './memo-pressable';
 import { Text } from './text';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable.shared';
 
 type ButtonKind = 'primary' | 'done' | 'secondary' | 'destructive' | 'text';
 

@@ -5,7 +5,8 @@ import { radius, size, space } from '@/theme/tokens';
 import { LockBadge } from './lock-badge';
 import { memoPressable } from './memo-pressable';
 import { Text } from './text';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable.shared';
 
 interface ChipProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   label: string;

@@ -5,7 +5,8 @@ import { size, space, type Tone } from '@/theme/tokens';
 import { Icon } from './icon';
 import { LockBadge } from './lock-badge';
 import { Text, type TextProps } from './text';
-import { Touchable, type TouchableProps } from './touchable';
+import { Touchable } from './touchable';
+import type { TouchableProps } from './touchable.shared';
 
 export interface RowProps extends Omit<TouchableProps, 'children' | 'style' | 'onPress'> {
   title: ReactNode;

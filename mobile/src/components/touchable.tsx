@@ -1,36 +1,20 @@
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
-import { dimmed } from '@/theme/motion';
-import { size } from '@/theme/tokens';
-
-export interface TouchableProps extends Omit<PressableProps, 'style'> {
-  style?: StyleProp<ViewStyle>;
-}
+import { Pressable } from 'react-native';
+import { looks, type TouchableProps } from './touchable.shared';
 
 /** Anything that can be tapped: a button by default, a thumb's size, and dimmed while pressed. */
-export function Touchable({ style, disabled, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, onPress, ...props }: TouchableProps) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
+      onPress={() => onPress()}
       style={({ pressed }) => [
-        styles.target,
+        looks.target,
         style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
+        pressed && looks.pressed,
+        disabled && looks.disabled,
       ]}
       {...props}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  target: { minHeight: size.target, minWidth: size.target, justifyContent: 'center' },
-  pressed: { opacity: dimmed.pressed },
-  disabled: { opacity: dimmed.disabled },
-});
