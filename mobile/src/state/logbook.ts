@@ -5,6 +5,9 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useReducer } from 'react';
 import { useAppSelector, useAppStore } from './store';
 
+/** On the web a tab is shown when it is pressed, a frame before it has the focus. */
+const RETURNS = ['focus', 'tabPress'];
+
 /**
  * A part of the logbook. A hidden screen keeps what it last showed and catches up when it comes
  * back, so that logging a set does not redraw the tabs beneath the session. A change of focus alone
@@ -21,11 +24,11 @@ export function useLogbookSelector<Part>(
     (state) => select(selectLogbook(state)),
     (a, b) => !navigation.isFocused() || isEqual(a, b),
   );
-  useEffect(() =>
-    navigation.addListener('focus', () => {
-      if (!isEqual(part, select(readLogbook()))) redraw();
-    }),
-  );
+  useEffect(() => {
+    const catchUp = () => isEqual(part, select(readLogbook())) || redraw();
+    const stops = RETURNS.map((type) => navigation.addListener(type as 'focus', catchUp));
+    return () => stops.forEach((stop) => stop());
+  });
   return part;
 }
 

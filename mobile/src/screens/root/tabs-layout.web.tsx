@@ -1,6 +1,7 @@
 import { Navigator, TabRouter, useNavigation } from 'expo-router';
-import { startTransition, useEffect, useState } from 'react';
+import { startTransition, useEffect, useOptimistic, useState } from 'react';
 import { TabBarHeightContext } from '@/components/insets';
+import { afterPaint } from '@/services/after-paint';
 import { size, space } from '@/theme/tokens';
 import { FailedScreen } from './failures';
 import { PillBar } from './pill-bar';
@@ -33,8 +34,24 @@ type TabsProps = Pick<
   'state' | 'descriptors' | 'navigation'
 >;
 
-function Tabs({ state, descriptors, navigation }: TabsProps) {
-  const current = state.routes[state.index]?.name;
+/** A tapped tab shows at once. The router and the address follow, since they take longer than it. */
+function useCurrentTab({ state, navigation }: TabsProps) {
+  const [current, show] = useOptimistic(state.routes[state.index]?.name);
+  const select = (name: string) => {
+    const target = state.routes.find((route) => route.name === name)?.key;
+    navigation.emit({ type: 'tabPress', target });
+    startTransition(async () => {
+      show(name);
+      await afterPaint();
+      navigation.navigate(name);
+    });
+  };
+  return [current, select] as const;
+}
+
+function Tabs(props: TabsProps) {
+  const { state, descriptors } = props;
+  const [current, select] = useCurrentTab(props);
   const drawn = useDrawnTabs(current);
   return (
     <>
@@ -43,7 +60,7 @@ function Tabs({ state, descriptors, navigation }: TabsProps) {
           {drawn.includes(name) && descriptors[key]?.render()}
         </Scene>
       ))}
-      <PillBar current={current} onSelect={(name) => navigation.navigate(name)} />
+      <PillBar current={current} onSelect={select} />
     </>
   );
 }

@@ -11,7 +11,7 @@ import { reportError } from '@/services/crash-reports';
 import { shareFile } from '@/services/files';
 import { now } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
-import { afterPaint } from './after-paint';
+import { afterPaint } from '@/services/after-paint';
 
 export function ExportScreen() {
   const logbook = useLogbook();

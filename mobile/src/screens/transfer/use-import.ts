@@ -14,7 +14,7 @@ import { pickFile } from '@/services/files';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
 import { useAppDispatch } from '@/state/store';
-import { afterPaint } from './after-paint';
+import { afterPaint } from '@/services/after-paint';
 
 interface OpenedFile {
   name: string;

@@ -1,3 +1,3 @@
-/** Reading or writing a long history holds the thread, so the screen that says so is drawn first. */
+/** Resolves once the screen is drawn, for work that would otherwise hold that up. */
 export const afterPaint = () =>
   new Promise<void>((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
