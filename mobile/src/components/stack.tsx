@@ -5,8 +5,17 @@ interface StackProps extends ViewProps {
   gap?: keyof typeof space;
 }
 
+/** Written out as a style sheet, which a browser resolves once, and not at each draw. */
+const gapsAs = (property: 'gap' | 'columnGap') =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(space).map(([name, gap]) => [name, { [property]: gap }])),
+  );
+
+const GAPS = gapsAs('gap');
+const COLUMN_GAPS = gapsAs('columnGap');
+
 export function Column({ gap = 'sm', style, ...props }: StackProps) {
-  return <View style={[{ gap: space[gap] }, style]} {...props} />;
+  return <View style={[GAPS[gap], style]} {...props} />;
 }
 
 interface InlineProps extends StackProps {
@@ -18,13 +27,7 @@ interface InlineProps extends StackProps {
 export function Inline({ gap = 'sm', wrap, spread, style, ...props }: InlineProps) {
   return (
     <View
-      style={[
-        styles.inline,
-        { columnGap: space[gap] },
-        wrap && styles.wrap,
-        spread && styles.spread,
-        style,
-      ]}
+      style={[styles.inline, COLUMN_GAPS[gap], wrap && styles.wrap, spread && styles.spread, style]}
       {...props}
     />
   );

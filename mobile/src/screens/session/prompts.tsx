@@ -5,7 +5,6 @@ import { acceptSetOffer, offerAfterSet, type SetOffer } from '@tracker/domain/se
 import { isOpen } from '@tracker/domain/session/rows';
 import { setRepsLeft } from '@tracker/domain/session/sets';
 import { wordRepsLeft, wordSetOffer } from '@tracker/domain/session/wording';
-import { memo, useDeferredValue } from 'react';
 import { View } from 'react-native';
 import { Button, IconButton } from '@/components/button';
 import { Chips } from '@/components/chips';
@@ -72,16 +71,11 @@ function EffortPrompt({ stage: { logbook, place }, set }: { stage: Stage; set: S
 }
 
 /** At most one question at a time, and each can be ignored. */
-const Question = memo(function Question({ stage }: { stage: Stage }) {
+export function Prompt({ stage }: { stage: Stage }) {
   const { logbook, logged, performance, place } = stage;
   const offer = offerAfterSet(logbook, performance);
   if (offer && !place.answered.includes(offer.set.id))
     return <OfferPrompt stage={stage} offer={offer} />;
   const set = setToRate(logged);
   return set ? <EffortPrompt stage={stage} set={set} /> : null;
-});
-
-/** It follows a frame behind, so that the set's own check is drawn first. */
-export function Prompt({ stage }: { stage: Stage }) {
-  return <Question stage={useDeferredValue(stage)} />;
 }

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { haptics } from '@/services/haptics';
 import { useRestSound } from '@/services/rest-sound';
@@ -25,6 +25,7 @@ function Alarm({ endsAt }: { endsAt: number }) {
 
 /** Sounds and vibrates when a rest ends, whichever screen is showing. */
 export function RestSignal() {
-  const endsAt = useRestDeadline();
+  // Loading the sound must not hold up the check of the set that began the rest.
+  const endsAt = useDeferredValue(useRestDeadline());
   return endsAt === undefined ? null : <Alarm endsAt={endsAt} />;
 }

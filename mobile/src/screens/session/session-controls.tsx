@@ -4,7 +4,7 @@ import type { SetLog } from '@tracker/domain/schema/session';
 import { nextExercise } from '@tracker/domain/session/order';
 import { wordPlates } from '@tracker/domain/session/wording';
 import { formatClock } from '@tracker/domain/wording/dates';
-import { useState } from 'react';
+import { memo, useDeferredValue, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/button';
 import { Icon } from '@/components/icon';
@@ -79,14 +79,25 @@ function MainButton({ stage, logging, pause, onFinish }: ControlsProps) {
   return button('primary', `Go to ${name}`, () => show(next.key));
 }
 
-/** All that is used between sets, at the thumb. It grows upwards, so the button never moves. */
-export function SessionControls(props: ControlsProps) {
-  const { stage, logging } = props;
-  const { place, current } = stage;
+const AfterSet = memo(function AfterSet({ stage }: { stage: Stage }) {
+  const { place } = stage;
   return (
     <>
       <Prompt stage={stage} />
       {place.rest && <RestTimer place={place} rest={place.rest} />}
+    </>
+  );
+});
+
+/** All that is used between sets, at the thumb. It grows upwards, so the button never moves. */
+export function SessionControls(props: ControlsProps) {
+  const { stage, logging } = props;
+  const { current } = stage;
+  // A frame behind, so that the set's own check is drawn first.
+  const settled = useDeferredValue(stage);
+  return (
+    <>
+      <AfterSet stage={settled} />
       {current && <SetControls stage={stage} row={current} logging={logging} />}
       <MainButton {...props} />
     </>

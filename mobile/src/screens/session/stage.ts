@@ -12,13 +12,13 @@ import { nextExercise } from '@tracker/domain/session/order';
 import { isOpen, performanceOf, prefilledRows } from '@tracker/domain/session/rows';
 import type { Draft, Place } from './place';
 
-const WEIGHT_FIELDS = { kg: typedWeight('kg'), lb: typedWeight('lb') };
-const REPS_FIELD = typedNumber(reps);
+const WEIGHT_FIELDS = { kg: typedWeight('kg').optional(), lb: typedWeight('lb').optional() };
+const REPS_FIELD = typedNumber(reps).optional();
 
 /** The values in a draft that can be read, and what is wrong with the others. */
 export function readDraft(draft: Draft | undefined, unit: Unit) {
-  const weight = WEIGHT_FIELDS[unit].optional().safeParse(draft?.[unit]);
-  const count = REPS_FIELD.optional().safeParse(draft?.reps);
+  const weight = WEIGHT_FIELDS[unit].safeParse(draft?.[unit]);
+  const count = REPS_FIELD.safeParse(draft?.reps);
   const values: Partial<Lifted> = {
     ...(weight.data !== undefined && { weightKg: weight.data }),
     ...(count.data !== undefined && { reps: count.data }),
