@@ -15,23 +15,27 @@ export interface ExerciseQuery {
 /** A half-typed word finds the plain spelling, and shorthand finds the standard one. */
 const bothSpellings = (text: string) => [plainWordsOf(text), wordsOf(text)];
 
+/** With a space before each, so that one `includes` finds how any of them begins. */
+const spaced = (words: readonly string[]) => words.map((word) => ` ${word}`);
+const phraseOf = (words: readonly string[]) => spaced(words).join('');
+
 const vocabularyOf = memoize(({ name, aliases, muscle, equipment }: Exercise) => {
-  const titles = [name, ...aliases].flatMap(bothSpellings);
+  const titles = [name, ...aliases].flatMap(bothSpellings).map(phraseOf);
   const labels = bothSpellings(`${MUSCLE_LABELS[muscle]} ${EQUIPMENT_LABELS[equipment]}`).flat();
-  return {
-    titles: titles.map((words) => words.join(' ')),
-    name: bothSpellings(name).flat(),
-    all: [...titles.flat(), ...labels],
-  };
+  return { titles, name: titles.slice(0, 2).join(''), all: titles.join('') + phraseOf(labels) };
 });
 
 /** 3 for a whole name or alias, 2 for words of the name, 1 for any known words, else 0. */
-function fitOf(exercise: Exercise, typed: readonly string[][]) {
-  const { titles, name, all } = vocabularyOf(exercise);
-  const isAmong = (known: readonly string[]) =>
-    typed.some((words) => words.every((word) => known.some((entry) => entry.startsWith(word))));
-  if (typed.some((words) => titles.includes(words.join(' ')))) return 3;
-  return isAmong(name) ? 2 : isAmong(all) ? 1 : 0;
+function fitTo(text: string) {
+  const typed = bothSpellings(text);
+  const [phrases, beginnings] = [typed.map(phraseOf), typed.map(spaced)];
+  const isAmong = (known: string) =>
+    beginnings.some((words) => words.every((word) => known.includes(word)));
+  return (exercise: Exercise) => {
+    const { titles, name, all } = vocabularyOf(exercise);
+    if (!isAmong(all)) return 0;
+    return phrases.some((phrase) => titles.includes(phrase)) ? 3 : isAmong(name) ? 2 : 1;
+  };
 }
 
 /**
@@ -43,12 +47,12 @@ export function searchExercises(
   { text, muscle, equipment }: ExerciseQuery,
   suggested: readonly Exercise[] = [],
 ) {
-  const typed = bothSpellings(text);
+  const fitOf = fitTo(text);
   const ranked = rankBy(
-    allExercises(logbook).filter((exercise) => fitOf(exercise, typed) > 0),
+    allExercises(logbook).filter((exercise) => fitOf(exercise) > 0),
     (exercise) =>
       10 * Number(isFavorite(logbook, exercise.id)) +
-      2 * fitOf(exercise, typed) +
+      2 * fitOf(exercise) +
       Number(logbook.history.byExercise.has(exercise.id)),
   );
   return [...new Set(text.trim() ? ranked : [...suggested, ...ranked])].filter(

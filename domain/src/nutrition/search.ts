@@ -28,9 +28,6 @@ function matchesIn(foods: readonly FoodFacts[], phrase: string, stems: readonly 
   return named.concat(begun, rest);
 }
 
-/** Indexes the catalogue ahead of the first keystroke. */
-export const prepareFoodSearch = () => [STAPLE_FOODS, OTHER_FOODS].forEach(indexOf);
-
 /** The athlete's own foods first, then the staples, then the rest of the catalogue. */
 export function searchFoods(text: string, own: readonly FoodFacts[]) {
   const phrase = spaced(text);
@@ -43,3 +40,6 @@ export function searchFoods(text: string, own: readonly FoodFacts[]) {
     .flatMap((foods) => matchesIn(foods, phrase, stems).slice(0, MOST_RESULTS))
     .slice(0, MOST_RESULTS);
 }
+
+/** Indexes the catalogue and compiles the search, which the first keystroke would wait for. */
+export const prepareFoodSearch = () => void searchFoods('a', []);

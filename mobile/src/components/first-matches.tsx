@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { Button } from './button';
 
 /** More than fit above a keyboard, and few enough to redraw with every key. */
-const FIRST_MATCHES = 7;
+const FIRST_MATCHES = 6;
 
 /** Props for a list of what was found. Once something is typed, the rest waits behind a button. */
 export function useFirstMatches<Item>(found: readonly Item[], typed: string) {

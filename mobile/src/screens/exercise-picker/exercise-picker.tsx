@@ -68,6 +68,7 @@ function Search({ suggested, onPick, children }: SearchProps) {
       <FlashList
         ref={list}
         {...matches}
+        drawDistance={100}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <ExerciseRow exercise={item} onPress={() => onPick(item)} />}
         ItemSeparatorComponent={Separator}
