@@ -80,7 +80,7 @@ export function Row({
   );
   const style = [styles.main, trailing ? styles.start : undefined];
   const main = onPress ? (
-    <Touchable style={style} onPress={() => onPress()} {...props}>
+    <Touchable style={style} onPress={onPress} {...props}>
       {content}
     </Touchable>
   ) : (

@@ -23,7 +23,7 @@ export const BackLink = memo(function BackLink({ label, isBare, onPress = goBack
   return (
     <Touchable
       aria-label={label === 'Back' ? label : `Back to ${label}`}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.back}
     >
       <Icon name="chevron-back" size={16} tone="caption" />

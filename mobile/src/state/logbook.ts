@@ -2,7 +2,7 @@ import { selectLogbook } from '@tracker/client/selectors';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { useNavigation } from 'expo-router';
-import { useCallback, useEffect, useReducer } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector, useAppStore } from './store';
 
 /** On the web a tab is shown when it is pressed, a frame before it has the focus. */
@@ -19,13 +19,17 @@ export function useLogbookSelector<Part>(
 ) {
   const navigation = useNavigation();
   const readLogbook = useReadLogbook();
-  const [, redraw] = useReducer((count: number) => count + 1, 0);
+  const [returnedTo, setReturnedTo] = useState<Logbook>();
+  const isHeld = () => !navigation.isFocused() && readLogbook() !== returnedTo;
   const part = useAppSelector(
     (state) => select(selectLogbook(state)),
-    (a, b) => !navigation.isFocused() || isEqual(a, b),
+    (a, b) => isHeld() || isEqual(a, b),
   );
   useEffect(() => {
-    const catchUp = () => isEqual(part, select(readLogbook())) || redraw();
+    const catchUp = () => {
+      const logbook = readLogbook();
+      if (!isEqual(part, select(logbook))) setReturnedTo(logbook);
+    };
     const stops = RETURNS.map((type) => navigation.addListener(type as 'focus', catchUp));
     return () => stops.forEach((stop) => stop());
   });

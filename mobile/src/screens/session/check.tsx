@@ -20,7 +20,7 @@ export function Check({ label, checked, isNext, onPress }: CheckProps) {
       role="checkbox"
       aria-label={label}
       aria-checked={checked}
-      onPress={() => onPress()}
+      onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.circle, isNext && styles.next, checked && styles.checked]}>

@@ -30,7 +30,7 @@ const Bar = memo(function Bar({ startedAt, onAbandon, onFinish }: Exits & { star
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
-        <Touchable onPress={() => onAbandon()}>
+        <Touchable onPress={onAbandon}>
           <Text tone="caption" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
             Abandon
           </Text>
@@ -38,7 +38,7 @@ const Bar = memo(function Bar({ startedAt, onAbandon, onFinish }: Exits & { star
       </View>
       <Elapsed since={startedAt} />
       <View style={[styles.side, styles.end]}>
-        <Touchable onPress={() => onFinish()}>
+        <Touchable onPress={onFinish}>
           <Text variant="action" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
             Finish
           </Text>
