@@ -1,18 +1,17 @@
 import DataLoader from 'dataloader';
 import type { Db, Trx } from './tables';
-import { LARGEST_GROUP, TOGETHER } from './together';
+import { TOGETHER } from './together';
 
 /** Runs `work` in a transaction and settles once that has committed. `work` may be run twice. */
 export type Transact = <Result>(work: (trx: Trx) => Promise<Result>) => Promise<Result>;
 
 /**
  * Gives the items that arrive in one turn of the event loop to `work` together, in one transaction.
- * It returns a result or an error for each, in order, and may be given an item twice.
+ * It returns a result for each, in order, and may be given an item twice.
  */
 export function inGroups<Item, Result>(
   db: Db,
-  size: number,
-  work: (trx: Trx, items: readonly Item[]) => Promise<(Result | Error)[]>,
+  work: (trx: Trx, items: readonly Item[]) => Promise<Result[]>,
 ) {
   async function commit(items: readonly Item[]): Promise<(Result | Error)[]> {
     try {
@@ -23,7 +22,7 @@ export function inGroups<Item, Result>(
       return (await Promise.all(items.map((alone) => commit([alone])))).flat();
     }
   }
-  const loader = new DataLoader(commit, { ...TOGETHER, maxBatchSize: size });
+  const loader = new DataLoader(commit, TOGETHER);
   return (item: Item) => loader.load(item);
 }
 
@@ -37,7 +36,7 @@ export const separateCommits =
  * arrives together shares a commit, as PostgreSQL arranges by itself.
  */
 export const sharedCommits = (db: Db) =>
-  inGroups<(trx: Trx) => Promise<unknown>, unknown>(db, LARGEST_GROUP, async (trx, works) => {
+  inGroups<(trx: Trx) => Promise<unknown>, unknown>(db, async (trx, works) => {
     const results = [];
     for (const work of works) results.push(await work(trx));
     return results;

@@ -5,17 +5,16 @@ import { isTombstone } from '@tracker/domain/schema/records';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
 import type { PushListener } from '../context';
 import type { Trx } from '../db/tables';
-import { readHeld, type Owned } from '../sync/store';
+import { keyOf, readHeld, type Owned } from '../sync/store';
 import { restartJob } from './jobs';
 
 /** The sessions of these sets, as they are now stored. */
-const sessionsOf = (trx: Trx, changed: Owned[]) =>
-  readHeld(
-    trx,
-    changed.flatMap(({ userId, record: { type, id } }) =>
-      type === 'set' ? { userId, type: 'session', id: parentIdOf(id) } : [],
-    ),
+function sessionsOf(trx: Trx, changed: Owned[]) {
+  const parents = changed.flatMap(({ userId, record: { type, id } }) =>
+    type === 'set' ? { userId, type: 'session', id: parentIdOf(id) } : [],
   );
+  return readHeld(trx, [...new Map(parents.map((parent) => [keyOf(parent), parent])).values()]);
+}
 
 /** An open session is in no report yet. */
 const isClosedSession = (record: SyncRecord) =>

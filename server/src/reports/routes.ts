@@ -18,15 +18,15 @@ const retryParams = z.object({ id });
 /** Asking twice, or from two devices, is the same as asking once. */
 const retry = ({ transact, clock }: Context, userId: string, reportId: string) =>
   transact(async (trx) => {
-    const write = await writerFor(trx, userId);
-    if (!write) throw signedOut();
+    const store = await writerFor(trx, userId);
+    if (!store) throw signedOut();
     const report = await readReport(trx, userId, reportId);
     if (!report) throw new Refusal(404, 'There is no such report');
     if (report.status !== 'failed') return report;
 
     const pending: Report = { ...report, status: 'pending' };
     await restartJob(trx, { user_id: userId, kind: report.period, first_day: report.periodStart });
-    await write(pending, clock.now());
+    await store(pending, clock.now());
     return pending;
   });
 

@@ -3,7 +3,7 @@ import { isTombstone } from '@tracker/domain/schema/records';
 import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
 import type { Context, PushListener } from '../context';
 import type { Trx } from '../db/tables';
-import { lockStreams, readHeld } from '../sync/store';
+import { lockStream, readHeld } from '../sync/store';
 import { addJobs } from './jobs';
 
 const BATCH = 50;
@@ -38,7 +38,7 @@ async function readSubscriber(trx: Trx, userId: string) {
 }
 
 async function scheduleFor(trx: Trx, userId: string, now: number) {
-  await lockStreams(trx, [userId]);
+  await lockStream(trx, userId);
   const schedule = await trx
     .deleteFrom('report_schedules')
     .where('user_id', '=', userId)

@@ -2,7 +2,9 @@ import { expect, it } from 'vitest';
 import { onEachDatabase, onPostgres } from '../../test/databases';
 import { aWorkout, deviceOf, NOW, serve, signIn, workouts } from '../../test/harness';
 import { callerFinder, deleteAccount } from '../auth/accounts';
+import { pullAnswerer } from './pull';
 import { pushReceiver } from './push';
+import { lockStream } from './store';
 
 const athletesOn = (server, count) =>
   Promise.all(Array.from({ length: count }, (_, at) => signIn(server, `a${at}@example.com`)));
@@ -58,6 +60,17 @@ onEachDatabase((newDatabase) => {
     expect(pages.map((page) => page.records)).toEqual([3, 0, 4, 1].map((at) => records.slice(at)));
   });
 
+  it('leaves out of a pull no record that is rewritten while it waits', async () => {
+    const { server, athletes } = await burstOf(1);
+    const [phone] = athletes;
+    await phone.push(aWorkout('a'), aWorkout('b'));
+    const caller = await callerFinder(server)(phone.token);
+    const rewritten = aWorkout('a', { updatedAt: NOW + 1 });
+    await phone.push(rewritten);
+    const page = JSON.parse(await pullAnswerer(server)(caller, { since: '0', limit: 100 }));
+    expect(page).toMatchObject({ remaining: 0, records: [aWorkout('b'), rewritten] });
+  });
+
   it('lets neither a failure nor a deleted account spoil the rest of a group', async () => {
     const { server, athletes, callers, receive } = await burstOf(3);
     await deleteAccount(server, callers[0]);
@@ -84,6 +97,20 @@ onEachDatabase((newDatabase) => {
 });
 
 onPostgres((newDatabase) => {
+  it('answers the rest of a group while another writer holds one account', async () => {
+    const server = await serve({ database: await newDatabase() });
+    const [held, ...free] = await athletesOn(server, 5);
+    let waiting;
+    await server.db.transaction().execute(async (trx) => {
+      await lockStream(trx, held.userId);
+      waiting = held.push(aWorkout('a'));
+      await Promise.all(free.map((athlete) => athlete.push(aWorkout('a'))));
+      expect(await held.pullAll()).toEqual([]);
+    });
+    expect(await waiting).toEqual([{ status: 'stored' }]);
+    expect(await held.pullAll()).toEqual([aWorkout('a')]);
+  });
+
   it('stores every push when two servers get the same accounts in opposite orders', async () => {
     const database = await newDatabase();
     const servers = await Promise.all([serve({ database }), serve({ database })]);

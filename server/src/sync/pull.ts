@@ -21,28 +21,24 @@ function positionOf(cursor: string, { epoch, seq }: Caller) {
 const recordsAfter = (db: Db, userId: string, seq: number) =>
   db.selectFrom('records').where('user_id', '=', userId).where('seq', '>', seq);
 
-type Span = { userId: string; after: number; upTo: number };
+type Tail = { userId: string; after: number };
 
-const rowsIn = prepared((db, ...spans: Span[]) =>
+const rowsIn = prepared((db, ...tails: Tail[]) =>
   db
     .selectFrom('records')
     .select(['user_id', 'seq', 'body'])
-    .where(({ eb, or, and }) =>
-      or(
-        spans.map(({ userId, after, upTo }) =>
-          and([eb('user_id', '=', userId), eb('seq', '>', after), eb('seq', '<=', upTo)]),
-        ),
-      ),
+    .where(({ eb, or }) =>
+      or(tails.map(({ userId, after }) => eb('user_id', '=', userId).and('seq', '>', after))),
     )
     .orderBy('seq'),
 );
 
 /** Most pulls are a set or two. Those that arrive together share a query, which adds up no sizes. */
-const spanLoader = (db: Db) =>
-  new DataLoader(async (spans: readonly Span[]) => {
-    const rows = await rowsIn(db, ...spans);
-    return spans.map(({ userId, after, upTo }) =>
-      rows.filter(({ user_id, seq }) => user_id === userId && seq > after && seq <= upTo),
+const tailLoader = (db: Db) =>
+  new DataLoader(async (tails: readonly Tail[]) => {
+    const rows = await rowsIn(db, ...tails);
+    return tails.map(({ userId, after }) =>
+      rows.filter(({ user_id, seq }) => user_id === userId && seq > after),
     );
   }, TOGETHER);
 
@@ -76,12 +72,12 @@ interface PullQuery {
 
 /** Answers with a `PullResponse` as JSON. The stored texts are joined, so no record is parsed. */
 export function pullAnswerer({ db, clock }: Context) {
-  const spans = spanLoader(db);
+  const tails = tailLoader(db);
 
   async function rowsAfter(after: number, { userId, seq: latest }: Caller, limit: number) {
     if (after === latest) return [];
     return latest - after <= SURE_TO_FIT
-      ? (await spans.load({ userId, after, upTo: latest })).slice(0, limit)
+      ? (await tails.load({ userId, after })).slice(0, Math.min(limit, SURE_TO_FIT))
       : pageAfter(db, userId, after, limit);
   }
 

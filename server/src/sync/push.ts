@@ -13,7 +13,17 @@ import { inGroups } from '../db/transact';
 import { signedOut } from '../http/refusal';
 import { admit, type Admission } from './admit';
 import { isFromTheFuture, isLatestClaim } from './clamp';
-import { addressOf, append, keyOf, lockStreams, readHeld, stampAfter, type Owned } from './store';
+import {
+  addressOf,
+  append,
+  keyOf,
+  lockFreeStreams,
+  lockStream,
+  readHeld,
+  stampAfter,
+  type Owned,
+  type Streams,
+} from './store';
 
 /** A group of pushes this small is no more work than one of the largest. */
 const FEW_RECORDS = MAX_PUSH_RECORDS / LARGEST_GROUP;
@@ -71,19 +81,16 @@ async function merge(draft: Draft, { caller, admissions }: Push): Promise<PushRe
 const addressesIn = ({ caller, admissions }: Push) =>
   admissions.flatMap((entry) => ('record' in entry ? addressOf(caller.userId, entry.record) : []));
 
-/** Takes as many trips to the database for a group of pushes as for one. */
-async function store({ clock, pushListeners }: Context, trx: Trx, pushes: readonly Push[]) {
-  const streams = await lockStreams(
-    trx,
-    pushes.map(({ caller }) => caller.userId),
-  );
+/** Answers the pushes whose streams are locked, in as many trips to the database as one takes. */
+async function store({ clock, pushListeners }: Context, streams: Streams, pushes: readonly Push[]) {
+  const { trx, latest } = streams;
   const found = await readHeld(trx, pushes.flatMap(addressesIn));
   const held = new Map(found.map((owned) => [keyOfOwned(owned), owned]));
   const draft: Draft = { trx, now: clock.now(), held, changed: new Map() };
 
-  const answers: (PushResponse | Error)[] = [];
+  const answers: (PushResponse | undefined)[] = [];
   for (const push of pushes)
-    answers.push(streams.latest.has(push.caller.userId) ? await merge(draft, push) : signedOut());
+    answers.push(latest.has(push.caller.userId) ? await merge(draft, push) : undefined);
 
   const changed = [...draft.changed.values()];
   await append(streams, changed);
@@ -93,9 +100,24 @@ async function store({ clock, pushListeners }: Context, trx: Trx, pushes: readon
 
 /** A push is answered for each record, and only once all of them are committed. */
 export function pushReceiver(context: Context) {
-  const inGroupsOf = (size: number) =>
-    inGroups<Push, PushResponse>(context.db, size, (trx, pushes) => store(context, trx, pushes));
-  const [together, alone] = [inGroupsOf(LARGEST_GROUP), inGroupsOf(1)];
-  return (caller: Caller, sent: unknown[]) =>
-    (sent.length <= FEW_RECORDS ? together : alone)({ caller, admissions: sent.map(admit) });
+  const { db } = context;
+  const together = inGroups(db, async (trx, pushes: readonly Push[]) => {
+    const streams = await lockFreeStreams(trx, ...pushes.map(({ caller }) => caller.userId));
+    return store(context, streams, pushes);
+  });
+
+  async function alone(push: Push) {
+    const [answer] = await db
+      .transaction()
+      .execute(async (trx) => store(context, await lockStream(trx, push.caller.userId), [push]));
+    if (!answer) throw signedOut();
+    return answer;
+  }
+
+  // A large push goes alone, and so does one whose account is busy: no group waits for either.
+  return async (caller: Caller, sent: unknown[]) => {
+    const push = { caller, admissions: sent.map(admit) };
+    const grouped = sent.length <= FEW_RECORDS ? await together(push) : undefined;
+    return grouped ?? alone(push);
+  };
 }

@@ -57,28 +57,31 @@ export async function readHeld(db: Db, addresses: Address[]): Promise<Owned[]> {
 /** The right to add to some users' records, until the transaction ends. */
 export interface Streams {
   trx: Trx;
-  /** The number of each user's latest write. A deleted account has none. */
+  /** The number of each user's latest write. An account that was not locked has none. */
   latest: Map<string, number>;
 }
 
-// In one order, so that two servers never wait for each other. SQLite has one writer as it is.
-const lockUsers = prepared((db, ...userIds: string[]) =>
-  db
-    .selectFrom('users')
-    .select(['id', 'seq'])
-    .where('id', 'in', userIds)
-    .orderBy('id')
-    .$if(db.introspection instanceof PostgresIntrospector, (users) => users.forNoKeyUpdate()),
-);
-
 /**
- * Locks the users' rows. Writers take turns on them, so sequence numbers follow commit order on any
- * number of servers, and a pull can never pass an uncommitted record.
+ * Locks users' rows. Writers take turns on them, so sequence numbers follow commit order on any
+ * number of servers, and a pull can never pass an uncommitted record. SQLite has one writer as it is.
  */
-export async function lockStreams(trx: Trx, userIds: string[]): Promise<Streams> {
-  const users = await lockUsers(trx, ...userIds);
-  return { trx, latest: new Map(users.map(({ id, seq }) => [id, seq])) };
+function locking(ifBusy: 'wait' | 'skip') {
+  const lockUsers = prepared((db, ...userIds: string[]) => {
+    const users = db.selectFrom('users').select(['id', 'seq']).where('id', 'in', userIds);
+    if (!(db.introspection instanceof PostgresIntrospector)) return users;
+    return ifBusy === 'skip' ? users.forNoKeyUpdate().skipLocked() : users.forNoKeyUpdate();
+  });
+  return async (trx: Trx, ...userIds: string[]): Promise<Streams> => {
+    const users = await lockUsers(trx, ...userIds);
+    return { trx, latest: new Map(users.map(({ id, seq }) => [id, seq])) };
+  };
 }
+
+/** For one user only, since two writers that wait for several could wait for each other. */
+export const lockStream: (trx: Trx, userId: string) => Promise<Streams> = locking('wait');
+
+/** Leaves out the users whom another writer holds. */
+export const lockFreeStreams = locking('skip');
 
 const upsertRecords = prepared((db, ...rows: Insertable<Tables['records']>[]) =>
   db
@@ -110,7 +113,9 @@ export async function append({ trx, latest }: Streams, added: Owned[]) {
   const rows = added.map(({ userId, record }) => {
     const previous = latest.get(userId);
     if (previous === undefined) throw new Error('The stream is not locked');
-    const [{ type, id }, seq, body] = [record, previous + 1, JSON.stringify(record)];
+    const { type, id } = record;
+    const seq = previous + 1;
+    const body = JSON.stringify(record);
     latest.set(userId, seq);
     return { user_id: userId, type, id, seq, body, bytes: Buffer.byteLength(body) };
   });
@@ -124,9 +129,9 @@ export const stampAfter = (held: SyncRecord | undefined, now: number) =>
 
 /** Locks one user's stream for records of the server's own making, or finds the account gone. */
 export async function writerFor(trx: Trx, userId: string) {
-  const streams = await lockStreams(trx, [userId]);
+  const streams = await lockStream(trx, userId);
   if (!streams.latest.has(userId)) return undefined;
-  return async function write(change: Change, now: number) {
+  return async function store(change: Change, now: number) {
     const [held] = await readHeld(trx, [addressOf(userId, change)]);
     const record = { ...change, updatedAt: stampAfter(held?.record, now) };
     await append(streams, [{ userId, record }]);
