@@ -4,6 +4,9 @@ import { Button } from './button';
 /** More than fit above a keyboard, and few enough to redraw with every key. */
 const FIRST_MATCHES = 6;
 
+/** How far past the screen a searched list is drawn. The first key has to clear all of it. */
+export const SEARCH_DRAW_DISTANCE = 100;
+
 /** Props for a list of what was found. Once something is typed, the rest waits behind a button. */
 export function useFirstMatches<Item>(found: readonly Item[], typed: string) {
   const [unfoldedFor, unfold] = useState('');

@@ -1,4 +1,4 @@
-import type { PointerEvent } from 'react';
+import type { KeyboardEvent } from 'react';
 import { unstable_createElement as createElement } from 'react-native-web';
 import { dimmed } from '@/theme/motion';
 import { looks, type TouchableProps } from './touchable.shared';
@@ -17,16 +17,18 @@ rules.replaceSync(`
 `);
 document.adoptedStyleSheets.push(rules);
 
-/** As on a phone, a touch leaves the keyboard open. It also spares the page the mouse's events. */
-const keepFocus = (event: PointerEvent) => event.preventDefault();
+/** A browser clicks again for as long as Enter is held. */
+const actOnce = (event: KeyboardEvent) =>
+  event.key === 'Enter' && event.repeat && event.preventDefault();
 
 /** The browser's own button. A `Pressable` redraws for each hover, focus and press, before it acts. */
 export function Touchable({ style, disabled, onPress, ...props }: TouchableProps) {
   return createElement('button', {
     role: 'button',
+    // It becomes the button's `disabled` too.
     'aria-disabled': disabled,
     onClick: () => onPress(),
-    onPointerDown: keepFocus,
+    onKeyDown: actOnce,
     style: [looks.target, style, disabled && looks.disabled],
     ...props,
   });

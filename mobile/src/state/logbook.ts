@@ -5,8 +5,8 @@ import { useNavigation } from 'expo-router';
 import { useCallback, useEffect, useState } from 'react';
 import { useAppSelector, useAppStore } from './store';
 
-/** On the web a tab is shown when it is pressed, a frame before it has the focus. */
-const RETURNS = ['focus', 'tabPress'];
+/** On the web a tab is shown when it is pressed, a frame before it has the focus. Only tabs get that event. */
+const RETURNS = ['focus', 'tabPress'] as 'focus'[];
 
 /**
  * A part of the logbook. A hidden screen keeps what it last showed and catches up when it comes
@@ -19,6 +19,7 @@ export function useLogbookSelector<Part>(
 ) {
   const navigation = useNavigation();
   const readLogbook = useReadLogbook();
+  // The logbook at the return, which is let through even before the focus arrives.
   const [returnedTo, setReturnedTo] = useState<Logbook>();
   const isHeld = () => !navigation.isFocused() && readLogbook() !== returnedTo;
   const part = useAppSelector(
@@ -30,7 +31,7 @@ export function useLogbookSelector<Part>(
       const logbook = readLogbook();
       if (!isEqual(part, select(logbook))) setReturnedTo(logbook);
     };
-    const stops = RETURNS.map((type) => navigation.addListener(type as 'focus', catchUp));
+    const stops = RETURNS.map((type) => navigation.addListener(type, catchUp));
     return () => stops.forEach((stop) => stop());
   });
   return part;

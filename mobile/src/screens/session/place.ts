@@ -34,17 +34,23 @@ export const usePlace = (sessionId: string) => placeIn(sessionId, useAppSelector
 
 export const useRestDeadline = () => useAppSelector((state) => stored.select(state)?.rest?.endsAt);
 
+/** For handlers, which need the place at the tap. What is drawn may be a frame behind it. */
+export function useReadPlace(sessionId: string) {
+  const store = useAppStore();
+  return useCallback(() => placeIn(sessionId, stored.select(store.getState())), [store, sessionId]);
+}
+
 /** Changes part of the place, on top of any change made earlier in the same tap. */
 export function useMove(sessionId: string) {
-  const store = useAppStore();
+  const readPlace = useReadPlace(sessionId);
   const dispatch = useAppDispatch();
   return useCallback(
     (change: Partial<Place>) => {
-      const held = placeIn(sessionId, stored.select(store.getState()));
+      const held = readPlace();
       const moved = { ...held, ...change };
       if (JSON.stringify(moved) !== JSON.stringify(held)) dispatch(stored.set(moved));
     },
-    [dispatch, store, sessionId],
+    [dispatch, readPlace],
   );
 }
 

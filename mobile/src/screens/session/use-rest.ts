@@ -3,11 +3,12 @@ import { wordNextSet } from '@tracker/domain/session/wording';
 import { restNotification } from '@/services/rest-notification';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
-import { useMove, type Place, type Rest } from './place';
+import { useMove, useReadPlace, type Place, type Rest } from './place';
 
 /** The stored deadline and its notification always change together. */
-export function useRest({ sessionId, rest }: Place) {
+export function useRest({ sessionId }: Place) {
   const move = useMove(sessionId);
+  const readPlace = useReadPlace(sessionId);
   const readLogbook = useReadLogbook();
 
   const set = (next: Rest | undefined) => {
@@ -20,6 +21,7 @@ export function useRest({ sessionId, rest }: Place) {
 
   /** A rest that is over, or was skipped, runs again from now. */
   const extend = (setId: string, seconds: number) => {
+    const { rest } = readPlace();
     if (!rest || rest.endsAt <= now().at) return start(setId, seconds);
     const latest = rest.startedAt + MAX_REST_SEC * 1000;
     set({ ...rest, endsAt: Math.min(latest, rest.endsAt + seconds * 1000) });
