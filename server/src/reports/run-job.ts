@@ -8,7 +8,7 @@ import { dateFor } from '@tracker/domain/reports/schedule';
 import { removalOf, type Change } from '@tracker/domain/schema/records';
 import type { Report } from '@tracker/domain/schema/report';
 import type { Context } from '../context';
-import { writerFor } from '../sync/store';
+import { writerFor } from '../sync/streams';
 import { withDeadline } from './deadline';
 import { updateLeased, type LeasedJob } from './jobs';
 import { readLogbook } from './read-logbook';

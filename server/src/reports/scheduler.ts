@@ -3,7 +3,8 @@ import { isTombstone } from '@tracker/domain/schema/records';
 import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
 import type { Context, PushListener } from '../context';
 import type { Trx } from '../db/tables';
-import { lockStream, readHeld } from '../sync/store';
+import { readHeld } from '../sync/store';
+import { lockStream } from '../sync/streams';
 import { addJobs } from './jobs';
 
 const BATCH = 50;

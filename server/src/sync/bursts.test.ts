@@ -4,7 +4,7 @@ import { aWorkout, deviceOf, NOW, serve, signIn, workouts } from '../../test/har
 import { callerFinder, deleteAccount } from '../auth/accounts';
 import { pullAnswerer } from './pull';
 import { pushReceiver } from './push';
-import { lockStream } from './store';
+import { lockStream } from './streams';
 
 const athletesOn = (server, count) =>
   Promise.all(Array.from({ length: count }, (_, at) => signIn(server, `a${at}@example.com`)));

@@ -13,17 +13,8 @@ import { inGroups } from '../db/transact';
 import { signedOut } from '../http/refusal';
 import { admit, type Admission } from './admit';
 import { isFromTheFuture, isLatestClaim } from './clamp';
-import {
-  addressOf,
-  append,
-  keyOf,
-  lockFreeStreams,
-  lockStream,
-  readHeld,
-  stampAfter,
-  type Owned,
-  type Streams,
-} from './store';
+import { addressOf, keyOf, readHeld, type Owned } from './store';
+import { append, lockFreeStreams, lockStream, stampAfter, type Streams } from './streams';
 
 /** A group of pushes this small is no more work than one of the largest. */
 const FEW_RECORDS = MAX_PUSH_RECORDS / LARGEST_GROUP;
