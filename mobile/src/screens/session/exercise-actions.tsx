@@ -33,7 +33,7 @@ function MoreMenu({ stage, open, onClose }: MoreMenuProps) {
   const { logbook, logged, performance, current, place } = stage;
   const commit = useCommit();
   const move = useMove(place.sessionId);
-  const { goOnFrom } = useTurns(place);
+  const { goOnFrom } = useTurns(place.sessionId);
   // What is skipped stays on screen, with Restore beside it.
   const skip = (changes: Change[], undo?: string) => {
     commit(changes, { undo });

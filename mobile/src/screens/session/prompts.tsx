@@ -23,8 +23,8 @@ function OfferPrompt({ stage, offer }: { stage: Stage; offer: SetOffer }) {
   const { performance, exercise, place, rows, unit } = stage;
   const commit = useCommit();
   const move = useMove(place.sessionId);
-  const rest = useRest(place);
-  const { goOnFrom } = useTurns(place);
+  const rest = useRest(place.sessionId);
+  const { goOnFrom } = useTurns(place.sessionId);
   const isCramped = useIsCramped();
   const words = wordSetOffer(offer, unit, exercise.loading);
 

@@ -6,7 +6,7 @@ import { ProgressBar } from '@/components/progress-bar';
 import { Inline } from '@/components/stack';
 import { Text } from '@/components/text';
 import { space } from '@/theme/tokens';
-import type { Place, Rest } from './place';
+import type { Rest } from './place';
 import { useIsCramped } from './use-cramped';
 import { useRest } from './use-rest';
 import { useSecondsSince } from './use-seconds';
@@ -41,8 +41,8 @@ function Countdown({ rest: { startedAt, endsAt }, buttons }: CountdownProps) {
   );
 }
 
-export function RestTimer({ place, rest }: { place: Place; rest: Rest }) {
-  const { extend, stop } = useRest(place);
+export function RestTimer({ sessionId, rest }: { sessionId: string; rest: Rest }) {
+  const { extend, stop } = useRest(sessionId);
   const quiet = { kind: 'secondary', compact: true } as const;
   const buttons = {
     extend: (

@@ -62,7 +62,7 @@ function SetControls({ stage, row, logging }: { stage: Stage; row: SetLog; loggi
 /** One button in one place, whatever comes next. */
 function MainButton({ stage, logging, pause, onFinish }: ControlsProps) {
   const { logbook, logged, place, current } = stage;
-  const { show } = useTurns(place);
+  const { show } = useTurns(place.sessionId);
   const button = (kind: 'primary' | 'done', label: string, act: () => void) => (
     <Button kind={kind} label={label} onPress={() => pause.isBounce() || act()} />
   );
@@ -84,7 +84,7 @@ const AfterSet = memo(function AfterSet({ stage }: { stage: Stage }) {
   return (
     <>
       <Prompt stage={stage} />
-      {place.rest && <RestTimer place={place} rest={place.rest} />}
+      {place.rest && <RestTimer sessionId={place.sessionId} rest={place.rest} />}
     </>
   );
 });

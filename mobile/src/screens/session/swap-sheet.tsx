@@ -35,7 +35,7 @@ function optionFor({ logbook, performance, exercise: old, unit }: Stage, exercis
 export function SwapSheet({ stage, onClose }: { stage: Stage; onClose: () => void }) {
   const { logbook, logged, performance, exercise, place } = stage;
   const commit = useCommit();
-  const { show } = useTurns(place);
+  const { show } = useTurns(place.sessionId);
   const [ranked] = useState(() => rankSwaps(logbook, exercise));
   const [options, setOptions] = useState(() =>
     ranked.slice(0, SHOWN).map((other) => optionFor(stage, other)),

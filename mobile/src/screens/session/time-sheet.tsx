@@ -13,7 +13,7 @@ const CHOICES = [10, 15, 20, 30, 45, 60];
 export function TimeSheet({ stage, onClose }: { stage: Stage; onClose: () => void }) {
   const { logbook, logged, performance, place } = stage;
   const commit = useCommit();
-  const { goOnFrom } = useTurns(place);
+  const { goOnFrom } = useTurns(place.sessionId);
   const actions = CHOICES.map((minutes) => {
     const changes = trimToMinutes(logbook, logged, minutes);
     return {

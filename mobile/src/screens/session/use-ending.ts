@@ -14,7 +14,7 @@ import { useRest } from './use-rest';
 export function useEnding(logged: LoggedSession, place: Place, onEnd: () => void) {
   const commit = useCommit();
   const unit = useUnit();
-  const rest = useRest(place);
+  const rest = useRest(place.sessionId);
   const end = (changes: Change[], leave: () => void) => {
     if (!commit([...correctionsIn(logged, place, unit), ...changes])) return;
     rest.stop();

@@ -33,8 +33,8 @@ export function useLogging(stage: Stage, pause: Pause) {
   const { logbook, logged, performance, place, rows, current, unit } = stage;
   const commit = useCommit();
   const move = useMove(place.sessionId);
-  const rest = useRest(place);
-  const turns = useTurns(place);
+  const rest = useRest(place.sessionId);
+  const turns = useTurns(place.sessionId);
   const [doubt, setDoubt] = useState<Doubt>();
   const [refusedId, setRefusedId] = useState<string>();
   const leftDoubt = useLeftCorrection(stage);

@@ -3,10 +3,10 @@ import { wordNextSet } from '@tracker/domain/session/wording';
 import { restNotification } from '@/services/rest-notification';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
-import { useMove, useReadPlace, type Place, type Rest } from './place';
+import { useMove, useReadPlace, type Rest } from './place';
 
 /** The stored deadline and its notification always change together. */
-export function useRest({ sessionId }: Place) {
+export function useRest(sessionId: string) {
   const move = useMove(sessionId);
   const readPlace = useReadPlace(sessionId);
   const readLogbook = useReadLogbook();

@@ -10,7 +10,7 @@ import { useTurns } from './use-turns';
 /** One handler for all rows. It keeps its identity, and acts on the rows as they stand at the tap. */
 export function useRowActions({ rows, place }: Stage, logging: Logging, pause: Pause) {
   const commit = useCommit();
-  const { show } = useTurns(place);
+  const { show } = useTurns(place.sessionId);
   return useSteadyHandler((action: RowAction, number: number) => {
     const row = rows[number - 1];
     if (!row || (action === 'check' && row.id === pause.after?.id && pause.isBounce())) return;

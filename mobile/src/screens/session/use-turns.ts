@@ -1,16 +1,16 @@
 import { nextExercise } from '@tracker/domain/session/order';
 import { useReadLogbook } from '@/state/logbook';
-import { useMove, type Place } from './place';
+import { useMove } from './place';
 import { useRest } from './use-rest';
 
 /** Going from one exercise to another. */
-export function useTurns(place: Place) {
-  const move = useMove(place.sessionId);
-  const rest = useRest(place);
+export function useTurns(sessionId: string) {
+  const move = useMove(sessionId);
+  const rest = useRest(sessionId);
   const readLogbook = useReadLogbook();
 
   /** The session with what was committed in this tap. */
-  const readSession = () => readLogbook().openSessions.get(place.sessionId);
+  const readSession = () => readLogbook().openSessions.get(sessionId);
   const show = (entryKey: string, setId?: string) => move({ entryKey, setId });
 
   /** Shows what follows an exercise, which is that exercise while it has sets left. */

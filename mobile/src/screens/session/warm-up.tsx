@@ -30,7 +30,7 @@ interface RampProps {
 function RampSheet({ stage, ramp, onClose }: RampProps) {
   const { logbook, logged, performance, exercise, place, unit } = stage;
   const commit = useCommit();
-  const { show } = useTurns(place);
+  const { show } = useTurns(place.sessionId);
   const open = ramp.filter(({ validated }) => !validated);
   const toggle = (set: SetLog) => {
     show(set.entryKey);
