@@ -5,7 +5,7 @@ import { useMemo, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/button';
 import { Empty } from '@/components/empty';
-import { SEARCH_DRAW_DISTANCE, useFirstMatches } from '@/components/first-matches';
+import { useFirstMatches } from '@/components/first-matches';
 import { useSteadyHandler } from '@/components/memo-pressable';
 import { Sheet } from '@/components/sheet';
 import { Separator } from '@/components/surface';
@@ -68,7 +68,6 @@ function Search({ suggested, onPick, children }: SearchProps) {
       <FlashList
         ref={list}
         {...matches}
-        drawDistance={SEARCH_DRAW_DISTANCE}
         maintainVisibleContentPosition={{ disabled: true }}
         renderItem={({ item }) => <ExerciseRow exercise={item} onPress={() => onPick(item)} />}
         ItemSeparatorComponent={Separator}

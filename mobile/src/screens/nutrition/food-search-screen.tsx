@@ -12,7 +12,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { z } from 'zod';
 import { Button, IconButton } from '@/components/button';
 import { Empty } from '@/components/empty';
-import { SEARCH_DRAW_DISTANCE, useFirstMatches } from '@/components/first-matches';
+import { useFirstMatches } from '@/components/first-matches';
 import { ListHeading } from '@/components/list-heading';
 import { memoPressable } from '@/components/memo-pressable';
 import { Row } from '@/components/row';
@@ -121,7 +121,6 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
         }
         list={{
           ...matches,
-          drawDistance: SEARCH_DRAW_DISTANCE,
           getItemType: (item) => typeof item,
           renderItem,
           ListEmptyComponent: (
