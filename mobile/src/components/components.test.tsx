@@ -7,15 +7,15 @@ import { Platform } from 'react-native';
 import { z } from 'zod';
 import { display } from '../../../domain/test/builders';
 import { advance, renderScreen } from '../../test/render';
-import { Backdrop } from './backdrop';
-import { Button } from './button';
-import { MultiChips } from './chips';
-import { DateTimeField } from './date-time-field';
-import { FormField, useZodForm } from './form';
-import { MenuButton } from './menu';
+import { Backdrop } from './layout/backdrop';
+import { Button } from './controls/button';
+import { MultiChips } from './controls/chips';
+import { DateTimeField } from './forms/date-time-field';
+import { FormField, useZodForm } from './forms/form';
+import { MenuButton } from './overlays/menu';
 import { RollingNumber } from './rolling-number';
-import { Row } from './row';
-import { ListScreen } from './screen';
+import { Row } from './layout/row';
+import { ListScreen } from './layout/screen';
 
 const press = async (role, name) => {
   fireEvent.press(screen.getByRole(role, { name }));

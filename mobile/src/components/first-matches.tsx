@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Button } from './button';
+import { Button } from './controls/button';
 
 /** More than fit above a keyboard, and few enough to redraw with every key. */
 const FIRST_MATCHES = 6;

@@ -3,7 +3,7 @@ import { selectLogbook, selectUser } from '@tracker/client/selectors';
 import { areUntouched, reversalOf } from '@tracker/domain/logbook/find';
 import type { Change } from '@tracker/domain/schema/records';
 import { useCallback } from 'react';
-import { announce } from '@/components/toast';
+import { announce } from '@/components/overlays/toast';
 import { useAppDispatch, useAppStore } from './store';
 
 interface CommitOptions {

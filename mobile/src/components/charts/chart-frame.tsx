@@ -5,7 +5,7 @@ import Svg from 'react-native-svg';
 import { haptics } from '@/services/haptics';
 import { makeStyles } from '@/theme/theme';
 import { space } from '@/theme/tokens';
-import { Column, Inline } from '../stack';
+import { Column, Inline } from '../layout/stack';
 import { Text } from '../text';
 
 interface ChartFrameProps {

@@ -1,9 +1,9 @@
 import { canUndo } from '@tracker/domain/coach/decide';
 import type { Decision } from '@tracker/domain/schema/decision';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/button';
+import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/icon';
-import { Inline } from '@/components/stack';
+import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
 import { useLogbookSelector } from '@/state/logbook';
 import { size } from '@/theme/tokens';

@@ -2,9 +2,9 @@ import { wordKind } from '@tracker/domain/catalog/labels';
 import { isFavorite } from '@tracker/domain/catalog/lookup';
 import { setFavorite } from '@tracker/domain/program/exercise-settings';
 import type { Exercise } from '@tracker/domain/schema/exercise';
-import { IconButton } from '@/components/button';
-import { memoPressable } from '@/components/memo-pressable';
-import { Row } from '@/components/row';
+import { IconButton } from '@/components/controls/button';
+import { memoPressable } from '@/components/controls/memo-pressable';
+import { Row } from '@/components/layout/row';
 import { useCommit } from '@/state/commit';
 import { useLogbookSelector } from '@/state/logbook';
 

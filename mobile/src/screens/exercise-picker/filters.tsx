@@ -2,8 +2,8 @@ import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@tracker/domain/catalog/labels'
 import type { ExerciseQuery } from '@tracker/domain/catalog/search';
 import { EQUIPMENT, MUSCLES } from '@tracker/domain/schema/exercise';
 import { memo } from 'react';
-import { Chips } from '@/components/chips';
-import { optionsOf } from '@/components/options';
+import { Chips } from '@/components/controls/chips';
+import { optionsOf } from '@/components/controls/options';
 
 const MUSCLE_FILTERS = [
   { value: undefined, label: 'All muscles' },

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet, View } from 'react-native';
-import { Inline } from '@/components/stack';
+import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
 import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';

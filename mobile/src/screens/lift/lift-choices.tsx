@@ -2,7 +2,7 @@ import { isOpen } from '@tracker/domain/coach/answers';
 import { advisedOffer } from '@tracker/domain/coach/decide';
 import type { LiftPage } from '@tracker/domain/coach/lift-page';
 import { declineLabel, offerDetail, offerLabel } from '@tracker/domain/coach/wording/offers';
-import { Button } from '@/components/button';
+import { Button } from '@/components/controls/button';
 import { Answered } from '@/screens/coach/answered';
 import { useAnswers, useVoice } from '@/screens/coach/use-coach';
 

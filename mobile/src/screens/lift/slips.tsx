@@ -3,8 +3,8 @@ import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { router } from 'expo-router';
-import { Row } from '@/components/row';
-import { Surface } from '@/components/surface';
+import { Row } from '@/components/layout/row';
+import { Surface } from '@/components/layout/surface';
 import { useVoice } from '@/screens/coach/use-coach';
 
 /** Sets that the coach leaves out, each leading to the session in which it can be corrected. */

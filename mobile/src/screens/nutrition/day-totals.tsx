@@ -1,7 +1,7 @@
 import type { Macros } from '@tracker/domain/nutrition/totals';
 import { formatNumber } from '@tracker/domain/wording/numbers';
-import { ProgressBar } from '@/components/progress-bar';
-import { Column, Inline } from '@/components/stack';
+import { ProgressBar } from '@/components/charts/progress-bar';
+import { Column, Inline } from '@/components/layout/stack';
 import { Span, Text } from '@/components/text';
 
 const LINES = [

@@ -5,10 +5,10 @@ import { MEAL_NAMES, wordKcal, wordMacros } from '@tracker/domain/nutrition/word
 import { foodEntry, MEALS, type FoodEntry, type Meal } from '@tracker/domain/schema/nutrition';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { Button } from '@/components/button';
-import { FormChips, FormField, useZodForm } from '@/components/form';
-import { FormSheet } from '@/components/form-sheet';
-import { optionsOf } from '@/components/options';
+import { Button } from '@/components/controls/button';
+import { FormChips, FormField, useZodForm } from '@/components/forms/form';
+import { FormSheet } from '@/components/forms/form-sheet';
+import { optionsOf } from '@/components/controls/options';
 
 const helping = z.object({ grams: typedNumber(foodEntry.shape.grams), meal: foodEntry.shape.meal });
 const MEAL_OPTIONS = optionsOf(MEALS, MEAL_NAMES);

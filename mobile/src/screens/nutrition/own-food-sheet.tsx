@@ -3,10 +3,10 @@ import { hasPossibleMacros } from '@tracker/domain/nutrition/diary';
 import { food as foodSchema, type Food } from '@tracker/domain/schema/nutrition';
 import { removalOf } from '@tracker/domain/schema/records';
 import { z } from 'zod';
-import { Button } from '@/components/button';
-import { FieldPair } from '@/components/field-pair';
-import { FormField, useZodForm } from '@/components/form';
-import { FormSheet } from '@/components/form-sheet';
+import { Button } from '@/components/controls/button';
+import { FieldPair } from '@/components/forms/field-pair';
+import { FormField, useZodForm } from '@/components/forms/form';
+import { FormSheet } from '@/components/forms/form-sheet';
 import { useCommit } from '@/state/commit';
 import { newId } from '@/state/ids';
 

@@ -3,10 +3,10 @@ import { SEX_LABELS } from '@tracker/domain/program/labels';
 import { SEXES, UNITS, type Unit } from '@tracker/domain/schema/athlete';
 import type { Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { Chips } from '@/components/chips';
-import { Field } from '@/components/field';
-import { FormChips, FormField } from '@/components/form';
-import { optionsOf } from '@/components/options';
+import { Chips } from '@/components/controls/chips';
+import { Field } from '@/components/forms/field';
+import { FormChips, FormField } from '@/components/forms/form';
+import { optionsOf } from '@/components/controls/options';
 
 type BodyForm = ReturnType<typeof bodyForm>;
 

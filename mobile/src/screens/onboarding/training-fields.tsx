@@ -11,12 +11,12 @@ import {
 } from '@tracker/domain/schema/athlete';
 import { useController, type Control } from 'react-hook-form';
 import type { z } from 'zod';
-import { Field } from '@/components/field';
-import { FormChips } from '@/components/form';
+import { Field } from '@/components/forms/field';
+import { FormChips } from '@/components/forms/form';
 import { Icon } from '@/components/icon';
-import { optionsOf } from '@/components/options';
-import { Row } from '@/components/row';
-import { Surface } from '@/components/surface';
+import { optionsOf } from '@/components/controls/options';
+import { Row } from '@/components/layout/row';
+import { Surface } from '@/components/layout/surface';
 
 type Training = z.infer<typeof trainingForm>;
 

@@ -1,7 +1,7 @@
 import { splitFor } from '@tracker/domain/program/splits';
 import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { useWatch } from 'react-hook-form';
-import { Surface } from '@/components/surface';
+import { Surface } from '@/components/layout/surface';
 import { DayRow } from '@/screens/program/day-row';
 import type { TrainingFieldsProps } from './training-fields';
 

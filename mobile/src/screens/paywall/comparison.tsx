@@ -5,7 +5,7 @@ import { listOf } from '@tracker/domain/wording/numbers';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Surface } from '@/components/surface';
+import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { makeStyles } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';

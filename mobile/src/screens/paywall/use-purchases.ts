@@ -2,8 +2,8 @@ import { afterRestore, TIER_LABELS, type PaidTier } from '@tracker/domain/billin
 import type { Entitlement } from '@tracker/domain/schema/athlete';
 import { entitlementOf } from '@tracker/domain/tiers';
 import { useEffect, useMemo, useState } from 'react';
-import { announce } from '@/components/toast';
-import { goBack } from '@/components/top-bar';
+import { announce } from '@/components/overlays/toast';
+import { goBack } from '@/components/layout/top-bar';
 import type { BillingResult } from '@/services/billing';
 import { haptics } from '@/services/haptics';
 import { localBilling } from '@/services/local-billing';

@@ -1,5 +1,5 @@
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/row';
+import { Row } from '@/components/layout/row';
 import { Span } from '@/components/text';
 
 interface DayRowProps {

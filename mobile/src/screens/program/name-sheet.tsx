@@ -1,6 +1,6 @@
 import { workoutForm } from '@tracker/domain/program/forms';
-import { FormField, useZodForm } from '@/components/form';
-import { FormSheet } from '@/components/form-sheet';
+import { FormField, useZodForm } from '@/components/forms/form';
+import { FormSheet } from '@/components/forms/form-sheet';
 
 interface NameSheetProps {
   /** The name so far. A new workout has none. */

@@ -1,9 +1,9 @@
 import { trainingForm } from '@tracker/domain/program/forms';
 import { generateProgram } from '@tracker/domain/program/generate';
 import type { Profile } from '@tracker/domain/schema/athlete';
-import { Button } from '@/components/button';
-import { useZodForm } from '@/components/form';
-import { Sheet } from '@/components/sheet';
+import { Button } from '@/components/controls/button';
+import { useZodForm } from '@/components/forms/form';
+import { Sheet } from '@/components/overlays/sheet';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { newId } from '@/state/ids';

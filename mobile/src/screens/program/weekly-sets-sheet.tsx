@@ -1,8 +1,8 @@
 import { MUSCLE_LABELS } from '@tracker/domain/catalog/labels';
 import { MUSCLES, type Muscle } from '@tracker/domain/schema/exercise';
-import { Row } from '@/components/row';
-import { Sheet } from '@/components/sheet';
-import { Rows } from '@/components/surface';
+import { Row } from '@/components/layout/row';
+import { Sheet } from '@/components/overlays/sheet';
+import { Rows } from '@/components/layout/surface';
 
 interface WeeklySetsSheetProps {
   sets: ReadonlyMap<Muscle, number>;

@@ -1,7 +1,7 @@
 import { deleteWorkout, renameWorkout } from '@tracker/domain/program/edit-workouts';
 import type { Workout } from '@tracker/domain/schema/plan';
 import { useState } from 'react';
-import { MenuButton, type MenuAction } from '@/components/menu';
+import { MenuButton, type MenuAction } from '@/components/overlays/menu';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useReadLogbook } from '@/state/logbook';

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { Row } from '@/components/row';
-import { Surface } from '@/components/surface';
+import { Row } from '@/components/layout/row';
+import { Surface } from '@/components/layout/surface';
 import { useFeature } from '@/state/feature';
 
 /** A chart on Pro and Elite, and on Free a locked row in its place. */

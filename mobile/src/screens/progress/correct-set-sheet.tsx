@@ -6,10 +6,10 @@ import { reps } from '@tracker/domain/schema/fields';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { editSet, removeSet } from '@tracker/domain/session/sets';
 import { z } from 'zod';
-import { Button } from '@/components/button';
-import { FieldPair } from '@/components/field-pair';
-import { FormField, useZodForm } from '@/components/form';
-import { FormSheet } from '@/components/form-sheet';
+import { Button } from '@/components/controls/button';
+import { FieldPair } from '@/components/forms/field-pair';
+import { FormField, useZodForm } from '@/components/forms/form';
+import { FormSheet } from '@/components/forms/form-sheet';
 import { useCommit } from '@/state/commit';
 import { useUnit } from '@/state/logbook';
 

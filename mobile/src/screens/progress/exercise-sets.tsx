@@ -6,10 +6,10 @@ import { wordRepsLeft } from '@tracker/domain/session/wording';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import { Row } from '@/components/row';
-import { Surface } from '@/components/surface';
+import { Row } from '@/components/layout/row';
+import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
 import { space } from '@/theme/tokens';
 import { RecordStar } from './record-star';
 

@@ -6,7 +6,7 @@ import type { SetLog } from '@tracker/domain/schema/session';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatSet, formatSets } from '@tracker/domain/wording/loads';
 import { router } from 'expo-router';
-import { Row } from '@/components/row';
+import { Row } from '@/components/layout/row';
 import { RecordStar } from './record-star';
 
 /** As many letters as fit beside a date on a small phone. */

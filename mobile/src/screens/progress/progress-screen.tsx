@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { Chips } from '@/components/chips';
+import { Chips } from '@/components/controls/chips';
 import { ReportsTab } from '@/screens/reports/reports-tab';
 import { HistoryTab } from './history-tab';
 import { RecordsTab } from './records-tab';

@@ -4,9 +4,9 @@ import { formatSet } from '@tracker/domain/wording/loads';
 import { wordOtherBest } from '@tracker/domain/wording/records';
 import { router } from 'expo-router';
 import { useMemo, type ReactNode } from 'react';
-import { Empty } from '@/components/empty';
-import { Row } from '@/components/row';
-import { ListScreen } from '@/components/screen';
+import { Empty } from '@/components/layout/empty';
+import { Row } from '@/components/layout/row';
+import { ListScreen } from '@/components/layout/screen';
 import { useToday } from '@/state/clock';
 import { useLogbook, useUnit } from '@/state/logbook';
 

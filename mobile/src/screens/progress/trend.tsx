@@ -6,8 +6,8 @@ import { formatChange, formatNumber } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';
 import { Figure } from '@/components/charts/figure';
 import { LineChart } from '@/components/charts/line-chart';
-import { Chips } from '@/components/chips';
-import { Column } from '@/components/stack';
+import { Chips } from '@/components/controls/chips';
+import { Column } from '@/components/layout/stack';
 import { Span } from '@/components/text';
 import { useToday } from '@/state/clock';
 

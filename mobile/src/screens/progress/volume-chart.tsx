@@ -8,7 +8,7 @@ import { useMemo, useState } from 'react';
 import { Rect } from 'react-native-svg';
 import { ChartFrame } from '@/components/charts/chart-frame';
 import { Figure } from '@/components/charts/figure';
-import { Column } from '@/components/stack';
+import { Column } from '@/components/layout/stack';
 import { useToday } from '@/state/clock';
 import { useTheme } from '@/theme/theme';
 import { space } from '@/theme/tokens';

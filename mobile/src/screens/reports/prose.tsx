@@ -1,7 +1,7 @@
 import { unbroken } from '@tracker/domain/wording/unbroken';
 import { useMemo } from 'react';
 import { useMarkdown } from 'react-native-marked';
-import { Column } from '@/components/stack';
+import { Column } from '@/components/layout/stack';
 import { useTheme } from '@/theme/theme';
 import { typography } from '@/theme/tokens';
 

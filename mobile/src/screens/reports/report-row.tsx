@@ -3,9 +3,9 @@ import { datedTitleOf, periodOf, REPORT_FEATURES } from '@tracker/domain/reports
 import type { Report } from '@tracker/domain/schema/report';
 import { router } from 'expo-router';
 import { useState } from 'react';
-import { Button } from '@/components/button';
-import { Row } from '@/components/row';
-import { announce } from '@/components/toast';
+import { Button } from '@/components/controls/button';
+import { Row } from '@/components/layout/row';
+import { announce } from '@/components/overlays/toast';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useOnline } from '@/state/online';

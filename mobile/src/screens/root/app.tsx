@@ -2,7 +2,7 @@ import { selectPhase } from '@tracker/client/selectors';
 import type { Client } from '@tracker/client/store';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { RestSignal } from '@/screens/session/rest-signal';
+import { RestSignal } from '@/screens/session/rest/rest-signal';
 import { claimStore } from '@/services/store-lock';
 import { useAppSelector } from '@/state/store';
 import { FirstPull, OtherTab, Unreadable } from './interludes';

@@ -1,8 +1,8 @@
 import { faultOf } from '@tracker/client/fault';
 import { router, type ErrorBoundaryProps } from 'expo-router';
 import { useEffect } from 'react';
-import { Button } from '@/components/button';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/controls/button';
+import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/text';
 import { reportError } from '@/services/crash-reports';
 

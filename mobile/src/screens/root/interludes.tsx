@@ -2,9 +2,9 @@ import { signOut } from '@tracker/client/account';
 import { selectSyncStatus } from '@tracker/client/selectors';
 import { syncNow } from '@tracker/client/sync/commands';
 import { formatNumber } from '@tracker/domain/wording/numbers';
-import { Button } from '@/components/button';
-import { ProgressBar } from '@/components/progress-bar';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/controls/button';
+import { ProgressBar } from '@/components/charts/progress-bar';
+import { Screen } from '@/components/layout/screen';
 import { ErrorText, Text } from '@/components/text';
 import { useAppDispatch, useAppSelector } from '@/state/store';
 

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Backdrop } from '@/components/backdrop';
+import { Backdrop } from '@/components/layout/backdrop';
 import { Icon } from '@/components/icon';
-import { memoPressable } from '@/components/memo-pressable';
+import { memoPressable } from '@/components/controls/memo-pressable';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
 import { useTheme } from '@/theme/theme';
 import { size, space } from '@/theme/tokens';
 import { TABS } from './tabs';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { Provider } from 'react-redux';
-import { Announcements } from '@/components/toast';
+import { Announcements } from '@/components/overlays/toast';
 import { Themed } from './themed';
 
 export function Providers({ store, children }: { store: Client['store']; children: ReactNode }) {

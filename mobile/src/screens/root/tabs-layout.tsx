@@ -1,7 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { NativeTabs } from 'expo-router/unstable-native-tabs';
 import { Platform } from 'react-native';
-import { TabBarHeightContext } from '@/components/insets';
+import { TabBarHeightContext } from '@/components/layout/insets';
 import { useTheme } from '@/theme/theme';
 import { FailedScreen } from './failures';
 import { TABS } from './tabs';

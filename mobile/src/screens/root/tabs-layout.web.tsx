@@ -1,6 +1,6 @@
 import { Navigator, TabRouter, useNavigation } from 'expo-router';
 import { startTransition, useEffect, useOptimistic, useState } from 'react';
-import { TabBarHeightContext } from '@/components/insets';
+import { TabBarHeightContext } from '@/components/layout/insets';
 import { afterPaint } from '@/services/after-paint';
 import { size, space } from '@/theme/tokens';
 import { FailedScreen } from './failures';

@@ -3,10 +3,10 @@ import { formatClock } from '@tracker/domain/wording/dates';
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Backdrop } from '@/components/backdrop';
-import { useSteadyHandler } from '@/components/memo-pressable';
+import { Backdrop } from '@/components/layout/backdrop';
+import { useSteadyHandler } from '@/components/controls/memo-pressable';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
 import { size } from '@/theme/tokens';
 import { useSecondsSince } from './use-seconds';
 

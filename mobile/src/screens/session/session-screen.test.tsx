@@ -2,10 +2,10 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import * as Audio from 'expo-audio';
 import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
-import { Button } from '@/components/button';
+import { Button } from '@/components/controls/button';
 import { planned, profile, session, tier, workout } from '../../../../domain/test/builders';
 import { advance, renderScreen } from '../../../test/render';
-import { RestSignal } from './rest-signal';
+import { RestSignal } from './rest/rest-signal';
 import { SessionScreen } from './session-screen';
 import { useStartWorkout } from './use-start-workout';
 

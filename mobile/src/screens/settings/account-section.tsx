@@ -2,10 +2,10 @@ import { signOut } from '@tracker/client/account';
 import { selectSyncStatus, selectUser } from '@tracker/client/selectors';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';
-import { ConfirmDialog } from '@/components/confirm-dialog';
-import { Row } from '@/components/row';
-import { Section } from '@/components/section';
-import { Surface } from '@/components/surface';
+import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
+import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
+import { Surface } from '@/components/layout/surface';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/state/store';
 import { DeleteAccountSheet } from './delete-account-sheet';
 

@@ -1,10 +1,10 @@
 import { deleteAccount } from '@tracker/client/account';
 import { z } from 'zod';
-import { Button } from '@/components/button';
-import { FormField, useZodForm } from '@/components/form';
-import { Sheet } from '@/components/sheet';
+import { Button } from '@/components/controls/button';
+import { FormField, useZodForm } from '@/components/forms/form';
+import { Sheet } from '@/components/overlays/sheet';
 import { Text } from '@/components/text';
-import { announce } from '@/components/toast';
+import { announce } from '@/components/overlays/toast';
 import { useAppDispatch } from '@/state/store';
 
 const WORD = 'DELETE';

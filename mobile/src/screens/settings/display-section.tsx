@@ -1,10 +1,10 @@
 import { displayOf } from '@tracker/domain/logbook/settings';
 import { PALETTES, STYLES, UNITS, type Display } from '@tracker/domain/schema/athlete';
-import { Chips, type Option } from '@/components/chips';
-import { optionsOf } from '@/components/options';
-import { Section } from '@/components/section';
-import { Inline } from '@/components/stack';
-import { Surface } from '@/components/surface';
+import { Chips, type Option } from '@/components/controls/chips';
+import { optionsOf } from '@/components/controls/options';
+import { Section } from '@/components/layout/section';
+import { Inline } from '@/components/layout/stack';
+import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { useCommit } from '@/state/commit';
 import { useLogbookSelector } from '@/state/logbook';

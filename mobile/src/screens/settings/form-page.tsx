@@ -1,10 +1,10 @@
 import type { Change } from '@tracker/domain/schema/records';
 import { useEffect, useState, type ReactNode } from 'react';
 import { useFormState, type FieldValues, type UseFormReturn } from 'react-hook-form';
-import { Button } from '@/components/button';
-import { DiscardGuard } from '@/components/discard-guard';
-import { Screen } from '@/components/screen';
-import { goBack } from '@/components/top-bar';
+import { Button } from '@/components/controls/button';
+import { DiscardGuard } from '@/components/forms/discard-guard';
+import { Screen } from '@/components/layout/screen';
+import { goBack } from '@/components/layout/top-bar';
 import { useCommit } from '@/state/commit';
 
 interface FormPageProps<Input extends FieldValues, Output> {

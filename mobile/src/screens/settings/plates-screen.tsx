@@ -2,7 +2,7 @@ import { rackOf } from '@tracker/domain/logbook/settings';
 import { setRack } from '@tracker/domain/program/exercise-settings';
 import { rackForm } from '@tracker/domain/program/forms';
 import type { Unit } from '@tracker/domain/schema/athlete';
-import { FormField, FormMultiChips, useZodForm } from '@/components/form';
+import { FormField, FormMultiChips, useZodForm } from '@/components/forms/form';
 import { useLogbook } from '@/state/logbook';
 import { FormPage } from './form-page';
 

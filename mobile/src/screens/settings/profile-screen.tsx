@@ -8,9 +8,9 @@ import {
 } from '@tracker/domain/program/labels';
 import { SPLITS } from '@tracker/domain/program/splits';
 import { FACILITIES, GOALS, LEVELS, SEXES, type Profile } from '@tracker/domain/schema/athlete';
-import { FieldPair } from '@/components/field-pair';
-import { FormChips, FormField, FormMultiChips, useZodForm } from '@/components/form';
-import { optionsOf } from '@/components/options';
+import { FieldPair } from '@/components/forms/field-pair';
+import { FormChips, FormField, FormMultiChips, useZodForm } from '@/components/forms/form';
+import { optionsOf } from '@/components/controls/options';
 import { Text } from '@/components/text';
 import { useToday } from '@/state/clock';
 import { useLogbookSelector, useUnit } from '@/state/logbook';

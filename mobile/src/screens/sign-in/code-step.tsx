@@ -1,10 +1,10 @@
 import { requestCode, signIn } from '@tracker/client/account';
 import { signInCode } from '@tracker/domain/schema/sync';
 import { z } from 'zod';
-import { Button } from '@/components/button';
-import { FormField, useZodForm } from '@/components/form';
-import { Screen } from '@/components/screen';
-import { announce } from '@/components/toast';
+import { Button } from '@/components/controls/button';
+import { FormField, useZodForm } from '@/components/forms/form';
+import { Screen } from '@/components/layout/screen';
+import { announce } from '@/components/overlays/toast';
 import { useAppDispatch } from '@/state/store';
 
 const schema = z.object({ code: signInCode });

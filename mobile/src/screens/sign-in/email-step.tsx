@@ -2,10 +2,10 @@ import { requestCode } from '@tracker/client/account';
 import { email } from '@tracker/domain/schema/sync';
 import { Image, StyleSheet, View } from 'react-native';
 import { z } from 'zod';
-import { Button } from '@/components/button';
-import { FormField, useZodForm } from '@/components/form';
-import { Screen } from '@/components/screen';
-import { Section } from '@/components/section';
+import { Button } from '@/components/controls/button';
+import { FormField, useZodForm } from '@/components/forms/form';
+import { Screen } from '@/components/layout/screen';
+import { Section } from '@/components/layout/section';
 import { useAppDispatch } from '@/state/store';
 import { useTheme } from '@/theme/theme';
 

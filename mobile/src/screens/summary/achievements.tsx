@@ -9,7 +9,7 @@ import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import Animated from 'react-native-reanimated';
 import { Icon } from '@/components/icon';
-import { Row } from '@/components/row';
+import { Row } from '@/components/layout/row';
 import { RecordStar } from '@/screens/progress/record-star';
 import { useEntrance } from '@/theme/motion';
 

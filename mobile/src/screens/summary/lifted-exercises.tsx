@@ -4,9 +4,9 @@ import { liftedSets } from '@tracker/domain/logbook/sets';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatSets } from '@tracker/domain/wording/loads';
 import { router } from 'expo-router';
-import { Row } from '@/components/row';
-import { Section } from '@/components/section';
-import { Surface } from '@/components/surface';
+import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
+import { Surface } from '@/components/layout/surface';
 
 /** A line for each exercise. It leads to the session's sets, where a slip can be corrected. */
 export function LiftedExercises({ logbook, logged }: { logbook: Logbook; logged: LoggedSession }) {

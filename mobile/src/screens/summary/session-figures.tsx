@@ -6,7 +6,7 @@ import { formatMinutes } from '@tracker/domain/wording/dates';
 import { formatWeight } from '@tracker/domain/wording/loads';
 import { formatChange, formatNumber } from '@tracker/domain/wording/numbers';
 import { View } from 'react-native';
-import { Inline } from '@/components/stack';
+import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
 
 function Tally({ value, caption }: { value: string; caption: string }) {

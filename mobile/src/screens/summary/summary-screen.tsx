@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { Button } from '@/components/button';
-import { Screen } from '@/components/screen';
+import { Button } from '@/components/controls/button';
+import { Screen } from '@/components/layout/screen';
 import { useLogbook } from '@/state/logbook';
 import { Achievements } from './achievements';
 import { LiftedExercises } from './lifted-exercises';

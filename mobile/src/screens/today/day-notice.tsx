@@ -2,8 +2,8 @@ import type { Notice } from '@tracker/domain/coach/day-targets';
 import { wordNotice } from '@tracker/domain/coach/wording/day';
 import type { DayChoices } from '@tracker/domain/session/start';
 import { StyleSheet } from 'react-native';
-import { Button } from '@/components/button';
-import { Inline } from '@/components/stack';
+import { Button } from '@/components/controls/button';
+import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
 import { useToday } from '@/state/clock';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useBottomInset } from '@/components/insets';
+import { useBottomInset } from '@/components/layout/insets';
 
 const ROW_HEIGHT = 67;
 /** The title, the week, the fold's own row, the buttons and the rings. */

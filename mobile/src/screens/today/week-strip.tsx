@@ -8,9 +8,9 @@ import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { router } from 'expo-router';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { Inline } from '@/components/stack';
+import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/touchable';
+import { Touchable } from '@/components/controls/touchable';
 import { makeStyles } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
 

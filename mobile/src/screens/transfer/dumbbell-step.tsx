@@ -1,10 +1,10 @@
 import type { DumbbellLift } from '@tracker/domain/transfer/pairs';
 import { wordDumbbells } from '@tracker/domain/transfer/wording';
 import type { ReactNode } from 'react';
-import { Button } from '@/components/button';
-import { ListScreen } from '@/components/screen';
-import { Inline } from '@/components/stack';
-import { SwitchRow } from '@/components/switch-row';
+import { Button } from '@/components/controls/button';
+import { ListScreen } from '@/components/layout/screen';
+import { Inline } from '@/components/layout/stack';
+import { SwitchRow } from '@/components/controls/switch-row';
 import { Text } from '@/components/text';
 import { useUnit } from '@/state/logbook';
 

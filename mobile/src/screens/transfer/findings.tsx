@@ -5,9 +5,9 @@ import { formatDate } from '@tracker/domain/wording/dates';
 import { formatWeight } from '@tracker/domain/wording/loads';
 import { countOf, formatNumber } from '@tracker/domain/wording/numbers';
 import { useMemo } from 'react';
-import { Row } from '@/components/row';
-import { Section } from '@/components/section';
-import { Surface } from '@/components/surface';
+import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
+import { Surface } from '@/components/layout/surface';
 import { useUnit } from '@/state/logbook';
 
 const DATE = 'd MMM yyyy';

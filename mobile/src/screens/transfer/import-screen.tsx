@@ -1,6 +1,6 @@
 import { ActivityIndicator } from 'react-native';
-import { ProgressBar } from '@/components/progress-bar';
-import { Screen } from '@/components/screen';
+import { ProgressBar } from '@/components/charts/progress-bar';
+import { Screen } from '@/components/layout/screen';
 import { PickStep } from './pick-step';
 import { QuestionStep } from './question-step';
 import { Review } from './review';

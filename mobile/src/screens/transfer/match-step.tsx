@@ -3,10 +3,10 @@ import type { CustomExercise } from '@tracker/domain/schema/exercise';
 import type { Choices, Match } from '@tracker/domain/transfer/matches';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useState, type ReactNode } from 'react';
-import { Chips } from '@/components/chips';
-import { Menu } from '@/components/menu';
-import { Row } from '@/components/row';
-import { ListScreen } from '@/components/screen';
+import { Chips } from '@/components/controls/chips';
+import { Menu } from '@/components/overlays/menu';
+import { Row } from '@/components/layout/row';
+import { ListScreen } from '@/components/layout/screen';
 import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
 import { useLogbook } from '@/state/logbook';
 

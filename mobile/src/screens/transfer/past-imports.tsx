@@ -3,11 +3,11 @@ import { importsOf, madeBy } from '@tracker/domain/transfer/undo';
 import { wordContents } from '@tracker/domain/transfer/wording';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { useMemo, useState } from 'react';
-import { Button } from '@/components/button';
-import { ConfirmDialog } from '@/components/confirm-dialog';
-import { Row } from '@/components/row';
-import { Section } from '@/components/section';
-import { Surface } from '@/components/surface';
+import { Button } from '@/components/controls/button';
+import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
+import { Row } from '@/components/layout/row';
+import { Section } from '@/components/layout/section';
+import { Surface } from '@/components/layout/surface';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 

@@ -1,9 +1,9 @@
 import type { ImportBatch } from '@tracker/domain/schema/import-batch';
-import { Button } from '@/components/button';
-import { Row } from '@/components/row';
-import { Screen } from '@/components/screen';
-import { Section } from '@/components/section';
-import { Surface } from '@/components/surface';
+import { Button } from '@/components/controls/button';
+import { Row } from '@/components/layout/row';
+import { Screen } from '@/components/layout/screen';
+import { Section } from '@/components/layout/section';
+import { Surface } from '@/components/layout/surface';
 import { ErrorText } from '@/components/text';
 import { PastImports } from './past-imports';
 import { RoutineOffer } from './routine-offer';

@@ -1,8 +1,8 @@
 import type { Answers, Question } from '@tracker/domain/transfer/reading';
 import { wordQuestion } from '@tracker/domain/transfer/wording';
-import { Row } from '@/components/row';
-import { Screen } from '@/components/screen';
-import { Surface } from '@/components/surface';
+import { Row } from '@/components/layout/row';
+import { Screen } from '@/components/layout/screen';
+import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 
 const QUESTIONS: Record<Question['about'], { title: string; options: Record<string, Answers> }> = {

@@ -8,7 +8,7 @@ import { readImport } from '@tracker/domain/transfer/read';
 import { UnreadableFile, type Answers, type Outcome } from '@tracker/domain/transfer/reading';
 import { undoImport } from '@tracker/domain/transfer/undo';
 import { useState } from 'react';
-import { announce } from '@/components/toast';
+import { announce } from '@/components/overlays/toast';
 import { reportError } from '@/services/crash-reports';
 import { pickFile } from '@/services/files';
 import { now } from '@/state/clock';

@@ -7,8 +7,8 @@ import { setFavorite } from '@tracker/domain/program/exercise-settings';
 import { wordTargets } from '@tracker/domain/program/labels';
 import type { PlannedExercise } from '@tracker/domain/schema/plan';
 import { Icon } from '@/components/icon';
-import { MenuButton, type MenuAction } from '@/components/menu';
-import { Row } from '@/components/row';
+import { MenuButton, type MenuAction } from '@/components/overlays/menu';
+import { Row } from '@/components/layout/row';
 import { useCommit } from '@/state/commit';
 
 interface PlannedRowProps {

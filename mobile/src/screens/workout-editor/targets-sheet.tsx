@@ -9,9 +9,9 @@ import { editPlannedExercise } from '@tracker/domain/program/edit-exercises';
 import { setOwnStep } from '@tracker/domain/program/exercise-settings';
 import { targetsForm } from '@tracker/domain/program/forms';
 import type { PlannedExercise } from '@tracker/domain/schema/plan';
-import { FieldPair } from '@/components/field-pair';
-import { FormField, useZodForm } from '@/components/form';
-import { FormSheet } from '@/components/form-sheet';
+import { FieldPair } from '@/components/forms/field-pair';
+import { FormField, useZodForm } from '@/components/forms/form';
+import { FormSheet } from '@/components/forms/form-sheet';
 import { useCommit } from '@/state/commit';
 
 interface TargetsSheetProps {

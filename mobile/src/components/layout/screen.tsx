@@ -1,0 +1,160 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import { BlurTargetView } from 'expo-blur';
+import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
+import {
+  KeyboardAwareScrollView,
+  type KeyboardAwareScrollViewRef,
+} from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTheme } from '@/theme/theme';
+import { size, space, type Tone } from '@/theme/tokens';
+import { BlurTargetContext } from './backdrop';
+import { Dock } from './dock';
+import { useBottomInset } from './insets';
+import { Column, Inline } from './stack';
+import { Separator } from './surface';
+import { Heading, Text } from '../text';
+import { BackLink, StepBackLink, TopBar } from './top-bar';
+
+export interface FrameProps {
+  title: string;
+  /** One line of fact under the title. */
+  fact?: ReactNode;
+  factTone?: Tone;
+  /** Beside the title: a caption or a button. */
+  trailing?: ReactNode;
+  /** The name of the screen that the back link returns to. */
+  back?: string;
+  /** For a step within one route. Android's Back calls it too. */
+  onBack?: () => void;
+  /** Pinned opposite the back link. */
+  action?: ReactNode;
+  /** Pinned at the thumb. */
+  footer?: ReactNode;
+}
+
+function TitleBlock({ title, fact, factTone, trailing }: FrameProps) {
+  return (
+    <View>
+      <Inline spread gap="md">
+        <Heading level={1} style={styles.title}>
+          {title}
+        </Heading>
+        {trailing}
+      </Inline>
+      {fact !== undefined && (
+        <Text variant="aside" tone={factTone}>
+          {fact}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+/** The bars around a scrolling page, and the props that keep its content clear of them. */
+function useFrame({ title, back, onBack, action, footer }: FrameProps) {
+  const { colors } = useTheme();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
+  const [scrolled, setScrolled] = useState<'top' | 'moved' | 'pastTitle'>('top');
+  const [footerHeight, setFooterHeight] = useState(0);
+  const pageRef = useRef<View>(null);
+
+  const onScroll = ({ nativeEvent }: NativeSyntheticEvent<NativeScrollEvent>) => {
+    const { y } = nativeEvent.contentOffset;
+    setScrolled(y > size.target ? 'pastTitle' : y > 0 ? 'moved' : 'top');
+  };
+  const scrollProps = {
+    onScroll,
+    scrollEventThrottle: 32,
+    keyboardShouldPersistTaps: 'handled',
+    keyboardDismissMode: 'interactive',
+  } as const;
+  const padding = {
+    paddingTop: top + (back || action ? size.target + space.xs : space.xl),
+    paddingBottom: (footer ? footerHeight : bottom) + space.lg,
+    paddingHorizontal: size.margin,
+  };
+  const wrap = (page: ReactNode) => (
+    <View style={[styles.fill, { backgroundColor: colors.page }]}>
+      <BlurTargetContext value={pageRef}>
+        <TopBar
+          leading={
+            back &&
+            (onBack ? (
+              <StepBackLink label={back} onPress={onBack} />
+            ) : (
+              <BackLink label={back} isBare={scrolled === 'pastTitle'} />
+            ))
+          }
+          trailing={action}
+          title={scrolled === 'pastTitle' ? title : undefined}
+          covering={scrolled !== 'top'}
+        />
+        <BlurTargetView ref={pageRef} style={styles.fill}>
+          {page}
+        </BlurTargetView>
+        {footer ? <Dock onHeight={setFooterHeight}>{footer}</Dock> : null}
+      </BlurTargetContext>
+    </View>
+  );
+  return { wrap, scrollProps, padding, footerHeight };
+}
+
+interface ScreenProps extends FrameProps {
+  children?: ReactNode;
+  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+}
+
+/** A page under a large title. Its children stand 16 apart, and may grow to fill it. */
+export function Screen({ children, scrollRef, ...frame }: ScreenProps) {
+  const { wrap, scrollProps, padding, footerHeight } = useFrame(frame);
+  return wrap(
+    <KeyboardAwareScrollView
+      ref={scrollRef}
+      tabIndex={0}
+      bottomOffset={footerHeight + space.xxl}
+      contentContainerStyle={[styles.page, padding]}
+      {...scrollProps}
+    >
+      <TitleBlock {...frame} />
+      {children}
+    </KeyboardAwareScrollView>,
+  );
+}
+
+interface ListScreenProps<Item> extends FrameProps {
+  /** What stands between the title and the list. */
+  children?: ReactNode;
+  list: Omit<FlashListProps<Item>, 'ListHeaderComponent' | 'onScroll' | 'contentContainerStyle'>;
+}
+
+/** A `Screen` whose body is a long list. */
+export function ListScreen<Item>({ children, list, ...frame }: ListScreenProps<Item>) {
+  const { wrap, scrollProps, padding } = useFrame(frame);
+  return wrap(
+    <FlashList
+      tabIndex={0}
+      ItemSeparatorComponent={Separator}
+      maintainVisibleContentPosition={{ disabled: true }}
+      automaticallyAdjustKeyboardInsets
+      {...scrollProps}
+      {...list}
+      contentContainerStyle={padding}
+      ListHeaderComponent={
+        <Column gap="lg" style={styles.listHeader}>
+          <TitleBlock {...frame} />
+          {children}
+        </Column>
+      }
+    />,
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  page: { flexGrow: 1, gap: space.lg },
+  title: { flexShrink: 1 },
+  listHeader: { paddingBottom: space.sm },
+});

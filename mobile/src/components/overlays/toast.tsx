@@ -1,0 +1,77 @@
+import { AccessibilityInfo, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { MOTION_MS } from '@/theme/motion';
+import { makeStyles } from '@/theme/theme';
+import { radius, size, space } from '@/theme/tokens';
+import { Button } from '../controls/button';
+import { Text } from '../text';
+
+interface Notice {
+  action?: { label: string; onPress: () => void };
+  isError?: boolean;
+}
+
+const BRIEF_MS = 3000;
+const LONG_MS = 7000;
+
+export function announce(message: string, notice: Notice = {}) {
+  const visibilityTime = notice.action || notice.isError ? LONG_MS : BRIEF_MS;
+  Toast.show({ text1: message, props: notice, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+}
+
+function ToastBody({ text1, isVisible, props }: ToastConfigParams<Notice>) {
+  const styles = useStyles();
+  if (!isVisible) return null;
+  const { action, isError } = props;
+  return (
+    <View role={isError ? 'alert' : 'status'} style={[styles.toast, isError && styles.error]}>
+      <Text variant="label" tone="page" style={styles.message}>
+        {text1}
+      </Text>
+      {action && (
+        <Button
+          kind="text"
+          tone="page"
+          label={action.label}
+          onPress={() => {
+            Toast.hide();
+            action.onPress();
+          }}
+        />
+      )}
+    </View>
+  );
+}
+
+const CONFIG = { notice: (params: ToastConfigParams<Notice>) => <ToastBody {...params} /> };
+const ANIMATION = { type: 'timing', duration: MOTION_MS } as const;
+
+/** Under the top bar, where it covers no control that a workout needs. */
+export function Announcements() {
+  const { top } = useSafeAreaInsets();
+  return (
+    <Toast
+      type="notice"
+      config={CONFIG}
+      topOffset={top + size.target}
+      animationConfig={ANIMATION}
+    />
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  toast: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.lg,
+    minHeight: size.target,
+    maxWidth: '90%',
+    paddingHorizontal: size.margin,
+    borderRadius: radius.sheet,
+    backgroundColor: colors.text,
+  },
+  error: { backgroundColor: colors.danger },
+  message: { flexShrink: 1, paddingVertical: space.md },
+}));

@@ -1,0 +1,31 @@
+import { applyChanges } from '@tracker/domain/logbook/apply';
+import { minutesLeft, trimToMinutes } from '@tracker/domain/session/day';
+import { wordWorkLeft } from '@tracker/domain/session/wording';
+import { formatMinutes } from '@tracker/domain/wording/dates';
+import { Menu } from '@/components/overlays/menu';
+import { useCommit } from '@/state/commit';
+import type { Stage } from '../sets/stage';
+import { useTurns } from './use-turns';
+
+const CHOICES = [10, 15, 20, 30, 45, 60];
+
+/** Each choice shows what would be left. One that would change nothing cannot be chosen. */
+export function TimeSheet({ stage, onClose }: { stage: Stage; onClose: () => void }) {
+  const { logbook, logged, performance, place } = stage;
+  const commit = useCommit();
+  const { goOnFrom } = useTurns(place.sessionId);
+  const actions = CHOICES.map((minutes) => {
+    const changes = trimToMinutes(logbook, logged, minutes);
+    return {
+      label: formatMinutes(minutes),
+      subtitle: wordWorkLeft(applyChanges(logbook, changes), logged.session.id),
+      disabled: changes.length === 0,
+      onPress: () => {
+        commit(changes, { undo: `Trimmed to ${formatMinutes(minutes)}` });
+        goOnFrom(performance.entry.key);
+      },
+    };
+  });
+  const fact = `About ${formatMinutes(minutesLeft(logbook, logged))} to go`;
+  return <Menu title="Time left" fact={fact} actions={actions} onClose={onClose} />;
+}

@@ -1,0 +1,60 @@
+import { typedNumber } from '@tracker/domain/loads/typed';
+import { restSec } from '@tracker/domain/schema/fields';
+import type { SetLog } from '@tracker/domain/schema/session';
+import { rowsOf } from '@tracker/domain/session/rows';
+import { setRest } from '@tracker/domain/session/sets';
+import { formatClock } from '@tracker/domain/wording/dates';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { Button } from '@/components/controls/button';
+import { Chips } from '@/components/controls/chips';
+import { FormField, useZodForm } from '@/components/forms/form';
+import { Sheet } from '@/components/overlays/sheet';
+import { useCommit } from '@/state/commit';
+import { numberOf, type Stage } from '../sets/stage';
+
+const REST_FORM = z.object({ seconds: typedNumber(restSec) });
+const USUAL_RESTS = [60, 90, 120, 180, 300].map((seconds) => ({
+  value: String(seconds),
+  label: formatClock(seconds),
+}));
+
+export function RestSheet({
+  stage,
+  row,
+  onClose,
+}: {
+  stage: Stage;
+  row: SetLog;
+  onClose: () => void;
+}) {
+  const commit = useCommit();
+  const form = useZodForm(REST_FORM, { seconds: String(row.restSec) });
+  const typed = useWatch({ control: form.control, name: 'seconds' });
+  const fromHere = rowsOf(stage.performance).filter(({ index }) => index >= row.index);
+  const saveFor = (sets: readonly SetLog[]) =>
+    form.handleSubmit(({ seconds }) => {
+      commit(setRest(sets, seconds));
+      onClose();
+    });
+  const footer = (
+    <>
+      <Button label="Save for this set" onPress={saveFor(fromHere.slice(0, 1))} />
+      {fromHere.length > 1 && (
+        <Button kind="secondary" label="Save for the sets left" onPress={saveFor(fromHere)} />
+      )}
+    </>
+  );
+  return (
+    <Sheet title={`Rest after set ${numberOf(stage, row)}`} onClose={onClose} footer={footer}>
+      <Chips
+        scroll
+        label="Usual rests"
+        options={USUAL_RESTS}
+        value={typed}
+        onChange={(seconds) => form.setValue('seconds', seconds, { shouldValidate: true })}
+      />
+      <FormField control={form.control} name="seconds" label="Seconds" inputMode="numeric" />
+    </Sheet>
+  );
+}

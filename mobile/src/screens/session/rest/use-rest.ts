@@ -1,0 +1,30 @@
+import { MAX_REST_SEC } from '@tracker/domain/schema/fields';
+import { wordNextSet } from '@tracker/domain/session/wording';
+import { restNotification } from '@/services/rest-notification';
+import { now } from '@/state/clock';
+import { useReadLogbook } from '@/state/logbook';
+import { useMove, useReadPlace, type Rest } from '../place';
+
+/** The stored deadline and its notification always change together. */
+export function useRest(sessionId: string) {
+  const move = useMove(sessionId);
+  const readPlace = useReadPlace(sessionId);
+  const readLogbook = useReadLogbook();
+
+  const set = (next: Rest | undefined) => {
+    move({ rest: next });
+    if (next) restNotification.schedule(next.endsAt, wordNextSet(readLogbook(), sessionId));
+    else restNotification.cancel();
+  };
+  const start = (setId: string, seconds: number, startedAt = now().at) =>
+    set(seconds > 0 ? { setId, startedAt, endsAt: startedAt + seconds * 1000 } : undefined);
+
+  /** A rest that is over, or was skipped, runs again from now. */
+  const extend = (setId: string, seconds: number) => {
+    const { rest } = readPlace();
+    if (!rest || rest.endsAt <= now().at) return start(setId, seconds);
+    const latest = rest.startedAt + MAX_REST_SEC * 1000;
+    set({ ...rest, endsAt: Math.min(latest, rest.endsAt + seconds * 1000) });
+  };
+  return { start, extend, stop: () => set(undefined) };
+}

@@ -1,0 +1,96 @@
+import type { SetLog } from '@tracker/domain/schema/session';
+import { doubtAbout, type Doubt } from '@tracker/domain/session/doubts';
+import { recordRowIds } from '@tracker/domain/session/hints';
+import { restSecAfter } from '@tracker/domain/session/order';
+import { undoValidation, validateSet } from '@tracker/domain/session/sets';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
+import { haptics } from '@/services/haptics';
+import { now } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useMove, withoutDrafts } from '../place';
+import { correctionsIn, readDraft, type Stage } from './stage';
+import type { Pause } from './use-pause';
+import { useRest } from '../rest/use-rest';
+import { useTurns } from '../exercise/use-turns';
+
+/** Saves a correction once the athlete has left its row. One that is in doubt waits for an answer. */
+function useLeftCorrection({ logbook, logged, place, unit, current }: Stage) {
+  const commit = useCommit();
+  const move = useMove(place.sessionId);
+  const set = correctionsIn(logged, place, unit).find(({ id }) => id !== current?.id);
+  const doubt = set && doubtAbout(logbook, logged, set);
+  useEffect(() => {
+    if (!set || doubt) return;
+    move({ drafts: withoutDrafts(place, [set]) });
+    commit([set]);
+  });
+  return doubt;
+}
+
+/** Validating, correcting and undoing the rows on stage. */
+export function useLogging(stage: Stage, pause: Pause) {
+  const { logbook, logged, performance, place, rows, current, unit } = stage;
+  const commit = useCommit();
+  const move = useMove(place.sessionId);
+  const rest = useRest(place.sessionId);
+  const turns = useTurns(place.sessionId);
+  const [doubt, setDoubt] = useState<Doubt>();
+  const [refusedId, setRefusedId] = useState<string>();
+  const leftDoubt = useLeftCorrection(stage);
+
+  const restAfter = (set: SetLog, at: number) => {
+    const after = turns.readSession();
+    rest.start(set.id, after ? restSecAfter(after, set) : 0, at);
+  };
+
+  const write = (set: SetLog) => {
+    setDoubt(undefined);
+    const { at } = now();
+    if (!commit(set.validated ? [set] : validateSet(logged, set, at))) return;
+    move({ drafts: withoutDrafts(place, [set]) });
+    pause.begin(set);
+    if (set.validated) {
+      if (set.id === current?.id) turns.show(set.entryKey);
+      return;
+    }
+    turns.goOnFrom(set.entryKey);
+    restAfter(set, at);
+    if (recordRowIds(logbook, logged, rows).has(set.id)) haptics.success();
+    else haptics.tap();
+  };
+
+  /** Validates an open row as it stands, or saves the correction of a validated one. */
+  const submit = (row: SetLog) => {
+    const { values, isValid } = readDraft(place.drafts[row.id], unit);
+    setRefusedId(isValid ? undefined : row.id);
+    if (!isValid) return turns.show(row.entryKey, row.id);
+    Keyboard.dismiss();
+    const set = { ...row, ...values };
+    const found = doubtAbout(logbook, logged, set);
+    if (found) setDoubt(found);
+    else write(set);
+  };
+
+  const undo = (set: SetLog) => {
+    commit(undoValidation(logbook, performance, set));
+    turns.show(set.entryKey, set.id);
+    if (place.rest?.setId === set.id) rest.stop();
+  };
+
+  const reconsider = ({ set }: Doubt) => {
+    setDoubt(undefined);
+    turns.show(set.entryKey, set.id);
+  };
+
+  return {
+    submit,
+    undo,
+    refusedId,
+    doubt: doubt ?? leftDoubt,
+    confirm: write,
+    reconsider,
+  };
+}
+
+export type Logging = ReturnType<typeof useLogging>;

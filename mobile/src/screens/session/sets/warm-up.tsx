@@ -1,0 +1,109 @@
+import { rackOf } from '@tracker/domain/logbook/settings';
+import type { SetLog } from '@tracker/domain/schema/session';
+import { undoValidation, validateSet } from '@tracker/domain/session/sets';
+import { steadyRamp } from '@tracker/domain/session/warm-ups';
+import { wordPlates } from '@tracker/domain/session/wording';
+import { formatAmount, formatSet } from '@tracker/domain/wording/loads';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon } from '@/components/icon';
+import { memoPressable } from '@/components/controls/memo-pressable';
+import { Row } from '@/components/layout/row';
+import { Sheet } from '@/components/overlays/sheet';
+import { Rows } from '@/components/layout/surface';
+import { Span, Text } from '@/components/text';
+import { Touchable } from '@/components/controls/touchable';
+import { haptics } from '@/services/haptics';
+import { now } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { space } from '@/theme/tokens';
+import { Check } from './check';
+import type { Stage } from './stage';
+import { useTurns } from '../exercise/use-turns';
+
+interface RampProps {
+  stage: Stage;
+  ramp: readonly SetLog[];
+  onClose: () => void;
+}
+
+function RampSheet({ stage, ramp, onClose }: RampProps) {
+  const { logbook, logged, performance, exercise, place, unit } = stage;
+  const commit = useCommit();
+  const { show } = useTurns(place.sessionId);
+  const open = ramp.filter(({ validated }) => !validated);
+  const toggle = (set: SetLog) => {
+    show(set.entryKey);
+    if (set.validated) return commit(undoValidation(logbook, performance, set));
+    commit(validateSet(logged, set, now().at));
+    haptics.tap();
+    if (open.length === 1) onClose();
+  };
+  return (
+    <Sheet title="Warm-up" fact={exercise.name} onClose={onClose}>
+      <Rows>
+        {ramp.map((set, position) => (
+          <Row
+            key={set.id}
+            title={formatSet(set, unit, exercise.loading)}
+            subtitle={wordPlates(set.weightKg, exercise, rackOf(logbook))}
+            trailing={
+              <Check
+                label={`Warm-up ${position + 1}`}
+                checked={set.validated}
+                isNext={set === open[0]}
+                onPress={() => toggle(set)}
+              />
+            }
+          />
+        ))}
+      </Rows>
+    </Sheet>
+  );
+}
+
+interface RampLineProps {
+  weights: string;
+  isDone: boolean;
+  onPress: () => void;
+}
+
+const RampLine = memoPressable(function RampLine({ weights, isDone, onPress }: RampLineProps) {
+  return (
+    <Touchable onPress={onPress} style={styles.line}>
+      <Text variant="aside" numberOfLines={1} style={styles.weights}>
+        <Span tone="settled">Warm-up </Span>
+        {weights}
+      </Text>
+      {isDone ? (
+        <Icon name="checkmark" size={16} tone="done" label="Done" />
+      ) : (
+        <Icon name="chevron-forward" size={14} tone="caption" />
+      )}
+    </Touchable>
+  );
+});
+
+/** The ramp as one line, which is enough to follow it. Its sheet has the reps, plates and checks. */
+export function WarmUp({ stage }: { stage: Stage }) {
+  const { logbook, performance, rows, unit } = stage;
+  const [isOpen, setOpen] = useState(false);
+  const ramp = rows[0] ? steadyRamp(logbook, performance, rows[0]) : [];
+  if (!ramp.length) return <View style={styles.none} />;
+  return (
+    <>
+      <RampLine
+        weights={ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')}
+        isDone={ramp.every(({ validated }) => validated)}
+        onPress={() => setOpen(true)}
+      />
+      {isOpen && <RampSheet stage={stage} ramp={ramp} onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-start', gap: space.xs },
+  none: { height: space.sm },
+  weights: { flexShrink: 1 },
+});
