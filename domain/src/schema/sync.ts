@@ -68,4 +68,9 @@ export interface PushResponse {
 /** The body of every refusal. */
 export interface ErrorResponse {
   message: string;
+  /**
+   * `accountDeleted` comes with status 401, in answer to a deleted account's token, or to its id at
+   * `POST /account/status`. Nothing else is a reason for a device to erase its copy.
+   */
+  code?: 'accountDeleted';
 }

@@ -80,6 +80,28 @@ onEachDatabase((newDatabase) => {
     expect(await bob.pullAll()).toEqual([aWorkout('b')]);
   });
 
+  it('says "deleted" to the tokens and the id of a deleted account, and to nothing else', async () => {
+    const { server, ada, bob } = await twoAccounts();
+    const [tablet, signedOut] = [await signIn(server), await signIn(server)];
+    await signedOut.call('POST', '/auth/sign-out');
+    const statusOf = (userId) => post(server, '/account/status', { userId });
+    expect((await statusOf(ada.userId)).statusCode).toBe(204);
+
+    await ada.call('DELETE', '/account');
+    const reborn = await signIn(server);
+    for (const answer of [
+      await ada.call('DELETE', '/account'),
+      await tablet.call('GET', '/sync'),
+      await tablet.call('POST', '/auth/sign-out'),
+      await statusOf(ada.userId),
+    ])
+      expect([answer.statusCode, answer.json().code]).toEqual([401, 'accountDeleted']);
+    expect((await signedOut.call('GET', '/sync')).json()).toEqual({ message: 'Sign in again' });
+    for (const userId of [bob.userId, reborn.userId, 'never-seen'])
+      expect((await statusOf(userId)).statusCode).toBe(204);
+    expect(await reborn.pullAll()).toEqual([]);
+  });
+
   it("lets nothing of a deleted account return by another device's queue", async () => {
     const { server, ada } = await twoAccounts();
     const tablet = await signIn(server);

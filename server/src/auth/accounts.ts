@@ -55,15 +55,3 @@ export function callerFinder({ db, access }: Context) {
 export async function signOut({ db }: Context, { tokenHash }: Caller) {
   await db.deleteFrom('tokens').where('hash', '=', tokenHash).execute();
 }
-
-/** Whatever belongs to a user references that row, and goes with it. */
-export async function deleteAccount({ db }: Context, { userId }: Caller) {
-  await db.transaction().execute(async (trx) => {
-    const user = await trx
-      .deleteFrom('users')
-      .where('id', '=', userId)
-      .returning('email')
-      .executeTakeFirst();
-    if (user) await trx.deleteFrom('sign_in_codes').where('email', '=', user.email).execute();
-  });
-}

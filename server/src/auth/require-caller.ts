@@ -1,7 +1,8 @@
 import type { FastifyInstance } from 'fastify';
 import type { Context } from '../context';
-import { signedOut } from '../http/refusal';
+import { accountDeleted, signedOut } from '../http/refusal';
 import { callerFinder, type Caller } from './accounts';
+import { wasDeleted } from './deletion';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -16,8 +17,9 @@ export function requireCaller(scope: FastifyInstance, context: Context) {
   scope.decorateRequest('caller');
   scope.addHook('onRequest', async (request) => {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const caller = token && (await callerWith(token));
-    if (!caller) throw signedOut();
+    if (!token) throw signedOut();
+    const caller = await callerWith(token);
+    if (!caller) throw (await wasDeleted(context, token)) ? accountDeleted() : signedOut();
     request.caller = caller;
   });
 }

@@ -3,13 +3,15 @@ import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import type { Context, SendCode } from '../context';
 import { networkOf } from '../http/network';
-import { parseOrRefuse, Refusal } from '../http/refusal';
-import { deleteAccount, signIn, signOut } from './accounts';
+import { accountDeleted, parseOrRefuse, Refusal } from '../http/refusal';
+import { signIn, signOut } from './accounts';
 import { issueCode, LOCAL_CODE, redeemCode } from './codes';
+import { deleteAccount, wasDeleted } from './deletion';
 import { spend } from './quotas';
 
 const emailBody = z.object({ email });
 const verifyBody = z.object({ email, code: signInCode });
+const statusBody = z.object({ userId: z.string('Name the account') });
 
 export async function signInRoutes(app: FastifyInstance, context: Context) {
   const { access } = context;
@@ -41,6 +43,13 @@ export async function signInRoutes(app: FastifyInstance, context: Context) {
     if (await isRightCode(request, body.email, body.code)) return signIn(context, body.email);
     throw new Refusal(400, 'That code is wrong or has expired');
   });
+
+  // For a device that has no token left. An account in use and one never seen are answered alike.
+  app.post('/account/status', async (request, reply) => {
+    const { userId } = parseOrRefuse(statusBody, request.body);
+    if (await wasDeleted(context, userId)) throw accountDeleted();
+    return reply.code(204).send();
+  });
 }
 
 export async function accountRoutes(app: FastifyInstance, context: Context) {
@@ -50,7 +59,7 @@ export async function accountRoutes(app: FastifyInstance, context: Context) {
   });
 
   app.delete('/account', async (request, reply) => {
-    await deleteAccount(context, request.caller);
+    await deleteAccount(context, request.caller.userId);
     return reply.code(204).send();
   });
 }

@@ -4,12 +4,12 @@ import { Refusal } from './refusal';
 
 /** Every failure is answered as an `ErrorResponse`. What the server did wrong is only logged. */
 export function answerError(error: FastifyError, request: FastifyRequest, reply: FastifyReply) {
-  const answer = (status: number, message: string) =>
-    reply.code(status).send({ message } satisfies ErrorResponse);
+  const answer = (status: number, message: string, code?: ErrorResponse['code']) =>
+    reply.code(status).send({ message, code } satisfies ErrorResponse);
 
   if (error instanceof Refusal) {
     reply.headers(error.headers);
-    return answer(error.statusCode, error.message);
+    return answer(error.statusCode, error.message, error.code);
   }
   const { statusCode = 500 } = error;
   if (statusCode === 413) return answer(413, `Send at most ${MAX_PUSH_BYTES} bytes at once`);

@@ -1,3 +1,4 @@
+import type { ErrorResponse } from '@tracker/domain/schema/sync';
 import type { z } from 'zod';
 
 /** An answer that the caller is meant to read. */
@@ -6,12 +7,18 @@ export class Refusal extends Error {
     readonly statusCode: number,
     message: string,
     readonly headers: Record<string, string | number> = {},
+    readonly code?: ErrorResponse['code'],
   ) {
     super(message);
   }
 }
 
-export const signedOut = () => new Refusal(401, 'Sign in again', { 'www-authenticate': 'Bearer' });
+const CHALLENGE = { 'www-authenticate': 'Bearer' };
+
+export const signedOut = () => new Refusal(401, 'Sign in again', CHALLENGE);
+
+export const accountDeleted = () =>
+  new Refusal(401, 'This account was deleted', CHALLENGE, 'accountDeleted');
 
 const firstMessageOf = ({ issues: [issue] }: z.ZodError) => issue?.message ?? 'Invalid';
 

@@ -1,7 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Period } from '@tracker/domain/reports/periods';
-import type { Db, Trx } from '../db/tables';
-import type { JobRow } from './tables';
+import type { Db, JobRow, Trx } from '../db/tables';
 
 export type JobKey = Pick<JobRow, 'user_id' | 'kind' | 'first_day'>;
 

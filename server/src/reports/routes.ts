@@ -4,7 +4,7 @@ import type { Report } from '@tracker/domain/schema/report';
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
-import { parseOrRefuse, Refusal, signedOut } from '../http/refusal';
+import { accountDeleted, parseOrRefuse, Refusal } from '../http/refusal';
 import { readRecords } from '../sync/store';
 import { writerFor } from '../sync/streams';
 import { givingWayTo } from './give-way';
@@ -20,7 +20,7 @@ const retryParams = z.object({ id });
 const retry = ({ transact, clock }: Context, userId: string, reportId: string) =>
   transact(async (trx) => {
     const store = await writerFor(trx, userId);
-    if (!store) throw signedOut();
+    if (!store) throw accountDeleted();
     const report = await readReport(trx, userId, reportId);
     if (!report) throw new Refusal(404, 'There is no such report');
     if (report.status !== 'failed') return report;

@@ -8,12 +8,12 @@ import { dateFor } from '@tracker/domain/reports/schedule';
 import { removalOf, type Change } from '@tracker/domain/schema/records';
 import type { Report } from '@tracker/domain/schema/report';
 import type { Context } from '../context';
+import type { JobRow } from '../db/tables';
 import { writerFor } from '../sync/streams';
 import { withDeadline } from './deadline';
 import { updateLeased, type LeasedJob } from './jobs';
 import { readLogbook } from './read-logbook';
 import { readReport } from './read-report';
-import type { JobRow } from './tables';
 import type { Writer } from './writer';
 
 export interface Workshop extends Pick<Context, 'db' | 'transact' | 'clock' | 'reportTiming'> {

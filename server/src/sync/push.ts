@@ -10,7 +10,7 @@ import type { Context } from '../context';
 import type { Trx } from '../db/tables';
 import { LARGEST_GROUP } from '../db/together';
 import { inGroups } from '../db/transact';
-import { signedOut } from '../http/refusal';
+import { accountDeleted } from '../http/refusal';
 import { admit, type Admission } from './admit';
 import { isFromTheFuture, isLatestClaim } from './clamp';
 import { addressOf, keyOf, readHeld, type Owned } from './store';
@@ -101,7 +101,7 @@ export function pushReceiver(context: Context) {
     const [answer] = await db
       .transaction()
       .execute(async (trx) => store(context, await lockStream(trx, push.caller.userId), [push]));
-    if (!answer) throw signedOut();
+    if (!answer) throw accountDeleted();
     return answer;
   }
 
