@@ -1,9 +1,9 @@
 import { addDays, HOUR_MS, type LocalDate } from '../src/calendar';
-import { adviceNow, sessionAdvice } from '../src/coach/advice';
-import { dayTargets, type DayOptions } from '../src/coach/day-targets';
-import { acceptOffer, declineOffer } from '../src/coach/decide';
-import { liftPage } from '../src/coach/lift-page';
-import type { Voice } from '../src/coach/wording/voice';
+import { adviceNow, sessionAdvice } from '../src/coach/offers/advice';
+import { dayTargets, type DayOptions } from '../src/coach/targets/day-targets';
+import { acceptOffer, declineOffer } from '../src/coach/offers/decide';
+import { liftPage } from '../src/coach/offers/lift-page';
+import type { WordingContext } from '../src/coach/wording/phrases';
 import { exerciseOf } from '../src/catalog/lookup';
 import { applyChanges } from '../src/logbook/apply';
 import { EMPTY_LOGBOOK } from '../src/logbook/logbook';
@@ -67,7 +67,7 @@ export class Trainee {
     return present(this.logbook.tables.plannedExercise.get(present(this.lifts[0]).id));
   }
 
-  get voice(): Voice {
+  get context(): WordingContext {
     const { loading } = exerciseOf(this.logbook, this.planned.exerciseId);
     return { unit: unitOf(this.logbook), loading, today: this.today };
   }

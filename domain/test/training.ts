@@ -3,7 +3,7 @@ import { findSession } from '../src/logbook/find';
 import { recordSchemas, isTombstone, type Change } from '../src/schema/records';
 import type { SetLog } from '../src/schema/session';
 import { nextExercise } from '../src/session/order';
-import { isOpen, prefilledRows } from '../src/session/rows';
+import { isPending, prefilledRows } from '../src/session/rows';
 import { validateSet } from '../src/session/sets';
 import { startSession, type DayChoices } from '../src/session/start';
 import { logbookOf, profile, weighIn } from './builders';
@@ -31,7 +31,7 @@ export function training(records: (Change | Change[])[], choices: DayChoices = {
     shown: (place = 0) => gym.rows(place).map(({ weightKg, reps }) => `${weightKg}×${reps}`),
     /** Validates the next set, two minutes after the last, and returns it. */
     lift(values: Partial<SetLog> = {}, performance = nextExercise(gym.logged)) {
-      const row = prefilledRows(gym.logbook, performance).find(isOpen);
+      const row = prefilledRows(gym.logbook, performance).find(isPending);
       gym.at += 120_000;
       return gym.apply(validateSet(gym.logged, { ...row, ...values }, gym.at))[0] as SetLog;
     },

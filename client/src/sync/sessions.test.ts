@@ -11,7 +11,7 @@ import {
   sessionElsewhere,
   takeOverSession,
 } from '@tracker/domain/session/resume';
-import { openRowsOf } from '@tracker/domain/session/rows';
+import { pendingRowsOf } from '@tracker/domain/session/rows';
 import { removeSet, undoValidation, validateSet } from '@tracker/domain/session/sets';
 import { startSession } from '@tracker/domain/session/start';
 import { swapForToday } from '@tracker/domain/session/swap';
@@ -42,7 +42,7 @@ async function started() {
 }
 
 const lift = (reps) => (device, at) =>
-  validateSet(open(device), { ...openRowsOf(squatOn(device))[0], reps }, at);
+  validateSet(open(device), { ...pendingRowsOf(squatOn(device))[0], reps }, at);
 const finish = (device, at) => finishSession(open(device), at);
 const takeOver = (device) => takeOverSession(open(device), 'tablet');
 const discard = (device) => discardSession(open(device));
@@ -84,7 +84,7 @@ describe('a session that is still being trained', () => {
     await syncBoth();
     const logged = sessionElsewhere(phone.logbook, 'phone');
     expect(repsIn(logged)).toEqual([4]);
-    expect(openRowsOf(logged.performances[0])).toHaveLength(2);
+    expect(pendingRowsOf(logged.performances[0])).toHaveLength(2);
   });
 
   it('outlasts a Discard on the phone that began it, even after an undo there', async () => {

@@ -22,8 +22,8 @@ export const family = (
   [muscle, ...secondaryMuscles]: readonly [Muscle, ...Muscle[]],
   members: Readonly<Record<string, Member>>,
 ): Exercise[] =>
-  Object.entries(members).map(([id, [name, gear, relativeMax, ...aliases]]) => {
-    const equipment = gear === 'assisted' ? 'machine' : gear;
+  Object.entries(members).map(([id, [name, setup, relativeMax, ...aliases]]) => {
+    const equipment = setup === 'assisted' ? 'machine' : setup;
     return {
       id,
       name,
@@ -32,7 +32,7 @@ export const family = (
       equipment,
       pattern,
       isCompound: isCompoundPattern(pattern),
-      loading: loadingOf(gear, relativeMax),
+      loading: loadingOf(setup, relativeMax),
       incrementKg: incrementKgOf(equipment),
       aliases,
       isCustom: false,

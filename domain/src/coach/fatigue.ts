@@ -1,15 +1,22 @@
 import { median } from '../arithmetic';
 import { addDays, daysBetween, type LocalDate } from '../calendar';
 import { compareText } from '../collections';
-import { isHarderLoad } from '../history/bests';
-import { sessionsIn } from '../history/sessions';
+import { isHarderLoad } from '../analysis/bests';
+import { sessionsIn } from '../logbook/sessions';
 import type { Logbook } from '../logbook/logbook';
 import { isMainLift } from '../program/volume';
 import type { Exercise } from '../schema/exercise';
-import { onceADay } from './once-a-day';
-import { bestStrengthOf, isMiss, isTypical, trailing, wasAdjusted, type Outing } from './outing';
+import { onceADay } from '../logbook/once-a-day';
+import {
+  bestStrengthOf,
+  isMiss,
+  isTypical,
+  trailing,
+  wasAdjusted,
+  type Outing,
+} from '../analysis/outing';
 import { liftOn, type PlannedLift } from './planned-lift';
-import { LOW_READINESS, readinessScore } from './readiness';
+import { LOW_READINESS, readinessScore } from './targets/readiness';
 
 export type Fatigue =
   | { kind: 'lifts'; exercises: Exercise[]; percentDown: number }
@@ -26,10 +33,10 @@ function lowScores(logbook: Logbook, date: LocalDate) {
 }
 
 /** Lifting less because the plan said so, as in a rebuild, is no sign of anything. */
-const fellShort = (outing: Outing, { gear }: PlannedLift) =>
+const fellShort = (outing: Outing, { setup }: PlannedLift) =>
   isMiss(outing) ||
   outing.verdict === 'inRange' ||
-  isHarderLoad(outing.target.weightKg, outing.loadKg, gear.loading);
+  isHarderLoad(outing.target.weightKg, outing.loadKg, setup.loading);
 
 /** How far the better of the last two sessions is under the median before them, in percent. */
 function percentDown(lift: PlannedLift) {
@@ -40,7 +47,7 @@ function percentDown(lift: PlannedLift) {
   const isTelling = (outing: Outing) =>
     fellShort(outing, lift) && daysBetween(outing.date, lift.date) <= LIFTS.withinDays;
   if (before.length < BASELINE.least || !recent.every(isTelling)) return 0;
-  const strengths = (some: Outing[]) => some.map((outing) => bestStrengthOf(outing, lift.gear));
+  const strengths = (some: Outing[]) => some.map((outing) => bestStrengthOf(outing, lift.setup));
   const usual = median(strengths(before));
   return usual ? 100 * (1 - Math.max(...strengths(recent)) / usual) : 0;
 }
@@ -51,7 +58,7 @@ function sinkingLifts(logbook: Logbook, date: LocalDate) {
     if (!isMainLift(logbook, planned)) continue;
     const lift = liftOn(logbook, planned, date);
     const percent = percentDown(lift);
-    const { exercise } = lift.gear;
+    const { exercise } = lift.setup;
     if (percent >= LIFTS.percentDown)
       byExercise.set(exercise, Math.max(percent, byExercise.get(exercise) ?? 0));
   }

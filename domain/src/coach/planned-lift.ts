@@ -6,9 +6,9 @@ import { prescriptionOf } from '../logbook/plan';
 import type { Decision, LiftDecision } from '../schema/decision';
 import type { PlannedExercise, Prescription } from '../schema/plan';
 import type { Session } from '../schema/session';
-import { gearOf, type Gear } from './gear';
-import { outingOf, type Outing } from './outing';
-import { slipsAt } from './slips';
+import { setupOf, type LiftSetup } from '../prescription/setup';
+import { outingOf, type Outing } from '../analysis/outing';
+import { slipsAt } from '../analysis/slips';
 
 /**
  * All that the rules may read about one planned exercise at one point in time. Its lists are recent
@@ -19,7 +19,7 @@ export interface PlannedLift {
   date: LocalDate;
   planned: PlannedExercise;
   plan: Prescription;
-  gear: Gear;
+  setup: LiftSetup;
   /** The exercise's, from any workout or import. */
   performances: readonly Performance[];
   /** This planned exercise's own. */
@@ -49,13 +49,14 @@ const performancesUntil = ({ history }: Logbook, exerciseId: string, isLater: Is
 const decisionsUntil = ({ decisions }: Logbook, plannedId: string, isLater: IsLater<Decision>) =>
   lastBefore(decisions.get(plannedId), DECISIONS_READ, isLater).filter(isLiftDecision);
 
-function ownOutings(performances: readonly Performance[], plannedId: string, gear: Gear) {
+function ownOutings(performances: readonly Performance[], plannedId: string, setup: LiftSetup) {
   const outings: Outing[] = [];
   for (let index = performances.length; index-- && outings.length < OUTINGS_READ;) {
     const performance = performances[index] as Performance;
-    const outing = performance.entry.plannedId === plannedId && outingOf(performance, gear.loading);
+    const outing =
+      performance.entry.plannedId === plannedId && outingOf(performance, setup.loading);
     if (!outing) continue;
-    const slips = slipsAt(performances, index, gear);
+    const slips = slipsAt(performances, index, setup);
     outings.push(slips.length ? { ...outing, slips } : outing);
   }
   return outings.reverse();
@@ -68,10 +69,10 @@ function readLift(
   isLater: IsLater,
   known: readonly LiftDecision[],
 ): PlannedLift {
-  const gear = gearOf(logbook, planned.exerciseId, date);
+  const setup = setupOf(logbook, planned.exerciseId, date);
   const performances = performancesUntil(logbook, planned.exerciseId, isLater);
   const decisions = known.filter(({ offer }) => offer.exerciseId === planned.exerciseId);
-  const outings = ownOutings(performances, planned.id, gear);
+  const outings = ownOutings(performances, planned.id, setup);
 
   // Weeks spent on a variation are this lift's too, and no layoff.
   const variation = lastOf(
@@ -80,12 +81,12 @@ function readLift(
   const otherId = variation?.offer.otherExerciseId;
   if (otherId !== undefined) {
     const others = performancesUntil(logbook, otherId, isLater);
-    outings.push(...ownOutings(others, planned.id, gearOf(logbook, otherId, date)));
+    outings.push(...ownOutings(others, planned.id, setupOf(logbook, otherId, date)));
     ensureSorted(outings, (a, b) => compareSessions(a.performance.session, b.performance.session));
   }
   outings.splice(0, outings.length - OUTINGS_READ);
   const plan = prescriptionOf(planned);
-  return { logbook, date, planned, plan, gear, performances, outings, decisions };
+  return { logbook, date, planned, plan, setup, performances, outings, decisions };
 }
 
 /** The lift as it stands on `date`. */

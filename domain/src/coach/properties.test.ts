@@ -3,19 +3,19 @@ import { expect, test } from 'vitest';
 import { display, planned, profile } from '../../test/builders';
 import { times, Trainee } from '../../test/trainee';
 import { daysBetween } from '../calendar';
-import { isHarderLoad } from '../history/bests';
+import { isHarderLoad } from '../analysis/bests';
 import { isSameWeight, toKg } from '../loads/units';
 import { applyChanges, buildLogbook } from '../logbook/apply';
 import { EMPTY_LOGBOOK } from '../logbook/logbook';
 import { isIntervention, offer as offerSchema } from '../schema/decision';
 import { prescription } from '../schema/plan';
-import { adviceNow, waitingAdvice } from './advice';
-import { isOpen } from './answers';
-import { dayTargets } from './day-targets';
-import { acceptOffer } from './decide';
-import { deloadAdvice } from './deload';
-import { gearOf } from './gear';
-import { floorOf } from './prescription';
+import { adviceNow, waitingAdvice } from './offers/advice';
+import { awaitsAnswer } from './offers/answers';
+import { dayTargets } from './targets/day-targets';
+import { acceptOffer } from './offers/decide';
+import { deloadAdvice } from './remedies/deload';
+import { setupOf } from '../prescription/setup';
+import { floorOf } from '../prescription/prescription';
 import { wordNext, wordOutlook, wordStatus, wordWaiting } from './wording/advice';
 import { explain } from './wording/lift-page';
 import { offerDetail, offerLabel, wordOutcome } from './wording/offers';
@@ -112,7 +112,7 @@ function answer(athlete: Trainee, { answer: choice }: Step) {
   const { state, alternative, suggestion } = athlete.summary;
   const deload = deloadAdvice(athlete.logbook, athlete.today)?.offer;
   const offer = choice === 'suggestion' ? suggestion : (alternative ?? suggestion);
-  for (const each of [isOpen(state) ? offer : undefined, deload]) {
+  for (const each of [awaitsAnswer(state) ? offer : undefined, deload]) {
     if (each && choice === 'decline') athlete.decline(each);
     else if (each && choice !== 'none') athlete.accept(each);
   }
@@ -146,7 +146,7 @@ test('every offer and target is within limits, and every alternative can be load
     prescription.parse(summary.next);
     const { alternative } = summary;
     if (!alternative) return;
-    const { grid } = gearOf(logbook, alternative.otherExerciseId ?? alternative.exerciseId, today);
+    const { grid } = setupOf(logbook, alternative.otherExerciseId ?? alternative.exerciseId, today);
     // The athlete's own weights are loadable by having been chosen.
     const own = athlete.changes.flatMap((change) => ('weightKg' in change ? change.weightKg : []));
     const { weightKg } = alternative.next;
@@ -160,7 +160,7 @@ test('nothing heavier is offered after a miss', () => {
     expect(athlete.summary.suggestion).toBeUndefined();
     for (const { plan, next, before } of offersOf(athlete))
       for (const { weightKg } of [plan, next])
-        expect(isHarderLoad(weightKg, before.weightKg, athlete.voice.loading)).toBe(false);
+        expect(isHarderLoad(weightKg, before.weightKg, athlete.context.loading)).toBe(false);
   });
 });
 
@@ -249,21 +249,21 @@ test('the order in which records arrive does not matter', () => {
 
 test('every reason fits its line, and nothing is worded with a gap or a flourish', () => {
   forAllCareers((athlete) => {
-    const { summary, page, voice } = athlete;
+    const { summary, page, context } = athlete;
     const lines = [summary.reason, summary.alternativeReason, athlete.targets().reason].flatMap(
-      (reason) => (reason ? wordReason(reason, voice) : []),
+      (reason) => (reason ? wordReason(reason, context) : []),
     );
     expect(lines.filter((line) => line.length > LINE_LENGTH)).toEqual([]);
     const texts = [
       ...lines,
       ...offersOf(athlete).flatMap((offer) => [
-        offerLabel(offer, voice),
-        offerDetail(offer, voice),
+        offerLabel(offer, context),
+        offerDetail(offer, context),
       ]),
-      ...[wordNext(summary, voice), wordOutlook(summary), wordWaiting(summary, voice) ?? ''],
-      ...[wordStatus(summary.status, voice), ...Object.values(explain(page, voice))],
-      ...wordPath(page, voice).flatMap(Object.values),
-      ...page.past.map((past) => wordOutcome(past, voice)),
+      ...[wordNext(summary, context), wordOutlook(summary), wordWaiting(summary, context) ?? ''],
+      ...[wordStatus(summary.status, context), ...Object.values(explain(page, context))],
+      ...wordPath(page, context).flatMap(Object.values),
+      ...page.past.map((past) => wordOutcome(past, context)),
     ];
     expect(texts.filter((text) => /undefined|NaN|Infinity|[!·]/.test(text))).toEqual([]);
   });

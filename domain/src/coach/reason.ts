@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import type { Lifted } from '../history/bests';
+import type { Lifted } from '../analysis/bests';
 import type { REDUCED_DAYS } from '../logbook/reduced';
 import type { Prescription } from '../schema/plan';
 

@@ -5,18 +5,25 @@ import { isSameWeight } from '../loads/units';
 import { profileOf } from '../logbook/settings';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
-import { isUntested } from './calibration';
-import { isRunning, type Course } from './courses/course';
-import { comebackOf, interventionOf } from './courses/current';
-import { directionOf } from './difficulty';
-import { fellShort } from './forecast-days';
-import { isMiss, isSetAside, isTypical, wasAdjusted, wasMade, type Outing } from './outing';
+import { isUntested } from './rules/calibration';
+import { isRunning, type Course } from './remedies/course';
+import { comebackOf, interventionOf } from './remedies/current';
+import { directionOf } from '../prescription/difficulty';
+import { fellShort } from '../analysis/forecast/forecast-days';
+import {
+  isMiss,
+  isSetAside,
+  isTypical,
+  wasAdjusted,
+  wasMade,
+  type Outing,
+} from '../analysis/outing';
 import { outingsSince, type PlannedLift } from './planned-lift';
-import { plateauOf, type Plateau } from './plateau';
-import { isSameWork } from './prescription';
+import { plateauOf, type Plateau } from '../analysis/plateau';
+import { isSameWork } from '../prescription/prescription';
 import type { Reason } from './reason';
-import { missesInARow, stallIn, type Stall } from './stall';
-import { trendOf } from './trend';
+import { missesInARow, stallIn, type Stall } from '../analysis/stall';
+import { trendOf } from '../analysis/trend';
 
 export type LiftStatus =
   | { kind: 'calibrating' }
@@ -57,7 +64,7 @@ function stallOf(lift: PlannedLift): Stall | undefined {
     const hasOnlyMissed = full.slice(full.indexOf(course.outing)).every(isMiss);
     if (hasOnlyMissed) return { misses: full.filter(isMiss), last };
   }
-  return stallIn(outings, lift.gear);
+  return stallIn(outings, lift.setup);
 }
 
 const asDone = ({ loadKg, sets }: Outing) => ({
@@ -73,22 +80,22 @@ const hasSlipped = (outing: Outing, best: Outing) =>
   isSameWeight(outing.loadKg, best.loadKg) && asDone(best).reps - asDone(outing).reps > SLIP_REPS;
 
 /** The last session in which the athlete completed more than in any recent one before it. */
-function lastGainOf({ outings, performances, gear }: PlannedLift, knownBest?: Outing) {
+function lastGainOf({ outings, performances, setup }: PlannedLift, knownBest?: Outing) {
   let best: Outing | undefined;
   let gain: Outing | undefined;
   for (const outing of outings) {
     if (!wasMade(outing) || isSetAside(outing) || wasAdjusted(outing, ...NO_GAIN)) continue;
     // A first success has nothing to beat, and has earned its step all the same.
     const isFirst = performances.length === 1 && outing.verdict === 'success';
-    if ((best && beats(outing, best, gear.loading)) || isFirst || outing === knownBest)
+    if ((best && beats(outing, best, setup.loading)) || isFirst || outing === knownBest)
       gain = outing;
     if (!best || gain === outing) best = outing;
   }
   return gain;
 }
 
-export const recentTrendOf = ({ performances, date, gear }: PlannedLift) =>
-  trendOf(performances, { first: addDays(date, -TREND_DAYS), last: date }, gear);
+export const recentTrendOf = ({ performances, date, setup }: PlannedLift) =>
+  trendOf(performances, { first: addDays(date, -TREND_DAYS), last: date }, setup);
 
 /** Another workout has taken the exercise up, so the imported weeks no longer speak for this one. */
 const awaitsFirstTry = ({ outings, performances }: PlannedLift) =>
@@ -103,8 +110,8 @@ function meetsEveryGoal({ outings }: PlannedLift) {
   );
 }
 
-function plateauOn({ logbook, date, performances, gear }: PlannedLift) {
-  const { loading, bodyWeightKg } = gear;
+function plateauOn({ logbook, date, performances, setup }: PlannedLift) {
+  const { loading, bodyWeightKg } = setup;
   const level = profileOf(logbook)?.level ?? 'intermediate';
   return plateauOf(performances, { date: addDays(date, 1), level, loading, bodyWeightKg });
 }

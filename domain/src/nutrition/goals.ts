@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import { weighInsOf } from '../history/body-weight';
+import { weighInsOf } from '../logbook/body-weight';
 import { WEIGHT_TOLERANCE_KG } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
 import { profileOf } from '../logbook/settings';

@@ -1,5 +1,5 @@
 import { exerciseOf } from '../catalog/lookup';
-import { scheme } from '../coach/wording/voice';
+import { scheme } from '../coach/wording/phrases';
 import type { Logbook } from '../logbook/logbook';
 import type { Facility, Goal, Level, Sex, Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import { sessionsIn } from '../history/sessions';
+import { sessionsIn } from '../logbook/sessions';
 import type { Logbook } from '../logbook/logbook';
 import type { Tier } from '../schema/athlete';
 import { PERIOD_KINDS, type PeriodKind, type Report } from '../schema/report';

@@ -62,7 +62,10 @@ export const PATTERNS = [
 ] as const;
 /** What a set's weight means: the load itself, load added to the body, or assistance. */
 export const LOADINGS = ['external', 'bodyweight', 'assisted'] as const;
+/** What a set's amount is counted in. */
+export const MEASURES = ['reps', 'seconds', 'meters'] as const;
 
+export type Measure = (typeof MEASURES)[number];
 export type Muscle = (typeof MUSCLES)[number];
 export type Equipment = (typeof EQUIPMENT)[number];
 export type Pattern = (typeof PATTERNS)[number];
@@ -78,6 +81,8 @@ export interface Exercise {
   pattern: Pattern;
   isCompound: boolean;
   loading: Loading;
+  /** Reps, unless it says otherwise. */
+  measure?: Measure;
   incrementKg: number;
   aliases: readonly string[];
   isCustom: boolean;
@@ -94,6 +99,7 @@ export const customExercise = z.object({
   muscle: z.enum(MUSCLES),
   equipment: z.enum(EQUIPMENT),
   loading: z.enum(LOADINGS),
+  measure: z.enum(MEASURES).optional(),
 });
 
 /** Its id is the exercise's. */

@@ -4,9 +4,12 @@ import {
   id,
   instant,
   localDate,
+  meters,
   name,
+  note,
   reps,
   restSec,
+  seconds,
   weightKg,
   wholeNumber,
 } from './fields';
@@ -45,6 +48,9 @@ export const sessionEntry = z.object({
   adjustments: z.array(z.enum(ADJUSTMENTS)).max(ADJUSTMENTS.length).optional(),
   linkedToNext: z.boolean().optional(),
   skipped: z.boolean().optional(),
+  note: note.optional(),
+  /** The exercise hurt that day, which keeps the day out of its trends. */
+  hurt: z.boolean().optional(),
 });
 
 export const session = z.object({
@@ -69,6 +75,7 @@ export const session = z.object({
   /** Given up with nothing lifted. It is open again if a set of it arrives from another device. */
   discarded: z.boolean().optional(),
   importId: id.optional(),
+  note: note.optional(),
   entries: z.array(sessionEntry).max(MAX_SESSION_ENTRIES),
 });
 
@@ -89,7 +96,10 @@ export const setLog = z.object({
   targetWeightKg: weightKg.optional(),
   /** The reps aimed for on the day, where they differ from the target. */
   goalReps: reps.optional(),
+  /** One for a hold or a carry, whose amount is its seconds or metres. */
   reps,
+  seconds: seconds.optional(),
+  meters: meters.optional(),
   weightKg,
   restSec,
   validated: z.boolean(),
@@ -101,8 +111,8 @@ export const setLog = z.object({
   ownWeight: z.boolean().optional(),
   /** From its validation to the next one. The limit stands for that long or longer. */
   restTakenSec: restSec.optional(),
-  /** Four stands for four or more. */
-  repsLeft: wholeNumber(0, 4).optional(),
+  /** The effort: ten less the RPE, in halves. Four stands for four or more. */
+  repsLeft: z.number().min(0).max(4).multipleOf(0.5).optional(),
 });
 
 export type Readiness = z.infer<typeof readiness>;

@@ -7,7 +7,7 @@ import { setLightDay, trimToMinutes } from './day';
 import { addExercise, restoreExercise, skipExercise } from './exercises';
 import { acceptSetOffer, offerAfterSet } from './offers';
 import { nextExercise } from './order';
-import { isOpen, openRowsOf, rowsOf } from './rows';
+import { isPending, pendingRowsOf, rowsOf } from './rows';
 import { addSet, removeSet, restoreSet } from './sets';
 import { swapForGood, swapForToday } from './swap';
 
@@ -22,7 +22,7 @@ const PLAN = [
 /** Everything that an athlete can do without meaning to touch a lifted set. */
 const ACTIONS = {
   addSet: (_gym, own) => addSet(own),
-  skipSet: (_gym, own) => rowsOf(own).filter(isOpen).slice(0, 1).flatMap(removeSet),
+  skipSet: (_gym, own) => rowsOf(own).filter(isPending).slice(0, 1).flatMap(removeSet),
   restoreSet: (_gym, own) => own.sets.filter(({ skipped }) => skipped).flatMap(restoreSet),
   skip: (_gym, own) => skipExercise(own),
   restore: (_gym, own) => restoreExercise(own),
@@ -59,9 +59,9 @@ it('writes valid records, keeps every lifted set and can be finished, whatever t
       for (const [name, place, n] of steps) {
         const own = gym.exercise(place % gym.logged.performances.length);
         if (name !== 'lift') gym.apply(ACTIONS[name](gym, own, n));
-        else if (openRowsOf(own).length) lifted.push(gym.lift({ reps: n }, own));
+        else if (pendingRowsOf(own).length) lifted.push(gym.lift({ reps: n }, own));
       }
-      const left = gym.logged.performances.flatMap(openRowsOf).length;
+      const left = gym.logged.performances.flatMap(pendingRowsOf).length;
       for (let count = 0; count < left; count++) lifted.push(gym.lift());
 
       expect(nextExercise(gym.logged)).toBeUndefined();

@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { planned, tier, workout } from '../../test/builders';
 import { DATE, training } from '../../test/training';
-import { sessionAdvice } from '../coach/advice';
-import { outingOf } from '../coach/outing';
+import { sessionAdvice } from '../coach/offers/advice';
+import { outingOf } from '../analysis/outing';
 import { minutesLeft, setLightDay, trimToMinutes } from './day';
 import { finishSession } from './ending';
 import { nextExercise } from './order';
-import { openRowsOf } from './rows';
+import { pendingRowsOf } from './rows';
 
 const ids = ['back-squat', 'bench-press', 'lying-leg-curl', 'dumbbell-curl'];
 const fullBody = [
@@ -17,7 +17,7 @@ const fullBody = [
   tier('pro'),
 ];
 
-const setsLeft = (gym) => gym.logged.performances.map((own) => openRowsOf(own).length);
+const setsLeft = (gym) => gym.logged.performances.map((own) => pendingRowsOf(own).length);
 function finish(gym) {
   while (nextExercise(gym.logged)) gym.lift();
   gym.apply(finishSession(gym.logged, gym.at));

@@ -1,11 +1,11 @@
-import { minutesFor } from '../coach/duration';
-import type { LiftTargets } from '../coach/lift-targets';
-import { fitInto } from '../coach/short-day';
+import { minutesFor } from '../coach/targets/duration';
+import type { LiftTargets } from '../coach/targets/lift-targets';
+import { fitInto } from '../coach/targets/short-day';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { wasLifted } from '../logbook/sets';
 import type { Change } from '../schema/records';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
-import { isOpen, openRowsOf } from './rows';
+import { isPending, pendingRowsOf } from './rows';
 import { removeSet } from './sets';
 import { entryTargets, rowsFor, withTargets } from './targets';
 
@@ -56,7 +56,8 @@ function retarget(session: Session, { entry, sets }: Performance, targets: LiftT
 }
 
 const isOver = (performance: Performance) =>
-  performance.sets.some(wasLifted) && !openRowsOf(performance).some(({ kind }) => kind === 'work');
+  performance.sets.some(wasLifted) &&
+  !pendingRowsOf(performance).some(({ kind }) => kind === 'work');
 
 /** A light day leaves the plan alone: it is no miss, earns no increase and stays out of trends. */
 export function setLightDay(logbook: Logbook, logged: LoggedSession, lightDay: boolean) {
@@ -69,7 +70,7 @@ export function setLightDay(logbook: Logbook, logged: LoggedSession, lightDay: b
 }
 
 const workLeftIn = (performance: Performance) => {
-  const rows = openRowsOf(performance);
+  const rows = pendingRowsOf(performance);
   return rows[0] ? { sets: rows.length, restSec: rows[0].restSec } : undefined;
 };
 
@@ -102,7 +103,7 @@ export function trimToMinutes(logbook: Logbook, logged: LoggedSession, minutes: 
   const revisions = left.flatMap(({ performance: { entry, sets }, targets }): Revision | [] => {
     const fitted = exercises.find(({ planned: { id } }) => id === targets.planned.id);
     if (!fitted) return { entry: { ...entry, skipped: true }, rows: [] };
-    const cut = sets.filter(isOpen).slice(fitted.prescription.sets);
+    const cut = sets.filter(isPending).slice(fitted.prescription.sets);
     return cut.length ? { entry: markedShort(entry), rows: cut.flatMap(removeSet) } : [];
   });
   return revisions.length ? revised(session, revisions) : [];

@@ -3,7 +3,7 @@ import { planned, session, workout } from '../../test/builders';
 import { training } from '../../test/training';
 import { exerciseOf } from '../catalog/lookup';
 import { doubtAbout } from './doubts';
-import { isOpen } from './rows';
+import { isPending } from './rows';
 import { wordDoubt } from './wording';
 
 /** Today's plan for a lift, and the best set that it has had. */
@@ -11,7 +11,7 @@ function lifting(id, plan = {}, best = undefined) {
   const history = best ? [session('2026-12-28', [{ of: id, kg: best[0], reps: [best[1]] }])] : [];
   const gym = training([workout('Day', [planned(id, plan)]), ...history]);
   const asks = (typed = {}) => {
-    const doubt = doubtAbout(gym.logbook, gym.logged, { ...gym.rows().find(isOpen), ...typed });
+    const doubt = doubtAbout(gym.logbook, gym.logged, { ...gym.rows().find(isPending), ...typed });
     const words = doubt && wordDoubt(doubt, 'kg', exerciseOf(gym.logbook, id).loading);
     return words && `${words.question} ${words.reason}`;
   };

@@ -1,8 +1,8 @@
 import { maxBy } from '../collections';
-import { strengthOf } from '../coach/difficulty';
-import { gearOf, type Gear } from '../coach/gear';
-import { bestsOf, type Bests, type Lifted } from '../history/bests';
-import { personalRecordOf } from '../history/records';
+import { strengthOf } from '../prescription/difficulty';
+import { setupOf, type LiftSetup } from '../prescription/setup';
+import { bestsOf, type Bests, type Lifted } from '../analysis/bests';
+import { personalRecordOf } from '../analysis/records';
 import { isHeavier } from '../loads/units';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { allSets, wasLifted } from '../logbook/sets';
@@ -16,7 +16,7 @@ export interface Doubt {
 }
 
 interface Known {
-  gear: Gear;
+  setup: LiftSetup;
   bests: Bests | undefined;
   /** The row before anything was typed into it. */
   row: SetLog;
@@ -27,24 +27,24 @@ interface Known {
 const SUSPICIOUS_GAIN = 1.2;
 const SUSPICIOUS_SHARE = 0.5;
 
-function tooHeavy(set: SetLog, { gear, bests, trusted }: Known): Doubt | undefined {
+function tooHeavy(set: SetLog, { setup, bests, trusted }: Known): Doubt | undefined {
   const bestKg = bests?.top.weightKg;
-  if (!bestKg || gear.loading === 'assisted') return undefined;
-  const limits = [bestKg * SUSPICIOUS_GAIN, gear.grid.above(bestKg)];
+  if (!bestKg || setup.loading === 'assisted') return undefined;
+  const limits = [bestKg * SUSPICIOUS_GAIN, setup.grid.above(bestKg)];
   const mostKg = Math.max(...limits, ...trusted.map(({ weightKg }) => weightKg));
   return isHeavier(set.weightKg, mostKg) ? { kind: 'heavy', set, against: bests.top } : undefined;
 }
 
 /** Leaving off a belt's weight, or the assistance, is ordinary. */
-function tooLight(set: SetLog, { gear, row, trusted }: Known): Doubt | undefined {
-  if (gear.loading !== 'external') return undefined;
+function tooLight(set: SetLog, { setup, row, trusted }: Known): Doubt | undefined {
+  if (setup.loading !== 'external') return undefined;
   const lightestKg = Math.min(...trusted.map(({ weightKg }) => weightKg));
-  const leastKg = Math.min(lightestKg * SUSPICIOUS_SHARE, gear.grid.below(lightestKg));
+  const leastKg = Math.min(lightestKg * SUSPICIOUS_SHARE, setup.grid.below(lightestKg));
   return isHeavier(leastKg, set.weightKg) ? { kind: 'light', set, against: row } : undefined;
 }
 
-function tooManyReps(set: SetLog, { gear, bests, row }: Known): Doubt | undefined {
-  const strength = (lifted: Lifted) => strengthOf(lifted, gear);
+function tooManyReps(set: SetLog, { setup, bests, row }: Known): Doubt | undefined {
+  const strength = (lifted: Lifted) => strengthOf(lifted, setup);
   const records = [bests?.top, bests?.strongest, bests?.unloaded].flatMap((own) => own ?? []);
   const against = maxBy(records, strength);
   if (!against) return undefined;
@@ -56,12 +56,12 @@ function tooManyReps(set: SetLog, { gear, bests, row }: Known): Doubt | undefine
 
 /** What to ask before `set` is stored. Today's sets count, so nothing is questioned twice. */
 export function doubtAbout(logbook: Logbook, logged: LoggedSession, set: SetLog) {
-  const gear = gearOf(logbook, set.exerciseId, logged.session.date);
+  const setup = setupOf(logbook, set.exerciseId, logged.session.date);
   const today = allSets(logged).filter(({ exerciseId }) => exerciseId === set.exerciseId);
   const row = today.find(({ id }) => id === set.id) ?? set;
   const known: Known = {
-    gear,
-    bests: bestsOf(today, gear.loading, personalRecordOf(logbook.history, gear.exercise)),
+    setup,
+    bests: bestsOf(today, setup.loading, personalRecordOf(logbook.history, setup.exercise)),
     row,
     trusted: [row, ...today.filter(wasLifted)],
   };

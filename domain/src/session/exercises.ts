@@ -1,8 +1,8 @@
 import { exerciseOf } from '../catalog/lookup';
-import { plainGoals } from '../coach/goals';
+import { plainGoals } from '../coach/targets/goals';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { prescriptionOf } from '../logbook/plan';
-import { defaultPrescription } from '../program/edit-exercises';
+import { defaultPrescription } from '../program/edit/edit-exercises';
 import type { Change } from '../schema/records';
 import type { Session, SessionEntry } from '../schema/session';
 import { rowsFor } from './targets';

@@ -1,8 +1,8 @@
 import { exerciseOf } from '../catalog/lookup';
-import { forecastOf } from '../coach/forecast';
-import { gearOf } from '../coach/gear';
+import { forecastOf } from '../analysis/forecast/forecast';
+import { setupOf } from '../prescription/setup';
 import { lastOf } from '../collections';
-import { wouldBeRecord } from '../history/records';
+import { wouldBeRecord } from '../analysis/records';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { wasReduced } from '../logbook/reduced';
 import { allSets, liftedSets } from '../logbook/sets';
@@ -10,7 +10,7 @@ import type { Loading } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { isCalibrating } from './offers';
-import { latestSetOf, openRowsOf, performanceOf } from './rows';
+import { latestSetOf, pendingRowsOf, performanceOf } from './rows';
 
 const PERFORMANCES_READ = 12;
 const LEAST_WORK_SHARE = 0.9;
@@ -54,7 +54,7 @@ export function likelyReps(logbook: Logbook, performance: Performance, row: SetL
   const { date, startedAt } = performance.session;
   if (liftedSets(performance).length > 0 || !mayUse(logbook, 'progression', startedAt))
     return undefined;
-  const { loading, bodyWeightKg } = gearOf(logbook, row.exerciseId, date);
+  const { loading, bodyWeightKg } = setupOf(logbook, row.exerciseId, date);
   const history = logbook.history.byExercise.get(row.exerciseId) ?? [];
   // It reads no session of a return, and would still speak of the time before the break.
   if (lastOf(history)?.entry.adjustments?.includes('return')) return undefined;
@@ -72,5 +72,5 @@ export function setToRate(logged: LoggedSession) {
   const set = latestSetOf(logged);
   const performance = set && performanceOf(logged, set.entryKey);
   if (!performance || set.kind === 'warmup' || set.reps === 0) return undefined;
-  return isCalibrating(performance) || openRowsOf(performance).length === 0 ? set : undefined;
+  return isCalibrating(performance) || pendingRowsOf(performance).length === 0 ? set : undefined;
 }

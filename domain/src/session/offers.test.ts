@@ -6,7 +6,7 @@ import { exerciseOf } from '../catalog/lookup';
 import { gridOf } from '../logbook/settings';
 import { setToRate } from './hints';
 import { acceptSetOffer, offerAfterSet } from './offers';
-import { openRowsOf } from './rows';
+import { pendingRowsOf } from './rows';
 import { wordSetOffer } from './wording';
 
 function trainingOf(id, fields = {}, ...records) {
@@ -73,7 +73,7 @@ describe('after a missed set', () => {
     gym.lift({ reps: 4 });
     expect(offer().kind).toBe('end');
     accept();
-    expect(openRowsOf(gym.exercise())).toEqual([]);
+    expect(pendingRowsOf(gym.exercise())).toEqual([]);
 
     const failed = trainingOf('back-squat');
     failed.gym.lift({ reps: 0 });

@@ -6,10 +6,10 @@ import {
   percentHarder,
   repsAt,
   weightForReps,
-} from '../coach/difficulty';
-import { gearOf, type Gear } from '../coach/gear';
-import { floorOf } from '../coach/prescription';
-import { isHarderLoad, type Lifted } from '../history/bests';
+} from '../prescription/difficulty';
+import { setupOf, type LiftSetup } from '../prescription/setup';
+import { floorOf } from '../prescription/prescription';
+import { isHarderLoad, type Lifted } from '../analysis/bests';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
@@ -18,7 +18,7 @@ import type { Change } from '../schema/records';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { skipExercise } from './exercises';
-import { goalOf, isOpen, openRowsOf, prefilledRows } from './rows';
+import { goalOf, isPending, pendingRowsOf, prefilledRows } from './rows';
 import { setRest } from './sets';
 
 /** What to do about the set just lifted. Nothing changes until it is accepted. */
@@ -47,8 +47,8 @@ export const repsShortOf = (set: SetLog) => Math.max(0, (goalOf(set) ?? 0) - set
 export const isCalibrating = ({ entry }: Performance) =>
   entry.adjustments?.includes('calibration') ?? false;
 
-const lighter = ({ weightKg, reps, restSec }: SetLog, percent: number, gear: Gear): Lifted =>
-  easedByAtLeastAStep({ sets: 1, weightKg, reps, restSec }, percent, gear);
+const lighter = ({ weightKg, reps, restSec }: SetLog, percent: number, setup: LiftSetup): Lifted =>
+  easedByAtLeastAStep({ sets: 1, weightKg, reps, restSec }, percent, setup);
 
 /** An offer of other values for the next set, unless they are no different or it has its own. */
 function revise(kind: 'lighter' | 'correction', set: SetLog, next: SetLog, to: Lifted) {
@@ -58,7 +58,7 @@ function revise(kind: 'lighter' | 'correction', set: SetLog, next: SetLog, to: L
 }
 
 /** The offer to rest longer, unless the next set is easier anyway or the athlete has turned it down. */
-function moreRest(earlier: readonly SetLog[], set: SetLog, next: SetLog, { loading }: Gear) {
+function moreRest(earlier: readonly SetLog[], set: SetLog, next: SetLog, { loading }: LiftSetup) {
   const seconds = Math.min(MORE_REST_SEC, MAX_REST_SEC - set.restSec);
   const wasDeclined = earlier.some(
     (own) =>
@@ -71,12 +71,12 @@ function moreRest(earlier: readonly SetLog[], set: SetLog, next: SetLog, { loadi
 }
 
 /** An easier next set with the reps to expect of it, or nothing if the rack has only a far easier one. */
-function easedAfter(set: SetLog, next: SetLog, gear: Gear): Lifted | undefined {
+function easedAfter(set: SetLog, next: SetLog, setup: LiftSetup): Lifted | undefined {
   const needed = PERCENT_A_REP * (repsShortOf(set) + 1);
-  const to = lighter(next, Math.min(MOST_PERCENT_OFF, needed), gear);
+  const to = lighter(next, Math.min(MOST_PERCENT_OFF, needed), setup);
   if (isSameWeight(to.weightKg, next.weightKg)) return to;
-  if (-percentHarder(next.weightKg, to.weightKg, gear) > needed * MOST_OVERSHOOT) return undefined;
-  const expected = Math.min(Math.floor(repsAt(set, to.weightKg, gear)), next.targetReps ?? 0);
+  if (-percentHarder(next.weightKg, to.weightKg, setup) > needed * MOST_OVERSHOOT) return undefined;
+  const expected = Math.min(Math.floor(repsAt(set, to.weightKg, setup)), next.targetReps ?? 0);
   return { ...to, reps: Math.max(next.reps, expected) };
 }
 
@@ -85,7 +85,7 @@ const isInSuperset = ({ session: { entries }, entry }: Performance) =>
   entry.linkedToNext || entries[entries.indexOf(entry) - 1]?.linkedToNext;
 
 /** Short of the goal but inside the rep range is no miss, and calls for no more than rest. */
-function afterShortSet(performance: Performance, set: SetLog, next: SetLog, gear: Gear) {
+function afterShortSet(performance: Performance, set: SetLog, next: SetLog, setup: LiftSetup) {
   if (repsShortOf(set) === 0) return undefined;
   const { plan, target = plan } = performance.entry;
   const isMiss = (own: SetLog) => !target || own.reps < floorOf(target);
@@ -93,29 +93,29 @@ function afterShortSet(performance: Performance, set: SetLog, next: SetLog, gear
   const earlier = liftedSets(performance).filter((own) => own !== set);
   if (set.reps === 0 || (isMiss(set) && earlier.some(isBadMiss)))
     return { kind: 'end' as const, set };
-  const to = isBadMiss(set) && easedAfter(set, next, gear);
+  const to = isBadMiss(set) && easedAfter(set, next, setup);
   if (to) return revise('lighter', set, next, to);
-  return isInSuperset(performance) ? undefined : moreRest(earlier, set, next, gear);
+  return isInSuperset(performance) ? undefined : moreRest(earlier, set, next, setup);
 }
 
 /** What the next set should be when the weight was a guess, from the reps done and the reps left. */
-function corrected(set: SetLog, next: SetLog, gear: Gear): Lifted {
-  if (set.reps === 0) return lighter(next, AFTER_FAILURE_PERCENT, gear);
+function corrected(set: SetLog, next: SetLog, setup: LiftSetup): Lifted {
+  if (set.reps === 0) return lighter(next, AFTER_FAILURE_PERCENT, setup);
   const goal = goalOf(set) ?? set.reps;
   const left = set.repsLeft === 4 ? READ_FOUR_LEFT_AS : (set.repsLeft ?? 0);
   const reps = Math.min(set.reps + left, goal + MOST_IN_HAND_TRUSTED, MAX_REPS);
   const wasHard = reps < goal;
   if (!wasHard && reps < goal + TOO_MANY_IN_HAND) return next;
-  if (set.weightKg === 0 && gear.loading !== 'assisted')
+  if (set.weightKg === 0 && setup.loading !== 'assisted')
     return { ...next, reps: Math.max(1, wasHard ? reps : reps - REPS_IN_HAND) };
 
-  const fitted = weightForReps({ ...set, reps }, goal + REPS_IN_HAND, gear);
-  const moves = wasHard || isHarderLoad(fitted, set.weightKg, gear.loading);
-  const weightKg = moves ? fitted : nextHarder(set.weightKg, gear);
+  const fitted = weightForReps({ ...set, reps }, goal + REPS_IN_HAND, setup);
+  const moves = wasHard || isHarderLoad(fitted, set.weightKg, setup.loading);
+  const weightKg = moves ? fitted : nextHarder(set.weightKg, setup);
   // A back-off set keeps its proportion.
   const scale = isSameWeight(next.weightKg, set.weightKg) ? 1 : next.weightKg / (set.weightKg || 1);
-  const to = { ...next, weightKg: gear.grid.nearest(weightKg * scale) };
-  return directionOf(next, to, gear.loading) === (wasHard ? 'down' : 'up') ? to : next;
+  const to = { ...next, weightKg: setup.grid.nearest(weightKg * scale) };
+  return directionOf(next, to, setup.loading) === (wasHard ? 'down' : 'up') ? to : next;
 }
 
 /**
@@ -125,13 +125,13 @@ function corrected(set: SetLog, next: SetLog, gear: Gear): Lifted {
 export function offerAfterSet(logbook: Logbook, performance: Performance): SetOffer | undefined {
   const { session, entry } = performance;
   const set = lastOf(liftedSets(performance));
-  const next = prefilledRows(logbook, performance).find(isOpen);
+  const next = prefilledRows(logbook, performance).find(isPending);
   if (!set || !next || entry.skipped) return undefined;
-  const gear = gearOf(logbook, entry.exerciseId, session.date);
+  const setup = setupOf(logbook, entry.exerciseId, session.date);
   if (isCalibrating(performance))
-    return revise('correction', set, next, corrected(set, next, gear));
+    return revise('correction', set, next, corrected(set, next, setup));
   return mayUse(logbook, 'progression', session.startedAt)
-    ? afterShortSet(performance, set, next, gear)
+    ? afterShortSet(performance, set, next, setup)
     : undefined;
 }
 
@@ -140,7 +140,7 @@ export function acceptSetOffer(performance: Performance, offer: SetOffer): Chang
   if (offer.kind === 'end') return skipExercise(performance);
   if (offer.kind === 'moreRest') return setRest([offer.set], offer.set.restSec + offer.seconds);
   const { from, to } = offer;
-  const rows = openRowsOf(performance);
+  const rows = pendingRowsOf(performance);
   const aimingAt = (row: SetLog) => ({ ...row, reps: to.reps, goalReps: to.reps });
   if (isSameWeight(from.weightKg, to.weightKg)) return rows.map(aimingAt);
   // The new weight carries on from the first row. A goal that was set for the old one may be too low.

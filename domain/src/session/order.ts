@@ -1,9 +1,9 @@
 import { lastOf, maxBy } from '../collections';
 import type { LoggedSession, Performance } from '../logbook/logbook';
 import type { SetLog } from '../schema/session';
-import { latestSetOf, openRowsOf, roundsDone } from './rows';
+import { latestSetOf, pendingRowsOf, roundsDone } from './rows';
 
-const hasWorkLeft = (performance: Performance) => openRowsOf(performance).length > 0;
+const hasWorkLeft = (performance: Performance) => pendingRowsOf(performance).length > 0;
 
 /** The exercises in order, with those of a superset together. */
 function blocksOf({ performances }: LoggedSession) {

@@ -1,6 +1,6 @@
 import { exerciseOf } from '../catalog/lookup';
 import { maxBy } from '../collections';
-import type { Lifted } from '../history/bests';
+import type { Lifted } from '../analysis/bests';
 import type { LoadGrid } from '../loads/loadable';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
@@ -12,17 +12,17 @@ import type { SetLog } from '../schema/session';
 type RowEdits = Readonly<Record<string, Partial<Lifted>>>;
 
 /** Still to be lifted. */
-export const isOpen = (set: SetLog) => !set.validated && !set.skipped;
+export const isPending = (set: SetLog) => !set.validated && !set.skipped;
 
 export const rowsOf = ({ sets }: Performance) => sets.filter(({ kind }) => kind !== 'warmup');
 
-export const openRowsOf = (performance: Performance) =>
-  performance.entry.skipped ? [] : rowsOf(performance).filter(isOpen);
+export const pendingRowsOf = (performance: Performance) =>
+  performance.entry.skipped ? [] : rowsOf(performance).filter(isPending);
 
 /** How many of its sets are behind it. An exercise swapped in halfway counts on from there. */
 export function roundsDone(performance: Performance) {
   const rows = rowsOf(performance);
-  return (rows[0]?.index ?? 0) + rows.filter((set) => !isOpen(set)).length;
+  return (rows[0]?.index ?? 0) + rows.filter((set) => !isPending(set)).length;
 }
 
 /** The reps aimed for today, which a missed set is measured against. */
@@ -57,7 +57,7 @@ export function prefilledRows(logbook: Logbook, performance: Performance, edits:
   const grid = gridOf(logbook, exerciseOf(logbook, performance.entry.exerciseId));
   let before: SetLog | undefined;
   return rowsOf(performance).map((set) => {
-    const row: SetLog = isOpen(set)
+    const row: SetLog = isPending(set)
       ? { ...set, weightKg: carriedWeight(set, before, grid), ...edits[set.id] }
       : set;
     if (!set.skipped) before = row;

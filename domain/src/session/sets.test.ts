@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { display, planned, session, tier, workout } from '../../test/builders';
 import { DATE, training } from '../../test/training';
-import { sessionAdvice } from '../coach/advice';
-import { personalRecordOf } from '../history/records';
+import { sessionAdvice } from '../coach/offers/advice';
+import { personalRecordOf } from '../analysis/records';
 import { toKg } from '../loads/units';
 import { removalOf } from '../schema/records';
 import { finishSession } from './ending';

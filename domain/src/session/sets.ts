@@ -1,12 +1,12 @@
 import { clamp } from '../arithmetic';
 import { lastOf } from '../collections';
-import type { Lifted } from '../history/bests';
+import type { Lifted } from '../analysis/bests';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { MAX_REST_SEC } from '../schema/fields';
 import { removalOf, type Change } from '../schema/records';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
-import { isOpen, latestSetOf, prefilledRows, rowsOf } from './rows';
+import { isPending, latestSetOf, prefilledRows, rowsOf } from './rows';
 
 /** What ties a row to its place. Its id follows from that place, so a repeated tap adds nothing. */
 export const rowAt = (session: Pick<Session, 'id'>, entry: SessionEntry, index: number) => ({
@@ -53,7 +53,7 @@ export const removeRow = (set: SetLog) =>
 
 /** Changes an open row, or corrects a lifted set in any session. */
 export function editSet(set: SetLog, values: Partial<Lifted>): Change[] {
-  const isChosen = isOpen(set) && values.weightKg !== undefined;
+  const isChosen = isPending(set) && values.weightKg !== undefined;
   return [{ ...set, ...values, ...(isChosen && { ownWeight: true }) }];
 }
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { planned, session, tier, workout } from '../../test/builders';
 import { DATE, training } from '../../test/training';
-import { sessionAdvice } from '../coach/advice';
+import { sessionAdvice } from '../coach/offers/advice';
 import { nextExercise } from './order';
 import { finishSession } from './ending';
 import { addExercise } from './exercises';

@@ -1,7 +1,7 @@
 import { applyChanges } from '../logbook/apply';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { wasLifted } from '../logbook/sets';
-import { swapPlannedExercise } from '../program/edit-exercises';
+import { swapPlannedExercise } from '../program/edit/edit-exercises';
 import type { Change } from '../schema/records';
 import type { SessionEntry, SetLog } from '../schema/session';
 import { freeKey, replaceEntry, unplannedExercise } from './exercises';

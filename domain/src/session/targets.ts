@@ -1,10 +1,10 @@
-import { dayTargets } from '../coach/day-targets';
-import type { LiftTargets } from '../coach/lift-targets';
-import { isSamePrescription } from '../coach/prescription';
+import { dayTargets } from '../coach/targets/day-targets';
+import type { LiftTargets } from '../coach/targets/lift-targets';
+import { isSamePrescription } from '../prescription/prescription';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
 import { prescriptionOf } from '../logbook/plan';
-import { swapPlannedExercise } from '../program/edit-exercises';
+import { swapPlannedExercise } from '../program/edit/edit-exercises';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { rowAt } from './sets';

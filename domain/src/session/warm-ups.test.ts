@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { display, planned, workout } from '../../test/builders';
 import { training } from '../../test/training';
 import { exerciseOf } from '../catalog/lookup';
-import { volumeOf } from '../history/volume';
+import { volumeOf } from '../analysis/volume';
 import { gridOf } from '../logbook/settings';
 import { hasLiftedSet } from './ending';
 import { undoValidation, validateSet } from './sets';

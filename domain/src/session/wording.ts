@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import { floorOf } from '../coach/prescription';
-import type { Lifted } from '../history/bests';
+import { floorOf } from '../prescription/prescription';
+import type { Lifted } from '../analysis/bests';
 import { platesPerSide } from '../loads/plates';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
@@ -15,7 +15,7 @@ import type { Doubt } from './doubts';
 import { lastActivityOf } from './ending';
 import { repsShortOf, type SetOffer } from './offers';
 import { nextExercise } from './order';
-import { goalOf, isOpen, openRowsOf, prefilledRows } from './rows';
+import { goalOf, isPending, pendingRowsOf, prefilledRows } from './rows';
 
 const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
   readiness: 'Fitness of the Day',
@@ -125,7 +125,7 @@ export function wordDoubt({ kind, set, against }: Doubt, unit: Unit, loading: Lo
 export function wordNextSet(logbook: Logbook, sessionId: string) {
   const logged = logbook.openSessions.get(sessionId);
   const next = logged && nextExercise(logged);
-  const row = next && prefilledRows(logbook, next).find(isOpen);
+  const row = next && prefilledRows(logbook, next).find(isPending);
   if (!row) return '';
   const { name, loading } = exerciseOf(logbook, row.exerciseId);
   return `${name}, ${formatSet(row, unitOf(logbook), loading)}`;
@@ -134,7 +134,7 @@ export function wordNextSet(logbook: Logbook, sessionId: string) {
 /** `2 exercises, 5 sets`. */
 export function wordWorkLeft({ openSessions }: Logbook, sessionId: string) {
   const performances = openSessions.get(sessionId)?.performances ?? [];
-  const open = performances.map(openRowsOf).filter((rows) => rows.length > 0);
+  const open = performances.map(pendingRowsOf).filter((rows) => rows.length > 0);
   return `${countOf(open.length, 'exercise')}, ${countOf(open.flat().length, 'set')}`;
 }
 

@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import { scheduleStatus, type ScheduledWorkout } from '../coach/schedule-status';
+import { scheduleStatus, type ScheduledWorkout } from '../program/schedule/schedule-status';
 import type { Logbook } from '../logbook/logbook';
 import type { Session } from '../schema/session';
 

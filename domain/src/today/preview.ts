@@ -1,9 +1,9 @@
 import type { LocalDate } from '../calendar';
-import { waitingAdvice, type Advice } from '../coach/advice';
-import { dayTargets, type DayOptions, type DayTargets } from '../coach/day-targets';
-import type { LiftTargets } from '../coach/lift-targets';
-import { onceADay } from '../coach/once-a-day';
-import type { ScheduledWorkout } from '../coach/schedule-status';
+import { waitingAdvice, type Advice } from '../coach/offers/advice';
+import { dayTargets, type DayOptions, type DayTargets } from '../coach/targets/day-targets';
+import type { LiftTargets } from '../coach/targets/lift-targets';
+import { onceADay } from '../logbook/once-a-day';
+import type { ScheduledWorkout } from '../program/schedule/schedule-status';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
 

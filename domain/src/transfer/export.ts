@@ -4,7 +4,7 @@ import { roundTo } from '../arithmetic';
 import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { compareText } from '../collections';
-import { weighInsOf } from '../history/body-weight';
+import { weighInsOf } from '../logbook/body-weight';
 import { fromKg } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';

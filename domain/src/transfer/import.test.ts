@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { logbookOf, planned, profile, session, workout } from '../../test/builders';
 import { readingOf, sampleLog, TODAY } from '../../test/imports';
-import { forecastOf } from '../coach/forecast';
+import { forecastOf } from '../analysis/forecast/forecast';
 import { applyChanges } from '../logbook/apply';
 import { recordSchemas } from '../schema/records';
 import { sessionsLeft } from '../tiers';

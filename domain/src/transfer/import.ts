@@ -1,8 +1,8 @@
 import type { Moment } from '../calendar';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
-import { refreshStartReps } from '../program/start-reps';
-import { refreshStartWeights } from '../program/start-weight';
+import { refreshStartReps } from '../program/generate/start-reps';
+import { refreshStartWeights } from '../program/generate/start-weight';
 import {
   MAX_REMEMBERED_CHOICES,
   MAX_REMEMBERED_PAIRS,

@@ -1,6 +1,6 @@
 import { roundTo } from '../arithmetic';
 import { groupBy } from '../collections';
-import { sessionsIn } from '../history/sessions';
+import { sessionsIn } from '../logbook/sessions';
 import { findRecord, findSession } from '../logbook/find';
 import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';

@@ -1,7 +1,7 @@
 import { median } from '../arithmetic';
 import { groupBy, lastOf, memoize } from '../collections';
-import { bestsOf } from '../history/bests';
-import { estimatedOneRepMax } from '../history/one-rep-max';
+import { bestsOf } from '../analysis/bests';
+import { estimatedOneRepMax } from '../loads/one-rep-max';
 import type { Logbook } from '../logbook/logbook';
 import type { Equipment } from '../schema/exercise';
 import type { Match } from './matches';

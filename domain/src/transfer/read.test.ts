@@ -3,7 +3,7 @@ import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { describe, expect, it, vi } from 'vitest';
 import { readingOf, sampleLog, TODAY } from '../../test/imports';
-import { minutesOf } from '../history/sessions';
+import { minutesOf } from '../logbook/sessions';
 import { fromKg } from '../loads/units';
 import { recordSchemas } from '../schema/records';
 import { openFile } from './open-file';

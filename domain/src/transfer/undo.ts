@@ -3,7 +3,7 @@ import { isSameWeight } from '../loads/units';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
-import { wasTrained } from '../program/start-reps';
+import { wasTrained } from '../program/generate/start-reps';
 import type { ImportBatch } from '../schema/import-batch';
 import { removalOf, type AnyRecord, type Change } from '../schema/records';
 

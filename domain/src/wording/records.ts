@@ -1,6 +1,6 @@
-import type { Bests } from '../history/bests';
-import { estimatedOneRepMax, isRoughEstimate } from '../history/one-rep-max';
-import type { NewRecord } from '../history/records';
+import type { Bests } from '../analysis/bests';
+import { estimatedOneRepMax, isRoughEstimate } from '../loads/one-rep-max';
+import type { NewRecord } from '../analysis/records';
 import { fromKg } from '../loads/units';
 import type { Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';

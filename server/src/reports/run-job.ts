@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sessionsIn } from '@tracker/domain/history/sessions';
+import { sessionsIn } from '@tracker/domain/logbook/sessions';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { draftReport } from '@tracker/domain/reports/draft';
 import { periodAround, reportIdOf } from '@tracker/domain/reports/periods';

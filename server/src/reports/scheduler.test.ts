@@ -1,4 +1,4 @@
-import { acceptOffer } from '@tracker/domain/coach/decide';
+import { acceptOffer } from '@tracker/domain/coach/offers/decide';
 import { buildLogbook } from '@tracker/domain/logbook/apply';
 import { report as reportSchema } from '@tracker/domain/schema/report';
 import { expect, it } from 'vitest';

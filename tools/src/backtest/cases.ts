@@ -1,5 +1,5 @@
 import { groupBy, maxBy } from '@tracker/domain/collections';
-import { estimatedOneRepMax } from '@tracker/domain/history/one-rep-max';
+import { estimatedOneRepMax } from '@tracker/domain/loads/one-rep-max';
 import type { Performance } from '@tracker/domain/logbook/logbook';
 import { repsLeftAt } from '@tracker/domain/transfer/effort';
 import type { TidySet } from '../tidy/read';

@@ -1,6 +1,6 @@
 import { groupBy } from '@tracker/domain/collections';
-import { oddsOf } from '@tracker/domain/coach/forecast';
-import { FITTED_MODEL, type Model } from '@tracker/domain/coach/forecast-votes';
+import { oddsOf } from '@tracker/domain/analysis/forecast/forecast';
+import { FITTED_MODEL, type Model } from '@tracker/domain/analysis/forecast/forecast-votes';
 import { isHeavierCase, keptReps, type Case } from './cases';
 import { maximize } from './maximize';
 import { predict, queryOf } from './predict';

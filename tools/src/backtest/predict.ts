@@ -1,6 +1,6 @@
-import { forecastOf, type ForecastQuery } from '@tracker/domain/coach/forecast';
-import type { Model } from '@tracker/domain/coach/forecast-votes';
-import { plateauOf } from '@tracker/domain/coach/plateau';
+import { forecastOf, type ForecastQuery } from '@tracker/domain/analysis/forecast/forecast';
+import type { Model } from '@tracker/domain/analysis/forecast/forecast-votes';
+import { plateauOf } from '@tracker/domain/analysis/plateau';
 import type { Case } from './cases';
 
 export interface Prediction {

@@ -1,7 +1,7 @@
 import { addDays } from '@tracker/domain/calendar';
-import { adviceNow } from '@tracker/domain/coach/advice';
-import { dayTargets } from '@tracker/domain/coach/day-targets';
-import { offerState } from '@tracker/domain/coach/decide';
+import { adviceNow } from '@tracker/domain/coach/offers/advice';
+import { dayTargets } from '@tracker/domain/coach/targets/day-targets';
+import { offerState } from '@tracker/domain/coach/offers/decide';
 import { checkPassage } from '@tracker/domain/reports/check/fact-check';
 import { composeReport, passagesOf } from '@tracker/domain/reports/compose';
 import { draftReport } from '@tracker/domain/reports/draft';

@@ -1,8 +1,8 @@
 import type { Moment } from '@tracker/domain/calendar';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import type { Advice } from '@tracker/domain/coach/advice';
-import { acceptOffer } from '@tracker/domain/coach/decide';
-import { deloadAdvice } from '@tracker/domain/coach/deload';
+import type { Advice } from '@tracker/domain/coach/offers/advice';
+import { acceptOffer } from '@tracker/domain/coach/offers/decide';
+import { deloadAdvice } from '@tracker/domain/coach/remedies/deload';
 import type { Day, Policy } from './day';
 
 function choiceOf({ state, suggestion, alternative }: Advice, policy: Policy) {

@@ -1,9 +1,9 @@
 import { addDays, daysBetween, type DateRange } from '@tracker/domain/calendar';
 import { allExercises } from '@tracker/domain/catalog/lookup';
-import { sessionAdvice, type Advice } from '@tracker/domain/coach/advice';
+import { sessionAdvice, type Advice } from '@tracker/domain/coach/offers/advice';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { workoutOn } from '@tracker/domain/logbook/plan';
-import { completeOnboarding } from '@tracker/domain/program/onboarding';
+import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
 import type { Change } from '@tracker/domain/schema/records';
 import { answer } from './answer';
 import { bodyOf } from './body';

@@ -1,6 +1,6 @@
-import { loadOf } from '@tracker/domain/coach/lift-load';
+import { loadOf } from '@tracker/domain/loads/lift-load';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
-import { estimateStartWeight } from '@tracker/domain/program/start-weight';
+import { estimateStartWeight } from '@tracker/domain/program/generate/start-weight';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import type { Lifter } from './lifters';
 import { chanceOf, normalOf } from './luck';

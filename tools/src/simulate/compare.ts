@@ -1,7 +1,7 @@
 import { mean, sum } from '@tracker/domain/arithmetic';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { isMiss, outingOf, wasAdjusted, type Outing } from '@tracker/domain/coach/outing';
-import { floorOf } from '@tracker/domain/coach/prescription';
+import { isMiss, outingOf, wasAdjusted, type Outing } from '@tracker/domain/analysis/outing';
+import { floorOf } from '@tracker/domain/prescription/prescription';
 import { groupBy } from '@tracker/domain/collections';
 import { simulateAthlete } from './athlete';
 import type { Policy } from './day';

@@ -1,4 +1,4 @@
-import type { Advice } from '@tracker/domain/coach/advice';
+import type { Advice } from '@tracker/domain/coach/offers/advice';
 import { wordNext, wordOutlook } from '@tracker/domain/coach/wording/advice';
 import { offerLabel } from '@tracker/domain/coach/wording/offers';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
@@ -13,15 +13,17 @@ import type { Lifter } from './lifters';
 
 function lineOf(advice: Advice, performance: Performance, unit: Unit) {
   const { exercise, suggestion, alternative, alternativeReason, reason, status } = advice;
-  const voice = { unit, loading: exercise.loading, today: performance.session.date };
+  const context = { unit, loading: exercise.loading, today: performance.session.date };
   return [
-    voice.today,
+    context.today,
     formatSets(liftedSets(performance), unit, exercise.loading).padEnd(28),
     status.kind.padEnd(11),
-    wordReason(reason, voice).padEnd(36),
-    `${wordNext(advice, voice)}, ${wordOutlook(advice).toLowerCase()}`,
-    ...[suggestion, alternative].flatMap((offer) => (offer ? `[${offerLabel(offer, voice)}]` : [])),
-    alternativeReason ? wordReason(alternativeReason, voice) : '',
+    wordReason(reason, context).padEnd(36),
+    `${wordNext(advice, context)}, ${wordOutlook(advice).toLowerCase()}`,
+    ...[suggestion, alternative].flatMap((offer) =>
+      offer ? `[${offerLabel(offer, context)}]` : [],
+    ),
+    alternativeReason ? wordReason(alternativeReason, context) : '',
   ].join('  ');
 }
 

@@ -1,4 +1,4 @@
-import type { OnboardingAnswers } from '@tracker/domain/program/onboarding';
+import type { OnboardingAnswers } from '@tracker/domain/program/generate/onboarding';
 
 /** A model athlete. Shares are of strength: 0.1 is 10%. */
 export interface Lifter {

@@ -3,7 +3,7 @@ import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { LoggedSession, Performance } from '@tracker/domain/logbook/logbook';
 import type { Readiness } from '@tracker/domain/schema/session';
 import { finishSession } from '@tracker/domain/session/ending';
-import { goalOf, openRowsOf } from '@tracker/domain/session/rows';
+import { goalOf, pendingRowsOf } from '@tracker/domain/session/rows';
 import { validateSet } from '@tracker/domain/session/sets';
 import { startSession } from '@tracker/domain/session/start';
 import { fatigueAfter } from './body';
@@ -21,7 +21,7 @@ function lift(day: Day, performance: Performance, startAt: number) {
   const { session, entry } = performance;
   const exercise = exerciseOf(ledger.logbook, entry.exerciseId);
   const tellsEffort = chanceOf(seed, `effort ${number} ${entry.key}`) < lifter.tellsEffort;
-  const rows = openRowsOf(performance);
+  const rows = pendingRowsOf(performance);
   let [at, freshness] = [startAt, 1];
   for (const row of rows) {
     const possible = body.freshReps(exercise, row.weightKg, number) * freshness;

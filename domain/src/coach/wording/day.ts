@@ -1,11 +1,11 @@
 import type { LocalDate } from '../../calendar';
 import { formatDate, formatShortDate } from '../../wording/dates';
 import { countOf, listOf } from '../../wording/numbers';
-import type { DayTargets, Notice } from '../day-targets';
-import type { LiftTargets } from '../lift-targets';
+import type { DayTargets, Notice } from '../targets/day-targets';
+import type { LiftTargets } from '../targets/lift-targets';
 import type { Fatigue } from '../fatigue';
-import { LOW_READINESS } from '../readiness';
-import { inSentence, scheme, sentenceCase } from './voice';
+import { LOW_READINESS } from '../targets/readiness';
+import { inSentence, scheme, sentenceCase } from './phrases';
 
 const MOST_GOALS_LISTED = 6;
 

@@ -2,15 +2,15 @@ import type { LiftOffer } from '../../schema/decision';
 import { formatClock } from '../../wording/dates';
 import { formatScheme } from '../../wording/loads';
 import { countOf, formatNumber, listOf } from '../../wording/numbers';
-import { isOpen } from '../answers';
-import type { Circumstances } from '../circumstances';
-import { EXTRA_VOLUME_DAYS } from '../courses/extra-volume';
-import { VARIATION_DAYS } from '../courses/variation';
-import type { LiftPage } from '../lift-page';
-import type { Trend } from '../trend';
+import { awaitsAnswer } from '../offers/answers';
+import type { Circumstances } from '../remedies/circumstances';
+import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
+import { VARIATION_DAYS } from '../remedies/variation';
+import type { LiftPage } from '../offers/lift-page';
+import type { Trend } from '../../analysis/trend';
 import { addedSets, otherName, weeks } from './offers';
 import { wordReason } from './reasons';
-import { fullWork, percentChance, sentenceCase, work, type Voice } from './voice';
+import { fullWork, percentChance, sentenceCase, work, type WordingContext } from './phrases';
 
 export interface Explanation {
   heading: string;
@@ -44,8 +44,8 @@ function wordTrend({ direction, change, days }: Trend) {
   return `estimated strength is ${direction === 'rising' ? 'up' : 'down'} ${percent}% ${over}`;
 }
 
-function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string] {
-  const [next, plan] = [work(offer.next, voice), work(offer.plan, voice)];
+function ofOffer(offer: LiftOffer, context: WordingContext): [heading: string, how: string] {
+  const [next, plan] = [work(offer.next, context), work(offer.plan, context)];
   const scheme = formatScheme(offer.next);
   switch (offer.kind) {
     case 'increase':
@@ -72,7 +72,7 @@ function ofOffer(offer: LiftOffer, voice: Voice): [heading: string, how: string]
         `the plan goes to ${next}, which you can complete, and moves up again when the odds are good`,
       ];
     case 'addSets':
-      return ['Keep the extra sets', `the plan becomes ${fullWork(offer.plan, voice)}`];
+      return ['Keep the extra sets', `the plan becomes ${fullWork(offer.plan, context)}`];
     case 'moreRest':
       return [
         'Rest longer',
@@ -134,20 +134,20 @@ function ofStatus({ advice: { status }, trend }: LiftPage): Explanation {
 }
 
 /** Why the coach offers what it offers, or else what is under way. */
-export function explain(page: LiftPage, voice: Voice): Explanation {
+export function explain(page: LiftPage, context: WordingContext): Explanation {
   const { advice, course, circumstances, trend } = page;
   const { alternative, alternativeReason, suggestion, outlook, state } = advice;
-  const open = isOpen(state) ? (alternative ?? suggestion) : undefined;
+  const open = awaitsAnswer(state) ? (alternative ?? suggestion) : undefined;
   const offer =
     state === 'waiting'
       ? open
       : ((advice.status.kind === 'returning' ? undefined : course?.offer) ?? open);
   if (!offer) return ofStatus(page);
 
-  const [heading, how] = ofOffer(offer, voice);
+  const [heading, how] = ofOffer(offer, context);
   const why = circumstances
     ? wordCircumstances(circumstances)
-    : offer === alternative && alternativeReason && wordReason(alternativeReason, voice);
+    : offer === alternative && alternativeReason && wordReason(alternativeReason, context);
   const odds =
     offer === suggestion &&
     outlook &&

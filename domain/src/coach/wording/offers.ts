@@ -5,11 +5,18 @@ import type { Prescription } from '../../schema/plan';
 import { formatClock } from '../../wording/dates';
 import { formatScheme, formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
-import { EXTRA_VOLUME_DAYS } from '../courses/extra-volume';
-import { VARIATION_DAYS } from '../courses/variation';
-import { DELOAD } from '../deload';
-import type { Outcome, PastDecision } from '../past-decisions';
-import { fullWork, inSentence, sentenceCase, shortWork, work, type Voice } from './voice';
+import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
+import { VARIATION_DAYS } from '../remedies/variation';
+import { DELOAD } from '../remedies/deload';
+import type { Outcome, PastDecision } from '../offers/past-decisions';
+import {
+  fullWork,
+  inSentence,
+  sentenceCase,
+  shortWork,
+  work,
+  type WordingContext,
+} from './phrases';
 
 export const addedSets = ({ before, next }: LiftOffer) => countOf(next.sets - before.sets, 'set');
 export const weeks = (days: number) => countOf(days / 7, 'week');
@@ -21,16 +28,16 @@ export const otherName = ({ otherExerciseId = '' }: LiftOffer) => {
 };
 
 /** For the button that accepts it. */
-export function offerLabel(offer: Offer, voice: Voice): string {
+export function offerLabel(offer: Offer, context: WordingContext): string {
   switch (offer.kind) {
     case 'increase':
-      return `Accept ${shortWork(offer.next, voice)}`;
+      return `Accept ${shortWork(offer.next, context)}`;
     case 'moreReps':
       return `Accept ${formatScheme(offer.next)}`;
     case 'nearestLoadable':
-      return `Take ${shortWork(offer.next, voice)}`;
+      return `Take ${shortWork(offer.next, context)}`;
     case 'twoSteps':
-      return `Jump to ${offer.next.reps > offer.before.reps ? formatScheme(offer.next) : shortWork(offer.next, voice)}`;
+      return `Jump to ${offer.next.reps > offer.before.reps ? formatScheme(offer.next) : shortWork(offer.next, context)}`;
     case 'stay':
       return `Stay, aim for ${offer.aimReps}`;
     case 'buildReps':
@@ -38,13 +45,13 @@ export function offerLabel(offer: Offer, voice: Voice): string {
     case 'harder':
       return `Move to ${otherName(offer) ?? 'a harder one'}, ${formatScheme(offer.next)}`;
     case 'calibrate':
-      return `Set to ${shortWork(offer.next, voice)}`;
+      return `Set to ${shortWork(offer.next, context)}`;
     case 'stepBack':
-      return `Back to ${shortWork(offer.next, voice)}`;
+      return `Back to ${shortWork(offer.next, context)}`;
     case 'addSets':
       if (offer.source.type === 'report') return `Add ${addedSets(offer)}`;
       return offer.next.weightKg > 0
-        ? `${offer.next.sets} sets at ${shortWork(offer.next, voice)}`
+        ? `${offer.next.sets} sets at ${shortWork(offer.next, context)}`
         : `Keep ${offer.next.sets} sets`;
     case 'moreRest':
       return `Rest ${formatClock(offer.next.restSec)}`;
@@ -53,26 +60,26 @@ export function offerLabel(offer: Offer, voice: Voice): string {
     case 'moreSets':
       return `Try ${formatScheme(offer.next)}`;
     case 'rebuild':
-      return `Reset to ${shortWork(offer.next, voice)}`;
+      return `Reset to ${shortWork(offer.next, context)}`;
     case 'extraVolume':
       return isSameWeight(offer.next.weightKg, offer.before.weightKg)
         ? `Add ${addedSets(offer)}`
-        : `${offer.next.sets} sets at ${shortWork(offer.next, voice)}`;
+        : `${offer.next.sets} sets at ${shortWork(offer.next, context)}`;
     case 'variation':
-      return `Try ${otherName(offer) ?? fullWork(offer.next, voice)}`;
+      return `Try ${otherName(offer) ?? fullWork(offer.next, context)}`;
     case 'deload':
       return 'Start the deload';
   }
 }
 
 /** `kept` is what will be lifted instead, where that is not the plan. */
-export function declineLabel(offer: Offer, voice: Voice, kept?: Prescription) {
+export function declineLabel(offer: Offer, context: WordingContext, kept?: Prescription) {
   if (offer.kind === 'deload') return 'Train as planned';
   const { kind, before } = offer;
   if (kind === 'moreRest' || kind === 'keepRest') return `Keep ${formatClock(before.restSec)}`;
   if (kind === 'variation' || kind === 'harder') return 'Keep this lift';
   const isAboutSets = ['moreReps', 'moreSets', 'extraVolume', 'addSets'].includes(kind);
-  return `Keep ${isAboutSets ? formatScheme(before) : work(kept ?? before, voice)}`;
+  return `Keep ${isAboutSets ? formatScheme(before) : work(kept ?? before, context)}`;
 }
 
 /** For a list of offers across lifts. */
@@ -111,12 +118,12 @@ export function offerTitle(offer: Offer, exerciseName: string): string {
   }
 }
 
-function detailOf(offer: Offer, voice: Voice): string {
+function detailOf(offer: Offer, context: WordingContext): string {
   switch (offer.kind) {
     case 'stay':
     case 'buildReps':
       return offer.next.weightKg > 0
-        ? `${work(offer.next, voice)}, aiming for ${offer.aimReps} reps`
+        ? `${work(offer.next, context)}, aiming for ${offer.aimReps} reps`
         : `aiming for ${offer.aimReps} reps`;
     case 'harder':
       return `${otherName(offer)}, ${formatScheme(offer.next)}`;
@@ -124,22 +131,23 @@ function detailOf(offer: Offer, voice: Voice): string {
     case 'keepRest':
       return `${formatClock(offer.next.restSec)} between sets`;
     case 'moreSets':
-      return `${fullWork(offer.next, voice)}, twice`;
+      return `${fullWork(offer.next, context)}, twice`;
     case 'rebuild':
-      return `${work(offer.next, voice)}, then rebuild`;
+      return `${work(offer.next, context)}, then rebuild`;
     case 'extraVolume':
-      return `${fullWork(offer.next, voice)} for ${weeks(EXTRA_VOLUME_DAYS)}`;
+      return `${fullWork(offer.next, context)} for ${weeks(EXTRA_VOLUME_DAYS)}`;
     case 'variation':
-      return `${otherName(offer) ?? fullWork(offer.next, voice)} for ${weeks(VARIATION_DAYS)}`;
+      return `${otherName(offer) ?? fullWork(offer.next, context)} for ${weeks(VARIATION_DAYS)}`;
     case 'deload':
       return `half the sets, ${DELOAD.percentOff}% lighter`;
     default:
-      return fullWork(offer.next, voice);
+      return fullWork(offer.next, context);
   }
 }
 
 /** What accepting it comes to. */
-export const offerDetail = (offer: Offer, voice: Voice) => sentenceCase(detailOf(offer, voice));
+export const offerDetail = (offer: Offer, context: WordingContext) =>
+  sentenceCase(detailOf(offer, context));
 
 const OUTCOMES: Record<Outcome, string> = {
   declined: 'Declined',
@@ -156,5 +164,5 @@ const OUTCOMES: Record<Outcome, string> = {
   planEdited: 'Ended by a plan change',
 };
 
-export const wordOutcome = ({ outcome, sets }: PastDecision, { unit, loading }: Voice) =>
+export const wordOutcome = ({ outcome, sets }: PastDecision, { unit, loading }: WordingContext) =>
   sets ? `${OUTCOMES[outcome]}: ${formatSets(sets, unit, loading)}` : OUTCOMES[outcome];

@@ -1,9 +1,9 @@
 import { lastOf } from '../../collections';
 import { formatShortDate } from '../../wording/dates';
 import { countOf } from '../../wording/numbers';
-import type { LiftPage } from '../lift-page';
-import type { PathStep } from '../path';
-import { scheme, sentenceCase, work, type Voice } from './voice';
+import type { LiftPage } from '../offers/lift-page';
+import type { PathStep } from '../offers/path';
+import { scheme, sentenceCase, work, type WordingContext } from './phrases';
 
 interface PathRow {
   when: string;
@@ -16,7 +16,7 @@ interface PathRow {
 
 const FIRST_ROWS = 2;
 
-function whenOf({ path, advice }: LiftPage, step: PathStep, voice: Voice) {
+function whenOf({ path, advice }: LiftPage, step: PathStep, context: WordingContext) {
   const [first] = path;
   if (step === first) return 'Next session';
   if (step !== lastOf(path)) return 'Then';
@@ -24,16 +24,16 @@ function whenOf({ path, advice }: LiftPage, step: PathStep, voice: Voice) {
     advice.status.kind !== 'returning' &&
     step.exercise === first?.exercise &&
     step.prescription.sets === first.prescription.sets;
-  return `${isRetry ? 'Retry' : 'Back'} around ${formatShortDate(step.date, voice.today)}`;
+  return `${isRetry ? 'Retry' : 'Back'} around ${formatShortDate(step.date, context.today)}`;
 }
 
-function rowOf(page: LiftPage, step: PathStep, voice: Voice): PathRow {
+function rowOf(page: LiftPage, step: PathStep, context: WordingContext): PathRow {
   const { prescription, exercise } = step;
   const goals = step === page.path[0] && page.goals && `Goal ${page.goals.join(', ')}`;
   const note = exercise.id === page.advice.planned.exerciseId ? goals : exercise.name;
-  const [what, how] = [work(prescription, voice), scheme(prescription)];
+  const [what, how] = [work(prescription, context), scheme(prescription)];
   return {
-    when: whenOf(page, step, voice),
+    when: whenOf(page, step, context),
     what: sentenceCase(what),
     ...(how !== what && { how }),
     ...(note && { note }),
@@ -41,14 +41,14 @@ function rowOf(page: LiftPage, step: PathStep, voice: Voice): PathRow {
 }
 
 /** The first steps and the last, which has the date. */
-export function wordPath(page: LiftPage, voice: Voice): PathRow[] {
-  const rows = page.path.map((step) => rowOf(page, step, voice));
+export function wordPath(page: LiftPage, context: WordingContext): PathRow[] {
+  const rows = page.path.map((step) => rowOf(page, step, context));
   const skipped = page.path.slice(FIRST_ROWS, -1);
   const highest = lastOf(skipped);
   if (!highest || skipped.length < 2) return rows;
   const between = {
     when: countOf(skipped.length, 'more step'),
-    what: `Up to ${work(highest.prescription, voice)}`,
+    what: `Up to ${work(highest.prescription, context)}`,
   };
   return [...rows.slice(0, FIRST_ROWS), between, ...rows.slice(-1)];
 }

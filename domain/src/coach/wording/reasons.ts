@@ -2,10 +2,10 @@ import { isSameWeight } from '../../loads/units';
 import { formatClock, formatShortDate } from '../../wording/dates';
 import { formatScheme, formatSet, formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
-import { directionOf } from '../difficulty';
-import { floorOf } from '../prescription';
+import { directionOf } from '../../prescription/difficulty';
+import { floorOf } from '../../prescription/prescription';
 import type { Reason, ReducedDay } from '../reason';
-import { load, percentChance, sentenceCase, work, type Voice } from './voice';
+import { load, percentChance, sentenceCase, work, type WordingContext } from './phrases';
 
 /** What fits beside a value on a phone. */
 export const LINE_LENGTH = 36;
@@ -41,22 +41,22 @@ function someReps({ total, of, gain }: Of<'someReps'>) {
 }
 
 /** The chance is for every set, where the forecast beside it is a range for any one. */
-function lowChance({ chance, step }: Of<'lowChance'>, voice: Voice) {
+function lowChance({ chance, step }: Of<'lowChance'>, context: WordingContext) {
   const sets = step.backoffPercent === undefined ? step.sets : 1;
-  const at = step.weightKg > 0 ? ` at ${load(step.weightKg, voice)}` : '';
+  const at = step.weightKg > 0 ? ` at ${load(step.weightKg, context)}` : '';
   const feat = `${formatScheme({ sets, reps: floorOf(step) })}${at}`;
   const odds = `${percentChance(chance)} chance of`;
   return fitting(`${odds} ${sets > 1 ? 'all ' : ''}${feat}`, `${odds} ${feat}`);
 }
 
-function stalled({ misses, totals, of, loadKg }: Of<'stalled'>, voice: Voice) {
+function stalled({ misses, totals, of, loadKg }: Of<'stalled'>, context: WordingContext) {
   const ordinal = ORDINALS[misses - 1];
   const count = ordinal ? `${ordinal} miss` : `${misses} misses`;
-  const short = `${count} at ${load(loadKg, voice)}`;
+  const short = `${count} at ${load(loadKg, context)}`;
   return totals ? fitting(`${count}: ${totals.join(', ')} of ${of}`, short) : short;
 }
 
-function lastTime({ sets }: Of<'lastTime'>, { unit, loading }: Voice) {
+function lastTime({ sets }: Of<'lastTime'>, { unit, loading }: WordingContext) {
   const all = formatSets(sets, unit, loading);
   const hardest = sets.reduce((best, set) =>
     !best.reps || (set.reps > 0 && directionOf(best, set, loading) === 'up') ? set : best,
@@ -74,7 +74,7 @@ export const timeOff = (days: number) =>
       : countOf(Math.round(days / 30.4), 'month');
 
 /** One line of the athlete's own numbers. */
-export function wordReason(reason: Reason, voice: Voice): string {
+export function wordReason(reason: Reason, context: WordingContext): string {
   switch (reason.kind) {
     case 'allReps':
       return allReps(reason);
@@ -89,34 +89,34 @@ export function wordReason(reason: Reason, voice: Voice): string {
     case 'underRange':
       return `${countOf(reason.reps, 'rep')} in set ${reason.set}, under ${floorOf(reason.target)}–${reason.target.reps}`;
     case 'wentLighter':
-      return `Missed at ${load(reason.missedKg, voice)}, then eased`;
+      return `Missed at ${load(reason.missedKg, context)}, then eased`;
     case 'mixedWeights':
-      return `Dropped to ${load(reason.lightestKg, voice)}, under plan`;
+      return `Dropped to ${load(reason.lightestKg, context)}, under plan`;
     case 'unfinished':
       return `${reason.sets} of ${reason.of} sets done`;
     case 'slip':
-      return `${formatSet(reason.set, voice.unit, voice.loading)} looks mistyped`;
+      return `${formatSet(reason.set, context.unit, context.loading)} looks mistyped`;
     case 'reducedDay':
       return `${REDUCED_DAY_NAMES[reason.day]}, plan unchanged`;
 
     case 'lowChance':
-      return lowChance(reason, voice);
+      return lowChance(reason, context);
     case 'bigStep':
-      return sentenceCase(`${load(reason.weightKg, voice)} is a jump of ${reason.percent}%`);
+      return sentenceCase(`${load(reason.weightKg, context)} is a jump of ${reason.percent}%`);
     case 'repsToSpare':
       return `${reason.reps} or more reps to spare`;
     case 'outgrown':
       return `${formatScheme(reason)} or more, twice running`;
     case 'notLoadable':
-      return `${load(reason.weightKg, voice)} cannot be loaded`;
+      return `${load(reason.weightKg, context)} cannot be loaded`;
     case 'calibrated':
-      return `From your set of ${formatSet(reason.set, voice.unit, voice.loading)}`;
+      return `From your set of ${formatSet(reason.set, context.unit, context.loading)}`;
     case 'laterSetsFailed':
       return `Later sets fell short on ${formatClock(reason.restSec)} rest`;
     case 'restHelped':
       return `Every set held on ${formatClock(reason.restSec)} rest`;
     case 'stalled':
-      return stalled(reason, voice);
+      return stalled(reason, context);
     case 'plateau':
       return `No best in ${countOf(reason.weeks, 'week')}`;
     case 'stillFlat':
@@ -125,17 +125,17 @@ export function wordReason(reason: Reason, voice: Voice): string {
       return `New best on ${countOf(reason.sets, 'set')}`;
 
     case 'rebuilding':
-      return reason.isRetry ? 'Retry after the reset' : `Rebuilding to ${work(reason.to, voice)}`;
+      return reason.isRetry ? 'Retry after the reset' : `Rebuilding to ${work(reason.to, context)}`;
     case 'catchingUp':
       return isSameWeight(reason.from.weightKg, reason.to.weightKg)
         ? `Catching up to ${formatScheme(reason.to)}`
-        : `Catching up to ${work(reason.to, voice)}`;
+        : `Catching up to ${work(reason.to, context)}`;
     case 'moreSets':
       return `${reason.successesLeft} more like this, then ${formatScheme(reason.to)}`;
     case 'extraVolume':
-      return `${countOf(reason.sets, 'extra set')} until ${formatShortDate(reason.until, voice.today)}`;
+      return `${countOf(reason.sets, 'extra set')} until ${formatShortDate(reason.until, context.today)}`;
     case 'variation':
-      return `Variation until ${formatShortDate(reason.until, voice.today)}`;
+      return `Variation until ${formatShortDate(reason.until, context.today)}`;
     case 'buildingReps':
       return `Building to ${countOf(reason.aimReps, 'rep')}`;
     case 'moreRest':
@@ -154,7 +154,7 @@ export function wordReason(reason: Reason, voice: Voice): string {
     case 'layoff':
       return `Easing in after ${timeOff(reason.days)} off`;
     case 'eased':
-      return `${reason.percent}% easier than ${work(reason.from, voice)}`;
+      return `${reason.percent}% easier than ${work(reason.from, context)}`;
     case 'trimmed':
       return `${reason.sets} of ${reason.of} sets, to save time`;
     case 'earned':
@@ -166,6 +166,6 @@ export function wordReason(reason: Reason, voice: Voice): string {
     case 'oneMoreRep':
       return `One more rep on ${reason.set === undefined ? 'every set' : `set ${reason.set}`}`;
     case 'lastTime':
-      return lastTime(reason, voice);
+      return lastTime(reason, context);
   }
 }

@@ -9,7 +9,7 @@ import { wordReason } from './reasons';
 const squatter = (plan?: Partial<PlannedExercise>) => new Trainee([planned('back-squat', plan)]);
 const pusher = (reps: number) => new Trainee([planned('push-up', { reps, weightKg: 0 })]);
 const RANGE = { minReps: 8, reps: 12 };
-const reasonOf = ({ summary, voice }: Trainee) => wordReason(summary.reason, voice);
+const reasonOf = ({ summary, context }: Trainee) => wordReason(summary.reason, context);
 
 describe('a result', () => {
   test('names the short set only where it is a miss', () => {
@@ -32,13 +32,15 @@ test('a miss that was eased is the next caption, and not a rep more on a convert
   const athlete = squatter()
     .train({ reps: [3, 5, 5], kg: [100, 92.5, 92.5] })
     .wait(7);
-  expect(wordReason(athlete.targets().reason, athlete.voice)).toBe('Missed at 100 kg, then eased');
+  expect(wordReason(athlete.targets().reason, athlete.context)).toBe(
+    'Missed at 100 kg, then eased',
+  );
 });
 
 test('a harder exercise gives the reps that were done and the reps to come', () => {
-  const { summary, voice } = pusher(15).weekly([27, 24, 21], [27, 24, 20]);
-  expect(offerLabel(present(summary.alternative), voice)).toBe('Move to decline push-up, 3 × 10');
-  expect(wordReason(present(summary.alternativeReason), voice)).toBe(
+  const { summary, context } = pusher(15).weekly([27, 24, 21], [27, 24, 20]);
+  expect(offerLabel(present(summary.alternative), context)).toBe('Move to decline push-up, 3 × 10');
+  expect(wordReason(present(summary.alternativeReason), context)).toBe(
     '3 × 20 or more, twice running',
   );
 });

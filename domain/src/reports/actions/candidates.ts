@@ -1,4 +1,4 @@
-import { waitingAdvice, type Advice } from '../../coach/advice';
+import { waitingAdvice, type Advice } from '../../coach/offers/advice';
 import { isMainLift } from '../../program/volume';
 import { recordIn } from '../findings/records';
 import { stallOf } from '../findings/stalls';

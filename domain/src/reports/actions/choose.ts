@@ -1,6 +1,6 @@
 import { addDays } from '../../calendar';
-import { decisionOn } from '../../coach/answers';
-import { sessionsIn, within } from '../../history/sessions';
+import { decisionOn } from '../../coach/offers/answers';
+import { sessionsIn, within } from '../../logbook/sessions';
 import type { ReportAction } from '../../schema/report';
 import type { VolumeGap } from '../findings/volume';
 import { lastFinishedPeriod } from '../periods';

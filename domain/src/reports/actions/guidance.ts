@@ -1,10 +1,10 @@
-import type { LiftTargets } from '../../coach/lift-targets';
-import { outlookOf } from '../../coach/outlook';
+import type { LiftTargets } from '../../coach/targets/lift-targets';
+import { outlookOf } from '../../coach/rules/outlook';
 import type { PlannedLift } from '../../coach/planned-lift';
-import { progressesByReps, steppedWeight } from '../../coach/progression';
+import { progressesByReps, steppedWeight } from '../../coach/rules/progression';
 import { wordGoals } from '../../coach/wording/day';
 import { wordReason } from '../../coach/wording/reasons';
-import { inSentence, load, sentenceCase, type Voice } from '../../coach/wording/voice';
+import { inSentence, load, sentenceCase, type WordingContext } from '../../coach/wording/phrases';
 import { compact } from '../../collections';
 import type { Prescription } from '../../schema/plan';
 import type { ReportAction } from '../../schema/report';
@@ -33,8 +33,10 @@ export function guidance(
 }
 
 /** What completing the plan earns. */
-const prizeFor = ({ gear }: PlannedLift, { weightKg }: Prescription, voice: Voice) =>
-  progressesByReps(weightKg, gear) ? 'a higher target' : load(steppedWeight(weightKg, gear), voice);
+const prizeFor = ({ setup }: PlannedLift, { weightKg }: Prescription, context: WordingContext) =>
+  progressesByReps(weightKg, setup)
+    ? 'a higher target'
+    : load(steppedWeight(weightKg, setup), context);
 
 const wordTerms = ({ sets, reps }: Prescription, prize: string) =>
   `${sets > 1 ? `All ${sets * reps} reps earn` : `A set of ${reps} earns`} ${prize}`;
@@ -48,10 +50,10 @@ function forecastFor(lift: PlannedLift, { prescription }: LiftTargets) {
 export function guidanceCandidate(present: Present, upcoming: Upcoming): Candidate {
   const { lift, targets } = nextSessionOf(present, upcoming);
   const { reason, exercise, change, prescription, sets } = targets;
-  const voice = voiceFor(present, exercise.loading);
+  const context = voiceFor(present, exercise.loading);
   const name = inSentence(exercise.name);
-  const why = wordReason(reason, voice);
-  const prize = prizeFor(lift, prescription, voice);
+  const why = wordReason(reason, context);
+  const prize = prizeFor(lift, prescription, context);
   const advise = (weight: number, title: string, lines = [why]) => ({
     kind: reason.kind,
     weight,

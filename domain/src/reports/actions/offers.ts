@@ -1,10 +1,10 @@
-import type { Advice } from '../../coach/advice';
-import { deloadAdvice } from '../../coach/deload';
+import type { Advice } from '../../coach/offers/advice';
+import { deloadAdvice } from '../../coach/remedies/deload';
 import { wordOutlook } from '../../coach/wording/advice';
 import { wordFatigue } from '../../coach/wording/day';
 import { offerDetail, offerLabel, offerTitle } from '../../coach/wording/offers';
 import { wordReason } from '../../coach/wording/reasons';
-import { inSentence } from '../../coach/wording/voice';
+import { inSentence } from '../../coach/wording/phrases';
 import { compact } from '../../collections';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
@@ -37,8 +37,8 @@ export function offerAction(
 /** The standard suggestion leads here as on every screen, with the coach's alternative beside it. */
 export function offerCandidate(present: Present, advice: Advice): Candidate | undefined {
   const { suggestion, alternative, exercise, status, outlook, reason } = advice;
-  const voice = voiceFor(present, exercise.loading);
-  const whyOtherwise = wordReason(advice.alternativeReason ?? reason, voice);
+  const context = voiceFor(present, exercise.loading);
+  const whyOtherwise = wordReason(advice.alternativeReason ?? reason, context);
   if (!suggestion)
     return (
       alternative && {
@@ -48,11 +48,11 @@ export function offerCandidate(present: Present, advice: Advice): Candidate | un
       }
     );
 
-  const earned = `Last time: ${inSentence(wordReason(reason, voice))}`;
+  const earned = `Last time: ${inSentence(wordReason(reason, context))}`;
   // Why to think twice matters more than how the step was earned.
   const reasons = alternative ? [whyOtherwise] : compact([earned, outlook && wordOutlook(advice)]);
   const action = offerAction(present, suggestion, exercise, reasons);
-  const other = alternative && { offer: alternative, label: offerLabel(alternative, voice) };
+  const other = alternative && { offer: alternative, label: offerLabel(alternative, context) };
   return {
     kind: suggestion.kind,
     weight: alternative ? 38 : 40,

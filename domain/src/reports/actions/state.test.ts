@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { logbookOf, session } from '../../../test/builders';
 import { reportOn } from '../../../test/reports';
 import { bench, LAST_WEEK, trainingBlock } from '../../../test/training-block';
-import { acceptOffer } from '../../coach/decide';
+import { acceptOffer } from '../../coach/offers/decide';
 import { applyChanges } from '../../logbook/apply';
 import { actionStateOf } from './state';
 

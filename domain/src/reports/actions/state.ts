@@ -1,8 +1,8 @@
 import { addDays, type LocalDate } from '../../calendar';
-import { decisionOn, isOpen } from '../../coach/answers';
-import { canUndo, offerState } from '../../coach/decide';
-import { DELOAD } from '../../coach/deload';
-import { within } from '../../history/sessions';
+import { decisionOn, awaitsAnswer } from '../../coach/offers/answers';
+import { canUndo, offerState } from '../../coach/offers/decide';
+import { DELOAD } from '../../coach/remedies/deload';
+import { within } from '../../logbook/sessions';
 import type { Logbook } from '../../logbook/logbook';
 import type { Decision, Offer } from '../../schema/decision';
 import type { ReportAction } from '../../schema/report';
@@ -39,7 +39,8 @@ export function actionStateOf(
       decision,
       isUndoable: canUndo(logbook, decision) && !isSpent(logbook, decision, today),
     };
-  const isOffered = (each: Offer | undefined) => each && isOpen(offerState(logbook, each, today));
+  const isOffered = (each: Offer | undefined) =>
+    each && awaitsAnswer(offerState(logbook, each, today));
   if (!isOffered(offer)) return { kind: 'outdated' };
   return {
     kind: 'open',

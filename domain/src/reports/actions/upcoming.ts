@@ -1,9 +1,9 @@
 import { addDays, datesIn, type LocalDate } from '../../calendar';
-import { deloadOn } from '../../coach/deload';
-import { targetsForLift } from '../../coach/lift-targets';
-import { liftDayOf } from '../../coach/lift-day';
+import { deloadOn } from '../../coach/remedies/deload';
+import { targetsForLift } from '../../coach/targets/lift-targets';
+import { liftDayOf } from '../../coach/targets/lift-day';
 import { liftOn } from '../../coach/planned-lift';
-import type { Voice } from '../../coach/wording/voice';
+import type { WordingContext } from '../../coach/wording/phrases';
 import type { Logbook } from '../../logbook/logbook';
 import { plannedExercisesOf, workoutOn } from '../../logbook/plan';
 import { unitOf } from '../../logbook/settings';
@@ -31,7 +31,7 @@ export interface Candidate {
   weight: number;
 }
 
-export const voiceFor = ({ logbook, today }: Present, loading: Loading): Voice => ({
+export const voiceFor = ({ logbook, today }: Present, loading: Loading): WordingContext => ({
   unit: unitOf(logbook),
   loading,
   today,

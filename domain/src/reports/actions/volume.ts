@@ -1,8 +1,8 @@
 import { exerciseOf } from '../../catalog/lookup';
-import { adviceNow } from '../../coach/advice';
-import { deloadOn } from '../../coach/deload';
-import { addSetsOffer } from '../../coach/offers';
-import { inSentence } from '../../coach/wording/voice';
+import { adviceNow } from '../../coach/offers/advice';
+import { deloadOn } from '../../coach/remedies/deload';
+import { addSetsOffer } from '../../coach/offers/offers';
+import { inSentence } from '../../coach/wording/phrases';
 import { weeklySetsByMuscle } from '../../program/volume';
 import type { ReportAction } from '../../schema/report';
 import type { VolumeGap } from '../findings/volume';

@@ -1,10 +1,10 @@
 import { median } from '../../arithmetic';
 import { addDays, datesIn, daysBetween, weekOf } from '../../calendar';
-import { LONGEST_HARMLESS_GAP } from '../../coach/returning';
+import { LONGEST_HARMLESS_GAP } from '../../coach/targets/returning';
 import { timeOff } from '../../coach/wording/reasons';
 import { maxBy } from '../../collections';
-import { sessionsIn } from '../../history/sessions';
-import { plannedDaysIn } from '../../history/streak';
+import { sessionsIn } from '../../logbook/sessions';
+import { plannedDaysIn } from '../../program/schedule/streak';
 import { workoutIdOn } from '../../logbook/plan';
 import { wasReduced } from '../../logbook/reduced';
 import { formatNumber } from '../../wording/numbers';

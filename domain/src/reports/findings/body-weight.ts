@@ -1,6 +1,6 @@
 import { mean } from '../../arithmetic';
 import { addDays, dayNumber, isWithin, weekOf, type DateRange } from '../../calendar';
-import { weighInsOf } from '../../history/body-weight';
+import { weighInsOf } from '../../logbook/body-weight';
 import { unitOf } from '../../logbook/settings';
 import type { WeighIn } from '../../schema/nutrition';
 import { formatWeight } from '../../wording/loads';

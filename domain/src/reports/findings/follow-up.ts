@@ -1,9 +1,9 @@
 import { exerciseOf } from '../../catalog/lookup';
-import { decisionOn } from '../../coach/answers';
-import { fellShort } from '../../coach/forecast-days';
-import { isMiss, isReduced } from '../../coach/outing';
+import { decisionOn } from '../../coach/offers/answers';
+import { fellShort } from '../../analysis/forecast/forecast-days';
+import { isMiss, isReduced } from '../../analysis/outing';
 import { compact, groupBy } from '../../collections';
-import { isHarderLoad } from '../../history/bests';
+import { isHarderLoad } from '../../analysis/bests';
 import { isSameWeight } from '../../loads/units';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
@@ -72,12 +72,12 @@ const passesOver = (showing: Showing, { before, next }: LiftOffer) =>
   isSameWeight(loadIn(showing), before.weightKg) &&
   !(isSameWeight(before.weightKg, next.weightKg) && reaches(showing, next));
 
-function resultOf(showing: Showing, advised: Prescription, { gear }: LiftStudy): Result {
+function resultOf(showing: Showing, advised: Prescription, { setup }: LiftStudy): Result {
   const { outing, sets } = showing;
   const liftedKg = loadIn(showing);
   if (!isSameWeight(liftedKg, advised.weightKg)) {
     if (outing && isSameWeight(liftedKg, outing.target.weightKg)) return 'overtaken';
-    return isHarderLoad(liftedKg, advised.weightKg, gear.loading) ? 'heavier' : 'lighter';
+    return isHarderLoad(liftedKg, advised.weightKg, setup.loading) ? 'heavier' : 'lighter';
   }
   if (!outing) return reaches(showing, advised) ? 'made' : 'tried';
   if (isMiss(outing)) return 'missed';
@@ -108,8 +108,8 @@ function outcomeOf(study: Study, { aim, offer }: ReportAction, advisedAt: number
 
   const result = resultOf(showing, taken?.next ?? aim.target, lift);
   if (result === 'overtaken') return told(result, exerciseId);
-  const sets = say` ${withSets(showing.sets, lift.voice)}`;
-  const detail = (result === 'made' && atLoad(loadIn(showing), lift.voice)) || sets;
+  const sets = say` ${withSets(showing.sets, lift.context)}`;
+  const detail = (result === 'made' && atLoad(loadIn(showing), lift.context)) || sets;
   return { ...told(result, exerciseId), detail };
 }
 

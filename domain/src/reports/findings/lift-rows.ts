@@ -1,7 +1,7 @@
 import { roundTo } from '../../arithmetic';
-import { fellShort } from '../../coach/forecast-days';
-import { isReduced, wasMade, type Outing } from '../../coach/outing';
-import { fullWork, scheme } from '../../coach/wording/voice';
+import { fellShort } from '../../analysis/forecast/forecast-days';
+import { isReduced, wasMade, type Outing } from '../../analysis/outing';
+import { fullWork, scheme } from '../../coach/wording/phrases';
 import { compact, groupBy } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import type { ReportLift } from '../../schema/report';
@@ -17,11 +17,11 @@ export const liftRow = ({ exercise, earlier, showings }: LiftStudy, lines: strin
     sparkline: weeklyBests([...earlier, ...showings]).map(({ strength }) => roundTo(strength, 1)),
   }) satisfies ReportLift;
 
-function againstPlan(outing: Outing, { voice }: LiftStudy) {
+function againstPlan(outing: Outing, { context }: LiftStudy) {
   const { verdict, loadKg, sets, target, plan } = outing;
-  if (isReduced(outing)) return `A reduced day. The plan is ${fullWork(plan, voice)}`;
+  if (isReduced(outing)) return `A reduced day. The plan is ${fullWork(plan, context)}`;
   if (!wasMade(outing) || !isSameWeight(loadKg, target.weightKg))
-    return `Planned ${fullWork(target, voice)}`;
+    return `Planned ${fullWork(target, context)}`;
   if (verdict === 'success') return `Met the plan of ${scheme(target)}`;
   return `${sets.some(fellShort) ? 'Within' : 'Goals met, within'} the plan of ${scheme(target)}`;
 }
@@ -29,14 +29,15 @@ function againstPlan(outing: Outing, { voice }: LiftStudy) {
 function againstLastTime(lift: LiftStudy) {
   const previous = previousOf(lift);
   return (
-    previous && `On ${dateText(previous.date, lift.period)}, ${setsText(previous.work, lift.voice)}`
+    previous &&
+    `On ${dateText(previous.date, lift.period)}, ${setsText(previous.work, lift.context)}`
   );
 }
 
 function doneRow(lift: LiftStudy) {
   const { work, outing } = lift.best;
   const against = outing ? againstPlan(outing, lift) : againstLastTime(lift);
-  return liftRow(lift, compact([setsText(work, lift.voice), against]));
+  return liftRow(lift, compact([setsText(work, lift.context), against]));
 }
 
 /**

@@ -1,5 +1,5 @@
-import { isMiss, totalReps, weakestReps, type Outing } from '../../coach/outing';
-import { floorOf, isSameWork } from '../../coach/prescription';
+import { isMiss, totalReps, weakestReps, type Outing } from '../../analysis/outing';
+import { floorOf, isSameWork } from '../../prescription/prescription';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import { countOf } from '../../wording/numbers';
@@ -12,16 +12,16 @@ const FEWEST_MISSES_OF_A_STRUGGLE = 2;
 const hasRange = ({ target }: Outing) => floorOf(target) < target.reps;
 
 /** `13 of 15 reps`. Within a rep range, only a set under its bottom is a miss. */
-export function missedReps(outing: Outing, { gear }: LiftStudy) {
+export function missedReps(outing: Outing, { setup }: LiftStudy) {
   const { target } = outing;
   const text = hasRange(outing)
     ? `a set ${countOf(floorOf(target) - weakestReps(outing), 'rep')} under its range`
-    : `${totalReps(outing, gear)} of ${countOf(target.sets * target.reps, 'rep')}`;
+    : `${totalReps(outing, setup)} of ${countOf(target.sets * target.reps, 'rep')}`;
   return figure('reps', text);
 }
 
 /** What the same work gave the time before, if it was the same work. */
-export function missBefore(outing: Outing, { earlier, showings, gear }: LiftStudy) {
+export function missBefore(outing: Outing, { earlier, showings, setup }: LiftStudy) {
   const previous = lastOf(
     fullOutings([...earlier, ...showings]).filter(
       (each) => each.date < outing.date && placeOf(each) === placeOf(outing),
@@ -33,8 +33,8 @@ export function missBefore(outing: Outing, { earlier, showings, gear }: LiftStud
     isSameWeight(previous.loadKg, outing.loadKg) &&
     isSameWork(previous.target, outing.target);
   if (!isComparable) return undefined;
-  const reps = totalReps(previous, gear);
-  return reps === totalReps(outing, gear)
+  const reps = totalReps(previous, setup);
+  return reps === totalReps(outing, setup)
     ? say`as it did the time before`
     : say`against ${figure('before', `${reps} the time before`)}`;
 }

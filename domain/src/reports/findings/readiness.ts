@@ -1,5 +1,5 @@
 import { mean } from '../../arithmetic';
-import { LOW_READINESS, readinessScore } from '../../coach/readiness';
+import { LOW_READINESS, readinessScore } from '../../coach/targets/readiness';
 import { formatNumber } from '../../wording/numbers';
 import { figure, say } from '../prose/fact';
 import { countIn, shareOf } from '../prose/figures';

@@ -1,8 +1,8 @@
-import { load } from '../../coach/wording/voice';
+import { load } from '../../coach/wording/phrases';
 import { compact, lastOf, memoize } from '../../collections';
-import { estimatedOneRepMax, isRoughEstimate } from '../../history/one-rep-max';
-import { newRecordsOf, type NewRecord } from '../../history/records';
-import { within } from '../../history/sessions';
+import { estimatedOneRepMax, isRoughEstimate } from '../../loads/one-rep-max';
+import { newRecordsOf, type NewRecord } from '../../analysis/records';
+import { within } from '../../logbook/sessions';
 import type { LocalDate } from '../../calendar';
 import { isHeavier, isSameWeight } from '../../loads/units';
 import { formatWeight } from '../../wording/loads';
@@ -84,20 +84,21 @@ export const recordNews: Reader = (lift) => {
   const record = recordIn(lift);
   if (!record) return undefined;
   const { kind, set, previous } = record;
-  const { voice } = lift;
-  const earlier = kind === 'load' ? load(previous.weightKg, voice) : setsText([previous], voice);
+  const { context } = lift;
+  const earlier =
+    kind === 'load' ? load(previous.weightKg, context) : setsText([previous], context);
   const estimate =
     kind === 'oneRepMax' &&
     !isRoughEstimate(set) &&
     figure(
       'estimate',
-      `an estimated 1RM of ${formatWeight(estimatedOneRepMax(set), voice.unit, 1)}`,
+      `an estimated 1RM of ${formatWeight(estimatedOneRepMax(set), context.unit, 1)}`,
     );
   return {
     kind: 'record',
     weight: 80,
     verb: say`set a record`,
-    detail: withSets([set], voice),
+    detail: withSets([set], context),
     context: say`beating ${figure('before', `your earlier ${earlier}`)}${estimate && say` for ${estimate}`}`,
   };
 };

@@ -1,8 +1,8 @@
 import { addDays, isWithin } from '../../calendar';
-import { asLifted, isMiss } from '../../coach/outing';
+import { asLifted, isMiss } from '../../analysis/outing';
 import { isLiftDecision } from '../../coach/planned-lift';
-import { plateauOf } from '../../coach/plateau';
-import { work } from '../../coach/wording/voice';
+import { plateauOf } from '../../analysis/plateau';
+import { work } from '../../coach/wording/phrases';
 import { compact } from '../../collections';
 import { profileOf } from '../../logbook/settings';
 import type { LiftOffer } from '../../schema/decision';
@@ -22,8 +22,8 @@ const CURES: Partial<Record<LiftOffer['kind'], Fact>> = {
   moreSets: say`and has gone to shorter sets`,
 };
 
-const atWork = (prescription: Prescription, { voice }: LiftStudy) =>
-  say`at ${figure('load', work(prescription, voice))}`;
+const atWork = (prescription: Prescription, { context }: LiftStudy) =>
+  say`at ${figure('load', work(prescription, context))}`;
 
 /** A stall is news only in a period with a miss, so no other lift's status is worked out. */
 export const stallOf = (lift: LiftStudy) =>
@@ -67,14 +67,14 @@ export const stallNews: Reader = (lift) => {
 
 /** The coach's word on a planned lift stands, and its rule is asked about any other. A record is the better news. */
 export function plateauIn(lift: LiftStudy) {
-  const { logbook, period, history, gear } = lift;
+  const { logbook, period, history, setup } = lift;
   const outings = [...lift.earlier, ...lift.showings].filter(({ outing }) => outing).length;
   const isNewPlan = outings > 0 && outings < SESSIONS_TO_JUDGE_A_PLAN;
   if (isNewPlan || recordIn(lift)) return undefined;
   const statuses = statusesOf(lift);
   if (statuses.length > 0) return statuses.find((status) => status.kind === 'plateau');
   const level = profileOf(logbook)?.level ?? 'intermediate';
-  return plateauOf(history, { ...gear, date: addDays(period.last, 1), level });
+  return plateauOf(history, { ...setup, date: addDays(period.last, 1), level });
 }
 
 export const plateauNews: Reader = (lift) => {

@@ -1,8 +1,8 @@
 import { daysBetween } from '../../calendar';
-import { isMiss } from '../../coach/outing';
-import { fellShort } from '../../coach/forecast-days';
-import { recentTrendOf, trendOf, type Trend } from '../../coach/trend';
-import { isHarderLoad } from '../../history/bests';
+import { isMiss } from '../../analysis/outing';
+import { fellShort } from '../../analysis/forecast/forecast-days';
+import { recentTrendOf, trendOf, type Trend } from '../../analysis/trend';
+import { isHarderLoad } from '../../analysis/bests';
 import { formatNumber } from '../../wording/numbers';
 import { longViewOf, weeksUpTo } from '../periods';
 import { isFull } from '../study/showing';
@@ -12,11 +12,11 @@ export const SHORT_VIEW_WEEKS = 4;
 /** A margin this wide comes from light and heavy days mixed, or from several machines under one name. */
 const WIDEST_TELLING_MARGIN = 0.15;
 
-export const longTrendOf = ({ history, period, gear }: LiftStudy) =>
-  trendOf(history, longViewOf(period), gear);
+export const longTrendOf = ({ history, period, setup }: LiftStudy) =>
+  trendOf(history, longViewOf(period), setup);
 
-export const shortTrendOf = ({ history, period, gear }: LiftStudy) =>
-  recentTrendOf(history, weeksUpTo(period.last, SHORT_VIEW_WEEKS), longViewOf(period), gear);
+export const shortTrendOf = ({ history, period, setup }: LiftStudy) =>
+  recentTrendOf(history, weeksUpTo(period.last, SHORT_VIEW_WEEKS), longViewOf(period), setup);
 
 /** The weeks of the long view that the lifts' sessions reach back over. */
 export function weeksSeen(lifts: readonly LiftStudy[]) {
@@ -27,7 +27,7 @@ export function weeksSeen(lifts: readonly LiftStudy[]) {
 }
 
 /** Sets that stop where the plan does never find the limit, so a fall in them is no loss of strength. */
-export const keptToPlan = ({ showings, gear }: LiftStudy) =>
+export const keptToPlan = ({ showings, setup }: LiftStudy) =>
   showings
     .filter(isFull)
     .every(
@@ -35,7 +35,7 @@ export const keptToPlan = ({ showings, gear }: LiftStudy) =>
         outing &&
         !isMiss(outing) &&
         !outing.sets.some(fellShort) &&
-        !isHarderLoad(outing.target.weightKg, outing.loadKg, gear.loading),
+        !isHarderLoad(outing.target.weightKg, outing.loadKg, setup.loading),
     );
 
 export const isTelling = (trend: Trend | undefined): trend is Trend =>

@@ -1,7 +1,7 @@
 import { isWithin, mondayOf, weekOf } from '../../calendar';
-import { sentenceCase } from '../../coach/wording/voice';
+import { sentenceCase } from '../../coach/wording/phrases';
 import { compact, groupBy } from '../../collections';
-import { plannedDaysIn } from '../../history/streak';
+import { plannedDaysIn } from '../../program/schedule/streak';
 import type { ReportAction } from '../../schema/report';
 import { countOf } from '../../wording/numbers';
 import { plannedSessions } from '../findings/attendance';

@@ -11,7 +11,7 @@ import {
 import { reportOn } from '../../../test/reports';
 import { meal, press, trainingBlock } from '../../../test/training-block';
 import { addDays } from '../../calendar';
-import { acceptOffer } from '../../coach/decide';
+import { acceptOffer } from '../../coach/offers/decide';
 import { applyChanges } from '../../logbook/apply';
 
 const december = (logbook) => reportOn(logbook, 'month', '2026-12-01');

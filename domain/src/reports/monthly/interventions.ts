@@ -1,13 +1,13 @@
 import { isWithin } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
-import type { Exit } from '../../coach/courses/course';
-import { pastDecisions, type PastDecision } from '../../coach/past-decisions';
+import type { Exit } from '../../coach/remedies/course';
+import { pastDecisions, type PastDecision } from '../../coach/offers/past-decisions';
 import { otherName } from '../../coach/wording/offers';
 import { compact, groupBy } from '../../collections';
 import type { LiftOffer, Offer } from '../../schema/decision';
 import { figure, ranked, say, sayAll, type Fact } from '../prose/fact';
 import { dateOf, liftName, shareOf, withSets } from '../prose/figures';
-import { voiceOn, type Study } from '../study/study';
+import { contextOn, type Study } from '../study/study';
 
 /** What happened to the lift, and a name for it that the lift's own follows. */
 const INTERVENTIONS: Partial<Record<LiftOffer['kind'], { event: Fact; name: Fact }>> = {
@@ -91,8 +91,8 @@ function interventionOf(
 
   const other = otherName(offer);
   const event = other ? say`gave way to ${figure('other', other)}` : words.event;
-  const voice = voiceOn(study, exerciseOf(study.logbook, otherExerciseId));
-  const result = sets && say`, ${withSets(sets, voice)}`;
+  const context = contextOn(study, exerciseOf(study.logbook, otherExerciseId));
+  const result = sets && say`, ${withSets(sets, context)}`;
   const fact = say`${lift} ${event} on ${dateOf(date, study.period)} and ${ENDINGS[outcome]}${result}`;
   return { ...rank, stage: 'settled', fact };
 }

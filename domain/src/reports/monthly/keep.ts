@@ -1,6 +1,6 @@
 import { compact } from '../../collections';
 import { listOf } from '../../wording/numbers';
-import { sentenceCase } from '../../coach/wording/voice';
+import { sentenceCase } from '../../coach/wording/phrases';
 import { plannedSessions } from '../findings/attendance';
 import { againstGoal } from '../findings/intake';
 import { liftName, shareText } from '../prose/figures';

@@ -1,4 +1,4 @@
-import type { Trend } from '../../coach/trend';
+import type { Trend } from '../../analysis/trend';
 import { formatDate } from '../../wording/dates';
 import { wordNewRecord } from '../../wording/records';
 import { liftRow } from '../findings/lift-rows';
@@ -16,12 +16,12 @@ import type { LiftMonth } from './standing';
 const MOST_RECORDS = 5;
 
 /** Something to go by even where the sessions are too few or too uneven for a trend. */
-function bestsLine({ best, earlier, period, voice }: LiftStudy) {
+function bestsLine({ best, earlier, period, context }: LiftStudy) {
   const { first } = periodBefore(period);
   const before = bestShowing(earlier.filter((each) => isFull(each) && each.date >= first));
-  const own = `Best ${setsText([best.strongest], voice)}`;
+  const own = `Best ${setsText([best.strongest], context)}`;
   return before
-    ? `${own}, ${formatDate(first, 'MMM')} ${setsText([before.strongest], voice)}`
+    ? `${own}, ${formatDate(first, 'MMM')} ${setsText([before.strongest], context)}`
     : own;
 }
 
@@ -59,10 +59,10 @@ export function trendsSection(months: readonly LiftMonth[]): DraftSection {
 
 function recordRow(record: PeriodRecord) {
   const { lift, set, date } = record;
-  const { voice, period } = lift;
+  const { context, period } = lift;
   const lines = [
-    `${setsText([set], voice)} on ${dateText(date, period)}`,
-    wordNewRecord(record, voice.unit, voice.loading),
+    `${setsText([set], context)} on ${dateText(date, period)}`,
+    wordNewRecord(record, context.unit, context.loading),
   ];
   return { ...liftRow(lift, lines), sparkline: [] };
 }

@@ -1,7 +1,7 @@
 import { mean } from '../../arithmetic';
-import { strengthOf } from '../../coach/difficulty';
-import { wasMade, type Outing } from '../../coach/outing';
-import type { Trend } from '../../coach/trend';
+import { strengthOf } from '../../prescription/difficulty';
+import { wasMade, type Outing } from '../../analysis/outing';
+import type { Trend } from '../../analysis/trend';
 import { groupBy, lastOf, maxBy } from '../../collections';
 import type { SetLog } from '../../schema/session';
 import { struggleOf } from '../findings/misses';
@@ -40,13 +40,13 @@ const struggleNews: Reader = (lift) => {
 const troubleNews = firstOf(stallNews, struggleNews);
 
 /** The trend in sets that the athlete will remember lifting. */
-function journey({ earlier, showings, voice, period }: LiftStudy, kind: 'gain' | 'dip') {
+function journey({ earlier, showings, context, period }: LiftStudy, kind: 'gain' | 'dip') {
   const weeks = weeklyBests([...earlier, ...showings]);
   const [first, last] = [weeks[0], lastOf(weeks)];
   if (!first || !last) return undefined;
   const gain = last.strength - first.strength;
   if (kind === 'gain' ? gain <= 0 : gain >= 0) return undefined;
-  const [from, to] = [first, last].map(({ strongest }) => setsText([strongest], voice));
+  const [from, to] = [first, last].map(({ strongest }) => setsText([strongest], context));
   const detail = say`${figure('change', `from ${from} on ${dateText(first.date, period)} to ${to}`)}`;
   return kind === 'gain'
     ? { kind, weight: 60, verb: say`went up`, detail }
@@ -58,11 +58,11 @@ const repsAsked = ({ reps, targetReps = reps, goalReps = 0 }: SetLog) =>
   Math.min(reps, Math.max(targetReps, goalReps));
 
 /** The outings that completed more than all before them. The first sets the mark. */
-function marksIn(outings: readonly Outing[], { gear }: LiftStudy) {
+function marksIn(outings: readonly Outing[], { setup }: LiftStudy) {
   let mark = -1;
   return outings.filter((outing) => {
     const reps = mean(outing.sets.map(repsAsked)) ?? 0;
-    const level = strengthOf({ weightKg: outing.loadKg, reps }, gear);
+    const level = strengthOf({ weightKg: outing.loadKg, reps }, setup);
     const isNew = level > mark;
     mark = Math.max(mark, level);
     return isNew;
@@ -71,7 +71,7 @@ function marksIn(outings: readonly Outing[], { gear }: LiftStudy) {
 
 /** Progress that a trend of best sets misses: planned work that was completed, and raised again. */
 const climb: Reader = (lift) => {
-  const { earlier, showings, period, voice } = lift;
+  const { earlier, showings, period, context } = lift;
   const made = fullOutings([...earlier, ...showings]).filter(wasMade);
   const climbs = [...groupBy(made, placeOf).values()].map((outings) => {
     const marks = marksIn(outings, lift);
@@ -81,7 +81,7 @@ const climb: Reader = (lift) => {
   const [from, ...steps] = maxBy(climbs, ({ length }) => length) ?? [];
   const to = lastOf(steps);
   if (!from || !to || steps.length < FEWEST_STEPS_OF_A_CLIMB) return undefined;
-  const change = `from ${setsText(from.sets, voice)} on ${dateText(from.date, period)} to ${setsText(to.sets, voice)}`;
+  const change = `from ${setsText(from.sets, context)} on ${dateText(from.date, period)} to ${setsText(to.sets, context)}`;
   return { kind: 'gain', weight: 60, verb: say`went up`, detail: say`${figure('change', change)}` };
 };
 

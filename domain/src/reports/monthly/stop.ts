@@ -1,7 +1,7 @@
-import { asLifted, isMiss } from '../../coach/outing';
-import { work } from '../../coach/wording/voice';
+import { asLifted, isMiss } from '../../analysis/outing';
+import { work } from '../../coach/wording/phrases';
 import { compact } from '../../collections';
-import { isHarderLoad } from '../../history/bests';
+import { isHarderLoad } from '../../analysis/bests';
 import { isHabit, skipsIn } from '../findings/skips';
 import { stallOf } from '../findings/stalls';
 import { liftName, shareText } from '../prose/figures';
@@ -30,7 +30,7 @@ function stopRepeating(lift: LiftStudy) {
   const stall = stallOf(lift);
   return (
     stall && {
-      title: `Repeating ${work(asLifted(stall.last), lift.voice)} on ${liftName(lift.exercise).text}`,
+      title: `Repeating ${work(asLifted(stall.last), lift.context)} on ${liftName(lift.exercise).text}`,
       lines: [`${stall.misses.length} tries in a row fell short`],
     }
   );

@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../calendar';
 import { MUSCLE_LABELS } from '../../catalog/labels';
-import { inSentence, load, type Voice } from '../../coach/wording/voice';
-import type { Lifted } from '../../history/bests';
+import { inSentence, load, type WordingContext } from '../../coach/wording/phrases';
+import type { Lifted } from '../../analysis/bests';
 import type { Exercise, Muscle } from '../../schema/exercise';
 import { formatShortDate } from '../../wording/dates';
 import { formatSets } from '../../wording/loads';
@@ -21,21 +21,21 @@ export const muscleName = (muscle: Muscle): Slot => ({
 });
 
 /** ` at 100 kg`, or nothing where there is no load. */
-export const atLoad = (kg: number, voice: Voice) =>
-  kg > 0 && say` at ${figure('load', load(kg, voice))}`;
+export const atLoad = (kg: number, context: WordingContext) =>
+  kg > 0 && say` at ${figure('load', load(kg, context))}`;
 
 const MOST_SETS_LISTED = 6;
 
 /** `100 kg × 5, 5; 90 kg × 8`. Of a long list, the start and the number left out. */
-export function setsText(sets: readonly Lifted[], { unit, loading }: Voice) {
+export function setsText(sets: readonly Lifted[], { unit, loading }: WordingContext) {
   const listed = formatSets(sets.slice(0, MOST_SETS_LISTED), unit, loading);
   const more = sets.length - MOST_SETS_LISTED;
   return more > 0 ? `${listed} and ${countOf(more, 'more set')}` : listed;
 }
 
 /** ` with 100 kg × 5, 5 (then 90 kg × 8)`, as a semicolon would end the clause. */
-export const withSets = (sets: readonly Lifted[], voice: Voice) =>
-  say`with ${figure('set', setsText(sets, voice).replace(/; (.*)/, ' (then $1)'))}`;
+export const withSets = (sets: readonly Lifted[], context: WordingContext) =>
+  say`with ${figure('set', setsText(sets, context).replace(/; (.*)/, ' (then $1)'))}`;
 
 export const dateText = (date: LocalDate, { last }: Period) => formatShortDate(date, last);
 

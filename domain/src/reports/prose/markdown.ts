@@ -1,4 +1,4 @@
-import { sentenceCase } from '../../coach/wording/voice';
+import { sentenceCase } from '../../coach/wording/phrases';
 import type { ReportAction, ReportContent, ReportLift, ReportSection } from '../../schema/report';
 import { isSlot, type Fact, type Slot } from './fact';
 

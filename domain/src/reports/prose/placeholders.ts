@@ -1,4 +1,4 @@
-import { sentenceCase } from '../../coach/wording/voice';
+import { sentenceCase } from '../../coach/wording/phrases';
 import { isSlot, isSubject, type Fact, type Slot } from './fact';
 import { textOf } from './markdown';
 

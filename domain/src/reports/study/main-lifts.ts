@@ -1,8 +1,8 @@
 import { sum } from '../../arithmetic';
 import { exerciseOf } from '../../catalog/lookup';
-import { isMiss } from '../../coach/outing';
+import { isMiss } from '../../analysis/outing';
 import { groupBy } from '../../collections';
-import { sessionsIn } from '../../history/sessions';
+import { sessionsIn } from '../../logbook/sessions';
 import type { Logbook, LoggedSession, Performance } from '../../logbook/logbook';
 import { wasLifted } from '../../logbook/sets';
 import { LEADING_PLACES } from '../../program/volume';

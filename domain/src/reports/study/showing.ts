@@ -1,11 +1,11 @@
 import { sum } from '../../arithmetic';
 import { mondayOf, type LocalDate } from '../../calendar';
-import { strengthOf } from '../../coach/difficulty';
-import type { Gear } from '../../coach/gear';
-import { outingOf, type Outing } from '../../coach/outing';
-import { slipsAt } from '../../coach/slips';
+import { strengthOf } from '../../prescription/difficulty';
+import type { LiftSetup } from '../../prescription/setup';
+import { outingOf, type Outing } from '../../analysis/outing';
+import { slipsAt } from '../../analysis/slips';
 import { compact, groupBy, maxBy } from '../../collections';
-import { bestsOf } from '../../history/bests';
+import { bestsOf } from '../../analysis/bests';
 import { isSameWeight } from '../../loads/units';
 import type { Performance } from '../../logbook/logbook';
 import { wasHeldBack } from '../../logbook/reduced';
@@ -37,20 +37,20 @@ const WORKING_SHARE = 0.9;
 export function showingAt(
   history: readonly Performance[],
   place: number,
-  gear: Gear,
+  setup: LiftSetup,
 ): Showing | undefined {
   const performance = history[place];
   const lifted = performance ? liftedSets(performance) : [];
-  const strongest = maxBy(lifted, (set) => strengthOf(set, gear));
+  const strongest = maxBy(lifted, (set) => strengthOf(set, setup));
   if (!performance || !strongest) return undefined;
 
-  const outing = outingOf(performance, gear.loading);
-  const heaviest = bestsOf(outing?.sets ?? lifted, gear.loading)?.top ?? strongest;
-  const strength = strengthOf(strongest, gear);
+  const outing = outingOf(performance, setup.loading);
+  const heaviest = bestsOf(outing?.sets ?? lifted, setup.loading)?.top ?? strongest;
+  const strength = strengthOf(strongest, setup);
   const standsOut = (set: SetLog) =>
     set === strongest || isSameWeight(set.weightKg, heaviest.weightKg);
   const isWork = (set: SetLog) =>
-    outing !== undefined || standsOut(set) || strengthOf(set, gear) >= WORKING_SHARE * strength;
+    outing !== undefined || standsOut(set) || strengthOf(set, setup) >= WORKING_SHARE * strength;
   return {
     performance,
     date: performance.session.date,
@@ -60,7 +60,7 @@ export function showingAt(
     strongest,
     strength,
     isEased: wasHeldBack(performance) || !!performance.entry.adjustments?.includes('rebuild'),
-    slip: slipsAt(history, place, gear)[0],
+    slip: slipsAt(history, place, setup)[0],
     outing,
   };
 }

@@ -1,10 +1,10 @@
 import { addDays } from '../../calendar';
-import { gearOf, type Gear } from '../../coach/gear';
+import { setupOf, type LiftSetup } from '../../prescription/setup';
 import { liftOn } from '../../coach/planned-lift';
 import { statusOf } from '../../coach/status';
-import type { Voice } from '../../coach/wording/voice';
+import type { WordingContext } from '../../coach/wording/phrases';
 import { compact, firstIndexWhere, lastOf, memoize } from '../../collections';
-import { sessionsIn } from '../../history/sessions';
+import { sessionsIn } from '../../logbook/sessions';
 import { applyChanges } from '../../logbook/apply';
 import type { Logbook, LoggedSession, Performance } from '../../logbook/logbook';
 import { profileOf, unitOf } from '../../logbook/settings';
@@ -25,8 +25,8 @@ interface Setting {
 /** A lift that was trained in the period. */
 export interface LiftStudy extends Setting {
   exercise: Exercise;
-  gear: Gear;
-  voice: Voice;
+  setup: LiftSetup;
+  context: WordingContext;
   /** Everything up to the period's end. */
   history: readonly Performance[];
   /** The period's, oldest first. */
@@ -44,7 +44,7 @@ export interface Study extends Setting {
 
 const END_OF_TIME = '9999-12-31';
 
-export const voiceOn = ({ logbook, period }: Setting, { loading }: Exercise): Voice => ({
+export const contextOn = ({ logbook, period }: Setting, { loading }: Exercise): WordingContext => ({
   unit: unitOf(logbook),
   loading,
   today: period.last,
@@ -81,16 +81,18 @@ function asItStood(logbook: Logbook, { last }: Period) {
 
 function studyLift(setting: Setting, exerciseId: string): LiftStudy | undefined {
   const { logbook, period } = setting;
-  const gear = gearOf(logbook, exerciseId, period.last);
+  const setup = setupOf(logbook, exerciseId, period.last);
   const history = logbook.history.byExercise.get(exerciseId) ?? [];
   const { first } = longViewOf(period);
   const start = firstIndexWhere(history, ({ session }) => session.date >= first);
-  const recent = compact(history.slice(start).map((_, at) => showingAt(history, start + at, gear)));
+  const recent = compact(
+    history.slice(start).map((_, at) => showingAt(history, start + at, setup)),
+  );
   const showings = recent.filter(({ date }) => date >= period.first);
   const earlier = recent.filter(({ date }) => date < period.first);
-  const [best, { exercise }] = [bestShowing(showings), gear];
-  const voice = voiceOn(setting, exercise);
-  return best && { ...setting, exercise, gear, voice, history, showings, best, earlier };
+  const [best, { exercise }] = [bestShowing(showings), setup];
+  const context = contextOn(setting, exercise);
+  return best && { ...setting, exercise, setup, context, history, showings, best, earlier };
 }
 
 /** Nothing for a period without a session. */

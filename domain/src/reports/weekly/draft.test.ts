@@ -11,7 +11,7 @@ import {
 import { reportOn } from '../../../test/reports';
 import { bench, LAST_WEEK, meal, press, squat, trainingBlock } from '../../../test/training-block';
 import { addDays } from '../../calendar';
-import { acceptOffer, declineOffer } from '../../coach/decide';
+import { acceptOffer, declineOffer } from '../../coach/offers/decide';
 import { toKg } from '../../loads/units';
 import { applyChanges } from '../../logbook/apply';
 import { draftReport } from '../draft';

@@ -1,8 +1,8 @@
 import { median } from '../../arithmetic';
 import { addDays, mondayOf } from '../../calendar';
-import { restIn } from '../../coach/circumstances';
+import { restIn } from '../../coach/remedies/circumstances';
 import { compact, groupBy, lastOf } from '../../collections';
-import { sessionsIn } from '../../history/sessions';
+import { sessionsIn } from '../../logbook/sessions';
 import { formatClock } from '../../wording/dates';
 import { isOnPlan } from '../findings/attendance';
 import { isHabit, skipsIn } from '../findings/skips';
@@ -84,7 +84,7 @@ export function mistyped({ lifts, mainLifts, period }: Study): Finding | undefin
   const day = dateOf(date, period);
   return {
     weight: 22,
-    fact: say`${liftName(lift.exercise)} ${withSets([slip], lift.voice)} on ${day} is unlike its other sessions, and is worth checking in the log`,
+    fact: say`${liftName(lift.exercise)} ${withSets([slip], lift.context)} on ${day} is unlike its other sessions, and is worth checking in the log`,
     headline: { fact: say`you logged an unusual set on ${day}`, tone: 'neutral' },
   };
 }

@@ -1,9 +1,9 @@
 import { daysBetween } from '../../calendar';
-import { isMiss, totalReps, wasAdjusted, wasMade, type Outing } from '../../coach/outing';
-import { LONGEST_HARMLESS_GAP } from '../../coach/returning';
+import { isMiss, totalReps, wasAdjusted, wasMade, type Outing } from '../../analysis/outing';
+import { LONGEST_HARMLESS_GAP } from '../../coach/targets/returning';
 import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../history/bests';
-import { within } from '../../history/sessions';
+import { isHarderLoad } from '../../analysis/bests';
+import { within } from '../../logbook/sessions';
 import { countOf } from '../../wording/numbers';
 import { missBefore, missedReps } from '../findings/misses';
 import { firstOf, type Reader } from '../findings/news';
@@ -19,14 +19,14 @@ import { dip, gain, gainInContext, offBest, repeat } from './movement';
 const LONG_ABSENCE_DAYS = 2 * LONGEST_HARMLESS_GAP;
 
 /** The week's last miss, unless the same work was made good after it. */
-export function standingMissOf({ showings, gear }: LiftStudy) {
+export function standingMissOf({ showings, setup }: LiftStudy) {
   const outings = fullOutings(showings);
   const missed = lastOf(outings.filter(isMiss));
   const makesGood = (later: Outing, miss: Outing) =>
     later.date > miss.date &&
     placeOf(later) === placeOf(miss) &&
     wasMade(later) &&
-    !isHarderLoad(miss.loadKg, later.loadKg, gear.loading);
+    !isHarderLoad(miss.loadKg, later.loadKg, setup.loading);
   return missed && !outings.some((each) => makesGood(each, missed)) ? missed : undefined;
 }
 
@@ -38,19 +38,25 @@ const miss: Reader = (lift) => {
     kind: 'miss',
     weight: 65,
     verb: say`fell short`,
-    detail: say`with ${missedReps(missed, lift)}${atLoad(missed.loadKg, lift.voice)}`,
+    detail: say`with ${missedReps(missed, lift)}${atLoad(missed.loadKg, lift.context)}`,
     context:
       record?.kind === 'oneRepMax'
-        ? say`though ${figure('set', setsText([record.set], lift.voice))} was a record`
+        ? say`though ${figure('set', setsText([record.set], lift.context))} was a record`
         : missBefore(missed, lift),
   };
 };
 
 const easedBy =
   (kind: 'return' | 'rebuild', weight: number, verb: Fact): Reader =>
-  ({ best: { outing, sets }, voice }) =>
+  ({ best: { outing, sets }, context }) =>
     outing && wasAdjusted(outing, kind)
-      ? { kind, weight, verb, detail: withSets(sets, voice), context: say`which is not a decline` }
+      ? {
+          kind,
+          weight,
+          verb,
+          detail: withSets(sets, context),
+          context: say`which is not a decline`,
+        }
       : undefined;
 
 function lastTrainedBefore({ history, period }: LiftStudy) {
@@ -68,18 +74,18 @@ const comeback: Reader = (lift) => {
 
 const baseline: Reader = (lift) => {
   if (lastTrainedBefore(lift)) return undefined;
-  const detail = withSets([lift.best.strongest], lift.voice);
+  const detail = withSets([lift.best.strongest], lift.context);
   return { kind: 'baseline', weight: 20, verb: say`set its baseline`, detail };
 };
 
 /** A planned lift that neither rose nor missed: it met its plan, or is working up its rep range. */
-const onPlan: Reader = ({ best: { outing, sets }, gear, voice }) => {
+const onPlan: Reader = ({ best: { outing, sets }, setup, context }) => {
   if (!outing || !wasMade(outing)) return undefined;
   if (outing.verdict === 'success')
-    return { kind: 'met', weight: 32, verb: say`met its plan`, detail: withSets(sets, voice) };
-  const left = outing.target.sets * outing.target.reps - totalReps(outing, gear);
+    return { kind: 'met', weight: 32, verb: say`met its plan`, detail: withSets(sets, context) };
+  const left = outing.target.sets * outing.target.reps - totalReps(outing, setup);
   const toGo = figure('reps', `${countOf(left, 'rep')} to go`);
-  const detail = say`with ${toGo}${atLoad(outing.loadKg, voice)}`;
+  const detail = say`with ${toGo}${atLoad(outing.loadKg, context)}`;
   return { kind: 'inRange', weight: 30, verb: say`stayed within its rep range`, detail };
 };
 

@@ -1,7 +1,7 @@
 import { median } from '../../arithmetic';
-import { wasMade } from '../../coach/outing';
-import { load } from '../../coach/wording/voice';
-import { isHarderLoad } from '../../history/bests';
+import { wasMade } from '../../analysis/outing';
+import { load } from '../../coach/wording/phrases';
+import { isHarderLoad } from '../../analysis/bests';
 import { isSameWeight } from '../../loads/units';
 import { countOf, formatNumber } from '../../wording/numbers';
 import type { Reader } from '../findings/news';
@@ -45,16 +45,16 @@ const percentUnder = (strength: number, mark: number) =>
 const isFarUnder = (strength: number, mark: number) =>
   LARGEST_BELIEVABLE_GAIN ** 2 * strength < mark;
 
-function loadGain(previous: Showing, { best, voice }: LiftStudy) {
+function loadGain(previous: Showing, { best, context }: LiftStudy) {
   const [from, to] = [previous.heaviest, best.heaviest];
   const holds = best.outing
     ? wasMade(best.outing)
     : best.strength > previous.strength && from.reps - to.reps <= COMPARABLE_REPS;
-  const change = `from ${load(from.weightKg, voice)} to ${load(to.weightKg, voice)}`;
+  const change = `from ${load(from.weightKg, context)} to ${load(to.weightKg, context)}`;
   return holds && say`${figure('change', change)}`;
 }
 
-function repGain(previous: Showing, { best, voice }: LiftStudy) {
+function repGain(previous: Showing, { best, context }: LiftStudy) {
   const { weightKg } = best.heaviest;
   if (!isSameWeight(previous.heaviest.weightKg, weightKg)) return false;
   const isSameWork =
@@ -66,7 +66,7 @@ function repGain(previous: Showing, { best, voice }: LiftStudy) {
   const isOneSet = best.sets.length === 1;
   const count = countOf(reps, isSameWork && !isOneSet && reps > 1 ? 'total rep' : 'rep');
   const where = isSameWork || isOneSet ? '' : ' on the top set';
-  return reps > 0 && say`by ${figure('reps', count + where)}${atLoad(weightKg, voice)}`;
+  return reps > 0 && say`by ${figure('reps', count + where)}${atLoad(weightKg, context)}`;
 }
 
 function contextOfGain(lift: LiftStudy) {
@@ -79,10 +79,10 @@ function contextOfGain(lift: LiftStudy) {
 
 /** Without a plan to go by, getting back to the usual after a light week is no gain. */
 export const gain: Reader = (lift) => {
-  const [previous, { best, gear }] = [previousOf(lift), lift];
+  const [previous, { best, setup }] = [previousOf(lift), lift];
   if (!previous || best.strength > LARGEST_BELIEVABLE_GAIN * previous.strength) return undefined;
   if (!best.outing && best.strength < (usualStrengthOf(lift) ?? 0)) return undefined;
-  const isHeavier = isHarderLoad(best.heaviest.weightKg, previous.heaviest.weightKg, gear.loading);
+  const isHeavier = isHarderLoad(best.heaviest.weightKg, previous.heaviest.weightKg, setup.loading);
   const detail = (isHeavier ? loadGain : repGain)(previous, lift);
   return detail ? { kind: 'gain', weight: 60, verb: say`went up`, detail } : undefined;
 };
@@ -98,7 +98,7 @@ export const dip: Reader = (lift) => {
   const { outing, strength } = lift.best;
   const usual = usualStrengthOf(lift);
   const wasPlanned =
-    outing && !isHarderLoad(outing.target.weightKg, outing.loadKg, lift.gear.loading);
+    outing && !isHarderLoad(outing.target.weightKg, outing.loadKg, lift.setup.loading);
   if (!usual || wasPlanned || strength > usual * (1 - NOISE)) return undefined;
   const previous = previousOf(lift)?.strength ?? usual;
   // Better than last time is on the way back.
@@ -124,13 +124,13 @@ export const repeat: Reader = (lift) => {
     kind: 'repeat',
     weight: 24 + repeats,
     verb: say`held its top set`,
-    detail: withSets([lift.best.strongest], lift.voice),
+    detail: withSets([lift.best.strongest], lift.context),
     context: repeats + 1 >= SHORTEST_RUN && say`unchanged over ${weeks}`,
   };
 };
 
 /** Where an ordinary week leaves the lift, and so what there is to beat. */
-export const offBest: Reader = ({ earlier, best, voice, period }) => {
+export const offBest: Reader = ({ earlier, best, context, period }) => {
   const peak = bestShowing(weeklyBests(earlier));
   if (
     !peak ||
@@ -138,7 +138,7 @@ export const offBest: Reader = ({ earlier, best, voice, period }) => {
     isFarUnder(best.strength, peak.strength)
   )
     return undefined;
-  const mark = `${setsText([peak.strongest], voice)} on ${dateText(peak.date, period)}`;
+  const mark = `${setsText([peak.strongest], context)} on ${dateText(peak.date, period)}`;
   return {
     kind: 'offBest',
     weight: 18,

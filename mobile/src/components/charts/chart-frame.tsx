@@ -1,4 +1,4 @@
-import type { ChartPoint } from '@tracker/domain/history/series';
+import type { ChartPoint } from '@tracker/domain/analysis/series';
 import { useState, type ReactNode } from 'react';
 import { View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';

@@ -1,6 +1,6 @@
 import { dayNumber } from '@tracker/domain/calendar';
 import { lastOf, maxBy } from '@tracker/domain/collections';
-import type { ChartPoint } from '@tracker/domain/history/series';
+import type { ChartPoint } from '@tracker/domain/analysis/series';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { Circle, Line, Polyline } from 'react-native-svg';

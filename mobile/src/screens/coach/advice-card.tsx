@@ -1,7 +1,7 @@
-import type { Advice } from '@tracker/domain/coach/advice';
-import { isOpen } from '@tracker/domain/coach/answers';
-import { advisedOffer } from '@tracker/domain/coach/decide';
-import { editsPlan } from '@tracker/domain/coach/plan-edit';
+import type { Advice } from '@tracker/domain/coach/offers/advice';
+import { awaitsAnswer } from '@tracker/domain/coach/offers/answers';
+import { advisedOffer } from '@tracker/domain/coach/offers/decide';
+import { editsPlan } from '@tracker/domain/coach/offers/plan-edit';
 import { wordNext, wordOutlook } from '@tracker/domain/coach/wording/advice';
 import { declineLabel, offerLabel } from '@tracker/domain/coach/wording/offers';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
@@ -16,12 +16,12 @@ import { Text } from '@/components/text';
 import { space } from '@/theme/tokens';
 import { Answered } from './answered';
 import { MarkedLoad } from './marked-load';
-import { useAnswers, useVoice } from './use-coach';
+import { useAnswers, useWordingContext } from './use-coach';
 
 /** The standard suggestion first, then the coach's one alternative. */
 function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
   const { suggestion, alternative, alternativeReason, loadableKg } = advice;
-  const voice = useVoice(advice.exercise);
+  const context = useWordingContext(advice.exercise);
   const { accept, decline } = useAnswers();
   // An alternative that leaves the plan alone is already the way to decline.
   const keepsPlan = alternative && !editsPlan(alternative);
@@ -29,11 +29,11 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
   return (
     <>
       {loadableKg !== undefined && (
-        <Text variant="aside">{`Nearest loadable ${formatLoad(loadableKg, voice.unit, voice.loading)}`}</Text>
+        <Text variant="aside">{`Nearest loadable ${formatLoad(loadableKg, context.unit, context.loading)}`}</Text>
       )}
       {alternativeReason && (
         <Text variant="aside" tone="coach">
-          {wordReason(alternativeReason, voice)}
+          {wordReason(alternativeReason, context)}
         </Text>
       )}
       <Inline wrap>
@@ -41,7 +41,7 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
           <Button
             compact
             kind={advised === suggestion ? 'primary' : 'secondary'}
-            label={offerLabel(suggestion, voice)}
+            label={offerLabel(suggestion, context)}
             onPress={() => accept(suggestion)}
           />
         )}
@@ -49,7 +49,7 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
           <Button
             compact
             kind={advised === alternative ? 'primary' : 'secondary'}
-            label={offerLabel(alternative, voice)}
+            label={offerLabel(alternative, context)}
             onPress={() => accept(alternative)}
           />
         )}
@@ -57,7 +57,7 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
           <Button
             compact
             kind="secondary"
-            label={declineLabel(suggestion, voice)}
+            label={declineLabel(suggestion, context)}
             onPress={() => decline(suggestion)}
           />
         )}
@@ -70,7 +70,7 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
 /** What to lift next time, why, and the choice that there is to make. */
 export function AdviceCard({ advice, onLeave }: { advice: Advice; onLeave?: () => void }) {
   const { exercise, planned, state, decision, reason } = advice;
-  const voice = useVoice(exercise);
+  const context = useWordingContext(exercise);
   const openLift = () => {
     onLeave?.();
     router.push(`/lift/${planned.id}`);
@@ -78,15 +78,15 @@ export function AdviceCard({ advice, onLeave }: { advice: Advice; onLeave?: () =
   const foot = decision ? (
     <Answered decision={decision} subject={exercise.name} />
   ) : (
-    isOpen(state) && <Choices advice={advice} onWhy={openLift} />
+    awaitsAnswer(state) && <Choices advice={advice} onWhy={openLift} />
   );
   return (
     <Surface role="group" aria-label={exercise.name}>
       <View>
         <Row
           title={exercise.name}
-          value={<MarkedLoad text={wordNext(advice, voice)} change={advice.change} />}
-          subtitle={wordReason(reason, voice)}
+          value={<MarkedLoad text={wordNext(advice, context)} change={advice.change} />}
+          subtitle={wordReason(reason, context)}
           subtitleTone={reason.kind === 'slip' ? 'coach' : undefined}
           detail={wordOutlook(advice)}
           onPress={openLift}

@@ -1,4 +1,4 @@
-import { canUndo } from '@tracker/domain/coach/decide';
+import { canUndo } from '@tracker/domain/coach/offers/decide';
 import type { Decision } from '@tracker/domain/schema/decision';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/button';

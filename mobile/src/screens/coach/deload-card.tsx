@@ -1,4 +1,4 @@
-import type { DeloadAdvice } from '@tracker/domain/coach/deload';
+import type { DeloadAdvice } from '@tracker/domain/coach/remedies/deload';
 import { wordFatigue } from '@tracker/domain/coach/wording/day';
 import { offerDetail, offerLabel } from '@tracker/domain/coach/wording/offers';
 import { View } from 'react-native';
@@ -12,7 +12,7 @@ import { Answered } from './answered';
 import { useAnswers } from './use-coach';
 
 export function DeloadCard({ advice: { offer, fatigue, decision } }: { advice: DeloadAdvice }) {
-  const voice = { unit: useUnit(), today: useToday(), loading: 'external' } as const;
+  const context = { unit: useUnit(), today: useToday(), loading: 'external' } as const;
   const { accept, decline } = useAnswers();
   return (
     <Surface padded role="group" aria-label="Deload">
@@ -23,13 +23,13 @@ export function DeloadCard({ advice: { offer, fatigue, decision } }: { advice: D
             {wordFatigue(fatigue)}
           </Text>
         )}
-        <Text variant="aside">{offerDetail(offer, voice)}</Text>
+        <Text variant="aside">{offerDetail(offer, context)}</Text>
       </View>
       {decision ? (
         <Answered decision={decision} subject="the deload" />
       ) : (
         <Inline wrap>
-          <Button compact label={offerLabel(offer, voice)} onPress={() => accept(offer)} />
+          <Button compact label={offerLabel(offer, context)} onPress={() => accept(offer)} />
           <Button compact kind="secondary" label="Not now" onPress={() => decline(offer)} />
         </Inline>
       )}

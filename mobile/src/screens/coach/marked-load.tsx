@@ -1,4 +1,4 @@
-import type { Direction } from '@tracker/domain/coach/difficulty';
+import type { Direction } from '@tracker/domain/prescription/difficulty';
 import { Icon } from '@/components/icon';
 
 /** A load, marked if it is a step up. A lighter one stays in ink. */

@@ -1,5 +1,10 @@
-import type { Advice } from '@tracker/domain/coach/advice';
-import { acceptAll, acceptOffer, declineOffer, undoDecision } from '@tracker/domain/coach/decide';
+import type { Advice } from '@tracker/domain/coach/offers/advice';
+import {
+  acceptAll,
+  acceptOffer,
+  declineOffer,
+  undoDecision,
+} from '@tracker/domain/coach/offers/decide';
 import type { Decision, Offer } from '@tracker/domain/schema/decision';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import { now, useToday } from '@/state/clock';
@@ -7,7 +12,7 @@ import { useCommit } from '@/state/commit';
 import { useReadLogbook, useUnit } from '@/state/logbook';
 
 /** What the coach's wording needs to know to speak of an exercise. */
-export function useVoice({ loading }: Exercise) {
+export function useWordingContext({ loading }: Exercise) {
   return { unit: useUnit(), today: useToday(), loading };
 }
 

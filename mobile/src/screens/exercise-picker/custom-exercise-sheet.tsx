@@ -1,7 +1,7 @@
 import { guessExercise, usualLoadingOf } from '@tracker/domain/catalog/guess';
 import { EQUIPMENT_LABELS, MUSCLE_LABELS, WEIGHT_LABELS } from '@tracker/domain/catalog/labels';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { customExerciseForm } from '@tracker/domain/program/forms';
+import { customExerciseForm } from '@tracker/domain/program/edit/forms';
 import { EQUIPMENT, LOADINGS, MUSCLES, type Exercise } from '@tracker/domain/schema/exercise';
 import { useEffect } from 'react';
 import { useWatch } from 'react-hook-form';

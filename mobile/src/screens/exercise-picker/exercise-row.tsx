@@ -1,6 +1,6 @@
 import { wordKind } from '@tracker/domain/catalog/labels';
 import { isFavorite } from '@tracker/domain/catalog/lookup';
-import { setFavorite } from '@tracker/domain/program/exercise-settings';
+import { setFavorite } from '@tracker/domain/program/edit/exercise-settings';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import { IconButton } from '@/components/controls/button';
 import { memoPressable } from '@/components/controls/memo-pressable';

@@ -1,6 +1,6 @@
-import type { DayTargets } from '@tracker/domain/coach/day-targets';
-import type { LiftTargets } from '@tracker/domain/coach/lift-targets';
-import { scheme } from '@tracker/domain/coach/wording/voice';
+import type { DayTargets } from '@tracker/domain/coach/targets/day-targets';
+import type { LiftTargets } from '@tracker/domain/coach/targets/lift-targets';
+import { scheme } from '@tracker/domain/coach/wording/phrases';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import { formatClock } from '@tracker/domain/wording/dates';
 import { formatLoad } from '@tracker/domain/wording/loads';

@@ -1,4 +1,4 @@
-import { dayTargets } from '@tracker/domain/coach/day-targets';
+import { dayTargets } from '@tracker/domain/coach/targets/day-targets';
 import { wordReadiness } from '@tracker/domain/coach/wording/day';
 import { readiness as readinessSchema, type Readiness } from '@tracker/domain/schema/session';
 import { Redirect, useLocalSearchParams } from 'expo-router';

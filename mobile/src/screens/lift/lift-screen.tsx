@@ -1,4 +1,4 @@
-import { liftPage, type LiftPage } from '@tracker/domain/coach/lift-page';
+import { liftPage, type LiftPage } from '@tracker/domain/coach/offers/lift-page';
 import { wordStatus } from '@tracker/domain/coach/wording/advice';
 import { explain } from '@tracker/domain/coach/wording/lift-page';
 import { offerLabel, wordOutcome } from '@tracker/domain/coach/wording/offers';
@@ -12,7 +12,7 @@ import { Section } from '@/components/layout/section';
 import { Column } from '@/components/layout/stack';
 import { Rows, Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
-import { useVoice } from '@/screens/coach/use-coach';
+import { useWordingContext } from '@/screens/coach/use-coach';
 import { PerformanceRow } from '@/screens/progress/performance-row';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
@@ -23,14 +23,14 @@ import { Slips } from './slips';
 function Lift({ page }: { page: LiftPage }) {
   const { advice, evidence, past } = page;
   const { exercise, planned, status } = advice;
-  const voice = useVoice(exercise);
-  const { heading, text } = explain(page, voice);
+  const context = useWordingContext(exercise);
+  const { heading, text } = explain(page, context);
   const needsAction = status.kind === 'stalled' || status.kind === 'plateau';
   return (
     <Screen
       title={exercise.name}
       back="Back"
-      fact={wordStatus(status, voice)}
+      fact={wordStatus(status, context)}
       factTone={needsAction ? 'coach' : undefined}
       footer={hasChoices(page) && <LiftChoices page={page} />}
     >
@@ -41,7 +41,7 @@ function Lift({ page }: { page: LiftPage }) {
             <PerformanceRow
               key={`${performance.session.id}/${performance.entry.key}`}
               performance={performance}
-              voice={voice}
+              context={context}
             />
           ))}
         </Rows>
@@ -50,7 +50,7 @@ function Lift({ page }: { page: LiftPage }) {
         <Column gap="md">
           <Text tone="settled">{text}</Text>
           <Surface>
-            {wordPath(page, voice).map(({ when, what, how, note }, place) => (
+            {wordPath(page, context).map(({ when, what, how, note }, place) => (
               <Row key={place} title={when} value={what} subtitle={note} detail={how} />
             ))}
           </Surface>
@@ -62,9 +62,9 @@ function Lift({ page }: { page: LiftPage }) {
             {past.map((each) => (
               <Row
                 key={each.decision.id}
-                title={offerLabel(each.decision.offer, voice)}
-                subtitle={wordOutcome(each, voice)}
-                detail={formatDay(each.decision.date, voice.today)}
+                title={offerLabel(each.decision.offer, context)}
+                subtitle={wordOutcome(each, context)}
+                detail={formatDay(each.decision.date, context.today)}
               />
             ))}
           </Rows>

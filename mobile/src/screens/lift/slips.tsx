@@ -1,15 +1,15 @@
-import type { LiftPage } from '@tracker/domain/coach/lift-page';
+import type { LiftPage } from '@tracker/domain/coach/offers/lift-page';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { router } from 'expo-router';
 import { Row } from '@/components/layout/row';
 import { Surface } from '@/components/layout/surface';
-import { useVoice } from '@/screens/coach/use-coach';
+import { useWordingContext } from '@/screens/coach/use-coach';
 
 /** Sets that the coach leaves out, each leading to the session in which it can be corrected. */
 export function Slips({ slips, exercise }: Pick<LiftPage, 'slips'> & { exercise: Exercise }) {
-  const voice = useVoice(exercise);
+  const context = useWordingContext(exercise);
   if (!slips.length) return null;
   return (
     <Surface>
@@ -17,8 +17,8 @@ export function Slips({ slips, exercise }: Pick<LiftPage, 'slips'> & { exercise:
         <Row
           key={set.id}
           tone="coach"
-          title={wordReason({ kind: 'slip', set }, voice)}
-          subtitle={`${formatDay(session.date, voice.today)}, left out until corrected`}
+          title={wordReason({ kind: 'slip', set }, context)}
+          subtitle={`${formatDay(session.date, context.today)}, left out until corrected`}
           chevron
           onPress={() => router.push(`/history/${session.id}`)}
         />

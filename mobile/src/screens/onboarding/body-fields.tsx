@@ -1,4 +1,4 @@
-import type { bodyForm } from '@tracker/domain/program/forms';
+import type { bodyForm } from '@tracker/domain/program/edit/forms';
 import { SEX_LABELS } from '@tracker/domain/program/labels';
 import { SEXES, UNITS, type Unit } from '@tracker/domain/schema/athlete';
 import type { Control } from 'react-hook-form';

@@ -1,6 +1,6 @@
 import { signOut } from '@tracker/client/account';
-import { bodyForm, trainingForm } from '@tracker/domain/program/forms';
-import { completeOnboarding } from '@tracker/domain/program/onboarding';
+import { bodyForm, trainingForm } from '@tracker/domain/program/edit/forms';
+import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import { useState } from 'react';
 import type { z } from 'zod';

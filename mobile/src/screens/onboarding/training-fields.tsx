@@ -1,6 +1,6 @@
-import type { trainingForm } from '@tracker/domain/program/forms';
+import type { trainingForm } from '@tracker/domain/program/edit/forms';
 import { FACILITY_LABELS, GOAL_LABELS, LEVEL_LABELS } from '@tracker/domain/program/labels';
-import { SPLITS } from '@tracker/domain/program/splits';
+import { SPLITS } from '@tracker/domain/program/generate/splits';
 import {
   FACILITIES,
   GOALS,

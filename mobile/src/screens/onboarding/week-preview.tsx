@@ -1,4 +1,4 @@
-import { splitFor } from '@tracker/domain/program/splits';
+import { splitFor } from '@tracker/domain/program/generate/splits';
 import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { useWatch } from 'react-hook-form';
 import { Surface } from '@/components/layout/surface';

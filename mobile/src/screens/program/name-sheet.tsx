@@ -1,4 +1,4 @@
-import { workoutForm } from '@tracker/domain/program/forms';
+import { workoutForm } from '@tracker/domain/program/edit/forms';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
 

@@ -1,6 +1,6 @@
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { scheduleOn, workoutsOf } from '@tracker/domain/logbook/plan';
-import { assignDay } from '@tracker/domain/program/edit-workouts';
+import { assignDay } from '@tracker/domain/program/edit/edit-workouts';
 import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { useState } from 'react';
 import { Menu } from '@/components/overlays/menu';

@@ -1,7 +1,11 @@
 import { sum } from '@tracker/domain/arithmetic';
 import { plannedExercisesOf, scheduleOn, workoutsOf } from '@tracker/domain/logbook/plan';
 import { profileOf } from '@tracker/domain/logbook/settings';
-import { addWorkout, MAX_WORKOUTS, orderWorkouts } from '@tracker/domain/program/edit-workouts';
+import {
+  addWorkout,
+  MAX_WORKOUTS,
+  orderWorkouts,
+} from '@tracker/domain/program/edit/edit-workouts';
 import { wordExercises } from '@tracker/domain/program/labels';
 import { weeklySetsByMuscle } from '@tracker/domain/program/volume';
 import { countOf } from '@tracker/domain/wording/numbers';

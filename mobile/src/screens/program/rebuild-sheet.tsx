@@ -1,5 +1,5 @@
-import { trainingForm } from '@tracker/domain/program/forms';
-import { generateProgram } from '@tracker/domain/program/generate';
+import { trainingForm } from '@tracker/domain/program/edit/forms';
+import { generateProgram } from '@tracker/domain/program/generate/generate';
 import type { Profile } from '@tracker/domain/schema/athlete';
 import { Button } from '@/components/controls/button';
 import { useZodForm } from '@/components/forms/form';

@@ -1,4 +1,4 @@
-import { deleteWorkout, renameWorkout } from '@tracker/domain/program/edit-workouts';
+import { deleteWorkout, renameWorkout } from '@tracker/domain/program/edit/edit-workouts';
 import type { Workout } from '@tracker/domain/schema/plan';
 import { useState } from 'react';
 import { MenuButton, type MenuAction } from '@/components/overlays/menu';

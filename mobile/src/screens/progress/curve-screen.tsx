@@ -1,11 +1,11 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { newRecordsOf } from '@tracker/domain/history/records';
-import { liftSeries } from '@tracker/domain/history/series';
+import { newRecordsOf } from '@tracker/domain/analysis/records';
+import { liftSeries } from '@tracker/domain/analysis/series';
 import { useLocalSearchParams } from 'expo-router';
 import { useMemo } from 'react';
 import { Empty } from '@/components/layout/empty';
 import { ListScreen } from '@/components/layout/screen';
-import { useVoice } from '@/screens/coach/use-coach';
+import { useWordingContext } from '@/screens/coach/use-coach';
 import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
 import { PerformanceRow } from './performance-row';
@@ -16,8 +16,8 @@ export function CurveScreen() {
   const logbook = useLogbook();
   const { history } = logbook;
   const exercise = exerciseOf(logbook, id);
-  const voice = useVoice(exercise);
-  const { unit } = voice;
+  const context = useWordingContext(exercise);
+  const { unit } = context;
   const records = newRecordsOf(history, exercise);
   const series = useMemo(() => liftSeries(history, exercise, unit), [history, exercise, unit]);
   const performances = useMemo(
@@ -38,7 +38,7 @@ export function CurveScreen() {
         renderItem: ({ item }) => (
           <PerformanceRow
             performance={item}
-            voice={voice}
+            context={context}
             record={records.get(item.session.id)?.set}
           />
         ),

@@ -1,8 +1,8 @@
 import type { LocalDate } from '@tracker/domain/calendar';
 import { groupBy } from '@tracker/domain/collections';
-import { recordsSetIn } from '@tracker/domain/history/session-records';
-import { minutesOf } from '@tracker/domain/history/sessions';
-import { repsOf, volumeOf } from '@tracker/domain/history/volume';
+import { recordsSetIn } from '@tracker/domain/analysis/session-records';
+import { minutesOf } from '@tracker/domain/logbook/sessions';
+import { repsOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { History, Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatDate, formatMinutes } from '@tracker/domain/wording/dates';

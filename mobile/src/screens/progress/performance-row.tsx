@@ -1,5 +1,5 @@
-import { bestsOf } from '@tracker/domain/history/bests';
-import type { Voice } from '@tracker/domain/coach/wording/voice';
+import { bestsOf } from '@tracker/domain/analysis/bests';
+import type { WordingContext } from '@tracker/domain/coach/wording/phrases';
 import type { Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { SetLog } from '@tracker/domain/schema/session';
@@ -14,14 +14,14 @@ const LONGEST_VALUE = 20;
 
 interface PerformanceRowProps {
   performance: Performance;
-  voice: Voice;
+  context: WordingContext;
   /** The record that this lift set in the session, if it set one. */
   record?: SetLog;
 }
 
 /** One day's sets of a lift. Where they are many, the best leads and all of them stand below. */
-export function PerformanceRow({ performance, voice, record }: PerformanceRowProps) {
-  const { unit, loading, today } = voice;
+export function PerformanceRow({ performance, context, record }: PerformanceRowProps) {
+  const { unit, loading, today } = context;
   const { session } = performance;
   const sets = liftedSets(performance);
   const ownRecord = sets.find((set) => set === record);

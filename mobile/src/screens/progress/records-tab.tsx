@@ -1,4 +1,4 @@
-import { allPersonalRecords } from '@tracker/domain/history/session-records';
+import { allPersonalRecords } from '@tracker/domain/analysis/session-records';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { wordOtherBest } from '@tracker/domain/wording/records';

@@ -1,5 +1,5 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { recordsSetIn } from '@tracker/domain/history/session-records';
+import { recordsSetIn } from '@tracker/domain/analysis/session-records';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { deleteSession } from '@tracker/domain/session/ending';

@@ -1,6 +1,6 @@
 import { addDays } from '@tracker/domain/calendar';
 import { lastOf } from '@tracker/domain/collections';
-import type { ChartPoint, Series } from '@tracker/domain/history/series';
+import type { ChartPoint, Series } from '@tracker/domain/analysis/series';
 import { formatDay, formatShortDate } from '@tracker/domain/wording/dates';
 import { formatChange, formatNumber } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';

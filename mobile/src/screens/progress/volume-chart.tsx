@@ -1,6 +1,6 @@
 import { clamp } from '@tracker/domain/arithmetic';
 import { lastOf } from '@tracker/domain/collections';
-import { volumeSeries, type ChartPoint } from '@tracker/domain/history/series';
+import { volumeSeries, type ChartPoint } from '@tracker/domain/analysis/series';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';

@@ -1,5 +1,5 @@
 import { lastOf } from '@tracker/domain/collections';
-import { saveWeighIn } from '@tracker/domain/history/body-weight';
+import { saveWeighIn } from '@tracker/domain/logbook/body-weight';
 import { typedWeight } from '@tracker/domain/loads/typed';
 import { fromKg } from '@tracker/domain/loads/units';
 import { bodyWeightKg, type WeighIn } from '@tracker/domain/schema/nutrition';

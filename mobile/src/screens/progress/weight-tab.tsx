@@ -1,5 +1,5 @@
-import { weighInsOf } from '@tracker/domain/history/body-weight';
-import { bodyWeightSeries } from '@tracker/domain/history/series';
+import { weighInsOf } from '@tracker/domain/logbook/body-weight';
+import { bodyWeightSeries } from '@tracker/domain/analysis/series';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { WeighIn } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';

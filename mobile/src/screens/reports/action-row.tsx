@@ -8,7 +8,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Text } from '@/components/text';
-import { useAnswers, useVoice } from '@/screens/coach/use-coach';
+import { useAnswers, useWordingContext } from '@/screens/coach/use-coach';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { space } from '@/theme/tokens';
@@ -66,14 +66,14 @@ export function ActionRow({ action }: { action: ReportAction }) {
   const [logbook, today] = [useLogbook(), useToday()];
   const { accept } = useAnswers();
   const { title, lines, aim, offer } = action;
-  const voice = useVoice(exerciseOf(logbook, aim?.exerciseId ?? ''));
+  const context = useWordingContext(exerciseOf(logbook, aim?.exerciseId ?? ''));
   const state = useMemo(() => actionStateOf(logbook, action, today), [logbook, action, today]);
   const isPlanned = aim && logbook.tables.plannedExercise.has(aim.plannedId);
   const alternative = state.kind === 'open' && state.alternative;
   const taken =
     state.kind === 'answered' && state.decision.answer === 'accepted' && state.decision.offer;
   const instead =
-    taken && taken.kind !== offer?.kind ? [`You chose: ${offerLabel(taken, voice)}`] : [];
+    taken && taken.kind !== offer?.kind ? [`You chose: ${offerLabel(taken, context)}`] : [];
 
   return (
     <View>

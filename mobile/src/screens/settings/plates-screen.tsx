@@ -1,6 +1,6 @@
 import { rackOf } from '@tracker/domain/logbook/settings';
-import { setRack } from '@tracker/domain/program/exercise-settings';
-import { rackForm } from '@tracker/domain/program/forms';
+import { setRack } from '@tracker/domain/program/edit/exercise-settings';
+import { rackForm } from '@tracker/domain/program/edit/forms';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import { FormField, FormMultiChips, useZodForm } from '@/components/forms/form';
 import { useLogbook } from '@/state/logbook';

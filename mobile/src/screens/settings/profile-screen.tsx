@@ -1,12 +1,12 @@
 import { profileOf } from '@tracker/domain/logbook/settings';
-import { bodyForm, trainingForm } from '@tracker/domain/program/forms';
+import { bodyForm, trainingForm } from '@tracker/domain/program/edit/forms';
 import {
   FACILITY_LABELS,
   GOAL_LABELS,
   LEVEL_LABELS,
   SEX_LABELS,
 } from '@tracker/domain/program/labels';
-import { SPLITS } from '@tracker/domain/program/splits';
+import { SPLITS } from '@tracker/domain/program/generate/splits';
 import { FACILITIES, GOALS, LEVELS, SEXES, type Profile } from '@tracker/domain/schema/athlete';
 import { FieldPair } from '@/components/forms/field-pair';
 import { FormChips, FormField, FormMultiChips, useZodForm } from '@/components/forms/form';

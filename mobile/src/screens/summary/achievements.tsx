@@ -1,5 +1,5 @@
-import { recordsSetIn } from '@tracker/domain/history/session-records';
-import { completesWeek, streakOf } from '@tracker/domain/history/streak';
+import { recordsSetIn } from '@tracker/domain/analysis/session-records';
+import { completesWeek, streakOf } from '@tracker/domain/program/schedule/streak';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatSet } from '@tracker/domain/wording/loads';

@@ -1,7 +1,7 @@
-import { sessionAdvice, type Advice } from '@tracker/domain/coach/advice';
-import { isRoutine } from '@tracker/domain/coach/decide';
-import { deloadAdvice } from '@tracker/domain/coach/deload';
-import { work } from '@tracker/domain/coach/wording/voice';
+import { sessionAdvice, type Advice } from '@tracker/domain/coach/offers/advice';
+import { isRoutine } from '@tracker/domain/coach/offers/decide';
+import { deloadAdvice } from '@tracker/domain/coach/remedies/deload';
+import { work } from '@tracker/domain/coach/wording/phrases';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
@@ -11,7 +11,7 @@ import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { AdviceCard } from '@/screens/coach/advice-card';
 import { DeloadCard } from '@/screens/coach/deload-card';
-import { useAnswers, useVoice } from '@/screens/coach/use-coach';
+import { useAnswers, useWordingContext } from '@/screens/coach/use-coach';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { size } from '@/theme/tokens';
@@ -22,10 +22,10 @@ interface NextTimeProps {
 }
 
 function StandingRow({ advice: { exercise, next } }: { advice: Advice }) {
-  const voice = useVoice(exercise);
+  const context = useWordingContext(exercise);
   return (
     <View role="group" aria-label={exercise.name}>
-      <Row title={exercise.name} value={work(next, voice)} />
+      <Row title={exercise.name} value={work(next, context)} />
     </View>
   );
 }

@@ -1,5 +1,5 @@
-import { minutesOf } from '@tracker/domain/history/sessions';
-import { repsOf, volumeChangeOf, volumeOf } from '@tracker/domain/history/volume';
+import { minutesOf } from '@tracker/domain/logbook/sessions';
+import { repsOf, volumeChangeOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatMinutes } from '@tracker/domain/wording/dates';

@@ -1,4 +1,4 @@
-import type { Notice } from '@tracker/domain/coach/day-targets';
+import type { Notice } from '@tracker/domain/coach/targets/day-targets';
 import { wordNotice } from '@tracker/domain/coach/wording/day';
 import type { DayChoices } from '@tracker/domain/session/start';
 import { StyleSheet } from 'react-native';

@@ -10,24 +10,24 @@ import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { Surface } from '@/components/layout/surface';
 import { MarkedLoad } from '@/screens/coach/marked-load';
-import { useVoice } from '@/screens/coach/use-coach';
+import { useWordingContext } from '@/screens/coach/use-coach';
 import type { Fold } from './use-fold';
 
 function ExerciseRow({ targets, waiting, coaching }: PreviewedExercise & { coaching: boolean }) {
   const { exercise, planned, prescription, change, reason } = targets;
-  const voice = useVoice(exercise);
+  const context = useWordingContext(exercise);
   const goals = wordGoals(targets);
-  const suggested = waiting && wordWaiting(waiting, voice);
+  const suggested = waiting && wordWaiting(waiting, context);
   // With no load it is the reps that move, so they lead.
   const [value, detail] =
     prescription.weightKg > 0
-      ? [formatLoad(prescription.weightKg, voice.unit, voice.loading), unbroken(goals)]
+      ? [formatLoad(prescription.weightKg, context.unit, context.loading), unbroken(goals)]
       : [goals];
   return (
     <Row
       title={exercise.name}
       value={<MarkedLoad text={value} change={change} />}
-      subtitle={suggested ?? wordReason(reason, voice)}
+      subtitle={suggested ?? wordReason(reason, context)}
       subtitleTone={suggested ? 'coach' : undefined}
       detail={detail}
       onPress={() => router.push(coaching ? `/lift/${planned.id}` : `/records/${exercise.id}`)}

@@ -1,4 +1,4 @@
-import { streakOf } from '@tracker/domain/history/streak';
+import { streakOf } from '@tracker/domain/program/schedule/streak';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { wordStreak } from '@tracker/domain/wording/records';
 import { useMemo, type ReactNode } from 'react';

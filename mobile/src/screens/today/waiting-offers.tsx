@@ -1,6 +1,6 @@
-import { adviceNow } from '@tracker/domain/coach/advice';
-import { isRoutine } from '@tracker/domain/coach/decide';
-import { deloadAdvice } from '@tracker/domain/coach/deload';
+import { adviceNow } from '@tracker/domain/coach/offers/advice';
+import { isRoutine } from '@tracker/domain/coach/offers/decide';
+import { deloadAdvice } from '@tracker/domain/coach/remedies/deload';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { waitingOffers } from '@tracker/domain/today/preview';
 import { countOf, listOf } from '@tracker/domain/wording/numbers';

@@ -1,7 +1,7 @@
 import { weekdayOf, type LocalDate } from '@tracker/domain/calendar';
-import { weekDays, type WeekDay } from '@tracker/domain/coach/schedule-status';
+import { weekDays, type WeekDay } from '@tracker/domain/program/schedule/schedule-status';
 import { lastOf } from '@tracker/domain/collections';
-import { sessionsIn } from '@tracker/domain/history/sessions';
+import { sessionsIn } from '@tracker/domain/logbook/sessions';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { workoutOn } from '@tracker/domain/logbook/plan';
 import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';

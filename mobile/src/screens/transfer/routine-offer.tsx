@@ -1,6 +1,6 @@
 import { wordExercises } from '@tracker/domain/program/labels';
-import { isInUse, replaceProgram } from '@tracker/domain/program/replace';
-import { routineIn } from '@tracker/domain/program/routine';
+import { isInUse, replaceProgram } from '@tracker/domain/program/edit/replace';
+import { routineIn } from '@tracker/domain/program/from-log/routine';
 import { importedSessions } from '@tracker/domain/transfer/undo';
 import { formatShortDate, WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { router } from 'expo-router';

@@ -6,8 +6,8 @@ import {
   MAX_EXERCISES,
   orderExercises,
   swapPlannedExercise,
-} from '@tracker/domain/program/edit-exercises';
-import { rankSwaps } from '@tracker/domain/program/swaps';
+} from '@tracker/domain/program/edit/edit-exercises';
+import { rankSwaps } from '@tracker/domain/program/edit/swaps';
 import type { Workout } from '@tracker/domain/schema/plan';
 import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { countOf, listOf } from '@tracker/domain/wording/numbers';

@@ -1,7 +1,7 @@
 import type { Change } from '@tracker/domain/schema/records';
 import { setLightDay } from '@tracker/domain/session/day';
 import { restoreExercise, skipExercise } from '@tracker/domain/session/exercises';
-import { openRowsOf, rowsOf } from '@tracker/domain/session/rows';
+import { pendingRowsOf, rowsOf } from '@tracker/domain/session/rows';
 import { addSet, removeSet } from '@tracker/domain/session/sets';
 import { memo, useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -53,7 +53,7 @@ function MoreMenu({ stage, open, onClose }: MoreMenuProps) {
       icon: 'remove-circle-outline',
       onPress: () => skip(removeSet(set), set.validated ? 'Set removed' : undefined),
     },
-    openRowsOf(performance).length > 0 && {
+    pendingRowsOf(performance).length > 0 && {
       label: 'Skip exercise',
       icon: 'play-skip-forward-outline',
       onPress: () => skip(skipExercise(performance)),

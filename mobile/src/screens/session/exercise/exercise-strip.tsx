@@ -3,7 +3,7 @@ import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { SessionEntry } from '@tracker/domain/schema/session';
-import { openRowsOf } from '@tracker/domain/session/rows';
+import { pendingRowsOf } from '@tracker/domain/session/rows';
 import {
   memo,
   useDeferredValue,
@@ -32,7 +32,7 @@ const shortened = (name: string) =>
   name.length > LONGEST_LABEL ? `${name.slice(0, LONGEST_LABEL - 1).trimEnd()}…` : name;
 
 function stateOf(performance: Performance): keyof typeof MARKS | undefined {
-  if (openRowsOf(performance).length > 0) return undefined;
+  if (pendingRowsOf(performance).length > 0) return undefined;
   return liftedSets(performance).length > 0 ? 'done' : 'skipped';
 }
 

@@ -1,4 +1,4 @@
-import { setExerciseNote } from '@tracker/domain/program/exercise-settings';
+import { setExerciseNote } from '@tracker/domain/program/edit/exercise-settings';
 import { note } from '@tracker/domain/schema/fields';
 import { z } from 'zod';
 import { Button } from '@/components/controls/button';

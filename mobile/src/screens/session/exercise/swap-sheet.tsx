@@ -1,4 +1,4 @@
-import { rankSwaps } from '@tracker/domain/program/swaps';
+import { rankSwaps } from '@tracker/domain/program/edit/swaps';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import { freeKey } from '@tracker/domain/session/exercises';
 import {

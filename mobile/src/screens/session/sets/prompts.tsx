@@ -2,7 +2,7 @@ import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { setToRate } from '@tracker/domain/session/hints';
 import { acceptSetOffer, offerAfterSet, type SetOffer } from '@tracker/domain/session/offers';
-import { isOpen } from '@tracker/domain/session/rows';
+import { isPending } from '@tracker/domain/session/rows';
 import { setRepsLeft } from '@tracker/domain/session/sets';
 import { wordRepsLeft, wordSetOffer } from '@tracker/domain/session/wording';
 import { View } from 'react-native';
@@ -34,7 +34,7 @@ function OfferPrompt({ stage, offer }: { stage: Stage; offer: SetOffer }) {
     close();
     if (offer.kind === 'moreRest') rest.extend(offer.set.id, offer.seconds);
     else if (offer.kind === 'end') goOnFrom(offer.set.entryKey);
-    else move({ drafts: withoutDrafts(place, rows.filter(isOpen)) });
+    else move({ drafts: withoutDrafts(place, rows.filter(isPending)) });
   };
   return (
     <View>

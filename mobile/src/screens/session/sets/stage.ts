@@ -1,6 +1,6 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { lastOf } from '@tracker/domain/collections';
-import type { Lifted } from '@tracker/domain/history/bests';
+import type { Lifted } from '@tracker/domain/analysis/bests';
 import { typedNumber, typedWeight } from '@tracker/domain/loads/typed';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { allSets } from '@tracker/domain/logbook/sets';
@@ -9,7 +9,7 @@ import type { Unit } from '@tracker/domain/schema/athlete';
 import { reps } from '@tracker/domain/schema/fields';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { nextExercise } from '@tracker/domain/session/order';
-import { isOpen, performanceOf, prefilledRows } from '@tracker/domain/session/rows';
+import { isPending, performanceOf, prefilledRows } from '@tracker/domain/session/rows';
 import type { Draft, Place } from '../place';
 
 const WEIGHT_FIELDS = { kg: typedWeight('kg').optional(), lb: typedWeight('lb').optional() };
@@ -53,7 +53,7 @@ export function stageOf(logbook: Logbook, logged: LoggedSession, place: Place) {
     ({ validated }) => validated || !performance.entry.skipped,
   );
   const current =
-    rows.find(({ id, skipped }) => id === place.setId && !skipped) ?? rows.find(isOpen);
+    rows.find(({ id, skipped }) => id === place.setId && !skipped) ?? rows.find(isPending);
   const exercise = exerciseOf(logbook, performance.entry.exerciseId);
   return { logbook, logged, place, unit, performance, exercise, rows, current };
 }

@@ -1,0 +1,116 @@
+import type { LocalDate } from '../../calendar';
+import { exerciseOf } from '../../catalog/lookup';
+import { lastOf } from '../../collections';
+import type { Logbook, Performance } from '../../logbook/logbook';
+import type { LiftDecision } from '../../schema/decision';
+import type { Exercise } from '../../schema/exercise';
+import type { PlannedExercise, Prescription } from '../../schema/plan';
+import { decisionAt, awaitsAnswer, wasOverwritten, type OfferState } from './answers';
+import type { Direction } from '../../prescription/difficulty';
+import { changeFrom, targetsForLift } from '../targets/lift-targets';
+import { fullDayOf } from '../targets/lift-day';
+import { isSetAside, outingOf } from '../../analysis/outing';
+import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from '../planned-lift';
+import { isSamePrescription, isSameWork } from '../../prescription/prescription';
+import { layoffOf } from '../targets/returning';
+import { reviewOf, type Review } from './review';
+import { statusOf } from '../status';
+
+export interface Advice extends Review {
+  planned: PlannedExercise;
+  /** Of the next session. */
+  exercise: Exercise;
+  /** The next session: as accepted, or else as suggested, or else as it stands. */
+  next: Prescription;
+  /** From the session's own targets. */
+  change: Direction;
+  state: OfferState;
+  decision?: LiftDecision;
+}
+
+/** An imported history has no outings, and its last performance is what the coach goes by. */
+const latestOf = ({ outings, performances }: PlannedLift) =>
+  lastOf(outings)?.performance ?? lastOf(performances);
+
+/** A newer session or a layoff leaves an unanswered offer behind. */
+const isOvertaken = (now: PlannedLift, performance: Performance) =>
+  latestOf(now) !== performance || layoffOf(now) !== undefined;
+
+/** Rest has no bearing on a step that was earned. */
+const isEdited = (now: PlannedLift, then: PlannedLift, { suggestion }: Review) =>
+  now.planned.exerciseId !== then.planned.exerciseId ||
+  !(suggestion ? isSameWork : isSamePrescription)(now.plan, then.plan);
+
+/** A reduced day and another exercise are nothing to compare with. */
+function changeAfter(then: PlannedLift, next: Prescription, { id, loading }: Exercise) {
+  const outing = lastOf(then.outings);
+  if (!outing || isSetAside(outing) || outing.performance.entry.exerciseId !== id) return 'same';
+  return changeFrom(outing.target, next, loading);
+}
+
+/** The review of `performance`, with what has become of it since. */
+function adviceAfter(now: PlannedLift, performance: Performance): Advice {
+  const { logbook, planned, date } = now;
+  const after = liftAfter(logbook, planned, performance);
+  // An import had no plan of its own, so it is held against today's.
+  const then = now.outings.length ? after : { ...after, date };
+  const { review, ahead, isPressing, keepsLoad } = reviewOf(then, performance.session.id, date);
+  const stored = decisionAt(logbook, planned.id, performance.session.id);
+  const isReopened = stored !== undefined && wasOverwritten(logbook, stored);
+  const decision = stored && !isReopened && isLiftDecision(stored) ? stored : undefined;
+
+  const unanswered = (): OfferState => {
+    if (!review.suggestion && !review.alternative) return 'none';
+    if (isOvertaken(now, performance) || (isEdited(now, then, review) && !isReopened))
+      return 'void';
+    return isPressing ? 'waiting' : 'optional';
+  };
+  const state = decision?.answer ?? unanswered();
+  const suggested = awaitsAnswer(state) && !keepsLoad ? review.suggestion : undefined;
+  const shown = state === 'accepted' ? decision?.offer : suggested;
+  const next = shown?.next ?? ahead.prescription;
+  const exercise = shown
+    ? exerciseOf(logbook, shown.otherExerciseId ?? shown.exerciseId)
+    : ahead.setup.exercise;
+  const change = changeAfter(then, next, exercise);
+  return { ...review, planned, exercise, next, change, state, decision };
+}
+
+/** For each planned exercise that was lifted in a finished session. */
+export function sessionAdvice(logbook: Logbook, sessionId: string, today: LocalDate): Advice[] {
+  const performances = logbook.history.byId.get(sessionId)?.performances ?? [];
+  return performances.flatMap((performance) => {
+    const { plannedId = '', exerciseId } = performance.entry;
+    const planned = logbook.tables.plannedExercise.get(plannedId);
+    const outing = outingOf(performance, exerciseOf(logbook, exerciseId).loading);
+    return planned && outing ? adviceAfter(liftOn(logbook, planned, today), performance) : [];
+  });
+}
+
+export function adviceOn(lift: PlannedLift): Advice {
+  const performance = latestOf(lift);
+  const status = statusOf(lift);
+  const advice = performance && adviceAfter(lift, performance);
+  if (advice && awaitsAnswer(advice.state)) return { ...advice, status };
+  // Edits and breaks since then count, so the next session is read from today's targets.
+  const { exercise, prescription, change, reason } = targetsForLift(lift, fullDayOf(lift), true);
+  const today = { planned: lift.planned, status, exercise, next: prescription, change };
+  const isStale = !advice || advice.state === 'void' || status.kind === 'returning';
+  return isStale ? { ...today, reason, state: 'none' } : { ...advice, ...today };
+}
+
+/** A planned exercise as it stands today, with the offer that its last session left. */
+export const adviceNow = (logbook: Logbook, planned: PlannedExercise, today: LocalDate) =>
+  adviceOn(liftOn(logbook, planned, today));
+
+/** Only an offer that waits on Today. An answered session is passed over without being reviewed. */
+export function waitingAdvice(logbook: Logbook, planned: PlannedExercise, today: LocalDate) {
+  const newest = lastOf(logbook.history.byExercise.get(planned.exerciseId) ?? []);
+  const isOwn = newest?.entry.plannedId === planned.id;
+  const answer = isOwn ? decisionAt(logbook, planned.id, newest.session.id) : undefined;
+  if (!newest || (answer && !wasOverwritten(logbook, answer))) return undefined;
+  const lift = liftOn(logbook, planned, today);
+  const performance = latestOf(lift);
+  const advice = performance && adviceAfter(lift, performance);
+  return advice?.state === 'waiting' ? advice : undefined;
+}

@@ -1,0 +1,116 @@
+import type { LocalDate, Moment } from '../../calendar';
+import type { Logbook } from '../../logbook/logbook';
+import type { Decision, LiftOffer, Offer } from '../../schema/decision';
+import { removalOf, type Change } from '../../schema/records';
+import { adviceNow, type Advice } from './advice';
+import { decisionIdOf, decisionOn, awaitsAnswer, wasOverwritten, type OfferState } from './answers';
+import { deloadAdvice } from '../remedies/deload';
+import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, written } from './plan-edit';
+import { isSamePrescription } from '../../prescription/prescription';
+
+const plannedOf = ({ tables }: Logbook, { plannedId }: LiftOffer) =>
+  tables.plannedExercise.get(plannedId);
+
+const isSameOffer = (a: LiftOffer | undefined, b: LiftOffer) =>
+  a?.kind === b.kind &&
+  a.source.id === b.source.id &&
+  isSamePrescription(a.before, b.before) &&
+  isSamePrescription(a.next, b.next);
+
+function unansweredState(logbook: Logbook, offer: Offer, today: LocalDate): OfferState {
+  if (offer.kind === 'deload')
+    return deloadAdvice(logbook, today)?.state === 'waiting' ? 'waiting' : 'void';
+  const planned = plannedOf(logbook, offer);
+  if (planned?.exerciseId !== offer.exerciseId) return 'void';
+  if (offer.source.type === 'report') return isUnapplied(planned, offer) ? 'waiting' : 'void';
+  const { suggestion, alternative, state } = adviceNow(logbook, planned, today);
+  const isStillMade = isSameOffer(suggestion, offer) || isSameOffer(alternative, offer);
+  return isStillMade && awaitsAnswer(state) ? state : 'void';
+}
+
+/** Where an offer stands against today's plan and history, however long ago it was stored. */
+export function offerState(logbook: Logbook, offer: Offer, today: LocalDate): OfferState {
+  const decision = decisionOn(logbook, offer);
+  if (!decision || wasOverwritten(logbook, decision)) return unansweredState(logbook, offer, today);
+  const tookAnother = decision.answer === 'accepted' && decision.offer.kind !== offer.kind;
+  return tookAnother ? 'void' : decision.answer;
+}
+
+const decisionOf = (offer: Offer, answer: Decision['answer'], { at, date }: Moment): Decision => ({
+  type: 'decision',
+  id: decisionIdOf(offer),
+  date,
+  decidedAt: at,
+  answer,
+  offer,
+});
+
+/** Changes nothing if the offer is void or has been answered. */
+export function acceptOffer(logbook: Logbook, offer: Offer, moment: Moment): Change[] {
+  if (!awaitsAnswer(offerState(logbook, offer, moment.date))) return [];
+  const decision = decisionOf(offer, 'accepted', moment);
+  if (offer.kind === 'deload') return [decision];
+  const planned = plannedOf(logbook, offer);
+  const exerciseId = exerciseIdAfter(offer);
+  // Writing an unchanged plan entry could undo another device's edit.
+  if (!planned || !editsPlan(offer)) return [decision];
+
+  const { estimated: wasEstimated, ...accepted } = written(planned, offer, offer.plan);
+  const isEstimate = offer.kind === 'harder' || (wasEstimated && offer.source.type === 'report');
+  return [
+    { ...decision, ...(wasEstimated && { wasEstimated }) },
+    { ...accepted, exerciseId, ...(isEstimate && { estimated: true }) },
+  ];
+}
+
+export const declineOffer = (logbook: Logbook, offer: Offer, moment: Moment): Change[] =>
+  awaitsAnswer(offerState(logbook, offer, moment.date))
+    ? [decisionOf(offer, 'declined', moment)]
+    : [];
+
+const ROUTINE_STEP_PERCENT = 10;
+
+/** The suggestion is a large jump, or has poor odds. */
+const isLongShot = ({ alternativeReason: why }: Advice) =>
+  why?.kind === 'lowChance' || (why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
+
+/** The offer that the coach would take, if it presses one. */
+export function advisedOffer(advice: Advice) {
+  if (advice.state !== 'waiting') return undefined;
+  return isLongShot(advice) ? advice.alternative : (advice.suggestion ?? advice.alternative);
+}
+
+/** A suggestion that needs no second look. A long shot or a lower plan takes its own button. */
+export const isRoutine = (advice: Advice) =>
+  advice.state === 'waiting' &&
+  advice.suggestion !== undefined &&
+  advice.change !== 'down' &&
+  !isLongShot(advice);
+
+/** Takes every routine suggestion. An alternative is always a choice of its own. */
+export const acceptAll = (logbook: Logbook, advices: readonly Advice[], moment: Moment) =>
+  advices
+    .filter(isRoutine)
+    .flatMap(({ suggestion }) => (suggestion ? acceptOffer(logbook, suggestion, moment) : []));
+
+/** An acceptance can be taken back while the plan still holds what it wrote. */
+export function canUndo(logbook: Logbook, { answer, offer }: Decision) {
+  if (answer === 'declined' || offer.kind === 'deload') return true;
+  const planned = plannedOf(logbook, offer);
+  return planned !== undefined && isApplied(planned, offer);
+}
+
+/** Also how an intervention or a deload is stopped early. */
+export function undoDecision(logbook: Logbook, decision: Decision): Change[] {
+  const { answer, offer, wasEstimated } = decision;
+  if (!decisionOn(logbook, offer) || !canUndo(logbook, decision)) return [];
+  const removal = removalOf(decision);
+  if (answer === 'declined' || offer.kind === 'deload') return [removal];
+  const planned = plannedOf(logbook, offer);
+  if (!planned || !editsPlan(offer)) return [removal];
+  const { estimated, ...restored } = written(planned, offer, offer.before);
+  return [
+    removal,
+    { ...restored, exerciseId: offer.exerciseId, ...(wasEstimated && { estimated: true }) },
+  ];
+}

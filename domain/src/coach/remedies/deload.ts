@@ -1,0 +1,90 @@
+import { addDays, daysBetween, isWithin, type DateRange, type LocalDate } from '../../calendar';
+import { lastOf } from '../../collections';
+import { sessionsIn } from '../../logbook/sessions';
+import type { Logbook } from '../../logbook/logbook';
+import type { Decision, DeloadOffer } from '../../schema/decision';
+import type { Prescription } from '../../schema/plan';
+import { DELOAD_KEY, SLEEP_SESSIONS } from '../offers/answers';
+import { easedForADay } from '../../prescription/difficulty';
+import { fatigueOn, type Fatigue } from '../fatigue';
+import type { LiftSetup } from '../../prescription/setup';
+import { isAfterDecision } from '../planned-lift';
+
+export interface DeloadAdvice {
+  offer: DeloadOffer;
+  state: 'waiting' | 'accepted' | 'declined';
+  /** The signs that are still there. */
+  fatigue?: Fatigue;
+  decision?: Decision;
+}
+
+export const DELOAD = { days: 7, percentOff: 10 };
+/** Long enough for the signs that led to a deload to have left every window. */
+const DAYS_BETWEEN_DELOADS = 21;
+
+const deloadDecisions = ({ decisions }: Logbook) => decisions.get(DELOAD_KEY) ?? [];
+
+export const acceptedDeloads = (logbook: Logbook) =>
+  deloadDecisions(logbook).filter(({ answer }) => answer === 'accepted');
+
+/** Accepted after training, it starts the next day. */
+function deloadDays({ history }: Logbook, decision: Decision): DateRange {
+  const { date } = decision;
+  const hadTrained = sessionsIn(history, { first: date, last: date }).some(
+    ({ session }) => !isAfterDecision(session, decision),
+  );
+  const first = hadTrained ? addDays(date, 1) : date;
+  return { first, last: addDays(first, DELOAD.days - 1) };
+}
+
+function latestDeload(logbook: Logbook, date: LocalDate) {
+  const decision = lastOf(acceptedDeloads(logbook).filter((each) => each.date <= date));
+  return decision && { decision, days: deloadDays(logbook, decision) };
+}
+
+/** The days of the deload that `date` is in. */
+export function deloadOn(logbook: Logbook, date: LocalDate) {
+  const days = latestDeload(logbook, date)?.days;
+  return days && isWithin(date, days) ? days : undefined;
+}
+
+export const forDeload = (base: Prescription, setup: LiftSetup): Prescription => ({
+  ...easedForADay(base, DELOAD.percentOff, setup),
+  sets: Math.ceil(base.sets / 2),
+});
+
+const sessionsSince = ({ history }: Logbook, decision: Decision) =>
+  history.sessions
+    .slice(-SLEEP_SESSIONS)
+    .filter(({ session }) => isAfterDecision(session, decision)).length;
+
+/** The one offer that spans all lifts: waiting, just declined, or accepted and not yet over. */
+export function deloadAdvice(logbook: Logbook, today: LocalDate): DeloadAdvice | undefined {
+  const offerOf = (id: string): DeloadOffer => ({
+    kind: 'deload',
+    source: { type: 'session', id },
+  });
+  const answered = (decision: Decision): DeloadAdvice => ({
+    offer: offerOf(decision.offer.source.id),
+    state: decision.answer,
+    fatigue: fatigueOn(logbook, today),
+    decision,
+  });
+
+  const latest = latestDeload(logbook, today);
+  if (latest && today <= latest.days.last) return answered(latest.decision);
+  if (latest && daysBetween(latest.days.last, today) <= DAYS_BETWEEN_DELOADS) return undefined;
+
+  const lastAnswer = lastOf(deloadDecisions(logbook));
+  if (lastAnswer?.answer === 'declined') {
+    const sessions = sessionsSince(logbook, lastAnswer);
+    if (sessions === 0 && lastAnswer.date === today) return answered(lastAnswer);
+    if (sessions < SLEEP_SESSIONS) return undefined;
+  }
+
+  const newest = lastOf(logbook.history.sessions)?.session;
+  // A week without training has been rest enough.
+  if (!newest || daysBetween(newest.date, today) >= DELOAD.days) return undefined;
+  const fatigue = fatigueOn(logbook, today);
+  return fatigue && { offer: offerOf(newest.id), state: 'waiting', fatigue };
+}

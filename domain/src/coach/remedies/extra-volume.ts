@@ -1,0 +1,117 @@
+import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../analysis/bests';
+import { isHeavier } from '../../loads/units';
+import { scheduleOn } from '../../logbook/plan';
+import { weeklySetsByMuscle } from '../../program/volume';
+import { MAX_SETS } from '../../schema/fields';
+import type { Prescription } from '../../schema/plan';
+import { acceptedDeloads } from './deload';
+import {
+  directionOf,
+  easierOf,
+  gentlestOf,
+  stepDown,
+  stepToward,
+  strengthOf,
+} from '../../prescription/difficulty';
+import { fatigueOn } from '../fatigue';
+import type { Terms } from '../offers/offers';
+import {
+  asLifted,
+  bestStrengthOf,
+  completes,
+  isMiss,
+  isTypical,
+  wasAdjusted,
+  wasMade,
+  type Outing,
+} from '../../analysis/outing';
+import { isAfterDecision, type PlannedLift } from '../planned-lift';
+import { soundSetsAt } from '../../analysis/slips';
+import { climbed, isBigStepFrom, wasMissedAbove } from './climb';
+import { endedBy, type CourseRules, type Run } from './course';
+
+// Step 4: more work for six weeks, to see whether it is what the lift was missing.
+
+const WEEKLY_SETS = { added: 2, most: 20 };
+export const EXTRA_VOLUME_DAYS = 42;
+const MOST_SETS_OF_A_LIFT = 7;
+const PERFORMANCES_TO_BEAT = 24;
+
+/** `start` is a load at which the athlete can complete them. */
+export function proposeExtraVolume(lift: PlannedLift, plan: Prescription, start: Prescription) {
+  const { logbook, date, planned, setup } = lift;
+  const days = scheduleOn(logbook, date).filter((id) => id === planned.workoutId).length || 1;
+  const added = Math.ceil(WEEKLY_SETS.added / days);
+  const weekly = weeklySetsByMuscle(logbook, date).get(setup.exercise.muscle) ?? 0;
+  const sets = plan.sets + added;
+  if (weekly + added * days > WEEKLY_SETS.most || sets > MOST_SETS_OF_A_LIFT) return undefined;
+  return { kind: 'extraVolume', plan, next: { ...start, sets } } satisfies Terms;
+}
+
+function newBestOf({ lift, decision, offer, outings }: Run) {
+  const { setup, performances } = lift;
+  const before = performances
+    .flatMap(({ session }, place) => (isAfterDecision(session, decision) ? [] : place))
+    .slice(-PERFORMANCES_TO_BEAT)
+    .flatMap((place) => soundSetsAt(performances, place, setup));
+  const toBeat = Math.max(0, ...before.map((set) => strengthOf(set, setup)));
+  // The plan that could not be completed before is a best too, once it is.
+  const wasOutOfReach = directionOf(offer.plan, offer.next, setup.loading) === 'down';
+  const isPlanDone = (outing: Outing) =>
+    completes(outing, offer.plan, setup.loading) &&
+    outing.sets.every(({ reps }) => reps >= offer.plan.reps);
+  return outings.find(
+    (outing) =>
+      (wasMade(outing) && isHeavier(bestStrengthOf(outing, setup), toBeat)) ||
+      (wasOutOfReach && isPlanDone(outing)),
+  );
+}
+
+/** Down after a miss, and up towards the plan after two successes. By reps where that step is out. */
+function loadAfter(outings: readonly Outing[], { plan, setup }: PlannedLift) {
+  const [previous, last] = [outings[outings.length - 2], lastOf(outings)];
+  if (!last) return undefined;
+  if (completes(last, last.plan, setup.loading) && last.target.reps >= last.plan.reps) return plan;
+  const lifted = gentlestOf(plan, asLifted(last), setup.loading);
+  if (isMiss(last)) return stepDown(lifted, setup);
+  const isStepOut =
+    isBigStepFrom(last.loadKg, setup) || wasMissedAbove(last.loadKg, outings, setup);
+  if (isStepOut && isHarderLoad(plan.weightKg, last.loadKg, setup.loading)) {
+    const next = last.verdict === 'success' ? climbed(last, outings, plan, setup) : asLifted(last);
+    return { ...next, weightKg: easierOf(next.weightKg, plan.weightKg, setup.loading) };
+  }
+  const isSecure =
+    last.verdict === 'success' &&
+    previous?.verdict === 'success' &&
+    completes(previous, lifted, setup.loading);
+  return isSecure ? stepToward(lifted, plan, setup) : lifted;
+}
+
+/** The day on which fatigue took the sets away, after which they do not come back. */
+function fatiguedOn({ lift, decision, outings, lastDay }: Run) {
+  const deload = acceptedDeloads(lift.logbook).find((each) => each.decidedAt > decision.decidedAt);
+  const without = outings.find((each) => isTypical(each) && !wasAdjusted(each, 'extraVolume'));
+  const date = without?.date ?? deload?.date;
+  if (date !== undefined && date <= lift.date && date <= lastDay) return date;
+  const isTiredNow =
+    outings.length > 0 && lift.date <= lastDay && fatigueOn(lift.logbook, lift.date);
+  return isTiredNow ? lift.date : undefined;
+}
+
+export const extraVolume: CourseRules = {
+  days: EXTRA_VOLUME_DAYS,
+  survivesEdits: true,
+  follow(run) {
+    const { lift, offer, outings, lastDay } = run;
+    const [best, tiredOn] = [newBestOf(run), fatiguedOn(run)];
+    if (best && (tiredOn === undefined || best.date <= tiredOn)) return endedBy(best, 'newBest');
+    if (tiredOn !== undefined) return { exit: 'fatigued', on: tiredOn };
+    const added = offer.next.sets - offer.plan.sets;
+    const load = loadAfter(outings, lift) ?? gentlestOf(lift.plan, offer.next, lift.setup.loading);
+    return {
+      next: { ...load, sets: Math.min(MAX_SETS, lift.plan.sets + added) },
+      reason: { kind: 'extraVolume', sets: added, until: lastDay },
+    };
+  },
+};

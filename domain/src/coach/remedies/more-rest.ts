@@ -1,0 +1,65 @@
+import { daysBetween } from '../../calendar';
+import { isSameWeight } from '../../loads/units';
+import { MAX_REST_SEC } from '../../schema/fields';
+import type { Proposal } from '../offers/offers';
+import { isMiss, isTypical, totalReps, wasMade, type Outing } from '../../analysis/outing';
+import type { PlannedLift } from '../planned-lift';
+import { floorOf } from '../../prescription/prescription';
+import { stallIn } from '../../analysis/stall';
+import { endedBy, type CourseRules } from './course';
+
+// Step 1 of the ladder: a first set that held shows the strength is there, and the rest is not.
+
+const EXTRA_SEC = 60;
+const EXTRA_REST_DAYS = 42;
+const FADING_SESSIONS = 3;
+const MOST_KEPT_SEC = 240;
+
+/** Longer rest cured the same miss lately, so it belongs in the plan. */
+function hasHelped({ outings, plan }: PlannedLift, { date }: Outing) {
+  return outings.some(
+    (earlier) =>
+      daysBetween(earlier.date, date) <= EXTRA_REST_DAYS &&
+      isTypical(earlier) &&
+      wasMade(earlier) &&
+      earlier.target.restSec > plan.restSec,
+  );
+}
+
+/** In a range: the first set at its top and later ones short of it, for sessions without a gain. */
+function keepsFading({ outings, setup }: PlannedLift, last: Outing) {
+  const recent = outings.filter(isTypical).slice(-FADING_SESSIONS);
+  const fades = (outing: Outing) =>
+    outing.verdict === 'inRange' &&
+    (outing.sets[0]?.reps ?? 0) >= last.target.reps &&
+    isSameWeight(outing.loadKg, last.loadKg) &&
+    totalReps(outing, setup) >= totalReps(last, setup);
+  return recent.length === FADING_SESSIONS && recent.every(fades);
+}
+
+export function proposeMoreRest(lift: PlannedLift, outing: Outing): Proposal | undefined {
+  const { plan, target, sets } = outing;
+  const hasFirstHeld = isMiss(outing) && (sets[0]?.reps ?? 0) >= floorOf(target);
+  if (!isTypical(outing) || !(hasFirstHeld || keepsFading(lift, outing))) return undefined;
+  if (plan.restSec >= MAX_REST_SEC || target.restSec > plan.restSec) return undefined;
+  const restSec = Math.min(MAX_REST_SEC, plan.restSec + EXTRA_SEC);
+  const next = { ...plan, restSec };
+  if (isMiss(outing) && restSec <= MOST_KEPT_SEC && hasHelped(lift, outing))
+    return { terms: { kind: 'keepRest', plan: next }, reason: { kind: 'restHelped', restSec } };
+  return {
+    terms: { kind: 'moreRest', plan, next },
+    reason: { kind: 'laterSetsFailed', restSec: plan.restSec },
+  };
+}
+
+export const moreRest: CourseRules = {
+  days: EXTRA_REST_DAYS,
+  follow({ lift, offer, outings }) {
+    for (const outing of outings) {
+      if (outing.verdict === 'success') return endedBy(outing, 'completed');
+      const soFar = lift.outings.slice(0, lift.outings.indexOf(outing) + 1);
+      if (stallIn(soFar, lift.setup)) return endedBy(outing, 'stalled');
+    }
+    return { next: offer.next, reason: { kind: 'moreRest', restSec: offer.next.restSec } };
+  },
+};

@@ -1,0 +1,52 @@
+import { defaultStep } from '../../loads/loadable';
+import { toKg } from '../../loads/units';
+import type { LiftOffer } from '../../schema/decision';
+import type { Prescription } from '../../schema/plan';
+import { easedByAtLeastAStep, gentlestOf, stepToward } from '../../prescription/difficulty';
+import { inOwnUnit, type LiftSetup } from '../../prescription/setup';
+import type { Terms } from '../offers/offers';
+import { asLifted, completes, planAsLifted, wasMade, type Outing } from '../../analysis/outing';
+import { isSameWork } from '../../prescription/prescription';
+import { stallIn, type Stall } from '../../analysis/stall';
+import { endedBy, type CourseRules } from './course';
+
+// Step 3: back off, and climb to the old load with a run-up.
+
+const RESET_PERCENT = 10;
+/** Half steps from 10% under a heavy deadlift would take a season. */
+const MOST_STEPS = 8;
+
+export function proposeRebuild({ last }: Stall, setup: LiftSetup): Terms {
+  const plan = planAsLifted(last);
+  return { kind: 'rebuild', plan, next: easedByAtLeastAStep(plan, RESET_PERCENT, setup) };
+}
+
+/** Half a step up where the plates allow it, and otherwise the next weight. */
+export function rebuiltFrom(from: Prescription, { plan, next }: LiftOffer, setup: LiftSetup) {
+  const stepKg = setup.ownStepKg ?? toKg(defaultStep(setup.exercise, setup.rack), setup.rack.id);
+  const dropKg = Math.abs(plan.weightKg - next.weightKg);
+  return stepToward(from, plan, setup, Math.max(stepKg / 2, dropKg / MOST_STEPS));
+}
+
+export const rebuild: CourseRules = {
+  days: 112,
+  survivesBreaks: true,
+  follow({ lift: { setup }, offer, outings }) {
+    let { next } = offer;
+    let stalledBy: Outing | undefined;
+    for (const [index, outing] of outings.entries()) {
+      if (completes(outing, inOwnUnit(offer.plan, setup), setup.loading))
+        return endedBy(outing, 'completed');
+      if (wasMade(outing)) {
+        next = rebuiltFrom(gentlestOf(offer.plan, asLifted(outing), setup.loading), offer, setup);
+        // Whoever stayed on and got through a stall goes on climbing.
+        stalledBy = undefined;
+      } else if (stallIn(outings.slice(0, index + 1), setup)) stalledBy ??= outing;
+    }
+    if (stalledBy) return { ...endedBy(stalledBy, 'stalled'), holds: next };
+    return {
+      next,
+      reason: { kind: 'rebuilding', to: offer.plan, isRetry: isSameWork(next, offer.plan) },
+    };
+  },
+};

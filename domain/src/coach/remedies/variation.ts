@@ -1,0 +1,111 @@
+import { lastOf } from '../../collections';
+import { isHarderLoad, type Lifted } from '../../analysis/bests';
+import { isSameWeight } from '../../loads/units';
+import { estimateStartWeight } from '../../program/generate/start-weight';
+import { closeVariationOf } from '../../program/edit/swaps';
+import type { Exercise } from '../../schema/exercise';
+import type { Prescription } from '../../schema/plan';
+import { easierOf, stepDown, weightForReps } from '../../prescription/difficulty';
+import { setupOf, type LiftSetup } from '../../prescription/setup';
+import type { Terms } from '../offers/offers';
+import { asLifted, isMiss, isTypical, weakestReps } from '../../analysis/outing';
+import type { PlannedLift } from '../planned-lift';
+import { floorOf, withReps } from '../../prescription/prescription';
+import { climbed, isBigStepFrom } from './climb';
+import type { CourseRules, Run } from './course';
+
+// Step 5: four weeks of something close to the lift, with the plan waiting as it was.
+
+export const VARIATION_DAYS = 28;
+const REPS_IN_HAND = 2;
+const SHORT_SETS = 5;
+const HIGHER_BY_REPS = 5;
+const LOWER = { fromReps: 8, share: 0.6 };
+
+const hasJustMissed = ({ outings }: PlannedLift) => outings.slice(-1).some(isMiss);
+
+/** What every set at the weight of `made` can be trusted to reach. */
+function provenSet({ outings }: PlannedLift, made: Prescription): Lifted {
+  const last = lastOf(
+    outings.filter((each) => isTypical(each) && isSameWeight(each.loadKg, made.weightKg)),
+  );
+  return { weightKg: made.weightKg, reps: Math.max(floorOf(made), last ? weakestReps(last) : 0) };
+}
+
+/** It leaves reps in hand, unless on a coarse rack that would cost a whole big step. */
+function weightToStart(proven: Lifted, reps: number, setup: LiftSetup) {
+  const cautiousKg = weightForReps(proven, reps + REPS_IN_HAND, setup);
+  return isBigStepFrom(cautiousKg, setup) ? weightForReps(proven, reps, setup) : cautiousKg;
+}
+
+/** Heavier for fewer reps where that suits the lift and can be loaded, or else lighter for more. */
+function otherRepRange(lift: PlannedLift, made: Prescription): Prescription {
+  const { setup } = lift;
+  const { sets, restSec } = made;
+  // With no load to change, the sets get shorter.
+  if (made.weightKg === 0 && setup.loading !== 'assisted')
+    return {
+      sets: Math.max(sets, SHORT_SETS),
+      reps: Math.ceil(made.reps / 2),
+      weightKg: 0,
+      restSec,
+    };
+  const loaded = (scheme: Prescription) => ({
+    ...scheme,
+    weightKg: weightToStart(provenSet(lift, made), floorOf(scheme), setup),
+  });
+  const lower = loaded({
+    ...made,
+    minReps: undefined,
+    reps: Math.round(floorOf(made) * LOWER.share),
+  });
+  const goesLower =
+    setup.exercise.isCompound &&
+    floorOf(made) >= LOWER.fromReps &&
+    !hasJustMissed(lift) &&
+    isHarderLoad(lower.weightKg, lift.plan.weightKg, setup.loading);
+  return goesLower ? lower : loaded(withReps(made, made.reps + HIGHER_BY_REPS));
+}
+
+/** From the variation's own history, or else in the usual proportion to the lift. */
+function startWeightOf(lift: PlannedLift, other: Exercise, made: Prescription) {
+  const { logbook, date, setup } = lift;
+  const estimate = estimateStartWeight(logbook, other, made.reps + REPS_IN_HAND);
+  const { relativeMax, equipment } = setup.exercise;
+  if (estimate.source === 'own' || !relativeMax || !other.relativeMax) return estimate.weightKg;
+  if (other.equipment !== equipment || other.loading !== 'external') return estimate.weightKg;
+  const weightKg = (made.weightKg * other.relativeMax) / relativeMax;
+  const alike = { ...provenSet(lift, made), weightKg };
+  return weightToStart(alike, floorOf(made), setupOf(logbook, other.id, date));
+}
+
+/** `made` is work that the athlete can complete on the lift itself. */
+export function proposeVariation(lift: PlannedLift, plan: Prescription, made: Prescription): Terms {
+  const { logbook, setup } = lift;
+  const other = closeVariationOf(logbook, setup.exercise);
+  // Without a load to set, nothing says how hard another exercise would be.
+  const isOther = other !== undefined && made.weightKg > 0;
+  const start = isOther
+    ? { ...plan, weightKg: startWeightOf(lift, other, made) }
+    : otherRepRange(lift, made);
+  const { grid } = isOther ? setupOf(logbook, other.id, lift.date) : setup;
+  // Not even another exercise makes a heavier weight right after a miss.
+  const madeKg = easierOf(made.weightKg, grid.nearest(made.weightKg), setup.loading);
+  const mostKg = hasJustMissed(lift) ? madeKg : start.weightKg;
+  const next = { ...start, weightKg: easierOf(start.weightKg, mostKg, setup.loading) };
+  return { kind: 'variation', plan, next, ...(isOther && { otherExerciseId: other.id }) };
+}
+
+/** The plan is not in play, so the load moves by itself. */
+function nextIn({ lift, offer, outings }: Run): Prescription {
+  const setup = setupOf(lift.logbook, offer.otherExerciseId ?? offer.exerciseId, lift.date);
+  const last = lastOf(outings);
+  if (!last) return offer.next;
+  if (isMiss(last)) return stepDown(asLifted(last), setup);
+  return last.verdict === 'success' ? climbed(last, outings, offer.next, setup) : asLifted(last);
+}
+
+export const variation: CourseRules = {
+  days: VARIATION_DAYS,
+  follow: (run) => ({ next: nextIn(run), reason: { kind: 'variation', until: run.lastDay } }),
+};

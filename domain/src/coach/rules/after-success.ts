@@ -1,0 +1,161 @@
+import { addDays } from '../../calendar';
+import { exerciseOf } from '../../catalog/lookup';
+import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../analysis/bests';
+import { within } from '../../logbook/sessions';
+import { isSameWeight } from '../../loads/units';
+import { liftedSets } from '../../logbook/sets';
+import { MAX_REPS } from '../../schema/fields';
+import type { Prescription } from '../../schema/plan';
+import { percentHarder, repsAt } from '../../prescription/difficulty';
+import type { Proposal, Terms } from '../offers/offers';
+import { isTypical, repsInHand, wasMade, weakestReps, type Outing } from '../../analysis/outing';
+import { outlookOf, type Outlook } from './outlook';
+import type { PlannedLift } from '../planned-lift';
+import { floorOf, withReps } from '../../prescription/prescription';
+import { earnedWeight, loadableStep, steppedWeight, suggestionFor } from './progression';
+
+/** A session that earned a step, and what that step would be. */
+export interface Success {
+  lift: PlannedLift;
+  outing: Outing;
+  /** The plan at the weight just lifted. */
+  current: Prescription;
+  suggestion: Terms;
+  /** The suggestion at a weight that can be loaded. */
+  step: Prescription;
+  outlook?: Outlook;
+}
+
+const LOW_CHANCE = 0.35;
+const BIG_STEP_PERCENT = 5;
+const MOST_AT_ONCE_PERCENT = 10;
+/** Beyond this, reps say little about a heavier weight. */
+const MOST_AIM = { reps: 25, overTarget: 5 };
+const PLENTY_TO_SPARE = 4;
+const OUTGROWN = {
+  sets: 3,
+  reps: 15,
+  pullUpReps: 12,
+  sessions: 2,
+  restartShare: 0.5,
+  roomToGrow: 3,
+  historyDays: 112,
+};
+
+/** Nothing unless the lift's latest session earned a step. */
+export function successOf(lift: PlannedLift): Success | undefined {
+  const { setup } = lift;
+  const outing = lastOf(lift.outings);
+  const currentKg = outing && earnedWeight(outing, setup);
+  if (!outing || currentKg === undefined) return undefined;
+  const current = { ...outing.plan, weightKg: currentKg };
+  const suggestion = suggestionFor(current, setup);
+  if (!suggestion) return undefined;
+  const { kind, plan } = suggestion;
+  const loadableKg =
+    kind === 'increase' ? loadableStep(currentKg, plan.weightKg, setup) : undefined;
+  const step = { ...plan, weightKg: loadableKg ?? plan.weightKg };
+  return { lift, outing, current, suggestion, step, outlook: outlookOf(lift, step) };
+}
+
+/** The next harder exercise that the program does not hold already. */
+function nextRung({ logbook, setup }: PlannedLift) {
+  const planned = [...logbook.tables.plannedExercise.values()].map(({ exerciseId }) => exerciseId);
+  let id = setup.exercise.harderId;
+  while (id !== undefined && planned.includes(id)) id = exerciseOf(logbook, id).harderId;
+  return id;
+}
+
+/** What every set of the harder exercise reached lately, or else a guess from the easier one. */
+function startRepsOf({ logbook, date }: PlannedLift, exerciseId: string, easier: Outing) {
+  const lately = { first: addDays(date, -OUTGROWN.historyDays), last: date };
+  const last = lastOf(within(logbook.history.byExercise.get(exerciseId) ?? [], lately));
+  const done = last ? liftedSets(last).flatMap(({ reps }) => reps || []) : [];
+  if (done.length) return Math.min(...done);
+  const guess = Math.round(weakestReps(easier) * OUTGROWN.restartShare);
+  return Math.min(guess, OUTGROWN.reps - OUTGROWN.roomToGrow);
+}
+
+export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | undefined {
+  if (outing.loadKg > 0 || !wasMade(outing) || !isTypical(outing)) return undefined;
+  const isPullUp = lift.setup.exercise.pattern === 'verticalPull';
+  const enough = isPullUp ? OUTGROWN.pullUpReps : OUTGROWN.reps;
+  const easy = lift.outings
+    .filter(isTypical)
+    .slice(-OUTGROWN.sessions)
+    .filter((each) => each.sets.length >= OUTGROWN.sets && weakestReps(each) >= enough);
+  const otherExerciseId = easy.length === OUTGROWN.sessions ? nextRung(lift) : undefined;
+  if (otherExerciseId === undefined) return undefined;
+
+  const reps = startRepsOf(lift, otherExerciseId, outing);
+  const range = lift.plan.minReps !== undefined && { minReps: Math.ceil(reps / 2) };
+  return {
+    terms: { kind: 'harder', plan: { ...lift.plan, weightKg: 0, reps, ...range }, otherExerciseId },
+    reason: { kind: 'outgrown', sets: OUTGROWN.sets, reps: Math.min(...easy.map(weakestReps)) },
+  };
+}
+
+export function twoSteps({
+  lift: { setup },
+  outing,
+  current,
+  step,
+}: Success): Proposal | undefined {
+  const spare = repsInHand(outing) - current.reps;
+  if (spare < PLENTY_TO_SPARE) return undefined;
+  const reason = { kind: 'repsToSpare', reps: PLENTY_TO_SPARE } as const;
+  if (step.reps > current.reps) {
+    const plan = withReps(current, current.reps + spare - 1);
+    return plan.reps > step.reps ? { terms: { kind: 'twoSteps', plan }, reason } : undefined;
+  }
+  const weightKg = loadableStep(step.weightKg, steppedWeight(step.weightKg, setup), setup);
+  if (weightKg === undefined) return undefined;
+  if (Math.round(percentHarder(current.weightKg, weightKg, setup)) > MOST_AT_ONCE_PERCENT)
+    return undefined;
+  return {
+    terms: { kind: 'twoSteps', plan: { ...current, weightKg } },
+    reason,
+  };
+}
+
+/** The reps at the current weight that are worth the target reps at the next. */
+const repsWorthTheStep = ({ lift, current, step }: Success) =>
+  Math.round(repsAt({ ...step, reps: floorOf(step) }, current.weightKg, lift.setup));
+
+/** A set of that very session made its reps at the next weight. */
+const hasTriedTheStep = ({ lift, outing, step }: Success) =>
+  outing.sets.some(({ weightKg }) => !isHarderLoad(step.weightKg, weightKg, lift.setup.loading));
+
+export function buildReps(success: Success): Proposal | undefined {
+  const { lift, outing, current, step } = success;
+  const percent = percentHarder(current.weightKg, step.weightKg, lift.setup);
+  const aimReps = Math.min(
+    repsWorthTheStep(success),
+    Math.max(MOST_AIM.reps, current.reps + MOST_AIM.overTarget),
+  );
+  if (Math.round(percent * 10) <= BIG_STEP_PERCENT * 10) return undefined;
+  if (aimReps <= repsInHand(outing) || aimReps > MAX_REPS || hasTriedTheStep(success))
+    return undefined;
+  return {
+    terms: { kind: 'buildReps', plan: current, aimReps },
+    reason: { kind: 'bigStep', weightKg: step.weightKg, percent: Math.round(percent) },
+  };
+}
+
+export function stay({ outing, current, step, outlook }: Success): Proposal | undefined {
+  if (!outlook || outlook.chance >= LOW_CHANCE) return undefined;
+  return {
+    terms: { kind: 'stay', plan: current, aimReps: Math.min(MAX_REPS, weakestReps(outing) + 1) },
+    reason: { kind: 'lowChance', chance: outlook.chance, step },
+  };
+}
+
+export function nearestLoadable({ suggestion, step }: Success): Proposal | undefined {
+  const { weightKg } = suggestion.plan;
+  if (isSameWeight(weightKg, step.weightKg)) return undefined;
+  return {
+    terms: { kind: 'nearestLoadable', plan: step },
+    reason: { kind: 'notLoadable', weightKg },
+  };
+}

@@ -1,0 +1,124 @@
+import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../analysis/bests';
+import {
+  buildReps,
+  harderVariation,
+  nearestLoadable,
+  stay,
+  twoSteps,
+  type Success,
+} from './after-success';
+import { isAsleep } from '../offers/answers';
+import { afterFarMiss, atOwnWeight, calibrated } from './calibration';
+import { isRunning } from '../remedies/course';
+import {
+  comebackOf,
+  interventionOf,
+  runningAim,
+  runningIntervention,
+  runningRest,
+} from '../remedies/current';
+import { proposeMoreRest } from '../remedies/more-rest';
+import { directionOf } from '../../prescription/difficulty';
+import { afterTooBigAStep, FAR_SHORT_REPS, ladderStep } from '../remedies/ladder';
+import type { Proposal } from '../offers/offers';
+import { isSetAside, openingShortfall, wasAdjusted, type Outing } from '../../analysis/outing';
+import type { PlannedLift } from '../planned-lift';
+import type { LiftStatus } from '../status';
+
+// The coach's one alternative: the first rule, in order of weight, that has something to say.
+
+export interface Situation {
+  lift: PlannedLift;
+  status: LiftStatus;
+  success?: Success;
+  /** A deload comes before any one lift's troubles. */
+  isDeloadDue(): boolean;
+}
+
+type Rule = () => Proposal | undefined;
+
+const MISSES_ON_RETURN = 2;
+
+/** The plan's weight was a guess, came from older training, or is out of reach after a break. */
+function testedThePlan(lift: PlannedLift, outing: Outing) {
+  const missesOnReturn = comebackOf(lift)?.misses ?? 0;
+  const shortfall = openingShortfall(outing);
+  const isFirstTry = lift.outings.length === 1 && lift.performances.length > 1;
+  return (
+    wasAdjusted(outing, 'calibration') ||
+    missesOnReturn >= (shortfall >= FAR_SHORT_REPS ? 1 : MISSES_ON_RETURN) ||
+    (isFirstTry && shortfall > 0)
+  );
+}
+
+function recalibration(lift: PlannedLift, outing: Outing, success?: Success) {
+  if (isSetAside(outing) || !testedThePlan(lift, outing)) return undefined;
+  const proposal = calibrated(lift, outing);
+  if (!proposal || !success) return proposal;
+  // After a success it is worth a button only if it goes beyond the suggestion.
+  const direction = directionOf(success.step, proposal.terms.plan, lift.setup.loading);
+  return direction === 'up' ? proposal : undefined;
+}
+
+/** The extra sets brought a new best, so they may stay in the plan. */
+function keptSets(lift: PlannedLift, outing: Outing, success?: Success): Proposal | undefined {
+  const course = interventionOf(lift);
+  if (!course || isRunning(course) || course.exit !== 'newBest' || course.outing !== outing)
+    return undefined;
+  const { sets } = outing.target;
+  const isStepLikely = success && !buildReps(success) && !stay(success);
+  return {
+    terms: { kind: 'addSets', plan: { ...(isStepLikely ? success.step : lift.plan), sets } },
+    reason: { kind: 'newBest', sets },
+  };
+}
+
+function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
+  const outing = lastOf(lift.outings);
+  const ladder: Rule = () => {
+    // After a deload the lift gets a fresh try first.
+    const step = outing && wasAdjusted(outing, 'deload') ? undefined : ladderStep(lift, status);
+    return step && !isDeloadDue() ? step : undefined;
+  };
+  if (!outing) return [ladder];
+
+  const first: Rule[] = [
+    () => recalibration(lift, outing, success),
+    () => atOwnWeight(outing),
+    () => keptSets(lift, outing, success),
+    () => (runningIntervention(lift) ? undefined : harderVariation(lift, outing)),
+  ];
+  if (!success) {
+    if (status.kind !== 'holding' && status.kind !== 'plateau') return [...first, ladder];
+    const moreRest: Rule = () => (runningRest(lift) ? undefined : proposeMoreRest(lift, outing));
+    return [
+      ...first,
+      () => afterTooBigAStep(lift),
+      () => afterFarMiss(lift, outing),
+      ladder,
+      moreRest,
+    ];
+  }
+  if (runningAim(lift) && buildReps(success)) return [];
+  // Under the plan the choice is between the suggestion and keeping the plan.
+  if (isHarderLoad(outing.target.weightKg, success.current.weightKg, lift.setup.loading))
+    return [...first, () => nearestLoadable(success)];
+  return [
+    ...first,
+    () => twoSteps(success),
+    // A step that is within reach ends a plateau more simply than the ladder would.
+    () => ((buildReps(success) ?? stay(success)) ? ladder() : undefined),
+    () => buildReps(success),
+    () => stay(success),
+    () => nearestLoadable(success),
+  ];
+}
+
+export function alternativeIn(situation: Situation) {
+  for (const rule of rulesFor(situation)) {
+    const proposal = rule();
+    if (proposal && !isAsleep(situation.lift, proposal.terms.kind)) return proposal;
+  }
+  return undefined;
+}

@@ -1,0 +1,35 @@
+import { addDays } from '../../calendar';
+import type { Prescription } from '../../schema/plan';
+import { forecastOf } from '../../analysis/forecast/forecast';
+import { lastSetOutlook } from './last-set';
+import type { PlannedLift } from '../planned-lift';
+import { floorOf } from '../../prescription/prescription';
+
+/** What to expect next time. */
+export interface Outlook {
+  /** In the first set. */
+  reps: number;
+  /** In any set. */
+  low: number;
+  high: number;
+  /** Of missing no set. */
+  chance: number;
+}
+
+const TYPICAL_DAYS_TO_NEXT = 5;
+
+export function outlookOf(lift: PlannedLift, next: Prescription): Outlook | undefined {
+  const { loading, bodyWeightKg } = lift.setup;
+  const forecast = forecastOf(lift.performances, {
+    date: addDays(lift.date, TYPICAL_DAYS_TO_NEXT),
+    weightKg: next.weightKg,
+    targetReps: next.reps,
+    loading,
+    bodyWeightKg,
+  });
+  if (!forecast) return undefined;
+  const { reps, low, high } = forecast;
+  const chance = forecast.chanceOf(floorOf(next));
+  const last = lastSetOutlook(lift, next) ?? { reps: low, chance };
+  return { reps, low: Math.min(low, last.reps), high, chance: Math.min(chance, last.chance) };
+}

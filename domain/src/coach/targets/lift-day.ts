@@ -1,0 +1,139 @@
+import { isIntervention } from '../../schema/decision';
+import type { Prescription } from '../../schema/plan';
+import type { Adjustment } from '../../schema/session';
+import { isBackFromVariation, isUntested } from '../rules/calibration';
+import { comebackOf, rebuildStepOf, runningIntervention, runningRest } from '../remedies/current';
+import { DELOAD, forDeload } from '../remedies/deload';
+import { directionOf, eased, easedForADay, gentlestOf } from '../../prescription/difficulty';
+import { setupOf, inOwnUnit, type LiftSetup } from '../../prescription/setup';
+import type { PlannedLift } from '../planned-lift';
+import { isSameWork } from '../../prescription/prescription';
+import { forReadiness, percentOffFor } from './readiness';
+import type { Reason } from '../reason';
+import { hasJustCaughtUp } from './returning';
+
+/** One lift on one day: the plan under every overlay. */
+export interface LiftDay {
+  setup: LiftSetup;
+  prescription: Prescription;
+  adjustments: Adjustment[];
+  /** The overlay that explains the day best, if there is one. */
+  reason?: Reason;
+}
+
+/** What holds for every lift of a day alike. */
+export interface DayReductions {
+  skipReturn?: boolean;
+  isDeload?: boolean;
+  isLight?: boolean;
+  readinessScore?: number;
+}
+
+const LIGHT_DAY_PERCENT = 20;
+const AFTER_VARIATION_PERCENT = 5;
+
+function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
+  const { logbook, date, plan, setup } = lift;
+  const comeback = skipReturn ? undefined : comebackOf(lift);
+  if (comeback) {
+    const { next, to, layoffDays: days, recalibrates } = comeback;
+    return {
+      setup,
+      prescription: next,
+      adjustments: recalibrates || isUntested(lift) ? ['return', 'calibration'] : ['return'],
+      reason:
+        days === undefined ? { kind: 'catchingUp', from: next, to } : { kind: 'layoff', days },
+    };
+  }
+
+  const course = runningIntervention(lift);
+  if (course) {
+    const { kind, otherExerciseId } = course.decision.offer;
+    return {
+      setup: otherExerciseId === undefined ? setup : setupOf(logbook, otherExerciseId, date),
+      prescription: { ...course.next, restSec: plan.restSec },
+      adjustments: [kind].filter(isIntervention),
+      reason: course.reason,
+    };
+  }
+
+  const held = rebuildStepOf(lift);
+  if (held && !isSameWork(held, plan)) {
+    const prescription = { ...held, restSec: plan.restSec };
+    return { setup, prescription, adjustments: ['rebuild'], reason: { kind: 'heldAfterStall' } };
+  }
+  if (isUntested(lift))
+    return {
+      setup,
+      prescription: plan,
+      adjustments: ['calibration'],
+      reason: { kind: 'estimate' },
+    };
+  if (isBackFromVariation(lift)) {
+    const prescription = eased(plan, AFTER_VARIATION_PERCENT, setup);
+    return { setup, prescription, adjustments: ['calibration'], reason: { kind: 'recalibrating' } };
+  }
+  const restSec = Math.max(plan.restSec, runningRest(lift)?.next.restSec ?? 0);
+  const reason = hasJustCaughtUp(lift) ? ({ kind: 'caughtUp' } as const) : undefined;
+  return { setup, prescription: { ...plan, restSec }, adjustments: [], reason };
+}
+
+/** The lift's next session if the day is a full one. */
+export function fullDayOf(lift: PlannedLift, skipReturn = false): LiftDay {
+  const day = underOverlays(lift, skipReturn);
+  return { ...day, prescription: inOwnUnit(day.prescription, day.setup) };
+}
+
+interface Reduction {
+  adjustment: Adjustment;
+  percent: number;
+  of(base: Prescription): Prescription;
+}
+
+function reductionsOf(
+  { isDeload, isLight, readinessScore: score }: DayReductions,
+  setup: LiftSetup,
+) {
+  const all: (Reduction | false | undefined)[] = [
+    isDeload && {
+      adjustment: 'deload',
+      percent: DELOAD.percentOff,
+      of: (base) => forDeload(base, setup),
+    },
+    score !== undefined && {
+      adjustment: 'readiness',
+      percent: percentOffFor(score),
+      of: (base) => forReadiness(base, score, setup),
+    },
+    isLight && {
+      adjustment: 'light',
+      percent: LIGHT_DAY_PERCENT,
+      of: (base) => easedForADay(base, LIGHT_DAY_PERCENT, setup),
+    },
+  ];
+  return all.filter((each): each is Reduction => Boolean(each && each.percent > 0));
+}
+
+/** Each reduction is taken from the plan and not from the last, so the largest wins. */
+export function liftDayOf(lift: PlannedLift, day: DayReductions): LiftDay {
+  const full = fullDayOf(lift, day.skipReturn);
+  const { setup, adjustments } = full;
+  const reductions = reductionsOf(day, setup);
+  if (!reductions.length) return full;
+
+  const isOtherWork = adjustments.includes('variation') || adjustments.includes('moreSets');
+  const sets = Math.max(lift.plan.sets, full.prescription.sets);
+  const base = isOtherWork ? full.prescription : { ...inOwnUnit(lift.plan, setup), sets };
+  const lightest = reductions.reduce(
+    (soFar, reduction) => gentlestOf(soFar, reduction.of(base), setup.loading),
+    base,
+  );
+  const hasWon = directionOf(full.prescription, lightest, setup.loading) !== 'up';
+  const percent = Math.max(...reductions.map((reduction) => reduction.percent));
+  return {
+    setup,
+    prescription: gentlestOf(full.prescription, lightest, setup.loading),
+    adjustments: [...adjustments, ...reductions.map(({ adjustment }) => adjustment)],
+    reason: hasWon ? { kind: 'eased', percent, from: base } : full.reason,
+  };
+}

@@ -1,0 +1,160 @@
+import { addDays, daysBetween, type LocalDate } from '../../calendar';
+import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../analysis/bests';
+import { within } from '../../logbook/sessions';
+import type { Performance } from '../../logbook/logbook';
+import { liftedSets } from '../../logbook/sets';
+import type { Prescription } from '../../schema/plan';
+import { eased, gentlestOf, stepToward } from '../../prescription/difficulty';
+import { fellShort } from '../../analysis/forecast/forecast-days';
+import type { LiftSetup } from '../../prescription/setup';
+import { loadOf } from '../../loads/lift-load';
+import {
+  asLifted,
+  isMiss,
+  isMistyped,
+  isReduced,
+  isSetAside,
+  trailing,
+  wasAdjusted,
+  wasEasy,
+  wasMade,
+  type Outing,
+} from '../../analysis/outing';
+import { lastAccepted, type PlannedLift } from '../planned-lift';
+import { floorOf, isSameWork } from '../../prescription/prescription';
+
+export interface Comeback {
+  next: Prescription;
+  to: Prescription;
+  /** Only before the first session back. */
+  layoffDays?: number;
+  /** So long away that the old load says little. */
+  recalibrates: boolean;
+  /** Misses in a row on the way back. */
+  misses: number;
+}
+
+export const LONGEST_HARMLESS_GAP = 14;
+const CATCH_UP_PERCENT = 5;
+const EASY_CATCH_UP_PERCENT = 10;
+const MOST_SESSIONS = 12;
+/** Other workouts may have resumed the exercise this recently while this one has not. */
+const OTHERS_READ = 3;
+
+const oneFewer = (sets: number) => Math.max(1, sets - 1);
+const two = (sets: number) => Math.min(2, sets);
+
+const RECALIBRATION = { percentOff: 40, sets: two };
+const RETURNS = [
+  { upToDays: 28, percentOff: 5, sets: oneFewer },
+  { upToDays: 56, percentOff: 15, sets: oneFewer },
+  { upToDays: 112, percentOff: 25, sets: two },
+];
+
+/** The weights of the sets that had at least half the plan's reps. */
+const weightsHandled = (performance: Performance, plan: Prescription) =>
+  liftedSets(performance)
+    .filter(({ reps }) => 2 * reps >= floorOf(plan))
+    .map(({ weightKg }) => weightKg);
+
+/** The length of the break that this planned exercise has yet to come back from. */
+export function layoffOf({ date, performances, outings, plan, setup }: PlannedLift) {
+  const own = lastOf(outings);
+  const others = performances
+    .slice(-OTHERS_READ)
+    .filter(({ session }) => session.date > (own?.date ?? ''));
+  const known = own && others.length < OTHERS_READ ? [own.performance, ...others] : others;
+  const reachesPlan = (performance: Performance) =>
+    weightsHandled(performance, plan).some((kg) => !isHarderLoad(plan.weightKg, kg, setup.loading));
+
+  let later = date;
+  for (const performance of known.reverse()) {
+    const earlier = performance.session.date;
+    if (daysBetween(earlier, later) > LONGEST_HARMLESS_GAP) return daysBetween(earlier, later);
+    const isOld = daysBetween(earlier, date) > LONGEST_HARMLESS_GAP;
+    if (isOld || reachesPlan(performance)) return undefined;
+    later = earlier;
+  }
+  return undefined;
+}
+
+/** What follows a completed session of a return. */
+export function caughtUp(
+  from: Prescription,
+  plan: Prescription,
+  setup: LiftSetup,
+  percent = CATCH_UP_PERCENT,
+): Prescription {
+  const stepKg = (loadOf(plan.weightKg, setup) * percent) / 100;
+  return { ...stepToward(from, plan, setup, stepKg), sets: Math.min(plan.sets, from.sets + 1) };
+}
+
+/** The load of the last full day. A plan that has moved since, or was never reached, is not it. */
+function loadBeforeBreak({ outings, plan }: PlannedLift) {
+  const own = outings.filter((each) => !isSetAside(each) && !wasAdjusted(each, 'variation'));
+  return lastOf(own)?.loadKg ?? plan.weightKg;
+}
+
+function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | undefined {
+  const { date, plan, setup, planned, performances } = lift;
+  const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
+  // An estimate was made knowing of the break.
+  const percentOff = planned.estimated ? 0 : terms.percentOff;
+  const start = eased({ ...plan, weightKg: loadBeforeBreak(lift) }, percentOff, setup);
+  // What another workout or app has logged since the break need not be climbed to again.
+  const weightKg = within(performances, { first: addDays(date, -LONGEST_HARMLESS_GAP), last: date })
+    .flatMap((performance) => weightsHandled(performance, plan))
+    .reduce((most, kg) => (isHarderLoad(kg, most, setup.loading) ? kg : most), start.weightKg);
+  const next = gentlestOf(plan, { ...start, weightKg, sets: terms.sets(plan.sets) }, setup.loading);
+  if (isSameWork(next, plan)) return undefined;
+  return { next, to: plan, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
+}
+
+function sessionsBack({ outings }: PlannedLift) {
+  let later: LocalDate | undefined;
+  return trailing(outings, (outing) => {
+    const isSameReturn = !later || daysBetween(outing.date, later) <= LONGEST_HARMLESS_GAP;
+    later = outing.date;
+    return isSameReturn && wasAdjusted(outing, 'return');
+  });
+}
+
+/** A plan that was set from this session's own sets has nothing left to catch up with. */
+const wasCorrectedAfter = (lift: PlannedLift, { performance }: Outing) =>
+  lastAccepted(lift, ['calibrate'])?.offer.source.id === performance.session.id;
+
+/** A set more after no miss. The load follows once every goal is met, twice as far if that was easy. */
+function stepAfter(last: Outing, plan: Prescription, setup: LiftSetup) {
+  const done = isMistyped(last) ? last.target : asLifted(last);
+  const lifted = gentlestOf(plan, { ...done, restSec: plan.restSec }, setup.loading);
+  if (!wasMade(last)) return lifted;
+  const next = caughtUp(
+    lifted,
+    plan,
+    setup,
+    wasEasy(last) ? EASY_CATCH_UP_PERCENT : CATCH_UP_PERCENT,
+  );
+  return last.sets.some(fellShort) ? { ...lifted, sets: next.sets } : next;
+}
+
+/** The last session ended a return, and the next is the first at the whole plan. */
+export const hasJustCaughtUp = ({ outings, plan }: PlannedLift) =>
+  outings
+    .slice(-1)
+    .some((last) => wasAdjusted(last, 'return') && wasMade(last) && !isSameWork(last.target, plan));
+
+/** The way back from a break, read from the sessions since. It ends once it has reached the plan. */
+export function comebackTo(lift: PlannedLift): Comeback | undefined {
+  const layoffDays = layoffOf(lift);
+  if (layoffDays !== undefined) return firstSessionBack(lift, layoffDays);
+
+  const { plan, setup } = lift;
+  const back = sessionsBack(lift);
+  const full = back.filter((outing) => !isReduced(outing));
+  const last = lastOf(full) ?? lastOf(back);
+  if (!last || back.length >= MOST_SESSIONS || wasCorrectedAfter(lift, last)) return undefined;
+  const next = stepAfter(last, plan, setup);
+  if (isSameWork(next, plan)) return undefined;
+  return { next, to: plan, recalibrates: false, misses: trailing(full, isMiss).length };
+}

@@ -1,0 +1,53 @@
+import type { Logbook } from '../../logbook/logbook';
+import { isMainLift } from '../../program/volume';
+import { minutesFor } from './duration';
+import type { LiftTargets } from './lift-targets';
+
+const LEAST_SETS = 2;
+
+function withSets(targets: LiftTargets, sets: number): LiftTargets {
+  if (sets === targets.prescription.sets) return targets;
+  return {
+    ...targets,
+    prescription: { ...targets.prescription, sets },
+    sets: targets.sets.slice(0, sets),
+    adjustments: [...targets.adjustments, 'short'],
+    reason: { kind: 'trimmed', sets, of: targets.prescription.sets },
+  };
+}
+
+/**
+ * Trims from the end until the workout fits: first the other exercises' sets, then those exercises,
+ * and only then the main lifts' sets. Main lifts are never dropped, nor is the first exercise.
+ */
+export function fitInto(logbook: Logbook, all: readonly LiftTargets[], minutes: number) {
+  const slots = all.map((targets, place) => ({
+    targets,
+    sets: targets.prescription.sets,
+    isKept: place === 0 || isMainLift(logbook, targets.planned),
+  }));
+  type Slot = (typeof slots)[number];
+  const isTooLong = () => {
+    const work = slots
+      .filter(({ sets }) => sets > 0)
+      .map(({ targets, sets }) => ({ ...targets.prescription, sets }));
+    return minutesFor(logbook.history, work) > minutes;
+  };
+  const trim = (slot: Slot) => {
+    while (slot.sets > LEAST_SETS && isTooLong()) slot.sets--;
+  };
+
+  const fromTheEnd = [...slots].reverse();
+  const others = fromTheEnd.filter(({ isKept }) => !isKept);
+  others.forEach(trim);
+  for (const slot of others) if (isTooLong()) slot.sets = 0;
+  fromTheEnd.filter(({ isKept }) => isKept).forEach(trim);
+
+  return {
+    exercises: slots.flatMap(({ targets, sets }, place) => {
+      const linkedToNext = targets.linkedToNext && (slots[place + 1]?.sets ?? 0) > 0;
+      return sets > 0 ? { ...withSets(targets, sets), linkedToNext } : [];
+    }),
+    dropped: slots.filter(({ sets }) => sets === 0).map(({ targets }) => targets),
+  };
+}

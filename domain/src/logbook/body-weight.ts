@@ -1,0 +1,24 @@
+import type { LocalDate } from '../calendar';
+import { compareText, ensureSorted, firstIndexWhere, memoize } from '../collections';
+import type { Logbook, Tables } from './logbook';
+import type { WeighIn } from '../schema/nutrition';
+import { removalOf, type Change } from '../schema/records';
+
+const byDate = memoize((table: Tables['weighIn']): readonly WeighIn[] =>
+  ensureSorted([...table.values()], (a, b) => compareText(a.id, b.id)),
+);
+
+/** Oldest first. */
+export const weighInsOf = ({ tables }: Pick<Logbook, 'tables'>) => byDate(tables.weighIn);
+
+/** The latest weigh-in up to `date`, or failing that the first one after it. */
+export function bodyWeightOn(logbook: Pick<Logbook, 'tables'>, date: LocalDate) {
+  const weighIns = weighInsOf(logbook);
+  return weighIns[Math.max(0, firstIndexWhere(weighIns, ({ id }) => id > date) - 1)]?.weightKg;
+}
+
+/** A weigh-in is named by its date, so moving one to another day removes it from the first. */
+export const saveWeighIn = (date: LocalDate, weightKg: number, edited?: WeighIn): Change[] => [
+  ...(edited && edited.id !== date ? [removalOf(edited)] : []),
+  { ...edited, type: 'weighIn', id: date, weightKg },
+];

@@ -1,0 +1,112 @@
+import { exerciseOf } from '../../catalog/lookup';
+import { isSamePrescription } from '../../prescription/prescription';
+import { isSameWeight } from '../../loads/units';
+import type { Logbook } from '../../logbook/logbook';
+import { isLinkedToNext, plannedExercisesOf, prescriptionOf } from '../../logbook/plan';
+import { profileOf } from '../../logbook/settings';
+import type { Exercise } from '../../schema/exercise';
+import type { Order, PlannedExercise, Prescription } from '../../schema/plan';
+import { removalOf, type Change } from '../../schema/records';
+import { schemeFor, type Scheme } from '../generate/schemes';
+import { estimateStartWeight } from '../generate/start-weight';
+import { LEADING_PLACES } from '../volume';
+
+export const MAX_EXERCISES = 30;
+
+const idsIn = (logbook: Logbook, workoutId: string) =>
+  plannedExercisesOf(logbook, workoutId).map(({ id }) => id);
+
+/** A scheme with a start weight for it. */
+export function startingTargets(logbook: Logbook, exercise: Exercise, scheme: Scheme) {
+  const { weightKg, estimated } = estimateStartWeight(logbook, exercise, scheme.reps);
+  return { ...scheme, weightKg, estimated };
+}
+
+/** What an exercise starts with when the athlete adds it, given their goal and level. */
+export function defaultPrescription(logbook: Logbook, exercise: Exercise, leads = false) {
+  const athlete = profileOf(logbook) ?? { goal: 'hypertrophy', level: 'intermediate' };
+  return startingTargets(logbook, exercise, schemeFor(exercise, athlete, leads));
+}
+
+/** A superset lasts only while its two exercises stay neighbours. */
+function orderOf(logbook: Logbook, workoutId: string, ids: readonly string[]): Order {
+  const before = idsIn(logbook, workoutId);
+  const keepsPartner = (id: string, place: number) =>
+    place + 1 < ids.length && ids[place + 1] === before[before.indexOf(id) + 1];
+  return {
+    ...logbook.tables.order.get(workoutId),
+    type: 'order',
+    id: workoutId,
+    ids: [...ids],
+    linkedIds: ids.filter(
+      (id, place) => isLinkedToNext(logbook, workoutId, id) && keepsPartner(id, place),
+    ),
+  };
+}
+
+export const orderExercises = (
+  logbook: Logbook,
+  workoutId: string,
+  ids: readonly string[],
+): Change[] => [orderOf(logbook, workoutId, ids)];
+
+export function addPlannedExercise(
+  logbook: Logbook,
+  workoutId: string,
+  exercise: Exercise,
+  id: string,
+): Change[] {
+  const ids = idsIn(logbook, workoutId);
+  const targets = defaultPrescription(logbook, exercise, ids.length < LEADING_PLACES);
+  return [
+    { type: 'plannedExercise', id, workoutId, exerciseId: exercise.id, ...targets },
+    orderOf(logbook, workoutId, [...ids, id]),
+  ];
+}
+
+export function removePlannedExercise(logbook: Logbook, planned: PlannedExercise): Change[] {
+  const others = idsIn(logbook, planned.workoutId).filter((id) => id !== planned.id);
+  return [removalOf(planned), orderOf(logbook, planned.workoutId, others)];
+}
+
+/** Links an exercise with the next one as a superset, or parts them. */
+export function setSuperset(logbook: Logbook, planned: PlannedExercise, linked: boolean): Change[] {
+  const order = orderOf(logbook, planned.workoutId, idsIn(logbook, planned.workoutId));
+  const linkedIds = order.ids
+    .slice(0, -1)
+    .filter((id) => (id === planned.id ? linked : order.linkedIds?.includes(id)));
+  return [{ ...order, linkedIds }];
+}
+
+function withTargets(planned: PlannedExercise, targets: Prescription, estimated?: boolean) {
+  const { minReps, backoffPercent, estimated: _before, ...rest } = planned;
+  return { ...rest, ...prescriptionOf(targets), ...(estimated && { estimated }) };
+}
+
+/**
+ * A weight that the athlete typed is no longer a guess. Unchanged targets write nothing, because a
+ * write could overrule an increase accepted on another device.
+ */
+export function editPlannedExercise(planned: PlannedExercise, typed: Prescription): Change[] {
+  const keepsWeight = isSameWeight(typed.weightKg, planned.weightKg);
+  const targets = keepsWeight ? { ...typed, weightKg: planned.weightKg } : typed;
+  if (isSamePrescription(targets, planned)) return [];
+  return [withTargets(planned, targets, keepsWeight && planned.estimated)];
+}
+
+/** Keeps the sets, reps and rest where the new exercise is of the same kind, and finds its weight. */
+export function swapPlannedExercise(
+  logbook: Logbook,
+  planned: PlannedExercise,
+  exerciseId: string,
+): Change[] {
+  const [before, exercise] = [
+    exerciseOf(logbook, planned.exerciseId),
+    exerciseOf(logbook, exerciseId),
+  ];
+  const isAlike = before.isCompound === exercise.isCompound && before.loading === exercise.loading;
+  const targets = isAlike
+    ? startingTargets(logbook, exercise, prescriptionOf(planned))
+    : { ...defaultPrescription(logbook, exercise), sets: planned.sets };
+  return [{ ...withTargets(planned, targets, targets.estimated), exerciseId }];
+}

@@ -1,0 +1,43 @@
+import { exerciseOf } from '../../catalog/lookup';
+import { isSameWeight } from '../../loads/units';
+import { applyChanges } from '../../logbook/apply';
+import type { Logbook } from '../../logbook/logbook';
+import { gridOf } from '../../logbook/settings';
+import type { Rack } from '../../schema/athlete';
+import type { ExerciseSetting } from '../../schema/exercise';
+import { removalOf, type Change } from '../../schema/records';
+
+const settingOf = ({ tables }: Logbook, id: string): ExerciseSetting =>
+  tables.exerciseSetting.get(id) ?? { type: 'exerciseSetting', id };
+
+export function setFavorite(id: string, isFavorite: boolean): Change[] {
+  const favorite = { type: 'favorite', id } as const;
+  return [isFavorite ? favorite : removalOf(favorite)];
+}
+
+/** Moves the plan's estimates to what can be loaded after `change`. A weight that was typed or lifted stays. */
+function withLoadableEstimates(before: Logbook, change: Rack | ExerciseSetting): Change[] {
+  const logbook = applyChanges(before, [change]);
+  const moved = [...logbook.tables.plannedExercise.values()].flatMap((planned) => {
+    const grid = gridOf(logbook, exerciseOf(logbook, planned.exerciseId));
+    const { estimated, weightKg } = planned;
+    return estimated && !grid.holds(weightKg)
+      ? { ...planned, weightKg: grid.nearest(weightKg) }
+      : [];
+  });
+  return [change, ...moved];
+}
+
+export const setRack = (logbook: Logbook, rack: Rack) => withLoadableEstimates(logbook, rack);
+
+/** Without a step, the exercise goes back to the usual one. */
+export function setOwnStep(logbook: Logbook, id: string, stepKg: number | undefined): Change[] {
+  const { stepKg: before, ...rest } = settingOf(logbook, id);
+  const isUnchanged = stepKg && before ? isSameWeight(stepKg, before) : stepKg === before;
+  if (isUnchanged) return [];
+  return withLoadableEstimates(logbook, stepKg === undefined ? rest : { ...rest, stepKg });
+}
+
+export const setExerciseNote = (logbook: Logbook, id: string, note: string): Change[] => [
+  { ...settingOf(logbook, id), note },
+];

@@ -1,0 +1,32 @@
+import type { LocalDate } from '../../calendar';
+import { applyChanges } from '../../logbook/apply';
+import type { Logbook } from '../../logbook/logbook';
+import type { Profile } from '../../schema/athlete';
+import type { Change } from '../../schema/records';
+import { chooseExercises } from './choose-exercises';
+import { startingTargets } from '../edit/edit-exercises';
+import { replaceProgram } from '../edit/replace';
+import { schemeFor } from './schemes';
+import { splitFor } from './splits';
+import { LEADING_PLACES } from '../volume';
+
+/** Stores the profile and replaces the program with one fitted to it, from `date` on. */
+export function generateProgram(
+  before: Logbook,
+  profile: Profile,
+  date: LocalDate,
+  programId: string,
+): Change[] {
+  const logbook = applyChanges(before, [profile]);
+  const templates = splitFor(profile.daysPerWeek);
+  const week = chooseExercises(logbook, profile, templates);
+  const workouts = templates.map(({ name, weekday }, index) => ({
+    name,
+    weekdays: [weekday],
+    exercises: (week[index] ?? []).map((exercise, place) => ({
+      exerciseId: exercise.id,
+      ...startingTargets(logbook, exercise, schemeFor(exercise, profile, place < LEADING_PLACES)),
+    })),
+  }));
+  return [profile, ...replaceProgram(logbook, { id: programId, workouts }, date)];
+}

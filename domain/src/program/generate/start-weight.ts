@@ -1,0 +1,169 @@
+import { clamp, mean, median } from '../../arithmetic';
+import { daysBetween } from '../../calendar';
+import { CATALOG } from '../../catalog/exercises';
+import { exerciseOf } from '../../catalog/lookup';
+import { isLowerBody } from '../../catalog/traits';
+import { lastOf, maxBy } from '../../collections';
+import { bestsOf } from '../../analysis/bests';
+import { weighInsOf } from '../../logbook/body-weight';
+import { estimatedOneRepMax } from '../../loads/one-rep-max';
+import { isHeavier, isSameWeight } from '../../loads/units';
+import type { Logbook, Performance } from '../../logbook/logbook';
+import { liftedSets } from '../../logbook/sets';
+import { gridOf, profileOf } from '../../logbook/settings';
+import type { Exercise } from '../../schema/exercise';
+import type { PlannedExercise } from '../../schema/plan';
+
+export interface StartWeight {
+  weightKg: number;
+  source: 'own' | 'related' | 'body';
+  /** A guess that the first session should correct. */
+  estimated: boolean;
+}
+
+const RECENT_DAYS = 3;
+const RECENT_WITHIN_DAYS = 120;
+const RELATED_CAUTION = 0.85;
+/** A weight that was good for a single set is about two reps too much for several. */
+const LONE_SET_CAUTION = 0.95;
+const BODY_CAUTION = 0.8;
+const REFERENCE_BODY_KG = 80;
+const ADVANCED_FACTOR = 1.25;
+const FEMALE_FACTORS = { lower: 0.76, upper: 0.62 };
+/** What a typical intermediate man can pull or dip once, himself included, in percent of his weight. */
+const ASSISTED_RELATIVE_MAX = 125;
+
+const weightForReps = (oneRepMax: number, reps: number) =>
+  oneRepMax / estimatedOneRepMax({ weightKg: 1, reps });
+
+const bodyKgOf = (logbook: Logbook) => lastOf(weighInsOf(logbook))?.weightKg ?? REFERENCE_BODY_KG;
+
+/** The 1RM that the last days' top sets show, by their median, so that one typo does not count. */
+function recentMax(logbook: Logbook, { id, loading }: Exercise) {
+  const bodyKg = loading === 'external' ? 0 : bodyKgOf(logbook);
+  const maxOf = (performance: Performance) => {
+    const top = bestsOf(performance.sets, loading)?.top;
+    if (!top) return [];
+    const weightKg = bodyKg + (loading === 'assisted' ? -top.weightKg : top.weightKg);
+    const atTop = liftedSets(performance).filter((set) => isSameWeight(set.weightKg, top.weightKg));
+    const caution = atTop.length === 1 ? LONE_SET_CAUTION : 1;
+    return mean(atTop.map(({ reps }) => caution * estimatedOneRepMax({ weightKg, reps }))) ?? [];
+  };
+  const days = (logbook.history.byExercise.get(id) ?? []).slice(-RECENT_DAYS);
+  const newest = lastOf(days)?.session.date;
+  const isRecent = ({ session }: Performance) =>
+    daysBetween(session.date, newest ?? session.date) <= RECENT_WITHIN_DAYS;
+  return median(days.filter(isRecent).flatMap(maxOf));
+}
+
+/** A custom exercise is taken to be as light as the lightest of its kind. */
+function relativeMaxOf(exercise: Exercise) {
+  if (exercise.loading === 'assisted') return ASSISTED_RELATIVE_MAX;
+  if (!exercise.isCustom || exercise.pattern === 'other') return exercise.relativeMax ?? 0;
+  const siblings = CATALOG.filter(
+    ({ pattern, equipment }) => pattern === exercise.pattern && equipment === exercise.equipment,
+  );
+  return maxBy(siblings, ({ relativeMax = Infinity }) => -relativeMax)?.relativeMax ?? 0;
+}
+
+/** Machines differ too much between makers to say anything about other equipment. */
+const tellsAbout = (source: Exercise, { pattern, equipment }: Exercise) =>
+  source.pattern === pattern &&
+  pattern !== 'other' &&
+  ['barbell', 'dumbbell', equipment].includes(source.equipment);
+
+/** Whether the lift was trained in the months before the athlete's last session. */
+function isCurrent({ history }: Logbook, { id }: Exercise) {
+  const [last, newest] = [lastOf(history.byExercise.get(id) ?? []), lastOf(history.sessions)];
+  if (!last || !newest) return false;
+  return daysBetween(last.session.date, newest.session.date) <= RECENT_WITHIN_DAYS;
+}
+
+/** The median of what each related lift of the last months implies. */
+function relatedMax(logbook: Logbook, exercise: Exercise) {
+  if (exercise.loading !== 'external') return undefined;
+  const implied = CATALOG.filter((source) => tellsAbout(source, exercise)).flatMap((source) => {
+    if (!source.relativeMax || !isCurrent(logbook, source)) return [];
+    const max = recentMax(logbook, source);
+    return max ? (max / source.relativeMax) * relativeMaxOf(exercise) * RELATED_CAUTION : [];
+  });
+  return median(implied);
+}
+
+function typicalMax(logbook: Logbook, exercise: Exercise) {
+  const profile = profileOf(logbook);
+  // Strength grows with the two-thirds power of body mass.
+  const scaledKg = REFERENCE_BODY_KG * (bodyKgOf(logbook) / REFERENCE_BODY_KG) ** (2 / 3);
+  const age = profile ? new Date(profile.createdAt).getUTCFullYear() - profile.birthYear : 0;
+  return (
+    (relativeMaxOf(exercise) / 100) *
+    scaledKg *
+    (profile?.sex === 'female'
+      ? FEMALE_FACTORS[isLowerBody(exercise.muscle) ? 'lower' : 'upper']
+      : 1) *
+    (profile?.level === 'advanced' ? ADVANCED_FACTOR : 1) *
+    clamp(1 - (age - 40) / 100, 0.6, 1) *
+    BODY_CAUTION
+  );
+}
+
+function bestKnownMax(logbook: Logbook, exercise: Exercise) {
+  const own = recentMax(logbook, exercise);
+  // A lift that was dropped long ago may have been outgrown by its relatives.
+  const related = own && isCurrent(logbook, exercise) ? undefined : relatedMax(logbook, exercise);
+  if (related && related > (own ?? 0)) return { source: 'related', max: related } as const;
+  if (own) return { source: 'own', max: own } as const;
+  return { source: 'body', max: typicalMax(logbook, exercise) } as const;
+}
+
+/** The set's weight that moves `movedKg` in all, rounded to the easier side. */
+function loadFor(logbook: Logbook, exercise: Exercise, movedKg: number) {
+  const grid = gridOf(logbook, exercise);
+  const atMost = (kg: number) => (grid.holds(kg) ? grid.nearest(kg) : grid.below(kg));
+  switch (exercise.loading) {
+    case 'external':
+      return atMost(movedKg);
+    case 'assisted': {
+      const assistanceKg = bodyKgOf(logbook) - movedKg;
+      return grid.holds(assistanceKg) ? grid.nearest(assistanceKg) : grid.above(assistanceKg);
+    }
+    case 'bodyweight': {
+      // Load is added only for an athlete who adds it already.
+      const last = lastOf(logbook.history.byExercise.get(exercise.id) ?? []);
+      const addedKg = bestsOf(last?.sets ?? [], 'bodyweight')?.top.weightKg ?? 0;
+      return atMost(Math.min(addedKg, movedKg - bodyKgOf(logbook)));
+    }
+  }
+}
+
+/** A cautious, loadable weight for sets of `reps`: from the lift's history, a related lift's, or the body. */
+export function estimateStartWeight(
+  logbook: Logbook,
+  exercise: Exercise,
+  reps: number,
+): StartWeight {
+  const { source, max } = bestKnownMax(logbook, exercise);
+  return {
+    weightKg: loadFor(logbook, exercise, weightForReps(max, reps)),
+    source,
+    estimated: source !== 'own' && exercise.loading !== 'bodyweight',
+  };
+}
+
+/** Whether even the lightest load, such as the empty bar, is more than a cautious start. */
+export const isTooHeavyToStart = (logbook: Logbook, exercise: Exercise, reps: number) =>
+  exercise.equipment === 'barbell' &&
+  isHeavier(
+    gridOf(logbook, exercise).lightest,
+    weightForReps(bestKnownMax(logbook, exercise).max, reps),
+  );
+
+/** Replaces the plan's guesses with what the history now shows. Confirmed weights stay. */
+export const refreshStartWeights = (logbook: Logbook): PlannedExercise[] =>
+  [...logbook.tables.plannedExercise.values()].flatMap((planned) => {
+    if (!planned.estimated) return [];
+    const exercise = exerciseOf(logbook, planned.exerciseId);
+    const { weightKg, source, estimated } = estimateStartWeight(logbook, exercise, planned.reps);
+    const isNews = source !== 'body' && !(estimated && isSameWeight(weightKg, planned.weightKg));
+    return isNews ? { ...planned, weightKg, estimated } : [];
+  });
