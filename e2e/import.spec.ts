@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
-import { planned, profile, schedule, tier, workout } from '../domain/test/builders';
+import { planned, profile, schedule, session, tier, workout } from '../domain/test/builders';
 import { sampleLog } from '../domain/test/imports';
-import { expect, openTab, test, TODAY } from './support/test';
+import { expect, openTab, signIn, test, TODAY } from './support/test';
 import { button, finishWorkout, liftSets, startWorkout } from './support/training';
 
 async function chooseFile(page: Page, text: string) {
@@ -56,7 +56,7 @@ test('an imported history gives a forecast in the first session, and can be undo
 
   await chooseFile(page, sampleLog('strong'));
   await button(page, 'Kilograms').click();
-  await expect(page.getByText('Everything in this file is already here.')).toBeVisible();
+  await expect(page.getByText(/^This file has nothing new/)).toBeVisible();
 
   await page.goto('/');
   await startWorkout(page);
@@ -73,4 +73,32 @@ test('an imported history gives a forecast in the first session, and can be undo
   await button(page, 'Undo import').click();
   await expect(page.getByText('Import undone')).toBeVisible();
   await expect.poll(storedSessions).toBe(1);
+});
+
+test('a backup takes the place of onboarding in a new account', async ({ page, world }) => {
+  const squat = planned('back-squat');
+  await world.begin(
+    profile(),
+    workout('Legs', [squat]),
+    schedule(TODAY, { 0: 'a' }),
+    session('2026-12-28', [{ of: squat, reps: [5, 5, 4] }]),
+  );
+  await openTab(page, 'Settings');
+  await page.getByRole('button', { name: 'Export data' }).click();
+  const [backup] = await Promise.all([
+    page.waitForEvent('download'),
+    button(page, 'Save a backup').click(),
+  ]);
+
+  const other = await world.anotherDevice();
+  await signIn(other, 'new@example.com');
+  await button(other, 'Restore a backup').click();
+  const [chooser] = await Promise.all([
+    other.waitForEvent('filechooser'),
+    button(other, 'Choose file').click(),
+  ]);
+  await chooser.setFiles(await backup.path());
+  await expect(other.getByText('Made on 4 Jan 2027')).toBeVisible();
+  await button(other, 'Restore').click();
+  await expect(other.getByRole('heading', { name: 'Legs' })).toBeVisible();
 });

@@ -12,7 +12,8 @@ export class InvalidChange extends Error {
 
 /** The parsed copy is not used, since it lacks the fields that only a newer version knows. */
 export function validate(change: Change) {
-  if (isTombstone(change)) return;
+  // A backup may hold a type that only a newer version knows.
+  if (isTombstone(change) || !Object.hasOwn(recordSchemas, change.type)) return;
   const issue = recordSchemas[change.type].safeParse(change).error?.issues[0];
   if (issue) throw new InvalidChange([change.type, ...issue.path].join('.'), issue.message);
 }

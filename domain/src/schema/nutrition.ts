@@ -11,6 +11,8 @@ export const weighIn = z.object({
   type: z.literal('weighIn'),
   id: localDate,
   weightKg: bodyWeightKg,
+  /** The weigh-in whose place an import gave it, which undoing that import brings back. */
+  replaced: z.object({ weightKg: bodyWeightKg, importId: id.optional() }).optional(),
 });
 
 const foodFacts = {

@@ -1,12 +1,18 @@
 import type { Unit } from '../schema/athlete';
 import { MAX_NAME_LENGTH } from '../schema/fields';
 
+/** Past this, the cells are not repeating, and remembering them would only fill the memory. */
+const MOST_REMEMBERED = 10_000;
+
 /** A log repeats a few hundred values in thousands of rows, so each is read once. */
 export function onceEach<Value>(read: (cell: string) => Value) {
   const known = new Map<string, Value>();
   return (cell: string) => {
-    if (!known.has(cell)) known.set(cell, read(cell));
-    return known.get(cell) as Value;
+    if (known.has(cell)) return known.get(cell) as Value;
+    if (known.size >= MOST_REMEMBERED) known.clear();
+    const value = read(cell);
+    known.set(cell, value);
+    return value;
   };
 }
 

@@ -1,5 +1,5 @@
 import { dateOfDay, DAY_MS, dayNumber, type LocalDate } from '../calendar';
-import { groupBy, lastOf } from '../collections';
+import { lastOf } from '../collections';
 import { fold, numberOf } from './cells';
 import { monthNamed } from './month-names';
 import type { DateOrder, Question } from './reading';
@@ -67,23 +67,44 @@ export function stampOf(cell: string, order: DateOrder): Stamp | undefined {
 }
 
 /** The order that a column's dates prove, or else the athlete's answer, or else the question. */
-export function dateOrderIn(
-  rows: readonly Row[],
-  column: number | undefined,
+function dateOrderIn(
+  firstLines: ReadonlyMap<string, number>,
   answer: DateOrder | undefined,
 ): DateOrder | Question {
   const proofs = { dmy: 0, mdy: 0 };
   let question: Question | undefined;
-  groupBy(rows, (row) => cellAt(row, column)).forEach(([row], cell) => {
-    if (!row || YEAR_FIRST.test(cell)) return;
+  firstLines.forEach((line, cell) => {
+    if (YEAR_FIRST.test(cell)) return;
     const [dayFirst, monthFirst] = [stampOf(cell, 'dmy'), stampOf(cell, 'mdy')];
     if (dayFirst?.date === monthFirst?.date) return;
-    if (dayFirst && monthFirst) question ??= { about: 'dateOrder', line: row.line, cell };
+    if (dayFirst && monthFirst) question ??= { about: 'dateOrder', line, cell };
     else proofs[dayFirst ? 'dmy' : 'mdy']++;
   });
   const isProven = Boolean(proofs.dmy) !== Boolean(proofs.mdy);
   if (question && !isProven) return answer ?? question;
   return proofs.mdy > proofs.dmy ? 'mdy' : 'dmy';
+}
+
+/** Reads the rows with their dates' order, which shows only at the end. A wrong guess reads again. */
+export function readInDateOrder<Result>(
+  rows: Iterable<Row>,
+  column: number,
+  answer: DateOrder | undefined,
+  read: (rows: Iterable<Row>, order: DateOrder) => Result,
+): Result | { question: Question } {
+  const firstLines = new Map<string, number>();
+  function* noted() {
+    for (const row of rows) {
+      const cell = cellAt(row, column);
+      if (!firstLines.has(cell)) firstLines.set(cell, row.line);
+      yield row;
+    }
+  }
+  const guess = answer ?? 'dmy';
+  const result = read(noted(), guess);
+  const order = dateOrderIn(firstLines, answer);
+  if (typeof order !== 'string') return { question: order };
+  return order === guess ? result : read(rows, order);
 }
 
 export const minutesBetween = (from: Stamp, to: Stamp) =>

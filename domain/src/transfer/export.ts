@@ -1,4 +1,3 @@
-import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { roundTo } from '../arithmetic';
 import type { LocalDate } from '../calendar';
@@ -23,21 +22,32 @@ import {
   type Fields,
   type Sheet,
 } from './sheets';
+import { zipOf } from './zip';
 
 /** Without it, Excel reads accented names in the system's old code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 /** These say how this account came by a record, and mean nothing in another. */
-const BOOKKEEPING = ['type', 'updatedAt', 'importId', 'countsTowardLimit', 'deviceId'];
+const BOOKKEEPING = ['type', 'updatedAt', 'importId', 'countsTowardLimit', 'deviceId', 'replaced'];
+/** The end of the year 9999. A later time has no date to be written as. */
+const LAST_INSTANT = 253_402_300_799_999;
+
+const fitsCell = (value: unknown, kind: CellKind) =>
+  kind !== 'instant' || typeof value !== 'number' || value <= LAST_INSTANT;
 
 function cellOf(value: unknown, kind: CellKind) {
   if (kind === 'flag') return value ? YES : NO;
+  if (!fitsCell(value, kind)) return '';
   return kind === 'instant' && typeof value === 'number' ? new Date(value).toISOString() : value;
 }
 
 function csvOf({ columns }: Sheet, records: readonly Fields[]) {
-  const written = new Set([...BOOKKEEPING, ...columns.map(({ field }) => field)]);
+  const kinds = new Map(columns.map(({ field, kind }) => [field, kind]));
+  const isDetail = ([field, value]: [string, unknown]) => {
+    const kind = kinds.get(field);
+    return kind ? !fitsCell(value, kind) : !BOOKKEEPING.includes(field);
+  };
   const rows = records.map((record) => {
-    const others = Object.entries(record).filter(([field]) => !written.has(field));
+    const others = Object.entries(record).filter(isDetail);
     const cells = columns.map(({ field, kind }) => cellOf(record[field], kind));
     return [...cells, others.length ? JSON.stringify(Object.fromEntries(others)) : ''];
   });
@@ -100,13 +110,5 @@ export function exportFiles(logbook: Logbook) {
   return PARTS.map((part) => ({ name: SHEETS[part].file, text: csvOf(SHEETS[part], rows[part]) }));
 }
 
-/** The export as one ZIP file, ready to share. */
-export async function exportArchive(logbook: Logbook, today: LocalDate) {
-  const zip = new JSZip();
-  for (const { name, text } of exportFiles(logbook)) zip.file(name, text);
-  return {
-    name: `training-data-${today}.zip`,
-    mimeType: 'application/zip',
-    bytes: await zip.generateAsync({ type: 'uint8array', compression: 'DEFLATE' }),
-  };
-}
+export const exportArchive = (logbook: Logbook, today: LocalDate) =>
+  zipOf(`training-data-${today}.zip`, exportFiles(logbook));

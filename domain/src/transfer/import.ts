@@ -14,16 +14,19 @@ import type { Change } from '../schema/records';
 import { nameOf } from './cells';
 import { hashOf } from './hash';
 import { matchesOf, type Choices } from './matches';
-import { newsIn } from './news';
+import { newsIn, rivalWeighIns } from './news';
 import { perDumbbell, type Pairs } from './pairs';
 import type { Reading } from './reading';
 import { isEmpty } from './summary';
+import { replacedIn } from './undo';
 
 export interface Import {
   fileName: string;
   reading: Reading;
   choices: Choices;
   pairs: Pairs;
+  /** Where a day's weigh-in differs from the file's, the one that is here stays. */
+  keepsWeighIns?: boolean;
 }
 
 function startWeightsIn(
@@ -44,12 +47,17 @@ function startWeightsIn(
  */
 export function importChanges(
   logbook: Logbook,
-  { fileName, reading, choices, pairs }: Import,
+  { fileName, reading, choices, pairs, keepsWeighIns }: Import,
   { at, date }: Moment,
 ): Change[] {
   const news = newsIn(logbook, perDumbbell(reading, pairs), matchesOf(logbook, reading, choices));
-  if (isEmpty(news)) return [];
-  const { exercises, sessions, weighIns, foodEntries } = news;
+  const { exercises, sessions, foodEntries } = news;
+  const rivals = keepsWeighIns ? [] : rivalWeighIns(logbook, reading);
+  const weighIns = [
+    ...news.weighIns,
+    ...rivals.map(({ found, held }) => ({ ...found, replaced: replacedIn(held) })),
+  ];
+  if (isEmpty({ ...news, weighIns })) return [];
   const made = [...sessions.map(({ session }) => session), ...weighIns, ...foodEntries];
   const importId = `import-${hashOf(made.map(({ id }) => id).join())}`;
 

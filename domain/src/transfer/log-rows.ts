@@ -15,8 +15,7 @@ import { cellAt, type Row, type Table } from './table';
 
 /** One row of another app's log that is a set. */
 export interface LoggedSet {
-  row: Row;
-  stamp: Stamp;
+  line: number;
   exercise: string;
   /** Its number among the exercise's sets, if the app gave it one. */
   number: number | undefined;
@@ -60,9 +59,16 @@ function assistedNameOf(name: string) {
   return loading === 'assisted' ? name : nameOf(`Assisted ${name}`);
 }
 
+/** The row and its time are needed only while the set is filed under its workout. */
+export interface SetRow {
+  row: Row;
+  stamp: Stamp;
+  set: LoggedSet;
+}
+
 interface RowOptions {
   dateOrder: DateOrder;
-  unit: Unit | undefined;
+  unit?: Unit;
   today: LocalDate;
 }
 
@@ -96,7 +102,7 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
     return weightKg > MAX_WEIGHT_KG ? 'tooHeavy' : { exercise, weightKg };
   }
 
-  return (written: Row): LoggedSet | SkipReason | Question => {
+  return (written: Row): SetRow | SkipReason | Question => {
     const row = aligned(written);
     if (!row) return 'damaged';
     const stamp = read.stamp(cellAt(row, columns.date));
@@ -115,9 +121,8 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
     const load = loadIn(row, name);
     if (typeof load === 'string' || load.about) return load;
     const rated = repsLeftAt(read.number(cellAt(row, columns.rpe)));
-    return {
-      row,
-      stamp,
+    const set = {
+      line: row.line,
       exercise: load.exercise,
       number: read.mark(cellAt(row, columns.order)).number,
       kind: mark.kind,
@@ -125,5 +130,6 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
       reps: Math.floor(reps),
       repsLeft: mark.isFailure ? 0 : rated,
     };
+    return { row, stamp, set };
   };
 }

@@ -38,6 +38,15 @@ function isHeldAlready(logbook: Logbook, found: FoundSession, fileIds: ReadonlyS
   return sets.every((set) => held.get(contentOf(set))?.pop());
 }
 
+/** A day holds one weigh-in, so where the file has another, only one of the two can stay. */
+export const rivalWeighIns = ({ tables }: Logbook, { weighIns }: Reading) =>
+  weighIns.flatMap((found) => {
+    const held = tables.weighIn.get(found.id);
+    return held && roundTo(held.weightKg - found.weightKg, 3) !== 0 ? { found, held } : [];
+  });
+
+export type RivalWeighIn = ReturnType<typeof rivalWeighIns>[number];
+
 /** The part of a file that the logbook lacks, with its exercises as matched. */
 export function newsIn(logbook: Logbook, reading: Reading, matches: readonly Match[]) {
   const targets = new Map(matches.map(({ found, target }) => [found.id, (target ?? found).id]));

@@ -6,7 +6,8 @@ import { localDate, parentIdOf } from '../schema/fields';
 import { foodEntry, weighIn } from '../schema/nutrition';
 import { session, setLog } from '../schema/session';
 import { fold, labelOf, numberOf, onceEach } from './cells';
-import { dateOrderIn, stampOf } from './dates';
+import { readInDateOrder, stampOf } from './dates';
+import { checkLimit } from './limits';
 import {
   UnreadableFile,
   type DateOrder,
@@ -82,35 +83,40 @@ export function readExport(tables: readonly Table<Sheet>[], options: ReadOptions
   if (!tableOf(SHEETS.sessions) !== !tableOf(SHEETS.sets))
     throw new UnreadableFile('Sessions and sets import together. Choose the whole ZIP file.');
 
-  const skipped: SkippedRow[] = [];
+  let skipped: SkippedRow[] = [];
   let question: Question | undefined;
 
   function recordsIn<Item extends { id: string }>(
     sheet: Sheet,
     recordOf: (fields: Fields) => Item | SkipReason | undefined,
   ) {
-    const records = new Map<string, Item>();
     const table = tableOf(sheet);
-    if (!table) return records;
-    const order = dateOrderIn(table.rows, placeOf(table.header, 'date'), options.dateOrder);
-    if (typeof order !== 'string') {
-      question ??= order;
-      return records;
+    if (!table) return new Map<string, Item>();
+    const dates = placeOf(table.header, 'date');
+    const read = readInDateOrder(table.rows, dates, options.dateOrder, (rows, order) => {
+      const [records, left] = [new Map<string, Item>(), [] as SkippedRow[]];
+      const fieldsOf = fieldReader(table, order);
+      for (const row of rows) {
+        const fields = fieldsOf(row);
+        const record = fields ? (recordOf(fields) ?? 'badValue') : 'damaged';
+        if (typeof record !== 'string') records.set(record.id, record);
+        else left.push({ line: row.line, reason: record, file: sheet.file });
+      }
+      return { records, left };
+    });
+    if ('question' in read) {
+      question ??= read.question;
+      return new Map<string, Item>();
     }
-    const fieldsOf = fieldReader(table, order);
-    for (const row of table.rows) {
-      const fields = fieldsOf(row);
-      const record = fields ? (recordOf(fields) ?? 'badValue') : 'damaged';
-      if (typeof record !== 'string') records.set(record.id, record);
-      else skipped.push({ line: row.line, reason: record, file: sheet.file });
-    }
-    return records;
+    skipped = skipped.concat(read.left);
+    return read.records;
   }
 
   const sessions = recordsIn(SHEETS.sessions, (fields) => {
     const record = { endedAt: null, ...fields, type: 'session', countsTowardLimit: false };
     return finishedSession.safeParse(record).data;
   });
+  checkLimit('sessions', sessions.size);
   const exercises = new Map<string, CustomExercise>();
   const sets = recordsIn(SHEETS.sets, (fields) => {
     const set = setLog.safeParse({ ...fields, type: 'set' }).data;
@@ -121,6 +127,7 @@ export function readExport(tables: readonly Table<Sheet>[], options: ReadOptions
     const named = { ...fields, type: 'exercise', id, name: fields.exercise };
     const exercise = customExercise.safeParse(named).data;
     if (exercise) exercises.set(id, exercise);
+    checkLimit('exercises', exercises.size);
     return exercise && set;
   });
   const weighIns = recordsIn(

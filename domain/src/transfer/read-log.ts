@@ -4,11 +4,19 @@ import { groupBy } from '../collections';
 import type { CustomExercise } from '../schema/exercise';
 import { MAX_SESSION_ENTRIES, type SetLog } from '../schema/session';
 import { nameOf, onceEach, secondsOf } from './cells';
-import { dateOrderIn, instantOf, minutesBetween, stampOf } from './dates';
+import { instantOf, minutesBetween, readInDateOrder, stampOf } from './dates';
 import { hashOf } from './hash';
 import type { Columns, Layout } from './layouts';
-import { logRowReader, type LoggedSet } from './log-rows';
-import type { DateOrder, FoundSession, Outcome, ReadOptions, SkippedRow } from './reading';
+import { checkLimit } from './limits';
+import { logRowReader, type LoggedSet, type SetRow } from './log-rows';
+import type {
+  DateOrder,
+  FoundSession,
+  Outcome,
+  Question,
+  ReadOptions,
+  SkippedRow,
+} from './reading';
 import { repeatsIn } from './repeats';
 import { cellAt, type Table } from './table';
 
@@ -25,10 +33,10 @@ interface Context {
 const importedExerciseId = (name: string) => `import-${hashOf(name.toLowerCase())}`;
 
 /** By its start, so that a workout is still known after it was renamed or edited in the other app. */
-const sessionIdOf = ({ stamp, row }: LoggedSet, { workout }: Columns) =>
+const sessionIdOf = ({ stamp, row }: SetRow, { workout }: Columns) =>
   `import-${stamp.date}-${stamp.minutes ?? hashOf(cellAt(row, workout).trim())}`;
 
-function minutesOf({ row, stamp }: LoggedSet, { columns, dateOrder }: Context) {
+function minutesOf({ row, stamp }: SetRow, { columns, dateOrder }: Context) {
   const end = stampOf(cellAt(row, columns.end), dateOrder);
   const minutes = end ? minutesBetween(stamp, end) : secondsOf(cellAt(row, columns.duration)) / 60;
   return minutes > 0 && minutes <= LONGEST_MINUTES ? minutes : undefined;
@@ -51,8 +59,12 @@ function setLogOf(set: LoggedSet, id: string, entryKey: string, exerciseId: stri
   return log;
 }
 
-function sessionOf(id: string, logged: readonly LoggedSet[], context: Context): FoundSession {
-  const first = logged[0] as LoggedSet;
+function sessionOf(
+  id: string,
+  first: SetRow,
+  logged: readonly LoggedSet[],
+  context: Context,
+): FoundSession {
   const byExercise = [...groupBy(logged, ({ exercise }) => context.exerciseIdOf(exercise))];
   const startedAt = instantOf(first.stamp);
   const minutes = minutesOf(first, context);
@@ -79,6 +91,7 @@ function sessionOf(id: string, logged: readonly LoggedSet[], context: Context): 
 
 function exercisesOf(logged: readonly LoggedSet[], { exerciseIdOf }: Context) {
   const byId = groupBy(logged, ({ exercise }) => exerciseIdOf(exercise));
+  checkLimit('exercises', byId.size);
   return [...byId].map(([id, sets]): CustomExercise => {
     const name = (sets[0] as LoggedSet).exercise;
     const guess = guessExercise(name);
@@ -87,28 +100,49 @@ function exercisesOf(logged: readonly LoggedSet[], { exerciseIdOf }: Context) {
   });
 }
 
-/** The sessions in a log of Strong, Hevy or FitNotes. */
-export function readLog(table: Table<Layout>, options: ReadOptions): Outcome {
+function readRows(table: Table<Layout>, options: ReadOptions & { dateOrder: DateOrder }): Outcome {
   const { source, columns } = table.layout;
-  const dateOrder = dateOrderIn(table.rows, columns.date, options.dateOrder);
-  if (typeof dateOrder !== 'string') return { question: dateOrder };
-
-  const readRow = logRowReader(table, { dateOrder, unit: options.unit, today: options.today });
-  const logged: LoggedSet[] = [];
+  const readRow = logRowReader(table, options);
+  const workouts = new Map<string, { first: SetRow; sets: LoggedSet[] }>();
   const skipped: SkippedRow[] = [];
+  let question: Question | undefined;
   for (const row of table.rows) {
     const read = readRow(row);
     if (typeof read === 'string') skipped.push({ line: row.line, reason: read });
-    else if ('about' in read) return { question: read };
-    else logged.push(read);
+    else if ('about' in read) question ??= read;
+    else {
+      const id = sessionIdOf(read, columns);
+      if (!workouts.get(id)?.sets.push(read.set))
+        workouts.set(id, { first: read, sets: [read.set] });
+      checkLimit('sessions', workouts.size);
+    }
   }
+  if (question) return { question };
 
-  const context = { columns, dateOrder, exerciseIdOf: onceEach(importedExerciseId) };
-  const sessions = [...groupBy(logged, (set) => sessionIdOf(set, columns))].map(([id, sets]) => {
+  const context = {
+    columns,
+    dateOrder: options.dateOrder,
+    exerciseIdOf: onceEach(importedExerciseId),
+  };
+  const exercises = exercisesOf(
+    [...workouts.values()].flatMap(({ sets }) => sets),
+    context,
+  );
+  const sessions = [...workouts].map(([id, { first, sets }]) => {
     const repeats = new Set(repeatsIn(sets));
-    repeats.forEach(({ row }) => skipped.push({ line: row.line, reason: 'repeated' }));
-    return sessionOf(id, repeats.size ? sets.filter((set) => !repeats.has(set)) : sets, context);
+    repeats.forEach(({ line }) => skipped.push({ line, reason: 'repeated' }));
+    return sessionOf(
+      id,
+      first,
+      repeats.size ? sets.filter((set) => !repeats.has(set)) : sets,
+      context,
+    );
   });
-  const exercises = exercisesOf(logged, context);
   return { reading: { source, sessions, exercises, weighIns: [], foodEntries: [], skipped } };
 }
+
+/** The sessions in a log of Strong, Hevy or FitNotes. */
+export const readLog = (table: Table<Layout>, options: ReadOptions): Outcome =>
+  readInDateOrder(table.rows, table.layout.columns.date, options.dateOrder, (rows, dateOrder) =>
+    readRows({ ...table, rows }, { ...options, dateOrder }),
+  );

@@ -20,6 +20,7 @@ const lifted = (text: string, answers = {}) =>
   setsIn(text, answers).map(({ weightKg, reps }) => `${fromKg(weightKg, 'kg')}x${reps}`);
 const skippedIn = (text: string) =>
   readingOf(text).skipped.map(({ line, reason }) => `${line} ${reason}`);
+const times = (length: number, rowOf) => Array.from({ length }, (_, n) => rowOf(n));
 const ask = (text: string) => readImport([text], { today: TODAY });
 
 describe('the three apps', () => {
@@ -197,7 +198,11 @@ describe('bad rows', () => {
 });
 
 describe('a file that cannot be read', () => {
-  const fileOf = (bytes: Uint8Array) => ({ size: bytes.length, bytes: async () => bytes });
+  const fileOf = (bytes: Uint8Array) => ({
+    name: 'log',
+    size: bytes.length,
+    bytes: async () => bytes,
+  });
 
   it.each([
     [' \n', 'The file is empty.'],
@@ -211,15 +216,46 @@ describe('a file that cannot be read', () => {
 
   it('is refused unread when it is over 50 MB', async () => {
     const bytes = vi.fn();
-    await expect(openFile({ size: 50_000_001, bytes })).rejects.toThrow('larger than 50 MB');
+    await expect(openFile({ name: 'log.csv', size: 50_000_001, bytes })).rejects.toThrow(
+      'larger than 50 MB',
+    );
     expect(bytes).not.toHaveBeenCalled();
+  });
+
+  it('is refused when it unpacks past the limit, whatever size it claims', async () => {
+    const zip = new JSZip()
+      .file('a.csv', new Uint8Array(26e6))
+      .file('b.csv', new Uint8Array(26e6).fill(97));
+    const bomb = await zip.generateAsync({
+      type: 'nodebuffer',
+      compression: 'DEFLATE',
+      compressionOptions: { level: 1 },
+    });
+    bomb.writeUInt32LE(100, bomb.lastIndexOf('PK\x01\x02') + 24);
+    await expect(openFile(fileOf(bomb))).rejects.toThrow('larger than 50 MB');
+  });
+
+  it('is refused when it is a ZIP of a great many files', async () => {
+    const zip = new JSZip();
+    for (let count = 0; count <= 100; count++) zip.file(`${count}.csv`, '');
+    const bytes = await zip.generateAsync({ type: 'uint8array' });
+    await expect(openFile(fileOf(bytes))).rejects.toThrow('more than 100 files');
+  });
+
+  it.each([
+    ['300,000 lines', log('\n'.repeat(300_000))],
+    ['50,000 characters', log(','.repeat(50_001))],
+    ['3,000 different exercises', log(...times(3_001, (n) => `2026-01-05,A,Lift ${n},1,50,8`))],
+    ['30,000 sessions', log(...times(30_001, (n) => `2026-01-05,Day ${n},Row,1,50,8`))],
+  ])('is refused when it has more than %s', (limit, text) => {
+    expect(() => readingOf(text)).toThrow(`more than ${limit}.`);
   });
 
   it('may be in the encodings that Excel saves', async () => {
     const text = 'Übung;Größe;août';
     const utf16 = () => Buffer.from(`\ufeff${text}`, 'utf16le');
     for (const bytes of [Buffer.from(text, 'latin1'), utf16(), utf16().swap16()])
-      expect((await openFile(fileOf(bytes)))[0].trim()).toBe(text);
+      expect((await openFile(fileOf(bytes))).texts[0].trim()).toBe(text);
   });
 
   it('is told how to be saved when it is in another code page, or is a workbook', async () => {
@@ -320,6 +356,15 @@ describe('any file', () => {
       }),
       { numRuns: 300 },
     );
+  });
+
+  it('reads a long file whole, wherever its quoted line breaks fall', () => {
+    const rows = times(
+      9_000,
+      (n) => `2026-01-05,"A\n${'x'.repeat(n % 7)}\n",Row,${n},50,${n % 3_000 ? 8 : 'x'}`,
+    );
+    expect(skippedIn(log(...rows))).toEqual(['2 badNumber', '9002 badNumber', '18002 badNumber']);
+    expect(setsIn(log(...rows))).toHaveLength(8_997);
   });
 
   it('loses only the damaged line to a stray quote', () => {

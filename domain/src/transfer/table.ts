@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
-import { maxBy } from '../collections';
+import { lastOf, maxBy } from '../collections';
+import { checkLimit } from './limits';
 
 export interface Row {
   /** The line of the file on which it begins, from 1. */
@@ -13,7 +14,8 @@ export interface Row {
 export interface Table<Layout> {
   layout: Layout;
   header: Row;
-  rows: Row[];
+  /** Parsed afresh on each pass, since all of them together take ten times the file's size. */
+  rows: Iterable<Row>;
 }
 
 /** Finds the header among a file's first rows. */
@@ -23,6 +25,7 @@ export type Recognizer<Layout> = (top: readonly Row[]) => Omit<Table<Layout>, 'r
 const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
 const TOP_LINES = 100;
 const TOP_CHARACTERS = 50_000;
+const BLOCK_CHARACTERS = 100_000;
 
 const isBlank = (cells: readonly string[]) => cells.every((cell) => !cell.trim());
 
@@ -48,14 +51,17 @@ const rowsByLine = (lines: readonly string[], delimiter: string, firstLine: numb
     return isBlank(cells) ? [] : [{ line: firstLine + index, cells, isMalformed: !!errors.length }];
   });
 
-function rowsOf(text: string, delimiter: string) {
+/** The rows of some whole lines. A last row whose quote is still open may be left for the next block. */
+function rowsInBlock(block: string, delimiter: string, firstLine: number, isLast: boolean) {
   const rows: Row[] = [];
-  let [line, start] = [1, 0];
-  Papa.parse<string[]>(text, {
+  let [line, start] = [firstLine, 0];
+  Papa.parse<string[]>(block, {
     delimiter,
     newline: '\n',
     step({ data, errors, meta: { cursor } }) {
-      const written = text.slice(start, text[cursor - 1] === '\n' ? cursor - 1 : cursor);
+      const mayGoOn = !isLast && start > 0 && lastOf(errors)?.code === 'MissingQuotes';
+      if (mayGoOn || cursor === start) return;
+      const written = block.slice(start, block[cursor - 1] === '\n' ? cursor - 1 : cursor);
       if (errors.length) {
         for (const row of rowsByLine(written.split('\n'), delimiter, line)) rows.push(row);
       } else {
@@ -66,16 +72,37 @@ function rowsOf(text: string, delimiter: string) {
       start = cursor;
     },
   });
-  return rows;
+  return { rows, nextLine: line, length: start };
 }
+
+function* rowsOf(text: string, delimiter: string, headerLine: number) {
+  for (let [at, line] = [0, 1]; at < text.length;) {
+    const end = text.indexOf('\n', at + BLOCK_CHARACTERS) + 1 || text.length;
+    const block = rowsInBlock(text.slice(at, end), delimiter, line, end === text.length);
+    for (const row of block.rows) if (row.line > headerLine) yield row;
+    at += block.length;
+    line = block.nextLine;
+  }
+}
+
+function checkLines(text: string) {
+  for (let [at, count] = [0, 1]; at < text.length; count++) {
+    const end = text.indexOf('\n', at) + 1 || text.length;
+    checkLimit('lines', count);
+    checkLimit('lineLength', end - at);
+    at = end;
+  }
+}
+
+/** The parser drops a byte-order mark at the start of any block, which would shift its places. */
+const plain = (written: string) => written.replace(/\r\n?/g, '\n').replace(/\ufeff/g, '');
 
 /** A CSV text's table, whatever its separator and line ends, and whatever stands above it. */
 export function readTable<Layout>(
   written: string,
   recognize: Recognizer<Layout>,
 ): Table<Layout> | undefined {
-  const text = written.replace(/^\ufeff+/, '').replace(/\r\n?/g, '\n');
-  const top = text.slice(0, TOP_CHARACTERS).split('\n', TOP_LINES);
+  const top = plain(written.slice(0, TOP_CHARACTERS)).split('\n', TOP_LINES);
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const rows = rowsByLine(top, delimiter, 1);
     const found = recognize(rows);
@@ -85,7 +112,10 @@ export function readTable<Layout>(
   const best = maxBy(candidates, ({ misfits }) => -misfits);
   if (!best) return undefined;
   const { layout, header, delimiter } = best;
-  return { layout, header, rows: rowsOf(text, delimiter).filter(({ line }) => line > header.line) };
+  const text = plain(written);
+  checkLines(text);
+  const rows = { [Symbol.iterator]: () => rowsOf(text, delimiter, header.line) };
+  return { layout, header, rows };
 }
 
 /** An absent column reads as blank. */

@@ -5,10 +5,22 @@ import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
 import { wasTrained } from '../program/generate/start-reps';
 import type { ImportBatch } from '../schema/import-batch';
+import type { WeighIn } from '../schema/nutrition';
 import { removalOf, type AnyRecord, type Change } from '../schema/records';
 
 const importIdOf = (record: AnyRecord) =>
   'importId' in record && typeof record.importId === 'string' ? record.importId : undefined;
+
+/** What an imported weigh-in notes of the one whose place it takes, for Undo. */
+export const replacedIn = (held: WeighIn) => ({
+  weightKg: held.weightKg,
+  importId: importIdOf(held),
+});
+
+function undoneWeighIn({ tables }: Logbook, { type, id, replaced }: WeighIn): Change {
+  const isGone = replaced?.importId !== undefined && !tables.import.has(replaced.importId);
+  return !replaced || isGone ? removalOf({ type, id }) : { type, id, ...replaced };
+}
 
 /** Newest first. */
 export const importsOf = ({ tables }: Logbook) =>
@@ -66,7 +78,8 @@ export function undoImport(logbook: Logbook, batch: ImportBatch): Change[] {
       { ...removalOf(logged.session), countsTowardLimit: logged.session.countsTowardLimit },
       ...allSets(logged).map(removalOf),
     ]),
-    ...[...weighIns, ...foodEntries].map(removalOf),
+    ...weighIns.map((weighIn) => undoneWeighIn(logbook, weighIn)),
+    ...foodEntries.map(removalOf),
   ];
   const after = applyChanges(logbook, [...removals, removalOf(batch)]);
   return [

@@ -1,7 +1,12 @@
+import type { LocalDate } from '../calendar';
+import { groupBy, lastOf } from '../collections';
 import type { Unit } from '../schema/athlete';
 import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
+import { isTombstone, type Change, type RecordType } from '../schema/records';
+import { formatDate } from '../wording/dates';
 import { formatWeight } from '../wording/loads';
 import { countOf, formatNumber, listOf } from '../wording/numbers';
+import type { RivalWeighIn } from './news';
 import type { DumbbellLift } from './pairs';
 import type { Question, SkipReason, Source } from './reading';
 import type { Contents, SkippedGroup } from './summary';
@@ -30,15 +35,30 @@ const SKIP_LABELS: Record<SkipReason, string> = {
   noSession: 'Session is missing',
 };
 
-/** `Unreadable date`, and `Lines 4, 9 and 12`. */
-export function wordSkipped({ reason, file, lines }: SkippedGroup) {
+/** `Lines 4, 9 and 12`. */
+export function wordLines(lines: readonly number[]) {
   const named = lines.slice(0, LINES_NAMED).map(String);
   const more = lines.length - named.length;
   const list = listOf(more ? [...named, `${formatNumber(more)} more`] : named);
-  return {
-    title: SKIP_LABELS[reason],
-    lines: `${lines.length === 1 ? 'Line' : 'Lines'} ${list}${file ? ` of ${file}` : ''}`,
-  };
+  return `${lines.length === 1 ? 'Line' : 'Lines'} ${list}`;
+}
+
+export const wordSkipped = ({ reason, file, lines }: SkippedGroup) => ({
+  title: SKIP_LABELS[reason],
+  lines: wordLines(lines) + (file ? ` of ${file}` : ''),
+});
+
+export const formatFullDate = (date: LocalDate) => formatDate(date, 'd MMM yyyy');
+
+/** `6 Jan 2027: 81.4 kg in place of 80 kg`, for the latest of them. */
+export function wordRivals(rivals: readonly RivalWeighIn[], unit: Unit) {
+  const latest = lastOf(rivals);
+  if (!latest) return undefined;
+  const [found, held] = [latest.found, latest.held].map(({ weightKg }) =>
+    formatWeight(weightKg, unit, 2),
+  );
+  const more = rivals.length > 1 ? `, and ${countOf(rivals.length - 1, 'more day')}` : '';
+  return `${formatFullDate(latest.found.id)}: ${found} in place of ${held}${more}`;
 }
 
 /** Why the question is asked, with the row that raised it. */
@@ -60,3 +80,24 @@ export const wordDumbbells = ({ lastKg, isPair }: DumbbellLift, unit: Unit) =>
   isPair
     ? `Last ${formatWeight(lastKg, unit, 1)}, counts as ${formatWeight(lastKg / 2, unit, 1)} each`
     : `Last ${formatWeight(lastKg, unit, 1)} each`;
+
+const RESTORED_TITLES: Partial<Record<RecordType, string>> = {
+  session: 'Sessions',
+  set: 'Sets',
+  weighIn: 'Weigh-ins',
+  foodEntry: 'Food entries',
+  food: 'Saved foods',
+  exercise: 'Custom exercises',
+  decision: 'Answers to the coach',
+};
+const OTHER_RECORDS = 'Other records';
+
+/** How many of each kind of record there are. */
+export function countsIn(changes: readonly Change[]) {
+  const records = changes.filter((change) => !isTombstone(change));
+  const kinds = groupBy(records, ({ type }) => RESTORED_TITLES[type] ?? OTHER_RECORDS);
+  return [...Object.values(RESTORED_TITLES), OTHER_RECORDS].flatMap((title) => {
+    const count = kinds.get(title)?.length;
+    return count ? { title, count } : [];
+  });
+}

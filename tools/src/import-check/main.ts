@@ -55,8 +55,13 @@ await runCommand(async () => {
   if (!data) throw new Error(USAGE);
 
   const path = typedPath(data.positionals[0]);
-  const texts = await openFile({ size: statSync(path).size, bytes: () => readFile(path) });
-  const outcome = readImport(texts, {
+  const file = await openFile({
+    name: path,
+    size: statSync(path).size,
+    bytes: () => readFile(path),
+  });
+  if ('backup' in file) throw new Error('The file is a full backup. Restore it in the app.');
+  const outcome = readImport(file.texts, {
     unit: data.values.unit,
     dateOrder: data.values.dates,
     today: momentAt(Date.now(), 'UTC').date,

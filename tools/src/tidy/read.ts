@@ -39,7 +39,7 @@ export function readTidyLog(path: string): TidySet[] {
   if (!table)
     throw new Error(`${basename(path)} has no header with date, exercise, weight_kg and reps.`);
   const { layout: columns, rows } = table;
-  return rows
+  return [...rows]
     .map(({ line, cells }) => {
       const fault = (cause?: string) => new Error(`${basename(path)}, line ${line}: ${cause}.`);
       if (cells.slice(columns.length).some(Boolean))

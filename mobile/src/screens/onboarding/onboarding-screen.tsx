@@ -2,6 +2,7 @@ import { signOut } from '@tracker/client/account';
 import { bodyForm, trainingForm } from '@tracker/domain/program/edit/forms';
 import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
 import type { Unit } from '@tracker/domain/schema/athlete';
+import { router } from 'expo-router';
 import { useState } from 'react';
 import type { z } from 'zod';
 import { Button } from '@/components/controls/button';
@@ -58,6 +59,7 @@ export function OnboardingScreen() {
           footer={<Button label="Continue" onPress={body.handleSubmit(() => setStep(2))} />}
         >
           <BodyFields control={body.control} unit={unit} onUnitChange={changeUnit} />
+          <Button kind="text" label="Restore a backup" onPress={() => router.push('/restore')} />
         </Screen>
       );
     case 2:

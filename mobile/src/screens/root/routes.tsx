@@ -32,6 +32,7 @@ export function Routes({ phase }: { phase: Phase }) {
       </Stack.Protected>
       <Stack.Protected guard={phase === 'onboarding'}>
         <Route name="onboarding" />
+        <Route name="restore" />
       </Stack.Protected>
       <Stack.Protected guard={phase === 'signedOut'}>
         <Route name="sign-in" />

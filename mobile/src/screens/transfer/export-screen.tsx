@@ -1,31 +1,41 @@
 import { faultOf } from '@tracker/client/fault';
+import { heldRecords } from '@tracker/client/held-records';
+import { backupArchive } from '@tracker/domain/transfer/backup';
 import { exportArchive, exportCounts } from '@tracker/domain/transfer/export';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
+import { Section } from '@/components/layout/section';
 import { Surface } from '@/components/layout/surface';
 import { ErrorText, Text } from '@/components/text';
+import { afterPaint } from '@/services/after-paint';
 import { reportError } from '@/services/crash-reports';
 import { shareFile } from '@/services/files';
 import { now } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
-import { afterPaint } from '@/services/after-paint';
+import { useAppDispatch } from '@/state/store';
 
 export function ExportScreen() {
+  const dispatch = useAppDispatch();
   const logbook = useLogbook();
   const files = useMemo(() => exportCounts(logbook), [logbook]);
-  const [state, setState] = useState<'idle' | 'busy' | 'failed'>('idle');
+  const [state, setState] = useState<'idle' | 'export' | 'backup' | 'failed'>('idle');
 
-  async function share() {
-    setState('busy');
+  async function share(kind: 'export' | 'backup') {
+    setState(kind);
     await afterPaint();
     try {
-      await shareFile(await exportArchive(logbook, now().date));
+      const { date } = now();
+      await shareFile(
+        await (kind === 'export'
+          ? exportArchive(logbook, date)
+          : backupArchive(dispatch(heldRecords()), date)),
+      );
       setState('idle');
     } catch (error) {
-      reportError(faultOf('The export could not be shared', error));
+      reportError(faultOf(`The ${kind} could not be shared`, error));
       setState('failed');
     }
   }
@@ -38,7 +48,7 @@ export function ExportScreen() {
       footer={
         <>
           {state === 'failed' && <ErrorText>The file could not be shared. Try again.</ErrorText>}
-          <Button label="Export" busy={state === 'busy'} onPress={share} />
+          <Button label="Export" busy={state === 'export'} onPress={() => share('export')} />
         </>
       }
     >
@@ -47,7 +57,18 @@ export function ExportScreen() {
           <Row key={name} title={name} value={countOf(rows, 'row')} />
         ))}
       </Surface>
-      <Text tone="settled">Your program, settings, saved foods and reports are not included.</Text>
+      <Section title="Full backup">
+        <Text tone="settled">
+          All of that, with your program, settings, saved foods and answers to the coach. Import
+          history restores it. Reports and your subscription stay with this account.
+        </Text>
+        <Button
+          kind="secondary"
+          label="Save a backup"
+          busy={state === 'backup'}
+          onPress={() => share('backup')}
+        />
+      </Section>
     </Screen>
   );
 }

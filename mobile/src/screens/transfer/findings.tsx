@@ -1,7 +1,6 @@
 import type { Reading } from '@tracker/domain/transfer/reading';
 import { skippedByReason, summaryOf } from '@tracker/domain/transfer/summary';
-import { wordSkipped } from '@tracker/domain/transfer/wording';
-import { formatDate } from '@tracker/domain/wording/dates';
+import { formatFullDate, wordSkipped } from '@tracker/domain/transfer/wording';
 import { formatWeight } from '@tracker/domain/wording/loads';
 import { countOf, formatNumber } from '@tracker/domain/wording/numbers';
 import { useMemo } from 'react';
@@ -9,8 +8,6 @@ import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { Surface } from '@/components/layout/surface';
 import { useUnit } from '@/state/logbook';
-
-const DATE = 'd MMM yyyy';
 
 export function Findings({ reading, newSessions }: { reading: Reading; newSessions: number }) {
   const unit = useUnit();
@@ -34,8 +31,8 @@ export function Findings({ reading, newSessions }: { reading: Reading; newSessio
           ([title, count]) =>
             count > 0 && <Row key={title} title={title} value={formatNumber(count)} />,
         )}
-        {first && <Row title="First session" value={formatDate(first, DATE)} />}
-        {last && <Row title="Last session" value={formatDate(last, DATE)} />}
+        {first && <Row title="First session" value={formatFullDate(first)} />}
+        {last && <Row title="Last session" value={formatFullDate(last)} />}
         {heaviestKg > 0 && <Row title="Heaviest set" value={formatWeight(heaviestKg, unit, 1)} />}
       </Surface>
       {skipped.length > 0 && (

@@ -1,23 +1,21 @@
-import { ActivityIndicator } from 'react-native';
-import { ProgressBar } from '@/components/charts/progress-bar';
-import { Screen } from '@/components/layout/screen';
+import { BusyStep } from './busy-step';
 import { PickStep } from './pick-step';
 import { QuestionStep } from './question-step';
+import { RestoreStep } from './restore-step';
 import { Review } from './review';
 import { useImport } from './use-import';
 
 export function ImportScreen() {
-  const { step, pick, answer, cancel, store, undo } = useImport();
+  const { step, pick, answer, cancel, store, restore, undo } = useImport();
   if (step.kind === 'pick') return <PickStep error={step.error} onPick={pick} onUndo={undo} />;
-  if (step.kind === 'busy')
+  if (step.kind === 'busy') return <BusyStep {...step} />;
+  if (step.kind === 'backup')
     return (
-      <Screen title={step.title}>
-        {step.share === undefined ? (
-          <ActivityIndicator aria-label={step.title} />
-        ) : (
-          <ProgressBar label={step.title} share={step.share} />
-        )}
-      </Screen>
+      <RestoreStep
+        backup={step.backup}
+        onRestore={(withSetup) => restore(step.backup, withSetup)}
+        onBack={cancel}
+      />
     );
 
   const { file, outcome } = step;

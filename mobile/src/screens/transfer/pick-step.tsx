@@ -32,7 +32,7 @@ export function PickStep({ error, onPick, onUndo }: PickStepProps) {
       <Section quiet title="Files that import">
         <Surface>
           <Row title="Strong, Hevy or FitNotes" subtitle="The CSV export in that app’s settings" />
-          <Row title="This app" subtitle="The ZIP file from Export data" />
+          <Row title="This app" subtitle="The export or the backup from Export data" />
         </Surface>
       </Section>
     </Screen>

@@ -1,16 +1,18 @@
 import type { Import } from '@tracker/domain/transfer/import';
 import { matchesOf, type Choices } from '@tracker/domain/transfer/matches';
-import { newsIn } from '@tracker/domain/transfer/news';
+import { newsIn, rivalWeighIns } from '@tracker/domain/transfer/news';
 import { dumbbellLiftsIn, pairsOf, perDumbbell, type Pairs } from '@tracker/domain/transfer/pairs';
 import type { Reading } from '@tracker/domain/transfer/reading';
 import { isEmpty } from '@tracker/domain/transfer/summary';
-import { SOURCE_LABELS } from '@tracker/domain/transfer/wording';
+import { SOURCE_LABELS, wordRivals } from '@tracker/domain/transfer/wording';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useMemo, useState } from 'react';
 import { Button } from '@/components/controls/button';
+import { SwitchRow } from '@/components/controls/switch-row';
+import { Surface } from '@/components/layout/surface';
 import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/text';
-import { useReadLogbook } from '@/state/logbook';
+import { useReadLogbook, useUnit } from '@/state/logbook';
 import { DumbbellStep } from './dumbbell-step';
 import { Findings } from './findings';
 import { MatchStep } from './match-step';
@@ -28,6 +30,9 @@ export function Review({ fileName, reading, onImport, onBack }: ReviewProps) {
   const [step, setStep] = useState<'findings' | 'matches' | 'dumbbells'>('findings');
   const [choices, setChoices] = useState<Choices>(new Map());
   const [answers, setAnswers] = useState<Pairs>(new Map());
+  const [keepsWeighIns, setKeepsWeighIns] = useState(false);
+  const unit = useUnit();
+  const rivals = useMemo(() => rivalWeighIns(readLogbook(), reading), [readLogbook, reading]);
   const { news, matches } = useMemo(() => {
     const logbook = readLogbook();
     const all = matchesOf(logbook, reading);
@@ -44,7 +49,9 @@ export function Review({ fileName, reading, onImport, onBack }: ReviewProps) {
   const importButton = (
     <Button
       label={count ? `Import ${countOf(count, 'session')}` : 'Import'}
-      onPress={() => onImport({ fileName, reading, choices, pairs: pairsOf(answered) })}
+      onPress={() =>
+        onImport({ fileName, reading, choices, pairs: pairsOf(answered), keepsWeighIns })
+      }
     />
   );
   if (step === 'dumbbells')
@@ -73,13 +80,14 @@ export function Review({ fileName, reading, onImport, onBack }: ReviewProps) {
       />
     );
 
-  const footer = isEmpty(news) ? (
-    <Button label="Done" onPress={onBack} />
-  ) : count && matches.length ? (
-    <Button label="Review exercises" onPress={() => setStep('matches')} />
-  ) : (
-    importButton
-  );
+  const footer =
+    isEmpty(news) && (keepsWeighIns || !rivals.length) ? (
+      <Button label="Done" onPress={onBack} />
+    ) : count && matches.length ? (
+      <Button label="Review exercises" onPress={() => setStep('matches')} />
+    ) : (
+      importButton
+    );
   return (
     <Screen
       title={SOURCE_LABELS[reading.source]}
@@ -88,7 +96,19 @@ export function Review({ fileName, reading, onImport, onBack }: ReviewProps) {
       onBack={onBack}
       footer={footer}
     >
-      {isEmpty(news) && <Text tone="settled">Everything in this file is already here.</Text>}
+      {isEmpty(news) && !rivals.length && (
+        <Text tone="settled">This file has nothing new. What you changed here stays as it is.</Text>
+      )}
+      {rivals.length > 0 && (
+        <Surface>
+          <SwitchRow
+            title="Take the file’s weigh-ins"
+            subtitle={wordRivals(rivals, unit)}
+            value={!keepsWeighIns}
+            onChange={(takes) => setKeepsWeighIns(!takes)}
+          />
+        </Surface>
+      )}
       <Findings reading={reading} newSessions={count} />
     </Screen>
   );

@@ -1,16 +1,19 @@
 import { commitInSteps, InvalidChange } from '@tracker/client/commit';
 import { faultOf } from '@tracker/client/fault';
+import { heldRecords } from '@tracker/client/held-records';
 import type { ImportBatch } from '@tracker/domain/schema/import-batch';
 import type { Change } from '@tracker/domain/schema/records';
+import type { Backup } from '@tracker/domain/transfer/backup';
 import { importChanges, type Import } from '@tracker/domain/transfer/import';
 import { openFile } from '@tracker/domain/transfer/open-file';
 import { readImport } from '@tracker/domain/transfer/read';
 import { UnreadableFile, type Answers, type Outcome } from '@tracker/domain/transfer/reading';
+import { restorationOf } from '@tracker/domain/transfer/restore';
 import { undoImport } from '@tracker/domain/transfer/undo';
 import { useState } from 'react';
 import { announce } from '@/components/overlays/toast';
 import { reportError } from '@/services/crash-reports';
-import { pickFile } from '@/services/files';
+import { pickFile, type PickedFile } from '@/services/files';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
 import { useAppDispatch } from '@/state/store';
@@ -25,22 +28,35 @@ interface OpenedFile {
 type Step =
   | { kind: 'pick'; error?: string }
   | { kind: 'busy'; title: string; share?: number }
-  | { kind: 'read'; file: OpenedFile; outcome: Outcome };
+  | { kind: 'read'; file: OpenedFile; outcome: Outcome }
+  | { kind: 'backup'; backup: Backup };
 
-/** Pick, read, review, store. Nothing is written before `store`. */
+const reviewOf = (file: OpenedFile): Step => ({
+  kind: 'read',
+  file,
+  outcome: readImport(file.texts, { ...file.answers, today: now().date }),
+});
+
+async function opened(file: PickedFile): Promise<Step> {
+  const contents = await openFile(file);
+  return 'backup' in contents
+    ? { kind: 'backup', ...contents }
+    : reviewOf({ name: file.name, ...contents, answers: {} });
+}
+
+/** Pick, read, review, store. Nothing is written before `store` or `restore`. */
 export function useImport() {
   const dispatch = useAppDispatch();
   const readLogbook = useReadLogbook();
   const [step, setStep] = useState<Step>({ kind: 'pick' });
 
-  async function read(open: () => Promise<OpenedFile | undefined>) {
+  async function read(choose: () => Promise<PickedFile | OpenedFile | undefined>) {
     try {
-      const file = await open();
+      const file = await choose();
       if (!file) return;
       setStep({ kind: 'busy', title: 'Reading the file' });
       await afterPaint();
-      const outcome = readImport(file.texts, { ...file.answers, today: now().date });
-      setStep({ kind: 'read', file, outcome });
+      setStep('texts' in file ? reviewOf(file) : await opened(file));
     } catch (error) {
       const isExplained = error instanceof UnreadableFile;
       if (!isExplained) reportError(faultOf('A file could not be opened', error));
@@ -67,16 +83,21 @@ export function useImport() {
 
   return {
     step,
-    pick: () =>
-      read(async () => {
-        const picked = await pickFile();
-        return picked && { name: picked.name, texts: await openFile(picked), answers: {} };
-      }),
+    pick: () => read(pickFile),
     answer: (file: OpenedFile, answers: Answers) =>
       read(async () => ({ ...file, answers: { ...file.answers, ...answers } })),
     cancel: () => setStep({ kind: 'pick' }),
     store: (reviewed: Import) =>
       write('Importing', () => importChanges(readLogbook(), reviewed, now()), 'History imported'),
+    restore: (backup: Backup, withSetup: boolean) =>
+      write(
+        'Restoring',
+        () => {
+          const { logs, setup } = restorationOf(dispatch(heldRecords()), backup);
+          return withSetup ? logs.concat(setup) : logs;
+        },
+        'Backup restored',
+      ),
     undo: (batch: ImportBatch) =>
       write('Undoing the import', () => undoImport(readLogbook(), batch), 'Import undone'),
   };

@@ -1,0 +1,15 @@
+import { ActivityIndicator } from 'react-native';
+import { ProgressBar } from '@/components/charts/progress-bar';
+import { Screen } from '@/components/layout/screen';
+
+export function BusyStep({ title, share }: { title: string; share?: number }) {
+  return (
+    <Screen title={title}>
+      {share === undefined ? (
+        <ActivityIndicator aria-label={title} />
+      ) : (
+        <ProgressBar label={title} share={share} />
+      )}
+    </Screen>
+  );
+}
