@@ -16,6 +16,11 @@ const mayNotImport = (folder, group) => ({
   },
 });
 
+/** The app's folders, each of which imports only those before it. */
+const APP_LAYERS = ['theme', 'services', 'state', 'components', 'screens', 'app'].map(
+  (layer) => `mobile/src/${layer}`,
+);
+
 export default defineConfig(
   globalIgnores([
     '**/dist',
@@ -29,6 +34,22 @@ export default defineConfig(
     files: ['mobile/**'],
     extends: [expo],
     settings: { 'import/resolver': { typescript: { project: 'mobile' } } },
+  },
+  {
+    files: ['mobile/src/**'],
+    ignores: TESTS,
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        {
+          basePath: import.meta.dirname,
+          zones: APP_LAYERS.slice(1).map((from, index) => ({
+            from,
+            target: APP_LAYERS.slice(0, index + 1),
+          })),
+        },
+      ],
+    },
   },
   {
     files: ['**/*.{ts,tsx,js,mjs}'],

@@ -3,8 +3,9 @@ import { mondayAthlete } from './support/plans';
 import { expect, openTab, test } from './support/test';
 import { button } from './support/training';
 
-test('tabs are drawn ahead, out of reach of the eye and the keyboard', async ({ page, world }) => {
+test('a covered tab is out of reach of the eye and the keyboard', async ({ page, world }) => {
   await world.begin(mondayAthlete('pro', [planned('back-squat')]));
+  await openTab(page, 'Settings');
   await openTab(page, 'Nutrition');
   const settings = page.locator('h1', { hasText: 'Settings' });
   await expect(settings).toBeAttached();

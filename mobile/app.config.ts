@@ -38,6 +38,7 @@ const config: ExpoConfig = {
       'android.permission.SYSTEM_ALERT_WINDOW',
     ],
   },
+  experiments: { reactCompiler: true },
   web: { output: 'single', themeColor: PAGE.sand, favicon: './assets/favicon.png' },
   extra: {
     apiUrl: process.env.API_URL?.replace(/\/+$/, ''),

@@ -30,6 +30,7 @@ const project = (platform) => {
         transformer,
         {
           ...options,
+          caller: { ...options.caller, supportsReactCompiler: true },
           configFile: require.resolve('./babel.config'),
           plugins: ['@babel/plugin-transform-dynamic-import'],
         },

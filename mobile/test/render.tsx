@@ -9,7 +9,7 @@ import { Stack, type Href } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import type { ComponentType } from 'react';
 import { Providers } from '@/screens/root/providers';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 import { cannedBackend, LOGIN } from './backend';
 
 /** A Monday. Every test begins on it at 17:00, local time. */

@@ -1,5 +1,4 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
-import { memo } from 'react';
 import { useTheme } from '@/theme/theme';
 import type { Tone } from '@/theme/tokens';
 
@@ -15,10 +14,10 @@ interface IconProps {
 
 const UNNAMED = { 'aria-hidden': true };
 
-export const Icon = memo(function Icon({ name, size = 20, tone = 'text', label }: IconProps) {
+export function Icon({ name, size = 20, tone = 'text', label }: IconProps) {
   const { colors } = useTheme();
   const naming = label
     ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
     : UNNAMED;
   return <Ionicons {...naming} name={name} size={size} color={colors[tone]} />;
-});
+}

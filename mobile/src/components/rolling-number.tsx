@@ -1,6 +1,5 @@
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { NumberFlow } from 'number-flow-react-native';
-import { useMemo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { MOTION_MS } from '@/theme/motion';
@@ -19,27 +18,22 @@ const TIMING = { duration: MOTION_MS, easing: Easing.out(Easing.cubic) };
 export function RollingNumber({ value, decimals = 0, variant = 'figure' }: RollingNumberProps) {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const look = useMemo(() => {
-    const { fontSize, fontWeight, fontVariant } = typography[variant];
+  const { fontSize, fontWeight, fontVariant } = typography[variant];
+  const style = {
+    // Unless it is named, a browser measures the digits in another font than it draws them in.
+    fontFamily: 'System',
     // The library takes no cap on the system's text size, so the size makes up for the excess.
-    const capped = fontSize * Math.min(1, maxFontScale(variant) / fontScale);
-    return {
-      format: { maximumFractionDigits: decimals },
-      // Unless it is named, a browser measures the digits in another font than it draws them in.
-      style: {
-        fontFamily: 'System',
-        fontSize: capped,
-        fontWeight,
-        fontVariant,
-        color: colors.text,
-      },
-    };
-  }, [colors, decimals, fontScale, variant]);
+    fontSize: fontSize * Math.min(1, maxFontScale(variant) / fontScale),
+    fontWeight,
+    fontVariant,
+    color: colors.text,
+  };
   return (
     <View accessible role="img" aria-label={formatNumber(value, decimals)}>
       <View aria-hidden>
         <NumberFlow
-          {...look}
+          style={style}
+          format={{ maximumFractionDigits: decimals }}
           value={value}
           locales="en-US"
           spinTiming={TIMING}

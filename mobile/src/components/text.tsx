@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { makeStyles } from '@/theme/theme';
 import { maxFontScale, typography, type TextVariant, type Tone } from '@/theme/tokens';
@@ -23,7 +22,7 @@ const useTones = makeStyles((colors) => ({
   page: { color: colors.page },
 }));
 
-export const Text = memo(function Text({ variant = 'prose', tone, style, ...props }: TextProps) {
+export function Text({ variant = 'prose', tone, style, ...props }: TextProps) {
   const color = useTones()[tone ?? (QUIET.includes(variant) ? 'caption' : 'text')];
   return (
     <NativeText
@@ -32,7 +31,7 @@ export const Text = memo(function Text({ variant = 'prose', tone, style, ...prop
       {...props}
     />
   );
-});
+}
 
 /** A run of another colour inside a `Text`, whose type it keeps. */
 export function Span({ tone, ...props }: NativeTextProps & { tone: Tone }) {

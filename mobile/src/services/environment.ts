@@ -1,5 +1,5 @@
 import { systemClock, type Environment } from '@tracker/client/environment';
-import { newId } from '@/state/ids';
+import { newId } from './ids';
 import { apiUrl } from './api-url';
 import { reportError } from './crash-reports';
 import { storage } from './storage';

@@ -1,5 +1,5 @@
 import { Asset } from 'expo-asset';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { reportError } from './crash-reports';
 
 /** After a reload a browser refuses sound until the first tap, and expo-audio leaves that uncaught. */
@@ -7,5 +7,5 @@ export function useRestSound() {
   const [audio] = useState(
     () => new Audio(Asset.fromModule(require('../../assets/rest-end.wav')).uri),
   );
-  return useCallback(() => void audio.play().catch(reportError), [audio]);
+  return () => void audio.play().catch(reportError);
 }

@@ -2,7 +2,6 @@ import { selectLogbook } from '@tracker/client/selectors';
 import type { Moment } from '@tracker/domain/calendar';
 import { entitlementOf, tierAt, tierHas, type Feature } from '@tracker/domain/tiers';
 import { router } from 'expo-router';
-import { useCallback } from 'react';
 import { useMoment } from './clock';
 import { useAppSelector } from './store';
 
@@ -11,11 +10,8 @@ export const useEntitlement = () => useAppSelector((state) => entitlementOf(sele
 /** The athlete's tier, which falls to Free within a minute of its expiry. */
 export function useTier() {
   const entitlement = useEntitlement();
-  const hasLapsed = useCallback(
-    (held: Moment, current: Moment) =>
-      tierAt(entitlement, held.at) !== tierAt(entitlement, current.at),
-    [entitlement],
-  );
+  const hasLapsed = (held: Moment, current: Moment) =>
+    tierAt(entitlement, held.at) !== tierAt(entitlement, current.at);
   return tierAt(entitlement, useMoment(hasLapsed).at);
 }
 

@@ -2,11 +2,8 @@ import { selectLogbook } from '@tracker/client/selectors';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { useNavigation } from 'expo-router';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useAppSelector, useAppStore } from './store';
-
-/** On the web a tab is shown when it is pressed, a frame before it has the focus. Only tabs get that event. */
-const RETURNS = ['focus', 'tabPress'] as 'focus'[];
 
 /**
  * A part of the logbook. A hidden screen keeps what it last showed and catches up when it comes
@@ -17,23 +14,20 @@ export function useLogbookSelector<Part>(
   select: (logbook: Logbook) => Part,
   isEqual: (a: Part, b: Part) => boolean = Object.is,
 ) {
+  // A redraw has to select afresh, which a memoised selector would not.
+  'use no memo';
   const navigation = useNavigation();
   const readLogbook = useReadLogbook();
-  // The logbook at the return, which is let through even before the focus arrives.
-  const [returnedTo, setReturnedTo] = useState<Logbook>();
-  const isHeld = () => !navigation.isFocused() && readLogbook() !== returnedTo;
+  const [, redraw] = useState<Logbook>();
   const part = useAppSelector(
     (state) => select(selectLogbook(state)),
-    (a, b) => isHeld() || isEqual(a, b),
+    (a, b) => !navigation.isFocused() || isEqual(a, b),
   );
-  useEffect(() => {
-    const catchUp = () => {
-      const logbook = readLogbook();
-      if (!isEqual(part, select(logbook))) setReturnedTo(logbook);
-    };
-    const stops = RETURNS.map((type) => navigation.addListener(type, catchUp));
-    return () => stops.forEach((stop) => stop());
-  });
+  useEffect(() =>
+    navigation.addListener('focus', () => {
+      if (!isEqual(part, select(readLogbook()))) redraw(readLogbook());
+    }),
+  );
   return part;
 }
 
@@ -44,7 +38,7 @@ export const useLogbook = () => useLogbookSelector(whole);
 /** For handlers, which need the logbook at the tap and no redraw before it. */
 export function useReadLogbook() {
   const store = useAppStore();
-  return useCallback(() => selectLogbook(store.getState()), [store]);
+  return () => selectLogbook(store.getState());
 }
 
 export const useUnit = () => useAppSelector((state) => unitOf(selectLogbook(state)));

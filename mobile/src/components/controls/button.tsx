@@ -3,7 +3,6 @@ import { useQuietFill, useTheme } from '@/theme/theme';
 import { radius, size, space, type Tone } from '@/theme/tokens';
 import { Icon, type IconName } from '../icon';
 import { LockBadge } from './lock-badge';
-import { memoPressable } from './memo-pressable';
 import { Text } from '../text';
 import { Touchable } from './touchable';
 import type { TouchableProps } from './touchable.shared';
@@ -30,7 +29,7 @@ const LABEL_TONES: Record<ButtonKind, Tone> = {
   text: 'text',
 };
 
-export const Button = memoPressable(function Button({
+export function Button({
   label,
   kind = 'primary',
   compact,
@@ -61,7 +60,7 @@ export const Button = memoPressable(function Button({
       </View>
     </Touchable>
   );
-});
+}
 
 interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   icon: IconName;
@@ -70,19 +69,13 @@ interface IconButtonProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   tone?: Tone;
 }
 
-export const IconButton = memoPressable(function IconButton({
-  icon,
-  label,
-  tone,
-  style,
-  ...props
-}: IconButtonProps) {
+export function IconButton({ icon, label, tone, style, ...props }: IconButtonProps) {
   return (
     <Touchable aria-label={label} style={[styles.icon, style]} {...props}>
       <Icon name={icon} size={22} tone={tone} />
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   content: {

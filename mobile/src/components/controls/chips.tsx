@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet, View, type ViewProps } from 'react-native';
 import { useQuietFill, useTheme } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 import { LockBadge } from './lock-badge';
-import { memoPressable } from './memo-pressable';
 import { Text } from '../text';
 import { Touchable } from './touchable';
 import type { TouchableProps } from './touchable.shared';
@@ -19,7 +18,7 @@ interface ChipProps extends Omit<TouchableProps, 'children' | 'onPress'> {
   fill?: boolean;
 }
 
-export const Chip = memoPressable(function Chip({
+export function Chip({
   label,
   selected,
   role = 'radio',
@@ -49,7 +48,7 @@ export const Chip = memoPressable(function Chip({
       </View>
     </Touchable>
   );
-});
+}
 
 export interface Option<Value> {
   value: Value;

@@ -1,4 +1,4 @@
-import { memo, useState, type Ref } from 'react';
+import { useState, type Ref } from 'react';
 import {
   StyleSheet,
   TextInput,
@@ -33,15 +33,7 @@ function variantFor(text: string, room: number) {
 }
 
 /** A number to type over, or to nudge with − and +. */
-export const Stepper = memo(function Stepper({
-  label,
-  unit,
-  hint,
-  error,
-  style,
-  onStep,
-  ...input
-}: StepperProps) {
+export function Stepper({ label, unit, hint, error, style, onStep, ...input }: StepperProps) {
   const { colors, scheme } = useTheme();
   const backgroundColor = useQuietFill();
   const borderColor = error ? colors.danger : backgroundColor;
@@ -80,7 +72,7 @@ export const Stepper = memo(function Stepper({
       </View>
     </Field>
   );
-});
+}
 
 const STEP = {
   position: 'absolute',

@@ -1,6 +1,6 @@
 import { BlurView } from 'expo-blur';
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
-import { createContext, memo, use, type RefObject } from 'react';
+import { createContext, use, type RefObject } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { useTheme } from '@/theme/theme';
 import { size } from '@/theme/tokens';
@@ -15,7 +15,7 @@ interface BackdropProps {
 }
 
 /** Fills its parent, behind a bar, a dock or a sheet: opaque in Matte, translucent in Glass. */
-export const Backdrop = memo(function Backdrop({ fill = 'page', radius = 0 }: BackdropProps) {
+export function Backdrop({ fill = 'page', radius = 0 }: BackdropProps) {
   const { colors, scheme, isGlass } = useTheme();
   const target = use(BlurTargetContext);
   const frame = [styles.frame, { borderRadius: radius }];
@@ -40,7 +40,7 @@ export const Backdrop = memo(function Backdrop({ fill = 'page', radius = 0 }: Ba
       />
     </BlurView>
   );
-});
+}
 
 const styles = StyleSheet.create({
   frame: { position: 'absolute', inset: 0, overflow: 'hidden', pointerEvents: 'none' },

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHardwareBack } from '@/services/hardware-back';
@@ -19,7 +19,7 @@ interface BackLinkProps {
   onPress?: () => void;
 }
 
-export const BackLink = memo(function BackLink({ label, isBare, onPress = goBack }: BackLinkProps) {
+export function BackLink({ label, isBare, onPress = goBack }: BackLinkProps) {
   return (
     <Touchable
       aria-label={label === 'Back' ? label : `Back to ${label}`}
@@ -34,7 +34,7 @@ export const BackLink = memo(function BackLink({ label, isBare, onPress = goBack
       )}
     </Touchable>
   );
-});
+}
 
 /** Back to an earlier step of the same route, which the navigator knows nothing of. */
 export function StepBackLink({ label, onPress }: { label: string; onPress: () => void }) {

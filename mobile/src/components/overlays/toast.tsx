@@ -1,25 +1,12 @@
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import type { Notice } from '@/services/announce';
 import { MOTION_MS } from '@/theme/motion';
 import { makeStyles } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 import { Button } from '../controls/button';
 import { Text } from '../text';
-
-interface Notice {
-  action?: { label: string; onPress: () => void };
-  isError?: boolean;
-}
-
-const BRIEF_MS = 3000;
-const LONG_MS = 7000;
-
-export function announce(message: string, notice: Notice = {}) {
-  const visibilityTime = notice.action || notice.isError ? LONG_MS : BRIEF_MS;
-  Toast.show({ text1: message, props: notice, visibilityTime });
-  AccessibilityInfo.announceForAccessibility(message);
-}
 
 function ToastBody({ text1, isVisible, props }: ToastConfigParams<Notice>) {
   const styles = useStyles();

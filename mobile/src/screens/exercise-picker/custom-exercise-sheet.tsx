@@ -9,7 +9,7 @@ import { FormChips, FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { optionsOf } from '@/components/controls/options';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 import { useReadLogbook } from '@/state/logbook';
 
 interface CustomExerciseSheetProps {

@@ -22,7 +22,7 @@ import { goBack } from '@/components/layout/top-bar';
 import { now, useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useFeature } from '@/state/feature';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 import { useLogbook } from '@/state/logbook';
 import { HelpingSheet } from './helping-sheet';
 import { OwnFoodSheet } from './own-food-sheet';

@@ -15,7 +15,7 @@ import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { now, useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 
 interface MealSectionProps {
   logbook: Logbook;

@@ -8,7 +8,7 @@ import { FieldPair } from '@/components/forms/field-pair';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 
 const { shape } = foodSchema;
 const facts = z

@@ -2,7 +2,7 @@ import { afterRestore, TIER_LABELS, type PaidTier } from '@tracker/domain/billin
 import type { Entitlement } from '@tracker/domain/schema/athlete';
 import { entitlementOf } from '@tracker/domain/tiers';
 import { useEffect, useMemo, useState } from 'react';
-import { announce } from '@/components/overlays/toast';
+import { announce } from '@/services/announce';
 import { goBack } from '@/components/layout/top-bar';
 import type { BillingResult } from '@/services/billing';
 import { haptics } from '@/services/haptics';

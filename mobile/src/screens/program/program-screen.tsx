@@ -20,7 +20,7 @@ import { SortableRows, usePageRef } from '@/components/controls/sortable-rows';
 import { Rows } from '@/components/layout/surface';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 import { useLogbook } from '@/state/logbook';
 import { NameSheet } from './name-sheet';
 import { PlannedWeek } from './planned-week';

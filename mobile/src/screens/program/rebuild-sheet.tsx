@@ -6,7 +6,7 @@ import { useZodForm } from '@/components/forms/form';
 import { Sheet } from '@/components/overlays/sheet';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 import { useReadLogbook } from '@/state/logbook';
 import { DaysField, TrainingFields } from '@/screens/onboarding/training-fields';
 

@@ -5,7 +5,7 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
-import { announce } from '@/components/overlays/toast';
+import { announce } from '@/services/announce';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useOnline } from '@/state/online';

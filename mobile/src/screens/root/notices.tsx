@@ -5,7 +5,7 @@ import { useEffect } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Text } from '@/components/text';
-import { announce } from '@/components/overlays/toast';
+import { announce } from '@/services/announce';
 import { useOnline } from '@/state/online';
 import { useAppSelector } from '@/state/store';
 import { useTheme } from '@/theme/theme';

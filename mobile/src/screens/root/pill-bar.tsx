@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/layout/backdrop';
 import { Icon } from '@/components/icon';
-import { memoPressable } from '@/components/controls/memo-pressable';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/controls/touchable';
 import { useTheme } from '@/theme/theme';
@@ -15,7 +14,7 @@ interface TabProps {
   onPress: () => void;
 }
 
-const Tab = memoPressable(function Tab({ tab, selected, onPress }: TabProps) {
+function Tab({ tab, selected, onPress }: TabProps) {
   const tone = selected ? 'text' : 'caption';
   return (
     <Touchable role="tab" aria-selected={selected} onPress={onPress} style={styles.tab}>
@@ -25,7 +24,7 @@ const Tab = memoPressable(function Tab({ tab, selected, onPress }: TabProps) {
       </Text>
     </Touchable>
   );
-});
+}
 
 interface PillBarProps {
   current: string | undefined;

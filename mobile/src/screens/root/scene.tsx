@@ -1,4 +1,4 @@
-import { useEffect, useLayoutEffect, useRef, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactNode } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 
 const SHOWN: ViewStyle & { contain: string } = {
@@ -20,13 +20,5 @@ const styles = StyleSheet.create({ shown: SHOWN, hidden: HIDDEN });
 export function Scene({ isShown, children }: { isShown: boolean; children: ReactNode }) {
   // From a caret left behind, every later layout would search the page for a visible place.
   useLayoutEffect(() => (isShown ? () => getSelection()?.removeAllRanges() : undefined), [isShown]);
-  const scene = useRef<View & HTMLElement>(null);
-  const isFilled = Boolean(children);
-  // Measuring makes the browser lay out a scene that was drawn ahead, and not when it is first shown.
-  useEffect(() => void scene.current?.firstElementChild?.getBoundingClientRect(), [isFilled]);
-  return (
-    <View ref={scene} style={[styles.shown, !isShown && styles.hidden]}>
-      {children}
-    </View>
-  );
+  return <View style={[styles.shown, !isShown && styles.hidden]}>{children}</View>;
 }

@@ -2,7 +2,7 @@ import { selectLogbook } from '@tracker/client/selectors';
 import { displayOf } from '@tracker/domain/logbook/settings';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, useMemo, type ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { paintSystemBars } from '@/services/system-bars';
 import { useAppSelector } from '@/state/store';
@@ -18,12 +18,11 @@ const navigationThemeOf = ({ colors, scheme }: Theme) => ({
 /** Dresses the screens, the navigators and the system's bars in the athlete's style and palette. */
 export function Themed({ children }: { children: ReactNode }) {
   const { palette, style } = useAppSelector((state) => displayOf(selectLogbook(state)));
-  const theme = useMemo(() => themeOf(palette, style), [palette, style]);
-  const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
+  const theme = themeOf(palette, style);
   useEffect(() => paintSystemBars(theme), [theme]);
   return (
     <ThemeContext value={theme}>
-      <ThemeProvider value={navigationTheme}>
+      <ThemeProvider value={navigationThemeOf(theme)}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
         <View style={[styles.window, { backgroundColor: theme.colors.page }]}>
           <View role="main" style={styles.column}>

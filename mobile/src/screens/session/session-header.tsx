@@ -1,10 +1,9 @@
 import type { Session } from '@tracker/domain/schema/session';
 import { formatClock } from '@tracker/domain/wording/dates';
-import { memo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Backdrop } from '@/components/layout/backdrop';
-import { useSteadyHandler } from '@/components/controls/memo-pressable';
 import { Text } from '@/components/text';
 import { Touchable } from '@/components/controls/touchable';
 import { size } from '@/theme/tokens';
@@ -26,7 +25,7 @@ interface Exits {
   onFinish: () => void;
 }
 
-const Bar = memo(function Bar({ startedAt, onAbandon, onFinish }: Exits & { startedAt: number }) {
+function Bar({ startedAt, onAbandon, onFinish }: Exits & { startedAt: number }) {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -46,7 +45,7 @@ const Bar = memo(function Bar({ startedAt, onAbandon, onFinish }: Exits & { star
       </View>
     </View>
   );
-});
+}
 
 interface SessionHeaderProps extends Exits {
   session: Session;
@@ -63,15 +62,13 @@ export function SessionHeader({
   children,
 }: SessionHeaderProps) {
   const { top } = useSafeAreaInsets();
-  const abandon = useSteadyHandler(onAbandon);
-  const finish = useSteadyHandler(onFinish);
   return (
     <View
       onLayout={({ nativeEvent }) => onHeight(nativeEvent.layout.height)}
       style={[styles.header, { paddingTop: top }]}
     >
       <Backdrop />
-      <Bar startedAt={session.startedAt} onAbandon={abandon} onFinish={finish} />
+      <Bar startedAt={session.startedAt} onAbandon={onAbandon} onFinish={onFinish} />
       {children}
     </View>
   );

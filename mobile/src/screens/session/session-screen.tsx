@@ -15,9 +15,9 @@ import { AddExercise } from './exercise/add-exercise';
 import { AbandonSheet, IdleSheet } from './ending/ending-sheets';
 import { ExercisePage } from './exercise/exercise-page';
 import { ExerciseStrip } from './exercise/exercise-strip';
-import { usePlace } from './place';
+import { useScreenState } from './screen-state';
 import { SessionHeader } from './session-header';
-import { lingeringOn, stageOf } from './sets/stage';
+import { lingeringOn, exerciseViewOf } from './exercise/exercise-view';
 import { useEnding } from './ending/use-ending';
 import { usePause } from './sets/use-pause';
 import { useMarkResumed } from './use-resume-at-launch';
@@ -43,11 +43,11 @@ interface LiveSessionProps {
 
 function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
   const styles = useStyles();
-  const place = usePlace(logged.session.id);
-  const stage = stageOf(useLogbook(), logged, place);
+  const screenState = useScreenState(logged.session.id);
+  const view = exerciseViewOf(useLogbook(), logged, screenState);
   const pause = usePause();
-  const page = stage && lingeringOn(pause.after, stage);
-  const ending = useEnding(logged, place, onEnd);
+  const page = view && lingeringOn(pause.after, view);
+  const ending = useEnding(logged, screenState, onEnd);
   const { at } = useNow();
   const { top } = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(top + 2 * size.target);
@@ -67,11 +67,15 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
         onHeight={setHeaderHeight}
       >
         {page && (
-          <ExerciseStrip sessionId={logged.session.id} shownKey={page.performance.entry.key} />
+          <ExerciseStrip
+            logbook={page.logbook}
+            logged={logged}
+            shownKey={page.performance.entry.key}
+          />
         )}
       </SessionHeader>
       {page ? (
-        <ExercisePage {...{ stage, page, pause, headerHeight }} onFinish={finish} />
+        <ExercisePage {...{ view, page, pause, headerHeight }} onFinish={finish} />
       ) : (
         <NoExercises logged={logged} top={headerHeight} />
       )}

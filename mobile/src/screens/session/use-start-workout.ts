@@ -7,7 +7,7 @@ import { router } from 'expo-router';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useFeature } from '@/state/feature';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 import { useLogbookSelector, useReadLogbook } from '@/state/logbook';
 import { useAppSelector } from '@/state/store';
 

@@ -4,7 +4,7 @@ import { Button } from '@/components/controls/button';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { Sheet } from '@/components/overlays/sheet';
 import { Text } from '@/components/text';
-import { announce } from '@/components/overlays/toast';
+import { announce } from '@/services/announce';
 import { useAppDispatch } from '@/state/store';
 
 const WORD = 'DELETE';

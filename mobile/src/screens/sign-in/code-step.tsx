@@ -4,7 +4,7 @@ import { z } from 'zod';
 import { Button } from '@/components/controls/button';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { Screen } from '@/components/layout/screen';
-import { announce } from '@/components/overlays/toast';
+import { announce } from '@/services/announce';
 import { useAppDispatch } from '@/state/store';
 
 const schema = z.object({ code: signInCode });

@@ -11,7 +11,7 @@ import { UnreadableFile, type Answers, type Outcome } from '@tracker/domain/tran
 import { restorationOf } from '@tracker/domain/transfer/restore';
 import { undoImport } from '@tracker/domain/transfer/undo';
 import { useState } from 'react';
-import { announce } from '@/components/overlays/toast';
+import { announce } from '@/services/announce';
 import { reportError } from '@/services/crash-reports';
 import { pickFile, type PickedFile } from '@/services/files';
 import { now } from '@/state/clock';

@@ -20,7 +20,7 @@ import { SortableRows, usePageRef } from '@/components/controls/sortable-rows';
 import { goBack } from '@/components/layout/top-bar';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/state/ids';
+import { newId } from '@/services/ids';
 import { useLogbook, useReadLogbook } from '@/state/logbook';
 import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
 import { WorkoutMenu } from '@/screens/program/workout-menu';

@@ -6,17 +6,17 @@ import { haptics } from '@/services/haptics';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useUnit } from '@/state/logbook';
-import type { Place } from '../place';
-import { correctionsIn } from '../sets/stage';
+import type { ScreenState } from '../screen-state';
+import { correctionsIn } from '../exercise/exercise-view';
 import { useRest } from '../rest/use-rest';
 
 /** The three ways out of a session. `onEnd` is told before the screen is left. */
-export function useEnding(logged: LoggedSession, place: Place, onEnd: () => void) {
+export function useEnding(logged: LoggedSession, screenState: ScreenState, onEnd: () => void) {
   const commit = useCommit();
   const unit = useUnit();
-  const rest = useRest(place.sessionId);
+  const rest = useRest(screenState.sessionId);
   const end = (changes: Change[], leave: () => void) => {
-    if (!commit([...correctionsIn(logged, place, unit), ...changes])) return;
+    if (!commit([...correctionsIn(logged, screenState, unit), ...changes])) return;
     rest.stop();
     onEnd();
     leave();

@@ -3,10 +3,9 @@ import { setLightDay } from '@tracker/domain/session/day';
 import { restoreExercise, skipExercise } from '@tracker/domain/session/exercises';
 import { pendingRowsOf, rowsOf } from '@tracker/domain/session/rows';
 import { addSet, removeSet } from '@tracker/domain/session/sets';
-import { memo, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/button';
-import { useSteadyHandler } from '@/components/controls/memo-pressable';
 import { Menu, type MenuAction } from '@/components/overlays/menu';
 import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
@@ -15,8 +14,8 @@ import { useCommit } from '@/state/commit';
 import { space } from '@/theme/tokens';
 import { AddExercise } from './add-exercise';
 import { NoteSheet } from './note-sheet';
-import { useMove } from '../place';
-import { numberOf, type Stage } from '../sets/stage';
+import { useSetScreenState } from '../screen-state';
+import { numberOf, type ExerciseView } from './exercise-view';
 import { SwapSheet } from './swap-sheet';
 import { TimeSheet } from './time-sheet';
 import { useTurns } from './use-turns';
@@ -24,32 +23,32 @@ import { useTurns } from './use-turns';
 type SheetName = 'more' | 'swap' | 'note' | 'add' | 'time';
 
 interface MoreMenuProps {
-  stage: Stage;
+  view: ExerciseView;
   open: (sheet: SheetName) => void;
   onClose: () => void;
 }
 
-function MoreMenu({ stage, open, onClose }: MoreMenuProps) {
-  const { logbook, logged, performance, current, place } = stage;
+function MoreMenu({ view, open, onClose }: MoreMenuProps) {
+  const { logbook, logged, performance, current, screenState } = view;
   const commit = useCommit();
-  const move = useMove(place.sessionId);
-  const { goOnFrom } = useTurns(place.sessionId);
+  const setScreenState = useSetScreenState(screenState.sessionId);
+  const { goOnFrom } = useTurns(screenState.sessionId);
   // What is skipped stays on screen, with Restore beside it.
   const skip = (changes: Change[], undo?: string) => {
     commit(changes, { undo });
     goOnFrom(performance.entry.key);
   };
-  // The stored row, since the one on stage holds a carried weight.
+  // The stored row, since the one in view holds a carried weight.
   const set = rowsOf(performance).find(({ id }) => id === current?.id);
   const isSkippable = set?.kind === 'work' && !set.validated;
   const isLight = logged.session.lightDay === true;
   const toggleLight = () => {
     commit(setLightDay(logbook, logged, !isLight));
-    move({ drafts: {} });
+    setScreenState({ drafts: {} });
   };
   const actions: (MenuAction | false | undefined)[] = [
     set && {
-      label: `${isSkippable ? 'Skip' : 'Remove'} set ${numberOf(stage, set)}`,
+      label: `${isSkippable ? 'Skip' : 'Remove'} set ${numberOf(view, set)}`,
       icon: 'remove-circle-outline',
       onPress: () => skip(removeSet(set), set.validated ? 'Set removed' : undefined),
     },
@@ -76,35 +75,19 @@ function MoreMenu({ stage, open, onClose }: MoreMenuProps) {
     },
   ];
   const shown = actions.flatMap((action) => action || []);
-  return <Menu title={stage.exercise.name} actions={shown} onClose={onClose} />;
+  return <Menu title={view.exercise.name} actions={shown} onClose={onClose} />;
 }
 
 const QUIET = { kind: 'text', tone: 'caption', compact: true } as const;
 
-interface ButtonsProps {
-  mayAdd: boolean;
-  onAdd: () => void;
-  open: (sheet: SheetName) => void;
-}
-
-const Buttons = memo(function Buttons({ mayAdd, onAdd, open }: ButtonsProps) {
-  return (
-    <Inline wrap gap="xl" style={styles.actions}>
-      {mayAdd && <Button {...QUIET} icon="add" label="Add set" onPress={onAdd} />}
-      <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => open('swap')} />
-      <Button {...QUIET} icon="ellipsis-horizontal" label="More" onPress={() => open('more')} />
-    </Inline>
-  );
-});
-
 /** For when the day goes differently. */
-export function ExerciseActions({ stage }: { stage: Stage }) {
-  const { logged, performance, rows } = stage;
+export function ExerciseActions({ view }: { view: ExerciseView }) {
+  const { logged, performance, rows } = view;
   const commit = useCommit();
   const [sheet, setSheet] = useState<SheetName>();
   const { skipped } = performance.entry;
   const onClose = () => setSheet(undefined);
-  const add = useSteadyHandler(() => commit(addSet(performance)));
+  const add = () => commit(addSet(performance));
   return (
     <>
       {skipped && (
@@ -117,11 +100,20 @@ export function ExerciseActions({ stage }: { stage: Stage }) {
           />
         </Inline>
       )}
-      <Buttons mayAdd={!skipped} onAdd={add} open={setSheet} />
-      {sheet === 'more' && <MoreMenu stage={stage} open={setSheet} onClose={onClose} />}
-      {sheet === 'swap' && <SwapSheet stage={stage} onClose={onClose} />}
-      {sheet === 'note' && <NoteSheet stage={stage} onClose={onClose} />}
-      {sheet === 'time' && <TimeSheet stage={stage} onClose={onClose} />}
+      <Inline wrap gap="xl" style={styles.actions}>
+        {!skipped && <Button {...QUIET} icon="add" label="Add set" onPress={add} />}
+        <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => setSheet('swap')} />
+        <Button
+          {...QUIET}
+          icon="ellipsis-horizontal"
+          label="More"
+          onPress={() => setSheet('more')}
+        />
+      </Inline>
+      {sheet === 'more' && <MoreMenu view={view} open={setSheet} onClose={onClose} />}
+      {sheet === 'swap' && <SwapSheet view={view} onClose={onClose} />}
+      {sheet === 'note' && <NoteSheet view={view} onClose={onClose} />}
+      {sheet === 'time' && <TimeSheet view={view} onClose={onClose} />}
       {sheet === 'add' && <AddExercise logged={logged} onClose={onClose} />}
     </>
   );

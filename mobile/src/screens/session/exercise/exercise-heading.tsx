@@ -4,23 +4,21 @@ import { partnersOf } from '@tracker/domain/session/order';
 import { wordToday } from '@tracker/domain/session/wording';
 import { formatSets } from '@tracker/domain/wording/loads';
 import { listOf } from '@tracker/domain/wording/numbers';
-import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Heading, Text } from '@/components/text';
 import { size, space, typography } from '@/theme/tokens';
-import type { Stage } from '../sets/stage';
+import type { ExerciseView } from './exercise-view';
 import { useIsCramped } from '../use-cramped';
 
 const TITLE_LETTER_WIDTH = typography.title.fontSize / 2;
 
 interface LinesProps {
   name: string;
-  /** One a line. */
-  facts: string;
+  facts: readonly string[];
   note: string | undefined;
 }
 
-const Lines = memo(function Lines({ name, facts, note }: LinesProps) {
+function Lines({ name, facts, note }: LinesProps) {
   const { width } = useWindowDimensions();
   const isCramped = useIsCramped();
   // A long name steps down a size, so that the rows start at the same height for every exercise.
@@ -32,7 +30,7 @@ const Lines = memo(function Lines({ name, facts, note }: LinesProps) {
           {name}
         </Heading>
       </View>
-      {facts.split('\n').map((fact, line) => (
+      {facts.map((fact, line) => (
         <Text key={line} variant="aside">
           {fact}
         </Text>
@@ -44,15 +42,15 @@ const Lines = memo(function Lines({ name, facts, note }: LinesProps) {
       ) : null}
     </View>
   );
-});
+}
 
 interface ExerciseHeadingProps {
-  stage: Stage;
+  view: ExerciseView;
   lastTime: readonly SetLog[];
 }
 
-export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
-  const { logbook, logged, performance, exercise, unit } = stage;
+export function ExerciseHeading({ view, lastTime }: ExerciseHeadingProps) {
+  const { logbook, logged, performance, exercise, unit } = view;
   const partners = partnersOf(logged, performance.entry.key).map(
     ({ entry }) => exerciseOf(logbook, entry.exerciseId).name,
   );
@@ -62,7 +60,7 @@ export function ExerciseHeading({ stage, lastTime }: ExerciseHeadingProps) {
     partners.length > 0 && `Superset with ${listOf(partners)}`,
   ];
   const note = logbook.tables.exerciseSetting.get(exercise.id)?.note;
-  return <Lines name={exercise.name} facts={facts.filter(Boolean).join('\n')} note={note} />;
+  return <Lines name={exercise.name} facts={facts.flatMap((fact) => fact || [])} note={note} />;
 }
 
 const styles = StyleSheet.create({

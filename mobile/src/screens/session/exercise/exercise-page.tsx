@@ -9,17 +9,17 @@ import { ExerciseFrame } from './exercise-frame';
 import { ExerciseHeading } from './exercise-heading';
 import { SessionControls } from '../sets/session-controls';
 import { SetRow } from '../sets/set-row';
-import { numberOf, type Stage } from '../sets/stage';
+import { numberOf, type ExerciseView } from './exercise-view';
 import { useLogging, type Logging } from '../sets/use-logging';
 import type { Pause } from '../sets/use-pause';
 import { useRowActions } from '../sets/use-row-actions';
 import { WarmUp } from '../sets/warm-up';
 
-function DoubtDialog({ stage, logging }: { stage: Stage; logging: Logging }) {
+function DoubtDialog({ view, logging }: { view: ExerciseView; logging: Logging }) {
   const { doubt } = logging;
   if (!doubt) return null;
-  const { loading } = exerciseOf(stage.logbook, doubt.set.exerciseId);
-  const words = wordDoubt(doubt, stage.unit, loading);
+  const { loading } = exerciseOf(view.logbook, doubt.set.exerciseId);
+  const words = wordDoubt(doubt, view.unit, loading);
   return (
     <ConfirmDialog
       title={words.question}
@@ -33,18 +33,18 @@ function DoubtDialog({ stage, logging }: { stage: Stage; logging: Logging }) {
 }
 
 interface ExercisePageProps {
-  stage: Stage;
+  view: ExerciseView;
   /** The exercise whose rows show. For the length of a pause, the dock is ahead of it. */
-  page: Stage;
+  page: ExerciseView;
   pause: Pause;
   headerHeight: number;
   onFinish: () => void;
 }
 
-/** One exercise at a time. Rows are keyed by place, so that the next exercise reuses their views. */
-export function ExercisePage({ stage, page, pause, headerHeight, onFinish }: ExercisePageProps) {
+/** One exercise at a time. Rows are keyed by position, so that the next exercise reuses their views. */
+export function ExercisePage({ view, page, pause, headerHeight, onFinish }: ExercisePageProps) {
   const { logbook, logged, performance, exercise, rows, current, unit } = page;
-  const logging = useLogging(stage, pause);
+  const logging = useLogging(view, pause);
   const lastTime = lastTimeOf(logbook, performance);
   const records = recordRowIds(logbook, logged, rows);
   const onAction = useRowActions(page, logging, pause);
@@ -72,15 +72,15 @@ export function ExercisePage({ stage, page, pause, headerHeight, onFinish }: Exe
         keptInView={inView ? numberOf(page, inView) : 0}
         lead={
           <>
-            <ExerciseHeading stage={page} lastTime={lastTime} />
-            <WarmUp stage={page} />
+            <ExerciseHeading view={page} lastTime={lastTime} />
+            <WarmUp view={page} />
           </>
         }
         rows={rows.map(drawRow)}
-        trail={<ExerciseActions stage={stage} />}
-        dock={<SessionControls {...{ stage, logging, pause, onFinish }} />}
+        trail={<ExerciseActions view={view} />}
+        dock={<SessionControls {...{ view, logging, pause, onFinish }} />}
       />
-      <DoubtDialog stage={stage} logging={logging} />
+      <DoubtDialog view={view} logging={logging} />
     </>
   );
 }

@@ -1,26 +1,16 @@
 import { clamp, sum } from '@tracker/domain/arithmetic';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
+import type { Logbook, LoggedSession, Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { SessionEntry } from '@tracker/domain/schema/session';
 import { pendingRowsOf } from '@tracker/domain/session/rows';
-import {
-  memo,
-  useDeferredValue,
-  useEffect,
-  useRef,
-  useState,
-  type Dispatch,
-  type SetStateAction,
-} from 'react';
+import { useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { shallowEqual } from 'react-redux';
 import { Chip } from '@/components/controls/chips';
 import { Icon } from '@/components/icon';
-import { useLogbookSelector } from '@/state/logbook';
 import { size, space } from '@/theme/tokens';
-import { useMove } from '../place';
+import { useSetScreenState } from '../screen-state';
 
 const LONGEST_LABEL = 24;
 /** How much of the exercise before stays in view. */
@@ -45,8 +35,8 @@ interface TabProps {
   setWidths: Dispatch<SetStateAction<Record<string, number>>>;
 }
 
-const Tab = memo(function Tab({ sessionId, entry, name, state, selected, setWidths }: TabProps) {
-  const move = useMove(sessionId);
+function Tab({ sessionId, entry, name, state, selected, setWidths }: TabProps) {
+  const setScreenState = useSetScreenState(sessionId);
   const tone = selected ? 'page' : state === 'done' ? 'done' : 'caption';
   return (
     <View
@@ -61,43 +51,27 @@ const Tab = memo(function Tab({ sessionId, entry, name, state, selected, setWidt
         aria-label={state ? `${name}, ${state}` : name}
         selected={selected}
         accessory={state && <Icon name={MARKS[state]} size={16} tone={tone} />}
-        onPress={() => move({ entryKey: entry.key, setId: undefined })}
+        onPress={() => setScreenState({ entryKey: entry.key, setId: undefined })}
       />
       {entry.linkedToNext && <Icon name="link" size={16} tone="caption" />}
     </View>
   );
-});
-
-const tabsOf = (logbook: Logbook, sessionId: string) =>
-  (logbook.openSessions.get(sessionId)?.performances ?? []).map((own) => ({
-    entry: own.entry,
-    name: exerciseOf(logbook, own.entry.exerciseId).name,
-    state: stateOf(own),
-  }));
-
-type Tabs = ReturnType<typeof tabsOf>;
-
-/** A session that has ended has no tabs, and keeps its last ones while the next screen comes in. */
-const needNoRedraw = (shown: Tabs, next: Tabs) =>
-  !next.length ||
-  (shown.length === next.length && shown.every((tab, place) => shallowEqual(tab, next[place])));
+}
 
 interface ExerciseStripProps {
-  sessionId: string;
+  logbook: Logbook;
+  logged: LoggedSession;
   shownKey: string;
 }
 
-const Strip = memo(function Strip({
-  sessionId,
-  shownKey,
-  tabs,
-}: ExerciseStripProps & { tabs: Tabs }) {
+/** The workout's index: every exercise, with a check on those that are done. */
+export function ExerciseStrip({ logbook, logged, shownKey }: ExerciseStripProps) {
   const animated = !useReducedMotion();
   const strip = useRef<ScrollView>(null);
   const room = Math.min(useWindowDimensions().width, size.column) - 2 * size.margin;
   // Widths, because on the web a chip that only moves reports no new layout.
   const [widths, setWidths] = useState<Record<string, number>>({});
-  const keys = tabs.map(({ entry }) => entry.key);
+  const keys = logged.performances.map(({ entry }) => entry.key);
   const before = keys.slice(0, Math.max(0, keys.indexOf(shownKey)));
   const offset = sum(before.map((key) => (widths[key] ?? 0) + space.sm));
   const x = Math.max(0, offset - clamp(room - (widths[shownKey] ?? 0), 0, LEAD));
@@ -113,25 +87,21 @@ const Strip = memo(function Strip({
       keyboardShouldPersistTaps="handled"
     >
       <View role="tablist" aria-label="Exercises" style={styles.chips}>
-        {tabs.map((tab) => (
+        {logged.performances.map((own) => (
           <Tab
-            key={tab.entry.key}
-            {...tab}
-            sessionId={sessionId}
-            selected={tab.entry.key === shownKey}
+            key={own.entry.key}
+            sessionId={logged.session.id}
+            entry={own.entry}
+            name={exerciseOf(logbook, own.entry.exerciseId).name}
+            state={stateOf(own)}
+            selected={own.entry.key === shownKey}
             setWidths={setWidths}
           />
         ))}
       </View>
     </ScrollView>
   );
-});
-
-/** The workout's index: every exercise, with a check on those that are done. */
-export const ExerciseStrip = memo(function ExerciseStrip(props: ExerciseStripProps) {
-  const tabs = useLogbookSelector((logbook) => tabsOf(logbook, props.sessionId), needNoRedraw);
-  return <Strip {...props} tabs={useDeferredValue(tabs)} />;
-});
+}
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', gap: space.sm, paddingHorizontal: size.margin },

@@ -5,12 +5,12 @@ import { Button } from '@/components/controls/button';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { Sheet } from '@/components/overlays/sheet';
 import { useCommit } from '@/state/commit';
-import type { Stage } from '../sets/stage';
+import type { ExerciseView } from './exercise-view';
 
 const NOTE_FORM = z.object({ note: z.string().trim().pipe(note) });
 
-export function NoteSheet({ stage, onClose }: { stage: Stage; onClose: () => void }) {
-  const { logbook, exercise } = stage;
+export function NoteSheet({ view, onClose }: { view: ExerciseView; onClose: () => void }) {
+  const { logbook, exercise } = view;
   const commit = useCommit();
   const before = logbook.tables.exerciseSetting.get(exercise.id)?.note ?? '';
   const form = useZodForm(NOTE_FORM, { note: before });

@@ -17,13 +17,16 @@ import { Sheet } from '@/components/overlays/sheet';
 import { Rows } from '@/components/layout/surface';
 import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
 import { useCommit } from '@/state/commit';
-import type { Stage } from '../sets/stage';
+import type { ExerciseView } from './exercise-view';
 import { useTurns } from './use-turns';
 
 const SHOWN = 5;
 
 /** An alternative, with the set that it would start at. */
-function optionFor({ logbook, performance, exercise: old, unit }: Stage, exercise: Exercise) {
+function optionFor(
+  { logbook, performance, exercise: old, unit }: ExerciseView,
+  exercise: Exercise,
+) {
   const { entry, rows } = replacementFor(logbook, performance, exercise.id);
   return {
     exercise,
@@ -32,20 +35,20 @@ function optionFor({ logbook, performance, exercise: old, unit }: Stage, exercis
   };
 }
 
-export function SwapSheet({ stage, onClose }: { stage: Stage; onClose: () => void }) {
-  const { logbook, logged, performance, exercise, place } = stage;
+export function SwapSheet({ view, onClose }: { view: ExerciseView; onClose: () => void }) {
+  const { logbook, logged, performance, exercise, screenState } = view;
   const commit = useCommit();
-  const { show } = useTurns(place.sessionId);
+  const { show } = useTurns(screenState.sessionId);
   const [ranked] = useState(() => rankSwaps(logbook, exercise));
   const [options, setOptions] = useState(() =>
-    ranked.slice(0, SHOWN).map((other) => optionFor(stage, other)),
+    ranked.slice(0, SHOWN).map((other) => optionFor(view, other)),
   );
   const [chosen, setChosen] = useState(ranked[0]);
   const [isSearching, setSearching] = useState(false);
 
   const addOption = (found: Exercise) => {
     const others = options.filter((option) => option.exercise.id !== found.id);
-    setOptions([optionFor(stage, found), ...others]);
+    setOptions([optionFor(view, found), ...others]);
     setChosen(found);
   };
   const swapWith = (swap: typeof swapForToday) => () => {

@@ -4,16 +4,16 @@ import { wordWorkLeft } from '@tracker/domain/session/wording';
 import { formatMinutes } from '@tracker/domain/wording/dates';
 import { Menu } from '@/components/overlays/menu';
 import { useCommit } from '@/state/commit';
-import type { Stage } from '../sets/stage';
+import type { ExerciseView } from './exercise-view';
 import { useTurns } from './use-turns';
 
 const CHOICES = [10, 15, 20, 30, 45, 60];
 
 /** Each choice shows what would be left. One that would change nothing cannot be chosen. */
-export function TimeSheet({ stage, onClose }: { stage: Stage; onClose: () => void }) {
-  const { logbook, logged, performance, place } = stage;
+export function TimeSheet({ view, onClose }: { view: ExerciseView; onClose: () => void }) {
+  const { logbook, logged, performance, screenState } = view;
   const commit = useCommit();
-  const { goOnFrom } = useTurns(place.sessionId);
+  const { goOnFrom } = useTurns(screenState.sessionId);
   const actions = CHOICES.map((minutes) => {
     const changes = trimToMinutes(logbook, logged, minutes);
     return {

@@ -1,17 +1,17 @@
 import { nextExercise } from '@tracker/domain/session/order';
 import { useReadLogbook } from '@/state/logbook';
-import { useMove } from '../place';
+import { useSetScreenState } from '../screen-state';
 import { useRest } from '../rest/use-rest';
 
 /** Going from one exercise to another. */
 export function useTurns(sessionId: string) {
-  const move = useMove(sessionId);
+  const setScreenState = useSetScreenState(sessionId);
   const rest = useRest(sessionId);
   const readLogbook = useReadLogbook();
 
   /** The session with what was committed in this tap. */
   const readSession = () => readLogbook().openSessions.get(sessionId);
-  const show = (entryKey: string, setId?: string) => move({ entryKey, setId });
+  const show = (entryKey: string, setId?: string) => setScreenState({ entryKey, setId });
 
   /** Shows what follows an exercise, which is that exercise while it has sets left. */
   const goOnFrom = (entryKey: string) => {

@@ -11,7 +11,7 @@ import { Chips } from '@/components/controls/chips';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { Sheet } from '@/components/overlays/sheet';
 import { useCommit } from '@/state/commit';
-import { numberOf, type Stage } from '../sets/stage';
+import { numberOf, type ExerciseView } from '../exercise/exercise-view';
 
 const REST_FORM = z.object({ seconds: typedNumber(restSec) });
 const USUAL_RESTS = [60, 90, 120, 180, 300].map((seconds) => ({
@@ -20,18 +20,18 @@ const USUAL_RESTS = [60, 90, 120, 180, 300].map((seconds) => ({
 }));
 
 export function RestSheet({
-  stage,
+  view,
   row,
   onClose,
 }: {
-  stage: Stage;
+  view: ExerciseView;
   row: SetLog;
   onClose: () => void;
 }) {
   const commit = useCommit();
   const form = useZodForm(REST_FORM, { seconds: String(row.restSec) });
   const typed = useWatch({ control: form.control, name: 'seconds' });
-  const fromHere = rowsOf(stage.performance).filter(({ index }) => index >= row.index);
+  const fromHere = rowsOf(view.performance).filter(({ index }) => index >= row.index);
   const saveFor = (sets: readonly SetLog[]) =>
     form.handleSubmit(({ seconds }) => {
       commit(setRest(sets, seconds));
@@ -46,7 +46,7 @@ export function RestSheet({
     </>
   );
   return (
-    <Sheet title={`Rest after set ${numberOf(stage, row)}`} onClose={onClose} footer={footer}>
+    <Sheet title={`Rest after set ${numberOf(view, row)}`} onClose={onClose} footer={footer}>
       <Chips
         scroll
         label="Usual rests"

@@ -1,11 +1,11 @@
-import { useDeferredValue, useEffect } from 'react';
+import { useEffect } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { haptics } from '@/services/haptics';
 import { useRestSound } from '@/services/rest-sound';
 import { now } from '@/state/clock';
-import { useRestDeadline } from '../place';
+import { useRestDeadline } from '../screen-state';
 
-/** A timer later than this slept with the app, and the notification has spoken in its place. */
+/** A timer later than this slept with the app, and the notification has spoken in its screenState. */
 const LATE_MS = 2000;
 
 function Alarm({ endsAt }: { endsAt: number }) {
@@ -25,7 +25,6 @@ function Alarm({ endsAt }: { endsAt: number }) {
 
 /** Sounds and vibrates when a rest ends, whichever screen is showing. */
 export function RestSignal() {
-  // Loading the sound must not hold up the check of the set that began the rest.
-  const endsAt = useDeferredValue(useRestDeadline());
+  const endsAt = useRestDeadline();
   return endsAt === undefined ? null : <Alarm endsAt={endsAt} />;
 }

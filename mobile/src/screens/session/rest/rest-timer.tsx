@@ -1,25 +1,21 @@
 import { formatClock } from '@tracker/domain/wording/dates';
-import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { ProgressBar } from '@/components/charts/progress-bar';
 import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
 import { space } from '@/theme/tokens';
-import type { Rest } from '../place';
+import type { Rest } from '../screen-state';
 import { useIsCramped } from '../use-cramped';
 import { useRest } from './use-rest';
 import { useSecondsSince } from '../use-seconds';
 
 const EXTRA_SEC = 15;
+const QUIET = { kind: 'secondary', compact: true } as const;
 
-interface CountdownProps {
-  rest: Rest;
-  /** The buttons are made outside, so that a tick does not draw them again. */
-  buttons: Record<'extend' | 'skip' | 'dismiss', ReactNode>;
-}
-
-function Countdown({ rest: { startedAt, endsAt }, buttons }: CountdownProps) {
+export function RestTimer({ sessionId, rest }: { sessionId: string; rest: Rest }) {
+  const { setId, startedAt, endsAt } = rest;
+  const { extend, stop } = useRest(sessionId);
   const secondsLeft = -useSecondsSince(endsAt, 0);
   const isCramped = useIsCramped();
   const isOver = secondsLeft === 0;
@@ -33,25 +29,12 @@ function Countdown({ rest: { startedAt, endsAt }, buttons }: CountdownProps) {
             {value}
           </Text>
         </View>
-        {buttons.extend}
-        {isOver ? buttons.dismiss : buttons.skip}
+        <Button {...QUIET} label={`+${EXTRA_SEC} s`} onPress={() => extend(setId, EXTRA_SEC)} />
+        <Button {...QUIET} label={isOver ? 'Hide' : 'Skip'} onPress={stop} />
       </Inline>
       <ProgressBar label="Time left" share={(secondsLeft * 1000) / (endsAt - startedAt)} />
     </View>
   );
-}
-
-export function RestTimer({ sessionId, rest }: { sessionId: string; rest: Rest }) {
-  const { extend, stop } = useRest(sessionId);
-  const quiet = { kind: 'secondary', compact: true } as const;
-  const buttons = {
-    extend: (
-      <Button {...quiet} label={`+${EXTRA_SEC} s`} onPress={() => extend(rest.setId, EXTRA_SEC)} />
-    ),
-    skip: <Button {...quiet} label="Skip" onPress={stop} />,
-    dismiss: <Button {...quiet} label="Hide" onPress={stop} />,
-  };
-  return <Countdown rest={rest} buttons={buttons} />;
 }
 
 const styles = StyleSheet.create({

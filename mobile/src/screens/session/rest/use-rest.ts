@@ -3,16 +3,16 @@ import { wordNextSet } from '@tracker/domain/session/wording';
 import { restNotification } from '@/services/rest-notification';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
-import { useMove, useReadPlace, type Rest } from '../place';
+import { useSetScreenState, useReadScreenState, type Rest } from '../screen-state';
 
 /** The stored deadline and its notification always change together. */
 export function useRest(sessionId: string) {
-  const move = useMove(sessionId);
-  const readPlace = useReadPlace(sessionId);
+  const setScreenState = useSetScreenState(sessionId);
+  const readScreenState = useReadScreenState(sessionId);
   const readLogbook = useReadLogbook();
 
   const set = (next: Rest | undefined) => {
-    move({ rest: next });
+    setScreenState({ rest: next });
     if (next) restNotification.schedule(next.endsAt, wordNextSet(readLogbook(), sessionId));
     else restNotification.cancel();
   };
@@ -21,7 +21,7 @@ export function useRest(sessionId: string) {
 
   /** A rest that is over, or was skipped, runs again from now. */
   const extend = (setId: string, seconds: number) => {
-    const { rest } = readPlace();
+    const { rest } = readScreenState();
     if (!rest || rest.endsAt <= now().at) return start(setId, seconds);
     const latest = rest.startedAt + MAX_REST_SEC * 1000;
     set({ ...rest, endsAt: Math.min(latest, rest.endsAt + seconds * 1000) });

@@ -11,30 +11,31 @@ import { Chips } from '@/components/controls/chips';
 import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
 import { useCommit } from '@/state/commit';
-import { useMove, withoutDrafts } from '../place';
-import type { Stage } from './stage';
+import { useSetScreenState, withoutDrafts } from '../screen-state';
+import type { ExerciseView } from '../exercise/exercise-view';
 import { useIsCramped } from '../use-cramped';
 import { useRest } from '../rest/use-rest';
 import { useTurns } from '../exercise/use-turns';
 
 const REPS_LEFT = [0, 1, 2, 3, 4].map((value) => ({ value, label: wordRepsLeft(value) }));
 
-function OfferPrompt({ stage, offer }: { stage: Stage; offer: SetOffer }) {
-  const { performance, exercise, place, rows, unit } = stage;
+function OfferPrompt({ view, offer }: { view: ExerciseView; offer: SetOffer }) {
+  const { performance, exercise, screenState, rows, unit } = view;
   const commit = useCommit();
-  const move = useMove(place.sessionId);
-  const rest = useRest(place.sessionId);
-  const { goOnFrom } = useTurns(place.sessionId);
+  const setScreenState = useSetScreenState(screenState.sessionId);
+  const rest = useRest(screenState.sessionId);
+  const { goOnFrom } = useTurns(screenState.sessionId);
   const isCramped = useIsCramped();
   const words = wordSetOffer(offer, unit, exercise.loading);
 
-  const close = () => move({ answered: [...place.answered.slice(-2), offer.set.id] });
+  const close = () =>
+    setScreenState({ answered: [...screenState.answered.slice(-2), offer.set.id] });
   const accept = () => {
     commit(acceptSetOffer(performance, offer));
     close();
     if (offer.kind === 'moreRest') rest.extend(offer.set.id, offer.seconds);
     else if (offer.kind === 'end') goOnFrom(offer.set.entryKey);
-    else move({ drafts: withoutDrafts(place, rows.filter(isPending)) });
+    else setScreenState({ drafts: withoutDrafts(screenState, rows.filter(isPending)) });
   };
   return (
     <View>
@@ -53,12 +54,18 @@ function OfferPrompt({ stage, offer }: { stage: Stage; offer: SetOffer }) {
   );
 }
 
-function EffortPrompt({ stage: { logbook, place }, set }: { stage: Stage; set: SetLog }) {
+function EffortPrompt({
+  view: { logbook, screenState },
+  set,
+}: {
+  view: ExerciseView;
+  set: SetLog;
+}) {
   const commit = useCommit();
-  const move = useMove(place.sessionId);
+  const setScreenState = useSetScreenState(screenState.sessionId);
   const rate = (repsLeft: number) => {
     commit(setRepsLeft(set, repsLeft));
-    move({ answered: place.answered.filter((id) => id !== set.id) });
+    setScreenState({ answered: screenState.answered.filter((id) => id !== set.id) });
   };
   return (
     <View>
@@ -71,11 +78,11 @@ function EffortPrompt({ stage: { logbook, place }, set }: { stage: Stage; set: S
 }
 
 /** At most one question at a time, and each can be ignored. */
-export function Prompt({ stage }: { stage: Stage }) {
-  const { logbook, logged, performance, place } = stage;
+export function Prompt({ view }: { view: ExerciseView }) {
+  const { logbook, logged, performance, screenState } = view;
   const offer = offerAfterSet(logbook, performance);
-  if (offer && !place.answered.includes(offer.set.id))
-    return <OfferPrompt stage={stage} offer={offer} />;
+  if (offer && !screenState.answered.includes(offer.set.id))
+    return <OfferPrompt view={view} offer={offer} />;
   const set = setToRate(logged);
-  return set ? <EffortPrompt stage={stage} set={set} /> : null;
+  return set ? <EffortPrompt view={view} set={set} /> : null;
 }

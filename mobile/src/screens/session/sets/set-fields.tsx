@@ -6,27 +6,26 @@ import { MAX_REPS } from '@tracker/domain/schema/fields';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { likelyReps } from '@tracker/domain/session/hints';
 import { StyleSheet, View } from 'react-native';
-import { useSteadyHandler } from '@/components/controls/memo-pressable';
 import { Stepper } from '@/components/controls/stepper';
 import { space } from '@/theme/tokens';
-import { useMove, type Draft } from '../place';
-import { readDraft, type Stage } from './stage';
+import { useSetScreenState, type Draft } from '../screen-state';
+import { readDraft, type ExerciseView } from '../exercise/exercise-view';
 
 const LONGEST_TEXT = 8;
 const UNIT_SUFFIXES = { external: '', bodyweight: ' added', assisted: ' assist' };
 
 interface SetFieldsProps {
-  stage: Stage;
+  view: ExerciseView;
   row: SetLog;
   /** The athlete tried to validate it. Until then an empty field is only being retyped. */
   wasRefused: boolean;
 }
 
 /** The current row's weight and reps, to type over or to nudge. */
-export function SetFields({ stage, row, wasRefused }: SetFieldsProps) {
-  const { logbook, performance, exercise, place, unit } = stage;
-  const move = useMove(place.sessionId);
-  const draft = place.drafts[row.id];
+export function SetFields({ view, row, wasRefused }: SetFieldsProps) {
+  const { logbook, performance, exercise, screenState, unit } = view;
+  const setScreenState = useSetScreenState(screenState.sessionId);
+  const draft = screenState.drafts[row.id];
   const { values, weightError, repsError } = readDraft(draft, unit);
   const { weightKg, reps } = { ...row, ...values };
   const weightText = draft?.[unit] ?? String(fromKg(weightKg, unit));
@@ -34,17 +33,15 @@ export function SetFields({ stage, row, wasRefused }: SetFieldsProps) {
   const likely = likelyReps(logbook, performance, row);
 
   const type = (typed: Draft) =>
-    move({ drafts: { ...place.drafts, [row.id]: { ...draft, ...typed } } });
-  const typeWeight = useSteadyHandler((text: string) => type({ [unit]: text }));
-  const typeReps = useSteadyHandler((text: string) => type({ reps: text }));
-  const stepWeight = useSteadyHandler((direction: 1 | -1) => {
+    setScreenState({ drafts: { ...screenState.drafts, [row.id]: { ...draft, ...typed } } });
+  const typeWeight = (text: string) => type({ [unit]: text });
+  const typeReps = (text: string) => type({ reps: text });
+  const stepWeight = (direction: 1 | -1) => {
     const grid = gridOf(logbook, exercise);
     const next = direction > 0 ? grid.above(weightKg) : Math.min(weightKg, grid.below(weightKg));
     typeWeight(String(fromKg(next, unit)));
-  });
-  const stepReps = useSteadyHandler((direction: 1 | -1) =>
-    typeReps(String(clamp(reps + direction, 0, MAX_REPS))),
-  );
+  };
+  const stepReps = (direction: 1 | -1) => typeReps(String(clamp(reps + direction, 0, MAX_REPS)));
 
   return (
     <View style={styles.fields}>

@@ -1,4 +1,3 @@
-import { memo } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Text } from '@/components/text';
@@ -11,7 +10,6 @@ import { useIsCramped } from '../use-cramped';
 
 export type RowAction = 'edit' | 'check' | 'restore';
 
-/** Plain values only, so that a validation redraws two rows however many there are. */
 interface SetRowProps {
   number: number;
   state: 'open' | 'validated' | 'skipped';
@@ -22,7 +20,7 @@ interface SetRowProps {
   onAction: (action: RowAction, number: number) => void;
 }
 
-export const SetRow = memo(function SetRow(props: SetRowProps) {
+export function SetRow(props: SetRowProps) {
   const { number, state, values, comparison, isCurrent, isRecord, onAction } = props;
   const styles = useStyles();
   const isCramped = useIsCramped();
@@ -83,7 +81,7 @@ export const SetRow = memo(function SetRow(props: SetRowProps) {
       />
     </View>
   );
-});
+}
 
 const useStyles = makeStyles((colors) => ({
   row: {

@@ -8,36 +8,36 @@ import { Keyboard } from 'react-native';
 import { haptics } from '@/services/haptics';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { useMove, withoutDrafts } from '../place';
-import { correctionsIn, readDraft, type Stage } from './stage';
+import { useSetScreenState, withoutDrafts } from '../screen-state';
+import { correctionsIn, readDraft, type ExerciseView } from '../exercise/exercise-view';
 import type { Pause } from './use-pause';
 import { useRest } from '../rest/use-rest';
 import { useTurns } from '../exercise/use-turns';
 
 /** Saves a correction once the athlete has left its row. One that is in doubt waits for an answer. */
-function useLeftCorrection({ logbook, logged, place, unit, current }: Stage) {
+function useLeftCorrection({ logbook, logged, screenState, unit, current }: ExerciseView) {
   const commit = useCommit();
-  const move = useMove(place.sessionId);
-  const set = correctionsIn(logged, place, unit).find(({ id }) => id !== current?.id);
+  const setScreenState = useSetScreenState(screenState.sessionId);
+  const set = correctionsIn(logged, screenState, unit).find(({ id }) => id !== current?.id);
   const doubt = set && doubtAbout(logbook, logged, set);
   useEffect(() => {
     if (!set || doubt) return;
-    move({ drafts: withoutDrafts(place, [set]) });
+    setScreenState({ drafts: withoutDrafts(screenState, [set]) });
     commit([set]);
   });
   return doubt;
 }
 
-/** Validating, correcting and undoing the rows on stage. */
-export function useLogging(stage: Stage, pause: Pause) {
-  const { logbook, logged, performance, place, rows, current, unit } = stage;
+/** Validating, correcting and undoing the rows in view. */
+export function useLogging(view: ExerciseView, pause: Pause) {
+  const { logbook, logged, performance, screenState, rows, current, unit } = view;
   const commit = useCommit();
-  const move = useMove(place.sessionId);
-  const rest = useRest(place.sessionId);
-  const turns = useTurns(place.sessionId);
+  const setScreenState = useSetScreenState(screenState.sessionId);
+  const rest = useRest(screenState.sessionId);
+  const turns = useTurns(screenState.sessionId);
   const [doubt, setDoubt] = useState<Doubt>();
   const [refusedId, setRefusedId] = useState<string>();
-  const leftDoubt = useLeftCorrection(stage);
+  const leftDoubt = useLeftCorrection(view);
 
   const restAfter = (set: SetLog, at: number) => {
     const after = turns.readSession();
@@ -48,7 +48,7 @@ export function useLogging(stage: Stage, pause: Pause) {
     setDoubt(undefined);
     const { at } = now();
     if (!commit(set.validated ? [set] : validateSet(logged, set, at))) return;
-    move({ drafts: withoutDrafts(place, [set]) });
+    setScreenState({ drafts: withoutDrafts(screenState, [set]) });
     pause.begin(set);
     if (set.validated) {
       if (set.id === current?.id) turns.show(set.entryKey);
@@ -62,7 +62,7 @@ export function useLogging(stage: Stage, pause: Pause) {
 
   /** Validates an open row as it stands, or saves the correction of a validated one. */
   const submit = (row: SetLog) => {
-    const { values, isValid } = readDraft(place.drafts[row.id], unit);
+    const { values, isValid } = readDraft(screenState.drafts[row.id], unit);
     setRefusedId(isValid ? undefined : row.id);
     if (!isValid) return turns.show(row.entryKey, row.id);
     Keyboard.dismiss();
@@ -75,7 +75,7 @@ export function useLogging(stage: Stage, pause: Pause) {
   const undo = (set: SetLog) => {
     commit(undoValidation(logbook, performance, set));
     turns.show(set.entryKey, set.id);
-    if (place.rest?.setId === set.id) rest.stop();
+    if (screenState.rest?.setId === set.id) rest.stop();
   };
 
   const reconsider = ({ set }: Doubt) => {

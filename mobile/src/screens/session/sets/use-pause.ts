@@ -1,5 +1,5 @@
 import type { SetLog } from '@tracker/domain/schema/session';
-import { startTransition, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 /** A second tap sooner than this is the bounce of a finger. */
 const BOUNCE_MS = 300;
@@ -9,7 +9,7 @@ export function usePause() {
   const [pause, setPause] = useState<{ after: SetLog; endsAt: number }>();
   useEffect(() => {
     if (!pause) return;
-    const timer = setTimeout(() => startTransition(() => setPause(undefined)), BOUNCE_MS);
+    const timer = setTimeout(() => setPause(undefined), BOUNCE_MS);
     return () => clearTimeout(timer);
   }, [pause]);
   return {

@@ -7,7 +7,6 @@ import { formatAmount, formatSet } from '@tracker/domain/wording/loads';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '@/components/icon';
-import { memoPressable } from '@/components/controls/memo-pressable';
 import { Row } from '@/components/layout/row';
 import { Sheet } from '@/components/overlays/sheet';
 import { Rows } from '@/components/layout/surface';
@@ -18,19 +17,19 @@ import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { space } from '@/theme/tokens';
 import { Check } from './check';
-import type { Stage } from './stage';
+import type { ExerciseView } from '../exercise/exercise-view';
 import { useTurns } from '../exercise/use-turns';
 
 interface RampProps {
-  stage: Stage;
+  view: ExerciseView;
   ramp: readonly SetLog[];
   onClose: () => void;
 }
 
-function RampSheet({ stage, ramp, onClose }: RampProps) {
-  const { logbook, logged, performance, exercise, place, unit } = stage;
+function RampSheet({ view, ramp, onClose }: RampProps) {
+  const { logbook, logged, performance, exercise, screenState, unit } = view;
   const commit = useCommit();
-  const { show } = useTurns(place.sessionId);
+  const { show } = useTurns(screenState.sessionId);
   const open = ramp.filter(({ validated }) => !validated);
   const toggle = (set: SetLog) => {
     show(set.entryKey);
@@ -62,42 +61,26 @@ function RampSheet({ stage, ramp, onClose }: RampProps) {
   );
 }
 
-interface RampLineProps {
-  weights: string;
-  isDone: boolean;
-  onPress: () => void;
-}
-
-const RampLine = memoPressable(function RampLine({ weights, isDone, onPress }: RampLineProps) {
-  return (
-    <Touchable onPress={onPress} style={styles.line}>
-      <Text variant="aside" numberOfLines={1} style={styles.weights}>
-        <Span tone="settled">Warm-up </Span>
-        {weights}
-      </Text>
-      {isDone ? (
-        <Icon name="checkmark" size={16} tone="done" label="Done" />
-      ) : (
-        <Icon name="chevron-forward" size={14} tone="caption" />
-      )}
-    </Touchable>
-  );
-});
-
 /** The ramp as one line, which is enough to follow it. Its sheet has the reps, plates and checks. */
-export function WarmUp({ stage }: { stage: Stage }) {
-  const { logbook, performance, rows, unit } = stage;
+export function WarmUp({ view }: { view: ExerciseView }) {
+  const { logbook, performance, rows, unit } = view;
   const [isOpen, setOpen] = useState(false);
   const ramp = rows[0] ? steadyRamp(logbook, performance, rows[0]) : [];
   if (!ramp.length) return <View style={styles.none} />;
   return (
     <>
-      <RampLine
-        weights={ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')}
-        isDone={ramp.every(({ validated }) => validated)}
-        onPress={() => setOpen(true)}
-      />
-      {isOpen && <RampSheet stage={stage} ramp={ramp} onClose={() => setOpen(false)} />}
+      <Touchable onPress={() => setOpen(true)} style={styles.line}>
+        <Text variant="aside" numberOfLines={1} style={styles.weights}>
+          <Span tone="settled">Warm-up </Span>
+          {ramp.map(({ weightKg }) => formatAmount(weightKg, unit)).join(', ')}
+        </Text>
+        {ramp.every(({ validated }) => validated) ? (
+          <Icon name="checkmark" size={16} tone="done" label="Done" />
+        ) : (
+          <Icon name="chevron-forward" size={14} tone="caption" />
+        )}
+      </Touchable>
+      {isOpen && <RampSheet view={view} ramp={ramp} onClose={() => setOpen(false)} />}
     </>
   );
 }

@@ -10,7 +10,7 @@ import { reps } from '@tracker/domain/schema/fields';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { nextExercise } from '@tracker/domain/session/order';
 import { isPending, performanceOf, prefilledRows } from '@tracker/domain/session/rows';
-import type { Draft, Place } from '../place';
+import type { Draft, ScreenState } from '../screen-state';
 
 const WEIGHT_FIELDS = { kg: typedWeight('kg').optional(), lb: typedWeight('lb').optional() };
 const REPS_FIELD = typedNumber(reps).optional();
@@ -32,7 +32,7 @@ export function readDraft(draft: Draft | undefined, unit: Unit) {
 }
 
 /** The validated sets into which a correction was typed and not yet saved, as corrected. */
-export const correctionsIn = (logged: LoggedSession, { drafts }: Place, unit: Unit) =>
+export const correctionsIn = (logged: LoggedSession, { drafts }: ScreenState, unit: Unit) =>
   allSets(logged).flatMap((set) => {
     if (!set.validated || !drafts[set.id]) return [];
     const { values, isValid } = readDraft(drafts[set.id], unit);
@@ -40,34 +40,38 @@ export const correctionsIn = (logged: LoggedSession, { drafts }: Place, unit: Un
   });
 
 /** What the screen shows: one exercise, its rows, and the row in the fields. */
-export function stageOf(logbook: Logbook, logged: LoggedSession, place: Place) {
+export function exerciseViewOf(logbook: Logbook, logged: LoggedSession, screenState: ScreenState) {
   const next = nextExercise(logged);
   const performance =
-    performanceOf(logged, place.entryKey ?? '') ?? next ?? lastOf(logged.performances);
+    performanceOf(logged, screenState.entryKey ?? '') ?? next ?? lastOf(logged.performances);
   if (!performance) return undefined;
   const unit = unitOf(logbook);
   const edits = Object.fromEntries(
-    Object.entries(place.drafts).map(([id, draft]) => [id, readDraft(draft, unit).values]),
+    Object.entries(screenState.drafts).map(([id, draft]) => [id, readDraft(draft, unit).values]),
   );
   const rows = prefilledRows(logbook, performance, edits).filter(
     ({ validated }) => validated || !performance.entry.skipped,
   );
   const current =
-    rows.find(({ id, skipped }) => id === place.setId && !skipped) ?? rows.find(isPending);
+    rows.find(({ id, skipped }) => id === screenState.setId && !skipped) ?? rows.find(isPending);
   const exercise = exerciseOf(logbook, performance.entry.exerciseId);
-  return { logbook, logged, place, unit, performance, exercise, rows, current };
+  return { logbook, logged, screenState, unit, performance, exercise, rows, current };
 }
 
-export type Stage = NonNullable<ReturnType<typeof stageOf>>;
+export type ExerciseView = NonNullable<ReturnType<typeof exerciseViewOf>>;
 
 /** The page lingers on the exercise of a set just stored, so that its check and any record are seen. */
-export function lingeringOn(stored: SetLog | undefined, stage: Stage) {
-  const { logbook, logged, place, performance } = stage;
-  if (!stored || stored.entryKey === performance.entry.key) return stage;
-  const left = stageOf(logbook, logged, { ...place, entryKey: stored.entryKey, setId: undefined });
-  return left ? { ...left, current: undefined } : stage;
+export function lingeringOn(stored: SetLog | undefined, view: ExerciseView) {
+  const { logbook, logged, screenState, performance } = view;
+  if (!stored || stored.entryKey === performance.entry.key) return view;
+  const left = exerciseViewOf(logbook, logged, {
+    ...screenState,
+    entryKey: stored.entryKey,
+    setId: undefined,
+  });
+  return left ? { ...left, current: undefined } : view;
 }
 
 /** A row's number on screen, from 1. */
-export const numberOf = ({ rows }: Stage, { id }: { id: string }) =>
+export const numberOf = ({ rows }: ExerciseView, { id }: { id: string }) =>
   rows.findIndex((row) => row.id === id) + 1;
