@@ -156,7 +156,7 @@ test.describe('with a program', () => {
       return [
         tables.exerciseSetting.get('back-squat')?.stepKg,
         tables.favorite.has('back-squat'),
-        tables.order.get('a').linkedIds,
+        tables.order.get('a').supersets?.map((pair) => pair.split('/')[0]),
       ];
     };
     await expect.poll(stored).toEqual([5, true, ['plan-back-squat']]);

@@ -18,7 +18,9 @@ const write =
     const { replica } = requireData(runtime);
     const { stamps } = getState().head;
     const issued = nextStamp(stamps, runtime.environment.clock.now());
-    const entries = changes.map((change) => afterEdit(replica.find(change), change, issued));
+    const entries = changes.flatMap(
+      (change) => afterEdit(replica.find(change), change, issued) ?? [],
+    );
     dispatch(update(entries, { stamps: { ...stamps, issued } }));
   };
 

@@ -7,6 +7,7 @@ import { syncNow } from '@tracker/client/sync/commands';
 import { createBackend } from '@tracker/tools/sync-simulation/backend';
 import { Timeline } from '@tracker/tools/sync-simulation/timeline';
 import { expect, onTestFinished } from 'vitest';
+import { onEachDatabase } from '../../server/test/databases';
 
 export const NOW = Date.UTC(2027, 0, 6, 12);
 export const ADA = 'ada@example.com';
@@ -130,9 +131,9 @@ class TestDevice {
 }
 
 /** The real server, with time that stands still until `pass` is called. */
-export async function createWorld() {
+export async function createWorld(database?: string) {
   const timeline = new Timeline(NOW);
-  const backend = await createBackend(timeline.now);
+  const backend = await createBackend(timeline.now, database);
   onTestFinished(backend.close);
   let devices = 0;
   const newDevice = () => new TestDevice(`device-${++devices}`, { timeline, backend });
@@ -147,8 +148,7 @@ export async function createWorld() {
 }
 
 /** A phone and a tablet of one athlete, which both hold `records`. */
-export async function twoDevices(...records) {
-  const world = await createWorld();
+async function twoDevicesIn(world, records) {
   const phone = await world.signedIn();
   await phone.save(...records);
   await phone.sync();
@@ -160,6 +160,18 @@ export async function twoDevices(...records) {
   }
   return { ...world, phone, tablet, syncBoth };
 }
+
+export const twoDevices = async (...records) => twoDevicesIn(await createWorld(), records);
+
+/** Runs a suite on SQLite, and on PostgreSQL where there is one. */
+export const inEachWorld = (suite) =>
+  onEachDatabase((newDatabase) => {
+    const newWorld = async () => createWorld(await newDatabase());
+    suite({
+      createWorld: newWorld,
+      twoDevices: async (...records) => twoDevicesIn(await newWorld(), records),
+    });
+  });
 
 export const aWorkout = (id: string, name = 'Upper A') => ({ type: 'workout', id, name });
 export const workouts = (count: number) =>

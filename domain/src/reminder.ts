@@ -1,14 +1,13 @@
 import type { LocalDate } from './calendar';
 import type { Logbook } from './logbook/logbook';
 import { scheduleOn } from './logbook/plan';
-import type { Reminder } from './schema/athlete';
+import { NO_REMINDER } from './schema/defaults';
 import { WEEKDAY_NAMES } from './wording/dates';
 
-const OFF: Reminder = { type: 'reminder', id: 'reminder', days: [], time: '18:00' };
 const EVERY_DAY = WEEKDAY_NAMES.map((_, weekday) => weekday);
 
 /** A reminder with no days is off. */
-export const reminderOf = ({ tables }: Logbook) => tables.reminder.get('reminder') ?? OFF;
+export const reminderOf = ({ tables }: Logbook) => tables.reminder.get('reminder') ?? NO_REMINDER;
 
 /** The days that a reminder starts with: those of the plan, or all of them without one. */
 export function firstReminderDays(logbook: Logbook, today: LocalDate) {

@@ -1,3 +1,4 @@
+import { stampEdit } from '@tracker/domain/schema/edits';
 import { mergeRecords } from '@tracker/domain/schema/merge';
 import type { Change } from '@tracker/domain/schema/records';
 import type { PushResult, SyncRecord } from '@tracker/domain/schema/sync';
@@ -11,7 +12,8 @@ const isSame = (a: SyncRecord, b: SyncRecord) =>
 /** An edit always passes the version that it edits, whatever the clocks say. */
 export function afterEdit(held: Entry | undefined, change: Change, stamp: number) {
   const updatedAt = held ? Math.max(stamp, held.record.updatedAt + 1) : stamp;
-  return unsent(mergeRecords(held?.record, { ...change, updatedAt }));
+  const edited = stampEdit(held?.record, change, updatedAt);
+  return edited === held?.record ? undefined : unsent(mergeRecords(held?.record, edited));
 }
 
 export function afterPull(held: Entry | undefined, pulled: SyncRecord) {

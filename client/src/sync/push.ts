@@ -1,3 +1,4 @@
+import { setNoLaterThan } from '@tracker/domain/schema/parts';
 import {
   MAX_PUSH_BYTES,
   MAX_PUSH_RECORDS,
@@ -34,7 +35,7 @@ export const correctStamps =
     const corrected = requireData(runtime)
       .replica.unsent()
       .filter(({ updatedAt }) => isAhead(updatedAt, present))
-      .map((record) => unsent({ ...record, updatedAt: present }));
+      .map((record) => unsent(setNoLaterThan(record, present)));
     dispatch(update(corrected, { stamps: { ...stamps, issued: present } }));
   };
 

@@ -3,7 +3,8 @@ import { describe, expect, test } from 'vitest';
 import { sum } from '../arithmetic';
 import { restSec } from '../schema/fields';
 import { loadGrid } from './loadable';
-import { platesPerSide, STANDARD_RACKS } from './plates';
+import { STANDARD_RACKS } from '../schema/defaults';
+import { platesPerSide } from './plates';
 import { typedNumber, typedWeight } from './typed';
 import { fromKg, toKg } from './units';
 

@@ -1,12 +1,7 @@
 import { memoize } from '../collections';
-import type { Rack, Unit } from '../schema/athlete';
+import type { Rack } from '../schema/athlete';
 import { MAX_WEIGHT_KG } from '../schema/fields';
 import { fromKg } from './units';
-
-export const STANDARD_RACKS: Record<Unit, Rack> = {
-  kg: { type: 'rack', id: 'kg', bar: 20, plates: [25, 20, 15, 10, 5, 2.5, 1.25] },
-  lb: { type: 'rack', id: 'lb', bar: 45, plates: [45, 35, 25, 10, 5, 2.5] },
-};
 
 /** Plates are counted in fortieths of their unit, in which 0.125, 0.2 and 1.25 are all whole. */
 const TICKS = 40;

@@ -63,6 +63,7 @@ export const EMPTY_LOGBOOK: Logbook = {
     plannedExercise: new Map(),
     order: new Map(),
     schedule: new Map(),
+    scheduleDay: new Map(),
     weighIn: new Map(),
     food: new Map(),
     report: new Map(),

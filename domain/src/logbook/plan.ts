@@ -1,11 +1,11 @@
 import { weekdayOf, type LocalDate } from '../calendar';
-import { compareText, firstIndexWhere, memoize } from '../collections';
+import { compareText } from '../collections';
+import { parentIdOf } from '../schema/fields';
 import { WORKOUT_ORDER_ID, type Order, type Prescription } from '../schema/plan';
-import type { Logbook, Tables } from './logbook';
+import type { Logbook } from './logbook';
+import { plannedWeekOn } from './weeks';
 
 type WithTables = Pick<Logbook, 'tables'>;
-
-const ALL_REST: readonly null[] = Array.from({ length: 7 }, () => null);
 
 /** What the order does not name, because another device added it, comes last. */
 function arrange<Item extends { id: string }>(items: Item[], order: Order | undefined) {
@@ -23,18 +23,25 @@ export const plannedExercisesOf = ({ tables }: WithTables, workoutId: string) =>
     tables.order.get(workoutId),
   );
 
-export const isLinkedToNext = ({ tables }: WithTables, workoutId: string, plannedId: string) =>
-  tables.order.get(workoutId)?.linkedIds?.includes(plannedId) ?? false;
+/** Each id with the one after it, as `first/second`. */
+export const neighboursIn = (ids: readonly string[]) =>
+  ids.slice(1).map((second, place) => `${ids[place]}/${second}`);
 
-const byDate = memoize((schedules: Tables['schedule']) =>
-  [...schedules.values()].sort((a, b) => compareText(a.id, b.id)),
-);
+/** The pairs of a workout's exercises that are done as supersets. */
+export function supersetsOf(logbook: WithTables, workoutId: string) {
+  const { supersets, linkedIds } = logbook.tables.order.get(workoutId) ?? {};
+  if (!supersets?.length && !linkedIds?.length) return [];
+  return neighboursIn(plannedExercisesOf(logbook, workoutId).map(({ id }) => id)).filter(
+    (pair) => supersets?.includes(pair) || linkedIds?.includes(parentIdOf(pair)),
+  );
+}
+
+export const isLinkedToNext = (logbook: WithTables, workoutId: string, plannedId: string) =>
+  supersetsOf(logbook, workoutId).some((pair) => parentIdOf(pair) === plannedId);
 
 /** The week as it was planned on `date`: a workout's id or rest for each day, Monday first. */
-export function scheduleOn({ tables }: WithTables, date: LocalDate): readonly (string | null)[] {
-  const schedules = byDate(tables.schedule);
-  return schedules[firstIndexWhere(schedules, ({ id }) => id > date) - 1]?.days ?? ALL_REST;
-}
+export const scheduleOn = (logbook: WithTables, date: LocalDate): readonly (string | null)[] =>
+  plannedWeekOn(logbook, date).days;
 
 /** The id of the workout that was planned for `date`, which may since have been deleted. */
 export const workoutIdOn = (logbook: WithTables, date: LocalDate) =>

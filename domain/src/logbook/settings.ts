@@ -1,19 +1,9 @@
 import { loadGrid } from '../loads/loadable';
-import { STANDARD_RACKS } from '../loads/plates';
-import type { Display } from '../schema/athlete';
+import { DEFAULT_DISPLAY, STANDARD_RACKS } from '../schema/defaults';
 import type { Exercise } from '../schema/exercise';
 import type { Logbook } from './logbook';
 
 type WithTables = Pick<Logbook, 'tables'>;
-
-// Defaults are read here and never written, so a new device cannot overwrite a choice.
-const DEFAULT_DISPLAY: Display = {
-  type: 'display',
-  id: 'display',
-  style: 'matte',
-  palette: 'sand',
-  weightUnit: 'kg',
-};
 
 export const profileOf = ({ tables }: WithTables) => tables.profile.get('profile');
 

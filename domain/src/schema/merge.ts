@@ -1,11 +1,25 @@
+import { haveSameSubject } from './edits';
+import { blend, newerParts, setAtOf } from './parts';
 import { isTombstone } from './records';
 import type { Session } from './session';
-import type { SyncRecord } from './sync';
+import { MAX_RECORD_BYTES, type SyncRecord } from './sync';
 
 /** The later write wins. A tie goes to the greater JSON text, which every party can work out. */
 function supersedes(incoming: SyncRecord, held: SyncRecord) {
   if (incoming.updatedAt !== held.updatedAt) return incoming.updatedAt > held.updatedAt;
   return JSON.stringify(incoming) > JSON.stringify(held);
+}
+
+/** The version that was last written whole, with the parts that the other has set since. */
+function mergeParts(winner: SyncRecord, loser: SyncRecord) {
+  if (isTombstone(winner) || isTombstone(loser)) return winner;
+  const lead = setAtOf(winner).whole - setAtOf(loser).whole;
+  const loserIsBase = lead < 0 || (lead === 0 && newerParts(loser, winner).length > 0);
+  const [base, other] = loserIsBase ? [loser, winner] : [winner, loser];
+  if (!haveSameSubject(base, other)) return base;
+  const blended = blend(base, other);
+  // Fields that no version of the app knows could otherwise pile up without end.
+  return blended === base || JSON.stringify(blended).length <= MAX_RECORD_BYTES ? blended : winner;
 }
 
 const hasUsedTrial = (record: SyncRecord) =>
@@ -51,5 +65,5 @@ export function mergeRecords(held: SyncRecord | undefined, incoming: SyncRecord)
   if (!held) return incoming;
   const [winner, loser] = supersedes(incoming, held) ? [incoming, held] : [held, incoming];
   const kept = wouldEraseTraining(winner, loser) ? loser : keepingWhatWasUsed(winner, loser);
-  return kept ? { ...kept, updatedAt: winner.updatedAt + 1 } : winner;
+  return kept ? { ...kept, updatedAt: winner.updatedAt + 1 } : mergeParts(winner, loser);
 }

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import {
+  childId,
   id,
   localDate,
   name,
   restSec,
   setCount,
   targetReps,
+  weekday,
   weightKg,
   wholeNumber,
 } from './fields';
@@ -47,18 +49,38 @@ export const order = z.object({
   type: z.literal('order'),
   id,
   ids: z.array(id).max(100),
-  /** Planned exercises that form a superset with the one after them. */
+  /** Pairs of planned exercises, `first/second`. Each is a superset while the two are neighbours. */
+  supersets: z.array(childId).max(100).optional(),
+  /** How the first release stored supersets: the first of each pair. */
   linkedIds: z.array(id).max(100).optional(),
 });
 
-/** The week as planned from the date in its id onwards: a workout or rest, Monday first. */
+/** A program's whole week, from the date in its id onwards: a workout or rest, Monday first. */
 export const schedule = z.object({
   type: z.literal('schedule'),
   id: localDate,
+  programId: id.optional(),
   days: z.array(id.nullable()).length(7),
+  /** Onboarding wrote it, so it replaces no week that was there before. */
+  starter: z.boolean().optional(),
+});
+
+/**
+ * One weekday set anew from `date` on. It stands apart from the week so that days set on two devices
+ * both hold, and it names its program so that it never lands in the week of another.
+ */
+export const scheduleDay = z.object({
+  type: z.literal('scheduleDay'),
+  id: childId,
+  date: localDate,
+  programId: id.optional(),
+  weekday,
+  workoutId: id.nullable(),
 });
 
 export type Workout = z.infer<typeof workout>;
 export type Prescription = z.infer<typeof prescription>;
 export type PlannedExercise = z.infer<typeof plannedExercise>;
 export type Order = z.infer<typeof order>;
+export type Schedule = z.infer<typeof schedule>;
+export type ScheduleDay = z.infer<typeof scheduleDay>;

@@ -4,7 +4,7 @@ import { decision } from './decision';
 import { customExercise, exerciseSetting, favorite } from './exercise';
 import { importBatch } from './import-batch';
 import { food, foodEntry, weighIn } from './nutrition';
-import { order, plannedExercise, schedule, workout } from './plan';
+import { order, plannedExercise, schedule, scheduleDay, workout } from './plan';
 import { report } from './report';
 import { session, setLog } from './session';
 
@@ -25,6 +25,7 @@ export const recordSchemas = {
   plannedExercise,
   order,
   schedule,
+  scheduleDay,
   session,
   set: setLog,
   decision,

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { planned, session, tier, workout } from '../../test/builders';
 import { training } from '../../test/training';
 import { exerciseOf } from '../catalog/lookup';
-import { STANDARD_RACKS } from '../loads/plates';
+import { STANDARD_RACKS } from '../schema/defaults';
 import { toKg } from '../loads/units';
 import { EMPTY_LOGBOOK } from '../logbook/logbook';
 import { finishSession } from './ending';

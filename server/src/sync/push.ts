@@ -1,4 +1,5 @@
 import { mergeRecords } from '@tracker/domain/schema/merge';
+import { setNoLaterThan } from '@tracker/domain/schema/parts';
 import {
   MAX_PUSH_RECORDS,
   type PushResponse,
@@ -46,8 +47,7 @@ async function settle(
   if (!isFromTheFuture(sent, now)) return mergeRecords(held, sent);
   const isLatest = await isLatestClaim(trx, caller.tokenHash, sent);
   if (held && !isLatest) return held;
-  const updatedAt = Math.min(sent.updatedAt, stampAfter(held, now));
-  return mergeRecords(held, { ...sent, updatedAt });
+  return mergeRecords(held, setNoLaterThan(sent, stampAfter(held, now)));
 }
 
 /** Merges the admitted records into the draft, in the order sent. */

@@ -6,9 +6,9 @@ import { createServer } from '@tracker/server/server';
 
 type Request = Omit<Parameters<Fetch>[1], 'signal'>;
 
-/** The real server on an in-memory database, reached without a socket. */
-export async function createBackend(now: () => number) {
-  const server = await createServer({ access: { mode: 'local' }, now });
+/** The real server, reached without a socket. Its database is in memory unless one is named. */
+export async function createBackend(now: () => number, database?: string) {
+  const server = await createServer({ access: { mode: 'local' }, now, database });
   const { app, db } = server;
 
   async function answer(url: string, { method, headers, body }: Request) {

@@ -2,9 +2,16 @@ import { exerciseOf } from '../../catalog/lookup';
 import { isSamePrescription } from '../../prescription/prescription';
 import { isSameWeight } from '../../loads/units';
 import type { Logbook } from '../../logbook/logbook';
-import { isLinkedToNext, plannedExercisesOf, prescriptionOf } from '../../logbook/plan';
+import {
+  isLinkedToNext,
+  neighboursIn,
+  plannedExercisesOf,
+  prescriptionOf,
+  supersetsOf,
+} from '../../logbook/plan';
 import { profileOf } from '../../logbook/settings';
 import type { Exercise } from '../../schema/exercise';
+import { parentIdOf } from '../../schema/fields';
 import type { Order, PlannedExercise, Prescription } from '../../schema/plan';
 import { removalOf, type Change } from '../../schema/records';
 import { schemeFor, type Scheme } from '../generate/schemes';
@@ -29,18 +36,19 @@ export function defaultPrescription(logbook: Logbook, exercise: Exercise, leads 
 }
 
 /** A superset lasts only while its two exercises stay neighbours. */
-function orderOf(logbook: Logbook, workoutId: string, ids: readonly string[]): Order {
-  const before = idsIn(logbook, workoutId);
-  const keepsPartner = (id: string, place: number) =>
-    place + 1 < ids.length && ids[place + 1] === before[before.indexOf(id) + 1];
+function orderOf(
+  logbook: Logbook,
+  workoutId: string,
+  ids: readonly string[],
+  supersets = supersetsOf(logbook, workoutId),
+): Order {
+  const { linkedIds: _nowPairs, ...held } = logbook.tables.order.get(workoutId) ?? {};
   return {
-    ...logbook.tables.order.get(workoutId),
+    ...held,
     type: 'order',
     id: workoutId,
     ids: [...ids],
-    linkedIds: ids.filter(
-      (id, place) => isLinkedToNext(logbook, workoutId, id) && keepsPartner(id, place),
-    ),
+    supersets: neighboursIn(ids).filter((pair) => supersets.includes(pair)),
   };
 }
 
@@ -71,11 +79,12 @@ export function removePlannedExercise(logbook: Logbook, planned: PlannedExercise
 
 /** Links an exercise with the next one as a superset, or parts them. */
 export function setSuperset(logbook: Logbook, planned: PlannedExercise, linked: boolean): Change[] {
-  const order = orderOf(logbook, planned.workoutId, idsIn(logbook, planned.workoutId));
-  const linkedIds = order.ids
-    .slice(0, -1)
-    .filter((id) => (id === planned.id ? linked : order.linkedIds?.includes(id)));
-  return [{ ...order, linkedIds }];
+  const { workoutId } = planned;
+  const ids = idsIn(logbook, workoutId);
+  const supersets = neighboursIn(ids).filter((pair) =>
+    parentIdOf(pair) === planned.id ? linked : isLinkedToNext(logbook, workoutId, parentIdOf(pair)),
+  );
+  return [orderOf(logbook, workoutId, ids, supersets)];
 }
 
 function withTargets(planned: PlannedExercise, targets: Prescription, estimated?: boolean) {

@@ -1,7 +1,8 @@
 import type { LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
 import { plannedExercisesOf, scheduleOn, workoutsOf } from '../../logbook/plan';
-import { WORKOUT_ORDER_ID, type Workout } from '../../schema/plan';
+import { plannedWeekOn } from '../../logbook/weeks';
+import { WORKOUT_ORDER_ID, type Schedule, type Workout } from '../../schema/plan';
 import { removalOf, type Change } from '../../schema/records';
 
 export const MAX_WORKOUTS = 30;
@@ -22,25 +23,32 @@ export const addWorkout = (logbook: Logbook, id: string, name: string): Change[]
 
 export const renameWorkout = (workout: Workout, name: string): Change[] => [{ ...workout, name }];
 
-/** The week changes from `date` on, so that earlier weeks are judged as they were planned. */
-const replanWeek = (
-  logbook: Logbook,
-  date: LocalDate,
-  replan: (workoutId: string | null, weekday: number) => string | null,
-): Change => ({
-  ...logbook.tables.schedule.get(date),
-  type: 'schedule',
-  id: date,
-  days: scheduleOn(logbook, date).map(replan),
-});
-
-/** Gives a weekday a workout, or rest for `null`. */
-export const assignDay = (
+/**
+ * Gives a weekday a workout, or rest for `null`. The week changes from `date` on, so that earlier
+ * weeks are judged as they were planned.
+ */
+export function assignDay(
   logbook: Logbook,
   date: LocalDate,
   weekday: number,
   workoutId: string | null,
-): Change[] => [replanWeek(logbook, date, (before, day) => (day === weekday ? workoutId : before))];
+): Change[] {
+  const { programId } = plannedWeekOn(logbook, date);
+  const id = `${programId ?? 'week'}/${date}.${weekday}`;
+  return [{ type: 'scheduleDay', id, date, ...(programId && { programId }), weekday, workoutId }];
+}
+
+/** Starts a program's whole week on `date`. Days that were set for any other program no longer count. */
+export function planWeek(
+  { tables }: Logbook,
+  date: LocalDate,
+  week: Omit<Schedule, 'type' | 'id'>,
+): Change[] {
+  const outdated = [...tables.scheduleDay.values()].filter(
+    (day) => day.programId === week.programId && day.date >= date,
+  );
+  return [{ ...week, type: 'schedule', id: date }, ...outdated.map(removalOf)];
+}
 
 export const removalsOfWorkout = (logbook: Logbook, id: string): Change[] => [
   removalOf({ type: 'workout', id }),
@@ -50,7 +58,8 @@ export const removalsOfWorkout = (logbook: Logbook, id: string): Change[] => [
 
 /** Its days become rest days. Its sessions stay in the history. */
 export function deleteWorkout(logbook: Logbook, id: string, date: LocalDate): Change[] {
-  const removals = removalsOfWorkout(logbook, id);
-  if (!scheduleOn(logbook, date).includes(id)) return removals;
-  return [...removals, replanWeek(logbook, date, (before) => (before === id ? null : before))];
+  const rests = scheduleOn(logbook, date).flatMap((held, weekday) =>
+    held === id ? assignDay(logbook, date, weekday, null) : [],
+  );
+  return [...removalsOfWorkout(logbook, id), ...rests];
 }

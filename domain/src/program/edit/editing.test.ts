@@ -3,10 +3,10 @@ import { logbookOf, planned, profile, schedule, workout } from '../../../test/bu
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { setupOf } from '../../prescription/setup';
 import { steppedWeight } from '../../coach/rules/progression';
-import { STANDARD_RACKS } from '../../loads/plates';
+import { STANDARD_RACKS } from '../../schema/defaults';
 import { applyChanges } from '../../logbook/apply';
 import { reversalOf } from '../../logbook/find';
-import { plannedExercisesOf, scheduleOn, workoutsOf } from '../../logbook/plan';
+import { plannedExercisesOf, scheduleOn, workoutsOf, supersetsOf } from '../../logbook/plan';
 import {
   addPlannedExercise,
   editPlannedExercise,
@@ -60,7 +60,8 @@ describe('the week', () => {
 
 describe('a workout', () => {
   const linked = after(setSuperset(logbook, curl, true));
-  const linksAfter = (changes) => applyChanges(linked, changes).tables.order.get('a').linkedIds;
+  const linksAfter = (changes) =>
+    supersetsOf(applyChanges(linked, changes), 'a').map((pair) => pair.split('/')[0]);
 
   test('has main lifts only among its first two', () => {
     expect([squat, curl, row].map((entry) => isMainLift(logbook, entry))).toEqual([

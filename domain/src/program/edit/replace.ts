@@ -3,7 +3,7 @@ import type { Logbook } from '../../logbook/logbook';
 import { workoutsOf } from '../../logbook/plan';
 import { WORKOUT_ORDER_ID, type PlannedExercise } from '../../schema/plan';
 import type { Change } from '../../schema/records';
-import { removalsOfWorkout } from './edit-workouts';
+import { planWeek, removalsOfWorkout } from './edit-workouts';
 
 export interface DraftWorkout {
   name: string;
@@ -49,6 +49,9 @@ export function replaceProgram(logbook: Logbook, program: DraftProgram, date: Lo
     ...workoutsOf(logbook).flatMap(({ id }) => removalsOfWorkout(logbook, id)),
     ...workouts.flatMap((workout) => recordsOf(workout, workout.id)),
     { type: 'order', id: WORKOUT_ORDER_ID, ids: workouts.map(({ id }) => id) },
-    { type: 'schedule', id: date, days: Array.from({ length: 7 }, (_, day) => workoutIdOn(day)) },
+    ...planWeek(logbook, date, {
+      programId: program.id,
+      days: Array.from({ length: 7 }, (_, day) => workoutIdOn(day)),
+    }),
   ];
 }

@@ -146,7 +146,7 @@ test('two devices that both finish onboarding make one program', () => {
 
 test('an athlete for whom the empty bar is heavy presses dumbbells, and pulls with assistance', () => {
   const logbook = logbookOf(onboard({ sex: 'female', weightKg: 55, goal: 'hypertrophy' }));
-  const [press, pull] = exercisesOf(logbook, 'first-3');
+  const [press, pull] = exercisesOf(logbook, workoutsOf(logbook)[2].id);
   expect([press.id, pull.id]).toEqual(['dumbbell-shoulder-press', 'assisted-pull-up']);
 });
 
