@@ -13,6 +13,7 @@ const SETUP_TYPES: ReadonlySet<string> = new Set<RecordType>([
   'plannedExercise',
   'order',
   'schedule',
+  'scheduleDay',
 ]);
 
 const keyOf = ({ type, id }: Change) => `${type} ${id}`;

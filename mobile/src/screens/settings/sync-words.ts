@@ -23,6 +23,7 @@ export const RECORD_LABELS: Record<RecordType, string> = {
   plannedExercise: 'Planned exercise',
   order: 'Order of a list',
   schedule: 'Training week',
+  scheduleDay: 'Day of the week',
   session: 'Session',
   set: 'Set',
   decision: 'Answer to a suggestion',
