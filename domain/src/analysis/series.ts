@@ -7,7 +7,6 @@ import { unitOf } from '../logbook/settings';
 import type { Unit } from '../schema/athlete';
 import type { Exercise } from '../schema/exercise';
 import { estimateName } from '../wording/records';
-import { weighInsOf } from '../logbook/body-weight';
 import { curveOf, measureFor, MEASURES } from './curve';
 import { weeklyVolumes } from './volume';
 
@@ -18,6 +17,8 @@ export interface ChartPoint {
   name?: string;
   /** The heaviest weight of the day, under an estimate. */
   topWeight?: number;
+  /** The level that a noisy reading scatters around. */
+  trend?: number;
 }
 
 /** What a chart draws, in the athlete's unit and oldest first. */
@@ -38,7 +39,7 @@ export function liftSeries(history: History, exercise: Exercise, unit: Unit): Se
     const figure = MEASURES[measure](bests);
     if (figure === undefined) return [];
     if (measure === 'reps') return { date, value: figure };
-    const value = sign * fromKg(figure, unit);
+    const value = sign * fromKg(figure, unit, measure === 'oneRepMax' ? 1 : 2);
     const estimate = measure === 'oneRepMax' && bests.strongest;
     if (!estimate) return { date, value };
     return {
@@ -56,15 +57,6 @@ export function liftSeries(history: History, exercise: Exercise, unit: Unit): Se
   return { name: names[measure], unit: measure === 'reps' ? 'reps' : unit, points };
 }
 
-export function bodyWeightSeries(logbook: Logbook): Series {
-  const unit = unitOf(logbook);
-  const points = weighInsOf(logbook).map(({ id, weightKg }) => ({
-    date: id,
-    value: fromKg(weightKg, unit),
-  }));
-  return { name: 'Body weight', unit, points };
-}
-
 /** A point for each week's Monday. An athlete who mostly lifts no load has reps in place of weight. */
 export function volumeSeries(logbook: Logbook, today: LocalDate, weekCount: number): Series {
   const unit = unitOf(logbook);
@@ -76,7 +68,7 @@ export function volumeSeries(logbook: Logbook, today: LocalDate, weekCount: numb
     unit: countsReps ? 'reps' : unit,
     points: weeks.map(({ monday, volumeKg, reps }) => ({
       date: monday,
-      value: countsReps ? reps : fromKg(volumeKg, unit),
+      value: countsReps ? reps : fromKg(volumeKg, unit, 0),
     })),
   };
 }

@@ -9,7 +9,9 @@ export const WEIGHT_TOLERANCE_KG = 0.01;
 /** Unrounded, so that what was typed in pounds is what is shown. */
 export const toKg = (amount: number, unit: Unit) => (unit === 'kg' ? amount : amount * KG_PER_LB);
 
-export const fromKg = (kg: number, unit: Unit) => roundTo(unit === 'kg' ? kg : kg / KG_PER_LB, 2);
+/** Ask for the decimals that will be shown: rounding twice makes 79.946 into 80. */
+export const fromKg = (kg: number, unit: Unit, decimals = 2) =>
+  roundTo(unit === 'kg' ? kg : kg / KG_PER_LB, decimals);
 
 export const isSameWeight = (aKg: number, bKg: number) =>
   Math.abs(aKg - bKg) <= WEIGHT_TOLERANCE_KG;

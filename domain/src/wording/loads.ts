@@ -7,7 +7,7 @@ import { countOf, formatNumber } from './numbers';
 
 /** `102.5`, in the athlete's unit. */
 export const formatAmount = (kg: number, unit: Unit, decimals = 2) =>
-  formatNumber(fromKg(kg, unit), decimals);
+  formatNumber(fromKg(kg, unit, decimals), decimals);
 
 /** `102.5 kg`. */
 export const formatWeight = (kg: number, unit: Unit, decimals = 2) =>

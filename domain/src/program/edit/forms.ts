@@ -1,9 +1,11 @@
 import { z } from 'zod';
-import type { LocalDate } from '../../calendar';
+import { clamp } from '../../arithmetic';
+import { addDays, datesIn, type LocalDate } from '../../calendar';
 import { allExercises } from '../../catalog/lookup';
 import { typedNumber, typedWeight } from '../../loads/typed';
 import type { Logbook } from '../../logbook/logbook';
-import { GOALS, LEVELS, profile, rack, SEXES, type Unit } from '../../schema/athlete';
+import { workoutOn, workoutsOf } from '../../logbook/plan';
+import { GOALS, LEVELS, profile, rack, SEXES, type Profile, type Unit } from '../../schema/athlete';
 import { EQUIPMENT, exerciseSetting, LOADINGS, MUSCLES } from '../../schema/exercise';
 import { name, restSec, setCount, targetReps, wholeNumber } from '../../schema/fields';
 import { bodyWeightKg } from '../../schema/nutrition';
@@ -43,7 +45,34 @@ export const rackForm = z.object({
   dumbbellStep: optional(typedNumber(rack.shape.dumbbellStep.unwrap())),
 });
 
-export const workoutForm = z.object({ name });
+const comparable = (text: string) => text.toLowerCase().replace(/\s+/g, ' ');
+
+/** The week shows a workout by its name alone. `ownName` is that of the one being renamed. */
+export function workoutForm(logbook: Logbook, ownName?: string) {
+  const taken = workoutsOf(logbook).flatMap((workout) =>
+    workout.name === ownName ? [] : comparable(workout.name),
+  );
+  return z.object({
+    name: name
+      .refine(
+        (text) => !/^rest( day)?$/.test(comparable(text)),
+        'That is the name of a day without a workout',
+      )
+      .refine((text) => !taken.includes(comparable(text)), 'Another workout has this name'),
+  });
+}
+
+/** The profile's choices, with as many days as the week has now, where a split has that many. */
+export function rebuildDefaults(logbook: Logbook, athlete: Profile, today: LocalDate) {
+  const { minValue, maxValue } = profile.shape.daysPerWeek;
+  const planned = datesIn({ first: today, last: addDays(today, 6) }).filter((date) =>
+    workoutOn(logbook, date),
+  ).length;
+  return {
+    ...athlete,
+    daysPerWeek: planned ? clamp(planned, minValue ?? 0, maxValue ?? 7) : athlete.daysPerWeek,
+  };
+}
 
 export const targetsForm = (unit: Unit) =>
   z

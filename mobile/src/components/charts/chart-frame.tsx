@@ -1,10 +1,8 @@
 import type { ChartPoint } from '@tracker/domain/analysis/series';
 import { useState, type ReactNode } from 'react';
-import { View, type GestureResponderEvent } from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 import { haptics } from '@/services/haptics';
-import { makeStyles } from '@/theme/theme';
-import { space } from '@/theme/tokens';
 import { Column, Inline } from '../layout/stack';
 import { Text } from '../text';
 
@@ -14,8 +12,8 @@ interface ChartFrameProps {
   height: number;
   first: string;
   last: string;
-  /** Names a second, thin line. */
-  thinLine?: string;
+  /** Names what is drawn besides the bold line. */
+  legend?: ReactNode;
   /** The point under a finger, which is from 0 at the left to 1 at the right. */
   pointAt: (share: number) => ChartPoint | undefined;
   touched: ChartPoint | undefined;
@@ -26,8 +24,7 @@ interface ChartFrameProps {
 
 /** A drawing as wide as the page, with its first and last date below, that is read by touch. */
 export function ChartFrame(props: ChartFrameProps) {
-  const { label, height, first, last, thinLine, pointAt, touched, onTouch, children } = props;
-  const styles = useStyles();
+  const { label, height, first, last, legend, pointAt, touched, onTouch, children } = props;
   const [width, setWidth] = useState(0);
   const scrub = ({ nativeEvent }: GestureResponderEvent) => {
     const point = pointAt(nativeEvent.locationX / width);
@@ -60,24 +57,18 @@ export function ChartFrame(props: ChartFrameProps) {
         <Text aria-hidden variant="axis">
           {first}
         </Text>
-        {thinLine && (
-          <Inline gap="xs">
-            <View style={styles.swatch} />
-            <Text variant="axis">{thinLine}</Text>
-          </Inline>
-        )}
         {last !== first && (
           <Text aria-hidden variant="axis">
             {last}
           </Text>
         )}
       </Inline>
+      {legend}
     </Column>
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   // Touches land on the frame and not on a line, so that their place is measured from its edge.
   canvas: { pointerEvents: 'box-only' },
-  swatch: { width: space.md, height: 1.5, backgroundColor: colors.caption },
-}));
+});

@@ -1,6 +1,7 @@
 import { workoutForm } from '@tracker/domain/program/edit/forms';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
+import { useLogbook } from '@/state/logbook';
 
 interface NameSheetProps {
   /** The name so far. A new workout has none. */
@@ -10,7 +11,7 @@ interface NameSheetProps {
 }
 
 export function NameSheet({ name, onSave, onClose }: NameSheetProps) {
-  const form = useZodForm(workoutForm, { name: name ?? '' });
+  const form = useZodForm(workoutForm(useLogbook(), name), { name: name ?? '' });
   const submit = form.handleSubmit((values) => {
     onClose();
     onSave(values.name);

@@ -24,6 +24,9 @@ export function CurveScreen() {
     () => [...(history.byExercise.get(id) ?? [])].reverse(),
     [history, id],
   );
+  const events = performances
+    .filter(({ session }) => records.has(session.id))
+    .map(({ session }) => ({ date: session.date, kind: 'record' as const, label: 'Record' }));
 
   return (
     <ListScreen
@@ -46,7 +49,7 @@ export function CurveScreen() {
     >
       {series.points.length > 0 && (
         <ChartGate title="Curve over time">
-          <Trend series={series} isUpBetter />
+          <Trend series={series} events={events} isUpBetter />
         </ChartGate>
       )}
     </ListScreen>

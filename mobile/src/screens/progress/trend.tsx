@@ -5,7 +5,7 @@ import { formatDay, formatShortDate } from '@tracker/domain/wording/dates';
 import { formatChange, formatNumber } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';
 import { Figure } from '@/components/charts/figure';
-import { LineChart } from '@/components/charts/line-chart';
+import { LineChart, type ChartEvent } from '@/components/charts/line-chart';
 import { Chips } from '@/components/controls/chips';
 import { Column } from '@/components/layout/stack';
 import { Span } from '@/components/text';
@@ -20,12 +20,13 @@ const RANGES = [
 
 interface TrendProps {
   series: Series;
+  events?: readonly ChartEvent[];
   /** Unset where neither direction is progress. */
   isUpBetter?: boolean;
 }
 
 /** A range to choose, the latest figure with its change over that range, and the line. */
-export function Trend({ series: { name, unit, points }, isUpBetter }: TrendProps) {
+export function Trend({ series: { name, unit, points }, events, isUpBetter }: TrendProps) {
   const today = useToday();
   const [days, setDays] = useState(182);
   const [touched, setTouched] = useState<ChartPoint>();
@@ -38,13 +39,13 @@ export function Trend({ series: { name, unit, points }, isUpBetter }: TrendProps
   if (!first || !latest) return null;
 
   const current = touched ?? latest;
-  const change = current.value - first.value;
+  const change = (current.trend ?? current.value) - (first.trend ?? first.value);
   const spoken = ({ value, date }: ChartPoint) =>
-    `${formatNumber(value, 1)} ${unit} on ${formatShortDate(date, today)}`;
+    `${formatNumber(value, 2)} ${unit} on ${formatShortDate(date, today)}`;
   const caption = (
     <>
       {touched ? formatDay(touched.date, today) : (current.name ?? name)}
-      {current !== first && ', '}
+      {current !== first && (current.trend === undefined ? ', ' : ', trend ')}
       {current !== first && (
         <Span tone={isUpBetter && change > 0 ? 'done' : 'caption'}>{formatChange(change, 1)}</Span>
       )}
@@ -54,11 +55,11 @@ export function Trend({ series: { name, unit, points }, isUpBetter }: TrendProps
   return (
     <Column gap="md">
       <Chips label="Range" options={RANGES} value={days} onChange={setDays} />
-      <Figure value={current.value} decimals={1} unit={unit} caption={caption} />
+      <Figure value={current.value} decimals={2} unit={unit} caption={caption} />
       <LineChart
         label={`${name}, from ${spoken(first)} to ${spoken(latest)}`}
         points={shown}
-        touched={touched}
+        events={events}
         onTouch={setTouched}
       />
     </Column>

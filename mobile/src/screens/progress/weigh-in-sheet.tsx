@@ -1,7 +1,6 @@
 import { lastOf } from '@tracker/domain/collections';
-import { saveWeighIn } from '@tracker/domain/logbook/body-weight';
+import { bodyWeightIn, saveWeighIn } from '@tracker/domain/logbook/body-weight';
 import { typedWeight } from '@tracker/domain/loads/typed';
-import { fromKg } from '@tracker/domain/loads/units';
 import { bodyWeightKg, type WeighIn } from '@tracker/domain/schema/nutrition';
 import { removalOf } from '@tracker/domain/schema/records';
 import { Controller } from 'react-hook-form';
@@ -24,6 +23,7 @@ export function WeighInSheet({ weighIns, editing, onClose }: WeighInSheetProps) 
   const commit = useCommit();
   const unit = useUnit();
   const today = useToday();
+  const shown = editing ? String(bodyWeightIn(editing.weightKg, unit)) : '';
   const form = useZodForm(
     z.object({
       date: z.iso
@@ -31,14 +31,16 @@ export function WeighInSheet({ weighIns, editing, onClose }: WeighInSheetProps) 
         .refine((date) => date <= today, 'Choose today or an earlier day'),
       weight: typedWeight(unit, bodyWeightKg),
     }),
-    { date: editing?.id ?? today, weight: editing ? String(fromKg(editing.weightKg, unit)) : '' },
+    { date: editing?.id ?? today, weight: shown },
   );
   const latest = lastOf(weighIns);
 
   const save = form.handleSubmit(({ date, weight }) => {
     const replacesAnother = weighIns.some((other) => other.id === date && other !== editing);
+    // A weight that is only shown in this unit is not rounded to it by a change of date.
+    const weightKg = editing && form.getValues('weight') === shown ? editing.weightKg : weight;
     commit(
-      saveWeighIn(date, weight, editing),
+      saveWeighIn(date, weightKg, editing),
       replacesAnother ? { undo: 'That day’s weigh-in was replaced' } : undefined,
     );
     onClose();
@@ -63,7 +65,7 @@ export function WeighInSheet({ weighIns, editing, onClose }: WeighInSheetProps) 
         suffix={unit}
         inputMode="decimal"
         autoFocus
-        placeholder={latest && String(fromKg(latest.weightKg, unit))}
+        placeholder={latest && String(bodyWeightIn(latest.weightKg, unit))}
         onSubmitEditing={() => save()}
       />
       <Controller

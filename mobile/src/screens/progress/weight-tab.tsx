@@ -1,9 +1,8 @@
-import { weighInsOf } from '@tracker/domain/logbook/body-weight';
-import { bodyWeightSeries } from '@tracker/domain/analysis/series';
+import { formatBodyWeight, weighInsOf } from '@tracker/domain/logbook/body-weight';
+import { bodyWeightSeries } from '@tracker/domain/nutrition/weight-trend';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { WeighIn } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';
-import { formatWeight } from '@tracker/domain/wording/loads';
 import { useMemo, useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Empty } from '@/components/layout/empty';
@@ -34,7 +33,7 @@ export function WeightTab({ tabs }: { tabs: ReactNode }) {
           renderItem: ({ item }) => (
             <Row
               title={formatDay(item.id, today)}
-              value={formatWeight(item.weightKg, unitOf(logbook), 1)}
+              value={formatBodyWeight(item.weightKg, unitOf(logbook))}
               onPress={() => setSheet({ editing: item })}
             />
           ),

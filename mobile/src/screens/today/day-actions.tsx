@@ -1,19 +1,15 @@
-import { isNearTrialEnd } from '@tracker/domain/billing';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import type { Workout } from '@tracker/domain/schema/plan';
 import { sessionsLeft } from '@tracker/domain/tiers';
 import { wordMissed } from '@tracker/domain/today/wording';
-import { countOf } from '@tracker/domain/wording/numbers';
 import { router } from 'expo-router';
 import { StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Column, Inline } from '@/components/layout/stack';
-import { Text } from '@/components/text';
-import { describeEnd } from '@/screens/paywall/plans';
 import { useStartWorkout } from '@/screens/session/use-start-workout';
-import { now } from '@/state/clock';
-import { useEntitlement, useFeature } from '@/state/feature';
+import { useNow } from '@/state/clock';
+import { useFeature } from '@/state/feature';
 import { ChangeDay } from './change-day';
 import type { Day } from './use-day';
 
@@ -22,30 +18,18 @@ interface StartProps {
   day: Day;
 }
 
-function StartButton({ workout, day, left }: StartProps & { left: number }) {
+function StartButton({ workout, day, locked }: StartProps & { locked: boolean }) {
   const { isDue, missed } = day.agenda;
   const start = useStartWorkout();
-  const entitlement = useEntitlement();
-  const isFree = left < Infinity;
-  const facts = [
-    isNearTrialEnd(entitlement, now().at) && describeEnd(entitlement, isFree),
-    isFree && `${countOf(left, 'session')} left on Free`,
-  ].filter(Boolean);
   return (
-    <>
-      <Button
-        // A workout that is only previewed can be started too, but is not pressed on the athlete.
-        kind={isDue || missed ? 'primary' : 'secondary'}
-        label={isDue ? 'Start' : `Start ${workout.name} today`}
-        locked={left === 0}
-        onPress={() => start(workout.id, day.choices)}
-      />
-      {facts.length > 0 && (
-        <Text variant="aside" style={styles.centred}>
-          {facts.join('. ')}
-        </Text>
-      )}
-    </>
+    <Button
+      // A workout that is only previewed can be started too, but is not pressed on the athlete.
+      kind={isDue || missed ? 'primary' : 'secondary'}
+      label={isDue ? 'Start' : `Start ${workout.name} today`}
+      locked={locked}
+      style={styles.wide}
+      onPress={() => start(workout.id, day.choices)}
+    />
   );
 }
 
@@ -58,10 +42,10 @@ function FitnessButton({ workout, day: { choices } }: StartProps) {
   };
   return (
     <Button
+      compact
       kind="secondary"
       label="Fitness of the Day"
       locked={!allowed}
-      style={styles.wide}
       onPress={guard(() => router.push({ pathname: '/fitness', params }))}
     />
   );
@@ -80,37 +64,51 @@ function PlanButton({ workout }: { workout: Workout | undefined }) {
   );
 }
 
-export function DayActions({ logbook, day }: { logbook: Logbook; day: Day }) {
-  const { shown, isDue, missed } = day.agenda;
+interface DayProps {
+  logbook: Logbook;
+  day: Day;
+}
+
+const useIsLockedOut = (logbook: Logbook) => sessionsLeft(logbook, useNow().at) === 0;
+
+export function DayActions({ logbook, day }: DayProps) {
+  const isLockedOut = useIsLockedOut(logbook);
+  const { shown } = day.agenda;
   const startable = day.whole?.exercises.length ? shown?.workout : undefined;
-  const left = sessionsLeft(logbook, now().at);
   return (
-    <Column>
-      {startable && <StartButton workout={startable} day={day} left={left} />}
+    <Column gap="xs">
       <Inline>
         {startable ? (
-          <FitnessButton workout={startable} day={day} />
+          <StartButton workout={startable} day={day} locked={isLockedOut} />
         ) : (
           <PlanButton workout={shown?.workout} />
         )}
         <ChangeDay logbook={logbook} day={day} />
       </Inline>
-      {isDue && missed && left > 0 && (
-        <Row
-          title={missed.workout.name}
-          subtitle={wordMissed(missed, day.today)}
-          trailing={
-            <Button
-              compact
-              kind="secondary"
-              label="Do it today"
-              onPress={() => day.choose(missed.workout.id)}
-            />
-          }
-        />
-      )}
+      {startable && <FitnessButton workout={startable} day={day} />}
     </Column>
   );
 }
 
-const styles = StyleSheet.create({ centred: { textAlign: 'center' }, wide: { flex: 1 } });
+/** A missed workout, offered in place of the one that is due. */
+export function MissedWorkout({ logbook, day }: DayProps) {
+  const isLockedOut = useIsLockedOut(logbook);
+  const { isDue, missed } = day.agenda;
+  if (!isDue || !missed || isLockedOut) return null;
+  return (
+    <Row
+      title={missed.workout.name}
+      subtitle={wordMissed(missed, day.today)}
+      trailing={
+        <Button
+          compact
+          kind="secondary"
+          label="Do it today"
+          onPress={() => day.choose(missed.workout.id)}
+        />
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({ wide: { flex: 1 } });

@@ -3,15 +3,12 @@ import { wordGoals } from '@tracker/domain/coach/wording/day';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import type { PreviewedExercise } from '@tracker/domain/today/preview';
 import { formatLoad } from '@tracker/domain/wording/loads';
-import { countOf } from '@tracker/domain/wording/numbers';
 import { unbroken } from '@tracker/domain/wording/unbroken';
 import { router } from 'expo-router';
-import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { Surface } from '@/components/layout/surface';
 import { MarkedLoad } from '@/screens/coach/marked-load';
 import { useWordingContext } from '@/screens/coach/use-coach';
-import type { Fold } from './use-fold';
 
 function ExerciseRow({ targets, waiting, coaching }: PreviewedExercise & { coaching: boolean }) {
   const { exercise, planned, prescription, change, reason } = targets;
@@ -38,26 +35,14 @@ function ExerciseRow({ targets, waiting, coaching }: PreviewedExercise & { coach
 interface ExerciseListProps {
   exercises: readonly PreviewedExercise[];
   coaching: boolean;
-  fold: Fold;
 }
 
-export function ExerciseList({ exercises, coaching, fold }: ExerciseListProps) {
-  const hidden = exercises.length - fold.listed;
+export function ExerciseList({ exercises, coaching }: ExerciseListProps) {
   return (
     <Surface>
-      {exercises.slice(0, fold.listed).map((each) => (
+      {exercises.map((each) => (
         <ExerciseRow key={each.targets.planned.id} {...each} coaching={coaching} />
       ))}
-      {fold.canFold && (
-        <Row
-          title={hidden ? countOf(hidden, 'more exercise') : 'Show fewer'}
-          aria-expanded={!hidden}
-          accessory={
-            <Icon name={hidden ? 'chevron-down' : 'chevron-up'} size={16} tone="caption" />
-          }
-          onPress={fold.toggle}
-        />
-      )}
     </Surface>
   );
 }

@@ -20,8 +20,8 @@ export function OpenDay({ logbook, logged }: { logbook: Logbook; logged: LoggedS
       logbook={logbook}
       title={name}
       fact={date === today ? 'In progress' : `Left open: ${formatDay(date, today)}`}
+      actions={<Button label="Resume" onPress={() => resume(logged)} />}
     >
-      <Button label="Resume" onPress={() => resume(logged)} />
       <Surface>
         {logged.performances.map((performance) => (
           <Row

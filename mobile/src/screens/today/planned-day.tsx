@@ -9,12 +9,12 @@ import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { useResumeSession } from '@/screens/session/use-start-workout';
 import { useAppSelector } from '@/state/store';
-import { DayActions } from './day-actions';
+import { Allowance } from './allowance';
+import { DayActions, MissedWorkout } from './day-actions';
 import { DayNotice } from './day-notice';
 import { ExerciseList } from './exercise-list';
 import { TodayFrame } from './today-frame';
 import { useDay } from './use-day';
-import { useFold } from './use-fold';
 import { WaitingOffers } from './waiting-offers';
 
 function OpenElsewhere({ logbook }: { logbook: Logbook }) {
@@ -39,15 +39,15 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
   const day = useDay(logbook);
   const { today, coaching, agenda, whole, preview, choices } = day;
   const exercises = preview?.exercises ?? [];
-  const fold = useFold(agenda.shown?.workout.id, exercises.length);
   return (
     <TodayFrame
       logbook={logbook}
       {...wordAgenda(agenda, preview?.day, today)}
       onChoose={day.choose}
-      onOverflow={fold.onOverflow}
+      actions={<DayActions logbook={logbook} day={day} />}
     >
       <Column>
+        <Allowance logbook={logbook} />
         <OpenElsewhere logbook={logbook} />
         {coaching && <WaitingOffers logbook={logbook} />}
         {whole?.day.notice && (
@@ -57,14 +57,12 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
             onChange={day.amend}
           />
         )}
-        {exercises.length > 0 && (
-          <ExerciseList exercises={exercises} coaching={coaching} fold={fold} />
-        )}
+        {exercises.length > 0 && <ExerciseList exercises={exercises} coaching={coaching} />}
         {preview && preview.day.dropped.length > 0 && (
           <Text variant="aside">{wordDropped(preview.day)}</Text>
         )}
+        <MissedWorkout logbook={logbook} day={day} />
       </Column>
-      <DayActions logbook={logbook} day={day} />
     </TodayFrame>
   );
 }

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Dimensions } from 'react-native';
 import {
   planned,
   profile,
@@ -69,26 +68,6 @@ test('Today says that a trial has just ended', async () => {
     records: [...records, tier('elite', Date.parse('2027-01-02T12:00'))],
   });
   expect(screen.getByText('Elite trial ended 2 Jan. 1 session left on Free')).toBeOnTheScreen();
-});
-
-test('exercises fold away while the page overflows, and can be unfolded', async () => {
-  const lifts = ['back-squat', 'bench-press', 'deadlift', 'barbell-row', 'overhead-press'];
-  const plan = workout(
-    'Full',
-    lifts.map((id) => planned(id)),
-  );
-  await renderScreen(TodayScreen, { records: [profile(), plan, schedule(TODAY, { 0: 'a' })] });
-  expect(screen.getByText('Overhead press')).toBeOnTheScreen();
-
-  const layout = { y: 10, height: Dimensions.get('window').height };
-  fireEvent(screen.getByTestId('day'), 'layout', { nativeEvent: { layout } });
-  expect(screen.queryByText('Overhead press')).toBeNull();
-
-  await press('2 more exercises');
-  fireEvent(screen.getByTestId('day'), 'layout', { nativeEvent: { layout } });
-  expect(screen.getByText('Overhead press')).toBeOnTheScreen();
-  await press('Show fewer');
-  expect(screen.getByText('2 more exercises')).toBeOnTheScreen();
 });
 
 test('a workout chosen on a rest day can be given up again', async () => {
