@@ -1,10 +1,9 @@
+import { isHarderLoad, type Lifted } from '../loads/lift-load';
+import { estimatedOneRepMax } from '../loads/one-rep-max';
 import { isHeavier } from '../loads/units';
 import { wasLifted } from '../logbook/sets';
 import type { Loading } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
-import { estimatedOneRepMax } from '../loads/one-rep-max';
-
-export type Lifted = Pick<SetLog, 'weightKg' | 'reps'>;
 
 /** The sets that stand out among some sets of one exercise. A tie stays with the earlier set. */
 export interface Bests<Set extends Lifted = SetLog> {
@@ -15,10 +14,6 @@ export interface Bests<Set extends Lifted = SetLog> {
   /** The most reps with nothing added and no assistance. */
   unloaded?: Set;
 }
-
-/** More weight is harder, unless the weight is assistance. */
-export const isHarderLoad = (aKg: number, thanKg: number, loading: Loading) =>
-  loading === 'assisted' ? isHeavier(thanKg, aKg) : isHeavier(aKg, thanKg);
 
 const outranks = (set: Lifted, top: Lifted, loading: Loading) =>
   isHarderLoad(set.weightKg, top.weightKg, loading) ||

@@ -1,16 +1,16 @@
 import { sum } from '../arithmetic';
 import type { LocalDate } from '../calendar';
 import { lastOf, memoize } from '../collections';
-import { isHarderLoad } from './bests';
+import { isHarderLoad } from '../loads/lift-load';
 import { isSameWeight } from '../loads/units';
 import type { Performance } from '../logbook/logbook';
 import { REDUCED_DAYS, wasReduced } from '../logbook/reduced';
+import { easierOf, repsAt, strengthOf } from '../prescription/difficulty';
+import { floorOf } from '../prescription/prescription';
+import type { LiftSetup } from '../prescription/setup';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
 import type { Adjustment, SetLog } from '../schema/session';
-import { easierOf, repsAt, strengthOf } from '../prescription/difficulty';
-import type { LiftSetup } from '../prescription/setup';
-import { floorOf } from '../prescription/prescription';
 
 /** `inRange` is every set done within a rep range, but not all at its top. */
 export type Verdict = 'success' | 'inRange' | 'miss' | 'unfinished';

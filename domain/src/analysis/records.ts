@@ -1,8 +1,9 @@
 import { memoize } from '../collections';
+import { isHarderLoad, type Lifted } from '../loads/lift-load';
 import type { History, Performance } from '../logbook/logbook';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { Session, SetLog } from '../schema/session';
-import { bestsOf, bestsWith, isHarderLoad, type Bests, type Lifted } from './bests';
+import { bestsOf, bestsWith, type Bests } from './bests';
 
 type Lift = Pick<Exercise, 'id' | 'loading'>;
 

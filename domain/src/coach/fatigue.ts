@@ -1,12 +1,3 @@
-import { median } from '../arithmetic';
-import { addDays, daysBetween, type LocalDate } from '../calendar';
-import { compareText } from '../collections';
-import { isHarderLoad } from '../analysis/bests';
-import { sessionsIn } from '../logbook/sessions';
-import type { Logbook } from '../logbook/logbook';
-import { isMainLift } from '../program/volume';
-import type { Exercise } from '../schema/exercise';
-import { onceADay } from '../logbook/once-a-day';
 import {
   bestStrengthOf,
   isMiss,
@@ -15,6 +6,15 @@ import {
   wasAdjusted,
   type Outing,
 } from '../analysis/outing';
+import { median } from '../arithmetic';
+import { addDays, daysBetween, type LocalDate } from '../calendar';
+import { compareText } from '../collections';
+import { isHarderLoad } from '../loads/lift-load';
+import type { Logbook } from '../logbook/logbook';
+import { onceADay } from '../logbook/once-a-day';
+import { sessionsIn } from '../logbook/sessions';
+import { isMainLift } from '../program/volume';
+import type { Exercise } from '../schema/exercise';
 import { liftOn, type PlannedLift } from './planned-lift';
 import { LOW_READINESS, readinessScore } from './targets/readiness';
 

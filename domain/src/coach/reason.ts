@@ -1,5 +1,5 @@
 import type { LocalDate } from '../calendar';
-import type { Lifted } from '../analysis/bests';
+import type { Lifted } from '../loads/lift-load';
 import type { REDUCED_DAYS } from '../logbook/reduced';
 import type { Prescription } from '../schema/plan';
 

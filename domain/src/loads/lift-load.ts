@@ -1,4 +1,8 @@
 import type { Loading } from '../schema/exercise';
+import type { SetLog } from '../schema/session';
+import { isHeavier } from './units';
+
+export type Lifted = Pick<SetLog, 'weightKg' | 'reps'>;
 
 /** What a set's weight means for this lift. */
 export interface Lift {
@@ -15,3 +19,7 @@ export function loadOf(weightKg: number, { loading, bodyWeightKg = TYPICAL_BODY_
   if (loading === 'bodyweight') return bodyWeightKg + weightKg;
   return Math.max(LEAST_LOAD_KG, loading === 'assisted' ? bodyWeightKg - weightKg : weightKg);
 }
+
+/** More weight is harder, unless the weight is assistance. */
+export const isHarderLoad = (aKg: number, thanKg: number, loading: Loading) =>
+  loading === 'assisted' ? isHeavier(thanKg, aKg) : isHeavier(aKg, thanKg);

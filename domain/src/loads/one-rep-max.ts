@@ -1,5 +1,5 @@
 import type { SetLog } from '../schema/session';
-import type { Lifted } from '../analysis/bests';
+import type { Lifted } from './lift-load';
 
 const MOST_RELIABLE_REPS = 12;
 

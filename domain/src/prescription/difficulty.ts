@@ -1,11 +1,10 @@
-import { isHarderLoad, type Lifted } from '../analysis/bests';
+import { isHarderLoad, loadOf, type Lift, type Lifted } from '../loads/lift-load';
 import { estimatedOneRepMax } from '../loads/one-rep-max';
 import { isSameWeight } from '../loads/units';
 import type { Loading } from '../schema/exercise';
 import type { Prescription } from '../schema/plan';
-import type { LiftSetup } from './setup';
-import { loadOf, type Lift } from '../loads/lift-load';
 import { withReps } from './prescription';
+import type { LiftSetup } from './setup';
 
 // Work gets harder with more weight, with less assistance, or, where there is no load, with more
 // reps. This module knows which, so that the rules need not.

@@ -1,11 +1,12 @@
-import { maxBy } from '../collections';
-import { strengthOf } from '../prescription/difficulty';
-import { setupOf, type LiftSetup } from '../prescription/setup';
-import { bestsOf, type Bests, type Lifted } from '../analysis/bests';
+import { bestsOf, type Bests } from '../analysis/bests';
 import { personalRecordOf } from '../analysis/records';
+import { maxBy } from '../collections';
+import type { Lifted } from '../loads/lift-load';
 import { isHeavier } from '../loads/units';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { allSets, wasLifted } from '../logbook/sets';
+import { strengthOf } from '../prescription/difficulty';
+import { setupOf, type LiftSetup } from '../prescription/setup';
 import type { SetLog } from '../schema/session';
 
 /** A set that is so far from `against` that it may be a slip of the thumb. */

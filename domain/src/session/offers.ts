@@ -1,4 +1,8 @@
 import { lastOf } from '../collections';
+import { isHarderLoad, type Lifted } from '../loads/lift-load';
+import { isSameWeight } from '../loads/units';
+import type { Logbook, Performance } from '../logbook/logbook';
+import { liftedSets } from '../logbook/sets';
 import {
   directionOf,
   easedByAtLeastAStep,
@@ -7,12 +11,8 @@ import {
   repsAt,
   weightForReps,
 } from '../prescription/difficulty';
-import { setupOf, type LiftSetup } from '../prescription/setup';
 import { floorOf } from '../prescription/prescription';
-import { isHarderLoad, type Lifted } from '../analysis/bests';
-import { isSameWeight } from '../loads/units';
-import type { Logbook, Performance } from '../logbook/logbook';
-import { liftedSets } from '../logbook/sets';
+import { setupOf, type LiftSetup } from '../prescription/setup';
 import { MAX_REPS, MAX_REST_SEC } from '../schema/fields';
 import type { Change } from '../schema/records';
 import type { SetLog } from '../schema/session';

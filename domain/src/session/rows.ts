@@ -1,6 +1,6 @@
 import { exerciseOf } from '../catalog/lookup';
 import { maxBy } from '../collections';
-import type { Lifted } from '../analysis/bests';
+import type { Lifted } from '../loads/lift-load';
 import type { LoadGrid } from '../loads/loadable';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';

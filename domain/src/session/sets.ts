@@ -1,6 +1,6 @@
 import { clamp } from '../arithmetic';
 import { lastOf } from '../collections';
-import type { Lifted } from '../analysis/bests';
+import type { Lifted } from '../loads/lift-load';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { MAX_REST_SEC } from '../schema/fields';

@@ -1,11 +1,11 @@
 import { HOUR_MS } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import { floorOf } from '../prescription/prescription';
-import type { Lifted } from '../analysis/bests';
+import type { Lifted } from '../loads/lift-load';
 import { platesPerSide } from '../loads/plates';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { unitOf } from '../logbook/settings';
+import { floorOf } from '../prescription/prescription';
 import type { Rack, Unit } from '../schema/athlete';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { Adjustment, SessionEntry, SetLog } from '../schema/session';

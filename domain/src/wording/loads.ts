@@ -1,4 +1,4 @@
-import type { Lifted } from '../analysis/bests';
+import type { Lifted } from '../loads/lift-load';
 import { fromKg, isSameWeight } from '../loads/units';
 import type { Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';

@@ -1,11 +1,4 @@
-import { sum } from '../../arithmetic';
-import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
-import { REDUCED_DAYS } from '../../logbook/reduced';
-import { isSameWeight } from '../../loads/units';
-import type { SetLog } from '../../schema/session';
 import { fellShort } from '../../analysis/forecast/forecast-days';
-import type { LiftSetup } from '../../prescription/setup';
 import {
   easiestWeightOf,
   isMiss,
@@ -15,11 +8,18 @@ import {
   wasLightened,
   type Outing,
 } from '../../analysis/outing';
-import type { PlannedLift } from '../planned-lift';
-import { floorOf, isSameWork } from '../../prescription/prescription';
-import { earnedWeight } from '../rules/progression';
-import type { Reason } from '../reason';
 import type { Stall } from '../../analysis/stall';
+import { sum } from '../../arithmetic';
+import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../loads/lift-load';
+import { isSameWeight } from '../../loads/units';
+import { REDUCED_DAYS } from '../../logbook/reduced';
+import { floorOf, isSameWork } from '../../prescription/prescription';
+import type { LiftSetup } from '../../prescription/setup';
+import type { SetLog } from '../../schema/session';
+import type { PlannedLift } from '../planned-lift';
+import type { Reason } from '../reason';
+import { earnedWeight } from '../rules/progression';
 
 const TOTALS_SHOWN = 3;
 

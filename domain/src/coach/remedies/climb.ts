@@ -1,10 +1,10 @@
-import { isHarderLoad } from '../../analysis/bests';
+import { asLifted, isMiss, repsInHand, type Outing } from '../../analysis/outing';
+import { isHarderLoad } from '../../loads/lift-load';
+import { nextHarder, percentHarder, repsAt } from '../../prescription/difficulty';
+import { floorOf } from '../../prescription/prescription';
+import type { LiftSetup } from '../../prescription/setup';
 import { MAX_REPS } from '../../schema/fields';
 import type { Prescription } from '../../schema/plan';
-import { nextHarder, percentHarder, repsAt } from '../../prescription/difficulty';
-import type { LiftSetup } from '../../prescription/setup';
-import { asLifted, isMiss, repsInHand, type Outing } from '../../analysis/outing';
-import { floorOf } from '../../prescription/prescription';
 import { progressesByReps } from '../rules/progression';
 
 // How a course moves up by itself, where no offer is made.

@@ -1,21 +1,3 @@
-import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
-import { isHeavier } from '../../loads/units';
-import { scheduleOn } from '../../logbook/plan';
-import { weeklySetsByMuscle } from '../../program/volume';
-import { MAX_SETS } from '../../schema/fields';
-import type { Prescription } from '../../schema/plan';
-import { acceptedDeloads } from './deload';
-import {
-  directionOf,
-  easierOf,
-  gentlestOf,
-  stepDown,
-  stepToward,
-  strengthOf,
-} from '../../prescription/difficulty';
-import { fatigueOn } from '../fatigue';
-import type { Terms } from '../offers/offers';
 import {
   asLifted,
   bestStrengthOf,
@@ -26,10 +8,28 @@ import {
   wasMade,
   type Outing,
 } from '../../analysis/outing';
-import { isAfterDecision, type PlannedLift } from '../planned-lift';
 import { soundSetsAt } from '../../analysis/slips';
+import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../loads/lift-load';
+import { isHeavier } from '../../loads/units';
+import { scheduleOn } from '../../logbook/plan';
+import {
+  directionOf,
+  easierOf,
+  gentlestOf,
+  stepDown,
+  stepToward,
+  strengthOf,
+} from '../../prescription/difficulty';
+import { weeklySetsByMuscle } from '../../program/volume';
+import { MAX_SETS } from '../../schema/fields';
+import type { Prescription } from '../../schema/plan';
+import { fatigueOn } from '../fatigue';
+import type { Terms } from '../offers/offers';
+import { isAfterDecision, type PlannedLift } from '../planned-lift';
 import { climbed, isBigStepFrom, wasMissedAbove } from './climb';
 import { endedBy, type CourseRules, type Run } from './course';
+import { acceptedDeloads } from './deload';
 
 // Step 4: more work for six weeks, to see whether it is what the lift was missing.
 

@@ -1,23 +1,3 @@
-import { daysBetween } from '../../calendar';
-import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
-import { isSameWeight } from '../../loads/units';
-import { profileOf } from '../../logbook/settings';
-import type { Prescription } from '../../schema/plan';
-import { isRunning } from './course';
-import { interventionOf } from './current';
-import { proposeExtraVolume } from './extra-volume';
-import { proposeMoreSets } from './more-sets';
-import { proposeRebuild } from './rebuild';
-import { proposeVariation } from './variation';
-import {
-  directionOf,
-  easedByAtLeastAStep,
-  percentHarder,
-  stepDown,
-} from '../../prescription/difficulty';
-import type { LiftSetup } from '../../prescription/setup';
-import type { Proposal, Terms } from '../offers/offers';
 import {
   asLifted,
   isSetAside,
@@ -27,11 +7,31 @@ import {
   wasAdjusted,
   wasMade,
 } from '../../analysis/outing';
-import type { PlannedLift } from '../planned-lift';
-import { floorOf, withReps } from '../../prescription/prescription';
-import { stallReason } from '../offers/result';
 import type { Stall } from '../../analysis/stall';
+import { daysBetween } from '../../calendar';
+import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../loads/lift-load';
+import { isSameWeight } from '../../loads/units';
+import { profileOf } from '../../logbook/settings';
+import {
+  directionOf,
+  easedByAtLeastAStep,
+  percentHarder,
+  stepDown,
+} from '../../prescription/difficulty';
+import { floorOf, withReps } from '../../prescription/prescription';
+import type { LiftSetup } from '../../prescription/setup';
+import type { Prescription } from '../../schema/plan';
+import type { Proposal, Terms } from '../offers/offers';
+import { stallReason } from '../offers/result';
+import type { PlannedLift } from '../planned-lift';
 import type { LiftStatus } from '../status';
+import { isRunning } from './course';
+import { interventionOf } from './current';
+import { proposeExtraVolume } from './extra-volume';
+import { proposeMoreSets } from './more-sets';
+import { proposeRebuild } from './rebuild';
+import { proposeVariation } from './variation';
 
 // Which step a stalled or flat lift is on. Each step's terms and exits are in courses/.
 

@@ -1,16 +1,16 @@
+import { asLifted, isMiss, isTypical, weakestReps } from '../../analysis/outing';
 import { lastOf } from '../../collections';
-import { isHarderLoad, type Lifted } from '../../analysis/bests';
+import { isHarderLoad, type Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
-import { estimateStartWeight } from '../../program/generate/start-weight';
+import { easierOf, stepDown, weightForReps } from '../../prescription/difficulty';
+import { floorOf, withReps } from '../../prescription/prescription';
+import { setupOf, type LiftSetup } from '../../prescription/setup';
 import { closeVariationOf } from '../../program/edit/swaps';
+import { estimateStartWeight } from '../../program/generate/start-weight';
 import type { Exercise } from '../../schema/exercise';
 import type { Prescription } from '../../schema/plan';
-import { easierOf, stepDown, weightForReps } from '../../prescription/difficulty';
-import { setupOf, type LiftSetup } from '../../prescription/setup';
 import type { Terms } from '../offers/offers';
-import { asLifted, isMiss, isTypical, weakestReps } from '../../analysis/outing';
 import type { PlannedLift } from '../planned-lift';
-import { floorOf, withReps } from '../../prescription/prescription';
 import { climbed, isBigStepFrom } from './climb';
 import type { CourseRules, Run } from './course';
 

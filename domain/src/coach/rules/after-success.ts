@@ -1,18 +1,18 @@
+import { isTypical, repsInHand, wasMade, weakestReps, type Outing } from '../../analysis/outing';
 import { addDays } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
-import { within } from '../../logbook/sessions';
+import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
+import { within } from '../../logbook/sessions';
 import { liftedSets } from '../../logbook/sets';
+import { percentHarder, repsAt } from '../../prescription/difficulty';
+import { floorOf, withReps } from '../../prescription/prescription';
 import { MAX_REPS } from '../../schema/fields';
 import type { Prescription } from '../../schema/plan';
-import { percentHarder, repsAt } from '../../prescription/difficulty';
 import type { Proposal, Terms } from '../offers/offers';
-import { isTypical, repsInHand, wasMade, weakestReps, type Outing } from '../../analysis/outing';
-import { outlookOf, type Outlook } from './outlook';
 import type { PlannedLift } from '../planned-lift';
-import { floorOf, withReps } from '../../prescription/prescription';
+import { outlookOf, type Outlook } from './outlook';
 import { earnedWeight, loadableStep, steppedWeight, suggestionFor } from './progression';
 
 /** A session that earned a step, and what that step would be. */

@@ -1,15 +1,10 @@
+import { isSetAside, openingShortfall, wasAdjusted, type Outing } from '../../analysis/outing';
 import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
-import {
-  buildReps,
-  harderVariation,
-  nearestLoadable,
-  stay,
-  twoSteps,
-  type Success,
-} from './after-success';
+import { isHarderLoad } from '../../loads/lift-load';
+import { directionOf } from '../../prescription/difficulty';
 import { isAsleep } from '../offers/answers';
-import { afterFarMiss, atOwnWeight, calibrated } from './calibration';
+import type { Proposal } from '../offers/offers';
+import type { PlannedLift } from '../planned-lift';
 import { isRunning } from '../remedies/course';
 import {
   comebackOf,
@@ -18,13 +13,18 @@ import {
   runningIntervention,
   runningRest,
 } from '../remedies/current';
-import { proposeMoreRest } from '../remedies/more-rest';
-import { directionOf } from '../../prescription/difficulty';
 import { afterTooBigAStep, FAR_SHORT_REPS, ladderStep } from '../remedies/ladder';
-import type { Proposal } from '../offers/offers';
-import { isSetAside, openingShortfall, wasAdjusted, type Outing } from '../../analysis/outing';
-import type { PlannedLift } from '../planned-lift';
+import { proposeMoreRest } from '../remedies/more-rest';
 import type { LiftStatus } from '../status';
+import {
+  buildReps,
+  harderVariation,
+  nearestLoadable,
+  stay,
+  twoSteps,
+  type Success,
+} from './after-success';
+import { afterFarMiss, atOwnWeight, calibrated } from './calibration';
 
 // The coach's one alternative: the first rule, in order of weight, that has something to say.
 

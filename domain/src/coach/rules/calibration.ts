@@ -1,16 +1,4 @@
-import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
-import { isSameWeight } from '../../loads/units';
-import type { Prescription } from '../../schema/plan';
-import {
-  directionOf,
-  easedByAtLeastAStep,
-  gentlestOf,
-  weightForReps,
-} from '../../prescription/difficulty';
 import { fellShort } from '../../analysis/forecast/forecast-days';
-import type { LiftSetup } from '../../prescription/setup';
-import type { Proposal } from '../offers/offers';
 import {
   isMiss,
   isSetAside,
@@ -22,8 +10,20 @@ import {
   wasMade,
   type Outing,
 } from '../../analysis/outing';
-import type { PlannedLift } from '../planned-lift';
+import { lastOf } from '../../collections';
+import { isHarderLoad } from '../../loads/lift-load';
+import { isSameWeight } from '../../loads/units';
+import {
+  directionOf,
+  easedByAtLeastAStep,
+  gentlestOf,
+  weightForReps,
+} from '../../prescription/difficulty';
 import { floorOf, isSameWork, withReps } from '../../prescription/prescription';
+import type { LiftSetup } from '../../prescription/setup';
+import type { Prescription } from '../../schema/plan';
+import type { Proposal } from '../offers/offers';
+import type { PlannedLift } from '../planned-lift';
 
 /** Epley's formula flatters long sets. */
 const MOST_SPARE_REPS = 8;

@@ -1,16 +1,16 @@
+import { easiestWeightOf, isReduced, wasAdjusted, type Outing } from '../../analysis/outing';
 import { clamp } from '../../arithmetic';
-import { isHarderLoad } from '../../analysis/bests';
+import { isHarderLoad } from '../../loads/lift-load';
 import { defaultStep } from '../../loads/loadable';
 import { fromKg, isSameWeight, toKg } from '../../loads/units';
 import { liftedSets } from '../../logbook/sets';
+import { easierOf, nextHarder } from '../../prescription/difficulty';
+import { backoffWeight } from '../../prescription/set-targets';
+import { inOwnUnit, isFromOtherUnit, type LiftSetup } from '../../prescription/setup';
 import { MAX_REPS, MAX_WEIGHT_KG } from '../../schema/fields';
 import type { Prescription } from '../../schema/plan';
 import type { SetLog } from '../../schema/session';
-import { easierOf, nextHarder } from '../../prescription/difficulty';
-import { inOwnUnit, isFromOtherUnit, type LiftSetup } from '../../prescription/setup';
 import type { Terms } from '../offers/offers';
-import { easiestWeightOf, isReduced, wasAdjusted, type Outing } from '../../analysis/outing';
-import { backoffWeight } from '../../prescription/set-targets';
 
 // The standard rule: every planned set at its reps earns one step. It reads a single session, so
 // nothing in the history can change what it says.

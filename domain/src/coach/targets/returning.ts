@@ -1,14 +1,4 @@
-import { addDays, daysBetween, type LocalDate } from '../../calendar';
-import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
-import { within } from '../../logbook/sessions';
-import type { Performance } from '../../logbook/logbook';
-import { liftedSets } from '../../logbook/sets';
-import type { Prescription } from '../../schema/plan';
-import { eased, gentlestOf, stepToward } from '../../prescription/difficulty';
 import { fellShort } from '../../analysis/forecast/forecast-days';
-import type { LiftSetup } from '../../prescription/setup';
-import { loadOf } from '../../loads/lift-load';
 import {
   asLifted,
   isMiss,
@@ -21,8 +11,17 @@ import {
   wasMade,
   type Outing,
 } from '../../analysis/outing';
-import { lastAccepted, type PlannedLift } from '../planned-lift';
+import { addDays, daysBetween, type LocalDate } from '../../calendar';
+import { lastOf } from '../../collections';
+import { isHarderLoad, loadOf } from '../../loads/lift-load';
+import type { Performance } from '../../logbook/logbook';
+import { within } from '../../logbook/sessions';
+import { liftedSets } from '../../logbook/sets';
+import { eased, gentlestOf, stepToward } from '../../prescription/difficulty';
 import { floorOf, isSameWork } from '../../prescription/prescription';
+import type { LiftSetup } from '../../prescription/setup';
+import type { Prescription } from '../../schema/plan';
+import { lastAccepted, type PlannedLift } from '../planned-lift';
 
 export interface Comeback {
   next: Prescription;

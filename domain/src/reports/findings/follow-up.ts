@@ -1,9 +1,9 @@
-import { exerciseOf } from '../../catalog/lookup';
-import { decisionOn } from '../../coach/offers/answers';
 import { fellShort } from '../../analysis/forecast/forecast-days';
 import { isMiss, isReduced } from '../../analysis/outing';
+import { exerciseOf } from '../../catalog/lookup';
+import { decisionOn } from '../../coach/offers/answers';
 import { compact, groupBy } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
+import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';

@@ -1,8 +1,8 @@
-import { daysBetween } from '../../calendar';
-import { isMiss } from '../../analysis/outing';
 import { fellShort } from '../../analysis/forecast/forecast-days';
+import { isMiss } from '../../analysis/outing';
 import { recentTrendOf, trendOf, type Trend } from '../../analysis/trend';
-import { isHarderLoad } from '../../analysis/bests';
+import { daysBetween } from '../../calendar';
+import { isHarderLoad } from '../../loads/lift-load';
 import { formatNumber } from '../../wording/numbers';
 import { longViewOf, weeksUpTo } from '../periods';
 import { isFull } from '../study/showing';

@@ -1,7 +1,7 @@
 import { asLifted, isMiss } from '../../analysis/outing';
 import { work } from '../../coach/wording/phrases';
 import { compact } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
+import { isHarderLoad } from '../../loads/lift-load';
 import { isHabit, skipsIn } from '../findings/skips';
 import { stallOf } from '../findings/stalls';
 import { liftName, shareText } from '../prose/figures';

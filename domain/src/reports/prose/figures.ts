@@ -1,7 +1,7 @@
 import type { LocalDate } from '../../calendar';
 import { MUSCLE_LABELS } from '../../catalog/labels';
 import { inSentence, load, type WordingContext } from '../../coach/wording/phrases';
-import type { Lifted } from '../../analysis/bests';
+import type { Lifted } from '../../loads/lift-load';
 import type { Exercise, Muscle } from '../../schema/exercise';
 import { formatShortDate } from '../../wording/dates';
 import { formatSets } from '../../wording/loads';

@@ -1,8 +1,8 @@
-import { daysBetween } from '../../calendar';
 import { isMiss, totalReps, wasAdjusted, wasMade, type Outing } from '../../analysis/outing';
+import { daysBetween } from '../../calendar';
 import { LONGEST_HARMLESS_GAP } from '../../coach/targets/returning';
 import { lastOf } from '../../collections';
-import { isHarderLoad } from '../../analysis/bests';
+import { isHarderLoad } from '../../loads/lift-load';
 import { within } from '../../logbook/sessions';
 import { countOf } from '../../wording/numbers';
 import { missBefore, missedReps } from '../findings/misses';

@@ -1,7 +1,7 @@
-import { median } from '../../arithmetic';
 import { wasMade } from '../../analysis/outing';
+import { median } from '../../arithmetic';
 import { load } from '../../coach/wording/phrases';
-import { isHarderLoad } from '../../analysis/bests';
+import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { countOf, formatNumber } from '../../wording/numbers';
 import type { Reader } from '../findings/news';

@@ -1,6 +1,6 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { lastOf } from '@tracker/domain/collections';
-import type { Lifted } from '@tracker/domain/analysis/bests';
+import type { Lifted } from '@tracker/domain/loads/lift-load';
 import { typedNumber, typedWeight } from '@tracker/domain/loads/typed';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { allSets } from '@tracker/domain/logbook/sets';
@@ -10,7 +10,7 @@ import { reps } from '@tracker/domain/schema/fields';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { nextExercise } from '@tracker/domain/session/order';
 import { isPending, performanceOf, prefilledRows } from '@tracker/domain/session/rows';
-import type { Draft, ScreenState } from '../screen-state';
+import type { Draft, ScreenState } from '@/screens/session/screen-state';
 
 const WEIGHT_FIELDS = { kg: typedWeight('kg').optional(), lb: typedWeight('lb').optional() };
 const REPS_FIELD = typedNumber(reps).optional();
