@@ -16,7 +16,7 @@ export interface ModelSettings {
 }
 
 /** Runs inside the transaction of some pushes, with the records that they changed. */
-export type PushListener = (trx: Trx, changed: Owned[]) => Promise<void>;
+export type PushListener = (trx: Trx, changed: Owned[], now: number) => Promise<void>;
 
 /** What every part of the server is given. */
 export interface Context {

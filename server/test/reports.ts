@@ -1,4 +1,5 @@
 import type { Change } from '@tracker/domain/schema/records';
+import { CLOCK_TOLERANCE_MS } from '@tracker/domain/schema/sync';
 import { expect, vi } from 'vitest';
 import type { ServerOptions } from '../src/server';
 import { serve, signIn, type TestServer } from './harness';
@@ -14,7 +15,7 @@ export const settle = ({ db, clock }: TestServer) =>
   eventually(async () => {
     const now = clock.now();
     expect(
-      await db.selectFrom('report_schedules').selectAll().where('check_at', '<=', now).execute(),
+      await db.selectFrom('report_schedules').selectAll().where((is) => is('check_at', '<=', now).or('checked_at', '>', now + CLOCK_TOLERANCE_MS)).execute(),
     ).toEqual([]);
     const open = db.selectFrom('report_jobs').selectAll();
     expect(

@@ -32,9 +32,11 @@ export interface Owed {
 const knownZone = (timeZone: string) =>
   Number.isNaN(tzOffset(timeZone, new Date(0))) ? 'UTC' : timeZone;
 
+export const dateIn = (timeZone: string, at: number) => momentAt(at, knownZone(timeZone)).date;
+
 /** The athlete's date at an instant. */
 export const dateFor = (logbook: Pick<Logbook, 'tables'>, at: number) =>
-  momentAt(at, knownZone(profileOf(logbook)?.timeZone ?? 'UTC')).date;
+  dateIn(profileOf(logbook)?.timeZone ?? 'UTC', at);
 
 function startOf(date: LocalDate, timeZone: string) {
   const day = new Date(date);

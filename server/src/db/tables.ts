@@ -2,11 +2,13 @@ import type { LocalDate } from '@tracker/domain/calendar';
 import type { PeriodKind } from '@tracker/domain/schema/report';
 import type { Kysely, Transaction } from 'kysely';
 
-/** One row for each subscriber. */
+/** One row for each athlete, subscriber or not. */
 export interface ScheduleRow extends Record<PeriodKind, LocalDate | null> {
   user_id: string;
   /** When to look for periods that have ended. `week` and `month` begin the next ones. */
   check_at: number;
+  /** When a server last looked. If that lies ahead, the clock has gone back. */
+  checked_at: number;
 }
 
 /** One row for each period that a subscriber is owed, whether or not it had a session. */
@@ -19,6 +21,8 @@ export interface JobRow {
   run_at: number | null;
   /** Only the holder may write the report. */
   lease: string | null;
+  /** Who is next. A model, if there is one, follows the built-in writer. */
+  writer: 'builtIn' | 'model';
   attempts: number;
   /** The sessions that the report covers, joined by spaces. A deleted session has no date. */
   session_ids: string;

@@ -26,7 +26,7 @@ function dateOf(record: SyncRecord): LocalDate[] {
   return record.type === 'session' && !isTombstone(record) ? [record.date] : [];
 }
 
-async function restartStale(trx: Trx, userId: string, touched: SyncRecord[]) {
+async function restartStale(trx: Trx, userId: string, touched: SyncRecord[], now: number) {
   const sessions = touched.filter(isClosedSession);
   const others = touched.filter(({ type }) => type !== 'session');
   const dates = [...new Set([...others, ...sessions].flatMap(dateOf))];
@@ -46,16 +46,17 @@ async function restartStale(trx: Trx, userId: string, touched: SyncRecord[]) {
       // A job in hand may have read the deleted session without having listed it yet.
       (hasDeletion && lease !== null),
   );
-  for (const job of stale) await restartJob(trx, job);
+  for (const job of stale) await restartJob(trx, job, now);
 }
 
 /** Has a report written again when a session, a meal or a weigh-in of its period changes. */
-export const watchLateChanges: PushListener = async (trx, changed) => {
+export const watchLateChanges: PushListener = async (trx, changed, now) => {
   const touched = [...changed, ...(await sessionsOf(trx, changed))];
   for (const [userId, own] of groupBy(touched, (owned) => owned.userId))
     await restartStale(
       trx,
       userId,
       own.map(({ record }) => record),
+      now,
     );
 };

@@ -1,9 +1,8 @@
-import { composeReport, passagesOf } from '@tracker/domain/reports/compose';
+import { passagesOf } from '@tracker/domain/reports/compose';
 import type { Draft, Passage } from '@tracker/domain/reports/prose/outline';
 import { z } from 'zod';
 import type { ModelSettings } from '../context';
 import { requestFor } from './prompt';
-import type { Writer } from './writer';
 
 const choice = z.object({ message: z.object({ content: z.string().nullable() }) });
 const completion = z.object({ choices: z.tuple([choice], choice) });
@@ -48,8 +47,3 @@ export async function retell(settings: ModelSettings, draft: Draft, signal: Abor
   }
   return { model: settings.name, texts };
 }
-
-export const modelWriter = (settings: ModelSettings): Writer => ({
-  isSlow: true,
-  write: async (draft, signal) => composeReport(draft, await retell(settings, draft, signal)),
-});

@@ -25,9 +25,10 @@ const retry = ({ transact, clock }: Context, userId: string, reportId: string) =
     if (!report) throw new Refusal(404, 'There is no such report');
     if (report.status !== 'failed') return report;
 
+    const now = clock.now();
     const pending: Report = { ...report, status: 'pending' };
-    await restartJob(trx, { user_id: userId, kind: report.period, first_day: report.periodStart });
-    await store(pending, clock.now());
+    await restartJob(trx, { user_id: userId, kind: report.period, first_day: report.periodStart }, now);
+    await store(pending, now);
     return pending;
   });
 

@@ -1,23 +1,26 @@
 import { isDeepStrictEqual } from 'node:util';
-import { sessionsIn } from '@tracker/domain/logbook/sessions';
-import type { Logbook } from '@tracker/domain/logbook/logbook';
-import { draftReport } from '@tracker/domain/reports/draft';
+import { DAY_MS } from '@tracker/domain/calendar';
 import { periodAround, reportIdOf } from '@tracker/domain/reports/periods';
 import { readyReport, unwrittenReport } from '@tracker/domain/reports/stored';
-import { dateFor } from '@tracker/domain/reports/schedule';
 import { removalOf, type Change } from '@tracker/domain/schema/records';
 import type { Report } from '@tracker/domain/schema/report';
 import type { Context } from '../context';
 import type { JobRow } from '../db/tables';
 import { writerFor } from '../sync/streams';
-import { withDeadline } from './deadline';
+import { reportPool } from './isolation/pool';
 import { updateLeased, type LeasedJob } from './jobs';
-import { readLogbook } from './read-logbook';
 import { readReport } from './read-report';
-import type { Writer } from './writer';
+import { recordPages } from './record-pages';
+import { timeoutMsOf } from './timing';
 
-export interface Workshop extends Pick<Context, 'db' | 'transact' | 'clock' | 'reportTiming'> {
-  writer: Writer;
+/** Twice what fifty years of training take. */
+const REPORT_HEAP_MB = 512;
+/** A report that has been out this long has been read, and a model that is behind leaves it alone. */
+const MODEL_TOO_LATE_MS = DAY_MS;
+
+const POOLS = { builtIn: reportPool(REPORT_HEAP_MB), model: reportPool(REPORT_HEAP_MB) };
+
+export interface Workshop extends Context {
   /** Aborted when the server stops. */
   closing: AbortSignal;
 }
@@ -52,21 +55,21 @@ const markAs =
       ? undefined
       : unwrittenReport(periodOfJob(job), status, held?.createdAt ?? now);
 
-async function write(workshop: Workshop, job: LeasedJob, logbook: Logbook) {
-  const { clock, writer, closing, reportTiming } = workshop;
+/** The built-in writer always goes first, so that no athlete waits for a model or depends on it. */
+async function write(workshop: Workshop, job: LeasedJob) {
+  const { db, clock, closing, reportTiming } = workshop;
   const [period, now] = [periodOfJob(job), clock.now()];
-  const draft = draftReport(logbook, period, dateFor(logbook, now));
-  const session_ids = sessionsIn(logbook.history, period)
-    .map(({ session }) => session.id)
-    .join(' ');
-  const settled = { ...SETTLED, session_ids };
-  if (!draft) return revise(workshop, job, settled, (held) => held && removalOf(held));
+  const model = job.writer === 'model' ? workshop.model : undefined;
+  const { written, sessionIds } = await POOLS[job.writer]({
+    pages: recordPages(db, job.user_id, period),
+    assignment: { period, now, model, timeoutMs: timeoutMsOf(reportTiming, job.writer) },
+    closing,
+  });
 
-  if (writer.isSlow) await revise(workshop, job, { session_ids }, markAs('pending', job, now));
-  const written = await withDeadline(closing, reportTiming.timeoutMs, (signal) =>
-    writer.write(draft, signal),
-  );
-  return revise(workshop, job, settled, (held) =>
+  const settled = { ...SETTLED, session_ids: sessionIds.join(' ') };
+  if (!written) return revise(workshop, job, settled, (held) => held && removalOf(held));
+  const handOver = { writer: 'model', run_at: now, attempts: 0 } as const;
+  return revise(workshop, job, workshop.model && !model ? { ...settled, ...handOver } : settled, (held) =>
     readyReport(period, written, held?.createdAt ?? now),
   );
 }
@@ -84,13 +87,15 @@ function recover(workshop: Workshop, job: LeasedJob) {
 
 /** One attempt at a report. A failure is stored, and then thrown for the log. */
 export async function runJob(workshop: Workshop, job: LeasedJob) {
+  const { db, clock, closing, reportTiming } = workshop;
   try {
-    // Attempts that took their server down with them count too.
-    if (job.attempts > workshop.reportTiming.retryPausesMs.length + 1)
-      throw new Error('Out of attempts');
-    await write(workshop, job, await readLogbook(workshop.db, job.user_id, periodOfJob(job)));
+    // Attempts during which their server died count too.
+    if (job.attempts > reportTiming.retryPausesMs.length + 1) throw new Error('Out of attempts');
+    if (job.writer === 'model' && clock.now() - job.dueAt > MODEL_TOO_LATE_MS)
+      await updateLeased(db, job, SETTLED);
+    else await write(workshop, job);
   } catch (error) {
     await recover(workshop, job);
-    if (!workshop.closing.aborted) throw error;
+    if (!closing.aborted) throw error;
   }
 }

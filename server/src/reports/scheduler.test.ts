@@ -92,6 +92,28 @@ onEachDatabase((newDatabase) => {
     expect(reports).toEqual({ 'week-2027-01-11': 'ready', [THIS_WEEK]: 'ready' });
   });
 
+  it.each([
+    ['goes on', null],
+    ['lapses meanwhile', Date.parse('2027-01-20')],
+  ])('undoes a jump of the clock for a tier that %s', async (_, expiresAt) => {
+    const { server, athlete } = await begin(
+      tier('elite', expiresAt),
+      squats('2026-12-29'),
+      squats('2027-01-05'),
+    );
+    const before = await athlete.reports();
+    await setTime(server, '2027-03-01T12:00:00Z');
+    expect(await athlete.statuses()).toHaveProperty(THIS_WEEK);
+
+    await setTime(server, '2027-01-06T13:00:00Z');
+    await athlete.write(squats('2027-01-06', [5, 5, 4]));
+    await settle(server);
+    expect(await athlete.reports()).toEqual(before);
+
+    await setTime(server, '2027-01-11T00:00:00Z');
+    expect((await athlete.report(THIS_WEEK)).text).toContain('5, 5, 4');
+  });
+
   it('writes each report once when two servers share the database', async () => {
     const { database, server } = await begin();
     const athletes = [];

@@ -1,14 +1,18 @@
-import { reportsOwed, type Owed } from '@tracker/domain/reports/schedule';
+import { periodAround } from '@tracker/domain/reports/periods';
+import { dateIn, reportsOwed, type Owed } from '@tracker/domain/reports/schedule';
 import { isTombstone } from '@tracker/domain/schema/records';
 import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
+import { CLOCK_TOLERANCE_MS } from '@tracker/domain/schema/sync';
 import type { Context, PushListener } from '../context';
 import type { Trx } from '../db/tables';
 import { readHeld } from '../sync/store';
 import { lockStream } from '../sync/streams';
 import { addJobs } from './jobs';
+import { rewindReports } from './rewind';
 
 const BATCH = 50;
 const AT_ONCE = 0;
+const NEVER = Number.MAX_SAFE_INTEGER;
 
 /** A new tier or time zone changes what is owed and when. */
 export const watchSubscriptions: PushListener = async (trx, changed) => {
@@ -20,7 +24,7 @@ export const watchSubscriptions: PushListener = async (trx, changed) => {
   if (userIds.size === 0) return;
   await trx
     .insertInto('report_schedules')
-    .values([...userIds].map((user_id) => ({ user_id, check_at: AT_ONCE })))
+    .values([...userIds].map((user_id) => ({ user_id, check_at: AT_ONCE, checked_at: 0 })))
     .onConflict((conflict) => conflict.column('user_id').doUpdateSet({ check_at: AT_ONCE }))
     .execute();
 };
@@ -48,8 +52,14 @@ async function scheduleFor(trx: Trx, userId: string, now: number) {
   const subscriber = schedule && (await readSubscriber(trx, userId));
   if (!subscriber) return;
 
-  const owed = (kind: PeriodKind) =>
-    reportsOwed(kind, subscriber, now, schedule[kind] ?? undefined);
+  const today = dateIn(subscriber.timeZone, now);
+  const hasClockGoneBack = schedule.checked_at > now + CLOCK_TOLERANCE_MS;
+  if (hasClockGoneBack) await rewindReports(trx, userId, now, today);
+
+  const owed = (kind: PeriodKind) => {
+    const [noted, current] = [schedule[kind] ?? undefined, periodAround(kind, today).first];
+    return reportsOwed(kind, subscriber, now, noted && noted > current ? current : noted);
+  };
   const all: Record<PeriodKind, Owed> = { week: owed('week'), month: owed('month') };
   await addJobs(
     trx,
@@ -59,24 +69,23 @@ async function scheduleFor(trx: Trx, userId: string, now: number) {
   );
 
   const dueTimes = PERIOD_KINDS.flatMap((kind) => all[kind].next?.dueAt ?? []);
-  if (dueTimes.length === 0) return;
   const next = { week: all.week.next?.first, month: all.month.next?.first };
   await trx
     .insertInto('report_schedules')
-    .values({ user_id: userId, check_at: Math.min(...dueTimes), ...next })
+    .values({ user_id: userId, check_at: Math.min(NEVER, ...dueTimes), checked_at: now, ...next })
     .execute();
 }
 
-/** Subscribers whose period has ended or whose subscription has changed, a batch at a time. */
-export async function dueSubscribers({ db, clock }: Context) {
-  const rows = await db
+/** A batch of those whose period has ended, whose subscription has changed, or who were seen too early. */
+export function dueSubscribers({ db, clock }: Context, busyUserIds: string[]) {
+  const now = clock.now();
+  return db
     .selectFrom('report_schedules')
     .select('user_id')
-    .where('check_at', '<=', clock.now())
-    .orderBy('check_at')
+    .where((is) => is('check_at', '<=', now).or('checked_at', '>', now + CLOCK_TOLERANCE_MS))
+    .$if(busyUserIds.length > 0, (rows) => rows.where('user_id', 'not in', busyUserIds))
     .limit(BATCH)
     .execute();
-  return rows.map((row) => row.user_id);
 }
 
 /** Adds a job for each period that the subscriber is owed. Doing so twice adds nothing. */

@@ -1,15 +1,21 @@
+import { setMaxListeners } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
 import type { Context } from '../context';
-import { dueJobs, leaseJob, type JobKey } from './jobs';
-import { modelWriter } from './model-writer';
+import type { JobRow } from '../db/tables';
+import { dueJobs, freeStrandedJobs, leaseJob, type DueJob } from './jobs';
 import { runJob, type Workshop } from './run-job';
 import { dueSubscribers, scheduleReports } from './scheduler';
 import { leaseMsOf } from './timing';
-import { builtInWriter } from './writer';
 
-const BATCH = 50;
 /** Quick jobs side by side share commits and round trips. A model gets one request at a time. */
 const LANES = 3;
+
+interface Duty<Item> {
+  lanes: number;
+  /** What is due, oldest first, leaving out these accounts. */
+  due(busyUserIds: string[]): Promise<Item[]>;
+  work(item: Item): Promise<void>;
+}
 
 /** Works on reports until the function that it returns is called. */
 export function startWorker(
@@ -20,45 +26,58 @@ export function startWorker(
   const { db, transact, clock, model, reportTiming } = context;
   const stopper = new AbortController();
   const { signal } = stopper;
-  const writer = model ? modelWriter(model) : builtInWriter;
-  const workshop: Workshop = { ...context, writer, closing: signal };
+  setMaxListeners(Infinity, signal);
+  const workshop: Workshop = { ...context, closing: signal };
+  const pause = () => sleep(reportTiming.pollMs, undefined, { signal }).catch(() => undefined);
 
-  async function attempt(key: JobKey) {
-    const now = clock.now();
-    const job = await transact((trx) => leaseJob(trx, key, now, now + leaseMsOf(reportTiming)));
-    if (job) await runJob(workshop, job);
-  }
+  /** An account takes one lane at most, so that whatever it does, the others move. */
+  async function keepUp<Item extends { user_id: string }>({ lanes, due, work }: Duty<Item>) {
+    const running = new Map<string, Promise<void>>();
 
-  /** Whether anything got done. One bad item holds up no other. */
-  async function drain<Item>(queue: Item[], work: (item: Item) => Promise<void>) {
-    let hasDone = false;
-    for (let item = queue.shift(); item && !signal.aborted; item = queue.shift()) {
-      await work(item).then(() => (hasDone = true), onError);
+    async function run(item: Item) {
+      await work(item).catch(async (error: unknown) => {
+ onError(error);
+ // A database that keeps failing would otherwise be asked without a break.
+ await pause();
+});
       await giveWay();
+      running.delete(item.user_id);
     }
-    return hasDone;
+
+    while (!signal.aborted) {
+      const queue = (await due([...running.keys()]).catch(onError)) ?? [];
+      for (const item of queue) {
+        if (signal.aborted || running.has(item.user_id)) continue;
+        running.set(item.user_id, run(item));
+        if (running.size === lanes) await Promise.race(running.values());
+      }
+      if (queue.length === 0) await Promise.race([pause(), ...running.values()]);
+    }
+    await Promise.all(running.values());
   }
 
-  async function keepUp<Item>(
-    lanes: number,
-    due: () => Promise<Item[]>,
-    work: (item: Item) => Promise<void>,
-  ) {
-    while (!signal.aborted) {
-      const queue = (await due().catch(onError)) ?? [];
-      const results = await Promise.all(Array.from({ length: lanes }, () => drain(queue, work)));
-      if (!results.includes(true))
-        await sleep(reportTiming.pollMs, undefined, { signal }).catch(() => undefined);
-    }
-  }
+  const writing = (writer: JobRow['writer'], lanes: number): Duty<DueJob> => ({
+    lanes,
+    due: (busyUserIds) => dueJobs(db, writer, clock.now(), busyUserIds),
+    async work(due) {
+      const now = clock.now();
+      const until = now + leaseMsOf(reportTiming, writer);
+      const job = await transact((trx) => leaseJob(trx, due, now, until));
+      if (job) await runJob(workshop, job);
+    },
+  });
 
   const loops = Promise.all([
-    keepUp(
-      LANES,
-      () => dueSubscribers(context),
-      (userId) => scheduleReports(context, userId),
-    ),
-    keepUp(writer.isSlow ? 1 : LANES, () => dueJobs(db, clock.now(), BATCH), attempt),
+    keepUp({
+      lanes: LANES,
+      async due(busyUserIds) {
+        await freeStrandedJobs(db, clock.now());
+        return dueSubscribers(context, busyUserIds);
+      },
+      work: ({ user_id }) => scheduleReports(context, user_id),
+    }),
+    keepUp(writing('builtIn', LANES)),
+    model && keepUp(writing('model', 1)),
   ]);
   return async function stop() {
     stopper.abort();

@@ -1,14 +1,18 @@
+import type { LocalDate } from '@tracker/domain/calendar';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { composeReport, type Written } from '@tracker/domain/reports/compose';
-import type { Draft } from '@tracker/domain/reports/prose/outline';
+import { draftReport } from '@tracker/domain/reports/draft';
+import type { Period } from '@tracker/domain/reports/periods';
+import type { ModelSettings } from '../context';
+import { retell } from './model-writer';
 
-/** Puts a draft into words. The figures and the actions are the draft's, whoever writes. */
-export interface Writer {
-  /** Whether writing takes long enough for the athlete to be shown that it is under way. */
-  isSlow: boolean;
-  write(draft: Draft, signal: AbortSignal): Promise<Written>;
+/** Nothing for a period without a session. With a model, it throws if that cannot be asked. */
+export async function writeReport(
+  logbook: Logbook,
+  period: Period,
+  today: LocalDate,
+  model?: { settings: ModelSettings; signal: AbortSignal },
+): Promise<Written | undefined> {
+  const draft = draftReport(logbook, period, today);
+  return draft && composeReport(draft, model && (await retell(model.settings, draft, model.signal)));
 }
-
-export const builtInWriter: Writer = {
-  isSlow: false,
-  write: async (draft) => composeReport(draft),
-};

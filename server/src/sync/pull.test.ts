@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { onEachDatabase, onPostgres } from '../../test/databases';
 import { aWorkout, deviceOf, NOW, serve, signIn, workouts } from '../../test/harness';
-import { PAGE_BYTES, PAGE_RECORDS } from './pull';
+import { PAGE_BYTES, PAGE_RECORDS } from './pages';
 
 onEachDatabase((newDatabase) => {
   const newDevice = async () => signIn(await serve({ database: await newDatabase() }));

@@ -1,15 +1,13 @@
 import { lastOf } from '@tracker/domain/collections';
 import { MAX_RECORD_BYTES, type PullResponse } from '@tracker/domain/schema/sync';
 import DataLoader from 'dataloader';
-import { sql } from 'kysely';
 import type { Caller } from '../auth/accounts';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import { TOGETHER } from '../db/together';
 import type { Db } from '../db/tables';
+import { PAGE_BYTES, pageOf, recordsAfter } from './pages';
 
-export const PAGE_RECORDS = 2000;
-export const PAGE_BYTES = 1_000_000;
 const SURE_TO_FIT = Math.floor(PAGE_BYTES / MAX_RECORD_BYTES);
 
 /** A cursor that this database did not issue is answered from the start. */
@@ -17,9 +15,6 @@ function positionOf(cursor: string, { epoch, seq }: Caller) {
   const [, issuedIn, position] = cursor.match(/^(\w+)\.(\d+)$/) ?? [];
   return issuedIn === epoch && Number(position) <= seq ? Number(position) : 0;
 }
-
-const recordsAfter = (db: Db, userId: string, seq: number) =>
-  db.selectFrom('records').where('user_id', '=', userId).where('seq', '>', seq);
 
 type Tail = { userId: string; after: number };
 
@@ -42,22 +37,6 @@ const tailLoader = (db: Db) =>
     );
   }, TOGETHER);
 
-function pageAfter(db: Db, userId: string, seq: number, limit: number) {
-  const next = recordsAfter(db, userId, seq)
-    .select(['seq', 'body', 'bytes'])
-    .orderBy('seq')
-    .limit(limit);
-  const measured = db
-    .selectFrom(next.as('next'))
-    .select(['seq', 'body', sql<number>`sum(bytes) over (order by seq)`.as('total')]);
-  return db
-    .selectFrom(measured.as('measured'))
-    .select(['seq', 'body'])
-    .where('total', '<=', PAGE_BYTES)
-    .orderBy('seq')
-    .execute();
-}
-
 async function countAfter(db: Db, userId: string, seq: number) {
   const { count } = await recordsAfter(db, userId, seq)
     .select((row) => row.fn.countAll<number>().as('count'))
@@ -78,7 +57,7 @@ export function pullAnswerer({ db, clock }: Context) {
     if (after === latest) return [];
     return latest - after <= SURE_TO_FIT
       ? (await tails.load({ userId, after })).slice(0, Math.min(limit, SURE_TO_FIT))
-      : pageAfter(db, userId, after, limit);
+      : pageOf(db, recordsAfter(db, userId, after), limit);
   }
 
   return async (caller: Caller, { since, limit }: PullQuery) => {

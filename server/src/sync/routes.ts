@@ -3,7 +3,8 @@ import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import type { Context } from '../context';
 import { parseOrRefuse, Refusal } from '../http/refusal';
-import { PAGE_RECORDS, pullAnswerer } from './pull';
+import { PAGE_RECORDS } from './pages';
+import { pullAnswerer } from './pull';
 import { pushReceiver } from './push';
 
 const LIMITS = `Give a limit from 1 to ${PAGE_RECORDS}`;

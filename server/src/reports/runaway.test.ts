@@ -1,0 +1,24 @@
+import { expect, it } from 'vitest';
+import { squat, trainingBlock } from '../../../domain/test/training-block';
+import { onEachDatabase } from '../../test/databases';
+import { athleteOn, eventually, serveReports } from '../../test/reports';
+
+onEachDatabase((newDatabase) => {
+  it('serves others, and stops when asked, while it writes on 10,000 copies of an exercise', async () => {
+    const server = await serveReports({ database: await newDatabase() });
+    const [hoarder, other] = [await athleteOn(server), await athleteOn(server, 'b@example.com')];
+    const copies = Array.from({ length: 10_000 }, (_, at) => ({ ...squat, id: `copy-${at}` }));
+    const jobsInHand = () =>
+      server.db.selectFrom('report_jobs').select('user_id').where('lease', 'is not', null).execute();
+    await hoarder.write(copies, trainingBlock());
+    await eventually(async () => expect(await jobsInHand()).toHaveLength(1));
+
+    await other.write(trainingBlock());
+    await eventually(async () =>
+      expect(Object.values(await other.statuses())).toEqual(['ready', 'ready']),
+    );
+    expect((await server.app.inject('/health')).statusCode).toBe(200);
+    expect(await jobsInHand()).toEqual([{ user_id: hoarder.userId }]);
+    await server.close();
+  });
+});
