@@ -15,7 +15,11 @@ export const settle = ({ db, clock }: TestServer) =>
   eventually(async () => {
     const now = clock.now();
     expect(
-      await db.selectFrom('report_schedules').selectAll().where((is) => is('check_at', '<=', now).or('checked_at', '>', now + CLOCK_TOLERANCE_MS)).execute(),
+      await db
+        .selectFrom('report_schedules')
+        .selectAll()
+        .where((is) => is('check_at', '<=', now).or('checked_at', '>', now + CLOCK_TOLERANCE_MS))
+        .execute(),
     ).toEqual([]);
     const open = db.selectFrom('report_jobs').selectAll();
     expect(

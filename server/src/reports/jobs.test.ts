@@ -39,7 +39,7 @@ onEachDatabase((newDatabase) => {
     await eventually(() => expect(model.requests).toHaveLength(1));
     const other = await athleteOn(server, 'other@example.com');
     await other.write(trainingBlock());
-    await athlete.write(weighIn('2026-12-30', 83));
+    await athlete.write(weighIn('2026-12-28', 83));
     await eventually(async () => {
       expect([await writersOf(athlete), await writersOf(other)]).toEqual([BUILT_IN, BUILT_IN]);
       expect((await athlete.report(WEEK)).text).toContain('83 kg');

@@ -41,7 +41,9 @@ export async function addJobs(trx: Trx, userId: string, periods: Period[], now: 
 
 /** Starts a job afresh. Whoever is writing it loses the lease, and with it the right to finish. */
 export const restartJob = (trx: Trx, key: JobKey, now: number) =>
-  jobAt(trx, key).set({ ...FRESH, run_at: now }).execute();
+  jobAt(trx, key)
+    .set({ ...FRESH, run_at: now })
+    .execute();
 
 /** A job that was put off while the clock was ahead would otherwise wait for that time to come. */
 export async function freeStrandedJobs(db: Db, now: number) {
@@ -54,7 +56,12 @@ export async function freeStrandedJobs(db: Db, now: number) {
 }
 
 /** A report looks back on the one before it, so an athlete's jobs of one kind run in order. */
-export const dueJobs = (db: Db, writer: JobRow['writer'], now: number, busyUserIds: string[]): Promise<DueJob[]> =>
+export const dueJobs = (
+  db: Db,
+  writer: JobRow['writer'],
+  now: number,
+  busyUserIds: string[],
+): Promise<DueJob[]> =>
   db
     .selectFrom('report_jobs as job')
     .select(['user_id', 'kind', 'first_day', 'writer', 'run_at'])

@@ -8,7 +8,7 @@ import { PAGE_RECORDS, pageOf, recordsAfter } from '../sync/pages';
  */
 export async function* recordPages(db: Db, userId: string, period: Period) {
   const before = periodBefore(period);
-  for (let after = 0; ; ) {
+  for (let after = 0; ;) {
     const wanted = recordsAfter(db, userId, after)
       .where((is) => is('type', '!=', 'foodEntry').or('id', '>=', before.first))
       .where((is) => is('type', '!=', 'report').or('id', 'in', [period, before].map(reportIdOf)));

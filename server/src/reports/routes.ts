@@ -27,7 +27,11 @@ const retry = ({ transact, clock }: Context, userId: string, reportId: string) =
 
     const now = clock.now();
     const pending: Report = { ...report, status: 'pending' };
-    await restartJob(trx, { user_id: userId, kind: report.period, first_day: report.periodStart }, now);
+    await restartJob(
+      trx,
+      { user_id: userId, kind: report.period, first_day: report.periodStart },
+      now,
+    );
     await store(pending, now);
     return pending;
   });

@@ -69,8 +69,11 @@ async function write(workshop: Workshop, job: LeasedJob) {
   const settled = { ...SETTLED, session_ids: sessionIds.join(' ') };
   if (!written) return revise(workshop, job, settled, (held) => held && removalOf(held));
   const handOver = { writer: 'model', run_at: now, attempts: 0 } as const;
-  return revise(workshop, job, workshop.model && !model ? { ...settled, ...handOver } : settled, (held) =>
-    readyReport(period, written, held?.createdAt ?? now),
+  return revise(
+    workshop,
+    job,
+    workshop.model && !model ? { ...settled, ...handOver } : settled,
+    (held) => readyReport(period, written, held?.createdAt ?? now),
   );
 }
 

@@ -9,7 +9,11 @@ onEachDatabase((newDatabase) => {
     const [hoarder, other] = [await athleteOn(server), await athleteOn(server, 'b@example.com')];
     const copies = Array.from({ length: 10_000 }, (_, at) => ({ ...squat, id: `copy-${at}` }));
     const jobsInHand = () =>
-      server.db.selectFrom('report_jobs').select('user_id').where('lease', 'is not', null).execute();
+      server.db
+        .selectFrom('report_jobs')
+        .select('user_id')
+        .where('lease', 'is not', null)
+        .execute();
     await hoarder.write(copies, trainingBlock());
     await eventually(async () => expect(await jobsInHand()).toHaveLength(1));
 

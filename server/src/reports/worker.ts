@@ -36,10 +36,10 @@ export function startWorker(
 
     async function run(item: Item) {
       await work(item).catch(async (error: unknown) => {
- onError(error);
- // A database that keeps failing would otherwise be asked without a break.
- await pause();
-});
+        onError(error);
+        // A database that keeps failing would otherwise be asked without a break.
+        await pause();
+      });
       await giveWay();
       running.delete(item.user_id);
     }

@@ -14,5 +14,7 @@ export async function writeReport(
   model?: { settings: ModelSettings; signal: AbortSignal },
 ): Promise<Written | undefined> {
   const draft = draftReport(logbook, period, today);
-  return draft && composeReport(draft, model && (await retell(model.settings, draft, model.signal)));
+  return (
+    draft && composeReport(draft, model && (await retell(model.settings, draft, model.signal)))
+  );
 }

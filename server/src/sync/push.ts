@@ -85,7 +85,8 @@ async function store({ clock, pushListeners }: Context, streams: Streams, pushes
 
   const changed = [...draft.changed.values()];
   await append(streams, changed);
-  if (changed.length > 0) for (const listener of pushListeners) await listener(trx, changed, draft.now);
+  if (changed.length > 0)
+    for (const listener of pushListeners) await listener(trx, changed, draft.now);
   return answers;
 }
 

@@ -10,11 +10,25 @@ async function trackDeletions(db: Kysely<unknown>) {
 
 async function extendReports(db: Kysely<unknown>) {
   const { schema } = db;
-  await schema.alterTable('report_jobs').addColumn('writer', 'text', startingAt('builtIn')).execute();
+  await schema
+    .alterTable('report_jobs')
+    .addColumn('writer', 'text', startingAt('builtIn'))
+    .execute();
   await schema.dropIndex('report_jobs_due').execute();
-  await schema.createIndex('report_jobs_due').on('report_jobs').columns(['writer', 'run_at']).execute();
-  await schema.alterTable('report_schedules').addColumn('checked_at', 'bigint', startingAt(0)).execute();
-  await schema.createIndex('report_schedules_checked').on('report_schedules').column('checked_at').execute();
+  await schema
+    .createIndex('report_jobs_due')
+    .on('report_jobs')
+    .columns(['writer', 'run_at'])
+    .execute();
+  await schema
+    .alterTable('report_schedules')
+    .addColumn('checked_at', 'bigint', startingAt(0))
+    .execute();
+  await schema
+    .createIndex('report_schedules_checked')
+    .on('report_schedules')
+    .column('checked_at')
+    .execute();
   // The clock may have been ahead at any time, so every schedule is looked at as if it had been.
   await sql`update report_schedules set checked_at = ${Number.MAX_SAFE_INTEGER}`.execute(db);
 }

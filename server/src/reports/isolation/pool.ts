@@ -47,7 +47,8 @@ interface Task {
 /** Rejects when time is up, the process dies or the server stops, and the process is then killed. */
 async function runIn(child: ChildProcess, { pages, assignment, closing }: Task) {
   const attempt = new AbortController();
-  const cutOff = (code: string) => () => attempt.abort(Object.assign(new Error('The report was cut off'), { code }));
+  const cutOff = (code: string) => () =>
+    attempt.abort(Object.assign(new Error('The report was cut off'), { code }));
   const [onClosing, onExit] = [cutOff('SERVER_CLOSING'), cutOff('REPORT_PROCESS_DIED')];
   const timer = setTimeout(cutOff('REPORT_TIMED_OUT'), assignment.timeoutMs);
   closing.addEventListener('abort', onClosing);

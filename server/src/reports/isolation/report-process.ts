@@ -1,4 +1,4 @@
-import { sessionsIn } from '@tracker/domain/history/sessions';
+import { sessionsIn } from '@tracker/domain/logbook/sessions';
 import { buildLogbook } from '@tracker/domain/logbook/apply';
 import { dateFor } from '@tracker/domain/reports/schedule';
 import { recordSchemas, type Change } from '@tracker/domain/schema/records';
