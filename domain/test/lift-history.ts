@@ -1,4 +1,6 @@
 import { addDays } from '../src/calendar';
+import { toKg } from '../src/loads/units';
+import type { Unit } from '../src/schema/athlete';
 import { logbookOf, planned, session } from './builders';
 
 export const FIRST_DAY = '2026-01-05';
@@ -32,3 +34,29 @@ export function liftHistory(days: LiftedDay[]) {
   );
   return logbookOf(...sessions).history.byExercise.get('lift') ?? [];
 }
+
+/** As `100x5 100x5 90x8@9`: the weight, the reps and perhaps the RPE of each set. */
+function setsFrom(text: string, unit: Unit) {
+  return text.split(' ').map((set) => {
+    const [weight = 0, reps = 0, rpe] = set.split(/[x@]/).map(Number);
+    return { kg: toKg(weight, unit), reps, repsLeft: rpe && 10 - rpe };
+  });
+}
+
+/** Sessions as an import stores them, from each date's sets of one exercise. */
+export const imported = (exerciseId: string, days: Record<string, string>, unit: Unit = 'kg') =>
+  Object.entries(days).flatMap(([date, text]) => {
+    const sets = setsFrom(text, unit);
+    const lifting = {
+      of: exerciseId,
+      kg: sets.map(({ kg }) => kg),
+      reps: sets.map(({ reps }) => reps),
+    };
+    return session(date, [lifting], { id: `${exerciseId}-${date}` }).map((record) =>
+      record.type === 'set' ? { ...record, repsLeft: sets[record.index].repsLeft } : record,
+    );
+  });
+
+/** A day a week from `FIRST_DAY`. */
+export const weekly = (...days: string[]) =>
+  Object.fromEntries(days.map((sets, week) => [weekNumber(week), sets]));

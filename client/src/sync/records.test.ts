@@ -93,9 +93,7 @@ describe('a stale tablet', () => {
       () => [...session(MONDAY, [{ of: squat, reps: [1], kg: 110 }]), weighIn(TODAY, 90)],
       () => [...session(TODAY, [{ of: squat, reps: [1], kg: 105 }]), weighIn(MONDAY, 80)],
     );
-    expect(
-      personalRecordOf(phone.logbook.history, CATALOG_BY_ID.get('back-squat')).top.weightKg,
-    ).toBe(110);
+    expect(personalRecordOf(phone.logbook, CATALOG_BY_ID.get('back-squat')).top.weightKg).toBe(110);
     expect(nutritionGoalOn(phone.logbook, TODAY).proteinG).toBe(180);
   });
 

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
-import { logbookOf, session } from '../../test/builders';
-import { exerciseOf } from '../catalog/lookup';
+import { logbookOf, session, weighIn } from '../../test/builders';
+import { applyChanges } from '../logbook/apply';
+import { readLift } from './lift-log';
 import { liftSeries, volumeSeries } from './series';
 
 const MONDAYS = ['2026-12-14', '2026-12-21', '2026-12-28'];
@@ -8,7 +9,7 @@ const weekly = (of, ...days) =>
   logbookOf(...days.map(([kg, reps], week) => session(MONDAYS[week], [{ of, kg, reps: [reps] }])));
 const seriesOf = (id, ...days) => {
   const logbook = weekly(id, ...days);
-  return liftSeries(logbook.history, exerciseOf(logbook, id), 'kg');
+  return liftSeries(readLift(logbook, id, '2027-01-01'));
 };
 const valuesOf = ({ points }) => points.map(({ value }) => value);
 
@@ -20,7 +21,33 @@ test('a loaded lift is drawn as its estimate, over its top weight', () => {
 });
 
 test('less assistance is a rising line', () => {
-  expect(valuesOf(seriesOf('assisted-pull-up', [30, 8], [25, 8]))).toEqual([-30, -25]);
+  expect(seriesOf('assisted-pull-up', [30, 6], [25, 6]).points).toMatchObject([
+    { value: 60, topWeight: -30 },
+    { value: 66, topWeight: -25 },
+  ]);
+});
+
+test('a weighted pull-up is drawn as the whole load, at the body weight of its day', () => {
+  const logbook = applyChanges(weekly('pull-up', [20, 6], [20, 9], [20, 9]), [
+    weighIn(MONDAYS[0], 70),
+    weighIn(MONDAYS[2], 80),
+  ]);
+  expect(valuesOf(liftSeries(readLift(logbook, 'pull-up', MONDAYS[2])))).toEqual([108, 117, 130]);
+});
+
+test('a set typed as ten times its weight is not on the curve', () => {
+  expect(valuesOf(seriesOf('curl', [30, 6], [300, 6], [35, 6]))).toEqual([36, 42]);
+});
+
+test('a hold is drawn in seconds, and adds nothing to tonnage', () => {
+  const logbook = logbookOf(
+    ...[45, 60].map((seconds, week) =>
+      session(MONDAYS[week], [{ of: 'plank', kg: 10, reps: [1], set: { seconds } }]),
+    ),
+  );
+  const series = liftSeries(readLift(logbook, 'plank', MONDAYS[2]));
+  expect([series.unit, valuesOf(series)]).toEqual(['s', [45, 60]]);
+  expect(valuesOf(volumeSeries(logbook, MONDAYS[1], 2))).toEqual([0, 0]);
 });
 
 test('an unloaded lift is drawn in reps', () => {

@@ -1,21 +1,49 @@
 import { sum } from '../arithmetic';
-import { addDays, weekOf, type LocalDate } from '../calendar';
+import { addDays, weekOf, type DateRange, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import type { Logbook, LoggedSession } from '../logbook/logbook';
-import { liftedSets } from '../logbook/sets';
-import { isFullSession, previousOfWorkout, sessionsIn } from '../logbook/sessions';
+import type { History, Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import { isCountedInReps, liftedSets } from '../logbook/sets';
+import { sessionsIn } from '../logbook/sessions';
+import { firstIndexWhere } from '../collections';
+import { compareSessions } from '../logbook/file-sessions';
+import type { Muscle } from '../schema/exercise';
+import type { Session } from '../schema/session';
+import { dayOf } from './lift-log';
+import { kindAsPlanned } from './reading/kind';
+
+const SECONDARY_SHARE = 0.5;
+const SESSIONS_SEARCHED = 60;
+
+const setsOfReps = (performance: Performance) => liftedSets(performance).filter(isCountedInReps);
 
 /** Weight × reps in kilograms. Assistance is not weight that was lifted. */
 export const volumeOf = (logbook: Logbook, { performances }: LoggedSession) =>
   sum(
     performances
       .filter(({ entry }) => exerciseOf(logbook, entry.exerciseId).loading !== 'assisted')
-      .flatMap(liftedSets)
+      .flatMap(setsOfReps)
       .map(({ weightKg, reps }) => weightKg * reps),
   );
 
 export const repsOf = ({ performances }: LoggedSession) =>
-  sum(performances.flatMap(liftedSets).map(({ reps }) => reps));
+  sum(performances.flatMap(setsOfReps).map(({ reps }) => reps));
+
+/** Completed, and with nothing held back. */
+const isFullSession = ({ session }: LoggedSession) =>
+  session.status === 'completed' &&
+  !session.entries.some(
+    (entry) => kindAsPlanned(entry) === 'reduced' || entry.adjustments?.includes('return'),
+  );
+
+/** The last time that the same workout was done in full before `session`. */
+function previousOfWorkout({ sessions }: History, session: Session) {
+  if (session.workoutId === undefined) return undefined;
+  const end = firstIndexWhere(sessions, (other) => compareSessions(other.session, session) >= 0);
+  return sessions
+    .slice(Math.max(0, end - SESSIONS_SEARCHED), end)
+    .reverse()
+    .find((other) => other.session.workoutId === session.workoutId && isFullSession(other));
+}
 
 /** The change in volume between two full sessions of a workout, as a share of the earlier. */
 export function volumeChangeOf(logbook: Logbook, logged: LoggedSession) {
@@ -34,3 +62,19 @@ export const weeklyVolumes = (logbook: Logbook, today: LocalDate, weeks: number)
     const volumeKg = sum(sessions.map((logged) => volumeOf(logbook, logged)));
     return { monday: week.first, volumeKg, reps: sum(sessions.map(repsOf)) };
   });
+
+/** The work sets that each muscle had within `range`. A secondary muscle has half of each. */
+export function setsByMuscle(logbook: Logbook, range: DateRange) {
+  const totals = new Map<Muscle, number>();
+  const add = (muscle: Muscle, sets: number) =>
+    totals.set(muscle, (totals.get(muscle) ?? 0) + sets);
+  for (const { performances } of sessionsIn(logbook.history, range))
+    for (const performance of performances) {
+      const sets = dayOf(logbook, performance)?.work.length;
+      if (!sets) continue;
+      const { muscle, secondaryMuscles } = exerciseOf(logbook, performance.entry.exerciseId);
+      add(muscle, sets);
+      for (const other of secondaryMuscles) add(other, SECONDARY_SHARE * sets);
+    }
+  return totals;
+}

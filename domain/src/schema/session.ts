@@ -109,6 +109,8 @@ export const setLog = z.object({
   skipped: z.boolean().optional(),
   /** Its weight was chosen for it, and so does not follow the set before. */
   ownWeight: z.boolean().optional(),
+  /** It looked mistyped, and the athlete said that it was not. */
+  confirmed: z.boolean().optional(),
   /** From its validation to the next one. The limit stands for that long or longer. */
   restTakenSec: restSec.optional(),
   /** The effort: ten less the RPE, in halves. Four stands for four or more. */

@@ -62,7 +62,7 @@ export function doubtAbout(logbook: Logbook, logged: LoggedSession, set: SetLog)
   const row = today.find(({ id }) => id === set.id) ?? set;
   const known: Known = {
     setup,
-    bests: bestsOf(today, setup.loading, personalRecordOf(logbook.history, setup.exercise)),
+    bests: bestsOf(today, setup, personalRecordOf(logbook, setup.exercise)),
     row,
     trusted: [row, ...today.filter(wasLifted)],
   };

@@ -43,7 +43,7 @@ export function recordRowIds(logbook: Logbook, logged: LoggedSession, rows: read
     (set) => set.exerciseId === exercise.id && set.entryKey !== first.entryKey,
   );
   for (const row of rows.filter(({ skipped }) => !skipped)) {
-    if (wouldBeRecord(logbook.history, exercise, row, earlier)) ids.add(row.id);
+    if (wouldBeRecord(logbook, exercise, row, earlier)) ids.add(row.id);
     earlier.push({ ...row, validated: true });
   }
   return ids;

@@ -156,7 +156,7 @@ describe('what the coach makes of it', () => {
       gym.lift({ weightKg: 400 }),
     ]);
     const best = () =>
-      personalRecordOf(gym.logbook.history, { id: 'back-squat', loading: 'external' }).top.weightKg;
+      personalRecordOf(gym.logbook, { id: 'back-squat', loading: 'external' }).top.weightKg;
     gym.apply(editSet(gym.rows()[2], { weightKg: 105 }));
     expect(best()).toBe(105);
     gym.apply(removeSet(gym.rows()[2]));

@@ -52,10 +52,14 @@ export const removeRow = (set: SetLog) =>
   set.validated ? removalOf(set) : { ...removalOf(set), undoneUpTo: set.undoneUpTo ?? 0 };
 
 /** Changes an open row, or corrects a lifted set in any session. */
-export function editSet(set: SetLog, values: Partial<Lifted>): Change[] {
+export function editSet({ confirmed, ...set }: SetLog, values: Partial<Lifted>): Change[] {
   const isChosen = isPending(set) && values.weightKg !== undefined;
   return [{ ...set, ...values, ...(isChosen && { ownWeight: true }) }];
 }
+
+/** Sets that look mistyped were lifted as they stand. */
+export const confirmSets = (sets: readonly SetLog[]): Change[] =>
+  sets.map((set) => ({ ...set, confirmed: true }));
 
 export const setRest = (sets: readonly SetLog[], restSec: number): Change[] =>
   sets.map((set) => ({ ...set, restSec }));

@@ -28,7 +28,7 @@ const topsIn = memoize(({ sessions }: Reading) => {
   const tops = [...sessions]
     .sort((a, b) => a.session.startedAt - b.session.startedAt)
     .flatMap(({ sets }) => [...groupBy(sets, ({ exerciseId }) => exerciseId).values()])
-    .flatMap((sets) => bestsOf(sets, 'external')?.strongest ?? []);
+    .flatMap((sets) => bestsOf(sets, { loading: 'external' })?.strongest ?? []);
   return groupBy(tops, ({ exerciseId }) => exerciseId);
 });
 

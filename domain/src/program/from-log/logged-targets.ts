@@ -27,7 +27,7 @@ function backoffOf(top: SetLog, work: readonly SetLog[]) {
 /** From the first hard set on, less those far from the usual reps: a heavy single, or a typo. */
 function workSetsOf(performance: Performance, loading: Loading) {
   const sets = liftedSets(performance).filter(({ kind, reps }) => kind !== 'drop' && reps > 0);
-  const top = bestsOf(sets, loading)?.top;
+  const top = bestsOf(sets, { loading })?.top;
   if (!top) return [];
   const isHard = (set: SetLog) =>
     loading !== 'external' ||
@@ -44,7 +44,7 @@ export function loggedTargets(
   loading: Loading,
 ): Omit<Prescription, 'restSec'> | undefined {
   const work = workSetsOf(performance, loading);
-  const top = bestsOf(work, loading)?.top;
+  const top = bestsOf(work, { loading })?.top;
   if (!top) return undefined;
   const atTop = work.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg));
   const minReps = Math.min(...atTop.map(({ reps }) => reps));

@@ -42,7 +42,7 @@ const bodyKgOf = (logbook: Logbook) => lastOf(weighInsOf(logbook))?.weightKg ?? 
 function recentMax(logbook: Logbook, { id, loading }: Exercise) {
   const bodyKg = loading === 'external' ? 0 : bodyKgOf(logbook);
   const maxOf = (performance: Performance) => {
-    const top = bestsOf(performance.sets, loading)?.top;
+    const top = bestsOf(performance.sets, { loading })?.top;
     if (!top) return [];
     const weightKg = bodyKg + (loading === 'assisted' ? -top.weightKg : top.weightKg);
     const atTop = liftedSets(performance).filter((set) => isSameWeight(set.weightKg, top.weightKg));
@@ -130,7 +130,7 @@ function loadFor(logbook: Logbook, exercise: Exercise, movedKg: number) {
     case 'bodyweight': {
       // Load is added only for an athlete who adds it already.
       const last = lastOf(logbook.history.byExercise.get(exercise.id) ?? []);
-      const addedKg = bestsOf(last?.sets ?? [], 'bodyweight')?.top.weightKg ?? 0;
+      const addedKg = bestsOf(last?.sets ?? [], exercise)?.top.weightKg ?? 0;
       return atMost(Math.min(addedKg, movedKg - bodyKgOf(logbook)));
     }
   }

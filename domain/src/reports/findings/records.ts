@@ -13,7 +13,7 @@ import type { LiftStudy, Study } from '../study/study';
 import type { Reader } from './news';
 
 /** The period's last record on a lift, against the best from before the period. */
-export interface PeriodRecord extends NewRecord {
+export interface PeriodRecord extends Omit<NewRecord, 'lift'> {
   lift: LiftStudy;
   date: LocalDate;
 }
@@ -53,7 +53,7 @@ function isBelievable({ kind, set, previous }: NewRecord, { exercise }: LiftStud
 export const recordIn = memoize((lift: LiftStudy): PeriodRecord | undefined => {
   const { logbook, period } = lift;
   if (!beatsRecent(lift)) return undefined;
-  const bySession = newRecordsOf(logbook.history, lift.exercise);
+  const bySession = newRecordsOf(logbook, lift.exercise);
   const settledFrom = lift.history[SESSIONS_BEFORE_A_RECORD]?.session.date;
   if (settledFrom === undefined) return undefined;
   const records = within(lift.history, period).flatMap(({ session: { id, date } }) => {

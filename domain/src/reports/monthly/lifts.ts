@@ -62,7 +62,7 @@ function recordRow(record: PeriodRecord) {
   const { context, period } = lift;
   const lines = [
     `${setsText([set], context)} on ${dateText(date, period)}`,
-    wordNewRecord(record, context.unit, context.loading),
+    wordNewRecord({ ...record, lift: record.lift.setup }, context.unit),
   ];
   return { ...liftRow(lift, lines), sparkline: [] };
 }

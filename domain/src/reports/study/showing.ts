@@ -45,7 +45,7 @@ export function showingAt(
   if (!performance || !strongest) return undefined;
 
   const outing = outingOf(performance, setup.loading);
-  const heaviest = bestsOf(outing?.sets ?? lifted, setup.loading)?.top ?? strongest;
+  const heaviest = bestsOf(outing?.sets ?? lifted, setup)?.top ?? strongest;
   const strength = strengthOf(strongest, setup);
   const standsOut = (set: SetLog) =>
     set === strongest || isSameWeight(set.weightKg, heaviest.weightKg);

@@ -1,57 +1,94 @@
-import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { newRecordsOf } from '@tracker/domain/analysis/records';
+import { lastDays, readLift, type LiftLog } from '@tracker/domain/analysis/lift-log';
+import { bestSetsByReps, newRecordsOf } from '@tracker/domain/analysis/records';
 import { liftSeries } from '@tracker/domain/analysis/series';
+import { formatShortDate } from '@tracker/domain/wording/dates';
+import { formatSet } from '@tracker/domain/wording/loads';
+import { countOf } from '@tracker/domain/wording/numbers';
 import { useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
+import { useState } from 'react';
+import { Icon } from '@/components/icon';
 import { Empty } from '@/components/layout/empty';
+import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
+import { Surface } from '@/components/layout/surface';
 import { useWordingContext } from '@/screens/coach/use-coach';
+import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
 import { PerformanceRow } from './performance-row';
+import { Slips } from './slips';
 import { Trend } from './trend';
+
+/** Older ones are dealt with as these are. */
+const MOST_SLIPS = 2;
+
+function BestSets({ log }: { log: LiftLog }) {
+  const { unit, loading, today } = useWordingContext(log.setup.exercise);
+  const [isUnfolded, setUnfolded] = useState(false);
+  const bests = bestSetsByReps(log);
+  if (bests.length < 2) return null;
+  return (
+    <Surface>
+      <Row
+        title="Best sets by reps"
+        value={countOf(bests.length, 'set')}
+        aria-expanded={isUnfolded}
+        accessory={
+          <Icon name={isUnfolded ? 'chevron-up' : 'chevron-down'} size={16} tone="caption" />
+        }
+        onPress={() => setUnfolded(!isUnfolded)}
+      />
+      {isUnfolded &&
+        bests.map(({ set, date }) => (
+          <Row
+            key={set.id}
+            title={formatSet(set, unit, loading)}
+            value={formatShortDate(date, today)}
+          />
+        ))}
+    </Surface>
+  );
+}
 
 export function CurveScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const logbook = useLogbook();
-  const { history } = logbook;
-  const exercise = exerciseOf(logbook, id);
+  const log = readLift(logbook, id, useToday());
+  const { exercise } = log.setup;
   const context = useWordingContext(exercise);
-  const { unit } = context;
-  const records = newRecordsOf(history, exercise);
-  const series = useMemo(() => liftSeries(history, exercise, unit), [history, exercise, unit]);
-  const performances = useMemo(
-    () => [...(history.byExercise.get(id) ?? [])].reverse(),
-    [history, id],
-  );
-  const events = performances
-    .filter(({ session }) => records.has(session.id))
-    .map(({ session }) => ({ date: session.date, kind: 'record' as const, label: 'Record' }));
+  const records = newRecordsOf(logbook, exercise);
+  const series = liftSeries(log);
+  const days = lastDays(log, log.count).reverse();
+  const events = days
+    .filter(({ performance }) => records.has(performance.session.id))
+    .map(({ date }) => ({ date, kind: 'record' as const, label: 'Record' }));
 
   return (
     <ListScreen
       title={exercise.name}
       back="Back"
       list={{
-        data: performances,
-        keyExtractor: ({ session, entry }) => `${session.id}/${entry.key}`,
+        data: days,
+        keyExtractor: ({ performance: { session, entry } }) => `${session.id}/${entry.key}`,
         ListEmptyComponent: (
           <Empty title="Not lifted yet" message="Its first session starts its records." />
         ),
-        renderItem: ({ item }) => (
+        renderItem: ({ item: { performance } }) => (
           <PerformanceRow
-            performance={item}
+            performance={performance}
             context={context}
-            record={records.get(item.session.id)?.set}
+            record={records.get(performance.session.id)?.set}
           />
         ),
       }}
     >
       {series.points.length > 0 && (
         <ChartGate title="Curve over time">
-          <Trend series={series} events={events} isUpBetter />
+          <Trend series={series} events={events} loading={exercise.loading} isUpBetter />
         </ChartGate>
       )}
+      <Slips days={days.filter(({ slips }) => slips.length).slice(0, MOST_SLIPS)} />
+      <BestSets log={log} />
     </ListScreen>
   );
 }

@@ -1,6 +1,6 @@
 import type { LocalDate } from '@tracker/domain/calendar';
 import { groupBy } from '@tracker/domain/collections';
-import { recordsSetIn } from '@tracker/domain/analysis/session-records';
+import { recordsSetIn } from '@tracker/domain/analysis/records';
 import { minutesOf } from '@tracker/domain/logbook/sessions';
 import { repsOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { History, Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';

@@ -26,7 +26,7 @@ export function PerformanceRow({ performance, context, record }: PerformanceRowP
   const sets = liftedSets(performance);
   const ownRecord = sets.find((set) => set === record);
   const all = formatSets(sets, unit, loading);
-  const best = all.length > LONGEST_VALUE && (ownRecord ?? bestsOf(sets, loading)?.top);
+  const best = all.length > LONGEST_VALUE && (ownRecord ?? bestsOf(sets, { loading })?.top);
   const value = best ? formatSet(best, unit, loading) : all;
   return (
     <Row

@@ -1,9 +1,9 @@
-import { allPersonalRecords } from '@tracker/domain/analysis/session-records';
+import { allPersonalRecords } from '@tracker/domain/analysis/records';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { wordOtherBest } from '@tracker/domain/wording/records';
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Empty } from '@/components/layout/empty';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
@@ -14,7 +14,7 @@ export function RecordsTab({ tabs }: { tabs: ReactNode }) {
   const logbook = useLogbook();
   const unit = useUnit();
   const today = useToday();
-  const records = useMemo(() => allPersonalRecords(logbook), [logbook]);
+  const records = allPersonalRecords(logbook);
   return (
     <ListScreen
       title="Progress"
@@ -27,9 +27,9 @@ export function RecordsTab({ tabs }: { tabs: ReactNode }) {
         renderItem: ({ item: { exercise, record } }) => (
           <Row
             title={exercise.name}
-            subtitle={wordOtherBest(record, unit, exercise.loading)}
+            subtitle={wordOtherBest(record, unit, today)}
             value={formatSet(record.top, unit, exercise.loading)}
-            detail={formatShortDate(record.session.date, today)}
+            detail={formatShortDate(record.dated(record.top).date, today)}
             onPress={() => router.push(`/records/${exercise.id}`)}
           />
         ),

@@ -1,5 +1,5 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { recordsSetIn } from '@tracker/domain/analysis/session-records';
+import { recordsSetIn, slipsIn } from '@tracker/domain/analysis/records';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { deleteSession } from '@tracker/domain/session/ending';
@@ -15,6 +15,7 @@ import { useLogbook } from '@/state/logbook';
 import { CorrectSetSheet } from './correct-set-sheet';
 import { ExerciseSets } from './exercise-sets';
 import { wordSessionDay } from './session-day';
+import { Slips } from './slips';
 
 function SessionDetail({ logbook, logged }: { logbook: Logbook; logged: LoggedSession }) {
   const commit = useCommit();
@@ -30,6 +31,7 @@ function SessionDetail({ logbook, logged }: { logbook: Logbook; logged: LoggedSe
   return (
     <Screen title={session.name} back="Back" fact={wordSessionDay(session, today)}>
       <SessionFigures logbook={logbook} logged={logged} />
+      <Slips days={slipsIn(logbook, logged)} namesExercise />
       {performances.map((performance) => (
         <ExerciseSets
           key={performance.entry.key}

@@ -3,6 +3,8 @@ import { lastOf } from '@tracker/domain/collections';
 import type { ChartPoint, Series } from '@tracker/domain/analysis/series';
 import { formatDay, formatShortDate } from '@tracker/domain/wording/dates';
 import { formatChange, formatNumber } from '@tracker/domain/wording/numbers';
+import { estimateName } from '@tracker/domain/wording/records';
+import type { Loading } from '@tracker/domain/schema/exercise';
 import { useState } from 'react';
 import { Figure } from '@/components/charts/figure';
 import { LineChart, type ChartEvent } from '@/components/charts/line-chart';
@@ -21,12 +23,15 @@ const RANGES = [
 interface TrendProps {
   series: Series;
   events?: readonly ChartEvent[];
+  /** Of the lift whose estimates it draws. */
+  loading?: Loading;
   /** Unset where neither direction is progress. */
   isUpBetter?: boolean;
 }
 
 /** A range to choose, the latest figure with its change over that range, and the line. */
-export function Trend({ series: { name, unit, points }, events, isUpBetter }: TrendProps) {
+export function Trend({ series, events, loading = 'external', isUpBetter }: TrendProps) {
+  const { name, unit, points } = series;
   const today = useToday();
   const [days, setDays] = useState(182);
   const [touched, setTouched] = useState<ChartPoint>();
@@ -38,13 +43,15 @@ export function Trend({ series: { name, unit, points }, events, isUpBetter }: Tr
   const [first] = shown;
   if (!first || !latest) return null;
 
-  const current = touched ?? latest;
+  const current = touched ?? series.current ?? latest;
+  const figureName = current.set ? estimateName(current.set, loading) : name;
+  const when = current === latest ? '' : ` on ${formatShortDate(current.date, today)}`;
   const change = (current.trend ?? current.value) - (first.trend ?? first.value);
   const spoken = ({ value, date }: ChartPoint) =>
     `${formatNumber(value, 2)} ${unit} on ${formatShortDate(date, today)}`;
   const caption = (
     <>
-      {touched ? formatDay(touched.date, today) : (current.name ?? name)}
+      {touched ? formatDay(touched.date, today) : figureName + when}
       {current !== first && (current.trend === undefined ? ', ' : ', trend ')}
       {current !== first && (
         <Span tone={isUpBetter && change > 0 ? 'done' : 'caption'}>{formatChange(change, 1)}</Span>

@@ -1,4 +1,4 @@
-import { recordsSetIn } from '@tracker/domain/analysis/session-records';
+import { recordsSetIn } from '@tracker/domain/analysis/records';
 import { completesWeek, streakOf } from '@tracker/domain/program/schedule/streak';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
@@ -41,7 +41,7 @@ export function Achievements({ logbook, logged }: { logbook: Logbook; logged: Lo
           }
           title={`${exercise.name} record`}
           value={formatSet(record.set, unit, exercise.loading)}
-          subtitle={wordNewRecord(record, unit, exercise.loading)}
+          subtitle={wordNewRecord(record, unit)}
         />
       ))}
       {shown.length < records.length && (

@@ -1,6 +1,8 @@
+import { slipsIn } from '@tracker/domain/analysis/records';
 import { router, useLocalSearchParams } from 'expo-router';
 import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/layout/screen';
+import { Slips } from '@/screens/progress/slips';
 import { useLogbook } from '@/state/logbook';
 import { Achievements } from './achievements';
 import { LiftedExercises } from './lifted-exercises';
@@ -19,6 +21,7 @@ export function SummaryScreen() {
     <Screen title={status === 'completed' ? `${name} done` : `${name}, partial`} footer={done}>
       <SessionFigures logbook={logbook} logged={logged} />
       <Achievements logbook={logbook} logged={logged} />
+      <Slips days={slipsIn(logbook, logged)} namesExercise />
       <NextTime logbook={logbook} sessionId={id} />
       <LiftedExercises logbook={logbook} logged={logged} />
     </Screen>

@@ -1,0 +1,69 @@
+import type { LocalDate } from '../calendar';
+import type { Performance } from '../logbook/logbook';
+import type { Adjustment, SetLog } from '../schema/session';
+import type { Outing } from './outing';
+
+/**
+ * What a day says about its lift. Only a full day can show a loss: any other is at most a floor.
+ *
+ * - `full`: an attempt at the lift as it stands.
+ * - `light`: lighter on purpose, as a volume day or a rebuild is. Its own targets still count.
+ * - `trial`: the coach's other work: a first try, a return, a variation or shorter sets.
+ * - `reduced`: eased for the day by readiness, a deload, choice or lack of time. The plan stays.
+ * - `hurt`: the athlete said so.
+ * - `slip`: its weight looks mistyped.
+ */
+export type DayKind = 'full' | 'light' | 'trial' | 'reduced' | 'hurt' | 'slip';
+
+/** What was lifted of one exercise in one session. */
+export interface DaySets {
+  performance: Performance;
+  date: LocalDate;
+  /** Days since 1970. */
+  day: number;
+  /** In the order done, without warm-ups, marked or not, and without slips. */
+  work: readonly SetLog[];
+  /** Sets that look mistyped and were not confirmed. */
+  slips: readonly SetLog[];
+  /** The first set at the hardest load. */
+  top: SetLog;
+  /** The set with the highest estimated 1RM. */
+  best: SetLog;
+  /** That estimate in kilograms, of the whole load on that day. Zero for holds and carries. */
+  strength: number;
+}
+
+/** One exercise in one session, as every screen, rule and report reads it. */
+export interface LiftDay extends DaySets {
+  kind: DayKind;
+}
+
+/** A day that had targets, and how it met them. */
+export interface JudgedDay extends LiftDay, Omit<Outing, 'slips'> {}
+
+export const hasTargets = (day: DaySets): day is JudgedDay => 'verdict' in day;
+
+/** Its entry in the plan, where it had one. */
+export const plannedIdOf = ({ performance }: DaySets) => performance.entry.plannedId;
+
+export const wasAdjusted = ({ performance }: DaySets, ...kinds: readonly Adjustment[]) =>
+  performance.entry.adjustments?.some((adjustment) => kinds.includes(adjustment)) ?? false;
+
+/** The plan's own work, which is all that can stall or progress. */
+export const isTypical = ({ kind }: LiftDay) => kind === 'full' || kind === 'light';
+
+/** It moves nothing forward and counts against nothing. */
+export const isSetAside = (day: LiftDay) => !isTypical(day) && day.kind !== 'trial';
+
+/** The set ended below what the athlete was going for, and so at their limit. */
+export const fellShort = ({ reps, goalReps, targetReps }: SetLog) =>
+  reps < (goalReps ?? targetReps ?? 0);
+
+/** RPE 9 or more. */
+const MOST_LEFT_AT_LIMIT = 1;
+
+/** The set went on past its target, fell short of it, or was rated as all but the last rep. */
+export const showsLimit = (set: SetLog) =>
+  fellShort(set) ||
+  set.reps > Math.max(set.targetReps ?? Infinity, set.goalReps ?? 0) ||
+  (set.repsLeft ?? Infinity) <= MOST_LEFT_AT_LIMIT;

@@ -1,0 +1,56 @@
+import { mean } from '../../arithmetic';
+import { isSameWeight } from '../../loads/units';
+import { amountOf } from '../../logbook/sets';
+import { directionOf } from '../../prescription/difficulty';
+import type { Loading } from '../../schema/exercise';
+import { hasTargets, isSetAside, isTypical, type JudgedDay, type LiftDay } from '../lift-day';
+import { wasMade } from '../outing';
+
+/** A day that did more than all before it in its stretch, and the day that it passed. */
+export interface Gain {
+  from: LiftDay;
+  to: LiftDay;
+}
+
+/** A smaller difference is a conversion or a trade of weight for reps. */
+export const LEAST_GAIN = 1.005;
+/** A rep a set, and a hair for the rounding of a mean. */
+const SETBACK_REPS = 1.01;
+
+const asDone = (day: LiftDay) =>
+  hasTargets(day)
+    ? { weightKg: day.loadKg, reps: mean(day.sets.map(amountOf)) ?? 0 }
+    : { weightKg: day.top.weightKg, reps: amountOf(day.top) };
+
+function lastToPass<Day extends LiftDay>(
+  days: readonly Day[],
+  passes: (day: Day, mark: Day) => boolean,
+) {
+  let mark = days[0];
+  let gain: Gain | undefined;
+  for (const day of days) {
+    if (!mark || !passes(day, mark)) continue;
+    gain = { from: mark, to: day };
+    mark = day;
+  }
+  return gain;
+}
+
+/** The last day of one plan entry that was completed with more load, or at one load with more reps. */
+export function lastStepUp(days: readonly JudgedDay[], loading: Loading) {
+  const made = days.filter((day) => wasMade(day) && !isSetAside(day));
+  return lastToPass(
+    made.filter((day, place) => place === 0 || isTypical(day)),
+    (day, mark) => directionOf(asDone(mark), asDone(day), loading) === 'up',
+  );
+}
+
+/** The last day with a new best estimated 1RM. */
+export const lastBest = (days: readonly LiftDay[]) =>
+  lastToPass(days, (day, mark) => day.strength > mark.strength * LEAST_GAIN);
+
+/** More than a rep a set under the gain, at its load. */
+export function hasLost({ to }: Gain, latest: LiftDay) {
+  const [then, now] = [asDone(to), asDone(latest)];
+  return isSameWeight(then.weightKg, now.weightKg) && then.reps - now.reps > SETBACK_REPS;
+}

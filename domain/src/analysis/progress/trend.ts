@@ -1,0 +1,59 @@
+import { sum } from '../../arithmetic';
+import type { LiftDay } from '../lift-day';
+
+/** A straight line through each day's best set. Shares are of the strength at the start. */
+export interface Trend {
+  /** `unclear` unless the change exceeds its margin. */
+  direction: 'rising' | 'falling' | 'unclear';
+  /** From the first day trained to the last: 0.03 is 3% stronger. */
+  change: number;
+  /** Half the width of the change's 95% interval. */
+  margin: number;
+  days: number;
+}
+
+const MIN_DAYS = 4;
+/** Plates and whole reps can make a few days line up better than strength is ever known. */
+const LEAST_NOISE = 0.005;
+
+/** Student's t for a 95% interval, to within 2%. */
+const criticalValue = (freedom: number) => 1.96 + 2.37 / freedom + 4.4 / freedom ** 2;
+
+function centred(values: readonly number[]) {
+  const middle = sum(values) / values.length;
+  return values.map((value) => value - middle);
+}
+
+const dot = (a: readonly number[], b: readonly number[]) =>
+  sum(a.map((value, index) => value * (b[index] ?? 0)));
+
+/** The least-squares line through the log of each day's strength. */
+function lineThrough(days: readonly LiftDay[]) {
+  const points = days.filter(({ strength }) => strength > 0);
+  const times = centred(points.map(({ day }) => day));
+  const levels = centred(points.map(({ strength }) => Math.log(strength)));
+  const slope = dot(times, levels) / dot(times, times);
+  return { times, slope, scatter: dot(levels, levels) - slope * dot(times, levels) };
+}
+
+/** The trend through some days, with the scatter of `noiseDays` around their line as its noise. */
+export function trendThrough(
+  days: readonly LiftDay[],
+  noiseDays?: readonly LiftDay[],
+): Trend | undefined {
+  const line = lineThrough(days);
+  const noise = noiseDays ? lineThrough(noiseDays) : line;
+  const { times, slope } = line;
+  if (times.length < 2 || noise.times.length < MIN_DAYS) return undefined;
+
+  const freedom = noise.times.length - 2;
+  const variance = Math.max(noise.scatter / freedom, LEAST_NOISE ** 2);
+  const slopeError = Math.sqrt(variance / dot(times, times));
+  const span = Math.max(...times) - Math.min(...times);
+  const change = Math.expm1(slope * span);
+  // Scaled from log units, so that the change exceeds the margin exactly when the slope does.
+  const scale = slope === 0 ? span : change / slope;
+  const margin = criticalValue(freedom) * slopeError * scale;
+  const direction = Math.abs(change) <= margin ? 'unclear' : change > 0 ? 'rising' : 'falling';
+  return { direction, change, margin, days: times.length };
+}

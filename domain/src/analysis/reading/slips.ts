@@ -1,0 +1,49 @@
+import type { Lift } from '../../loads/lift-load';
+import { strengthOf } from '../../prescription/difficulty';
+import type { SetLog } from '../../schema/session';
+import { isCountedInReps } from '../../logbook/sets';
+
+// A slip is a set that was probably mistyped, as 425 for 225 or 33 reps for 3. It stops being one
+// when it is corrected or confirmed, or when another session comes near it.
+
+const WITNESSES = { eachSide: 6, least: 3 };
+/** Of estimated 1RMs. Nobody gains that much in a session, but anybody may have an easy day. */
+const FAR = { above: 1.3, below: 0.5 };
+/** Without a load, one all-out set can honestly double the reps. */
+const FAR_ABOVE_ON_BODY = 1.5;
+/** A new lift may leap from the empty bar, so there it takes what only a digit too many explains. */
+const FAR_ABOVE_WHEN_NEW = 5;
+const NONE: readonly SetLog[] = [];
+
+const askedOf = ({ targetWeightKg, targetReps }: SetLog, lift: Lift) =>
+  strengthOf({ weightKg: targetWeightKg ?? 0, reps: targetReps ?? 0 }, lift);
+
+/**
+ * Those of `lifted` that are far from their targets and from every session near them.
+ * `peakAt` gives the best estimated 1RM so many sessions later, and zero where there is none.
+ */
+export function slipsAmong(
+  lifted: readonly SetLog[],
+  peakAt: (offset: number) => number,
+  lift: Lift,
+) {
+  const [peak, previous] = [peakAt(0), peakAt(-1)];
+  // Nearly every session is in line with the last, and is settled without reading further.
+  if (!peak || (peak <= previous * FAR.above && peak >= previous * FAR.below)) return NONE;
+
+  const sessions: number[] = [];
+  for (let step = 1; step <= WITNESSES.eachSide; step++) sessions.push(peakAt(-step), peakAt(step));
+  const isKnown = sessions.filter(Boolean).length >= WITNESSES.least;
+  const asked = Math.max(...lifted.map((set) => askedOf(set, lift)));
+  const witnesses = [...sessions, asked].filter(Boolean);
+  if (!witnesses.length) return NONE;
+
+  const doubted = lifted.filter((set) => isCountedInReps(set) && !set.confirmed);
+  if (isKnown && peak < Math.min(...witnesses) * FAR.below) return doubted;
+  const far = lift.loading === 'external' ? FAR.above : FAR_ABOVE_ON_BODY;
+  const most = Math.max(...witnesses) * (isKnown ? far : FAR_ABOVE_WHEN_NEW);
+  // A mistyped weight carries on to sets in which it cannot be moved at all.
+  return doubted.filter(
+    ({ weightKg, reps }) => strengthOf({ weightKg, reps: reps || 1 }, lift) > most,
+  );
+}

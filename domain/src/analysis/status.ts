@@ -1,0 +1,83 @@
+import { dayNumber } from '../calendar';
+import { groupBy, lastOf, maxBy } from '../collections';
+import { profileOf } from '../logbook/settings';
+import { fellShort, hasTargets, isTypical, plannedIdOf, type JudgedDay } from './lift-day';
+import { lastDays, type LiftLog } from './lift-log';
+import { wasMade } from './outing';
+import { hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
+import { plateauIn, type Plateau } from './progress/plateau';
+import { stretchIn, type Stretch } from './progress/stretch';
+import { trendThrough, type Trend } from './progress/trend';
+import { missesInARow, stallIn, type Stall } from './stall';
+import { attemptsAmong } from './strength';
+
+export type { Gain, Plateau, Stall, Stretch };
+
+/** Where a lift stands as of a date, with the evidence. Every screen and report gives this answer. */
+export interface Status {
+  /** `stuck` is a stall or a plateau. `unknown` is too few days of this stretch to say. */
+  kind: 'rising' | 'level' | 'stuck' | 'falling' | 'unknown';
+  /** With a `formerBest`, the lift is coming back to it. */
+  stretch: Stretch;
+  /** Over the stretch's last twelve weeks. */
+  trend?: Trend;
+  /** The stretch's latest, however old. */
+  gain?: Gain;
+  stall?: Stall;
+  plateau?: Plateau;
+}
+
+const DAYS_READ = 52;
+const TREND_DAYS = 84;
+/** A best set can stand for weeks while the later sets catch up, so a step up outlives its news. */
+const GAIN_DAYS = { rising: 21, notFlat: 42 };
+const LEAST_DAYS = 3;
+
+/** Sets that stop at their goal show no limit, and so no plateau. */
+function meetsEveryGoal(days: readonly JudgedDay[]) {
+  const recent = days.filter(isTypical).slice(-LEAST_DAYS);
+  return (
+    recent.length === LEAST_DAYS && recent.every((day) => wasMade(day) && !day.sets.some(fellShort))
+  );
+}
+
+/**
+ * Stalls and steps up belong to a plan entry, since a heavy and a light day progress apart. Those of
+ * every entry count, or only those of `plannedId`. Trend and plateau are the lift's, from all its days.
+ */
+export function statusOf(log: LiftLog, plannedId?: string): Status {
+  const { setup, date, logbook } = log;
+  const today = dayNumber(date);
+  const stretch = stretchIn(lastDays(log, DAYS_READ));
+  const attempts = attemptsAmong(stretch.days, log);
+  const trend = trendThrough(attempts.filter(({ day }) => today - day <= TREND_DAYS));
+  const entries = [...groupBy(stretch.days.filter(hasTargets), plannedIdOf)].flatMap(
+    ([id, days]) =>
+      (plannedId ?? id) === id && today - (lastOf(days)?.day ?? 0) <= GAIN_DAYS.notFlat
+        ? [days]
+        : [],
+  );
+
+  const steps = entries.flatMap((days) => lastStepUp(days, setup.loading) ?? []);
+  const best = !entries.length && attempts.length >= LEAST_DAYS ? lastBest(attempts) : undefined;
+  const gain = maxBy(steps, ({ to }) => to.day) ?? best;
+  const [stall] = entries.flatMap((days) => stallIn(days, setup) ?? []);
+  const known = { stretch, trend, gain };
+  if (stall) return { ...known, kind: 'stuck', stall };
+
+  const age = gain ? today - gain.to.day : Infinity;
+  const own = entries.find((days) => days.some((day) => day === gain?.to));
+  const latest = lastOf(own?.filter(isTypical) ?? attempts);
+  const isSetBack =
+    (own && missesInARow(own).length > 0) || (gain && latest && hasLost(gain, latest));
+  if (age <= GAIN_DAYS.rising && !isSetBack) return { ...known, kind: 'rising' };
+
+  const isMoving = age < GAIN_DAYS.notFlat || (entries.length > 0 && entries.every(meetsEveryGoal));
+  const level = profileOf(logbook)?.level ?? 'intermediate';
+  const plateau = isMoving ? undefined : plateauIn(stretch.days, attempts, date, level);
+  if (trend?.direction === 'falling') return { ...known, kind: 'falling', plateau };
+  if (plateau) return { ...known, kind: 'stuck', plateau };
+  // Planned work shows its own steps, and what a trend adds to them was gained earlier.
+  if (trend?.direction === 'rising' && !entries.length) return { ...known, kind: 'rising' };
+  return { ...known, kind: trend || gain ? 'level' : 'unknown' };
+}
