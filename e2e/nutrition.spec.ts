@@ -38,3 +38,27 @@ test('a food is found, logged offline, offered again as recent, changed and remo
   await context.setOffline(false);
   await expect.poll(async () => [...(await world.logbook()).meals.keys()]).toEqual(['2027-01-03']);
 });
+
+test('eggs are counted out on a chosen date, against goals that change only from today', async ({
+  page,
+  world,
+}) => {
+  await world.begin(mondayAthlete('pro', [planned('back-squat')]));
+  await openTab(page, 'Nutrition');
+  const calories = page.getByRole('group', { name: 'Calories' });
+  await button(page, 'Goals').click();
+  await page.getByRole('textbox', { name: 'Calories' }).fill('3100');
+  await button(page, 'Save').click();
+  await expect(calories).toContainText('0 of 3,100 kcal');
+
+  await page.getByLabel('Date').fill('2026-12-10');
+  await button(page, 'Add food to breakfast').click();
+  await page.getByLabel('Search foods').fill('eggs');
+  await button(page, /^Egg 143 kcal/).click();
+  await page.getByRole('radio', { name: '1 egg, 50 g' }).click();
+  await page.getByLabel('How many').fill('3');
+  await button(page, 'Add').click();
+  await expect(calories).toContainText('215 of 2,752 kcal');
+  await button(page, /3 eggs, 150 g/).click();
+  await expect(page.getByLabel('How many')).toHaveValue('3');
+});

@@ -24,3 +24,9 @@ export const STAPLE_FOODS: readonly FoodFacts[] = generated.staples.map(foodOf);
 
 /** Plainest first. */
 export const OTHER_FOODS: readonly FoodFacts[] = generated.others.map(foodOf);
+
+const MEASURES = new Map(generated.staples.map((row) => [ID_PREFIX + String(row[0]), row[6]]));
+
+/** The grams in each household measure of a staple, by the measure's name. */
+export const householdMeasuresOf = (foodId: string) =>
+  (MEASURES.get(foodId) ?? {}) as Readonly<Record<string, number>>;

@@ -25,3 +25,10 @@ export function typedWeight(unit: Unit, field: z.ZodNumber = weightKg) {
     .transform((text) => toKg(parseTypedNumber(text), unit))
     .refine((kg) => field.safeParse(kg).success, `Enter a weight from ${min} to ${max} ${unit}`);
 }
+
+/** A text field that may be left empty. */
+export const optional = (field: z.ZodType<number, string>) =>
+  z
+    .string()
+    .transform((text) => text.trim() || undefined)
+    .pipe(field.optional());

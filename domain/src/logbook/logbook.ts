@@ -66,6 +66,8 @@ export const EMPTY_LOGBOOK: Logbook = {
     scheduleDay: new Map(),
     weighIn: new Map(),
     food: new Map(),
+    nutritionGoal: new Map(),
+    goalBasis: new Map(),
     report: new Map(),
     import: new Map(),
   },

@@ -3,15 +3,15 @@ import type { FoodFacts } from '../catalog/foods';
 import { compareText, memoize } from '../collections';
 import type { Logbook, Tables } from '../logbook/logbook';
 import type { FoodEntry, Meal } from '../schema/nutrition';
+import type { Amount } from './measures';
 
 const RECENT_FOODS = 10;
 const REPEAT_WITHIN_DAYS = 7;
 
-export interface Helping {
+export interface Helping extends Amount {
   id: string;
   date: LocalDate;
   meal: Meal;
-  grams: number;
   loggedAt: number;
 }
 
@@ -59,6 +59,7 @@ export const repeatEntries = (
       date,
       meal: entry.meal,
       grams: entry.grams,
+      measure: entry.measure,
       loggedAt: loggedAt + place,
     }),
   );
@@ -69,7 +70,7 @@ const byName = memoize((foods: Tables['food']) =>
 
 export const savedFoodsOf = ({ tables }: Pick<Logbook, 'tables'>) => byName(tables.food);
 
-/** The last ten distinct foods logged, each with the grams of that time. A saved food is as it now stands. */
+/** The last ten distinct foods logged, each with the amount of that time. A saved food is as it now stands. */
 export function recentFoodsOf({ meals, tables }: Pick<Logbook, 'meals' | 'tables'>) {
   const latest = new Map<string, FoodEntry>();
   meals.forEach((entries) => {
@@ -83,13 +84,6 @@ export function recentFoodsOf({ meals, tables }: Pick<Logbook, 'meals' | 'tables
     .slice(0, RECENT_FOODS)
     .map((entry) => ({
       food: foodOf({ tables }, entry),
-      grams: entry.grams,
+      amount: { grams: entry.grams, measure: entry.measure },
     }));
 }
-
-/** No 100 g of food holds more than 100 g of macros, give or take a label's rounding. */
-export const hasPossibleMacros = ({
-  protein100,
-  carbs100,
-  fat100,
-}: Omit<FoodFacts, 'id' | 'name'>) => protein100 + carbs100 + fat100 <= 102;

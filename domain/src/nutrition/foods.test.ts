@@ -4,8 +4,11 @@ import { logbookOf } from '../../test/builders';
 import { OTHER_FOODS, STAPLE_FOODS } from '../catalog/foods';
 import { foodEntry } from '../schema/nutrition';
 import { entryFor, recentFoodsOf } from './diary';
+import { helpingForm } from './forms';
+import { measuresOf } from './measures';
 import { searchFoods } from './search';
 import { totalsOn } from './totals';
+import { wordAmount } from './wording';
 
 const helping = (loggedAt, date = '2027-01-04') => ({
   id: `e${loggedAt}`,
@@ -36,6 +39,18 @@ test.each([
   ['tomatoes', 'Tomato'],
   ['milk 2%', 'Milk, 2%'],
   ['bana', 'Banana'],
+  ['yoghurt', 'Yogurt, plain'],
+  ['greek yogh', 'Greek yogurt, nonfat'],
+  ['porridge', 'Oatmeal, cooked with water'],
+  ['porridge oats', 'Oats'],
+  ['toast', 'Toast, white'],
+  ['wholemeal toast', 'Toast, whole wheat'],
+  ['spaghetti', 'Pasta, cooked'],
+  ['spaghetti sauce', 'Pasta sauce, tomato'],
+  ['beef mince', 'Ground beef, 10% fat, raw'],
+  ['prawns', 'Shrimp, raw'],
+  ['semi-skimmed milk', 'Milk, 2%'],
+  ['hard-boiled eggs', 'Egg, boiled'],
 ])('%s finds %s first', (text, name) => {
   expect(searchFoods(text, [])[0].name).toBe(name);
 });
@@ -66,7 +81,7 @@ test('recent foods are the last ten distinct ones logged, whatever day they were
   const recent = recentFoodsOf(
     logbookOf(entries, entryFor(STAPLE_FOODS[5], helping(20, '2026-12-01'))),
   );
-  expect(recent.map(({ grams }) => grams)).toEqual([
+  expect(recent.map(({ amount }) => amount.grams)).toEqual([
     120, 111, 110, 109, 108, 107, 106, 104, 103, 102,
   ]);
 });
@@ -75,4 +90,27 @@ test('editing a food leaves past totals alone, and is what a recent food then of
   const logbook = logbookOf(entryFor(shake, helping(50)), { ...shake, protein100: 40 });
   expect(totalsOn(logbook, '2027-01-04').proteinG).toBe(30);
   expect(recentFoodsOf(logbook)[0].food.protein100).toBe(40);
+});
+
+test('accents make no difference', () => {
+  expect(searchFoods('jalapeño', [])).toEqual(searchFoods('jalapeno', []));
+  expect(searchFoods('creme', [{ ...shake, name: 'Crème fraîche' }])[0].id).toBe('shake');
+});
+
+test.each([
+  ['Egg', '2', 'egg', '2 eggs, 100 g'],
+  ['Banana', '0,5', 'banana', '0.5 banana, 59 g'],
+  ['Tomato', '3', 'tomato', '3 tomatoes, 369 g'],
+  ['Olive oil', '1.5', 'tbsp', '1.5 tbsp, 20.3 g'],
+  ['Shrimp, raw', '4', 'oz', '4 oz, 113.4 g'],
+  ['Egg', '60', '', '60 g'],
+  ['Egg', '101', 'egg', 'Enter a number from 0.1 to 100'],
+])('%s, %s of “%s”, is %s', (name, count, measure, expected) => {
+  const { id } = STAPLE_FOODS.find((food) => food.name === name);
+  const { data, error } = helpingForm(measuresOf(id, 'lb')).safeParse({
+    count,
+    measure,
+    meal: 'lunch',
+  });
+  expect(data ? wordAmount(id, data) : error.issues[0].message).toBe(expected);
 });

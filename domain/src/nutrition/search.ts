@@ -1,12 +1,16 @@
 import { OTHER_FOODS, STAPLE_FOODS, type FoodFacts } from '../catalog/foods';
 import { memoize } from '../collections';
+import { OTHER_NAMES } from './other-names';
 
 const MOST_RESULTS = 100;
+/** With fewer letters, a word that is being typed could be too many things. */
+const LEAST_BEGINNING = 4;
 
-/** Lower case, with a space before and after each word. */
+/** Lower case and without accents, with a space before and after each word. */
 const spaced = (text: string) =>
   ` ${text
     .toLowerCase()
+    .replace(/[À-ɏ]/g, (letter) => letter.normalize('NFD').charAt(0))
     .replace(/[\s!-$&-/:-@]+/g, ' ')
     .trim()} `;
 
@@ -15,8 +19,27 @@ const stemOf = (word: string) => (word.length > 3 ? word.replace(/(ies|es|s)$/, 
 
 const indexOf = memoize((foods: readonly FoodFacts[]) => foods.map(({ name }) => spaced(name)));
 
+/** The phrase in the catalogue's words, also where its last word is still being typed. */
+function inCatalogWords(phrase: string) {
+  const last = phrase.slice(phrase.trimEnd().lastIndexOf(' '), -1);
+  const begun = OTHER_NAMES.find(([other]) => !other.includes(' ') && ` ${other}`.startsWith(last));
+  const whole =
+    begun && last.length > LEAST_BEGINNING
+      ? `${phrase.slice(0, -last.length)}${begun[0]} `
+      : phrase;
+  return OTHER_NAMES.reduce(
+    (text, [other, own]) =>
+      text.replace(` ${other} `, ` ${own} `).replace(` ${other}s `, ` ${own} `),
+    whole,
+  );
+}
+
 /** Foods with a word for each one typed: those named exactly so, those that begin so, then the rest. */
-function matchesIn(foods: readonly FoodFacts[], phrase: string, stems: readonly string[]) {
+function matchesIn(foods: readonly FoodFacts[], phrase: string) {
+  const stems = phrase
+    .trim()
+    .split(' ')
+    .map((word) => ` ${stemOf(word)}`);
   const [named, begun, rest]: [FoodFacts[], FoodFacts[], FoodFacts[]] = [[], [], []];
   const names = indexOf(foods);
   const [first = ''] = stems;
@@ -31,14 +54,12 @@ function matchesIn(foods: readonly FoodFacts[], phrase: string, stems: readonly 
 /** The athlete's own foods first, then the staples, then the rest of the catalogue. */
 export function searchFoods(text: string, own: readonly FoodFacts[]) {
   const phrase = spaced(text);
-  const stems = phrase
-    .split(' ')
-    .filter(Boolean)
-    .map((word) => ` ${stemOf(word)}`);
-  if (!stems.length) return [];
-  return [own, STAPLE_FOODS, OTHER_FOODS]
-    .flatMap((foods) => matchesIn(foods, phrase, stems).slice(0, MOST_RESULTS))
-    .slice(0, MOST_RESULTS);
+  if (!phrase.trim()) return [];
+  const phrases = [...new Set([phrase, inCatalogWords(phrase)])];
+  const found = [own, STAPLE_FOODS, OTHER_FOODS].flatMap((foods) =>
+    phrases.flatMap((each) => matchesIn(foods, each).slice(0, MOST_RESULTS)),
+  );
+  return [...new Set(found)].slice(0, MOST_RESULTS);
 }
 
 /** Indexes the catalogue and compiles the search, which the first keystroke would wait for. */

@@ -3,13 +3,13 @@ import { display, entitlement, profile, rack, reminder } from './athlete';
 import { decision } from './decision';
 import { customExercise, exerciseSetting, favorite } from './exercise';
 import { importBatch } from './import-batch';
-import { food, foodEntry, weighIn } from './nutrition';
+import { food, foodEntry, goalBasis, nutritionGoal, weighIn } from './nutrition';
 import { order, plannedExercise, schedule, scheduleDay, workout } from './plan';
 import { report } from './report';
 import { session, setLog } from './session';
 
 /**
- * Every stored record, by its `type`. Personal records and nutrition goals are absent on purpose:
+ * Every stored record, by its `type`. Personal records and computed goals are absent on purpose:
  * they are derived from the merged logs, so that a stale device cannot overwrite them.
  */
 export const recordSchemas = {
@@ -32,6 +32,8 @@ export const recordSchemas = {
   weighIn,
   food,
   foodEntry,
+  nutritionGoal,
+  goalBasis,
   report,
   import: importBatch,
 };

@@ -13,6 +13,8 @@ const SETUP_TYPES: ReadonlySet<string> = new Set<RecordType>([
   'plannedExercise',
   'order',
   'schedule',
+  'nutritionGoal',
+  'goalBasis',
   'scheduleDay',
 ]);
 

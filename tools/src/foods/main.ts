@@ -19,20 +19,23 @@ const BRAND = /\b(?!USDA\b)[A-Z][A-Z'&-]{2,}\b/;
 const isGeneric = ({ number, group, name }: UsdaFood) =>
   !LEFT_OUT_GROUPS.includes(group) && !IMPLAUSIBLE.includes(number) && !BRAND.test(name);
 
-const rowOf = ({ number, name, kcal, protein, carbs, fat }: UsdaFood) =>
+type Row = UsdaFood & { measures?: Record<string, number> };
+
+const rowOf = ({ number, name, kcal, protein, carbs, fat, measures }: Row) =>
   JSON.stringify([
     number,
     name.replace(/\s+/g, ' ').trim(),
     kcal,
     ...[protein, carbs, fat].map((grams) => roundTo(grams, 1)),
+    ...(measures ? [measures] : []),
   ]);
 
 await runCommand(() => {
   const foods = readUsdaFoods();
-  const staples = STAPLES.map(([number, name]) => {
+  const staples = STAPLES.map(([number, name, measures]) => {
     const food = foods.find((each) => each.number === number);
     if (!food) throw new Error(`The USDA has no food ${number} for “${name}”.`);
-    return { ...food, name };
+    return { ...food, name, measures };
   });
   // The shorter a description, the plainer the food.
   const others = foods
@@ -43,7 +46,7 @@ await runCommand(() => {
     )
     .sort((a, b) => a.name.length - b.name.length || compareText(a.name, b.name));
 
-  const list = (rows: UsdaFood[]) => `[\n${rows.map(rowOf).join(',\n')}\n]`;
+  const list = (rows: Row[]) => `[\n${rows.map(rowOf).join(',\n')}\n]`;
   writeFileSync(OUTPUT, `{"staples":${list(staples)},"others":${list(others)}}\n`);
   console.log(`Wrote ${staples.length} staples and ${others.length} other foods.`);
 });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { clamp } from '../../arithmetic';
 import { addDays, datesIn, type LocalDate } from '../../calendar';
 import { allExercises } from '../../catalog/lookup';
-import { typedNumber, typedWeight } from '../../loads/typed';
+import { optional, typedNumber, typedWeight } from '../../loads/typed';
 import type { Logbook } from '../../logbook/logbook';
 import { workoutOn, workoutsOf } from '../../logbook/plan';
 import { GOALS, LEVELS, profile, rack, SEXES, type Profile, type Unit } from '../../schema/athlete';
@@ -14,13 +14,6 @@ import { prescription } from '../../schema/plan';
 const MIN_AGE = 13;
 const MAX_AGE = 100;
 const CHOOSE_ONE = 'Choose one';
-
-/** A text field that may be left empty. */
-const optional = (field: z.ZodType<number, string>) =>
-  z
-    .string()
-    .transform((text) => text.trim() || undefined)
-    .pipe(field.optional());
 
 export function bodyForm(unit: Unit, today: LocalDate) {
   const thisYear = Number(today.slice(0, 4));

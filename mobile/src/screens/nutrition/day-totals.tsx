@@ -1,15 +1,9 @@
 import type { Macros } from '@tracker/domain/nutrition/totals';
+import { MACROS } from '@tracker/domain/nutrition/wording';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { ProgressBar } from '@/components/charts/progress-bar';
 import { Column, Inline } from '@/components/layout/stack';
 import { Span, Text } from '@/components/text';
-
-const LINES = [
-  ['kcal', 'Calories', 'kcal'],
-  ['proteinG', 'Protein', 'g'],
-  ['carbsG', 'Carbohydrates', 'g'],
-  ['fatG', 'Fat', 'g'],
-] as const;
 
 export function DayTotals({
   totals,
@@ -20,7 +14,7 @@ export function DayTotals({
 }) {
   return (
     <Column gap="md">
-      {LINES.map(([key, name, unit]) => (
+      {MACROS.map(({ key, name, unit }) => (
         <Column key={key} gap="xs" role="group" aria-label={name}>
           <Inline spread wrap>
             <Text variant="item">{name}</Text>

@@ -1,55 +1,57 @@
+import { Redirect, useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo, useState } from 'react';
+import { z } from 'zod';
 import { STAPLE_FOODS, type FoodFacts } from '@tracker/domain/catalog/foods';
 import { entryFor, recentFoodsOf, savedFoodsOf } from '@tracker/domain/nutrition/diary';
+import type { Amount } from '@tracker/domain/nutrition/measures';
 import { prepareFoodSearch, searchFoods } from '@tracker/domain/nutrition/search';
 import { totalsOf } from '@tracker/domain/nutrition/totals';
-import { MEAL_NAMES, wordKcal } from '@tracker/domain/nutrition/wording';
+import { MEAL_NAMES, wordAmount, wordKcal } from '@tracker/domain/nutrition/wording';
 import { localDate } from '@tracker/domain/schema/fields';
 import { foodEntry, type Food, type FoodEntry } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
-import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
-import { z } from 'zod';
 import { Button, IconButton } from '@/components/controls/button';
+import { TextField } from '@/components/forms/text-field';
 import { Empty } from '@/components/layout/empty';
-import { useFirstMatches } from '@/components/first-matches';
 import { ListHeading } from '@/components/layout/list-heading';
-import { memoPressable } from '@/components/controls/memo-pressable';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
-import { TextField } from '@/components/forms/text-field';
 import { goBack } from '@/components/layout/top-bar';
+import { newId } from '@/services/ids';
 import { now, useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useFeature } from '@/state/feature';
-import { newId } from '@/services/ids';
 import { useLogbook } from '@/state/logbook';
 import { HelpingSheet } from './helping-sheet';
 import { OwnFoodSheet } from './own-food-sheet';
+
+/** How far past the screen the list is drawn. Every key has to redraw all of it. */
+const DRAW_DISTANCE = 100;
 
 const place = z.object({ date: localDate, meal: foodEntry.shape.meal });
 
 interface Choice {
   food: FoodFacts;
   /** What was eaten of it last time. */
-  grams?: number;
+  amount?: Amount;
 }
 
 const under = (heading: string, choices: readonly Choice[]) =>
   choices.length ? [heading, ...choices] : [];
 const asChoices = (foods: readonly FoodFacts[]) => foods.map((food) => ({ food }));
 
-const FoodRow = memoPressable(function FoodRow({
-  food,
-  grams = 100,
-  onPress,
-  onEdit,
-}: Choice & { onPress: () => void; onEdit?: () => void }) {
-  const totals = totalsOf([{ ...food, grams }]);
+interface FoodRowProps extends Choice {
+  onPress: () => void;
+  onEdit?: () => void;
+}
+
+function FoodRow({ food, amount = { grams: 100 }, onPress, onEdit }: FoodRowProps) {
+  const totals = totalsOf([{ ...food, ...amount }]);
   return (
     <Row
       title={food.name}
-      subtitle={`${wordKcal(totals)} and ${formatNumber(totals.proteinG)} g protein in ${formatNumber(grams, 1)} g`}
+      subtitle={`${wordKcal(totals)} and ${formatNumber(totals.proteinG)} g protein in ${wordAmount(food.id, amount)}`}
       onPress={onPress}
       trailing={
         onEdit && (
@@ -63,7 +65,7 @@ const FoodRow = memoPressable(function FoodRow({
       }
     />
   );
-});
+}
 
 function FoodSearch({ date, meal }: z.infer<typeof place>) {
   const logbook = useLogbook();
@@ -73,23 +75,20 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
   const query = text.trim();
   const [sheet, setSheet] = useState<{ choice?: Choice; own?: Food | string }>({});
   const saved = savedFoodsOf(logbook);
-  const recent = useMemo(() => recentFoodsOf(logbook), [logbook]);
-  const items: (string | Choice)[] = useMemo(
-    () =>
-      query
-        ? asChoices(searchFoods(query, saved))
-        : [
-            ...under('Recent', recent),
-            ...under('Saved', asChoices(saved)),
-            ...under('Staples', asChoices(STAPLE_FOODS)),
-          ],
-    [query, recent, saved],
-  );
-  const matches = useFirstMatches(items, query);
+  const recent = recentFoodsOf(logbook);
+  const asLastEaten = (food: FoodFacts) =>
+    recent.find((each) => each.food.id === food.id) ?? { food };
+  const items = query
+    ? searchFoods(query, saved).map(asLastEaten)
+    : [
+        ...under('Recent', recent),
+        ...under('Saved', asChoices(saved)),
+        ...under('Staples', asChoices(STAPLE_FOODS)),
+      ];
   useEffect(prepareFoodSearch, []);
 
   const close = () => setSheet({});
-  const add = (food: FoodFacts, helping: Pick<FoodEntry, 'grams' | 'meal'>) => {
+  const add = (food: FoodFacts, helping: Amount & Pick<FoodEntry, 'meal'>) => {
     if (commit([entryFor(food, { ...helping, date, id: newId(), loggedAt: now().at })])) goBack();
   };
   const renderItem = ({ item }: { item: string | Choice }) => {
@@ -120,7 +119,8 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
           />
         }
         list={{
-          ...matches,
+          data: items,
+          drawDistance: DRAW_DISTANCE,
           getItemType: (item) => typeof item,
           renderItem,
           ListEmptyComponent: (

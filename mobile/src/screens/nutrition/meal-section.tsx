@@ -1,21 +1,21 @@
+import { router } from 'expo-router';
 import type { LocalDate } from '@tracker/domain/calendar';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { entriesOf, previousMeal, repeatEntries } from '@tracker/domain/nutrition/diary';
 import { totalsOf } from '@tracker/domain/nutrition/totals';
-import { MEAL_NAMES, wordKcal } from '@tracker/domain/nutrition/wording';
+import { MEAL_NAMES, wordAmount, wordKcal } from '@tracker/domain/nutrition/wording';
 import type { FoodEntry, Meal } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { firstAndMore } from '@tracker/domain/wording/first-and-more';
 import { formatNumber } from '@tracker/domain/wording/numbers';
-import { router } from 'expo-router';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
+import { newId } from '@/services/ids';
 import { now, useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/services/ids';
 
 interface MealSectionProps {
   logbook: Logbook;
@@ -47,7 +47,7 @@ export function MealSection({ logbook, date, meal, onEdit }: MealSectionProps) {
               key={entry.id}
               title={entry.name}
               value={wordKcal(totals)}
-              subtitle={`${formatNumber(entry.grams, 1)} g`}
+              subtitle={wordAmount(entry.foodId, entry)}
               detail={`${formatNumber(totals.proteinG)} g protein`}
               onPress={() => onEdit(entry)}
             />

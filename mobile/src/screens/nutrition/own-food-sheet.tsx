@@ -1,28 +1,13 @@
-import { typedNumber } from '@tracker/domain/loads/typed';
-import { hasPossibleMacros } from '@tracker/domain/nutrition/diary';
-import { food as foodSchema, type Food } from '@tracker/domain/schema/nutrition';
-import { removalOf } from '@tracker/domain/schema/records';
 import { z } from 'zod';
+import { foodForm } from '@tracker/domain/nutrition/forms';
+import type { Food } from '@tracker/domain/schema/nutrition';
+import { removalOf } from '@tracker/domain/schema/records';
 import { Button } from '@/components/controls/button';
 import { FieldPair } from '@/components/forms/field-pair';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
-import { useCommit } from '@/state/commit';
 import { newId } from '@/services/ids';
-
-const { shape } = foodSchema;
-const facts = z
-  .object({
-    name: shape.name,
-    kcal100: typedNumber(shape.kcal100),
-    protein100: typedNumber(shape.protein100),
-    carbs100: typedNumber(shape.carbs100),
-    fat100: typedNumber(shape.fat100),
-  })
-  .refine(hasPossibleMacros, {
-    path: ['fat100'],
-    message: 'Protein, carbohydrates and fat come to more than 100 g',
-  });
+import { useCommit } from '@/state/commit';
 
 const NUMBERS = [
   ['kcal100', 'Calories', 'kcal'],
@@ -41,7 +26,7 @@ interface OwnFoodSheetProps {
 export function OwnFoodSheet({ subject, onCreated, onClose }: OwnFoodSheetProps) {
   const commit = useCommit();
   const editing = typeof subject === 'string' ? undefined : subject;
-  const form = useZodForm(facts, {
+  const form = useZodForm(foodForm, {
     name: typeof subject === 'string' ? subject : subject.name,
     ...Object.fromEntries(NUMBERS.map(([key]) => [key, String(editing?.[key] ?? '')])),
   });

@@ -1,14 +1,15 @@
+import { keepingPastGoals } from '@tracker/domain/nutrition/basis';
 import { rebuildDefaults, trainingForm } from '@tracker/domain/program/edit/forms';
 import { generateProgram } from '@tracker/domain/program/generate/generate';
 import type { Profile } from '@tracker/domain/schema/athlete';
 import { Button } from '@/components/controls/button';
 import { useZodForm } from '@/components/forms/form';
 import { Sheet } from '@/components/overlays/sheet';
+import { DaysField, TrainingFields } from '@/screens/onboarding/training-fields';
+import { newId } from '@/services/ids';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/services/ids';
 import { useLogbook } from '@/state/logbook';
-import { DaysField, TrainingFields } from '@/screens/onboarding/training-fields';
 
 export function RebuildSheet({ profile, onClose }: { profile: Profile; onClose: () => void }) {
   const commit = useCommit();
@@ -17,7 +18,8 @@ export function RebuildSheet({ profile, onClose }: { profile: Profile; onClose: 
   const form = useZodForm(trainingForm, rebuildDefaults(logbook, profile, today));
   const rebuild = form.handleSubmit((choices) => {
     onClose();
-    commit(generateProgram(logbook, { ...profile, ...choices }, today, newId()), {
+    const program = generateProgram(logbook, { ...profile, ...choices }, today, newId());
+    commit(keepingPastGoals(logbook, program, today), {
       undo: 'Program rebuilt',
     });
   });

@@ -1,25 +1,27 @@
-import { lastOf } from '@tracker/domain/collections';
-import { bodyWeightIn, saveWeighIn } from '@tracker/domain/logbook/body-weight';
-import { typedWeight } from '@tracker/domain/loads/typed';
-import { bodyWeightKg, type WeighIn } from '@tracker/domain/schema/nutrition';
-import { removalOf } from '@tracker/domain/schema/records';
 import { Controller } from 'react-hook-form';
 import { z } from 'zod';
+import { lastOf } from '@tracker/domain/collections';
+import { typedWeight } from '@tracker/domain/loads/typed';
+import { bodyWeightIn, saveWeighIn, weighInsOf } from '@tracker/domain/logbook/body-weight';
+import { keepingPastGoals } from '@tracker/domain/nutrition/basis';
+import { bodyWeightKg, type WeighIn } from '@tracker/domain/schema/nutrition';
+import { removalOf } from '@tracker/domain/schema/records';
 import { Button } from '@/components/controls/button';
 import { DateTimeField } from '@/components/forms/date-time-field';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { useUnit } from '@/state/logbook';
+import { useLogbook, useUnit } from '@/state/logbook';
 
 interface WeighInSheetProps {
-  weighIns: readonly WeighIn[];
   editing: WeighIn | undefined;
   onClose: () => void;
 }
 
-export function WeighInSheet({ weighIns, editing, onClose }: WeighInSheetProps) {
+export function WeighInSheet({ editing, onClose }: WeighInSheetProps) {
+  const logbook = useLogbook();
+  const weighIns = weighInsOf(logbook);
   const commit = useCommit();
   const unit = useUnit();
   const today = useToday();
@@ -40,13 +42,13 @@ export function WeighInSheet({ weighIns, editing, onClose }: WeighInSheetProps) 
     // A weight that is only shown in this unit is not rounded to it by a change of date.
     const weightKg = editing && form.getValues('weight') === shown ? editing.weightKg : weight;
     commit(
-      saveWeighIn(date, weightKg, editing),
+      keepingPastGoals(logbook, saveWeighIn(date, weightKg, editing), today),
       replacesAnother ? { undo: 'That day’s weigh-in was replaced' } : undefined,
     );
     onClose();
   });
   const remove = (weighIn: WeighIn) => {
-    commit([removalOf(weighIn)], { undo: 'Weigh-in removed' });
+    commit(keepingPastGoals(logbook, [removalOf(weighIn)], today), { undo: 'Weigh-in removed' });
     onClose();
   };
 

@@ -45,13 +45,7 @@ export function WeightTab({ tabs }: { tabs: ReactNode }) {
         </ChartGate>
         <Button label="Add weigh-in" onPress={() => setSheet({})} />
       </ListScreen>
-      {sheet && (
-        <WeighInSheet
-          editing={sheet.editing}
-          weighIns={weighIns}
-          onClose={() => setSheet(undefined)}
-        />
-      )}
+      {sheet && <WeighInSheet editing={sheet.editing} onClose={() => setSheet(undefined)} />}
     </>
   );
 }

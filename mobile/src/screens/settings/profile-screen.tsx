@@ -1,27 +1,28 @@
 import { profileOf } from '@tracker/domain/logbook/settings';
+import { keepingPastGoals } from '@tracker/domain/nutrition/basis';
 import { bodyForm, trainingForm } from '@tracker/domain/program/edit/forms';
+import { SPLITS } from '@tracker/domain/program/generate/splits';
 import {
   FACILITY_LABELS,
   GOAL_LABELS,
   LEVEL_LABELS,
   SEX_LABELS,
 } from '@tracker/domain/program/labels';
-import { SPLITS } from '@tracker/domain/program/generate/splits';
 import { FACILITIES, GOALS, LEVELS, SEXES, type Profile } from '@tracker/domain/schema/athlete';
+import { optionsOf } from '@/components/controls/options';
 import { FieldPair } from '@/components/forms/field-pair';
 import { FormChips, FormField, FormMultiChips, useZodForm } from '@/components/forms/form';
-import { optionsOf } from '@/components/controls/options';
 import { Text } from '@/components/text';
 import { useToday } from '@/state/clock';
-import { useLogbookSelector, useUnit } from '@/state/logbook';
+import { useLogbook, useLogbookSelector, useUnit } from '@/state/logbook';
 import { FormPage } from './form-page';
 
 const DAY_COUNTS = SPLITS.map(({ days }) => ({ value: days, label: String(days) }));
 
 function ProfileForm({ profile }: { profile: Profile }) {
-  const schema = bodyForm(useUnit(), useToday())
-    .omit({ weightKg: true })
-    .extend(trainingForm.shape);
+  const logbook = useLogbook();
+  const today = useToday();
+  const schema = bodyForm(useUnit(), today).omit({ weightKg: true }).extend(trainingForm.shape);
   const form = useZodForm(schema, {
     ...profile,
     birthYear: String(profile.birthYear),
@@ -29,7 +30,11 @@ function ProfileForm({ profile }: { profile: Profile }) {
   });
   const { control } = form;
   return (
-    <FormPage title="Profile" form={form} toChanges={(values) => [{ ...profile, ...values }]}>
+    <FormPage
+      title="Profile"
+      form={form}
+      toChanges={(values) => keepingPastGoals(logbook, [{ ...profile, ...values }], today)}
+    >
       <FormChips control={control} name="sex" label="Sex" options={optionsOf(SEXES, SEX_LABELS)} />
       <FieldPair>
         <FormField control={control} name="birthYear" label="Birth year" inputMode="numeric" />
@@ -61,7 +66,8 @@ function ProfileForm({ profile }: { profile: Profile }) {
       />
       <FormChips control={control} name="daysPerWeek" label="Days a week" options={DAY_COUNTS} />
       <Text variant="aside">
-        Nutrition goals follow your profile. Your program stays until you rebuild it in Program.
+        Computed nutrition goals follow your profile from today. Your program stays until you
+        rebuild it in Program.
       </Text>
     </FormPage>
   );

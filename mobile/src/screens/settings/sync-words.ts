@@ -30,6 +30,8 @@ export const RECORD_LABELS: Record<RecordType, string> = {
   weighIn: 'Weigh-in',
   food: 'Food',
   foodEntry: 'Food entry',
+  nutritionGoal: 'Nutrition goals',
+  goalBasis: 'Past nutrition goals',
   report: 'Report',
   import: 'Import',
 };
