@@ -1,10 +1,13 @@
 import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { DAY_MS, MINUTE_MS } from '@tracker/domain/calendar';
 import { MAX_PUSH_BYTES, MAX_PUSH_RECORDS } from '@tracker/domain/schema/sync';
-import { describe, expect, it } from 'vitest';
-import { tempFolder } from '../test/databases';
+import { sql } from 'kysely';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { onEachDatabase, tempFolder } from '../test/databases';
 import { aWorkout, post, serve, serveHosted, signIn, workouts } from '../test/harness';
-import { REQUESTS_PER_MINUTE } from './app';
+import { isPostgres } from './db/open';
+import { REQUESTS_PER_MINUTE } from './http/rate-limit';
 
 describe('local mode', () => {
   it.each([
@@ -42,7 +45,9 @@ describe('limits', () => {
     expect([answer.statusCode, answer.json()]).toEqual([status, { message }]);
   });
 
-  it('slows one account down and leaves the others alone', async () => {
+  it('slows one account down and leaves the others alone, for a minute by any clock', async () => {
+    vi.useFakeTimers({ toFake: ['Date', 'performance'] });
+    onTestFinished(() => void vi.useRealTimers());
     const server = await serveHosted();
     const [ada, bob] = [await signIn(server), await signIn(server, 'bob@example.com')];
     for (let turn = 0; turn < REQUESTS_PER_MINUTE; turn++) await ada.pull();
@@ -53,6 +58,10 @@ describe('limits', () => {
     ]);
     expect(Number(refused.headers['retry-after'])).toBeGreaterThan(0);
     expect((await bob.call('GET', '/sync')).statusCode).toBe(200);
+
+    vi.setSystemTime(Date.now() - DAY_MS);
+    vi.advanceTimersByTime(MINUTE_MS);
+    expect((await ada.call('GET', '/sync')).statusCode).toBe(200);
   });
 });
 
@@ -77,11 +86,32 @@ it('logs requests and failures without tokens, addresses, codes or training data
   }
 });
 
-it('is healthy only while its database answers', async () => {
-  const { app, db } = await serve();
-  expect((await app.inject('/health')).json()).toEqual({ status: 'ok' });
-  await db.destroy();
-  expect((await app.inject('/health')).statusCode).toBe(500);
+onEachDatabase((newDatabase) => {
+  it('is healthy only while its database can be written', async () => {
+    const database = await newDatabase();
+    const { app, db } = await serve({ database });
+    async function setReadOnly(isOn) {
+      if (!isPostgres(database)) await sql.raw(`pragma query_only = ${isOn}`).execute(db);
+      else {
+        const name = new URL(database).pathname.slice(1);
+        await sql
+          .raw(
+            `begin read write; alter database ${name} set default_transaction_read_only = ${isOn}; commit;
+            select pg_terminate_backend(pid) from pg_stat_activity
+              where datname = '${name}' and pid != pg_backend_pid();
+            set default_transaction_read_only = ${isOn}`,
+          )
+          .execute(db);
+      }
+    }
+    const health = async () => (await app.inject('/health')).statusCode;
+
+    await setReadOnly(true);
+    await vi.waitFor(() => db.selectFrom('users').select('id').execute());
+    expect([await health(), await health()]).toEqual([503, 503]);
+    await setReadOnly(false);
+    await expect.poll(health, { timeout: 10_000 }).toBe(200);
+  });
 });
 
 it('serves the catalogues to read, not to write', async () => {

@@ -1,23 +1,21 @@
 import compress, { type FastifyCompressOptions } from '@fastify/compress';
-import rateLimit from '@fastify/rate-limit';
 import { MINUTE_MS } from '@tracker/domain/calendar';
 import { MAX_PUSH_BYTES } from '@tracker/domain/schema/sync';
-import Fastify, { LogController, type FastifyInstance, type FastifyRequest } from 'fastify';
+import Fastify, { LogController, type FastifyInstance } from 'fastify';
 import { requireCaller } from './auth/require-caller';
 import { accountRoutes, signInRoutes } from './auth/routes';
 import { catalogRoutes } from './catalog/routes';
 import type { Context } from './context';
 import { answerError } from './http/errors';
+import { healthRoute } from './http/health';
 import { loggerFor, logResponse, type LogSettings } from './http/logging';
 import { networkOf } from './http/network';
-import { Refusal } from './http/refusal';
+import { rateLimit } from './http/rate-limit';
 import { webApp } from './http/web-app';
 import { refuseOutsiders } from './local/guard';
 import { localRoutes } from './local/routes';
 import { reportRoutes } from './reports/routes';
 import { syncRoutes } from './sync/routes';
-
-export const REQUESTS_PER_MINUTE = 600;
 
 const COMPRESSION: FastifyCompressOptions = {
   encodings: ['gzip'],
@@ -35,31 +33,12 @@ export interface AppOptions {
   log?: LogSettings;
 }
 
-/** Keeps one caller from crowding out the rest. Each server counts for itself. */
-async function limitRate(
-  scope: FastifyInstance,
-  { access }: Context,
-  keyGenerator: (request: FastifyRequest) => string,
-) {
-  if (access.mode === 'local') return;
-  await scope.register(rateLimit, {
-    max: REQUESTS_PER_MINUTE,
-    timeWindow: MINUTE_MS,
-    keyGenerator,
-    errorResponseBuilder: (_, { after }) => new Refusal(429, `Too many requests. Wait ${after}`),
-  });
-}
-
 async function publicApi(scope: FastifyInstance, context: Context) {
-  await limitRate(scope, context, networkOf);
+  if (context.access.mode === 'local') await scope.register(localRoutes, context);
+  else scope.addHook('onRequest', rateLimit(networkOf));
   await scope.register(signInRoutes, context);
   await scope.register(catalogRoutes);
-  if (context.access.mode === 'local') await scope.register(localRoutes, context);
-
-  scope.get('/health', async () => {
-    await context.db.selectFrom('epoch').select('id').execute();
-    return { status: 'ok' };
-  });
+  await scope.register(healthRoute, context);
 }
 
 async function signedInApi(scope: FastifyInstance, context: Context) {
@@ -67,7 +46,11 @@ async function signedInApi(scope: FastifyInstance, context: Context) {
   scope.addHook('onRequest', async (_, reply) => {
     reply.header('cache-control', 'no-store');
   });
-  await limitRate(scope, context, ({ caller }) => caller.userId);
+  if (context.access.mode === 'hosted')
+    scope.addHook(
+      'onRequest',
+      rateLimit(({ caller }) => caller.userId),
+    );
   await scope.register(accountRoutes, context);
   await scope.register(syncRoutes, context);
   await scope.register(reportRoutes, context);

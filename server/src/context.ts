@@ -21,6 +21,8 @@ export type PushListener = (trx: Trx, changed: Owned[], now: number) => Promise<
 /** What every part of the server is given. */
 export interface Context {
   db: Db;
+  /** Whether the database is an SQLite file. */
+  isFile: boolean;
   /** For frequent writes, in place of `db.transaction()`. */
   transact: Transact;
   clock: Clock;

@@ -32,6 +32,7 @@ export async function createServer(options: ServerOptions) {
   const context: Context = {
     transact,
     db,
+    isFile,
     clock: createClock(now),
     access,
     model,

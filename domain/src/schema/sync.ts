@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { instant } from './fields';
 import type { Change } from './records';
 
 /** A change as it is stored and sent. Fields and types that this version does not know ride along. */
@@ -16,7 +15,8 @@ export const CLOCK_TOLERANCE_MS = 60_000;
 export const envelope = z.looseObject({
   type: z.string().regex(/^[a-zA-Z]{1,40}$/),
   id: z.string().min(1).max(241),
-  updatedAt: instant,
+  /** Any time at all, since the server clamps one from the future. */
+  updatedAt: z.int().min(0),
 });
 
 export const email = z
@@ -25,10 +25,12 @@ export const email = z
   .toLowerCase()
   .max(254)
   .pipe(z.email('Enter an email address'));
+/** An address at which too many guesses were made gets long codes. */
+export const CODE_DIGITS = { short: 6, long: 12 };
 export const signInCode = z
   .string()
   .trim()
-  .regex(/^\d{6}$/, 'Enter the 6 digits');
+  .regex(/^(\d{6}|\d{12})$/, 'Enter the digits from the email');
 
 export interface Credentials {
   token: string;

@@ -3,6 +3,7 @@ import { expect, it } from 'vitest';
 import { session, tier, profile } from '../../../domain/test/builders';
 import { onEachDatabase } from '../../test/databases';
 import { aWorkout, deviceOf, NOW, post, serve, serveHosted, signIn } from '../../test/harness';
+import { digestOf } from './digest';
 
 async function everythingIn({ db }) {
   const tables = await db.introspection.getTables();
@@ -68,7 +69,12 @@ onEachDatabase((newDatabase) => {
     await ada.push(...training.map((record) => ({ ...record, updatedAt: NOW + DAY_MS })));
     await bob.push(aWorkout('b'));
     await post(server, '/auth/email', { email: 'ada@example.com' });
-    const traces = [ada.userId, 'ada@example.com', 'session-2026-12-30'];
+    const traces = [
+      ada.userId,
+      'ada@example.com',
+      digestOf('ada@example.com'),
+      'session-2026-12-30',
+    ];
     const tracesLeft = async () => {
       const stored = await everythingIn(server);
       return traces.filter((trace) => stored.includes(trace));

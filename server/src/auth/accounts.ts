@@ -2,7 +2,7 @@ import { randomBytes, randomUUID } from 'node:crypto';
 import type { Credentials } from '@tracker/domain/schema/sync';
 import DataLoader from 'dataloader';
 import type { Access, Context } from '../context';
-import { prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
 import { TOGETHER } from '../db/together';
 import { digestOf } from './digest';
 
@@ -21,7 +21,7 @@ export function signIn({ db, clock, access }: Context, email: string): Promise<C
   return db.transaction().execute(async (trx) => {
     const { id: userId } = await trx
       .insertInto('users')
-      .values({ id: randomUUID(), email, seq: 0, created_at })
+      .values({ id: randomUUID(), email, seq: 0, stored_bytes: 0, created_at })
       .onConflict((conflict) => conflict.column('email').doUpdateSet({ email }))
       .returning('id')
       .executeTakeFirstOrThrow();
@@ -33,20 +33,20 @@ export function signIn({ db, clock, access }: Context, email: string): Promise<C
   });
 }
 
-const callersWith = prepared((db, mode: Access['mode'], ...hashes: string[]) =>
+const callersWith = (db: Db, mode: Access['mode'], hashes: readonly string[]) =>
   db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.user_id')
     .crossJoin('epoch')
     .select(['users.id as userId', 'tokens.hash as tokenHash', 'users.seq', 'epoch.id as epoch'])
     .where('tokens.hash', 'in', hashes)
-    .where('tokens.mode', '=', mode),
-);
+    .where('tokens.mode', '=', mode)
+    .execute();
 
 /** Finds who holds a token. Requests that arrive together share a query, and nothing is remembered. */
 export function callerFinder({ db, access }: Context) {
   const loader = new DataLoader<string, Caller | undefined>(async (hashes) => {
-    const callers = await callersWith(db, access.mode, ...hashes);
+    const callers = await callersWith(db, access.mode, hashes);
     return hashes.map((hash) => callers.find(({ tokenHash }) => tokenHash === hash));
   }, TOGETHER);
   return (token: string) => loader.load(digestOf(token));

@@ -1,5 +1,6 @@
 import type { Context } from '../context';
 import { digestOf } from './digest';
+import { forgetQuotasOf } from './quotas';
 
 /**
  * Whatever belongs to a user references that row, and goes with it. What stays is the hashes of the
@@ -20,6 +21,8 @@ export async function deleteAccount({ db }: Context, userId: string) {
       .executeTakeFirst();
     if (!user) return;
     await trx.deleteFrom('sign_in_codes').where('email', '=', user.email).execute();
+    await forgetQuotasOf(trx, user.email);
+    await trx.updateTable('upkeep').set({ needs_scrub: 1 }).execute();
     await trx
       .insertInto('deletion_marks')
       .values([{ hash: digestOf(userId) }, ...tokens])

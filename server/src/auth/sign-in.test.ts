@@ -1,16 +1,18 @@
-import { MINUTE_MS } from '@tracker/domain/calendar';
+import { DAY_MS, MINUTE_MS } from '@tracker/domain/calendar';
 import { expect, it } from 'vitest';
 import { onEachDatabase } from '../../test/databases';
 import { deviceOf, NOW, post, serve, serveHosted, signIn } from '../../test/harness';
-import { CODE_MINUTES, MAX_ATTEMPTS } from './codes';
+import { CODE_MINUTES, MAX_LIVE_CODES } from './codes';
 import { QUOTAS } from './quotas';
 
 const email = 'ada@example.com';
 
 const ask = (server, address = email, more = {}) =>
   post(server, '/auth/email', { email: address }, more);
-const verify = async (server, code, address = email) =>
-  (await post(server, '/auth/verify', { email: address, code })).statusCode;
+const verify = async (server, code, address = email, more = {}) =>
+  (await post(server, '/auth/verify', { email: address, code }, more)).statusCode;
+// These addresses are only labels on injected requests.
+const network = (number) => ({ remoteAddress: `198.51.100.${number}` });
 const times = (count, call) =>
   Promise.all(Array.from({ length: count }, (_, index) => call(index)));
 
@@ -26,13 +28,13 @@ onEachDatabase((newDatabase) => {
     expect((await times(4, () => verify(server, code))).sort()).toEqual([200, 400, 400, 400]);
   });
 
-  it("refuses the local code, another address's code and a replaced code", async () => {
+  it("refuses the local code, another address's code, and every code once one is used", async () => {
     const { server, code } = await withCodeSent();
     expect(await verify(server, '000000')).toBe(400);
     expect(await verify(server, code, 'bob@example.com')).toBe(400);
     await ask(server);
-    expect(await verify(server, code)).toBe(400);
-    expect(await verify(server, server.codes.get(email))).toBe(200);
+    expect(await verify(server, code)).toBe(200);
+    expect(await verify(server, server.codes.get(email))).toBe(400);
   });
 
   it('lets a code expire', async () => {
@@ -42,8 +44,8 @@ onEachDatabase((newDatabase) => {
   });
 
   it.each([
-    [MAX_ATTEMPTS - 1, 200],
-    [MAX_ATTEMPTS, 400],
+    [QUOTAS.guessesPerAsker.max - 1, 200],
+    [QUOTAS.guessesPerAsker.max, 429],
   ])('answers the right code after %i wrong ones with %i', async (wrong, status) => {
     const { server, code } = await withCodeSent();
     await times(wrong, () => verify(server, '000000'));
@@ -53,7 +55,7 @@ onEachDatabase((newDatabase) => {
   it('counts the codes for an address across servers, and sends again after the wait', async () => {
     const database = await newDatabase();
     const servers = [await serveHosted({ database }), await serveHosted({ database })];
-    const { max, windowMs } = QUOTAS.codesPerAddress;
+    const { max, windowMs } = QUOTAS.codesPerAsker;
     for (let turn = 0; turn < max; turn++) {
       expect((await ask(servers[turn % 2])).statusCode).toBe(204);
     }
@@ -63,6 +65,64 @@ onEachDatabase((newDatabase) => {
 
     servers[1].clock.set(NOW + windowMs);
     expect((await ask(servers[1])).statusCode).toBe(204);
+  });
+
+  it("lets the owner in after a stranger's requests and guesses", async () => {
+    const { server, code } = await withCodeSent();
+    await times(20, () => ask(server, email, network(1)));
+    await times(20, () => verify(server, '000000', email, network(1)));
+    expect(await verify(server, code, email, network(2))).toBe(200);
+
+    await ask(server);
+    expect(server.codes.get(email)).toMatch(/^\d{6}$/);
+    expect(await verify(server, server.codes.get(email))).toBe(200);
+  });
+
+  it('bounds the mail and the guesses that many networks aim at an address, and lets its owner in', async () => {
+    const server = await serveHosted({ database: await newDatabase() });
+    const inbox = new Set();
+    for (let number = 0; number < 3 * MAX_LIVE_CODES; number++) {
+      await ask(server, email, network(number));
+      inbox.add(server.codes.get(email));
+    }
+    expect(inbox.size).toBe(MAX_LIVE_CODES);
+
+    const guesses = await times(40, (number) =>
+      post(server, '/auth/verify', { email, code: '000000' }, network(number)),
+    );
+    const lookedAt = guesses.filter((answer) => /wrong or has expired/.test(answer.body));
+    expect(lookedAt.length * inbox.size).toBe(QUOTAS.shortCodeGuesses.max);
+    expect(await verify(server, server.codes.get(email))).toBe(400);
+
+    await ask(server);
+    const long = server.codes.get(email);
+    await times(40, (number) => verify(server, '0'.repeat(12), email, network(number)));
+    expect([long.length, await verify(server, long)]).toEqual([12, 200]);
+
+    server.clock.set(NOW + DAY_MS);
+    await ask(server);
+    expect(server.codes.get(email)).toHaveLength(6);
+  });
+
+  it('neither uses up codes nor spoils the delivered one while mail is down', async () => {
+    const { server, code } = await withCodeSent();
+    const { sendCode } = server.access;
+    server.access.sendCode = () => Promise.reject(new Error('Connection refused'));
+    for (let turn = 0; turn <= QUOTAS.codesPerNetwork.max; turn++)
+      expect((await ask(server)).statusCode).toBe(502);
+    expect(await verify(server, code)).toBe(200);
+
+    server.access.sendCode = sendCode;
+    expect((await ask(server)).statusCode).toBe(204);
+  });
+
+  it('keeps neither a limit nor a code from a time when the clock was ahead', async () => {
+    const server = await serveHosted({ database: await newDatabase() });
+    server.clock.set(NOW + 365 * DAY_MS);
+    await times(20, () => ask(server));
+    server.clock.set(NOW);
+    expect(await verify(server, server.codes.get(email))).toBe(400);
+    expect((await ask(server)).statusCode).toBe(204);
   });
 
   it('opens one account for an address, whatever its case and spaces', async () => {
@@ -101,11 +161,11 @@ it('takes only 000000 in local mode, and says what is wrong with an address', as
 it('caps the codes for an address in a day', async () => {
   const server = await serveHosted();
   const statuses = [];
-  for (let turn = 0; turn <= QUOTAS.dailyCodesPerAddress.max; turn++) {
-    server.clock.set(NOW + turn * QUOTAS.codesPerAddress.windowMs);
+  for (let turn = 0; turn <= QUOTAS.dailyCodesPerAsker.max; turn++) {
+    server.clock.set(NOW + turn * QUOTAS.codesPerAsker.windowMs);
     statuses.push((await ask(server)).statusCode);
   }
-  expect(statuses.indexOf(429)).toBe(QUOTAS.dailyCodesPerAddress.max);
+  expect(statuses.indexOf(429)).toBe(QUOTAS.dailyCodesPerAsker.max);
 });
 
 it('caps the guesses from one network', async () => {
@@ -118,9 +178,13 @@ it('caps the guesses from one network', async () => {
 
 const forwardedFor = (chain) => ({ headers: { 'x-forwarded-for': chain } });
 
-// These addresses are only labels on injected requests.
 it.each([
-  ['ignores X-Forwarded-For by default', undefined, (n) => forwardedFor(`192.0.2.${n}`), 1],
+  [
+    'ignores X-Forwarded-For without a trusted proxy',
+    undefined,
+    (n) => forwardedFor(`192.0.2.${n}`),
+    1,
+  ],
   [
     'tells callers apart behind a trusted proxy',
     'loopback',
@@ -146,4 +210,21 @@ it.each([
     ask(server, `${n}${email}`, from(n)),
   );
   expect(answers.filter(({ statusCode }) => statusCode === 429)).toHaveLength(refusals);
+});
+
+it.each([
+  [
+    'X-Forwarded-For came from outside TRUST_PROXY',
+    { ...network(1), ...forwardedFor('192.0.2.1') },
+  ],
+  ['The proxy sent no X-Forwarded-For', {}],
+])('logs once that %s', async (fault, from) => {
+  const lines = [];
+  const log = { level: 'warn', stream: { write: (line) => lines.push(JSON.parse(line).msg) } };
+  const server = await serveHosted({ trustProxy: 'loopback', log });
+  await ask(server, email, forwardedFor('192.0.2.1'));
+  await ask(server, email, network(1));
+  expect(lines).toEqual([]);
+  await times(2, () => ask(server, email, from));
+  expect(lines).toEqual([expect.stringContaining(fault)]);
 });

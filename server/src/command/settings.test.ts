@@ -18,6 +18,15 @@ it('reads DATA_DIR from where the command was typed', () => {
 });
 
 it.each([
+  [{}, 'loopback'],
+  [{ HOST: '127.0.0.1' }, 'loopback'],
+  [{ HOST: '0.0.0.0', TRUST_PROXY: '172.18.0.0/16' }, '172.18.0.0/16'],
+  [{ HOST: '0.0.0.0', TRUST_PROXY: 'none' }, undefined],
+])('with %o believes the proxy %s', (env, proxy) => {
+  expect(hostedSettings({ ...MAIL, ...env }, '/data').trustProxy).toBe(proxy);
+});
+
+it.each([
   [{ SMTP_URL: '', MAIL_FROM: '' }, /^SMTP_URL must be set.*\nMAIL_FROM must be set/],
   [{ PORT: 'eighty' }, /^PORT must be a whole number/],
   [
@@ -25,6 +34,7 @@ it.each([
     /^DATABASE_URL must be a postgresql:\/\/ address$/,
   ],
   [{ MODEL_URL: 'http://127.0.0.1:8080/v1' }, /^MODEL_NAME must be set/],
+  [{ HOST: '0.0.0.0' }, /^TRUST_PROXY must be set together with HOST/],
   [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
 ])('refuses to host with %o', (env, message) => {
   expect(() => hostedSettings({ ...MAIL, ...env }, '/data')).toThrow(message);

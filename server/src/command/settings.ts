@@ -36,7 +36,10 @@ const hosting = z.object({
   HOST: z.string().optional(),
   TRUST_PROXY: z
     .string()
-    .refine(isProxyList, 'must list addresses or ranges, or be loopback')
+    .refine(
+      (list) => list === 'none' || isProxyList(list),
+      'must list addresses or ranges, or be loopback or none',
+    )
     .optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('info'),
 });
@@ -72,6 +75,16 @@ export function hostedDatabase(env: Environment, defaultFolder: string) {
   return DATABASE_URL ?? sqliteFile(env, DATA_DIR);
 }
 
+/** On loopback, only a proxy on this machine can be in front. Elsewhere, no guess would be safe. */
+function trustedProxies(host = 'localhost', named?: string) {
+  if (named) return named === 'none' ? undefined : named;
+  if (/^(localhost|127\.[\d.]+|::1)$/.test(host)) return 'loopback';
+  throw new Error(
+    "TRUST_PROXY must be set together with HOST: to the proxy's address or range, or to none. " +
+      'Behind a proxy that is not named, all athletes would share one sign-in limit.',
+  );
+}
+
 export function hostedSettings(env: Environment, defaultFolder: string): ServerOptions {
   const { SMTP_URL, MAIL_FROM, HOST, TRUST_PROXY, LOG_LEVEL } = read(hosting, env);
   return {
@@ -79,7 +92,7 @@ export function hostedSettings(env: Environment, defaultFolder: string): ServerO
     access: { mode: 'hosted', sendCode: codeMailer(SMTP_URL, MAIL_FROM) },
     database: hostedDatabase(env, defaultFolder),
     host: HOST,
-    trustProxy: TRUST_PROXY,
+    trustProxy: trustedProxies(HOST, TRUST_PROXY),
     log: { level: LOG_LEVEL },
   };
 }

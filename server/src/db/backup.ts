@@ -1,21 +1,10 @@
-import { execFile } from 'node:child_process';
 import { existsSync } from 'node:fs';
 import { mkdir, open, rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
-import { promisify } from 'node:util';
 import SQLite from 'better-sqlite3';
 import { renewEpoch } from './epoch';
 import { isPostgres, openDatabase } from './open';
-
-/** The password goes in the environment, since arguments show in process lists and in errors. */
-async function runPostgresTool(tool: string, database: string, options: string[]) {
-  const url = new URL(database);
-  const password = url.password && { PGPASSWORD: decodeURIComponent(url.password) };
-  url.password = '';
-  await promisify(execFile)(tool, ['--dbname', url.href, ...options], {
-    env: { ...process.env, ...password },
-  });
-}
+import { runPostgresTool } from './postgres-tool';
 
 async function copySqlite(from: string, to: string) {
   if (!existsSync(from)) throw new Error(`There is no database at ${from}`);

@@ -1,17 +1,26 @@
 import { readFileSync } from 'node:fs';
 import SQLite from 'better-sqlite3';
+import pg from 'pg';
 import { expect, it } from 'vitest';
 import { newSqlite, onEachDatabase } from '../../test/databases';
-import { aWorkout, deviceOf, serve } from '../../test/harness';
-import { openDatabase } from './open';
+import { aWorkout, deviceOf, post, serve, serveHosted } from '../../test/harness';
+import { settle } from '../../test/reports';
+import { growthOf } from '../sync/quota';
+import { isPostgres, openDatabase } from './open';
+
+const sampleOf = (format) =>
+  readFileSync(new URL(`../../test/samples/format-${format}.sql`, import.meta.url), 'utf8');
+
+async function load(database, statements) {
+  if (!isPostgres(database)) return void new SQLite(database).exec(statements).close();
+  const client = new pg.Client(database);
+  await client.connect();
+  await client.query(statements).finally(() => client.end());
+}
 
 it('opens a database of format 001, and its devices carry on where they were', async () => {
   const database = await newSqlite();
-  const sample = readFileSync(
-    new URL('../../test/samples/format-001.sql', import.meta.url),
-    'utf8',
-  );
-  new SQLite(database).exec(`pragma foreign_keys = off; ${sample}`).close();
+  await load(database, `pragma foreign_keys = off; ${sampleOf('001')}`);
 
   const phone = deviceOf(await serve({ database }), {
     token: 'wh8HHpTMxW3b2g-K666KyhLbADxdwPCfHkWm8mg2-nI',
@@ -25,6 +34,38 @@ it('opens a database of format 001, and its devices carry on where they were', a
 });
 
 onEachDatabase((newDatabase) => {
+  it('opens a database of format 002 with its tokens, cursors, codes and reports', async () => {
+    const database = await newDatabase();
+    await load(database, sampleOf('002'));
+    const server = await serveHosted({ database, reportTiming: { pollMs: 5 } });
+    const phone = deviceOf(server, {
+      token: 'setL7T2FfLuATO6zDgOaj467ESU_km84l7abrhan4tA',
+      userId: 'c677a0e7-cb67-4166-9cd4-4ab2b9ff9959',
+    });
+    await settle(server);
+
+    const records = await phone.pullAll();
+    expect(records).toHaveLength(17);
+    for (const record of records.slice(0, -1))
+      expect(sampleOf('002')).toContain(JSON.stringify(record).replaceAll("'", "''"));
+    const tooEarly = { type: 'report', id: 'week-2027-01-04' };
+    expect(await phone.pullAll('ba24bdf178c77a2b.17')).toMatchObject([
+      { ...tooEarly, deleted: true },
+    ]);
+    expect(await server.db.selectFrom('users').select('stored_bytes').execute()).toEqual([
+      { stored_bytes: records.reduce((sum, record) => sum + growthOf(undefined, record), 0) },
+    ]);
+    const waiting = await post(server, '/auth/verify', {
+      email: 'bob@example.com',
+      code: '889573',
+    });
+    expect(waiting.statusCode).toBe(200);
+
+    server.clock.set(Date.parse('2027-01-11'));
+    await settle(server);
+    expect((await phone.pullAll()).at(-1)).toMatchObject({ ...tooEarly, status: 'ready' });
+  });
+
   it('refuses a database that a newer version has changed', async () => {
     const database = await newDatabase();
     const db = await openDatabase(database);

@@ -33,7 +33,7 @@ function sqlite(file: string) {
   // A write is on the disk before it is acknowledged.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
-  // A deleted account leaves no readable pages behind.
+  // What is deleted is overwritten. `scrub.ts` sees to the rest.
   database.pragma('secure_delete = ON');
   return new SqliteDialect({ database: keepingStatements(database) });
 }

@@ -31,11 +31,15 @@ export interface JobRow {
 export interface Tables {
   /** One row. A restore renews it, which tells devices to exchange everything again. */
   epoch: { id: string };
+  /** One row. `needs_scrub` is 1 from a deletion until an SQLite file has been rebuilt. */
+  upkeep: { health_checks: number; needs_scrub: number };
   users: {
     id: string;
     email: string;
     /** The number of the user's latest write. */
     seq: number;
+    /** What the user's records count for against the quota. */
+    stored_bytes: number;
     created_at: number;
   };
   tokens: {
@@ -47,7 +51,7 @@ export interface Tables {
   };
   /** The hashes of deleted accounts' ids and tokens, with no time and nothing that joins them. */
   deletion_marks: { hash: string };
-  sign_in_codes: { email: string; hash: string; attempts: number; expires_at: number };
+  sign_in_codes: { email: string; hash: string; digits: number; expires_at: number };
   quotas: { key: string; used: number; expires_at: number };
   records: {
     user_id: string;

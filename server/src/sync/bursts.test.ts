@@ -1,7 +1,8 @@
 import { expect, it } from 'vitest';
 import { onEachDatabase, onPostgres } from '../../test/databases';
 import { aWorkout, deviceOf, NOW, serve, signIn, workouts } from '../../test/harness';
-import { callerFinder, deleteAccount } from '../auth/accounts';
+import { callerFinder } from '../auth/accounts';
+import { deleteAccount } from '../auth/deletion';
 import { pullAnswerer } from './pull';
 import { pushReceiver } from './push';
 import { lockStream } from './streams';
@@ -73,7 +74,7 @@ onEachDatabase((newDatabase) => {
 
   it('lets neither a failure nor a deleted account spoil the rest of a group', async () => {
     const { server, athletes, callers, receive } = await burstOf(3);
-    await deleteAccount(server, callers[0]);
+    await deleteAccount(server, callers[0].userId);
     server.pushListeners.push(async (_, changed) => {
       if (changed.some(({ userId }) => userId === callers[1].userId)) throw new Error('No space');
     });

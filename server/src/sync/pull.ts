@@ -3,7 +3,6 @@ import { MAX_RECORD_BYTES, type PullResponse } from '@tracker/domain/schema/sync
 import DataLoader from 'dataloader';
 import type { Caller } from '../auth/accounts';
 import type { Context } from '../context';
-import { prepared } from '../db/prepared';
 import { TOGETHER } from '../db/together';
 import type { Db } from '../db/tables';
 import { PAGE_BYTES, pageOf, recordsAfter } from './pages';
@@ -18,20 +17,20 @@ function positionOf(cursor: string, { epoch, seq }: Caller) {
 
 type Tail = { userId: string; after: number };
 
-const rowsIn = prepared((db, ...tails: Tail[]) =>
+const rowsIn = (db: Db, tails: readonly Tail[]) =>
   db
     .selectFrom('records')
     .select(['user_id', 'seq', 'body'])
     .where(({ eb, or }) =>
       or(tails.map(({ userId, after }) => eb('user_id', '=', userId).and('seq', '>', after))),
     )
-    .orderBy('seq'),
-);
+    .orderBy('seq')
+    .execute();
 
 /** Most pulls are a set or two. Those that arrive together share a query, which adds up no sizes. */
 const tailLoader = (db: Db) =>
   new DataLoader(async (tails: readonly Tail[]) => {
-    const rows = await rowsIn(db, ...tails);
+    const rows = await rowsIn(db, tails);
     return tails.map(({ userId, after }) =>
       rows.filter(({ user_id, seq }) => user_id === userId && seq > after),
     );

@@ -14,8 +14,16 @@ import { inGroups } from '../db/transact';
 import { accountDeleted } from '../http/refusal';
 import { admit, type Admission } from './admit';
 import { isFromTheFuture, isLatestClaim } from './clamp';
+import { ACCOUNT_BYTES, ACCOUNT_FULL, growthOf } from './quota';
 import { addressOf, keyOf, readHeld, type Owned } from './store';
-import { append, lockFreeStreams, lockStream, stampAfter, type Streams } from './streams';
+import {
+  append,
+  lockFreeStreams,
+  lockStream,
+  stampAfter,
+  type Addition,
+  type Streams,
+} from './streams';
 
 /** A group of pushes this small is no more work than one of the largest. */
 const FEW_RECORDS = MAX_PUSH_RECORDS / LARGEST_GROUP;
@@ -30,7 +38,9 @@ interface Draft {
   trx: Trx;
   now: number;
   held: Map<string, Owned>;
-  changed: Map<string, Owned>;
+  changed: Map<string, Addition>;
+  /** How many more bytes each user may store. */
+  room: Map<string, number>;
 }
 
 const keyOfOwned = ({ userId, record }: Owned) => keyOf(addressOf(userId, record));
@@ -50,6 +60,14 @@ async function settle(
   return mergeRecords(held, setNoLaterThan(sent, stampAfter(held, now)));
 }
 
+/** A full account can still delete, and change what takes no more room. */
+function takeRoom({ room }: Draft, userId: string, bytes: number) {
+  const left = (room.get(userId) ?? 0) - bytes;
+  if (bytes > 0 && left < 0) return false;
+  room.set(userId, left);
+  return true;
+}
+
 /** Merges the admitted records into the draft, in the order sent. */
 async function merge(draft: Draft, { caller, admissions }: Push): Promise<PushResponse> {
   const { userId, epoch } = caller;
@@ -62,8 +80,13 @@ async function merge(draft: Draft, { caller, admissions }: Push): Promise<PushRe
     const sent = admission.record;
     const key = keyOfOwned({ userId, record: sent });
     const before = (draft.changed.get(key) ?? draft.held.get(key))?.record;
+    if (!takeRoom(draft, userId, growthOf(before, mergeRecords(before, sent)))) {
+      results.push({ status: 'refused', reason: ACCOUNT_FULL });
+      continue;
+    }
     const record = await settle(draft, caller, before, sent);
-    if (!isSame(before, record)) draft.changed.set(key, { userId, record });
+    if (!isSame(before, record))
+      draft.changed.set(key, { userId, record, held: draft.held.get(key)?.record });
     results.push(isSame(sent, record) ? { status: 'stored' } : { status: 'replaced', record });
   }
   return { epoch, serverTime: draft.now, results };
@@ -74,14 +97,15 @@ const addressesIn = ({ caller, admissions }: Push) =>
 
 /** Answers the pushes whose streams are locked, in as many trips to the database as one takes. */
 async function store({ clock, pushListeners }: Context, streams: Streams, pushes: readonly Push[]) {
-  const { trx, latest } = streams;
+  const { trx, heads } = streams;
   const found = await readHeld(trx, pushes.flatMap(addressesIn));
   const held = new Map(found.map((owned) => [keyOfOwned(owned), owned]));
-  const draft: Draft = { trx, now: clock.now(), held, changed: new Map() };
+  const room = new Map([...heads].map(([id, head]) => [id, ACCOUNT_BYTES - head.stored_bytes]));
+  const draft: Draft = { trx, now: clock.now(), held, changed: new Map(), room };
 
   const answers: (PushResponse | undefined)[] = [];
   for (const push of pushes)
-    answers.push(latest.has(push.caller.userId) ? await merge(draft, push) : undefined);
+    answers.push(heads.has(push.caller.userId) ? await merge(draft, push) : undefined);
 
   const changed = [...draft.changed.values()];
   await append(streams, changed);
@@ -94,7 +118,10 @@ async function store({ clock, pushListeners }: Context, streams: Streams, pushes
 export function pushReceiver(context: Context) {
   const { db } = context;
   const together = inGroups(db, async (trx, pushes: readonly Push[]) => {
-    const streams = await lockFreeStreams(trx, ...pushes.map(({ caller }) => caller.userId));
+    const streams = await lockFreeStreams(
+      trx,
+      pushes.map(({ caller }) => caller.userId),
+    );
     return store(context, streams, pushes);
   });
 

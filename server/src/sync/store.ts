@@ -1,7 +1,6 @@
 import { isTombstone, type RecordOf, type RecordType } from '@tracker/domain/schema/records';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
 import { sql } from 'kysely';
-import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 
 /** An id is unique only among one user's records of one type. */
@@ -33,18 +32,17 @@ export async function readRecords<Type extends RecordType>(db: Db, userId: strin
   return rows.map(recordIn).filter((record) => !isTombstone(record)) as RecordOf<Type>[];
 }
 
-const bodiesAt = prepared((db, ...addresses: Address[]) => {
+function bodiesAt(db: Db, addresses: Address[]) {
   const wanted = addresses.map(({ userId, type, id }) => sql`(${userId}, ${type}, ${id})`);
   return db
     .selectFrom('records')
     .select(['user_id', 'body'])
-    .where(
-      sql<boolean>`(user_id, type, id) in (select * from (values ${sql.join(wanted)}) wanted)`,
-    );
-});
+    .where(sql<boolean>`(user_id, type, id) in (select * from (values ${sql.join(wanted)}) wanted)`)
+    .execute();
+}
 
 /** What is stored at these addresses, tombstones included, in no order. */
 export async function readHeld(db: Db, addresses: Address[]): Promise<Owned[]> {
-  const rows = addresses.length > 0 ? await bodiesAt(db, ...addresses) : [];
+  const rows = addresses.length > 0 ? await bodiesAt(db, addresses) : [];
   return rows.map((row) => ({ userId: row.user_id, record: recordIn(row) }));
 }
