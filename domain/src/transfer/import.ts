@@ -12,7 +12,7 @@ import {
 import type { PlannedExercise } from '../schema/plan';
 import type { Change } from '../schema/records';
 import { nameOf } from './cells';
-import { hashOf } from './hash';
+import { hashOf } from '../hash';
 import { matchesOf, type Choices } from './matches';
 import { newsIn, rivalWeighIns } from './news';
 import { perDumbbell, type Pairs } from './pairs';

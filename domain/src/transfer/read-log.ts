@@ -5,7 +5,7 @@ import type { CustomExercise } from '../schema/exercise';
 import { MAX_SESSION_ENTRIES, type SetLog } from '../schema/session';
 import { nameOf, onceEach, secondsOf } from './cells';
 import { instantOf, minutesBetween, readInDateOrder, stampOf } from './dates';
-import { hashOf } from './hash';
+import { hashOf } from '../hash';
 import type { Columns, Layout } from './layouts';
 import { checkLimit } from './limits';
 import { logRowReader, type LoggedSet, type SetRow } from './log-rows';
