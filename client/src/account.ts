@@ -1,29 +1,10 @@
 import { email as emailSchema } from '@tracker/domain/schema/sync';
-import { isUnauthorized, Refused, Unreachable } from './api';
-import { faultOf } from './fault';
+import { isAccountDeleted, isUnauthorized, Refused, Unreachable } from './api';
+import { attempt } from './attempt';
+import { erase, wasDeleted } from './errands';
 import { enter } from './launch';
-import { closeAccount } from './open-account';
-import { inTurn, type AppThunk, type Link } from './runtime';
-import { eraseUser } from './storage/device';
-import { unlink } from './sync/link';
-
-export type Outcome = { ok: true } | { ok: false; reason: 'offline' | 'refused'; message: string };
-
-const refusal = (message: string): Outcome => ({ ok: false, reason: 'refused', message });
-
-const attempt =
-  (work: AppThunk<Promise<unknown>>): AppThunk<Promise<Outcome>> =>
-  async (dispatch, _getState, { environment }) => {
-    try {
-      await dispatch(work);
-      return { ok: true };
-    } catch (error) {
-      if (error instanceof Unreachable) return { ok: false, reason: 'offline', message: 'Offline' };
-      if (error instanceof Refused) return refusal(error.message);
-      environment.reportError(faultOf('Storage could not be changed', error));
-      return refusal('Could not save on this device. Free some space and try again.');
-    }
-  };
+import type { AppThunk, Link } from './runtime';
+import { leaveDeletedAccount, turnedAway, unlink } from './sync/link';
 
 const attemptSignedIn = (work: (link: Link) => AppThunk<Promise<unknown>>) =>
   attempt(async (dispatch, _getState, runtime) => {
@@ -32,28 +13,21 @@ const attemptSignedIn = (work: (link: Link) => AppThunk<Promise<unknown>>) =>
     try {
       await dispatch(work(link));
     } catch (error) {
-      if (isUnauthorized(error) && runtime.link === link) await dispatch(unlink());
+      if (isUnauthorized(error) && runtime.link === link) await dispatch(turnedAway(link, error));
       throw error;
     }
-  });
-
-const erase = (userId: string) =>
-  inTurn(async (dispatch, _getState, { environment }) => {
-    await dispatch(closeAccount());
-    await eraseUser(environment, userId).catch((error) =>
-      environment.reportError(faultOf('Erasing failed', error)),
-    );
   });
 
 export const requestCode = (email: string) =>
   attempt((_dispatch, _getState, { api }) => api.requestCode(email));
 
 export const signIn = (email: string, code: string) =>
-  attempt(async (dispatch, _getState, { api, environment }) => {
-    const { token, userId } = await api.verify(email, code);
+  attempt(async (dispatch, _getState, runtime) => {
+    const { token, userId } = await runtime.api.verify(email, code);
+    // A deleted account's copy goes first, so that it is not offered to the new one.
+    await runtime.errands?.now();
     const login = { token, userId, email: emailSchema.parse(email) };
-    await environment.tokenStore.write(JSON.stringify(login));
-    await dispatch(enter(login));
+    await dispatch(enter(login, { isNew: true }));
   });
 
 /** Erases this device's copy, unless the server lacks some of it: that waits for the next sign-in. */
@@ -62,17 +36,29 @@ export const signOut = (): AppThunk<Promise<void>> => async (dispatch, _getState
   if (!link) return;
   const { userId, data } = link.account;
   const { replica } = data();
+  // Signing out works offline too, so the token is revoked whenever the server can be reached.
+  runtime.revoking.push(link.token);
   await dispatch(unlink());
-  // Signing out works offline too, so nothing waits for the token to be revoked.
-  void dispatch(attempt(() => runtime.api.signOut(link.token)));
   if (!replica.unsentCount && !replica.refusals().length) await dispatch(erase(userId));
+  void runtime.errands?.now();
 };
 
+const NO_ANSWER =
+  'No answer from the server. Try again: if it did delete the account, this device erases its copy when it next connects.';
+
 export const deleteAccount = () =>
-  attemptSignedIn(({ token, account }) => async (dispatch, _getState, { api }) => {
-    await api.deleteAccount(token);
-    await dispatch(unlink());
-    await dispatch(erase(account.userId));
+  attemptSignedIn((link) => async (dispatch, _getState, { api }) => {
+    try {
+      await api.deleteAccount(link.token);
+    } catch (error) {
+      if (!(error instanceof Unreachable) && !isAccountDeleted(error)) throw error;
+      // It may have been only the answer that was lost.
+      const isDeleted =
+        isAccountDeleted(error) ||
+        (await dispatch(wasDeleted(link.account.userId)).catch(() => false));
+      if (!isDeleted) throw new Unreachable(NO_ANSWER);
+    }
+    await dispatch(leaveDeletedAccount(link));
   });
 
 export const retryReport = (id: string) =>

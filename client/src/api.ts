@@ -36,12 +36,16 @@ export class Refused extends Error {
   constructor(
     readonly status: number,
     message: string,
+    readonly code?: ErrorResponse['code'],
   ) {
     super(message);
   }
 }
 
 export const isUnauthorized = (error: unknown) => error instanceof Refused && error.status === 401;
+
+export const isAccountDeleted = (error: unknown) =>
+  error instanceof Refused && error.code === 'accountDeleted';
 
 type Connection = Pick<Environment, 'apiUrl' | 'fetch' | 'clock'>;
 
@@ -74,8 +78,8 @@ async function send(connection: Connection, call: Call) {
     .catch(() => Promise.reject(new Unreachable('Offline')))
     .finally(cancelTimeout);
   if (status < 300) return body;
-  const { message = `The server answered ${status}` } = body as Partial<ErrorResponse>;
-  throw new Refused(status, message);
+  const { message = `The server answered ${status}`, code } = body as Partial<ErrorResponse>;
+  throw new Refused(status, message, code);
 }
 
 export const createApi = (connection: Connection) => ({
@@ -90,6 +94,9 @@ export const createApi = (connection: Connection) => ({
   signOut: (token: string) => send(connection, { method: 'POST', path: '/auth/sign-out', token }),
 
   deleteAccount: (token: string) => send(connection, { method: 'DELETE', path: '/account', token }),
+
+  checkAccount: (userId: string) =>
+    send(connection, { method: 'POST', path: '/account/status', body: { userId } }),
 
   retryReport: (token: string, id: string) =>
     send(connection, { method: 'POST', path: `/reports/${encodeURIComponent(id)}/retry`, token }),

@@ -37,9 +37,9 @@ export const whenSaved = (): AppThunk<Promise<boolean>> => (_dispatch, _getState
   requireData(runtime).saver.flush();
 
 /** Whole shards only, so that a kill between two steps never leaves half a session. */
-function inSteps(changes: readonly Change[]) {
-  const steps: Change[][] = [];
-  let step: Change[] | undefined;
+export function inSteps<Item extends Change>(changes: readonly Item[]) {
+  const steps: Item[][] = [];
+  let step: Item[] | undefined;
   for (const shard of groupBy(changes, shardNameOf).values()) {
     if (!step || step.length >= STEP_SIZE) steps.push((step = []));
     step.push(...shard);

@@ -4,7 +4,6 @@ import { requireData, type Runtime } from './runtime';
 import { selectIsTraining } from './selectors';
 import { dataUpdated } from './state/actions';
 import type { RootState } from './state/root';
-import { saveFailingChanged } from './state/status';
 
 /** Every update is saved. A sync follows whenever there is something new that may be sent. */
 export function createEffects(runtime: Runtime) {
@@ -16,12 +15,6 @@ export function createEffects(runtime: Runtime) {
     effect({ payload }, { getState }) {
       requireData(runtime).saver.save(payload, !selectIsTraining(getState()));
       if (payload.entries.some(({ state }) => state === 'unsent')) runtime.link?.scheduler.soon();
-    },
-  });
-  listener.startListening({
-    actionCreator: saveFailingChanged,
-    effect({ payload: isFailing }) {
-      if (!isFailing) runtime.link?.scheduler.soon();
     },
   });
   return listener.middleware;

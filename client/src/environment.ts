@@ -33,6 +33,8 @@ export type Fetch = (
 export interface Environment {
   storage: Storage;
   tokenStore: TokenStore;
+  /** Removes the exports and picked files that the app has cached. */
+  eraseFiles(): Promise<void>;
   apiUrl: string;
   fetch: Fetch;
   clock: Clock;

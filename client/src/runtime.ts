@@ -4,6 +4,7 @@ import type { Environment } from './environment';
 import type { Replica } from './replica/replica';
 import type { RootState } from './state/root';
 import type { Saver } from './storage/saver';
+import type { Login } from './storage/secrets';
 import type { Scheduler } from './sync/scheduler';
 
 export interface Data {
@@ -33,6 +34,11 @@ export interface Runtime {
   api: Api;
   account?: OpenAccount;
   link?: Link;
+  login?: Login;
+  /** Tokens that were signed out before the server could be told. */
+  revoking: string[];
+  /** Runs from the launch on, signed in or not. */
+  errands?: Scheduler;
   /** The latest opening or erasing of an account. */
   transition: Promise<unknown>;
 }
@@ -47,7 +53,7 @@ export function requireData({ account }: Runtime) {
 
 /** Opening and erasing take turns, so that a double tap cannot give one store two writers. */
 export const inTurn =
-  (work: AppThunk<Promise<void>>): AppThunk<Promise<void>> =>
+  <Result>(work: AppThunk<Promise<Result>>): AppThunk<Promise<Result>> =>
   (dispatch, _getState, runtime) => {
     const start = () => dispatch(work);
     return (runtime.transition = runtime.transition.then(start, start));

@@ -13,6 +13,7 @@ export function createClient(environment: Environment) {
   const runtime: Runtime = {
     environment,
     api: createApi(environment),
+    revoking: [],
     transition: Promise.resolve(),
   };
   const store = configureStore({
@@ -34,7 +35,8 @@ export function createClient(environment: Environment) {
     /** Stops syncing, and resolves when the last write is over. */
     async stop() {
       runtime.link?.scheduler.stop();
-      runtime.link = undefined;
+      runtime.errands?.stop();
+      runtime.link = runtime.errands = undefined;
       await runtime.account?.data().saver.close();
     },
   };

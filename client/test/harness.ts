@@ -18,6 +18,7 @@ const never = () => new Promise<never>(() => undefined);
 class TestDevice {
   values = new Map<string, string>();
   tokenStore = memoryTokenStore();
+  cachedFiles = ['export.zip'];
   requests = [];
   errors: Error[] = [];
   bytesWritten = 0;
@@ -86,7 +87,8 @@ class TestDevice {
         ...overrides,
       },
       tokenStore: this.tokenStore,
-      apiUrl: '',
+      eraseFiles: async () => (this.cachedFiles = []),
+apiUrl: '',
       fetch: (url, request) =>
         new Promise((resolve, reject) => {
           request.signal.addEventListener('abort', reject);

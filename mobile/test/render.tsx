@@ -24,7 +24,8 @@ export function testClient(records: Records, overrides: Partial<Environment> = {
   const client = createClient({
     storage: memoryStorage(),
     tokenStore: memoryTokenStore(JSON.stringify(LOGIN)),
-    apiUrl: '',
+    eraseFiles: async () => undefined,
+apiUrl: '',
     fetch: backend.fetch,
     clock: systemClock,
     newId,

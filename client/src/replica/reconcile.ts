@@ -42,6 +42,14 @@ export function afterPush(
   }
 }
 
-/** A restored server may lack anything. It writes reports itself, and would refuse them. */
+/** The server writes reports itself, and would refuse them. */
+const mayBeSent = ({ type, updatedAt }: SyncRecord) => type !== 'report' && updatedAt > 0;
+
+/** A restored server may lack anything. */
 export const afterRestore = ({ record, state }: Entry) =>
-  state === 'sent' && record.type !== 'report' ? unsent(record) : undefined;
+  state === 'sent' && mayBeSent(record) ? unsent(record) : undefined;
+
+export function afterCarrying(held: Entry | undefined, carried: SyncRecord) {
+  const merged = mergeRecords(held?.record, carried);
+  return mayBeSent(carried) && merged !== held?.record ? unsent(merged) : undefined;
+}

@@ -3,7 +3,7 @@ import type { RecordKey } from '@tracker/domain/schema/records';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
 import { keyOf, type Entry } from './entry';
 import { shardNameOf } from './shard-names';
-import { entriesOf, indexOf, patchShard, recordAt, type Shard } from './shards';
+import { EMPTY_SHARD, entriesOf, indexOf, patchShard, recordAt, type Shard } from './shards';
 
 export interface Refusal extends RecordKey {
   reason: string;
@@ -46,17 +46,21 @@ export class Replica {
     return Array.from(this.shards.values()).flatMap(entriesOf);
   }
 
+  entriesIn(shardName: string) {
+    return entriesOf(this.shards.get(shardName) ?? EMPTY_SHARD);
+  }
+
   records(inShard: (name: string) => boolean = () => true) {
     const lists: (readonly SyncRecord[])[] = [];
     this.shards.forEach(({ records }, name) => inShard(name) && lists.push(records));
     return ([] as SyncRecord[]).concat(...lists);
   }
 
-  /** The front of the queue. */
+  /** The front of the queue. A shard is split only if it is over the limit by itself. */
   unsent(limit = Infinity) {
     const records: SyncRecord[] = [];
     for (const own of this.queue.values()) {
-      if (records.length >= limit) break;
+      if (records.length && records.length + own.length > limit) break;
       records.push(...own);
     }
     return records.slice(0, limit);

@@ -1,5 +1,6 @@
 import { createAction } from '@reduxjs/toolkit';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
+import type { EarlierCopy } from '../earlier-copies';
 import type { Head } from '../replica/head';
 import type { Refusal } from '../replica/replica';
 import type { User } from '../storage/device';
@@ -15,8 +16,9 @@ interface News {
 export const deviceOpened = createAction<{ deviceId: string }>('device/opened');
 export const openingFailed = createAction('device/openingFailed');
 
-export const signedIn = createAction<User>('account/signedIn');
+export const signedIn = createAction<{ user: User; earlierCopies: EarlierCopy[] }>('account/signedIn');
 export const signedOut = createAction('account/signedOut');
+export const copyErased = createAction<string>('account/copyErased');
 
 /** Comes twice: with what the first screen needs, and then with the rest. */
 export const dataLoaded = createAction<News & { head: Head; damaged: boolean }>('data/loaded');

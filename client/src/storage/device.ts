@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { Environment, Storage } from '../environment';
+import { faultOf } from '../fault';
 import { DEVICE_KEY, keysOf } from './keys';
 import { FORMAT } from './page';
 
@@ -12,13 +13,10 @@ const device = z.object({
   erasing: z.array(z.string()),
 });
 
-const login = z.object({ token: z.string(), userId: z.string(), email: z.string() });
-
 type Device = z.infer<typeof device>;
-export type Login = z.infer<typeof login>;
-export type User = Omit<Login, 'token'>;
+export type User = Device['users'][number];
 
-function parseStored<Value>(schema: z.ZodType<Value>, text: string | null | undefined) {
+export function parseStored<Value>(schema: z.ZodType<Value>, text: string | null | undefined) {
   try {
     return schema.parse(JSON.parse(text ?? ''));
   } catch {
@@ -26,49 +24,44 @@ function parseStored<Value>(schema: z.ZodType<Value>, text: string | null | unde
   }
 }
 
-export const readLogin = async ({ tokenStore }: Environment) =>
-  parseStored(login, await tokenStore.read());
-
 const write = (storage: Storage, value: Device) =>
   storage.multiSet([[DEVICE_KEY, JSON.stringify(value)]]);
 
-async function finishErasing(storage: Storage, value: Device) {
+async function finishErasing({ storage, eraseFiles, reportError }: Environment, value: Device) {
   if (!value.erasing.length) return value;
   const prefixes = value.erasing.map((userId) => keysOf(userId).all);
   const keys = await storage.getAllKeys();
   const doomed = keys.filter((key) => prefixes.some((prefix) => key.startsWith(prefix)));
   if (doomed.length) await storage.multiRemove(doomed);
+  await eraseFiles().catch((error) => reportError(faultOf('Cached files stayed', error)));
   const erased = { ...value, erasing: [] };
   await write(storage, erased);
   return erased;
 }
 
-export async function openDevice({ storage, newId }: Environment) {
+export async function openDevice(environment: Environment) {
+  const { storage, newId } = environment;
   const [pair] = await storage.multiGet([DEVICE_KEY]);
   const stored = parseStored(device, pair?.[1]);
-  if (stored) return finishErasing(storage, stored);
+  if (stored) return finishErasing(environment, stored);
   const created: Device = { format: FORMAT, deviceId: newId(), users: [], erasing: [] };
   await write(storage, created);
   return created;
 }
 
-async function setUsers(storage: Storage, before: Device, users: User[], erasing: string[]) {
-  const after = { ...before, users, erasing };
-  await write(storage, after);
-  await finishErasing(storage, after);
-}
-
-/** A new id for a known address means that the account was deleted, so its old data goes. */
+/** Notes that an account has data here, and resolves to all that do. */
 export async function admitUser(environment: Environment, { userId, email }: User) {
   const before = await openDevice(environment);
-  if (before.users.some((user) => user.userId === userId)) return;
-  const others = before.users.filter((user) => user.email !== email);
-  const replaced = before.users.filter((user) => user.email === email).map((user) => user.userId);
-  await setUsers(environment.storage, before, [...others, { userId, email }], replaced);
+  if (before.users.some((user) => user.userId === userId)) return before.users;
+  const users = [...before.users, { userId, email }];
+  await write(environment.storage, { ...before, users });
+  return users;
 }
 
 export async function eraseUser(environment: Environment, userId: string) {
   const before = await openDevice(environment);
-  const others = before.users.filter((user) => user.userId !== userId);
-  await setUsers(environment.storage, before, others, [userId]);
+  const users = before.users.filter((user) => user.userId !== userId);
+  const after = { ...before, users, erasing: [userId] };
+  await write(environment.storage, after);
+  await finishErasing(environment, after);
 }

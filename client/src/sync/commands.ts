@@ -1,12 +1,13 @@
-import { removalOf } from '@tracker/domain/schema/records';
-import { sent, unsent } from '../replica/entry';
+import { forgotten, unsent } from '../replica/entry';
 import { rewound } from '../replica/head';
 import { requireData, type AppThunk } from '../runtime';
 import { update } from '../update';
 
 /** Syncs without waiting for a backoff. The outcome is in the sync status. */
-export const syncNow = (): AppThunk<Promise<void>> => async (_dispatch, _getState, runtime) =>
-  runtime.link?.scheduler.now();
+export const syncNow = (): AppThunk<Promise<void>> => async (_dispatch, _getState, runtime) => {
+  void runtime.errands?.now();
+  await runtime.link?.scheduler.now();
+};
 
 export const retryRefused = (): AppThunk => (dispatch, _getState, runtime) => {
   const { replica } = requireData(runtime);
@@ -17,7 +18,6 @@ export const retryRefused = (): AppThunk => (dispatch, _getState, runtime) => {
 /** Gives up the refused records, and fetches whatever the server holds in their place. */
 export const discardRefused = (): AppThunk => (dispatch, getState, runtime) => {
   const refusals = requireData(runtime).replica.refusals();
-  const forgotten = refusals.map((key) => sent({ ...removalOf(key), updatedAt: 0 }));
-  dispatch(update(forgotten, { position: rewound(getState().head.position) }));
+  dispatch(update(refusals.map(forgotten), { position: rewound(getState().head.position) }));
   runtime.link?.scheduler.soon();
 };

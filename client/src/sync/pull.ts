@@ -4,6 +4,7 @@ import { afterPull, afterRestore } from '../replica/reconcile';
 import { withConfirmed, withServerTime, type RoundTrip } from '../replica/stamps';
 import { requireData, type AppThunk } from '../runtime';
 import { update } from '../update';
+import { takeIn } from './take-in';
 
 function positionAfter(before: Position, { epoch, cursor, remaining }: PullResponse): Position {
   const stage = remaining ? before.stage : 'complete';
@@ -28,6 +29,6 @@ export const receivePage =
       withServerTime(before.stamps, page.serverTime, trip),
       page.records,
     );
-    if (entries.length || position !== before.position || stamps !== before.stamps)
-      dispatch(update(entries, { position, stamps }));
+    if (page.records.length || position !== before.position || stamps !== before.stamps)
+      dispatch(takeIn(page.records, entries, { position, stamps }));
   };

@@ -11,6 +11,7 @@ import type { Replica } from '../replica/replica';
 import { isAhead, presentOf, withConfirmed } from '../replica/stamps';
 import { requireData, type AppThunk } from '../runtime';
 import { update } from '../update';
+import { takeIn } from './take-in';
 
 /** UTF-8 needs at most three bytes for a code unit, and the request needs a few of its own. */
 const MAX_BATCH_LENGTH = MAX_PUSH_BYTES / 3 - 1_000;
@@ -49,7 +50,8 @@ export const receiveResults =
       return afterPush(replica.find(record), record, result) ?? [];
     });
     const held = entries.filter(({ state }) => state === 'sent').map(({ record }) => record);
-    dispatch(update(entries, { stamps: withConfirmed(getState().head.stamps, held) }));
+    const incoming = results.flatMap((result) => (result.status === 'replaced' ? result.record : []));
+    dispatch(takeIn(incoming, entries, { stamps: withConfirmed(getState().head.stamps, held) }));
 
     const refused = entries.find(({ state }) => state === 'refused');
     if (refused)

@@ -24,7 +24,8 @@ const pullAll =
       if (wasRewound) continue;
       dispatch(receivePage(page, { sentAt, answeredAt: clock.now() }));
       dispatch(pagePulled({ count: page.records.length, remaining: page.remaining }));
-      if (!page.remaining) return dispatch(correctStamps(page.serverTime));
+      const isCaughtUp = !page.remaining && getState().head.position.stage === 'complete';
+      if (isCaughtUp) return dispatch(correctStamps(page.serverTime));
       if (pace) await nextTurn(clock, pace.restMs);
     }
   };
@@ -39,8 +40,9 @@ const pushAll =
     while (runtime.link === link && replica.unsentCount) {
       if (getState().head.stamps.issued !== issued) return;
       const records = nextBatch(replica);
-      const isSaved = await saver.flush();
-      if (!isSaved || runtime.link !== link) return;
+      // What the disk refuses is sent all the same: the server is then its only safe place.
+      await saver.flush();
+      if (runtime.link !== link) return;
       const { epoch, results } = await runtime.api.push(link.token, { userId, records });
       if (runtime.link !== link) return;
       if (epoch !== getState().head.position.epoch) return link.scheduler.soon();

@@ -51,6 +51,10 @@ export interface Tombstone extends RecordKey {
   deleted: true;
   /** Kept for a session, so that deleting one does not give a free session back. */
   countsTowardLimit?: boolean;
+  /** For a session, a mark of each validated set that it was known to have. */
+  seenSets?: string[];
+  /** For a set, the latest validation that it was known to have. */
+  undoneUpTo?: number;
 }
 
 /** What every command returns: whole records to write, and tombstones. */

@@ -1,7 +1,8 @@
 import { HOUR_MS } from '../calendar';
 import type { LoggedSession } from '../logbook/logbook';
 import { allSets, wasLifted } from '../logbook/sets';
-import { removalOf, type Change } from '../schema/records';
+import { removalsOfSession } from '../schema/deletion';
+import type { Change } from '../schema/records';
 import { latestSetOf } from './rows';
 
 const IDLE_MS = 6 * HOUR_MS;
@@ -40,7 +41,5 @@ export const isDiscarded = (logged: LoggedSession) =>
   logged.session.discarded === true && !hasLiftedSet(logged);
 
 /** Removes a finished session. It still counts toward the free limit. */
-export const deleteSession = (logged: LoggedSession): Change[] => [
-  { ...removalOf(logged.session), countsTowardLimit: logged.session.countsTowardLimit },
-  ...allSets(logged).map(removalOf),
-];
+export const deleteSession = (logged: LoggedSession): Change[] =>
+  removalsOfSession(logged.session, allSets(logged));

@@ -6,6 +6,7 @@ import { allSets } from '../logbook/sets';
 import { wasTrained } from '../program/generate/start-reps';
 import type { ImportBatch } from '../schema/import-batch';
 import type { WeighIn } from '../schema/nutrition';
+import { removalsOfSession } from '../schema/deletion';
 import { removalOf, type AnyRecord, type Change } from '../schema/records';
 
 const importIdOf = (record: AnyRecord) =>
@@ -74,10 +75,7 @@ const restoredPlan = (logbook: Logbook, { startWeights }: ImportBatch) =>
 export function undoImport(logbook: Logbook, batch: ImportBatch): Change[] {
   const { sessions, weighIns, foodEntries } = madeBy(logbook, batch);
   const removals: Change[] = [
-    ...sessions.flatMap((logged) => [
-      { ...removalOf(logged.session), countsTowardLimit: logged.session.countsTowardLimit },
-      ...allSets(logged).map(removalOf),
-    ]),
+    ...sessions.flatMap((logged) => removalsOfSession(logged.session, allSets(logged))),
     ...weighIns.map((weighIn) => undoneWeighIn(logbook, weighIn)),
     ...foodEntries.map(removalOf),
   ];

@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File, Paths } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 
 export interface OutgoingFile {
@@ -15,9 +15,13 @@ export interface PickedFile {
   bytes(): Promise<Uint8Array>;
 }
 
+const OUTGOING = 'outgoing';
+/** Where the picker puts its copies, on both platforms. */
+const PICKED = 'DocumentPicker';
+
 export async function shareFile({ name, mimeType, bytes }: OutgoingFile) {
-  const file = new File(Paths.cache, name);
-  file.create({ overwrite: true });
+  const file = new File(Paths.cache, OUTGOING, name);
+  file.create({ overwrite: true, intermediates: true });
   file.write(bytes);
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
@@ -28,4 +32,10 @@ export async function pickFile(): Promise<PickedFile | undefined> {
   if (!asset) return undefined;
   const file = new File(asset.uri);
   return { name: asset.name, size: file.size, bytes: () => file.bytes() };
+}
+
+/** The first release left its exports in the cache itself, among other libraries' files. */
+export async function eraseFiles() {
+  for (const item of new Directory(Paths.cache).list())
+    if ([OUTGOING, PICKED].includes(item.name) || item.name.endsWith('.zip')) item.delete();
 }

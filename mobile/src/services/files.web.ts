@@ -21,3 +21,6 @@ export async function pickFile(): Promise<PickedFile | undefined> {
     bytes: async () => new Uint8Array(await file.arrayBuffer()),
   };
 }
+
+/** A browser keeps no copy of either. */
+export async function eraseFiles() {}

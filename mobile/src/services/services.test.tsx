@@ -1,7 +1,7 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
 import Constants from 'expo-constants';
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
@@ -9,7 +9,7 @@ import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 import { apiUrl } from './api-url';
 import { reportError, startCrashReports } from './crash-reports';
-import { pickFile, shareFile } from './files';
+import { eraseFiles, pickFile, shareFile } from './files';
 import { haptics } from './haptics';
 import { notifier } from './notifier';
 import { tokenStore } from './token-store';
@@ -121,6 +121,18 @@ describe('files', () => {
       expect.stringMatching(/^file:.*export\.zip$/),
       expect.objectContaining({ mimeType: 'application/zip' }),
     );
+  });
+
+  test('erasing takes exports and picked files, and leaves the rest of the cache', async () => {
+    await shareFile({ name: 'card.png', mimeType: 'image/png', bytes: Uint8Array.of(1) });
+    const cached = ['DocumentPicker/1.csv', 'training.zip', 'ExponentAsset-1.wav'].map((path) => {
+      const file = new File(Paths.cache, path);
+      file.create({ intermediates: true });
+      return file;
+    });
+    await eraseFiles();
+    const files = [new File(firstArguments(shareAsync)[0]), ...cached];
+    expect(files.map(({ exists }) => exists)).toEqual([false, false, false, true]);
   });
 
   test('a picked file gives its size and bytes, and cancelling gives nothing', async () => {

@@ -30,15 +30,14 @@ export async function createBackend(now: () => number, database?: string) {
     return records;
   }
 
-  /** Returns the way to put the records back as they are now, under a new epoch. */
+  /** Returns the way to put the accounts back as they are now, under a new epoch. */
   async function backUp() {
-    const users = await db.selectFrom('users').select(['id', 'seq']).execute();
-    const records = await db.selectFrom('records').selectAll().execute();
+    const tables = ['users', 'tokens', 'records', 'deletion_marks'] as const;
+    const saved = await Promise.all(tables.map((name) => db.selectFrom(name).selectAll().execute()));
     return async () => {
-      await db.deleteFrom('records').execute();
-      for (const record of records) await db.insertInto('records').values(record).execute();
-      for (const { id, seq } of users)
-        await db.updateTable('users').set({ seq }).where('id', '=', id).execute();
+      for (const name of tables) await db.deleteFrom(name).execute();
+      for (const [place, name] of tables.entries())
+        for (const row of saved[place] ?? []) await db.insertInto(name).values(row).execute();
       await renewEpoch(db);
     };
   }

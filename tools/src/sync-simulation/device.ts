@@ -60,7 +60,8 @@ export class Device {
     const client = createClient({
       storage: this.drive.mount({ wait, kill: () => this.kill() }),
       tokenStore: this.tokenStore,
-      apiUrl: '',
+      eraseFiles: async () => undefined,
+apiUrl: '',
       fetch: async (url, request) => {
         await wait(0);
         if (this.isOffline) throw new TypeError('Network request failed');

@@ -5,6 +5,7 @@ import { useEffect, useState } from 'react';
 import { RestSignal } from '@/screens/session/rest/rest-signal';
 import { claimStore } from '@/services/store-lock';
 import { useAppSelector } from '@/state/store';
+import { CarryOver } from './carry-over';
 import { FirstPull, OtherTab, Unreadable } from './interludes';
 import { Notices } from './notices';
 import { Providers } from './providers';
@@ -43,6 +44,8 @@ function Phases({ client }: { client: Client }) {
       return <Unreadable onRetry={client.start} />;
     case 'firstPull':
       return <FirstPull />;
+    case 'carryOver':
+      return <CarryOver />;
     default:
       return (
         <>

@@ -1,5 +1,6 @@
 import { signOut } from '@tracker/client/account';
-import { selectSyncStatus, selectUser } from '@tracker/client/selectors';
+import { offerCarryOver } from '@tracker/client/carry-over';
+import { selectEarlierCopies, selectSyncStatus, selectUser } from '@tracker/client/selectors';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
@@ -13,6 +14,7 @@ export function AccountSection() {
   const dispatch = useAppDispatch();
   const store = useAppStore();
   const email = useAppSelector((state) => selectUser(state)?.email);
+  const hasEarlierCopy = useAppSelector((state) => selectEarlierCopies(state).length > 0);
   const [atRisk, setAtRisk] = useState(0);
   const [isDeleting, setDeleting] = useState(false);
 
@@ -26,6 +28,14 @@ export function AccountSection() {
   return (
     <Section quiet title="Account">
       <Surface>
+        {hasEarlierCopy && (
+          <Row
+            chevron
+            title="Earlier training"
+            subtitle="On this device, and not in your account"
+            onPress={() => dispatch(offerCarryOver())}
+          />
+        )}
         <Row title="Sign out" subtitle={email} onPress={leaveIfSafe} />
         <Row title="Delete account" tone="danger" onPress={() => setDeleting(true)} />
       </Surface>

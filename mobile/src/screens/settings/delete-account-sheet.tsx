@@ -35,7 +35,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
     >
       <Text tone="settled">
         Your program, sessions, meals, weigh-ins and reports are erased from the server and from
-        this device. This cannot be undone.
+        each of your devices when it next connects. This cannot be undone.
       </Text>
       <FormField
         control={form.control}
