@@ -44,7 +44,7 @@ const archiveOf = (device) => backupArchive(device.dispatch(heldRecords()), TODA
 const backupOf = async (device) => opened('backup.zip', (await archiveOf(device)).bytes);
 const planOf = (device, backup) => restorationOf(device.dispatch(heldRecords()), backup);
 const contentOf = (device) =>
-  new Set(device.dispatch(heldRecords()).map(({ updatedAt, ...record }) => record));
+  new Set(device.dispatch(heldRecords()).map(({ updatedAt, setAt, ...record }) => record));
 
 async function linesOf(device) {
   const [file] = (await JSZip.loadAsync((await archiveOf(device)).bytes)).file(/./);

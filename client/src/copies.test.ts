@@ -158,14 +158,18 @@ inEachWorld(({ createWorld, twoDevices }) => {
 
     it('succeeds though its answer is lost', async () => {
       const { phone } = await twoDevices(profile());
-      phone.intercept = (call, send) => (call.method === 'DELETE' ? loseAnswers : passOn)(call, send);
+      phone.intercept = (call, send) =>
+        (call.method === 'DELETE' ? loseAnswers : passOn)(call, send);
       expect(await phone.run(deleteAccount())).toEqual({ ok: true });
       await expectErased(phone);
     });
 
     it.each([
       ['the next round', ({ pass }) => pass(2 * MINUTE_MS)],
-      ['a second try', async ({ phone }) => expect((await phone.run(deleteAccount())).ok).toBe(true)],
+      [
+        'a second try',
+        async ({ phone }) => expect((await phone.run(deleteAccount())).ok).toBe(true),
+      ],
     ])('is finished by %s when the connection dropped after the request', async (_, finish) => {
       const world = await twoDevices(profile());
       const { phone } = world;

@@ -25,7 +25,11 @@ export async function readCopy(storage: Storage, userId: string) {
 }
 
 /** One that holds no record is not worth an offer, and is dropped. */
-export async function earlierCopiesOf(environment: Environment, users: readonly User[], user: User) {
+export async function earlierCopiesOf(
+  environment: Environment,
+  users: readonly User[],
+  user: User,
+) {
   const copies: EarlierCopy[] = [];
   for (const { userId, email } of users) {
     if (email !== user.email || userId === user.userId) continue;

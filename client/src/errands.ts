@@ -28,7 +28,9 @@ export const wasDeleted =
 const revoke =
   (token: string): AppThunk<Promise<void>> =>
   async (_dispatch, _getState, runtime) => {
-    await runtime.api.signOut(token).catch((error) => isUnauthorized(error) || Promise.reject(error));
+    await runtime.api
+      .signOut(token)
+      .catch((error) => isUnauthorized(error) || Promise.reject(error));
     runtime.revoking = runtime.revoking.filter((other) => other !== token);
     await storeSecrets(runtime);
   };
@@ -43,16 +45,21 @@ const eraseIfDeleted =
  * What is owed for accounts that are not signed in: their tokens are revoked, and the copies of
  * deleted ones erased. Resolves to whether all of it was done.
  */
-export const runErrands = (): AppThunk<Promise<boolean>> => async (dispatch, _getState, runtime) => {
-  const users = await dispatch(inTurn(() => openDevice(runtime.environment))).then(
-    (device) => device.users,
-    () => [],
-  );
-  const others = users.filter(({ userId }) => userId !== runtime.link?.account.userId);
-  const errands = [
-    ...runtime.revoking.map(revoke),
-    ...others.map(({ userId }) => eraseIfDeleted(userId)),
-  ];
-  const succeeds = (errand: AppThunk<Promise<void>>) => dispatch(errand).then(() => true, () => false);
-  return (await Promise.all(errands.map(succeeds))).every(Boolean);
-};
+export const runErrands =
+  (): AppThunk<Promise<boolean>> => async (dispatch, _getState, runtime) => {
+    const users = await dispatch(inTurn(() => openDevice(runtime.environment))).then(
+      (device) => device.users,
+      () => [],
+    );
+    const others = users.filter(({ userId }) => userId !== runtime.link?.account.userId);
+    const errands = [
+      ...runtime.revoking.map(revoke),
+      ...others.map(({ userId }) => eraseIfDeleted(userId)),
+    ];
+    const succeeds = (errand: AppThunk<Promise<void>>) =>
+      dispatch(errand).then(
+        () => true,
+        () => false,
+      );
+    return (await Promise.all(errands.map(succeeds))).every(Boolean);
+  };

@@ -3,7 +3,8 @@ import { resumableSession } from '@tracker/domain/session/resume';
 import { postponedCopies } from './earlier-copies';
 import type { RootState } from './state/root';
 
-export type Phase = 'starting' | 'unreadable' | 'signedOut' | 'firstPull' | 'carryOver' | 'onboarding' | 'ready';
+export type Phase =
+  'starting' | 'unreadable' | 'signedOut' | 'firstPull' | 'carryOver' | 'onboarding' | 'ready';
 
 export const selectLogbook = (state: RootState) => state.logbook;
 export const selectSyncStatus = (state: RootState) => state.status;
@@ -21,7 +22,11 @@ export function selectPhase(state: RootState): Phase {
   const { stage } = head.position;
   const hasProfile = profileOf(logbook) !== undefined;
   if (hasProfile ? stage === 'first' : stage !== 'complete') return 'firstPull';
-  if (selectEarlierCopies(state).some(({ userId }) => !postponedCopies.select(state)?.includes(userId)))
+  if (
+    selectEarlierCopies(state).some(
+      ({ userId }) => !postponedCopies.select(state)?.includes(userId),
+    )
+  )
     return 'carryOver';
   return hasProfile ? 'ready' : 'onboarding';
 }

@@ -88,7 +88,7 @@ class TestDevice {
       },
       tokenStore: this.tokenStore,
       eraseFiles: async () => (this.cachedFiles = []),
-apiUrl: '',
+      apiUrl: '',
       fetch: (url, request) =>
         new Promise((resolve, reject) => {
           request.signal.addEventListener('abort', reject);

@@ -25,7 +25,7 @@ export function testClient(records: Records, overrides: Partial<Environment> = {
     storage: memoryStorage(),
     tokenStore: memoryTokenStore(JSON.stringify(LOGIN)),
     eraseFiles: async () => undefined,
-apiUrl: '',
+    apiUrl: '',
     fetch: backend.fetch,
     clock: systemClock,
     newId,

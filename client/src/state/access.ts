@@ -1,7 +1,14 @@
 import { createReducer, isAnyOf } from '@reduxjs/toolkit';
 import type { EarlierCopy } from '../earlier-copies';
 import type { User } from '../storage/device';
-import { copyErased, dataClosed, deviceOpened, openingFailed, signedIn, signedOut } from './actions';
+import {
+  copyErased,
+  dataClosed,
+  deviceOpened,
+  openingFailed,
+  signedIn,
+  signedOut,
+} from './actions';
 
 interface Access {
   stage: 'starting' | 'unreadable' | 'signedOut' | 'signedIn';

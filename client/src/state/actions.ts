@@ -16,7 +16,9 @@ interface News {
 export const deviceOpened = createAction<{ deviceId: string }>('device/opened');
 export const openingFailed = createAction('device/openingFailed');
 
-export const signedIn = createAction<{ user: User; earlierCopies: EarlierCopy[] }>('account/signedIn');
+export const signedIn = createAction<{ user: User; earlierCopies: EarlierCopy[] }>(
+  'account/signedIn',
+);
 export const signedOut = createAction('account/signedOut');
 export const copyErased = createAction<string>('account/copyErased');
 

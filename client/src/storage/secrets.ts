@@ -10,7 +10,10 @@ export type Login = z.infer<typeof login>;
 
 export async function readSecrets({ tokenStore }: Environment) {
   const text = await tokenStore.read();
-  return { login: parseStored(login, text), revoking: parseStored(leftovers, text)?.revoking ?? [] };
+  return {
+    login: parseStored(login, text),
+    revoking: parseStored(leftovers, text)?.revoking ?? [],
+  };
 }
 
 /** Keeps the sign-in, and the tokens that still have to be revoked. */

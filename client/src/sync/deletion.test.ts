@@ -51,36 +51,39 @@ inEachWorld(({ twoDevices }) => {
     return { ...world, lift, finish, tidyUp, syncFrom };
   }
 
-  describe.each(['phone', 'tablet'])('a leftover that is deleted, when the %s syncs first', (first) => {
-    it.each([
-      ['after', 0],
-      ['after', 1],
-      ['before', 0],
-    ])('%s the phone finished it, with %i more sets, keeps all 18', async (when, ownSets) => {
-      const { phone, lift, finish, tidyUp, syncFrom, signedIn } = await leftover();
-      if (when === 'before') await tidyUp(ownSets);
-      await lift(phone, 16);
-      await finish(phone);
-      if (when === 'after') await tidyUp(ownSets);
-      await syncFrom(first);
-      expect(liftedIn(done(await signedIn()))).toBe(18);
-      expect(done(phone).session.status).toBe('completed');
-    });
+  describe.each(['phone', 'tablet'])(
+    'a leftover that is deleted, when the %s syncs first',
+    (first) => {
+      it.each([
+        ['after', 0],
+        ['after', 1],
+        ['before', 0],
+      ])('%s the phone finished it, with %i more sets, keeps all 18', async (when, ownSets) => {
+        const { phone, lift, finish, tidyUp, syncFrom, signedIn } = await leftover();
+        if (when === 'before') await tidyUp(ownSets);
+        await lift(phone, 16);
+        await finish(phone);
+        if (when === 'after') await tidyUp(ownSets);
+        await syncFrom(first);
+        expect(liftedIn(done(await signedIn()))).toBe(18);
+        expect(done(phone).session.status).toBe('completed');
+      });
 
-    it('goes on where the phone is still training it, and can be deleted once it is seen', async () => {
-      const { phone, tablet, lift, tidyUp, syncFrom } = await leftover();
-      await lift(phone, 5);
-      await tidyUp();
-      await syncFrom(first);
-      expect([liftedIn(open(phone)), allSets(open(phone)).length]).toEqual([7, 18]);
-      expect(open(phone).session.deviceId).toBe('phone');
+      it('goes on where the phone is still training it, and can be deleted once it is seen', async () => {
+        const { phone, tablet, lift, tidyUp, syncFrom } = await leftover();
+        await lift(phone, 5);
+        await tidyUp();
+        await syncFrom(first);
+        expect([liftedIn(open(phone)), allSets(open(phone)).length]).toEqual([7, 18]);
+        expect(open(phone).session.deviceId).toBe('phone');
 
-      await tidyUp();
-      await syncFrom(first);
-      const { history, openSessions, straySets } = tablet.logbook;
-      expect([history.sessions.length, openSessions.size, straySets.size]).toEqual([0, 0, 0]);
-    });
-  });
+        await tidyUp();
+        await syncFrom(first);
+        const { history, openSessions, straySets } = tablet.logbook;
+        expect([history.sessions.length, openSessions.size, straySets.size]).toEqual([0, 0, 0]);
+      });
+    },
+  );
 
   it("keeps the sets when the deletion lands between the phone's pull and its push", async () => {
     const { phone, tablet, lift, finish, tidyUp, syncFrom, pass } = await leftover();

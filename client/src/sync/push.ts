@@ -50,7 +50,9 @@ export const receiveResults =
       return afterPush(replica.find(record), record, result) ?? [];
     });
     const held = entries.filter(({ state }) => state === 'sent').map(({ record }) => record);
-    const incoming = results.flatMap((result) => (result.status === 'replaced' ? result.record : []));
+    const incoming = results.flatMap((result) =>
+      result.status === 'replaced' ? result.record : [],
+    );
     dispatch(takeIn(incoming, entries, { stamps: withConfirmed(getState().head.stamps, held) }));
 
     const refused = entries.find(({ state }) => state === 'refused');

@@ -11,14 +11,18 @@ import { requireData, type AppThunk } from '../runtime';
 import { update } from '../update';
 
 const deletionIn = (records: readonly SyncRecord[]) =>
-  records.find((record): record is SyncRecord & Tombstone => record.type === 'session' && isTombstone(record));
+  records.find(
+    (record): record is SyncRecord & Tombstone => record.type === 'session' && isTombstone(record),
+  );
 
 /**
  * A session's deletion is void once it meets a set that it never saw. If it was made here and is
  * still unsent, it is withdrawn. If it comes from elsewhere, this device writes its own copy back.
  */
 function voidDeletion(held: readonly Entry[], incoming: readonly SyncRecord[], news: Entry[]) {
-  const own = deletionIn(held.filter(({ state }) => state === 'unsent').map(({ record }) => record));
+  const own = deletionIn(
+    held.filter(({ state }) => state === 'unsent').map(({ record }) => record),
+  );
   const deletion = own ?? deletionIn(incoming);
   if (!deletion) return undefined;
   const standing = indexOf([...held, ...news]);
@@ -40,10 +44,13 @@ export const takeIn =
     const { replica } = requireData(runtime);
     const newsByShard = groupBy(news, ({ record }) => shardNameOf(record));
     const voided = [...groupBy(incoming, shardNameOf)].flatMap(
-      ([name, own]) => voidDeletion(replica.entriesIn(name), own, newsByShard.get(name) ?? []) ?? [],
+      ([name, own]) =>
+        voidDeletion(replica.entriesIn(name), own, newsByShard.get(name) ?? []) ?? [],
     );
     const refetch = voided.some(({ isWithdrawn }) => isWithdrawn) && {
       position: rewound(head.position ?? getState().head.position),
     };
-    dispatch(update([...news, ...voided.flatMap(({ entries }) => entries)], { ...head, ...refetch }));
+    dispatch(
+      update([...news, ...voided.flatMap(({ entries }) => entries)], { ...head, ...refetch }),
+    );
   };

@@ -6,7 +6,8 @@ import type { Session, SetLog } from './session';
 
 /** Short enough that the marks of the longest session fit one record. */
 const MARK_LENGTH = 7;
-const markOf = ({ id, validatedAt }: SetLog) => hashOf(`${id} ${validatedAt}`).slice(0, MARK_LENGTH);
+const markOf = ({ id, validatedAt }: SetLog) =>
+  hashOf(`${id} ${validatedAt}`).slice(0, MARK_LENGTH);
 
 export const removalsOfSession = (session: Session, sets: readonly SetLog[]): Tombstone[] => [
   {

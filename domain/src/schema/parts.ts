@@ -58,12 +58,14 @@ function valueOf(record: object, part: string) {
 const textOf = (record: object, part: string) => JSON.stringify(valueOf(record, part)) ?? '';
 
 /** The parts in which two versions differ. `sets` names the fields whose members are parts. */
-export function differingParts(a: Fields, b: Fields, sets: readonly string[] = []) {
-  const partsOf = (record: Fields) =>
+export function differingParts(a: object, b: object, sets: readonly string[] = []) {
+  const partsOf = (record: object) =>
     Object.keys(record)
       .filter((field) => !NOT_PARTS.includes(field))
       .flatMap((field) =>
-        sets.includes(field) ? membersOf(record[field]).map((own) => `${field}/${own}`) : field,
+        sets.includes(field)
+          ? membersOf(valueOf(record, field)).map((own) => `${field}/${own}`)
+          : field,
       );
   return [...new Set([...partsOf(a), ...partsOf(b)])].filter(
     (part) => textOf(a, part) !== textOf(b, part),

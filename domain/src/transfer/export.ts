@@ -27,7 +27,15 @@ import { zipOf } from './zip';
 /** Without it, Excel reads accented names in the system's old code page. */
 const BYTE_ORDER_MARK = '\ufeff';
 /** These say how this account came by a record, and mean nothing in another. */
-const BOOKKEEPING = ['type', 'updatedAt', 'importId', 'countsTowardLimit', 'deviceId', 'replaced'];
+const BOOKKEEPING = [
+  'type',
+  'updatedAt',
+  'starter',
+  'importId',
+  'countsTowardLimit',
+  'deviceId',
+  'replaced',
+];
 /** The end of the year 9999. A later time has no date to be written as. */
 const LAST_INSTANT = 253_402_300_799_999;
 

@@ -1,4 +1,5 @@
 import { parentIdOf } from '../schema/fields';
+import { differingParts } from '../schema/parts';
 import { isTombstone, removalOf, type Change, type RecordType } from '../schema/records';
 import type { SyncRecord } from '../schema/sync';
 import type { Backup } from './backup';
@@ -24,7 +25,7 @@ const usedFreeSession = (record: Change | undefined) =>
   record?.type === 'session' && record.countsTowardLimit === true;
 
 const isSame = (a: SyncRecord, b: SyncRecord) =>
-  JSON.stringify({ ...a, updatedAt: 0 }) === JSON.stringify({ ...b, updatedAt: 0 });
+  differingParts(a, b).every((part) => part === 'starter');
 
 /** A session that was open belonged to a device. It comes back as far as it got, or not at all. */
 function withSessionsClosed(records: readonly SyncRecord[]) {

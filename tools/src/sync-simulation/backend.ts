@@ -33,7 +33,9 @@ export async function createBackend(now: () => number, database?: string) {
   /** Returns the way to put the accounts back as they are now, under a new epoch. */
   async function backUp() {
     const tables = ['users', 'tokens', 'records', 'deletion_marks'] as const;
-    const saved = await Promise.all(tables.map((name) => db.selectFrom(name).selectAll().execute()));
+    const saved = await Promise.all(
+      tables.map((name) => db.selectFrom(name).selectAll().execute()),
+    );
     return async () => {
       for (const name of tables) await db.deleteFrom(name).execute();
       for (const [place, name] of tables.entries())

@@ -61,7 +61,7 @@ export class Device {
       storage: this.drive.mount({ wait, kill: () => this.kill() }),
       tokenStore: this.tokenStore,
       eraseFiles: async () => undefined,
-apiUrl: '',
+      apiUrl: '',
       fetch: async (url, request) => {
         await wait(0);
         if (this.isOffline) throw new TypeError('Network request failed');
