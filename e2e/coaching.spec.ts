@@ -1,4 +1,6 @@
-import { planned, session } from '../domain/test/builders';
+import { addDays } from '@tracker/domain/calendar';
+import { edited, planned, session } from '../domain/test/builders';
+import { answerFitness } from './support/fitness';
 import { mondayAthlete } from './support/plans';
 import { expect, test, TODAY } from './support/test';
 import {
@@ -9,8 +11,6 @@ import {
   setRow,
   startWorkout,
 } from './support/training';
-import { addDays } from '@tracker/domain/calendar';
-import { answerFitness } from './support/fitness';
 
 const press = planned('overhead-press', { weightKg: 60 });
 const squat = planned('back-squat');
@@ -76,7 +76,7 @@ test('a missed workout can be done the next day, trimmed to the time there is', 
     press,
     planned('barbell-row'),
     planned('dumbbell-curl', { weightKg: 12 }),
-  ].map((lift) => ({ ...lift, restSec: 180 }));
+  ].map((lift) => edited(lift, { restSec: 180 }));
   await world.setTime(`${addDays(TODAY, 1)}T17:00Z`);
   await world.begin(mondayAthlete('pro', lifts));
   await expect(page.getByText('Monday was missed yesterday')).toBeVisible();

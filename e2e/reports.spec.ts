@@ -1,6 +1,6 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
-import { profile, session, tier } from '../domain/test/builders';
+import { edited, profile, session, tier } from '../domain/test/builders';
 import { bench, trainingBlock } from '../domain/test/training-block';
 import { expect, openTab, test } from './support/test';
 
@@ -25,7 +25,7 @@ test('an action applies in one tap, shows on Today and can be undone', async ({ 
   ).toEqual([]);
 
   const benchWeight = async () =>
-    (await world.logbook()).tables.plannedExercise.get(bench.id)?.weightKg;
+    (await world.logbook()).tables.plannedExercise.get(bench.id)?.baseKg;
   await button(page, 'Apply: Move bench press up').click();
   await expect.poll(benchWeight).toBe(105);
   await button(page, 'Undo: Move bench press up').click();
@@ -42,7 +42,7 @@ test('an action that the plan has left behind cannot be applied', async ({ page,
   await world.begin(trainingBlock());
   await openReports(page);
   await openWeek(page);
-  await world.seed({ ...bench, weightKg: 90 });
+  await world.seed(edited(bench, { weightKg: 90 }));
   await page.reload();
   await expect(page.getByText('Out of date')).toBeVisible();
   await expect(button(page, 'Apply: Move bench press up')).toHaveCount(0);

@@ -1,4 +1,5 @@
 import { isTombstone, recordSchemas, type Change } from '@tracker/domain/schema/records';
+import { upgraded } from '@tracker/domain/schema/upgrade';
 
 export class InvalidChange extends Error {
   constructor(
@@ -14,6 +15,6 @@ export class InvalidChange extends Error {
 export function validate(change: Change) {
   // A backup may hold a type that only a newer version knows.
   if (isTombstone(change) || !Object.hasOwn(recordSchemas, change.type)) return;
-  const issue = recordSchemas[change.type].safeParse(change).error?.issues[0];
+  const issue = recordSchemas[change.type].safeParse(upgraded(change)).error?.issues[0];
   if (issue) throw new InvalidChange([change.type, ...issue.path].join('.'), issue.message);
 }

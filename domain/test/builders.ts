@@ -1,9 +1,12 @@
 import { HOUR_MS } from '../src/calendar';
 import { buildLogbook } from '../src/logbook/apply';
+import { setCountOf, targetAt, topTargetOf } from '../src/prescription/scheme';
 import type { Profile, Tier } from '../src/schema/athlete';
 import type { PlannedExercise } from '../src/schema/plan';
+import type { Prescription } from '../src/schema/prescription';
 import type { Change } from '../src/schema/records';
 import type { Session, SessionEntry, SetLog } from '../src/schema/session';
+import { fromReleased, type ReleasedPrescription } from '../src/schema/upgrade';
 
 export const profile = (fields: Partial<Profile> = {}): Change => ({
   type: 'profile',
@@ -43,20 +46,50 @@ export const weighIn = (date: string, weightKg: number): Change => ({
   weightKg,
 });
 
+/** Straight sets, or a top set and its back-offs, as one line. */
+export type Straight = ReleasedPrescription;
+
+export const prescribed = (fields: Partial<Straight> = {}) =>
+  fromReleased({ sets: 3, reps: 5, weightKg: 100, restSec: 90, ...fields });
+
+/** The other way, for expectations. */
+export function straight(prescription: Prescription): Straight {
+  const { reps, minReps } = topTargetOf(prescription);
+  const { load } = targetAt(prescription, 1);
+  return {
+    sets: setCountOf(prescription),
+    reps,
+    weightKg: prescription.baseKg,
+    restSec: prescription.restSec,
+    ...(minReps !== undefined && { minReps }),
+    ...(load?.of === 'topSet' && { backoffPercent: load.percent }),
+  };
+}
+
+/** Matches a prescription that has these of a straight one's fields. */
+export const lifting = (fields: Partial<Straight>) => ({
+  asymmetricMatch: (actual: Prescription) =>
+    Object.entries(fields).every(([field, value]) => straight(actual)[field] === value),
+  toAsymmetricMatcher: () => JSON.stringify(fields),
+  $$typeof: Symbol.for('jest.asymmetricMatcher'),
+});
+
+export type PlanFields = Partial<PlannedExercise & Straight>;
+
 /** A plan entry of 3 × 5 at 100 kg in workout `a`, unless told otherwise. */
-export const planned = (
-  exerciseId: string,
-  fields: Partial<PlannedExercise> = {},
-): PlannedExercise => ({
+export const planned = (exerciseId: string, fields: PlanFields = {}): PlannedExercise => ({
   type: 'plannedExercise',
   id: `plan-${exerciseId}`,
   workoutId: 'a',
   exerciseId,
-  sets: 3,
-  reps: 5,
-  weightKg: 100,
-  restSec: 90,
-  ...fields,
+  ...prescribed(fields),
+  ...(fields.scheme && { scheme: fields.scheme }),
+  ...(fields.baseKg !== undefined && { baseKg: fields.baseKg }),
+});
+
+export const edited = (entry: PlannedExercise, fields: PlanFields): PlannedExercise => ({
+  ...entry,
+  ...prescribed({ ...straight(entry), ...fields }),
 });
 
 export function workout(name: string, exercises: PlannedExercise[]): Change[] {
@@ -109,7 +142,8 @@ export function session(
       ...(plan && { plannedId, plan: targets }),
       ...extra.entry,
     };
-    const target = entry.target ?? plan;
+    const asked = entry.target ?? plan;
+    const target = asked && straight(asked);
     const sets = reps.map((done, index) => ({
       type: 'set',
       id: `${id}/e${place}-${index}`,

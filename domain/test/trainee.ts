@@ -1,21 +1,18 @@
 import { addDays, HOUR_MS, type LocalDate } from '../src/calendar';
 import { adviceNow, sessionAdvice } from '../src/coach/offers/advice';
-import { dayTargets, type DayOptions } from '../src/coach/targets/day-targets';
 import { acceptOffer, declineOffer } from '../src/coach/offers/decide';
 import { liftPage } from '../src/coach/offers/lift-page';
-import type { WordingContext } from '../src/coach/wording/phrases';
-import { exerciseOf } from '../src/catalog/lookup';
+import { dayTargets, type DayOptions } from '../src/coach/targets/day-targets';
+import { wordingContextOf, type WordingContext } from '../src/coach/wording/phrases';
 import { applyChanges } from '../src/logbook/apply';
 import { EMPTY_LOGBOOK } from '../src/logbook/logbook';
-import { unitOf } from '../src/logbook/settings';
 import type { Offer } from '../src/schema/decision';
 import type { PlannedExercise } from '../src/schema/plan';
-import { recordSchemas, isTombstone, type Change } from '../src/schema/records';
+import { isTombstone, recordSchemas, type Change } from '../src/schema/records';
 import type { SetLog } from '../src/schema/session';
 import { finishSession } from '../src/session/ending';
-import { startSession } from '../src/session/start';
-import type { DayChoices } from '../src/session/targets';
-import { profile, schedule, tier, weighIn, workout } from './builders';
+import { startSession, type DayChoices } from '../src/session/start';
+import { edited, profile, schedule, tier, weighIn, workout, type PlanFields } from './builders';
 
 export const FIRST_MONDAY = '2027-01-04';
 
@@ -68,8 +65,7 @@ export class Trainee {
   }
 
   get context(): WordingContext {
-    const { loading } = exerciseOf(this.logbook, this.planned.exerciseId);
-    return { unit: unitOf(this.logbook), loading, today: this.today };
+    return wordingContextOf(this.logbook, this.planned.exerciseId, this.today);
   }
 
   get summaries() {
@@ -102,8 +98,8 @@ export class Trainee {
     return this;
   }
 
-  edit(fields: Partial<PlannedExercise>) {
-    return this.commit([{ ...this.planned, ...fields }]);
+  edit(fields: PlanFields) {
+    return this.commit([edited(this.planned, fields)]);
   }
 
   /** Trains today. One effort goes for every exercise. */

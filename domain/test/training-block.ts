@@ -1,6 +1,6 @@
 import { addDays } from '../src/calendar';
 import type { Change } from '../src/schema/records';
-import { planned, profile, schedule, session, tier, weighIn, workout } from './builders';
+import { edited, planned, profile, schedule, session, tier, weighIn, workout } from './builders';
 
 /** The Monday of the block's sixth and last week. */
 export const LAST_WEEK = '2026-12-28';
@@ -50,11 +50,11 @@ export const trainingBlock = (): Change[] =>
     schedule(monday(0), { 0: 'a', 3: 'b' }),
     ...PRESS_REPS.flatMap((pressReps, week) => [
       session(monday(week), [
-        { of: { ...bench, weightKg: 90 + 2.5 * week }, reps: [5, 5, 5] },
-        { of: { ...press, weightKg: Math.min(57.5, 50 + 2.5 * week) }, reps: pressReps },
+        { of: edited(bench, { weightKg: 90 + 2.5 * week }), reps: [5, 5, 5] },
+        { of: edited(press, { weightKg: Math.min(57.5, 50 + 2.5 * week) }), reps: pressReps },
       ]),
       session(addDays(monday(week), 3), [
-        { of: { ...squat, weightKg: 127.5 + 2.5 * week }, reps: [5, 5, 5] },
+        { of: edited(squat, { weightKg: 127.5 + 2.5 * week }), reps: [5, 5, 5] },
         { of: legCurl, reps: [10, 10, 9] },
       ]),
       weighIn(monday(week), 80 + week / 5),

@@ -11,7 +11,7 @@ test('check 4: squat 3 × 5 at 100 kg with all reps suggests 102.5 kg', async ({
 
   await expect(page.getByRole('group', { name: 'Squat' })).toContainText('102.5 kg');
   const plannedKg = async () =>
-    (await world.logbook()).tables.plannedExercise.get('plan-back-squat').weightKg;
+    (await world.logbook()).tables.plannedExercise.get('plan-back-squat').baseKg;
   expect(await plannedKg()).toBe(100);
   await button(page, 'Accept 102.5').click();
   await expect.poll(plannedKg).toBe(102.5);

@@ -14,7 +14,7 @@ export const TOUR_RECORDS = [
   ...mondayAthlete('elite', [squat, press], weeksAgo(4)),
   ...[3, 2, 1].flatMap((weeks) =>
     session(weeksAgo(weeks), [
-      { of: { ...squat, weightKg: 102.5 - 2.5 * weeks }, reps: [5, 5, 5] },
+      { of: edited(squat, { weightKg: 102.5 - 2.5 * weeks }), reps: [5, 5, 5] },
       { of: press, reps: [5, 4, 3] },
     ]),
   ),

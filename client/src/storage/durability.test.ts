@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@tracker/domain/calendar';
 import { describe, expect, it } from 'vitest';
-import { planned, profile, session, weighIn } from '../../../domain/test/builders';
+import { MINUTE_MS } from '@tracker/domain/calendar';
+import { edited, planned, profile, session, weighIn } from '../../../domain/test/builders';
 import { aWorkout, createWorld, nameOf, twoDevices, workouts } from '../../test/harness';
 import { commit, whenSaved } from '../commit';
 
@@ -23,7 +23,7 @@ describe('a kill between any two writes', () => {
       ...workouts(10).map((workout) => [workout]),
       [
         { ...open, status: 'completed', endedAt: 1 },
-        { ...squat, weightKg: 102.5 },
+        edited(squat, { weightKg: 102.5 }),
         weighIn('2027-01-06', 80),
       ],
     ];

@@ -1,11 +1,11 @@
+import { describe, expect, it } from 'vitest';
+import { personalRecordOf } from '@tracker/domain/analysis/records';
 import { DAY_MS, weekOf } from '@tracker/domain/calendar';
 import { CATALOG_BY_ID } from '@tracker/domain/catalog/exercises';
 import { sessionAdvice } from '@tracker/domain/coach/offers/advice';
 import { acceptOffer, undoDecision } from '@tracker/domain/coach/offers/decide';
-import { personalRecordOf } from '@tracker/domain/analysis/records';
-import { plannedDaysIn, streakOf } from '@tracker/domain/program/schedule/streak';
-import { allSets } from '@tracker/domain/logbook/sets';
 import { plannedExercisesOf, workoutsOf } from '@tracker/domain/logbook/plan';
+import { allSets } from '@tracker/domain/logbook/sets';
 import { displayOf, profileOf } from '@tracker/domain/logbook/settings';
 import { entryFor } from '@tracker/domain/nutrition/diary';
 import { nutritionGoalOn } from '@tracker/domain/nutrition/goals';
@@ -14,6 +14,7 @@ import { orderExercises } from '@tracker/domain/program/edit/edit-exercises';
 import { assignDay, renameWorkout } from '@tracker/domain/program/edit/edit-workouts';
 import { setFavorite } from '@tracker/domain/program/edit/exercise-settings';
 import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
+import { plannedDaysIn, streakOf } from '@tracker/domain/program/schedule/streak';
 import { removalOf } from '@tracker/domain/schema/records';
 import { deleteSession, discardSession, finishSession } from '@tracker/domain/session/ending';
 import { resumableSession } from '@tracker/domain/session/resume';
@@ -23,9 +24,9 @@ import { entitlementOf, mayUse, sessionsLeft } from '@tracker/domain/tiers';
 import { importChanges } from '@tracker/domain/transfer/import';
 import { readImport } from '@tracker/domain/transfer/read';
 import { importsOf, undoImport } from '@tracker/domain/transfer/undo';
-import { describe, expect, it } from 'vitest';
 import {
   display,
+  edited,
   planned,
   profile,
   schedule,
@@ -46,7 +47,7 @@ const bench = planned('bench-press', { weightKg: 80 });
 const athlete = [profile(), tier('pro'), ...workout('A', [squat, bench])];
 const monday = session(MONDAY, [{ of: squat, reps: [5, 5, 5] }]);
 
-const squatKgOn = ({ logbook }) => logbook.tables.plannedExercise.get(squat.id).weightKg;
+const squatKgOn = ({ logbook }) => logbook.tables.plannedExercise.get(squat.id).baseKg;
 const offerOn = ({ logbook }) => sessionAdvice(logbook, `session-${MONDAY}`, TODAY)[0].suggestion;
 
 /** The phone writes, then the tablet writes without having heard of it, and then both sync. */
@@ -68,9 +69,7 @@ describe('a stale tablet', () => {
       (device) => acceptOffer(device.logbook, offerOn(device), moment),
       ({ logbook }) => orderExercises(logbook, 'a', [bench.id, squat.id]),
     );
-    expect(plannedExercisesOf(phone.logbook, 'a').map(({ weightKg }) => weightKg)).toEqual([
-      80, 102.5,
-    ]);
+    expect(plannedExercisesOf(phone.logbook, 'a').map(({ baseKg }) => baseKg)).toEqual([80, 102.5]);
   });
 
   it('changes the palette and the week without undoing edits of the profile and a workout', async () => {
@@ -192,7 +191,7 @@ describe('an offer', () => {
     const offer = offerOn(phone);
     await tablet.save(session(TODAY, [{ of: squat, reps: [5, 4, 3] }]));
     await syncBoth();
-    expect(offer.plan.weightKg).toBe(102.5);
+    expect(offer.plan.baseKg).toBe(102.5);
     expect(acceptOffer(phone.logbook, offer, moment)).toEqual([]);
   });
 
@@ -202,7 +201,7 @@ describe('an offer', () => {
     await phone.save(decision, plan);
     await syncBoth();
     expect(undoDecision(phone.logbook, decision)).toHaveLength(2);
-    await tablet.save({ ...squat, weightKg: 110 });
+    await tablet.save(edited(squat, { weightKg: 110 }));
     await syncBoth();
     expect(undoDecision(phone.logbook, decision)).toEqual([]);
   });

@@ -5,28 +5,18 @@ import { isHarderLoad } from '../loads/lift-load';
 import { isSameWeight } from '../loads/units';
 import type { Performance } from '../logbook/logbook';
 import { REDUCED_DAYS, wasReduced } from '../logbook/reduced';
-import { easierOf, repsAt, strengthOf } from '../prescription/difficulty';
-import { floorOf } from '../prescription/prescription';
+import { repsAt, strengthOf } from '../prescription/difficulty';
+import { judge, judgeSet, type Judgement } from '../prescription/judge';
+import { leastRepsOf, targetAt, topRepsOf } from '../prescription/scheme';
 import type { LiftSetup } from '../prescription/setup';
 import type { Loading } from '../schema/exercise';
-import type { Prescription } from '../schema/plan';
+import type { Prescription, SetTarget } from '../schema/prescription';
 import type { Adjustment, SetLog } from '../schema/session';
 
-/** `inRange` is every set done within a rep range, but not all at its top. */
-export type Verdict = 'success' | 'inRange' | 'miss' | 'unfinished';
-
 /** One performance of a planned exercise, judged against that day's own targets. */
-export interface Outing {
+export interface Outing extends Judgement {
   performance: Performance;
   date: LocalDate;
-  /** The plan entry as it stood. */
-  plan: Prescription;
-  target: Prescription;
-  /** The planned sets that were lifted. Warm-ups and added sets never decide. */
-  sets: readonly SetLog[];
-  /** The weight that the verdict is about. */
-  loadKg: number;
-  verdict: Verdict;
   /** Sets that look mistyped. Only a lift's own outings know theirs, from the sessions around. */
   slips?: readonly SetLog[];
 }
@@ -34,31 +24,13 @@ export interface Outing {
 const NOT_TYPICAL: readonly Adjustment[] = [...REDUCED_DAYS, 'return', 'calibration', 'variation'];
 const OPEN_ENDED = { said: 4, meant: 6 };
 
-function verdictOn(sets: readonly SetLog[], target: Prescription): Verdict {
-  const floor = floorOf(target);
-  if (sets.some(({ reps }) => reps < floor)) return 'miss';
-  if (sets.length < target.sets) return 'unfinished';
-  return sets.every(({ reps }) => reps >= target.reps) ? 'success' : 'inRange';
+function outingIn(performance: Performance, loading: Loading): Outing | undefined {
+  const judgement = judge(performance, loading);
+  return judgement && { performance, date: performance.session.date, ...judgement };
 }
 
-export const easiestWeightOf = (sets: readonly SetLog[], loading: Loading) =>
-  sets.map(({ weightKg }) => weightKg).reduce((a, b) => easierOf(a, b, loading));
-
-function judge(performance: Performance, loading: Loading): Outing | undefined {
-  const { plan, target = plan } = performance.entry;
-  if (!plan || !target) return undefined;
-  const sets = performance.sets.filter((set) => set.validated && set.kind === 'work');
-  const [first] = sets;
-  if (!first) return undefined;
-  const verdict = verdictOn(sets, target);
-  // Going lighter after a miss does not change which weight was missed.
-  const isFirstSetsWeight = verdict === 'miss' || target.backoffPercent !== undefined;
-  const loadKg = isFirstSetsWeight ? first.weightKg : easiestWeightOf(sets, loading);
-  return { performance, date: performance.session.date, plan, target, sets, loadKg, verdict };
-}
-
-const judgeLoaded = memoize((performance: Performance) => judge(performance, 'external'));
-const judgeAssisted = memoize((performance: Performance) => judge(performance, 'assisted'));
+const judgeLoaded = memoize((performance: Performance) => outingIn(performance, 'external'));
+const judgeAssisted = memoize((performance: Performance) => outingIn(performance, 'assisted'));
 
 /** Nothing for a performance without targets, as an imported one is, or without a planned set. */
 export const outingOf = (performance: Performance, loading: Loading) =>
@@ -86,45 +58,44 @@ export const isMiss = ({ verdict }: Outing) => verdict === 'miss';
 /** Every set was done and none missed. */
 export const wasMade = ({ verdict }: Outing) => verdict === 'success' || verdict === 'inRange';
 
-export const openingKgOf = ({ sets, loadKg }: Outing) => sets[0]?.weightKg ?? loadKg;
+export const openingKgOf = ({ topSets, loadKg }: Outing) => topSets[0]?.weightKg ?? loadKg;
 
 /** The day's targets at the weight that was really lifted. */
-export const asLifted = ({ target, loadKg }: Outing): Prescription => ({
-  ...target,
-  weightKg: loadKg,
-});
+export const asLifted = ({ target, baseKg }: Outing): Prescription => ({ ...target, baseKg });
 
 /** The plan entry at the weight that was really lifted. */
-export const planAsLifted = ({ plan, loadKg }: Outing): Prescription => ({
-  ...plan,
-  weightKg: loadKg,
-});
+export const planAsLifted = ({ plan, baseKg }: Outing): Prescription => ({ ...plan, baseKg });
 
 /** The load and the reps of `plan` were completed. */
 export const completes = (outing: Outing, plan: Prescription, loading: Loading) =>
   wasMade(outing) &&
-  !isHarderLoad(plan.weightKg, outing.loadKg, loading) &&
-  outing.sets.every(({ reps }) => reps >= floorOf(plan));
+  !isHarderLoad(plan.baseKg, outing.baseKg, loading) &&
+  outing.sets.every((set) => judgeSet(set, targetAt(plan, set.index)) !== 'miss');
 
-/** A set that was lightened on the day, where the plan has no back-off sets. */
-export const wasLightened = (set: SetLog, { loadKg, target }: Outing, loading: Loading) =>
-  target.backoffPercent === undefined && isHarderLoad(loadKg, set.weightKg, loading);
+/** A set that was planned at the top weight, and lightened on the day. */
+export const wasLightened = (set: SetLog, { loadKg, topSets }: Outing, loading: Loading) =>
+  topSets.includes(set) && isHarderLoad(loadKg, set.weightKg, loading);
+
+function repsOfSet(set: SetLog, outing: Outing, setup: LiftSetup) {
+  const isLightened = wasLightened(set, outing, setup.loading);
+  return isLightened ? Math.round(repsAt(set, outing.loadKg, setup)) : set.reps;
+}
 
 /** Each set's reps. A lightened set counts for what it would have been at the full load. */
 export const repsAtLoad = (outing: Outing, setup: LiftSetup) =>
-  outing.sets.map((set) =>
-    wasLightened(set, outing, setup.loading)
-      ? Math.round(repsAt(set, outing.loadKg, setup))
-      : set.reps,
+  outing.sets.map((set) => repsOfSet(set, outing, setup));
+
+/** Reps past the `most` of one set's target do not make up for another's. */
+export const totalReps = (
+  outing: Outing,
+  setup: LiftSetup,
+  most = (target: SetTarget) => target.reps,
+) =>
+  sum(
+    outing.sets.map((set) =>
+      Math.min(repsOfSet(set, outing, setup), most(targetAt(outing.target, set.index))),
+    ),
   );
-
-/** Reps past `most` in one set do not make up for another's. */
-export const totalReps = (outing: Outing, setup: LiftSetup, most = outing.target.reps) =>
-  sum(repsAtLoad(outing, setup).map((reps) => Math.min(reps, most)));
-
-/** The reps that counted towards missing no set. */
-export const repsTowardFloor = (outing: Outing, setup: LiftSetup) =>
-  totalReps(outing, setup, floorOf(outing.target));
 
 /** The answer "4 or more" is taken as six, since lifters underestimate what they have left. */
 export function repsLeftIn({ sets }: Outing) {
@@ -135,11 +106,13 @@ export function repsLeftIn({ sets }: Outing) {
 /** The set's limit was out of sight, so the reps left are only a floor. */
 export const wasEasy = (outing: Outing) => repsLeftIn(outing) === OPEN_ENDED.meant;
 
-/** How far the first set ended under the least that was asked. */
-export const openingShortfall = ({ sets, target }: Outing) =>
-  floorOf(target) - (sets[0]?.reps ?? 0);
+/** How far the top set ended under the least that was asked. */
+export const openingShortfall = ({ topSets, target }: Outing) =>
+  leastRepsOf(target) - (topSets[0]?.reps ?? 0);
 
-export const weakestReps = ({ sets }: Outing) => Math.min(...sets.map(({ reps }) => reps));
+/** The top set's reps, had it gone like the set that did worst against its own target. */
+export const weakestReps = ({ sets, target }: Outing) =>
+  topRepsOf(target) + Math.min(...sets.map((set) => set.reps - targetAt(target, set.index).reps));
 
 /** The reps that every set had in it, done or left. */
 export const repsInHand = (outing: Outing) => weakestReps(outing) + (repsLeftIn(outing) ?? 0);

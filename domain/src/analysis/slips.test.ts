@@ -1,12 +1,12 @@
 import { describe, expect, test } from 'vitest';
-import { logbookOf, planned, session } from '../../test/builders';
+import { lifting, logbookOf, planned, session } from '../../test/builders';
 import { times, Trainee, type Effort } from '../../test/trainee';
 import { addDays } from '../calendar';
 import { isRoutine } from '../coach/offers/decide';
+import { wordReason } from '../coach/wording/reasons';
 import { forecastOf } from './forecast/forecast';
 import { plateauOf } from './plateau';
 import { trendOf } from './trend';
-import { wordReason } from '../coach/wording/reasons';
 
 const LIFT = { loading: 'external' } as const;
 const dayOf = (week: number) => addDays('2026-01-05', 7 * week);
@@ -58,9 +58,9 @@ describe('in a planned session', () => {
     const { summary } = athlete;
     expect(wordReason(summary.reason, athlete.context)).toBe('400 kg × 5 looks mistyped');
     expect(summary).toMatchObject({
-      suggestion: { plan: { weightKg: 402.5 } },
+      suggestion: { plan: lifting({ weightKg: 402.5 }) },
       state: 'optional',
-      next: { weightKg: 100 },
+      next: lifting({ weightKg: 100 }),
       outlook: undefined,
       alternative: undefined,
     });
@@ -99,6 +99,6 @@ describe('in a planned session', () => {
   });
 
   test('a return does not start again from it', () => {
-    expect(after({}).wait(35).train({ kg: 8.5 }).summary.next.weightKg).toBe(90);
+    expect(after({}).wait(35).train({ kg: 8.5 }).summary.next.baseKg).toBe(90);
   });
 });

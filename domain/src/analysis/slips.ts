@@ -42,8 +42,8 @@ export function slipsAt(
     .slice(Math.max(0, place - WITNESSES.eachSide), Math.min(end, place + WITNESSES.eachSide + 1))
     .flatMap((other) => (other !== own && peakOf(other, lift)) || []);
   if (witnesses.length < WITNESSES.least) return NONE;
-  const { plan, target = plan } = own.entry;
-  if (target) witnesses.push(strengthOf(target, lift));
+  for (const { targetWeightKg: weightKg, targetReps: reps } of own.sets)
+    if (weightKg !== undefined && reps) witnesses.push(strengthOf({ weightKg, reps }, lift));
 
   if (peak < Math.min(...witnesses) * FAR.below) return liftedIn(own);
   const most =

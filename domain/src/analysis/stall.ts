@@ -1,6 +1,7 @@
 import { daysBetween } from '../calendar';
 import { lastOf } from '../collections';
 import { isSameWeight } from '../loads/units';
+import { setCountOf, totalRepsOf } from '../prescription/scheme';
 import type { LiftSetup } from '../prescription/setup';
 import { isMiss, isSetAside, isTypical, totalReps, trailing, type Outing } from './outing';
 
@@ -16,8 +17,8 @@ const LEAST_DAYS = 7;
 
 const isSameTask = (a: Outing, b: Outing) =>
   isSameWeight(a.loadKg, b.loadKg) &&
-  a.target.reps === b.target.reps &&
-  a.target.sets === b.target.sets;
+  totalRepsOf(a.target) === totalRepsOf(b.target) &&
+  setCountOf(a.target) === setCountOf(b.target);
 
 /** The misses in a row at one load. Reduced days and skipped sets neither count nor interrupt. */
 export function missesInARow(outings: readonly Outing[]) {

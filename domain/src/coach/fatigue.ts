@@ -36,7 +36,7 @@ function lowScores(logbook: Logbook, date: LocalDate) {
 const fellShort = (outing: Outing, { setup }: PlannedLift) =>
   isMiss(outing) ||
   outing.verdict === 'inRange' ||
-  isHarderLoad(outing.target.weightKg, outing.loadKg, setup.loading);
+  isHarderLoad(outing.target.baseKg, outing.baseKg, setup.loading);
 
 /** How far the better of the last two sessions is under the median before them, in percent. */
 function percentDown(lift: PlannedLift) {

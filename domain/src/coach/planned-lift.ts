@@ -1,14 +1,15 @@
+import { outingOf, type Outing } from '../analysis/outing';
+import { slipsAt } from '../analysis/slips';
 import type { LocalDate } from '../calendar';
 import { ensureSorted, firstIndexWhere, lastOf } from '../collections';
 import { compareSessions } from '../logbook/file-sessions';
 import type { Logbook, Performance } from '../logbook/logbook';
-import { prescriptionOf } from '../logbook/plan';
-import type { Decision, LiftDecision } from '../schema/decision';
-import type { PlannedExercise, Prescription } from '../schema/plan';
-import type { Session } from '../schema/session';
+import { prescriptionOf } from '../prescription/scheme';
 import { setupOf, type LiftSetup } from '../prescription/setup';
-import { outingOf, type Outing } from '../analysis/outing';
-import { slipsAt } from '../analysis/slips';
+import type { Decision, LiftDecision } from '../schema/decision';
+import type { PlannedExercise } from '../schema/plan';
+import type { Prescription } from '../schema/prescription';
+import type { Session } from '../schema/session';
 
 /**
  * All that the rules may read about one planned exercise at one point in time. Its lists are recent
@@ -98,9 +99,9 @@ export function liftOn(logbook: Logbook, planned: PlannedExercise, date: LocalDa
 /** The lift as it stood when `performance` ended, before its offers were answered. */
 export function liftAfter(logbook: Logbook, planned: PlannedExercise, performance: Performance) {
   const { session, entry } = performance;
-  const { minReps, backoffPercent, ...fixed } = planned;
+
   const asItStood: PlannedExercise =
-    entry.plannedId === planned.id && entry.plan ? { ...fixed, ...entry.plan } : planned;
+    entry.plannedId === planned.id && entry.plan ? { ...planned, ...entry.plan } : planned;
   const isStandIn = entry.adjustments?.includes('variation');
   const earlier = decisionsUntil(
     logbook,

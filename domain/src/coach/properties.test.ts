@@ -7,10 +7,10 @@ import { isHarderLoad } from '../loads/lift-load';
 import { isSameWeight, toKg } from '../loads/units';
 import { applyChanges, buildLogbook } from '../logbook/apply';
 import { EMPTY_LOGBOOK } from '../logbook/logbook';
-import { floorOf } from '../prescription/prescription';
+import { floorOf } from '../prescription/scheme';
 import { setupOf } from '../prescription/setup';
 import { isIntervention, offer as offerSchema } from '../schema/decision';
-import { prescription } from '../schema/plan';
+import { prescription } from '../schema/prescription';
 import { adviceNow, waitingAdvice } from './offers/advice';
 import { awaitsAnswer } from './offers/answers';
 import { acceptOffer } from './offers/decide';
@@ -95,9 +95,9 @@ function signUp({
 
 function train(athlete: Trainee, step: Step, isStuck: boolean) {
   const choices = step.isTired ? { readiness: { sleep: 1, soreness: 5, energy: 1 } } : {};
-  const { sets, prescription: target } = athlete.wait(step.days).targets(choices);
+  const { sets } = athlete.wait(step.days).targets(choices);
   const offset = (index: number) => (index === 0 ? step.first : step.later);
-  const reps = sets.map((_, index) =>
+  const reps = sets.map(({ target }, index) =>
     step.isStrong && !isStuck
       ? target.reps
       : Math.min(100, Math.max(0, floorOf(target) + offset(index))),
@@ -105,7 +105,7 @@ function train(athlete: Trainee, step: Step, isStuck: boolean) {
   const kg = sets.map(({ weightKg }) => Math.min(500, weightKg * step.share));
   const done = reps.slice(0, Math.max(1, reps.length - step.skips));
   athlete.train({ reps: done, kg, repsLeft: step.repsLeft }, choices);
-  return { missedKg: done.some((count) => count < floorOf(target)) ? kg[0] : undefined };
+  return { missedKg: done.some((count) => count < floorOf(sets[0].target)) ? kg[0] : undefined };
 }
 
 function answer(athlete: Trainee, { answer: choice }: Step) {
@@ -148,8 +148,8 @@ test('every offer and target is within limits, and every alternative can be load
     if (!alternative) return;
     const { grid } = setupOf(logbook, alternative.otherExerciseId ?? alternative.exerciseId, today);
     // The athlete's own weights are loadable by having been chosen.
-    const own = athlete.changes.flatMap((change) => ('weightKg' in change ? change.weightKg : []));
-    const { weightKg } = alternative.next;
+    const own = athlete.changes.flatMap((change) => change.weightKg ?? change.baseKg ?? []);
+    const { baseKg: weightKg } = alternative.next;
     expect(grid.holds(weightKg) || own.some((kg) => isSameWeight(kg, weightKg))).toBe(true);
   });
 });
@@ -159,8 +159,8 @@ test('nothing heavier is offered after a miss', () => {
     if (missedKg === undefined) return;
     expect(athlete.summary.suggestion).toBeUndefined();
     for (const { plan, next, before } of offersOf(athlete))
-      for (const { weightKg } of [plan, next])
-        expect(isHarderLoad(weightKg, before.weightKg, athlete.context.loading)).toBe(false);
+      for (const { baseKg: weightKg } of [plan, next])
+        expect(isHarderLoad(weightKg, before.baseKg, athlete.context.loading)).toBe(false);
   });
 });
 
@@ -260,7 +260,11 @@ test('every reason fits its line, and nothing is worded with a gap or a flourish
         offerLabel(offer, context),
         offerDetail(offer, context),
       ]),
-      ...[wordNext(summary, context), wordOutlook(summary), wordWaiting(summary, context) ?? ''],
+      ...[
+        wordNext(summary, context),
+        wordOutlook(summary, context),
+        wordWaiting(summary, context) ?? '',
+      ],
       ...[wordStatus(summary.status, context), ...Object.values(explain(page, context))],
       ...wordPath(page, context).flatMap(Object.values),
       ...page.past.map((past) => wordOutcome(past, context)),

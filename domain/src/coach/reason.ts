@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar';
 import type { Lifted } from '../loads/lift-load';
 import type { REDUCED_DAYS } from '../logbook/reduced';
-import type { Prescription } from '../schema/plan';
+import type { Prescription, SetTarget } from '../schema/prescription';
 
 export type ReducedDay = (typeof REDUCED_DAYS)[number];
 
@@ -12,7 +12,7 @@ type Result =
   | { kind: 'goalsMet'; target: Prescription }
   | { kind: 'inRange'; toGo: number; target: Prescription }
   | { kind: 'shortSet'; set: number; reps: number; of: number }
-  | { kind: 'underRange'; set: number; reps: number; target: Prescription }
+  | { kind: 'underRange'; set: number; reps: number; target: SetTarget }
   | { kind: 'wentLighter'; missedKg: number }
   | { kind: 'mixedWeights'; lightestKg: number }
   | { kind: 'unfinished'; sets: number; of: number }

@@ -1,14 +1,3 @@
-import { mean } from '../arithmetic';
-import { addDays, daysBetween, type LocalDate } from '../calendar';
-import { lastOf } from '../collections';
-import { isSameWeight } from '../loads/units';
-import { profileOf } from '../logbook/settings';
-import type { Loading } from '../schema/exercise';
-import type { Prescription } from '../schema/plan';
-import { isUntested } from './rules/calibration';
-import { isRunning, type Course } from './remedies/course';
-import { comebackOf, interventionOf } from './remedies/current';
-import { directionOf } from '../prescription/difficulty';
 import { fellShort } from '../analysis/forecast/forecast-days';
 import {
   isMiss,
@@ -18,12 +7,24 @@ import {
   wasMade,
   type Outing,
 } from '../analysis/outing';
-import { outingsSince, type PlannedLift } from './planned-lift';
 import { plateauOf, type Plateau } from '../analysis/plateau';
-import { isSameWork } from '../prescription/prescription';
-import type { Reason } from './reason';
 import { missesInARow, stallIn, type Stall } from '../analysis/stall';
 import { trendOf } from '../analysis/trend';
+import { mean } from '../arithmetic';
+import { addDays, daysBetween, type LocalDate } from '../calendar';
+import { lastOf } from '../collections';
+import { isSameWeight } from '../loads/units';
+import { profileOf } from '../logbook/settings';
+import { isSameWork } from '../prescription/compare';
+import { directionOf } from '../prescription/difficulty';
+import { topWeightOf } from '../prescription/weights';
+import type { Loading } from '../schema/exercise';
+import type { Prescription } from '../schema/prescription';
+import { outingsSince, type PlannedLift } from './planned-lift';
+import type { Reason } from './reason';
+import { isRunning, type Course } from './remedies/course';
+import { comebackOf, interventionOf } from './remedies/current';
+import { isUntested } from './rules/calibration';
 
 export type LiftStatus =
   | { kind: 'calibrating' }
@@ -142,5 +143,9 @@ export function statusOf(lift: PlannedLift): LiftStatus {
   const isSetBack = misses.length > 0 || (gain && last && hasSlipped(last, gain));
   if (gain && daysSinceGain <= GAIN_DAYS.progressing && !isSetBack)
     return { kind: 'progressing', lastGain: gain.date };
-  return { kind: 'holding', loadKg: last?.loadKg ?? lift.plan.weightKg, misses: misses.length };
+  return {
+    kind: 'holding',
+    loadKg: last?.loadKg ?? topWeightOf(lift.plan, lift.setup),
+    misses: misses.length,
+  };
 }

@@ -1,5 +1,6 @@
 import { compareText, groupBy } from '../collections';
 import type { AnyRecord, Change } from '../schema/records';
+import { upgraded, UPGRADED_TYPES } from '../schema/upgrade';
 import { fileSessions } from './file-sessions';
 import { patchGroups, writeInto } from './groups';
 import { EMPTY_LOGBOOK, type Logbook, type Tables } from './logbook';
@@ -17,6 +18,8 @@ function patchTables(tables: Tables, byType: ReadonlyMap<string, Change[]>): Tab
 /** The logbook after `changes`, of which the last for a record stands. Unknown types are passed over. */
 export function applyChanges(logbook: Logbook, changes: readonly Change[]): Logbook {
   const byType = groupBy(changes, (change) => change.type);
+  for (const type of UPGRADED_TYPES)
+    byType.get(type)?.forEach((own, at, all) => (all[at] = upgraded(own)));
   return {
     ...fileSessions(logbook, byType.get('session'), byType.get('set')),
     tables: patchTables(logbook.tables, byType),

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { logbookOf, planned, session, weighIn, workout } from '../../test/builders';
+import { edited, logbookOf, planned, session, weighIn, workout } from '../../test/builders';
 import { removalOf } from '../schema/records';
 import { applyChanges, buildLogbook } from './apply';
 import { areUntouched, reversalOf } from './find';
@@ -56,8 +56,12 @@ test('logging a set of an open session leaves the history and the tables untouch
 test('a change can be taken back only until one of its records is touched again', () => {
   const removal = [removalOf(squat)];
   const after = applyChanges(buildLogbook(records), removal);
-  expect(areUntouched(after, applyChanges(after, [{ ...bench, sets: 5 }]), removal)).toBe(true);
-  expect(areUntouched(after, applyChanges(after, [{ ...squat, sets: 5 }]), removal)).toBe(false);
+  expect(areUntouched(after, applyChanges(after, [edited(bench, { sets: 5 })]), removal)).toBe(
+    true,
+  );
+  expect(areUntouched(after, applyChanges(after, [edited(squat, { sets: 5 })]), removal)).toBe(
+    false,
+  );
 });
 
 test('an exercise that the order does not name yet comes last', () => {

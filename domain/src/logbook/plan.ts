@@ -1,7 +1,7 @@
 import { weekdayOf, type LocalDate } from '../calendar';
 import { compareText } from '../collections';
 import { parentIdOf } from '../schema/fields';
-import { WORKOUT_ORDER_ID, type Order, type Prescription } from '../schema/plan';
+import { WORKOUT_ORDER_ID, type Order } from '../schema/plan';
 import type { Logbook } from './logbook';
 import { plannedWeekOn } from './weeks';
 
@@ -51,20 +51,3 @@ export function workoutOn(logbook: WithTables, date: LocalDate) {
   const id = workoutIdOn(logbook, date);
   return id === undefined ? undefined : logbook.tables.workout.get(id);
 }
-
-/** The targets alone, without the record around them. */
-export const prescriptionOf = ({
-  sets,
-  reps,
-  minReps,
-  weightKg,
-  backoffPercent,
-  restSec,
-}: Prescription): Prescription => ({
-  sets,
-  reps,
-  weightKg,
-  restSec,
-  ...(minReps !== undefined && { minReps }),
-  ...(backoffPercent !== undefined && { backoffPercent }),
-});

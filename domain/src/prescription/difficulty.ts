@@ -2,8 +2,6 @@ import { isHarderLoad, loadOf, type Lift, type Lifted } from '../loads/lift-load
 import { estimatedOneRepMax } from '../loads/one-rep-max';
 import { isSameWeight } from '../loads/units';
 import type { Loading } from '../schema/exercise';
-import type { Prescription } from '../schema/plan';
-import { withReps } from './prescription';
 import type { LiftSetup } from './setup';
 
 // Work gets harder with more weight, with less assistance, or, where there is no load, with more
@@ -26,7 +24,7 @@ export const easierOf = (aKg: number, bKg: number, loading: Loading) =>
 export const nextHarder = (kg: number, { grid, loading }: LiftSetup) =>
   loading === 'assisted' ? grid.below(kg) : grid.above(kg);
 
-const nextEasier = (kg: number, { grid, loading }: LiftSetup) =>
+export const nextEasier = (kg: number, { grid, loading }: LiftSetup) =>
   easierOf(kg, loading === 'assisted' ? grid.above(kg) : grid.below(kg), loading);
 
 /** The load decides, and at the same load the reps. */
@@ -58,62 +56,10 @@ export function weightForReps(set: Lifted, reps: number, setup: LiftSetup) {
 export const percentHarder = (fromKg: number, toKg: number, setup: LiftSetup) =>
   100 * (loadOf(toKg, setup) / loadOf(fromKg, setup) - 1);
 
+/** The weight, unrounded, that makes the load moved a `share` of what it is at `kg`. */
+export const weightAtShare = (kg: number, share: number, setup: LiftSetup) =>
+  weightOfLoad(loadOf(kg, setup) * share, setup);
+
 /** The nearest loadable weight to `percent` off, and never a harder one. */
-export function weightLess(kg: number, percent: number, setup: LiftSetup) {
-  const exact = weightOfLoad(loadOf(kg, setup) * (1 - percent / 100), setup);
-  return easierOf(kg, setup.grid.nearest(exact), setup.loading);
-}
-
-const withFewerReps = (prescription: Prescription, percent: number) =>
-  withReps(prescription, Math.round(prescription.reps * (1 - percent / 100)));
-
-/** With no load to take off, reps come off instead. */
-export function eased(prescription: Prescription, percent: number, setup: LiftSetup): Prescription {
-  if (percent === 0) return prescription;
-  if (prescription.weightKg === 0 && setup.loading !== 'assisted')
-    return withFewerReps(prescription, percent);
-  return { ...prescription, weightKg: weightLess(prescription.weightKg, percent, setup) };
-}
-
-/** For one day's work: where the nearest loadable weight is the same one, reps come off instead. */
-export function easedForADay(prescription: Prescription, percent: number, setup: LiftSetup) {
-  const easier = eased(prescription, percent, setup);
-  return directionOf(prescription, easier, setup.loading) === 'same'
-    ? withFewerReps(prescription, percent)
-    : easier;
-}
-
-/** One weight down, or a rep down where there is none. */
-export function stepDown(prescription: Prescription, setup: LiftSetup): Prescription {
-  const weightKg = nextEasier(prescription.weightKg, setup);
-  return isSameWeight(weightKg, prescription.weightKg)
-    ? withReps(prescription, prescription.reps - 1)
-    : { ...prescription, weightKg };
-}
-
-/** Like `eased`, but on a coarse rack it still comes down. */
-export function easedByAtLeastAStep(prescription: Prescription, percent: number, setup: LiftSetup) {
-  const easier = eased(prescription, percent, setup);
-  return directionOf(prescription, easier, setup.loading) === 'down'
-    ? easier
-    : stepDown(prescription, setup);
-}
-
-/** Up by about `stepKg` and at least one weight, never past `ceiling`. Reps follow the load. */
-export function stepToward(from: Prescription, ceiling: Lifted, setup: LiftSetup, stepKg = 0) {
-  const { loading, grid } = setup;
-  if (!isHarderLoad(ceiling.weightKg, from.weightKg, loading))
-    return withReps({ ...from, weightKg: ceiling.weightKg }, Math.min(ceiling.reps, from.reps + 1));
-  const next = nextHarder(from.weightKg, setup);
-  const wanted = grid.nearest(from.weightKg + (loading === 'assisted' ? -stepKg : stepKg));
-  const weightKg = isHarderLoad(wanted, next, loading) ? wanted : next;
-  return { ...from, weightKg: easierOf(ceiling.weightKg, weightKg, loading) };
-}
-
-/** Reductions do not add up: the largest of each kind wins. */
-export const gentlestOf = (a: Prescription, b: Prescription, loading: Loading): Prescription => ({
-  ...(b.reps < a.reps ? b : a),
-  sets: Math.min(a.sets, b.sets),
-  weightKg: easierOf(a.weightKg, b.weightKg, loading),
-  restSec: Math.max(a.restSec, b.restSec),
-});
+export const weightLess = (kg: number, percent: number, setup: LiftSetup) =>
+  easierOf(kg, setup.grid.nearest(weightAtShare(kg, 1 - percent / 100, setup)), setup.loading);

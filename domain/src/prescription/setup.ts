@@ -1,14 +1,13 @@
 import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import { bodyWeightOn } from '../logbook/body-weight';
+import type { Lift } from '../loads/lift-load';
 import { dumbbellStepOf, type LoadGrid } from '../loads/loadable';
 import { fromKg, toKg } from '../loads/units';
+import { bodyWeightOn } from '../logbook/body-weight';
 import type { Logbook } from '../logbook/logbook';
 import { gridOf, ownStepKgOf, rackOf } from '../logbook/settings';
 import type { Rack } from '../schema/athlete';
 import type { Exercise } from '../schema/exercise';
-import type { Prescription } from '../schema/plan';
-import type { Lift } from '../loads/lift-load';
 
 /** What one athlete can load on one exercise, and what a weight means there. */
 export interface LiftSetup extends Lift {
@@ -37,14 +36,6 @@ const TYPED_EXACTLY_KG = 1e-6;
 /** 100 kg reads 220.46 lb, which nobody typed and no plates make. */
 export const isFromOtherUnit = (kg: number, { rack: { id: unit } }: LiftSetup) =>
   Math.abs(toKg(fromKg(kg, unit), unit) - kg) > TYPED_EXACTLY_KG;
-
-/** A weight set in the other unit is lifted as the nearest that can be loaded. The plan keeps it. */
-export function inOwnUnit(prescription: Prescription, setup: LiftSetup): Prescription {
-  const { weightKg } = prescription;
-  return isFromOtherUnit(weightKg, setup)
-    ? { ...prescription, weightKg: setup.grid.nearest(weightKg) }
-    : prescription;
-}
 
 /** For percentages of the weight as written: on a weighted pull-up, of the added load alone. */
 export const atFaceValue = (setup: LiftSetup): LiftSetup =>

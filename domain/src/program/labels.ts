@@ -1,5 +1,4 @@
 import { exerciseOf } from '../catalog/lookup';
-import { scheme } from '../coach/wording/phrases';
 import type { Logbook } from '../logbook/logbook';
 import type { Facility, Goal, Level, Sex, Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';
@@ -7,6 +6,7 @@ import type { PlannedExercise } from '../schema/plan';
 import { formatClock } from '../wording/dates';
 import { firstAndMore } from '../wording/first-and-more';
 import { formatLoad } from '../wording/loads';
+import { formatSchemeLine } from '../wording/schemes';
 
 export const SEX_LABELS: Record<Sex, string> = { male: 'Male', female: 'Female' };
 
@@ -34,8 +34,8 @@ export const wordExercises = (logbook: Logbook, exercises: readonly { exerciseId
 
 /** `About 100 kg, 3 × 5, rest 3:00`, or `3 × 12, rest 1:00` without a load. */
 export function wordTargets(planned: PlannedExercise, unit: Unit, loading: Loading) {
-  const { weightKg, estimated, restSec } = planned;
-  const work = `${scheme(planned)}, rest\u00a0${formatClock(restSec)}`;
-  if (weightKg === 0 && loading !== 'external') return work;
-  return `${estimated ? 'About ' : ''}${formatLoad(weightKg, unit, loading)}, ${work}`;
+  const { baseKg, estimated } = planned;
+  const work = `${formatSchemeLine(planned, unit)}, rest\u00a0${formatClock(planned.restSec)}`;
+  if (baseKg === 0 && loading !== 'external') return work;
+  return `${estimated ? 'About ' : ''}${formatLoad(baseKg, unit, loading)}, ${work}`;
 }

@@ -2,6 +2,7 @@ import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf, scheduleOn } from '../logbook/plan';
+import { setCountOf } from '../prescription/scheme';
 import type { Muscle } from '../schema/exercise';
 import type { PlannedExercise } from '../schema/plan';
 
@@ -23,9 +24,9 @@ export function weeklySetsByMuscle(logbook: WithTables, date: LocalDate) {
   const week = scheduleOn(logbook, date).flatMap((workoutId) =>
     workoutId === null ? [] : plannedExercisesOf(logbook, workoutId),
   );
-  for (const { exerciseId, sets } of week) {
-    const { muscle } = exerciseOf(logbook, exerciseId);
-    totals.set(muscle, (totals.get(muscle) ?? 0) + sets);
+  for (const planned of week) {
+    const { muscle } = exerciseOf(logbook, planned.exerciseId);
+    totals.set(muscle, (totals.get(muscle) ?? 0) + setCountOf(planned));
   }
   return totals;
 }

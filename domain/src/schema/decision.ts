@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { childId, id, instant, localDate, targetReps } from './fields';
-import { prescription } from './plan';
+import { prescription } from './prescription';
 
 /** Offers that leave the plan alone, and run and end by their own terms. */
 export const INTERVENTIONS = ['moreSets', 'rebuild', 'extraVolume', 'variation'] as const;

@@ -3,6 +3,7 @@ import { DEFAULT_DISPLAY, NO_REMINDER, STANDARD_RACKS } from './defaults';
 import { differingParts, setAtOf, withSetAt, type Fields } from './parts';
 import { isTombstone, type Change, type RecordType } from './records';
 import type { SyncRecord } from './sync';
+import { upgraded } from './upgrade';
 
 interface Parting {
   /** What is read while there is no record, so that the first write sets only what differs. */
@@ -24,7 +25,7 @@ const PARTINGS: Partial<Record<RecordType, Parting>> = {
   exercise: {},
   exerciseSetting: { unwritten: () => ({}) },
   workout: {},
-  plannedExercise: { subject: 'exerciseId', together: ['reps', 'minReps'] },
+  plannedExercise: { subject: 'exerciseId' },
   order: { sets: ['supersets'] },
   food: { together: ['kcal100', 'protein100', 'carbs100', 'fat100'] },
 };
@@ -51,9 +52,9 @@ export function stampEdit(held: SyncRecord | undefined, change: Change, at: numb
   if (!held && 'starter' in change)
     return withSetAt(change, { whole: starterStamp(at), parts: {} });
 
-  const { starter: _untilEdited, ...fields } = change as Fields;
+  const { starter: _untilEdited, ...fields } = upgraded(change) as Fields;
   const parting = PARTINGS[change.type];
-  const before: Fields | undefined = held ? { ...held } : parting?.unwritten?.(change.id);
+  const before: Fields | undefined = held ? { ...upgraded(held) } : parting?.unwritten?.(change.id);
   const isWhole =
     isTombstone(change) || (held && (isTombstone(held) || !haveSameSubject(held, change)));
   if (!parting || !before || isWhole) return withSetAt(fields, { whole: at, parts: {} });

@@ -3,6 +3,7 @@ import { blend, newerParts, setAtOf } from './parts';
 import { isTombstone } from './records';
 import type { Session } from './session';
 import { MAX_RECORD_BYTES, type SyncRecord } from './sync';
+import { upgraded } from './upgrade';
 
 /** The later write wins. A tie goes to the greater JSON text, which every party can work out. */
 function supersedes(incoming: SyncRecord, held: SyncRecord) {
@@ -17,9 +18,11 @@ function mergeParts(winner: SyncRecord, loser: SyncRecord) {
   const loserIsBase = lead < 0 || (lead === 0 && newerParts(loser, winner).length > 0);
   const [base, other] = loserIsBase ? [loser, winner] : [winner, loser];
   if (!haveSameSubject(base, other)) return base;
-  const blended = blend(base, other);
+  const current = upgraded(base);
+  const blended = blend(current, upgraded(other));
+  if (blended === current) return base;
   // Fields that no version of the app knows could otherwise pile up without end.
-  return blended === base || JSON.stringify(blended).length <= MAX_RECORD_BYTES ? blended : winner;
+  return JSON.stringify(blended).length <= MAX_RECORD_BYTES ? blended : winner;
 }
 
 const hasUsedTrial = (record: SyncRecord) =>

@@ -1,33 +1,8 @@
 import { z } from 'zod';
-import {
-  childId,
-  id,
-  localDate,
-  name,
-  restSec,
-  setCount,
-  targetReps,
-  weekday,
-  weightKg,
-  wholeNumber,
-} from './fields';
-
-export const MIN_BACKOFF_PERCENT = 50;
+import { childId, id, localDate, name, weekday } from './fields';
+import { prescription } from './prescription';
 
 export const workout = z.object({ type: z.literal('workout'), id, name });
-
-/** What to lift for one exercise, in the plan or on one day. */
-export const prescription = z.object({
-  sets: setCount,
-  /** The reps that earn an increase: the top, where there is a range. */
-  reps: targetReps,
-  /** The bottom of a rep range. */
-  minReps: targetReps.optional(),
-  weightKg,
-  /** Sets after the first are done at this percentage of it. */
-  backoffPercent: wholeNumber(MIN_BACKOFF_PERCENT, 99).optional(),
-  restSec,
-});
 
 export const plannedExercise = z.object({
   type: z.literal('plannedExercise'),
@@ -79,7 +54,7 @@ export const scheduleDay = z.object({
 });
 
 export type Workout = z.infer<typeof workout>;
-export type Prescription = z.infer<typeof prescription>;
+
 export type PlannedExercise = z.infer<typeof plannedExercise>;
 export type Order = z.infer<typeof order>;
 export type Schedule = z.infer<typeof schedule>;

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { offer } from './decision';
 import { id, instant, localDate } from './fields';
-import { prescription } from './plan';
+import { prescription } from './prescription';
 
 export const PERIOD_KINDS = ['week', 'month'] as const;
 

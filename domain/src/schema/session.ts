@@ -13,7 +13,7 @@ import {
   weightKg,
   wholeNumber,
 } from './fields';
-import { prescription } from './plan';
+import { prescription } from './prescription';
 
 export const MAX_SESSION_ENTRIES = 60;
 

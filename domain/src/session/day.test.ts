@@ -32,7 +32,7 @@ describe('a light day', () => {
     expect(gym.shown(1)).toEqual(['80×5', '80×5', '80×5']);
     finish(gym);
     const advice = sessionAdvice(gym.logbook, 'today', DATE);
-    expect(advice.map(({ next }) => next.weightKg)).toEqual([100, 100, 100, 100]);
+    expect(advice.map(({ next }) => next.baseKg)).toEqual([100, 100, 100, 100]);
   });
 
   it.each([
@@ -43,7 +43,7 @@ describe('a light day', () => {
     for (let set = 0; set < 3; set++) gym.lift();
     gym.apply(setLightDay(gym.logbook, gym.logged, after));
     finish(gym);
-    expect(sessionAdvice(gym.logbook, 'today', DATE)[0].next.weightKg).toBe(nextKg);
+    expect(sessionAdvice(gym.logbook, 'today', DATE)[0].next.baseKg).toBe(nextKg);
   });
 
   it('still counts for an exercise that was begun light, whose other sets go back up', () => {

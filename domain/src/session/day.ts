@@ -3,6 +3,8 @@ import type { LiftTargets } from '../coach/targets/lift-targets';
 import { fitInto } from '../coach/targets/short-day';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { wasLifted } from '../logbook/sets';
+import { askedOf } from '../prescription/judge';
+import { restedTargetsOf, schemeOf, setCountOf, withSetCount } from '../prescription/scheme';
 import type { Change } from '../schema/records';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
 import { isPending, pendingRowsOf } from './rows';
@@ -37,8 +39,8 @@ const hasTarget = (set: SetLog, row = set) =>
  * stays light once a light set of it is lifted.
  */
 function retarget(session: Session, { entry, sets }: Performance, targets: LiftTargets) {
-  const { sets: count } = entry.target ?? entry.plan ?? targets.prescription;
-  const prescription = { ...targets.prescription, sets: count };
+  const count = setCountOf(askedOf(entry) ?? targets.prescription);
+  const prescription = withSetCount(targets.prescription, count);
   const fresh = withTargets(entry, { ...targets, prescription });
   const freshRows = rowsFor(session, fresh, targets);
   const rows = sets.flatMap((set): SetLog | [] => {
@@ -69,41 +71,33 @@ export function setLightDay(logbook: Logbook, logged: LoggedSession, lightDay: b
   return revised(session, revisions);
 }
 
-const workLeftIn = (performance: Performance) => {
-  const rows = pendingRowsOf(performance);
-  return rows[0] ? { sets: rows.length, restSec: rows[0].restSec } : undefined;
-};
-
 /** How long the open rows will take, at the athlete's own pace. */
 export const minutesLeft = ({ history }: Logbook, { performances }: LoggedSession) =>
-  minutesFor(
-    history,
-    performances.flatMap((performance) => workLeftIn(performance) ?? []),
-  );
+  minutesFor(history, performances.map(pendingRowsOf));
 
 /** Skips what does not fit into `minutes` from now, keeping the main lifts. None of it is a miss. */
 export function trimToMinutes(logbook: Logbook, logged: LoggedSession, minutes: number) {
   const { session, performances } = logged;
   const left = performances.flatMap((performance) => {
-    const work = workLeftIn(performance);
-    const targets = work && entryTargets(logbook, session, performance.entry);
+    const work = pendingRowsOf(performance).map(({ reps, restSec }) => ({ reps, restSec }));
+    const targets = work.length > 0 && entryTargets(logbook, session, performance.entry);
     if (!targets) return [];
     return {
       performance,
-      targets: { ...targets, prescription: { ...targets.prescription, ...work } },
+      targets: { ...targets, prescription: { ...targets.prescription, scheme: schemeOf(work) } },
     };
   });
   const all = left.map(({ targets }) => targets);
   const planned = minutesFor(
     logbook.history,
-    all.map(({ prescription }) => prescription),
+    all.map(({ prescription }) => restedTargetsOf(prescription)),
   );
   const { exercises } = fitInto(logbook, all, minutes - (minutesLeft(logbook, logged) - planned));
 
   const revisions = left.flatMap(({ performance: { entry, sets }, targets }): Revision | [] => {
     const fitted = exercises.find(({ planned: { id } }) => id === targets.planned.id);
     if (!fitted) return { entry: { ...entry, skipped: true }, rows: [] };
-    const cut = sets.filter(isPending).slice(fitted.prescription.sets);
+    const cut = sets.filter(isPending).slice(setCountOf(fitted.prescription));
     return cut.length ? { entry: markedShort(entry), rows: cut.flatMap(removeSet) } : [];
   });
   return revisions.length ? revised(session, revisions) : [];

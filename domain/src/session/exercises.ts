@@ -1,7 +1,9 @@
 import { exerciseOf } from '../catalog/lookup';
 import { plainGoals } from '../coach/targets/goals';
+import { prescribedSets } from '../coach/targets/lift-targets';
 import type { Logbook, Performance } from '../logbook/logbook';
-import { prescriptionOf } from '../logbook/plan';
+import { prescriptionOf } from '../prescription/scheme';
+import { setupOf } from '../prescription/setup';
 import { defaultPrescription } from '../program/edit/edit-exercises';
 import type { Change } from '../schema/records';
 import type { Session, SessionEntry } from '../schema/session';
@@ -39,12 +41,9 @@ export function unplannedExercise(logbook: Logbook, session: Session, exerciseId
     target: prescription,
     ...(start.estimated && { adjustments: ['calibration'] }),
   };
-  const sets = plainGoals(prescription).reps.map((goalReps) => ({
-    weightKg: start.weightKg,
-    targetReps: start.reps,
-    goalReps,
-  }));
-  return { entry, rows: rowsFor(session, entry, { sets, prescription }) };
+  const setup = setupOf(logbook, exerciseId, session.date);
+  const sets = prescribedSets(prescription, setup, plainGoals(prescription));
+  return { entry, rows: rowsFor(session, entry, { sets }) };
 }
 
 export function addExercise(logbook: Logbook, session: Session, exerciseId: string): Change[] {

@@ -1,10 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { planned, session, tier, workout } from '../../test/builders';
-import { training } from '../../test/training';
+import { edited, planned, session, tier, workout } from '../../test/builders';
+import { DATE, training } from '../../test/training';
 import { exerciseOf } from '../catalog/lookup';
-import { STANDARD_RACKS } from '../schema/defaults';
+import { wordingContextOf } from '../coach/wording/phrases';
 import { toKg } from '../loads/units';
 import { EMPTY_LOGBOOK } from '../logbook/logbook';
+import { STANDARD_RACKS } from '../schema/defaults';
 import { finishSession } from './ending';
 import { lastTimeOf, likelyReps, recordRowIds } from './hints';
 import { replacementFor } from './swap';
@@ -120,10 +121,11 @@ describe('wording', () => {
   });
 
   it('names a rep range, and why today is not the plan', () => {
-    const words = (gym) => wordToday(gym.exercise().entry, 'kg', 'external');
+    const words = (gym) =>
+      wordToday(gym.exercise().entry, wordingContextOf(gym.logbook, 'bench-press', DATE));
     expect(words(training([push]))).toBe('');
     expect(words(training([push], { lightDay: true }))).toBe('Light day, planned 100 kg');
-    const range = workout('Push', [{ ...bench, minReps: 3, estimated: true }]);
+    const range = workout('Push', [edited(bench, { minReps: 3, estimated: true })]);
     expect(words(training([range]))).toBe('3 to 5 reps, estimated weight');
   });
 });

@@ -1,11 +1,12 @@
-import { exerciseOf } from '../catalog/lookup';
 import { forecastOf } from '../analysis/forecast/forecast';
-import { setupOf } from '../prescription/setup';
-import { lastOf } from '../collections';
 import { wouldBeRecord } from '../analysis/records';
+import { exerciseOf } from '../catalog/lookup';
+import { lastOf } from '../collections';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { wasReduced } from '../logbook/reduced';
 import { allSets, liftedSets } from '../logbook/sets';
+import { askedOf } from '../prescription/judge';
+import { setupOf } from '../prescription/setup';
 import type { Loading } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
@@ -18,8 +19,7 @@ const LEAST_WORK_SHARE = 0.9;
 /** An imported log does not say which sets were warm-ups, so the light ones at its start count as such. */
 function workSetsOf(performance: Performance, loading: Loading) {
   const sets = liftedSets(performance);
-  const { plan, target = plan } = performance.entry;
-  if (target || loading !== 'external') return sets;
+  if (askedOf(performance.entry) || loading !== 'external') return sets;
   const leastKg = LEAST_WORK_SHARE * Math.max(...sets.map(({ weightKg }) => weightKg));
   return sets.slice(sets.findIndex(({ weightKg }) => weightKg >= leastKg));
 }

@@ -3,16 +3,18 @@ import { isHarderLoad, type Lifted } from '../loads/lift-load';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { liftedSets } from '../logbook/sets';
+import { easedByAtLeastAStep } from '../prescription/adjust';
 import {
   directionOf,
-  easedByAtLeastAStep,
   nextHarder,
   percentHarder,
   repsAt,
   weightForReps,
 } from '../prescription/difficulty';
-import { floorOf } from '../prescription/prescription';
+import { askedOf, judgeSet } from '../prescription/judge';
+import { straightSets, targetAt } from '../prescription/scheme';
 import { setupOf, type LiftSetup } from '../prescription/setup';
+import { topSetOf } from '../prescription/weights';
 import { MAX_REPS, MAX_REST_SEC } from '../schema/fields';
 import type { Change } from '../schema/records';
 import type { SetLog } from '../schema/session';
@@ -47,8 +49,10 @@ export const repsShortOf = (set: SetLog) => Math.max(0, (goalOf(set) ?? 0) - set
 export const isCalibrating = ({ entry }: Performance) =>
   entry.adjustments?.includes('calibration') ?? false;
 
-const lighter = ({ weightKg, reps, restSec }: SetLog, percent: number, setup: LiftSetup): Lifted =>
-  easedByAtLeastAStep({ sets: 1, weightKg, reps, restSec }, percent, setup);
+function lighter({ weightKg, reps, restSec }: SetLog, percent: number, setup: LiftSetup): Lifted {
+  const set = { baseKg: weightKg, scheme: straightSets(1, { reps }), restSec };
+  return topSetOf(easedByAtLeastAStep(set, percent, setup), setup);
+}
 
 /** An offer of other values for the next set, unless they are no different or it has its own. */
 function revise(kind: 'lighter' | 'correction', set: SetLog, next: SetLog, to: Lifted) {
@@ -87,8 +91,8 @@ const isInSuperset = ({ session: { entries }, entry }: Performance) =>
 /** Short of the goal but inside the rep range is no miss, and calls for no more than rest. */
 function afterShortSet(performance: Performance, set: SetLog, next: SetLog, setup: LiftSetup) {
   if (repsShortOf(set) === 0) return undefined;
-  const { plan, target = plan } = performance.entry;
-  const isMiss = (own: SetLog) => !target || own.reps < floorOf(target);
+  const asked = askedOf(performance.entry);
+  const isMiss = (own: SetLog) => !asked || judgeSet(own, targetAt(asked, own.index)) === 'miss';
   const isBadMiss = (own: SetLog) => isMiss(own) && repsShortOf(own) >= 2;
   const earlier = liftedSets(performance).filter((own) => own !== set);
   if (set.reps === 0 || (isMiss(set) && earlier.some(isBadMiss)))

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { planned, workout } from '../../test/builders';
+import { edited, planned, workout } from '../../test/builders';
 import { training } from '../../test/training';
 import { skipExercise } from './exercises';
 import { nextExercise, partnersOf, restSecAfter } from './order';
@@ -44,7 +44,9 @@ describe('a superset', () => {
   });
 
   it('finishes the longer exercise alone, with its rest', () => {
-    const steps = trainOn(training(withSuperset({ ...bench, sets: 1 }, { ...row, sets: 3 })));
+    const steps = trainOn(
+      training(withSuperset(edited(bench, { sets: 1 }), edited(row, { sets: 3 }))),
+    );
     expect(steps).toEqual(['press 0', 'row 90', 'row 90', 'row 0']);
   });
 
@@ -56,7 +58,7 @@ describe('a superset', () => {
   });
 
   it('keeps alternating after a swap between rounds', () => {
-    const gym = training(withSuperset({ ...bench, sets: 3 }, { ...row, sets: 3 }));
+    const gym = training(withSuperset(edited(bench, { sets: 3 }), edited(row, { sets: 3 })));
     gym.lift();
     gym.lift();
     gym.apply(swapForToday(gym.logbook, gym.exercise(1), 'lat-pulldown'));

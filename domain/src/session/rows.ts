@@ -1,11 +1,12 @@
-import { exerciseOf } from '../catalog/lookup';
-import { maxBy } from '../collections';
+import { lastOf, maxBy } from '../collections';
 import type { Lifted } from '../loads/lift-load';
-import type { LoadGrid } from '../loads/loadable';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
-import { gridOf } from '../logbook/settings';
+import { askedOf } from '../prescription/judge';
+import { targetAt, topIndexOf } from '../prescription/scheme';
+import { setupOf, type LiftSetup } from '../prescription/setup';
+import { weightOf } from '../prescription/weights';
 import type { SetLog } from '../schema/session';
 
 /** What has been typed into rows and not yet validated, by the row's id. */
@@ -40,13 +41,28 @@ export const latestSetOf = (logged: LoggedSession) =>
     ({ validatedAt }) => validatedAt ?? 0,
   );
 
-/** A change of weight carries on. A back-off set keeps its proportion to the set before. */
-function carriedWeight(set: SetLog, before: SetLog | undefined, grid: LoadGrid) {
+/** The target of a row that was planned or added for the day. */
+export function targetOfRow({ entry }: Performance, set: SetLog) {
+  const asked = set.targetReps === undefined ? undefined : askedOf(entry);
+  return asked && targetAt(asked, set.index);
+}
+
+/** A change of weight carries on to sets planned alike, and back-off sets follow the top set. */
+function carriedWeight(
+  performance: Performance,
+  set: SetLog,
+  earlier: readonly SetLog[],
+  setup: LiftSetup,
+) {
+  const before = lastOf(earlier);
   if (!before || set.ownWeight) return set.weightKg;
   const [from, to] = [before.targetWeightKg, set.targetWeightKg];
   if (from === undefined || to === undefined || isSameWeight(from, to)) return before.weightKg;
-  if (isSameWeight(before.weightKg, from) || from === 0) return to;
-  return grid.nearest((before.weightKg * to) / from);
+  const [asked, target] = [askedOf(performance.entry), targetOfRow(performance, set)];
+  const top = asked && earlier.find(({ index }) => index === topIndexOf(asked));
+  if (!top || target?.load?.of !== 'topSet') return to;
+  const isAsPlanned = isSameWeight(top.weightKg, top.targetWeightKg ?? top.weightKg);
+  return isAsPlanned ? to : weightOf(target, asked.baseKg, top.weightKg, setup);
 }
 
 /**
@@ -54,13 +70,13 @@ function carriedWeight(set: SetLog, before: SetLog | undefined, grid: LoadGrid) 
  * written, so validating a set stores one row however many follow it.
  */
 export function prefilledRows(logbook: Logbook, performance: Performance, edits: RowEdits = {}) {
-  const grid = gridOf(logbook, exerciseOf(logbook, performance.entry.exerciseId));
-  let before: SetLog | undefined;
+  const setup = setupOf(logbook, performance.entry.exerciseId, performance.session.date);
+  const earlier: SetLog[] = [];
   return rowsOf(performance).map((set) => {
     const row: SetLog = isPending(set)
-      ? { ...set, weightKg: carriedWeight(set, before, grid), ...edits[set.id] }
+      ? { ...set, weightKg: carriedWeight(performance, set, earlier, setup), ...edits[set.id] }
       : set;
-    if (!set.skipped) before = row;
+    if (!set.skipped) earlier.push(row);
     return row;
   });
 }

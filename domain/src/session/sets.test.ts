@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
-import { display, planned, session, tier, workout } from '../../test/builders';
+import { display, edited, planned, session, tier, workout } from '../../test/builders';
 import { DATE, training } from '../../test/training';
-import { sessionAdvice } from '../coach/offers/advice';
 import { personalRecordOf } from '../analysis/records';
+import { sessionAdvice } from '../coach/offers/advice';
 import { toKg } from '../loads/units';
 import { removalOf } from '../schema/records';
 import { finishSession } from './ending';
@@ -15,7 +15,7 @@ const legs = workout('Legs', [squat]);
 describe('starting', () => {
   it('copies the targets, so that editing or deleting the workout changes nothing', () => {
     const gym = training([legs]);
-    gym.apply([{ ...squat, weightKg: 60 }, removalOf({ type: 'workout', id: 'a' })]);
+    gym.apply([edited(squat, { weightKg: 60 }), removalOf({ type: 'workout', id: 'a' })]);
     expect(gym.logged.session).toMatchObject({ name: 'Legs', date: DATE, deviceId: 'phone' });
     expect(gym.rows()[2]).toMatchObject({
       kind: 'work',
@@ -61,14 +61,14 @@ describe('an edited weight', () => {
   });
 
   it('passes over a skipped set, and stops at one with a weight of its own', () => {
-    const gym = training([workout('Legs', [{ ...squat, sets: 4 }])]);
+    const gym = training([workout('Legs', [edited(squat, { sets: 4 })])]);
     gym.apply([...removeSet(gym.rows()[1]), ...editSet(gym.rows()[3], { weightKg: 100 })]);
     gym.lift({ weightKg: 110 });
     expect(gym.shown().slice(2)).toEqual(['110×5', '100×5']);
   });
 
   it('keeps back-off sets in proportion, on loadable weights', () => {
-    const gym = training([workout('Legs', [{ ...squat, weightKg: 140, backoffPercent: 90 }])]);
+    const gym = training([workout('Legs', [edited(squat, { weightKg: 140, backoffPercent: 90 })])]);
     expect(gym.shown()).toEqual(['140×5', '125×5', '125×5']);
     gym.lift({ weightKg: 150 });
     expect(gym.shown()).toEqual(['150×5', '135×5', '135×5']);
@@ -83,7 +83,7 @@ describe('an edited weight', () => {
 
 describe('validating', () => {
   it('writes the row and the rest taken before it, in under 1 KB', () => {
-    const gym = training([workout('Legs', [{ ...squat, sets: 20 }])]);
+    const gym = training([workout('Legs', [edited(squat, { sets: 20 })])]);
     const first = gym.lift({ weightKg: 105 });
     const changes = validateSet(gym.logged, gym.rows()[1], gym.at + 143_000);
     expect(changes).toMatchObject([
@@ -135,7 +135,7 @@ describe('what the coach makes of it', () => {
       gym.apply(addSet(gym.exercise()));
       expect(gym.lift({ weightKg: 110, reps: 2 })).toMatchObject({ kind: 'added', index: 3 });
     });
-    expect(advice().suggestion.plan.weightKg).toBe(102.5);
+    expect(advice().suggestion.plan.baseKg).toBe(102.5);
   });
 
   it('gives no increase after a skipped set, and does once it is restored and lifted', () => {
@@ -146,7 +146,7 @@ describe('what the coach makes of it', () => {
       gym.apply(restoreSet(gym.rows()[2]));
       gym.lift();
     });
-    expect(advice().suggestion.plan.weightKg).toBe(102.5);
+    expect(advice().suggestion.plan.baseKg).toBe(102.5);
   });
 
   it('rebuilds the record and withdraws the increase when a past set is corrected or deleted', () => {

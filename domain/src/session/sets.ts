@@ -79,7 +79,7 @@ export const restoreSet = ({ skipped, ...set }: SetLog): Change[] => [set];
 export function addSet(performance: Performance): Change[] {
   const last = lastOf(rowsOf(performance));
   const { session, entry } = performance;
-  const { weightKg = 0, reps = 1, restSec = 0 } = last ?? entry.target ?? entry.plan ?? {};
+  const { weightKg = 0, reps = 1, restSec = 0 } = last ?? {};
   const index = last ? last.index + 1 : 0;
   return [{ ...rowAt(session, entry, index), kind: 'added', weightKg, reps, restSec }];
 }

@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { planned, session, tier, workout } from '../../test/builders';
+import { lifting, planned, session, tier, workout } from '../../test/builders';
 import { DATE, training } from '../../test/training';
 import { sessionAdvice } from '../coach/offers/advice';
-import { nextExercise } from './order';
 import { finishSession } from './ending';
 import { addExercise } from './exercises';
+import { nextExercise } from './order';
 import { swapForGood, swapForToday } from './swap';
 
 const bench = planned('bench-press');
@@ -54,7 +54,7 @@ describe('a swap for today', () => {
     const gym = training(push);
     gym.apply(swapForToday(gym.logbook, gym.exercise(), 'push-up'));
     gym.apply(swapForToday(gym.logbook, gym.exercise(), 'bench-press'));
-    expect(suggestionsAfterFinishing(gym)).toMatchObject([{ plan: { weightKg: 102.5 } }]);
+    expect(suggestionsAfterFinishing(gym)).toMatchObject([{ plan: lifting({ weightKg: 102.5 }) }]);
   });
 
   it('keeps the number of sets of a day that was cut short', () => {
@@ -68,8 +68,8 @@ describe('a swap for good', () => {
   it('edits the plan, and the new exercise progresses from today', () => {
     const gym = training([...push, dumbbells]);
     gym.apply(swapForGood(gym.logbook, gym.exercise(), 'dumbbell-bench-press'));
-    expect(planOf(gym)).toMatchObject({ exerciseId: 'dumbbell-bench-press', weightKg: 36 });
-    expect(suggestionsAfterFinishing(gym)).toMatchObject([{ plan: { weightKg: 37 } }]);
+    expect(planOf(gym)).toMatchObject({ exerciseId: 'dumbbell-bench-press', baseKg: 36 });
+    expect(suggestionsAfterFinishing(gym)).toMatchObject([{ plan: lifting({ weightKg: 37 }) }]);
   });
 });
 

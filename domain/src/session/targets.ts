@@ -1,9 +1,9 @@
 import { dayTargets } from '../coach/targets/day-targets';
 import type { LiftTargets } from '../coach/targets/lift-targets';
-import { isSamePrescription } from '../prescription/prescription';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
-import { prescriptionOf } from '../logbook/plan';
+import { isSamePrescription } from '../prescription/compare';
+import { prescriptionOf } from '../prescription/scheme';
 import { swapPlannedExercise } from '../program/edit/edit-exercises';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
@@ -57,15 +57,17 @@ export function withTargets(entry: SessionEntry, targets: LiftTargets): SessionE
 export const rowsFor = (
   session: Session,
   entry: SessionEntry,
-  { sets, prescription }: Pick<LiftTargets, 'sets' | 'prescription'>,
+  { sets }: Pick<LiftTargets, 'sets'>,
 ) =>
-  sets.map(({ weightKg, targetReps, goalReps }, index): SetLog => ({
+  sets.map(({ weightKg, target, goalReps, restSec }, index): SetLog => ({
     ...rowAt(session, entry, index),
     kind: slotOf(entry) === undefined ? 'added' : 'work',
-    targetReps,
+    targetReps: target.reps,
     targetWeightKg: weightKg,
-    ...(goalReps !== targetReps && { goalReps }),
+    ...(goalReps !== target.reps && { goalReps }),
     reps: goalReps,
+    ...(target.seconds !== undefined && { seconds: target.seconds }),
+    ...(target.meters !== undefined && { meters: target.meters }),
     weightKg,
-    restSec: prescription.restSec,
+    restSec,
   }));

@@ -1,16 +1,19 @@
 import { HOUR_MS } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
+import type { WordingContext } from '../coach/wording/phrases';
 import type { Lifted } from '../loads/lift-load';
 import { platesPerSide } from '../loads/plates';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { unitOf } from '../logbook/settings';
-import { floorOf } from '../prescription/prescription';
+import { leastRepsOf, topRepsOf } from '../prescription/scheme';
+import { topWeightOf } from '../prescription/weights';
 import type { Rack, Unit } from '../schema/athlete';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { Adjustment, SessionEntry, SetLog } from '../schema/session';
-import { formatAmount, formatLoad, formatScheme, formatSet } from '../wording/loads';
+import { formatAmount, formatLoad, formatSet } from '../wording/loads';
 import { countOf, formatNumber } from '../wording/numbers';
+import { formatScheme } from '../wording/schemes';
 import type { Doubt } from './doubts';
 import { lastActivityOf } from './ending';
 import { repsShortOf, type SetOffer } from './offers';
@@ -30,19 +33,21 @@ const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
   variation: 'variation',
 };
 
-function wordPlan({ adjustments, plan, target }: SessionEntry, unit: Unit, loading: Loading) {
+function wordPlan({ adjustments, plan, target }: SessionEntry, context: WordingContext) {
   if (!plan || !target || !adjustments || adjustments.includes('variation')) return undefined;
-  const isSameLoad = isSameWeight(plan.weightKg, target.weightKg);
-  return `planned ${isSameLoad ? formatScheme(plan) : formatLoad(plan.weightKg, unit, loading)}`;
+  const isSameBase = isSameWeight(plan.baseKg, target.baseKg);
+  return `planned ${isSameBase ? formatScheme(plan) : formatLoad(topWeightOf(plan, context), context.unit, context.loading)}`;
 }
 
 /** What the rows cannot show: a rep range, and why today is not the plan. `Deload, planned 100 kg`. */
-export function wordToday(entry: SessionEntry, unit: Unit, loading: Loading) {
+export function wordToday(entry: SessionEntry, context: WordingContext) {
   const { adjustments = [], plan, target = plan } = entry;
   const range =
-    target && floorOf(target) < target.reps && `${floorOf(target)} to ${target.reps} reps`;
+    target &&
+    leastRepsOf(target) < topRepsOf(target) &&
+    `${leastRepsOf(target)} to ${topRepsOf(target)} reps`;
   const names = adjustments.map((adjustment) => ADJUSTMENT_NAMES[adjustment]);
-  const line = [range, ...names, wordPlan(entry, unit, loading)].filter(Boolean).join(', ');
+  const line = [range, ...names, wordPlan(entry, context)].filter(Boolean).join(', ');
   return line.charAt(0).toUpperCase() + line.slice(1);
 }
 

@@ -39,9 +39,9 @@ test('any workout can be chosen on any day', () => {
 
 test('an unanswered offer waits, and is shown only with coaching', () => {
   const logbook = logbookOf(...plan, monday);
-  expect(
-    waitingOffers(logbook, '2027-01-06').map(({ advices }) => advices[0].next.weightKg),
-  ).toEqual([102.5]);
+  expect(waitingOffers(logbook, '2027-01-06').map(({ advices }) => advices[0].next.baseKg)).toEqual(
+    [102.5],
+  );
   const { shown } = agendaOf(logbook, '2027-01-11');
   const waiting = (coaching) =>
     previewOf(logbook, shown, '2027-01-11', { coaching }).exercises[0].waiting?.state;

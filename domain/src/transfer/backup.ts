@@ -3,6 +3,7 @@ import type { LocalDate } from '../calendar';
 import { localDate } from '../schema/fields';
 import { isTombstone, recordSchemas, type RecordType } from '../schema/records';
 import { envelope, type SyncRecord } from '../schema/sync';
+import { upgraded } from '../schema/upgrade';
 import { checkLimit, MEGABYTE } from './limits';
 import { UnreadableFile } from './reading';
 import { zipOf } from './zip';
@@ -65,7 +66,7 @@ function headingIn(line: string) {
 /** The line is kept as it came, with the fields and types that only a newer version knows. */
 function recordIn(line: string) {
   const record = jsonIn(line) as SyncRecord;
-  if (!envelope.safeParse(record).success) return undefined;
+  if (!envelope.safeParse(upgraded(record)).success) return undefined;
   if (isTombstone(record) || !Object.hasOwn(recordSchemas, record.type)) return record;
   return recordSchemas[record.type].safeParse(record).success ? record : undefined;
 }

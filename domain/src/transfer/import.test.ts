@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { logbookOf, planned, profile, session, workout } from '../../test/builders';
+import { logbookOf, planned, profile, session, straight, workout } from '../../test/builders';
 import { readingOf, sampleLog, TODAY } from '../../test/imports';
 import { forecastOf } from '../analysis/forecast/forecast';
 import { applyChanges } from '../logbook/apply';
@@ -52,9 +52,9 @@ describe('import', () => {
     const logbook = imported(START, STRONG);
     const query = { date: TODAY, weightKg: 100, loading: 'external' };
     expect(forecastOf(logbook.history.byExercise.get('back-squat'), query).reps).toBe(5);
-    expect(squatOf(logbook)).toMatchObject({ weightKg: 100, estimated: false });
+    expect(squatOf(logbook)).toMatchObject({ baseKg: 100, estimated: false });
     const confirmed = applyChanges(START, [{ ...squat, estimated: false }]);
-    expect(squatOf(imported(confirmed, STRONG)).weightKg).toBe(60);
+    expect(squatOf(imported(confirmed, STRONG)).baseKg).toBe(60);
   });
 
   it('makes the same records on two devices', () => {
@@ -135,7 +135,7 @@ describe('the plan after an import', () => {
     const pushUp = planned('push-up', { weightKg: 0, minReps: 8, reps: 12 });
     const start = logbookOf(profile(), workout('A', [pushUp]));
     const logbook = imported(start, logOf('Push Up,0,21', 'Push Up,0,18'));
-    expect(entryOf(logbook, pushUp).reps).toBe(18);
+    expect(straight(entryOf(logbook, pushUp)).reps).toBe(18);
     expect(undone(logbook)).toEqual(start);
   });
 });
@@ -157,15 +157,15 @@ describe('undo', () => {
   it('keeps an exercise that the plan uses, and a weight that was changed or trained', () => {
     const logbook = imported(START, STRONG);
     const edited = undone(
-      applyChanges(logbook, [planned(SLED.id), { ...squatOf(logbook), weightKg: 90 }]),
+      applyChanges(logbook, [planned(SLED.id), { ...squatOf(logbook), baseKg: 90 }]),
     );
     expect(edited.tables.exercise.has(SLED.id)).toBe(true);
-    expect(squatOf(edited).weightKg).toBe(90);
+    expect(squatOf(edited).baseKg).toBe(90);
 
     const trained = undone(
       applyChanges(logbook, session(TODAY, [{ of: squatOf(logbook), reps: [5] }])),
     );
     expect(trained.history.sessions).toHaveLength(1);
-    expect(squatOf(trained).weightKg).toBe(100);
+    expect(squatOf(trained).baseKg).toBe(100);
   });
 });

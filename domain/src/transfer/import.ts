@@ -1,6 +1,7 @@
 import type { Moment } from '../calendar';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
+import { topRepsOf } from '../prescription/scheme';
 import { refreshStartReps } from '../program/generate/start-reps';
 import { refreshStartWeights } from '../program/generate/start-weight';
 import {
@@ -33,11 +34,13 @@ function startWeightsIn(
   logbook: Logbook,
   plan: readonly PlannedExercise[],
 ): ImportBatch['startWeights'] {
-  return plan.flatMap(({ id: plannedId, exerciseId, weightKg, reps }) => {
+  return plan.flatMap((after) => {
+    const { id: plannedId, exerciseId } = after;
     const before = logbook.tables.plannedExercise.get(plannedId);
     if (!before) return [];
-    const weights = { plannedId, exerciseId, beforeKg: before.weightKg, afterKg: weightKg };
-    return reps === before.reps ? weights : { ...weights, reps: [before.reps, reps] };
+    const weights = { plannedId, exerciseId, beforeKg: before.baseKg, afterKg: after.baseKg };
+    const [from, to] = [topRepsOf(before), topRepsOf(after)];
+    return from === to ? weights : { ...weights, reps: [from, to] };
   });
 }
 

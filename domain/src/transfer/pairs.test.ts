@@ -55,7 +55,7 @@ test('a pair’s total is stored as one dumbbell, and the plan starts from that'
   expect(weightsOf(logbook, 'dumbbell-curl')).toEqual([16, 16]);
   expect(weightsOf(logbook, 'bench-press')).toEqual([75]);
   expect(logbook.tables.plannedExercise.get(curl.id)).toMatchObject({
-    weightKg: 16,
+    baseKg: 16,
     estimated: false,
   });
 });

@@ -3,7 +3,8 @@ import { isSameWeight } from '../loads/units';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
-import { wasTrained } from '../program/generate/start-reps';
+import { topRepsOf, topTargetOf } from '../prescription/scheme';
+import { wasTrained, withTopReps } from '../program/generate/start-reps';
 import type { ImportBatch } from '../schema/import-batch';
 import type { WeighIn } from '../schema/nutrition';
 import { removalsOfSession } from '../schema/deletion';
@@ -62,12 +63,12 @@ function abandonedExercises({ tables, history, openSessions }: Logbook) {
 const restoredPlan = (logbook: Logbook, { startWeights }: ImportBatch) =>
   startWeights.flatMap(({ plannedId, exerciseId, beforeKg, afterKg, reps }) => {
     const planned = logbook.tables.plannedExercise.get(plannedId);
-    if (planned?.exerciseId !== exerciseId || !isSameWeight(planned.weightKg, afterKg)) return [];
+    if (planned?.exerciseId !== exerciseId || !isSameWeight(planned.baseKg, afterKg)) return [];
     if (wasTrained(logbook, planned)) return [];
-    if (!reps) return { ...planned, weightKg: beforeKg, estimated: true };
+    if (!reps) return { ...planned, baseKg: beforeKg, estimated: true };
     const [before, after] = reps;
-    return planned.reps === after && before > (planned.minReps ?? 0)
-      ? { ...planned, reps: before }
+    return topRepsOf(planned) === after && before > (topTargetOf(planned).minReps ?? 0)
+      ? withTopReps(planned, before)
       : [];
   });
 

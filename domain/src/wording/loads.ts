@@ -2,7 +2,6 @@ import type { Lifted } from '../loads/lift-load';
 import { fromKg, isSameWeight } from '../loads/units';
 import type { Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';
-import type { Prescription } from '../schema/plan';
 import { countOf, formatNumber } from './numbers';
 
 /** `102.5`, in the athlete's unit. */
@@ -39,11 +38,3 @@ export function formatSets(sets: readonly Lifted[], unit: Unit, loading: Loading
 /** `80 kg × 8`. */
 export const formatSet = (set: Lifted, unit: Unit, loading: Loading) =>
   formatSets([set], unit, loading);
-
-/** `3 × 5` or `3 × 8–12`. */
-export const formatScheme = ({
-  sets,
-  reps,
-  minReps,
-}: Pick<Prescription, 'sets' | 'reps' | 'minReps'>) =>
-  `${sets} × ${minReps !== undefined && minReps < reps ? `${minReps}–${reps}` : reps}`;

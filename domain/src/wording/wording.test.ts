@@ -1,8 +1,10 @@
 import { expect, test } from 'vitest';
+import { prescribed } from '../../test/builders';
 import { toKg } from '../loads/units';
 import { formatClock, formatDay, formatMinutes } from './dates';
-import { formatLoad, formatScheme, formatSets } from './loads';
+import { formatLoad, formatSets } from './loads';
 import { formatNumber, listOf } from './numbers';
+import { formatScheme } from './schemes';
 
 test('numbers', () => {
   expect([
@@ -26,7 +28,7 @@ test('loads say what the weight means', () => {
     '80 kg × 8, 6; 70 kg × 8',
   );
   expect(formatSets(sets([0, 12], [0, 10]), 'kg', 'bodyweight')).toBe('12, 10 reps');
-  expect(formatScheme({ sets: 3, reps: 12, minReps: 8 })).toBe('3 × 8–12');
+  expect(formatScheme(prescribed({ reps: 12, minReps: 8 }))).toBe('3 × 8–12');
 });
 
 test('dates and durations', () => {

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { CATALOG_BY_ID } from '@tracker/domain/catalog/exercises';
 import { isCatalogFoodId } from '@tracker/domain/catalog/foods';
 import { isTombstone, recordSchemas, type RecordType } from '@tracker/domain/schema/records';
@@ -7,7 +8,7 @@ import {
   MAX_RECORD_DEPTH,
   type SyncRecord,
 } from '@tracker/domain/schema/sync';
-import { z } from 'zod';
+import { upgraded } from '@tracker/domain/schema/upgrade';
 
 /** Text that both databases store unchanged: no control characters and no half of a pair. */
 const STORABLE_ID = /^[^\p{Cc}\p{Cs}]+$/u;
@@ -35,7 +36,7 @@ function faultInContent(record: SyncRecord) {
   if (!isKnown(type)) return undefined;
   if (type === 'report') return 'Only the server writes reports';
   if (isInCatalog(record)) return 'The catalogue is read-only';
-  if (!isTombstone(record)) return faultIn(recordSchemas[type], record);
+  if (!isTombstone(record)) return faultIn(recordSchemas[type], upgraded(record));
   return faultIn(recordSchemas[type].shape.id, record.id) ?? faultIn(tombstoneFields, record);
 }
 

@@ -3,6 +3,7 @@ import { allExercises } from '@tracker/domain/catalog/lookup';
 import { sessionAdvice, type Advice } from '@tracker/domain/coach/offers/advice';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { workoutOn } from '@tracker/domain/logbook/plan';
+import { mapTargets } from '@tracker/domain/prescription/scheme';
 import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
 import type { Change } from '@tracker/domain/schema/records';
 import { answer } from './answer';
@@ -33,10 +34,9 @@ function dumbbellSteps(logbook: Logbook, { dumbbellStepKg: stepKg }: Lifter): Ch
 }
 
 const fixedReps = ({ tables }: Logbook): Change[] =>
-  [...tables.plannedExercise.values()].map(({ minReps, ...planned }) => ({
-    ...planned,
-    reps: minReps ?? planned.reps,
-  }));
+  [...tables.plannedExercise.values()].map((planned) =>
+    mapTargets(planned, ({ minReps, ...target }) => ({ ...target, reps: minReps ?? target.reps })),
+  );
 
 function signUp({ lifter, first, dailyLife }: Simulation) {
   const ledger = new Ledger();

@@ -1,8 +1,9 @@
+import { isMiss, outingOf, wasAdjusted, type Outing } from '@tracker/domain/analysis/outing';
 import { mean, sum } from '@tracker/domain/arithmetic';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { isMiss, outingOf, wasAdjusted, type Outing } from '@tracker/domain/analysis/outing';
-import { floorOf } from '@tracker/domain/prescription/prescription';
 import { groupBy } from '@tracker/domain/collections';
+import { judgeSet } from '@tracker/domain/prescription/judge';
+import { targetAt } from '@tracker/domain/prescription/scheme';
 import { simulateAthlete } from './athlete';
 import type { Policy } from './day';
 import type { Lifter } from './lifters';
@@ -30,7 +31,7 @@ function yearOf(lifter: Lifter, seed: number, policy: Policy): Outcome {
   const outings = workouts.flat();
   const completedSets = ({ performance, sets, target }: Outing) =>
     sets
-      .filter(({ reps }) => reps >= floorOf(target))
+      .filter((set) => judgeSet(set, targetAt(target, set.index)) !== 'miss')
       .map(({ weightKg, reps }) => body.shownBy(exerciseIn(performance), weightKg, reps));
   const byPlanned = groupBy(
     outings.filter((outing) => !wasAdjusted(outing, 'variation')),

@@ -1,25 +1,25 @@
 import type { Advice } from '@tracker/domain/coach/offers/advice';
 import { wordNext, wordOutlook } from '@tracker/domain/coach/wording/advice';
 import { offerLabel } from '@tracker/domain/coach/wording/offers';
+import { wordingContextOf } from '@tracker/domain/coach/wording/phrases';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import { groupBy } from '@tracker/domain/collections';
-import type { Performance } from '@tracker/domain/logbook/logbook';
+import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
-import type { Unit } from '@tracker/domain/schema/athlete';
 import { formatSets } from '@tracker/domain/wording/loads';
 import { simulateAthlete } from './athlete';
 import { YEAR } from './compare';
 import type { Lifter } from './lifters';
 
-function lineOf(advice: Advice, performance: Performance, unit: Unit) {
+function lineOf(advice: Advice, performance: Performance, logbook: Logbook) {
   const { exercise, suggestion, alternative, alternativeReason, reason, status } = advice;
-  const context = { unit, loading: exercise.loading, today: performance.session.date };
+  const context = wordingContextOf(logbook, exercise.id, performance.session.date);
   return [
     context.today,
-    formatSets(liftedSets(performance), unit, exercise.loading).padEnd(28),
+    formatSets(liftedSets(performance), context.unit, exercise.loading).padEnd(28),
     status.kind.padEnd(11),
     wordReason(reason, context).padEnd(36),
-    `${wordNext(advice, context)}, ${wordOutlook(advice).toLowerCase()}`,
+    `${wordNext(advice, context)}, ${wordOutlook(advice, context).toLowerCase()}`,
     ...[suggestion, alternative].flatMap((offer) =>
       offer ? `[${offerLabel(offer, context)}]` : [],
     ),
@@ -34,11 +34,10 @@ export function diaryOf(lifter: Lifter, seed: number) {
     ...YEAR,
     lifter,
     seed,
-    onSummary(advices, { history }, sessionId) {
-      for (const performance of history.byId.get(sessionId)?.performances ?? []) {
+    onSummary(advices, logbook, sessionId) {
+      for (const performance of logbook.history.byId.get(sessionId)?.performances ?? []) {
         const advice = advices.find(({ planned }) => planned.id === performance.entry.plannedId);
-        if (advice)
-          entries.push({ advice, line: lineOf(advice, performance, lifter.answers.unit) });
+        if (advice) entries.push({ advice, line: lineOf(advice, performance, logbook) });
       }
     },
   });

@@ -1,20 +1,22 @@
+import { isSetAside, outingOf } from '../../analysis/outing';
 import type { LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import type { Logbook, Performance } from '../../logbook/logbook';
+import { isSamePrescription, isSameWork } from '../../prescription/compare';
+import type { Direction } from '../../prescription/difficulty';
+import { setupOf } from '../../prescription/setup';
 import type { LiftDecision } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
-import type { PlannedExercise, Prescription } from '../../schema/plan';
-import { decisionAt, awaitsAnswer, wasOverwritten, type OfferState } from './answers';
-import type { Direction } from '../../prescription/difficulty';
-import { changeFrom, targetsForLift } from '../targets/lift-targets';
-import { fullDayOf } from '../targets/lift-day';
-import { isSetAside, outingOf } from '../../analysis/outing';
+import type { PlannedExercise } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from '../planned-lift';
-import { isSamePrescription, isSameWork } from '../../prescription/prescription';
-import { layoffOf } from '../targets/returning';
-import { reviewOf, type Review } from './review';
 import { statusOf } from '../status';
+import { fullDayOf } from '../targets/lift-day';
+import { changeFrom, targetsForLift } from '../targets/lift-targets';
+import { layoffOf } from '../targets/returning';
+import { awaitsAnswer, decisionAt, wasOverwritten, type OfferState } from './answers';
+import { reviewOf, type Review } from './review';
 
 export interface Advice extends Review {
   planned: PlannedExercise;
@@ -42,10 +44,10 @@ const isEdited = (now: PlannedLift, then: PlannedLift, { suggestion }: Review) =
   !(suggestion ? isSameWork : isSamePrescription)(now.plan, then.plan);
 
 /** A reduced day and another exercise are nothing to compare with. */
-function changeAfter(then: PlannedLift, next: Prescription, { id, loading }: Exercise) {
+function changeAfter(then: PlannedLift, next: Prescription, { id }: Exercise) {
   const outing = lastOf(then.outings);
   if (!outing || isSetAside(outing) || outing.performance.entry.exerciseId !== id) return 'same';
-  return changeFrom(outing.target, next, loading);
+  return changeFrom(outing.target, next, setupOf(then.logbook, id, then.date));
 }
 
 /** The review of `performance`, with what has become of it since. */

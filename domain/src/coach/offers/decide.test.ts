@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { planned } from '../../../test/builders';
+import { lifting, planned, straight } from '../../../test/builders';
 import { present, times, Trainee } from '../../../test/trainee';
 import { offer as offerSchema } from '../../schema/decision';
+import { wordOutcome } from '../wording/offers';
 import { waitingAdvice } from './advice';
 import { acceptAll, acceptOffer, canUndo, offerState, undoDecision } from './decide';
 import { addSetsOffer } from './offers';
-import { wordOutcome } from '../wording/offers';
 
 const squatter = (plan = {}) => new Trainee([planned('back-squat', plan)]);
 const undo = (athlete: Trainee) =>
@@ -56,19 +56,19 @@ test('two devices that accept one offer write the same records', () => {
   const offer = present(athlete.summary.suggestion);
   const onTablet = acceptOffer(athlete.logbook, offer, athlete.moment);
   athlete.accept(offer).commit(onTablet);
-  expect([athlete.planned.weightKg, athlete.page.past.length]).toEqual([102.5, 1]);
+  expect([athlete.planned.baseKg, athlete.page.past.length]).toEqual([102.5, 1]);
 });
 
 test('after an acceptance, the advice follows later edits and breaks', () => {
   const athlete = squatter().train().accept();
-  expect(athlete.edit({ weightKg: 120 }).advice.next.weightKg).toBe(120);
-  expect(athlete.wait(60).advice).toMatchObject({ state: 'none', next: { weightKg: 75 } });
+  expect(athlete.edit({ weightKg: 120 }).advice.next.baseKg).toBe(120);
+  expect(athlete.wait(60).advice).toMatchObject({ state: 'none', next: lifting({ weightKg: 75 }) });
 });
 
 test('an increase that a stale device overwrote is offered again', () => {
   const athlete = squatter().train().accept().edit({ weightKg: 100, restSec: 120 });
   expect(waitingAdvice(athlete.logbook, athlete.planned, athlete.today)?.state).toBe('waiting');
-  expect(athlete.accept().planned).toMatchObject({ weightKg: 102.5, restSec: 120 });
+  expect(straight(athlete.accept().planned)).toMatchObject({ weightKg: 102.5, restSec: 120 });
   expect(athlete.summary.state).toBe('accepted');
 });
 
@@ -78,7 +78,7 @@ test('Accept all takes the suggestions and leaves the alternatives', () => {
   );
   athlete.train([{ repsLeft: 4 }, { reps: [5, 4, 4] }, {}]);
   athlete.commit(acceptAll(athlete.logbook, athlete.summaries, athlete.moment));
-  expect(athlete.summaries.map(({ state, next }) => [state, next.weightKg])).toEqual([
+  expect(athlete.summaries.map(({ state, next }) => [state, next.baseKg])).toEqual([
     ['accepted', 102.5],
     ['waiting', 100],
     ['accepted', 102.5],
@@ -102,12 +102,12 @@ describe('undo', () => {
   test('applies only while the plan holds the applied value', () => {
     const athlete = squatter().train().accept().edit({ weightKg: 110 });
     expect(canUndo(athlete.logbook, present(athlete.summary.decision))).toBe(false);
-    expect(undo(athlete).planned.weightKg).toBe(110);
+    expect(undo(athlete).planned.baseKg).toBe(110);
   });
 
   test('keeps edits of other fields', () => {
     const athlete = squatter().train().accept().edit({ restSec: 200 });
-    expect(undo(athlete).planned).toMatchObject({ weightKg: 100, restSec: 200 });
+    expect(straight(undo(athlete).planned)).toMatchObject({ weightKg: 100, restSec: 200 });
   });
 
   test('stops an intervention', () => {
@@ -115,7 +115,7 @@ describe('undo', () => {
       .weekly(...times(3, [4, 4, 3]))
       .accept()
       .weekly({});
-    expect(undo(athlete).wait(7).targets().prescription.weightKg).toBe(100);
+    expect(undo(athlete).wait(7).targets().prescription.baseKg).toBe(100);
   });
 });
 
@@ -128,14 +128,17 @@ describe('an offer stored in a report', () => {
       .wait(6);
     athlete.accept(stored(athlete.advice.alternative));
     expect(athlete.summary.state).toBe('accepted');
-    expect(athlete.wait(1).targets().prescription.weightKg).toBe(90);
+    expect(athlete.wait(1).targets().prescription.baseKg).toBe(90);
   });
 
   test('adds its sets to a plan whose weight has moved, but not to one whose sets have', () => {
     const athlete = squatter().train();
     const offer = stored(addSetsOffer(athlete.planned, 2, 'week-1'));
-    expect(athlete.accept().accept(offer).planned).toMatchObject({ sets: 5, weightKg: 102.5 });
-    expect(squatter({ sets: 4 }).accept(offer).planned.sets).toBe(4);
+    expect(straight(athlete.accept().accept(offer).planned)).toMatchObject({
+      sets: 5,
+      weightKg: 102.5,
+    });
+    expect(straight(squatter({ sets: 4 }).accept(offer).planned).sets).toBe(4);
   });
 });
 

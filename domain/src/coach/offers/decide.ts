@@ -1,12 +1,12 @@
 import type { LocalDate, Moment } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
+import { isSamePrescription } from '../../prescription/compare';
 import type { Decision, LiftOffer, Offer } from '../../schema/decision';
 import { removalOf, type Change } from '../../schema/records';
-import { adviceNow, type Advice } from './advice';
-import { decisionIdOf, decisionOn, awaitsAnswer, wasOverwritten, type OfferState } from './answers';
 import { deloadAdvice } from '../remedies/deload';
+import { adviceNow, type Advice } from './advice';
+import { awaitsAnswer, decisionIdOf, decisionOn, wasOverwritten, type OfferState } from './answers';
 import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, written } from './plan-edit';
-import { isSamePrescription } from '../../prescription/prescription';
 
 const plannedOf = ({ tables }: Logbook, { plannedId }: LiftOffer) =>
   tables.plannedExercise.get(plannedId);

@@ -34,7 +34,7 @@ test('a stall reads the same on the Summary, on Today and in a report', () => {
   expect([
     wordReason(advice.reason, context),
     wordNext(advice, context),
-    wordOutlook(advice),
+    wordOutlook(advice, context),
   ]).toEqual(['Third miss: 13, 13, 12 of 15', '57.5 kg', 'Stays']);
   expect(wordWaiting(advice, context)).toBe('Stalled, review a reset');
   expect([offerLabel(offer, context), declineLabel(offer, context)]).toEqual([
@@ -101,7 +101,7 @@ test('a suggestion has its likely reps once there is history to go by', () => {
   expect(wordReason(athlete.summary.reason, athlete.context)).toBe('All 15 reps, about 1 left');
   expect(athlete.summary.outlook).toBeUndefined();
   athlete.weekly(...times(2, { repsLeft: 1 }));
-  expect(wordOutlook(athlete.summary)).toMatch(/^Likely (\d to )?5 reps$/);
+  expect(wordOutlook(athlete.summary, athlete.context)).toMatch(/^Likely (\d to )?5 reps$/);
 });
 
 test('the next session carries the goals that Today shows', () => {

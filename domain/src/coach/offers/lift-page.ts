@@ -75,7 +75,7 @@ function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Adv
 
 function goalsOf(lift: PlannedLift) {
   const { sets } = targetsForLift(lift, fullDayOf(lift), true);
-  const isTarget = sets.every(({ goalReps, targetReps }) => goalReps === targetReps);
+  const isTarget = sets.every(({ goalReps, target }) => goalReps === target.reps);
   return isTarget ? undefined : sets.map(({ goalReps }) => goalReps);
 }
 

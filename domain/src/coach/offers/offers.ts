@@ -1,7 +1,7 @@
-import { prescriptionOf } from '../../logbook/plan';
+import { prescriptionOf, setCountOf, withSetCount } from '../../prescription/scheme';
 import type { LiftOffer } from '../../schema/decision';
-import { MAX_SETS } from '../../schema/fields';
-import type { PlannedExercise, Prescription } from '../../schema/plan';
+import type { PlannedExercise } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import type { Reason } from '../reason';
 
 /** What a rule proposes, before it is tied to a plan entry and a session. */
@@ -35,6 +35,6 @@ export const addSetsOffer = (planned: PlannedExercise, extraSets: number, report
     { type: 'report', id: reportId },
     {
       kind: 'addSets',
-      plan: { ...prescriptionOf(planned), sets: Math.min(MAX_SETS, planned.sets + extraSets) },
+      plan: withSetCount(prescriptionOf(planned), setCountOf(planned) + extraSets),
     },
   );

@@ -2,16 +2,16 @@ import { addDays, weekdayOf, type LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import { scheduleOn } from '../../logbook/plan';
+import { isSameWork } from '../../prescription/compare';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
+import type { PlannedLift } from '../planned-lift';
 import { comebackOf } from '../remedies/current';
+import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { SUCCESSES } from '../remedies/more-sets';
 import { rebuiltFrom } from '../remedies/rebuild';
-import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { VARIATION_DAYS } from '../remedies/variation';
-import type { PlannedLift } from '../planned-lift';
-import { isSameWork } from '../../prescription/prescription';
 import { caughtUp } from '../targets/returning';
 
 /** A session ahead, if those before it go as planned. */

@@ -1,8 +1,9 @@
+import { differingParts, isSamePrescription, withPartsOf } from '../../prescription/compare';
 import type { LiftOffer } from '../../schema/decision';
-import type { PlannedExercise, Prescription } from '../../schema/plan';
-import { differingFields, isSamePrescription } from '../../prescription/prescription';
+import type { PlannedExercise } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 
-// An offer touches only the fields that it changes, so other edits and unknown fields survive it.
+// An offer touches only the parts that it changes, so other edits and unknown fields survive it.
 
 export const editsPlan = ({ kind, before, plan }: LiftOffer) =>
   kind === 'harder' || !isSamePrescription(before, plan);
@@ -12,8 +13,8 @@ export const exerciseIdAfter = ({ kind, exerciseId, otherExerciseId = exerciseId
   kind === 'harder' ? otherExerciseId : exerciseId;
 
 function holds(planned: PlannedExercise, offer: LiftOffer, side: Prescription) {
-  const differing = differingFields(planned, side);
-  return differingFields(offer.before, offer.plan).every((field) => !differing.includes(field));
+  const differing = differingParts(planned, side);
+  return differingParts(offer.before, offer.plan).every((part) => !differing.includes(part));
 }
 
 export const isUnapplied = (planned: PlannedExercise, offer: LiftOffer) =>
@@ -22,12 +23,11 @@ export const isUnapplied = (planned: PlannedExercise, offer: LiftOffer) =>
 export const isApplied = (planned: PlannedExercise, offer: LiftOffer) =>
   planned.exerciseId === exerciseIdAfter(offer) && holds(planned, offer, offer.plan);
 
-/** The plan entry with `side`'s value in every field that the offer changes. */
+/** The plan entry with `side`'s value in every part that the offer changes. */
 export function written(
   planned: PlannedExercise,
   offer: LiftOffer,
   side: Prescription,
 ): PlannedExercise {
-  const fields = differingFields(offer.before, offer.plan);
-  return { ...planned, ...Object.fromEntries(fields.map((field) => [field, side[field]])) };
+  return { ...planned, ...withPartsOf(planned, side, differingParts(offer.before, offer.plan)) };
 }

@@ -1,6 +1,5 @@
 import { fellShort } from '../../analysis/forecast/forecast-days';
 import {
-  easiestWeightOf,
   isMiss,
   isSetAside,
   totalReps,
@@ -10,16 +9,25 @@ import {
 } from '../../analysis/outing';
 import type { Stall } from '../../analysis/stall';
 import { sum } from '../../arithmetic';
-import { lastOf } from '../../collections';
+import { lastOf, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { REDUCED_DAYS } from '../../logbook/reduced';
-import { floorOf, isSameWork } from '../../prescription/prescription';
+import { isSameWork } from '../../prescription/compare';
+import { easiestWeightOf } from '../../prescription/judge';
+import {
+  floorOf,
+  leastRepsOf,
+  setCountOf,
+  targetAt,
+  topRepsOf,
+  totalRepsOf,
+} from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
 import type { SetLog } from '../../schema/session';
 import type { PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
-import { earnedWeight } from '../rules/progression';
+import { earnedBase } from '../rules/progression';
 
 const TOTALS_SHOWN = 3;
 
@@ -30,14 +38,14 @@ export function stallReason({ misses, last }: Stall, setup: LiftSetup): Reason {
   const shown = misses.slice(-TOTALS_SHOWN);
   // In a range, a total would be out of its bottom here and out of its top everywhere else.
   const areComparable =
-    floorOf(last.target) === last.target.reps &&
+    leastRepsOf(last.target) === topRepsOf(last.target) &&
     shown.every((miss) => !wentLighter(miss, setup) && isSameWork(miss.target, last.target));
   return {
     kind: 'stalled',
     loadKg: last.loadKg,
     misses: misses.length,
     totals: areComparable ? shown.map((miss) => totalReps(miss, setup)) : undefined,
-    of: last.target.sets * last.target.reps,
+    of: totalRepsOf(last.target),
   };
 }
 
@@ -59,24 +67,30 @@ function droppedUnderPlan(outing: Outing, setup: LiftSetup) {
     isHarderLoad(targetWeightKg, weightKg, setup.loading);
   const isMixed = sets.some(({ weightKg }) => !isSameWeight(weightKg, loadKg));
   return (
-    !isMiss(outing) && isMixed && sets.some(isUnder) && earnedWeight(outing, setup) === undefined
+    !isMiss(outing) && isMixed && sets.some(isUnder) && earnedBase(outing, setup) === undefined
   );
 }
 
 /** Why a session that lacked reps earned nothing. */
 function shortfallOf(lift: PlannedLift, outing: Outing): Reason {
   const { sets, target } = outing;
-  const counts = sets.map(({ reps }) => reps);
-  const reps = Math.min(...counts);
-  const set = counts.indexOf(reps) + 1;
-  if (isMiss(outing) && floorOf(target) < target.reps)
-    return { kind: 'underRange', set, reps, target };
+  const judged = sets.map(({ reps, index }, place) => ({
+    set: place + 1,
+    reps,
+    own: targetAt(target, index),
+  }));
+  const { set, reps, own } = maxBy(
+    judged,
+    (each) => floorOf(each.own) - each.reps,
+  ) as (typeof judged)[number];
+  if (isMiss(outing) && floorOf(own) < own.reps)
+    return { kind: 'underRange', set, reps, target: own };
   if (!isMiss(outing) && !sets.some(fellShort)) return { kind: 'goalsMet', target };
-  const [total, of] = [totalReps(outing, lift.setup), target.sets * target.reps];
+  const [total, of] = [totalReps(outing, lift.setup), totalRepsOf(target)];
   // A total would hide the reps that went past the target.
-  if (Math.max(...counts) > target.reps)
+  if (judged.some((each) => each.reps > each.own.reps))
     return isMiss(outing)
-      ? { kind: 'shortSet', set, reps, of: target.reps }
+      ? { kind: 'shortSet', set, reps, of: own.reps }
       : { kind: 'inRange', toGo: of - total, target };
   return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, outing) };
 }
@@ -89,8 +103,8 @@ export function resultOf(lift: PlannedLift, outing: Outing): Reason {
   if (slip) return { kind: 'slip', set: slip };
   const day = REDUCED_DAYS.find((kind) => wasAdjusted(outing, kind));
   if (day) return { kind: 'reducedDay', day };
-  if (verdict === 'unfinished' && earnedWeight(outing, setup) === undefined)
-    return { kind: 'unfinished', sets: sets.length, of: target.sets };
+  if (verdict === 'unfinished' && earnedBase(outing, setup) === undefined)
+    return { kind: 'unfinished', sets: sets.length, of: setCountOf(target) };
   if (isMiss(outing) && wentLighter(outing, setup))
     return { kind: 'wentLighter', missedKg: outing.loadKg };
   if (droppedUnderPlan(outing, setup))

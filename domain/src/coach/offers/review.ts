@@ -51,7 +51,7 @@ const SLIP_PERCENT = 25;
 
 /** More likely a slip of the thumb, or an easy day, than a new plan. */
 const isFarUnderPlan = ({ lift, outing, current }: Success) =>
-  percentHarder(current.weightKg, outing.target.weightKg, lift.setup) > SLIP_PERCENT;
+  percentHarder(current.baseKg, outing.target.baseKg, lift.setup) > SLIP_PERCENT;
 
 /** Most small lifts are flat at any one time, and Today would be nothing but offers for them. */
 const isMinor = ({ logbook, planned }: PlannedLift, { reason }: Proposal) =>
@@ -73,13 +73,12 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
 
   const why = building ? jump : proposal?.reason;
   const source = { type: 'session', id: sessionId } as const;
-  const isLoadable =
-    !success || isSameWeight(success.suggestion.plan.weightKg, success.step.weightKg);
+  const isLoadable = !success || isSameWeight(success.suggestion.plan.baseKg, success.step.baseKg);
   const review: Review = {
     status,
     reason,
     suggestion: success && offerOf(planned, source, success.suggestion),
-    loadableKg: isLoadable ? undefined : success.step.weightKg,
+    loadableKg: isLoadable ? undefined : success.step.baseKg,
     outlook: isDoubted ? undefined : success?.outlook,
     alternative: proposal && offerOf(planned, source, proposal.terms),
     alternativeReason: why?.kind === reason.kind ? undefined : why,

@@ -1,17 +1,19 @@
-import { isMiss, type Outing } from '../../analysis/outing';
+import { isMiss, weakestReps, type Outing } from '../../analysis/outing';
+import { setCountOf, topRepsOf } from '../../prescription/scheme';
 import { endedBy, type CourseRules, type Run, type Running } from './course';
 
 // Staying at a load to add reps raises the goals only. The target that earns an increase stands.
 
-const aimOf = ({ offer }: Run) => offer.aimReps ?? offer.next.reps;
+const aimOf = ({ offer }: Run) => offer.aimReps ?? topRepsOf(offer.next);
 
 const aiming = (run: Run): Running => ({
   next: run.offer.next,
   reason: { kind: 'buildingReps', aimReps: aimOf(run) },
 });
 
-const reachesAim = ({ sets }: Outing, run: Run) =>
-  sets.length >= run.offer.plan.sets && sets.every(({ reps }) => reps >= aimOf(run));
+function reachesAim(outing: Outing, run: Run) {
+  return outing.sets.length >= setCountOf(run.offer.plan) && weakestReps(outing) >= aimOf(run);
+}
 
 /** One session, after which the odds are looked at again. */
 export const stay: CourseRules = {

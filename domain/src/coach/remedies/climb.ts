@@ -1,10 +1,10 @@
 import { asLifted, isMiss, repsInHand, type Outing } from '../../analysis/outing';
 import { isHarderLoad } from '../../loads/lift-load';
+import { withAmountSteps } from '../../prescription/amount';
 import { nextHarder, percentHarder, repsAt } from '../../prescription/difficulty';
-import { floorOf } from '../../prescription/prescription';
+import { floorOf, leastRepsOf, mapTargets } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
-import { MAX_REPS } from '../../schema/fields';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import { progressesByReps } from '../rules/progression';
 
 // How a course moves up by itself, where no offer is made.
@@ -17,7 +17,7 @@ export const isBigStepFrom = (kg: number, setup: LiftSetup) =>
 /** The next weight up from `kg`, or an easier one, has been missed in this course. */
 export const wasMissedAbove = (kg: number, course: readonly Outing[], setup: LiftSetup) =>
   course.some(
-    (each) => isMiss(each) && !isHarderLoad(each.loadKg, nextHarder(kg, setup), setup.loading),
+    (each) => isMiss(each) && !isHarderLoad(each.baseKg, nextHarder(kg, setup), setup.loading),
   );
 
 /**
@@ -31,14 +31,15 @@ export function climbed(
   setup: LiftSetup,
 ) {
   const lifted = asLifted(last);
-  const weightKg = nextHarder(lifted.weightKg, setup);
+  const baseKg = nextHarder(lifted.baseKg, setup);
   const isInReach =
-    repsAt({ ...lifted, reps: repsInHand(last) }, weightKg, setup) >= floorOf(scheme);
+    repsAt({ weightKg: lifted.baseKg, reps: repsInHand(last) }, baseKg, setup) >=
+    leastRepsOf(scheme);
   const staysAtLoad =
-    progressesByReps(lifted.weightKg, setup) ||
-    wasMissedAbove(lifted.weightKg, course, setup) ||
-    (isBigStepFrom(lifted.weightKg, setup) && !isInReach);
+    progressesByReps(lifted.baseKg, setup) ||
+    wasMissedAbove(lifted.baseKg, course, setup) ||
+    (isBigStepFrom(lifted.baseKg, setup) && !isInReach);
   return staysAtLoad
-    ? { ...lifted, minReps: floorOf(lifted), reps: Math.min(MAX_REPS, lifted.reps + 1) }
-    : { ...scheme, weightKg };
+    ? mapTargets(lifted, (own) => ({ ...withAmountSteps(own, 1), minReps: floorOf(own) }))
+    : { ...scheme, baseKg };
 }

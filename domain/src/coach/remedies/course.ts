@@ -1,9 +1,9 @@
-import { addDays, daysBetween, type LocalDate } from '../../calendar';
-import type { LiftDecision, LiftOffer } from '../../schema/decision';
-import type { Prescription } from '../../schema/plan';
 import { isSetAside, wasAdjusted, type Outing } from '../../analysis/outing';
+import { addDays, daysBetween, type LocalDate } from '../../calendar';
+import { isSameWork } from '../../prescription/compare';
+import type { LiftDecision, LiftOffer } from '../../schema/decision';
+import type { Prescription } from '../../schema/prescription';
 import { OUTINGS_READ, outingsSince, type PlannedLift } from '../planned-lift';
-import { isSameWork } from '../../prescription/prescription';
 import type { Reason } from '../reason';
 import { layoffOf, LONGEST_HARMLESS_GAP } from '../targets/returning';
 

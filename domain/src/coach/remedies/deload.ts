@@ -1,13 +1,14 @@
 import { addDays, daysBetween, isWithin, type DateRange, type LocalDate } from '../../calendar';
 import { lastOf } from '../../collections';
-import { sessionsIn } from '../../logbook/sessions';
 import type { Logbook } from '../../logbook/logbook';
-import type { Decision, DeloadOffer } from '../../schema/decision';
-import type { Prescription } from '../../schema/plan';
-import { DELOAD_KEY, SLEEP_SESSIONS } from '../offers/answers';
-import { easedForADay } from '../../prescription/difficulty';
-import { fatigueOn, type Fatigue } from '../fatigue';
+import { sessionsIn } from '../../logbook/sessions';
+import { easedForADay } from '../../prescription/adjust';
+import { setCountOf, withSetCount } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
+import type { Decision, DeloadOffer } from '../../schema/decision';
+import type { Prescription } from '../../schema/prescription';
+import { fatigueOn, type Fatigue } from '../fatigue';
+import { DELOAD_KEY, SLEEP_SESSIONS } from '../offers/answers';
 import { isAfterDecision } from '../planned-lift';
 
 export interface DeloadAdvice {
@@ -48,10 +49,8 @@ export function deloadOn(logbook: Logbook, date: LocalDate) {
   return days && isWithin(date, days) ? days : undefined;
 }
 
-export const forDeload = (base: Prescription, setup: LiftSetup): Prescription => ({
-  ...easedForADay(base, DELOAD.percentOff, setup),
-  sets: Math.ceil(base.sets / 2),
-});
+export const forDeload = (base: Prescription, setup: LiftSetup) =>
+  withSetCount(easedForADay(base, DELOAD.percentOff, setup), Math.ceil(setCountOf(base) / 2));
 
 const sessionsSince = ({ history }: Logbook, decision: Decision) =>
   history.sessions

@@ -6,6 +6,7 @@ import {
   isTypical,
   wasAdjusted,
   wasMade,
+  weakestReps,
   type Outing,
 } from '../../analysis/outing';
 import { soundSetsAt } from '../../analysis/slips';
@@ -13,17 +14,11 @@ import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isHeavier } from '../../loads/units';
 import { scheduleOn } from '../../logbook/plan';
-import {
-  directionOf,
-  easierOf,
-  gentlestOf,
-  stepDown,
-  stepToward,
-  strengthOf,
-} from '../../prescription/difficulty';
+import { directionBetween, gentlestOf, stepDown, stepToward } from '../../prescription/adjust';
+import { easierOf, strengthOf } from '../../prescription/difficulty';
+import { setCountOf, topRepsOf, withSetCount } from '../../prescription/scheme';
 import { weeklySetsByMuscle } from '../../program/volume';
-import { MAX_SETS } from '../../schema/fields';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import { fatigueOn } from '../fatigue';
 import type { Terms } from '../offers/offers';
 import { isAfterDecision, type PlannedLift } from '../planned-lift';
@@ -44,9 +39,9 @@ export function proposeExtraVolume(lift: PlannedLift, plan: Prescription, start:
   const days = scheduleOn(logbook, date).filter((id) => id === planned.workoutId).length || 1;
   const added = Math.ceil(WEEKLY_SETS.added / days);
   const weekly = weeklySetsByMuscle(logbook, date).get(setup.exercise.muscle) ?? 0;
-  const sets = plan.sets + added;
+  const sets = setCountOf(plan) + added;
   if (weekly + added * days > WEEKLY_SETS.most || sets > MOST_SETS_OF_A_LIFT) return undefined;
-  return { kind: 'extraVolume', plan, next: { ...start, sets } } satisfies Terms;
+  return { kind: 'extraVolume', plan, next: withSetCount(start, sets) } satisfies Terms;
 }
 
 function newBestOf({ lift, decision, offer, outings }: Run) {
@@ -57,10 +52,9 @@ function newBestOf({ lift, decision, offer, outings }: Run) {
     .flatMap((place) => soundSetsAt(performances, place, setup));
   const toBeat = Math.max(0, ...before.map((set) => strengthOf(set, setup)));
   // The plan that could not be completed before is a best too, once it is.
-  const wasOutOfReach = directionOf(offer.plan, offer.next, setup.loading) === 'down';
+  const wasOutOfReach = directionBetween(offer.plan, offer.next, setup.loading) === 'down';
   const isPlanDone = (outing: Outing) =>
-    completes(outing, offer.plan, setup.loading) &&
-    outing.sets.every(({ reps }) => reps >= offer.plan.reps);
+    completes(outing, offer.plan, setup.loading) && weakestReps(outing) >= topRepsOf(offer.plan);
   return outings.find(
     (outing) =>
       (wasMade(outing) && isHeavier(bestStrengthOf(outing, setup), toBeat)) ||
@@ -72,14 +66,15 @@ function newBestOf({ lift, decision, offer, outings }: Run) {
 function loadAfter(outings: readonly Outing[], { plan, setup }: PlannedLift) {
   const [previous, last] = [outings[outings.length - 2], lastOf(outings)];
   if (!last) return undefined;
-  if (completes(last, last.plan, setup.loading) && last.target.reps >= last.plan.reps) return plan;
+  if (completes(last, last.plan, setup.loading) && topRepsOf(last.target) >= topRepsOf(last.plan))
+    return plan;
   const lifted = gentlestOf(plan, asLifted(last), setup.loading);
   if (isMiss(last)) return stepDown(lifted, setup);
   const isStepOut =
-    isBigStepFrom(last.loadKg, setup) || wasMissedAbove(last.loadKg, outings, setup);
-  if (isStepOut && isHarderLoad(plan.weightKg, last.loadKg, setup.loading)) {
+    isBigStepFrom(last.baseKg, setup) || wasMissedAbove(last.baseKg, outings, setup);
+  if (isStepOut && isHarderLoad(plan.baseKg, last.baseKg, setup.loading)) {
     const next = last.verdict === 'success' ? climbed(last, outings, plan, setup) : asLifted(last);
-    return { ...next, weightKg: easierOf(next.weightKg, plan.weightKg, setup.loading) };
+    return { ...next, baseKg: easierOf(next.baseKg, plan.baseKg, setup.loading) };
   }
   const isSecure =
     last.verdict === 'success' &&
@@ -107,10 +102,10 @@ export const extraVolume: CourseRules = {
     const [best, tiredOn] = [newBestOf(run), fatiguedOn(run)];
     if (best && (tiredOn === undefined || best.date <= tiredOn)) return endedBy(best, 'newBest');
     if (tiredOn !== undefined) return { exit: 'fatigued', on: tiredOn };
-    const added = offer.next.sets - offer.plan.sets;
+    const added = setCountOf(offer.next) - setCountOf(offer.plan);
     const load = loadAfter(outings, lift) ?? gentlestOf(lift.plan, offer.next, lift.setup.loading);
     return {
-      next: { ...load, sets: Math.min(MAX_SETS, lift.plan.sets + added) },
+      next: withSetCount(load, setCountOf(lift.plan) + added),
       reason: { kind: 'extraVolume', sets: added, until: lastDay },
     };
   },

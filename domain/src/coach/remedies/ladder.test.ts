@@ -1,14 +1,22 @@
 import { describe, expect, test } from 'vitest';
-import { display, planned, profile, session, tier } from '../../../test/builders';
+import {
+  display,
+  lifting,
+  planned,
+  profile,
+  session,
+  straight,
+  tier,
+  type PlanFields,
+} from '../../../test/builders';
 import { FIRST_MONDAY, times, Trainee } from '../../../test/trainee';
 import { addDays } from '../../calendar';
 import { fromKg } from '../../loads/units';
-import type { PlannedExercise } from '../../schema/plan';
 import type { Change } from '../../schema/records';
 import { adviceNow } from '../offers/advice';
 import { deloadAdvice } from './deload';
 
-const squatter = (plan: Partial<PlannedExercise> = {}, ...others: (Change | Change[])[]) =>
+const squatter = (plan: PlanFields = {}, ...others: (Change | Change[])[]) =>
   new Trainee([planned('back-squat', plan)], ...others);
 const [NEAR, FAR] = [
   [5, 4, 4],
@@ -16,7 +24,7 @@ const [NEAR, FAR] = [
 ];
 const stalled = (reps: number[], ...others: Change[]) =>
   squatter({}, others).weekly(...times(3, reps));
-const nextWeek = (athlete: Trainee) => athlete.wait(7).targets().prescription;
+const nextWeek = (athlete: Trainee) => straight(athlete.wait(7).targets().prescription);
 const outcome = ({ page }: Trainee) => page.past[0]?.outcome;
 const TIRED = { readiness: { sleep: 2, soreness: 5, energy: 2 } };
 
@@ -62,7 +70,10 @@ describe('a stall', () => {
 
   test('stays at the load that was missed when later sets went lighter', () => {
     const { summary } = squatter().weekly(...times(3, { reps: [3, 5, 5], kg: [100, 90, 90] }));
-    expect(summary.alternative).toMatchObject({ kind: 'rebuild', plan: { weightKg: 100 } });
+    expect(summary.alternative).toMatchObject({
+      kind: 'rebuild',
+      plan: lifting({ weightKg: 100 }),
+    });
   });
 
   test('is never a climb through a rep range', () => {
@@ -75,13 +86,13 @@ describe('a stall', () => {
 
 test('under half the reps in every set offers a weight that fits, without three tries', () => {
   const after = (reps: number[]) => squatter({ reps: 8 }).weekly({}, reps).summary.alternative;
-  expect(after([3, 3, 2])).toMatchObject({ kind: 'calibrate', plan: { weightKg: 80 } });
+  expect(after([3, 3, 2])).toMatchObject({ kind: 'calibrate', plan: lifting({ weightKg: 80 }) });
   expect(after([5, 4, 3])).toBeUndefined();
 });
 
 describe('step 1, more rest', () => {
   test('is offered only if the first set held', () => {
-    expect(squatter().train(NEAR).summary.alternative?.next).toMatchObject({
+    expect(straight(squatter().train(NEAR).summary.alternative?.next)).toMatchObject({
       restSec: 150,
       weightKg: 100,
     });
@@ -91,7 +102,7 @@ describe('step 1, more rest', () => {
 
   test('leaves the plan alone, and ends with a success', () => {
     const athlete = squatter().train(NEAR).accept();
-    expect([nextWeek(athlete).restSec, athlete.planned.restSec]).toEqual([150, 90]);
+    expect([nextWeek(athlete).restSec, straight(athlete.planned).restSec]).toEqual([150, 90]);
     expect(athlete.train(NEAR).summary.alternative).toBeUndefined();
     expect(nextWeek(athlete.weekly({})).restSec).toBe(90);
   });
@@ -99,7 +110,7 @@ describe('step 1, more rest', () => {
   test('is offered for good when the miss returns without it', () => {
     const athlete = squatter().train(NEAR).accept().weekly({}, NEAR);
     expect(athlete.summary.alternative?.kind).toBe('keepRest');
-    expect(athlete.accept().planned.restSec).toBe(150);
+    expect(straight(athlete.accept().planned).restSec).toBe(150);
   });
 
   test('is offered in a range whose last set keeps fading', () => {
@@ -116,21 +127,21 @@ describe('step 1, more rest', () => {
 
 describe('step 2, the same load in more sets', () => {
   test('3 × 5 becomes 5 × 3, and 3 × 10 becomes 4 × 8', () => {
-    expect(stalled(NEAR).summary.alternative?.next).toMatchObject({
+    expect(straight(stalled(NEAR).summary.alternative?.next)).toMatchObject({
       sets: 5,
       reps: 3,
       weightKg: 100,
     });
     const tens = squatter({ reps: 10 }).weekly(...times(3, [10, 10, 8]));
-    expect(tens.summary.alternative?.next).toMatchObject({ sets: 4, reps: 8 });
+    expect(straight(tens.summary.alternative?.next)).toMatchObject({ sets: 4, reps: 8 });
   });
 
   test('two successes bring back the old scheme, and earn no increase', () => {
     const athlete = stalled(NEAR).accept().weekly({});
-    expect(athlete.summary).toMatchObject({ state: 'none', next: { sets: 5, reps: 3 } });
+    expect(athlete.summary).toMatchObject({ state: 'none', next: lifting({ sets: 5, reps: 3 }) });
     expect(athlete.weekly({}).summary).toMatchObject({
       state: 'none',
-      next: { sets: 3, reps: 5, weightKg: 100 },
+      next: lifting({ sets: 3, reps: 5, weightKg: 100 }),
     });
   });
 
@@ -154,7 +165,7 @@ describe('step 2, the same load in more sets', () => {
       .weekly(...times(2, [3, 3, 3, 2, 2]));
     expect(summary.alternative).toMatchObject({
       kind: 'rebuild',
-      next: { sets: 3, reps: 5, weightKg: 90 },
+      next: lifting({ sets: 3, reps: 5, weightKg: 90 }),
     });
   });
 });
@@ -170,10 +181,10 @@ describe('step 3, reset and rebuild', () => {
   test('climbs by itself from 10% off to the old load, which then earns its increase', () => {
     const athlete = stalled(FAR).accept();
     expect(weightsOf(athlete, 5)).toEqual([90, 92.5, 95, 97.5, 100]);
-    expect(athlete.planned.weightKg).toBe(100);
+    expect(athlete.planned.baseKg).toBe(100);
     expect(athlete.summary).toMatchObject({
       status: { kind: 'progressing' },
-      next: { weightKg: 102.5 },
+      next: lifting({ weightKg: 102.5 }),
     });
     expect(outcome(athlete)).toBe('completed');
   });
@@ -188,12 +199,12 @@ describe('step 3, reset and rebuild', () => {
     expect(summary).toMatchObject({
       state: 'none',
       status: { kind: 'rebuilding' },
-      next: { weightKg: 90 },
+      next: lifting({ weightKg: 90 }),
     });
   });
 
   test('adds assistance, and takes off reps where there is no load', () => {
-    const reset = (id: string, plan: Partial<PlannedExercise>, reps: number[]) =>
+    const reset = (id: string, plan: PlanFields, reps: number[]) =>
       new Trainee([planned(id, plan)]).weekly(...times(3, reps)).accept();
     expect(weightsOf(reset('assisted-pull-up', { weightKg: 30 }, FAR), 3)).toEqual([35, 32.5, 30]);
     const pushUps = reset('push-up', { weightKg: 0, reps: 20 }, [18, 17, 16]);
@@ -205,7 +216,7 @@ describe('step 3, reset and rebuild', () => {
       .accept()
       .commit([display({ weightUnit: 'lb' })]);
     expect(weightsOf(athlete, 5).map((kg) => fromKg(kg, 'lb'))).toEqual([200, 205, 210, 215, 220]);
-    expect([outcome(athlete), fromKg(athlete.summary.next.weightKg, 'lb')]).toEqual([
+    expect([outcome(athlete), fromKg(athlete.summary.next.baseKg, 'lb')]).toEqual([
       'completed',
       225,
     ]);
@@ -232,7 +243,7 @@ describe('step 3, reset and rebuild', () => {
     test('stays at that load while its offer waits, or was declined', () => {
       expect(stuck().summary).toMatchObject({
         state: 'waiting',
-        next: { weightKg: 92.5 },
+        next: lifting({ weightKg: 92.5 }),
         alternative: { kind: 'extraVolume' },
       });
       expect(nextWeek(stuck()).weightKg).toBe(92.5);
@@ -261,7 +272,7 @@ describe('step 4, more sets', () => {
     expect(outcome(athlete)).toBe('stalled');
     expect(athlete.summary.alternative).toMatchObject({
       kind: 'extraVolume',
-      next: { sets: 5, weightKg: 92.5 },
+      next: lifting({ sets: 5, weightKg: 92.5 }),
     });
   });
 
@@ -274,7 +285,7 @@ describe('step 4, more sets', () => {
   test('gives way to a correction when the first try at an imported weight misses', () => {
     expect(squatter({}, flatImport()).train(FAR).summary.alternative).toMatchObject({
       kind: 'calibrate',
-      plan: { weightKg: 90 },
+      plan: lifting({ weightKg: 90 }),
     });
   });
 
@@ -289,7 +300,7 @@ describe('step 4, more sets', () => {
     expect(advice).toMatchObject({ status: { kind: 'plateau' }, state: 'waiting' });
     expect(advice.alternative).toMatchObject({
       kind: 'extraVolume',
-      next: { sets: 5, weightKg: 100 },
+      next: lifting({ sets: 5, weightKg: 100 }),
     });
   });
 
@@ -308,7 +319,7 @@ describe('step 4, more sets', () => {
       id: FIRST_MONDAY,
       days: ['a', null, null, 'a', null, null, null],
     };
-    expect(squatter({}, flatImport(), twice).advice.alternative?.next.sets).toBe(4);
+    expect(straight(squatter({}, flatImport(), twice).advice.alternative?.next).sets).toBe(4);
   });
 
   test('gives way to a variation at 20 weekly sets for the muscle', () => {
@@ -321,23 +332,26 @@ describe('step 4, more sets', () => {
     expect(squatter({}, flatImport(), cutting).advice.state).toBe('none');
     expect(stalledTwice(cutting).summary.alternative).toMatchObject({
       kind: 'stepBack',
-      plan: { weightKg: 97.5 },
+      plan: lifting({ weightKg: 97.5 }),
     });
   });
 
   test('a new best lets the sets stay', () => {
     const athlete = squatter({}, flatImport()).accept().weekly({});
     athlete.accept(athlete.summary.suggestion).weekly({});
-    expect(athlete.summary.alternative).toMatchObject({ kind: 'addSets', plan: { sets: 5 } });
-    expect(athlete.accept().planned.sets).toBe(5);
+    expect(athlete.summary.alternative).toMatchObject({
+      kind: 'addSets',
+      plan: lifting({ sets: 5 }),
+    });
+    expect(straight(athlete.accept().planned).sets).toBe(5);
   });
 
   test('fatigue takes the sets away for good', () => {
     const athlete = squatter({}, flatImport()).accept().train();
     for (let day = 0; day < 3; day++) athlete.wait(2).train({}, TIRED);
     expect(
-      athlete.decline(deloadAdvice(athlete.logbook, athlete.today)?.offer).wait(1).targets()
-        .prescription.sets,
+      athlete.decline(deloadAdvice(athlete.logbook, athlete.today)?.offer).wait(1).targets().sets
+        .length,
     ).toBe(3);
     expect(nextWeek(athlete.train().weekly({}, {})).sets).toBe(3);
     expect(outcome(athlete)).toBe('fatigued');
@@ -364,14 +378,14 @@ describe('step 5, a variation', () => {
     const weeks = times(4, 0).map(() => {
       const { exercise, prescription } = athlete.wait(7).targets();
       expect(athlete.train().summary.state).toBe('none');
-      return [exercise.id, prescription.weightKg];
+      return [exercise.id, prescription.baseKg];
     });
     expect(new Set(weeks.map(([id]) => id))).toEqual(new Set(['paused-squat']));
     expect(new Set(weeks.map(([, weightKg]) => weightKg)).size).toBe(4);
     expect(athlete.wait(7).targets()).toMatchObject({
       exercise: { id: 'back-squat' },
       adjustments: ['calibration'],
-      prescription: { weightKg: 95, sets: 3 },
+      prescription: lifting({ weightKg: 95, sets: 3 }),
     });
   });
 
@@ -421,8 +435,8 @@ describe('fatigue', () => {
     const athlete = after(...times(2, [weak, weak]));
     athlete.accept(deloadOf(athlete)?.offer).wait(7);
     expect(athlete.day().notice).toEqual({ kind: 'deload', endsOn: athlete.today });
-    expect(athlete.targets().prescription).toMatchObject({ sets: 2, weightKg: 90 });
-    expect(athlete.train().wait(1).targets().prescription).toMatchObject({
+    expect(straight(athlete.targets().prescription)).toMatchObject({ sets: 2, weightKg: 90 });
+    expect(straight(athlete.train().wait(1).targets().prescription)).toMatchObject({
       sets: 3,
       weightKg: 100,
     });

@@ -13,15 +13,11 @@ import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { profileOf } from '../../logbook/settings';
-import {
-  directionOf,
-  easedByAtLeastAStep,
-  percentHarder,
-  stepDown,
-} from '../../prescription/difficulty';
-import { floorOf, withReps } from '../../prescription/prescription';
+import { directionBetween, easedByAtLeastAStep, stepDown } from '../../prescription/adjust';
+import { percentHarder } from '../../prescription/difficulty';
+import { leastRepsOf, topRepsOf, withReps } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import type { Proposal, Terms } from '../offers/offers';
 import { stallReason } from '../offers/result';
 import type { PlannedLift } from '../planned-lift';
@@ -61,9 +57,9 @@ function withinReach({ outings, setup }: PlannedLift, stalled: Prescription): Pr
   const made = lastOf(
     outings.filter((each) => wasMade(each) && isTypical(each) && !wasAdjusted(each, 'moreSets')),
   );
-  if (!made || floorOf(made.target) > floorOf(stalled)) return stepped;
-  const easier = withReps({ ...stalled, weightKg: made.loadKg }, made.target.reps);
-  return directionOf(stalled, asLifted(made), setup.loading) === 'down' ? easier : stepped;
+  if (!made || leastRepsOf(made.target) > leastRepsOf(stalled)) return stepped;
+  const easier = withReps({ ...stalled, baseKg: made.baseKg }, topRepsOf(made.target));
+  return directionBetween(stalled, asLifted(made), setup.loading) === 'down' ? easier : stepped;
 }
 
 const lastVerdict = ({ outings }: PlannedLift) =>
@@ -82,7 +78,7 @@ function moreWork(lift: PlannedLift, plan: Prescription, made: Prescription) {
 function reset(stall: Stall, setup: LiftSetup): Terms {
   const plan = planAsLifted(stall.last);
   const below = stepDown(plan, setup);
-  const isCoarse = percentHarder(below.weightKg, plan.weightKg, setup) > COARSE_PERCENT;
+  const isCoarse = percentHarder(below.baseKg, plan.baseKg, setup) > COARSE_PERCENT;
   return isCoarse ? { kind: 'stepBack', plan: below } : proposeRebuild(stall, setup);
 }
 
@@ -90,12 +86,12 @@ function reset(stall: Stall, setup: LiftSetup): Terms {
 export function afterTooBigAStep({ outings, setup, plan }: PlannedLift): Proposal | undefined {
   const last = lastOf(outings);
   const made = lastOf(outings.filter((each) => wasMade(each) && !isSetAside(each)));
-  if (!last || !made || !isTypical(last) || !isSameWeight(last.loadKg, last.target.weightKg))
+  if (!last || !made || !isTypical(last) || !isSameWeight(last.baseKg, last.target.baseKg))
     return undefined;
   const percent = percentHarder(made.loadKg, last.loadKg, setup);
   if (percent <= COARSE_PERCENT || openingShortfall(last) < FAR_SHORT_REPS) return undefined;
   return {
-    terms: { kind: 'stepBack', plan: { ...plan, weightKg: made.loadKg } },
+    terms: { kind: 'stepBack', plan: { ...plan, baseKg: made.baseKg } },
     reason: { kind: 'bigStep', weightKg: last.loadKg, percent: Math.round(percent) },
   };
 }
@@ -140,7 +136,7 @@ function afterNoGain(lift: PlannedLift, status: LiftStatus): Proposal | undefine
 export function ladderStep(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
   if (status.kind !== 'stalled') return afterNoGain(lift, status);
   // Whoever keeps missing above the plan has the plan to go back to.
-  if (isHarderLoad(status.last.loadKg, status.last.target.weightKg, lift.setup.loading))
+  if (isHarderLoad(status.last.baseKg, status.last.target.baseKg, lift.setup.loading))
     return undefined;
   return { terms: afterStall(lift, status), reason: stallReason(status, lift.setup) };
 }

@@ -1,11 +1,18 @@
+import {
+  isMiss,
+  isTypical,
+  openingShortfall,
+  totalReps,
+  wasMade,
+  type Outing,
+} from '../../analysis/outing';
+import { stallIn } from '../../analysis/stall';
 import { daysBetween } from '../../calendar';
 import { isSameWeight } from '../../loads/units';
+import { topRepsOf, withRest } from '../../prescription/scheme';
 import { MAX_REST_SEC } from '../../schema/fields';
 import type { Proposal } from '../offers/offers';
-import { isMiss, isTypical, totalReps, wasMade, type Outing } from '../../analysis/outing';
 import type { PlannedLift } from '../planned-lift';
-import { floorOf } from '../../prescription/prescription';
-import { stallIn } from '../../analysis/stall';
 import { endedBy, type CourseRules } from './course';
 
 // Step 1 of the ladder: a first set that held shows the strength is there, and the rest is not.
@@ -31,19 +38,19 @@ function keepsFading({ outings, setup }: PlannedLift, last: Outing) {
   const recent = outings.filter(isTypical).slice(-FADING_SESSIONS);
   const fades = (outing: Outing) =>
     outing.verdict === 'inRange' &&
-    (outing.sets[0]?.reps ?? 0) >= last.target.reps &&
+    (outing.topSets[0]?.reps ?? 0) >= topRepsOf(last.target) &&
     isSameWeight(outing.loadKg, last.loadKg) &&
     totalReps(outing, setup) >= totalReps(last, setup);
   return recent.length === FADING_SESSIONS && recent.every(fades);
 }
 
 export function proposeMoreRest(lift: PlannedLift, outing: Outing): Proposal | undefined {
-  const { plan, target, sets } = outing;
-  const hasFirstHeld = isMiss(outing) && (sets[0]?.reps ?? 0) >= floorOf(target);
+  const { plan, target } = outing;
+  const hasFirstHeld = isMiss(outing) && openingShortfall(outing) <= 0;
   if (!isTypical(outing) || !(hasFirstHeld || keepsFading(lift, outing))) return undefined;
   if (plan.restSec >= MAX_REST_SEC || target.restSec > plan.restSec) return undefined;
   const restSec = Math.min(MAX_REST_SEC, plan.restSec + EXTRA_SEC);
-  const next = { ...plan, restSec };
+  const next = withRest(plan, restSec);
   if (isMiss(outing) && restSec <= MOST_KEPT_SEC && hasHelped(lift, outing))
     return { terms: { kind: 'keepRest', plan: next }, reason: { kind: 'restHelped', restSec } };
   return {

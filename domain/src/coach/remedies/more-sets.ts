@@ -1,9 +1,16 @@
-import { MAX_SETS } from '../../schema/fields';
-import type { LiftSetup } from '../../prescription/setup';
-import type { Terms } from '../offers/offers';
-import { isMiss, planAsLifted, repsTowardFloor, wasMade } from '../../analysis/outing';
-import { floorOf } from '../../prescription/prescription';
+import { isMiss, planAsLifted, totalReps, wasMade } from '../../analysis/outing';
 import type { Stall } from '../../analysis/stall';
+import {
+  floorOf,
+  isStraight,
+  leastRepsOf,
+  setCountOf,
+  straightSets,
+  topTargetOf,
+} from '../../prescription/scheme';
+import type { LiftSetup } from '../../prescription/setup';
+import { MAX_SETS } from '../../schema/fields';
+import type { Terms } from '../offers/offers';
 import { endedBy, type CourseRules } from './course';
 
 // Step 2: nearly there, so the same load and about the same reps in shorter sets.
@@ -16,15 +23,19 @@ const MISSES = 2;
 /** 3 × 5 becomes 5 × 3, and 3 × 10 becomes 4 × 8. */
 export function proposeMoreSets({ last }: Stall, setup: LiftSetup): Terms | undefined {
   const plan = planAsLifted(last);
-  const wanted = plan.sets * floorOf(plan);
-  if (wanted - repsTowardFloor(last, setup) > MOST_REPS_SHORT) return undefined;
+  const [count, least] = [setCountOf(plan), leastRepsOf(plan)];
   // More sets at a back-off weight would not be more practice at the load.
-  if (plan.backoffPercent !== undefined || floorOf(plan) === 1) return undefined;
-  const reps = Math.max(floorOf(plan) - REPS_OFF_EACH_SET, Math.ceil(floorOf(plan) / 2));
-  const sets = Math.max(plan.sets + 1, Math.round(wanted / reps));
+  if (!isStraight(plan) || least === 1) return undefined;
+  if (count * least - totalReps(last, setup, floorOf) > MOST_REPS_SHORT) return undefined;
+  const reps = Math.max(least - REPS_OFF_EACH_SET, Math.ceil(least / 2));
+  const sets = Math.max(count + 1, Math.round((count * least) / reps));
   if (sets > MAX_SETS) return undefined;
-  const { weightKg, restSec } = plan;
-  return { kind: 'moreSets', plan, next: { sets, reps, weightKg, restSec } };
+  const { minReps, ...target } = topTargetOf(plan);
+  return {
+    kind: 'moreSets',
+    plan,
+    next: { ...plan, scheme: straightSets(sets, { ...target, reps }) },
+  };
 }
 
 export const moreSets: CourseRules = {

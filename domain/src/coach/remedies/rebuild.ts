@@ -1,13 +1,14 @@
+import { asLifted, completes, planAsLifted, wasMade, type Outing } from '../../analysis/outing';
+import { stallIn, type Stall } from '../../analysis/stall';
 import { defaultStep } from '../../loads/loadable';
 import { toKg } from '../../loads/units';
+import { easedByAtLeastAStep, gentlestOf, stepToward } from '../../prescription/adjust';
+import { isSameWork } from '../../prescription/compare';
+import type { LiftSetup } from '../../prescription/setup';
+import { inOwnUnit } from '../../prescription/weights';
 import type { LiftOffer } from '../../schema/decision';
-import type { Prescription } from '../../schema/plan';
-import { easedByAtLeastAStep, gentlestOf, stepToward } from '../../prescription/difficulty';
-import { inOwnUnit, type LiftSetup } from '../../prescription/setup';
+import type { Prescription } from '../../schema/prescription';
 import type { Terms } from '../offers/offers';
-import { asLifted, completes, planAsLifted, wasMade, type Outing } from '../../analysis/outing';
-import { isSameWork } from '../../prescription/prescription';
-import { stallIn, type Stall } from '../../analysis/stall';
 import { endedBy, type CourseRules } from './course';
 
 // Step 3: back off, and climb to the old load with a run-up.
@@ -24,7 +25,7 @@ export function proposeRebuild({ last }: Stall, setup: LiftSetup): Terms {
 /** Half a step up where the plates allow it, and otherwise the next weight. */
 export function rebuiltFrom(from: Prescription, { plan, next }: LiftOffer, setup: LiftSetup) {
   const stepKg = setup.ownStepKg ?? toKg(defaultStep(setup.exercise, setup.rack), setup.rack.id);
-  const dropKg = Math.abs(plan.weightKg - next.weightKg);
+  const dropKg = Math.abs(plan.baseKg - next.baseKg);
   return stepToward(from, plan, setup, Math.max(stepKg / 2, dropKg / MOST_STEPS));
 }
 

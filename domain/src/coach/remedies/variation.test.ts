@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { planned, profile } from '../../../test/builders';
+import { lifting, planned, profile } from '../../../test/builders';
 import { present, times, Trainee } from '../../../test/trainee';
 import { liftOn } from '../planned-lift';
 import { fullWork } from '../wording/phrases';
@@ -52,7 +52,7 @@ describe('a close variation on a coarse rack', () => {
   test('does not give up a whole step to keep reps in hand', () => {
     expect(flyer().summary.alternative).toMatchObject({
       otherExerciseId: 'incline-dumbbell-fly',
-      next: { weightKg: 10 },
+      next: lifting({ weightKg: 10 }),
     });
   });
 

@@ -2,13 +2,24 @@ import { asLifted, isMiss, isTypical, weakestReps } from '../../analysis/outing'
 import { lastOf } from '../../collections';
 import { isHarderLoad, type Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
-import { easierOf, stepDown, weightForReps } from '../../prescription/difficulty';
-import { floorOf, withReps } from '../../prescription/prescription';
+import { isUnloaded, stepDown } from '../../prescription/adjust';
+import { amountOf, withAmount } from '../../prescription/amount';
+import { easierOf, weightForReps } from '../../prescription/difficulty';
+import {
+  leastRepsOf,
+  mapTargets,
+  setCountOf,
+  straightSets,
+  topRepsOf,
+  topTargetOf,
+  withReps,
+} from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
+import { topWeightOf, withTopWeight } from '../../prescription/weights';
 import { closeVariationOf } from '../../program/edit/swaps';
 import { estimateStartWeight } from '../../program/generate/start-weight';
 import type { Exercise } from '../../schema/exercise';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import type { Terms } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
 import { climbed, isBigStepFrom } from './climb';
@@ -25,11 +36,12 @@ const LOWER = { fromReps: 8, share: 0.6 };
 const hasJustMissed = ({ outings }: PlannedLift) => outings.slice(-1).some(isMiss);
 
 /** What every set at the weight of `made` can be trusted to reach. */
-function provenSet({ outings }: PlannedLift, made: Prescription): Lifted {
+function provenSet({ outings, setup }: PlannedLift, made: Prescription): Lifted {
   const last = lastOf(
-    outings.filter((each) => isTypical(each) && isSameWeight(each.loadKg, made.weightKg)),
+    outings.filter((each) => isTypical(each) && isSameWeight(each.baseKg, made.baseKg)),
   );
-  return { weightKg: made.weightKg, reps: Math.max(floorOf(made), last ? weakestReps(last) : 0) };
+  const reps = Math.max(leastRepsOf(made), last ? weakestReps(last) : 0);
+  return { weightKg: topWeightOf(made, setup), reps };
 }
 
 /** It leaves reps in hand, unless on a coarse rack that would cost a whole big step. */
@@ -41,42 +53,38 @@ function weightToStart(proven: Lifted, reps: number, setup: LiftSetup) {
 /** Heavier for fewer reps where that suits the lift and can be loaded, or else lighter for more. */
 function otherRepRange(lift: PlannedLift, made: Prescription): Prescription {
   const { setup } = lift;
-  const { sets, restSec } = made;
   // With no load to change, the sets get shorter.
-  if (made.weightKg === 0 && setup.loading !== 'assisted')
-    return {
-      sets: Math.max(sets, SHORT_SETS),
-      reps: Math.ceil(made.reps / 2),
-      weightKg: 0,
-      restSec,
-    };
-  const loaded = (scheme: Prescription) => ({
-    ...scheme,
-    weightKg: weightToStart(provenSet(lift, made), floorOf(scheme), setup),
-  });
-  const lower = loaded({
-    ...made,
-    minReps: undefined,
-    reps: Math.round(floorOf(made) * LOWER.share),
-  });
+  if (isUnloaded(made, setup.loading)) {
+    const { minReps, ...target } = topTargetOf(made);
+    const short = withAmount(target, Math.ceil(amountOf(target) / 2));
+    return { ...made, scheme: straightSets(Math.max(setCountOf(made), SHORT_SETS), short) };
+  }
+  const loaded = (sets: Prescription) =>
+    withTopWeight(sets, weightToStart(provenSet(lift, made), leastRepsOf(sets), setup), setup);
+  const lower = loaded(
+    mapTargets(made, ({ minReps, ...target }) => ({
+      ...target,
+      reps: Math.max(1, Math.round((minReps ?? target.reps) * LOWER.share)),
+    })),
+  );
   const goesLower =
     setup.exercise.isCompound &&
-    floorOf(made) >= LOWER.fromReps &&
+    leastRepsOf(made) >= LOWER.fromReps &&
     !hasJustMissed(lift) &&
-    isHarderLoad(lower.weightKg, lift.plan.weightKg, setup.loading);
-  return goesLower ? lower : loaded(withReps(made, made.reps + HIGHER_BY_REPS));
+    isHarderLoad(lower.baseKg, lift.plan.baseKg, setup.loading);
+  return goesLower ? lower : loaded(withReps(made, topRepsOf(made) + HIGHER_BY_REPS));
 }
 
 /** From the variation's own history, or else in the usual proportion to the lift. */
 function startWeightOf(lift: PlannedLift, other: Exercise, made: Prescription) {
   const { logbook, date, setup } = lift;
-  const estimate = estimateStartWeight(logbook, other, made.reps + REPS_IN_HAND);
+  const estimate = estimateStartWeight(logbook, other, topRepsOf(made) + REPS_IN_HAND);
   const { relativeMax, equipment } = setup.exercise;
   if (estimate.source === 'own' || !relativeMax || !other.relativeMax) return estimate.weightKg;
   if (other.equipment !== equipment || other.loading !== 'external') return estimate.weightKg;
-  const weightKg = (made.weightKg * other.relativeMax) / relativeMax;
+  const weightKg = (topWeightOf(made, setup) * other.relativeMax) / relativeMax;
   const alike = { ...provenSet(lift, made), weightKg };
-  return weightToStart(alike, floorOf(made), setupOf(logbook, other.id, date));
+  return weightToStart(alike, leastRepsOf(made), setupOf(logbook, other.id, date));
 }
 
 /** `made` is work that the athlete can complete on the lift itself. */
@@ -84,15 +92,15 @@ export function proposeVariation(lift: PlannedLift, plan: Prescription, made: Pr
   const { logbook, setup } = lift;
   const other = closeVariationOf(logbook, setup.exercise);
   // Without a load to set, nothing says how hard another exercise would be.
-  const isOther = other !== undefined && made.weightKg > 0;
+  const isOther = other !== undefined && made.baseKg > 0;
   const start = isOther
-    ? { ...plan, weightKg: startWeightOf(lift, other, made) }
+    ? withTopWeight(plan, startWeightOf(lift, other, made), setup)
     : otherRepRange(lift, made);
   const { grid } = isOther ? setupOf(logbook, other.id, lift.date) : setup;
   // Not even another exercise makes a heavier weight right after a miss.
-  const madeKg = easierOf(made.weightKg, grid.nearest(made.weightKg), setup.loading);
-  const mostKg = hasJustMissed(lift) ? madeKg : start.weightKg;
-  const next = { ...start, weightKg: easierOf(start.weightKg, mostKg, setup.loading) };
+  const madeKg = easierOf(made.baseKg, grid.nearest(made.baseKg), setup.loading);
+  const mostKg = hasJustMissed(lift) ? madeKg : start.baseKg;
+  const next = { ...start, baseKg: easierOf(start.baseKg, mostKg, setup.loading) };
   return { kind: 'variation', plan, next, ...(isOther && { otherExerciseId: other.id }) };
 }
 

@@ -7,13 +7,20 @@ import { isSameWeight } from '../../loads/units';
 import { within } from '../../logbook/sessions';
 import { liftedSets } from '../../logbook/sets';
 import { percentHarder, repsAt } from '../../prescription/difficulty';
-import { floorOf, withReps } from '../../prescription/prescription';
+import {
+  leastRepsOf,
+  liftsItsBase,
+  mapTargets,
+  topRepsOf,
+  withReps,
+} from '../../prescription/scheme';
+import { topWeightOf } from '../../prescription/weights';
 import { MAX_REPS } from '../../schema/fields';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import type { Proposal, Terms } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
 import { outlookOf, type Outlook } from './outlook';
-import { earnedWeight, loadableStep, steppedWeight, suggestionFor } from './progression';
+import { earnedBase, loadableStep, steppedWeight, suggestionFor } from './progression';
 
 /** A session that earned a step, and what that step would be. */
 export interface Success {
@@ -47,15 +54,15 @@ const OUTGROWN = {
 export function successOf(lift: PlannedLift): Success | undefined {
   const { setup } = lift;
   const outing = lastOf(lift.outings);
-  const currentKg = outing && earnedWeight(outing, setup);
+  const currentKg = outing && earnedBase(outing, setup);
   if (!outing || currentKg === undefined) return undefined;
-  const current = { ...outing.plan, weightKg: currentKg };
+  const current = { ...outing.plan, baseKg: currentKg };
   const suggestion = suggestionFor(current, setup);
   if (!suggestion) return undefined;
   const { kind, plan } = suggestion;
-  const loadableKg =
-    kind === 'increase' ? loadableStep(currentKg, plan.weightKg, setup) : undefined;
-  const step = { ...plan, weightKg: loadableKg ?? plan.weightKg };
+  const isLifted = kind === 'increase' && liftsItsBase(plan);
+  const loadableKg = isLifted ? loadableStep(currentKg, plan.baseKg, setup) : undefined;
+  const step = { ...plan, baseKg: loadableKg ?? plan.baseKg };
   return { lift, outing, current, suggestion, step, outlook: outlookOf(lift, step) };
 }
 
@@ -89,9 +96,13 @@ export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | u
   if (otherExerciseId === undefined) return undefined;
 
   const reps = startRepsOf(lift, otherExerciseId, outing);
-  const range = lift.plan.minReps !== undefined && { minReps: Math.ceil(reps / 2) };
+  const plan = mapTargets({ ...lift.plan, baseKg: 0 }, (target) => ({
+    ...target,
+    reps,
+    ...(target.minReps !== undefined && { minReps: Math.ceil(reps / 2) }),
+  }));
   return {
-    terms: { kind: 'harder', plan: { ...lift.plan, weightKg: 0, reps, ...range }, otherExerciseId },
+    terms: { kind: 'harder', plan, otherExerciseId },
     reason: { kind: 'outgrown', sets: OUTGROWN.sets, reps: Math.min(...easy.map(weakestReps)) },
   };
 }
@@ -102,44 +113,54 @@ export function twoSteps({
   current,
   step,
 }: Success): Proposal | undefined {
-  const spare = repsInHand(outing) - current.reps;
+  const spare = repsInHand(outing) - topRepsOf(current);
   if (spare < PLENTY_TO_SPARE) return undefined;
   const reason = { kind: 'repsToSpare', reps: PLENTY_TO_SPARE } as const;
-  if (step.reps > current.reps) {
-    const plan = withReps(current, current.reps + spare - 1);
-    return plan.reps > step.reps ? { terms: { kind: 'twoSteps', plan }, reason } : undefined;
+  if (topRepsOf(step) > topRepsOf(current)) {
+    const plan = withReps(current, topRepsOf(current) + spare - 1);
+    return topRepsOf(plan) > topRepsOf(step)
+      ? { terms: { kind: 'twoSteps', plan }, reason }
+      : undefined;
   }
-  const weightKg = loadableStep(step.weightKg, steppedWeight(step.weightKg, setup), setup);
-  if (weightKg === undefined) return undefined;
-  if (Math.round(percentHarder(current.weightKg, weightKg, setup)) > MOST_AT_ONCE_PERCENT)
+  const baseKg = loadableStep(step.baseKg, steppedWeight(step.baseKg, setup), setup);
+  if (baseKg === undefined) return undefined;
+  if (Math.round(percentHarder(current.baseKg, baseKg, setup)) > MOST_AT_ONCE_PERCENT)
     return undefined;
   return {
-    terms: { kind: 'twoSteps', plan: { ...current, weightKg } },
+    terms: { kind: 'twoSteps', plan: { ...current, baseKg } },
     reason,
   };
 }
 
 /** The reps at the current weight that are worth the target reps at the next. */
 const repsWorthTheStep = ({ lift, current, step }: Success) =>
-  Math.round(repsAt({ ...step, reps: floorOf(step) }, current.weightKg, lift.setup));
+  Math.round(
+    repsAt({ weightKg: step.baseKg, reps: leastRepsOf(step) }, current.baseKg, lift.setup),
+  );
 
 /** A set of that very session made its reps at the next weight. */
 const hasTriedTheStep = ({ lift, outing, step }: Success) =>
-  outing.sets.some(({ weightKg }) => !isHarderLoad(step.weightKg, weightKg, lift.setup.loading));
+  outing.sets.some(
+    ({ weightKg }) => !isHarderLoad(topWeightOf(step, lift.setup), weightKg, lift.setup.loading),
+  );
 
 export function buildReps(success: Success): Proposal | undefined {
   const { lift, outing, current, step } = success;
-  const percent = percentHarder(current.weightKg, step.weightKg, lift.setup);
+  const percent = percentHarder(current.baseKg, step.baseKg, lift.setup);
   const aimReps = Math.min(
     repsWorthTheStep(success),
-    Math.max(MOST_AIM.reps, current.reps + MOST_AIM.overTarget),
+    Math.max(MOST_AIM.reps, topRepsOf(current) + MOST_AIM.overTarget),
   );
   if (Math.round(percent * 10) <= BIG_STEP_PERCENT * 10) return undefined;
   if (aimReps <= repsInHand(outing) || aimReps > MAX_REPS || hasTriedTheStep(success))
     return undefined;
   return {
     terms: { kind: 'buildReps', plan: current, aimReps },
-    reason: { kind: 'bigStep', weightKg: step.weightKg, percent: Math.round(percent) },
+    reason: {
+      kind: 'bigStep',
+      weightKg: topWeightOf(step, lift.setup),
+      percent: Math.round(percent),
+    },
   };
 }
 
@@ -152,8 +173,8 @@ export function stay({ outing, current, step, outlook }: Success): Proposal | un
 }
 
 export function nearestLoadable({ suggestion, step }: Success): Proposal | undefined {
-  const { weightKg } = suggestion.plan;
-  if (isSameWeight(weightKg, step.weightKg)) return undefined;
+  const { baseKg: weightKg } = suggestion.plan;
+  if (isSameWeight(weightKg, step.baseKg)) return undefined;
   return {
     terms: { kind: 'nearestLoadable', plan: step },
     reason: { kind: 'notLoadable', weightKg },

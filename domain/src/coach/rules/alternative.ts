@@ -1,7 +1,8 @@
 import { isSetAside, openingShortfall, wasAdjusted, type Outing } from '../../analysis/outing';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
-import { directionOf } from '../../prescription/difficulty';
+import { directionBetween } from '../../prescription/adjust';
+import { setCountOf, withSetCount } from '../../prescription/scheme';
 import { isAsleep } from '../offers/answers';
 import type { Proposal } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
@@ -57,7 +58,7 @@ function recalibration(lift: PlannedLift, outing: Outing, success?: Success) {
   const proposal = calibrated(lift, outing);
   if (!proposal || !success) return proposal;
   // After a success it is worth a button only if it goes beyond the suggestion.
-  const direction = directionOf(success.step, proposal.terms.plan, lift.setup.loading);
+  const direction = directionBetween(success.step, proposal.terms.plan, lift.setup.loading);
   return direction === 'up' ? proposal : undefined;
 }
 
@@ -66,10 +67,10 @@ function keptSets(lift: PlannedLift, outing: Outing, success?: Success): Proposa
   const course = interventionOf(lift);
   if (!course || isRunning(course) || course.exit !== 'newBest' || course.outing !== outing)
     return undefined;
-  const { sets } = outing.target;
+  const sets = setCountOf(outing.target);
   const isStepLikely = success && !buildReps(success) && !stay(success);
   return {
-    terms: { kind: 'addSets', plan: { ...(isStepLikely ? success.step : lift.plan), sets } },
+    terms: { kind: 'addSets', plan: withSetCount(isStepLikely ? success.step : lift.plan, sets) },
     reason: { kind: 'newBest', sets },
   };
 }
@@ -102,7 +103,7 @@ function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
   }
   if (runningAim(lift) && buildReps(success)) return [];
   // Under the plan the choice is between the suggestion and keeping the plan.
-  if (isHarderLoad(outing.target.weightKg, success.current.weightKg, lift.setup.loading))
+  if (isHarderLoad(outing.target.baseKg, success.current.baseKg, lift.setup.loading))
     return [...first, () => nearestLoadable(success)];
   return [
     ...first,

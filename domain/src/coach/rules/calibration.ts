@@ -14,14 +14,18 @@ import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import {
-  directionOf,
+  directionBetween,
   easedByAtLeastAStep,
   gentlestOf,
-  weightForReps,
-} from '../../prescription/difficulty';
-import { floorOf, isSameWork, withReps } from '../../prescription/prescription';
+  isUnloaded,
+} from '../../prescription/adjust';
+import { measureOf } from '../../prescription/amount';
+import { isSameWork } from '../../prescription/compare';
+import { weightForReps } from '../../prescription/difficulty';
+import { leastRepsOf, topRepsOf, topTargetOf, withReps } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
-import type { Prescription } from '../../schema/plan';
+import { withTopWeight } from '../../prescription/weights';
+import type { Prescription } from '../../schema/prescription';
 import type { Proposal } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
 
@@ -50,14 +54,14 @@ function fittedTo(
   inHand: number,
   setup: LiftSetup,
 ): Prescription {
-  const lifted = { ...plan, weightKg };
-  const floor = floorOf(plan);
+  const lifted = withTopWeight(plan, weightKg, setup);
+  const [floor, top] = [leastRepsOf(plan), topRepsOf(plan)];
   if (inHand === 0) return easedByAtLeastAStep(lifted, AFTER_FAILURE_PERCENT, setup);
-  if (inHand >= floor && inHand <= plan.reps + REPS_IN_HAND) return lifted;
-  if (weightKg === 0 && setup.loading !== 'assisted')
-    return withReps(lifted, inHand < floor ? plan.reps - floor + inHand : inHand - REPS_IN_HAND);
-  const reps = (inHand < floor ? floor : plan.reps) + REPS_IN_HAND;
-  return { ...plan, weightKg: weightForReps({ weightKg, reps: inHand }, reps, setup) };
+  if (inHand >= floor && inHand <= top + REPS_IN_HAND) return lifted;
+  if (isUnloaded(lifted, setup.loading))
+    return withReps(lifted, inHand < floor ? top - floor + inHand : inHand - REPS_IN_HAND);
+  const reps = (inHand < floor ? floor : top) + REPS_IN_HAND;
+  return withTopWeight(plan, weightForReps({ weightKg, reps: inHand }, reps, setup), setup);
 }
 
 /** Meeting a cautious target, with no word on effort or with plenty left, says nothing against the plan. */
@@ -65,21 +69,21 @@ const wasUntelling = (outing: Outing, { loading }: LiftSetup) =>
   wasMade(outing) &&
   !outing.sets.some(fellShort) &&
   (repsLeftIn(outing) === undefined || wasEasy(outing)) &&
-  !isHarderLoad(outing.target.weightKg, outing.loadKg, loading);
+  !isHarderLoad(outing.target.baseKg, outing.baseKg, loading);
 
 /** Under half the reps in every set is no near miss, and repeating it would show nothing. */
 export function afterFarMiss(lift: PlannedLift, outing: Outing) {
-  const isFar = outing.sets.every(({ reps }) => 2 * reps < floorOf(outing.target));
+  const isFar = outing.topSets.every(({ reps }) => 2 * reps < leastRepsOf(outing.target));
   return isFar && isTypical(outing) ? calibrated(lift, outing) : undefined;
 }
 
 /** Every set was made within the range, all at one weight that is not the plan's. */
 export function atOwnWeight(outing: Outing): Proposal | undefined {
-  const { plan, target, sets, loadKg, verdict } = outing;
+  const { plan, target, topSets: sets, loadKg, baseKg, verdict } = outing;
   const [set] = sets;
   const isOwn =
     isSameWork(plan, target) &&
-    !isSameWeight(loadKg, plan.weightKg) &&
+    !isSameWeight(baseKg, plan.baseKg) &&
     sets.every(({ weightKg }) => isSameWeight(weightKg, loadKg));
   if (!set || !isOwn || verdict !== 'inRange' || !isTypical(outing)) return undefined;
   return {
@@ -90,16 +94,21 @@ export function atOwnWeight(outing: Outing): Proposal | undefined {
 
 /** The plan that the last set of `outing` supports, from its reps and the effort given. */
 export function calibrated({ setup }: PlannedLift, outing: Outing): Proposal | undefined {
-  const { plan, sets } = outing;
-  const set = plan.backoffPercent === undefined ? lastOf(sets) : sets[0];
-  if (!set) return undefined;
+  const { plan, sets, topSets } = outing;
+  const set = lastOf(topSets);
+  if (!set || measureOf(topTargetOf(plan)) !== 'reps') return undefined;
   const { weightKg, reps } = set;
-  const left = set === lastOf(sets) ? (repsLeftIn(outing) ?? 0) : 0;
-  const fit = fittedTo(plan, weightKg, Math.min(reps + left, plan.reps + MOST_SPARE_REPS), setup);
+  const left = set === lastOf(sets) ? Math.floor(repsLeftIn(outing) ?? 0) : 0;
+  const fit = fittedTo(
+    plan,
+    weightKg,
+    Math.min(reps + left, topRepsOf(plan) + MOST_SPARE_REPS),
+    setup,
+  );
   // Nothing harder follows a miss, however the last set went.
   const settled = isMiss(outing) ? gentlestOf(fit, planAsLifted(outing), setup.loading) : fit;
 
-  const direction = directionOf(plan, settled, setup.loading);
+  const direction = directionBetween(plan, settled, setup.loading);
   const isFounded = direction === 'up' ? !isMiss(outing) : !wasUntelling(outing, setup);
   if (direction === 'same' || !isFounded) return undefined;
   return {

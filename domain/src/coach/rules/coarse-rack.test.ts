@@ -1,11 +1,11 @@
 import { expect, test } from 'vitest';
-import { planned } from '../../../test/builders';
+import { lifting, planned, straight } from '../../../test/builders';
 import { times, Trainee } from '../../../test/trainee';
 import { acceptAll } from '../offers/decide';
 import { wordNext, wordOutlook } from '../wording/advice';
 import { offerLabel } from '../wording/offers';
-import { wordReason } from '../wording/reasons';
 import { fullWork } from '../wording/phrases';
+import { wordReason } from '../wording/reasons';
 
 const curler = (weightKg: number) =>
   new Trainee([planned('dumbbell-curl', { minReps: 12, reps: 15, weightKg })], {
@@ -18,7 +18,7 @@ function rowOf({ summary, context }: Trainee) {
   const { reason, alternative } = summary;
   return [
     wordNext(summary, context),
-    wordOutlook(summary),
+    wordOutlook(summary, context),
     wordReason(reason, context),
     alternative && offerLabel(alternative, context),
   ];
@@ -34,7 +34,7 @@ test('while reps are built, the row shows the weight that stays and keeps the wa
   const athlete = curler(5).train().accept().weekly(times(3, 16));
   expect(rowOf(athlete)).toEqual(['5 kg', 'Stays', 'Building to 25 reps', undefined]);
   expect(athlete.summary).toMatchObject({
-    suggestion: { plan: { weightKg: 7.5 } },
+    suggestion: { plan: lifting({ weightKg: 7.5 }) },
     alternativeReason: { kind: 'bigStep', percent: 50 },
   });
 });
@@ -48,12 +48,12 @@ test('a large jump that is missed by far can be taken back at once', () => {
 
 test('a stall steps back for good where there are no weights to rebuild through', () => {
   const { summary } = curler(10).weekly(...times(3, [11, 10, 9]));
-  expect(summary.alternative).toMatchObject({ kind: 'stepBack', plan: { weightKg: 7.5 } });
+  expect(summary.alternative).toMatchObject({ kind: 'stepBack', plan: lifting({ weightKg: 7.5 }) });
 });
 
 test('a reduced day takes off reps where no lighter weight is near', () => {
   const { prescription } = curler(5).targets({ readiness: { sleep: 2, soreness: 5, energy: 2 } });
-  expect(prescription).toMatchObject({ weightKg: 5, minReps: 9, reps: 12 });
+  expect(straight(prescription)).toMatchObject({ weightKg: 5, minReps: 9, reps: 12 });
 });
 
 test('dropping a weight within the range moves neither the plan nor the next first set', () => {
@@ -67,7 +67,7 @@ test('extra sets climb by reps, and do not go back to a weight that they missed'
   const athlete = curler(12.5).weekly(...times(8, [14, 13, 12]));
   expect(athlete.summary.alternative).toMatchObject({
     kind: 'extraVolume',
-    next: { weightKg: 10 },
+    next: lifting({ weightKg: 10 }),
   });
   athlete.accept();
   const after = (reps: number[]) => fullWork(athlete.weekly(reps).summary.next, athlete.context);

@@ -1,12 +1,13 @@
+import { fellShort } from '../../analysis/forecast/forecast-days';
+import { isTypical, repsAtLoad, repsLeftIn, type Outing } from '../../analysis/outing';
 import { sum } from '../../arithmetic';
 import { lastOf } from '../../collections';
-import type { Prescription } from '../../schema/plan';
 import { EPLEY_REPS, repsAt } from '../../prescription/difficulty';
-import { fellShort } from '../../analysis/forecast/forecast-days';
+import { isStraight, leastRepsOf, setCountOf } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
-import { isTypical, repsAtLoad, repsLeftIn, type Outing } from '../../analysis/outing';
+import { topWeightOf } from '../../prescription/weights';
+import type { Prescription } from '../../schema/prescription';
 import type { PlannedLift } from '../planned-lift';
-import { floorOf } from '../../prescription/prescription';
 
 // The forecast is about the first set, but an increase is usually lost in the last. Only planned
 // sessions show that: a set that fell short of its goal marks a limit, and one that met it did not.
@@ -33,14 +34,14 @@ function lastSetAt(outing: Outing, weightKg: number, setup: LiftSetup) {
 /** Nothing while the athlete has met every goal lately, and said nothing of effort. */
 export function lastSetOutlook({ outings, setup }: PlannedLift, next: Prescription) {
   const recent = outings
-    .filter((outing) => isTypical(outing) && outing.sets.length === next.sets)
+    .filter((outing) => isTypical(outing) && outing.sets.length === setCountOf(next))
     .slice(-OUTINGS_READ);
-  if (next.backoffPercent !== undefined || !recent.some(showsLimit)) return undefined;
+  if (!isStraight(next) || !recent.some(showsLimit)) return undefined;
   const weights = recent.map((_, place) => 1 / (recent.length - place));
   const weighted = recent.map(
-    (outing, place) => lastSetAt(outing, next.weightKg, setup) * (weights[place] ?? 0),
+    (outing, place) => lastSetAt(outing, topWeightOf(next, setup), setup) * (weights[place] ?? 0),
   );
   const reps = sum(weighted) / sum(weights);
   const scale = SCATTER * (EPLEY_REPS + reps);
-  return { reps: Math.floor(reps), chance: 1 / (1 + Math.exp((floorOf(next) - reps) / scale)) };
+  return { reps: Math.floor(reps), chance: 1 / (1 + Math.exp((leastRepsOf(next) - reps) / scale)) };
 }

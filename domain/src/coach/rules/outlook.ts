@@ -1,9 +1,10 @@
-import { addDays } from '../../calendar';
-import type { Prescription } from '../../schema/plan';
 import { forecastOf } from '../../analysis/forecast/forecast';
-import { lastSetOutlook } from './last-set';
+import { addDays } from '../../calendar';
+import { leastRepsOf, topRepsOf, topTargetOf } from '../../prescription/scheme';
+import { topWeightOf } from '../../prescription/weights';
+import type { Prescription } from '../../schema/prescription';
 import type { PlannedLift } from '../planned-lift';
-import { floorOf } from '../../prescription/prescription';
+import { lastSetOutlook } from './last-set';
 
 /** What to expect next time. */
 export interface Outlook {
@@ -22,14 +23,14 @@ export function outlookOf(lift: PlannedLift, next: Prescription): Outlook | unde
   const { loading, bodyWeightKg } = lift.setup;
   const forecast = forecastOf(lift.performances, {
     date: addDays(lift.date, TYPICAL_DAYS_TO_NEXT),
-    weightKg: next.weightKg,
-    targetReps: next.reps,
+    weightKg: topWeightOf(next, lift.setup),
+    targetReps: topTargetOf(next).open ? undefined : topRepsOf(next),
     loading,
     bodyWeightKg,
   });
   if (!forecast) return undefined;
   const { reps, low, high } = forecast;
-  const chance = forecast.chanceOf(floorOf(next));
+  const chance = forecast.chanceOf(leastRepsOf(next));
   const last = lastSetOutlook(lift, next) ?? { reps: low, chance };
   return { reps, low: Math.min(low, last.reps), high, chance: Math.min(chance, last.chance) };
 }

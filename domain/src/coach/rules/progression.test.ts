@@ -1,17 +1,22 @@
 import { describe, expect, test } from 'vitest';
-import { display, planned, session } from '../../../test/builders';
+import {
+  display,
+  lifting,
+  planned,
+  session,
+  straight,
+  type PlanFields,
+} from '../../../test/builders';
 import { times, Trainee } from '../../../test/trainee';
 import { fromKg, toKg } from '../../loads/units';
-import type { PlannedExercise } from '../../schema/plan';
 import type { Change } from '../../schema/records';
 import { offerLabel } from '../wording/offers';
 import { wordReason } from '../wording/reasons';
 
-const lifter = (id: string, plan: Partial<PlannedExercise> = {}, ...others: Change[]) =>
+const lifter = (id: string, plan: PlanFields = {}, ...others: Change[]) =>
   new Trainee([planned(id, plan)], others);
-const squatter = (plan?: Partial<PlannedExercise>, ...others: Change[]) =>
-  lifter('back-squat', plan, ...others);
-const suggestedKg = ({ summary }: Trainee) => summary.suggestion?.plan.weightKg;
+const squatter = (plan?: PlanFields, ...others: Change[]) => lifter('back-squat', plan, ...others);
+const suggestedKg = ({ summary }: Trainee) => summary.suggestion?.plan.baseKg;
 const ownStep = (id: string, stepKg: number): Change => ({ type: 'exerciseSetting', id, stepKg });
 const pounds = display({ weightUnit: 'lb' });
 const TIRED = { sleep: 2, soreness: 5, energy: 2 };
@@ -22,16 +27,16 @@ describe('the standard suggestion', () => {
     expect(athlete.summary).toMatchObject({
       state: 'waiting',
       change: 'up',
-      next: { weightKg: 102.5 },
+      next: lifting({ weightKg: 102.5 }),
     });
-    expect(athlete.planned.weightKg).toBe(100);
-    expect(athlete.accept().planned.weightKg).toBe(102.5);
+    expect(athlete.planned.baseKg).toBe(100);
+    expect(athlete.accept().planned.baseKg).toBe(102.5);
   });
 
   test('one set of 4 in 5 earns nothing', () => {
     const { summary } = squatter().train([5, 5, 4]);
     expect(summary.suggestion).toBeUndefined();
-    expect(summary).toMatchObject({ change: 'same', next: { weightKg: 100 } });
+    expect(summary).toMatchObject({ change: 'same', next: lifting({ weightKg: 100 }) });
   });
 
   test('an added set never decides', () => {
@@ -45,8 +50,8 @@ describe('the standard suggestion', () => {
     const athlete = squatter().train({ kg: 90 });
     expect(suggestedKg(athlete)).toBe(92.5);
     expect(athlete.summary).toMatchObject({ change: 'down', alternative: undefined });
-    expect(athlete.decline().planned.weightKg).toBe(100);
-    expect(athlete.summary).toMatchObject({ state: 'declined', next: { weightKg: 100 } });
+    expect(athlete.decline().planned.baseKg).toBe(100);
+    expect(athlete.summary).toMatchObject({ state: 'declined', next: lifting({ weightKg: 100 }) });
   });
 
   test('of mixed weights the lightest counts, if it is at least the plan', () => {
@@ -60,7 +65,10 @@ describe('the standard suggestion', () => {
     (day) => {
       const athlete = squatter().train({}, day);
       expect(athlete.logbook.history.sessions[0]?.performances[0]?.sets[0]?.weightKg).toBe(80);
-      expect(athlete.summary).toMatchObject({ state: 'none', next: { weightKg: 100, sets: 3 } });
+      expect(athlete.summary).toMatchObject({
+        state: 'none',
+        next: lifting({ weightKg: 100, sets: 3 }),
+      });
     },
   );
 
@@ -80,7 +88,7 @@ describe('the standard suggestion', () => {
       [squat, bench],
       session('2027-01-04', lifts, { status: 'partial' }),
     );
-    expect(athlete.advice.suggestion?.plan.weightKg).toBe(102.5);
+    expect(athlete.advice.suggestion?.plan.baseKg).toBe(102.5);
   });
 
   test('one lift on two days progresses separately', () => {
@@ -88,7 +96,7 @@ describe('the standard suggestion', () => {
     const athlete = lifter('bench-press', {}, { type: 'workout', id: 'b', name: 'B' }, light);
     athlete.train().wait(3).train([10, 9, 8], {}, 'b');
     expect(athlete.summary.suggestion).toBeUndefined();
-    expect(athlete.advice).toMatchObject({ state: 'waiting', next: { weightKg: 102.5 } });
+    expect(athlete.advice).toMatchObject({ state: 'waiting', next: lifting({ weightKg: 102.5 }) });
   });
 
   test('in a rep range only the top earns, and only the bottom misses', () => {
@@ -116,14 +124,14 @@ describe('the standard suggestion', () => {
     const athlete = squatter({ weightKg: toKg(225, 'lb') }, pounds);
     const shown = times(3, 0).map(() => {
       athlete.weekly({}).accept(athlete.summary.suggestion);
-      return fromKg(athlete.planned.weightKg, 'lb');
+      return fromKg(athlete.planned.baseKg, 'lb');
     });
     expect(shown).toEqual([230, 235, 240]);
   });
 
   test('changing the rest does not void it', () => {
     const athlete = squatter().train().edit({ restSec: 120 }).accept();
-    expect(athlete.planned).toMatchObject({ weightKg: 102.5, restSec: 120 });
+    expect(straight(athlete.planned)).toMatchObject({ weightKg: 102.5, restSec: 120 });
   });
 
   test('one far under the plan does not wait on Today', () => {
@@ -132,8 +140,8 @@ describe('the standard suggestion', () => {
   });
 
   test('a weight planned in kilograms lands on whole plates in pounds', () => {
-    expect(fromKg(squatter({}, pounds).targets().prescription.weightKg, 'lb')).toBe(220);
-    expect(lifter('leg-press', { weightKg: 22.7 }).targets().prescription.weightKg).toBe(22.7);
+    expect(fromKg(squatter({}, pounds).targets().prescription.baseKg, 'lb')).toBe(220);
+    expect(lifter('leg-press', { weightKg: 22.7 }).targets().prescription.baseKg).toBe(22.7);
     expect(fromKg(suggestedKg(squatter({}, pounds).train()) ?? 0, 'lb')).toBe(225);
   });
 
@@ -144,7 +152,7 @@ describe('the standard suggestion', () => {
     expect(suggestedKg(curl(20, ownStep('dumbbell-curl', 2.5)))).toBe(22.5);
     const tens = curl(toKg(65, 'lb'), pounds, ownStep('dumbbell-curl', toKg(10, 'lb')));
     expect(fromKg(suggestedKg(tens) ?? 0, 'lb')).toBe(70);
-    expect(curl(20, ownStep('dumbbell-curl', 0)).summary.next).toMatchObject({
+    expect(straight(curl(20, ownStep('dumbbell-curl', 0)).summary.next)).toMatchObject({
       weightKg: 20,
       reps: 6,
     });
@@ -153,16 +161,16 @@ describe('the standard suggestion', () => {
   test('bodyweight progresses by reps, and added load by load', () => {
     const athlete = lifter('push-up', { reps: 12, weightKg: 0 }).train().accept();
     expect(athlete.wait(7).targets().sets).toEqual(
-      times(3, { weightKg: 0, targetReps: 13, goalReps: 13 }),
+      times(3, { weightKg: 0, target: { reps: 13 }, restSec: 90, goalReps: 13 }),
     );
     expect(suggestedKg(lifter('pull-up', { weightKg: 10 }).train())).toBe(12.5);
   });
 
   test('assistance comes down, and then reps go up', () => {
     const assisted = (weightKg: number) => lifter('assisted-pull-up', { weightKg }).train().summary;
-    expect(assisted(30)).toMatchObject({ change: 'up', next: { weightKg: 27.5 } });
-    expect(assisted(1).next.weightKg).toBe(0);
-    expect(assisted(0).next).toMatchObject({ weightKg: 0, reps: 6 });
+    expect(assisted(30)).toMatchObject({ change: 'up', next: lifting({ weightKg: 27.5 }) });
+    expect(assisted(1).next.baseKg).toBe(0);
+    expect(straight(assisted(0).next)).toMatchObject({ weightKg: 0, reps: 6 });
   });
 
   test('nothing goes above 500 kg', () => {
@@ -176,9 +184,9 @@ describe('the standard suggestion', () => {
       { type: 'rack', id: 'kg', bar: 20, plates: [20, 10, 2.5] },
     ).train();
     expect(summary).toMatchObject({
-      next: { weightKg: 102.5 },
+      next: lifting({ weightKg: 102.5 }),
       loadableKg: 105,
-      alternative: { kind: 'nearestLoadable', plan: { weightKg: 105 } },
+      alternative: { kind: 'nearestLoadable', plan: lifting({ weightKg: 105 }) },
     });
   });
 
@@ -218,7 +226,9 @@ describe('the alternative after a success', () => {
       expect.stringMatching(/^\d+% chance of all 3 × 5 at 102.5 kg$/),
     ]);
     athlete.accept().wait(7);
-    expect(athlete.targets().sets).toEqual(times(3, { weightKg: 100, targetReps: 5, goalReps: 6 }));
+    expect(athlete.targets().sets).toEqual(
+      times(3, { weightKg: 100, target: { reps: 5 }, restSec: 90, goalReps: 6 }),
+    );
     expect(suggestedKg(athlete.train([6, 5, 5]))).toBe(102.5);
     expect(athlete.page.past[0]?.outcome).toBe('shortOfAim');
   });
@@ -242,7 +252,7 @@ describe('the alternative after a success', () => {
     }
     expect(athlete.summary).toMatchObject({
       alternative: undefined,
-      next: { weightKg: 22.5, reps: 8 },
+      next: lifting({ weightKg: 22.5, reps: 8 }),
     });
   });
 
@@ -265,7 +275,7 @@ describe('the alternative after a success', () => {
     const repsAfter = (date: string) =>
       lifter('push-up', { reps: 16, weightKg: 0 })
         .commit(session(date, [{ of: 'decline-push-up', reps: [12, 12, 11] }]))
-        .weekly({}, {}).summary.alternative?.plan.reps;
+        .weekly({}, {}).summary.alternative?.plan.scheme[0].reps;
     expect([repsAfter('2026-12-20'), repsAfter('2025-12-20')]).toEqual([11, 8]);
   });
 
@@ -313,10 +323,10 @@ describe('an estimated start weight', () => {
   test('is corrected upwards from reps and effort, after the standard suggestion', () => {
     const athlete = newcomer().train({ repsLeft: 4 });
     expect(athlete.summary).toMatchObject({
-      next: { weightKg: 62.5 },
+      next: lifting({ weightKg: 62.5 }),
       alternative: { kind: 'calibrate' },
     });
-    expect(athlete.accept().planned.weightKg).toBe(67.5);
+    expect(athlete.accept().planned.baseKg).toBe(67.5);
     expect(athlete.planned.estimated).toBeUndefined();
   });
 
@@ -324,13 +334,13 @@ describe('an estimated start weight', () => {
     expect(
       newcomer()
         .train({ kg: [60, 75, 75] })
-        .accept().planned.weightKg,
+        .accept().planned.baseKg,
     ).toBe(75);
   });
 
   test('is corrected downwards after a miss, which does not count towards a stall', () => {
     const athlete = newcomer().train([3, 2, 2]);
-    expect(athlete.summary.alternative?.plan.weightKg).toBe(52.5);
+    expect(athlete.summary.alternative?.plan.baseKg).toBe(52.5);
     expect(athlete.weekly([3, 2, 2], [3, 2, 2]).summary.status).toMatchObject({
       kind: 'holding',
       misses: 2,

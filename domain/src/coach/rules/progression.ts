@@ -1,14 +1,18 @@
-import { easiestWeightOf, isReduced, wasAdjusted, type Outing } from '../../analysis/outing';
+import { isReduced, wasAdjusted, type Outing } from '../../analysis/outing';
 import { clamp } from '../../arithmetic';
 import { isHarderLoad } from '../../loads/lift-load';
 import { defaultStep } from '../../loads/loadable';
 import { fromKg, isSameWeight, toKg } from '../../loads/units';
 import { liftedSets } from '../../logbook/sets';
+import { directionBetween } from '../../prescription/adjust';
+import { withAmountSteps } from '../../prescription/amount';
 import { easierOf, nextHarder } from '../../prescription/difficulty';
-import { backoffWeight } from '../../prescription/set-targets';
-import { inOwnUnit, isFromOtherUnit, type LiftSetup } from '../../prescription/setup';
-import { MAX_REPS, MAX_WEIGHT_KG } from '../../schema/fields';
-import type { Prescription } from '../../schema/plan';
+import { easiestWeightOf, judgeSet } from '../../prescription/judge';
+import { isAtTop, mapTargets, setCountOf, targetAt } from '../../prescription/scheme';
+import { isFromOtherUnit, type LiftSetup } from '../../prescription/setup';
+import { inOwnUnit, setWeights, topWeightOf, withTopWeight } from '../../prescription/weights';
+import { MAX_WEIGHT_KG } from '../../schema/fields';
+import type { Prescription, SetTarget } from '../../schema/prescription';
 import type { SetLog } from '../../schema/session';
 import type { Terms } from '../offers/offers';
 
@@ -45,58 +49,54 @@ export function progressesByReps(weightKg: number, { exercise, ownStepKg, loadin
   return loading === 'assisted' || (takesNoLoad && ownStepKg === undefined);
 }
 
-/** The weight that `sets` stand for, or nothing if mixing weights left them short of the plan. */
-function currentWeight(sets: readonly SetLog[], plan: Prescription, setup: LiftSetup) {
-  const [first, ...later] = sets;
-  if (!first) return undefined;
+/** The base that `sets` stand for, or nothing if mixing weights left them short of the plan. */
+function currentBase(sets: readonly SetLog[], plan: Prescription, setup: LiftSetup) {
   const isUnder = (kg: number, wantedKg: number) => isHarderLoad(wantedKg, kg, setup.loading);
-  if (plan.backoffPercent !== undefined) {
-    const topKg = easierOf(first.weightKg, plan.weightKg, setup.loading);
-    const leastKg = backoffWeight(topKg, plan.backoffPercent, setup);
-    return later.some(({ weightKg }) => isUnder(weightKg, leastKg)) ? undefined : first.weightKg;
-  }
-  const lightest = easiestWeightOf(sets, setup.loading);
-  const isShared = later.every(({ weightKg }) => isSameWeight(weightKg, first.weightKg));
-  return isShared || !isUnder(lightest, plan.weightKg) ? lightest : undefined;
+  const topSets = sets.filter((_, index) => isAtTop(targetAt(plan, index), plan));
+  const lightestKg = easiestWeightOf(topSets, setup.loading);
+  const plannedKg = topWeightOf(plan, setup);
+  const isShared = topSets.every(({ weightKg }) => isSameWeight(weightKg, lightestKg));
+  if (!isShared && isUnder(lightestKg, plannedKg)) return undefined;
+
+  const least = withTopWeight(plan, easierOf(lightestKg, plannedKg, setup.loading), setup);
+  const isShort = setWeights(least, setup).some((kg, at) => isUnder(sets[at]?.weightKg ?? kg, kg));
+  return isShort ? undefined : withTopWeight(plan, lightestKg, setup).baseKg;
 }
 
 /** A return plans fewer sets, so whoever adds them back has done the plan all the same. */
 const decidingSets = (outing: Outing) =>
   wasAdjusted(outing, 'return')
-    ? liftedSets(outing.performance).slice(0, outing.plan.sets)
+    ? liftedSets(outing.performance).slice(0, setCountOf(outing.plan))
     : outing.sets;
 
-/** The weight at which the plan's sets and reps were all done, if they were. */
-export function earnedWeight(outing: Outing, setup: LiftSetup) {
+/** The base at which the plan's sets and reps were all done, if they were. */
+export function earnedBase(outing: Outing, setup: LiftSetup) {
   const plan = inOwnUnit(outing.plan, setup);
   const sets = decidingSets(outing);
-  if (isReduced(outing) || sets.length < plan.sets || sets.some(({ reps }) => reps < plan.reps))
-    return undefined;
+  const isMade = sets.every((set, index) => judgeSet(set, targetAt(plan, index)) === 'success');
+  if (isReduced(outing) || sets.length < setCountOf(plan) || !isMade) return undefined;
   if (outing.performance.entry.exerciseId !== setup.exercise.id) return undefined;
-  const weightKg = currentWeight(sets, plan, setup);
-  if (weightKg === undefined) return undefined;
+  const baseKg = currentBase(sets, plan, setup);
+  if (baseKg === undefined) return undefined;
   // Below the plan's weight these climb by themselves.
   const isClimbing = wasAdjusted(outing, 'return', 'rebuild', 'extraVolume', 'variation');
-  return isClimbing && isHarderLoad(plan.weightKg, weightKg, setup.loading) ? undefined : weightKg;
+  return isClimbing && isHarderLoad(plan.baseKg, baseKg, setup.loading) ? undefined : baseKg;
 }
 
 /** The bottom of a range follows at about two thirds of its top, since long sets fade more. */
-function withOneMoreRep(plan: Prescription): Prescription {
-  const reps = plan.reps + 1;
-  if (plan.minReps === undefined) return { ...plan, reps };
-  const wanted = Math.round((reps * 2) / 3);
-  return { ...plan, reps, minReps: clamp(wanted, plan.minReps, plan.minReps + 1) };
+function lengthened(target: SetTarget): SetTarget {
+  const { minReps } = target;
+  const longer = withAmountSteps(target, 1);
+  if (minReps === undefined) return longer;
+  return { ...longer, minReps: clamp(Math.round((longer.reps * 2) / 3), minReps, minReps + 1) };
 }
 
 /** The step from `plan`, once it has been completed. Nothing at the limit of weight or reps. */
 export function suggestionFor(plan: Prescription, setup: LiftSetup): Terms | undefined {
-  const currentKg = plan.weightKg;
-  if (progressesByReps(currentKg, setup))
-    return plan.reps < MAX_REPS ? { kind: 'moreReps', plan: withOneMoreRep(plan) } : undefined;
-  const weightKg = steppedWeight(currentKg, setup);
-  return isSameWeight(weightKg, currentKg)
-    ? undefined
-    : { kind: 'increase', plan: { ...plan, weightKg } };
+  const terms: Terms = progressesByReps(plan.baseKg, setup)
+    ? { kind: 'moreReps', plan: mapTargets(plan, lengthened) }
+    : { kind: 'increase', plan: { ...plan, baseKg: steppedWeight(plan.baseKg, setup) } };
+  return directionBetween(plan, terms.plan, setup.loading) === 'same' ? undefined : terms;
 }
 
 /** The loadable weight nearest to `wantedKg` that is still harder than `currentKg`, if any is. */

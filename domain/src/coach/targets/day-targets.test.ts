@@ -1,19 +1,22 @@
 import { describe, expect, test } from 'vitest';
-import { display, planned, session } from '../../../test/builders';
+import {
+  display,
+  lifting,
+  planned,
+  session,
+  straight,
+  type PlanFields,
+} from '../../../test/builders';
 import { times, Trainee } from '../../../test/trainee';
 import { MINUTE_MS } from '../../calendar';
 import { fromKg, toKg } from '../../loads/units';
-import type { PlannedExercise } from '../../schema/plan';
 import type { Change } from '../../schema/records';
 import { wordGoals, wordNotice } from '../wording/day';
 import { wordReason } from '../wording/reasons';
 
-const lifter = (
-  id: string,
-  plan: Partial<PlannedExercise> = {},
-  ...others: (Change | Change[])[]
-) => new Trainee([planned(id, plan)], ...others);
-const squatter = (plan?: Partial<PlannedExercise>, ...others: (Change | Change[])[]) =>
+const lifter = (id: string, plan: PlanFields = {}, ...others: (Change | Change[])[]) =>
+  new Trainee([planned(id, plan)], ...others);
+const squatter = (plan?: PlanFields, ...others: (Change | Change[])[]) =>
   lifter('back-squat', plan, ...others);
 
 /** Answers that come to a score from 3 to 15. */
@@ -32,7 +35,7 @@ describe('goals', () => {
   test('after 5, 4, 3 aim for 5, 4, 4, while the target stays 5', () => {
     const athlete = squatter().train([5, 4, 3]).wait(7);
     expect(rowOf(athlete)).toEqual(['5, 4, 4', 'same', 'One more rep on set 3']);
-    expect(athlete.targets().sets.map(({ targetReps }) => targetReps)).toEqual([5, 5, 5]);
+    expect(athlete.targets().sets.map(({ target }) => target.reps)).toEqual([5, 5, 5]);
     expect(athlete.train([5, 4, 4]).summary.suggestion).toBeUndefined();
   });
 
@@ -70,7 +73,7 @@ describe('goals', () => {
   test('a weight rounded by the athlete loses no reps, and is offered as the plan', () => {
     const athlete = lifter('goblet-squat', { minReps: 8, reps: 12, weightKg: 23 });
     athlete.train({ kg: 22.5, reps: [10, 10, 10] });
-    expect(athlete.summary.alternative).toMatchObject({ plan: { weightKg: 22.5 } });
+    expect(athlete.summary.alternative).toMatchObject({ plan: lifting({ weightKg: 22.5 }) });
     expect(rowOf(athlete.wait(7))[0]).toBe('3 × 11');
   });
 
@@ -145,7 +148,7 @@ describe('goals', () => {
   test('a swap for the day leaves the lift as it was', () => {
     const swapped = session('2027-01-11', [{ of: 'leg-press', reps: [10, 10], kg: 150 }]);
     const athlete = squatter().train().commit(swapped).wait(8);
-    expect(athlete.advice).toMatchObject({ state: 'waiting', next: { weightKg: 102.5 } });
+    expect(athlete.advice).toMatchObject({ state: 'waiting', next: lifting({ weightKg: 102.5 }) });
   });
 });
 
@@ -161,25 +164,28 @@ describe('Fitness of the Day', () => {
     const adjustments = percentOff ? ['readiness'] : [];
     expect(squatter({ sets: 4 }).day(scoring(score))).toMatchObject({
       readiness: { score, percentOff },
-      exercises: [{ prescription, adjustments }],
+      exercises: [{ prescription: lifting(prescription), adjustments }],
     });
   });
 
   test('gives the nearest loadable weight', () => {
-    expect(squatter({ weightKg: 102.5 }).targets(scoring(10)).prescription.weightKg).toBe(92.5);
+    expect(squatter({ weightKg: 102.5 }).targets(scoring(10)).prescription.baseKg).toBe(92.5);
     const inPounds = squatter({ weightKg: toKg(140, 'lb') }, display({ weightUnit: 'lb' }));
-    expect(fromKg(inPounds.targets(scoring(10)).prescription.weightKg, 'lb')).toBe(125);
+    expect(fromKg(inPounds.targets(scoring(10)).prescription.baseKg, 'lb')).toBe(125);
   });
 
   test('keeps one set, and rest within 600 s', () => {
     const athlete = squatter({ sets: 1, restSec: 590 });
-    expect(athlete.targets(scoring(10)).prescription.sets).toBe(1);
-    expect(athlete.targets(scoring(5)).prescription).toMatchObject({ sets: 1, restSec: 600 });
+    expect(athlete.targets(scoring(10)).sets.length).toBe(1);
+    expect(straight(athlete.targets(scoring(5)).prescription)).toMatchObject({
+      sets: 1,
+      restSec: 600,
+    });
   });
 
   test('adds assistance, lightens an added load, and takes off reps where there is none', () => {
-    const tired = (id: string, plan: Partial<PlannedExercise>) =>
-      lifter(id, plan).targets(scoring(5)).prescription;
+    const tired = (id: string, plan: PlanFields) =>
+      straight(lifter(id, plan).targets(scoring(5)).prescription);
     expect(tired('assisted-pull-up', { weightKg: 30 }).weightKg).toBe(40);
     expect(tired('pull-up', { weightKg: 25 }).weightKg).toBe(20);
     expect(tired('push-up', { weightKg: 0, reps: 15 })).toMatchObject({ weightKg: 0, reps: 12 });
@@ -190,9 +196,12 @@ describe('Fitness of the Day', () => {
       .weekly(...times(3, [4, 4, 3]))
       .accept()
       .wait(7);
-    expect(rebuilding.targets(scoring(10)).prescription).toMatchObject({ weightKg: 90, sets: 2 });
-    expect(rebuilding.targets({ ...scoring(10), lightDay: true }).prescription.weightKg).toBe(80);
-    expect(squatter().train().wait(60).targets(scoring(10)).prescription.weightKg).toBe(75);
+    expect(straight(rebuilding.targets(scoring(10)).prescription)).toMatchObject({
+      weightKg: 90,
+      sets: 2,
+    });
+    expect(rebuilding.targets({ ...scoring(10), lightDay: true }).prescription.baseKg).toBe(80);
+    expect(squatter().train().wait(60).targets(scoring(10)).prescription.baseKg).toBe(75);
   });
 });
 
@@ -209,12 +218,12 @@ describe('returning', () => {
     [112, 75, 2],
     [113, 60, 2],
   ])('after %i days: %i kg for %i sets', (days, weightKg, sets) => {
-    expect(away(days).targets().prescription).toMatchObject({ weightKg, sets });
+    expect(straight(away(days).targets().prescription)).toMatchObject({ weightKg, sets });
   });
 
   test('a plan that was lowered for the break is not lowered twice', () => {
     const weightWith = (weightKg: number) =>
-      away(35).edit({ weightKg }).targets().prescription.weightKg;
+      away(35).edit({ weightKg }).targets().prescription.baseKg;
     expect([weightWith(90), weightWith(70)]).toEqual([85, 70]);
   });
 
@@ -233,7 +242,7 @@ describe('returning', () => {
     );
     const weeks = [{}, [5, 5, 5, 4], {}, {}].map((effort) => {
       expect(athlete.train(effort).summary.suggestion).toBeUndefined();
-      return athlete.wait(7).targets().prescription.weightKg;
+      return athlete.wait(7).targets().prescription.baseKg;
     });
     expect(weeks).toEqual([90, 90, 95, 100]);
     expect(athlete.day()).toMatchObject({ notice: undefined, exercises: [{ adjustments: [] }] });
@@ -243,16 +252,16 @@ describe('returning', () => {
     const athlete = away(35).train([4, 3, 3]).weekly([4, 3, 3]).accept().wait(7);
     expect(athlete.targets()).toMatchObject({
       adjustments: [],
-      prescription: { weightKg: 77.5, sets: 4 },
+      prescription: lifting({ weightKg: 77.5, sets: 4 }),
     });
   });
 
   test('a break within a return eases from the load that it had reached', () => {
-    expect(away(200).train().wait(21).targets().prescription.weightKg).toBe(57.5);
+    expect(away(200).train().wait(21).targets().prescription.baseKg).toBe(57.5);
   });
 
   test('a step accepted before the break is not lifted first thing after it', () => {
-    expect(squatter().train().accept().wait(21).targets().prescription.weightKg).toBe(95);
+    expect(squatter().train().accept().wait(21).targets().prescription.baseKg).toBe(95);
   });
 
   test('a first set far short offers it at once', () => {
@@ -263,24 +272,27 @@ describe('returning', () => {
   test('an easy session back doubles the step, and never lowers the plan', () => {
     expect(away(200).train({ repsLeft: 4 }).summary).toMatchObject({
       state: 'none',
-      next: { weightKg: 70 },
+      next: lifting({ weightKg: 70 }),
     });
   });
 
   test('the load waits while a goal in the range is not met', () => {
     const athlete = squatter({ reps: 12, minReps: 8 }).train([11, 11, 11]).wait(35);
-    expect(athlete.train([11, 9]).summary.next).toMatchObject({ weightKg: 85, sets: 3 });
-    expect(athlete.weekly([11, 9, 9]).summary.next.weightKg).toBe(90);
+    expect(straight(athlete.train([11, 9]).summary.next)).toMatchObject({ weightKg: 85, sets: 3 });
+    expect(athlete.weekly([11, 9, 9]).summary.next.baseKg).toBe(90);
   });
 
   test('a long break recalibrates the plan', () => {
-    expect(away(200).train().summary).toMatchObject({ state: 'none', next: { weightKg: 65 } });
+    expect(away(200).train().summary).toMatchObject({
+      state: 'none',
+      next: lifting({ weightKg: 65 }),
+    });
     const athlete = away(200).train({ repsLeft: 3 });
     expect(athlete.summary.alternative).toMatchObject({
       kind: 'calibrate',
-      plan: { weightKg: 62.5, sets: 4 },
+      plan: lifting({ weightKg: 62.5, sets: 4 }),
     });
-    expect(athlete.accept().wait(7).targets().prescription).toMatchObject({
+    expect(straight(athlete.accept().wait(7).targets().prescription)).toMatchObject({
       weightKg: 62.5,
       sets: 4,
     });
@@ -290,7 +302,7 @@ describe('returning', () => {
     const old = session('2026-11-30', [{ of: 'back-squat', reps: [5, 5, 5], kg: 100 }]);
     const since = (kg: number) => session('2026-12-31', [{ of: 'back-squat', reps: [5], kg }]);
     const firstWeight = (...sessions: Change[][]) =>
-      squatter({}, ...sessions).targets().prescription.weightKg;
+      squatter({}, ...sessions).targets().prescription.baseKg;
     expect([
       firstWeight(old),
       firstWeight(old, since(80)),
@@ -302,7 +314,7 @@ describe('returning', () => {
   test('a lift on two days eases in on both, and keeps going on one', () => {
     const light = planned('back-squat', { id: 'light', workoutId: 'b', weightKg: 70 });
     const twoDays = () => squatter({}, { type: 'workout', id: 'b', name: 'B' }, light).train();
-    expect(twoDays().wait(35).train({}, {}, 'b').wait(2).targets().prescription.weightKg).toBe(85);
+    expect(twoDays().wait(35).train({}, {}, 'b').wait(2).targets().prescription.baseKg).toBe(85);
     const busy = twoDays();
     for (let week = 0; week < 5; week++) busy.wait(7).train({}, {}, 'b');
     expect(busy.targets().adjustments).toEqual([]);
@@ -328,7 +340,9 @@ describe('time', () => {
   const ids = ['back-squat', 'bench-press', 'barbell-row', 'dumbbell-curl'];
   const lifts = ids.map((id) => planned(id, { sets: 4, restSec: 120 }));
   const setsIn = (minutes: number) =>
-    new Trainee(lifts).day({ minutes }).exercises.map(({ prescription }) => prescription.sets);
+    new Trainee(lifts)
+      .day({ minutes })
+      .exercises.map(({ prescription }) => straight(prescription).sets);
 
   test("the estimate follows the athlete's own pace", () => {
     const startedAt = Date.parse('2027-01-02');

@@ -2,13 +2,14 @@ import type { LocalDate } from '../../calendar';
 import { compareText, lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { plannedExercisesOf } from '../../logbook/plan';
+import { restedTargetsOf } from '../../prescription/scheme';
 import type { Readiness } from '../../schema/session';
-import { deloadOn } from '../remedies/deload';
-import { minutesFor } from './duration';
-import { targetsForLift, type LiftTargets } from './lift-targets';
-import { liftDayOf } from './lift-day';
 import { returnPath } from '../offers/path';
 import { liftOn, type PlannedLift } from '../planned-lift';
+import { deloadOn } from '../remedies/deload';
+import { minutesFor } from './duration';
+import { liftDayOf } from './lift-day';
+import { targetsForLift, type LiftTargets } from './lift-targets';
 import { percentOffFor, readinessScore } from './readiness';
 import { fitInto } from './short-day';
 
@@ -74,8 +75,8 @@ export function dayTargets(
   const all = lifts.map((lift) => targetsForLift(lift, liftDayOf(lift, reductions), coaching));
   const { exercises, dropped } =
     minutes === undefined ? { exercises: all, dropped: [] } : fitInto(logbook, all, minutes);
-  const of = lifts.some(({ plan }) => plan.weightKg > 0) ? 'weight' : 'reps';
-  const work = exercises.map(({ prescription }) => prescription);
+  const of = lifts.some(({ plan }) => plan.baseKg > 0) ? 'weight' : 'reps';
+  const work = exercises.map(({ prescription }) => restedTargetsOf(prescription));
   return {
     exercises,
     dropped,

@@ -1,11 +1,12 @@
 import { clamp, median, sum } from '../../arithmetic';
 import { memoize } from '../../collections';
-import { minutesOf } from '../../logbook/sessions';
 import type { History, LoggedSession } from '../../logbook/logbook';
+import { minutesOf } from '../../logbook/sessions';
 import { liftedSets } from '../../logbook/sets';
-import type { Prescription } from '../../schema/plan';
+import type { SetLog } from '../../schema/session';
 
-type Work = Pick<Prescription, 'sets' | 'restSec'>;
+/** The sets of one exercise. */
+type Work = readonly Pick<SetLog, 'restSec' | 'seconds'>[];
 
 const SET_SEC = 40;
 /** Walking over, loading and warming up. */
@@ -14,16 +15,18 @@ const SESSIONS_READ = 10;
 /** Beyond these a session was logged afterwards or left open, and says nothing of pace. */
 const PACE = { fastest: 0.4, slowest: 3 };
 
+const bookSeconds = (sets: Work) =>
+  EXERCISE_SEC +
+  sum(sets.map(({ seconds = SET_SEC }) => seconds)) +
+  sum(sets.slice(0, -1).map(({ restSec }) => restSec));
+
 const bookMinutes = (work: readonly Work[]) =>
-  sum(work.map(({ sets, restSec }) => EXERCISE_SEC + sets * SET_SEC + (sets - 1) * restSec)) / 60;
+  sum(work.filter((sets) => sets.length > 0).map(bookSeconds)) / 60;
 
 function paceIn({ session, performances }: LoggedSession) {
-  const work = performances.flatMap((performance) => {
-    const sets = liftedSets(performance);
-    return sets[0] ? { sets: sets.length, restSec: sets[0].restSec } : [];
-  });
+  const work = performances.map(liftedSets);
   // A log from elsewhere has no planned rest to compare with.
-  const minutes = work.some(({ restSec }) => restSec > 0) ? minutesOf(session) : undefined;
+  const minutes = work.flat().some(({ restSec }) => restSec > 0) ? minutesOf(session) : undefined;
   const pace = minutes === undefined ? 0 : minutes / bookMinutes(work);
   return pace === clamp(pace, PACE.fastest, PACE.slowest) ? pace : [];
 }

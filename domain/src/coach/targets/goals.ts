@@ -1,12 +1,14 @@
-import { clamp } from '../../arithmetic';
-import { lastOf } from '../../collections';
-import { isSameWeight } from '../../loads/units';
-import type { Prescription } from '../../schema/plan';
-import { percentHarder, repsAt } from '../../prescription/difficulty';
 import { fellShort } from '../../analysis/forecast/forecast-days';
-import type { LiftSetup } from '../../prescription/setup';
 import { openingKgOf, repsAtLoad, wasLightened, type Outing } from '../../analysis/outing';
-import { floorOf } from '../../prescription/prescription';
+import { clamp } from '../../arithmetic';
+import { lastOf, maxBy } from '../../collections';
+import { isSameWeight } from '../../loads/units';
+import { isLoadedAlike } from '../../prescription/compare';
+import { percentHarder, repsAt } from '../../prescription/difficulty';
+import { floorOf, isStraight, setTargetsOf, topRepsOf } from '../../prescription/scheme';
+import type { LiftSetup } from '../../prescription/setup';
+import { topWeightOf } from '../../prescription/weights';
+import type { Prescription, SetTarget } from '../../schema/prescription';
 import type { Reason } from '../reason';
 
 // A goal is what the athlete can honestly expect today, so that one tap logs the truth.
@@ -22,94 +24,98 @@ const LONG_SET = { reps: 10, room: 4 };
 
 const ROUNDING_PERCENT = 3;
 
-const each = <Item>(count: number, at: (index: number) => Item) =>
-  Array.from({ length: count }, (_, index) => at(index));
+const withinTarget = (reps: number, target: SetTarget) => clamp(reps, floorOf(target), target.reps);
 
 /** The same in every set, and with nothing to go by, the bottom of the range. */
-export const plainGoals = (today: Prescription, reps = floorOf(today)): Goals => ({
-  reps: each(today.sets, () => clamp(reps, floorOf(today), today.reps)),
+export const plainGoals = (today: Prescription, reps = 0): Goals => ({
+  reps: setTargetsOf(today).map((target) => withinTarget(reps, target)),
 });
 
 /** Of the reps that the athlete said were left, all but one can be asked for. */
-const spareRepsOf = ({ sets }: Outing) => Math.max(0, (lastOf(sets)?.repsLeft ?? 0) - 1);
+const spareRepsOf = ({ sets }: Outing) => Math.max(0, Math.floor(lastOf(sets)?.repsLeft ?? 0) - 1);
+
+/** A set's reps last time, and how many more there is room for. */
+interface Done {
+  reps: number;
+  room: number;
+}
 
 /** Nothing where that is no more than the usual rep. */
-function withSpareReps(done: number[], ceiling: number, last: Outing): Goals | undefined {
+function withSpareReps(done: Done[], last: Outing): Goals | undefined {
   const spare = spareRepsOf(last);
-  if (Math.min(spare, ceiling - Math.min(...done)) < 2) return undefined;
+  if (Math.min(spare, Math.max(...done.map(({ room }) => room))) < 2) return undefined;
   return {
-    reps: done.map((reps) => Math.min(ceiling, reps + spare)),
+    reps: done.map(({ reps, room }) => reps + Math.min(room, spare)),
     gain: { kind: 'hadRepsLeft', reps: spare + 1 },
   };
 }
 
-/** After 5, 4, 3 comes 5, 4, 4. Someone who met every goal and is not missing gets a rep in each. */
-function oneMore(done: number[], ceiling: number, isOnARoll: boolean): Goals {
-  const weakest = Math.min(...done);
-  if (weakest >= ceiling) return { reps: done };
-  const room = ceiling - Math.max(...done);
-  if (isOnARoll && done.length > 1 && room > 0) {
-    const more = weakest >= LONG_SET.reps && room >= LONG_SET.room ? 2 : 1;
+/** One rep more on the weakest set, or on every set for an athlete who met all their goals. */
+function oneMore(done: Done[], isOnARoll: boolean): Goals {
+  const weakest = maxBy(done, ({ room }) => room);
+  if (!weakest?.room) return { reps: done.map(({ reps }) => reps) };
+  if (isOnARoll && done.length > 1 && done.every(({ room }) => room > 0)) {
+    const isLong = done.every(({ reps, room }) => reps >= LONG_SET.reps && room >= LONG_SET.room);
     return {
-      reps: done.map((reps) => reps + more),
-      gain: { kind: more === 1 ? 'oneMoreRep' : 'twoMoreReps' },
+      reps: done.map(({ reps }) => reps + (isLong ? 2 : 1)),
+      gain: { kind: isLong ? 'twoMoreReps' : 'oneMoreRep' },
     };
   }
-  const place = done.indexOf(weakest);
   return {
-    reps: done.map((reps, index) => (index === place ? reps + 1 : reps)),
-    gain: { kind: 'oneMoreRep', set: place + 1 },
+    reps: done.map((set) => set.reps + Number(set === weakest)),
+    gain: { kind: 'oneMoreRep', set: done.indexOf(weakest) + 1 },
   };
 }
 
-/** Each set's reps at the weight that the session opened with, best first as fatigue would have it. */
-function repsToBeat(last: Outing, setup: LiftSetup) {
+/** Last time's reps for each of today's sets. Straight sets go best first, as fatigue would have it. */
+function repsToBeat(last: Outing, today: Prescription, setup: LiftSetup) {
   const reps = repsAtLoad({ ...last, loadKg: openingKgOf(last) }, setup);
-  return last.target.backoffPercent === undefined ? reps.sort((a, b) => b - a) : reps;
+  if (isStraight(last.target)) reps.sort((a, b) => b - a);
+  return setTargetsOf(today).map((target, index) => ({
+    target,
+    reps: reps[index] ?? lastOf(reps) ?? 0,
+  }));
 }
 
 /** On an easy day, or while the load climbs after a break, the reps of last time are enough. */
-export function sameGoals(last: Outing, today: Prescription, setup: LiftSetup): Goals {
-  const before = repsToBeat(last, setup);
-  return {
-    reps: each(today.sets, (index) =>
-      clamp(before[index] ?? lastOf(before) ?? 0, floorOf(today), today.reps),
-    ),
-  };
-}
+export const sameGoals = (last: Outing, today: Prescription, setup: LiftSetup): Goals => ({
+  reps: repsToBeat(last, today, setup).map(({ reps, target }) => withinTarget(reps, target)),
+});
 
 /** As 22.5 for a planned 23. It will be lifted again, and converting would lose a rep every time. */
 const isOwnRounding = (last: Outing, today: Prescription, setup: LiftSetup) =>
-  isSameWeight(last.target.weightKg, today.weightKg) &&
-  Math.abs(percentHarder(openingKgOf(last), today.weightKg, setup)) < ROUNDING_PERCENT;
+  isSameWeight(last.target.baseKg, today.baseKg) &&
+  Math.abs(percentHarder(openingKgOf(last), topWeightOf(today, setup), setup)) < ROUNDING_PERCENT;
 
 /** `aimReps` lifts the ceiling above the target, while the athlete builds reps at one load. */
 export function goalsAfter(
   last: Outing,
   today: Prescription,
   setup: LiftSetup,
-  aimReps?: number,
+  aimReps = 0,
 ): Goals {
-  const [weightKg, lastReps] = [openingKgOf(last), repsToBeat(last, setup)];
-  const before = each(today.sets, (index) => lastReps[index] ?? lastOf(lastReps) ?? 0);
-  const floor = floorOf(today);
-
-  if (!isSameWeight(weightKg, today.weightKg) && !isOwnRounding(last, today, setup)) {
-    const spare = spareRepsOf(last);
-    const expected = before.map((reps) =>
-      repsAt({ weightKg, reps: reps + spare }, today.weightKg, setup),
-    );
-    return { reps: expected.map((reps) => clamp(Math.floor(reps), floor, today.reps)) };
+  const [weightKg, todayKg] = [openingKgOf(last), topWeightOf(today, setup)];
+  const before = repsToBeat(last, today, setup);
+  const isRepeat =
+    isLoadedAlike(last.target, today) &&
+    (isSameWeight(weightKg, todayKg) || isOwnRounding(last, today, setup));
+  if (!isRepeat) {
+    const expected = (reps: number) =>
+      Math.floor(repsAt({ weightKg, reps: reps + spareRepsOf(last) }, todayKg, setup));
+    return { reps: before.map(({ reps, target }) => withinTarget(expected(reps), target)) };
   }
 
-  const ceiling = Math.max(today.reps, aimReps ?? 0);
   const isMiss = last.verdict === 'miss';
-  const done = before.map((reps) => clamp(reps, isMiss ? 0 : floor, ceiling));
+  const done = before.map(({ reps: lastReps, target }): Done => {
+    const ceiling = target.reps + Math.max(0, aimReps - topRepsOf(today));
+    const reps = clamp(lastReps, isMiss ? 0 : floorOf(target), ceiling);
+    return { reps, room: ceiling - reps };
+  });
   // Reaching a higher floor than last time's is gain enough.
-  if (!isMiss && Math.min(...before) < floor) return { reps: done };
+  if (!isMiss && before.some(({ reps, target }) => reps < floorOf(target)))
+    return { reps: done.map(({ reps }) => reps) };
   const isOnARoll = !isMiss && !last.sets.some(fellShort);
-  const goals =
-    (isOnARoll && withSpareReps(done, ceiling, last)) || oneMore(done, ceiling, isOnARoll);
+  const goals = (isOnARoll && withSpareReps(done, last)) || oneMore(done, isOnARoll);
   // The reps of a lightened set were converted, and one more than that is no claim to make.
   const isConverted = isMiss && last.sets.some((set) => wasLightened(set, last, setup.loading));
   const gain = isConverted ? ({ kind: 'wentLighter', missedKg: weightKg } as const) : goals.gain;

@@ -1,15 +1,17 @@
+import { directionBetween, eased, easedForADay, gentlestOf } from '../../prescription/adjust';
+import { isSameWork } from '../../prescription/compare';
+import { setCountOf, withRest, withSetCount } from '../../prescription/scheme';
+import { setupOf, type LiftSetup } from '../../prescription/setup';
+import { inOwnUnit } from '../../prescription/weights';
 import { isIntervention } from '../../schema/decision';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import type { Adjustment } from '../../schema/session';
-import { isBackFromVariation, isUntested } from '../rules/calibration';
+import type { PlannedLift } from '../planned-lift';
+import type { Reason } from '../reason';
 import { comebackOf, rebuildStepOf, runningIntervention, runningRest } from '../remedies/current';
 import { DELOAD, forDeload } from '../remedies/deload';
-import { directionOf, eased, easedForADay, gentlestOf } from '../../prescription/difficulty';
-import { setupOf, inOwnUnit, type LiftSetup } from '../../prescription/setup';
-import type { PlannedLift } from '../planned-lift';
-import { isSameWork } from '../../prescription/prescription';
+import { isBackFromVariation, isUntested } from '../rules/calibration';
 import { forReadiness, percentOffFor } from './readiness';
-import type { Reason } from '../reason';
 import { hasJustCaughtUp } from './returning';
 
 /** One lift on one day: the plan under every overlay. */
@@ -51,7 +53,7 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
     const { kind, otherExerciseId } = course.decision.offer;
     return {
       setup: otherExerciseId === undefined ? setup : setupOf(logbook, otherExerciseId, date),
-      prescription: { ...course.next, restSec: plan.restSec },
+      prescription: withRest(course.next, plan.restSec),
       adjustments: [kind].filter(isIntervention),
       reason: course.reason,
     };
@@ -59,7 +61,7 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
 
   const held = rebuildStepOf(lift);
   if (held && !isSameWork(held, plan)) {
-    const prescription = { ...held, restSec: plan.restSec };
+    const prescription = withRest(held, plan.restSec);
     return { setup, prescription, adjustments: ['rebuild'], reason: { kind: 'heldAfterStall' } };
   }
   if (isUntested(lift))
@@ -75,7 +77,7 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
   }
   const restSec = Math.max(plan.restSec, runningRest(lift)?.next.restSec ?? 0);
   const reason = hasJustCaughtUp(lift) ? ({ kind: 'caughtUp' } as const) : undefined;
-  return { setup, prescription: { ...plan, restSec }, adjustments: [], reason };
+  return { setup, prescription: withRest(plan, restSec), adjustments: [], reason };
 }
 
 /** The lift's next session if the day is a full one. */
@@ -122,13 +124,13 @@ export function liftDayOf(lift: PlannedLift, day: DayReductions): LiftDay {
   if (!reductions.length) return full;
 
   const isOtherWork = adjustments.includes('variation') || adjustments.includes('moreSets');
-  const sets = Math.max(lift.plan.sets, full.prescription.sets);
-  const base = isOtherWork ? full.prescription : { ...inOwnUnit(lift.plan, setup), sets };
+  const sets = Math.max(setCountOf(lift.plan), setCountOf(full.prescription));
+  const base = isOtherWork ? full.prescription : withSetCount(inOwnUnit(lift.plan, setup), sets);
   const lightest = reductions.reduce(
     (soFar, reduction) => gentlestOf(soFar, reduction.of(base), setup.loading),
     base,
   );
-  const hasWon = directionOf(full.prescription, lightest, setup.loading) !== 'up';
+  const hasWon = directionBetween(full.prescription, lightest, setup.loading) !== 'up';
   const percent = Math.max(...reductions.map((reduction) => reduction.percent));
   return {
     setup,

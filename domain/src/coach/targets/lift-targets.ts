@@ -1,25 +1,35 @@
+import { isSetAside, openingKgOf, type Outing } from '../../analysis/outing';
 import { sum } from '../../arithmetic';
 import { lastOf } from '../../collections';
 import { isLinkedToNext } from '../../logbook/plan';
 import { liftedSets } from '../../logbook/sets';
-import type { Exercise, Loading } from '../../schema/exercise';
-import type { PlannedExercise, Prescription } from '../../schema/plan';
-import type { Adjustment } from '../../schema/session';
-import { runningAim } from '../remedies/current';
+import { amountOf } from '../../prescription/amount';
 import { directionOf, percentHarder, repsAt, type Direction } from '../../prescription/difficulty';
+import {
+  leastRepsOf,
+  setCountOf,
+  targetAt,
+  topRepsOf,
+  topTargetOf,
+} from '../../prescription/scheme';
+import type { LiftSetup } from '../../prescription/setup';
+import { setWeights, topWeightOf, withTopWeight } from '../../prescription/weights';
+import type { Exercise } from '../../schema/exercise';
+import { MAX_REPS } from '../../schema/fields';
+import type { PlannedExercise } from '../../schema/plan';
+import type { Prescription, SetTarget } from '../../schema/prescription';
+import type { Adjustment } from '../../schema/session';
+import type { PlannedLift } from '../planned-lift';
+import type { Reason } from '../reason';
+import { runningAim } from '../remedies/current';
+import { outlookOf } from '../rules/outlook';
 import { goalsAfter, plainGoals, sameGoals, type Goals } from './goals';
 import type { LiftDay } from './lift-day';
-import { isSetAside, openingKgOf, type Outing } from '../../analysis/outing';
-import { outlookOf } from '../rules/outlook';
-import type { PlannedLift } from '../planned-lift';
-import { floorOf } from '../../prescription/prescription';
-import type { Reason } from '../reason';
-import { setWeights } from '../../prescription/set-targets';
 
 export interface PrescribedSet {
+  target: SetTarget;
   weightKg: number;
-  /** What earns an increase. */
-  targetReps: number;
+  restSec: number;
   /** What to aim for today. */
   goalReps: number;
 }
@@ -49,29 +59,34 @@ const lastFullOuting = ({ outings }: PlannedLift, { setup }: LiftDay) =>
 
 /** A range starts at its bottom, unless earlier training makes more than that likely. */
 function firstGoalOf(lift: PlannedLift, { prescription, setup }: LiftDay) {
-  if (setup !== lift.setup || floorOf(prescription) === prescription.reps) return undefined;
+  if (setup !== lift.setup || leastRepsOf(prescription) === topRepsOf(prescription))
+    return undefined;
   const lastSet = lastOf(lift.performances.slice(-1).flatMap(liftedSets));
-  const carried = lastSet && Math.floor(repsAt(lastSet, prescription.weightKg, setup));
+  const carried = lastSet && Math.floor(repsAt(lastSet, topWeightOf(prescription, setup), setup));
   return outlookOf(lift, prescription)?.low ?? carried;
 }
 
 function goalsOf(lift: PlannedLift, day: LiftDay, last: Outing | undefined): Goals {
   const { prescription, adjustments, setup } = day;
   const isTest = adjustments.includes('calibration');
-  if (!last) return plainGoals(prescription, isTest ? prescription.reps : firstGoalOf(lift, day));
+  if (!last) return plainGoals(prescription, isTest ? MAX_REPS : firstGoalOf(lift, day));
   const isLightened = adjustments.some((adjustment) => LIGHTENED.includes(adjustment));
   const isGentleReturn =
     adjustments.includes('return') &&
-    percentHarder(last.loadKg, prescription.weightKg, setup) <= GENTLE_STEP_PERCENT;
+    percentHarder(last.baseKg, prescription.baseKg, setup) <= GENTLE_STEP_PERCENT;
   if (isLightened || isGentleReturn) return sameGoals(last, prescription, setup);
   const aimReps = isTest ? undefined : runningAim(lift)?.decision.offer.aimReps;
   return goalsAfter(last, prescription, setup, aimReps);
 }
 
 /** Fewer reps in more sets are another way to do the same, and get no arrow. */
-export function changeFrom(before: Prescription, next: Prescription, loading: Loading) {
-  const reps = before.sets === next.sets ? next.reps : before.reps;
-  return directionOf(before, { ...next, reps }, loading);
+export function changeFrom(before: Prescription, next: Prescription, setup: LiftSetup) {
+  const isComparable = setCountOf(before) === setCountOf(next);
+  const top = (own: Prescription) => ({
+    weightKg: topWeightOf(own, setup),
+    reps: isComparable ? amountOf(topTargetOf(own)) : 0,
+  });
+  return directionOf(top(before), top(next), setup.loading);
 }
 
 function lastTimeOf({ performances }: PlannedLift, last: Outing | undefined): Reason {
@@ -80,13 +95,21 @@ function lastTimeOf({ performances }: PlannedLift, last: Outing | undefined): Re
   return { kind: 'lastTime', sets: last?.sets ?? liftedSets(performance) };
 }
 
+/** Without goals, every set aims for its target. */
+export const prescribedSets = (prescription: Prescription, setup: LiftSetup, goals?: Goals) =>
+  setWeights(prescription, setup).map((weightKg, index): PrescribedSet => {
+    const target = targetAt(prescription, index);
+    const { restSec = prescription.restSec } = target;
+    return { target, weightKg, restSec, goalReps: goals?.reps[index] ?? target.reps };
+  });
+
 export function targetsForLift(lift: PlannedLift, day: LiftDay, coaching: boolean) {
   const { logbook, planned } = lift;
   const { prescription, adjustments, setup } = day;
   const last = lastFullOuting(lift, day);
   const goals = coaching ? goalsOf(lift, day, last) : undefined;
   const change = last
-    ? changeFrom({ ...last.target, weightKg: openingKgOf(last) }, prescription, setup.loading)
+    ? changeFrom(withTopWeight(last.target, openingKgOf(last), setup), prescription, setup)
     : 'same';
 
   const ownReason = (): Reason => {
@@ -102,11 +125,7 @@ export function targetsForLift(lift: PlannedLift, day: LiftDay, coaching: boolea
     exercise: setup.exercise,
     prescription,
     adjustments,
-    sets: setWeights(prescription, setup).map((weightKg, index) => ({
-      weightKg,
-      targetReps: prescription.reps,
-      goalReps: goals?.reps[index] ?? prescription.reps,
-    })),
+    sets: prescribedSets(prescription, setup, goals),
     linkedToNext: isLinkedToNext(logbook, planned.workoutId, planned.id),
     change,
     reason: day.reason ?? ownReason(),

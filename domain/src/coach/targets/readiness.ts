@@ -1,8 +1,8 @@
-import { MAX_REST_SEC } from '../../schema/fields';
-import type { Prescription } from '../../schema/plan';
-import type { Readiness } from '../../schema/session';
-import { easedForADay } from '../../prescription/difficulty';
+import { easedForADay } from '../../prescription/adjust';
+import { setCountOf, withRest, withSetCount } from '../../prescription/scheme';
 import { atFaceValue, type LiftSetup } from '../../prescription/setup';
+import type { Prescription } from '../../schema/prescription';
+import type { Readiness } from '../../schema/session';
 
 const KEEPS_PLAN_FROM = 12;
 export const LOW_READINESS = 7;
@@ -18,10 +18,7 @@ export const percentOffFor = (score: number) =>
 export function forReadiness(base: Prescription, score: number, setup: LiftSetup): Prescription {
   const lighter = easedForADay(base, percentOffFor(score), atFaceValue(setup));
   if (score >= KEEPS_PLAN_FROM) return base;
-  if (score > LOW_READINESS) return { ...lighter, sets: Math.max(1, base.sets - 1) };
-  return {
-    ...lighter,
-    sets: Math.min(LOW_DAY.mostSets, base.sets),
-    restSec: Math.min(MAX_REST_SEC, base.restSec + LOW_DAY.extraRestSec),
-  };
+  if (score > LOW_READINESS) return withSetCount(lighter, setCountOf(base) - 1);
+  const short = withSetCount(lighter, Math.min(LOW_DAY.mostSets, setCountOf(base)));
+  return withRest(short, base.restSec + LOW_DAY.extraRestSec);
 }

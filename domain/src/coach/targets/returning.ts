@@ -17,10 +17,18 @@ import { isHarderLoad, loadOf } from '../../loads/lift-load';
 import type { Performance } from '../../logbook/logbook';
 import { within } from '../../logbook/sessions';
 import { liftedSets } from '../../logbook/sets';
-import { eased, gentlestOf, stepToward } from '../../prescription/difficulty';
-import { floorOf, isSameWork } from '../../prescription/prescription';
+import { eased, gentlestOf, stepToward } from '../../prescription/adjust';
+import { isLoadedAlike, isSameWork } from '../../prescription/compare';
+import {
+  isStraight,
+  leastRepsOf,
+  setCountOf,
+  withRest,
+  withSetCount,
+} from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
-import type { Prescription } from '../../schema/plan';
+import { topWeightOf, withTopWeight } from '../../prescription/weights';
+import type { Prescription } from '../../schema/prescription';
 import { lastAccepted, type PlannedLift } from '../planned-lift';
 
 export interface Comeback {
@@ -54,7 +62,7 @@ const RETURNS = [
 /** The weights of the sets that had at least half the plan's reps. */
 const weightsHandled = (performance: Performance, plan: Prescription) =>
   liftedSets(performance)
-    .filter(({ reps }) => 2 * reps >= floorOf(plan))
+    .filter(({ reps }) => 2 * reps >= leastRepsOf(plan))
     .map(({ weightKg }) => weightKg);
 
 /** The length of the break that this planned exercise has yet to come back from. */
@@ -65,7 +73,9 @@ export function layoffOf({ date, performances, outings, plan, setup }: PlannedLi
     .filter(({ session }) => session.date > (own?.date ?? ''));
   const known = own && others.length < OTHERS_READ ? [own.performance, ...others] : others;
   const reachesPlan = (performance: Performance) =>
-    weightsHandled(performance, plan).some((kg) => !isHarderLoad(plan.weightKg, kg, setup.loading));
+    weightsHandled(performance, plan).some(
+      (kg) => !isHarderLoad(topWeightOf(plan, setup), kg, setup.loading),
+    );
 
   let later = date;
   for (const performance of known.reverse()) {
@@ -78,6 +88,12 @@ export function layoffOf({ date, performances, outings, plan, setup }: PlannedLi
   return undefined;
 }
 
+/** `count` of the plan's sets, at the base and the reps that `from` has reached. */
+function withSetsOf(plan: Prescription, from: Prescription, count: number): Prescription {
+  const sets = withSetCount(isLoadedAlike(plan, from) && isStraight(plan) ? from : plan, count);
+  return { ...sets, baseKg: from.baseKg };
+}
+
 /** What follows a completed session of a return. */
 export function caughtUp(
   from: Prescription,
@@ -85,14 +101,15 @@ export function caughtUp(
   setup: LiftSetup,
   percent = CATCH_UP_PERCENT,
 ): Prescription {
-  const stepKg = (loadOf(plan.weightKg, setup) * percent) / 100;
-  return { ...stepToward(from, plan, setup, stepKg), sets: Math.min(plan.sets, from.sets + 1) };
+  const stepKg = (loadOf(plan.baseKg, setup) * percent) / 100;
+  const sets = Math.min(setCountOf(plan), setCountOf(from) + 1);
+  return stepToward(withSetsOf(plan, from, sets), plan, setup, stepKg);
 }
 
 /** The load of the last full day. A plan that has moved since, or was never reached, is not it. */
 function loadBeforeBreak({ outings, plan }: PlannedLift) {
   const own = outings.filter((each) => !isSetAside(each) && !wasAdjusted(each, 'variation'));
-  return lastOf(own)?.loadKg ?? plan.weightKg;
+  return lastOf(own)?.baseKg ?? plan.baseKg;
 }
 
 function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | undefined {
@@ -100,12 +117,19 @@ function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | und
   const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
   // An estimate was made knowing of the break.
   const percentOff = planned.estimated ? 0 : terms.percentOff;
-  const start = eased({ ...plan, weightKg: loadBeforeBreak(lift) }, percentOff, setup);
+  const start = eased({ ...plan, baseKg: loadBeforeBreak(lift) }, percentOff, setup);
   // What another workout or app has logged since the break need not be climbed to again.
   const weightKg = within(performances, { first: addDays(date, -LONGEST_HARMLESS_GAP), last: date })
     .flatMap((performance) => weightsHandled(performance, plan))
-    .reduce((most, kg) => (isHarderLoad(kg, most, setup.loading) ? kg : most), start.weightKg);
-  const next = gentlestOf(plan, { ...start, weightKg, sets: terms.sets(plan.sets) }, setup.loading);
+    .reduce(
+      (most, kg) => (isHarderLoad(kg, most, setup.loading) ? kg : most),
+      topWeightOf(start, setup),
+    );
+  const next = gentlestOf(
+    plan,
+    withSetCount(withTopWeight(start, weightKg, setup), terms.sets(setCountOf(plan))),
+    setup.loading,
+  );
   if (isSameWork(next, plan)) return undefined;
   return { next, to: plan, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
 }
@@ -126,7 +150,12 @@ const wasCorrectedAfter = (lift: PlannedLift, { performance }: Outing) =>
 /** A set more after no miss. The load follows once every goal is met, twice as far if that was easy. */
 function stepAfter(last: Outing, plan: Prescription, setup: LiftSetup) {
   const done = isMistyped(last) ? last.target : asLifted(last);
-  const lifted = gentlestOf(plan, { ...done, restSec: plan.restSec }, setup.loading);
+  const sets = setCountOf(plan) - Math.max(0, setCountOf(last.plan) - setCountOf(done));
+  const lifted = gentlestOf(
+    plan,
+    withRest(withSetsOf(plan, done, sets), plan.restSec),
+    setup.loading,
+  );
   if (!wasMade(last)) return lifted;
   const next = caughtUp(
     lifted,
@@ -134,7 +163,7 @@ function stepAfter(last: Outing, plan: Prescription, setup: LiftSetup) {
     setup,
     wasEasy(last) ? EASY_CATCH_UP_PERCENT : CATCH_UP_PERCENT,
   );
-  return last.sets.some(fellShort) ? { ...lifted, sets: next.sets } : next;
+  return last.sets.some(fellShort) ? withSetsOf(plan, lifted, setCountOf(next)) : next;
 }
 
 /** The last session ended a return, and the next is the first at the whole plan. */

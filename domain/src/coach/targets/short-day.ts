@@ -1,4 +1,5 @@
 import type { Logbook } from '../../logbook/logbook';
+import { firstKeptOf, restedTargetsOf, setCountOf, withSetCount } from '../../prescription/scheme';
 import { isMainLift } from '../../program/volume';
 import { minutesFor } from './duration';
 import type { LiftTargets } from './lift-targets';
@@ -6,13 +7,15 @@ import type { LiftTargets } from './lift-targets';
 const LEAST_SETS = 2;
 
 function withSets(targets: LiftTargets, sets: number): LiftTargets {
-  if (sets === targets.prescription.sets) return targets;
+  const of = setCountOf(targets.prescription);
+  if (sets === of) return targets;
+  const first = firstKeptOf(targets.prescription, sets);
   return {
     ...targets,
-    prescription: { ...targets.prescription, sets },
-    sets: targets.sets.slice(0, sets),
+    prescription: withSetCount(targets.prescription, sets),
+    sets: targets.sets.slice(first, first + sets),
     adjustments: [...targets.adjustments, 'short'],
-    reason: { kind: 'trimmed', sets, of: targets.prescription.sets },
+    reason: { kind: 'trimmed', sets, of },
   };
 }
 
@@ -23,14 +26,14 @@ function withSets(targets: LiftTargets, sets: number): LiftTargets {
 export function fitInto(logbook: Logbook, all: readonly LiftTargets[], minutes: number) {
   const slots = all.map((targets, place) => ({
     targets,
-    sets: targets.prescription.sets,
+    sets: setCountOf(targets.prescription),
     isKept: place === 0 || isMainLift(logbook, targets.planned),
   }));
   type Slot = (typeof slots)[number];
   const isTooLong = () => {
     const work = slots
       .filter(({ sets }) => sets > 0)
-      .map(({ targets, sets }) => ({ ...targets.prescription, sets }));
+      .map(({ targets, sets }) => restedTargetsOf(withSetCount(targets.prescription, sets)));
     return minutesFor(logbook.history, work) > minutes;
   };
   const trim = (slot: Slot) => {

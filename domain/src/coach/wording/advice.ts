@@ -1,13 +1,14 @@
+import { asLifted } from '../../analysis/outing';
+import { setCountOf } from '../../prescription/scheme';
 import type { LiftOffer } from '../../schema/decision';
 import { formatShortDate } from '../../wording/dates';
-import { formatScheme } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
+import { formatScheme, formatSchemeLine } from '../../wording/schemes';
 import type { Advice } from '../offers/advice';
 import { awaitsAnswer } from '../offers/answers';
-import { asLifted } from '../../analysis/outing';
 import type { LiftStatus } from '../status';
+import { load, sentenceCase, work, type WordingContext } from './phrases';
 import { timeOff, wordReason } from './reasons';
-import { load, scheme, sentenceCase, work, type WordingContext } from './phrases';
 
 /** The value that a row shows: the next load, or the scheme where it is the reps that move. */
 export function wordNext({ next, suggestion }: Advice, context: WordingContext) {
@@ -18,11 +19,14 @@ export function wordNext({ next, suggestion }: Advice, context: WordingContext) 
 function isOtherWork({ status, decision, next }: Advice) {
   if (status.kind === 'rebuilding' && status.course.kind === 'variation') return true;
   if (decision?.answer !== 'accepted') return false;
-  return decision.offer.otherExerciseId !== undefined || next.sets !== decision.offer.before.sets;
+  return (
+    decision.offer.otherExerciseId !== undefined ||
+    setCountOf(next) !== setCountOf(decision.offer.before)
+  );
 }
 
 /** The caption under that value. */
-export function wordOutlook(advice: Advice) {
+export function wordOutlook(advice: Advice, { unit }: WordingContext) {
   const { outlook, change, state, decision, suggestion, next, reason } = advice;
   const isSuggested =
     state === 'accepted'
@@ -33,7 +37,7 @@ export function wordOutlook(advice: Advice) {
     return `Likely ${low === high ? countOf(high, 'rep') : `${low} to ${high} reps`}`;
   }
   if (change === 'same' && !isOtherWork(advice)) return 'Stays';
-  return next.weightKg > 0 ? scheme(next) : 'Bodyweight';
+  return next.baseKg > 0 ? formatSchemeLine(next, unit) : 'Bodyweight';
 }
 
 const TO_REVIEW: Partial<Record<LiftOffer['kind'], string>> = {

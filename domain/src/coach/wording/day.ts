@@ -1,25 +1,31 @@
 import type { LocalDate } from '../../calendar';
+import { isStraight, mapTargets } from '../../prescription/scheme';
+import type { Unit } from '../../schema/athlete';
 import { formatDate, formatShortDate } from '../../wording/dates';
 import { countOf, listOf } from '../../wording/numbers';
+import { formatSchemeLine } from '../../wording/schemes';
+import type { Fatigue } from '../fatigue';
 import type { DayTargets, Notice } from '../targets/day-targets';
 import type { LiftTargets } from '../targets/lift-targets';
-import type { Fatigue } from '../fatigue';
 import { LOW_READINESS } from '../targets/readiness';
-import { inSentence, scheme, sentenceCase } from './phrases';
+import { inSentence, sentenceCase } from './phrases';
 
 const MOST_GOALS_LISTED = 6;
 
 /** `3 × 5`, or `8, 8, 7` where the goals differ. */
-export function wordGoals({ sets, prescription }: LiftTargets) {
+export function wordGoals({ sets, prescription }: LiftTargets, unit: Unit) {
   const goals = sets.map(({ goalReps }) => goalReps);
-  const [minReps, reps] = [Math.min(...goals), Math.max(...goals)];
-  if (minReps === reps || goals.length > MOST_GOALS_LISTED)
-    return scheme({ ...prescription, minReps, reps });
-  const { backoffPercent } = prescription;
-  const [top, ...later] = goals;
-  return backoffPercent === undefined
-    ? goals.join(', ')
-    : `${top}, then ${later.join(', ')} at ${backoffPercent}%`;
+  const [least, most] = [Math.min(...goals), Math.max(...goals)];
+  const isTarget = sets.every(({ goalReps, target }) => goalReps === target.reps);
+  if (isTarget || least === most || goals.length > MOST_GOALS_LISTED) {
+    const isRange = !isTarget && isStraight(prescription);
+    const aimed = mapTargets(prescription, (target, index) => {
+      const reps = goals[index] ?? target.reps;
+      return { ...target, minReps: isRange ? least : reps, reps: isRange ? most : reps };
+    });
+    return formatSchemeLine(aimed, unit);
+  }
+  return goals.join(', ');
 }
 
 export function wordNotice({ kind, endsOn, exercises }: Notice, today: LocalDate) {

@@ -1,16 +1,16 @@
+import type { Trend } from '../../analysis/trend';
 import type { LiftOffer } from '../../schema/decision';
 import { formatClock } from '../../wording/dates';
-import { formatScheme } from '../../wording/loads';
 import { countOf, formatNumber, listOf } from '../../wording/numbers';
+import { formatScheme } from '../../wording/schemes';
 import { awaitsAnswer } from '../offers/answers';
+import type { LiftPage } from '../offers/lift-page';
 import type { Circumstances } from '../remedies/circumstances';
 import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { VARIATION_DAYS } from '../remedies/variation';
-import type { LiftPage } from '../offers/lift-page';
-import type { Trend } from '../../analysis/trend';
 import { addedSets, otherName, weeks } from './offers';
-import { wordReason } from './reasons';
 import { fullWork, percentChance, sentenceCase, work, type WordingContext } from './phrases';
+import { wordReason } from './reasons';
 
 export interface Explanation {
   heading: string;

@@ -1,14 +1,16 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { isSameWeight } from '../../loads/units';
+import { setCountOf, topRepsOf } from '../../prescription/scheme';
 import type { LiftOffer, Offer } from '../../schema/decision';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import { formatClock } from '../../wording/dates';
-import { formatScheme, formatSets } from '../../wording/loads';
+import { formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
+import { formatScheme } from '../../wording/schemes';
+import type { Outcome, PastDecision } from '../offers/past-decisions';
+import { DELOAD } from '../remedies/deload';
 import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { VARIATION_DAYS } from '../remedies/variation';
-import { DELOAD } from '../remedies/deload';
-import type { Outcome, PastDecision } from '../offers/past-decisions';
 import {
   fullWork,
   inSentence,
@@ -18,7 +20,14 @@ import {
   type WordingContext,
 } from './phrases';
 
-export const addedSets = ({ before, next }: LiftOffer) => countOf(next.sets - before.sets, 'set');
+export const DELOAD_WORDS = {
+  detail: `Half the sets, ${DELOAD.percentOff}% lighter`,
+  accept: 'Start the deload',
+  decline: 'Train as planned',
+};
+
+export const addedSets = ({ before, next }: LiftOffer) =>
+  countOf(setCountOf(next) - setCountOf(before), 'set');
 export const weeks = (days: number) => countOf(days / 7, 'week');
 
 /** Harder exercises and variations come from the catalogue. */
@@ -37,7 +46,7 @@ export function offerLabel(offer: Offer, context: WordingContext): string {
     case 'nearestLoadable':
       return `Take ${shortWork(offer.next, context)}`;
     case 'twoSteps':
-      return `Jump to ${offer.next.reps > offer.before.reps ? formatScheme(offer.next) : shortWork(offer.next, context)}`;
+      return `Jump to ${topRepsOf(offer.next) > topRepsOf(offer.before) ? formatScheme(offer.next) : shortWork(offer.next, context)}`;
     case 'stay':
       return `Stay, aim for ${offer.aimReps}`;
     case 'buildReps':
@@ -50,9 +59,9 @@ export function offerLabel(offer: Offer, context: WordingContext): string {
       return `Back to ${shortWork(offer.next, context)}`;
     case 'addSets':
       if (offer.source.type === 'report') return `Add ${addedSets(offer)}`;
-      return offer.next.weightKg > 0
-        ? `${offer.next.sets} sets at ${shortWork(offer.next, context)}`
-        : `Keep ${offer.next.sets} sets`;
+      return offer.next.baseKg > 0
+        ? `${setCountOf(offer.next)} sets at ${shortWork(offer.next, context)}`
+        : `Keep ${setCountOf(offer.next)} sets`;
     case 'moreRest':
       return `Rest ${formatClock(offer.next.restSec)}`;
     case 'keepRest':
@@ -62,19 +71,19 @@ export function offerLabel(offer: Offer, context: WordingContext): string {
     case 'rebuild':
       return `Reset to ${shortWork(offer.next, context)}`;
     case 'extraVolume':
-      return isSameWeight(offer.next.weightKg, offer.before.weightKg)
+      return isSameWeight(offer.next.baseKg, offer.before.baseKg)
         ? `Add ${addedSets(offer)}`
-        : `${offer.next.sets} sets at ${shortWork(offer.next, context)}`;
+        : `${setCountOf(offer.next)} sets at ${shortWork(offer.next, context)}`;
     case 'variation':
       return `Try ${otherName(offer) ?? fullWork(offer.next, context)}`;
     case 'deload':
-      return 'Start the deload';
+      return DELOAD_WORDS.accept;
   }
 }
 
 /** `kept` is what will be lifted instead, where that is not the plan. */
 export function declineLabel(offer: Offer, context: WordingContext, kept?: Prescription) {
-  if (offer.kind === 'deload') return 'Train as planned';
+  if (offer.kind === 'deload') return DELOAD_WORDS.decline;
   const { kind, before } = offer;
   if (kind === 'moreRest' || kind === 'keepRest') return `Keep ${formatClock(before.restSec)}`;
   if (kind === 'variation' || kind === 'harder') return 'Keep this lift';
@@ -122,7 +131,7 @@ function detailOf(offer: Offer, context: WordingContext): string {
   switch (offer.kind) {
     case 'stay':
     case 'buildReps':
-      return offer.next.weightKg > 0
+      return offer.next.baseKg > 0
         ? `${work(offer.next, context)}, aiming for ${offer.aimReps} reps`
         : `aiming for ${offer.aimReps} reps`;
     case 'harder':
@@ -139,7 +148,7 @@ function detailOf(offer: Offer, context: WordingContext): string {
     case 'variation':
       return `${otherName(offer) ?? fullWork(offer.next, context)} for ${weeks(VARIATION_DAYS)}`;
     case 'deload':
-      return `half the sets, ${DELOAD.percentOff}% lighter`;
+      return DELOAD_WORDS.detail;
     default:
       return fullWork(offer.next, context);
   }

@@ -1,9 +1,11 @@
 import { lastOf } from '../../collections';
+import { setCountOf } from '../../prescription/scheme';
 import { formatShortDate } from '../../wording/dates';
 import { countOf } from '../../wording/numbers';
+import { formatSchemeLine } from '../../wording/schemes';
 import type { LiftPage } from '../offers/lift-page';
 import type { PathStep } from '../offers/path';
-import { scheme, sentenceCase, work, type WordingContext } from './phrases';
+import { sentenceCase, work, type WordingContext } from './phrases';
 
 interface PathRow {
   when: string;
@@ -23,7 +25,7 @@ function whenOf({ path, advice }: LiftPage, step: PathStep, context: WordingCont
   const isRetry =
     advice.status.kind !== 'returning' &&
     step.exercise === first?.exercise &&
-    step.prescription.sets === first.prescription.sets;
+    setCountOf(step.prescription) === setCountOf(first.prescription);
   return `${isRetry ? 'Retry' : 'Back'} around ${formatShortDate(step.date, context.today)}`;
 }
 
@@ -31,7 +33,7 @@ function rowOf(page: LiftPage, step: PathStep, context: WordingContext): PathRow
   const { prescription, exercise } = step;
   const goals = step === page.path[0] && page.goals && `Goal ${page.goals.join(', ')}`;
   const note = exercise.id === page.advice.planned.exerciseId ? goals : exercise.name;
-  const [what, how] = [work(prescription, context), scheme(prescription)];
+  const [what, how] = [work(prescription, context), formatSchemeLine(prescription, context.unit)];
   return {
     when: whenOf(page, step, context),
     what: sentenceCase(what),

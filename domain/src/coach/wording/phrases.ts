@@ -1,49 +1,52 @@
 import type { LocalDate } from '../../calendar';
-import { fromKg } from '../../loads/units';
+import type { Logbook } from '../../logbook/logbook';
+import { unitOf } from '../../logbook/settings';
+import { isUnloaded } from '../../prescription/adjust';
+import { setupOf, type LiftSetup } from '../../prescription/setup';
+import { topWeightOf } from '../../prescription/weights';
 import type { Unit } from '../../schema/athlete';
-import type { Loading } from '../../schema/exercise';
-import type { Prescription } from '../../schema/plan';
-import { formatAmount, formatLoad, formatScheme } from '../../wording/loads';
+import type { Prescription } from '../../schema/prescription';
+import { formatAmount, formatLoad } from '../../wording/loads';
+import { formatScheme, formatSchemeLine } from '../../wording/schemes';
 
 /** What the coach must know to speak in the athlete's own numbers. */
-export interface WordingContext {
+export interface WordingContext extends LiftSetup {
   unit: Unit;
-  loading: Loading;
   today: LocalDate;
 }
+
+export const wordingContextOf = (
+  logbook: Logbook,
+  exerciseId: string,
+  today: LocalDate,
+): WordingContext => ({
+  ...setupOf(logbook, exerciseId, today),
+  unit: unitOf(logbook),
+  today,
+});
 
 export const load = (kg: number, { unit, loading }: WordingContext) =>
   kg === 0 && loading !== 'external' ? 'bodyweight' : formatLoad(kg, unit, loading);
 
-const isUnloaded = ({ weightKg }: Prescription, { unit, loading }: WordingContext) =>
-  fromKg(weightKg, unit) === 0 && loading !== 'assisted';
-
-/** What makes a prescription hard: `102.5 kg`, or `3 × 12` where there is no load. */
+/** What makes a prescription hard: its top set's `102.5 kg`, or `3 × 12` where there is no load. */
 export const work = (prescription: Prescription, context: WordingContext) =>
-  isUnloaded(prescription, context)
+  isUnloaded(prescription, context.loading)
     ? formatScheme(prescription)
-    : load(prescription.weightKg, context);
+    : load(topWeightOf(prescription, context), context);
 
 /** The same for a button, which has no room for the unit. */
 export function shortWork(prescription: Prescription, context: WordingContext) {
-  const { weightKg } = prescription;
-  const isPlain = context.loading === 'external' && weightKg > 0;
-  return isPlain ? formatAmount(weightKg, context.unit) : work(prescription, context);
-}
-
-/** `3 × 5`, or `1 × 3, 3 × 3 at 90%` with back-off sets. */
-export function scheme(prescription: Prescription) {
-  const { sets, backoffPercent } = prescription;
-  if (backoffPercent === undefined || sets === 1) return formatScheme(prescription);
-  const part = (count: number) => formatScheme({ ...prescription, sets: count });
-  return `${part(1)}, ${part(sets - 1)} at ${backoffPercent}%`;
+  const isPlain = context.loading === 'external' && prescription.baseKg > 0;
+  return isPlain
+    ? formatAmount(topWeightOf(prescription, context), context.unit)
+    : work(prescription, context);
 }
 
 /** `52.5 kg, 3 × 5`. */
 export const fullWork = (prescription: Prescription, context: WordingContext) =>
-  isUnloaded(prescription, context)
+  isUnloaded(prescription, context.loading)
     ? formatScheme(prescription)
-    : `${load(prescription.weightKg, context)}, ${scheme(prescription)}`;
+    : `${work(prescription, context)}, ${formatSchemeLine(prescription, context.unit)}`;
 
 export const sentenceCase = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
 

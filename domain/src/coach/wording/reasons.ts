@@ -1,9 +1,11 @@
 import { isSameWeight } from '../../loads/units';
-import { formatClock, formatShortDate } from '../../wording/dates';
-import { formatScheme, formatSet, formatSets } from '../../wording/loads';
-import { countOf } from '../../wording/numbers';
 import { directionOf } from '../../prescription/difficulty';
-import { floorOf } from '../../prescription/prescription';
+import { isStraight, leastRepsOf, mapTargets, setCountOf } from '../../prescription/scheme';
+import type { Prescription } from '../../schema/prescription';
+import { formatClock, formatShortDate } from '../../wording/dates';
+import { formatSet, formatSets } from '../../wording/loads';
+import { countOf } from '../../wording/numbers';
+import { formatScheme, formatTarget } from '../../wording/schemes';
 import type { Reason, ReducedDay } from '../reason';
 import { load, percentChance, sentenceCase, work, type WordingContext } from './phrases';
 
@@ -21,6 +23,10 @@ const REDUCED_DAY_NAMES: Record<ReducedDay, string> = {
 const ORDINALS = ['First', 'Second', 'Third', 'Fourth', 'Fifth', 'Sixth'];
 
 const fitting = (full: string, short: string) => (full.length <= LINE_LENGTH ? full : short);
+
+/** Every set at the top of its range. */
+const atTheTop = (target: Prescription) =>
+  formatScheme(mapTargets(target, ({ minReps, ...top }) => top));
 
 function allReps({ total, repsLeft }: Of<'allReps'>) {
   const reps = total === 1 ? 'The rep was made' : `All ${total} reps`;
@@ -42,9 +48,9 @@ function someReps({ total, of, gain }: Of<'someReps'>) {
 
 /** The chance is for every set, where the forecast beside it is a range for any one. */
 function lowChance({ chance, step }: Of<'lowChance'>, context: WordingContext) {
-  const sets = step.backoffPercent === undefined ? step.sets : 1;
-  const at = step.weightKg > 0 ? ` at ${load(step.weightKg, context)}` : '';
-  const feat = `${formatScheme({ sets, reps: floorOf(step) })}${at}`;
+  const sets = isStraight(step) ? setCountOf(step) : 1;
+  const at = step.baseKg > 0 ? ` at ${work(step, context)}` : '';
+  const feat = `${sets} × ${leastRepsOf(step)}${at}`;
   const odds = `${percentChance(chance)} chance of`;
   return fitting(`${odds} ${sets > 1 ? 'all ' : ''}${feat}`, `${odds} ${feat}`);
 }
@@ -81,13 +87,13 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'someReps':
       return someReps(reason);
     case 'goalsMet':
-      return `Goals met, working up to ${reason.target.sets} × ${reason.target.reps}`;
+      return `Goals met, working up to ${atTheTop(reason.target)}`;
     case 'inRange':
-      return `In range, ${countOf(reason.toGo, 'rep')} to go for ${reason.target.sets} × ${reason.target.reps}`;
+      return `In range, ${countOf(reason.toGo, 'rep')} to go for ${atTheTop(reason.target)}`;
     case 'shortSet':
       return `Set ${reason.set} was ${reason.of - reason.reps} short of ${reason.of}`;
     case 'underRange':
-      return `${countOf(reason.reps, 'rep')} in set ${reason.set}, under ${floorOf(reason.target)}–${reason.target.reps}`;
+      return `${countOf(reason.reps, 'rep')} in set ${reason.set}, under ${formatTarget(reason.target)}`;
     case 'wentLighter':
       return `Missed at ${load(reason.missedKg, context)}, then eased`;
     case 'mixedWeights':
@@ -106,7 +112,7 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'repsToSpare':
       return `${reason.reps} or more reps to spare`;
     case 'outgrown':
-      return `${formatScheme(reason)} or more, twice running`;
+      return `${reason.sets} × ${reason.reps} or more, twice running`;
     case 'notLoadable':
       return `${load(reason.weightKg, context)} cannot be loaded`;
     case 'calibrated':
@@ -127,7 +133,7 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'rebuilding':
       return reason.isRetry ? 'Retry after the reset' : `Rebuilding to ${work(reason.to, context)}`;
     case 'catchingUp':
-      return isSameWeight(reason.from.weightKg, reason.to.weightKg)
+      return isSameWeight(reason.from.baseKg, reason.to.baseKg)
         ? `Catching up to ${formatScheme(reason.to)}`
         : `Catching up to ${work(reason.to, context)}`;
     case 'moreSets':

@@ -1,12 +1,11 @@
 import { describe, expect, test } from 'vitest';
-import { planned } from '../../../test/builders';
+import { planned, type PlanFields } from '../../../test/builders';
 import { present, times, Trainee } from '../../../test/trainee';
-import type { PlannedExercise } from '../../schema/plan';
 import { wordNotice, wordReadiness } from './day';
 import { offerLabel } from './offers';
 import { wordReason } from './reasons';
 
-const squatter = (plan?: Partial<PlannedExercise>) => new Trainee([planned('back-squat', plan)]);
+const squatter = (plan?: PlanFields) => new Trainee([planned('back-squat', plan)]);
 const pusher = (reps: number) => new Trainee([planned('push-up', { reps, weightKg: 0 })]);
 const RANGE = { minReps: 8, reps: 12 };
 const reasonOf = ({ summary, context }: Trainee) => wordReason(summary.reason, context);

@@ -1,21 +1,17 @@
 import { exerciseOf } from '../../catalog/lookup';
-import { isSamePrescription } from '../../prescription/prescription';
 import { isSameWeight } from '../../loads/units';
 import type { Logbook } from '../../logbook/logbook';
-import {
-  isLinkedToNext,
-  neighboursIn,
-  plannedExercisesOf,
-  prescriptionOf,
-  supersetsOf,
-} from '../../logbook/plan';
+import { isLinkedToNext, neighboursIn, plannedExercisesOf, supersetsOf } from '../../logbook/plan';
 import { profileOf } from '../../logbook/settings';
+import { isSamePrescription } from '../../prescription/compare';
+import { prescriptionOf, setCountOf, withSetCount } from '../../prescription/scheme';
 import type { Exercise } from '../../schema/exercise';
 import { parentIdOf } from '../../schema/fields';
-import type { Order, PlannedExercise, Prescription } from '../../schema/plan';
+import type { Order, PlannedExercise } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import { removalOf, type Change } from '../../schema/records';
-import { schemeFor, type Scheme } from '../generate/schemes';
-import { estimateStartWeight } from '../generate/start-weight';
+import { schemeFor, type Sets } from '../generate/schemes';
+import { estimateBase } from '../generate/start-weight';
 import { LEADING_PLACES } from '../volume';
 
 export const MAX_EXERCISES = 30;
@@ -24,9 +20,9 @@ const idsIn = (logbook: Logbook, workoutId: string) =>
   plannedExercisesOf(logbook, workoutId).map(({ id }) => id);
 
 /** A scheme with a start weight for it. */
-export function startingTargets(logbook: Logbook, exercise: Exercise, scheme: Scheme) {
-  const { weightKg, estimated } = estimateStartWeight(logbook, exercise, scheme.reps);
-  return { ...scheme, weightKg, estimated };
+export function startingTargets(logbook: Logbook, exercise: Exercise, { scheme, restSec }: Sets) {
+  const { baseKg, estimated } = estimateBase(logbook, exercise, { scheme, restSec });
+  return { baseKg, scheme, restSec, estimated };
 }
 
 /** What an exercise starts with when the athlete adds it, given their goal and level. */
@@ -88,7 +84,7 @@ export function setSuperset(logbook: Logbook, planned: PlannedExercise, linked: 
 }
 
 function withTargets(planned: PlannedExercise, targets: Prescription, estimated?: boolean) {
-  const { minReps, backoffPercent, estimated: _before, ...rest } = planned;
+  const { estimated: _before, ...rest } = planned;
   return { ...rest, ...prescriptionOf(targets), ...(estimated && { estimated }) };
 }
 
@@ -97,8 +93,8 @@ function withTargets(planned: PlannedExercise, targets: Prescription, estimated?
  * write could overrule an increase accepted on another device.
  */
 export function editPlannedExercise(planned: PlannedExercise, typed: Prescription): Change[] {
-  const keepsWeight = isSameWeight(typed.weightKg, planned.weightKg);
-  const targets = keepsWeight ? { ...typed, weightKg: planned.weightKg } : typed;
+  const keepsWeight = isSameWeight(typed.baseKg, planned.baseKg);
+  const targets = keepsWeight ? { ...typed, baseKg: planned.baseKg } : typed;
   if (isSamePrescription(targets, planned)) return [];
   return [withTargets(planned, targets, keepsWeight && planned.estimated)];
 }
@@ -113,9 +109,12 @@ export function swapPlannedExercise(
     exerciseOf(logbook, planned.exerciseId),
     exerciseOf(logbook, exerciseId),
   ];
-  const isAlike = before.isCompound === exercise.isCompound && before.loading === exercise.loading;
+  const isAlike =
+    before.isCompound === exercise.isCompound &&
+    before.loading === exercise.loading &&
+    before.measure === exercise.measure;
   const targets = isAlike
-    ? startingTargets(logbook, exercise, prescriptionOf(planned))
-    : { ...defaultPrescription(logbook, exercise), sets: planned.sets };
+    ? startingTargets(logbook, exercise, planned)
+    : withSetCount(defaultPrescription(logbook, exercise), setCountOf(planned));
   return [{ ...withTargets(planned, targets, targets.estimated), exerciseId }];
 }

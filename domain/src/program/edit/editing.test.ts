@@ -1,12 +1,13 @@
 import { describe, expect, test } from 'vitest';
-import { logbookOf, planned, profile, schedule, workout } from '../../../test/builders';
+import { logbookOf, planned, prescribed, profile, schedule, workout } from '../../../test/builders';
 import { CATALOG_BY_ID } from '../../catalog/exercises';
-import { setupOf } from '../../prescription/setup';
 import { steppedWeight } from '../../coach/rules/progression';
-import { STANDARD_RACKS } from '../../schema/defaults';
 import { applyChanges } from '../../logbook/apply';
 import { reversalOf } from '../../logbook/find';
-import { plannedExercisesOf, scheduleOn, workoutsOf, supersetsOf } from '../../logbook/plan';
+import { plannedExercisesOf, scheduleOn, supersetsOf, workoutsOf } from '../../logbook/plan';
+import { setupOf } from '../../prescription/setup';
+import { STANDARD_RACKS } from '../../schema/defaults';
+import { isMainLift, weeklySetsByMuscle } from '../volume';
 import {
   addPlannedExercise,
   editPlannedExercise,
@@ -18,7 +19,6 @@ import {
 import { addWorkout, assignDay, deleteWorkout } from './edit-workouts';
 import { setOwnStep, setRack } from './exercise-settings';
 import { bodyForm, customExerciseForm, targetsForm } from './forms';
-import { isMainLift, weeklySetsByMuscle } from '../volume';
 
 const TODAY = '2027-02-03';
 const squat = planned('back-squat', { estimated: true, minReps: 3 });
@@ -88,22 +88,22 @@ describe('a workout', () => {
 });
 
 describe('a planned exercise', () => {
-  const targets = { sets: 3, reps: 5, weightKg: 100, restSec: 90 };
+  const targets = prescribed();
 
   test('stops being an estimate once its weight is typed, and drops a cleared range', () => {
-    expect(editPlannedExercise(squat, { ...targets, weightKg: 110 })).toEqual([
+    expect(editPlannedExercise(squat, { ...targets, baseKg: 110 })).toEqual([
       planned('back-squat', { weightKg: 110 }),
     ]);
     expect(editPlannedExercise(squat, targets)[0].estimated).toBe(true);
   });
 
   test('is not written when only a conversion to pounds touched it', () => {
-    expect(editPlannedExercise(row, { ...targets, weightKg: 99.999 })).toEqual([]);
+    expect(editPlannedExercise(row, { ...targets, baseKg: 99.999 })).toEqual([]);
   });
 
   test('keeps its place and scheme in a swap, with a weight for the new lift', () => {
     expect(swapPlannedExercise(logbook, row, 'dumbbell-row')).toEqual([
-      { ...row, exerciseId: 'dumbbell-row', weightKg: 24, estimated: true },
+      { ...row, exerciseId: 'dumbbell-row', baseKg: 24, estimated: true },
     ]);
   });
 
@@ -129,10 +129,7 @@ describe('forms', () => {
 
   test('read either decimal mark, and empty optional fields', () => {
     expect(targetsForm('kg').parse(typed)).toEqual({
-      sets: 3,
-      reps: 8,
-      weightKg: 82.5,
-      restSec: 90,
+      ...prescribed({ reps: 8, weightKg: 82.5 }),
       stepKg: 0,
     });
   });
@@ -169,7 +166,7 @@ describe('a coarse dumbbell rack', () => {
     ]),
   );
   const weightsAfter = (changes) =>
-    plannedExercisesOf(applyChanges(start, changes), 'a').map(({ weightKg }) => weightKg);
+    plannedExercisesOf(applyChanges(start, changes), 'a').map(({ baseKg }) => baseKg);
 
   test('moves the estimates onto it, and leaves a weight that is known', () => {
     expect(weightsAfter(setRack(start, rack))).toEqual([20, 7.5, 11]);

@@ -3,6 +3,7 @@ import { isSameWeight } from '../../loads/units';
 import { applyChanges } from '../../logbook/apply';
 import type { Logbook } from '../../logbook/logbook';
 import { gridOf } from '../../logbook/settings';
+import { liftsItsBase } from '../../prescription/scheme';
 import type { Rack } from '../../schema/athlete';
 import type { ExerciseSetting } from '../../schema/exercise';
 import { removalOf, type Change } from '../../schema/records';
@@ -20,9 +21,9 @@ function withLoadableEstimates(before: Logbook, change: Rack | ExerciseSetting):
   const logbook = applyChanges(before, [change]);
   const moved = [...logbook.tables.plannedExercise.values()].flatMap((planned) => {
     const grid = gridOf(logbook, exerciseOf(logbook, planned.exerciseId));
-    const { estimated, weightKg } = planned;
-    return estimated && !grid.holds(weightKg)
-      ? { ...planned, weightKg: grid.nearest(weightKg) }
+    const { estimated, baseKg } = planned;
+    return estimated && liftsItsBase(planned) && !grid.holds(baseKg)
+      ? { ...planned, baseKg: grid.nearest(baseKg) }
       : [];
   });
   return [change, ...moved];

@@ -9,7 +9,7 @@ import { GOALS, LEVELS, profile, rack, SEXES, type Profile, type Unit } from '..
 import { EQUIPMENT, exerciseSetting, LOADINGS, MUSCLES } from '../../schema/exercise';
 import { name, restSec, setCount, targetReps, wholeNumber } from '../../schema/fields';
 import { bodyWeightKg } from '../../schema/nutrition';
-import { prescription } from '../../schema/plan';
+import { fromReleased } from '../../schema/upgrade';
 
 const MIN_AGE = 13;
 const MAX_AGE = 100;
@@ -74,7 +74,7 @@ export const targetsForm = (unit: Unit) =>
       reps: typedNumber(targetReps),
       minReps: optional(typedNumber(targetReps)),
       weightKg: typedWeight(unit),
-      backoffPercent: optional(typedNumber(prescription.shape.backoffPercent.unwrap())),
+      backoffPercent: optional(typedNumber(wholeNumber(50, 99))),
       restSec: typedNumber(restSec),
       stepKg: optional(typedWeight(unit, exerciseSetting.shape.stepKg.unwrap())),
     })
@@ -85,7 +85,8 @@ export const targetsForm = (unit: Unit) =>
     .refine(({ backoffPercent, sets }) => backoffPercent === undefined || sets > 1, {
       path: ['backoffPercent'],
       message: 'Back-off needs two sets or more',
-    });
+    })
+    .transform(fromReleased);
 
 export function customExerciseForm(logbook: Logbook) {
   const taken = new Set(allExercises(logbook).map((exercise) => exercise.name.toLowerCase()));

@@ -1,12 +1,13 @@
-import { median } from '../../arithmetic';
 import { bestsOf } from '../../analysis/bests';
+import { median } from '../../arithmetic';
 import { estimatedOneRepMax } from '../../loads/one-rep-max';
 import { isSameWeight } from '../../loads/units';
 import type { Performance } from '../../logbook/logbook';
 import { liftedSets } from '../../logbook/sets';
+import { schemeOf } from '../../prescription/scheme';
 import type { Loading } from '../../schema/exercise';
 import { MAX_SETS } from '../../schema/fields';
-import { MIN_BACKOFF_PERCENT, type Prescription } from '../../schema/plan';
+import type { Load, Prescription } from '../../schema/prescription';
 import type { SetLog } from '../../schema/session';
 
 /** Logs seldom mark warm-ups. A set before the top one is work from this share of its estimated 1RM. */
@@ -14,14 +15,13 @@ const WORK_SHARE = 0.82;
 /** Other sets at no less than this percentage of the top set are planned at its weight. */
 const STRAIGHT_PERCENT = 95;
 
-function backoffOf(top: SetLog, work: readonly SetLog[]) {
+const LEAST_BACKOFF_PERCENT = 50;
+
+function backoffOf(top: SetLog, work: readonly SetLog[]): Load | undefined {
   const others = work.filter((set) => set !== top);
   const percent = median(others.map(({ weightKg }) => (100 * weightKg) / top.weightKg)) ?? 100;
-  return (
-    percent < STRAIGHT_PERCENT && {
-      backoffPercent: Math.max(MIN_BACKOFF_PERCENT, Math.round(percent)),
-    }
-  );
+  if (percent >= STRAIGHT_PERCENT) return undefined;
+  return { of: 'topSet', percent: Math.max(LEAST_BACKOFF_PERCENT, Math.round(percent)) };
 }
 
 /** From the first hard set on, less those far from the usual reps: a heavy single, or a typo. */
@@ -42,17 +42,17 @@ function workSetsOf(performance: Performance, loading: Loading) {
 export function loggedTargets(
   performance: Performance,
   loading: Loading,
-): Omit<Prescription, 'restSec'> | undefined {
+  restSec: number,
+): Prescription | undefined {
   const work = workSetsOf(performance, loading);
   const top = bestsOf(work, { loading })?.top;
   if (!top) return undefined;
   const atTop = work.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg));
   const minReps = Math.min(...atTop.map(({ reps }) => reps));
-  return {
-    sets: Math.min(work.length, MAX_SETS),
-    reps: top.reps,
-    ...(minReps < top.reps && { minReps }),
-    weightKg: top.weightKg,
-    ...(loading === 'external' && backoffOf(top, work)),
-  };
+  const target = { reps: top.reps, ...(minReps < top.reps && { minReps }) };
+  const load = loading === 'external' ? backoffOf(top, work) : undefined;
+  const targets = work
+    .slice(0, MAX_SETS)
+    .map((_, index) => (load && index ? { ...target, load } : target));
+  return { baseKg: top.weightKg, scheme: schemeOf(targets), restSec };
 }

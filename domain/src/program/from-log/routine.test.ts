@@ -1,6 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { logbookOf, planned, profile, schedule, session, workout } from '../../../test/builders';
+import {
+  logbookOf,
+  planned,
+  profile,
+  schedule,
+  session,
+  straight,
+  workout,
+} from '../../../test/builders';
 import { addDays } from '../../calendar';
 import { applyChanges } from '../../logbook/apply';
 import { reversalOf } from '../../logbook/find';
@@ -43,7 +51,7 @@ describe('the week', () => {
         name,
         weekdays,
         exercises.length,
-        exercises[0].weightKg,
+        exercises[0].baseKg,
       ]),
     ).toEqual([
       ['Push', [0], 3, 45],
@@ -94,7 +102,7 @@ describe('the week', () => {
     const [heavy, light] = workoutsIn(
       ...[0, 7].flatMap((day) => [on(day, PUSH, 'Heavy', 60), on(day + 1, PUSH, 'Light', 40)]),
       on(15, ['overhead-press'], 'Hotel', 50),
-    ).map(({ exercises }) => exercises.map(({ weightKg }) => weightKg));
+    ).map(({ exercises }) => exercises.map(({ baseKg }) => baseKg));
     expect(heavy).toEqual([60, 50, 60]);
     expect(light).toEqual([40, 50, 40]);
   });
@@ -108,8 +116,9 @@ describe('the week', () => {
 
 describe('the targets', () => {
   const targetsOf = (lifting) => {
-    const { exerciseId, restSec, ...targets } = workoutsIn(session(MONDAY, [lifting]))[0]
-      .exercises[0];
+    const { restSec, ...targets } = straight(
+      workoutsIn(session(MONDAY, [lifting]))[0].exercises[0],
+    );
     return targets;
   };
 

@@ -2,16 +2,16 @@ import { addDays, type DateRange } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { isLowerBody } from '../../catalog/traits';
 import { lastOf } from '../../collections';
-import { within } from '../../logbook/sessions';
 import type { Logbook, LoggedSession } from '../../logbook/logbook';
-import { prescriptionOf } from '../../logbook/plan';
+import { within } from '../../logbook/sessions';
+import { prescriptionOf } from '../../prescription/scheme';
 import { MAX_NAME_LENGTH } from '../../schema/fields';
 import { defaultPrescription, MAX_EXERCISES } from '../edit/edit-exercises';
 import { MAX_WORKOUTS } from '../edit/edit-workouts';
-import { exerciseIdsOf, habitsIn, isNamed, liftedIn, type Habit } from './habits';
-import { loggedTargets } from './logged-targets';
 import type { DraftProgram, DraftWorkout } from '../edit/replace';
 import { LEADING_PLACES } from '../volume';
+import { exerciseIdsOf, habitsIn, isNamed, liftedIn, type Habit } from './habits';
+import { loggedTargets } from './logged-targets';
 
 const DAYS_READ = 28;
 
@@ -51,10 +51,10 @@ function exercisesOf(logbook: Logbook, { model, since }: Habit) {
     .flatMap((modelled, place) => {
       const exercise = exerciseOf(logbook, modelled.entry.exerciseId);
       const performance = later.find(({ entry }) => entry.exerciseId === exercise.id) ?? modelled;
-      const targets = loggedTargets(performance, exercise.loading);
+      const usual = defaultPrescription(logbook, exercise, place < LEADING_PLACES);
+      const targets = loggedTargets(performance, exercise.loading, usual.restSec);
       if (!targets) return [];
-      const { restSec } = defaultPrescription(logbook, exercise, place < LEADING_PLACES);
-      const { plan = { ...targets, restSec } } = performance.entry;
+      const { plan = targets } = performance.entry;
       return { exerciseId: exercise.id, ...prescriptionOf(plan) };
     });
 }

@@ -2,15 +2,16 @@ import { exerciseOf, isFavorite } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import { weighInsOf } from '../../logbook/body-weight';
 import type { Logbook } from '../../logbook/logbook';
+import { topRepsOf } from '../../prescription/scheme';
 import type { Profile } from '../../schema/athlete';
 import type { Exercise } from '../../schema/exercise';
+import { sharesMuscle, sharesPattern } from '../edit/swaps';
+import { LEADING_PLACES } from '../volume';
 import { isPossibleAt } from './equipment';
 import { schemeFor } from './schemes';
 import { EASIER, PREFERRED_FOR, SLOTS, type Slot } from './slots';
 import type { WorkoutTemplate } from './splits';
 import { isTooHeavyToStart } from './start-weight';
-import { sharesMuscle, sharesPattern } from '../edit/swaps';
-import { LEADING_PLACES } from '../volume';
 
 const HEAVY_BODY_KG = 105;
 
@@ -36,7 +37,7 @@ function fillSlots(logbook: Logbook, profile: Profile, slots: readonly Slot[]) {
     !isTooHeavyToStart(
       logbook,
       exercise,
-      schemeFor(exercise, profile, chosen.length < LEADING_PLACES).reps,
+      topRepsOf(schemeFor(exercise, profile, chosen.length < LEADING_PLACES)),
     );
   for (const slot of slots) {
     const exercise = [PREFERRED_FOR[profile.goal][slot] ?? [], SLOTS[slot]]

@@ -1,5 +1,5 @@
 import { describe, expect, test } from 'vitest';
-import { logbookOf, session } from '../../../test/builders';
+import { logbookOf, session, straight } from '../../../test/builders';
 import { sum } from '../../arithmetic';
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { applyChanges } from '../../logbook/apply';
@@ -7,9 +7,9 @@ import { plannedExercisesOf, scheduleOn, workoutsOf } from '../../logbook/plan';
 import { gridOf, profileOf, unitOf } from '../../logbook/settings';
 import { GOALS, LEVELS } from '../../schema/athlete';
 import { recordSchemas } from '../../schema/records';
+import { weeklySetsByMuscle } from '../volume';
 import { generateProgram } from './generate';
 import { completeOnboarding } from './onboarding';
-import { weeklySetsByMuscle } from '../volume';
 
 const TODAY = '2027-01-06';
 const moment = { at: Date.parse(TODAY), date: TODAY };
@@ -65,7 +65,7 @@ const programs = GOALS.flatMap((goal) =>
   ),
 );
 
-const setsOf = (exercises) => sum(exercises.map(({ planned }) => planned.sets));
+const setsOf = (exercises) => sum(exercises.map(({ planned }) => straight(planned).sets));
 const among = (exercises, ...patterns) =>
   exercises.filter(({ pattern }) => patterns.includes(pattern));
 const LARGE_MUSCLES = ['chest', 'back', 'quads', 'hamstrings'];
@@ -123,7 +123,7 @@ describe('every combination of goal, level, equipment, days and body', () => {
     'starts on loadable weights, marked as estimates': ({ logbook, all }) =>
       all.every(
         (exercise) =>
-          gridOf(logbook, exercise).holds(exercise.planned.weightKg) &&
+          gridOf(logbook, exercise).holds(exercise.planned.baseKg) &&
           exercise.planned.estimated === (exercise.loading !== 'bodyweight'),
       ),
   };
@@ -167,7 +167,7 @@ describe('rebuilding', () => {
   });
 
   test('starts from what was lifted, and works favourites in', () => {
-    expect(all[0].planned).toMatchObject({ weightKg: 120, estimated: false });
+    expect(all[0].planned).toMatchObject({ baseKg: 120, estimated: false });
     expect(all.map(({ id }) => id)).toContain('spider-curl');
   });
 });

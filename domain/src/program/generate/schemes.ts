@@ -1,27 +1,28 @@
 import type { Goal, Profile } from '../../schema/athlete';
 import type { Exercise } from '../../schema/exercise';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription, SetGroup } from '../../schema/prescription';
 
-export type Scheme = Omit<Prescription, 'weightKg'>;
+/** A prescription that has no weight yet. */
+export type Sets = Omit<Prescription, 'baseKg'>;
 
 type Role = 'main' | 'compound' | 'accessory';
 
 /** Fat loss keeps the main lifts heavy, which is what holds muscle, and saves sets elsewhere. */
-const SCHEMES: Record<Goal, Record<Role, Scheme>> = {
+const SCHEMES: Record<Goal, Record<Role, SetGroup & { restSec: number }>> = {
   strength: {
-    main: { sets: 3, reps: 5, restSec: 180 },
-    compound: { sets: 3, minReps: 6, reps: 8, restSec: 150 },
-    accessory: { sets: 2, minReps: 8, reps: 12, restSec: 90 },
+    main: { count: 3, reps: 5, restSec: 180 },
+    compound: { count: 3, minReps: 6, reps: 8, restSec: 150 },
+    accessory: { count: 2, minReps: 8, reps: 12, restSec: 90 },
   },
   hypertrophy: {
-    main: { sets: 3, reps: 8, restSec: 150 },
-    compound: { sets: 3, minReps: 8, reps: 12, restSec: 120 },
-    accessory: { sets: 3, minReps: 10, reps: 15, restSec: 75 },
+    main: { count: 3, reps: 8, restSec: 150 },
+    compound: { count: 3, minReps: 8, reps: 12, restSec: 120 },
+    accessory: { count: 3, minReps: 10, reps: 15, restSec: 75 },
   },
   fatLoss: {
-    main: { sets: 3, reps: 6, restSec: 150 },
-    compound: { sets: 3, minReps: 8, reps: 12, restSec: 90 },
-    accessory: { sets: 2, minReps: 10, reps: 15, restSec: 60 },
+    main: { count: 3, reps: 6, restSec: 150 },
+    compound: { count: 3, minReps: 8, reps: 12, restSec: 90 },
+    accessory: { count: 2, minReps: 10, reps: 15, restSec: 60 },
   },
 };
 
@@ -34,6 +35,8 @@ const HARD_IDS = [
   'nordic-curl',
   'dragon-flag',
 ];
+/** Seconds of a hold, or metres of a carry. */
+const FIRST_HOLD = 30;
 const HARD_REPS = { minReps: 5, reps: 8 };
 const EASY_REPS = { minReps: 10, reps: 15 };
 
@@ -49,7 +52,7 @@ export function schemeFor(
   exercise: Exercise,
   { goal, level }: Pick<Profile, 'goal' | 'level'>,
   leads: boolean,
-): Scheme {
+): Sets {
   const { main, compound, accessory } = SCHEMES[goal];
   const isMain = leads && exercise.isCompound;
   // Low reps need a barbell's fine steps and stable position, and do not suit a stretch or a row.
@@ -57,9 +60,16 @@ export function schemeFor(
     exercise.equipment === 'barbell' &&
     exercise.pattern !== 'horizontalPull' &&
     exercise.id !== 'romanian-deadlift';
-  const base = !exercise.isCompound ? accessory : isMain && suitsLowReps ? main : compound;
-  const sets = base.sets + Number(isMain && level === 'advanced');
+  const { restSec, ...base } = !exercise.isCompound
+    ? accessory
+    : isMain && suitsLowReps
+      ? main
+      : compound;
+  const count = base.count + Number(isMain && level === 'advanced');
   // A set of deadlifts costs more recovery than any other.
-  if (exercise.id === 'deadlift') return { sets: sets - 1, reps: 5, restSec: 180 };
-  return { ...base, sets, ...(exercise.loading === 'bodyweight' && bodyweightReps(exercise)) };
+  if (exercise.id === 'deadlift') return { scheme: [{ count: count - 1, reps: 5 }], restSec: 180 };
+  if (exercise.measure === 'seconds' || exercise.measure === 'meters')
+    return { scheme: [{ count, reps: 1, [exercise.measure]: FIRST_HOLD }], restSec };
+  const reps = exercise.loading === 'bodyweight' && bodyweightReps(exercise);
+  return { scheme: [{ ...base, count, ...reps }], restSec };
 }

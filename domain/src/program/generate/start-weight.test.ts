@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import {
   display,
+  edited,
   logbookOf,
   planned,
   profile,
@@ -11,8 +12,8 @@ import {
 } from '../../../test/builders';
 import { CATALOG, CATALOG_BY_ID } from '../../catalog/exercises';
 import { gridOf } from '../../logbook/settings';
-import { estimateStartWeight, refreshStartWeights } from './start-weight';
 import { closeVariationOf, rankSwaps } from '../edit/swaps';
+import { estimateStartWeight, refreshStartWeights } from './start-weight';
 
 const lifted = (date, of, kg, reps = [5, 5, 5]) => session(date, [{ of, kg, reps }]);
 const athlete = (...records) => logbookOf(profile(), weighIn('2027-01-01', 80), ...records);
@@ -109,7 +110,9 @@ describe('start weights', () => {
       lifted('2027-01-04', 'back-squat', 140),
       lifted('2027-01-05', 'bench-press', 60),
     );
-    expect(refreshStartWeights(logbook)).toEqual([{ ...squat, weightKg: 140, estimated: false }]);
+    expect(refreshStartWeights(logbook)).toEqual([
+      edited(squat, { weightKg: 140, estimated: false }),
+    ]);
   });
 });
 

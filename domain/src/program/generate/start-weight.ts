@@ -1,18 +1,21 @@
+import { bestsOf } from '../../analysis/bests';
 import { clamp, mean, median } from '../../arithmetic';
 import { daysBetween } from '../../calendar';
 import { CATALOG } from '../../catalog/exercises';
 import { exerciseOf } from '../../catalog/lookup';
 import { isLowerBody } from '../../catalog/traits';
 import { lastOf, maxBy } from '../../collections';
-import { bestsOf } from '../../analysis/bests';
-import { weighInsOf } from '../../logbook/body-weight';
 import { estimatedOneRepMax } from '../../loads/one-rep-max';
 import { isHeavier, isSameWeight } from '../../loads/units';
+import { weighInsOf } from '../../logbook/body-weight';
 import type { Logbook, Performance } from '../../logbook/logbook';
 import { liftedSets } from '../../logbook/sets';
 import { gridOf, profileOf } from '../../logbook/settings';
+import { topRepsOf } from '../../prescription/scheme';
+import { baseFor } from '../../prescription/weights';
 import type { Exercise } from '../../schema/exercise';
 import type { PlannedExercise } from '../../schema/plan';
+import type { Sets } from './schemes';
 
 export interface StartWeight {
   weightKg: number;
@@ -150,6 +153,12 @@ export function estimateStartWeight(
   };
 }
 
+/** The base at which the top one of `sets` has such a weight. */
+export function estimateBase(logbook: Logbook, exercise: Exercise, sets: Sets) {
+  const { weightKg, ...estimate } = estimateStartWeight(logbook, exercise, topRepsOf(sets));
+  return { ...estimate, baseKg: baseFor({ ...sets, baseKg: 0 }, weightKg, 0) };
+}
+
 /** Whether even the lightest load, such as the empty bar, is more than a cautious start. */
 export const isTooHeavyToStart = (logbook: Logbook, exercise: Exercise, reps: number) =>
   exercise.equipment === 'barbell' &&
@@ -163,7 +172,7 @@ export const refreshStartWeights = (logbook: Logbook): PlannedExercise[] =>
   [...logbook.tables.plannedExercise.values()].flatMap((planned) => {
     if (!planned.estimated) return [];
     const exercise = exerciseOf(logbook, planned.exerciseId);
-    const { weightKg, source, estimated } = estimateStartWeight(logbook, exercise, planned.reps);
-    const isNews = source !== 'body' && !(estimated && isSameWeight(weightKg, planned.weightKg));
-    return isNews ? { ...planned, weightKg, estimated } : [];
+    const { baseKg, source, estimated } = estimateBase(logbook, exercise, planned);
+    const isNews = source !== 'body' && !(estimated && isSameWeight(baseKg, planned.baseKg));
+    return isNews ? { ...planned, baseKg, estimated } : [];
   });

@@ -1,12 +1,14 @@
-import type { LiftTargets } from '../../coach/targets/lift-targets';
-import { outlookOf } from '../../coach/rules/outlook';
 import type { PlannedLift } from '../../coach/planned-lift';
+import { outlookOf } from '../../coach/rules/outlook';
 import { progressesByReps, steppedWeight } from '../../coach/rules/progression';
+import type { LiftTargets } from '../../coach/targets/lift-targets';
 import { wordGoals } from '../../coach/wording/day';
-import { wordReason } from '../../coach/wording/reasons';
 import { inSentence, load, sentenceCase, type WordingContext } from '../../coach/wording/phrases';
+import { wordReason } from '../../coach/wording/reasons';
 import { compact } from '../../collections';
-import type { Prescription } from '../../schema/plan';
+import { unitOf } from '../../logbook/settings';
+import { setCountOf, topIndexOf, topRepsOf } from '../../prescription/scheme';
+import type { Prescription } from '../../schema/prescription';
 import type { ReportAction } from '../../schema/report';
 import { countOf } from '../../wording/numbers';
 import { nextSessionOf, voiceFor, type Candidate, type Present, type Upcoming } from './upcoming';
@@ -19,11 +21,11 @@ export function guidance(
   reasons: string[],
 ): ReportAction {
   const { planned, exercise, prescription, sets } = targets;
-  const { weightKg } = prescription;
+  const weightKg = targets.sets[topIndexOf(prescription)]?.weightKg ?? 0;
   const isUneven = new Set(sets.map(({ goalReps }) => goalReps)).size > 1;
   const work = compact([
-    weightKg > 0 && load(weightKg, voiceFor(present, exercise.loading)),
-    `${isUneven ? 'aiming for ' : ''}${wordGoals(targets)}`,
+    weightKg > 0 && load(weightKg, voiceFor(present, exercise.id)),
+    `${isUneven ? 'aiming for ' : ''}${wordGoals(targets, unitOf(present.logbook))}`,
   ]);
   return {
     title,
@@ -33,13 +35,21 @@ export function guidance(
 }
 
 /** What completing the plan earns. */
-const prizeFor = ({ setup }: PlannedLift, { weightKg }: Prescription, context: WordingContext) =>
+const prizeFor = (
+  { setup }: PlannedLift,
+  { baseKg: weightKg }: Prescription,
+  context: WordingContext,
+) =>
   progressesByReps(weightKg, setup)
     ? 'a higher target'
     : load(steppedWeight(weightKg, setup), context);
 
-const wordTerms = ({ sets, reps }: Prescription, prize: string) =>
-  `${sets > 1 ? `All ${sets * reps} reps earn` : `A set of ${reps} earns`} ${prize}`;
+const wordTerms = (
+  plan: Prescription,
+  prize: string,
+  sets = setCountOf(plan),
+  reps = topRepsOf(plan),
+) => `${sets > 1 ? `All ${sets * reps} reps earn` : `A set of ${reps} earns`} ${prize}`;
 
 /** Where the last session left no result to go by, the lift's history says what to expect. */
 function forecastFor(lift: PlannedLift, { prescription }: LiftTargets) {
@@ -50,7 +60,7 @@ function forecastFor(lift: PlannedLift, { prescription }: LiftTargets) {
 export function guidanceCandidate(present: Present, upcoming: Upcoming): Candidate {
   const { lift, targets } = nextSessionOf(present, upcoming);
   const { reason, exercise, change, prescription, sets } = targets;
-  const context = voiceFor(present, exercise.loading);
+  const context = voiceFor(present, exercise.id);
   const name = inSentence(exercise.name);
   const why = wordReason(reason, context);
   const prize = prizeFor(lift, prescription, context);
@@ -74,7 +84,7 @@ export function guidanceCandidate(present: Present, upcoming: Upcoming): Candida
     case 'oneMoreRep':
     case 'twoMoreReps':
     case 'buildingReps': {
-      const isPastTarget = sets.some(({ goalReps, targetReps }) => goalReps > targetReps);
+      const isPastTarget = sets.some(({ goalReps, target }) => goalReps > target.reps);
       return advise(25, `Add a rep to ${name}`, [
         isPastTarget ? why : wordTerms(prescription, prize),
       ]);

@@ -15,7 +15,7 @@ export function deloadAction(present: Present): ReportAction | undefined {
   const advice = deloadAdvice(present.logbook, present.today);
   if (advice?.state !== 'waiting' || !advice.fatigue) return undefined;
   const { offer, fatigue } = advice;
-  const detail = offerDetail(offer, voiceFor(present, 'external'));
+  const detail = offerDetail(offer, voiceFor(present, ''));
   return { title: offerTitle(offer, ''), lines: [detail, wordFatigue(fatigue)], offer };
 }
 
@@ -28,7 +28,7 @@ export function offerAction(
   const { plannedId, exerciseId, otherExerciseId = exerciseId, next } = offer;
   return {
     title: offerTitle(offer, exercise.name),
-    lines: [offerDetail(offer, voiceFor(present, exercise.loading)), ...reasons],
+    lines: [offerDetail(offer, voiceFor(present, exercise.id)), ...reasons],
     aim: { plannedId, exerciseId: otherExerciseId, target: next },
     offer,
   };
@@ -37,7 +37,7 @@ export function offerAction(
 /** The standard suggestion leads here as on every screen, with the coach's alternative beside it. */
 export function offerCandidate(present: Present, advice: Advice): Candidate | undefined {
   const { suggestion, alternative, exercise, status, outlook, reason } = advice;
-  const context = voiceFor(present, exercise.loading);
+  const context = voiceFor(present, exercise.id);
   const whyOtherwise = wordReason(advice.alternativeReason ?? reason, context);
   if (!suggestion)
     return (
@@ -50,7 +50,9 @@ export function offerCandidate(present: Present, advice: Advice): Candidate | un
 
   const earned = `Last time: ${inSentence(wordReason(reason, context))}`;
   // Why to think twice matters more than how the step was earned.
-  const reasons = alternative ? [whyOtherwise] : compact([earned, outlook && wordOutlook(advice)]);
+  const reasons = alternative
+    ? [whyOtherwise]
+    : compact([earned, outlook && wordOutlook(advice, context)]);
   const action = offerAction(present, suggestion, exercise, reasons);
   const other = alternative && { offer: alternative, label: offerLabel(alternative, context) };
   return {

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { logbookOf, session } from '../../../test/builders';
+import { edited, lifting, logbookOf, session } from '../../../test/builders';
 import { reportOn } from '../../../test/reports';
 import { bench, LAST_WEEK, trainingBlock } from '../../../test/training-block';
 import { acceptOffer } from '../../coach/offers/decide';
@@ -12,17 +12,20 @@ const { record, actions } = reportOn(block, 'week', LAST_WEEK);
 const benchUp = actions[1];
 const applied = acceptOffer(block, benchUp.offer, { at: Date.parse(TODAY), date: TODAY });
 const trained = (weightKg: number) =>
-  session(TODAY, [{ of: { ...bench, weightKg }, reps: [5, 5, 4] }]);
+  session(TODAY, [{ of: edited(bench, { weightKg }), reps: [5, 5, 4] }]);
 const stateAfter = (...changes) =>
   actionStateOf(applyChanges(block, changes.flat()), benchUp, TODAY);
 
 describe('a report’s action', () => {
   it('is open while the coach still offers it', () => {
-    expect(stateAfter()).toMatchObject({ kind: 'open', offer: { next: { weightKg: 105 } } });
+    expect(stateAfter()).toMatchObject({
+      kind: 'open',
+      offer: { next: lifting({ weightKg: 105 }) },
+    });
   });
 
   it('is outdated by an edit of the plan, its removal or a newer session', () => {
-    expect(stateAfter({ ...bench, weightKg: 95 }).kind).toBe('outdated');
+    expect(stateAfter(edited(bench, { weightKg: 95 })).kind).toBe('outdated');
     expect(stateAfter({ type: 'plannedExercise', id: bench.id, deleted: true }).kind).toBe(
       'outdated',
     );
@@ -31,7 +34,9 @@ describe('a report’s action', () => {
 
   it('can be undone until the plan is edited or the lift is trained', () => {
     expect(stateAfter(applied)).toMatchObject({ kind: 'answered', isUndoable: true });
-    expect(stateAfter(applied, { ...bench, weightKg: 110 })).toMatchObject({ isUndoable: false });
+    expect(stateAfter(applied, edited(bench, { weightKg: 110 }))).toMatchObject({
+      isUndoable: false,
+    });
     expect(stateAfter(applied, trained(105))).toMatchObject({ isUndoable: false });
   });
 

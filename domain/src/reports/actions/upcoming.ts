@@ -1,13 +1,11 @@
 import { addDays, datesIn, type LocalDate } from '../../calendar';
-import { deloadOn } from '../../coach/remedies/deload';
-import { targetsForLift } from '../../coach/targets/lift-targets';
-import { liftDayOf } from '../../coach/targets/lift-day';
 import { liftOn } from '../../coach/planned-lift';
-import type { WordingContext } from '../../coach/wording/phrases';
+import { deloadOn } from '../../coach/remedies/deload';
+import { liftDayOf } from '../../coach/targets/lift-day';
+import { targetsForLift } from '../../coach/targets/lift-targets';
+import { wordingContextOf } from '../../coach/wording/phrases';
 import type { Logbook } from '../../logbook/logbook';
 import { plannedExercisesOf, workoutOn } from '../../logbook/plan';
-import { unitOf } from '../../logbook/settings';
-import type { Loading } from '../../schema/exercise';
 import type { PlannedExercise, Workout } from '../../schema/plan';
 import type { ReportAction } from '../../schema/report';
 
@@ -31,11 +29,8 @@ export interface Candidate {
   weight: number;
 }
 
-export const voiceFor = ({ logbook, today }: Present, loading: Loading): WordingContext => ({
-  unit: unitOf(logbook),
-  loading,
-  today,
-});
+export const voiceFor = ({ logbook, today }: Present, exerciseId: string) =>
+  wordingContextOf(logbook, exerciseId, today);
 
 export function upcomingOf({ logbook, today }: Present): Upcoming[] {
   const dates = new Map<Workout, LocalDate>();

@@ -1,8 +1,9 @@
 import { exerciseOf } from '../../catalog/lookup';
 import { adviceNow } from '../../coach/offers/advice';
-import { deloadOn } from '../../coach/remedies/deload';
 import { addSetsOffer } from '../../coach/offers/offers';
+import { deloadOn } from '../../coach/remedies/deload';
 import { inSentence } from '../../coach/wording/phrases';
+import { setCountOf } from '../../prescription/scheme';
 import { weeklySetsByMuscle } from '../../program/volume';
 import type { ReportAction } from '../../schema/report';
 import type { VolumeGap } from '../findings/volume';
@@ -33,7 +34,7 @@ function addSets(
   if (goal === 'fatLoss' || deloadOn(logbook, today)) return undefined;
   // More sets would void a waiting offer, and muddy an intervention or a return.
   const open = own
-    .filter(({ planned }) => planned.sets + EXTRA_SETS <= MOST_SETS_OF_AN_EXERCISE)
+    .filter(({ planned }) => setCountOf(planned) + EXTRA_SETS <= MOST_SETS_OF_AN_EXERCISE)
     .map(({ planned }) => adviceNow(logbook, planned, today))
     .filter(
       ({ state, status }) =>

@@ -5,9 +5,10 @@ import { decisionOn } from '../../coach/offers/answers';
 import { compact, groupBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
+import { setCountOf, topRepsOf } from '../../prescription/scheme';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import type { ReportAction } from '../../schema/report';
 import { periodBefore } from '../periods';
 import { say, sayAll, type Fact } from '../prose/fact';
@@ -65,19 +66,19 @@ function answerTo(plannedId: string, { showings }: LiftStudy, advisedAt: number)
 const loadIn = ({ outing, heaviest }: Showing) => outing?.loadKg ?? heaviest.weightKg;
 
 const reaches = ({ sets }: Showing, target: Prescription) =>
-  sets.length >= target.sets && sets.every(({ reps }) => reps >= target.reps);
+  sets.length >= setCountOf(target) && sets.every(({ reps }) => reps >= topRepsOf(target));
 
 /** An offer that was never answered left the old target standing, and lifting that is not following it. */
 const passesOver = (showing: Showing, { before, next }: LiftOffer) =>
-  isSameWeight(loadIn(showing), before.weightKg) &&
-  !(isSameWeight(before.weightKg, next.weightKg) && reaches(showing, next));
+  isSameWeight(loadIn(showing), before.baseKg) &&
+  !(isSameWeight(before.baseKg, next.baseKg) && reaches(showing, next));
 
 function resultOf(showing: Showing, advised: Prescription, { setup }: LiftStudy): Result {
   const { outing, sets } = showing;
   const liftedKg = loadIn(showing);
-  if (!isSameWeight(liftedKg, advised.weightKg)) {
-    if (outing && isSameWeight(liftedKg, outing.target.weightKg)) return 'overtaken';
-    return isHarderLoad(liftedKg, advised.weightKg, setup.loading) ? 'heavier' : 'lighter';
+  if (!isSameWeight(liftedKg, advised.baseKg)) {
+    if (outing && isSameWeight(liftedKg, outing.target.baseKg)) return 'overtaken';
+    return isHarderLoad(liftedKg, advised.baseKg, setup.loading) ? 'heavier' : 'lighter';
   }
   if (!outing) return reaches(showing, advised) ? 'made' : 'tried';
   if (isMiss(outing)) return 'missed';

@@ -1,10 +1,11 @@
-import { roundTo } from '../../arithmetic';
 import { fellShort } from '../../analysis/forecast/forecast-days';
 import { isReduced, wasMade, type Outing } from '../../analysis/outing';
-import { fullWork, scheme } from '../../coach/wording/phrases';
+import { roundTo } from '../../arithmetic';
+import { fullWork } from '../../coach/wording/phrases';
 import { compact, groupBy } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import type { ReportLift } from '../../schema/report';
+import { formatScheme } from '../../wording/schemes';
 import { dateText, setsText } from '../prose/figures';
 import { bestShowing, placeOf, weeklyBests } from '../study/showing';
 import { previousOf, type LiftStudy } from '../study/study';
@@ -20,10 +21,10 @@ export const liftRow = ({ exercise, earlier, showings }: LiftStudy, lines: strin
 function againstPlan(outing: Outing, { context }: LiftStudy) {
   const { verdict, loadKg, sets, target, plan } = outing;
   if (isReduced(outing)) return `A reduced day. The plan is ${fullWork(plan, context)}`;
-  if (!wasMade(outing) || !isSameWeight(loadKg, target.weightKg))
+  if (!wasMade(outing) || !isSameWeight(loadKg, target.baseKg))
     return `Planned ${fullWork(target, context)}`;
-  if (verdict === 'success') return `Met the plan of ${scheme(target)}`;
-  return `${sets.some(fellShort) ? 'Within' : 'Goals met, within'} the plan of ${scheme(target)}`;
+  if (verdict === 'success') return `Met the plan of ${formatScheme(target)}`;
+  return `${sets.some(fellShort) ? 'Within' : 'Goals met, within'} the plan of ${formatScheme(target)}`;
 }
 
 function againstLastTime(lift: LiftStudy) {

@@ -1,7 +1,8 @@
 import { isMiss, totalReps, weakestReps, type Outing } from '../../analysis/outing';
-import { floorOf, isSameWork } from '../../prescription/prescription';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
+import { isSameWork } from '../../prescription/compare';
+import { leastRepsOf, topRepsOf, totalRepsOf } from '../../prescription/scheme';
 import { countOf } from '../../wording/numbers';
 import { figure, say } from '../prose/fact';
 import { fullOutings, placeOf } from '../study/showing';
@@ -9,14 +10,14 @@ import type { LiftStudy } from '../study/study';
 
 const FEWEST_MISSES_OF_A_STRUGGLE = 2;
 
-const hasRange = ({ target }: Outing) => floorOf(target) < target.reps;
+const hasRange = ({ target }: Outing) => leastRepsOf(target) < topRepsOf(target);
 
 /** `13 of 15 reps`. Within a rep range, only a set under its bottom is a miss. */
 export function missedReps(outing: Outing, { setup }: LiftStudy) {
   const { target } = outing;
   const text = hasRange(outing)
-    ? `a set ${countOf(floorOf(target) - weakestReps(outing), 'rep')} under its range`
-    : `${totalReps(outing, setup)} of ${countOf(target.sets * target.reps, 'rep')}`;
+    ? `a set ${countOf(leastRepsOf(target) - weakestReps(outing), 'rep')} under its range`
+    : `${totalReps(outing, setup)} of ${countOf(totalRepsOf(target), 'rep')}`;
   return figure('reps', text);
 }
 

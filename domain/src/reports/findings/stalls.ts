@@ -1,12 +1,12 @@
-import { addDays, isWithin } from '../../calendar';
 import { asLifted, isMiss } from '../../analysis/outing';
-import { isLiftDecision } from '../../coach/planned-lift';
 import { plateauOf } from '../../analysis/plateau';
+import { addDays, isWithin } from '../../calendar';
+import { isLiftDecision } from '../../coach/planned-lift';
 import { work } from '../../coach/wording/phrases';
 import { compact } from '../../collections';
 import { profileOf } from '../../logbook/settings';
 import type { LiftOffer } from '../../schema/decision';
-import type { Prescription } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import { figure, say, type Fact } from '../prose/fact';
 import { countIn, dateOf } from '../prose/figures';
 import { placeOf } from '../study/showing';

@@ -35,7 +35,7 @@ export const keptToPlan = ({ showings, setup }: LiftStudy) =>
         outing &&
         !isMiss(outing) &&
         !outing.sets.some(fellShort) &&
-        !isHarderLoad(outing.target.weightKg, outing.loadKg, setup.loading),
+        !isHarderLoad(outing.target.baseKg, outing.loadKg, setup.loading),
     );
 
 export const isTelling = (trend: Trend | undefined): trend is Trend =>

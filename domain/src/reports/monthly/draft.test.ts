@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import {
+  edited,
   logbookOf,
   planned,
   profile,
@@ -142,7 +143,7 @@ describe('the monthly report', () => {
         {
           of: press,
           reps: [5, 5, 5],
-          entry: { target: { ...offer.next, weightKg }, adjustments: ['rebuild'] },
+          entry: { target: { ...offer.next, baseKg: weightKg }, adjustments: ['rebuild'] },
         },
       ]),
     );
@@ -160,12 +161,12 @@ describe('the monthly report', () => {
   it('does not approve of a lift that kept falling short', () => {
     const lift = planned('bench-press');
     const sessions = weeksOf((week) => [
-      { of: { ...lift, weightKg: 75 + 2.5 * week }, reps: week < 9 ? [5, 5, 5] : [5, 4, 4] },
+      { of: edited(lift, { weightKg: 75 + 2.5 * week }), reps: week < 9 ? [5, 5, 5] : [5, 4, 4] },
     ]);
     const { verdict, section } = december(
       logbookOf(
         profile(),
-        workout('Upper', [{ ...lift, weightKg: 102.5 }]),
+        workout('Upper', [edited(lift, { weightKg: 102.5 })]),
         schedule(MONDAYS[0], { 0: 'a' }),
         sessions,
       ),

@@ -13,7 +13,7 @@ const FEWEST_OVERREACHES = 2;
 
 function stopOverreaching({ exercise, showings }: LiftStudy) {
   const over = fullOutings(showings).filter(({ loadKg, target }) =>
-    isHarderLoad(loadKg, target.weightKg, exercise.loading),
+    isHarderLoad(loadKg, target.baseKg, exercise.loading),
   );
   const missed = over.filter(isMiss).length;
   return (

@@ -1,13 +1,13 @@
 import { addDays } from '../../calendar';
-import { setupOf, type LiftSetup } from '../../prescription/setup';
 import { liftOn } from '../../coach/planned-lift';
 import { statusOf } from '../../coach/status';
-import type { WordingContext } from '../../coach/wording/phrases';
+import { wordingContextOf, type WordingContext } from '../../coach/wording/phrases';
 import { compact, firstIndexWhere, lastOf, memoize } from '../../collections';
-import { sessionsIn } from '../../logbook/sessions';
 import { applyChanges } from '../../logbook/apply';
 import type { Logbook, LoggedSession, Performance } from '../../logbook/logbook';
-import { profileOf, unitOf } from '../../logbook/settings';
+import { sessionsIn } from '../../logbook/sessions';
+import { profileOf } from '../../logbook/settings';
+import { setupOf, type LiftSetup } from '../../prescription/setup';
 import type { Goal } from '../../schema/athlete';
 import type { Exercise } from '../../schema/exercise';
 import { removalOf } from '../../schema/records';
@@ -44,11 +44,8 @@ export interface Study extends Setting {
 
 const END_OF_TIME = '9999-12-31';
 
-export const contextOn = ({ logbook, period }: Setting, { loading }: Exercise): WordingContext => ({
-  unit: unitOf(logbook),
-  loading,
-  today: period.last,
-});
+export const contextOn = ({ logbook, period }: Setting, { id }: Exercise) =>
+  wordingContextOf(logbook, id, period.last);
 
 /** The coach's word at the period's end, for each place that the lift has in the plan. */
 export const statusesOf = memoize(({ logbook, period, exercise }: LiftStudy) =>

@@ -1,8 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import {
   display,
+  edited,
   logbookOf,
   planned,
+  prescribed,
   profile,
   schedule,
   session,
@@ -109,7 +111,10 @@ describe('the weekly report', () => {
     const eased = (of, weightKg) => ({
       of,
       reps: [5, 5],
-      entry: { adjustments: ['deload'], target: { sets: 2, reps: 5, restSec: 90, weightKg } },
+      entry: {
+        adjustments: ['deload'],
+        target: prescribed({ sets: 2, reps: 5, restSec: 90, weightKg }),
+      },
     });
     const logbook = applyChanges(block, [
       ...session(NEXT_WEEK, [eased(bench, 92.5)]),
@@ -286,7 +291,7 @@ describe('last week’s advice', () => {
       acceptOffer(block, reset, monday),
       acceptOffer(block, benchUp, monday),
       session(NEXT_WEEK, [
-        { of: { ...bench, weightKg: 105 }, reps: [5, 5, 3] },
+        { of: edited(bench, { weightKg: 105 }), reps: [5, 5, 3] },
         { of: press, reps: [5, 5, 5], entry: { target: reset.next, adjustments: ['rebuild'] } },
       ]),
     );
@@ -310,7 +315,7 @@ describe('last week’s advice', () => {
   it('does not blame the athlete for lifting what Today prescribed', () => {
     const entry = {
       adjustments: ['return'],
-      target: { sets: 2, reps: 5, restSec: 90, weightKg: 97.5 },
+      target: prescribed({ sets: 2, reps: 5, restSec: 90, weightKg: 97.5 }),
     };
     expect(followUp(session(NEXT_WEEK, [{ of: bench, reps: [5, 5], entry }]))).toContain(
       'The plan had changed by the time you trained bench press.',

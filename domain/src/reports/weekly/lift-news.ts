@@ -4,6 +4,7 @@ import { LONGEST_HARMLESS_GAP } from '../../coach/targets/returning';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { within } from '../../logbook/sessions';
+import { totalRepsOf } from '../../prescription/scheme';
 import { countOf } from '../../wording/numbers';
 import { missBefore, missedReps } from '../findings/misses';
 import { firstOf, type Reader } from '../findings/news';
@@ -83,7 +84,7 @@ const onPlan: Reader = ({ best: { outing, sets }, setup, context }) => {
   if (!outing || !wasMade(outing)) return undefined;
   if (outing.verdict === 'success')
     return { kind: 'met', weight: 32, verb: say`met its plan`, detail: withSets(sets, context) };
-  const left = outing.target.sets * outing.target.reps - totalReps(outing, setup);
+  const left = totalRepsOf(outing.target) - totalReps(outing, setup);
   const toGo = figure('reps', `${countOf(left, 'rep')} to go`);
   const detail = say`with ${toGo}${atLoad(outing.loadKg, context)}`;
   return { kind: 'inRange', weight: 30, verb: say`stayed within its rep range`, detail };

@@ -98,7 +98,7 @@ export const dip: Reader = (lift) => {
   const { outing, strength } = lift.best;
   const usual = usualStrengthOf(lift);
   const wasPlanned =
-    outing && !isHarderLoad(outing.target.weightKg, outing.loadKg, lift.setup.loading);
+    outing && !isHarderLoad(outing.target.baseKg, outing.loadKg, lift.setup.loading);
   if (!usual || wasPlanned || strength > usual * (1 - NOISE)) return undefined;
   const previous = previousOf(lift)?.strength ?? usual;
   // Better than last time is on the way back.

@@ -88,7 +88,7 @@ export function AdviceCard({ advice, onLeave }: { advice: Advice; onLeave?: () =
           value={<MarkedLoad text={wordNext(advice, context)} change={advice.change} />}
           subtitle={wordReason(reason, context)}
           subtitleTone={reason.kind === 'slip' ? 'coach' : undefined}
-          detail={wordOutlook(advice)}
+          detail={wordOutlook(advice, context)}
           onPress={openLift}
         />
         {foot && <View style={styles.foot}>{foot}</View>}

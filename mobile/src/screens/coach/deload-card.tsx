@@ -1,18 +1,15 @@
+import { View } from 'react-native';
 import type { DeloadAdvice } from '@tracker/domain/coach/remedies/deload';
 import { wordFatigue } from '@tracker/domain/coach/wording/day';
-import { offerDetail, offerLabel } from '@tracker/domain/coach/wording/offers';
-import { View } from 'react-native';
+import { DELOAD_WORDS } from '@tracker/domain/coach/wording/offers';
 import { Button } from '@/components/controls/button';
 import { Inline } from '@/components/layout/stack';
 import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
-import { useToday } from '@/state/clock';
-import { useUnit } from '@/state/logbook';
 import { Answered } from './answered';
 import { useAnswers } from './use-coach';
 
 export function DeloadCard({ advice: { offer, fatigue, decision } }: { advice: DeloadAdvice }) {
-  const context = { unit: useUnit(), today: useToday(), loading: 'external' } as const;
   const { accept, decline } = useAnswers();
   return (
     <Surface padded role="group" aria-label="Deload">
@@ -23,13 +20,13 @@ export function DeloadCard({ advice: { offer, fatigue, decision } }: { advice: D
             {wordFatigue(fatigue)}
           </Text>
         )}
-        <Text variant="aside">{offerDetail(offer, context)}</Text>
+        <Text variant="aside">{DELOAD_WORDS.detail}</Text>
       </View>
       {decision ? (
         <Answered decision={decision} subject="the deload" />
       ) : (
         <Inline wrap>
-          <Button compact label={offerLabel(offer, context)} onPress={() => accept(offer)} />
+          <Button compact label={DELOAD_WORDS.accept} onPress={() => accept(offer)} />
           <Button compact kind="secondary" label="Not now" onPress={() => decline(offer)} />
         </Inline>
       )}

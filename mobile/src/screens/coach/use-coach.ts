@@ -5,16 +5,16 @@ import {
   declineOffer,
   undoDecision,
 } from '@tracker/domain/coach/offers/decide';
+import { wordingContextOf } from '@tracker/domain/coach/wording/phrases';
 import type { Decision, Offer } from '@tracker/domain/schema/decision';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import { now, useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { useReadLogbook, useUnit } from '@/state/logbook';
+import { useLogbook, useReadLogbook } from '@/state/logbook';
 
 /** What the coach's wording needs to know to speak of an exercise. */
-export function useWordingContext({ loading }: Exercise) {
-  return { unit: useUnit(), today: useToday(), loading };
-}
+export const useWordingContext = ({ id }: Exercise) =>
+  wordingContextOf(useLogbook(), id, useToday());
 
 /** The athlete's answers. Each is checked against the logbook as it is at the tap. */
 export function useAnswers() {

@@ -1,10 +1,11 @@
+import { StyleSheet, View } from 'react-native';
 import type { DayTargets } from '@tracker/domain/coach/targets/day-targets';
 import type { LiftTargets } from '@tracker/domain/coach/targets/lift-targets';
-import { scheme } from '@tracker/domain/coach/wording/phrases';
+import { topIndexOf } from '@tracker/domain/prescription/scheme';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import { formatClock } from '@tracker/domain/wording/dates';
 import { formatLoad } from '@tracker/domain/wording/loads';
-import { StyleSheet, View } from 'react-native';
+import { formatSchemeLine } from '@tracker/domain/wording/schemes';
 import { Inline } from '@/components/layout/stack';
 import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
@@ -26,13 +27,13 @@ function Side({
         Left out
       </Text>
     );
-  const { prescription, exercise } = targets;
+  const { prescription, exercise, sets } = targets;
   return (
     <View style={styles.side}>
       <Text variant="item" tone={tone}>
-        {formatLoad(prescription.weightKg, unit, exercise.loading)}
+        {formatLoad(sets[topIndexOf(prescription)]?.weightKg ?? 0, unit, exercise.loading)}
       </Text>
-      <Text variant="aside">{`${scheme(prescription)}, rest ${formatClock(prescription.restSec)}`}</Text>
+      <Text variant="aside">{`${formatSchemeLine(prescription, unit)}, rest ${formatClock(prescription.restSec)}`}</Text>
     </View>
   );
 }

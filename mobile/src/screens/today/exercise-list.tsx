@@ -1,10 +1,10 @@
+import { router } from 'expo-router';
 import { wordWaiting } from '@tracker/domain/coach/wording/advice';
 import { wordGoals } from '@tracker/domain/coach/wording/day';
+import { work } from '@tracker/domain/coach/wording/phrases';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import type { PreviewedExercise } from '@tracker/domain/today/preview';
-import { formatLoad } from '@tracker/domain/wording/loads';
 import { unbroken } from '@tracker/domain/wording/unbroken';
-import { router } from 'expo-router';
 import { Row } from '@/components/layout/row';
 import { Surface } from '@/components/layout/surface';
 import { MarkedLoad } from '@/screens/coach/marked-load';
@@ -13,13 +13,11 @@ import { useWordingContext } from '@/screens/coach/use-coach';
 function ExerciseRow({ targets, waiting, coaching }: PreviewedExercise & { coaching: boolean }) {
   const { exercise, planned, prescription, change, reason } = targets;
   const context = useWordingContext(exercise);
-  const goals = wordGoals(targets);
+  const goals = wordGoals(targets, context.unit);
   const suggested = waiting && wordWaiting(waiting, context);
   // With no load it is the reps that move, so they lead.
   const [value, detail] =
-    prescription.weightKg > 0
-      ? [formatLoad(prescription.weightKg, context.unit, context.loading), unbroken(goals)]
-      : [goals];
+    prescription.baseKg > 0 ? [work(prescription, context), unbroken(goals)] : [goals];
   return (
     <Row
       title={exercise.name}

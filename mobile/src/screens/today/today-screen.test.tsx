@@ -1,5 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { FitnessScreen } from '@/screens/fitness/fitness-screen';
+import { LiftScreen } from '@/screens/lift/lift-screen';
+import { SummaryScreen } from '@/screens/summary/summary-screen';
 import {
+  edited,
   planned,
   profile,
   schedule,
@@ -8,10 +12,7 @@ import {
   weighIn,
   workout,
 } from '../../../../domain/test/builders';
-import { advance, renderScreen, TODAY } from '../../../test/render';
-import { FitnessScreen } from '../fitness/fitness-screen';
-import { LiftScreen } from '../lift/lift-screen';
-import { SummaryScreen } from '../summary/summary-screen';
+import { TODAY } from '../../../../domain/test/imports';
 import { TodayScreen } from './today-screen';
 
 const squat = planned('back-squat');
@@ -21,7 +22,7 @@ const records = [
   weighIn(TODAY, 80),
   workout('Legs', [squat]),
   schedule('2026-12-21', { 0: 'a' }),
-  session('2026-12-21', [{ of: { ...squat, weightKg: 97.5 }, reps: [5, 5, 5] }]),
+  session('2026-12-21', [{ of: edited(squat, { weightKg: 97.5 }), reps: [5, 5, 5] }]),
   session('2026-12-28', [{ of: squat, reps: [5, 5, 5] }]),
 ];
 const plannedKg = (app) => app.logbook().tables.plannedExercise.get(squat.id).weightKg;

@@ -5,6 +5,7 @@ import { fromKg } from '@tracker/domain/loads/units';
 import { applyChanges } from '@tracker/domain/logbook/apply';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { ownStepKgOf, rackOf, unitOf } from '@tracker/domain/logbook/settings';
+import { setCountOf, targetAt, topTargetOf } from '@tracker/domain/prescription/scheme';
 import { editPlannedExercise } from '@tracker/domain/program/edit/edit-exercises';
 import { setOwnStep } from '@tracker/domain/program/edit/exercise-settings';
 import { targetsForm } from '@tracker/domain/program/edit/forms';
@@ -27,13 +28,14 @@ export function TargetsSheet({ logbook, planned, onClose }: TargetsSheetProps) {
   const unit = unitOf(logbook);
   const exercise = exerciseOf(logbook, planned.exerciseId);
   const ownStepKg = ownStepKgOf(logbook, exercise.id);
+  const [top, later] = [topTargetOf(planned), targetAt(planned, 1).load];
   const form = useZodForm(targetsForm(unit), {
-    sets: textOf(planned.sets),
-    reps: textOf(planned.reps),
-    weightKg: textOf(fromKg(planned.weightKg, unit)),
+    sets: textOf(setCountOf(planned)),
+    reps: textOf(top.reps),
+    weightKg: textOf(fromKg(planned.baseKg, unit)),
     restSec: textOf(planned.restSec),
-    minReps: textOf(planned.minReps),
-    backoffPercent: textOf(planned.backoffPercent),
+    minReps: textOf(top.minReps),
+    backoffPercent: textOf(later?.of === 'topSet' ? later.percent : undefined),
     stepKg: textOf(ownStepKg && fromKg(ownStepKg, unit)),
   });
   const save = form.handleSubmit(({ stepKg, ...targets }) => {

@@ -27,7 +27,7 @@ test('a weight typed in pounds replaces the estimate', async () => {
   fireEvent.changeText(screen.getByLabelText('Weight'), '225');
   await press('Save');
   expect(screen.getByText('225 lb, 3 × 5, rest 1:30')).toBeOnTheScreen();
-  expect(fromKg(plannedExercisesOf(app.logbook(), 'a')[0].weightKg, 'lb')).toBe(225);
+  expect(fromKg(plannedExercisesOf(app.logbook(), 'a')[0].baseKg, 'lb')).toBe(225);
 });
 
 test('the menu moves an exercise', async () => {

@@ -1,14 +1,15 @@
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import { wordingContextOf } from '@tracker/domain/coach/wording/phrases';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { partnersOf } from '@tracker/domain/session/order';
 import { wordToday } from '@tracker/domain/session/wording';
 import { formatSets } from '@tracker/domain/wording/loads';
 import { listOf } from '@tracker/domain/wording/numbers';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Heading, Text } from '@/components/text';
+import { useIsCramped } from '@/screens/session/use-cramped';
 import { size, space, typography } from '@/theme/tokens';
 import type { ExerciseView } from './exercise-view';
-import { useIsCramped } from '../use-cramped';
 
 const TITLE_LETTER_WIDTH = typography.title.fontSize / 2;
 
@@ -56,7 +57,8 @@ export function ExerciseHeading({ view, lastTime }: ExerciseHeadingProps) {
   );
   const facts = [
     lastTime.length > 0 && `Last time ${formatSets(lastTime, unit, exercise.loading)}`,
-    wordToday(performance.entry, unit, exercise.loading) || (!lastTime.length && 'First time'),
+    wordToday(performance.entry, wordingContextOf(logbook, exercise.id, logged.session.date)) ||
+      (!lastTime.length && 'First time'),
     partners.length > 0 && `Superset with ${listOf(partners)}`,
   ];
   const note = logbook.tables.exerciseSetting.get(exercise.id)?.note;

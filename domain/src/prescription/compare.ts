@@ -1,0 +1,57 @@
+import { isSameWeight } from '../loads/units';
+import type { Prescription } from '../schema/prescription';
+import {
+  isSameLoad,
+  isSameTarget,
+  prescriptionOf,
+  setCountOf,
+  setTargetsOf,
+  targetAt,
+  withRest,
+  withSetCount,
+} from './scheme';
+
+/** The parts of a prescription that are edited, offered and taken back apart from one another. */
+const PARTS = ['base', 'setCount', 'targets', 'rest'] as const;
+
+type Part = (typeof PARTS)[number];
+
+/** Compares the sets that both have. */
+function setForSet(a: Prescription, b: Prescription, isSame: typeof isSameTarget) {
+  if (a.scheme === b.scheme) return true;
+  const count = Math.min(setCountOf(a), setCountOf(b));
+  const shared = (own: Prescription) => (setCountOf(own) > count ? withSetCount(own, count) : own);
+  const others = shared(b);
+  return setTargetsOf(shared(a)).every((target, index) => isSame(target, targetAt(others, index)));
+}
+
+const IS_SAME: Record<Part, (a: Prescription, b: Prescription) => boolean> = {
+  base: (a, b) => isSameWeight(a.baseKg, b.baseKg),
+  setCount: (a, b) => setCountOf(a) === setCountOf(b),
+  targets: (a, b) => setForSet(a, b, isSameTarget),
+  rest: (a, b) =>
+    a.restSec === b.restSec && setForSet(a, b, (one, other) => one.restSec === other.restSec),
+};
+
+export const differingParts = (a: Prescription, b: Prescription) =>
+  PARTS.filter((part) => !IS_SAME[part](a, b));
+
+/** The same work, however long the rest. */
+export const isSameWork = (a: Prescription, b: Prescription) =>
+  IS_SAME.base(a, b) && IS_SAME.setCount(a, b) && IS_SAME.targets(a, b);
+
+export const isSamePrescription = (a: Prescription, b: Prescription) =>
+  isSameWork(a, b) && IS_SAME.rest(a, b);
+
+/** Their sets are loaded alike, so that one's reps say what to aim for in the other. */
+export const isLoadedAlike = (a: Prescription, b: Prescription) => setForSet(a, b, isSameLoad);
+
+/** `own`, with the `parts` of `other`. */
+export function withPartsOf(own: Prescription, other: Prescription, parts: readonly Part[]) {
+  const source = (part: Part) => (parts.includes(part) ? other : own);
+  const sets = withSetCount(source('targets'), setCountOf(source('setCount')));
+  return {
+    ...prescriptionOf(withRest(sets, source('rest').restSec)),
+    baseKg: source('base').baseKg,
+  };
+}

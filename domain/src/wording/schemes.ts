@@ -1,0 +1,57 @@
+import { compact } from '../collections';
+import {
+  floorOf,
+  isSameAmount,
+  isSameTarget,
+  schemeOf,
+  setCountOf,
+  setTargetsOf,
+  topTargetOf,
+} from '../prescription/scheme';
+import type { Unit } from '../schema/athlete';
+import type { Prescription, SetGroup, SetTarget } from '../schema/prescription';
+import { formatWeight } from './loads';
+import { formatNumber } from './numbers';
+
+type WithScheme = Pick<Prescription, 'scheme'>;
+
+/** A longer scheme is told by its count of sets and its top set. */
+const MOST_GROUPS_LISTED = 3;
+
+/** `5`, `8–12`, `5+`, `45 s` or `30 m`. */
+export function formatTarget(target: SetTarget) {
+  const { reps, open, seconds, meters } = target;
+  if (meters !== undefined) return `${formatNumber(meters, 1)} m`;
+  if (seconds !== undefined) return `${formatNumber(seconds)} s`;
+  return floorOf(target) < reps ? `${floorOf(target)}–${reps}` : `${reps}${open ? '+' : ''}`;
+}
+
+const formatGroup = (group: SetGroup) => `${group.count} × ${formatTarget(group)}`;
+
+/** `3 × 5`, `4 × 3, 1 × 3+` or `9 sets, top 1+`: the amounts, whatever the loads. */
+export function formatScheme(prescription: WithScheme) {
+  const groups = schemeOf(setTargetsOf(prescription), isSameAmount);
+  if (groups.length <= MOST_GROUPS_LISTED) return groups.map(formatGroup).join(', ');
+  return `${setCountOf(prescription)} sets, top ${formatTarget(topTargetOf(prescription))}`;
+}
+
+function formatLoadOf({ load, rpe }: SetTarget, unit: Unit) {
+  const weight =
+    load?.of === 'fixed'
+      ? formatWeight(load.weightKg, unit)
+      : load && load.of !== 'effort' && `${formatNumber(load.percent, 1)}%`;
+  const parts = compact([weight, rpe !== undefined && `RPE ${rpe}`]);
+  return parts.length ? ` at ${parts.join(' and ')}` : '';
+}
+
+/** `1 × 3, 3 × 3 at 90%`: every set with its load, where that is not the base. */
+export const formatFullScheme = (prescription: WithScheme, unit: Unit) =>
+  schemeOf(setTargetsOf(prescription), isSameTarget)
+    .map((group) => formatGroup(group) + formatLoadOf(group, unit))
+    .join(', ');
+
+/** The same where that is short enough for a row, and otherwise only the amounts. */
+export const formatSchemeLine = (prescription: WithScheme, unit: Unit) =>
+  schemeOf(setTargetsOf(prescription), isSameTarget).length < MOST_GROUPS_LISTED
+    ? formatFullScheme(prescription, unit)
+    : formatScheme(prescription);
