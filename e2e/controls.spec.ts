@@ -60,3 +60,33 @@ test('Space ticks a check', async ({ page }) => {
   await setCheck(page, 1).press('Space');
   await expect(setCheck(page, 1)).toBeChecked();
 });
+
+test('a sheet is dragged away by its title, and a short drag leaves it open', async ({ page }) => {
+  await button(page, 'More').tap();
+  const drag = async (by) => {
+    const title = page.getByRole('dialog').getByRole('heading');
+    await title.hover();
+    const { x, y } = await title.boundingBox();
+    await page.mouse.down();
+    await page.mouse.move(x, y + by);
+    await page.mouse.up();
+  };
+  await drag(40);
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await drag(200);
+  await expect(page.getByRole('dialog')).toBeHidden();
+});
+
+test('a toast leaves the exercises in reach, and lies over a sheet', async ({ page }) => {
+  await button(page, 'Swap').tap();
+  await button(page, 'Swap for good').tap();
+  await button(page, 'Undo').tap({ trial: true });
+  const [toast, strip] = await Promise.all(
+    [page.getByRole('status'), page.getByRole('tablist')].map((part) => part.boundingBox()),
+  );
+  expect(toast.y).toBeGreaterThanOrEqual(strip.y + strip.height);
+
+  await button(page, 'More').tap();
+  await button(page, 'Undo').tap();
+  await expect(page.getByRole('status')).toBeHidden();
+});

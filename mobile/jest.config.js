@@ -9,6 +9,7 @@ const UNTRANSFORMED = [
   '@reduxjs',
   'react-redux',
   '@shopify/flash-list',
+  '@gorhom',
   'number-flow',
   'marked',
   'github-slugger',
@@ -23,7 +24,11 @@ const project = (platform) => {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.tsx'],
-    moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // Its source, as Metro takes it. The worklets of its CommonJS build capture all of React Native.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+    },
     setupFilesAfterEnv: ['<rootDir>/test/setup.ts'],
     transform: {
       [source]: [

@@ -1,10 +1,13 @@
 import type { Page } from '@playwright/test';
 
 /** Answers the three steps as a man of 80 kg who trains for strength in a gym. */
-export async function onboard(page: Page, { days = 4, beforeLeaving = undefined } = {}) {
+export async function onboard(
+  page: Page,
+  { days = 4, beforeLeaving = undefined, press = (control) => control.click() } = {},
+) {
   const leave = async (step, name) => {
     await beforeLeaving?.(step);
-    await page.getByRole('button', { name }).click();
+    await press(page.getByRole('button', { name }));
   };
   await page.getByRole('radio', { name: 'Male', exact: true }).click();
   await page.getByLabel('Birth year').fill('1995');

@@ -5,7 +5,7 @@ interface Lifted {
   reps?: number | string;
 }
 
-const PAUSE_MS = 300;
+const PAUSE_MS = 350;
 
 export const button = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
@@ -28,7 +28,7 @@ export async function startWorkout(page: Page) {
   await expect(validateButton(page)).toBeVisible();
 }
 
-/** Until the pause after a set is over, the next tap counts as a bounce. */
+/** Playwright would wait by itself for a tapped spot to take taps again, but slowly. */
 export const waitOutPause = (page: Page) => page.clock.fastForward(PAUSE_MS);
 
 /** Validates the current set, as it is prefilled unless told otherwise. */

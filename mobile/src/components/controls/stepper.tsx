@@ -42,6 +42,7 @@ export function Stepper({ label, unit, hint, error, style, onStep, ...input }: S
   const variant = variantFor(input.value, width / scale);
   const step = (direction: 1 | -1) => (
     <IconButton
+      repeats
       icon={direction > 0 ? 'add' : 'remove'}
       label={`${direction > 0 ? 'Increase' : 'Decrease'} ${label.toLowerCase()}`}
       tone="caption"

@@ -7,6 +7,8 @@ type Spoken = Extract<keyof ViewProps, `aria-${string}` | 'role'>;
 
 export interface TouchableProps extends Pick<ViewProps, Spoken | 'testID'> {
   onPress: () => void;
+  /** It is meant to be tapped in quick succession, as a stepper is. Others ignore a double tap. */
+  repeats?: boolean;
   disabled?: boolean;
   style?: StyleProp<ViewStyle>;
   children?: ReactNode;

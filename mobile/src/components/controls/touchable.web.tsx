@@ -1,6 +1,7 @@
 import type { KeyboardEvent } from 'react';
 import { unstable_createElement as createElement } from 'react-native-web';
 import { dimmed } from '@/theme/motion';
+import { onTap } from './double-tap';
 import { looks, type TouchableProps } from './touchable.shared';
 
 // A button is laid out as a `View` is, under any style that it is given.
@@ -22,12 +23,12 @@ const actOnce = (event: KeyboardEvent) =>
   event.key === 'Enter' && event.repeat && event.preventDefault();
 
 /** The browser's own button. A `Pressable` redraws for each hover, focus and press, before it acts. */
-export function Touchable({ style, disabled, onPress, ...props }: TouchableProps) {
+export function Touchable({ style, disabled, onPress, repeats, ...props }: TouchableProps) {
   return createElement('button', {
     role: 'button',
     // It becomes the button's `disabled` too.
     'aria-disabled': disabled,
-    onClick: () => onPress(),
+    onClick: onTap(onPress, repeats),
     onKeyDown: actOnce,
     style: [looks.target, style, disabled && looks.disabled],
     ...props,

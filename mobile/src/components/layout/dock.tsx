@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { size, space } from '@/theme/tokens';
 import { Backdrop } from './backdrop';
 import { useBottomInset } from './insets';
+import { KeyboardStickyView } from './keyboard';
 
 interface DockProps {
   children: ReactNode;

@@ -1,21 +1,29 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { BlurTargetView } from 'expo-blur';
 import { useRef, useState, type ReactNode, type Ref } from 'react';
-import { StyleSheet, View, type NativeScrollEvent, type NativeSyntheticEvent } from 'react-native';
 import {
-  KeyboardAwareScrollView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+  Platform,
+  StyleSheet,
+  View,
+  type NativeScrollEvent,
+  type NativeSyntheticEvent,
+  type ScrollViewProps,
+} from 'react-native';
+import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
 import { size, space, type Tone } from '@/theme/tokens';
 import { BlurTargetContext } from './backdrop';
 import { Dock } from './dock';
 import { useBottomInset } from './insets';
+import { KeyboardAwareScrollView } from './keyboard';
 import { Column, Inline } from './stack';
 import { Separator } from './surface';
 import { Heading, Text } from '../text';
 import { BackLink, StepBackLink, TopBar } from './top-bar';
+
+/** Only iOS lets a finger pull the keyboard down. In a browser any scroll would end the typing. */
+const DISMISS_MODE = Platform.select({ ios: 'interactive', android: 'on-drag' } as const);
 
 export interface FrameProps {
   title: string;
@@ -69,7 +77,7 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
     onScroll,
     scrollEventThrottle: 32,
     keyboardShouldPersistTaps: 'handled',
-    keyboardDismissMode: 'interactive',
+    keyboardDismissMode: DISMISS_MODE,
   } as const;
   const padding = {
     paddingTop: top + (back || action ? size.target + space.xs : space.xl),
@@ -130,6 +138,8 @@ interface ListScreenProps<Item> extends FrameProps {
   list: Omit<FlashListProps<Item>, 'ListHeaderComponent' | 'onScroll' | 'contentContainerStyle'>;
 }
 
+const aboveKeyboard = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} />;
+
 /** A `Screen` whose body is a long list. */
 export function ListScreen<Item>({ children, list, ...frame }: ListScreenProps<Item>) {
   const { wrap, scrollProps, padding } = useFrame(frame);
@@ -138,7 +148,7 @@ export function ListScreen<Item>({ children, list, ...frame }: ListScreenProps<I
       tabIndex={0}
       ItemSeparatorComponent={Separator}
       maintainVisibleContentPosition={{ disabled: true }}
-      automaticallyAdjustKeyboardInsets
+      renderScrollComponent={aboveKeyboard}
       {...scrollProps}
       {...list}
       contentContainerStyle={padding}

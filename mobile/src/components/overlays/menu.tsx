@@ -24,8 +24,7 @@ interface MenuProps extends Pick<SheetProps, 'visible' | 'onClose' | 'title' | '
 export function Menu({ actions, ...sheet }: MenuProps) {
   const choose = ({ onPress }: MenuAction) => {
     sheet.onClose();
-    // iOS cannot present the next sheet in the frame that dismisses this one.
-    requestAnimationFrame(() => onPress());
+    onPress();
   };
   return (
     <Sheet {...sheet}>

@@ -35,16 +35,11 @@ function ToastBody({ text1, isVisible, props }: ToastConfigParams<Notice>) {
 const CONFIG = { notice: (params: ToastConfigParams<Notice>) => <ToastBody {...params} /> };
 const ANIMATION = { type: 'timing', duration: MOTION_MS } as const;
 
-/** Under the top bar, where it covers no control that a workout needs. */
-export function Announcements() {
+/** Under the bars at the top of the screen, where it covers no control that a workout needs. */
+export function Announcements({ barsHeight }: { barsHeight: number }) {
   const { top } = useSafeAreaInsets();
   return (
-    <Toast
-      type="notice"
-      config={CONFIG}
-      topOffset={top + size.target}
-      animationConfig={ANIMATION}
-    />
+    <Toast type="notice" config={CONFIG} topOffset={top + barsHeight} animationConfig={ANIMATION} />
   );
 }
 

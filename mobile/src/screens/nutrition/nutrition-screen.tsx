@@ -47,6 +47,7 @@ function Diary() {
     >
       <Inline spread>
         <IconButton
+          repeats
           icon="chevron-back"
           label="Previous day"
           onPress={() => show(addDays(date, -1))}
@@ -60,6 +61,7 @@ function Diary() {
           onChange={show}
         />
         <IconButton
+          repeats
           icon="chevron-forward"
           label="Next day"
           onPress={() => show(addDays(date, 1))}

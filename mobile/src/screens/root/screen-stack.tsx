@@ -4,9 +4,12 @@ import { FailedScreen } from './failures';
 
 export const Route = Stack.Screen;
 
+/** From iOS 26 a swipe anywhere goes back, which would take over a chart's scrub or a slider. */
+const OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+
 export function ScreenStack({ children }: { children: ReactNode }) {
   return (
-    <Stack screenOptions={{ headerShown: false }} unstable_screenErrorBoundary={FailedScreen}>
+    <Stack screenOptions={OPTIONS} unstable_screenErrorBoundary={FailedScreen}>
       {children}
     </Stack>
   );

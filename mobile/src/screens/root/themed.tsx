@@ -3,11 +3,10 @@ import { displayOf } from '@tracker/domain/logbook/settings';
 import { DefaultTheme, ThemeProvider } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { paintSystemBars } from '@/services/system-bars';
 import { useAppSelector } from '@/state/store';
 import { ThemeContext, themeOf, type Theme } from '@/theme/theme';
-import { size } from '@/theme/tokens';
 
 const navigationThemeOf = ({ colors, scheme }: Theme) => ({
   ...DefaultTheme,
@@ -24,17 +23,8 @@ export function Themed({ children }: { children: ReactNode }) {
     <ThemeContext value={theme}>
       <ThemeProvider value={navigationThemeOf(theme)}>
         <StatusBar style={theme.scheme === 'dark' ? 'light' : 'dark'} />
-        <View style={[styles.window, { backgroundColor: theme.colors.page }]}>
-          <View role="main" style={styles.column}>
-            {children}
-          </View>
-        </View>
+        <View style={{ flex: 1, backgroundColor: theme.colors.page }}>{children}</View>
       </ThemeProvider>
     </ThemeContext>
   );
 }
-
-const styles = StyleSheet.create({
-  window: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: size.column },
-});

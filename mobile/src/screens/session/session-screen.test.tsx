@@ -62,18 +62,18 @@ function Today() {
   );
 }
 
-async function tap(name, role = 'button') {
-  fireEvent.press(screen.getByRole(role, { name }));
+async function tap(name, role = 'button', touch = undefined) {
+  fireEvent.press(screen.getByRole(role, { name }), touch);
   await advance();
 }
 
-/** Validates, and waits until the next tap would be taken. */
+/** Validates, and waits for the page to turn. */
 async function validate(number) {
   await tap(`Validate set ${number}`);
   await advance(300);
 }
 
-/** Chooses from the More menu, whose actions run a frame later. */
+/** Chooses from the More menu. */
 async function choose(name) {
   await tap('More');
   await tap(name);
@@ -134,15 +134,15 @@ describe('a slip of the finger', () => {
   it('logs one set for a double tap, on the button or the check, and does not finish', async () => {
     const { logbook } = await train();
     const count = () => lifted([...logbook().openSessions.values()][0]).length;
-    await tap('Validate set 1');
-    await validate(2);
+    const [atThumb, atCheck] = [800, 300].map((pageY) => ({ nativeEvent: { pageX: 360, pageY } }));
+    await tap('Validate set 1', 'button', atThumb);
+    await tap('Validate set 2', 'button', atThumb);
     expect(count()).toBe(1);
-    await tap('Set 2', 'checkbox');
-    await tap('Set 2', 'checkbox');
+    await tap('Set 2', 'checkbox', atCheck);
+    await tap('Set 2', 'checkbox', atCheck);
     expect(count()).toBe(2);
-    await advance(300);
-    await tap('Validate set 3');
-    await tap('Finish session');
+    await tap('Validate set 3', 'button', atThumb);
+    await tap('Finish session', 'button', atThumb);
     expect(count()).toBe(3);
   });
 

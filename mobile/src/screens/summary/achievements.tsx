@@ -5,20 +5,15 @@ import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { wordNewRecord, wordStreak } from '@tracker/domain/wording/records';
-import { useState, type ReactNode } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { RecordStar } from '@/screens/progress/record-star';
-import { useEntrance } from '@/theme/motion';
+import { Pop } from '@/components/pop';
 
 /** More would push the decisions off the first screen. */
 const MOST_RECORDS = 3;
-
-function Pop({ children }: { children: ReactNode }) {
-  return <Animated.View style={useEntrance('pop')}>{children}</Animated.View>;
-}
 
 /** The two things that celebrate: records, and a week done as planned. */
 export function Achievements({ logbook, logged }: { logbook: Logbook; logged: LoggedSession }) {

@@ -1,7 +1,7 @@
 import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Dock } from '@/components/layout/dock';
+import { useReducedMotion } from '@/theme/motion';
 import { size, space } from '@/theme/tokens';
 
 interface ExerciseFrameProps {

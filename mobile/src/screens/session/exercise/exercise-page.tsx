@@ -47,7 +47,7 @@ export function ExercisePage({ view, page, pause, headerHeight, onFinish }: Exer
   const logging = useLogging(view, pause);
   const lastTime = lastTimeOf(logbook, performance);
   const records = recordRowIds(logbook, logged, rows);
-  const onAction = useRowActions(page, logging, pause);
+  const onAction = useRowActions(page, logging);
   const inView = current ?? pause.after;
   const drawRow = (row: SetLog, position: number) => {
     const last = lastTime[position];
@@ -78,7 +78,7 @@ export function ExercisePage({ view, page, pause, headerHeight, onFinish }: Exer
         }
         rows={rows.map(drawRow)}
         trail={<ExerciseActions view={view} />}
-        dock={<SessionControls {...{ view, logging, pause, onFinish }} />}
+        dock={<SessionControls {...{ view, logging, onFinish }} />}
       />
       <DoubtDialog view={view} logging={logging} />
     </>

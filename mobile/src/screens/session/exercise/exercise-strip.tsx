@@ -6,9 +6,9 @@ import type { SessionEntry } from '@tracker/domain/schema/session';
 import { pendingRowsOf } from '@tracker/domain/session/rows';
 import { useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { useReducedMotion } from 'react-native-reanimated';
 import { Chip } from '@/components/controls/chips';
 import { Icon } from '@/components/icon';
+import { useReducedMotion } from '@/theme/motion';
 import { size, space } from '@/theme/tokens';
 import { useSetScreenState } from '../screen-state';
 

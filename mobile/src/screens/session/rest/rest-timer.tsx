@@ -29,7 +29,12 @@ export function RestTimer({ sessionId, rest }: { sessionId: string; rest: Rest }
             {value}
           </Text>
         </View>
-        <Button {...QUIET} label={`+${EXTRA_SEC} s`} onPress={() => extend(setId, EXTRA_SEC)} />
+        <Button
+          {...QUIET}
+          repeats
+          label={`+${EXTRA_SEC} s`}
+          onPress={() => extend(setId, EXTRA_SEC)}
+        />
         <Button {...QUIET} label={isOver ? 'Hide' : 'Skip'} onPress={stop} />
       </Inline>
       <ProgressBar label="Time left" share={(secondsLeft * 1000) / (endsAt - startedAt)} />

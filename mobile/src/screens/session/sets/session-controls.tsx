@@ -18,13 +18,11 @@ import { RestTimer } from '../rest/rest-timer';
 import { SetFields } from './set-fields';
 import { numberOf, type ExerciseView } from '../exercise/exercise-view';
 import type { Logging } from './use-logging';
-import type { Pause } from './use-pause';
 import { useTurns } from '../exercise/use-turns';
 
 interface ControlsProps {
   view: ExerciseView;
   logging: Logging;
-  pause: Pause;
   onFinish: () => void;
 }
 
@@ -56,11 +54,11 @@ function SetControls({
 }
 
 /** One button in one spot, whatever comes next. */
-function MainButton({ view, logging, pause, onFinish }: ControlsProps) {
+function MainButton({ view, logging, onFinish }: ControlsProps) {
   const { logbook, logged, screenState, current } = view;
   const { show } = useTurns(screenState.sessionId);
   const button = (kind: 'primary' | 'done', label: string, act: () => void) => (
-    <Button kind={kind} label={label} onPress={() => pause.isBounce() || act()} />
+    <Button kind={kind} label={label} onPress={act} />
   );
   if (current) {
     const set = `set ${numberOf(view, current)}`;

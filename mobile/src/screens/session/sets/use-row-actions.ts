@@ -3,16 +3,15 @@ import { useCommit } from '@/state/commit';
 import type { RowAction } from './set-row';
 import type { ExerciseView } from '../exercise/exercise-view';
 import type { Logging } from './use-logging';
-import type { Pause } from './use-pause';
 import { useTurns } from '../exercise/use-turns';
 
 /** One handler for all rows. */
-export function useRowActions({ rows, screenState }: ExerciseView, logging: Logging, pause: Pause) {
+export function useRowActions({ rows, screenState }: ExerciseView, logging: Logging) {
   const commit = useCommit();
   const { show } = useTurns(screenState.sessionId);
   return (action: RowAction, number: number) => {
     const row = rows[number - 1];
-    if (!row || (action === 'check' && row.id === pause.after?.id && pause.isBounce())) return;
+    if (!row) return;
     if (action === 'edit') show(row.entryKey, row.id);
     else if (action === 'restore') commit(restoreSet(row));
     else if (row.validated) logging.undo(row);
