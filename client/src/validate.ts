@@ -1,3 +1,4 @@
+import { readable } from '@tracker/domain/schema/readable';
 import { isTombstone, recordSchemas, type Change } from '@tracker/domain/schema/records';
 import { upgraded } from '@tracker/domain/schema/upgrade';
 
@@ -12,8 +13,9 @@ export class InvalidChange extends Error {
 }
 
 /** The parsed copy is not used, since it lacks the fields that only a newer version knows. */
-export function validate(change: Change) {
-  // A backup may hold a type that only a newer version knows.
+export function validate(written: Change) {
+  const change = readable(written);
+  // A backup may hold a type or a word that only a newer version knows.
   if (isTombstone(change) || !Object.hasOwn(recordSchemas, change.type)) return;
   const issue = recordSchemas[change.type].safeParse(upgraded(change)).error?.issues[0];
   if (issue) throw new InvalidChange([change.type, ...issue.path].join('.'), issue.message);

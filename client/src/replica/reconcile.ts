@@ -1,5 +1,6 @@
 import { stampEdit } from '@tracker/domain/schema/edits';
 import { mergeRecords } from '@tracker/domain/schema/merge';
+import { keepingUnknownWords } from '@tracker/domain/schema/readable';
 import type { Change } from '@tracker/domain/schema/records';
 import type { PushResult, SyncRecord } from '@tracker/domain/schema/sync';
 import { sent, unsent, type Entry } from './entry';
@@ -12,7 +13,8 @@ const isSame = (a: SyncRecord, b: SyncRecord) =>
 /** An edit always passes the version that it edits, whatever the clocks say. */
 export function afterEdit(held: Entry | undefined, change: Change, stamp: number) {
   const updatedAt = held ? Math.max(stamp, held.record.updatedAt + 1) : stamp;
-  const edited = stampEdit(held?.record, change, updatedAt);
+  const whole = held ? keepingUnknownWords(held.record, change) : change;
+  const edited = stampEdit(held?.record, whole, updatedAt);
   return edited === held?.record ? undefined : unsent(mergeRecords(held?.record, edited));
 }
 

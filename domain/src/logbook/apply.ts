@@ -1,4 +1,5 @@
 import { compareText, groupBy } from '../collections';
+import { readable } from '../schema/readable';
 import type { AnyRecord, Change } from '../schema/records';
 import { upgraded, UPGRADED_TYPES } from '../schema/upgrade';
 import { fileSessions } from './file-sessions';
@@ -17,7 +18,7 @@ function patchTables(tables: Tables, byType: ReadonlyMap<string, Change[]>): Tab
 
 /** The logbook after `changes`, of which the last for a record stands. Unknown types are passed over. */
 export function applyChanges(logbook: Logbook, changes: readonly Change[]): Logbook {
-  const byType = groupBy(changes, (change) => change.type);
+  const byType = groupBy(changes.map(readable), (change) => change.type);
   for (const type of UPGRADED_TYPES)
     byType.get(type)?.forEach((own, at, all) => (all[at] = upgraded(own)));
   return {

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import type { LocalDate } from '../calendar';
 import { localDate } from '../schema/fields';
+import { readable } from '../schema/readable';
 import { isTombstone, recordSchemas, type RecordType } from '../schema/records';
 import { envelope, type SyncRecord } from '../schema/sync';
 import { upgraded } from '../schema/upgrade';
@@ -66,9 +67,10 @@ function headingIn(line: string) {
 /** The line is kept as it came, with the fields and types that only a newer version knows. */
 function recordIn(line: string) {
   const record = jsonIn(line) as SyncRecord;
-  if (!envelope.safeParse(upgraded(record)).success) return undefined;
-  if (isTombstone(record) || !Object.hasOwn(recordSchemas, record.type)) return record;
-  return recordSchemas[record.type].safeParse(record).success ? record : undefined;
+  if (!envelope.safeParse(record).success) return undefined;
+  const read = readable(record);
+  if (isTombstone(read) || !Object.hasOwn(recordSchemas, read.type)) return record;
+  return recordSchemas[read.type].safeParse(upgraded(read)).success ? record : undefined;
 }
 
 /** Reads a backup piece by piece, so that its text is never held whole. */

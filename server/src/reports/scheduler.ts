@@ -1,5 +1,6 @@
 import { periodAround } from '@tracker/domain/reports/periods';
 import { dateIn, reportsOwed, type Owed } from '@tracker/domain/reports/schedule';
+import { readable } from '@tracker/domain/schema/readable';
 import { isTombstone } from '@tracker/domain/schema/records';
 import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
 import { CLOCK_TOLERANCE_MS } from '@tracker/domain/schema/sync';
@@ -34,7 +35,7 @@ async function readSubscriber(trx: Trx, userId: string) {
     { userId, type: 'entitlement', id: 'entitlement' },
     { userId, type: 'profile', id: 'profile' },
   ]);
-  const records = held.map(({ record }) => record);
+  const records = held.map(({ record }) => ({ ...readable(record), updatedAt: record.updatedAt }));
   const entitlement = records.find((record) => record.type === 'entitlement');
   const profile = records.find((record) => record.type === 'profile');
   if (entitlement?.type !== 'entitlement' || isTombstone(entitlement)) return undefined;

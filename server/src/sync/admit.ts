@@ -1,7 +1,13 @@
 import { z } from 'zod';
 import { CATALOG_BY_ID } from '@tracker/domain/catalog/exercises';
 import { isCatalogFoodId } from '@tracker/domain/catalog/foods';
-import { isTombstone, recordSchemas, type RecordType } from '@tracker/domain/schema/records';
+import { readable } from '@tracker/domain/schema/readable';
+import {
+  isTombstone,
+  recordSchemas,
+  type RecordKey,
+  type RecordType,
+} from '@tracker/domain/schema/records';
 import {
   envelope,
   MAX_RECORD_BYTES,
@@ -18,7 +24,7 @@ const tombstoneFields = z.object({ countsTowardLimit: z.boolean().optional() });
 
 const isKnown = (type: string): type is RecordType => Object.hasOwn(recordSchemas, type);
 
-const isInCatalog = ({ type, id }: SyncRecord) =>
+const isInCatalog = ({ type, id }: RecordKey) =>
   (type === 'exercise' && CATALOG_BY_ID.has(id)) || (type === 'food' && isCatalogFoodId(id));
 
 const isDeeperThan = (depth: number, value: unknown): boolean =>
@@ -31,7 +37,8 @@ function faultIn(schema: z.ZodType, value: unknown) {
   return issue && [issue.path.join('.'), issue.message].filter(Boolean).join(': ');
 }
 
-function faultInContent(record: SyncRecord) {
+function faultInContent(sent: SyncRecord) {
+  const record = readable(sent);
   const type: string = record.type;
   if (!isKnown(type)) return undefined;
   if (type === 'report') return 'Only the server writes reports';
