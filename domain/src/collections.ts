@@ -62,3 +62,10 @@ export function memoize<Argument extends object, Answer>(compute: (argument: Arg
     return answers.get(argument) as Answer;
   };
 }
+
+/** The unbroken run at the end of `items` that passes `test`. */
+export function trailing<Item>(items: readonly Item[], test: (item: Item) => boolean) {
+  let start = items.length;
+  while (start > 0 && test(items[start - 1] as Item)) start--;
+  return items.slice(start);
+}

@@ -1,7 +1,8 @@
+import { readLift } from '../src/analysis/lift-log';
 import { addDays } from '../src/calendar';
 import { toKg } from '../src/loads/units';
 import type { Unit } from '../src/schema/athlete';
-import { logbookOf, planned, session } from './builders';
+import { logbookOf, planned, profile, session } from './builders';
 
 export const FIRST_DAY = '2026-01-05';
 export const weekNumber = (week: number) => addDays(FIRST_DAY, 7 * week);
@@ -18,8 +19,11 @@ export interface LiftedDay {
   week?: number;
 }
 
-/** One lift's performances, a day a week from `FIRST_DAY`. */
-export function liftHistory(days: LiftedDay[]) {
+/** One lift's log, a day a week from `FIRST_DAY`, as of the week after the last. */
+export function liftLog(
+  days: LiftedDay[],
+  { date = weekNumber(days.length), loading = 'external', level = 'intermediate' } = {},
+) {
   const sessions = days.map(
     ({ kg, reps, target, plannedId = 'plan', repsLeft, adjustments, week }, place) =>
       session(weekNumber(week ?? place), [
@@ -32,7 +36,15 @@ export function liftHistory(days: LiftedDay[]) {
         },
       ]),
   );
-  return logbookOf(...sessions).history.byExercise.get('lift') ?? [];
+  const lift = {
+    type: 'exercise',
+    id: 'lift',
+    name: 'Lift',
+    muscle: 'chest',
+    equipment: 'other',
+    loading,
+  };
+  return readLift(logbookOf(lift, profile({ level }), ...sessions), 'lift', date);
 }
 
 /** As `100x5 100x5 90x8@9`: the weight, the reps and perhaps the RPE of each set. */

@@ -1,6 +1,7 @@
 import { isHarderLoad, type Lift, type Lifted } from '../loads/lift-load';
 import { isHeavier } from '../loads/units';
-import { amountOf, isCountedInReps, wasLifted } from '../logbook/sets';
+import { isCountedInReps, wasLifted } from '../logbook/sets';
+import { amountOf } from '../prescription/amount';
 import { strengthOf } from '../prescription/difficulty';
 import type { Loading } from '../schema/exercise';
 import type { SetLog } from '../schema/session';

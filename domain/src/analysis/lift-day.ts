@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar';
 import type { Performance } from '../logbook/logbook';
-import type { Adjustment, SetLog } from '../schema/session';
-import type { Outing } from './outing';
+import type { Judgement } from '../prescription/judge';
+import type { Adjustment, SessionEntry, SetLog } from '../schema/session';
 
 /**
  * What a day says about its lift. Only a full day can show a loss: any other is at most a floor.
@@ -14,6 +14,20 @@ import type { Outing } from './outing';
  * - `slip`: its weight looks mistyped.
  */
 export type DayKind = 'full' | 'light' | 'trial' | 'reduced' | 'hurt' | 'slip';
+
+export const REDUCED_DAYS = ['readiness', 'deload', 'light', 'short'] as const;
+
+/** The first that applies. Extra or fewer sets leave a day to be read like any other. */
+const KINDS_AS_PLANNED: readonly [DayKind, readonly Adjustment[]][] = [
+  ['reduced', REDUCED_DAYS],
+  ['trial', ['return', 'calibration', 'variation', 'moreSets']],
+  ['light', ['rebuild']],
+];
+
+/** What a day's adjustments say of it, before anything is lifted. */
+export const kindAsPlanned = ({ adjustments }: Pick<SessionEntry, 'adjustments'>) =>
+  adjustments &&
+  KINDS_AS_PLANNED.find(([, own]) => own.some((each) => adjustments.includes(each)))?.[0];
 
 /** What was lifted of one exercise in one session. */
 export interface DaySets {
@@ -39,7 +53,7 @@ export interface LiftDay extends DaySets {
 }
 
 /** A day that had targets, and how it met them. */
-export interface JudgedDay extends LiftDay, Omit<Outing, 'slips'> {}
+export interface JudgedDay extends LiftDay, Judgement {}
 
 export const hasTargets = (day: DaySets): day is JudgedDay => 'verdict' in day;
 

@@ -4,7 +4,7 @@ import { lastOf, memoize } from '../collections';
 import { isHarderLoad, type Lift } from '../loads/lift-load';
 import { compareSessions } from '../logbook/file-sessions';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
-import { amountOf } from '../logbook/sets';
+import { amountOf } from '../prescription/amount';
 import type { Exercise } from '../schema/exercise';
 import type { Session, SetLog } from '../schema/session';
 import { bestsOf, bestsWith, isCountedAlike, type Attempt, type Bests } from './bests';

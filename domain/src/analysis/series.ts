@@ -3,11 +3,12 @@ import { WEIGHT_LABELS } from '../catalog/labels';
 import { lastOf } from '../collections';
 import { fromKg } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
+import { isCountedInReps } from '../logbook/sets';
 import { unitOf } from '../logbook/settings';
+import { amountOf } from '../prescription/amount';
 import type { Unit } from '../schema/athlete';
 import type { Exercise } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
-import { amountOf, isCountedInReps } from '../logbook/sets';
 import { isCountedAlike } from './bests';
 import type { LiftDay } from './lift-day';
 import { lastDays, type LiftLog } from './lift-log';
@@ -42,7 +43,7 @@ interface Measure extends Omit<Series, 'points'> {
 
 function mostOf(name: string, unit: Series['unit'], counts: (set: SetLog) => boolean): Measure {
   const pointOf = ({ work }: LiftDay) => {
-    const amounts = work.filter(counts).map(amountOf);
+    const amounts = work.filter(counts).map((set) => amountOf(set));
     return amounts.length ? { value: Math.max(...amounts) } : undefined;
   };
   return { name, unit, pointOf };

@@ -1,9 +1,9 @@
 import { dayNumber } from '../calendar';
 import { groupBy, lastOf, maxBy } from '../collections';
 import { profileOf } from '../logbook/settings';
+import { wasMade } from './judged-day';
 import { fellShort, hasTargets, isTypical, plannedIdOf, type JudgedDay } from './lift-day';
 import { lastDays, type LiftLog } from './lift-log';
-import { wasMade } from './outing';
 import { hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
 import { plateauIn, type Plateau } from './progress/plateau';
 import { stretchIn, type Stretch } from './progress/stretch';

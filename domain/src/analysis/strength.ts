@@ -1,7 +1,7 @@
 import { median } from '../arithmetic';
 import { dayNumber, type DateRange } from '../calendar';
 import { lastOf, maxBy } from '../collections';
-import type { LiftDay } from './lift-day';
+import { isTypical, type LiftDay } from './lift-day';
 import { daysIn, lastDays, type LiftLog } from './lift-log';
 import { stretchIn } from './progress/stretch';
 import { tellingDays } from './progress/telling';
@@ -47,7 +47,7 @@ export function strengthNow(log: LiftLog): Strength | undefined {
 /** Of `days`, those that a line may be drawn through. One that began on a floor would always rise. */
 export function attemptsAmong(days: readonly LiftDay[], { setup }: LiftLog) {
   const first = days.findIndex(({ kind }) => kind === 'full');
-  return first < 0 ? [] : tellingDays(days.slice(first), setup.loading);
+  return first < 0 ? [] : tellingDays(days.slice(first).filter(isTypical), setup.loading);
 }
 
 /**

@@ -1,15 +1,15 @@
 import { sum } from '../arithmetic';
 import { addDays, weekOf, type DateRange, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import type { History, Logbook, LoggedSession, Performance } from '../logbook/logbook';
-import { isCountedInReps, liftedSets } from '../logbook/sets';
-import { sessionsIn } from '../logbook/sessions';
 import { firstIndexWhere } from '../collections';
 import { compareSessions } from '../logbook/file-sessions';
+import type { History, Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import { sessionsIn } from '../logbook/sessions';
+import { isCountedInReps, liftedSets } from '../logbook/sets';
 import type { Muscle } from '../schema/exercise';
 import type { Session } from '../schema/session';
+import { kindAsPlanned } from './lift-day';
 import { dayOf } from './lift-log';
-import { kindAsPlanned } from './reading/kind';
 
 const SECONDARY_SHARE = 0.5;
 const SESSIONS_SEARCHED = 60;

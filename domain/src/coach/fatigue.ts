@@ -1,19 +1,13 @@
-import {
-  bestStrengthOf,
-  isMiss,
-  isTypical,
-  trailing,
-  wasAdjusted,
-  type Outing,
-} from '../analysis/outing';
+import { isMiss } from '../analysis/judged-day';
+import { isTypical, wasAdjusted, type JudgedDay } from '../analysis/lift-day';
+import { isMainLift } from '../analysis/main-lifts';
 import { median } from '../arithmetic';
 import { addDays, daysBetween, type LocalDate } from '../calendar';
-import { compareText } from '../collections';
+import { compareText, trailing } from '../collections';
 import { isHarderLoad } from '../loads/lift-load';
 import type { Logbook } from '../logbook/logbook';
 import { onceADay } from '../logbook/once-a-day';
 import { sessionsIn } from '../logbook/sessions';
-import { isMainLift } from '../program/volume';
 import type { Exercise } from '../schema/exercise';
 import { liftOn, type PlannedLift } from './planned-lift';
 import { LOW_READINESS, readinessScore } from './targets/readiness';
@@ -33,21 +27,21 @@ function lowScores(logbook: Logbook, date: LocalDate) {
 }
 
 /** Lifting less because the plan said so, as in a rebuild, is no sign of anything. */
-const fellShort = (outing: Outing, { setup }: PlannedLift) =>
-  isMiss(outing) ||
-  outing.verdict === 'inRange' ||
-  isHarderLoad(outing.target.baseKg, outing.baseKg, setup.loading);
+const fellShort = (day: JudgedDay, { setup }: PlannedLift) =>
+  isMiss(day) ||
+  day.verdict === 'inRange' ||
+  isHarderLoad(day.target.baseKg, day.baseKg, setup.loading);
 
 /** How far the better of the last two sessions is under the median before them, in percent. */
 function percentDown(lift: PlannedLift) {
-  const sinceBreak = trailing(lift.outings, (outing) => !wasAdjusted(outing, 'return'));
-  const outings = sinceBreak.filter((each) => isTypical(each) && !wasAdjusted(each, 'moreSets'));
-  const recent = outings.slice(-LIFTS.running);
-  const before = outings.slice(-LIFTS.running - BASELINE.most, -LIFTS.running);
-  const isTelling = (outing: Outing) =>
-    fellShort(outing, lift) && daysBetween(outing.date, lift.date) <= LIFTS.withinDays;
+  const sinceBreak = trailing(lift.days, (day) => !wasAdjusted(day, 'return'));
+  const days = sinceBreak.filter(isTypical);
+  const recent = days.slice(-LIFTS.running);
+  const before = days.slice(-LIFTS.running - BASELINE.most, -LIFTS.running);
+  const isTelling = (day: JudgedDay) =>
+    fellShort(day, lift) && daysBetween(day.date, lift.date) <= LIFTS.withinDays;
   if (before.length < BASELINE.least || !recent.every(isTelling)) return 0;
-  const strengths = (some: Outing[]) => some.map((outing) => bestStrengthOf(outing, lift.setup));
+  const strengths = (some: JudgedDay[]) => some.map(({ strength }) => strength);
   const usual = median(strengths(before));
   return usual ? 100 * (1 - Math.max(...strengths(recent)) / usual) : 0;
 }

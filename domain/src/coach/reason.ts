@@ -1,6 +1,6 @@
+import { REDUCED_DAYS } from '../analysis/lift-day';
 import type { LocalDate } from '../calendar';
 import type { Lifted } from '../loads/lift-load';
-import type { REDUCED_DAYS } from '../logbook/reduced';
 import type { Prescription, SetTarget } from '../schema/prescription';
 
 export type ReducedDay = (typeof REDUCED_DAYS)[number];
@@ -17,6 +17,7 @@ type Result =
   | { kind: 'mixedWeights'; lightestKg: number }
   | { kind: 'unfinished'; sets: number; of: number }
   | { kind: 'slip'; set: Lifted }
+  | { kind: 'hurt' }
   | { kind: 'reducedDay'; day: ReducedDay };
 
 /** Why the coach has an alternative. */

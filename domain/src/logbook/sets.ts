@@ -9,11 +9,6 @@ export const liftedSets = ({ sets }: Performance) => sets.filter(wasLifted);
 export const allSets = ({ performances }: LoggedSession) =>
   performances.flatMap(({ sets }) => sets);
 
-type Amounts = Pick<SetLog, 'reps' | 'seconds' | 'meters'>;
-
 /** A hold or a carry is not, and stays out of estimated 1RMs and tonnage. */
-export const isCountedInReps = ({ seconds, meters }: Amounts) =>
+export const isCountedInReps = ({ seconds, meters }: Pick<SetLog, 'seconds' | 'meters'>) =>
   seconds === undefined && meters === undefined;
-
-/** Its seconds, metres or reps. */
-export const amountOf = ({ reps, seconds, meters }: Amounts) => seconds ?? meters ?? reps;

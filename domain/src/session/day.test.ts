@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { planned, tier, workout } from '../../test/builders';
 import { DATE, training } from '../../test/training';
 import { sessionAdvice } from '../coach/offers/advice';
-import { outingOf } from '../analysis/outing';
+import { judge } from '../prescription/judge';
 import { minutesLeft, setLightDay, trimToMinutes } from './day';
 import { finishSession } from './ending';
 import { nextExercise } from './order';
@@ -85,7 +85,7 @@ describe('short of time', () => {
     expect(setsLeft(gym)).toEqual([2, 3, 2, 0]);
     expect(minutesLeft(gym.logbook, gym.logged)).toBeLessThanOrEqual(20);
     finish(gym);
-    const verdicts = gym.logged.performances.map((own) => outingOf(own, 'external')?.verdict);
+    const verdicts = gym.logged.performances.map((own) => judge(own, 'external')?.verdict);
     expect(verdicts).toEqual(['success', 'success', 'unfinished', undefined]);
   });
 

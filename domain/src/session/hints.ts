@@ -1,36 +1,24 @@
-import { forecastOf } from '../analysis/forecast/forecast';
+import { forecastOf } from '../analysis/forecast';
+import { isSetAside, plannedIdOf, wasAdjusted } from '../analysis/lift-day';
+import { lastDayOf, lastDays, readLift } from '../analysis/lift-log';
 import { wouldBeRecord } from '../analysis/records';
 import { exerciseOf } from '../catalog/lookup';
 import { lastOf } from '../collections';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
-import { wasReduced } from '../logbook/reduced';
 import { allSets, liftedSets } from '../logbook/sets';
-import { askedOf } from '../prescription/judge';
-import { setupOf } from '../prescription/setup';
-import type { Loading } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { isCalibrating } from './offers';
 import { latestSetOf, pendingRowsOf, performanceOf } from './rows';
 
-const PERFORMANCES_READ = 12;
-const LEAST_WORK_SHARE = 0.9;
-
-/** An imported log does not say which sets were warm-ups, so the light ones at its start count as such. */
-function workSetsOf(performance: Performance, loading: Loading) {
-  const sets = liftedSets(performance);
-  if (askedOf(performance.entry) || loading !== 'external') return sets;
-  const leastKg = LEAST_WORK_SHARE * Math.max(...sets.map(({ weightKg }) => weightKg));
-  return sets.slice(sets.findIndex(({ weightKg }) => weightKg >= leastKg));
-}
+const DAYS_READ = 12;
 
 /** The sets that today's goals come from: the last full day, of the same workout while that is recent. */
-export function lastTimeOf(logbook: Logbook, { entry }: Performance) {
-  const recent = (logbook.history.byExercise.get(entry.exerciseId) ?? []).slice(-PERFORMANCES_READ);
-  const own = recent.filter((past) => entry.plannedId && past.entry.plannedId === entry.plannedId);
+export function lastTimeOf(logbook: Logbook, { session, entry }: Performance) {
+  const recent = lastDays(readLift(logbook, entry.exerciseId, session.date), DAYS_READ);
+  const own = recent.filter((day) => entry.plannedId && plannedIdOf(day) === entry.plannedId);
   const comparable = own.length ? own : recent;
-  const last = lastOf(comparable.filter((past) => !wasReduced(past))) ?? lastOf(comparable);
-  return last ? workSetsOf(last, exerciseOf(logbook, entry.exerciseId).loading) : [];
+  return (lastOf(comparable.filter((day) => !isSetAside(day))) ?? lastOf(comparable))?.work ?? [];
 }
 
 /** The rows that set a record, or would if they were lifted in turn as they stand. */
@@ -54,14 +42,11 @@ export function likelyReps(logbook: Logbook, performance: Performance, row: SetL
   const { date, startedAt } = performance.session;
   if (liftedSets(performance).length > 0 || !mayUse(logbook, 'progression', startedAt))
     return undefined;
-  const { loading, bodyWeightKg } = setupOf(logbook, row.exerciseId, date);
-  const history = logbook.history.byExercise.get(row.exerciseId) ?? [];
+  const log = readLift(logbook, row.exerciseId, date);
+  const last = lastDayOf(log);
   // It reads no session of a return, and would still speak of the time before the break.
-  if (lastOf(history)?.entry.adjustments?.includes('return')) return undefined;
-  return forecastOf(history, {
-    date,
-    loading,
-    bodyWeightKg,
+  if (last && wasAdjusted(last, 'return')) return undefined;
+  return forecastOf(log, {
     weightKg: row.weightKg,
     targetReps: Math.max(row.targetReps ?? row.reps, row.goalReps ?? 0),
   });

@@ -1,7 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { logbookOf, planned, profile, session, straight, workout } from '../../test/builders';
 import { readingOf, sampleLog, TODAY } from '../../test/imports';
-import { forecastOf } from '../analysis/forecast/forecast';
+import { forecastOf } from '../analysis/forecast';
+import { readLift } from '../analysis/lift-log';
 import { applyChanges } from '../logbook/apply';
 import { recordSchemas } from '../schema/records';
 import { sessionsLeft } from '../tiers';
@@ -50,8 +51,7 @@ describe('import', () => {
 
   it('feeds the forecast and replaces an estimated start weight, but not a confirmed one', () => {
     const logbook = imported(START, STRONG);
-    const query = { date: TODAY, weightKg: 100, loading: 'external' };
-    expect(forecastOf(logbook.history.byExercise.get('back-squat'), query).reps).toBe(5);
+    expect(forecastOf(readLift(logbook, 'back-squat', TODAY), { weightKg: 100 }).reps).toBe(5);
     expect(squatOf(logbook)).toMatchObject({ baseKg: 100, estimated: false });
     const confirmed = applyChanges(START, [{ ...squat, estimated: false }]);
     expect(squatOf(imported(confirmed, STRONG)).baseKg).toBe(60);

@@ -4,7 +4,7 @@ import type { LocalDate } from '../calendar';
 import type { Lift } from '../loads/lift-load';
 import { isRoughEstimate } from '../loads/one-rep-max';
 import { fromKg } from '../loads/units';
-import { amountOf } from '../logbook/sets';
+import { amountOf } from '../prescription/amount';
 import { strengthOf } from '../prescription/difficulty';
 import type { Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';

@@ -1,6 +1,7 @@
+import { readLift, type LiftLog } from '@tracker/domain/analysis/lift-log';
 import { groupBy, maxBy } from '@tracker/domain/collections';
 import { estimatedOneRepMax } from '@tracker/domain/loads/one-rep-max';
-import type { Performance } from '@tracker/domain/logbook/logbook';
+import { EMPTY_LOGBOOK, type Performance } from '@tracker/domain/logbook/logbook';
 import { repsLeftAt } from '@tracker/domain/transfer/effort';
 import type { TidySet } from '../tidy/read';
 
@@ -17,8 +18,8 @@ export interface Case extends Day {
   log: string;
   exercise: string;
   previous: Day;
-  /** All that the coach is shown, besides the date and the top weight. */
-  history: readonly Performance[];
+  /** All that the coach is shown, besides the top weight. */
+  before(): LiftLog;
   /** Known from the seventh day, with two more days to come. */
   plateau?: { peerCalls: boolean; bestFollows: boolean };
 }
@@ -65,6 +66,12 @@ function performanceOf(date: string, sets: readonly TidySet[]): Performance {
   };
 }
 
+/** A tidy log holds only loaded sets and says nothing of the athlete, as an unknown exercise is read. */
+function liftLogOf(performances: readonly Performance[], date: string) {
+  const history = { ...EMPTY_LOGBOOK.history, byExercise: new Map([['lift', performances]]) };
+  return readLift({ ...EMPTY_LOGBOOK, history }, 'lift', date);
+}
+
 function plateauFacts(days: readonly Day[], place: number): Case['plateau'] {
   if (place < FIRST_PLATEAU_CASE || place + 2 >= days.length) return undefined;
   const bestOf = (from: number, to: number) =>
@@ -86,8 +93,8 @@ function casesOfLift(log: string, exercise: string, sets: readonly TidySet[]): C
     if (!previous || place < FIRST_CASE || day.top.reps > MOST_REPS) return [];
     const ratio = day.top.weightKg / previous.top.weightKg;
     if (!(ratio > 0.5 && ratio < 1.5)) return [];
-    const history = performances.slice(0, place);
-    return { ...day, log, exercise, previous, history, plateau: plateauFacts(days, place) };
+    const before = () => liftLogOf(performances.slice(0, place), day.date);
+    return { ...day, log, exercise, previous, before, plateau: plateauFacts(days, place) };
   });
 }
 

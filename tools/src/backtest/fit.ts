@@ -1,9 +1,10 @@
+import { oddsOf } from '@tracker/domain/analysis/forecast';
+import { FITTED_MODEL, type Model } from '@tracker/domain/analysis/forecast/votes';
+import type { LiftLog } from '@tracker/domain/analysis/lift-log';
 import { groupBy } from '@tracker/domain/collections';
-import { oddsOf } from '@tracker/domain/analysis/forecast/forecast';
-import { FITTED_MODEL, type Model } from '@tracker/domain/analysis/forecast/forecast-votes';
 import { isHeavierCase, keptReps, type Case } from './cases';
 import { maximize } from './maximize';
-import { predict, queryOf } from './predict';
+import { predict } from './predict';
 
 const NAMES = Object.keys(FITTED_MODEL) as (keyof Model)[];
 /** Keeps a mistyped set from steering the fit. */
@@ -13,8 +14,8 @@ const INCREASE_WEIGHT = 3;
 
 const logOf = (chance: number) => Math.log(Math.max(0, chance) + LEAST_CHANCE);
 
-function logLikelihood(one: Case, model: Model) {
-  const odds = oddsOf(one.history, queryOf(one), model);
+function logLikelihood(one: Case, log: LiftLog, model: Model) {
+  const odds = oddsOf(log, { weightKg: one.top.weightKg }, model);
   if (!odds) return 0;
   const chanceOf = (reps: number) => odds.chanceOf(reps, odds.lastReps);
   const ofReps = logOf(chanceOf(one.top.reps) - chanceOf(one.top.reps + 1));
@@ -28,9 +29,10 @@ const modelAt = (point: readonly number[]) =>
 
 /** The model under which the cases were most likely. */
 export function fitModel(cases: readonly Case[], start = FITTED_MODEL) {
+  const read = cases.map((one) => ({ one, log: one.before() }));
   const logLikelihoods = (point: readonly number[]) => {
     const model = modelAt(point);
-    return cases.map((one) => logLikelihood(one, model));
+    return read.map(({ one, log }) => logLikelihood(one, log, model));
   };
   return modelAt(
     maximize(

@@ -1,6 +1,7 @@
-import { forecastOf, type ForecastQuery } from '@tracker/domain/analysis/forecast/forecast';
-import type { Model } from '@tracker/domain/analysis/forecast/forecast-votes';
-import { plateauOf } from '@tracker/domain/analysis/plateau';
+import { forecastOf } from '@tracker/domain/analysis/forecast';
+import type { Model } from '@tracker/domain/analysis/forecast/votes';
+import { statusOf } from '@tracker/domain/analysis/status';
+import { addDays } from '@tracker/domain/calendar';
 import type { Case } from './cases';
 
 export interface Prediction {
@@ -13,18 +14,11 @@ export interface Prediction {
   stalled: boolean;
 }
 
-/** A tidy log holds only loaded sets, and says nothing of the athlete. */
-export const queryOf = ({ date, top }: Case): ForecastQuery => ({
-  date,
-  weightKg: top.weightKg,
-  loading: 'external',
-});
-
 export function predict(of: Case, model?: Model): Prediction {
-  const query = queryOf(of);
-  const forecast = forecastOf(of.history, query, model);
+  const log = of.before();
+  const forecast = forecastOf(log, { weightKg: of.top.weightKg }, model);
   if (!forecast) throw new Error(`No forecast for ${of.exercise} on ${of.date} in ${of.log}.`);
   const { reps, low, high } = forecast;
-  const stalled = plateauOf(of.history, { ...query, level: 'intermediate' }) !== undefined;
+  const stalled = statusOf({ ...log, date: addDays(of.date, -1) }).plateau !== undefined;
   return { of, reps, low, high, chance: forecast.chanceOf(of.previous.top.reps), stalled };
 }

@@ -1,4 +1,6 @@
-import { isMiss, outingOf, wasAdjusted, type Outing } from '@tracker/domain/analysis/outing';
+import { isMiss } from '@tracker/domain/analysis/judged-day';
+import { hasTargets, wasAdjusted, type JudgedDay } from '@tracker/domain/analysis/lift-day';
+import { dayOf } from '@tracker/domain/analysis/lift-log';
 import { mean, sum } from '@tracker/domain/arithmetic';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { groupBy } from '@tracker/domain/collections';
@@ -24,22 +26,22 @@ export type Comparison = Record<Policy, Outcome>;
 
 function yearOf(lifter: Lifter, seed: number, policy: Policy): Outcome {
   const { logbook, body } = simulateAthlete({ ...YEAR, lifter, seed, policy });
-  const exerciseIn = ({ entry }: Outing['performance']) => exerciseOf(logbook, entry.exerciseId);
+  const exerciseIn = ({ entry }: JudgedDay['performance']) => exerciseOf(logbook, entry.exerciseId);
   const workouts = logbook.history.sessions.map(({ performances }) =>
-    performances.flatMap((each) => outingOf(each, exerciseIn(each).loading) ?? []),
+    performances.flatMap((each) => dayOf(logbook, each) ?? []).filter(hasTargets),
   );
-  const outings = workouts.flat();
-  const completedSets = ({ performance, sets, target }: Outing) =>
+  const days = workouts.flat();
+  const completedSets = ({ performance, sets, target }: JudgedDay) =>
     sets
       .filter((set) => judgeSet(set, targetAt(target, set.index)) !== 'miss')
       .map(({ weightKg, reps }) => body.shownBy(exerciseIn(performance), weightKg, reps));
   const byPlanned = groupBy(
-    outings.filter((outing) => !wasAdjusted(outing, 'variation')),
+    days.filter((day) => !wasAdjusted(day, 'variation')),
     ({ performance }) => performance.entry.plannedId,
   );
   const bests = [...byPlanned.values()].map((own) => Math.max(0, ...own.flatMap(completedSets)));
   return {
-    liftsMissed: outings.filter(isMiss).length / outings.length,
+    liftsMissed: days.filter(isMiss).length / days.length,
     workoutsMissed: workouts.filter((own) => own.some(isMiss)).length / workouts.length,
     bestSet: mean(bests) ?? 0,
   };

@@ -1,10 +1,10 @@
 import { mean } from '../../arithmetic';
 import { isSameWeight } from '../../loads/units';
-import { amountOf } from '../../logbook/sets';
+import { amountOf } from '../../prescription/amount';
 import { directionOf } from '../../prescription/difficulty';
 import type { Loading } from '../../schema/exercise';
+import { wasMade } from '../judged-day';
 import { hasTargets, isSetAside, isTypical, type JudgedDay, type LiftDay } from '../lift-day';
-import { wasMade } from '../outing';
 
 /** A day that did more than all before it in its stretch, and the day that it passed. */
 export interface Gain {
@@ -19,7 +19,7 @@ const SETBACK_REPS = 1.01;
 
 const asDone = (day: LiftDay) =>
   hasTargets(day)
-    ? { weightKg: day.loadKg, reps: mean(day.sets.map(amountOf)) ?? 0 }
+    ? { weightKg: day.loadKg, reps: mean(day.sets.map((set) => amountOf(set))) ?? 0 }
     : { weightKg: day.top.weightKg, reps: amountOf(day.top) };
 
 function lastToPass<Day extends LiftDay>(

@@ -1,32 +1,12 @@
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import type { Loading } from '../../schema/exercise';
-import type { Adjustment, SessionEntry } from '../../schema/session';
-import { hasTargets, showsLimit, type DayKind, type DaySets } from '../lift-day';
-
-const KIND_BY_ADJUSTMENT: Record<Adjustment, DayKind | undefined> = {
-  readiness: 'reduced',
-  deload: 'reduced',
-  light: 'reduced',
-  short: 'reduced',
-  return: 'trial',
-  calibration: 'trial',
-  variation: 'trial',
-  moreSets: 'trial',
-  rebuild: 'light',
-  extraVolume: undefined,
-};
-const WEIGHTIEST_FIRST = ['reduced', 'trial', 'light'] as const;
+import { hasTargets, kindAsPlanned, showsLimit, type DayKind, type DaySets } from '../lift-day';
 
 /** A day is held against those of the last three weeks, which any weekly pattern fits into. */
 const USUAL = { days: 21, most: 9 };
 /** A lighter day is light under this share of the usual strength: the less it shows a limit, the sooner. */
 const LIGHT_UNDER = { atLimit: 0.85, unknown: 0.92, atTarget: 0.995 };
-
-/** What a session's entry says of its day, before anything is lifted. */
-export const kindAsPlanned = ({ adjustments }: Pick<SessionEntry, 'adjustments'>) =>
-  adjustments &&
-  WEIGHTIEST_FIRST.find((kind) => adjustments.some((each) => KIND_BY_ADJUSTMENT[each] === kind));
 
 /** The weight that the day would be judged by rests on slips alone. */
 const isMistyped = (day: DaySets) =>

@@ -4,10 +4,10 @@ import type { Lift } from '../../loads/lift-load';
 import { bodyWeightOn } from '../../logbook/body-weight';
 import type { Logbook, Performance } from '../../logbook/logbook';
 import { liftedSets } from '../../logbook/sets';
+import { judge } from '../../prescription/judge';
 import type { Exercise } from '../../schema/exercise';
 import type { SetLog } from '../../schema/session';
 import type { DaySets, LiftDay } from '../lift-day';
-import { outingOf } from '../outing';
 import { kindOf } from './kind';
 import { slipsAmong } from './slips';
 import { workAmong } from './work-sets';
@@ -63,7 +63,7 @@ function newReader(
       ? (workAmong(lifted.filter(isSound), lift) ?? { ...all, work: [], strength: 0 })
       : all;
     const day = { performance, date, day: dayNumber(date), work, slips, top, best, strength };
-    return Object.assign(day, outingOf(performance, loading));
+    return Object.assign(day, judge(performance, loading));
   });
 
   const dayAt = byPlace(count, (place) => {

@@ -1,4 +1,5 @@
-import { isSetAside, outingOf } from '../../analysis/outing';
+import { hasTargets, isSetAside } from '../../analysis/lift-day';
+import { dayOf, lastDayOf } from '../../analysis/lift-log';
 import type { LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
@@ -11,9 +12,9 @@ import type { Exercise } from '../../schema/exercise';
 import type { PlannedExercise } from '../../schema/plan';
 import type { Prescription } from '../../schema/prescription';
 import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from '../planned-lift';
-import { statusOf } from '../status';
-import { fullDayOf } from '../targets/lift-day';
+import { plannedStatusOf } from '../status';
 import { changeFrom, targetsForLift } from '../targets/lift-targets';
+import { fullDayOf } from '../targets/planned-day';
 import { layoffOf } from '../targets/returning';
 import { awaitsAnswer, decisionAt, wasOverwritten, type OfferState } from './answers';
 import { reviewOf, type Review } from './review';
@@ -30,9 +31,8 @@ export interface Advice extends Review {
   decision?: LiftDecision;
 }
 
-/** An imported history has no outings, and its last performance is what the coach goes by. */
-const latestOf = ({ outings, performances }: PlannedLift) =>
-  lastOf(outings)?.performance ?? lastOf(performances);
+/** An imported history has no days of the plan's, and its last performance is what the coach goes by. */
+const latestOf = (lift: PlannedLift) => (lastOf(lift.days) ?? lastDayOf(lift))?.performance;
 
 /** A newer session or a layoff leaves an unanswered offer behind. */
 const isOvertaken = (now: PlannedLift, performance: Performance) =>
@@ -45,9 +45,9 @@ const isEdited = (now: PlannedLift, then: PlannedLift, { suggestion }: Review) =
 
 /** A reduced day and another exercise are nothing to compare with. */
 function changeAfter(then: PlannedLift, next: Prescription, { id }: Exercise) {
-  const outing = lastOf(then.outings);
-  if (!outing || isSetAside(outing) || outing.performance.entry.exerciseId !== id) return 'same';
-  return changeFrom(outing.target, next, setupOf(then.logbook, id, then.date));
+  const day = lastOf(then.days);
+  if (!day || isSetAside(day) || day.performance.entry.exerciseId !== id) return 'same';
+  return changeFrom(day.target, next, setupOf(then.logbook, id, then.date));
 }
 
 /** The review of `performance`, with what has become of it since. */
@@ -55,7 +55,7 @@ function adviceAfter(now: PlannedLift, performance: Performance): Advice {
   const { logbook, planned, date } = now;
   const after = liftAfter(logbook, planned, performance);
   // An import had no plan of its own, so it is held against today's.
-  const then = now.outings.length ? after : { ...after, date };
+  const then = now.days.length ? after : { ...after, date };
   const { review, ahead, isPressing, keepsLoad } = reviewOf(then, performance.session.id, date);
   const stored = decisionAt(logbook, planned.id, performance.session.id);
   const isReopened = stored !== undefined && wasOverwritten(logbook, stored);
@@ -82,16 +82,18 @@ function adviceAfter(now: PlannedLift, performance: Performance): Advice {
 export function sessionAdvice(logbook: Logbook, sessionId: string, today: LocalDate): Advice[] {
   const performances = logbook.history.byId.get(sessionId)?.performances ?? [];
   return performances.flatMap((performance) => {
-    const { plannedId = '', exerciseId } = performance.entry;
+    const { plannedId = '' } = performance.entry;
     const planned = logbook.tables.plannedExercise.get(plannedId);
-    const outing = outingOf(performance, exerciseOf(logbook, exerciseId).loading);
-    return planned && outing ? adviceAfter(liftOn(logbook, planned, today), performance) : [];
+    const day = dayOf(logbook, performance);
+    return planned && day && hasTargets(day)
+      ? adviceAfter(liftOn(logbook, planned, today), performance)
+      : [];
   });
 }
 
 export function adviceOn(lift: PlannedLift): Advice {
   const performance = latestOf(lift);
-  const status = statusOf(lift);
+  const status = plannedStatusOf(lift);
   const advice = performance && adviceAfter(lift, performance);
   if (advice && awaitsAnswer(advice.state)) return { ...advice, status };
   // Edits and breaks since then count, so the next session is read from today's targets.

@@ -1,8 +1,8 @@
 import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { INTERVENTIONS, type Decision, type LiftOffer, type Offer } from '../../schema/decision';
+import { daysSince, type PlannedLift } from '../planned-lift';
 import { editsPlan, isUnapplied } from './plan-edit';
-import { outingsSince, type PlannedLift } from '../planned-lift';
 
 /** `optional` may be accepted, but is not pressed on the athlete. */
 export type OfferState = 'none' | 'waiting' | 'optional' | 'accepted' | 'declined' | 'void';
@@ -47,6 +47,6 @@ export function isAsleep(lift: PlannedLift, kind: LiftOffer['kind']) {
     (decision) =>
       decision.answer === 'declined' &&
       kinds.includes(decision.offer.kind) &&
-      outingsSince(lift, decision).length < SLEEP_SESSIONS,
+      daysSince(lift, decision).length < SLEEP_SESSIONS,
   );
 }

@@ -51,11 +51,7 @@ test('its page gives the status, the evidence, the why and the path', () => {
   const athlete = stalledPress();
   const { page, context } = athlete;
   expect(wordStatus(page.advice.status, context)).toBe('Stalled at 57.5 kg for 3 sessions');
-  expect(page.evidence.map(({ session }) => session.date)).toEqual([
-    '2027-01-18',
-    '2027-01-11',
-    '2027-01-04',
-  ]);
+  expect(page.evidence.map(({ date }) => date)).toEqual(['2027-01-18', '2027-01-11', '2027-01-04']);
   expect(explain(page, context).heading).toBe('Reset and rebuild');
   expect(explain(page, context).text).toMatch(
     /^1 other main lift is progressing\. This lift steps back/,
@@ -90,7 +86,7 @@ test('an imported history that rises is progressing', () => {
     session(addDays(FIRST_MONDAY, 7 * (week - 6)), [{ of: 'back-squat', reps: [5, 5, 5], kg }]),
   );
   const { page, context } = new Trainee([planned('back-squat')], ...weeks);
-  expect(wordStatus(page.advice.status, context)).toBe('Progressing');
+  expect(wordStatus(page.advice.status, context)).toBe('Progressing, last gain on 28 Dec');
   expect(explain(page, context).text).toMatch(
     /^Estimated strength is up 16% over the last 6 sessions/,
   );

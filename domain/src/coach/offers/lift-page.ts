@@ -1,27 +1,27 @@
-import { daysBetween, type LocalDate } from '../../calendar';
-import type { Logbook, Performance } from '../../logbook/logbook';
+import type { LiftDay } from '../../analysis/lift-day';
+import { daysIn, lastDays } from '../../analysis/lift-log';
+import type { Trend } from '../../analysis/progress/trend';
+import { statusOf } from '../../analysis/status';
+import { addDays, type LocalDate } from '../../calendar';
+import type { Logbook } from '../../logbook/logbook';
 import type { LiftDecision } from '../../schema/decision';
 import type { PlannedExercise } from '../../schema/plan';
-import type { SetLog } from '../../schema/session';
-import { adviceOn, type Advice } from './advice';
-import { awaitsAnswer } from './answers';
+import { liftOn, type PlannedLift } from '../planned-lift';
 import { circumstancesOf, type Circumstances } from '../remedies/circumstances';
 import { runningAim, runningIntervention } from '../remedies/current';
-import { fullDayOf } from '../targets/lift-day';
 import { targetsForLift } from '../targets/lift-targets';
+import { fullDayOf } from '../targets/planned-day';
+import { adviceOn, type Advice } from './advice';
+import { awaitsAnswer } from './answers';
 import { pastDecisions, type PastDecision } from './past-decisions';
 import { dated, offerPath, returnPath, type PathStep } from './path';
-import { liftOn, type PlannedLift } from '../planned-lift';
-import { slipsAt } from '../../analysis/slips';
-import { recentTrendOf } from '../status';
-import type { Trend } from '../../analysis/trend';
 
 export interface LiftPage {
   advice: Advice;
   /** The sessions that the status rests on, newest first. */
-  evidence: Performance[];
+  evidence: LiftDay[];
   /** Recent sessions with a set that looks mistyped, newest first. */
-  slips: { performance: Performance; set: SetLog }[];
+  slips: LiftDay[];
   /** Over the last twelve weeks. */
   trend?: Trend;
   /** What else could explain a stall. */
@@ -38,22 +38,17 @@ export interface LiftPage {
 const SESSIONS_SHOWN = { usually: 3, ofPlateau: 6 };
 const SLIP_DAYS_SHOWN = 84;
 
-function evidenceFor({ outings, performances }: PlannedLift, { status }: Advice) {
-  if (status.kind === 'stalled') return status.misses.map(({ performance }) => performance);
-  if (status.kind === 'plateau') return performances.slice(-SESSIONS_SHOWN.ofPlateau);
-  const own =
-    outings.length >= SESSIONS_SHOWN.usually
-      ? outings.map(({ performance }) => performance)
-      : performances;
-  return own.slice(-SESSIONS_SHOWN.usually);
+function evidenceFor(lift: PlannedLift, { status }: Advice) {
+  if (status.kind === 'stalled') return status.misses;
+  if (status.kind === 'plateau') return lastDays(lift, SESSIONS_SHOWN.ofPlateau);
+  const own = lift.days.slice(-SESSIONS_SHOWN.usually);
+  return own.length === SESSIONS_SHOWN.usually ? own : lastDays(lift, SESSIONS_SHOWN.usually);
 }
 
-const slipsOf = ({ performances, setup, date }: PlannedLift) =>
-  performances.flatMap((performance, place) => {
-    if (daysBetween(performance.session.date, date) > SLIP_DAYS_SHOWN) return [];
-    const [set] = slipsAt(performances, place, setup);
-    return set ? { performance, set } : [];
-  });
+const slipsOf = (lift: PlannedLift) =>
+  daysIn(lift, { first: addDays(lift.date, -SLIP_DAYS_SHOWN), last: lift.date }).filter(
+    ({ slips }) => slips.length,
+  );
 
 function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Advice) {
   const offer = awaitsAnswer(state) ? (suggestion ?? alternative) : undefined;
@@ -87,7 +82,7 @@ export function liftPage(logbook: Logbook, planned: PlannedExercise, today: Loca
     advice,
     evidence: [...evidenceFor(lift, advice)].reverse(),
     slips: slipsOf(lift).reverse(),
-    trend: recentTrendOf(lift),
+    trend: statusOf(lift, planned.id).trend,
     circumstances: status.kind === 'stalled' ? circumstancesOf(lift, status) : undefined,
     path: pathOf(lift, advice),
     goals: awaitsAnswer(advice.state) ? undefined : goalsOf(lift),

@@ -1,13 +1,14 @@
+import { isMiss } from '../../analysis/judged-day';
+import { isSetAside, wasAdjusted } from '../../analysis/lift-day';
 import type { LocalDate } from '../../calendar';
 import { compareText, firstIndexWhere } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { isIntervention, type LiftDecision } from '../../schema/decision';
 import type { PlannedExercise } from '../../schema/plan';
 import type { SetLog } from '../../schema/session';
+import { daysSince, isAfterDecision, isLiftDecision, liftOn } from '../planned-lift';
 import { isRunning, type Exit } from '../remedies/course';
 import { courseOf } from '../remedies/current';
-import { isMiss, isSetAside, wasAdjusted } from '../../analysis/outing';
-import { isAfterDecision, isLiftDecision, liftOn, outingsSince } from '../planned-lift';
 
 export type Outcome = 'declined' | 'untried' | 'running' | Exit;
 
@@ -59,10 +60,9 @@ function judge(
   const lift = liftLater(logbook, planned, decision, today);
   const course = courseOf(lift, decision);
   if (isRunning(course)) return { decision, outcome: 'running' };
-  if (course) return { decision, outcome: course.exit, sets: course.outing?.sets, on: course.on };
-  const tried = outingsSince(lift, decision).find(
-    (outing) =>
-      !isSetAside(outing) && outing.verdict !== 'unfinished' && !wasAdjusted(outing, 'return'),
+  if (course) return { decision, outcome: course.exit, sets: course.day?.sets, on: course.on };
+  const tried = daysSince(lift, decision).find(
+    (day) => !isSetAside(day) && day.verdict !== 'unfinished' && !wasAdjusted(day, 'return'),
   );
   if (!tried) return { decision, outcome: 'untried' };
   // An added rep that was not done leaves the lift where it was.

@@ -34,7 +34,7 @@ function dayAfter({ logbook, planned }: PlannedLift, date: LocalDate) {
 }
 
 export function nextDayOf(lift: PlannedLift) {
-  const hasTrainedToday = lastOf(lift.outings)?.date === lift.date;
+  const hasTrainedToday = lastOf(lift.days)?.date === lift.date;
   return dayAfter(lift, hasTrainedToday ? lift.date : addDays(lift.date, -1));
 }
 

@@ -1,18 +1,16 @@
-import { fellShort } from '../../analysis/forecast/forecast-days';
+import { isMiss, totalReps, wasLightened } from '../../analysis/judged-day';
 import {
-  isMiss,
+  fellShort,
   isSetAside,
-  totalReps,
+  REDUCED_DAYS,
   wasAdjusted,
-  wasLightened,
-  type Outing,
-} from '../../analysis/outing';
+  type JudgedDay,
+} from '../../analysis/lift-day';
 import type { Stall } from '../../analysis/stall';
 import { sum } from '../../arithmetic';
 import { lastOf, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
-import { REDUCED_DAYS } from '../../logbook/reduced';
 import { isSameWork } from '../../prescription/compare';
 import { easiestWeightOf } from '../../prescription/judge';
 import {
@@ -31,8 +29,8 @@ import { earnedBase } from '../rules/progression';
 
 const TOTALS_SHOWN = 3;
 
-const wentLighter = (outing: Outing, { loading }: LiftSetup) =>
-  outing.sets.some((set) => wasLightened(set, outing, loading));
+const wentLighter = (day: JudgedDay, { loading }: LiftSetup) =>
+  day.sets.some((set) => wasLightened(set, day, loading));
 
 export function stallReason({ misses, last }: Stall, setup: LiftSetup): Reason {
   const shown = misses.slice(-TOTALS_SHOWN);
@@ -49,31 +47,29 @@ export function stallReason({ misses, last }: Stall, setup: LiftSetup): Reason {
   };
 }
 
-function gainSinceLastTime({ outings, setup }: PlannedLift, outing: Outing) {
-  const previous = lastOf(outings.filter((each) => each !== outing && !isSetAside(each)));
+function gainSinceLastTime({ days, setup }: PlannedLift, day: JudgedDay) {
+  const previous = lastOf(days.filter((each) => each !== day && !isSetAside(each)));
   const isComparable =
     previous &&
-    previous.sets.length === outing.sets.length &&
-    isSameWeight(previous.loadKg, outing.loadKg) &&
-    isSameWork(previous.target, outing.target) &&
+    previous.sets.length === day.sets.length &&
+    isSameWeight(previous.loadKg, day.loadKg) &&
+    isSameWork(previous.target, day.target) &&
     !wentLighter(previous, setup);
-  return isComparable ? totalReps(outing, setup) - totalReps(previous, setup) : undefined;
+  return isComparable ? totalReps(day, setup) - totalReps(previous, setup) : undefined;
 }
 
 /** No set was missed, but mixing in lighter ones than planned earned nothing. */
-function droppedUnderPlan(outing: Outing, setup: LiftSetup) {
-  const { sets, loadKg } = outing;
+function droppedUnderPlan(day: JudgedDay, setup: LiftSetup) {
+  const { sets, loadKg } = day;
   const isUnder = ({ weightKg, targetWeightKg = weightKg }: SetLog) =>
     isHarderLoad(targetWeightKg, weightKg, setup.loading);
   const isMixed = sets.some(({ weightKg }) => !isSameWeight(weightKg, loadKg));
-  return (
-    !isMiss(outing) && isMixed && sets.some(isUnder) && earnedBase(outing, setup) === undefined
-  );
+  return !isMiss(day) && isMixed && sets.some(isUnder) && earnedBase(day, setup) === undefined;
 }
 
 /** Why a session that lacked reps earned nothing. */
-function shortfallOf(lift: PlannedLift, outing: Outing): Reason {
-  const { sets, target } = outing;
+function shortfallOf(lift: PlannedLift, day: JudgedDay): Reason {
+  const { sets, target } = day;
   const judged = sets.map(({ reps, index }, place) => ({
     set: place + 1,
     reps,
@@ -83,33 +79,32 @@ function shortfallOf(lift: PlannedLift, outing: Outing): Reason {
     judged,
     (each) => floorOf(each.own) - each.reps,
   ) as (typeof judged)[number];
-  if (isMiss(outing) && floorOf(own) < own.reps)
-    return { kind: 'underRange', set, reps, target: own };
-  if (!isMiss(outing) && !sets.some(fellShort)) return { kind: 'goalsMet', target };
-  const [total, of] = [totalReps(outing, lift.setup), totalRepsOf(target)];
+  if (isMiss(day) && floorOf(own) < own.reps) return { kind: 'underRange', set, reps, target: own };
+  if (!isMiss(day) && !sets.some(fellShort)) return { kind: 'goalsMet', target };
+  const [total, of] = [totalReps(day, lift.setup), totalRepsOf(target)];
   // A total would hide the reps that went past the target.
   if (judged.some((each) => each.reps > each.own.reps))
-    return isMiss(outing)
+    return isMiss(day)
       ? { kind: 'shortSet', set, reps, of: own.reps }
       : { kind: 'inRange', toGo: of - total, target };
-  return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, outing) };
+  return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, day) };
 }
 
-/** What happened in the lift's latest outing, as far as it bears on the next. */
-export function resultOf(lift: PlannedLift, outing: Outing): Reason {
+/** What happened in the lift's latest day, as far as it bears on the next. */
+export function resultOf(lift: PlannedLift, day: JudgedDay): Reason {
   const { setup } = lift;
-  const { sets, target, verdict } = outing;
-  const [slip] = outing.slips ?? [];
+  const { sets, target, verdict } = day;
+  const [slip] = day.slips;
   if (slip) return { kind: 'slip', set: slip };
-  const day = REDUCED_DAYS.find((kind) => wasAdjusted(outing, kind));
-  if (day) return { kind: 'reducedDay', day };
-  if (verdict === 'unfinished' && earnedBase(outing, setup) === undefined)
+  const reduction = REDUCED_DAYS.find((kind) => wasAdjusted(day, kind));
+  if (reduction) return { kind: 'reducedDay', day: reduction };
+  if (day.kind === 'hurt') return { kind: 'hurt' };
+  if (verdict === 'unfinished' && earnedBase(day, setup) === undefined)
     return { kind: 'unfinished', sets: sets.length, of: setCountOf(target) };
-  if (isMiss(outing) && wentLighter(outing, setup))
-    return { kind: 'wentLighter', missedKg: outing.loadKg };
-  if (droppedUnderPlan(outing, setup))
+  if (isMiss(day) && wentLighter(day, setup)) return { kind: 'wentLighter', missedKg: day.loadKg };
+  if (droppedUnderPlan(day, setup))
     return { kind: 'mixedWeights', lightestKg: easiestWeightOf(sets, setup.loading) };
-  if (verdict === 'miss' || verdict === 'inRange') return shortfallOf(lift, outing);
+  if (verdict === 'miss' || verdict === 'inRange') return shortfallOf(lift, day);
   const total = sum(sets.map(({ reps }) => reps));
   return { kind: 'allReps', total, repsLeft: lastOf(sets)?.repsLeft };
 }

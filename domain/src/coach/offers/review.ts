@@ -1,24 +1,25 @@
+import { wasMade } from '../../analysis/judged-day';
+import { isSetAside } from '../../analysis/lift-day';
+import { isMainLift } from '../../analysis/main-lifts';
 import type { LocalDate } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
-import { isMainLift } from '../../program/volume';
-import type { LiftOffer } from '../../schema/decision';
-import { buildReps, successOf, type Success } from '../rules/after-success';
-import { alternativeIn } from '../rules/alternative';
-import { isAsleep } from './answers';
-import { runningAim } from '../remedies/current';
-import { deloadAdvice } from '../remedies/deload';
 import { percentHarder } from '../../prescription/difficulty';
-import { targetsForLift } from '../targets/lift-targets';
-import { fullDayOf, type LiftDay } from '../targets/lift-day';
-import { offerOf, type Proposal } from './offers';
-import { isMistyped, isSetAside, wasMade } from '../../analysis/outing';
-import type { Outlook } from '../rules/outlook';
-import { nextDayOf } from './path';
+import type { LiftOffer } from '../../schema/decision';
 import type { PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
+import { runningAim } from '../remedies/current';
+import { deloadAdvice } from '../remedies/deload';
+import { buildReps, successOf, type Success } from '../rules/after-success';
+import { alternativeIn } from '../rules/alternative';
+import type { Outlook } from '../rules/outlook';
+import { plannedStatusOf, type LiftStatus } from '../status';
+import { targetsForLift } from '../targets/lift-targets';
+import { fullDayOf, type PlannedDay } from '../targets/planned-day';
+import { isAsleep } from './answers';
+import { offerOf, type Proposal } from './offers';
+import { nextDayOf } from './path';
 import { resultOf, stallReason } from './result';
-import { statusOf, type LiftStatus } from '../status';
 
 /** What the coach makes of a lift's latest session, before the athlete has answered. */
 export interface Review {
@@ -35,23 +36,23 @@ export interface Review {
   alternativeReason?: Reason;
 }
 
-function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: LiftDay, success?: Success) {
-  const outing = lastOf(lift.outings);
-  if (!outing)
+function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: PlannedDay, success?: Success) {
+  const day = lastOf(lift.days);
+  if (!day)
     return status.kind === 'plateau'
       ? ({ kind: 'plateau', weeks: status.weeks } as const)
       : targetsForLift(lift, ahead, true).reason;
-  if (isSetAside(outing) || outing.slips) return resultOf(lift, outing);
+  if (isSetAside(day) || day.slips.length) return resultOf(lift, day);
   if (status.kind === 'stalled') return stallReason(status, lift.setup);
-  const isOnCourse = wasMade(outing) && !success;
-  return (isOnCourse && ahead.reason) || resultOf(lift, outing);
+  const isOnCourse = wasMade(day) && !success;
+  return (isOnCourse && ahead.reason) || resultOf(lift, day);
 }
 
 const SLIP_PERCENT = 25;
 
 /** More likely a slip of the thumb, or an easy day, than a new plan. */
-const isFarUnderPlan = ({ lift, outing, current }: Success) =>
-  percentHarder(current.baseKg, outing.target.baseKg, lift.setup) > SLIP_PERCENT;
+const isFarUnderPlan = ({ lift, day, current }: Success) =>
+  percentHarder(current.baseKg, day.target.baseKg, lift.setup) > SLIP_PERCENT;
 
 /** Most small lifts are flat at any one time, and Today would be nothing but offers for them. */
 const isMinor = ({ logbook, planned }: PlannedLift, { reason }: Proposal) =>
@@ -59,11 +60,11 @@ const isMinor = ({ logbook, planned }: PlannedLift, { reason }: Proposal) =>
 
 export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate) {
   const { logbook, planned } = lift;
-  const status = statusOf(lift);
+  const status = plannedStatusOf(lift);
   const success = successOf(lift);
   const isDeloadDue = () => (deloadAdvice(logbook, today)?.state ?? 'declined') !== 'declined';
   // The standard rule takes a session as it was typed. The coach builds nothing on a slip.
-  const isDoubted = lift.outings.slice(-1).some(isMistyped);
+  const isDoubted = lastOf(lift.days)?.kind === 'slip';
   const proposal = isDoubted ? undefined : alternativeIn({ lift, status, success, isDeloadDue });
   // What is under way may have run out by the next session.
   const ahead = fullDayOf({ ...lift, date: nextDayOf(lift) });

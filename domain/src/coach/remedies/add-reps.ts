@@ -1,4 +1,5 @@
-import { isMiss, weakestReps, type Outing } from '../../analysis/outing';
+import { isMiss, weakestReps } from '../../analysis/judged-day';
+import type { JudgedDay } from '../../analysis/lift-day';
 import { setCountOf, topRepsOf } from '../../prescription/scheme';
 import { endedBy, type CourseRules, type Run, type Running } from './course';
 
@@ -11,15 +12,15 @@ const aiming = (run: Run): Running => ({
   reason: { kind: 'buildingReps', aimReps: aimOf(run) },
 });
 
-function reachesAim(outing: Outing, run: Run) {
-  return outing.sets.length >= setCountOf(run.offer.plan) && weakestReps(outing) >= aimOf(run);
+function reachesAim(day: JudgedDay, run: Run) {
+  return day.sets.length >= setCountOf(run.offer.plan) && weakestReps(day) >= aimOf(run);
 }
 
 /** One session, after which the odds are looked at again. */
 export const stay: CourseRules = {
   days: 28,
   follow(run) {
-    const [first] = run.outings;
+    const [first] = run.days;
     if (!first) return aiming(run);
     if (isMiss(first)) return endedBy(first, 'missed');
     return endedBy(first, reachesAim(first, run) ? 'completed' : 'shortOfAim');
@@ -29,7 +30,7 @@ export const stay: CourseRules = {
 export const buildReps: CourseRules = {
   days: 84,
   follow(run) {
-    const reached = run.outings.find((outing) => reachesAim(outing, run));
+    const reached = run.days.find((day) => reachesAim(day, run));
     return reached ? endedBy(reached, 'completed') : aiming(run);
   },
 };

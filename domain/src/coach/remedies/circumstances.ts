@@ -1,10 +1,10 @@
-import { median } from '../../arithmetic';
-import { isMainLift } from '../../program/volume';
-import type { Outing } from '../../analysis/outing';
-import { liftOn, type PlannedLift } from '../planned-lift';
-import { percentOffFor, readinessScore } from '../targets/readiness';
+import type { JudgedDay } from '../../analysis/lift-day';
+import { isMainLift } from '../../analysis/main-lifts';
 import type { Stall } from '../../analysis/stall';
-import { statusOf, type LiftStatus } from '../status';
+import { median } from '../../arithmetic';
+import { liftOn, type PlannedLift } from '../planned-lift';
+import { plannedStatusOf, type LiftStatus } from '../status';
+import { percentOffFor, readinessScore } from '../targets/readiness';
 
 /** What else was going on during a stall. Each is absent where the log does not say. */
 export interface Circumstances {
@@ -17,9 +17,9 @@ export interface Circumstances {
 
 const SHORT_REST_SHARE = 0.8;
 
-/** The rest taken between the sets of `outings`, against what was planned. */
-export function restIn(outings: readonly Outing[]) {
-  const shares = outings
+/** The rest taken between the sets of `days`, against what was planned. */
+export function restIn(days: readonly JudgedDay[]) {
+  const shares = days
     .flatMap(({ sets }) => sets.slice(0, -1))
     .flatMap(({ restTakenSec, restSec }) =>
       restTakenSec === undefined || restSec === 0 ? [] : restTakenSec / restSec,
@@ -43,7 +43,10 @@ export function circumstancesOf(lift: PlannedLift, stall: Stall): Circumstances 
   const { logbook, date, planned } = lift;
   const others = [...logbook.tables.plannedExercise.values()]
     .filter((other) => other.exerciseId !== planned.exerciseId && isMainLift(logbook, other))
-    .map((other) => ({ id: other.exerciseId, kind: statusOf(liftOn(logbook, other, date)).kind }));
+    .map((other) => ({
+      id: other.exerciseId,
+      kind: plannedStatusOf(liftOn(logbook, other, date)).kind,
+    }));
   const count = (...kinds: LiftStatus['kind'][]) =>
     new Set(others.filter(({ kind }) => kinds.includes(kind)).map(({ id }) => id)).size;
   return {

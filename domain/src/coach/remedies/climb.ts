@@ -1,4 +1,5 @@
-import { asLifted, isMiss, repsInHand, type Outing } from '../../analysis/outing';
+import { asLifted, isMiss, repsInHand } from '../../analysis/judged-day';
+import type { JudgedDay } from '../../analysis/lift-day';
 import { isHarderLoad } from '../../loads/lift-load';
 import { withAmountSteps } from '../../prescription/amount';
 import { nextHarder, percentHarder, repsAt } from '../../prescription/difficulty';
@@ -15,7 +16,7 @@ export const isBigStepFrom = (kg: number, setup: LiftSetup) =>
   percentHarder(kg, nextHarder(kg, setup), setup) > LARGEST_STEP_PERCENT;
 
 /** The next weight up from `kg`, or an easier one, has been missed in this course. */
-export const wasMissedAbove = (kg: number, course: readonly Outing[], setup: LiftSetup) =>
+export const wasMissedAbove = (kg: number, course: readonly JudgedDay[], setup: LiftSetup) =>
   course.some(
     (each) => isMiss(each) && !isHarderLoad(each.baseKg, nextHarder(kg, setup), setup.loading),
   );
@@ -25,8 +26,8 @@ export const wasMissedAbove = (kg: number, course: readonly Outing[], setup: Lif
  * no step is missed twice in a course. Until then the top of the range rises, and its bottom stays.
  */
 export function climbed(
-  last: Outing,
-  course: readonly Outing[],
+  last: JudgedDay,
+  course: readonly JudgedDay[],
   scheme: Prescription,
   setup: LiftSetup,
 ) {

@@ -1,9 +1,9 @@
-import { isSetAside, wasAdjusted, type Outing } from '../../analysis/outing';
+import { isSetAside, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { addDays, daysBetween, type LocalDate } from '../../calendar';
 import { isSameWork } from '../../prescription/compare';
 import type { LiftDecision, LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
-import { OUTINGS_READ, outingsSince, type PlannedLift } from '../planned-lift';
+import { daysSince, OWN_DAYS_READ, type PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { layoffOf, LONGEST_HARMLESS_GAP } from '../targets/returning';
 
@@ -30,7 +30,7 @@ export interface Ended {
   exit: Exit;
   on: LocalDate;
   /** The session that ended it, where one did. */
-  outing?: Outing;
+  day?: JudgedDay;
   /** The work to stay at, where going back to the plan would be a step up after misses. */
   holds?: Prescription;
 }
@@ -40,7 +40,7 @@ export interface Run {
   decision: LiftDecision;
   offer: LiftOffer;
   /** The full sessions since the decision, within its time and before any layoff. */
-  outings: readonly Outing[];
+  days: readonly JudgedDay[];
   lastDay: LocalDate;
 }
 
@@ -60,32 +60,32 @@ export const isRunning = <Some extends Running | Ended>(
   progress: Some | undefined,
 ): progress is Extract<Some, Running> => progress !== undefined && 'next' in progress;
 
-export const endedBy = (outing: Outing, exit: Exit): Ended => ({ exit, on: outing.date, outing });
+export const endedBy = (day: JudgedDay, exit: Exit): Ended => ({ exit, on: day.date, day });
 
-const followsBreak = (outing: Outing, previous: { date: LocalDate }) =>
-  wasAdjusted(outing, 'return') || daysBetween(previous.date, outing.date) > LONGEST_HARMLESS_GAP;
+const followsBreak = (day: JudgedDay, previous: { date: LocalDate }) =>
+  wasAdjusted(day, 'return') || daysBetween(previous.date, day.date) > LONGEST_HARMLESS_GAP;
 
 export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseRules): Course {
   const { offer } = decision;
   const lastDay = addDays(decision.date, rules.days);
   const isEdited = (plan: Prescription) => !rules.survivesEdits && !isSameWork(plan, offer.plan);
   const ended = (exit: Exit, on: LocalDate): Course => ({ decision, exit, on });
-  const all = outingsSince(lift, decision);
+  const all = daysSince(lift, decision);
   // Its start has left the window, and no course takes that many sessions.
-  if (all.length >= OUTINGS_READ)
+  if (all.length >= OWN_DAYS_READ)
     return ended('expired', lastDay < lift.date ? lastDay : lift.date);
 
   const since = all.filter(({ date }) => date <= lastDay);
   const breaking = since.find(
-    (outing, place) =>
-      isEdited(outing.plan) ||
-      (!rules.survivesBreaks && followsBreak(outing, since[place - 1] ?? decision)),
+    (day, place) =>
+      isEdited(day.plan) ||
+      (!rules.survivesBreaks && followsBreak(day, since[place - 1] ?? decision)),
   );
-  const outings = (breaking ? since.slice(0, since.indexOf(breaking)) : since).filter(
-    (outing) => !isSetAside(outing) && !wasAdjusted(outing, 'return'),
+  const days = (breaking ? since.slice(0, since.indexOf(breaking)) : since).filter(
+    (day) => !isSetAside(day) && !wasAdjusted(day, 'return'),
   );
 
-  const progress = rules.follow({ lift, decision, offer, outings, lastDay });
+  const progress = rules.follow({ lift, decision, offer, days, lastDay });
   if (!isRunning(progress)) {
     const isLeftBehind = breaking !== undefined || lift.date > lastDay || isEdited(lift.plan);
     return { ...progress, decision, ...(isLeftBehind && { holds: undefined }) };

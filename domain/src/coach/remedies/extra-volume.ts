@@ -1,21 +1,12 @@
-import {
-  asLifted,
-  bestStrengthOf,
-  completes,
-  isMiss,
-  isTypical,
-  wasAdjusted,
-  wasMade,
-  weakestReps,
-  type Outing,
-} from '../../analysis/outing';
-import { soundSetsAt } from '../../analysis/slips';
+import { asLifted, completes, isMiss, wasMade, weakestReps } from '../../analysis/judged-day';
+import { isTypical, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
+import { lastDays } from '../../analysis/lift-log';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isHeavier } from '../../loads/units';
 import { scheduleOn } from '../../logbook/plan';
 import { directionBetween, gentlestOf, stepDown, stepToward } from '../../prescription/adjust';
-import { easierOf, strengthOf } from '../../prescription/difficulty';
+import { easierOf } from '../../prescription/difficulty';
 import { setCountOf, topRepsOf, withSetCount } from '../../prescription/scheme';
 import { weeklySetsByMuscle } from '../../program/volume';
 import type { Prescription } from '../../schema/prescription';
@@ -31,49 +22,44 @@ import { acceptedDeloads } from './deload';
 const WEEKLY_SETS = { added: 2, most: 20 };
 export const EXTRA_VOLUME_DAYS = 42;
 const MOST_SETS_OF_A_LIFT = 7;
-const PERFORMANCES_TO_BEAT = 24;
+const DAYS_TO_BEAT = 24;
 
 /** `start` is a load at which the athlete can complete them. */
 export function proposeExtraVolume(lift: PlannedLift, plan: Prescription, start: Prescription) {
   const { logbook, date, planned, setup } = lift;
-  const days = scheduleOn(logbook, date).filter((id) => id === planned.workoutId).length || 1;
-  const added = Math.ceil(WEEKLY_SETS.added / days);
+  const times = scheduleOn(logbook, date).filter((id) => id === planned.workoutId).length || 1;
+  const added = Math.ceil(WEEKLY_SETS.added / times);
   const weekly = weeklySetsByMuscle(logbook, date).get(setup.exercise.muscle) ?? 0;
   const sets = setCountOf(plan) + added;
-  if (weekly + added * days > WEEKLY_SETS.most || sets > MOST_SETS_OF_A_LIFT) return undefined;
+  if (weekly + added * times > WEEKLY_SETS.most || sets > MOST_SETS_OF_A_LIFT) return undefined;
   return { kind: 'extraVolume', plan, next: withSetCount(start, sets) } satisfies Terms;
 }
 
-function newBestOf({ lift, decision, offer, outings }: Run) {
-  const { setup, performances } = lift;
-  const before = performances
-    .flatMap(({ session }, place) => (isAfterDecision(session, decision) ? [] : place))
-    .slice(-PERFORMANCES_TO_BEAT)
-    .flatMap((place) => soundSetsAt(performances, place, setup));
-  const toBeat = Math.max(0, ...before.map((set) => strengthOf(set, setup)));
+function newBestOf({ lift, decision, offer, days }: Run) {
+  const { setup } = lift;
+  const before = lastDays(lift, DAYS_TO_BEAT, ({ session }) => !isAfterDecision(session, decision));
+  const toBeat = Math.max(0, ...before.map(({ strength }) => strength));
   // The plan that could not be completed before is a best too, once it is.
   const wasOutOfReach = directionBetween(offer.plan, offer.next, setup.loading) === 'down';
-  const isPlanDone = (outing: Outing) =>
-    completes(outing, offer.plan, setup.loading) && weakestReps(outing) >= topRepsOf(offer.plan);
-  return outings.find(
-    (outing) =>
-      (wasMade(outing) && isHeavier(bestStrengthOf(outing, setup), toBeat)) ||
-      (wasOutOfReach && isPlanDone(outing)),
+  const isPlanDone = (day: JudgedDay) =>
+    completes(day, offer.plan, setup.loading) && weakestReps(day) >= topRepsOf(offer.plan);
+  return days.find(
+    (day) =>
+      (wasMade(day) && isHeavier(day.strength, toBeat)) || (wasOutOfReach && isPlanDone(day)),
   );
 }
 
 /** Down after a miss, and up towards the plan after two successes. By reps where that step is out. */
-function loadAfter(outings: readonly Outing[], { plan, setup }: PlannedLift) {
-  const [previous, last] = [outings[outings.length - 2], lastOf(outings)];
+function loadAfter(days: readonly JudgedDay[], { plan, setup }: PlannedLift) {
+  const [previous, last] = [days[days.length - 2], lastOf(days)];
   if (!last) return undefined;
   if (completes(last, last.plan, setup.loading) && topRepsOf(last.target) >= topRepsOf(last.plan))
     return plan;
   const lifted = gentlestOf(plan, asLifted(last), setup.loading);
   if (isMiss(last)) return stepDown(lifted, setup);
-  const isStepOut =
-    isBigStepFrom(last.baseKg, setup) || wasMissedAbove(last.baseKg, outings, setup);
+  const isStepOut = isBigStepFrom(last.baseKg, setup) || wasMissedAbove(last.baseKg, days, setup);
   if (isStepOut && isHarderLoad(plan.baseKg, last.baseKg, setup.loading)) {
-    const next = last.verdict === 'success' ? climbed(last, outings, plan, setup) : asLifted(last);
+    const next = last.verdict === 'success' ? climbed(last, days, plan, setup) : asLifted(last);
     return { ...next, baseKg: easierOf(next.baseKg, plan.baseKg, setup.loading) };
   }
   const isSecure =
@@ -84,13 +70,12 @@ function loadAfter(outings: readonly Outing[], { plan, setup }: PlannedLift) {
 }
 
 /** The day on which fatigue took the sets away, after which they do not come back. */
-function fatiguedOn({ lift, decision, outings, lastDay }: Run) {
+function fatiguedOn({ lift, decision, days, lastDay }: Run) {
   const deload = acceptedDeloads(lift.logbook).find((each) => each.decidedAt > decision.decidedAt);
-  const without = outings.find((each) => isTypical(each) && !wasAdjusted(each, 'extraVolume'));
+  const without = days.find((each) => isTypical(each) && !wasAdjusted(each, 'extraVolume'));
   const date = without?.date ?? deload?.date;
   if (date !== undefined && date <= lift.date && date <= lastDay) return date;
-  const isTiredNow =
-    outings.length > 0 && lift.date <= lastDay && fatigueOn(lift.logbook, lift.date);
+  const isTiredNow = days.length > 0 && lift.date <= lastDay && fatigueOn(lift.logbook, lift.date);
   return isTiredNow ? lift.date : undefined;
 }
 
@@ -98,12 +83,12 @@ export const extraVolume: CourseRules = {
   days: EXTRA_VOLUME_DAYS,
   survivesEdits: true,
   follow(run) {
-    const { lift, offer, outings, lastDay } = run;
+    const { lift, offer, days, lastDay } = run;
     const [best, tiredOn] = [newBestOf(run), fatiguedOn(run)];
     if (best && (tiredOn === undefined || best.date <= tiredOn)) return endedBy(best, 'newBest');
     if (tiredOn !== undefined) return { exit: 'fatigued', on: tiredOn };
     const added = setCountOf(offer.next) - setCountOf(offer.plan);
-    const load = loadAfter(outings, lift) ?? gentlestOf(lift.plan, offer.next, lift.setup.loading);
+    const load = loadAfter(days, lift) ?? gentlestOf(lift.plan, offer.next, lift.setup.loading);
     return {
       next: withSetCount(load, setCountOf(lift.plan) + added),
       reason: { kind: 'extraVolume', sets: added, until: lastDay },

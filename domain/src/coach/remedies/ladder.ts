@@ -1,12 +1,6 @@
-import {
-  asLifted,
-  isSetAside,
-  isTypical,
-  openingShortfall,
-  planAsLifted,
-  wasAdjusted,
-  wasMade,
-} from '../../analysis/outing';
+import { asLifted, openingShortfall, planAsLifted, wasMade } from '../../analysis/judged-day';
+import { hasTargets, isSetAside, isTypical } from '../../analysis/lift-day';
+import { lastDays } from '../../analysis/lift-log';
 import type { Stall } from '../../analysis/stall';
 import { daysBetween } from '../../calendar';
 import { lastOf } from '../../collections';
@@ -52,18 +46,15 @@ function recentStep(lift: PlannedLift) {
 const isCutting = ({ logbook }: PlannedLift) => profileOf(logbook)?.goal === 'fatLoss';
 
 /** Work just under `stalled` that the athlete can complete: the last such, or a step down. */
-function withinReach({ outings, setup }: PlannedLift, stalled: Prescription): Prescription {
+function withinReach({ days, setup }: PlannedLift, stalled: Prescription): Prescription {
   const stepped = easedByAtLeastAStep(stalled, STEP_BACK_PERCENT, setup);
-  const made = lastOf(
-    outings.filter((each) => wasMade(each) && isTypical(each) && !wasAdjusted(each, 'moreSets')),
-  );
+  const made = lastOf(days.filter((each) => wasMade(each) && isTypical(each)));
   if (!made || leastRepsOf(made.target) > leastRepsOf(stalled)) return stepped;
   const easier = withReps({ ...stalled, baseKg: made.baseKg }, topRepsOf(made.target));
   return directionBetween(stalled, asLifted(made), setup.loading) === 'down' ? easier : stepped;
 }
 
-const lastVerdict = ({ outings }: PlannedLift) =>
-  lastOf(outings.filter(isTypical))?.verdict ?? 'success';
+const lastVerdict = ({ days }: PlannedLift) => lastOf(days.filter(isTypical))?.verdict ?? 'success';
 
 /** More sets of a load that is not being completed would only be more misses. */
 function moreWork(lift: PlannedLift, plan: Prescription, made: Prescription) {
@@ -83,9 +74,9 @@ function reset(stall: Stall, setup: LiftSetup): Terms {
 }
 
 /** A big step that was missed by far needs no three sessions to show that it came too soon. */
-export function afterTooBigAStep({ outings, setup, plan }: PlannedLift): Proposal | undefined {
-  const last = lastOf(outings);
-  const made = lastOf(outings.filter((each) => wasMade(each) && !isSetAside(each)));
+export function afterTooBigAStep({ days, setup, plan }: PlannedLift): Proposal | undefined {
+  const last = lastOf(days);
+  const made = lastOf(days.filter((each) => wasMade(each) && !isSetAside(each)));
   if (!last || !made || !isTypical(last) || !isSameWeight(last.baseKg, last.target.baseKg))
     return undefined;
   const percent = percentHarder(made.loadKg, last.loadKg, setup);
@@ -114,11 +105,15 @@ function afterStall(lift: PlannedLift, stall: Stall): Terms {
 const completable = (lift: PlannedLift) =>
   lastVerdict(lift) === 'miss' ? withinReach(lift, lift.plan) : lift.plan;
 
+/** Another workout has taken the exercise up, so the imported weeks no longer speak for this one. */
+const awaitsFirstTry = (lift: PlannedLift) =>
+  !lift.days.length && lastDays(lift, 1).some(hasTargets);
+
 function afterNoGain(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
   const recent = recentStep(lift);
-  if (isCutting(lift) || recent?.kind === 'variation') return undefined;
-  const { plan, outings } = lift;
-  const tries = recent && outings.filter((each) => isTypical(each) && each.date > recent.on).length;
+  if (isCutting(lift) || awaitsFirstTry(lift) || recent?.kind === 'variation') return undefined;
+  const { plan, days } = lift;
+  const tries = recent && days.filter((each) => isTypical(each) && each.date > recent.on).length;
   if (recent?.kind === 'extraVolume') {
     // One session at the plan shows whether six weeks of extra sets did anything.
     const hasFailed = status.kind === 'holding' && recent.exit === 'expired' && tries === 1;

@@ -1,11 +1,5 @@
-import {
-  isMiss,
-  isTypical,
-  openingShortfall,
-  totalReps,
-  wasMade,
-  type Outing,
-} from '../../analysis/outing';
+import { isMiss, openingShortfall, totalReps, wasMade } from '../../analysis/judged-day';
+import { isTypical, type JudgedDay } from '../../analysis/lift-day';
 import { stallIn } from '../../analysis/stall';
 import { daysBetween } from '../../calendar';
 import { isSameWeight } from '../../loads/units';
@@ -23,8 +17,8 @@ const FADING_SESSIONS = 3;
 const MOST_KEPT_SEC = 240;
 
 /** Longer rest cured the same miss lately, so it belongs in the plan. */
-function hasHelped({ outings, plan }: PlannedLift, { date }: Outing) {
-  return outings.some(
+function hasHelped({ days, plan }: PlannedLift, { date }: JudgedDay) {
+  return days.some(
     (earlier) =>
       daysBetween(earlier.date, date) <= EXTRA_REST_DAYS &&
       isTypical(earlier) &&
@@ -34,24 +28,24 @@ function hasHelped({ outings, plan }: PlannedLift, { date }: Outing) {
 }
 
 /** In a range: the first set at its top and later ones short of it, for sessions without a gain. */
-function keepsFading({ outings, setup }: PlannedLift, last: Outing) {
-  const recent = outings.filter(isTypical).slice(-FADING_SESSIONS);
-  const fades = (outing: Outing) =>
-    outing.verdict === 'inRange' &&
-    (outing.topSets[0]?.reps ?? 0) >= topRepsOf(last.target) &&
-    isSameWeight(outing.loadKg, last.loadKg) &&
-    totalReps(outing, setup) >= totalReps(last, setup);
+function keepsFading({ days, setup }: PlannedLift, last: JudgedDay) {
+  const recent = days.filter(isTypical).slice(-FADING_SESSIONS);
+  const fades = (day: JudgedDay) =>
+    day.verdict === 'inRange' &&
+    (day.topSets[0]?.reps ?? 0) >= topRepsOf(last.target) &&
+    isSameWeight(day.loadKg, last.loadKg) &&
+    totalReps(day, setup) >= totalReps(last, setup);
   return recent.length === FADING_SESSIONS && recent.every(fades);
 }
 
-export function proposeMoreRest(lift: PlannedLift, outing: Outing): Proposal | undefined {
-  const { plan, target } = outing;
-  const hasFirstHeld = isMiss(outing) && openingShortfall(outing) <= 0;
-  if (!isTypical(outing) || !(hasFirstHeld || keepsFading(lift, outing))) return undefined;
+export function proposeMoreRest(lift: PlannedLift, day: JudgedDay): Proposal | undefined {
+  const { plan, target } = day;
+  const hasFirstHeld = isMiss(day) && openingShortfall(day) <= 0;
+  if (!isTypical(day) || !(hasFirstHeld || keepsFading(lift, day))) return undefined;
   if (plan.restSec >= MAX_REST_SEC || target.restSec > plan.restSec) return undefined;
   const restSec = Math.min(MAX_REST_SEC, plan.restSec + EXTRA_SEC);
   const next = withRest(plan, restSec);
-  if (isMiss(outing) && restSec <= MOST_KEPT_SEC && hasHelped(lift, outing))
+  if (isMiss(day) && restSec <= MOST_KEPT_SEC && hasHelped(lift, day))
     return { terms: { kind: 'keepRest', plan: next }, reason: { kind: 'restHelped', restSec } };
   return {
     terms: { kind: 'moreRest', plan, next },
@@ -61,11 +55,11 @@ export function proposeMoreRest(lift: PlannedLift, outing: Outing): Proposal | u
 
 export const moreRest: CourseRules = {
   days: EXTRA_REST_DAYS,
-  follow({ lift, offer, outings }) {
-    for (const outing of outings) {
-      if (outing.verdict === 'success') return endedBy(outing, 'completed');
-      const soFar = lift.outings.slice(0, lift.outings.indexOf(outing) + 1);
-      if (stallIn(soFar, lift.setup)) return endedBy(outing, 'stalled');
+  follow({ lift, offer, days }) {
+    for (const day of days) {
+      if (day.verdict === 'success') return endedBy(day, 'completed');
+      const soFar = lift.days.slice(0, lift.days.indexOf(day) + 1);
+      if (stallIn(soFar, lift.setup)) return endedBy(day, 'stalled');
     }
     return { next: offer.next, reason: { kind: 'moreRest', restSec: offer.next.restSec } };
   },

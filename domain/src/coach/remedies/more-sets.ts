@@ -1,4 +1,4 @@
-import { isMiss, planAsLifted, totalReps, wasMade } from '../../analysis/outing';
+import { isMiss, planAsLifted, totalReps, wasMade } from '../../analysis/judged-day';
 import type { Stall } from '../../analysis/stall';
 import {
   floorOf,
@@ -40,11 +40,11 @@ export function proposeMoreSets({ last }: Stall, setup: LiftSetup): Terms | unde
 
 export const moreSets: CourseRules = {
   days: 42,
-  follow({ offer, outings }) {
+  follow({ offer, days }) {
     let [successes, misses] = [0, 0];
-    for (const outing of outings) {
-      if (wasMade(outing) && ++successes === SUCCESSES) return endedBy(outing, 'completed');
-      if (isMiss(outing) && ++misses === MISSES) return endedBy(outing, 'missed');
+    for (const day of days) {
+      if (wasMade(day) && ++successes === SUCCESSES) return endedBy(day, 'completed');
+      if (isMiss(day) && ++misses === MISSES) return endedBy(day, 'missed');
     }
     const successesLeft = SUCCESSES - successes;
     return { next: offer.next, reason: { kind: 'moreSets', to: offer.plan, successesLeft } };

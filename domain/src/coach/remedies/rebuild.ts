@@ -1,4 +1,5 @@
-import { asLifted, completes, planAsLifted, wasMade, type Outing } from '../../analysis/outing';
+import { asLifted, completes, planAsLifted, wasMade } from '../../analysis/judged-day';
+import type { JudgedDay } from '../../analysis/lift-day';
 import { stallIn, type Stall } from '../../analysis/stall';
 import { defaultStep } from '../../loads/loadable';
 import { toKg } from '../../loads/units';
@@ -32,17 +33,17 @@ export function rebuiltFrom(from: Prescription, { plan, next }: LiftOffer, setup
 export const rebuild: CourseRules = {
   days: 112,
   survivesBreaks: true,
-  follow({ lift: { setup }, offer, outings }) {
+  follow({ lift: { setup }, offer, days }) {
     let { next } = offer;
-    let stalledBy: Outing | undefined;
-    for (const [index, outing] of outings.entries()) {
-      if (completes(outing, inOwnUnit(offer.plan, setup), setup.loading))
-        return endedBy(outing, 'completed');
-      if (wasMade(outing)) {
-        next = rebuiltFrom(gentlestOf(offer.plan, asLifted(outing), setup.loading), offer, setup);
+    let stalledBy: JudgedDay | undefined;
+    for (const [index, day] of days.entries()) {
+      if (completes(day, inOwnUnit(offer.plan, setup), setup.loading))
+        return endedBy(day, 'completed');
+      if (wasMade(day)) {
+        next = rebuiltFrom(gentlestOf(offer.plan, asLifted(day), setup.loading), offer, setup);
         // Whoever stayed on and got through a stall goes on climbing.
         stalledBy = undefined;
-      } else if (stallIn(outings.slice(0, index + 1), setup)) stalledBy ??= outing;
+      } else if (stallIn(days.slice(0, index + 1), setup)) stalledBy ??= day;
     }
     if (stalledBy) return { ...endedBy(stalledBy, 'stalled'), holds: next };
     return {

@@ -1,4 +1,5 @@
-import { asLifted, isMiss, isTypical, weakestReps } from '../../analysis/outing';
+import { asLifted, isMiss, weakestReps } from '../../analysis/judged-day';
+import { isTypical } from '../../analysis/lift-day';
 import { lastOf } from '../../collections';
 import { isHarderLoad, type Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
@@ -33,12 +34,12 @@ const SHORT_SETS = 5;
 const HIGHER_BY_REPS = 5;
 const LOWER = { fromReps: 8, share: 0.6 };
 
-const hasJustMissed = ({ outings }: PlannedLift) => outings.slice(-1).some(isMiss);
+const hasJustMissed = ({ days }: PlannedLift) => days.slice(-1).some(isMiss);
 
 /** What every set at the weight of `made` can be trusted to reach. */
-function provenSet({ outings, setup }: PlannedLift, made: Prescription): Lifted {
+function provenSet({ days, setup }: PlannedLift, made: Prescription): Lifted {
   const last = lastOf(
-    outings.filter((each) => isTypical(each) && isSameWeight(each.baseKg, made.baseKg)),
+    days.filter((each) => isTypical(each) && isSameWeight(each.baseKg, made.baseKg)),
   );
   const reps = Math.max(leastRepsOf(made), last ? weakestReps(last) : 0);
   return { weightKg: topWeightOf(made, setup), reps };
@@ -105,12 +106,12 @@ export function proposeVariation(lift: PlannedLift, plan: Prescription, made: Pr
 }
 
 /** The plan is not in play, so the load moves by itself. */
-function nextIn({ lift, offer, outings }: Run): Prescription {
+function nextIn({ lift, offer, days }: Run): Prescription {
   const setup = setupOf(lift.logbook, offer.otherExerciseId ?? offer.exerciseId, lift.date);
-  const last = lastOf(outings);
+  const last = lastOf(days);
   if (!last) return offer.next;
   if (isMiss(last)) return stepDown(asLifted(last), setup);
-  return last.verdict === 'success' ? climbed(last, outings, offer.next, setup) : asLifted(last);
+  return last.verdict === 'success' ? climbed(last, days, offer.next, setup) : asLifted(last);
 }
 
 export const variation: CourseRules = {

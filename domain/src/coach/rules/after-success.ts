@@ -1,4 +1,5 @@
-import { isTypical, repsInHand, wasMade, weakestReps, type Outing } from '../../analysis/outing';
+import { repsInHand, wasMade, weakestReps } from '../../analysis/judged-day';
+import { isTypical, type JudgedDay } from '../../analysis/lift-day';
 import { addDays } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
@@ -25,7 +26,7 @@ import { earnedBase, loadableStep, steppedWeight, suggestionFor } from './progre
 /** A session that earned a step, and what that step would be. */
 export interface Success {
   lift: PlannedLift;
-  outing: Outing;
+  day: JudgedDay;
   /** The plan at the weight just lifted. */
   current: Prescription;
   suggestion: Terms;
@@ -53,17 +54,17 @@ const OUTGROWN = {
 /** Nothing unless the lift's latest session earned a step. */
 export function successOf(lift: PlannedLift): Success | undefined {
   const { setup } = lift;
-  const outing = lastOf(lift.outings);
-  const currentKg = outing && earnedBase(outing, setup);
-  if (!outing || currentKg === undefined) return undefined;
-  const current = { ...outing.plan, baseKg: currentKg };
+  const day = lastOf(lift.days);
+  const currentKg = day && earnedBase(day, setup);
+  if (!day || currentKg === undefined) return undefined;
+  const current = { ...day.plan, baseKg: currentKg };
   const suggestion = suggestionFor(current, setup);
   if (!suggestion) return undefined;
   const { kind, plan } = suggestion;
   const isLifted = kind === 'increase' && liftsItsBase(plan);
   const loadableKg = isLifted ? loadableStep(currentKg, plan.baseKg, setup) : undefined;
   const step = { ...plan, baseKg: loadableKg ?? plan.baseKg };
-  return { lift, outing, current, suggestion, step, outlook: outlookOf(lift, step) };
+  return { lift, day, current, suggestion, step, outlook: outlookOf(lift, step) };
 }
 
 /** The next harder exercise that the program does not hold already. */
@@ -75,7 +76,7 @@ function nextRung({ logbook, setup }: PlannedLift) {
 }
 
 /** What every set of the harder exercise reached lately, or else a guess from the easier one. */
-function startRepsOf({ logbook, date }: PlannedLift, exerciseId: string, easier: Outing) {
+function startRepsOf({ logbook, date }: PlannedLift, exerciseId: string, easier: JudgedDay) {
   const lately = { first: addDays(date, -OUTGROWN.historyDays), last: date };
   const last = lastOf(within(logbook.history.byExercise.get(exerciseId) ?? [], lately));
   const done = last ? liftedSets(last).flatMap(({ reps }) => reps || []) : [];
@@ -84,18 +85,18 @@ function startRepsOf({ logbook, date }: PlannedLift, exerciseId: string, easier:
   return Math.min(guess, OUTGROWN.reps - OUTGROWN.roomToGrow);
 }
 
-export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | undefined {
-  if (outing.loadKg > 0 || !wasMade(outing) || !isTypical(outing)) return undefined;
+export function harderVariation(lift: PlannedLift, day: JudgedDay): Proposal | undefined {
+  if (day.loadKg > 0 || !wasMade(day) || !isTypical(day)) return undefined;
   const isPullUp = lift.setup.exercise.pattern === 'verticalPull';
   const enough = isPullUp ? OUTGROWN.pullUpReps : OUTGROWN.reps;
-  const easy = lift.outings
+  const easy = lift.days
     .filter(isTypical)
     .slice(-OUTGROWN.sessions)
     .filter((each) => each.sets.length >= OUTGROWN.sets && weakestReps(each) >= enough);
   const otherExerciseId = easy.length === OUTGROWN.sessions ? nextRung(lift) : undefined;
   if (otherExerciseId === undefined) return undefined;
 
-  const reps = startRepsOf(lift, otherExerciseId, outing);
+  const reps = startRepsOf(lift, otherExerciseId, day);
   const plan = mapTargets({ ...lift.plan, baseKg: 0 }, (target) => ({
     ...target,
     reps,
@@ -107,13 +108,8 @@ export function harderVariation(lift: PlannedLift, outing: Outing): Proposal | u
   };
 }
 
-export function twoSteps({
-  lift: { setup },
-  outing,
-  current,
-  step,
-}: Success): Proposal | undefined {
-  const spare = repsInHand(outing) - topRepsOf(current);
+export function twoSteps({ lift: { setup }, day, current, step }: Success): Proposal | undefined {
+  const spare = repsInHand(day) - topRepsOf(current);
   if (spare < PLENTY_TO_SPARE) return undefined;
   const reason = { kind: 'repsToSpare', reps: PLENTY_TO_SPARE } as const;
   if (topRepsOf(step) > topRepsOf(current)) {
@@ -139,20 +135,20 @@ const repsWorthTheStep = ({ lift, current, step }: Success) =>
   );
 
 /** A set of that very session made its reps at the next weight. */
-const hasTriedTheStep = ({ lift, outing, step }: Success) =>
-  outing.sets.some(
+const hasTriedTheStep = ({ lift, day, step }: Success) =>
+  day.sets.some(
     ({ weightKg }) => !isHarderLoad(topWeightOf(step, lift.setup), weightKg, lift.setup.loading),
   );
 
 export function buildReps(success: Success): Proposal | undefined {
-  const { lift, outing, current, step } = success;
+  const { lift, day, current, step } = success;
   const percent = percentHarder(current.baseKg, step.baseKg, lift.setup);
   const aimReps = Math.min(
     repsWorthTheStep(success),
     Math.max(MOST_AIM.reps, topRepsOf(current) + MOST_AIM.overTarget),
   );
   if (Math.round(percent * 10) <= BIG_STEP_PERCENT * 10) return undefined;
-  if (aimReps <= repsInHand(outing) || aimReps > MAX_REPS || hasTriedTheStep(success))
+  if (aimReps <= repsInHand(day) || aimReps > MAX_REPS || hasTriedTheStep(success))
     return undefined;
   return {
     terms: { kind: 'buildReps', plan: current, aimReps },
@@ -164,10 +160,10 @@ export function buildReps(success: Success): Proposal | undefined {
   };
 }
 
-export function stay({ outing, current, step, outlook }: Success): Proposal | undefined {
+export function stay({ day, current, step, outlook }: Success): Proposal | undefined {
   if (!outlook || outlook.chance >= LOW_CHANCE) return undefined;
   return {
-    terms: { kind: 'stay', plan: current, aimReps: Math.min(MAX_REPS, weakestReps(outing) + 1) },
+    terms: { kind: 'stay', plan: current, aimReps: Math.min(MAX_REPS, weakestReps(day) + 1) },
     reason: { kind: 'lowChance', chance: outlook.chance, step },
   };
 }

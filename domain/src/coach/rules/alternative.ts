@@ -1,4 +1,5 @@
-import { isSetAside, openingShortfall, wasAdjusted, type Outing } from '../../analysis/outing';
+import { openingShortfall } from '../../analysis/judged-day';
+import { isSetAside, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { directionBetween } from '../../prescription/adjust';
@@ -42,20 +43,20 @@ type Rule = () => Proposal | undefined;
 const MISSES_ON_RETURN = 2;
 
 /** The plan's weight was a guess, came from older training, or is out of reach after a break. */
-function testedThePlan(lift: PlannedLift, outing: Outing) {
+function testedThePlan(lift: PlannedLift, day: JudgedDay) {
   const missesOnReturn = comebackOf(lift)?.misses ?? 0;
-  const shortfall = openingShortfall(outing);
-  const isFirstTry = lift.outings.length === 1 && lift.performances.length > 1;
+  const shortfall = openingShortfall(day);
+  const isFirstTry = lift.days.length === 1 && lift.count > 1;
   return (
-    wasAdjusted(outing, 'calibration') ||
+    wasAdjusted(day, 'calibration') ||
     missesOnReturn >= (shortfall >= FAR_SHORT_REPS ? 1 : MISSES_ON_RETURN) ||
     (isFirstTry && shortfall > 0)
   );
 }
 
-function recalibration(lift: PlannedLift, outing: Outing, success?: Success) {
-  if (isSetAside(outing) || !testedThePlan(lift, outing)) return undefined;
-  const proposal = calibrated(lift, outing);
+function recalibration(lift: PlannedLift, day: JudgedDay, success?: Success) {
+  if (isSetAside(day) || !testedThePlan(lift, day)) return undefined;
+  const proposal = calibrated(lift, day);
   if (!proposal || !success) return proposal;
   // After a success it is worth a button only if it goes beyond the suggestion.
   const direction = directionBetween(success.step, proposal.terms.plan, lift.setup.loading);
@@ -63,11 +64,11 @@ function recalibration(lift: PlannedLift, outing: Outing, success?: Success) {
 }
 
 /** The extra sets brought a new best, so they may stay in the plan. */
-function keptSets(lift: PlannedLift, outing: Outing, success?: Success): Proposal | undefined {
+function keptSets(lift: PlannedLift, day: JudgedDay, success?: Success): Proposal | undefined {
   const course = interventionOf(lift);
-  if (!course || isRunning(course) || course.exit !== 'newBest' || course.outing !== outing)
+  if (!course || isRunning(course) || course.exit !== 'newBest' || course.day !== day)
     return undefined;
-  const sets = setCountOf(outing.target);
+  const sets = setCountOf(day.target);
   const isStepLikely = success && !buildReps(success) && !stay(success);
   return {
     terms: { kind: 'addSets', plan: withSetCount(isStepLikely ? success.step : lift.plan, sets) },
@@ -76,34 +77,34 @@ function keptSets(lift: PlannedLift, outing: Outing, success?: Success): Proposa
 }
 
 function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
-  const outing = lastOf(lift.outings);
+  const day = lastOf(lift.days);
   const ladder: Rule = () => {
     // After a deload the lift gets a fresh try first.
-    const step = outing && wasAdjusted(outing, 'deload') ? undefined : ladderStep(lift, status);
+    const step = day && wasAdjusted(day, 'deload') ? undefined : ladderStep(lift, status);
     return step && !isDeloadDue() ? step : undefined;
   };
-  if (!outing) return [ladder];
+  if (!day) return [ladder];
 
   const first: Rule[] = [
-    () => recalibration(lift, outing, success),
-    () => atOwnWeight(outing),
-    () => keptSets(lift, outing, success),
-    () => (runningIntervention(lift) ? undefined : harderVariation(lift, outing)),
+    () => recalibration(lift, day, success),
+    () => atOwnWeight(day),
+    () => keptSets(lift, day, success),
+    () => (runningIntervention(lift) ? undefined : harderVariation(lift, day)),
   ];
   if (!success) {
-    if (status.kind !== 'holding' && status.kind !== 'plateau') return [...first, ladder];
-    const moreRest: Rule = () => (runningRest(lift) ? undefined : proposeMoreRest(lift, outing));
+    if (!['holding', 'falling', 'plateau'].includes(status.kind)) return [...first, ladder];
+    const moreRest: Rule = () => (runningRest(lift) ? undefined : proposeMoreRest(lift, day));
     return [
       ...first,
       () => afterTooBigAStep(lift),
-      () => afterFarMiss(lift, outing),
+      () => afterFarMiss(lift, day),
       ladder,
       moreRest,
     ];
   }
   if (runningAim(lift) && buildReps(success)) return [];
   // Under the plan the choice is between the suggestion and keeping the plan.
-  if (isHarderLoad(outing.target.baseKg, success.current.baseKg, lift.setup.loading))
+  if (isHarderLoad(day.target.baseKg, success.current.baseKg, lift.setup.loading))
     return [...first, () => nearestLoadable(success)];
   return [
     ...first,

@@ -1,15 +1,11 @@
-import { fellShort } from '../../analysis/forecast/forecast-days';
+import { isMiss, planAsLifted, repsLeftIn, wasEasy, wasMade } from '../../analysis/judged-day';
 import {
-  isMiss,
+  fellShort,
   isSetAside,
   isTypical,
-  planAsLifted,
-  repsLeftIn,
   wasAdjusted,
-  wasEasy,
-  wasMade,
-  type Outing,
-} from '../../analysis/outing';
+  type JudgedDay,
+} from '../../analysis/lift-day';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
@@ -35,15 +31,15 @@ const AFTER_FAILURE_PERCENT = 20;
 /** A working weight leaves a rep in hand, so that the next sessions have somewhere to go. */
 const REPS_IN_HAND = 1;
 
-const hasFullOuting = ({ outings }: PlannedLift) => outings.some((outing) => !isSetAside(outing));
+const hasFullDay = ({ days }: PlannedLift) => days.some((day) => !isSetAside(day));
 
 /** An estimate stands until one full session has tested it, whatever the athlete answered then. */
 export const isUntested = (lift: PlannedLift) =>
-  lift.planned.estimated === true && !hasFullOuting(lift);
+  lift.planned.estimated === true && !hasFullDay(lift);
 
 /** A variation has ended, and no full session of the lift itself has followed. */
-export function isBackFromVariation({ outings }: PlannedLift) {
-  const last = lastOf(outings.filter((outing) => !isSetAside(outing)));
+export function isBackFromVariation({ days }: PlannedLift) {
+  const last = lastOf(days.filter((day) => !isSetAside(day)));
   return last !== undefined && wasAdjusted(last, 'variation');
 }
 
@@ -65,40 +61,40 @@ function fittedTo(
 }
 
 /** Meeting a cautious target, with no word on effort or with plenty left, says nothing against the plan. */
-const wasUntelling = (outing: Outing, { loading }: LiftSetup) =>
-  wasMade(outing) &&
-  !outing.sets.some(fellShort) &&
-  (repsLeftIn(outing) === undefined || wasEasy(outing)) &&
-  !isHarderLoad(outing.target.baseKg, outing.baseKg, loading);
+const wasUntelling = (day: JudgedDay, { loading }: LiftSetup) =>
+  wasMade(day) &&
+  !day.sets.some(fellShort) &&
+  (repsLeftIn(day) === undefined || wasEasy(day)) &&
+  !isHarderLoad(day.target.baseKg, day.baseKg, loading);
 
 /** Under half the reps in every set is no near miss, and repeating it would show nothing. */
-export function afterFarMiss(lift: PlannedLift, outing: Outing) {
-  const isFar = outing.topSets.every(({ reps }) => 2 * reps < leastRepsOf(outing.target));
-  return isFar && isTypical(outing) ? calibrated(lift, outing) : undefined;
+export function afterFarMiss(lift: PlannedLift, day: JudgedDay) {
+  const isFar = day.topSets.every(({ reps }) => 2 * reps < leastRepsOf(day.target));
+  return isFar && isTypical(day) ? calibrated(lift, day) : undefined;
 }
 
 /** Every set was made within the range, all at one weight that is not the plan's. */
-export function atOwnWeight(outing: Outing): Proposal | undefined {
-  const { plan, target, topSets: sets, loadKg, baseKg, verdict } = outing;
+export function atOwnWeight(day: JudgedDay): Proposal | undefined {
+  const { plan, target, topSets: sets, loadKg, baseKg, verdict } = day;
   const [set] = sets;
   const isOwn =
     isSameWork(plan, target) &&
     !isSameWeight(baseKg, plan.baseKg) &&
     sets.every(({ weightKg }) => isSameWeight(weightKg, loadKg));
-  if (!set || !isOwn || verdict !== 'inRange' || !isTypical(outing)) return undefined;
+  if (!set || !isOwn || verdict !== 'inRange' || !isTypical(day)) return undefined;
   return {
-    terms: { kind: 'calibrate', plan: planAsLifted(outing) },
+    terms: { kind: 'calibrate', plan: planAsLifted(day) },
     reason: { kind: 'calibrated', set: { weightKg: loadKg, reps: set.reps } },
   };
 }
 
-/** The plan that the last set of `outing` supports, from its reps and the effort given. */
-export function calibrated({ setup }: PlannedLift, outing: Outing): Proposal | undefined {
-  const { plan, sets, topSets } = outing;
+/** The plan that the last set of `day` supports, from its reps and the effort given. */
+export function calibrated({ setup }: PlannedLift, day: JudgedDay): Proposal | undefined {
+  const { plan, sets, topSets } = day;
   const set = lastOf(topSets);
   if (!set || measureOf(topTargetOf(plan)) !== 'reps') return undefined;
   const { weightKg, reps } = set;
-  const left = set === lastOf(sets) ? Math.floor(repsLeftIn(outing) ?? 0) : 0;
+  const left = set === lastOf(sets) ? Math.floor(repsLeftIn(day) ?? 0) : 0;
   const fit = fittedTo(
     plan,
     weightKg,
@@ -106,10 +102,10 @@ export function calibrated({ setup }: PlannedLift, outing: Outing): Proposal | u
     setup,
   );
   // Nothing harder follows a miss, however the last set went.
-  const settled = isMiss(outing) ? gentlestOf(fit, planAsLifted(outing), setup.loading) : fit;
+  const settled = isMiss(day) ? gentlestOf(fit, planAsLifted(day), setup.loading) : fit;
 
   const direction = directionBetween(plan, settled, setup.loading);
-  const isFounded = direction === 'up' ? !isMiss(outing) : !wasUntelling(outing, setup);
+  const isFounded = direction === 'up' ? !isMiss(day) : !wasUntelling(day, setup);
   if (direction === 'same' || !isFounded) return undefined;
   return {
     terms: { kind: 'calibrate', plan: settled },

@@ -1,4 +1,4 @@
-import { forecastOf } from '../../analysis/forecast/forecast';
+import { forecastOf } from '../../analysis/forecast';
 import { addDays } from '../../calendar';
 import { leastRepsOf, topRepsOf, topTargetOf } from '../../prescription/scheme';
 import { topWeightOf } from '../../prescription/weights';
@@ -20,13 +20,10 @@ export interface Outlook {
 const TYPICAL_DAYS_TO_NEXT = 5;
 
 export function outlookOf(lift: PlannedLift, next: Prescription): Outlook | undefined {
-  const { loading, bodyWeightKg } = lift.setup;
-  const forecast = forecastOf(lift.performances, {
+  const forecast = forecastOf(lift, {
     date: addDays(lift.date, TYPICAL_DAYS_TO_NEXT),
     weightKg: topWeightOf(next, lift.setup),
     targetReps: topTargetOf(next).open ? undefined : topRepsOf(next),
-    loading,
-    bodyWeightKg,
   });
   if (!forecast) return undefined;
   const { reps, low, high } = forecast;

@@ -1,4 +1,4 @@
-import { isReduced, wasAdjusted, type Outing } from '../../analysis/outing';
+import { wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { clamp } from '../../arithmetic';
 import { isHarderLoad } from '../../loads/lift-load';
 import { defaultStep } from '../../loads/loadable';
@@ -64,22 +64,22 @@ function currentBase(sets: readonly SetLog[], plan: Prescription, setup: LiftSet
 }
 
 /** A return plans fewer sets, so whoever adds them back has done the plan all the same. */
-const decidingSets = (outing: Outing) =>
-  wasAdjusted(outing, 'return')
-    ? liftedSets(outing.performance).slice(0, setCountOf(outing.plan))
-    : outing.sets;
+const decidingSets = (day: JudgedDay) =>
+  wasAdjusted(day, 'return')
+    ? liftedSets(day.performance).slice(0, setCountOf(day.plan))
+    : day.sets;
 
 /** The base at which the plan's sets and reps were all done, if they were. */
-export function earnedBase(outing: Outing, setup: LiftSetup) {
-  const plan = inOwnUnit(outing.plan, setup);
-  const sets = decidingSets(outing);
+export function earnedBase(day: JudgedDay, setup: LiftSetup) {
+  const plan = inOwnUnit(day.plan, setup);
+  const sets = decidingSets(day);
   const isMade = sets.every((set, index) => judgeSet(set, targetAt(plan, index)) === 'success');
-  if (isReduced(outing) || sets.length < setCountOf(plan) || !isMade) return undefined;
-  if (outing.performance.entry.exerciseId !== setup.exercise.id) return undefined;
+  if (day.kind === 'reduced' || sets.length < setCountOf(plan) || !isMade) return undefined;
+  if (day.performance.entry.exerciseId !== setup.exercise.id) return undefined;
   const baseKg = currentBase(sets, plan, setup);
   if (baseKg === undefined) return undefined;
   // Below the plan's weight these climb by themselves.
-  const isClimbing = wasAdjusted(outing, 'return', 'rebuild', 'extraVolume', 'variation');
+  const isClimbing = wasAdjusted(day, 'return', 'rebuild', 'extraVolume', 'variation');
   return isClimbing && isHarderLoad(plan.baseKg, baseKg, setup.loading) ? undefined : baseKg;
 }
 

@@ -8,8 +8,8 @@ import { returnPath } from '../offers/path';
 import { liftOn, type PlannedLift } from '../planned-lift';
 import { deloadOn } from '../remedies/deload';
 import { minutesFor } from './duration';
-import { liftDayOf } from './lift-day';
 import { targetsForLift, type LiftTargets } from './lift-targets';
+import { plannedDayOf } from './planned-day';
 import { percentOffFor, readinessScore } from './readiness';
 import { fitInto } from './short-day';
 
@@ -72,7 +72,7 @@ export function dayTargets(
     skipReturn,
   };
   const lifts = plannedExercisesOf(logbook, workoutId).map((each) => liftOn(logbook, each, date));
-  const all = lifts.map((lift) => targetsForLift(lift, liftDayOf(lift, reductions), coaching));
+  const all = lifts.map((lift) => targetsForLift(lift, plannedDayOf(lift, reductions), coaching));
   const { exercises, dropped } =
     minutes === undefined ? { exercises: all, dropped: [] } : fitInto(logbook, all, minutes);
   const of = lifts.some(({ plan }) => plan.baseKg > 0) ? 'weight' : 'reps';

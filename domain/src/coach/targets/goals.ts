@@ -1,5 +1,5 @@
-import { fellShort } from '../../analysis/forecast/forecast-days';
-import { openingKgOf, repsAtLoad, wasLightened, type Outing } from '../../analysis/outing';
+import { openingKgOf, repsAtLoad, wasLightened } from '../../analysis/judged-day';
+import { fellShort, type JudgedDay } from '../../analysis/lift-day';
 import { clamp } from '../../arithmetic';
 import { lastOf, maxBy } from '../../collections';
 import { isSameWeight } from '../../loads/units';
@@ -32,7 +32,8 @@ export const plainGoals = (today: Prescription, reps = 0): Goals => ({
 });
 
 /** Of the reps that the athlete said were left, all but one can be asked for. */
-const spareRepsOf = ({ sets }: Outing) => Math.max(0, Math.floor(lastOf(sets)?.repsLeft ?? 0) - 1);
+const spareRepsOf = ({ sets }: JudgedDay) =>
+  Math.max(0, Math.floor(lastOf(sets)?.repsLeft ?? 0) - 1);
 
 /** A set's reps last time, and how many more there is room for. */
 interface Done {
@@ -41,7 +42,7 @@ interface Done {
 }
 
 /** Nothing where that is no more than the usual rep. */
-function withSpareReps(done: Done[], last: Outing): Goals | undefined {
+function withSpareReps(done: Done[], last: JudgedDay): Goals | undefined {
   const spare = spareRepsOf(last);
   if (Math.min(spare, Math.max(...done.map(({ room }) => room))) < 2) return undefined;
   return {
@@ -68,7 +69,7 @@ function oneMore(done: Done[], isOnARoll: boolean): Goals {
 }
 
 /** Last time's reps for each of today's sets. Straight sets go best first, as fatigue would have it. */
-function repsToBeat(last: Outing, today: Prescription, setup: LiftSetup) {
+function repsToBeat(last: JudgedDay, today: Prescription, setup: LiftSetup) {
   const reps = repsAtLoad({ ...last, loadKg: openingKgOf(last) }, setup);
   if (isStraight(last.target)) reps.sort((a, b) => b - a);
   return setTargetsOf(today).map((target, index) => ({
@@ -78,18 +79,18 @@ function repsToBeat(last: Outing, today: Prescription, setup: LiftSetup) {
 }
 
 /** On an easy day, or while the load climbs after a break, the reps of last time are enough. */
-export const sameGoals = (last: Outing, today: Prescription, setup: LiftSetup): Goals => ({
+export const sameGoals = (last: JudgedDay, today: Prescription, setup: LiftSetup): Goals => ({
   reps: repsToBeat(last, today, setup).map(({ reps, target }) => withinTarget(reps, target)),
 });
 
 /** As 22.5 for a planned 23. It will be lifted again, and converting would lose a rep every time. */
-const isOwnRounding = (last: Outing, today: Prescription, setup: LiftSetup) =>
+const isOwnRounding = (last: JudgedDay, today: Prescription, setup: LiftSetup) =>
   isSameWeight(last.target.baseKg, today.baseKg) &&
   Math.abs(percentHarder(openingKgOf(last), topWeightOf(today, setup), setup)) < ROUNDING_PERCENT;
 
 /** `aimReps` lifts the ceiling above the target, while the athlete builds reps at one load. */
 export function goalsAfter(
-  last: Outing,
+  last: JudgedDay,
   today: Prescription,
   setup: LiftSetup,
   aimReps = 0,

@@ -1,8 +1,9 @@
-import { isSetAside, openingKgOf, type Outing } from '../../analysis/outing';
+import { openingKgOf } from '../../analysis/judged-day';
+import { isSetAside, kindAsPlanned, type JudgedDay } from '../../analysis/lift-day';
+import { lastDayOf } from '../../analysis/lift-log';
 import { sum } from '../../arithmetic';
 import { lastOf } from '../../collections';
 import { isLinkedToNext } from '../../logbook/plan';
-import { liftedSets } from '../../logbook/sets';
 import { amountOf } from '../../prescription/amount';
 import { directionOf, percentHarder, repsAt, type Direction } from '../../prescription/difficulty';
 import {
@@ -24,7 +25,7 @@ import type { Reason } from '../reason';
 import { runningAim } from '../remedies/current';
 import { outlookOf } from '../rules/outlook';
 import { goalsAfter, plainGoals, sameGoals, type Goals } from './goals';
-import type { LiftDay } from './lift-day';
+import type { PlannedDay } from './planned-day';
 
 export interface PrescribedSet {
   target: SetTarget;
@@ -47,30 +48,29 @@ export interface LiftTargets {
   reason: Reason;
 }
 
-const LIGHTENED: readonly Adjustment[] = ['readiness', 'deload', 'light'];
 const GENTLE_STEP_PERCENT = 10;
 
-const lastFullOuting = ({ outings }: PlannedLift, { setup }: LiftDay) =>
+const lastFullDay = ({ days }: PlannedLift, { setup }: PlannedDay) =>
   lastOf(
-    outings.filter(
-      (outing) => !isSetAside(outing) && outing.performance.entry.exerciseId === setup.exercise.id,
+    days.filter(
+      (each) => !isSetAside(each) && each.performance.entry.exerciseId === setup.exercise.id,
     ),
   );
 
 /** A range starts at its bottom, unless earlier training makes more than that likely. */
-function firstGoalOf(lift: PlannedLift, { prescription, setup }: LiftDay) {
+function firstGoalOf(lift: PlannedLift, { prescription, setup }: PlannedDay) {
   if (setup !== lift.setup || leastRepsOf(prescription) === topRepsOf(prescription))
     return undefined;
-  const lastSet = lastOf(lift.performances.slice(-1).flatMap(liftedSets));
+  const lastSet = lastOf(lastDayOf(lift)?.work ?? []);
   const carried = lastSet && Math.floor(repsAt(lastSet, topWeightOf(prescription, setup), setup));
   return outlookOf(lift, prescription)?.low ?? carried;
 }
 
-function goalsOf(lift: PlannedLift, day: LiftDay, last: Outing | undefined): Goals {
+function goalsOf(lift: PlannedLift, day: PlannedDay, last: JudgedDay | undefined): Goals {
   const { prescription, adjustments, setup } = day;
   const isTest = adjustments.includes('calibration');
   if (!last) return plainGoals(prescription, isTest ? MAX_REPS : firstGoalOf(lift, day));
-  const isLightened = adjustments.some((adjustment) => LIGHTENED.includes(adjustment));
+  const isLightened = kindAsPlanned(day) === 'reduced';
   const isGentleReturn =
     adjustments.includes('return') &&
     percentHarder(last.baseKg, prescription.baseKg, setup) <= GENTLE_STEP_PERCENT;
@@ -89,10 +89,9 @@ export function changeFrom(before: Prescription, next: Prescription, setup: Lift
   return directionOf(top(before), top(next), setup.loading);
 }
 
-function lastTimeOf({ performances }: PlannedLift, last: Outing | undefined): Reason {
-  const performance = last?.performance ?? lastOf(performances);
-  if (!performance) return { kind: 'firstTime' };
-  return { kind: 'lastTime', sets: last?.sets ?? liftedSets(performance) };
+function lastTimeOf(lift: PlannedLift, last: JudgedDay | undefined): Reason {
+  const sets = last?.sets ?? lastDayOf(lift)?.work;
+  return sets?.length ? { kind: 'lastTime', sets } : { kind: 'firstTime' };
 }
 
 /** Without goals, every set aims for its target. */
@@ -103,17 +102,17 @@ export const prescribedSets = (prescription: Prescription, setup: LiftSetup, goa
     return { target, weightKg, restSec, goalReps: goals?.reps[index] ?? target.reps };
   });
 
-export function targetsForLift(lift: PlannedLift, day: LiftDay, coaching: boolean) {
+export function targetsForLift(lift: PlannedLift, day: PlannedDay, coaching: boolean) {
   const { logbook, planned } = lift;
   const { prescription, adjustments, setup } = day;
-  const last = lastFullOuting(lift, day);
+  const last = lastFullDay(lift, day);
   const goals = coaching ? goalsOf(lift, day, last) : undefined;
   const change = last
     ? changeFrom(withTopWeight(last.target, openingKgOf(last), setup), prescription, setup)
     : 'same';
 
   const ownReason = (): Reason => {
-    const [slip] = lastOf(lift.outings)?.slips ?? [];
+    const [slip] = lastOf(lift.days)?.slips ?? [];
     if (slip) return { kind: 'slip', set: slip };
     if (goals?.gain) return goals.gain;
     if (change === 'up' && last?.verdict === 'success')

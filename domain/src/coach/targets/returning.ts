@@ -1,22 +1,15 @@
-import { fellShort } from '../../analysis/forecast/forecast-days';
+import { asLifted, isMiss, wasEasy, wasMade } from '../../analysis/judged-day';
 import {
-  asLifted,
-  isMiss,
-  isMistyped,
-  isReduced,
+  fellShort,
   isSetAside,
-  trailing,
   wasAdjusted,
-  wasEasy,
-  wasMade,
-  type Outing,
-} from '../../analysis/outing';
+  type JudgedDay,
+  type LiftDay,
+} from '../../analysis/lift-day';
+import { daysIn, lastDays } from '../../analysis/lift-log';
 import { addDays, daysBetween, type LocalDate } from '../../calendar';
-import { lastOf } from '../../collections';
+import { lastOf, trailing } from '../../collections';
 import { isHarderLoad, loadOf } from '../../loads/lift-load';
-import type { Performance } from '../../logbook/logbook';
-import { within } from '../../logbook/sessions';
-import { liftedSets } from '../../logbook/sets';
 import { eased, gentlestOf, stepToward } from '../../prescription/adjust';
 import { isLoadedAlike, isSameWork } from '../../prescription/compare';
 import {
@@ -60,29 +53,26 @@ const RETURNS = [
 ];
 
 /** The weights of the sets that had at least half the plan's reps. */
-const weightsHandled = (performance: Performance, plan: Prescription) =>
-  liftedSets(performance)
-    .filter(({ reps }) => 2 * reps >= leastRepsOf(plan))
-    .map(({ weightKg }) => weightKg);
+const weightsHandled = ({ work }: LiftDay, plan: Prescription) =>
+  work.filter(({ reps }) => 2 * reps >= leastRepsOf(plan)).map(({ weightKg }) => weightKg);
 
 /** The length of the break that this planned exercise has yet to come back from. */
-export function layoffOf({ date, performances, outings, plan, setup }: PlannedLift) {
-  const own = lastOf(outings);
-  const others = performances
-    .slice(-OTHERS_READ)
-    .filter(({ session }) => session.date > (own?.date ?? ''));
-  const known = own && others.length < OTHERS_READ ? [own.performance, ...others] : others;
-  const reachesPlan = (performance: Performance) =>
-    weightsHandled(performance, plan).some(
+export function layoffOf(lift: PlannedLift) {
+  const { date, days, plan, setup } = lift;
+  const own = lastOf(days);
+  const others = lastDays(lift, OTHERS_READ).filter((day) => day.date > (own?.date ?? ''));
+  const known = own && others.length < OTHERS_READ ? [own, ...others] : others;
+  const reachesPlan = (day: LiftDay) =>
+    weightsHandled(day, plan).some(
       (kg) => !isHarderLoad(topWeightOf(plan, setup), kg, setup.loading),
     );
 
   let later = date;
-  for (const performance of known.reverse()) {
-    const earlier = performance.session.date;
+  for (const day of known.reverse()) {
+    const earlier = day.date;
     if (daysBetween(earlier, later) > LONGEST_HARMLESS_GAP) return daysBetween(earlier, later);
     const isOld = daysBetween(earlier, date) > LONGEST_HARMLESS_GAP;
-    if (isOld || reachesPlan(performance)) return undefined;
+    if (isOld || reachesPlan(day)) return undefined;
     later = earlier;
   }
   return undefined;
@@ -107,20 +97,20 @@ export function caughtUp(
 }
 
 /** The load of the last full day. A plan that has moved since, or was never reached, is not it. */
-function loadBeforeBreak({ outings, plan }: PlannedLift) {
-  const own = outings.filter((each) => !isSetAside(each) && !wasAdjusted(each, 'variation'));
+function loadBeforeBreak({ days, plan }: PlannedLift) {
+  const own = days.filter((each) => !isSetAside(each) && !wasAdjusted(each, 'variation'));
   return lastOf(own)?.baseKg ?? plan.baseKg;
 }
 
 function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | undefined {
-  const { date, plan, setup, planned, performances } = lift;
+  const { date, plan, setup, planned } = lift;
   const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
   // An estimate was made knowing of the break.
   const percentOff = planned.estimated ? 0 : terms.percentOff;
   const start = eased({ ...plan, baseKg: loadBeforeBreak(lift) }, percentOff, setup);
   // What another workout or app has logged since the break need not be climbed to again.
-  const weightKg = within(performances, { first: addDays(date, -LONGEST_HARMLESS_GAP), last: date })
-    .flatMap((performance) => weightsHandled(performance, plan))
+  const weightKg = daysIn(lift, { first: addDays(date, -LONGEST_HARMLESS_GAP), last: date })
+    .flatMap((day) => weightsHandled(day, plan))
     .reduce(
       (most, kg) => (isHarderLoad(kg, most, setup.loading) ? kg : most),
       topWeightOf(start, setup),
@@ -134,22 +124,22 @@ function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | und
   return { next, to: plan, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
 }
 
-function sessionsBack({ outings }: PlannedLift) {
+function sessionsBack({ days }: PlannedLift) {
   let later: LocalDate | undefined;
-  return trailing(outings, (outing) => {
-    const isSameReturn = !later || daysBetween(outing.date, later) <= LONGEST_HARMLESS_GAP;
-    later = outing.date;
-    return isSameReturn && wasAdjusted(outing, 'return');
+  return trailing(days, (day) => {
+    const isSameReturn = !later || daysBetween(day.date, later) <= LONGEST_HARMLESS_GAP;
+    later = day.date;
+    return isSameReturn && wasAdjusted(day, 'return');
   });
 }
 
 /** A plan that was set from this session's own sets has nothing left to catch up with. */
-const wasCorrectedAfter = (lift: PlannedLift, { performance }: Outing) =>
+const wasCorrectedAfter = (lift: PlannedLift, { performance }: JudgedDay) =>
   lastAccepted(lift, ['calibrate'])?.offer.source.id === performance.session.id;
 
 /** A set more after no miss. The load follows once every goal is met, twice as far if that was easy. */
-function stepAfter(last: Outing, plan: Prescription, setup: LiftSetup) {
-  const done = isMistyped(last) ? last.target : asLifted(last);
+function stepAfter(last: JudgedDay, plan: Prescription, setup: LiftSetup) {
+  const done = last.kind === 'slip' ? last.target : asLifted(last);
   const sets = setCountOf(plan) - Math.max(0, setCountOf(last.plan) - setCountOf(done));
   const lifted = gentlestOf(
     plan,
@@ -167,8 +157,8 @@ function stepAfter(last: Outing, plan: Prescription, setup: LiftSetup) {
 }
 
 /** The last session ended a return, and the next is the first at the whole plan. */
-export const hasJustCaughtUp = ({ outings, plan }: PlannedLift) =>
-  outings
+export const hasJustCaughtUp = ({ days, plan }: PlannedLift) =>
+  days
     .slice(-1)
     .some((last) => wasAdjusted(last, 'return') && wasMade(last) && !isSameWork(last.target, plan));
 
@@ -179,7 +169,7 @@ export function comebackTo(lift: PlannedLift): Comeback | undefined {
 
   const { plan, setup } = lift;
   const back = sessionsBack(lift);
-  const full = back.filter((outing) => !isReduced(outing));
+  const full = back.filter(({ kind }) => kind !== 'reduced');
   const last = lastOf(full) ?? lastOf(back);
   if (!last || back.length >= MOST_SESSIONS || wasCorrectedAfter(lift, last)) return undefined;
   const next = stepAfter(last, plan, setup);

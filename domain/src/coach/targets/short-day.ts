@@ -1,6 +1,6 @@
+import { isMainLift } from '../../analysis/main-lifts';
 import type { Logbook } from '../../logbook/logbook';
 import { firstKeptOf, restedTargetsOf, setCountOf, withSetCount } from '../../prescription/scheme';
-import { isMainLift } from '../../program/volume';
 import { minutesFor } from './duration';
 import type { LiftTargets } from './lift-targets';
 

@@ -1,8 +1,9 @@
-import { asLifted } from '../../analysis/outing';
+import { asLifted } from '../../analysis/judged-day';
 import { setCountOf } from '../../prescription/scheme';
 import type { LiftOffer } from '../../schema/decision';
 import { formatShortDate } from '../../wording/dates';
-import { countOf } from '../../wording/numbers';
+import { formatSet } from '../../wording/loads';
+import { countOf, formatChange } from '../../wording/numbers';
 import { formatScheme, formatSchemeLine } from '../../wording/schemes';
 import type { Advice } from '../offers/advice';
 import { awaitsAnswer } from '../offers/answers';
@@ -76,7 +77,11 @@ export function wordStatus(status: LiftStatus, context: WordingContext): string 
       return `Stalled at ${work(asLifted(status.last), context)} for ${countOf(status.misses.length, 'session')}`;
     case 'plateau':
       return `Plateau, no best since ${formatShortDate(status.since, context.today)}`;
+    case 'falling':
+      return `Falling, ${formatChange(100 * status.trend.change, 0, '%')} in ${countOf(status.trend.days, 'session')}`;
     case 'progressing':
+      if (status.backTo)
+        return `Climbing back to ${formatSet(status.backTo, context.unit, context.loading)}`;
       return status.lastGain
         ? `Progressing, last gain on ${formatShortDate(status.lastGain, context.today)}`
         : 'Progressing';

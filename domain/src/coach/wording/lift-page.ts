@@ -1,4 +1,4 @@
-import type { Trend } from '../../analysis/trend';
+import type { Trend } from '../../analysis/progress/trend';
 import type { LiftOffer } from '../../schema/decision';
 import { formatClock } from '../../wording/dates';
 import { countOf, formatNumber, listOf } from '../../wording/numbers';

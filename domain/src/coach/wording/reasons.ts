@@ -102,6 +102,8 @@ export function wordReason(reason: Reason, context: WordingContext): string {
       return `${reason.sets} of ${reason.of} sets done`;
     case 'slip':
       return `${formatSet(reason.set, context.unit, context.loading)} looks mistyped`;
+    case 'hurt':
+      return 'It hurt, so the day is not judged';
     case 'reducedDay':
       return `${REDUCED_DAY_NAMES[reason.day]}, plan unchanged`;
 

@@ -1,3 +1,4 @@
+import { LEADING_PLACES } from '../../analysis/main-lifts';
 import { exerciseOf } from '../../catalog/lookup';
 import { isSameWeight } from '../../loads/units';
 import type { Logbook } from '../../logbook/logbook';
@@ -12,7 +13,6 @@ import type { Prescription } from '../../schema/prescription';
 import { removalOf, type Change } from '../../schema/records';
 import { schemeFor, type Sets } from '../generate/schemes';
 import { estimateBase } from '../generate/start-weight';
-import { LEADING_PLACES } from '../volume';
 
 export const MAX_EXERCISES = 30;
 

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { logbookOf, planned, prescribed, profile, schedule, workout } from '../../../test/builders';
+import { isMainLift } from '../../analysis/main-lifts';
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { steppedWeight } from '../../coach/rules/progression';
 import { applyChanges } from '../../logbook/apply';
@@ -7,7 +8,7 @@ import { reversalOf } from '../../logbook/find';
 import { plannedExercisesOf, scheduleOn, supersetsOf, workoutsOf } from '../../logbook/plan';
 import { setupOf } from '../../prescription/setup';
 import { STANDARD_RACKS } from '../../schema/defaults';
-import { isMainLift, weeklySetsByMuscle } from '../volume';
+import { weeklySetsByMuscle } from '../volume';
 import {
   addPlannedExercise,
   editPlannedExercise,

@@ -1,17 +1,13 @@
 import { bestsOf } from '../../analysis/bests';
+import type { LiftDay } from '../../analysis/lift-day';
 import { median } from '../../arithmetic';
-import { estimatedOneRepMax } from '../../loads/one-rep-max';
 import { isSameWeight } from '../../loads/units';
-import type { Performance } from '../../logbook/logbook';
-import { liftedSets } from '../../logbook/sets';
 import { schemeOf } from '../../prescription/scheme';
 import type { Loading } from '../../schema/exercise';
 import { MAX_SETS } from '../../schema/fields';
 import type { Load, Prescription } from '../../schema/prescription';
 import type { SetLog } from '../../schema/session';
 
-/** Logs seldom mark warm-ups. A set before the top one is work from this share of its estimated 1RM. */
-const WORK_SHARE = 0.82;
 /** Other sets at no less than this percentage of the top set are planned at its weight. */
 const STRAIGHT_PERCENT = 95;
 
@@ -24,27 +20,20 @@ function backoffOf(top: SetLog, work: readonly SetLog[]): Load | undefined {
   return { of: 'topSet', percent: Math.max(LEAST_BACKOFF_PERCENT, Math.round(percent)) };
 }
 
-/** From the first hard set on, less those far from the usual reps: a heavy single, or a typo. */
-function workSetsOf(performance: Performance, loading: Loading) {
-  const sets = liftedSets(performance).filter(({ kind, reps }) => kind !== 'drop' && reps > 0);
-  const top = bestsOf(sets, { loading })?.top;
-  if (!top) return [];
-  const isHard = (set: SetLog) =>
-    loading !== 'external' ||
-    isSameWeight(set.weightKg, top.weightKg) ||
-    estimatedOneRepMax(set) >= WORK_SHARE * estimatedOneRepMax(top);
-  const work = sets.slice(sets.findIndex(isHard));
+/** The work, less sets far from the usual reps, as a heavy single is. */
+function usualSetsOf(day: LiftDay) {
+  const work = day.work.filter(({ kind, reps }) => kind !== 'drop' && reps > 0);
   const usual = median(work.map(({ reps }) => reps)) ?? 0;
   return work.filter(({ reps }) => reps >= usual / 2 && reps <= usual * 2);
 }
 
 /** The targets that would have an athlete repeat a logged exercise, its heaviest set first. */
 export function loggedTargets(
-  performance: Performance,
+  day: LiftDay,
   loading: Loading,
   restSec: number,
 ): Prescription | undefined {
-  const work = workSetsOf(performance, loading);
+  const work = usualSetsOf(day);
   const top = bestsOf(work, { loading })?.top;
   if (!top) return undefined;
   const atTop = work.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg));

@@ -1,3 +1,5 @@
+import { dayOf } from '../../analysis/lift-log';
+import { LEADING_PLACES } from '../../analysis/main-lifts';
 import { addDays, type DateRange } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { isLowerBody } from '../../catalog/traits';
@@ -9,7 +11,6 @@ import { MAX_NAME_LENGTH } from '../../schema/fields';
 import { defaultPrescription, MAX_EXERCISES } from '../edit/edit-exercises';
 import { MAX_WORKOUTS } from '../edit/edit-workouts';
 import type { DraftProgram, DraftWorkout } from '../edit/replace';
-import { LEADING_PLACES } from '../volume';
 import { exerciseIdsOf, habitsIn, isNamed, liftedIn, type Habit } from './habits';
 import { loggedTargets } from './logged-targets';
 
@@ -52,7 +53,8 @@ function exercisesOf(logbook: Logbook, { model, since }: Habit) {
       const exercise = exerciseOf(logbook, modelled.entry.exerciseId);
       const performance = later.find(({ entry }) => entry.exerciseId === exercise.id) ?? modelled;
       const usual = defaultPrescription(logbook, exercise, place < LEADING_PLACES);
-      const targets = loggedTargets(performance, exercise.loading, usual.restSec);
+      const day = dayOf(logbook, performance);
+      const targets = day && loggedTargets(day, exercise.loading, usual.restSec);
       if (!targets) return [];
       const { plan = targets } = performance.entry;
       return { exerciseId: exercise.id, ...prescriptionOf(plan) };

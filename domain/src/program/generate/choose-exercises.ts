@@ -1,3 +1,4 @@
+import { LEADING_PLACES } from '../../analysis/main-lifts';
 import { exerciseOf, isFavorite } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import { weighInsOf } from '../../logbook/body-weight';
@@ -6,7 +7,6 @@ import { topRepsOf } from '../../prescription/scheme';
 import type { Profile } from '../../schema/athlete';
 import type { Exercise } from '../../schema/exercise';
 import { sharesMuscle, sharesPattern } from '../edit/swaps';
-import { LEADING_PLACES } from '../volume';
 import { isPossibleAt } from './equipment';
 import { schemeFor } from './schemes';
 import { EASIER, PREFERRED_FOR, SLOTS, type Slot } from './slots';

@@ -1,14 +1,14 @@
+import { LEADING_PLACES } from '../../analysis/main-lifts';
 import type { LocalDate } from '../../calendar';
 import { applyChanges } from '../../logbook/apply';
 import type { Logbook } from '../../logbook/logbook';
 import type { Profile } from '../../schema/athlete';
 import type { Change } from '../../schema/records';
-import { chooseExercises } from './choose-exercises';
 import { startingTargets } from '../edit/edit-exercises';
 import { replaceProgram } from '../edit/replace';
+import { chooseExercises } from './choose-exercises';
 import { schemeFor } from './schemes';
 import { splitFor } from './splits';
-import { LEADING_PLACES } from '../volume';
 
 /** Stores the profile and replaces the program with one fitted to it, from `date` on. */
 export function generateProgram(

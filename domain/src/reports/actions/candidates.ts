@@ -1,5 +1,5 @@
+import { isMainLift } from '../../analysis/main-lifts';
 import { waitingAdvice, type Advice } from '../../coach/offers/advice';
-import { isMainLift } from '../../program/volume';
 import { recordIn } from '../findings/records';
 import { stallOf } from '../findings/stalls';
 import { placeOf } from '../study/showing';

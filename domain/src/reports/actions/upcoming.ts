@@ -1,8 +1,8 @@
 import { addDays, datesIn, type LocalDate } from '../../calendar';
 import { liftOn } from '../../coach/planned-lift';
 import { deloadOn } from '../../coach/remedies/deload';
-import { liftDayOf } from '../../coach/targets/lift-day';
 import { targetsForLift } from '../../coach/targets/lift-targets';
+import { plannedDayOf } from '../../coach/targets/planned-day';
 import { wordingContextOf } from '../../coach/wording/phrases';
 import type { Logbook } from '../../logbook/logbook';
 import { plannedExercisesOf, workoutOn } from '../../logbook/plan';
@@ -46,6 +46,6 @@ export function upcomingOf({ logbook, today }: Present): Upcoming[] {
 /** The lift on its day, and its row as Today will show it. */
 export function nextSessionOf({ logbook }: Present, { planned, date }: Upcoming) {
   const lift = liftOn(logbook, planned, date);
-  const day = liftDayOf(lift, { isDeload: deloadOn(logbook, date) !== undefined });
+  const day = plannedDayOf(lift, { isDeload: deloadOn(logbook, date) !== undefined });
   return { lift, targets: targetsForLift(lift, day, true) };
 }

@@ -1,12 +1,12 @@
+import { kindAsPlanned } from '../../analysis/lift-day';
 import { median } from '../../arithmetic';
 import { addDays, datesIn, daysBetween, weekOf } from '../../calendar';
 import { LONGEST_HARMLESS_GAP } from '../../coach/targets/returning';
 import { timeOff } from '../../coach/wording/reasons';
 import { maxBy } from '../../collections';
+import { workoutIdOn } from '../../logbook/plan';
 import { sessionsIn } from '../../logbook/sessions';
 import { plannedDaysIn } from '../../program/schedule/streak';
-import { workoutIdOn } from '../../logbook/plan';
-import { wasReduced } from '../../logbook/reduced';
 import { formatNumber } from '../../wording/numbers';
 import { periodBefore } from '../periods';
 import { figure, say, sayAll, type Finding, type Slot } from '../prose/fact';
@@ -125,7 +125,9 @@ export function layoffBefore(study: Study): Finding | undefined {
 }
 
 export const reducedSessions = ({ sessions }: Study) =>
-  sessions.filter(({ performances }) => performances.some(wasReduced));
+  sessions.filter(({ performances }) =>
+    performances.some(({ entry }) => kindAsPlanned(entry) === 'reduced'),
+  );
 
 export const deloadSessions = ({ sessions }: Study) =>
   sessions.filter(({ session }) =>

@@ -1,5 +1,5 @@
-import { fellShort } from '../../analysis/forecast/forecast-days';
-import { isMiss, isReduced } from '../../analysis/outing';
+import { isMiss } from '../../analysis/judged-day';
+import { fellShort } from '../../analysis/lift-day';
 import { exerciseOf } from '../../catalog/lookup';
 import { decisionOn } from '../../coach/offers/answers';
 import { compact, groupBy } from '../../collections';
@@ -58,8 +58,9 @@ function answerTo(plannedId: string, { showings }: LiftStudy, advisedAt: number)
     ({ performance: { session } }) => (session.endedAt ?? session.startedAt) >= advisedAt,
   );
   return (
-    since.find((each) => placeOf(each) === plannedId && each.outing && !isReduced(each.outing)) ??
-    bestShowing(since.filter(({ outing }) => !outing))
+    since.find(
+      (each) => placeOf(each) === plannedId && each.outing && each.outing.kind !== 'reduced',
+    ) ?? bestShowing(since.filter(({ outing }) => !outing))
   );
 }
 

@@ -1,5 +1,5 @@
-import { fellShort } from '../../analysis/forecast/forecast-days';
-import { isReduced, wasMade, type Outing } from '../../analysis/outing';
+import { wasMade } from '../../analysis/judged-day';
+import { fellShort, type JudgedDay } from '../../analysis/lift-day';
 import { roundTo } from '../../arithmetic';
 import { fullWork } from '../../coach/wording/phrases';
 import { compact, groupBy } from '../../collections';
@@ -18,9 +18,9 @@ export const liftRow = ({ exercise, earlier, showings }: LiftStudy, lines: strin
     sparkline: weeklyBests([...earlier, ...showings]).map(({ strength }) => roundTo(strength, 1)),
   }) satisfies ReportLift;
 
-function againstPlan(outing: Outing, { context }: LiftStudy) {
+function againstPlan(outing: JudgedDay, { context }: LiftStudy) {
   const { verdict, loadKg, sets, target, plan } = outing;
-  if (isReduced(outing)) return `A reduced day. The plan is ${fullWork(plan, context)}`;
+  if (outing.kind === 'reduced') return `A reduced day. The plan is ${fullWork(plan, context)}`;
   if (!wasMade(outing) || !isSameWeight(loadKg, target.baseKg))
     return `Planned ${fullWork(target, context)}`;
   if (verdict === 'success') return `Met the plan of ${formatScheme(target)}`;

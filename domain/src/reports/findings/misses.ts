@@ -1,4 +1,5 @@
-import { isMiss, totalReps, weakestReps, type Outing } from '../../analysis/outing';
+import { isMiss, totalReps, weakestReps } from '../../analysis/judged-day';
+import type { JudgedDay } from '../../analysis/lift-day';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import { isSameWork } from '../../prescription/compare';
@@ -10,10 +11,10 @@ import type { LiftStudy } from '../study/study';
 
 const FEWEST_MISSES_OF_A_STRUGGLE = 2;
 
-const hasRange = ({ target }: Outing) => leastRepsOf(target) < topRepsOf(target);
+const hasRange = ({ target }: JudgedDay) => leastRepsOf(target) < topRepsOf(target);
 
 /** `13 of 15 reps`. Within a rep range, only a set under its bottom is a miss. */
-export function missedReps(outing: Outing, { setup }: LiftStudy) {
+export function missedReps(outing: JudgedDay, { setup }: LiftStudy) {
   const { target } = outing;
   const text = hasRange(outing)
     ? `a set ${countOf(leastRepsOf(target) - weakestReps(outing), 'rep')} under its range`
@@ -22,7 +23,7 @@ export function missedReps(outing: Outing, { setup }: LiftStudy) {
 }
 
 /** What the same work gave the time before, if it was the same work. */
-export function missBefore(outing: Outing, { earlier, showings, setup }: LiftStudy) {
+export function missBefore(outing: JudgedDay, { earlier, showings, setup }: LiftStudy) {
   const previous = lastOf(
     fullOutings([...earlier, ...showings]).filter(
       (each) => each.date < outing.date && placeOf(each) === placeOf(outing),

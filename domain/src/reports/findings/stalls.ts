@@ -1,10 +1,9 @@
-import { asLifted, isMiss } from '../../analysis/outing';
-import { plateauOf } from '../../analysis/plateau';
-import { addDays, isWithin } from '../../calendar';
+import { asLifted, isMiss } from '../../analysis/judged-day';
+import { statusOf } from '../../analysis/status';
+import { isWithin } from '../../calendar';
 import { isLiftDecision } from '../../coach/planned-lift';
 import { work } from '../../coach/wording/phrases';
 import { compact } from '../../collections';
-import { profileOf } from '../../logbook/settings';
 import type { LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
 import { figure, say, type Fact } from '../prose/fact';
@@ -67,14 +66,12 @@ export const stallNews: Reader = (lift) => {
 
 /** The coach's word on a planned lift stands, and its rule is asked about any other. A record is the better news. */
 export function plateauIn(lift: LiftStudy) {
-  const { logbook, period, history, setup } = lift;
   const outings = [...lift.earlier, ...lift.showings].filter(({ outing }) => outing).length;
   const isNewPlan = outings > 0 && outings < SESSIONS_TO_JUDGE_A_PLAN;
   if (isNewPlan || recordIn(lift)) return undefined;
   const statuses = statusesOf(lift);
   if (statuses.length > 0) return statuses.find((status) => status.kind === 'plateau');
-  const level = profileOf(logbook)?.level ?? 'intermediate';
-  return plateauOf(history, { ...setup, date: addDays(period.last, 1), level });
+  return statusOf(lift.log).plateau;
 }
 
 export const plateauNews: Reader = (lift) => {

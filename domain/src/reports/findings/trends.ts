@@ -1,6 +1,7 @@
-import { fellShort } from '../../analysis/forecast/forecast-days';
-import { isMiss } from '../../analysis/outing';
-import { recentTrendOf, trendOf, type Trend } from '../../analysis/trend';
+import { isMiss } from '../../analysis/judged-day';
+import { fellShort } from '../../analysis/lift-day';
+import type { Trend } from '../../analysis/progress/trend';
+import { trendIn } from '../../analysis/strength';
 import { daysBetween } from '../../calendar';
 import { isHarderLoad } from '../../loads/lift-load';
 import { formatNumber } from '../../wording/numbers';
@@ -12,11 +13,10 @@ export const SHORT_VIEW_WEEKS = 4;
 /** A margin this wide comes from light and heavy days mixed, or from several machines under one name. */
 const WIDEST_TELLING_MARGIN = 0.15;
 
-export const longTrendOf = ({ history, period, setup }: LiftStudy) =>
-  trendOf(history, longViewOf(period), setup);
+export const longTrendOf = ({ log, period }: LiftStudy) => trendIn(log, longViewOf(period));
 
-export const shortTrendOf = ({ history, period, setup }: LiftStudy) =>
-  recentTrendOf(history, weeksUpTo(period.last, SHORT_VIEW_WEEKS), longViewOf(period), setup);
+export const shortTrendOf = ({ log, period }: LiftStudy) =>
+  trendIn(log, weeksUpTo(period.last, SHORT_VIEW_WEEKS), longViewOf(period));
 
 /** The weeks of the long view that the lifts' sessions reach back over. */
 export function weeksSeen(lifts: readonly LiftStudy[]) {

@@ -1,4 +1,4 @@
-import type { Trend } from '../../analysis/trend';
+import type { Trend } from '../../analysis/progress/trend';
 import { formatDate } from '../../wording/dates';
 import { wordNewRecord } from '../../wording/records';
 import { liftRow } from '../findings/lift-rows';

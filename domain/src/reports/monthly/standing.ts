@@ -1,8 +1,9 @@
+import { wasMade } from '../../analysis/judged-day';
+import type { JudgedDay } from '../../analysis/lift-day';
+import type { Trend } from '../../analysis/progress/trend';
 import { mean } from '../../arithmetic';
-import { strengthOf } from '../../prescription/difficulty';
-import { wasMade, type Outing } from '../../analysis/outing';
-import type { Trend } from '../../analysis/trend';
 import { groupBy, lastOf, maxBy } from '../../collections';
+import { strengthOf } from '../../prescription/difficulty';
 import type { SetLog } from '../../schema/session';
 import { struggleOf } from '../findings/misses';
 import { firstOf, type Reader, type Reading } from '../findings/news';
@@ -58,7 +59,7 @@ const repsAsked = ({ reps, targetReps = reps, goalReps = 0 }: SetLog) =>
   Math.min(reps, Math.max(targetReps, goalReps));
 
 /** The outings that completed more than all before them. The first sets the mark. */
-function marksIn(outings: readonly Outing[], { setup }: LiftStudy) {
+function marksIn(outings: readonly JudgedDay[], { setup }: LiftStudy) {
   let mark = -1;
   return outings.filter((outing) => {
     const reps = mean(outing.sets.map(repsAsked)) ?? 0;

@@ -1,4 +1,4 @@
-import { asLifted, isMiss } from '../../analysis/outing';
+import { asLifted, isMiss } from '../../analysis/judged-day';
 import { work } from '../../coach/wording/phrases';
 import { compact } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';

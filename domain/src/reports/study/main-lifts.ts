@@ -1,11 +1,11 @@
+import { isMiss } from '../../analysis/judged-day';
+import { LEADING_PLACES } from '../../analysis/main-lifts';
 import { sum } from '../../arithmetic';
 import { exerciseOf } from '../../catalog/lookup';
-import { isMiss } from '../../analysis/outing';
 import { groupBy } from '../../collections';
-import { sessionsIn } from '../../logbook/sessions';
 import type { Logbook, LoggedSession, Performance } from '../../logbook/logbook';
+import { sessionsIn } from '../../logbook/sessions';
 import { wasLifted } from '../../logbook/sets';
-import { LEADING_PLACES } from '../../program/volume';
 import { longViewOf, type Period } from '../periods';
 import { ranked } from '../prose/fact';
 import { fullOutings } from './showing';

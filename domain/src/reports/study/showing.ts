@@ -1,15 +1,9 @@
+import { hasTargets, wasAdjusted, type JudgedDay, type LiftDay } from '../../analysis/lift-day';
 import { sum } from '../../arithmetic';
 import { mondayOf, type LocalDate } from '../../calendar';
-import { strengthOf } from '../../prescription/difficulty';
-import type { LiftSetup } from '../../prescription/setup';
-import { outingOf, type Outing } from '../../analysis/outing';
-import { slipsAt } from '../../analysis/slips';
 import { compact, groupBy, maxBy } from '../../collections';
-import { bestsOf } from '../../analysis/bests';
 import { isSameWeight } from '../../loads/units';
 import type { Performance } from '../../logbook/logbook';
-import { wasHeldBack } from '../../logbook/reduced';
-import { liftedSets } from '../../logbook/sets';
 import type { SetLog } from '../../schema/session';
 
 /** One performance as a report reads it, with or without targets. */
@@ -28,42 +22,23 @@ export interface Showing {
   isEased: boolean;
   /** A set that the coach takes for a typing slip. */
   slip?: SetLog;
-  outing?: Outing;
+  outing?: JudgedDay;
 }
 
-/** Imported logs leave warm-ups unmarked. On the way up, a set this near the day's best is work. */
-const WORKING_SHARE = 0.9;
-
-export function showingAt(
-  history: readonly Performance[],
-  place: number,
-  setup: LiftSetup,
-): Showing | undefined {
-  const performance = history[place];
-  const lifted = performance ? liftedSets(performance) : [];
-  const strongest = maxBy(lifted, (set) => strengthOf(set, setup));
-  if (!performance || !strongest) return undefined;
-
-  const outing = outingOf(performance, setup.loading);
-  const heaviest = bestsOf(outing?.sets ?? lifted, setup)?.top ?? strongest;
-  const strength = strengthOf(strongest, setup);
-  const standsOut = (set: SetLog) =>
-    set === strongest || isSameWeight(set.weightKg, heaviest.weightKg);
-  const isWork = (set: SetLog) =>
-    outing !== undefined || standsOut(set) || strengthOf(set, setup) >= WORKING_SHARE * strength;
-  return {
-    performance,
-    date: performance.session.date,
-    work: lifted.slice(lifted.findIndex(isWork)),
-    sets: outing?.sets ?? lifted.filter(standsOut),
-    heaviest,
-    strongest,
-    strength,
-    isEased: wasHeldBack(performance) || !!performance.entry.adjustments?.includes('rebuild'),
-    slip: slipsAt(history, place, setup)[0],
-    outing,
-  };
-}
+export const showingOf = (day: LiftDay): Showing => ({
+  performance: day.performance,
+  date: day.date,
+  work: day.work,
+  sets: hasTargets(day)
+    ? day.sets
+    : day.work.filter((set) => set === day.best || isSameWeight(set.weightKg, day.top.weightKg)),
+  heaviest: day.top,
+  strongest: day.best,
+  strength: day.strength,
+  isEased: day.kind === 'reduced' || wasAdjusted(day, 'return', 'rebuild'),
+  slip: day.slips[0],
+  outing: hasTargets(day) ? day : undefined,
+});
 
 /** It says something about strength. */
 export const isFull = ({ isEased, slip }: Showing) => !isEased && !slip;

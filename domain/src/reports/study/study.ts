@@ -1,8 +1,9 @@
+import { daysIn, readLift, type LiftLog } from '../../analysis/lift-log';
 import { addDays } from '../../calendar';
 import { liftOn } from '../../coach/planned-lift';
-import { statusOf } from '../../coach/status';
+import { plannedStatusOf } from '../../coach/status';
 import { wordingContextOf, type WordingContext } from '../../coach/wording/phrases';
-import { compact, firstIndexWhere, lastOf, memoize } from '../../collections';
+import { compact, lastOf, memoize } from '../../collections';
 import { applyChanges } from '../../logbook/apply';
 import type { Logbook, LoggedSession, Performance } from '../../logbook/logbook';
 import { sessionsIn } from '../../logbook/sessions';
@@ -13,7 +14,7 @@ import type { Exercise } from '../../schema/exercise';
 import { removalOf } from '../../schema/records';
 import { longViewOf, type Period } from '../periods';
 import { mainLiftsAmong } from './main-lifts';
-import { bestShowing, isFull, placeOf, showingAt, weeklyBests, type Showing } from './showing';
+import { bestShowing, isFull, placeOf, showingOf, weeklyBests, type Showing } from './showing';
 
 /** The log as it stood when the period ended, so that a report reads the same whenever it is written. */
 interface Setting {
@@ -27,6 +28,7 @@ export interface LiftStudy extends Setting {
   exercise: Exercise;
   setup: LiftSetup;
   context: WordingContext;
+  log: LiftLog;
   /** Everything up to the period's end. */
   history: readonly Performance[];
   /** The period's, oldest first. */
@@ -51,7 +53,7 @@ export const contextOn = ({ logbook, period }: Setting, { id }: Exercise) =>
 export const statusesOf = memoize(({ logbook, period, exercise }: LiftStudy) =>
   [...logbook.tables.plannedExercise.values()]
     .filter(({ exerciseId }) => exerciseId === exercise.id)
-    .map((planned) => statusOf(liftOn(logbook, planned, period.last))),
+    .map((planned) => plannedStatusOf(liftOn(logbook, planned, period.last))),
 );
 
 export const studyOfLift = ({ lifts }: Study, exerciseId: string) =>
@@ -80,16 +82,13 @@ function studyLift(setting: Setting, exerciseId: string): LiftStudy | undefined 
   const { logbook, period } = setting;
   const setup = setupOf(logbook, exerciseId, period.last);
   const history = logbook.history.byExercise.get(exerciseId) ?? [];
-  const { first } = longViewOf(period);
-  const start = firstIndexWhere(history, ({ session }) => session.date >= first);
-  const recent = compact(
-    history.slice(start).map((_, at) => showingAt(history, start + at, setup)),
-  );
+  const log = readLift(logbook, exerciseId, period.last);
+  const recent = daysIn(log, longViewOf(period)).map(showingOf);
   const showings = recent.filter(({ date }) => date >= period.first);
   const earlier = recent.filter(({ date }) => date < period.first);
   const [best, { exercise }] = [bestShowing(showings), setup];
   const context = contextOn(setting, exercise);
-  return best && { ...setting, exercise, setup, context, history, showings, best, earlier };
+  return best && { ...setting, exercise, setup, context, log, history, showings, best, earlier };
 }
 
 /** Nothing for a period without a session. */

@@ -1,4 +1,5 @@
-import { isMiss, totalReps, wasAdjusted, wasMade, type Outing } from '../../analysis/outing';
+import { isMiss, totalReps, wasMade } from '../../analysis/judged-day';
+import { wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { daysBetween } from '../../calendar';
 import { LONGEST_HARMLESS_GAP } from '../../coach/targets/returning';
 import { lastOf } from '../../collections';
@@ -23,7 +24,7 @@ const LONG_ABSENCE_DAYS = 2 * LONGEST_HARMLESS_GAP;
 export function standingMissOf({ showings, setup }: LiftStudy) {
   const outings = fullOutings(showings);
   const missed = lastOf(outings.filter(isMiss));
-  const makesGood = (later: Outing, miss: Outing) =>
+  const makesGood = (later: JudgedDay, miss: JudgedDay) =>
     later.date > miss.date &&
     placeOf(later) === placeOf(miss) &&
     wasMade(later) &&

@@ -1,4 +1,4 @@
-import { wasMade } from '../../analysis/outing';
+import { wasMade } from '../../analysis/judged-day';
 import { median } from '../../arithmetic';
 import { load } from '../../coach/wording/phrases';
 import { isHarderLoad } from '../../loads/lift-load';

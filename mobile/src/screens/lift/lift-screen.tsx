@@ -14,11 +14,11 @@ import { Rows, Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { useWordingContext } from '@/screens/coach/use-coach';
 import { PerformanceRow } from '@/screens/progress/performance-row';
+import { Slips } from '@/screens/progress/slips';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useLogbook } from '@/state/logbook';
 import { hasChoices, LiftChoices } from './lift-choices';
-import { Slips } from './slips';
 
 function Lift({ page }: { page: LiftPage }) {
   const { advice, evidence, past } = page;
@@ -34,10 +34,10 @@ function Lift({ page }: { page: LiftPage }) {
       factTone={needsAction ? 'coach' : undefined}
       footer={hasChoices(page) && <LiftChoices page={page} />}
     >
-      <Slips slips={page.slips} exercise={exercise} />
+      <Slips days={page.slips} />
       {evidence.length > 0 && (
         <Rows>
-          {evidence.map((performance) => (
+          {evidence.map(({ performance }) => (
             <PerformanceRow
               key={`${performance.session.id}/${performance.entry.key}`}
               performance={performance}

@@ -1,15 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { FIRST_DAY, liftHistory, weekNumber, type LiftedDay } from '../../test/lift-history';
-import { recentTrendOf, trendOf } from './trend';
+import { FIRST_DAY, liftLog, weekNumber, type LiftedDay } from '../../../test/lift-history';
+import { trendIn } from '../strength';
 
 const fivesAt = (weights: number[]) => weights.map((kg) => ({ kg, reps: [5] }));
 const trend = (days: LiftedDay[], lift = {}, range = {}) =>
-  trendOf(
-    liftHistory(days),
-    { first: FIRST_DAY, last: weekNumber(52), ...range },
-    { loading: 'external', ...lift },
-  );
+  trendIn(liftLog(days, lift), { first: FIRST_DAY, last: weekNumber(52), ...range });
 
 describe('trend', () => {
   it('measures a steady gain and a steady loss', () => {
@@ -42,11 +38,10 @@ describe('trend', () => {
 
   it('judges a short range by the noise of a longer one', () => {
     const lastThree = (weights: number[]) =>
-      recentTrendOf(
-        liftHistory(fivesAt([...weights, 104, 106, 108])),
+      trendIn(
+        liftLog(fivesAt([...weights, 104, 106, 108])),
         { first: weekNumber(weights.length), last: weekNumber(52) },
         { first: FIRST_DAY, last: weekNumber(52) },
-        { loading: 'external' },
       );
     expect(lastThree([96, 98, 100, 102])).toMatchObject({ direction: 'rising', days: 3 });
     expect(lastThree([96, 98, 100, 102]).change).toBeCloseTo(0.038, 3);
@@ -66,7 +61,7 @@ describe('trend', () => {
     );
     const claims = fc
       .sample(noise, { numRuns: 600, seed: 1 })
-      .filter((weights) => trend(fivesAt(weights)).direction !== 'unclear');
+      .filter((weights) => (trend(fivesAt(weights))?.direction ?? 'unclear') !== 'unclear');
     expect(claims.length / 600).toBeGreaterThan(0.02);
     expect(claims.length / 600).toBeLessThan(0.08);
   });

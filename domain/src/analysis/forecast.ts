@@ -1,17 +1,14 @@
-import { dayNumber, type LocalDate } from '../../calendar';
-import { maxBy } from '../../collections';
-import { isSameWeight } from '../../loads/units';
-import type { Performance } from '../../logbook/logbook';
-import { MAX_REPS } from '../../schema/fields';
-import type { SetLog } from '../../schema/session';
-import { daysBefore, type LoggedDay } from './forecast-days';
-import { loadOf, type Lift } from '../../loads/lift-load';
-import { limitsAfter } from './forecast-limits';
-import { FITTED_MODEL, oddsByVote, type Odds, type TopSets } from './forecast-votes';
+import { dayNumber, type LocalDate } from '../calendar';
+import { loadOf } from '../loads/lift-load';
+import { MAX_REPS } from '../schema/fields';
+import { limitsAfter } from './forecast/limits';
+import { topSetsBefore, type TopSets } from './forecast/top-sets';
+import { FITTED_MODEL, oddsByVote, type Odds } from './forecast/votes';
+import type { LiftLog } from './lift-log';
 
-export interface ForecastQuery extends Lift {
-  /** Only earlier days are read. */
-  date: LocalDate;
+export interface ForecastQuery {
+  /** The log's own, unless given. Only earlier days are read. */
+  date?: LocalDate;
   weightKg: number;
   /** Where the athlete will stop. Neither the likely reps nor the range go beyond it. */
   targetReps?: number;
@@ -28,45 +25,24 @@ export interface Forecast {
 }
 
 const MIN_DAYS = 3;
-const DAYS_READ = 12;
 const RANGE_SHARE = 0.8;
 /** Beyond this share of a load, that load tells nothing. */
 const REACH = 0.5;
 
-/** A heavy single added after the planned sets is not what the next session will repeat. */
-function topSetsOf({ day, sets: lifted }: LoggedDay, lift: Lift): TopSets {
-  const work = lifted.filter(({ kind }) => kind === 'work');
-  const sets = work.length ? work : lifted;
-  const { weightKg } = maxBy(sets, (set) => loadOf(set.weightKg, lift)) as SetLog;
-  const [first, ...later] = sets.filter((set) => isSameWeight(set.weightKg, weightKg));
-  return { day, load: loadOf(weightKg, lift), first: first as SetLog, later };
-}
-
-/** Newest first, if they are enough to speak of the queried load. */
-function tellingTops(days: readonly LoggedDay[], query: ForecastQuery) {
-  const tops = days.map((day) => topSetsOf(day, query)).reverse();
-  const load = loadOf(query.weightKg, query);
-  const isWithinReach = tops.some((top) => Math.abs(load / top.load - 1) <= REACH);
-  return tops.length >= MIN_DAYS && isWithinReach ? tops : undefined;
-}
-
 /** The chance of so many reps at the queried load, for an athlete who goes for `aim`. */
-export function oddsOf(
-  history: readonly Performance[],
-  query: ForecastQuery,
-  model = FITTED_MODEL,
-) {
-  const tops =
-    tellingTops(daysBefore(history, query.date, DAYS_READ, query), query) ??
-    // An athlete who loads the weight of a seeming slip again had meant it.
-    tellingTops(daysBefore(history, query.date, DAYS_READ), query);
+export function oddsOf(log: LiftLog, query: ForecastQuery, model = FITTED_MODEL) {
+  const { date = log.date, weightKg } = query;
+  const load = loadOf(weightKg, log.setup);
+  const telling = (tops: TopSets[]) =>
+    tops.length >= MIN_DAYS && tops.some((top) => Math.abs(load / top.load - 1) <= REACH)
+      ? tops
+      : undefined;
+  // An athlete who loads the weight of a seeming slip again had meant it.
+  const tops = telling(topSetsBefore(log, date, false)) ?? telling(topSetsBefore(log, date, true));
   const last = tops?.[0];
   if (!tops || !last) return undefined;
 
-  const attempt = {
-    load: loadOf(query.weightKg, query),
-    daysOff: dayNumber(query.date) - last.day,
-  };
+  const attempt = { load, daysOff: dayNumber(date) - last.day };
   const voted = oddsByVote(tops, attempt, model);
   const { floor, ceiling } = limitsAfter(tops, attempt, model);
   const chanceOf = (reps: number, aim: number) =>
@@ -99,11 +75,11 @@ function rangeAround(odds: Odds, median: number) {
 
 /** Nothing with fewer than three full days, or for a load far from all that were lifted lately. */
 export function forecastOf(
-  history: readonly Performance[],
+  log: LiftLog,
   query: ForecastQuery,
   model = FITTED_MODEL,
 ): Forecast | undefined {
-  const odds = oddsOf(history, query, model);
+  const odds = oddsOf(log, query, model);
   if (!odds) return undefined;
   const { chanceOf, lastReps } = odds;
   const aim = query.targetReps ?? lastReps;

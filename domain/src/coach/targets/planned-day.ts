@@ -15,7 +15,7 @@ import { forReadiness, percentOffFor } from './readiness';
 import { hasJustCaughtUp } from './returning';
 
 /** One lift on one day: the plan under every overlay. */
-export interface LiftDay {
+export interface PlannedDay {
   setup: LiftSetup;
   prescription: Prescription;
   adjustments: Adjustment[];
@@ -34,7 +34,7 @@ export interface DayReductions {
 const LIGHT_DAY_PERCENT = 20;
 const AFTER_VARIATION_PERCENT = 5;
 
-function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
+function underOverlays(lift: PlannedLift, skipReturn: boolean): PlannedDay {
   const { logbook, date, plan, setup } = lift;
   const comeback = skipReturn ? undefined : comebackOf(lift);
   if (comeback) {
@@ -81,7 +81,7 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): LiftDay {
 }
 
 /** The lift's next session if the day is a full one. */
-export function fullDayOf(lift: PlannedLift, skipReturn = false): LiftDay {
+export function fullDayOf(lift: PlannedLift, skipReturn = false): PlannedDay {
   const day = underOverlays(lift, skipReturn);
   return { ...day, prescription: inOwnUnit(day.prescription, day.setup) };
 }
@@ -117,7 +117,7 @@ function reductionsOf(
 }
 
 /** Each reduction is taken from the plan and not from the last, so the largest wins. */
-export function liftDayOf(lift: PlannedLift, day: DayReductions): LiftDay {
+export function plannedDayOf(lift: PlannedLift, day: DayReductions): PlannedDay {
   const full = fullDayOf(lift, day.skipReturn);
   const { setup, adjustments } = full;
   const reductions = reductionsOf(day, setup);

@@ -1,23 +1,25 @@
 import { describe, expect, test } from 'vitest';
-import { lifting, logbookOf, planned, session } from '../../test/builders';
-import { times, Trainee, type Effort } from '../../test/trainee';
-import { addDays } from '../calendar';
-import { isRoutine } from '../coach/offers/decide';
-import { wordReason } from '../coach/wording/reasons';
-import { forecastOf } from './forecast/forecast';
-import { plateauOf } from './plateau';
-import { trendOf } from './trend';
-
-const LIFT = { loading: 'external' } as const;
-const dayOf = (week: number) => addDays('2026-01-05', 7 * week);
+import { lifting, logbookOf, planned, session } from '../../../test/builders';
+import { weekNumber } from '../../../test/lift-history';
+import { times, Trainee, type Effort } from '../../../test/trainee';
+import { isRoutine } from '../../coach/offers/decide';
+import { wordReason } from '../../coach/wording/reasons';
+import { forecastOf } from '../forecast';
+import { readLift } from '../lift-log';
+import { statusOf } from '../status';
+import { trendIn } from '../strength';
 
 /** A set a week, as `[kg, reps]`, without targets. */
 const imported = (...sets: number[][]) =>
-  logbookOf(
-    ...sets.map(([kg, reps], week) =>
-      session(dayOf(week), [{ of: 'bench-press', kg, reps: [reps] }]),
+  readLift(
+    logbookOf(
+      ...sets.map(([kg, reps], week) =>
+        session(weekNumber(week), [{ of: 'bench-press', kg, reps: [reps] }]),
+      ),
     ),
-  ).history.byExercise.get('bench-press');
+    'bench-press',
+    weekNumber(sets.length),
+  );
 
 const rising = [100, 102.5, 105, 107.5, 110, 112.5].map((kg) => [kg, 5]);
 const SLIPS = { weight: [410, 5], reps: [110, 55], 'missing digit': [11, 5] };
@@ -25,12 +27,12 @@ const SLIPS = { weight: [410, 5], reps: [110, 55], 'missing digit': [11, 5] };
 describe.each(Object.entries(SLIPS))('an imported slip in the %s', (_, slip) => {
   test('leaves the trend as it was', () => {
     const history = imported(...rising.slice(0, 4), slip, rising[5]);
-    const trend = trendOf(history, { first: dayOf(0), last: dayOf(5) }, LIFT);
+    const trend = trendIn(history, { first: weekNumber(0), last: weekNumber(5) });
     expect(trend).toMatchObject({ direction: 'rising', days: 5, change: expect.closeTo(0.125, 2) });
   });
 
   test('leaves the forecast as it was', () => {
-    const query = { ...LIFT, date: dayOf(7), weightKg: 130 };
+    const query = { date: weekNumber(7), weightKg: 130 };
     const chance = (...sets) => forecastOf(imported(...sets), query).chanceOf(5);
     expect(chance(...rising, slip)).toBe(chance(...rising));
   });
@@ -39,12 +41,12 @@ describe.each(Object.entries(SLIPS))('an imported slip in the %s', (_, slip) => 
 test('a slip is no best for a plateau to date from', () => {
   const zigzag = Array.from({ length: 10 }, (_, week) => [100 + week - 6 * (week % 2), 5]);
   const history = imported([100, 5], [400, 5], ...zigzag);
-  expect(plateauOf(history, { ...LIFT, date: dayOf(12), level: 'intermediate' })).toBeUndefined();
+  expect(statusOf(history).plateau).toBeUndefined();
 });
 
 test('a jump counts once another session bears it out', () => {
   const daysOf = (...sets) =>
-    trendOf(imported(...sets), { first: dayOf(0), last: dayOf(9) }, LIFT).days;
+    trendIn(imported(...sets), { first: weekNumber(0), last: weekNumber(9) }).days;
   expect(daysOf(...rising, [160, 5])).toBe(6);
   expect(daysOf(...rising, [160, 5], [160, 5])).toBe(8);
 });
@@ -65,7 +67,7 @@ describe('in a planned session', () => {
       alternative: undefined,
     });
     expect(isRoutine(summary)).toBe(false);
-    expect(athlete.page.slips).toMatchObject([{ set: { weightKg: 400 } }]);
+    expect(athlete.page.slips[0].slips[0].weightKg).toBe(400);
   });
 
   test('later gains are not measured against it', () => {

@@ -1,14 +1,7 @@
 import { groupBy, lastOf } from '../../collections';
-import { fellShort } from './forecast-days';
-import {
-  chanceAround,
-  feltRatio,
-  repsLostTo,
-  type Attempt,
-  type Model,
-  type Odds,
-  type TopSets,
-} from './forecast-votes';
+import { fellShort } from '../lift-day';
+import type { TopSets } from './top-sets';
+import { chanceAround, feltRatio, repsLostTo, type Attempt, type Model, type Odds } from './votes';
 
 interface Limits {
   floor: Odds;

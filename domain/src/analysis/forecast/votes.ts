@@ -1,5 +1,5 @@
 import { isHeavier } from '../../loads/units';
-import type { SetLog } from '../../schema/session';
+import type { TopSets } from './top-sets';
 
 /** The forecast's fitted numbers. `npm run backtest -- DIR --fit` derives them from real logs. */
 export const FITTED_MODEL = {
@@ -24,14 +24,6 @@ export const FITTED_MODEL = {
 };
 
 export type Model = typeof FITTED_MODEL;
-
-/** The sets at one day's heaviest load, in the order done. The first is the top set. */
-export interface TopSets {
-  day: number;
-  load: number;
-  first: SetLog;
-  later: readonly SetLog[];
-}
 
 /** The set to be forecast. */
 export interface Attempt {

@@ -1,19 +1,14 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { liftHistory, weekNumber, type LiftedDay } from '../../../test/lift-history';
-import { LOADINGS } from '../../schema/exercise';
+import { liftLog, weekNumber, type LiftedDay } from '../../test/lift-history';
+import { LOADINGS } from '../schema/exercise';
 import { forecastOf } from './forecast';
 
 const fives = (kg: number, more = {}): LiftedDay => ({ kg, reps: [5, 5, 5], target: 5, ...more });
 const RISING = [fives(95), fives(97.5), fives(100)];
 
 const forecast = (days: LiftedDay[], weightKg: number, query = {}) =>
-  forecastOf(liftHistory(days), {
-    date: weekNumber(days.length),
-    loading: 'external',
-    weightKg,
-    ...query,
-  });
+  forecastOf(liftLog(days, query), { weightKg, ...query });
 const chance = (days: LiftedDay[], weightKg: number, reps: number, query = {}) =>
   forecast(days, weightKg, query).chanceOf(reps);
 

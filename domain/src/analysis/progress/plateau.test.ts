@@ -1,17 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { liftHistory, weekNumber, type LiftedDay } from '../../test/lift-history';
-import { plateauOf } from './plateau';
+import { liftLog, weekNumber, type LiftedDay } from '../../../test/lift-history';
+import { statusOf } from '../status';
 
 const at100 = (...reps: number[]): LiftedDay[] => reps.map((done) => ({ kg: 100, reps: [done] }));
 const STUCK = at100(6, 5, 4, 5, 5, 4, 5);
 
-const plateau = (days: LiftedDay[], query = {}) =>
-  plateauOf(liftHistory(days), {
-    date: weekNumber(days.length),
-    level: 'intermediate',
-    loading: 'external',
-    ...query,
-  });
+const plateau = (days: LiftedDay[], query = {}) => statusOf(liftLog(days, query)).plateau;
 
 describe('plateau', () => {
   it('is called after six weeks and six sessions without a best', () => {

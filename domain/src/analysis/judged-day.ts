@@ -1,0 +1,79 @@
+import { sum } from '../arithmetic';
+import { lastOf } from '../collections';
+import { isHarderLoad } from '../loads/lift-load';
+import { repsAt } from '../prescription/difficulty';
+import { judgeSet } from '../prescription/judge';
+import { leastRepsOf, targetAt, topRepsOf } from '../prescription/scheme';
+import type { LiftSetup } from '../prescription/setup';
+import type { Loading } from '../schema/exercise';
+import type { Prescription, SetTarget } from '../schema/prescription';
+import type { SetLog } from '../schema/session';
+import type { JudgedDay } from './lift-day';
+
+// What the rules ask of a day that had targets.
+
+const OPEN_ENDED = { said: 4, meant: 6 };
+
+export const isMiss = ({ verdict }: JudgedDay) => verdict === 'miss';
+
+/** Every set was done and none missed. */
+export const wasMade = ({ verdict }: JudgedDay) => verdict === 'success' || verdict === 'inRange';
+
+export const openingKgOf = ({ topSets, loadKg }: JudgedDay) => topSets[0]?.weightKg ?? loadKg;
+
+/** The day's targets at the weight that was really lifted. */
+export const asLifted = ({ target, baseKg }: JudgedDay): Prescription => ({ ...target, baseKg });
+
+/** The plan entry at the weight that was really lifted. */
+export const planAsLifted = ({ plan, baseKg }: JudgedDay): Prescription => ({ ...plan, baseKg });
+
+/** The load and the reps of `plan` were completed. */
+export const completes = (day: JudgedDay, plan: Prescription, loading: Loading) =>
+  wasMade(day) &&
+  !isHarderLoad(plan.baseKg, day.baseKg, loading) &&
+  day.sets.every((set) => judgeSet(set, targetAt(plan, set.index)) !== 'miss');
+
+/** A set that was planned at the top weight, and lightened on the day. */
+export const wasLightened = (set: SetLog, { loadKg, topSets }: JudgedDay, loading: Loading) =>
+  topSets.includes(set) && isHarderLoad(loadKg, set.weightKg, loading);
+
+function repsOfSet(set: SetLog, day: JudgedDay, setup: LiftSetup) {
+  const isLightened = wasLightened(set, day, setup.loading);
+  return isLightened ? Math.round(repsAt(set, day.loadKg, setup)) : set.reps;
+}
+
+/** Each set's reps. A lightened set counts for what it would have been at the full load. */
+export const repsAtLoad = (day: JudgedDay, setup: LiftSetup) =>
+  day.sets.map((set) => repsOfSet(set, day, setup));
+
+/** Reps past the `most` of one set's target do not make up for another's. */
+export const totalReps = (
+  day: JudgedDay,
+  setup: LiftSetup,
+  most = (target: SetTarget) => target.reps,
+) =>
+  sum(
+    day.sets.map((set) =>
+      Math.min(repsOfSet(set, day, setup), most(targetAt(day.target, set.index))),
+    ),
+  );
+
+/** The answer "4 or more" is taken as six, since lifters underestimate what they have left. */
+export function repsLeftIn({ sets }: JudgedDay) {
+  const said = lastOf(sets)?.repsLeft;
+  return said === OPEN_ENDED.said ? OPEN_ENDED.meant : said;
+}
+
+/** The set's limit was out of sight, so the reps left are only a floor. */
+export const wasEasy = (day: JudgedDay) => repsLeftIn(day) === OPEN_ENDED.meant;
+
+/** How far the top set ended under the least that was asked. */
+export const openingShortfall = ({ topSets, target }: JudgedDay) =>
+  leastRepsOf(target) - (topSets[0]?.reps ?? 0);
+
+/** The top set's reps, had it gone like the set that did worst against its own target. */
+export const weakestReps = ({ sets, target }: JudgedDay) =>
+  topRepsOf(target) + Math.min(...sets.map((set) => set.reps - targetAt(target, set.index).reps));
+
+/** The reps that every set had in it, done or left. */
+export const repsInHand = (day: JudgedDay) => weakestReps(day) + (repsLeftIn(day) ?? 0);
