@@ -133,8 +133,8 @@ class TestDevice {
 }
 
 /** The real server, with time that stands still until `pass` is called. */
-export async function createWorld(database?: string) {
-  const timeline = new Timeline(NOW);
+export async function createWorld(database?: string, now = NOW) {
+  const timeline = new Timeline(now);
   const backend = await createBackend(timeline.now, database);
   onTestFinished(backend.close);
   let devices = 0;

@@ -1,7 +1,10 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import SQLite from 'better-sqlite3';
+import pg from 'pg';
 import { describe, onTestFinished } from 'vitest';
+import { isPostgres } from '../src/db/open';
 import { createScratchPostgres } from '../src/db/scratch';
 
 /** A PostgreSQL server on which tests may create databases. `.ci/with-postgres` provides one. */
@@ -30,4 +33,12 @@ export const onPostgres = (suite: (newDatabase: NewDatabase) => void) =>
 export function onEachDatabase(suite: (newDatabase: NewDatabase) => void) {
   describe('on SQLite', () => suite(newSqlite));
   onPostgres(suite);
+}
+
+/** Runs statements on a database as it is, with no migration. */
+export async function loadSql(database: string, statements: string) {
+  if (!isPostgres(database)) return void new SQLite(database).exec(statements).close();
+  const client = new pg.Client(database);
+  await client.connect();
+  await client.query(statements).finally(() => client.end());
 }

@@ -2,25 +2,18 @@ import { readFileSync } from 'node:fs';
 import SQLite from 'better-sqlite3';
 import pg from 'pg';
 import { expect, it } from 'vitest';
-import { newSqlite, onEachDatabase } from '../../test/databases';
+import { loadSql, newSqlite, onEachDatabase } from '../../test/databases';
 import { aWorkout, deviceOf, post, serve, serveHosted } from '../../test/harness';
 import { settle } from '../../test/reports';
 import { growthOf } from '../sync/quota';
-import { isPostgres, openDatabase } from './open';
+import { openDatabase } from './open';
 
 const sampleOf = (format) =>
   readFileSync(new URL(`../../test/samples/format-${format}.sql`, import.meta.url), 'utf8');
 
-async function load(database, statements) {
-  if (!isPostgres(database)) return void new SQLite(database).exec(statements).close();
-  const client = new pg.Client(database);
-  await client.connect();
-  await client.query(statements).finally(() => client.end());
-}
-
 it('opens a database of format 001, and its devices carry on where they were', async () => {
   const database = await newSqlite();
-  await load(database, `pragma foreign_keys = off; ${sampleOf('001')}`);
+  await loadSql(database, `pragma foreign_keys = off; ${sampleOf('001')}`);
 
   const phone = deviceOf(await serve({ database }), {
     token: 'wh8HHpTMxW3b2g-K666KyhLbADxdwPCfHkWm8mg2-nI',
@@ -36,7 +29,7 @@ it('opens a database of format 001, and its devices carry on where they were', a
 onEachDatabase((newDatabase) => {
   it('opens a database of format 002 with its tokens, cursors, codes and reports', async () => {
     const database = await newDatabase();
-    await load(database, sampleOf('002'));
+    await loadSql(database, sampleOf('002'));
     const server = await serveHosted({ database, reportTiming: { pollMs: 5 } });
     const phone = deviceOf(server, {
       token: 'setL7T2FfLuATO6zDgOaj467ESU_km84l7abrhan4tA',

@@ -46,7 +46,11 @@ export async function createBackend(now: () => number, database?: string) {
 
   const revokeTokens = () => db.deleteFrom('tokens').execute();
 
-  return { ...server, answer, recordsOf, backUp, revokeTokens };
+  async function wasDeleted(userId: string) {
+    return (await app.inject().post('/account/status').body({ userId })).statusCode === 401;
+  }
+
+  return { ...server, answer, recordsOf, backUp, wasDeleted, revokeTokens };
 }
 
 export type Backend = Awaited<ReturnType<typeof createBackend>>;

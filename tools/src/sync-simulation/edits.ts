@@ -1,13 +1,22 @@
+import type { LocalDate } from '@tracker/domain/calendar';
+import { scheduleOn } from '@tracker/domain/logbook/plan';
+import { displayOf } from '@tracker/domain/logbook/settings';
+import { assignDay } from '@tracker/domain/program/edit/edit-workouts';
 import { allSets } from '@tracker/domain/logbook/sets';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { removalOf, type Change } from '@tracker/domain/schema/records';
 import type { Session, SetLog } from '@tracker/domain/schema/session';
+import { deleteSession } from '@tracker/domain/session/ending';
 import type { Dice } from './dice';
+import type { Setting } from './ledger';
 
 interface Editor {
   logbook: Logbook;
   dice: Dice;
   deviceId: string;
+  /** The true time, in milliseconds. */
+  at: number;
+  today: LocalDate;
   newId(): string;
 }
 
@@ -65,7 +74,7 @@ function train(editor: Editor): Change[] {
   );
   if (!open) return startSession(editor, dice.between(2, 5));
   const next = allSets(open).find(({ validated }) => !validated);
-  if (next && dice.chance(0.7)) return [{ ...next, validated: true }];
+  if (next && dice.chance(0.7)) return [{ ...next, validated: true, validatedAt: editor.at }];
   return [
     { ...open.session, status: 'completed', endedAt: 1 },
     ...editPlan(editor),
@@ -73,12 +82,39 @@ function train(editor: Editor): Change[] {
   ];
 }
 
+/** Finishes a session that another device may still be training. */
+function finishLeftover({ logbook, dice, deviceId }: Editor): Change[] {
+  const others = [...logbook.openSessions.values()].filter(
+    ({ session }) => session.deviceId !== deviceId,
+  );
+  return others.length ? [{ ...dice.pick(others).session, status: 'completed', endedAt: 1 }] : [];
+}
+
 function reviseHistory({ logbook, dice }: Editor): Change[] {
   if (!logbook.history.sessions.length) return [];
   const logged = dice.pick(logbook.history.sessions);
-  const sets = allSets(logged).slice(0, 5);
-  if (dice.chance(0.3)) return [logged.session, ...sets].map(removalOf);
-  return sets.slice(0, 1).map((set) => ({ ...set, reps: dice.between(1, 12) }));
+  if (dice.chance(0.5)) return deleteSession(logged);
+  const set = allSets(logged).find(({ validated }) => validated);
+  return set ? [{ ...set, reps: dice.between(1, 12) }] : [];
+}
+
+/** The write's number stands for the workout, and is looked for in the week that the athlete sees. */
+function setWeekday({ logbook, dice, today }: Editor): Setting {
+  const weekday = dice.between(0, 6);
+  return {
+    name: `weekday ${weekday}`,
+    write: (number) => assignDay(logbook, today, weekday, String(number)),
+    read: (own) => scheduleOn(own, '9999-12-31')[weekday] ?? undefined,
+  };
+}
+
+function setDisplay({ logbook, dice }: Editor): Setting {
+  const field = dice.pick(NAMES);
+  return {
+    name: `display ${field}`,
+    write: (number) => [{ ...displayOf(logbook), [field]: number }],
+    read: (own) => (displayOf(own) as Record<string, unknown>)[field],
+  };
 }
 
 /** Too large for the journal, so it takes the other way to the disk. */
@@ -87,7 +123,10 @@ function importSession(editor: Editor): Change[] {
   return [{ ...session, status: 'completed' }, ...sets];
 }
 
+const OTHER_EDITS = [editPlan, weighIn, finishLeftover, reviseHistory, setWeekday, setDisplay];
+
 export function randomEdit(editor: Editor) {
-  if (editor.dice.chance(0.005)) return importSession(editor);
-  return editor.dice.pick([train, train, train, editPlan, weighIn, reviseHistory])(editor);
+  const { dice } = editor;
+  if (dice.chance(0.005)) return importSession(editor);
+  return (dice.chance(0.45) ? train : dice.pick(OTHER_EDITS))(editor);
 }

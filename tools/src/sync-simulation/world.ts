@@ -16,6 +16,11 @@ export const emptyTally = () => ({
   'answers of 401': 0,
   'values corrupted': 0,
   'backups restored': 0,
+  'copies carried into a new account': 0,
+  'accounts deleted': 0,
+  'weekdays and settings set': 0,
+  'sessions deleted': 0,
+  'sets that outlived a deletion': 0,
 });
 
 export type Tally = ReturnType<typeof emptyTally>;
