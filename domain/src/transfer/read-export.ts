@@ -4,7 +4,9 @@ import { groupBy } from '../collections';
 import { customExercise, type CustomExercise } from '../schema/exercise';
 import { localDate, parentIdOf } from '../schema/fields';
 import { foodEntry, weighIn } from '../schema/nutrition';
+import type { Change } from '../schema/records';
 import { session, setLog } from '../schema/session';
+import { upgraded } from '../schema/upgrade';
 import { fold, labelOf, numberOf, onceEach } from './cells';
 import { readInDateOrder, stampOf } from './dates';
 import { checkLimit } from './limits';
@@ -114,7 +116,7 @@ export function readExport(tables: readonly Table<Sheet>[], options: ReadOptions
 
   const sessions = recordsIn(SHEETS.sessions, (fields) => {
     const record = { endedAt: null, ...fields, type: 'session', countsTowardLimit: false };
-    return finishedSession.safeParse(record).data;
+    return finishedSession.safeParse(upgraded(record as Change)).data;
   });
   checkLimit('sessions', sessions.size);
   const exercises = new Map<string, CustomExercise>();
