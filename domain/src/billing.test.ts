@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { afterPurchase, afterRestore, isTrialEligible } from './billing';
+import { afterCancel, afterPurchase, afterRestore, isTrialEligible } from './billing';
 import { DAY_MS } from './calendar';
 import { TIERS } from './schema/athlete';
 import { NO_ENTITLEMENT, tierAt } from './tiers';
@@ -24,6 +24,20 @@ test('a restore brings back a running purchase, and not an ended trial', () => {
   expect(afterRestore(NO_ENTITLEMENT, trial, NOW)).toEqual(trial);
   expect(afterRestore(NO_ENTITLEMENT, trial, NOW + 8 * DAY_MS)).toBeUndefined();
   expect(afterRestore(trial, { ...trial, expiresAt: null }, NOW)?.expiresAt).toBeNull();
+});
+
+test('a restore confirms a purchase that the account already holds', () => {
+  expect(afterRestore(trial, trial, NOW)).toEqual(trial);
+});
+
+test('a cancelled subscription is over, until it is bought again', () => {
+  const cancelled = afterCancel(afterPurchase(trial, 'pro', NOW), NOW + DAY_MS);
+  expect(tierAt(cancelled, NOW + DAY_MS)).toBe('free');
+  expect(afterPurchase(cancelled, 'pro', NOW + DAY_MS)).toEqual({
+    ...trial,
+    tier: 'pro',
+    expiresAt: null,
+  });
 });
 
 test('a restore never lowers the tier or gives the trial back', () => {

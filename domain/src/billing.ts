@@ -17,6 +17,14 @@ export const afterPurchase = (held: Entitlement, tier: PaidTier, now: number): E
   tier,
   trialUsed: true,
   expiresAt: isTrialEligible(held) ? trialEndFrom(now) : null,
+  cancelled: undefined,
+});
+
+/** Nothing was paid ahead, so a subscription ends as it is cancelled. */
+export const afterCancel = (held: Entitlement, now: number): Entitlement => ({
+  ...held,
+  expiresAt: now,
+  cancelled: true,
 });
 
 /** Whether `tier` is already held without an end, so that buying it would change nothing. */
@@ -28,15 +36,18 @@ function outranks(a: Entitlement, b: Entitlement, now: number) {
   return lead > 0 || (lead === 0 && (a.expiresAt ?? Infinity) > (b.expiresAt ?? Infinity));
 }
 
-/** The entitlement to store, or nothing: a restore never takes away what another device bought. */
+/** The better of what the account holds and what the store knows, or nothing if neither is running. */
 export function afterRestore(held: Entitlement, bought: Entitlement, now: number) {
-  if (tierAt(bought, now) === 'free' || !outranks(bought, held, now)) return undefined;
-  return { ...held, tier: bought.tier, trialUsed: true, expiresAt: bought.expiresAt };
+  const { tier, expiresAt, cancelled } = bought;
+  const best = outranks(bought, held, now)
+    ? { ...held, tier, trialUsed: true, expiresAt, cancelled }
+    : held;
+  return tierAt(best, now) === 'free' ? undefined : best;
 }
 
 const NOTICE_DAYS = { before: 2, after: 7 };
 
-/** Whether a trial is about to end, or has just ended. */
+/** Whether a trial is about to end, or a tier has just ended. */
 export const isNearTrialEnd = ({ expiresAt }: Entitlement, now: number) =>
   expiresAt !== null &&
   now >= expiresAt - NOTICE_DAYS.before * DAY_MS &&

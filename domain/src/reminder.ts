@@ -1,6 +1,7 @@
 import type { LocalDate } from './calendar';
 import type { Logbook } from './logbook/logbook';
 import { scheduleOn } from './logbook/plan';
+import type { Reminder } from './schema/athlete';
 import { NO_REMINDER } from './schema/defaults';
 import { WEEKDAY_NAMES } from './wording/dates';
 
@@ -9,12 +10,18 @@ const EVERY_DAY = WEEKDAY_NAMES.map((_, weekday) => weekday);
 /** A reminder with no days is off. */
 export const reminderOf = ({ tables }: Logbook) => tables.reminder.get('reminder') ?? NO_REMINDER;
 
-/** The days that a reminder starts with: those of the plan, or all of them without one. */
-export function firstReminderDays(logbook: Logbook, today: LocalDate) {
+/** With the days that it had, or else those of the plan, or all of them without one. */
+export function reminderTurnedOn(logbook: Logbook, today: LocalDate): Reminder {
+  const reminder = reminderOf(logbook);
   const week = scheduleOn(logbook, today);
   const trainingDays = EVERY_DAY.filter((weekday) => week[weekday]);
-  return trainingDays.length ? trainingDays : EVERY_DAY;
+  const days = [reminder.formerDays, trainingDays].find((some) => some?.length) ?? EVERY_DAY;
+  return { ...reminder, days };
 }
+
+/** Taking the last day away turns it off, and it remembers what it had. */
+export const reminderOnDays = (reminder: Reminder, days: number[]): Reminder =>
+  days.length ? { ...reminder, days } : { ...reminder, days, formerDays: reminder.days };
 
 /** `Mon, Thu` or `Every day`. */
 export function wordReminderDays(days: readonly number[]) {

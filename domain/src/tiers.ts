@@ -43,11 +43,9 @@ const countedSessions = memoize(
   ({ sessions }: History) => sessions.filter(({ session }) => session.countsTowardLimit).length,
 );
 
+export const freeSessionsLeft = ({ history, spentSessionIds }: Logbook) =>
+  Math.max(0, FREE_SESSIONS - countedSessions(history) - spentSessionIds.size);
+
 /** How many more sessions may be started: without end on a paid tier. */
-export function sessionsLeft(logbook: Logbook, now: number) {
-  if (mayUse(logbook, 'unlimitedSessions', now)) return Infinity;
-  return Math.max(
-    0,
-    FREE_SESSIONS - countedSessions(logbook.history) - logbook.spentSessionIds.size,
-  );
-}
+export const sessionsLeft = (logbook: Logbook, now: number) =>
+  mayUse(logbook, 'unlimitedSessions', now) ? Infinity : freeSessionsLeft(logbook);

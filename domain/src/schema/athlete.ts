@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decimal, instant, weekday, wholeNumber } from './fields';
+import { decimal, instant, localDate, weekday, wholeNumber } from './fields';
 
 export const SEXES = ['male', 'female'] as const;
 export const GOALS = ['strength', 'hypertrophy', 'fatLoss'] as const;
@@ -47,14 +47,25 @@ export const display = z.object({
 export const reminder = z.object({
   ...singleton('reminder'),
   days: z.array(weekday).max(7),
+  /** The days that it had when it was last turned off. */
+  formerDays: z.array(weekday).max(7).optional(),
   time: z.iso.time({ precision: -1 }),
 });
+
+export const MAX_LOCKOUTS = 50;
 
 export const entitlement = z.object({
   ...singleton('entitlement'),
   tier: z.enum(TIERS),
   trialUsed: z.boolean(),
   expiresAt: instant.nullable(),
+  /** What ended it was a cancellation, and not the end of the trial. */
+  cancelled: z.boolean().optional(),
+  /** Earlier stretches of days on which no session could be started. */
+  lockouts: z
+    .array(z.object({ first: localDate, last: localDate }))
+    .max(MAX_LOCKOUTS)
+    .optional(),
 });
 
 /** The athlete's bar, plates and dumbbells, one record for each unit and stated in that unit. */

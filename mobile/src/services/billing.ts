@@ -10,5 +10,6 @@ export interface Billing {
   getEntitlement(): Promise<Entitlement>;
   purchase(tier: PaidTier): Promise<BillingResult>;
   restore(): Promise<BillingResult>;
+  cancel(): Promise<BillingResult>;
   trialEligible(): Promise<boolean>;
 }

@@ -5,6 +5,7 @@ import { allExercises } from '../../catalog/lookup';
 import { optional, typedNumber, typedWeight } from '../../loads/typed';
 import type { Logbook } from '../../logbook/logbook';
 import { workoutOn, workoutsOf } from '../../logbook/plan';
+import { typedHeight } from './height';
 import { GOALS, LEVELS, profile, rack, SEXES, type Profile, type Unit } from '../../schema/athlete';
 import { EQUIPMENT, exerciseSetting, LOADINGS, MUSCLES } from '../../schema/exercise';
 import { name, restSec, setCount, targetReps, wholeNumber } from '../../schema/fields';
@@ -20,7 +21,7 @@ export function bodyForm(unit: Unit, today: LocalDate) {
   return z.object({
     sex: z.enum(SEXES, CHOOSE_ONE),
     birthYear: typedNumber(wholeNumber(thisYear - MAX_AGE, thisYear - MIN_AGE)),
-    heightCm: typedNumber(profile.shape.heightCm),
+    heightCm: typedHeight(unit),
     weightKg: typedWeight(unit, bodyWeightKg),
   });
 }

@@ -1,6 +1,7 @@
 import { addDays, datesIn, daysBetween, mondayOf, weekOf, type LocalDate } from '../../calendar';
 import { lastOf } from '../../collections';
 import { sessionsIn } from '../../logbook/sessions';
+import { wasLockedOut } from '../../lockouts';
 import type { Logbook } from '../../logbook/logbook';
 import { workoutOn } from '../../logbook/plan';
 import { allSets, wasLifted } from '../../logbook/sets';
@@ -48,7 +49,7 @@ const wasTrainedOnItsDay = (logbook: Logbook, { workout, date }: ScheduledWorkou
 
 /** Each time that a workout was trained on another day of that week makes up for one of its days. */
 function isMissed(logbook: Logbook, scheduled: ScheduledWorkout, today: LocalDate) {
-  if (wasTrainedOnItsDay(logbook, scheduled)) return false;
+  if (wasTrainedOnItsDay(logbook, scheduled) || wasLockedOut(logbook, scheduled.date)) return false;
   const { workout, date } = scheduled;
   const sunday = addDays(mondayOf(date), -1);
   const owed = scheduledIn(logbook, sunday, date).filter(

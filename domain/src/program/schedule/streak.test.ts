@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { logbookOf, schedule, session } from '../../../test/builders';
+import { logbookOf, schedule, session, tier } from '../../../test/builders';
 import { streakOf } from './streak';
 
-const twiceAWeek = schedule('2027-01-04', { 0: 'a', 3: 'b' });
+const twiceAWeek = [tier('pro'), schedule('2027-01-04', { 0: 'a', 3: 'b' })];
 const trained = (...days) => days.flatMap((day) => session(`2027-01-${day}`, []));
 
 test('the current week adds to the streak once done, and cannot break it before it ends', () => {

@@ -1,4 +1,5 @@
 import { addDays, datesIn, weekOf, type DateRange, type LocalDate } from '../../calendar';
+import { wasLockedOut } from '../../lockouts';
 import type { Logbook } from '../../logbook/logbook';
 import { scheduleOn, workoutIdOn } from '../../logbook/plan';
 import type { Session } from '../../schema/session';
@@ -8,7 +9,7 @@ import { sessionsIn } from '../../logbook/sessions';
  * The days planned in a week, each as it stood on the day, and no more than the week began with. So
  * an edit on Sunday neither rescues the week nor fails it, and a workout that is moved counts once.
  */
-export function plannedDaysIn(logbook: Logbook, week: DateRange) {
+function scheduledDaysIn(logbook: Logbook, week: DateRange) {
   const atStart = scheduleOn(logbook, week.first);
   const perWeek = atStart.filter((workoutId) => workoutId !== null).length;
   if (scheduleOn(logbook, week.last) === atStart) return perWeek;
@@ -16,13 +17,24 @@ export function plannedDaysIn(logbook: Logbook, week: DateRange) {
   return Math.min(asTheyStood.length, perWeek || Infinity);
 }
 
-/** The session that brought a week up to its planned days, if one has. */
-function decidingSession(logbook: Logbook, week: DateRange) {
-  const completed = sessionsIn(logbook.history, week).filter(
-    ({ session }) => session.status === 'completed',
-  );
-  return completed[plannedDaysIn(logbook, week) - 1]?.session;
-}
+const lockedDaysIn = (logbook: Logbook, week: DateRange) =>
+  datesIn(week).filter((date) => wasLockedOut(logbook, date) && workoutIdOn(logbook, date)).length;
+
+/** The days that a week asked of the athlete: those scheduled on which a session could be started. */
+export const plannedDaysIn = (logbook: Logbook, week: DateRange) =>
+  Math.max(0, scheduledDaysIn(logbook, week) - lockedDaysIn(logbook, week));
+
+const completedIn = ({ history }: Logbook, week: DateRange) =>
+  sessionsIn(history, week).filter(({ session }) => session.status === 'completed');
+
+/** The session that brought a week up to its scheduled days, if one has. */
+const decidingSession = (logbook: Logbook, week: DateRange) =>
+  completedIn(logbook, week)[scheduledDaysIn(logbook, week) - 1]?.session;
+
+/** It fell short only by days on which the athlete was locked out. */
+const isExcusedWeek = (logbook: Logbook, week: DateRange) =>
+  lockedDaysIn(logbook, week) > 0 &&
+  completedIn(logbook, week).length >= plannedDaysIn(logbook, week);
 
 const isSuccessfulWeek = (logbook: Logbook, week: DateRange) =>
   decidingSession(logbook, week) !== undefined;
@@ -30,10 +42,12 @@ const isSuccessfulWeek = (logbook: Logbook, week: DateRange) =>
 export const completesWeek = (logbook: Logbook, session: Session) =>
   decidingSession(logbook, weekOf(session.date))?.id === session.id;
 
-/** Successful weeks in a row. The current week adds to it once successful, and cannot break it. */
+/** Successful weeks in a row. The current week and an excused one cannot break it. */
 export function streakOf(logbook: Logbook, today: LocalDate) {
   const weekAgo = (weeks: number) => weekOf(addDays(today, -7 * weeks));
-  let past = 0;
-  while (isSuccessfulWeek(logbook, weekAgo(past + 1))) past++;
-  return past + (isSuccessfulWeek(logbook, weekAgo(0)) ? 1 : 0);
+  let streak = 0;
+  for (let weeks = 0; ; weeks++) {
+    if (isSuccessfulWeek(logbook, weekAgo(weeks))) streak++;
+    else if (weeks > 0 && !isExcusedWeek(logbook, weekAgo(weeks))) return streak;
+  }
 }

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import type { ReactNode, Ref } from 'react';
+import type { StyleProp, View, ViewStyle } from 'react-native';
 import { Column } from '../layout/stack';
 import { ErrorText, Text } from '../text';
 
@@ -20,9 +20,10 @@ export function Field({
   error,
   style,
   children,
-}: FieldProps & { children: ReactNode }) {
+  ref,
+}: FieldProps & { children: ReactNode; ref?: Ref<View> }) {
   return (
-    <Column gap="xs" style={style}>
+    <Column ref={ref} gap="xs" style={style}>
       {!hideLabel && (
         <Text aria-hidden variant="aside">
           {label}

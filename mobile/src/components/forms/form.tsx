@@ -11,6 +11,7 @@ import {
 import type { z } from 'zod';
 import { Chips, MultiChips, type Option } from '../controls/chips';
 import { Field } from './field';
+import { useRevealingRef } from './reveal';
 import { TextField, type TextFieldProps } from './text-field';
 
 /** A form that holds what was typed, and submits what `schema` makes of it. */
@@ -37,7 +38,7 @@ export function FormField<Input extends FieldValues, Output>({
   } = useController({ control, name });
   return (
     <TextField
-      ref={ref}
+      ref={useRevealingRef(ref)}
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
@@ -59,7 +60,7 @@ export function FormChips<Input extends FieldValues, Output, Name extends FieldP
 }: Bound<Input, Output, Name> & ChoiceProps<FieldPathValue<Input, Name>> & { fill?: boolean }) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field label={choice.label} error={fieldState.error?.message}>
+    <Field ref={useRevealingRef(field.ref)} label={choice.label} error={fieldState.error?.message}>
       <Chips {...choice} value={field.value} onChange={field.onChange} />
     </Field>
   );
@@ -72,7 +73,7 @@ export function FormMultiChips<Input extends FieldValues, Output, Name extends F
 }: Bound<Input, Output, Name> & ChoiceProps<FieldPathValue<Input, Name>[number]>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field label={choice.label} error={fieldState.error?.message}>
+    <Field ref={useRevealingRef(field.ref)} label={choice.label} error={fieldState.error?.message}>
       <MultiChips {...choice} values={field.value} onChange={field.onChange} />
     </Field>
   );

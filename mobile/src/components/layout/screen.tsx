@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import { BlurTargetView } from 'expo-blur';
-import { useRef, useState, type ReactNode, type Ref } from 'react';
+import { useRef, useState, type ReactNode, type RefObject } from 'react';
 import {
   Platform,
   StyleSheet,
@@ -13,6 +13,7 @@ import type { KeyboardAwareScrollViewRef } from 'react-native-keyboard-controlle
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useTheme } from '@/theme/theme';
 import { size, space, type Tone } from '@/theme/tokens';
+import { ScrollerContext } from '../forms/reveal';
 import { BlurTargetContext } from './backdrop';
 import { Dock } from './dock';
 import { useBottomInset } from './insets';
@@ -112,22 +113,24 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
 
 interface ScreenProps extends FrameProps {
   children?: ReactNode;
-  scrollRef?: Ref<KeyboardAwareScrollViewRef>;
+  scrollRef?: RefObject<KeyboardAwareScrollViewRef | null>;
 }
 
 /** A page under a large title. Its children stand 16 apart, and may grow to fill it. */
 export function Screen({ children, scrollRef, ...frame }: ScreenProps) {
   const { wrap, scrollProps, padding, footerHeight } = useFrame(frame);
+  const ownRef = useRef<KeyboardAwareScrollViewRef>(null);
+  const ref = scrollRef ?? ownRef;
   return wrap(
     <KeyboardAwareScrollView
-      ref={scrollRef}
+      ref={ref}
       tabIndex={0}
       bottomOffset={footerHeight + space.xxl}
       contentContainerStyle={[styles.page, padding]}
       {...scrollProps}
     >
       <TitleBlock {...frame} />
-      {children}
+      <ScrollerContext value={ref}>{children}</ScrollerContext>
     </KeyboardAwareScrollView>,
   );
 }

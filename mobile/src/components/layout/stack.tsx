@@ -1,7 +1,9 @@
+import type { Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { space } from '@/theme/tokens';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof space;
 }
 

@@ -1,9 +1,10 @@
 import { useIsFocused } from 'expo-router';
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import { makeStyles, OnSurfaceContext, sheetThemeOf, ThemeContext, useTheme } from '@/theme/theme';
 import { radius, size, space } from '@/theme/tokens';
 import { IconButton } from '../controls/button';
+import { ScrollerContext } from '../forms/reveal';
 import { Column, Inline } from '../layout/stack';
 import { Heading, Text } from '../text';
 import { SheetFrame } from './sheet-frame';
@@ -35,6 +36,7 @@ function Header({ title, fact, onClose }: SheetProps) {
 }
 
 function Body({ tall, footer, children }: SheetProps) {
+  const scroller = useRef<ScrollView>(null);
   const styles = useStyles();
   return (
     <OnSurfaceContext value={false}>
@@ -43,11 +45,12 @@ function Body({ tall, footer, children }: SheetProps) {
           <View style={[styles.fill, styles.body]}>{children}</View>
         ) : (
           <ScrollView
+            ref={scroller}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
             contentContainerStyle={styles.body}
           >
-            {children}
+            <ScrollerContext value={scroller}>{children}</ScrollerContext>
           </ScrollView>
         )}
         {footer ? <Column style={styles.footer}>{footer}</Column> : null}

@@ -1,43 +1,37 @@
 import { signOut } from '@tracker/client/account';
-import { bodyForm, trainingForm } from '@tracker/domain/program/edit/forms';
-import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
-import type { Unit } from '@tracker/domain/schema/athlete';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import type { z } from 'zod';
+import type { trainingForm } from '@tracker/domain/program/edit/forms';
+import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
+import type { Unit } from '@tracker/domain/schema/athlete';
 import { Button } from '@/components/controls/button';
-import { useZodForm } from '@/components/forms/form';
 import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/text';
 import { deviceTimeZone } from '@/services/time-zone';
-import { now, useToday } from '@/state/clock';
+import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useReadLogbook } from '@/state/logbook';
 import { useAppDispatch } from '@/state/store';
 import { BodyFields } from './body-fields';
 import { DaysField, TrainingFields } from './training-fields';
+import { useDraft } from './use-draft';
 import { WeekPreview } from './week-preview';
 
 export function OnboardingScreen() {
   const dispatch = useAppDispatch();
   const commit = useCommit();
   const readLogbook = useReadLogbook();
-  const [step, setStep] = useState<1 | 2 | 3>(1);
-  const [unit, setUnit] = useState<Unit>('kg');
-  const bodySchema = bodyForm(unit, useToday());
-  // Both forms live here, so that going back keeps the answers.
-  const body = useZodForm(bodySchema, { birthYear: '', heightCm: '', weightKg: '' });
-  const training = useZodForm(trainingForm, { equipment: [], daysPerWeek: 4 });
+  const { step, setStep, unit, setUnit, bodySchema, body, training, forget } = useDraft();
 
   const changeUnit = (next: Unit) => {
     setUnit(next);
-    body.clearErrors('weightKg');
+    body.clearErrors(['heightCm', 'weightKg']);
   };
   const finish = (choices: z.output<typeof trainingForm>) => {
     const answers = { ...bodySchema.parse(body.getValues()), ...choices };
-    commit(
-      completeOnboarding(readLogbook(), { ...answers, unit, timeZone: deviceTimeZone() }, now()),
-    );
+    const whole = { ...answers, unit, timeZone: deviceTimeZone() };
+    if (commit(completeOnboarding(readLogbook(), whole, now()))) forget();
   };
 
   const frame = { fact: `Step ${step} of 3` };

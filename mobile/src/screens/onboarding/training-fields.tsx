@@ -1,6 +1,8 @@
+import { useController, type Control } from 'react-hook-form';
+import type { z } from 'zod';
 import type { trainingForm } from '@tracker/domain/program/edit/forms';
-import { FACILITY_LABELS, GOAL_LABELS, LEVEL_LABELS } from '@tracker/domain/program/labels';
 import { SPLITS } from '@tracker/domain/program/generate/splits';
+import { FACILITY_LABELS, GOAL_LABELS, LEVEL_LABELS } from '@tracker/domain/program/labels';
 import {
   FACILITIES,
   GOALS,
@@ -9,13 +11,11 @@ import {
   type Goal,
   type Level,
 } from '@tracker/domain/schema/athlete';
-import { useController, type Control } from 'react-hook-form';
-import type { z } from 'zod';
+import { ChoiceRow } from '@/components/controls/choice-row';
+import { optionsOf } from '@/components/controls/options';
 import { Field } from '@/components/forms/field';
 import { FormChips } from '@/components/forms/form';
-import { Icon } from '@/components/icon';
-import { optionsOf } from '@/components/controls/options';
-import { Row } from '@/components/layout/row';
+import { useRevealingRef } from '@/components/forms/reveal';
 import { Surface } from '@/components/layout/surface';
 
 type Training = z.infer<typeof trainingForm>;
@@ -41,28 +41,6 @@ const FACILITY_FACTS: Record<Facility, string> = {
   bodyweight: 'With a bar to hang from',
 };
 
-interface ChoiceRowProps {
-  role: 'radio' | 'checkbox';
-  title: string;
-  subtitle: string;
-  checked: boolean;
-  onPress: () => void;
-}
-
-function ChoiceRow({ checked, ...row }: ChoiceRowProps) {
-  const [on, off] =
-    row.role === 'radio'
-      ? (['checkmark-circle', 'ellipse-outline'] as const)
-      : (['checkbox', 'square-outline'] as const);
-  return (
-    <Row
-      {...row}
-      aria-checked={checked}
-      accessory={<Icon name={checked ? on : off} size={24} tone={checked ? 'text' : 'caption'} />}
-    />
-  );
-}
-
 interface RadioFieldProps<Name extends 'goal' | 'level'> extends TrainingFieldsProps {
   name: Name;
   label: string;
@@ -79,7 +57,7 @@ function RadioField<Name extends 'goal' | 'level'>({
 }: RadioFieldProps<Name>) {
   const { field, fieldState } = useController({ control, name });
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field ref={useRevealingRef(field.ref)} label={label} error={fieldState.error?.message}>
       <Surface role="radiogroup" aria-label={label}>
         {options.map(({ value, label: title }) => (
           <ChoiceRow
@@ -101,7 +79,7 @@ function EquipmentField({ control }: TrainingFieldsProps) {
   const toggle = (toggled: Facility) =>
     field.onChange(FACILITIES.filter((each) => field.value.includes(each) !== (each === toggled)));
   return (
-    <Field label="Equipment" error={fieldState.error?.message}>
+    <Field ref={useRevealingRef(field.ref)} label="Equipment" error={fieldState.error?.message}>
       <Surface role="group" aria-label="Equipment">
         {FACILITIES.map((facility) => (
           <ChoiceRow

@@ -1,15 +1,16 @@
-import { isSubscribedTo, TIER_LABELS, trialEndFrom, type PaidTier } from '@tracker/domain/billing';
-import { FEATURE_TIERS, TRIAL_DAYS } from '@tracker/domain/tiers';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { isSubscribedTo, TIER_LABELS, trialEndFrom, type PaidTier } from '@tracker/domain/billing';
+import { FEATURE_TIERS, TRIAL_DAYS } from '@tracker/domain/tiers';
 import { Button } from '@/components/controls/button';
 import { Chips } from '@/components/controls/chips';
 import { Screen } from '@/components/layout/screen';
-import { ErrorText, Text } from '@/components/text';
 import { goBack } from '@/components/layout/top-bar';
+import { ErrorText, Text } from '@/components/text';
 import { useNow } from '@/state/clock';
 import { useEntitlement, useTier } from '@/state/feature';
+import { CancelButton } from './cancel-button';
 import { Comparison } from './comparison';
 import { describeEnd, FEATURE_LABELS, FEATURES, formatEnd } from './plans';
 import { SimulatedStore } from './simulated-store';
@@ -24,7 +25,7 @@ export function PaywallScreen() {
   const entitlement = useEntitlement();
   const tier = useTier();
   const { at } = useNow();
-  const { hasTrial, isBusy, problem, purchase, restore } = usePurchases();
+  const { hasTrial, isBusy, problem, purchase, cancel, restore } = usePurchases();
   const [chosen, setChosen] = useState<PaidTier>(
     feature ? FEATURE_TIERS[feature] : tier === 'free' ? 'pro' : 'elite',
   );
@@ -32,7 +33,11 @@ export function PaywallScreen() {
   const name = TIER_LABELS[chosen];
   const isHeld = isSubscribedTo(entitlement, chosen);
   const offer = hasTrial ? `Try ${name} free for ${TRIAL_DAYS} days` : `Subscribe to ${name}`;
-  const terms = hasTrial ? `The trial ends ${formatEnd(trialEndFrom(at))}. ` : '';
+  const isSubscribed = tier !== 'free' && isSubscribedTo(entitlement, tier);
+  const trialEnd = hasTrial ? trialEndFrom(at) : tier !== 'free' && entitlement.expiresAt;
+  const terms = trialEnd
+    ? `The trial ends by itself on ${formatEnd(trialEnd)}, with nothing to cancel. `
+    : 'Cancel here at any time. ';
   return (
     <Screen
       title={feature ? FEATURE_LABELS[feature] : 'Subscription'}
@@ -59,6 +64,7 @@ export function PaywallScreen() {
       <Comparison chosen={chosen} />
       <SimulatedStore />
       <Button kind="text" label="Restore purchases" disabled={isBusy} onPress={restore} />
+      {isSubscribed && <CancelButton tier={tier} disabled={isBusy} onCancel={cancel} />}
     </Screen>
   );
 }

@@ -18,7 +18,8 @@ export const FEATURES = Object.keys(FEATURE_LABELS) as Feature[];
 export const formatEnd = (at: number) => format(at, 'd MMM');
 
 /** When a tier ends or ended, if it has an end. */
-export function describeEnd({ tier, expiresAt }: Entitlement, hasLapsed: boolean) {
+export function describeEnd({ tier, expiresAt, cancelled }: Entitlement, hasLapsed: boolean) {
   if (expiresAt === null) return undefined;
+  if (cancelled) return `${TIER_LABELS[tier]} cancelled ${formatEnd(expiresAt)}`;
   return `${TIER_LABELS[tier]} trial ${hasLapsed ? 'ended' : 'ends'} ${formatEnd(expiresAt)}`;
 }

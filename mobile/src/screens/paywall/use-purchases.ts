@@ -1,9 +1,10 @@
+import { useEffect, useMemo, useState } from 'react';
 import { afterRestore, TIER_LABELS, type PaidTier } from '@tracker/domain/billing';
+import { withLockouts } from '@tracker/domain/lockouts';
 import type { Entitlement } from '@tracker/domain/schema/athlete';
 import { entitlementOf } from '@tracker/domain/tiers';
-import { useEffect, useMemo, useState } from 'react';
-import { announce } from '@/services/announce';
 import { goBack } from '@/components/layout/top-bar';
+import { announce } from '@/services/announce';
 import type { BillingResult } from '@/services/billing';
 import { haptics } from '@/services/haptics';
 import { localBilling } from '@/services/local-billing';
@@ -21,7 +22,7 @@ const PROBLEMS = {
   nothing: 'No purchases to restore.',
 };
 
-/** The only place that writes the entitlement: after a purchase or a successful restore. */
+/** The only place that writes the entitlement: after a purchase, a cancellation or a restore. */
 export function usePurchases() {
   const dispatch = useAppDispatch();
   const billing = useMemo(() => dispatch(localBilling()), [dispatch]);
@@ -46,9 +47,9 @@ export function usePurchases() {
     if (result.status !== 'done') return setProblem(result.status);
     const stored = toStore(result.entitlement);
     if (!stored) return setProblem('nothing');
-    commit([stored]);
+    commit([withLockouts(readLogbook(), stored, now().date)]);
     haptics.success();
-    announce(`${TIER_LABELS[stored.tier]} is active`);
+    announce(`${TIER_LABELS[stored.tier]} is ${stored.cancelled ? 'cancelled' : 'active'}`);
     goBack();
   }
 
@@ -62,6 +63,11 @@ export function usePurchases() {
       transact(
         () => billing.purchase(tier),
         (bought) => ({ ...held(), ...bought }),
+      ),
+    cancel: () =>
+      transact(
+        () => billing.cancel(),
+        (ended) => ({ ...held(), ...ended }),
       ),
     restore: () =>
       transact(

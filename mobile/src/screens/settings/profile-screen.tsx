@@ -1,6 +1,8 @@
+import type { z } from 'zod';
 import { profileOf } from '@tracker/domain/logbook/settings';
 import { keepingPastGoals } from '@tracker/domain/nutrition/basis';
 import { bodyForm, trainingForm } from '@tracker/domain/program/edit/forms';
+import { textsOfHeight, typedHeight } from '@tracker/domain/program/edit/height';
 import { SPLITS } from '@tracker/domain/program/generate/splits';
 import {
   FACILITY_LABELS,
@@ -10,9 +12,9 @@ import {
 } from '@tracker/domain/program/labels';
 import { FACILITIES, GOALS, LEVELS, SEXES, type Profile } from '@tracker/domain/schema/athlete';
 import { optionsOf } from '@/components/controls/options';
-import { FieldPair } from '@/components/forms/field-pair';
 import { FormChips, FormField, FormMultiChips, useZodForm } from '@/components/forms/form';
 import { Text } from '@/components/text';
+import { HeightField } from '@/screens/onboarding/height-field';
 import { useToday } from '@/state/clock';
 import { useLogbook, useLogbookSelector, useUnit } from '@/state/logbook';
 import { FormPage } from './form-page';
@@ -22,30 +24,26 @@ const DAY_COUNTS = SPLITS.map(({ days }) => ({ value: days, label: String(days) 
 function ProfileForm({ profile }: { profile: Profile }) {
   const logbook = useLogbook();
   const today = useToday();
-  const schema = bodyForm(useUnit(), today).omit({ weightKg: true }).extend(trainingForm.shape);
+  const unit = useUnit();
+  const schema = bodyForm(unit, today).omit({ weightKg: true }).extend(trainingForm.shape);
   const form = useZodForm(schema, {
     ...profile,
     birthYear: String(profile.birthYear),
-    heightCm: String(profile.heightCm),
+    heightCm: textsOfHeight(profile.heightCm),
   });
   const { control } = form;
+  const toChanges = (values: z.output<typeof schema>) => {
+    // A height that was only shown in inches is not rounded to them.
+    const isAsShown =
+      values.heightCm === typedHeight(unit).safeParse(textsOfHeight(profile.heightCm)).data;
+    const heightCm = isAsShown ? profile.heightCm : values.heightCm;
+    return keepingPastGoals(logbook, [{ ...profile, ...values, heightCm }], today);
+  };
   return (
-    <FormPage
-      title="Profile"
-      form={form}
-      toChanges={(values) => keepingPastGoals(logbook, [{ ...profile, ...values }], today)}
-    >
+    <FormPage title="Profile" form={form} toChanges={toChanges}>
       <FormChips control={control} name="sex" label="Sex" options={optionsOf(SEXES, SEX_LABELS)} />
-      <FieldPair>
-        <FormField control={control} name="birthYear" label="Birth year" inputMode="numeric" />
-        <FormField
-          control={control}
-          name="heightCm"
-          label="Height"
-          suffix="cm"
-          inputMode="decimal"
-        />
-      </FieldPair>
+      <FormField control={control} name="birthYear" label="Birth year" inputMode="numeric" />
+      <HeightField control={control} unit={unit} />
       <FormChips
         control={control}
         name="goal"

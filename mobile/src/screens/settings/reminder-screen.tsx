@@ -1,25 +1,18 @@
-import { firstReminderDays, reminderOf } from '@tracker/domain/reminder';
-import type { Reminder } from '@tracker/domain/schema/athlete';
-import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { Linking } from 'react-native';
+import { reminderOf, reminderOnDays, reminderTurnedOn } from '@tracker/domain/reminder';
+import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { Button } from '@/components/controls/button';
-import { MultiChips } from '@/components/controls/chips';
+import { ChoiceRow } from '@/components/controls/choice-row';
+import { SwitchRow } from '@/components/controls/switch-row';
 import { DateTimeField } from '@/components/forms/date-time-field';
 import { Field } from '@/components/forms/field';
 import { Screen } from '@/components/layout/screen';
 import { Surface } from '@/components/layout/surface';
-import { SwitchRow } from '@/components/controls/switch-row';
 import { Text } from '@/components/text';
 import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useLogbookSelector, useReadLogbook } from '@/state/logbook';
 import { usePermission } from './use-permission';
-
-const WEEKDAYS = WEEKDAY_NAMES.map((name, value) => ({
-  value,
-  label: name.slice(0, 3),
-  spoken: name,
-}));
 
 export function ReminderScreen() {
   const commit = useCommit();
@@ -27,11 +20,15 @@ export function ReminderScreen() {
   const reminder = useLogbookSelector(reminderOf);
   const { permission, isBlocked, request } = usePermission();
   const isOn = reminder.days.length > 0;
-  const change = (fields: Partial<Reminder>) => commit([{ ...reminder, ...fields }]);
+  const setDays = (days: number[]) => commit([reminderOnDays(reminder, days)]);
+  const toggle = (toggled: number) =>
+    setDays(
+      [...WEEKDAY_NAMES.keys()].filter((day) => reminder.days.includes(day) !== (day === toggled)),
+    );
 
   const turnOn = async () => {
     await request();
-    change({ days: firstReminderDays(readLogbook(), now().date) });
+    commit([reminderTurnedOn(readLogbook(), now().date)]);
   };
 
   return (
@@ -41,7 +38,7 @@ export function ReminderScreen() {
           title="Remind me to train"
           subtitle={permission === 'unsupported' ? 'On your phone, not in a browser' : undefined}
           value={isOn}
-          onChange={(on) => (on ? turnOn() : change({ days: [] }))}
+          onChange={(on) => (on ? turnOn() : setDays([]))}
         />
       </Surface>
       {isOn && isBlocked && (
@@ -59,21 +56,25 @@ export function ReminderScreen() {
       )}
       {isOn && (
         <>
-          <Field label="Days">
-            <MultiChips
-              fill
-              label="Days"
-              options={WEEKDAYS}
-              values={reminder.days}
-              onChange={(days) => change({ days })}
-            />
-          </Field>
           <DateTimeField
             mode="time"
             label="Time"
             value={reminder.time}
-            onChange={(time) => change({ time })}
+            onChange={(time) => commit([{ ...reminder, time }])}
           />
+          <Field label="Days">
+            <Surface role="group" aria-label="Days">
+              {WEEKDAY_NAMES.map((name, day) => (
+                <ChoiceRow
+                  key={name}
+                  role="checkbox"
+                  title={name}
+                  checked={reminder.days.includes(day)}
+                  onPress={() => toggle(day)}
+                />
+              ))}
+            </Surface>
+          </Field>
         </>
       )}
     </Screen>

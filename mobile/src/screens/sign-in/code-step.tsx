@@ -5,6 +5,7 @@ import { Button } from '@/components/controls/button';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { Screen } from '@/components/layout/screen';
 import { announce } from '@/services/announce';
+import { awaitedCode } from '@/services/awaited-code';
 import { useAppDispatch } from '@/state/store';
 
 const schema = z.object({ code: signInCode });
@@ -14,7 +15,8 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
   const form = useZodForm(schema, { code: '' });
   const submit = form.handleSubmit(async ({ code }) => {
     const outcome = await dispatch(signIn(email, code));
-    if (!outcome.ok) form.setError('code', { message: outcome.message });
+    if (outcome.ok) await awaitedCode.forget();
+    else form.setError('code', { message: outcome.message });
   });
   const resend = async () => {
     const outcome = await dispatch(requestCode(email));
