@@ -73,9 +73,9 @@ function measureFor(latest: SetLog, { loading }: Exercise, unit: Unit): Measure 
 }
 
 /** A lift's curve, through the days that tell its strength and by the way it was last trained. */
-export function liftSeries(log: LiftLog): Series {
+export function liftSeries(log: LiftLog, mostDays = log.count): Series {
   const { logbook, setup } = log;
-  const days = tellingDays(lastDays(log, log.count), setup.loading);
+  const days = tellingDays(lastDays(log, mostDays), setup.loading);
   const latest = lastOf(days)?.top;
   if (!latest) return { name: 'Estimated 1RM', unit: unitOf(logbook), points: [] };
   const { name, unit, pointOf } = measureFor(latest, setup.exercise, unitOf(logbook));

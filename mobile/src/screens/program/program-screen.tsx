@@ -99,7 +99,7 @@ export function ProgramScreen() {
         <Row chevron title="Rebuild program" onPress={() => setSheet('rebuild')} />
       </Rows>
       {sheet === 'name' && <NameSheet onSave={create} onClose={close} />}
-      {sheet === 'sets' && <WeeklySetsSheet sets={weeklySets} onClose={close} />}
+      {sheet === 'sets' && <WeeklySetsSheet first="Planned" onClose={close} />}
       {sheet === 'rebuild' && profile && <RebuildSheet profile={profile} onClose={close} />}
     </Screen>
   );

@@ -1,20 +1,22 @@
+import { router } from 'expo-router';
+import { useMemo, type ReactNode } from 'react';
+import { recordsSetIn } from '@tracker/domain/analysis/records';
+import { repsOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { LocalDate } from '@tracker/domain/calendar';
 import { groupBy } from '@tracker/domain/collections';
-import { recordsSetIn } from '@tracker/domain/analysis/records';
-import { minutesOf } from '@tracker/domain/logbook/sessions';
-import { repsOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { History, Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
+import { minutesOf } from '@tracker/domain/logbook/sessions';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatDate, formatMinutes } from '@tracker/domain/wording/dates';
 import { formatWeight } from '@tracker/domain/wording/loads';
 import { countOf } from '@tracker/domain/wording/numbers';
-import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Empty } from '@/components/layout/empty';
 import { ListHeading } from '@/components/layout/list-heading';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
+import { Surface } from '@/components/layout/surface';
+import { WeeklySetsSheet } from '@/screens/program/weekly-sets-sheet';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
@@ -61,6 +63,18 @@ function SessionRow({ logbook, logged, today }: SessionRowProps) {
   );
 }
 
+function SetsByMuscle() {
+  const [isOpen, setOpen] = useState(false);
+  return (
+    <>
+      <Surface>
+        <Row chevron title="Sets by muscle" onPress={() => setOpen(true)} />
+      </Surface>
+      {isOpen && <WeeklySetsSheet first="This week" onClose={() => setOpen(false)} />}
+    </>
+  );
+}
+
 export function HistoryTab({ tabs }: { tabs: ReactNode }) {
   const logbook = useLogbook();
   const today = useToday();
@@ -93,9 +107,12 @@ export function HistoryTab({ tabs }: { tabs: ReactNode }) {
     >
       {tabs}
       {items.length > 0 && (
-        <ChartGate title="Weekly volume">
-          <VolumeChart logbook={logbook} />
-        </ChartGate>
+        <>
+          <ChartGate title="Weekly volume">
+            <VolumeChart logbook={logbook} />
+          </ChartGate>
+          <SetsByMuscle />
+        </>
       )}
     </ListScreen>
   );

@@ -52,3 +52,19 @@ test('a day of many loads leads with its best set, and lists them all below', as
   expect(screen.getByText('100 kg × 5')).toBeOnTheScreen();
   expect(screen.getByText('90 kg × 5; 100 kg × 5; 80 kg × 5')).toBeOnTheScreen();
 });
+
+test('records are searched in gym shorthand, and sets done are counted by muscle', async () => {
+  const rdl = session(TODAY, [{ of: 'romanian-deadlift', kg: 100, reps: [8, 8, 8] }]);
+  await renderScreen(ProgressScreen, { records: [...records, rdl] });
+  fireEvent.changeText(screen.getByLabelText('Search records'), 'rdl');
+  await advance(20);
+  expect(screen.getByText('Romanian deadlift')).toBeOnTheScreen();
+  expect(screen.queryByText('Bench press')).toBeNull();
+
+  await press('tab', 'History');
+  await press('button', /Sets by muscle/);
+  expect(screen.getByText('3')).toBeOnTheScreen();
+  await press('radio', 'Last week');
+  expect(screen.queryByText('3')).toBeNull();
+  expect(screen.getByText('1')).toBeOnTheScreen();
+});

@@ -1,41 +1,97 @@
+import { router } from 'expo-router';
+import { useState, type ReactNode } from 'react';
+import { readLift } from '@tracker/domain/analysis/lift-log';
 import { allPersonalRecords } from '@tracker/domain/analysis/records';
+import { liftSeries } from '@tracker/domain/analysis/series';
+import type { LocalDate } from '@tracker/domain/calendar';
+import { searchExercises } from '@tracker/domain/catalog/search';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { wordOtherBest } from '@tracker/domain/wording/records';
-import { router } from 'expo-router';
-import { type ReactNode } from 'react';
+import { unbroken } from '@tracker/domain/wording/unbroken';
+import { Sparkline } from '@/components/charts/sparkline';
+import { TextField } from '@/components/forms/text-field';
 import { Empty } from '@/components/layout/empty';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
+import { Span } from '@/components/text';
 import { useToday } from '@/state/clock';
-import { useLogbook, useUnit } from '@/state/logbook';
+import { useFeature } from '@/state/feature';
+import { useLogbook } from '@/state/logbook';
+
+/** About three months of a weekly lift. */
+const SPARKLINE_DAYS = 12;
+
+type Standing = ReturnType<typeof allPersonalRecords>[number];
+
+interface RecordRowProps extends Standing {
+  logbook: Logbook;
+  today: LocalDate;
+  hasChart: boolean;
+}
+
+function RecordRow({ exercise, record, logbook, today, hasChart }: RecordRowProps) {
+  const unit = unitOf(logbook);
+  const points = hasChart
+    ? liftSeries(readLift(logbook, exercise.id, today), SPARKLINE_DAYS).points
+    : [];
+  return (
+    <Row
+      title={exercise.name}
+      subtitle={
+        <>
+          <Span tone="text">{unbroken(formatSet(record.top, unit, exercise.loading))}</Span>
+          {` on ${formatShortDate(record.dated(record.top).date, today)}\n`}
+          {unbroken(wordOtherBest(record, unit, today))}
+        </>
+      }
+      accessory={points.length > 1 && <Sparkline values={points.map(({ value }) => value)} />}
+      onPress={() => router.push(`/records/${exercise.id}`)}
+    />
+  );
+}
 
 export function RecordsTab({ tabs }: { tabs: ReactNode }) {
   const logbook = useLogbook();
-  const unit = useUnit();
   const today = useToday();
-  const records = allPersonalRecords(logbook);
+  const { allowed } = useFeature('charts');
+  const [text, setText] = useState('');
+  const all = allPersonalRecords(logbook);
+  const byId = new Map(all.map((standing) => [standing.exercise.id, standing]));
+  const found = text.trim()
+    ? searchExercises(logbook, { text }).flatMap(({ id }) => byId.get(id) ?? [])
+    : all;
   return (
     <ListScreen
       title="Progress"
       list={{
-        data: records,
+        data: found,
         keyExtractor: ({ exercise }) => exercise.id,
-        ListEmptyComponent: (
+        ListEmptyComponent: all.length ? (
+          <Empty title="No lift found" message="Only lifts that you have logged are here." />
+        ) : (
           <Empty title="No records yet" message="A lift’s first session sets its baseline." />
         ),
-        renderItem: ({ item: { exercise, record } }) => (
-          <Row
-            title={exercise.name}
-            subtitle={wordOtherBest(record, unit, today)}
-            value={formatSet(record.top, unit, exercise.loading)}
-            detail={formatShortDate(record.dated(record.top).date, today)}
-            onPress={() => router.push(`/records/${exercise.id}`)}
-          />
+        renderItem: ({ item }) => (
+          <RecordRow {...item} logbook={logbook} today={today} hasChart={allowed} />
         ),
       }}
     >
       {tabs}
+      {all.length > 0 && (
+        <TextField
+          label="Search records"
+          hideLabel
+          icon="search"
+          placeholder="Search records"
+          inputMode="search"
+          autoCorrect={false}
+          value={text}
+          onChangeText={setText}
+        />
+      )}
     </ListScreen>
   );
 }
