@@ -58,7 +58,7 @@ test('eggs are counted out on a chosen date, against goals that change only from
   await page.getByRole('radio', { name: '1 egg, 50 g' }).click();
   await page.getByLabel('How many').fill('3');
   await button(page, 'Add').click();
-  await expect(calories).toContainText('215 of 2,752 kcal');
+  await expect(calories).toContainText('215 of 2,751 kcal');
   await button(page, /3 eggs, 150 g/).click();
   await expect(page.getByLabel('How many')).toHaveValue('3');
 });

@@ -40,7 +40,7 @@ test('a weigh-in 2 kg away moves the nutrition goals', async ({ page, world }) =
   await button(page, 'Add weigh-in').click();
   await page.getByRole('textbox', { name: 'Weight' }).fill('82');
   await button(page, 'Save').click();
-  await expect(page.getByText('Body weight, up 2')).toBeVisible();
+  await expect(page.getByText('Body weight, trend up 2')).toBeVisible();
 
   await openTab(page, 'Nutrition');
   await expect(page.getByRole('group', { name: 'Protein' })).toContainText('of 164 g');

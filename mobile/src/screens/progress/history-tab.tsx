@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useMemo, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { recordsSetIn } from '@tracker/domain/analysis/records';
 import { repsOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { LocalDate } from '@tracker/domain/calendar';
