@@ -46,7 +46,10 @@ test('the trend keeps up with a steady loss, to its last day', () => {
 });
 
 test('the trend is a number near the readings, whatever the gaps', () => {
-  const step = fc.tuple(fc.constantFrom(1, 2, 7, 60, 265, 270, 900), fc.integer({ min: 78, max: 82 }));
+  const step = fc.tuple(
+    fc.constantFrom(1, 2, 7, 60, 265, 270, 900),
+    fc.integer({ min: 78, max: 82 }),
+  );
   fc.assert(
     fc.property(fc.array(step, { maxLength: 10 }), (steps) => {
       let date = '2001-01-01';

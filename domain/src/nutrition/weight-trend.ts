@@ -25,16 +25,24 @@ function levelOn(day: number, readings: readonly Reading[]) {
     sum(readings.map((each, place) => (pulls[place] ?? 0) * figureOf(each))) / sum(pulls);
   const [midDay, midKg] = [averageOf((each) => each.day), averageOf((each) => each.weightKg)];
   const spread = averageOf((each) => (each.day - midDay) ** 2);
-  const kgPerDay = spread && averageOf((each) => (each.day - midDay) * (each.weightKg - midKg)) / spread;
+  const kgPerDay =
+    spread && averageOf((each) => (each.day - midDay) * (each.weightKg - midKg)) / spread;
   return midKg + kgPerDay * (day - midDay);
 }
 
 /** Each weigh-in with the trend that it scatters around. */
 export function bodyWeightSeries(logbook: Logbook): Series {
   const unit = unitOf(logbook);
-  const readings = weighInsOf(logbook).map(({ id, weightKg }) => ({ date: id, day: dayNumber(id), weightKg }));
+  const readings = weighInsOf(logbook).map(({ id, weightKg }) => ({
+    date: id,
+    day: dayNumber(id),
+    weightKg,
+  }));
   const points = readings.map(({ date, day, weightKg }, place) => {
-    const around = readings.slice(Math.max(0, place - SMOOTHING_REACH), place + SMOOTHING_REACH + 1);
+    const around = readings.slice(
+      Math.max(0, place - SMOOTHING_REACH),
+      place + SMOOTHING_REACH + 1,
+    );
     return { date, value: bodyWeightIn(weightKg, unit), trend: fromKg(levelOn(day, around), unit) };
   });
   return { name: 'Body weight', unit, points };

@@ -78,7 +78,7 @@ function SetsByMuscle() {
 export function HistoryTab({ tabs }: { tabs: ReactNode }) {
   const logbook = useLogbook();
   const today = useToday();
-  const items = useMemo(() => itemsOf(logbook.history), [logbook.history]);
+  const items = itemsOf(logbook.history);
   return (
     <ListScreen
       title="Progress"
