@@ -13,6 +13,8 @@ export type Access = { mode: 'local' } | { mode: 'hosted'; sendCode: SendCode };
 export interface ModelSettings {
   url: string;
   name: string;
+  /** Sent as a bearer token. */
+  key?: string;
 }
 
 /** Runs inside the transaction of some pushes, with the records that they changed. */

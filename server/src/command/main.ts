@@ -11,7 +11,7 @@ const USAGE = `Usage: workout-progress-tracker <command>
   restore FILE   Fill an empty database from a backup.
   new-epoch      After a restore by other means: make devices send everything again.
 
-Settings: PORT, HOST, DATA_DIR, DATABASE_URL, TRUST_PROXY, MODEL_URL, MODEL_NAME, LOG_LEVEL`;
+Settings: PORT, HOST, DATA_DIR, DATABASE_URL, TRUST_PROXY, MODEL_URL, MODEL_NAME, MODEL_KEY, LOG_LEVEL`;
 
 /** The package holds the web app beside this file. */
 const WEB_ROOT = fileURLToPath(new URL('web', import.meta.url));

@@ -35,6 +35,9 @@ it.each([
   ],
   [{ MODEL_URL: 'http://127.0.0.1:8080/v1' }, /^MODEL_NAME must be set/],
   [{ HOST: '0.0.0.0' }, /^TRUST_PROXY must be set together with HOST/],
+  [{ MODEL_URL: 'http://ada:secret@127.0.0.1' }, /^MODEL_URL must hold no [^@]* MODEL_KEY$/],
+  [{ MODEL_URL: 'http://127.0.0.1/v1?key=secret' }, /^MODEL_URL must hold no [^=]* MODEL_KEY$/],
+  [{ MODEL_KEY: 'two\nlines' }, /^MODEL_KEY must be one word of plain characters$/],
   [{ TRUST_PROXY: 'true' }, /^TRUST_PROXY must list/],
 ])('refuses to host with %o', (env, message) => {
   expect(() => hostedSettings({ ...MAIL, ...env }, '/data')).toThrow(message);

@@ -20,8 +20,21 @@ const common = z.object({
     .max(65_535, PORT_HINT)
     .default(3000),
   DATA_DIR: z.string().optional(),
-  MODEL_URL: address(/^https?$/, 'must be an http:// or https:// address').optional(),
+});
+
+const model = z.object({
+  MODEL_URL: address(/^https?$/, 'must be an http:// or https:// address')
+    .refine(
+      (url) => !/^[^/]*\/\/[^/]*@|[?#]/.test(url),
+      'must hold no user name, password or query: put a key in MODEL_KEY',
+    )
+    .optional(),
   MODEL_NAME: z.string().optional(),
+  MODEL_KEY: z
+    .string()
+    .trim()
+    .regex(/^[!-~]+$/, 'must be one word of plain characters')
+    .optional(),
 });
 
 const storage = common.pick({ DATA_DIR: true }).extend({
@@ -56,11 +69,16 @@ function read<Settings>(schema: z.ZodType<Settings>, env: Environment) {
 const sqliteFile = (env: Environment, folder: string) =>
   join(resolve(env.INIT_CWD ?? '', folder), 'tracker.sqlite');
 
-function commonSettings(env: Environment) {
-  const { PORT: port, MODEL_URL: url, MODEL_NAME: name } = read(common, env);
+export function modelSettings(env: Environment): ServerOptions['model'] {
+  const { MODEL_URL: url, MODEL_NAME: name, MODEL_KEY: key } = read(model, env);
   if (url && !name) throw new Error('MODEL_NAME must be set together with MODEL_URL');
-  return { port, model: url && name ? { url, name } : undefined };
+  return url && name ? { url, name, key } : undefined;
 }
+
+const commonSettings = (env: Environment) => ({
+  port: read(common, env).PORT,
+  model: modelSettings(env),
+});
 
 /** `DATABASE_URL` is ignored: left in a shell, it must not open real accounts to the local code. */
 export const localSettings = (env: Environment, defaultFolder: string): ServerOptions => ({
