@@ -68,12 +68,14 @@ test('an exercise’s name stays text, and the report can be read offline', asyn
   );
   await world.begin(profile(), tier('elite'), own, ...sessions);
   await openReports(page);
-  await expect(page.getByText(`${name} improved.`)).toBeVisible();
+  await expect(page.getByText(`${name} set a record.`)).toBeVisible();
 
   await context.setOffline(true);
   await expect(page.getByText('Saved reports can be read')).toBeVisible();
   await openWeek(page);
-  await expect(page.getByText(`${name} went up from 60 kg to 61 kg.`)).toBeVisible();
+  await expect(page.getByText(/Best 61\skg\s×\s8/)).toBeVisible();
+  await button(page, `How is ${name} going?`).click();
+  await expect(page.getByRole('dialog').getByText('Latest sessions')).toBeVisible();
   await expect(page.locator('a[href*="//y"], [role=link], b')).toHaveCount(0);
 });
 

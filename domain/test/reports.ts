@@ -10,13 +10,19 @@ import type { PeriodKind } from '../src/schema/report';
 export function reportOn(logbook: Logbook, kind: PeriodKind, date: string, today?: string) {
   const period = periodAround(kind, date);
   const written = composeReport(draftReport(logbook, period, today ?? addDays(period.last, 1)));
-  const { verdict, sections } = written.content;
+  const { verdict, sections, questions } = written.content;
+  const section = (name: string) => sections.find(({ heading }) => heading === name);
   return {
     record: readyReport(period, written, 0),
     text: written.text,
     verdict,
-    headings: sections.map(({ heading }) => heading),
+    questions,
     actions: sections.flatMap(({ actions = [] }) => actions),
-    section: (name: string) => sections.find(({ heading }) => heading === name),
+    section,
+    /** A section's rows, each as its name and its lines. */
+    rows(name: string) {
+      const { lifts = [], rows = [] } = section(name) ?? {};
+      return [...lifts, ...rows].map((row) => [row.name, ...row.lines]);
+    },
   };
 }

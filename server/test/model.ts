@@ -3,24 +3,32 @@ import { createServer, type IncomingHttpHeaders, type ServerResponse } from 'nod
 import { text } from 'node:stream/consumers';
 import { onTestFinished } from 'vitest';
 
-/** Answers one request, given the facts that it was asked to retell. */
-export type Behaviour = (facts: string, response: ServerResponse) => void;
+/** A job's name, and what it was given: a note, or an editor's brief. */
+type Asked = { job: string; given };
+
+export type Behaviour = (asked: Asked, response: ServerResponse) => void;
 
 const sending =
-  (contentOf: (facts: string) => string): Behaviour =>
-  (facts, response) =>
-    response.end(JSON.stringify({ choices: [{ message: { content: contentOf(facts) } }] }));
+  (contentOf: (asked: Asked) => string, finish_reason = 'stop'): Behaviour =>
+  (asked, response) =>
+    response.end(
+      JSON.stringify({ choices: [{ message: { content: contentOf(asked) }, finish_reason }] }),
+    );
 
-const retelling = (retell: (facts: string) => string) =>
-  sending((facts) => JSON.stringify({ text: retell(facts) }));
-
-const firstOf = (facts: string) => `${facts.split('.')[0]}.`;
+/** Files every note under `label`, and edits by a choice among the findings' keys. */
+export const answering = (label: string, edit: (keys: string[]) => object) =>
+  sending(({ job, given }) => {
+    if (job === 'note') return JSON.stringify({ label });
+    const keys = Object.keys(given.findings);
+    const plain = { lead: keys[0], beside: keys[1], leaveOut: [], firstActions: [] };
+    return JSON.stringify({ ...plain, ...edit(keys) });
+  });
 
 export const BEHAVIOURS = {
-  truthful: retelling((facts) => firstOf(facts).replace('has stalled', 'is stuck')),
-  inventsFigures: retelling((facts) => firstOf(facts).replace(/\.$/, ' with 999 kg.')),
-  turnsFactsAround: retelling(() => '{lift1} set a record.'),
-  brokenJson: sending(() => '{"text": "Your lifts'),
+  truthful: answering('other', () => ({})),
+  inventsFacts: answering('Squat 999 kg', () => ({ lead: 'You lifted 999 kg' })),
+  brokenJson: sending(() => '{"lead": "sta'),
+  thinksAloud: sending(() => '<think>The lifter', 'length'),
   notAModel: (_, response) => response.end('<html>Welcome</html>'),
   errors: (_, response) => response.writeHead(500).end(),
   redirects: (_, response) => response.writeHead(307, { location: '/elsewhere' }).end(),
@@ -33,7 +41,9 @@ export async function mockModel(behaviour: Behaviour) {
   const server = createServer(async (request, response) => {
     const body = await text(request);
     requests.push({ path: request.url, headers: request.headers, body });
-    mock.behaviour(JSON.parse(body).messages.at(-1).content.split('\n')[1], response);
+    const { messages, response_format } = JSON.parse(body);
+    const given = JSON.parse(messages.at(-1).content);
+    mock.behaviour({ job: response_format.json_schema.name, given }, response);
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   onTestFinished(() => void server.close().closeAllConnections());

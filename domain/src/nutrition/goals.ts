@@ -13,7 +13,11 @@ export type OwnGoals = Partial<Macros>;
 
 const ACTIVITY_FACTOR = 1.55;
 const SEX_OFFSET_KCAL: Record<Sex, number> = { male: 5, female: -161 };
-const GOAL_OFFSET_KCAL: Record<Goal, number> = { strength: 0, hypertrophy: 250, fatLoss: -400 };
+export const GOAL_OFFSET_KCAL: Record<Goal, number> = {
+  strength: 0,
+  hypertrophy: 250,
+  fatLoss: -400,
+};
 const PROTEIN_G_PER_KG = 2;
 const FAT_G_PER_KG = 0.9;
 

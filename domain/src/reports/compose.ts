@@ -1,72 +1,69 @@
 import { compact } from '../collections';
-import type { ReportContent } from '../schema/report';
-import { checkPassage, type Ruling } from './check/fact-check';
-import { sentencesOf } from './check/clauses';
-import type { Draft, Passage } from './prose/outline';
-import { escapeMarkdown, markdownOf, sentenceOf } from './prose/markdown';
+import type { ReportContent, ReportSection } from '../schema/report';
+import { listOf } from '../wording/numbers';
+import type { Draft } from './draft';
+import { applyEdit, editByRules, type Edit } from './edit';
+import { isUrgent, type Finding } from './findings/finding';
+import { markdownOf } from './markdown';
 import { titleOf } from './periods';
-import { briefOf, fill } from './prose/placeholders';
 
 export interface Written {
   text: string;
   content: ReportContent;
 }
 
-/** What a model made of a draft's passages: unchecked, with placeholders. */
-interface Retelling {
-  model: string;
-  texts: ReadonlyMap<Passage, string>;
+/** What a language model did for a report. */
+export interface ModelWork {
+  name: string;
+  hasReadNotes: boolean;
+  edit?: Edit;
 }
 
-export const passagesOf = ({ verdict, sections }: Draft) => [
-  verdict,
-  ...sections.flatMap(({ passages }) => passages),
-];
-
-export function ruleOn(passage: Passage, text: string): Ruling {
-  const ruling = checkPassage(text, briefOf(passage.facts));
-  const runsOn = ruling.isKept && passage.summary !== undefined && sentencesOf(text).length > 1;
-  return runsOn ? { isKept: false, reason: 'padding' } : ruling;
-}
-
-const builtInWording = ({ facts, summary }: Passage) =>
-  (summary ? [summary] : facts).map(sentenceOf).join(' ');
-
-/** Nothing unless the text passes the fact check. A fact that it left out follows it. */
-function checkedWording(passage: Passage, text: string | undefined) {
-  if (text === undefined) return undefined;
-  const ruling = ruleOn(passage, text);
-  if (!ruling.isKept) return undefined;
-  const leftOut = passage.summary
-    ? []
-    : passage.facts.filter((_, index) => !ruling.cited.includes(index));
-  return [fill(text, briefOf(passage.facts)), ...leftOut.map(sentenceOf)].join(' ');
-}
-
-function credit(kept: number, passages: number, model: string | undefined) {
-  if (kept === 0)
-    return { writer: 'builtIn', byline: 'Written by the built-in writer, from your log.' } as const;
-  const rest = kept < passages ? ' Passages that failed the check have the built-in wording.' : '';
-  const byline = `Written by the language model ${model} and checked against your log.${rest}`;
-  return { writer: 'model', byline } as const;
-}
-
-/** The built-in report, in which each retold passage that passes the fact check takes its place. */
-export function composeReport(draft: Draft, retelling?: Retelling): Written {
-  const passages = passagesOf(draft);
-  const checked = new Map(
-    passages.map((passage) => [passage, checkedWording(passage, retelling?.texts.get(passage))]),
-  );
-  const word = (passage: Passage) => checked.get(passage) ?? builtInWording(passage);
-  const content: ReportContent = {
-    verdict: word(draft.verdict),
-    sections: draft.sections.map(({ passages: own, note, ...section }) => ({
-      ...section,
-      body: compact([...own.map(word), note])
-        .map(escapeMarkdown)
-        .join('\n\n'),
-    })),
-    ...credit(compact([...checked.values()]).length, passages.length, retelling?.model),
+function creditFor(model: ModelWork | undefined): Pick<ReportContent, 'writer' | 'byline'> {
+  const jobs = compact([
+    model?.hasReadNotes && 'read your notes',
+    model?.edit && 'chose what leads',
+  ]);
+  if (!model || jobs.length === 0)
+    return {
+      writer: 'builtIn',
+      byline: 'Written from your log by built-in rules, with no language model.',
+    };
+  const where = 'Your notes go only to the model that your server’s host has set.';
+  return {
+    writer: 'model',
+    byline: `The language model ${model.name} ${listOf(jobs)}. Every fact is from your log. ${where}`,
   };
-  return { content, text: markdownOf(titleOf(draft.period), content) };
+}
+
+/** A month's verdict has the program's to give as well, and so room for one finding fewer. */
+function verdictOf({ programVerdict, plainVerdict }: Draft, leading: readonly Finding[]) {
+  const told = leading.filter(
+    (finding, place) => !programVerdict || place === 0 || isUrgent(finding),
+  );
+  const sentences = compact([programVerdict, ...told.map(({ headline }) => headline)]);
+  return (sentences.length > 0 ? sentences : [plainVerdict]).map((each) => `${each}.`).join(' ');
+}
+
+const isEmpty = ({ heading: _, ...parts }: ReportSection) =>
+  Object.values(parts).every((part) => !part || (Array.isArray(part) && part.length === 0));
+
+const evidenceOf = (findings: readonly Finding[]) => findings.flatMap(({ evidence }) => evidence);
+
+/** The finished report, as the model edited it or else as the rules do. */
+export function composeReport(draft: Draft, model?: ModelWork): Written {
+  const { period, sections, questions } = draft;
+  const { leading, others, actions } = applyEdit(draft, model?.edit ?? editByRules(draft));
+  const content: ReportContent = {
+    verdict: verdictOf(draft, leading),
+    sections: [
+      { heading: 'What matters', rows: evidenceOf(leading) },
+      { heading: period.kind === 'week' ? 'Next week' : 'Next', actions },
+      { heading: `Also this ${period.kind}`, rows: evidenceOf(others) },
+      ...sections,
+    ].filter((section) => !isEmpty(section)),
+    questions,
+    ...creditFor(model),
+  };
+  return { content, text: markdownOf(titleOf(period), content) };
 }

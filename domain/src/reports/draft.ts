@@ -1,19 +1,88 @@
 import type { LocalDate } from '../calendar';
+import { compact } from '../collections';
 import type { Logbook } from '../logbook/logbook';
-import { monthlyDraft } from './monthly/draft';
-import { hasContent, type Draft } from './prose/outline';
-import type { Period } from './periods';
-import { studyOf } from './study/study';
-import { weeklyDraft } from './weekly/draft';
+import type { Goal } from '../schema/athlete';
+import type { ReportAction, ReportSection } from '../schema/report';
+import { countOf } from '../wording/numbers';
+import { adviceFor } from './advice';
+import { absence, attendanceRow, comeback, deloaded } from './findings/attendance';
+import { bodyRows, weightOffGoal } from './findings/body';
+import { byPriority, type Finding } from './findings/finding';
+import { followUpRows } from './findings/follow-up';
+import { liftFindings, mainLiftRow } from './findings/lifts';
+import { noteFindings } from './findings/notes';
+import { programVerdict } from './findings/program';
+import { imbalance, lowVolume, muscleSetsOf, skipped } from './findings/volume';
+import { notesIn, type Readings } from './notes/notes';
+import { periodBefore, reportIdOf, type Period } from './periods';
+import { questionsOf } from './questions';
+import { studyOf } from './study';
 
-const DRAFTERS = { week: weeklyDraft, month: monthlyDraft };
+/** All that a report could say, before an editor has chosen. */
+export interface Draft {
+  period: Period;
+  goal: Goal;
+  /** A month's answer to whether the program works, where the lifts give one. */
+  programVerdict?: string;
+  /** For a period in which nothing stood out. */
+  plainVerdict: string;
+  lastVerdict?: string;
+  /** The most pressing first. */
+  findings: readonly Finding[];
+  /** These come first, whatever the edit. */
+  fixedActions: readonly ReportAction[];
+  /** The coach's valid actions, the most pressing first. */
+  actions: readonly ReportAction[];
+  sections: readonly ReportSection[];
+  questions: ReportSection[];
+}
 
-/**
- * The facts of a period, ranked, and the coach's advice as of `today`. Nothing for a period without
- * a session. Earlier reports are read from the logbook.
- */
-export function draftReport(logbook: Logbook, period: Period, today: LocalDate): Draft | undefined {
+/** The facts of a period and the coach's advice as of `today`. Nothing for a period without a session. */
+export function draftReport(
+  logbook: Logbook,
+  period: Period,
+  today: LocalDate,
+  readings?: Readings,
+): Draft | undefined {
   const study = studyOf(logbook, period);
-  const draft = study && DRAFTERS[period.kind](study, { logbook, today });
-  return draft && { ...draft, sections: draft.sections.filter(hasContent) };
+  if (!study) return undefined;
+  const { goal, sessions } = study;
+  const muscles = muscleSetsOf(study);
+  const gap = imbalance(study, muscles);
+  const { fatigue, ...advice } = adviceFor(study, today, readings, gap);
+  const attendance = absence(study);
+  const interruption = comeback(study) ?? deloaded(study);
+  const body = bodyRows(study);
+  return {
+    period,
+    goal,
+    programVerdict: period.kind === 'month' ? programVerdict(study) : undefined,
+    plainVerdict: sessions.length
+      ? `A steady ${period.kind}, with ${countOf(sessions.length, 'session')}`
+      : 'No set was logged',
+    lastVerdict: logbook.tables.report.get(reportIdOf(periodBefore(period)))?.content?.verdict,
+    findings: compact([
+      ...noteFindings(study, notesIn(logbook, period, readings)),
+      ...liftFindings(study),
+      fatigue,
+      // Fewer sessions and fewer sets follow from a break or a deload, and are no news beside it.
+      interruption ?? attendance ?? lowVolume(muscles),
+      gap,
+      skipped(study),
+      weightOffGoal(study),
+    ]).sort(byPriority),
+    ...advice,
+    sections: [
+      { heading: 'What came of the advice', rows: followUpRows(study) },
+      { heading: 'Main lifts', lifts: study.mainLifts.map((lift) => mainLiftRow(study, lift)) },
+      {
+        heading: 'Days trained',
+        rows: [attendanceRow(study)],
+        daysTrained: [...new Set(sessions.map(({ session }) => session.date))],
+      },
+      { heading: 'Sets a week', muscles },
+      { heading: 'Weight and food', ...body },
+    ],
+    questions: questionsOf(study, muscles),
+  };
 }

@@ -41,6 +41,10 @@ const LONG_VIEW_WEEKS = 12;
 
 export const longViewOf = ({ last }: Period) => weeksUpTo(last, LONG_VIEW_WEEKS);
 
+/** Food is set against weight over a month, or over the four weeks that end with a week. */
+export const mealsReadFor = (period: Period) =>
+  period.kind === 'month' ? period : weeksUpTo(period.last, 4);
+
 /** A period has one report, so the report is named after it. */
 export const reportIdOf = ({ kind, first }: Period) => `${kind}-${first}`;
 

@@ -18,6 +18,9 @@ export interface Job<Answer> {
   answer: z.ZodType<Answer>;
 }
 
+/** As JSON without angle brackets, so that the athlete's words cannot pass for a turn of the conversation. */
+export const asData = (value: unknown) => JSON.stringify(value).replace(/</g, '\\u003c');
+
 /** Several times the longest answer. A model that thinks aloud all the same runs into it. */
 const MAX_TOKENS = 200;
 
@@ -41,7 +44,7 @@ const requestFor = ({ name, instructions, examples, given, answer }: Job<unknown
   ],
   response_format: {
     type: 'json_schema',
-    json_schema: { name, strict: true, schema: z.toJSONSchema(answer) },
+    json_schema: { name, strict: true, schema: z.toJSONSchema(answer, { io: 'input' }) },
   },
   temperature: 0,
   max_tokens: MAX_TOKENS,

@@ -1,4 +1,9 @@
-import { periodBefore, reportIdOf, type Period } from '@tracker/domain/reports/periods';
+import {
+  mealsReadFor,
+  periodBefore,
+  reportIdOf,
+  type Period,
+} from '@tracker/domain/reports/periods';
 import type { Db } from '../db/tables';
 import { PAGE_RECORDS, pageOf, recordsAfter } from '../sync/pages';
 
@@ -10,7 +15,7 @@ export async function* recordPages(db: Db, userId: string, period: Period) {
   const before = periodBefore(period);
   for (let after = 0; ;) {
     const wanted = recordsAfter(db, userId, after)
-      .where((is) => is('type', '!=', 'foodEntry').or('id', '>=', before.first))
+      .where((is) => is('type', '!=', 'foodEntry').or('id', '>=', mealsReadFor(period).first))
       .where((is) => is('type', '!=', 'report').or('id', 'in', [period, before].map(reportIdOf)));
     const rows = await pageOf(db, wanted, PAGE_RECORDS);
     const last = rows.at(-1);

@@ -47,8 +47,11 @@ export async function reportRoutes(app: FastifyInstance, context: Context) {
   context.pushListeners.push(watchSubscriptions, watchLateChanges);
   let stop: (() => Promise<void>) | undefined;
   app.addHook('onReady', async () => {
-    stop = startWorker(context, givingWayTo(app.server), (err) =>
-      app.log.error({ err }, 'Report work failed'),
+    stop = startWorker(
+      context,
+      givingWayTo(app.server),
+      (err) => app.log.error({ err }, 'Report work failed'),
+      (message) => app.log.error(message),
     );
   });
   app.addHook('onClose', async () => stop?.());

@@ -23,6 +23,7 @@ const POOLS = { builtIn: reportPool(REPORT_HEAP_MB), model: reportPool(REPORT_HE
 export interface Workshop extends Context {
   /** Aborted when the server stops. */
   closing: AbortSignal;
+  warn(message: string): void;
 }
 
 /** What to store, given the report as it stands. Nothing leaves it as it is. */
@@ -60,11 +61,12 @@ async function write(workshop: Workshop, job: LeasedJob) {
   const { db, clock, closing, reportTiming } = workshop;
   const [period, now] = [periodOfJob(job), clock.now()];
   const model = job.writer === 'model' ? workshop.model : undefined;
-  const { written, sessionIds } = await POOLS[job.writer]({
+  const { written, sessionIds, warnings } = await POOLS[job.writer]({
     pages: recordPages(db, job.user_id, period),
     assignment: { period, now, model, timeoutMs: timeoutMsOf(reportTiming, job.writer) },
     closing,
   });
+  for (const message of new Set(warnings)) workshop.warn(message);
 
   const settled = { ...SETTLED, session_ids: sessionIds.join(' ') };
   if (!written) return revise(workshop, job, settled, (held) => held && removalOf(held));

@@ -48,7 +48,7 @@ onEachDatabase((newDatabase) => {
     expect(await athlete.statuses()).toEqual({ [THIS_WEEK]: 'ready' });
 
     const pulled = (await athlete.pullAll()).find(({ type }) => type === 'report');
-    expect(reportSchema.parse(pulled).text).toContain('100 kg × 5, 5, 5');
+    expect(reportSchema.parse(pulled).text).toContain('Best 100 kg × 5');
   });
 
   it.each([
@@ -154,7 +154,7 @@ onEachDatabase((newDatabase) => {
       return (await athlete.report(LAST_WEEK))?.text;
     };
     const [logged, ...sets] = squats('2026-12-29');
-    expect(await after(logged, sets)).toContain('100 kg × 5, 5, 5');
+    expect(await after(logged, sets)).toContain('Best 100 kg × 5');
     expect(await after({ ...sets[2], reps: 3 })).toContain('100 kg × 5, 5, 3');
     expect(await after(weighIn('2026-12-30', 81))).toContain('81 kg');
     expect(await after({ type: 'session', id: logged.id, deleted: true })).toBeUndefined();

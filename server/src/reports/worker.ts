@@ -22,12 +22,13 @@ export function startWorker(
   context: Context,
   giveWay: () => Promise<void>,
   onError: (error: unknown) => void,
+  warn: (message: string) => void,
 ) {
   const { db, transact, clock, model, reportTiming } = context;
   const stopper = new AbortController();
   const { signal } = stopper;
   setMaxListeners(Infinity, signal);
-  const workshop: Workshop = { ...context, closing: signal };
+  const workshop: Workshop = { ...context, closing: signal, warn };
   const pause = () => sleep(reportTiming.pollMs, undefined, { signal }).catch(() => undefined);
 
   /** An account takes one lane at most, so that whatever it does, the others move. */

@@ -1,51 +1,44 @@
-import { readdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { addDays } from '@tracker/domain/calendar';
-import type { Draft } from '@tracker/domain/reports/prose/outline';
-import { periodAround, type Period } from '@tracker/domain/reports/periods';
-import type { PeriodKind } from '@tracker/domain/schema/report';
-import { draftFromLifter, draftFromLog } from '../report/drafts';
+import { applyChanges } from '@tracker/domain/logbook/apply';
+import { sessionsIn } from '@tracker/domain/logbook/sessions';
+import { draftReport, type Draft } from '@tracker/domain/reports/draft';
+import { periodAround } from '@tracker/domain/reports/periods';
+import { simulateAthlete } from '../simulate/athlete';
 import { YEAR } from '../simulate/compare';
 import { LIFTERS } from '../simulate/lifters';
-import { readTidyLog } from '../tidy/read';
+import { chanceOf } from '../simulate/luck';
+import { LABELLED_NOTES } from './notes';
 
-interface Source {
-  name: string;
-  draftOf(period: Period): Draft | undefined;
-  /** The date that lies this share of the way through the athlete's log. */
-  dateAt(share: number): string;
-}
+const DAYS = { least: 60, more: 140 };
+const FEWEST_FINDINGS = 3;
 
-/** Each round takes every athlete once, at another point and in this order of kinds. */
-const KINDS: readonly PeriodKind[] = ['week', 'month', 'week'];
-const GOLDEN_RATIO = 0.618;
-const DAYS_SIMULATED = 200;
+const pick = <Item>(items: readonly Item[], chance: number) =>
+  items[Math.floor(chance * items.length)];
 
-const simulated = (seed: number) =>
-  Object.entries(LIFTERS).map(([name, lifter]): Source => ({
-    name,
-    draftOf: (period) => draftFromLifter(lifter, seed, period),
-    dateAt: (share) => addDays(YEAR.first, Math.floor(share * DAYS_SIMULATED)),
-  }));
-
-const logged = (folder: string) =>
-  readdirSync(folder)
-    .filter((name) => name.endsWith('.csv'))
-    .map((name): Source => {
-      const log = readTidyLog(join(folder, name));
-      const dateAt = (share: number) => log[Math.floor(share * log.length)]?.date ?? YEAR.first;
-      return { name, draftOf: (period) => draftFromLog(log, period), dateAt };
-    });
-
-/** Drafts from the simulated lifters, and from the tidy logs in `folder`, without end. */
-export function* casesOf(seed: number, folder?: string) {
-  const sources = [...simulated(seed), ...(folder ? logged(folder) : [])];
-  for (let round = 0; ; round++) {
-    for (const [place, { name, draftOf, dateAt }] of sources.entries()) {
-      const kind = KINDS[(round + place) % KINDS.length] ?? 'week';
-      const period = periodAround(kind, dateAt(((seed + round + place) * GOLDEN_RATIO) % 1));
-      const draft = draftOf(period);
-      if (draft) yield { name: `${name} ${kind} ${period.first}`, draft };
+/** Weeks of the simulated lifters, each with a labelled note and a real choice of lead, without end. */
+export function* weeksToEdit(): Generator<Draft> {
+  for (let seed = 1; ; seed++) {
+    for (const [name, lifter] of Object.entries(LIFTERS)) {
+      const day = DAYS.least + Math.floor(DAYS.more * chanceOf(seed, name));
+      const period = periodAround('week', addDays(YEAR.first, day));
+      const { logbook } = simulateAthlete({
+        lifter,
+        seed,
+        first: YEAR.first,
+        last: period.last,
+        unansweredFrom: period.first,
+      });
+      const [logged] = sessionsIn(logbook.history, period);
+      const note = pick(LABELLED_NOTES, chanceOf(seed, `${name} note`))?.text;
+      const noted = applyChanges(logbook, logged ? [{ ...logged.session, note }] : []);
+      const draft = draftReport(noted, period, addDays(period.last, 1));
+      if (draft && draft.findings.length >= FEWEST_FINDINGS) yield draft;
     }
   }
 }
+
+/** So that a model cannot score by taking the first that it is given. */
+export const shuffled = (draft: Draft, seed: number): Draft => ({
+  ...draft,
+  findings: [...draft.findings].sort((a, b) => chanceOf(seed, a.kind) - chanceOf(seed, b.kind)),
+});

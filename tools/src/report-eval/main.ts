@@ -1,56 +1,72 @@
-import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
-import { median } from '@tracker/domain/arithmetic';
-import { groupBy } from '@tracker/domain/collections';
-import { z } from 'zod';
+import { topicOf, type Topic } from '@tracker/domain/reports/notes/topics';
+import { modelSettings } from '@tracker/server/command/settings';
+import { editJob } from '@tracker/server/reports/edit-job';
+import { ask, type Model } from '@tracker/server/reports/model';
+import { noteJob } from '@tracker/server/reports/note-job';
 import { runCommand } from '../command';
-import { typedPath } from '../paths';
-import { casesOf } from './cases';
-import { trialOf, type Trial } from './trial';
+import { shuffled, weeksToEdit } from './cases';
+import { LABELLED_NOTES } from './notes';
 
-const USAGE = `Usage: MODEL_URL=http://127.0.0.1:8080 MODEL_NAME=name npm run eval:reports -- [--logs DIR] [--reports 30] [--seed 1] [--out FILE]`;
+const USAGE =
+  'Usage: [MODEL_URL=… MODEL_NAME=…] npm run eval:reports -- [--reports 20] [--verbose]';
 
-const text = { type: 'string' } as const;
-const whole = z.coerce.number().int().positive();
-const settings = z.object({
-  MODEL_URL: z.url({ protocol: /^https?$/ }),
-  MODEL_NAME: z.string().min(1),
-  logs: z.string().transform(typedPath).optional(),
-  out: z.string().transform(typedPath).optional(),
-  reports: whole.default(30),
-  seed: whole.default(1),
-});
+type Labelled = (typeof LABELLED_NOTES)[number];
 
-function summaryOf(trials: readonly Trial[]) {
-  const fates = trials.flatMap(({ passages }) => passages.map(({ fate }) => fate)).sort();
-  const line = (label: string, { length }: readonly unknown[]) =>
-    `${label.padEnd(24)}${String(length).padStart(5)}${((100 * length) / fates.length).toFixed(1).padStart(7)}%`;
-  const seconds = trials.map((trial) => trial.seconds);
-  return [
-    `${trials.length} reports, ${fates.length} passages`,
-    line(
-      'kept',
-      fates.filter((fate) => fate.startsWith('kept')),
-    ),
-    ...[...groupBy(fates, (fate) => fate)].map(([fate, alike]) => line(`  ${fate}`, alike)),
-    `Seconds a report: median ${median(seconds)?.toFixed(1)}, longest ${Math.max(...seconds).toFixed(1)}`,
-    `Unsupported figures in the finished reports: ${trials.flatMap(({ unsupported }) => unsupported).length}`,
-  ].join('\n');
+const share = (right: number, all: number) =>
+  `${right} of ${all} (${Math.round((100 * right) / all)}%)`;
+
+function scoreNotes(reader: string, read: (text: string) => Topic | undefined, isVerbose: boolean) {
+  const isRight = ({ text, topic }: Labelled) => read(text) === topic;
+  const score = (notes: readonly Labelled[]) => share(notes.filter(isRight).length, notes.length);
+  const heldOut = LABELLED_NOTES.filter(({ isHeldOut }) => isHeldOut);
+  const pain = heldOut.filter(({ topic }) => topic === 'pain');
+  const falseAlarms = heldOut.filter((note) => read(note.text) === 'pain' && !isRight(note)).length;
+  console.log(`${reader}: held out ${score(heldOut)}, all ${score(LABELLED_NOTES)}`);
+  console.log(
+    `  held-out pain found ${score(pain)}, with ${falseAlarms} other notes taken for pain`,
+  );
+  if (isVerbose)
+    for (const { text, topic } of LABELLED_NOTES.filter((note) => !isRight(note)))
+      console.log(`  ${topic} read as ${read(text)}: ${text}`);
+}
+
+async function scoreLeads(model: Model, count: number) {
+  const right = { ranked: 0, shuffled: 0 };
+  let [done, byChance] = [0, 0];
+  for (const draft of weeksToEdit()) {
+    for (const [order, given] of [
+      ['ranked', draft],
+      ['shuffled', shuffled(draft, done)],
+    ] as const) {
+      const job = editJob(given);
+      const edit = job && (await ask(model, job));
+      if (edit?.lead === draft.findings[0]?.kind) right[order]++;
+    }
+    byChance += 1 / draft.findings.length;
+    if (++done === count) break;
+  }
+  console.log(`Leads with the most pressing finding: ${share(right.ranked, count)}`);
+  console.log(
+    `  with the findings shuffled ${share(right.shuffled, count)}, by chance ${Math.round((100 * byChance) / count)}%`,
+  );
 }
 
 await runCommand(async () => {
-  const { values } = parseArgs({ options: { logs: text, out: text, reports: text, seed: text } });
-  const parsed = settings.safeParse({ ...process.env, ...values });
-  if (!parsed.success) throw new Error(USAGE);
-  const { MODEL_URL: url, MODEL_NAME: name, logs, out, reports, seed } = parsed.data;
+  const options = {
+    reports: { type: 'string', default: '20' },
+    verbose: { type: 'boolean', default: false },
+  } as const;
+  const { reports, verbose } = parseArgs({ options }).values;
+  if (!/^\d+$/.test(reports)) throw new Error(USAGE);
+  scoreNotes('Rules alone', topicOf, verbose);
 
-  const trials: Trial[] = [];
-  for (const each of casesOf(seed, logs)) {
-    const trial = await trialOf({ url, name }, each.draft);
-    console.error(`${each.name}: ${trial.seconds.toFixed(1)} s ${trial.unsupported.join(', ')}`);
-    if (trials.push(trial) === reports) break;
-  }
-  console.log(summaryOf(trials));
-  if (out) writeFileSync(out, JSON.stringify(trials, null, 2));
-  if (trials.some(({ unsupported }) => unsupported.length > 0)) process.exitCode = 1;
+  const settings = modelSettings(process.env);
+  if (!settings) return console.log('Set MODEL_URL and MODEL_NAME to score a model too.');
+  const model = { settings, signal: new AbortController().signal, warn: console.error };
+  const readings = new Map<string, Topic | undefined>();
+  for (const { text } of LABELLED_NOTES) readings.set(text, await ask(model, noteJob(text)));
+  scoreNotes('Model alone', (text) => readings.get(text), verbose);
+  scoreNotes('Rules and model', (text) => topicOf(text, readings.get(text)), verbose);
+  if (Number(reports) > 0) await scoreLeads(model, Number(reports));
 });

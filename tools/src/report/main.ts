@@ -1,5 +1,4 @@
 import { parseArgs } from 'node:util';
-import { composeReport } from '@tracker/domain/reports/compose';
 import { periodAround, titleOf } from '@tracker/domain/reports/periods';
 import { localDate } from '@tracker/domain/schema/fields';
 import { PERIOD_KINDS } from '@tracker/domain/schema/report';
@@ -7,7 +6,7 @@ import { z } from 'zod';
 import { runCommand } from '../command';
 import { typedPath } from '../paths';
 import { readTidyLog } from '../tidy/read';
-import { draftFromLog } from './drafts';
+import { logbookAt, reportOn } from './logbooks';
 
 const USAGE = 'Usage: npm run report -- LOG --period week|month --start YYYY-MM-DD';
 
@@ -23,10 +22,9 @@ await runCommand(() => {
   const { positionals, values } = parsed.data;
 
   const period = periodAround(values.period, values.start);
-  const draft = draftFromLog(readTidyLog(typedPath(positionals[0])), period);
+  const logbook = logbookAt(readTidyLog(typedPath(positionals[0])), period);
   console.log(
-    draft
-      ? composeReport(draft).text
-      : `There is no report for ${titleOf(period)}: the log has no session in it.`,
+    (logbook && reportOn(logbook, period)?.text) ??
+      `There is no report for ${titleOf(period)}: the log has no session in it.`,
   );
 });

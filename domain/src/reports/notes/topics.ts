@@ -1,12 +1,20 @@
 /** What a note can be about, the most pressing first. */
-export const TOPICS = ['pain', 'illness', 'sleep', 'travel', 'technique', 'equipment', 'none'] as const;
+export const TOPICS = [
+  'pain',
+  'illness',
+  'sleep',
+  'travel',
+  'technique',
+  'equipment',
+  'none',
+] as const;
 
 export type Topic = (typeof TOPICS)[number];
 
 const anyOf = (...patterns: string[]) => new RegExp(`\\b(?:${patterns.join('|')})\\b`, 'g');
 
 const JOINT = String.raw`(?:shoulder|knee|elbow|wrist|hip|neck|ankle|back|groin|tendon|joint|spine)s?`;
-const GAP = String.raw`(?: \S+){0,3}? `;
+const GAP = String.raw`(?: (?!not? |\w+n't )\S+){0,3}? `;
 
 /** Turns of phrase that borrow a topic's words, and good news about it. */
 const FIGURES_OF_SPEECH = anyOf(
@@ -24,7 +32,7 @@ const SIGNS: Record<Exclude<Topic, 'none'>, RegExp> = {
     String.raw`(?:sore|bad|dodgy|cranky) (?:left |right |lower )?${JOINT}`,
   ),
   illness: anyOf(
-    String.raw`sick\w*|ill|illness|unwell|(?:a|head|bad|my|the|this) cold|flu|covid|fever\w*|virus|infection|antibiotics|bug`,
+    String.raw`sick\w*|ill|illness|unwell|not feeling well|(?:a|head|bad|my|the|this) cold|flu|covid|fever\w*|virus|infection|antibiotics|bug`,
     String.raw`cough\w*|sneez\w+|sinus\w*|congest\w+|(?:runny|blocked|stuffy) nose|throat|under the weather|coming down with`,
     String.raw`nause\w+|vomit\w*|thr[eo]w\w* up|poisoning|migraine|headache`,
   ),
@@ -49,22 +57,35 @@ const SIGNS: Record<Exclude<Topic, 'none'>, RegExp> = {
 };
 
 /** `no pain`, `did not hurt`. To have had no sleep, or no chalk, is the news itself. */
-const DENIAL = /\b(?:no|not|never|without|zero|\w+n'?t)(?: (?:any|more|much|really|feel|\w+ly))?(?: \w+)? $/;
+const DENIAL = new RegExp(
+  String.raw`\b(?:no|not|without|zero|(?:did|does|do|is|was)n'?t)(?: (?:any|more|much|really|feel|have|get|left|right|lower|${JOINT}))* $`,
+);
 const DENIABLE: readonly Topic[] = ['pain', 'illness'];
 
-/** The built-in reading of an English note, by its words. */
-export function topicOf(note: string): Topic {
-  const text = note
-    .toLowerCase()
-    .replace(/’/g, "'")
-    .replace(/\s+/g, ' ')
-    .replace(FIGURES_OF_SPEECH, (phrase, at: number, all: string) =>
-      DENIAL.test(all.slice(0, at)) ? phrase : '.',
-    );
-  const isAbout = (topic: Topic) =>
-    topic !== 'none' &&
-    [...text.matchAll(SIGNS[topic])].some(
-      ({ index }) => !DENIABLE.includes(topic) || !DENIAL.test(text.slice(0, index)),
-    );
-  return TOPICS.find(isAbout) ?? 'none';
+const isAbout = (text: string, topic: Exclude<Topic, 'none'>) =>
+  [...text.matchAll(SIGNS[topic])].some(
+    ({ index }) => !DENIABLE.includes(topic) || !DENIAL.test(text.slice(0, index)),
+  );
+
+/** The built-in reading of an English note. Nothing where it knows none of the words. */
+function topicByRules(note: string): Topic | undefined {
+  const typed = note.toLowerCase().replace(/’/g, "'").replace(/\s+/g, ' ');
+  const meant = typed.replace(FIGURES_OF_SPEECH, (phrase, at: number) =>
+    DENIAL.test(typed.slice(0, at)) ? phrase : '.',
+  );
+  const hasSigns = Object.values(SIGNS).some((signs) => typed.search(signs) >= 0);
+  return TOPICS.find((topic) => (topic === 'none' ? hasSigns : isAbout(meant, topic)));
 }
+
+/**
+ * A note's topic, by the rules and by a model's reading if there is one. A small model is wrong more
+ * often than the rules are, so it decides only where they cannot, or where it finds pain in a problem.
+ */
+export function topicOf(note: string, byModel?: Topic): Topic {
+  const byRules = topicByRules(note);
+  if (byRules === undefined) return byModel ?? 'none';
+  return byModel === 'pain' && byRules !== 'none' ? byModel : byRules;
+}
+
+/** Whether a model's reading could change a note's topic. */
+export const isOpenToModel = (note: string) => topicOf(note, 'pain') !== topicOf(note);

@@ -1,64 +1,32 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { offerLabel } from '@tracker/domain/coach/wording/offers';
-import { actionStateOf, type ActionState } from '@tracker/domain/reports/actions/state';
+import { actionStateOf, type ActionState } from '@tracker/domain/coach/offers/action-state';
 import type { ReportAction } from '@tracker/domain/schema/report';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
-import { Text } from '@/components/text';
 import { useAnswers, useWordingContext } from '@/screens/coach/use-coach';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { space } from '@/theme/tokens';
+import { Answer, Apply, Outdated } from './answer';
 
-interface ControlProps<State = ActionState> {
-  state: State;
-  title: string;
-}
-
-/** Stacked, to fit where Apply stood. */
-function Answer({ state, title }: ControlProps<Extract<ActionState, { kind: 'answered' }>>) {
-  const { undo } = useAnswers();
-  const { decision, isUndoable } = state;
-  const isApplied = decision.answer === 'accepted';
-  return (
-    <View style={styles.answer}>
-      <Text variant="label" tone={isApplied ? 'done' : 'caption'}>
-        {isApplied ? 'Applied' : 'Declined'}
-      </Text>
-      {isUndoable && (
-        <Button
-          compact
-          kind="secondary"
-          label="Undo"
-          aria-label={`Undo: ${title}`}
-          onPress={() => undo(decision)}
-        />
-      )}
-    </View>
-  );
-}
-
-function Control({ state, title }: ControlProps) {
-  const { accept } = useAnswers();
+function Control({ state, title }: { state: ActionState; title: string }) {
+  const { accept, undo } = useAnswers();
   switch (state.kind) {
     case 'guidance':
       return null;
     case 'outdated':
-      return <Text variant="aside">Out of date</Text>;
-    case 'answered':
-      return <Answer state={state} title={title} />;
+      return <Outdated />;
+    case 'answered': {
+      const { decision, isUndoable } = state;
+      const onUndo = isUndoable ? () => undo(decision) : undefined;
+      return <Answer title={title} isApplied={decision.answer === 'accepted'} onUndo={onUndo} />;
+    }
     case 'open':
-      return (
-        <Button
-          compact
-          label="Apply"
-          aria-label={`Apply: ${title}`}
-          onPress={() => accept(state.offer)}
-        />
-      );
+      return <Apply title={title} onPress={() => accept(state.offer)} />;
   }
 }
 
@@ -87,7 +55,7 @@ export function ActionRow({ action }: { action: ReportAction }) {
         <Button
           compact
           kind="secondary"
-          label={alternative.label}
+          label={offerLabel(alternative.offer, context)}
           style={styles.alternative}
           onPress={() => accept(alternative.offer)}
         />
@@ -97,6 +65,5 @@ export function ActionRow({ action }: { action: ReportAction }) {
 }
 
 const styles = StyleSheet.create({
-  answer: { alignItems: 'center' },
   alternative: { alignSelf: 'flex-start', marginTop: -space.sm, marginBottom: space.sm },
 });

@@ -7,6 +7,8 @@ import { useCallback, useMemo, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
+import { Column } from '@/components/layout/stack';
+import { Text } from '@/components/text';
 import { Surface } from '@/components/layout/surface';
 import { useToday } from '@/state/clock';
 import { useFeature, useTier } from '@/state/feature';
@@ -33,11 +35,17 @@ function NextReport({ kind }: { kind: PeriodKind }) {
 
 function NextReports() {
   return (
-    <Surface style={styles.next}>
-      {PERIOD_KINDS.map((kind) => (
-        <NextReport key={kind} kind={kind} />
-      ))}
-    </Surface>
+    <Column style={styles.next}>
+      <Surface>
+        {PERIOD_KINDS.map((kind) => (
+          <NextReport key={kind} kind={kind} />
+        ))}
+      </Surface>
+      <Text variant="axis">
+        Reports read your notes. They leave your server only for a language model that its host has
+        set, and each report says whether one read them.
+      </Text>
+    </Column>
   );
 }
 

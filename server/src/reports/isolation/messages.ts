@@ -13,6 +13,8 @@ export interface Outcome {
   /** Nothing for a period without a session. */
   written?: Written;
   sessionIds: string[];
+  /** Of a model's answers that could not be used. */
+  warnings: string[];
 }
 
 /** Pages of records as they are stored, and then what to make of them. Each gets one reply. */

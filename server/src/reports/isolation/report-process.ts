@@ -23,10 +23,13 @@ function recordIn(body: string) {
 
 async function carryOut({ period, now, timeoutMs, model }: Assignment): Promise<Outcome> {
   const logbook = buildLogbook(records.splice(0));
-  const asking = model && { settings: model, signal: AbortSignal.timeout(timeoutMs) };
+  const warnings: string[] = [];
+  const warn = (message: string) => void warnings.push(message);
+  const asking = model && { settings: model, signal: AbortSignal.timeout(timeoutMs), warn };
   const outcome = {
     written: await writeReport(logbook, period, dateFor(logbook, now), asking),
     sessionIds: sessionsIn(logbook.history, period).map(({ session }) => session.id),
+    warnings,
   };
   if (Buffer.byteLength(JSON.stringify(outcome)) <= MAX_OUTCOME_BYTES) return outcome;
   throw Object.assign(new Error('The report is too long'), { code: 'REPORT_TOO_LONG' });

@@ -1,0 +1,140 @@
+import { isTypical } from '../analysis/lift-day';
+import type { LiftLog } from '../analysis/lift-log';
+import { statusOf, type Status } from '../analysis/status';
+import { addDays, isWithin, type DateRange, type LocalDate } from '../calendar';
+import { exerciseOf } from '../catalog/lookup';
+import { compact, compareText, lastOf, maxBy } from '../collections';
+import type { Logbook } from '../logbook/logbook';
+import { isIntervention, type Offer } from '../schema/decision';
+import type { PlannedExercise } from '../schema/plan';
+import { decisionOn } from './offers/answers';
+import { pastDecisions } from './offers/past-decisions';
+import { isLiftDecision, liftOn } from './planned-lift';
+import { plannedStatusOf, type LiftStatus } from './status';
+import { deloadStep, entriesOf, moreSetsStep, nextSteps, type Step } from './steps';
+import { wordStatus } from './wording/advice';
+import { offerTitle, wordOutcome } from './wording/offers';
+import { wordingContextOf } from './wording/phrases';
+
+// What the coach has to say of the past, in its own words, for a report to tell.
+
+export { deloadStep, moreSetsStep, nextSteps, type Step } from './steps';
+
+/** The most pressing first. */
+const COURSES = [
+  'stalled',
+  'underWay',
+  'falling',
+  'plateau',
+  'rising',
+  'level',
+  'unknown',
+] as const;
+
+export type Course = (typeof COURSES)[number];
+
+/** Where a lift stood on a date. */
+export interface Standing {
+  course: Course;
+  /** As the lift's page puts it. */
+  line: string;
+  status: Status;
+  diagnosis(): string | undefined;
+}
+
+const COURSE_OF: Record<LiftStatus['kind'], Course> = {
+  calibrating: 'unknown',
+  returning: 'underWay',
+  rebuilding: 'underWay',
+  stalled: 'stalled',
+  plateau: 'plateau',
+  falling: 'falling',
+  progressing: 'rising',
+  holding: 'level',
+};
+
+/** Before the offers that were accepted after `date`. */
+function asItStood({ decisions }: Logbook, planned: PlannedExercise, date: LocalDate) {
+  const later = decisions
+    .get(planned.id)
+    ?.filter(isLiftDecision)
+    .find((each) => each.date > date && each.answer === 'accepted');
+  return { ...planned, ...later?.offer.before };
+}
+
+/** A lift outside the plan has only what the log says of it. */
+function offPlan({ kind, plateau, gain, stretch, trend }: Status): LiftStatus | undefined {
+  if (plateau) return { kind: 'plateau', ...plateau };
+  if (kind === 'rising')
+    return { kind: 'progressing', lastGain: gain?.to.date, backTo: stretch.formerBest?.best };
+  if (kind === 'falling' && trend) return { kind, trend };
+  const last = lastOf(stretch.days.filter(isTypical));
+  return last && kind !== 'unknown'
+    ? { kind: 'holding', loadKg: last.top.weightKg, misses: 0 }
+    : undefined;
+}
+
+/** Of a lift that is planned on several days, the day that is most pressing. */
+export function standingOf(log: LiftLog): Standing {
+  const { logbook, date, setup } = log;
+  const context = wordingContextOf(logbook, setup.exercise.id, date);
+  const status = statusOf(log);
+  const onPlan = entriesOf(logbook)
+    .filter(({ exerciseId }) => exerciseId === setup.exercise.id)
+    .map((planned) => plannedStatusOf(liftOn(logbook, asItStood(logbook, planned, date), date)));
+  const own = maxBy(onPlan, ({ kind }) => -COURSES.indexOf(COURSE_OF[kind])) ?? offPlan(status);
+  return {
+    course: own ? COURSE_OF[own.kind] : 'unknown',
+    line: own ? wordStatus(own, context) : 'Too few sessions to tell',
+    status,
+    diagnosis: () => undefined,
+  };
+}
+
+export const answerTo = (logbook: Logbook, offer: Offer) => decisionOn(logbook, offer)?.answer;
+
+/** More than an ordinary step. */
+const isChange = ({ kind }: Offer) =>
+  isIntervention(kind) || ['stepBack', 'addSets', 'harder'].includes(kind);
+
+/** Longer than any change runs. */
+const LONGEST_CHANGE_DAYS = 84;
+
+/** The accepted changes that began, ran or ended within `range`, with what came of each. Newest first. */
+export function changesIn(logbook: Logbook, range: DateRange) {
+  const since = addDays(range.first, -LONGEST_CHANGE_DAYS);
+  return entriesOf(logbook)
+    .filter(({ id }) =>
+      logbook.decisions.get(id)?.some(({ date, offer }) => date >= since && isChange(offer)),
+    )
+    .flatMap((planned) => pastDecisions(logbook, planned, range.last))
+    .filter(({ decision }) => decision.answer === 'accepted' && isChange(decision.offer))
+    .filter(
+      ({ decision, outcome, on }) => outcome === 'running' || isWithin(on ?? decision.date, range),
+    )
+    .map((past) => {
+      const { offer, date } = past.decision;
+      const { exerciseId, otherExerciseId = exerciseId } = offer;
+      const context = wordingContextOf(logbook, otherExerciseId, range.last);
+      const title = offerTitle(offer, exerciseOf(logbook, exerciseId).name);
+      return { exerciseId, date, title, outcome: wordOutcome(past, context) };
+    })
+    .sort((a, b) => compareText(b.date, a.date));
+}
+
+const MARKS: Partial<Record<Offer['kind'], string>> = {
+  rebuild: 'Reset',
+  stepBack: 'Step back',
+  deload: 'Deload',
+};
+
+/** Every change to a lift that the athlete accepted, for marking on its chart. */
+export const changeMarks = ({ decisions }: Logbook, exerciseId: string) =>
+  compact(
+    [...decisions.values()].flat().map(({ answer, offer, date }) => {
+      const isOwn = offer.kind === 'deload' || (offer.exerciseId === exerciseId && isChange(offer));
+      return (
+        answer === 'accepted' && isOwn && { date, label: MARKS[offer.kind] ?? 'Change of plan' }
+      );
+    }),
+  );

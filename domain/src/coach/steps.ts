@@ -1,0 +1,161 @@
+import type { LocalDate } from '../calendar';
+import { exerciseOf } from '../catalog/lookup';
+import { compact } from '../collections';
+import type { Logbook } from '../logbook/logbook';
+import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
+import { setCountOf } from '../prescription/scheme';
+import type { LiftOffer } from '../schema/decision';
+import type { Muscle } from '../schema/exercise';
+import type { PlannedExercise } from '../schema/plan';
+import type { ReportAction } from '../schema/report';
+import { adviceNow, waitingAdvice, type Advice } from './offers/advice';
+import { addSetsOffer } from './offers/offers';
+import { liftOn } from './planned-lift';
+import { deloadAdvice, deloadOn } from './remedies/deload';
+import { targetsForLift } from './targets/lift-targets';
+import { plannedDayOf } from './targets/planned-day';
+import { wordOutlook } from './wording/advice';
+import { wordFatigue, wordGoals } from './wording/day';
+import { offerDetail, offerLabel, offerTitle } from './wording/offers';
+import { fullWork, inSentence, sentenceCase, wordingContextOf } from './wording/phrases';
+import { wordReason } from './wording/reasons';
+
+/** The coach's next move on one plan entry, worded to stand in a list. */
+export interface Step {
+  action: ReportAction;
+  exerciseId: string;
+  urgency: number;
+  /** It takes an answer. Otherwise it is the next session as the plan has it. */
+  isChange: boolean;
+  /** It asks for less than the last session did. */
+  isLighter: boolean;
+}
+
+const URGENCY = { stall: 4, remedy: 2, step: 1, plan: 0 };
+const LIGHTER: readonly LiftOffer['kind'][] = ['rebuild', 'stepBack'];
+const EXTRA_SETS = 2;
+const MOST_SETS_OF_AN_EXERCISE = 5;
+
+export const entriesOf = (logbook: Logbook) =>
+  workoutsOf(logbook).flatMap(({ id }) => plannedExercisesOf(logbook, id));
+
+function offerStep(
+  logbook: Logbook,
+  offer: LiftOffer,
+  today: LocalDate,
+  urgency: number,
+  reasons: string[],
+): Step {
+  const { plannedId, exerciseId, otherExerciseId = exerciseId, next } = offer;
+  const action = {
+    title: offerTitle(offer, exerciseOf(logbook, exerciseId).name),
+    lines: [offerDetail(offer, wordingContextOf(logbook, otherExerciseId, today)), ...reasons],
+    aim: { plannedId, exerciseId: otherExerciseId, target: next },
+    offer,
+  };
+  return { action, exerciseId, urgency, isChange: true, isLighter: LIGHTER.includes(offer.kind) };
+}
+
+/** The standard suggestion leads here as on every screen, unless it cannot be loaded. */
+function waitingStep(logbook: Logbook, advice: Advice, today: LocalDate) {
+  const { suggestion, alternative, exercise, status, outlook, reason } = advice;
+  const context = wordingContextOf(logbook, exercise.id, today);
+  const earned = `Last time: ${inSentence(wordReason(reason, context))}`;
+  if (alternative?.kind === 'nearestLoadable')
+    return offerStep(logbook, alternative, today, URGENCY.step, [earned]);
+  const doubt = wordReason(advice.alternativeReason ?? reason, context);
+  if (!suggestion)
+    return (
+      alternative &&
+      offerStep(
+        logbook,
+        alternative,
+        today,
+        status.kind === 'stalled' ? URGENCY.stall : URGENCY.remedy,
+        [doubt],
+      )
+    );
+
+  // Why to think twice matters more than how the step was earned.
+  const reasons = alternative ? [doubt] : [outlook ? wordOutlook(advice, context) : earned];
+  const step = offerStep(logbook, suggestion, today, URGENCY.step, reasons);
+  if (alternative)
+    step.action.alternative = { offer: alternative, label: offerLabel(alternative, context) };
+  return step;
+}
+
+/** The next session as Today will show it. */
+function planStep(logbook: Logbook, planned: PlannedExercise, today: LocalDate): Step {
+  const lift = liftOn(logbook, planned, today);
+  const targets = targetsForLift(
+    lift,
+    plannedDayOf(lift, { isDeload: !!deloadOn(logbook, today) }),
+    true,
+  );
+  const { exercise, prescription, sets, change, reason } = targets;
+  const context = wordingContextOf(logbook, exercise.id, today);
+  const hasGoals = sets.some(({ goalReps, target }) => goalReps !== target.reps);
+  const verbs = {
+    up: 'Step up on',
+    same: hasGoals ? 'Add reps to' : 'Repeat',
+    down: 'Go lighter on',
+  };
+  const action = {
+    title: `${verbs[change]} ${inSentence(exercise.name)}`,
+    lines: compact([
+      sentenceCase(fullWork(prescription, context)),
+      hasGoals ? `Aim for ${wordGoals(targets, context.unit)}` : wordReason(reason, context),
+    ]),
+    aim: { plannedId: planned.id, exerciseId: exercise.id, target: prescription },
+  };
+  return {
+    action,
+    exerciseId: exercise.id,
+    urgency: URGENCY.plan,
+    isChange: false,
+    isLighter: change === 'down',
+  };
+}
+
+/** Every offer that waits, and for the lifts in `guided` that have none, their next session. */
+export function nextSteps(logbook: Logbook, today: LocalDate, guided: readonly string[]): Step[] {
+  const entries = entriesOf(logbook);
+  return entries.flatMap((planned) => {
+    const advice = waitingAdvice(logbook, planned, today);
+    const step =
+      (advice && waitingStep(logbook, advice, today)) ??
+      (guided.includes(planned.exerciseId) && planStep(logbook, planned, today));
+    if (!step) return [];
+    // A lift that is planned on two days is told apart by its workout.
+    if (entries.filter(({ exerciseId }) => exerciseId === planned.exerciseId).length > 1)
+      step.action.title += `, ${logbook.tables.workout.get(planned.workoutId)?.name}`;
+    return step;
+  });
+}
+
+export function deloadStep(logbook: Logbook, today: LocalDate) {
+  const advice = deloadAdvice(logbook, today);
+  if (advice?.state !== 'waiting' || !advice.fatigue) return undefined;
+  const { offer, fatigue } = advice;
+  const lines = [offerDetail(offer, wordingContextOf(logbook, '', today))];
+  return { action: { title: offerTitle(offer, ''), lines, offer }, signs: wordFatigue(fatigue) };
+}
+
+/** Two more sets for a muscle, on a lift where they void no offer and muddy no remedy or return. */
+export function moreSetsStep(logbook: Logbook, muscle: Muscle, today: LocalDate, reportId: string) {
+  if (deloadOn(logbook, today)) return undefined;
+  const open = entriesOf(logbook)
+    .filter(({ exerciseId }) => exerciseOf(logbook, exerciseId).muscle === muscle)
+    .filter((planned) => setCountOf(planned) + EXTRA_SETS <= MOST_SETS_OF_AN_EXERCISE)
+    .map((planned) => adviceNow(logbook, planned, today))
+    .filter(
+      ({ state, status }) =>
+        state !== 'waiting' &&
+        (status.kind === 'progressing' || (status.kind === 'holding' && status.misses === 0)),
+    );
+  const host = open.find(({ exercise }) => !exercise.isCompound) ?? open[0];
+  return (
+    host &&
+    offerStep(logbook, addSetsOffer(host.planned, EXTRA_SETS, reportId), today, URGENCY.remedy, [])
+  );
+}

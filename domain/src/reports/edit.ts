@@ -1,0 +1,52 @@
+import { compact } from '../collections';
+import type { Draft } from './draft';
+import { isGoodNews, isUrgent, type FindingKind } from './findings/finding';
+
+/** An editor's choices among a draft's findings and actions. It holds no words of its own. */
+export interface Edit {
+  lead?: FindingKind;
+  /** What belongs with the lead. */
+  beside?: FindingKind;
+  leaveOut: readonly FindingKind[];
+  /** Places in the draft's list of actions. */
+  firstActions: readonly number[];
+}
+
+const MOST = { leading: 2, others: 4, actions: 3 };
+
+/** What the athlete noted may account for a bad week, so it is told beside one. */
+const CIRCUMSTANCES: readonly FindingKind[] = ['illness', 'sleep', 'travel'];
+const SETBACKS: readonly FindingKind[] = ['fatigue', 'comeback', 'falling', 'absence', 'missed'];
+
+/** The most pressing finding leads, with its circumstances or else with the other side of the story. */
+export function editByRules({ findings: [lead, ...others] }: Draft): Edit {
+  if (!lead) return { leaveOut: [], firstActions: [] };
+  const beside =
+    others.find(({ kind }) => SETBACKS.includes(lead.kind) && CIRCUMSTANCES.includes(kind)) ??
+    others.find((other) => isGoodNews(other) !== isGoodNews(lead)) ??
+    others[0];
+  return { lead: lead.kind, beside: beside?.kind, leaveOut: [], firstActions: [] };
+}
+
+const distinct = <Item>(items: readonly (Item | undefined)[]) => [...new Set(compact(items))];
+
+/** Whatever the edit says, urgent findings and fixed actions stay, and nothing is added. */
+export function applyEdit({ findings, fixedActions, actions }: Draft, edit: Edit) {
+  const named = (wanted?: FindingKind) => findings.find(({ kind }) => kind === wanted);
+  const needed = distinct([named(edit.lead) ?? findings[0], ...findings.filter(isUrgent)]);
+  const leading = distinct([...needed, named(edit.beside)]).slice(
+    0,
+    Math.max(MOST.leading, needed.length),
+  );
+  return {
+    leading,
+    others: findings
+      .filter((finding) => !leading.includes(finding) && !edit.leaveOut.includes(finding.kind))
+      .slice(0, MOST.others),
+    actions: distinct([
+      ...fixedActions,
+      ...edit.firstActions.map((place) => actions[place]),
+      ...actions,
+    ]).slice(0, Math.max(MOST.actions, fixedActions.length)),
+  };
+}

@@ -1,0 +1,50 @@
+import type { ReportRow } from '../../schema/report';
+
+/** The most pressing first. A report has at most one finding of a kind. */
+export const FINDING_KINDS = [
+  'pain',
+  'fatigue',
+  'comeback',
+  'stalled',
+  'deloaded',
+  'falling',
+  'illness',
+  'absence',
+  'missed',
+  'goal',
+  'record',
+  'plateau',
+  'rising',
+  'weightOffGoal',
+  'sleep',
+  'travel',
+  'repRecord',
+  'easier',
+  'harder',
+  'lowVolume',
+  'imbalance',
+  'skipped',
+  'slip',
+  'technique',
+  'equipment',
+] as const;
+
+export type FindingKind = (typeof FINDING_KINDS)[number];
+
+/** Something true of the period, with the log's own figures for it. */
+export interface Finding {
+  kind: FindingKind;
+  /** A sentence for the verdict, without its full stop. */
+  headline: string;
+  evidence: ReportRow[];
+}
+
+/** No editor may keep these off the first screen. */
+export const isUrgent = ({ kind }: Finding) => kind === 'pain' || kind === 'fatigue';
+
+export const byPriority = (a: Finding, b: Finding) =>
+  FINDING_KINDS.indexOf(a.kind) - FINDING_KINDS.indexOf(b.kind);
+
+const GOOD_NEWS: readonly FindingKind[] = ['goal', 'record', 'rising', 'repRecord', 'easier'];
+
+export const isGoodNews = ({ kind }: Finding) => GOOD_NEWS.includes(kind);

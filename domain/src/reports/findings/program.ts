@@ -1,0 +1,33 @@
+import type { Course } from '../../coach/briefing';
+import type { Study } from '../study';
+import { weightTrendOf } from './body';
+
+/** `3 of 4 main lifts are`, `all 4 main lifts are` or `your main lift is`. */
+function share(part: number, whole: number) {
+  if (whole === 1) return 'your main lift is';
+  if (part === whole) return `${whole === 2 ? 'both' : `all ${whole}`} main lifts are`;
+  return `${part} of ${whole} main lifts ${part === 1 ? 'is' : 'are'}`;
+}
+
+/** Whether the program works for the athlete's goal. Nothing while most lifts are too new or on their way back. */
+export function programVerdict(study: Study) {
+  const { mainLifts, goal } = study;
+  const count = (...courses: Course[]) =>
+    mainLifts.filter(({ standing }) => courses.includes(standing.course)).length;
+  const all = mainLifts.length;
+  const [rising, falling, stuck] = [count('rising'), count('falling'), count('stalled', 'plateau')];
+  const isMost = (lifts: number) => 2 * lifts > all;
+
+  if (isMost(rising)) return `Your program is working: ${share(rising, all)} rising`;
+  if (all === 0 || isMost(count('unknown', 'underWay'))) return undefined;
+  if (goal === 'fatLoss' && weightTrendOf(study)?.direction === 'down' && !isMost(falling))
+    return 'Your program is working: weight is down, and most lifts have kept their strength';
+  if (isMost(stuck + falling)) {
+    const state = falling === 0 ? 'stuck' : stuck === 0 ? 'falling' : 'stuck or falling';
+    return `Your program needs a change: ${share(stuck + falling, all)} ${state}`;
+  }
+  if (rising > 0) return `Progress is mixed: ${share(rising, all)} rising`;
+  return isMost(count('level'))
+    ? `Strength is steady: ${share(count('level'), all)} holding`
+    : undefined;
+}

@@ -1,0 +1,156 @@
+import { describe, expect, it } from 'vitest';
+import { logbookOf, planned, profile, session } from '../../test/builders';
+import { reportOn } from '../../test/reports';
+import { Trainee } from '../../test/trainee';
+import { LAST_WEEK, trainingBlock } from '../../test/training-block';
+import { addDays } from '../calendar';
+
+const squatter = (weightKg = 100) => new Trainee([planned('back-squat', { weightKg })]);
+const weekOf = ({ logbook, today }: Trainee) => reportOn(logbook, 'week', today);
+
+/** A lift without a plan, once a week up to the block's last. */
+const weekly = (of: string, sets: [kg: number, reps: number, repsLeft?: number][]) =>
+  sets.flatMap(([kg, reps, repsLeft], week) =>
+    session(addDays(LAST_WEEK, 7 * (week + 1 - sets.length)), [
+      { of, kg, reps: [reps, reps], set: { repsLeft } },
+    ]),
+  );
+
+it('opens with the verdict, its evidence and what to do', () => {
+  const { verdict, rows, actions, questions } = reportOn(
+    logbookOf(trainingBlock()),
+    'week',
+    LAST_WEEK,
+  );
+  expect(verdict).toBe('Overhead press has stalled. Squat and bench press set records.');
+  expect(rows('What matters')[0].slice(0, 3)).toEqual([
+    'Overhead press',
+    'Stalled at 57.5 kg for 3 sessions',
+    '57.5 kg × 5, 4, 3 on 28 Dec, short of the plan',
+  ]);
+  expect(actions.map(({ title, lines }) => `${title}: ${lines[0]}`)).toEqual([
+    'Reset overhead press: 52.5 kg, then rebuild',
+    'Move squat up: 142.5 kg, 3 × 5',
+    'Move bench press up: 105 kg, 3 × 5',
+  ]);
+  expect(questions[0].heading).toBe('Why is overhead press stuck?');
+});
+
+describe('a month', () => {
+  it('does not call a lift stuck that shorter sets have cured', () => {
+    const athlete = squatter().wait(21).weekly([5, 5, 4], [5, 5, 4], [5, 5, 4]).accept();
+    athlete.wait(2).train().wait(2).train().wait(3).train().accept(athlete.advice.suggestion);
+    athlete.wait(3).train().accept(athlete.advice.suggestion).wait(4).train();
+    const { verdict, rows } = reportOn(athlete.logbook, 'month', athlete.today);
+    expect(verdict).toBe('Your program is working: your main lift is rising. Squat set a record.');
+    expect(rows('Main lifts')[0][2]).toBe('Best 105 kg × 5 on 22 Feb, a record');
+    expect(rows('What came of the advice')[0].join('|')).toMatch(
+      /^Split squat into more sets\|Applied on 8 Feb\|Made/,
+    );
+  });
+
+  it('reads a rebuild as no loss, keeps the best from before it, and tells of the reset', () => {
+    const athlete = squatter().wait(21).weekly([5, 4, 3], [5, 4, 3], [5, 4, 3]).accept();
+    athlete.wait(4).train().wait(4).train().wait(4).train();
+    const { text, rows } = reportOn(athlete.logbook, 'month', athlete.today);
+    expect(text).not.toMatch(/falling|down \d|stalled/i);
+    expect(rows('Main lifts')).toEqual([
+      ['Squat', 'Rebuilding to 100 kg', 'Best 100 kg × 5 on 1 Feb'],
+    ]);
+    expect(rows('What came of the advice')).toEqual([
+      ['Reset squat', 'Applied on 8 Feb', 'Under way'],
+    ]);
+  });
+
+  it('does not call a lift gaining that has missed three times', () => {
+    const athlete = squatter(95)
+      .weekly({})
+      .accept(undefined)
+      .weekly([5, 4, 3], [5, 4, 3], [5, 4, 3]);
+    expect(reportOn(athlete.logbook, 'month', athlete.today).verdict).toBe(
+      'Your program needs a change: your main lift is stuck. Squat has stalled.',
+    );
+  });
+});
+
+describe('a week', () => {
+  it('shows the miss that its headline speaks of, beside the day that was made', () => {
+    const athlete = squatter(105).train();
+    athlete.accept(athlete.advice.suggestion).wait(3).train([5, 4, 3]);
+    const { verdict, rows } = weekOf(athlete);
+    expect(verdict).toBe('Squat fell short.');
+    expect(rows('What matters')).toEqual([
+      ['Squat', '105 kg × 5, 5, 5 on 4 Jan', '107.5 kg × 5, 4, 3 on 7 Jan, short of the plan'],
+    ]);
+  });
+
+  it('has no stall once the reset is applied, and says what came of it', () => {
+    const athlete = squatter().weekly([5, 4, 3], [5, 4, 3], [5, 4, 3]);
+    const before = weekOf(athlete);
+    athlete.commit([before.record]).wait(7).accept(before.actions[0].offer).train();
+    expect(weekOf(athlete).text).not.toMatch(/stall/i);
+    expect(weekOf(athlete).rows('What came of the advice')[0][0]).toBe('Reset squat');
+    expect(reportOn(athlete.logbook, 'week', addDays(athlete.today, -7), athlete.today).text).toBe(
+      before.text,
+    );
+  });
+
+  it('tells an offer that was left unanswered from one that was followed', () => {
+    const athlete = squatter().train();
+    athlete.commit([weekOf(athlete).record]).weekly({});
+    expect(weekOf(athlete).rows('What came of the advice')).toEqual([
+      ['Move squat up', 'Not applied', '100 kg × 5, 5, 5 on 11 Jan, every set made'],
+    ]);
+  });
+
+  it('notices the same set getting easier', () => {
+    const logbook = logbookOf(
+      profile(),
+      weekly('bench-press', [
+        [100, 5, 1],
+        [100, 5, 1.5],
+        [100, 5, 2],
+        [100, 5, 3],
+      ]),
+    );
+    const { verdict, rows } = reportOn(logbook, 'week', LAST_WEEK);
+    expect(verdict).toBe('Bench press got easier.');
+    expect(rows('What matters')).toEqual([
+      ['Bench press', '100 kg × 5 was RPE 9 on 7 Dec and 7 on 28 Dec'],
+    ]);
+  });
+
+  it('notices a rep record under the best estimate', () => {
+    const logbook = logbookOf(
+      profile(),
+      weekly('bench-press', [
+        [100, 5],
+        [90, 7],
+        [100, 5],
+        [100, 4],
+        [90, 8],
+      ]),
+    );
+    expect(reportOn(logbook, 'week', LAST_WEEK).rows('What matters')).toEqual([
+      [
+        'Bench press',
+        '90 kg × 8 on 28 Dec, your most reps at that weight or more',
+        'Before: 90 kg × 7 on 7 Dec',
+      ],
+    ]);
+  });
+
+  it('mentions a day of custom exercises', () => {
+    const own = {
+      type: 'exercise',
+      id: 'own',
+      name: 'Pendulum',
+      muscle: 'other',
+      equipment: 'machine',
+      loading: 'external',
+    };
+    const legDay = session('2027-01-02', [{ of: 'own', kg: 80, reps: [10, 10] }]);
+    const { rows } = reportOn(logbookOf(trainingBlock(), own, legDay), 'week', LAST_WEEK);
+    expect(rows('Main lifts').at(-1)).toContain('Best 80 kg × 10 on 2 Jan');
+  });
+});

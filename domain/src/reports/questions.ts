@@ -1,0 +1,102 @@
+import { sum } from '../arithmetic';
+import { MUSCLE_LABELS } from '../catalog/labels';
+import { compact, maxBy } from '../collections';
+import type { Muscle } from '../schema/exercise';
+import type { MuscleSets, ReportSection } from '../schema/report';
+import { countOf } from '../wording/numbers';
+import { maintenanceOf } from './findings/body';
+import { contrastOf } from './findings/contrast';
+import { wordEffort } from './findings/effort';
+import type { LiftStudy, Study } from './study';
+import { liftRow, nameOf, wordDay } from './wording';
+
+const MOST_LIFT_QUESTIONS = 2;
+const DAYS_QUOTED = 4;
+/** The coach looks for more sets under this many, and for fewer only with signs of fatigue. */
+const ENOUGH_WEEKLY_SETS = 10;
+const LARGE_MUSCLES: readonly Muscle[] = ['back', 'chest', 'quads', 'hamstrings', 'shoulders'];
+
+const ASKED: Partial<Record<LiftStudy['standing']['course'], (name: string) => string>> = {
+  stalled: (name) => `Why is ${name} stuck?`,
+  plateau: (name) => `Why is ${name} stuck?`,
+  falling: (name) => `Why is ${name} down?`,
+};
+
+function aboutLift(study: Study, lift: LiftStudy, heading: string): ReportSection {
+  const { exercise, standing, context } = lift;
+  const row = (name: string, ...lines: (string | undefined)[]) =>
+    lines.some(Boolean) && { name, lines: compact(lines) };
+  const latest = standing.status.stretch.days.slice(-DAYS_QUOTED).reverse();
+  return {
+    heading,
+    lifts: [{ ...liftRow(exercise, standing.line), exerciseId: exercise.id }],
+    rows: compact([
+      row('What the log shows', standing.diagnosis()),
+      standing.course !== 'rising' && contrastOf(lift)?.row,
+      row('Effort at the same load', wordEffort(lift, study.period)?.line),
+      row('Latest sessions', ...latest.map((day) => wordDay(day, context))),
+    ]),
+  };
+}
+
+function liftQuestions(study: Study) {
+  const troubled = study.mainLifts.flatMap((lift) => {
+    const heading = ASKED[lift.standing.course]?.(nameOf(lift.exercise));
+    return heading ? { lift, heading } : [];
+  });
+  const [first] = study.mainLifts;
+  const asked =
+    troubled.length > 0 || !first
+      ? troubled
+      : [{ lift: first, heading: `How is ${nameOf(first.exercise)} going?` }];
+  return asked
+    .slice(0, MOST_LIFT_QUESTIONS)
+    .map(({ lift, heading }) => aboutLift(study, lift, heading));
+}
+
+/** Of the large muscles, the one with the fewest sets. */
+function muscleQuestion(
+  { lifts }: Study,
+  muscles: readonly MuscleSets[],
+): ReportSection | undefined {
+  const least = maxBy(
+    muscles.filter(({ muscle }) => LARGE_MUSCLES.includes(muscle)),
+    ({ sets }) => -sets,
+  );
+  if (!least) return undefined;
+  const { muscle, sets } = least;
+  const sources = lifts.flatMap(({ exercise, days }) => {
+    const count = countOf(sum(days.map(({ work }) => work.length)), 'set');
+    if (exercise.muscle === muscle) return `${exercise.name}: ${count}`;
+    return exercise.secondaryMuscles.includes(muscle)
+      ? `${exercise.name}: ${count}, counted half`
+      : [];
+  });
+  const judgement =
+    sets >= ENOUGH_WEEKLY_SETS
+      ? `${ENOUGH_WEEKLY_SETS} or more is enough for most lifters`
+      : `Under ${ENOUGH_WEEKLY_SETS}, more sets are worth a try if its lifts stop rising`;
+  return {
+    heading: `Enough work for ${MUSCLE_LABELS[muscle].toLowerCase()}?`,
+    rows: compact([
+      { name: `${countOf(sets, 'set')} a week`, lines: [judgement] },
+      sources.length > 0 && { name: 'In all', lines: sources },
+    ]),
+    muscles: [least],
+  };
+}
+
+function foodQuestion(study: Study): ReportSection | undefined {
+  const maintenance = maintenanceOf(study);
+  return (
+    maintenance && {
+      heading: 'Eating the right amount?',
+      rows: [{ name: maintenance.line, lines: maintenance.basis }],
+      hasWeightTrend: true,
+    }
+  );
+}
+
+/** What the athlete is likely to ask next, with the analysis that answers it. */
+export const questionsOf = (study: Study, muscles: readonly MuscleSets[]) =>
+  compact([...liftQuestions(study), muscleQuestion(study, muscles), foodQuestion(study)]);

@@ -1,0 +1,136 @@
+import { bestsOf, type Bests } from '../analysis/bests';
+import type { LiftDay } from '../analysis/lift-day';
+import { daysIn, readLift, type LiftLog } from '../analysis/lift-log';
+import { mainLiftsOn } from '../analysis/main-lifts';
+import { addDays, daysBetween, weekOf, type DateRange } from '../calendar';
+import { standingOf, type Standing } from '../coach/briefing';
+import { wordingContextOf, type WordingContext } from '../coach/wording/phrases';
+import { compact, groupBy, lastOf, maxBy } from '../collections';
+import type { Logbook, LoggedSession } from '../logbook/logbook';
+import { sessionsIn } from '../logbook/sessions';
+import { wasLifted } from '../logbook/sets';
+import { profileOf } from '../logbook/settings';
+import type { Goal } from '../schema/athlete';
+import type { Exercise } from '../schema/exercise';
+import type { Period } from './periods';
+
+/** A lift that was trained in the period, as the analysis and the coach read it on the last day. */
+export interface LiftStudy {
+  exercise: Exercise;
+  context: WordingContext;
+  log: LiftLog;
+  /** The period's, oldest first. */
+  days: readonly LiftDay[];
+  bests?: Bests;
+  standing: Standing;
+}
+
+export interface Study {
+  logbook: Logbook;
+  period: Period;
+  goal: Goal;
+  /** The period, from the athlete's first session if that lies in it. */
+  span: DateRange;
+  /** Its length, and at least one. */
+  weeks: number;
+  sessions: readonly LoggedSession[];
+  sessionBefore?: LoggedSession;
+  /** The sessions of each earlier week that had any, once there are enough to show a habit. */
+  usualWeeks: readonly (readonly LoggedSession[])[];
+  /** The main lifts first. */
+  lifts: readonly LiftStudy[];
+  mainLifts: readonly LiftStudy[];
+}
+
+const USUAL_WEEKS = { read: 8, least: 4 };
+const MAIN_LIFTS = { usually: 4, most: 7 };
+
+export const liftedIn = ({ performances }: LoggedSession) =>
+  performances.filter(({ sets }) => sets.some(wasLifted));
+
+const exerciseIdsIn = (logged: LoggedSession) =>
+  liftedIn(logged).map(({ entry }) => entry.exerciseId);
+
+/** A session in which nothing was lifted was no training. */
+const trainedIn = ({ history }: Logbook, range: DateRange) =>
+  sessionsIn(history, range).filter((logged) => liftedIn(logged).length > 0);
+
+/** An imported session, or one without a workout, was not trained under the app's schedule. */
+export const isOnPlan = (sessions: readonly LoggedSession[]) =>
+  sessions.some(({ session }) => session.workoutId !== undefined);
+
+function studyLift(logbook: Logbook, exerciseId: string, period: Period): LiftStudy {
+  const log = readLift(logbook, exerciseId, period.last);
+  const { exercise } = log.setup;
+  const days = daysIn(log, period);
+  return {
+    exercise,
+    context: wordingContextOf(logbook, exerciseId, period.last),
+    log,
+    days,
+    bests: bestsOf(
+      days.flatMap(({ work }) => work),
+      log.setup,
+    ),
+    standing: standingOf(log),
+  };
+}
+
+/** The foremost main lifts, and then one for each workout that has none of them, so that no day goes unmentioned. */
+function liftsToShow(logbook: Logbook, period: Period, sessions: readonly LoggedSession[]) {
+  const days = sessions.map(exerciseIdsIn);
+  const main = mainLiftsOn(logbook, period.last)
+    .map(({ id }) => id)
+    .filter((id) => days.some((ids) => ids.includes(id)));
+  const shown = main.slice(0, MAIN_LIFTS.usually);
+  while (shown.length < MAIN_LIFTS.most) {
+    const untold = days.filter((ids) => !ids.some((id) => shown.includes(id)));
+    const leaders = untold.map((ids) => main.find((id) => ids.includes(id)) ?? ids[0]);
+    const [next, alike = []] =
+      maxBy(
+        groupBy(leaders, (id) => id),
+        ([, own]) => own.length,
+      ) ?? [];
+    // In a month, a single odd session is no workout.
+    if (
+      !next ||
+      (period.kind === 'month' && alike.length < 2 && shown.length >= MAIN_LIFTS.usually)
+    )
+      break;
+    shown.push(next);
+  }
+  return shown;
+}
+
+/** Nothing for a period without a session. */
+export function studyOf(logbook: Logbook, period: Period): Study | undefined {
+  const ended = sessionsIn(logbook.history, period);
+  if (ended.length === 0) return undefined;
+  const sessions = trainedIn(logbook, period);
+  const sessionBefore = lastOf(
+    sessionsIn(logbook.history, { first: '', last: addDays(period.first, -1) }),
+  );
+  const span = {
+    first: sessionBefore ? period.first : (ended[0]?.session.date ?? period.first),
+    last: period.last,
+  };
+  const earlierWeeks = Array.from({ length: USUAL_WEEKS.read }, (_, back) =>
+    trainedIn(logbook, weekOf(addDays(weekOf(period.first).first, -7 * (back + 1)))),
+  ).filter((week) => week.length > 0);
+
+  const shown = liftsToShow(logbook, period, sessions);
+  const ids = new Set([...shown, ...sessions.flatMap(exerciseIdsIn)]);
+  const lifts = compact([...ids].map((id) => studyLift(logbook, id, period)));
+  return {
+    logbook,
+    period,
+    goal: profileOf(logbook)?.goal ?? 'strength',
+    span,
+    weeks: Math.max(1, (daysBetween(span.first, span.last) + 1) / 7),
+    sessions,
+    sessionBefore,
+    usualWeeks: earlierWeeks.length >= USUAL_WEEKS.least ? earlierWeeks : [],
+    lifts,
+    mainLifts: lifts.slice(0, shown.length),
+  };
+}
