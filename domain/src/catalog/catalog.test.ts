@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { logbookOf, session } from '../../test/builders';
 import { id } from '../schema/fields';
+import { COMMONNESS } from './common';
 import { CATALOG, CATALOG_BY_ID } from './exercises';
 import { exerciseOf } from './lookup';
 import { searchExercises } from './search';
@@ -72,7 +73,37 @@ describe('search', () => {
     ['lat pull', 'lat-pulldown'],
     ['press bench', 'bench-press'],
     ['bicep curl', 'dumbbell-curl'],
+    ['flat bench', 'bench-press'],
+    ['benchpress', 'bench-press'],
+    ['weighted pull-ups', 'pull-up'],
+    ['weighted dips', 'chest-dip'],
+    ['standing overhead press', 'overhead-press'],
+    ['seated dumbbell curl', 'dumbbell-curl'],
+    ['db ohp', 'dumbbell-shoulder-press'],
+    ['sumo dl', 'sumo-deadlift'],
+    ['french press', 'overhead-dumbbell-extension'],
+    ['military', 'overhead-press'],
+    ['barbell squat', 'back-squat'],
+    ['leg raises', 'hanging-leg-raise'],
+    ['ham curl', 'seated-leg-curl'],
+    ['hamm', 'hammer-curl'],
+    ['abs', 'crunch'],
+    ['cardio', 'treadmill'],
+    ['dumbbell sholder pres', 'dumbbell-shoulder-press'],
+    ['tempo squat', 'back-squat'],
+    ['Kniebeugen', 'back-squat'],
   ])('"%s" finds %s first', (text, first) => expect(idsFor({ text })[0]).toBe(first));
+
+  test('finds every exercise first by its own name, and keeps it in the list while that is typed', () => {
+    for (const { id, name } of CATALOG) expect(idsFor({ text: name })[0]).toBe(id);
+    for (const { id, name } of CATALOG.filter((one) => COMMONNESS.has(one.id)))
+      for (let length = 1; length < name.length; length += 2)
+        expect(idsFor({ text: name.slice(0, length) }), name.slice(0, length)).toContain(id);
+  });
+
+  test('ranks only exercises of the catalogue as common', () => {
+    expect([...COMMONNESS.keys()].filter((common) => !CATALOG_BY_ID.has(common))).toEqual([]);
+  });
 
   test('filters by muscle and equipment together', () => {
     expect(idsFor({ muscle: 'calves', equipment: 'dumbbell' })).toEqual([

@@ -2,6 +2,7 @@ import type { Exercise } from '../schema/exercise';
 import { ARMS } from './regions/arms';
 import { BACK } from './regions/back';
 import { CHEST } from './regions/chest';
+import { CONDITIONING } from './regions/conditioning';
 import { CORE } from './regions/core';
 import { HIPS } from './regions/hips';
 import { LEGS } from './regions/legs';
@@ -41,7 +42,7 @@ const HARDER_IDS = new Map(
   ),
 );
 
-export const CATALOG: readonly Exercise[] = [CHEST, BACK, SHOULDERS, ARMS, LEGS, HIPS, CORE]
+export const CATALOG: readonly Exercise[] = [CHEST, BACK, SHOULDERS, ARMS, LEGS, HIPS, CORE, CONDITIONING]
   .flat()
   .map((exercise) => {
     const harderId = HARDER_IDS.get(exercise.id);

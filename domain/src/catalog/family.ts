@@ -1,4 +1,4 @@
-import type { Equipment, Exercise, Loading, Muscle, Pattern } from '../schema/exercise';
+import type { Equipment, Exercise, Loading, Measure, Muscle, Pattern } from '../schema/exercise';
 import { incrementKgOf, isCompoundPattern } from './traits';
 
 /** `relativeMax` is explained on `Exercise`. It is 0 where the body is the load. */
@@ -39,3 +39,6 @@ export const family = (
       ...(relativeMax > 0 && { relativeMax }),
     };
   });
+
+export const measuredIn = (measure: Measure, exercises: readonly Exercise[]): Exercise[] =>
+  exercises.map((exercise) => ({ ...exercise, measure }));

@@ -1,5 +1,5 @@
 import type { CustomExercise, Equipment, Loading, Muscle, Pattern } from '../schema/exercise';
-import { equipmentNamedBy, wordsOf } from './words';
+import { equipmentNamedBy, wordsOf } from './names/words';
 
 type Clue = readonly [words: RegExp, pattern: Pattern, muscle: Muscle];
 
@@ -7,15 +7,16 @@ type Clue = readonly [words: RegExp, pattern: Pattern, muscle: Muscle];
 const CLUES: readonly Clue[] = [
   [/\bcalf\b/, 'calfRaise', 'calves'],
   [/\b(wrist|forearm)\b/, 'wrist', 'forearms'],
-  [/\b(leg|hamstring|nordic) curl\b|\bham raise\b/, 'kneeFlexion', 'hamstrings'],
+  [/\b(leg|nordic) curl\b|\bham raise\b/, 'kneeFlexion', 'hamstrings'],
   [/\b(leg|quad) extension\b/, 'kneeExtension', 'quads'],
   [/\bback extension\b|\bhyper/, 'backExtension', 'lowerBack'],
   [/\badduction\b/, 'hipIsolation', 'adductors'],
   [/\b(thrust|bridge)\b/, 'hipThrust', 'glutes'],
   [/\b(abduction|glute|hip extension)\b/, 'hipIsolation', 'glutes'],
+  [/\b(carry|farmer)\b/, 'carry', 'forearms'],
   [/\b(lunge|split squat|stepup)\b/, 'lunge', 'quads'],
   [/\b(squat|leg press)\b/, 'squat', 'quads'],
-  [/\b(deadlift|rdl|good morning|swing)\b/, 'hinge', 'hamstrings'],
+  [/\b(deadlift|good morning|swing)\b/, 'hinge', 'hamstrings'],
   [/\b(clean|snatch|jerk)\b/, 'olympic', 'glutes'],
   [/\b(crunch|situp|plank|ab|oblique|twist|(leg|knee) raise)\b/, 'trunk', 'core'],
   [/\b(curl|bicep)\b/, 'elbowFlexion', 'biceps'],
@@ -28,7 +29,7 @@ const CLUES: readonly Clue[] = [
   [/\bpullover\b/, 'pullover', 'back'],
   [/\b(pullup|chinup|pulldown)\b/, 'verticalPull', 'back'],
   [/\brow\b/, 'horizontalPull', 'back'],
-  [/\b(shoulder|overhead|arnold)\b.*\bpress\b|\bohp\b/, 'verticalPush', 'shoulders'],
+  [/\b(shoulder|overhead|arnold)\b.*\bpress\b/, 'verticalPush', 'shoulders'],
   [/\b(bench|(chest|incline|decline|floor)\b.*\bpress)\b/, 'horizontalPush', 'chest'],
 ];
 

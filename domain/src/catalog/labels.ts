@@ -1,4 +1,4 @@
-import type { Equipment, Exercise, Loading, Muscle } from '../schema/exercise';
+import type { Equipment, Exercise, Loading, Measure, Muscle } from '../schema/exercise';
 
 export const MUSCLE_LABELS: Record<Muscle, string> = {
   chest: 'Chest',
@@ -39,8 +39,11 @@ export const WEIGHT_LABELS: Record<Loading, string> = {
   assisted: 'Assistance',
 };
 
+export const MEASURE_LABELS: Record<Measure, string> = { reps: 'Reps', seconds: 'Time', meters: 'Distance' };
+
 /** `Chest, barbell`. Smith is a name, and EZ is letters. */
-export function wordKind({ muscle, equipment }: Exercise) {
+export function wordKind({ muscle, equipment, pattern }: Exercise) {
+  if (pattern === 'cardio') return 'Cardio';
   const label = EQUIPMENT_LABELS[equipment];
   const keepsCase = equipment === 'smith' || equipment === 'ezBar';
   return `${MUSCLE_LABELS[muscle]}, ${keepsCase ? label : label.toLowerCase()}`;

@@ -8,7 +8,7 @@ import { incrementKgOf, isCompoundPattern } from './traits';
 type WithTables = Pick<Logbook, 'tables'>;
 
 /** The name tells the movement, and the catalogue which other muscles that movement works. */
-const readCustom = memoize(({ id, name, muscle, equipment, loading }: CustomExercise): Exercise => {
+const readCustom = memoize(({ id, name, muscle, equipment, loading, measure }: CustomExercise): Exercise => {
   const pattern = guessPattern(name) ?? 'other';
   const sibling = CATALOG.find((entry) => entry.pattern === pattern && entry.muscle === muscle);
   return {
@@ -20,6 +20,7 @@ const readCustom = memoize(({ id, name, muscle, equipment, loading }: CustomExer
     pattern,
     isCompound: isCompoundPattern(pattern),
     loading,
+    ...(measure && { measure }),
     incrementKg: incrementKgOf(equipment),
     aliases: [],
     isCustom: true,
@@ -39,11 +40,24 @@ const unknown = (id: string): CustomExercise => ({
 export const exerciseOf = ({ tables }: WithTables, id: string): Exercise =>
   CATALOG_BY_ID.get(id) ?? readCustom(tables.exercise.get(id) ?? unknown(id));
 
+export const customExercises = ({ tables }: WithTables) =>
+  [...tables.exercise.values()].filter(({ retired }) => !retired).map(readCustom);
+
 /** The athlete's own exercises, then the catalogue. */
-export const allExercises = ({ tables }: WithTables): Exercise[] => [
-  ...[...tables.exercise.values()].map(readCustom),
-  ...CATALOG,
-];
+export const allExercises = (logbook: WithTables): Exercise[] => [...customExercises(logbook), ...CATALOG];
+
+/** The exercise that now holds what was logged under `id`, if that id is known at all. */
+export function currentExerciseOf(logbook: WithTables, id: string) {
+  // Two devices may each have merged one into the other.
+  const passed = new Set<string>();
+  let current = id;
+  for (let next: string | undefined = id; next && !passed.has(next); ) {
+    passed.add((current = next));
+    next = logbook.tables.exercise.get(current)?.mergedInto;
+  }
+  const isKnown = CATALOG_BY_ID.has(current) || logbook.tables.exercise.has(current);
+  return isKnown ? exerciseOf(logbook, current) : undefined;
+}
 
 export const isFavorite = ({ tables }: WithTables, exerciseId: string) =>
   tables.favorite.has(exerciseId);

@@ -39,6 +39,19 @@ test.each([
   ['Rope Hammer Curl', 'cable-hammer-curl'],
   ['Incline Hammer Strength Chest Press', 'incline-machine-press'],
   ['Barfiks (Ağırlıklı)', 'pull-up'],
+  ['Bench Press (Bar)', 'bench-press'],
+  ['Puxada Alta na Polia (Máquina)', 'lat-pulldown'],
+  ['Supino Inclinado no Smith (Máquina)', 'incline-smith-press'],
+  ['Remadas Dobradas (Barra)', 'barbell-row'],
+  ['Rowing Penché (Haltère)', 'bent-over-dumbbell-row'],
+  ['Haussement d’Épaules (Barre)', 'barbell-shrug'],
+  ['Liegendes Beinbeugen (Maschine)', 'lying-leg-curl'],
+  ['Trizepsdrücken mit dem Seil', 'rope-pushdown'],
+  ['Panca Piana - Presa Stretta (Bilanciere)', 'close-grip-bench-press'],
+  ['Stacco da Terra Rumeno (Manubri)', 'dumbbell-romanian-deadlift'],
+  ['Rowing (Machine)', 'rowing-machine'],
+  ['Running (Treadmill)', 'treadmill'],
+  ['Farmers Walk', 'farmers-walk'],
 ])('%s is %s', (name, id) => expect(matchExercise(name)?.id).toBe(id));
 
 test.each([
@@ -48,6 +61,7 @@ test.each([
   'Seated Barbell Row',
   'Chest Fly',
   'Squat (Halter)',
+  'Ayakta Calf Raise (Halter)',
   'Seated Dip',
   'Seated Calf Raise (Dumbbell)',
   'Squat (Band)',

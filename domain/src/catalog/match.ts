@@ -1,19 +1,19 @@
 import { PATTERNS, type Equipment, type Exercise, type Pattern } from '../schema/exercise';
 import { CATALOG } from './exercises';
-import { equipmentNamedBy, wordsOf } from './words';
+import { equipmentNamedBy, wordsOf } from './names/words';
 
-const FILLER = ['the', 'with', 'w', 'on', 'grip', 'weighted', 'alternating', 'alternate', 'custom'];
+const FILLER = ['the', 'with', 'w', 'on', 'grip', 'weighted', 'alternating', 'alternate', 'custom', 'timed'];
 
 /** Words that leave an exercise what it is, tried only when the whole name is unknown. */
 const INCIDENTAL: Partial<Record<Pattern, readonly string[]>> = {
   horizontalPush: ['flat'],
   verticalPush: ['standing', 'seated'],
-  horizontalPull: ['bar', 'vbar', 'v', 'close', 'neutral'],
-  verticalPull: ['overhand', 'bar'],
-  fly: ['flat'],
-  shoulderRaise: ['seated', 'standing', 'onearm', 'bar'],
+  horizontalPull: ['bar', 'vbar', 'v', 'close', 'neutral', 'rope', 'overhand'],
+  verticalPull: ['overhand', 'bar', 'lat', 'front'],
+  fly: ['flat', 'chest'],
+  shoulderRaise: ['seated', 'standing', 'onearm', 'bar', 'rope'],
   rearDelt: ['seated', 'standing', 'onearm', 'rope', 'bent', 'over', 'chest', 'supported'],
-  pullover: ['rope', 'bar'],
+  pullover: ['rope', 'bar', 'lat'],
   shrug: ['standing'],
   elbowFlexion: ['seated', 'standing', 'rope', 'straight', 'bar', 'bicep', 'kneeling'],
   elbowExtension: ['seated', 'standing', 'rope', 'straight', 'bar', 'vbar', 'overhand'],
@@ -22,21 +22,32 @@ const INCIDENTAL: Partial<Record<Pattern, readonly string[]>> = {
   hipIsolation: ['seated', 'standing'],
   calfRaise: ['standing'],
   trunk: ['straight', 'rope'],
+  cardio: ['slow', 'fast', 'hiit'],
 };
 
 const MACHINES: readonly Equipment[] = ['machine', 'cable'];
 /** With free weights these make another exercise, as a standing dumbbell fly is. */
 const INCIDENTAL_ON_MACHINES: typeof INCIDENTAL = {
+  horizontalPush: ['seated'],
   horizontalPull: ['seated'],
   fly: ['seated', 'standing'],
 };
+
+/** The words that a name may add without becoming another exercise. */
+export const incidentalWordsOf = ({ pattern, equipment }: Exercise) => [
+  ...FILLER,
+  ...(INCIDENTAL[pattern] ?? []),
+  ...((MACHINES.includes(equipment) && INCIDENTAL_ON_MACHINES[pattern]) || []),
+];
 
 const without = (words: readonly string[], dropped: readonly string[]) =>
   words.filter((word) => !dropped.includes(word));
 
 function read(name: string) {
   const words = without([...new Set(wordsOf(name))], FILLER);
-  const named = words.flatMap((word) => equipmentNamedBy(word) ?? []);
+  const all = words.flatMap((word) => equipmentNamedBy(word) ?? []);
+  // A Smith machine and a cable station are machines too.
+  const named = all.length > 1 && all.some((one) => one === 'smith' || one === 'cable') ? all.filter((one) => one !== 'machine') : all;
   return {
     movement: words.filter((word) => !equipmentNamedBy(word)).sort(),
     equipment: !named.length && words.includes('rope') ? (['cable'] as const) : named,
@@ -56,7 +67,7 @@ function matchKeysOf({ name, aliases, equipment, loading }: Exercise) {
     ]);
 }
 
-// Built on first use, since only an import needs it.
+// Built on first use, which keeps it out of the launch.
 let index: ReadonlyMap<string, Exercise> | undefined;
 
 function find(movement: readonly string[], equipment: readonly Equipment[]) {

@@ -1,4 +1,4 @@
-import { COMPOUND_PATTERNS, type Equipment, type Muscle, type Pattern } from '../schema/exercise';
+import { COMPOUND_PATTERNS, type Equipment, type Exercise, type Muscle, type Pattern } from '../schema/exercise';
 
 export const isCompoundPattern = (pattern: Pattern) =>
   COMPOUND_PATTERNS.some((compound) => compound === pattern);
@@ -9,3 +9,5 @@ export const isLowerBody = (muscle: Muscle) => LOWER_BODY.includes(muscle);
 
 export const incrementKgOf = (equipment: Equipment) =>
   equipment === 'dumbbell' ? 1 : equipment === 'kettlebell' ? 4 : 2.5;
+
+export const measureOf = ({ measure }: Pick<Exercise, 'measure'>) => measure ?? 'reps';

@@ -58,6 +58,8 @@ export const PATTERNS = [
   'backExtension',
   'calfRaise',
   'trunk',
+  'carry',
+  'cardio',
   'other',
 ] as const;
 /** What a set's weight means: the load itself, load added to the body, or assistance. */
@@ -100,6 +102,10 @@ export const customExercise = z.object({
   equipment: z.enum(EQUIPMENT),
   loading: z.enum(LOADINGS),
   measure: z.enum(MEASURES).optional(),
+  /** Deleted or merged: no longer offered, and kept so that its sets keep their name. */
+  retired: z.boolean().optional(),
+  /** The exercise that took over its history, and takes its sets from any later import. */
+  mergedInto: id.optional(),
 });
 
 /** Its id is the exercise's. */

@@ -53,10 +53,10 @@ export const ARMS = [
       'cable',
       42,
       'Overhead cable triceps extension',
-      'Overhead rope triceps extension',
+      'Overhead rope triceps extension', 'Cable French press',
     ],
-    'skull-crusher': ['EZ-bar skull crusher', 'ezBar', 45, 'EZ-bar lying triceps extension'],
-    'barbell-skull-crusher': ['Skull crusher', 'barbell', 45, 'Lying triceps extension'],
+    'skull-crusher': ['EZ-bar skull crusher', 'ezBar', 45, 'EZ-bar lying triceps extension', 'EZ-bar French press'],
+    'barbell-skull-crusher': ['Skull crusher', 'barbell', 45, 'Lying triceps extension', 'Barbell French press'],
     'dumbbell-skull-crusher': [
       'Dumbbell skull crusher',
       'dumbbell',
@@ -69,7 +69,7 @@ export const ARMS = [
       33,
       'Overhead DB triceps extension',
       'DB triceps extension',
-      'Seated triceps press',
+      'Seated triceps press', 'DB French press',
     ],
     'cross-body-extension': [
       'Cross-body cable extension',

@@ -40,7 +40,7 @@ export const CHEST = [
   }),
   ...family('fly', ['chest'], {
     'cable-fly': ['Cable fly', 'cable', 26, 'Crossover', 'Cable fly crossover'],
-    'pec-deck': ['Pec deck', 'machine', 75, 'Butterfly', 'Butterfly pec deck'],
+    'pec-deck': ['Pec deck', 'machine', 75, 'Butterfly', 'Butterfly pec deck', 'Pec deck fly'],
     'dumbbell-fly': ['Dumbbell fly', 'dumbbell', 22, 'Dumbbell bench fly'],
     'incline-dumbbell-fly': ['Incline dumbbell fly', 'dumbbell', 20],
     'incline-cable-fly': ['Incline cable fly', 'cable', 21],

@@ -24,7 +24,7 @@ export const CORE = family('trunk', ['core'], {
   'dead-bug': ['Dead bug', 'bodyweight', 0],
   'dragon-flag': ['Dragon flag', 'bodyweight', 0],
   'russian-twist': ['Russian twist', 'bodyweight', 0],
-  'cable-twist': ['Cable twist', 'cable', 32, 'Woodchop', 'Woodchopper', 'Woodcutter'],
+  'cable-twist': ['Cable twist', 'cable', 32, 'Woodchop', 'Woodchopper', 'Woodcutter', 'Cable rotation'],
   'pallof-press': ['Pallof press', 'cable', 24, 'Cable core Pallof press'],
   'side-bend': ['Side bend', 'dumbbell', 38],
   'oblique-crunch': ['Oblique crunch', 'bodyweight', 0],

@@ -50,15 +50,15 @@ export const HIPS = [
     'single-leg-dumbbell-hip-thrust': ['Single-leg dumbbell hip thrust', 'dumbbell', 28],
   }),
   ...family('hipIsolation', ['glutes'], {
-    'hip-abduction': ['Hip abduction', 'machine', 95, 'Abductor'],
-    'cable-glute-kickback': ['Cable glute kickback', 'cable', 28],
+    'hip-abduction': ['Hip abduction', 'machine', 95, 'Abductor', 'Outer thigh machine'],
+    'cable-glute-kickback': ['Cable glute kickback', 'cable', 28, 'Cable donkey kick'],
     'machine-glute-kickback': ['Machine glute kickback', 'machine', 58, 'Machine rear kick'],
     'cable-hip-abduction': ['Cable hip abduction', 'cable', 17],
     'fire-hydrant': ['Fire hydrant', 'bodyweight', 0],
     'donkey-kick': ['Donkey kick', 'bodyweight', 0, 'Glute kickback on floor'],
   }),
   ...family('hipIsolation', ['adductors'], {
-    'hip-adduction': ['Hip adduction', 'machine', 100, 'Adductor'],
+    'hip-adduction': ['Hip adduction', 'machine', 100, 'Adductor', 'Inner thigh machine'],
     'cable-hip-adduction': ['Cable hip adduction', 'cable', 20],
   }),
   ...family('olympic', ['glutes', 'quads', 'hamstrings', 'traps'], {
