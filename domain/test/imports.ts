@@ -4,7 +4,7 @@ import { readImport } from '../src/transfer/read';
 export const TODAY = '2027-01-04';
 
 /** One of the made-up exports in `logs/`. */
-export const sampleLog = (app: 'strong' | 'hevy' | 'fitnotes') =>
+export const sampleLog = (app: 'strong' | 'hevy' | 'hevy-whole' | 'fitnotes') =>
   readFileSync(new URL(`./logs/${app}.csv`, import.meta.url), 'utf8');
 
 /** What the texts hold, in kilograms unless they or the answers say otherwise. */

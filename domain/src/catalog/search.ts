@@ -34,7 +34,14 @@ const MUSCLE_NICKNAMES: Partial<Record<Muscle, string>> = {
 /** What a typed word is worth: as a word of the name or of its kind, or the beginning of one. */
 const WORTH = { name: 1, kind: 0.9, nameBeginning: 0.75, kindBeginning: 0.6, incidental: 0.55 };
 /** What else lifts an exercise or lowers it, on the same scale. */
-const WEIGHT = { match: 1.2, favorite: 0.6, trained: 0.3, common: 0.25, inOrder: 0.05, untypedWord: -0.06 };
+const WEIGHT = {
+  match: 1.2,
+  favorite: 0.6,
+  trained: 0.3,
+  common: 0.25,
+  inOrder: 0.05,
+  untypedWord: -0.06,
+};
 
 /** A half-typed word finds the plain spelling, and shorthand finds the standard one. */
 const bothSpellings = (text: string) => [plainWordsOf(text), wordsOf(text)];
@@ -54,7 +61,13 @@ const vocabularyOf = memoize((exercise: Exercise) => {
 });
 
 const knownWordsIn = memoize((exercises: readonly Exercise[]) => {
-  const phrases = exercises.map(vocabularyOf).flatMap(({ titles, kind, incidental }) => [...titles.map(([title]) => title), kind, incidental]);
+  const phrases = exercises
+    .map(vocabularyOf)
+    .flatMap(({ titles, kind, incidental }) => [
+      ...titles.map(([title]) => title),
+      kind,
+      incidental,
+    ]);
   return [...new Set(phrases.join('').split(' '))];
 });
 
@@ -80,22 +93,31 @@ function fitOf(exercise: Exercise, words: readonly string[]) {
       WEIGHT.inOrder * Number(title.includes(` ${words.join(' ')}`)) +
       // Typing only a muscle says nothing for or against a long name.
       WEIGHT.untypedWord * (named ? Math.max(0, length - named) : 0);
-    if (strays < best.strays || (strays === best.strays && score > best.score)) best = { strays, score };
+    if (strays < best.strays || (strays === best.strays && score > best.score))
+      best = { strays, score };
   }
   return best;
 }
 
 /** The exercises that the text describes, or failing those the ones that fit half its words or more. */
 function scoresFor(text: string, exercises: readonly Exercise[]) {
-  const known = [...knownWordsIn(CATALOG), ...knownWordsIn(exercises.filter((one) => one.isCustom))];
+  const known = [
+    ...knownWordsIn(CATALOG),
+    ...knownWordsIn(exercises.filter((one) => one.isCustom)),
+  ];
   const [plain = [], standard = []] = bothSpellings(text);
   const mended = plain.map((word) => respelled(word, known)).join(' ');
-  const readings = [...new Map([plain, standard, wordsOf(mended)].map((words) => [phraseOf(words), words])).values()];
+  const readings = [
+    ...new Map(
+      [plain, standard, wordsOf(mended)].map((words) => [phraseOf(words), words]),
+    ).values(),
+  ];
   const match = matchExercise(text) ?? matchExercise(mended);
 
   const fits = exercises.flatMap((exercise) =>
     readings.flatMap((words) => {
-      const { strays, score } = exercise === match ? { strays: 0, score: 1 + WEIGHT.match } : fitOf(exercise, words);
+      const { strays, score } =
+        exercise === match ? { strays: 0, score: 1 + WEIGHT.match } : fitOf(exercise, words);
       return strays <= words.length / 2 ? { exercise, strays, score } : [];
     }),
   );
@@ -128,5 +150,9 @@ export function searchExercises(
       WEIGHT.trained * Number(logbook.history.byExercise.has(exercise.id)) +
       WEIGHT.common * (exercise.isCustom ? 1 : (COMMONNESS.get(exercise.id) ?? 0)),
   );
-  return [...new Set(scores ? ranked : [...suggested, ...ranked])].filter(passes);
+  // A suggestion may have been edited or deleted since it was made.
+  const leading = scores
+    ? []
+    : suggested.flatMap(({ id }) => exercises.find((one) => one.id === id) ?? []);
+  return [...new Set([...leading, ...ranked])].filter(passes);
 }

@@ -7,7 +7,7 @@ export const MAX_SET_SEC = 86_400;
 export const MAX_SET_METERS = 500_000;
 export const MAX_SETS = 20;
 export const MAX_NAME_LENGTH = 80;
-const MAX_NOTE_LENGTH = 500;
+export const MAX_NOTE_LENGTH = 500;
 
 /** The id of a record that others are filed under, so it holds no slash. */
 export const id = z.string().regex(/^[\w:.-]{1,120}$/);

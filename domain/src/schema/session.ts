@@ -75,6 +75,8 @@ export const session = z.object({
   /** Given up with nothing lifted. It is open again if a set of it arrives from another device. */
   discarded: z.boolean().optional(),
   importId: id.optional(),
+  /** It has its file's timed sets, notes and supersets. Without this, the same file adds them. */
+  importedWhole: z.boolean().optional(),
   note: note.optional(),
   entries: z.array(sessionEntry).max(MAX_SESSION_ENTRIES),
 });

@@ -26,8 +26,8 @@ export function rowAligner({ header, layout: { columns } }: Table<Layout>) {
     const extra = row.cells.length - header.cells.length;
     if (extra === 0 && !padding) return row;
     if (extra !== 0 && row.isMalformed) {
-      const isInNotes = row.cells.findIndex((cell) => cell.includes('"')) >= needed;
-      return isInNotes ? { ...row, cells: row.cells.slice(0, needed) } : undefined;
+      const quoted = row.cells.findIndex((cell) => cell.includes('"'));
+      return quoted >= needed ? { ...row, cells: row.cells.slice(0, quoted) } : undefined;
     }
     const slips = Array.from({ length: padding + 1 }, (_, more) => extra + more);
     const joined = withNameJoined(

@@ -69,10 +69,27 @@ const asShown = (kg: number, unit: Unit) => ({ weight: fromKg(kg, unit), unit })
 function setRow(logbook: Logbook, set: SetLog) {
   const sessionId = parentIdOf(set.id);
   const session = logbook.history.byId.get(sessionId)?.session;
-  const { name: exercise, muscle, equipment, loading } = exerciseOf(logbook, set.exerciseId);
+  const {
+    name: exercise,
+    muscle,
+    equipment,
+    loading,
+    measure,
+  } = exerciseOf(logbook, set.exerciseId);
   const where = { sessionId, date: session?.date, workout: session?.name };
   const shown = asShown(set.weightKg, unitOf(logbook));
-  return { ...set, ...where, ...shown, exercise, muscle, equipment, loading };
+  const exerciseNote = session?.entries.find(({ key }) => key === set.entryKey)?.note;
+  return {
+    ...set,
+    ...where,
+    ...shown,
+    exercise,
+    muscle,
+    equipment,
+    loading,
+    measure,
+    exerciseNote,
+  };
 }
 
 function foodRow(entry: FoodEntry) {

@@ -43,6 +43,7 @@ describe('import', () => {
     expect([...logbook.history.byExercise.keys()].sort()).toEqual([
       'back-squat',
       SLED.id,
+      'plank',
       'pull-up',
     ]);
     expect([...logbook.tables.exercise.values()]).toMatchObject([{ name: 'Garage Sled Special' }]);
@@ -114,6 +115,20 @@ describe('import', () => {
     ).toBeUndefined();
   });
 
+  it('lets the loads veto a name: too heavy for a dumbbell, too light for a barbell', () => {
+    const matchIn = (row: string) => {
+      const log = `Date,Exercise,kg,Reps\n2026-01-05,Triceps Extension (Dumbbell),10,10\n2026-01-05,${row},10`;
+      const { target, vetoed } = matchesOf(START, readingOf(log))[0];
+      return target?.id ?? `not ${vetoed.id}`;
+    };
+    expect(matchIn('Seated Triceps Press,75')).toBe('not overhead-dumbbell-extension');
+    expect(matchIn('Seated Triceps Press,24')).toBe('overhead-dumbbell-extension');
+    expect(matchIn('Lateral Raise,55')).toBe('not lateral-raise');
+    expect(matchIn('Squat,8')).toBe('not back-squat');
+    expect(matchIn('Squat (Barbell),8')).toBe('back-squat');
+    expect(matchIn('Deadlift,400')).toBe('deadlift');
+  });
+
   it('matches a custom exercise of the same name', () => {
     const logbook = applyChanges(START, [{ ...SLED, id: 'mine', name: 'garage sled special' }]);
     expect(
@@ -121,6 +136,7 @@ describe('import', () => {
     ).toEqual([
       ['back-squat', 9],
       ['mine', 2],
+      ['plank', 1],
       ['pull-up', 1],
     ]);
   });

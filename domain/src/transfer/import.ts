@@ -54,15 +54,19 @@ export function importChanges(
   { at, date }: Moment,
 ): Change[] {
   const news = newsIn(logbook, perDumbbell(reading, pairs), matchesOf(logbook, reading, choices));
-  const { exercises, sessions, foodEntries } = news;
+  const { exercises, sessions, completions, foodEntries } = news;
   const rivals = keepsWeighIns ? [] : rivalWeighIns(logbook, reading);
   const weighIns = [
     ...news.weighIns,
     ...rivals.map(({ found, held }) => ({ ...found, replaced: replacedIn(held) })),
   ];
-  if (isEmpty({ ...news, weighIns })) return [];
-  const made = [...sessions.map(({ session }) => session), ...weighIns, ...foodEntries];
-  const importId = `import-${hashOf(made.map(({ id }) => id).join())}`;
+  if (isEmpty({ ...news, weighIns }) && !completions.length) return [];
+  const made = [
+    ...[...sessions, ...completions].map(({ session }) => session),
+    ...weighIns,
+    ...foodEntries,
+  ];
+  const importId = `import-${hashOf(made.map(({ id }) => id).join() + (completions.length || ''))}`;
 
   const records: Change[] = [
     ...[...exercises, ...weighIns, ...foodEntries].map((record) => ({ ...record, importId })),
@@ -71,6 +75,8 @@ export function importChanges(
       { ...session, importId, countsTowardLimit: logbook.spentSessionIds.has(session.id) },
       ...sets,
     ]),
+    // These stay with the import that made them, and go when that is undone.
+    ...completions.flatMap(({ session, sets }) => [session, ...sets]),
   ];
   const after = applyChanges(logbook, records);
   const plan = [...refreshStartWeights(after), ...refreshStartReps(after)];

@@ -17,6 +17,13 @@ const LABELS = {
   weightUnit: /^(weight )?unit$/,
   reps: /^reps$/,
   rpe: /^rpe$/,
+  seconds: /^(duration )?seconds$/,
+  time: /^time$/,
+  distance: /^(distance( (?!unit)\w+)?|km|mi|miles)$/,
+  distanceUnit: /^distance unit$/,
+  notes: /^((exercise )?notes?|comment)$/,
+  workoutNotes: /^(workout notes?|description)$/,
+  superset: /^superset id$/,
 };
 
 const REQUIRED = ['date', 'exercise', 'weight', 'reps'] as const;
@@ -38,6 +45,8 @@ function columnsByName({ cells }: Row) {
     const place = labels.findIndex((label) => LABELS[column].test(label));
     if (place >= 0) columns[column] = place;
   }
+  // Only in FitNotes is `Time` how long a set took, and not the time of day.
+  if (columns.category !== undefined) columns.seconds ??= columns.time;
   return columns;
 }
 
@@ -93,6 +102,16 @@ const couldBeTranslated = (row: Row, { reps }: Columns) =>
   row.cells.slice(1, reps + 1).every((cell) => /^\s*[^\s\d]/.test(cell)) &&
   columnsByName(row).exercise === undefined;
 
+/** What follows the reps in Strong, with the RPE anywhere among it. */
+function laterColumns(header: Row, { reps, weightUnit }: Columns): FoundColumns {
+  const { rpe } = columnsByName(header);
+  const places = [...header.cells.keys()].filter((place) => place > reps && place !== rpe);
+  const hasUnits = weightUnit !== undefined && places.length > 2;
+  const [distanceUnit] = hasUnits ? places.splice(1, 1) : [];
+  const [distance, seconds, notes, workoutNotes] = places.length > 1 ? places : [];
+  return { rpe, distance, distanceUnit, seconds, notes, workoutNotes };
+}
+
 /** Strong translates its header into many languages, and keeps the order of the columns in all. */
 const translated: Recognizer<Layout> = (top) => {
   for (const row of top) {
@@ -100,10 +119,11 @@ const translated: Recognizer<Layout> = (top) => {
     const header =
       columns &&
       lastOf(top.filter((one) => one.line < row.line && couldBeTranslated(one, columns)));
-    if (columns && header) {
-      const { rpe } = columnsByName(header);
-      return { header, layout: { source: 'Strong', columns: { ...columns, rpe } } };
-    }
+    if (columns && header)
+      return {
+        header,
+        layout: { source: 'Strong', columns: { ...laterColumns(header, columns), ...columns } },
+      };
   }
   return undefined;
 };

@@ -3,15 +3,17 @@ import { addDays, type LocalDate } from '../calendar';
 import { guessExercise } from '../catalog/guess';
 import { toKg } from '../loads/units';
 import type { Unit } from '../schema/athlete';
-import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
+import { MAX_REPS, MAX_SET_METERS, MAX_SET_SEC, MAX_WEIGHT_KG } from '../schema/fields';
 import type { SetKind } from '../schema/session';
 import { rowAligner } from './align';
+import { lengthUnitOf, presumedMeters, setSecondsOf } from './amounts';
 import { amountOf, labelOf, nameOf, numberOf, onceEach, unitOf } from './cells';
 import { stampOf, type Stamp } from './dates';
 import { repsLeftAt } from './effort';
 import type { Layout } from './layouts';
 import type { DateOrder, Question, SkipReason } from './reading';
 import { cellAt, type Row, type Table } from './table';
+import { wordExtent } from './wording';
 
 /** One row of another app's log that is a set. */
 export interface LoggedSet {
@@ -23,6 +25,10 @@ export interface LoggedSet {
   weightKg: number;
   reps: number;
   repsLeft: number | undefined;
+  seconds?: number;
+  meters?: number;
+  /** Shared by the exercises of one superset. */
+  superset?: string;
 }
 
 const NOT_A_SET = /^(rest timer|note)$/;
@@ -59,11 +65,15 @@ function assistedNameOf(name: string) {
   return loading === 'assisted' ? name : nameOf(`Assisted ${name}`);
 }
 
-/** The row and its time are needed only while the set is filed under its workout. */
-export interface SetRow {
+/** A row with a date, and so with a workout that its notes belong to. */
+export interface ReadRow {
   row: Row;
   stamp: Stamp;
-  set: LoggedSet;
+  exercise: string;
+  /** Its set, or why that is left out. A row that is only a note has neither. */
+  set?: LoggedSet | SkipReason;
+  /** What a set in reps has no field for, as a note. */
+  aside?: string;
 }
 
 interface RowOptions {
@@ -76,6 +86,7 @@ interface RowOptions {
 export function logRowReader(table: Table<Layout>, options: RowOptions) {
   const { columns } = table.layout;
   const fileUnit = unitOf(cellAt(table.header, columns.weight)) ?? options.unit;
+  const fileLengthUnit = lengthUnitOf(cellAt(table.header, columns.distance));
   // The file may come from a time zone that is a day ahead.
   const lastDate = addDays(options.today, 1);
   const aligned = rowAligner(table);
@@ -87,6 +98,8 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
     number: onceEach(numberOf),
     amount: onceEach(amountOf),
     unit: onceEach(unitOf),
+    seconds: onceEach(setSecondsOf),
+    lengthUnit: onceEach(lengthUnitOf),
   };
 
   function loadIn(row: Row, name: string) {
@@ -102,34 +115,64 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
     return weightKg > MAX_WEIGHT_KG ? 'tooHeavy' : { exercise, weightKg };
   }
 
-  return (written: Row): SetRow | SkipReason | Question => {
+  function metersIn(row: Row, seconds: number) {
+    const distance = read.number(cellAt(row, columns.distance));
+    if (!distance) return distance;
+    const unit = read.lengthUnit(cellAt(row, columns.distanceUnit)) ?? fileLengthUnit;
+    return roundTo(unit ? distance * unit : presumedMeters(distance, seconds, fileUnit), 1);
+  }
+
+  /** Its time and distance, as far as it has them. */
+  function extentIn(row: Row) {
+    const seconds = read.seconds(cellAt(row, columns.seconds));
+    const meters = metersIn(row, seconds);
+    if (seconds === 0 && meters === 0) return 'noReps';
+    if (!(seconds >= 0 && meters >= 0)) return 'badNumber';
+    if (seconds > MAX_SET_SEC || meters > MAX_SET_METERS) return 'tooLong';
+    return { seconds: seconds || undefined, meters: meters || undefined };
+  }
+
+  function setIn(row: Row, name: string): Pick<ReadRow, 'set' | 'aside'> | Question {
+    const mark = read.mark(cellAt(row, columns.setType ?? columns.order));
+    const reps = read.number(cellAt(row, columns.reps));
+    if (mark.isNoSet || (mark.isUnknownWord && !reps))
+      return cellAt(row, columns.notes).trim() ? {} : { set: 'notASet' };
+    if (!(reps >= 0)) return { set: 'badNumber' };
+    if (reps > MAX_REPS) return { set: 'tooManyReps' };
+    const extent = extentIn(row);
+    if (reps < 1 && typeof extent === 'string') return { set: extent };
+    if (!name) return { set: 'noExercise' };
+    const load = loadIn(row, name);
+    if (typeof load === 'string') return { set: load };
+    if (load.about) return load;
+
+    const rated = repsLeftAt(read.number(cellAt(row, columns.rpe)));
+    const set: LoggedSet = {
+      line: row.line,
+      exercise: load.exercise,
+      number: read.mark(cellAt(row, columns.order)).number,
+      kind: mark.kind,
+      weightKg: load.weightKg,
+      reps: Math.max(1, Math.floor(reps)),
+      repsLeft: mark.isFailure ? 0 : rated,
+    };
+    const superset = cellAt(row, columns.superset).trim();
+    if (superset) set.superset = superset;
+    if (typeof extent === 'string') return { set };
+    return reps < 1 ? { set: { ...set, ...extent } } : { set, aside: wordExtent(set.reps, extent) };
+  }
+
+  return (written: Row): ReadRow | SkipReason | Question => {
     const row = aligned(written);
     if (!row) return 'damaged';
     const stamp = read.stamp(cellAt(row, columns.date));
     if (!stamp) return 'badDate';
     if (stamp.date > lastDate) return 'futureDate';
 
-    const mark = read.mark(cellAt(row, columns.setType ?? columns.order));
-    const reps = read.number(cellAt(row, columns.reps));
-    if (mark.isNoSet || (mark.isUnknownWord && !reps)) return 'notASet';
-    if (!(reps >= 0)) return 'badNumber';
-    if (reps < 1) return 'noReps';
-    if (reps > MAX_REPS) return 'tooManyReps';
-
     const name = read.name(cellAt(row, columns.exercise));
-    if (!name) return 'noExercise';
-    const load = loadIn(row, name);
-    if (typeof load === 'string' || load.about) return load;
-    const rated = repsLeftAt(read.number(cellAt(row, columns.rpe)));
-    const set = {
-      line: row.line,
-      exercise: load.exercise,
-      number: read.mark(cellAt(row, columns.order)).number,
-      kind: mark.kind,
-      weightKg: load.weightKg,
-      reps: Math.floor(reps),
-      repsLeft: mark.isFailure ? 0 : rated,
-    };
-    return { row, stamp, set };
+    const found = setIn(row, name);
+    if ('about' in found) return found;
+    const { set, aside } = found;
+    return { row, stamp, exercise: typeof set === 'object' ? set.exercise : name, set, aside };
   };
 }

@@ -36,6 +36,10 @@ test('a lifter whose dumbbells are twice their barbell lifts logs pairs, but for
   ).toEqual(['Dumbbell Bench Press', 'Dumbbell Curl']);
 });
 
+test('one dumbbell in both hands is never taken for a pair', () => {
+  expect(guessed(BENCH, 'Dumbbell Curl,32,10', 'Goblet Squat,55,10')).toEqual(['Dumbbell Curl']);
+});
+
 test('one strong lift is no habit, and without a barbell lift nothing is guessed', () => {
   expect(
     guessed(BENCH, 'Dumbbell Bench Press,28,8', 'Dumbbell Curl,32,10', 'Dumbbell Row,28,8'),

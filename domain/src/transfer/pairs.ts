@@ -1,11 +1,9 @@
 import { median } from '../arithmetic';
-import { groupBy, lastOf, memoize } from '../collections';
-import { bestsOf } from '../analysis/bests';
-import { estimatedOneRepMax } from '../loads/one-rep-max';
+import { lastOf } from '../collections';
 import type { Logbook } from '../logbook/logbook';
-import type { Equipment } from '../schema/exercise';
 import type { Match } from './matches';
 import type { Reading } from './reading';
+import { mayBePair, relativeStrengthOf, topsIn } from './strength';
 import { importsOf } from './undo';
 
 /** By the id of a file's exercise: whether its weights are two dumbbells together. */
@@ -23,23 +21,21 @@ export interface DumbbellLift {
 const HABIT_RATIO = 1.6;
 const LIFT_RATIO = 1.4;
 
-/** Each exercise's strongest set of each session, oldest first. */
-const topsIn = memoize(({ sessions }: Reading) => {
-  const tops = [...sessions]
-    .sort((a, b) => a.session.startedAt - b.session.startedAt)
-    .flatMap(({ sets }) => [...groupBy(sets, ({ exerciseId }) => exerciseId).values()])
-    .flatMap((sets) => bestsOf(sets, { loading: 'external' })?.strongest ?? []);
-  return groupBy(tops, ({ exerciseId }) => exerciseId);
-});
-
-/** The file's lifts with that equipment. Strength is the usual 1RM over the catalogue's figure. */
-function liftsWith(equipment: Equipment, reading: Reading, matches: readonly Match[]) {
-  const own = matches.filter(({ found, target }) => (target ?? found).equipment === equipment);
-  return own.flatMap(({ found: { id, name }, target }) => {
-    const tops = topsIn(reading).get(id) ?? [];
-    const [last, max] = [lastOf(tops), median(tops.map(estimatedOneRepMax))];
-    const strength = max && target?.relativeMax ? max / target.relativeMax : undefined;
-    return last ? { id, name, lastKg: last.weightKg, strength } : [];
+function liftsOf(reading: Reading, matches: readonly Match[]) {
+  return matches.flatMap(({ found, target }) => {
+    const { id, name } = found;
+    const last = lastOf(topsIn(reading).get(id) ?? []);
+    const { equipment } = target ?? found;
+    return last
+      ? {
+          id,
+          name,
+          lastKg: last.weightKg,
+          target,
+          equipment,
+          strength: relativeStrengthOf(reading, id, target),
+        }
+      : [];
   });
 }
 
@@ -56,17 +52,20 @@ export function dumbbellLiftsIn(
   matches: readonly Match[],
 ): DumbbellLift[] {
   if (reading.source === 'export') return [];
-  const lifts = liftsWith('dumbbell', reading, matches);
-  const barbell = usualStrength(liftsWith('barbell', reading, matches)) ?? Infinity;
+  const all = liftsOf(reading, matches);
+  const lifts = all.filter(({ equipment }) => equipment === 'dumbbell');
+  const barbell = usualStrength(all.filter(({ equipment }) => equipment === 'barbell')) ?? Infinity;
   const logsPairs = (usualStrength(lifts) ?? 0) > HABIT_RATIO * barbell;
   const answers = new Map(
     importsOf(logbook)
       .flatMap(({ pairs }) => pairs)
       .reverse(),
   );
-  return lifts.map(({ strength = Infinity, ...lift }) => ({
-    ...lift,
-    isPair: answers.get(lift.id) ?? (logsPairs && strength > LIFT_RATIO * barbell),
+  return lifts.map(({ id, name, lastKg, target, strength = Infinity }) => ({
+    id,
+    name,
+    lastKg,
+    isPair: answers.get(id) ?? (logsPairs && mayBePair(target) && strength > LIFT_RATIO * barbell),
   }));
 }
 

@@ -3,8 +3,9 @@ import JSZip from 'jszip';
 import Papa from 'papaparse';
 import { describe, expect, it, vi } from 'vitest';
 import { readingOf, sampleLog, TODAY } from '../../test/imports';
-import { minutesOf } from '../logbook/sessions';
 import { fromKg } from '../loads/units';
+import { minutesOf } from '../logbook/sessions';
+import { isCountedInReps } from '../logbook/sets';
 import { recordSchemas } from '../schema/records';
 import { openFile } from './open-file';
 import { readImport } from './read';
@@ -33,9 +34,11 @@ describe('the three apps', () => {
       first: '2026-12-07',
       last: '2026-12-28',
       sets: 12,
+      timedSets: 1,
+      notes: 1,
       heaviestKg: 100,
     });
-    expect(skippedIn(STRONG)).toEqual(['4 notASet', '6 noReps', '13 tooHeavy']);
+    expect(skippedIn(STRONG)).toEqual(['4 notASet', '13 tooHeavy']);
     expect(reading.sessions.map(({ session }) => minutesOf(session))).toEqual([
       77,
       58,
@@ -44,6 +47,7 @@ describe('the three apps', () => {
     ]);
     expect(
       setsIn(STRONG)
+        .filter(isCountedInReps)
         .slice(0, 9)
         .map(({ kind, repsLeft = '' }) => kind + repsLeft),
     ).toEqual(['warmup', 'work', 'work2', 'work', 'work', 'work', 'drop', 'work', 'work0']);
@@ -65,7 +69,13 @@ describe('the three apps', () => {
   });
 
   it('reads FitNotes in the unit of each row, and keeps equal sets', () => {
-    expect(lifted(sampleLog('fitnotes'))).toEqual(['142.5x5', '142.5x5', '142.88x4', '72.5x8']);
+    expect(lifted(sampleLog('fitnotes'))).toEqual([
+      '142.5x5',
+      '142.5x5',
+      '142.88x4',
+      '0x1',
+      '72.5x8',
+    ]);
   });
 
   it('mends an unquoted comma in a FitNotes name, and not one in a weight', () => {
@@ -293,7 +303,7 @@ describe('less usual layouts', () => {
 });
 
 describe('any file', () => {
-  const app = fc.constantFrom('strong', 'hevy', 'fitnotes');
+  const app = fc.constantFrom('strong', 'hevy', 'hevy-whole', 'fitnotes');
 
   it('gives the same records however it was saved', () => {
     const saving = fc.record({

@@ -27,6 +27,8 @@ export type SkipReason =
   | 'repeated'
   | 'tooManyReps'
   | 'tooHeavy'
+  | 'tooLong'
+  | 'longNote'
   | 'badDate'
   | 'futureDate'
   | 'badNumber'

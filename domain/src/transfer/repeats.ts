@@ -14,8 +14,8 @@ export function repeatsIn(workout: readonly LoggedSet[]): LoggedSet[] {
   if (!numbered || !workout.some(isRepeatOf)) return [];
 
   const alike = [
-    ...groupBy(workout, ({ exercise, number, kind, weightKg, reps }) =>
-      [exercise, number, kind, weightKg, reps].join('\n'),
+    ...groupBy(workout, ({ exercise, number, kind, weightKg, reps, seconds, meters }) =>
+      [exercise, number, kind, weightKg, reps, seconds, meters].join('\n'),
     ).values(),
   ];
   const copies = alike.reduce((divisor, { length }) => commonDivisor(divisor, length), 0);

@@ -34,6 +34,7 @@ export const SHEETS = {
       column('started_at', 'instant', 'startedAt'),
       column('ended_at', 'instant', 'endedAt'),
       column('workout_id', 'text', 'workoutId'),
+      column('note', 'text'),
     ],
   },
   sets: {
@@ -62,6 +63,10 @@ export const SHEETS = {
       column('session_id', 'text', 'sessionId'),
       column('exercise_id', 'text', 'exerciseId'),
       column('entry_key', 'text', 'entryKey'),
+      column('seconds', 'number'),
+      column('meters', 'number'),
+      column('measure', 'text'),
+      column('exercise_note', 'text', 'exerciseNote'),
     ],
   },
   weighIns: {

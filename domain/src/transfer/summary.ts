@@ -1,4 +1,5 @@
 import { compareText, groupBy, lastOf } from '../collections';
+import { isCountedInReps } from '../logbook/sets';
 import type { SetLog } from '../schema/session';
 import type { Reading, SkippedRow } from './reading';
 
@@ -23,16 +24,21 @@ export const isEmpty = ({ sessions, weighIns, foodEntries }: Contents) =>
 /** Warm-ups included. The app's own export also holds the rows that were skipped. */
 export const wasDone = ({ validated }: SetLog) => validated;
 
-/** What a file holds. */
+/** What a file holds. Its days, dates, sets and heaviest weight are those of the sets in reps. */
 export function summaryOf({ sessions }: Pick<Reading, 'sessions'>) {
-  const dates = [...new Set(sessions.map(({ session }) => session.date))].sort(compareText);
   const done = sessions.flatMap(({ sets }) => sets.filter(wasDone));
+  const lifted = done.filter(isCountedInReps);
+  const withLifts = sessions.filter(({ sets }) => !sets.length || sets.some(isCountedInReps));
+  const dates = [...new Set(withLifts.map(({ session }) => session.date))].sort(compareText);
+  const noted = sessions.flatMap(({ session }) => [session, ...session.entries]);
   return {
     sessions: sessions.length,
     days: dates.length,
     first: dates[0],
     last: lastOf(dates),
-    sets: done.length,
-    heaviestKg: done.reduce((heaviest, { weightKg }) => Math.max(heaviest, weightKg), 0),
+    sets: lifted.length,
+    timedSets: done.length - lifted.length,
+    notes: noted.filter(({ note }) => note).length,
+    heaviestKg: lifted.reduce((heaviest, { weightKg }) => Math.max(heaviest, weightKg), 0),
   };
 }

@@ -5,10 +5,11 @@ import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
 import { topRepsOf, topTargetOf } from '../prescription/scheme';
 import { wasTrained, withTopReps } from '../program/generate/start-reps';
+import { removalsOfSession } from '../schema/deletion';
 import type { ImportBatch } from '../schema/import-batch';
 import type { WeighIn } from '../schema/nutrition';
-import { removalsOfSession } from '../schema/deletion';
 import { removalOf, type AnyRecord, type Change } from '../schema/records';
+import { isEmpty } from './summary';
 
 const importIdOf = (record: AnyRecord) =>
   'importId' in record && typeof record.importId === 'string' ? record.importId : undefined;
@@ -34,7 +35,7 @@ export const importedSessions = ({ history }: Logbook) =>
   history.sessions.filter(({ session }) => importIdOf(session) !== undefined);
 
 /** What an import made and is still there. */
-export function madeBy({ history, tables, meals }: Logbook, { id }: ImportBatch) {
+function madeBy({ history, tables, meals }: Logbook, { id }: ImportBatch) {
   const isOwn = (record: AnyRecord) => importIdOf(record) === id;
   return {
     sessions: history.sessions.filter(({ session }) => isOwn(session)),
@@ -43,8 +44,16 @@ export function madeBy({ history, tables, meals }: Logbook, { id }: ImportBatch)
   };
 }
 
+/** The imports of which something is still there, newest first. */
+export const standingImports = (logbook: Logbook) =>
+  importsOf(logbook)
+    .map((batch) => ({ batch, made: madeBy(logbook, batch) }))
+    .filter(({ made }) => !isEmpty(made));
+
 /** Custom exercises whose import is gone, and that nothing uses. */
-function abandonedExercises({ tables, history, openSessions }: Logbook) {
+function abandonedExercises(logbook: Logbook) {
+  const { tables, history, openSessions } = logbook;
+  const standing = new Set(standingImports(logbook).map(({ batch }) => batch.id));
   const used = new Set([
     ...[...history.sessions, ...openSessions.values()].flatMap(({ performances }) =>
       performances.map(({ entry }) => entry.exerciseId),
@@ -55,7 +64,7 @@ function abandonedExercises({ tables, history, openSessions }: Logbook) {
   ]);
   return [...tables.exercise.values()].filter((exercise) => {
     const importId = importIdOf(exercise);
-    return importId !== undefined && !tables.import.has(importId) && !used.has(exercise.id);
+    return importId !== undefined && !standing.has(importId) && !used.has(exercise.id);
   });
 }
 

@@ -1,8 +1,9 @@
 import type { LocalDate } from '../calendar';
 import { groupBy, lastOf } from '../collections';
 import type { Unit } from '../schema/athlete';
-import { MAX_REPS, MAX_WEIGHT_KG } from '../schema/fields';
+import { MAX_REPS, MAX_SET_METERS, MAX_SET_SEC, MAX_WEIGHT_KG } from '../schema/fields';
 import { isTombstone, type Change, type RecordType } from '../schema/records';
+import type { SetLog } from '../schema/session';
 import { formatDate } from '../wording/dates';
 import { formatWeight } from '../wording/loads';
 import { countOf, formatNumber, listOf } from '../wording/numbers';
@@ -21,14 +22,16 @@ export const SOURCE_LABELS: Record<Source, string> = {
 };
 
 const SKIP_LABELS: Record<SkipReason, string> = {
-  notASet: 'Rest timers and notes',
-  noReps: 'Timed, cardio or no reps',
+  notASet: 'Rest timers',
+  noReps: 'No reps, time or distance',
   repeated: 'Repeated workouts',
   tooManyReps: `More than ${MAX_REPS} reps`,
   tooHeavy: `Heavier than ${MAX_WEIGHT_KG} kg`,
+  tooLong: `Longer than ${MAX_SET_SEC / 3600} hours or ${MAX_SET_METERS / 1000} km`,
+  longNote: 'The end of a long note',
   badDate: 'Unreadable date',
   futureDate: 'Date in the future',
-  badNumber: 'Unreadable weight or reps',
+  badNumber: 'Unreadable number',
   noExercise: 'No exercise name',
   damaged: 'Cells do not fit the header',
   badValue: 'Missing or invalid value',
@@ -74,6 +77,10 @@ export const wordContents = ({ sessions, weighIns, foodEntries }: Contents) =>
     ...(weighIns.length ? [countOf(weighIns.length, 'weigh-in')] : []),
     ...(foodEntries.length ? [countOf(foodEntries.length, 'food entry', 'food entries')] : []),
   ]);
+
+/** `12 reps: 45 s, 20 m`. */
+export const wordExtent = (reps: number, { seconds, meters }: Pick<SetLog, 'seconds' | 'meters'>) =>
+  `${countOf(reps, 'rep')}: ${[seconds && `${seconds} s`, meters && `${meters} m`].filter(Boolean).join(', ')}`;
 
 /** `Last 60 kg, counts as 30 kg each`, or `Last 30 kg each`. */
 export const wordDumbbells = ({ lastKg, isPair }: DumbbellLift, unit: Unit) =>

@@ -4,6 +4,7 @@ import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { roundTo } from '@tracker/domain/arithmetic';
 import { momentAt } from '@tracker/domain/calendar';
+import { measureOf } from '@tracker/domain/catalog/traits';
 import { EMPTY_LOGBOOK } from '@tracker/domain/logbook/logbook';
 import { UNITS } from '@tracker/domain/schema/athlete';
 import { matchesOf } from '@tracker/domain/transfer/matches';
@@ -27,8 +28,10 @@ const commandLine = z.object({
 });
 
 function reportOf(reading: Reading) {
-  const { days, first, last, sets, heaviestKg, sessions } = summaryOf(reading);
-  const unmatched = matchesOf(EMPTY_LOGBOOK, reading).filter(({ target }) => !target);
+  const { days, first, last, sets, timedSets, notes, heaviestKg, sessions } = summaryOf(reading);
+  const unmatched = matchesOf(EMPTY_LOGBOOK, reading).filter(
+    ({ found, target }) => !target && measureOf(found) === 'reps',
+  );
   return {
     days,
     first: first ?? null,
@@ -38,6 +41,8 @@ function reportOf(reading: Reading) {
     source: reading.source,
     sessions,
     matched_sets: unmatched.reduce((matched, match) => matched - match.sets, sets),
+    timed_sets: timedSets,
+    notes,
     weigh_ins: reading.weighIns.length,
     food_entries: reading.foodEntries.length,
     skipped: skippedByReason(reading.skipped).map((group) => ({

@@ -1,6 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@tracker/domain/calendar';
 import { guessExercise } from '@tracker/domain/catalog/guess';
 import { matchExercise } from '@tracker/domain/catalog/match';
+import { measureOf } from '@tracker/domain/catalog/traits';
 import { groupBy } from '@tracker/domain/collections';
 import { MAX_NAME_LENGTH, MAX_REPS, MAX_WEIGHT_KG } from '@tracker/domain/schema/fields';
 import type { Change } from '@tracker/domain/schema/records';
@@ -61,7 +62,8 @@ export function historyRecords(log: readonly TidySet[]): Change[] {
   const customs: Change[] = [];
   const ids = new Map<string, string>();
   const idOf = (name: string) => {
-    const known = ids.get(name) ?? matchExercise(name)?.id;
+    const match = ids.has(name) ? undefined : matchExercise(name);
+    const known = match && measureOf(match) === 'reps' ? match.id : ids.get(name);
     const id = known ?? `log-exercise-${customs.length}`;
     if (!known)
       customs.push({

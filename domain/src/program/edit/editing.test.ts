@@ -9,6 +9,7 @@ import { plannedExercisesOf, scheduleOn, supersetsOf, workoutsOf } from '../../l
 import { setupOf } from '../../prescription/setup';
 import { STANDARD_RACKS } from '../../schema/defaults';
 import { weeklySetsByMuscle } from '../volume';
+import { customExerciseForm } from './custom-exercises';
 import {
   addPlannedExercise,
   editPlannedExercise,
@@ -19,7 +20,7 @@ import {
 } from './edit-exercises';
 import { addWorkout, assignDay, deleteWorkout } from './edit-workouts';
 import { setOwnStep, setRack } from './exercise-settings';
-import { bodyForm, customExerciseForm, targetsForm } from './forms';
+import { bodyForm, targetsForm } from './forms';
 
 const TODAY = '2027-02-03';
 const squat = planned('back-squat', { estimated: true, minReps: 3 });
@@ -152,6 +153,7 @@ describe('forms', () => {
       muscle: 'chest',
       equipment: 'barbell',
       loading: 'external',
+      measure: 'reps',
     };
     expect(faults(customExerciseForm(logbook).safeParse(exercise))).toEqual(['name']);
   });

@@ -1,13 +1,12 @@
 import { z } from 'zod';
 import { clamp } from '../../arithmetic';
 import { addDays, datesIn, type LocalDate } from '../../calendar';
-import { allExercises } from '../../catalog/lookup';
 import { optional, typedNumber, typedWeight } from '../../loads/typed';
 import type { Logbook } from '../../logbook/logbook';
 import { workoutOn, workoutsOf } from '../../logbook/plan';
 import { typedHeight } from './height';
 import { GOALS, LEVELS, profile, rack, SEXES, type Profile, type Unit } from '../../schema/athlete';
-import { EQUIPMENT, exerciseSetting, LOADINGS, MUSCLES } from '../../schema/exercise';
+import { exerciseSetting } from '../../schema/exercise';
 import { name, restSec, setCount, targetReps, wholeNumber } from '../../schema/fields';
 import { bodyWeightKg } from '../../schema/nutrition';
 import { fromReleased } from '../../schema/upgrade';
@@ -88,13 +87,3 @@ export const targetsForm = (unit: Unit) =>
       message: 'Back-off needs two sets or more',
     })
     .transform(fromReleased);
-
-export function customExerciseForm(logbook: Logbook) {
-  const taken = new Set(allExercises(logbook).map((exercise) => exercise.name.toLowerCase()));
-  return z.object({
-    name: name.refine((text) => !taken.has(text.toLowerCase()), 'This exercise exists already'),
-    muscle: z.enum(MUSCLES, CHOOSE_ONE),
-    equipment: z.enum(EQUIPMENT, CHOOSE_ONE),
-    loading: z.enum(LOADINGS),
-  });
-}

@@ -1,6 +1,7 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { allExercises, isFavorite } from '../../catalog/lookup';
 import { rankBy } from '../../catalog/rank';
+import { measureOf } from '../../catalog/traits';
 import type { Logbook } from '../../logbook/logbook';
 import { profileOf } from '../../logbook/settings';
 import { FACILITIES } from '../../schema/athlete';
@@ -47,6 +48,7 @@ export function rankSwaps(logbook: Logbook, exercise: Exercise): Exercise[] {
   const candidates = allExercises(logbook).filter(
     (other) =>
       other.id !== exercise.id &&
+      measureOf(other) === measureOf(exercise) &&
       (sharesPattern(other, exercise) || sharesMuscle(other, exercise)) &&
       (isPossibleAt(facilities, other) || other.isCustom || isFavorite(logbook, other.id)),
   );

@@ -9,7 +9,7 @@ async function choose(name: string) {
 
 test('what a set logs follows the equipment until the athlete chooses it', async () => {
   await renderScreen(() => (
-    <CustomExerciseSheet name="Moon press" onCreated={jest.fn()} onClose={jest.fn()} />
+    <CustomExerciseSheet name="Moon press" onDone={jest.fn()} onClose={jest.fn()} />
   ));
   await choose('Bodyweight');
   expect(screen.getByRole('radio', { name: 'Added weight' })).toBeChecked();

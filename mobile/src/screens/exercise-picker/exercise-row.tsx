@@ -3,39 +3,52 @@ import { isFavorite } from '@tracker/domain/catalog/lookup';
 import { setFavorite } from '@tracker/domain/program/edit/exercise-settings';
 import type { Exercise } from '@tracker/domain/schema/exercise';
 import { IconButton } from '@/components/controls/button';
-import { memoPressable } from '@/components/controls/memo-pressable';
 import { Row } from '@/components/layout/row';
+import { Inline } from '@/components/layout/stack';
 import { useCommit } from '@/state/commit';
 import { useLogbookSelector } from '@/state/logbook';
 
 interface ExerciseRowProps {
   exercise: Exercise;
-  onPress: () => void;
+  onPick: (exercise: Exercise) => void;
+  onManage?: (exercise: Exercise) => void;
 }
 
-export const ExerciseRow = memoPressable(function ExerciseRow({
-  exercise,
-  onPress,
-}: ExerciseRowProps) {
+export function ExerciseRow({ exercise, onPick, onManage }: ExerciseRowProps) {
   const commit = useCommit();
-  const { id, name } = exercise;
+  const { id, name, isCustom } = exercise;
   const favorite = useLogbookSelector((logbook) => isFavorite(logbook, id));
+  const heart = (
+    <IconButton
+      role="checkbox"
+      aria-checked={favorite}
+      label={`Favourite ${name}`}
+      icon={favorite ? 'heart' : 'heart-outline'}
+      tone={favorite ? 'text' : 'caption'}
+      onPress={() => commit(setFavorite(id, !favorite))}
+    />
+  );
   return (
     <Row
       testID="exercise"
       title={name}
       subtitle={wordKind(exercise)}
-      onPress={onPress}
+      onPress={() => onPick(exercise)}
       trailing={
-        <IconButton
-          role="checkbox"
-          aria-checked={favorite}
-          label={`Favourite ${name}`}
-          icon={favorite ? 'heart' : 'heart-outline'}
-          tone={favorite ? 'text' : 'caption'}
-          onPress={() => commit(setFavorite(id, !favorite))}
-        />
+        isCustom && onManage ? (
+          <Inline gap="xs">
+            <IconButton
+              icon="ellipsis-horizontal"
+              label={`Change ${name}`}
+              tone="caption"
+              onPress={() => onManage(exercise)}
+            />
+            {heart}
+          </Inline>
+        ) : (
+          heart
+        )
       }
     />
   );
-});
+}

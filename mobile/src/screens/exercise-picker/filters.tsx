@@ -1,7 +1,6 @@
 import { EQUIPMENT_LABELS, MUSCLE_LABELS } from '@tracker/domain/catalog/labels';
 import type { ExerciseQuery } from '@tracker/domain/catalog/search';
 import { EQUIPMENT, MUSCLES } from '@tracker/domain/schema/exercise';
-import { memo } from 'react';
 import { Chips } from '@/components/controls/chips';
 import { optionsOf } from '@/components/controls/options';
 
@@ -16,7 +15,7 @@ const EQUIPMENT_FILTERS = [
 
 type Choice = Pick<ExerciseQuery, 'muscle' | 'equipment'>;
 
-export const Filters = memo(function Filters({
+export function Filters({
   muscle,
   equipment,
   onChange,
@@ -39,4 +38,4 @@ export const Filters = memo(function Filters({
       />
     </>
   );
-});
+}

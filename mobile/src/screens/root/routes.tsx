@@ -16,6 +16,7 @@ const SIGNED_IN_ROUTES = [
   'export',
   'settings/profile',
   'settings/plates',
+  'settings/exercises',
   'settings/reminder',
   'settings/sync',
 ];

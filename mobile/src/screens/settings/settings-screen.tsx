@@ -75,6 +75,7 @@ export function SettingsScreen() {
             href="/settings/plates"
             value={`${rack.bar} ${rack.id}`}
           />
+          <LinkRow title="Custom exercises" href="/settings/exercises" />
           <ReminderRow />
         </Surface>
       </Section>

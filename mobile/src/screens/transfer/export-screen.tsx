@@ -20,7 +20,7 @@ import { useAppDispatch } from '@/state/store';
 export function ExportScreen() {
   const dispatch = useAppDispatch();
   const logbook = useLogbook();
-  const files = useMemo(() => exportCounts(logbook), [logbook]);
+  const files = exportCounts(logbook);
   const [state, setState] = useState<'idle' | 'export' | 'backup' | 'failed'>('idle');
 
   async function share(kind: 'export' | 'backup') {

@@ -11,11 +11,13 @@ import { useUnit } from '@/state/logbook';
 
 export function Findings({ reading, newSessions }: { reading: Reading; newSessions: number }) {
   const unit = useUnit();
-  const { sessions, sets, first, last, heaviestKg } = useMemo(() => summaryOf(reading), [reading]);
-  const skipped = useMemo(() => skippedByReason(reading.skipped), [reading]);
+  const { sessions, sets, timedSets, notes, first, last, heaviestKg } = summaryOf(reading);
+  const skipped = skippedByReason(reading.skipped);
   const known = sessions - newSessions;
   const counts = {
     Sets: sets,
+    'Timed and distance sets': timedSets,
+    Notes: notes,
     'Weigh-ins': reading.weighIns.length,
     'Food entries': reading.foodEntries.length,
   };

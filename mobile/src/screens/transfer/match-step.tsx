@@ -1,12 +1,12 @@
+import { useState, type ReactNode } from 'react';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { CustomExercise } from '@tracker/domain/schema/exercise';
-import type { Choices, Match } from '@tracker/domain/transfer/matches';
+import { canCountAs, type Choices, type Match } from '@tracker/domain/transfer/matches';
 import { countOf } from '@tracker/domain/wording/numbers';
-import { useState, type ReactNode } from 'react';
 import { Chips } from '@/components/controls/chips';
-import { Menu } from '@/components/overlays/menu';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
+import { Menu } from '@/components/overlays/menu';
 import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
 import { useLogbook } from '@/state/logbook';
 
@@ -30,9 +30,10 @@ export function MatchStep({ matches, choices, onChoose, onBack, footer }: MatchS
   const [asking, setAsking] = useState<CustomExercise>();
   const [picking, setPicking] = useState<CustomExercise>();
 
-  const fateOf = ({ found, target }: Match) => {
+  const fateOf = ({ found, target, vetoed }: Match) => {
     const id = choices.get(found.id) ?? target?.id ?? found.id;
-    return id === found.id ? 'Custom exercise' : `Counts as ${exerciseOf(logbook, id).name}`;
+    if (id !== found.id) return `Counts as ${exerciseOf(logbook, id).name}`;
+    return vetoed ? `Custom exercise. Its loads do not fit ${vetoed.name}` : 'Custom exercise';
   };
   return (
     <>
@@ -79,6 +80,7 @@ export function MatchStep({ matches, choices, onChoose, onBack, footer }: MatchS
       {picking && (
         <ExercisePicker
           title={picking.name}
+          accepts={(exercise) => canCountAs(picking, exercise)}
           onPick={({ id }) => onChoose(picking.id, id)}
           onClose={() => setPicking(undefined)}
         />

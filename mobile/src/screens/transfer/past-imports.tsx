@@ -1,27 +1,23 @@
+import { useMemo, useState } from 'react';
 import type { ImportBatch } from '@tracker/domain/schema/import-batch';
-import { importsOf, madeBy } from '@tracker/domain/transfer/undo';
+import { standingImports } from '@tracker/domain/transfer/undo';
 import { wordContents } from '@tracker/domain/transfer/wording';
 import { formatShortDate } from '@tracker/domain/wording/dates';
-import { useMemo, useState } from 'react';
 import { Button } from '@/components/controls/button';
-import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { Surface } from '@/components/layout/surface';
+import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 
 export function PastImports({ onUndo }: { onUndo: (batch: ImportBatch) => void }) {
   const logbook = useLogbook();
   const today = useToday();
-  const imports = useMemo(
-    () =>
-      importsOf(logbook).map((batch) => ({
-        batch,
-        contents: wordContents(madeBy(logbook, batch)),
-      })),
-    [logbook],
-  );
+  const imports = standingImports(logbook).map(({ batch, made }) => ({
+    batch,
+    contents: wordContents(made),
+  }));
   const [undoing, setUndoing] = useState<(typeof imports)[number]>();
   if (!imports.length) return null;
   return (

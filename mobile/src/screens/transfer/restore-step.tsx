@@ -24,11 +24,10 @@ interface RestoreStepProps {
 /** What a backup would bring back, and whether its program takes the place of the present one. */
 export function RestoreStep({ backup, isNewAccount, onRestore, onBack }: RestoreStepProps) {
   const dispatch = useAppDispatch();
-  const { logs, setup, hasMovedOn } = useMemo(
-    () => restorationOf(dispatch(heldRecords()), backup),
-    [dispatch, backup],
+  const [{ logs, setup, hasMovedOn }] = useState(() =>
+    restorationOf(dispatch(heldRecords()), backup),
   );
-  const counts = useMemo(() => countsIn(logs), [logs]);
+  const counts = countsIn(logs);
   const [withSetup, setWithSetup] = useState(isNewAccount || !hasMovedOn);
   const hasWork = logs.length > 0 || (withSetup && setup.length > 0);
 

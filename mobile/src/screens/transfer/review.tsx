@@ -26,26 +26,23 @@ interface ReviewProps {
 
 /** What the file holds, what its exercises will count as, and what its dumbbell weights mean. */
 export function Review({ fileName, reading, onImport, onBack }: ReviewProps) {
-  const readLogbook = useReadLogbook();
+  // As it was when the file was read, so that a sync does not change the review under the finger.
+  const [logbook] = useState(useReadLogbook());
   const [step, setStep] = useState<'findings' | 'matches' | 'dumbbells'>('findings');
   const [choices, setChoices] = useState<Choices>(new Map());
   const [answers, setAnswers] = useState<Pairs>(new Map());
   const [keepsWeighIns, setKeepsWeighIns] = useState(false);
   const unit = useUnit();
-  const rivals = useMemo(() => rivalWeighIns(readLogbook(), reading), [readLogbook, reading]);
-  const { news, matches } = useMemo(() => {
-    const logbook = readLogbook();
-    const all = matchesOf(logbook, reading);
-    const presumed = pairsOf(dumbbellLiftsIn(logbook, reading, all));
-    return { matches: all, news: newsIn(logbook, perDumbbell(reading, presumed), all) };
-  }, [readLogbook, reading]);
-  const lifts = useMemo(() => {
-    const logbook = readLogbook();
-    return dumbbellLiftsIn(logbook, reading, matchesOf(logbook, reading, choices));
-  }, [readLogbook, reading, choices]);
+  const rivals = rivalWeighIns(logbook, reading);
+  const matches = matchesOf(logbook, reading);
+  const presumed = pairsOf(dumbbellLiftsIn(logbook, reading, matches));
+  const news = newsIn(logbook, perDumbbell(reading, presumed), matches);
+  const lifts = dumbbellLiftsIn(logbook, reading, matchesOf(logbook, reading, choices));
   const answered = lifts.map((lift) => ({ ...lift, isPair: answers.get(lift.id) ?? lift.isPair }));
 
   const count = news.sessions.length;
+  const completed = news.completions.length;
+  const hasNews = !isEmpty(news) || completed > 0;
   const importButton = (
     <Button
       label={count ? `Import ${countOf(count, 'session')}` : 'Import'}
@@ -81,9 +78,9 @@ export function Review({ fileName, reading, onImport, onBack }: ReviewProps) {
     );
 
   const footer =
-    isEmpty(news) && (keepsWeighIns || !rivals.length) ? (
+    !hasNews && (keepsWeighIns || !rivals.length) ? (
       <Button label="Done" onPress={onBack} />
-    ) : count && matches.length ? (
+    ) : (count || news.exercises.length) && matches.length ? (
       <Button label="Review exercises" onPress={() => setStep('matches')} />
     ) : (
       importButton
@@ -96,8 +93,11 @@ export function Review({ fileName, reading, onImport, onBack }: ReviewProps) {
       onBack={onBack}
       footer={footer}
     >
-      {isEmpty(news) && !rivals.length && (
+      {!hasNews && !rivals.length && (
         <Text tone="settled">This file has nothing new. What you changed here stays as it is.</Text>
+      )}
+      {completed > 0 && (
+        <Text tone="settled">{`This adds timed sets, notes, supersets or exact RPE to ${countOf(completed, 'session')} imported earlier.`}</Text>
       )}
       {rivals.length > 0 && (
         <Surface>

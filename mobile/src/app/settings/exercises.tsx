@@ -1,0 +1,1 @@
+export { CustomExercisesScreen as default } from '@/screens/exercise-picker/custom-exercises-screen';
