@@ -42,7 +42,16 @@ const HARDER_IDS = new Map(
   ),
 );
 
-export const CATALOG: readonly Exercise[] = [CHEST, BACK, SHOULDERS, ARMS, LEGS, HIPS, CORE, CONDITIONING]
+export const CATALOG: readonly Exercise[] = [
+  CHEST,
+  BACK,
+  SHOULDERS,
+  ARMS,
+  LEGS,
+  HIPS,
+  CORE,
+  CONDITIONING,
+]
   .flat()
   .map((exercise) => {
     const harderId = HARDER_IDS.get(exercise.id);

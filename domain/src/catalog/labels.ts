@@ -39,7 +39,11 @@ export const WEIGHT_LABELS: Record<Loading, string> = {
   assisted: 'Assistance',
 };
 
-export const MEASURE_LABELS: Record<Measure, string> = { reps: 'Reps', seconds: 'Time', meters: 'Distance' };
+export const MEASURE_LABELS: Record<Measure, string> = {
+  reps: 'Reps',
+  seconds: 'Time',
+  meters: 'Distance',
+};
 
 /** `Chest, barbell`. Smith is a name, and EZ is letters. */
 export function wordKind({ muscle, equipment, pattern }: Exercise) {

@@ -8,24 +8,26 @@ import { incrementKgOf, isCompoundPattern } from './traits';
 type WithTables = Pick<Logbook, 'tables'>;
 
 /** The name tells the movement, and the catalogue which other muscles that movement works. */
-const readCustom = memoize(({ id, name, muscle, equipment, loading, measure }: CustomExercise): Exercise => {
-  const pattern = guessPattern(name) ?? 'other';
-  const sibling = CATALOG.find((entry) => entry.pattern === pattern && entry.muscle === muscle);
-  return {
-    id,
-    name,
-    muscle,
-    secondaryMuscles: sibling?.secondaryMuscles ?? [],
-    equipment,
-    pattern,
-    isCompound: isCompoundPattern(pattern),
-    loading,
-    ...(measure && { measure }),
-    incrementKg: incrementKgOf(equipment),
-    aliases: [],
-    isCustom: true,
-  };
-});
+const readCustom = memoize(
+  ({ id, name, muscle, equipment, loading, measure }: CustomExercise): Exercise => {
+    const pattern = guessPattern(name) ?? 'other';
+    const sibling = CATALOG.find((entry) => entry.pattern === pattern && entry.muscle === muscle);
+    return {
+      id,
+      name,
+      muscle,
+      secondaryMuscles: sibling?.secondaryMuscles ?? [],
+      equipment,
+      pattern,
+      isCompound: isCompoundPattern(pattern),
+      loading,
+      ...(measure && { measure }),
+      incrementKg: incrementKgOf(equipment),
+      aliases: [],
+      isCustom: true,
+    };
+  },
+);
 
 const unknown = (id: string): CustomExercise => ({
   type: 'exercise',
@@ -44,14 +46,17 @@ export const customExercises = ({ tables }: WithTables) =>
   [...tables.exercise.values()].filter(({ retired }) => !retired).map(readCustom);
 
 /** The athlete's own exercises, then the catalogue. */
-export const allExercises = (logbook: WithTables): Exercise[] => [...customExercises(logbook), ...CATALOG];
+export const allExercises = (logbook: WithTables): Exercise[] => [
+  ...customExercises(logbook),
+  ...CATALOG,
+];
 
 /** The exercise that now holds what was logged under `id`, if that id is known at all. */
 export function currentExerciseOf(logbook: WithTables, id: string) {
   // Two devices may each have merged one into the other.
   const passed = new Set<string>();
   let current = id;
-  for (let next: string | undefined = id; next && !passed.has(next); ) {
+  for (let next: string | undefined = id; next && !passed.has(next);) {
     passed.add((current = next));
     next = logbook.tables.exercise.get(current)?.mergedInto;
   }

@@ -2,7 +2,18 @@ import { PATTERNS, type Equipment, type Exercise, type Pattern } from '../schema
 import { CATALOG } from './exercises';
 import { equipmentNamedBy, wordsOf } from './names/words';
 
-const FILLER = ['the', 'with', 'w', 'on', 'grip', 'weighted', 'alternating', 'alternate', 'custom', 'timed'];
+const FILLER = [
+  'the',
+  'with',
+  'w',
+  'on',
+  'grip',
+  'weighted',
+  'alternating',
+  'alternate',
+  'custom',
+  'timed',
+];
 
 /** Words that leave an exercise what it is, tried only when the whole name is unknown. */
 const INCIDENTAL: Partial<Record<Pattern, readonly string[]>> = {
@@ -47,7 +58,10 @@ function read(name: string) {
   const words = without([...new Set(wordsOf(name))], FILLER);
   const all = words.flatMap((word) => equipmentNamedBy(word) ?? []);
   // A Smith machine and a cable station are machines too.
-  const named = all.length > 1 && all.some((one) => one === 'smith' || one === 'cable') ? all.filter((one) => one !== 'machine') : all;
+  const named =
+    all.length > 1 && all.some((one) => one === 'smith' || one === 'cable')
+      ? all.filter((one) => one !== 'machine')
+      : all;
   return {
     movement: words.filter((word) => !equipmentNamedBy(word)).sort(),
     equipment: !named.length && words.includes('rope') ? (['cable'] as const) : named,

@@ -1,4 +1,10 @@
-import { COMPOUND_PATTERNS, type Equipment, type Exercise, type Muscle, type Pattern } from '../schema/exercise';
+import {
+  COMPOUND_PATTERNS,
+  type Equipment,
+  type Exercise,
+  type Muscle,
+  type Pattern,
+} from '../schema/exercise';
 
 export const isCompoundPattern = (pattern: Pattern) =>
   COMPOUND_PATTERNS.some((compound) => compound === pattern);

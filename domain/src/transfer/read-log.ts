@@ -32,13 +32,13 @@ function exercisesOf(logged: readonly LoggedSet[], exerciseIdOf: (set: LoggedSet
     const name = (sets[0] as LoggedSet).exercise;
     const guess = guessExercise(name);
     const isUnloaded = guess.loading === 'external' && sets.every(({ weightKg }) => weightKg === 0);
-    const exercise = {
+    const exercise: CustomExercise = {
       type: 'exercise',
       id,
       name,
       ...guess,
       ...(isUnloaded && { loading: 'bodyweight' }),
-    } as const;
+    };
     if (!id.endsWith(TIMED)) return exercise;
     const isMostlyTimed = 2 * sets.filter(({ seconds }) => seconds).length >= sets.length;
     const hasNamesake = byId.has(id.slice(0, -TIMED.length));

@@ -36,7 +36,10 @@ function lookUp(words: readonly string[]) {
       Object.entries(language).flatMap(([english, phrases]) =>
         phrases
           .split(', ')
-          .map((phrase) => [keyOf(phrase.split(' ')), { english, isTurkish: language === TURKISH }] as const),
+          .map(
+            (phrase) =>
+              [keyOf(phrase.split(' ')), { english, isTurkish: language === TURKISH }] as const,
+          ),
       ),
     ),
   );
@@ -49,7 +52,7 @@ export function toEnglish(written: readonly string[]) {
   const words = written.filter((word) => !LINKING_WORDS.has(word));
   const parts: string[] = [];
   let [isForeign, isTurkish] = [false, false];
-  for (let at = 0; at < words.length; ) {
+  for (let at = 0; at < words.length;) {
     let length = Math.min(LONGEST_PHRASE, words.length - at);
     while (length > 1 && !lookUp(words.slice(at, at + length))) length--;
     const phrase = words.slice(at, (at += length));
@@ -59,5 +62,7 @@ export function toEnglish(written: readonly string[]) {
     parts.push(found?.english ?? phrase.join(' '));
   }
   if (!isForeign) return written;
-  return parts.flatMap((part) => ((!isTurkish && IN_FOREIGN_COMPANY.get(part)) || part).split(/[ -]/));
+  return parts.flatMap((part) =>
+    ((!isTurkish && IN_FOREIGN_COMPANY.get(part)) || part).split(/[ -]/),
+  );
 }

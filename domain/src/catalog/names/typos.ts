@@ -13,6 +13,7 @@ function isOneSlipApart(a: string, b: string) {
 
 /** The known word that was probably meant, where `typed` is not even the beginning of one. */
 export function respelled(typed: string, known: readonly string[]) {
-  if (typed.length < SHORTEST_MISTYPED || known.some((word) => word.startsWith(typed))) return typed;
+  if (typed.length < SHORTEST_MISTYPED || known.some((word) => word.startsWith(typed)))
+    return typed;
   return known.find((word) => isOneSlipApart(typed, word)) ?? typed;
 }

@@ -102,7 +102,9 @@ export const wordsOf = (name: string) =>
   SPELLINGS.reduce(
     (text, [spelling, standard]) => text.replace(spelling, standard),
     // Only in brackets is a bar a barbell. Elsewhere it may be a handle, or a bar to hang from.
-    toEnglish(tokensOf(name.replace(/\(bar\)/i, ' barbell'))).map(singular).join(' '),
+    toEnglish(tokensOf(name.replace(/\(bar\)/i, ' barbell')))
+      .map(singular)
+      .join(' '),
   )
     .split(' ')
     .filter(Boolean);

@@ -2,7 +2,15 @@ import { family } from '../family';
 
 export const LEGS = [
   ...family('squat', ['quads', 'glutes', 'adductors'], {
-    'back-squat': ['Squat', 'barbell', 135, 'Back squat', 'High-bar squat', 'Full squat', 'ATG squat'],
+    'back-squat': [
+      'Squat',
+      'barbell',
+      135,
+      'Back squat',
+      'High-bar squat',
+      'Full squat',
+      'ATG squat',
+    ],
     'front-squat': ['Front squat', 'barbell', 108],
     'leg-press': ['Leg press', 'machine', 230, '45 degree leg press', 'Leg press 45'],
     'hack-squat': ['Hack squat', 'machine', 140],
@@ -32,7 +40,14 @@ export const LEGS = [
     'box-jump': ['Box jump', 'bodyweight', 0],
   }),
   ...family('lunge', ['quads', 'glutes', 'adductors'], {
-    'bulgarian-split-squat': ['Bulgarian split squat', 'dumbbell', 27, 'BSS', 'RFESS', 'Rear-foot-elevated split squat'],
+    'bulgarian-split-squat': [
+      'Bulgarian split squat',
+      'dumbbell',
+      27,
+      'BSS',
+      'RFESS',
+      'Rear-foot-elevated split squat',
+    ],
     'walking-lunge': ['Walking lunge', 'dumbbell', 25],
     'reverse-lunge': ['Reverse lunge', 'dumbbell', 27, 'Backward lunge'],
     'dumbbell-lunge': ['Dumbbell lunge', 'dumbbell', 25],
@@ -73,7 +88,14 @@ export const LEGS = [
   ...family('calfRaise', ['calves'], {
     'standing-calf-raise': ['Standing calf raise', 'machine', 130, 'Machine calf raise'],
     'seated-calf-raise': ['Seated calf raise', 'machine', 85],
-    'calf-press': ['Calf press', 'machine', 170, 'Calf press on leg press', 'Leg press calf raise', 'Leg press 45 calf raise'],
+    'calf-press': [
+      'Calf press',
+      'machine',
+      170,
+      'Calf press on leg press',
+      'Leg press calf raise',
+      'Leg press 45 calf raise',
+    ],
     'dumbbell-calf-raise': ['Dumbbell calf raise', 'dumbbell', 38],
     'smith-calf-raise': ['Smith calf raise', 'smith', 120],
     'barbell-calf-raise': ['Barbell calf raise', 'barbell', 115],

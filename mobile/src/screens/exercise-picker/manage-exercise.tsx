@@ -1,4 +1,5 @@
 import { searchExercises } from '@tracker/domain/catalog/search';
+import { EMPTY_LOGBOOK } from '@tracker/domain/logbook/logbook';
 import {
   canMerge,
   deleteExercise,
@@ -45,7 +46,7 @@ export function ManageExercise({ exercise, step, target, onChange }: ManageExerc
     return (
       <Sheet tall title="Merge into" fact={name} onClose={close}>
         <ExerciseSearch
-          suggested={searchExercises(logbook, { text: name })}
+          suggested={searchExercises(EMPTY_LOGBOOK, { text: name })}
           accepts={(other) => canMerge(exercise, other)}
           onPick={(picked) => onChange({ exercise, step, target: picked })}
         />
