@@ -16,6 +16,8 @@ export interface DateRange {
   last: LocalDate;
 }
 
+export const END_OF_TIME: LocalDate = '9999-12-31';
+
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;

@@ -3,6 +3,7 @@ import type { Logbook } from './logbook/logbook';
 import { scheduleOn } from './logbook/plan';
 import type { Reminder } from './schema/athlete';
 import { NO_REMINDER } from './schema/defaults';
+import type { Change } from './schema/records';
 import { WEEKDAY_NAMES } from './wording/dates';
 
 const EVERY_DAY = WEEKDAY_NAMES.map((_, weekday) => weekday);
@@ -28,4 +29,20 @@ export function wordReminderDays(days: readonly number[]) {
   const names = WEEKDAY_NAMES.filter((_, weekday) => days.includes(weekday));
   if (names.length === EVERY_DAY.length) return 'Every day';
   return names.map((name) => name.slice(0, 3)).join(', ');
+}
+
+/** A reminder that was set for the training days moves with them. */
+export function remindersFollowing(
+  logbook: Logbook,
+  before: readonly (string | null)[],
+  after: readonly (string | null)[],
+): Change[] {
+  const reminder = reminderOf(logbook);
+  const daysOf = (week: typeof before) => EVERY_DAY.filter((weekday) => week[weekday]);
+  const isSetFor = (week: typeof before) =>
+    String([...reminder.days].sort()) === String(daysOf(week));
+  const days = daysOf(after);
+  const follows =
+    reminder.days.length > 0 && days.length > 0 && isSetFor(before) && !isSetFor(after);
+  return follows ? [{ ...reminder, days }] : [];
 }

@@ -151,7 +151,7 @@ inEachWorld(({ twoDevices }) =>
           onboard(TODAY),
           setting(profileOf, { heightCm: 170 }),
           setting((own) => entriesOf(own)[0], { baseKg: 142.5 }),
-          (own) => removePlannedExercise(own, entriesOf(own)[1]),
+          (own) => removePlannedExercise(entriesOf(own)[1], TODAY),
           (own) => renameWorkout(workoutsOf(own)[0], 'Heavy'),
           (own) => [weighIn(TODAY, 79), ...assignDay(own, TODAY, 6, workoutsOf(own)[0].id)],
           (own) => ((mine = own), []),

@@ -7,6 +7,7 @@ import { compareText, trailing } from '../collections';
 import { isHarderLoad } from '../loads/lift-load';
 import type { Logbook } from '../logbook/logbook';
 import { onceADay } from '../logbook/once-a-day';
+import { planOf } from '../logbook/plan';
 import { sessionsIn } from '../logbook/sessions';
 import type { Exercise } from '../schema/exercise';
 import { liftOn, type PlannedLift } from './planned-lift';
@@ -48,7 +49,7 @@ function percentDown(lift: PlannedLift) {
 
 function sinkingLifts(logbook: Logbook, date: LocalDate) {
   const byExercise = new Map<Exercise, number>();
-  for (const planned of logbook.tables.plannedExercise.values()) {
+  for (const planned of planOf(logbook)) {
     if (!isMainLift(logbook, planned)) continue;
     const lift = liftOn(logbook, planned, date);
     const percent = percentDown(lift);

@@ -59,6 +59,8 @@ export const EMPTY_LOGBOOK: Logbook = {
     exercise: new Map(),
     favorite: new Map(),
     exerciseSetting: new Map(),
+    program: new Map(),
+    programMove: new Map(),
     workout: new Map(),
     plannedExercise: new Map(),
     order: new Map(),

@@ -1,8 +1,9 @@
-import { weekdayOf, type LocalDate } from '../calendar';
-import { compareText } from '../collections';
+import { END_OF_TIME, weekdayOf, type LocalDate } from '../calendar';
+import { compareText, groupBy, memoize } from '../collections';
 import { parentIdOf } from '../schema/fields';
-import { WORKOUT_ORDER_ID, type Order } from '../schema/plan';
-import type { Logbook } from './logbook';
+import type { Order, PlannedExercise } from '../schema/plan';
+import { FIRST_PROGRAM_ID, type Program } from '../schema/program';
+import type { Logbook, Tables } from './logbook';
 import { plannedWeekOn } from './weeks';
 
 type WithTables = Pick<Logbook, 'tables'>;
@@ -14,14 +15,87 @@ function arrange<Item extends { id: string }>(items: Item[], order: Order | unde
   return items.sort((a, b) => placeOf(a) - placeOf(b) || compareText(a.id, b.id));
 }
 
-export const workoutsOf = ({ tables }: WithTables) =>
-  arrange([...tables.workout.values()], tables.order.get(WORKOUT_ORDER_ID));
+export const programIdOf = ({ programId = FIRST_PROGRAM_ID }: { programId?: string }) => programId;
+
+/** A program that was never given a name, weeks or a cadence has no record. */
+export const programOf = ({ tables }: WithTables, id: string): Program =>
+  tables.program.get(id) ?? {
+    type: 'program',
+    id,
+    name: 'My program',
+    cadence: 'weekdays',
+    weeks: [{}],
+  };
+
+/** The program that was being followed on `date`, by default the one that is now. */
+export const activeProgramOf = (logbook: WithTables, date = END_OF_TIME) =>
+  programOf(logbook, programIdOf(plannedWeekOn(logbook, date)));
+
+export const workoutsOf = (logbook: WithTables, programId = activeProgramOf(logbook).id) =>
+  arrange(
+    [...logbook.tables.workout.values()].filter(
+      (workout) => programIdOf(workout) === programId && !workout.removedOn,
+    ),
+    logbook.tables.order.get(programId),
+  );
+
+/** Each workout's entries. Those that share a training max all read it from the first of them. */
+const entriesByWorkout = memoize((entries: Tables['plannedExercise']) =>
+  memoize((workouts: Tables['workout']) => {
+    const maxes = new Map<string, PlannedExercise>();
+    const withMax = (planned: PlannedExercise) => {
+      const workout = workouts.get(planned.workoutId);
+      if (!planned.sharesMax || !workout || workout.removedOn) return planned;
+      const key = `${programIdOf(workout)}/${planned.exerciseId}`;
+      const first = maxes.get(key) ?? planned;
+      maxes.set(key, first);
+      return first.baseKg === planned.baseKg ? planned : { ...planned, baseKg: first.baseKg };
+    };
+    const kept = [...entries.values()].filter(({ removedOn }) => !removedOn);
+    return groupBy(
+      kept.sort((a, b) => compareText(a.id, b.id)).map(withMax),
+      ({ workoutId }) => workoutId,
+    );
+  }),
+);
 
 export const plannedExercisesOf = ({ tables }: WithTables, workoutId: string) =>
   arrange(
-    [...tables.plannedExercise.values()].filter((planned) => planned.workoutId === workoutId),
+    [...(entriesByWorkout(tables.plannedExercise)(tables.workout).get(workoutId) ?? [])],
     tables.order.get(workoutId),
   );
+
+const activeEntries = memoize(
+  (tables: Tables): ReadonlyMap<string, PlannedExercise> =>
+    new Map(
+      workoutsOf({ tables })
+        .flatMap(({ id }) => plannedExercisesOf({ tables }, id))
+        .map((planned) => [planned.id, planned]),
+    ),
+);
+
+/** Every entry of the active program, in its order. */
+export const planOf = ({ tables }: WithTables) => [...activeEntries(tables).values()];
+
+/** Nothing for an entry that was removed, or whose program is put away. */
+export const plannedOf = ({ tables }: WithTables, id = '') => activeEntries(tables).get(id);
+
+/** The entries whose base moves with that of `planned`. */
+export const sharersOf = (logbook: WithTables, planned: PlannedExercise) =>
+  planOf(logbook).filter(
+    ({ id, exerciseId, sharesMax }) =>
+      planned.sharesMax && sharesMax && exerciseId === planned.exerciseId && id !== planned.id,
+  );
+
+/** The entry to write, and those that take its training max. */
+export const withSharers = (logbook: WithTables, planned: PlannedExercise): PlannedExercise[] => [
+  planned,
+  ...sharersOf(logbook, planned).flatMap((other) =>
+    other.baseKg === planned.baseKg && !other.estimated === !planned.estimated
+      ? []
+      : { ...other, baseKg: planned.baseKg, estimated: planned.estimated },
+  ),
+];
 
 /** Each id with the one after it, as `first/second`. */
 export const neighboursIn = (ids: readonly string[]) =>
@@ -49,5 +123,6 @@ export const workoutIdOn = (logbook: WithTables, date: LocalDate) =>
 
 export function workoutOn(logbook: WithTables, date: LocalDate) {
   const id = workoutIdOn(logbook, date);
-  return id === undefined ? undefined : logbook.tables.workout.get(id);
+  const workout = id === undefined ? undefined : logbook.tables.workout.get(id);
+  return workout?.removedOn ? undefined : workout;
 }

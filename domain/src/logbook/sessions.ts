@@ -18,3 +18,6 @@ export const sessionsIn = (history: History, range: DateRange) => within(history
 /** Nothing where the session is open, or its source gave no times. */
 export const minutesOf = ({ startedAt, endedAt }: Session) =>
   endedAt !== null && endedAt > startedAt ? (endedAt - startedAt) / MINUTE_MS : undefined;
+
+/** Strength holds over two weeks off, so a gap no longer than this is no break. */
+export const LONGEST_HARMLESS_GAP = 14;

@@ -66,6 +66,12 @@ export function easedForADay(prescription: Prescription, percent: number, setup:
   return isLighter ? easier : shortened(closed, percent);
 }
 
+export const DELOAD_PERCENT = 10;
+
+/** Half the sets, and a little lighter. */
+export const forDeload = (base: Prescription, setup: LiftSetup) =>
+  withSetCount(easedForADay(base, DELOAD_PERCENT, setup), Math.ceil(setCountOf(base) / 2));
+
 /** One weight down, or a rep down where there is none. */
 export function stepDown(prescription: Prescription, setup: LiftSetup): Prescription {
   const baseKg = nextEasier(prescription.baseKg, setup);

@@ -69,3 +69,7 @@ export function mapFixedWeights(prescription: Prescription, change: (kg: number)
       : target,
   );
 }
+
+/** The base as the athlete reads it. One set in the other unit reads as what they would load. */
+export const shownBaseOf = ({ baseKg }: Prescription, setup: LiftSetup) =>
+  isFromOtherUnit(baseKg, setup) ? setup.grid.nearest(baseKg) : baseKg;

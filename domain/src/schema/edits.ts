@@ -24,8 +24,9 @@ const PARTINGS: Partial<Record<RecordType, Parting>> = {
   rack: { unwritten: (id) => STANDARD_RACKS[id as Unit] },
   exercise: {},
   exerciseSetting: { unwritten: () => ({}) },
+  program: {},
   workout: {},
-  plannedExercise: { subject: 'exerciseId' },
+  plannedExercise: { subject: 'exerciseId', together: ['scheme', 'weeks', 'rule'] },
   order: { sets: ['supersets'] },
   food: { together: ['kcal100', 'protein100', 'carbs100', 'fat100'] },
 };

@@ -1,8 +1,16 @@
 import { z } from 'zod';
 import { childId, id, localDate, name, weekday } from './fields';
-import { prescription } from './prescription';
+import { prescription, scheme } from './prescription';
+import { MAX_WEEKS, rule, weekSlots } from './program';
 
-export const workout = z.object({ type: z.literal('workout'), id, name });
+export const workout = z.object({
+  type: z.literal('workout'),
+  id,
+  name,
+  programId: id.optional(),
+  /** It has left the plan, and can be brought back. */
+  removedOn: localDate.optional(),
+});
 
 export const plannedExercise = z.object({
   type: z.literal('plannedExercise'),
@@ -12,12 +20,19 @@ export const plannedExercise = z.object({
   ...prescription.shape,
   /** The weight is a guess that no session has confirmed. */
   estimated: z.boolean().optional(),
+  /** Its sets in each week of the program: the usual ones for `null`, and none for an empty list. */
+  weeks: z
+    .array(z.union([scheme, z.tuple([]), z.null()]))
+    .max(MAX_WEEKS)
+    .optional(),
+  rule: rule.optional(),
+  /** Its base is the lift's training max, shared by every entry of the program that says so. */
+  sharesMax: z.boolean().optional(),
+  removedOn: localDate.optional(),
 });
 
-export const WORKOUT_ORDER_ID = 'workouts';
-
 /**
- * The order of the workouts, or of the exercises in the workout whose id it has. It stands apart
+ * The order of the workouts or exercises in the program or workout whose id it has. It stands apart
  * from them so that reordering on a stale device cannot bring back an old weight.
  */
 export const order = z.object({
@@ -35,7 +50,7 @@ export const schedule = z.object({
   type: z.literal('schedule'),
   id: localDate,
   programId: id.optional(),
-  days: z.array(id.nullable()).length(7),
+  days: weekSlots,
   /** Onboarding wrote it, so it replaces no week that was there before. */
   starter: z.boolean().optional(),
 });

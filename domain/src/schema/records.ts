@@ -5,6 +5,7 @@ import { customExercise, exerciseSetting, favorite } from './exercise';
 import { importBatch } from './import-batch';
 import { food, foodEntry, goalBasis, nutritionGoal, weighIn } from './nutrition';
 import { order, plannedExercise, schedule, scheduleDay, workout } from './plan';
+import { program, programMove } from './program';
 import { report } from './report';
 import { session, setLog } from './session';
 
@@ -21,6 +22,8 @@ export const recordSchemas = {
   exercise: customExercise,
   favorite,
   exerciseSetting,
+  program,
+  programMove,
   workout,
   plannedExercise,
   order,

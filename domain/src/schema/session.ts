@@ -14,6 +14,7 @@ import {
   wholeNumber,
 } from './fields';
 import { prescription } from './prescription';
+import { round } from './program';
 
 export const MAX_SESSION_ENTRIES = 60;
 
@@ -57,6 +58,8 @@ export const session = z.object({
   type: z.literal('session'),
   id,
   workoutId: id.optional(),
+  /** Where in the program its workout was trained. */
+  round: round.optional(),
   /** The workout's name on the day, so that history outlives the workout. */
   name,
   /** The local date on which it began. */

@@ -1,6 +1,7 @@
 import type { Moment } from '../calendar';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf } from '../logbook/plan';
+import { roundFor } from '../program/schedule/place';
 import type { Change } from '../schema/records';
 import type { Session } from '../schema/session';
 import { rowsFor, targetsOf, withTargets } from './targets';
@@ -32,6 +33,7 @@ export function startSession(logbook: Logbook, workoutId: string, start: Start):
     type: 'session',
     ...fields,
     workoutId,
+    round: roundFor(logbook, workoutId, moment.date),
     name: workout.name,
     date: moment.date,
     startedAt: moment.at,

@@ -1,5 +1,6 @@
 import { applyChanges } from '../logbook/apply';
 import type { Logbook, Performance } from '../logbook/logbook';
+import { plannedOf } from '../logbook/plan';
 import { wasLifted } from '../logbook/sets';
 import { swapPlannedExercise } from '../program/edit/edit-exercises';
 import type { Change } from '../schema/records';
@@ -14,7 +15,7 @@ export function replacementFor(logbook: Logbook, performance: Performance, exerc
   const { session } = performance;
   const slot = slotOf(performance.entry);
   const bare = { key: freeKey(session), exerciseId };
-  const isPlanned = logbook.tables.plannedExercise.get(slot ?? '')?.exerciseId === exerciseId;
+  const isPlanned = plannedOf(logbook, slot ?? '')?.exerciseId === exerciseId;
   const asPlanned = isPlanned ? [{ ...bare, plannedId: slot }] : [];
   for (const candidate of [...asPlanned, { ...bare, standsInFor: slot }]) {
     const targets = entryTargets(logbook, session, candidate);
@@ -50,7 +51,7 @@ export function swapForToday(logbook: Logbook, old: Performance, exerciseId: str
 
 /** The plan entry that a swap for good would change. */
 export const plannedFor = (logbook: Logbook, entry: SessionEntry) =>
-  logbook.tables.plannedExercise.get(slotOf(entry) ?? '');
+  plannedOf(logbook, slotOf(entry) ?? '');
 
 export function swapForGood(logbook: Logbook, old: Performance, exerciseId: string): Change[] {
   const planned = plannedFor(logbook, old.entry);

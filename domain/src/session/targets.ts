@@ -2,6 +2,7 @@ import { dayTargets } from '../coach/targets/day-targets';
 import type { LiftTargets } from '../coach/targets/lift-targets';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
+import { plannedOf } from '../logbook/plan';
 import { isSamePrescription } from '../prescription/compare';
 import { prescriptionOf } from '../prescription/scheme';
 import { swapPlannedExercise } from '../program/edit/edit-exercises';
@@ -28,7 +29,7 @@ export function targetsOf(logbook: Logbook, session: Session, minutes?: number) 
 
 /** The logbook as if a stand-in were in the plan, so that the day's reductions reach it too. */
 function withStandIn(logbook: Logbook, { standsInFor = '', exerciseId }: SessionEntry): Logbook {
-  const planned = logbook.tables.plannedExercise.get(standsInFor);
+  const planned = plannedOf(logbook, standsInFor);
   if (!planned) return logbook;
   const decisions = new Map(logbook.decisions);
   decisions.delete(planned.id);

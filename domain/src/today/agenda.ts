@@ -1,6 +1,7 @@
 import type { LocalDate } from '../calendar';
-import { scheduleStatus, type ScheduledWorkout } from '../program/schedule/schedule-status';
 import type { Logbook } from '../logbook/logbook';
+import { scheduleStatus } from '../program/schedule/schedule-status';
+import type { ScheduledWorkout } from '../program/schedule/upcoming';
 import type { Session } from '../schema/session';
 
 /** What leads Today when no session is open. */

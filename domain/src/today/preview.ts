@@ -2,10 +2,10 @@ import type { LocalDate } from '../calendar';
 import { waitingAdvice, type Advice } from '../coach/offers/advice';
 import { dayTargets, type DayOptions, type DayTargets } from '../coach/targets/day-targets';
 import type { LiftTargets } from '../coach/targets/lift-targets';
-import { onceADay } from '../logbook/once-a-day';
-import type { ScheduledWorkout } from '../program/schedule/schedule-status';
 import type { Logbook } from '../logbook/logbook';
+import { onceADay } from '../logbook/once-a-day';
 import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
+import type { ScheduledWorkout } from '../program/schedule/upcoming';
 
 export interface PreviewedExercise {
   targets: LiftTargets;

@@ -1,6 +1,6 @@
 import { daysBetween, type LocalDate } from '../calendar';
 import type { DayTargets } from '../coach/targets/day-targets';
-import type { ScheduledWorkout } from '../program/schedule/schedule-status';
+import type { ScheduledWorkout } from '../program/schedule/upcoming';
 import { formatDate, formatMinutes } from '../wording/dates';
 import { listOf } from '../wording/numbers';
 import type { Agenda } from './agenda';

@@ -10,6 +10,8 @@ const SETUP_TYPES: ReadonlySet<string> = new Set<RecordType>([
   'display',
   'reminder',
   'rack',
+  'program',
+  'programMove',
   'workout',
   'plannedExercise',
   'order',

@@ -3,7 +3,7 @@ import { mondayOf } from '@tracker/domain/calendar';
 import { fromKg, toKg } from '@tracker/domain/loads/units';
 import { buildLogbook } from '@tracker/domain/logbook/apply';
 import { displayOf } from '@tracker/domain/logbook/settings';
-import { replaceProgram } from '@tracker/domain/program/edit/replace';
+import { startProgram } from '@tracker/domain/program/edit/programs';
 import { routineIn } from '@tracker/domain/program/from-log/routine';
 import type { Unit } from '@tracker/domain/schema/athlete';
 import type { Change } from '@tracker/domain/schema/records';
@@ -60,6 +60,6 @@ export function athleteFromLog(log: readonly TidySet[], timeZone = 'UTC'): Chang
     { ...displayOf(logbook), weightUnit },
     { ...NO_ENTITLEMENT, tier: 'elite' },
     ...history,
-    ...replaceProgram(logbook, routine, mondayOf(routine.read.first)),
+    ...startProgram(logbook, routine, mondayOf(routine.read.first)),
   ];
 }

@@ -4,6 +4,7 @@ import type { LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import type { Logbook, Performance } from '../../logbook/logbook';
+import { plannedOf } from '../../logbook/plan';
 import { isSamePrescription, isSameWork } from '../../prescription/compare';
 import type { Direction } from '../../prescription/difficulty';
 import { setupOf } from '../../prescription/setup';
@@ -83,7 +84,7 @@ export function sessionAdvice(logbook: Logbook, sessionId: string, today: LocalD
   const performances = logbook.history.byId.get(sessionId)?.performances ?? [];
   return performances.flatMap((performance) => {
     const { plannedId = '' } = performance.entry;
-    const planned = logbook.tables.plannedExercise.get(plannedId);
+    const planned = plannedOf(logbook, plannedId);
     const day = dayOf(logbook, performance);
     return planned && day && hasTargets(day)
       ? adviceAfter(liftOn(logbook, planned, today), performance)

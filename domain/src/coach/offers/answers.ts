@@ -1,5 +1,6 @@
 import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
+import { plannedOf } from '../../logbook/plan';
 import { INTERVENTIONS, type Decision, type LiftOffer, type Offer } from '../../schema/decision';
 import { daysSince, type PlannedLift } from '../planned-lift';
 import { editsPlan, isUnapplied } from './plan-edit';
@@ -32,11 +33,11 @@ export const decisionOn = (logbook: Logbook, offer: Offer) =>
   decisionAt(logbook, keyOf(offer), offer.source.id);
 
 /** The last acceptance is gone from the plan, as when a stale device edits another field of it. */
-export function wasOverwritten({ tables, decisions }: Logbook, decision: Decision) {
+export function wasOverwritten(logbook: Logbook, decision: Decision) {
   const { answer, offer } = decision;
   if (answer !== 'accepted' || offer.kind === 'deload' || !editsPlan(offer)) return false;
-  const planned = tables.plannedExercise.get(offer.plannedId);
-  const isLatest = lastOf(decisions.get(offer.plannedId) ?? []) === decision;
+  const planned = plannedOf(logbook, offer.plannedId);
+  const isLatest = lastOf(logbook.decisions.get(offer.plannedId) ?? []) === decision;
   return isLatest && planned !== undefined && isUnapplied(planned, offer);
 }
 

@@ -1,5 +1,6 @@
 import type { LocalDate, Moment } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
+import { plannedOf } from '../../logbook/plan';
 import { isSamePrescription } from '../../prescription/compare';
 import type { Decision, LiftOffer, Offer } from '../../schema/decision';
 import { removalOf, type Change } from '../../schema/records';
@@ -7,9 +8,6 @@ import { deloadAdvice } from '../remedies/deload';
 import { adviceNow, type Advice } from './advice';
 import { awaitsAnswer, decisionIdOf, decisionOn, wasOverwritten, type OfferState } from './answers';
 import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, written } from './plan-edit';
-
-const plannedOf = ({ tables }: Logbook, { plannedId }: LiftOffer) =>
-  tables.plannedExercise.get(plannedId);
 
 const isSameOffer = (a: LiftOffer | undefined, b: LiftOffer) =>
   a?.kind === b.kind &&
@@ -20,7 +18,7 @@ const isSameOffer = (a: LiftOffer | undefined, b: LiftOffer) =>
 function unansweredState(logbook: Logbook, offer: Offer, today: LocalDate): OfferState {
   if (offer.kind === 'deload')
     return deloadAdvice(logbook, today)?.state === 'waiting' ? 'waiting' : 'void';
-  const planned = plannedOf(logbook, offer);
+  const planned = plannedOf(logbook, offer.plannedId);
   if (planned?.exerciseId !== offer.exerciseId) return 'void';
   if (offer.source.type === 'report') return isUnapplied(planned, offer) ? 'waiting' : 'void';
   const { suggestion, alternative, state } = adviceNow(logbook, planned, today);
@@ -50,7 +48,7 @@ export function acceptOffer(logbook: Logbook, offer: Offer, moment: Moment): Cha
   if (!awaitsAnswer(offerState(logbook, offer, moment.date))) return [];
   const decision = decisionOf(offer, 'accepted', moment);
   if (offer.kind === 'deload') return [decision];
-  const planned = plannedOf(logbook, offer);
+  const planned = plannedOf(logbook, offer.plannedId);
   const exerciseId = exerciseIdAfter(offer);
   // Writing an unchanged plan entry could undo another device's edit.
   if (!planned || !editsPlan(offer)) return [decision];
@@ -96,7 +94,7 @@ export const acceptAll = (logbook: Logbook, advices: readonly Advice[], moment: 
 /** An acceptance can be taken back while the plan still holds what it wrote. */
 export function canUndo(logbook: Logbook, { answer, offer }: Decision) {
   if (answer === 'declined' || offer.kind === 'deload') return true;
-  const planned = plannedOf(logbook, offer);
+  const planned = plannedOf(logbook, offer.plannedId);
   return planned !== undefined && isApplied(planned, offer);
 }
 
@@ -106,7 +104,7 @@ export function undoDecision(logbook: Logbook, decision: Decision): Change[] {
   if (!decisionOn(logbook, offer) || !canUndo(logbook, decision)) return [];
   const removal = removalOf(decision);
   if (answer === 'declined' || offer.kind === 'deload') return [removal];
-  const planned = plannedOf(logbook, offer);
+  const planned = plannedOf(logbook, offer.plannedId);
   if (!planned || !editsPlan(offer)) return [removal];
   const { estimated, ...restored } = written(planned, offer, offer.before);
   return [

@@ -2,6 +2,7 @@ import type { JudgedDay } from '../../analysis/lift-day';
 import { isMainLift } from '../../analysis/main-lifts';
 import type { Stall } from '../../analysis/stall';
 import { median } from '../../arithmetic';
+import { planOf } from '../../logbook/plan';
 import { liftOn, type PlannedLift } from '../planned-lift';
 import { plannedStatusOf, type LiftStatus } from '../status';
 import { percentOffFor, readinessScore } from '../targets/readiness';
@@ -41,7 +42,7 @@ function readinessIn({ misses }: Stall) {
 
 export function circumstancesOf(lift: PlannedLift, stall: Stall): Circumstances {
   const { logbook, date, planned } = lift;
-  const others = [...logbook.tables.plannedExercise.values()]
+  const others = planOf(logbook)
     .filter((other) => other.exerciseId !== planned.exerciseId && isMainLift(logbook, other))
     .map((other) => ({
       id: other.exerciseId,

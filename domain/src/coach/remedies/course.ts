@@ -1,11 +1,12 @@
 import { isSetAside, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { addDays, daysBetween, type LocalDate } from '../../calendar';
+import { LONGEST_HARMLESS_GAP } from '../../logbook/sessions';
 import { isSameWork } from '../../prescription/compare';
 import type { LiftDecision, LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
 import { daysSince, OWN_DAYS_READ, type PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
-import { layoffOf, LONGEST_HARMLESS_GAP } from '../targets/returning';
+import { layoffOf } from '../targets/returning';
 
 // A course is an accepted offer that runs over several sessions. Nothing counts them: each time,
 // the sessions since the decision are replayed to find where it stands.

@@ -2,11 +2,8 @@ import { addDays, daysBetween, isWithin, type DateRange, type LocalDate } from '
 import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { sessionsIn } from '../../logbook/sessions';
-import { easedForADay } from '../../prescription/adjust';
-import { setCountOf, withSetCount } from '../../prescription/scheme';
-import type { LiftSetup } from '../../prescription/setup';
+import { DELOAD_PERCENT } from '../../prescription/adjust';
 import type { Decision, DeloadOffer } from '../../schema/decision';
-import type { Prescription } from '../../schema/prescription';
 import { fatigueOn, type Fatigue } from '../fatigue';
 import { DELOAD_KEY, SLEEP_SESSIONS } from '../offers/answers';
 import { isAfterDecision } from '../planned-lift';
@@ -19,7 +16,7 @@ export interface DeloadAdvice {
   decision?: Decision;
 }
 
-export const DELOAD = { days: 7, percentOff: 10 };
+export const DELOAD = { days: 7, percentOff: DELOAD_PERCENT };
 /** Long enough for the signs that led to a deload to have left every window. */
 const DAYS_BETWEEN_DELOADS = 21;
 
@@ -48,9 +45,6 @@ export function deloadOn(logbook: Logbook, date: LocalDate) {
   const days = latestDeload(logbook, date)?.days;
   return days && isWithin(date, days) ? days : undefined;
 }
-
-export const forDeload = (base: Prescription, setup: LiftSetup) =>
-  withSetCount(easedForADay(base, DELOAD.percentOff, setup), Math.ceil(setCountOf(base) / 2));
 
 const sessionsSince = ({ history }: Logbook, decision: Decision) =>
   history.sessions

@@ -5,6 +5,7 @@ import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
+import { planOf } from '../../logbook/plan';
 import { within } from '../../logbook/sessions';
 import { liftedSets } from '../../logbook/sets';
 import { percentHarder, repsAt } from '../../prescription/difficulty';
@@ -69,7 +70,7 @@ export function successOf(lift: PlannedLift): Success | undefined {
 
 /** The next harder exercise that the program does not hold already. */
 function nextRung({ logbook, setup }: PlannedLift) {
-  const planned = [...logbook.tables.plannedExercise.values()].map(({ exerciseId }) => exerciseId);
+  const planned = planOf(logbook).map(({ exerciseId }) => exerciseId);
   let id = setup.exercise.harderId;
   while (id !== undefined && planned.includes(id)) id = exerciseOf(logbook, id).harderId;
   return id;

@@ -1,4 +1,10 @@
-import { directionBetween, eased, easedForADay, gentlestOf } from '../../prescription/adjust';
+import {
+  directionBetween,
+  eased,
+  easedForADay,
+  forDeload,
+  gentlestOf,
+} from '../../prescription/adjust';
 import { isSameWork } from '../../prescription/compare';
 import { setCountOf, withRest, withSetCount } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
@@ -9,7 +15,7 @@ import type { Adjustment } from '../../schema/session';
 import type { PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { comebackOf, rebuildStepOf, runningIntervention, runningRest } from '../remedies/current';
-import { DELOAD, forDeload } from '../remedies/deload';
+import { DELOAD } from '../remedies/deload';
 import { isBackFromVariation, isUntested } from '../rules/calibration';
 import { forReadiness, percentOffFor } from './readiness';
 import { hasJustCaughtUp } from './returning';

@@ -10,6 +10,7 @@ import { daysIn, lastDays } from '../../analysis/lift-log';
 import { addDays, daysBetween, type LocalDate } from '../../calendar';
 import { lastOf, trailing } from '../../collections';
 import { isHarderLoad, loadOf } from '../../loads/lift-load';
+import { LONGEST_HARMLESS_GAP } from '../../logbook/sessions';
 import { eased, gentlestOf, stepToward } from '../../prescription/adjust';
 import { isLoadedAlike, isSameWork } from '../../prescription/compare';
 import {
@@ -35,7 +36,6 @@ export interface Comeback {
   misses: number;
 }
 
-export const LONGEST_HARMLESS_GAP = 14;
 const CATCH_UP_PERCENT = 5;
 const EASY_CATCH_UP_PERCENT = 10;
 const MOST_SESSIONS = 12;

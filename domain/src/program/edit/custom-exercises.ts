@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { applyChanges } from '../../logbook/apply';
+import { allExercises } from '../../catalog/lookup';
+import { measureOf } from '../../catalog/traits';
 import type { Logbook, LoggedSession } from '../../logbook/logbook';
 import { allSets } from '../../logbook/sets';
-import { removePlannedExercise } from './edit-exercises';
 import {
   EQUIPMENT,
   LOADINGS,
@@ -12,10 +12,7 @@ import {
   type Exercise,
 } from '../../schema/exercise';
 import { name } from '../../schema/fields';
-import type { PlannedExercise } from '../../schema/plan';
 import { removalOf, type AnyRecord, type Change } from '../../schema/records';
-import { allExercises } from '../../catalog/lookup';
-import { measureOf } from '../../catalog/traits';
 
 const CHOOSE_ONE = 'Choose one';
 
@@ -72,21 +69,10 @@ export function createdExercise(logbook: Logbook, newId: string, fields: CustomF
   return editedExercise(logbook, deleted?.id ?? newId, fields);
 }
 
-function removalsOf(logbook: Logbook, entries: readonly PlannedExercise[]) {
-  // One after the other, since each rewrites its workout's order.
-  return entries.reduce<Change[]>(
-    (changes, planned) => [
-      ...changes,
-      ...removePlannedExercise(applyChanges(logbook, changes), planned),
-    ],
-    [],
-  );
-}
-
 /** Takes it out of the program and the search. The sets that were logged stay in the history. */
 export function deleteExercise(logbook: Logbook, id: string): Change[] {
   const held = logbook.tables.exercise.get(id);
-  return held ? [...removalsOf(logbook, plannedWith(logbook, id)), { ...held, retired: true }] : [];
+  return held ? [...plannedWith(logbook, id).map(removalOf), { ...held, retired: true }] : [];
 }
 
 /** Seconds are not reps, and more assistance is not more weight. */
@@ -127,10 +113,7 @@ export function mergeExercise(logbook: Logbook, id: string, targetId: string): C
   });
   return [
     ...renamed(records, id, targetId),
-    ...removalsOf(
-      logbook,
-      planned.filter(({ workoutId }) => taken.has(workoutId)),
-    ),
+    ...planned.filter(({ workoutId }) => taken.has(workoutId)).map(removalOf),
     ...marks,
     { ...held, retired: true, mergedInto: targetId },
   ];

@@ -1,18 +1,29 @@
 import { LEADING_PLACES } from '../../analysis/main-lifts';
+import { END_OF_TIME, type LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { isSameWeight } from '../../loads/units';
+import { applyChanges } from '../../logbook/apply';
 import type { Logbook } from '../../logbook/logbook';
-import { isLinkedToNext, neighboursIn, plannedExercisesOf, supersetsOf } from '../../logbook/plan';
+import {
+  isLinkedToNext,
+  neighboursIn,
+  plannedExercisesOf,
+  sharersOf,
+  supersetsOf,
+  withSharers,
+} from '../../logbook/plan';
 import { profileOf } from '../../logbook/settings';
-import { isSamePrescription } from '../../prescription/compare';
-import { prescriptionOf, setCountOf, withSetCount } from '../../prescription/scheme';
+import { setCountOf, withSetCount } from '../../prescription/scheme';
+import { setupOf } from '../../prescription/setup';
+import { shownBaseOf } from '../../prescription/weights';
 import type { Exercise } from '../../schema/exercise';
 import { parentIdOf } from '../../schema/fields';
 import type { Order, PlannedExercise } from '../../schema/plan';
 import type { Prescription } from '../../schema/prescription';
-import { removalOf, type Change } from '../../schema/records';
+import type { Change } from '../../schema/records';
 import { schemeFor, type Sets } from '../generate/schemes';
-import { estimateBase } from '../generate/start-weight';
+import { estimateBase, refreshStartWeights } from '../generate/start-weight';
+import { newestRemoved } from './programs';
 
 export const MAX_EXERCISES = 30;
 
@@ -68,10 +79,20 @@ export function addPlannedExercise(
   ];
 }
 
-export function removePlannedExercise(logbook: Logbook, planned: PlannedExercise): Change[] {
-  const others = idsIn(logbook, planned.workoutId).filter((id) => id !== planned.id);
-  return [removalOf(planned), orderOf(logbook, planned.workoutId, others)];
+/** It keeps its place in the order, to be brought back to. */
+export const removePlannedExercise = (planned: PlannedExercise, date: LocalDate): Change[] => [
+  { ...planned, removedOn: date },
+];
+
+export function restorePlannedExercise(logbook: Logbook, removed: PlannedExercise): Change[] {
+  const { removedOn, ...planned } = removed;
+  const [{ baseKg } = planned] = sharersOf(logbook, planned);
+  return [{ ...planned, baseKg }];
 }
+
+/** Most recently removed first. */
+export const removedExercisesOf = ({ tables }: Logbook, workoutId: string) =>
+  newestRemoved([...tables.plannedExercise.values()].filter((own) => own.workoutId === workoutId));
 
 /** Links an exercise with the next one as a superset, or parts them. */
 export function setSuperset(logbook: Logbook, planned: PlannedExercise, linked: boolean): Change[] {
@@ -83,23 +104,48 @@ export function setSuperset(logbook: Logbook, planned: PlannedExercise, linked: 
   return [orderOf(logbook, workoutId, ids, supersets)];
 }
 
-function withTargets(planned: PlannedExercise, targets: Prescription, estimated?: boolean) {
-  const { estimated: _before, ...rest } = planned;
-  return { ...rest, ...prescriptionOf(targets), ...(estimated && { estimated }) };
-}
+/** What the editor sets of a plan entry. */
+export type EntryTargets = Prescription & Pick<PlannedExercise, 'weeks' | 'rule' | 'sharesMax'>;
+
+const setsOf = ({ scheme, restSec, weeks, rule, sharesMax }: EntryTargets) =>
+  JSON.stringify([scheme, restSec, weeks, rule, Boolean(sharesMax)], (_, value: unknown) =>
+    value && typeof value === 'object' && !Array.isArray(value)
+      ? Object.entries(value)
+          .filter(([, own]) => own !== undefined)
+          .sort()
+      : value,
+  );
 
 /**
- * A weight that the athlete typed is no longer a guess. Unchanged targets write nothing, because a
- * write could overrule an increase accepted on another device.
+ * A weight that the athlete typed is no longer a guess, and the plan's guesses follow it. Unchanged
+ * targets write nothing, because a write could overrule an increase accepted on another device.
  */
-export function editPlannedExercise(planned: PlannedExercise, typed: Prescription): Change[] {
-  const keepsWeight = isSameWeight(typed.baseKg, planned.baseKg);
-  const targets = keepsWeight ? { ...typed, baseKg: planned.baseKg } : typed;
-  if (isSamePrescription(targets, planned)) return [];
-  return [withTargets(planned, targets, keepsWeight && planned.estimated)];
+export function editPlannedExercise(
+  logbook: Logbook,
+  planned: PlannedExercise,
+  typed: EntryTargets,
+): Change[] {
+  const shownKg = shownBaseOf(planned, setupOf(logbook, planned.exerciseId, END_OF_TIME));
+  const keepsWeight = [planned.baseKg, shownKg].some((kg) => isSameWeight(typed.baseKg, kg));
+  if (keepsWeight && setsOf(typed) === setsOf(planned)) return [];
+  const { estimated, weeks, rule, sharesMax, ...rest } = planned;
+  const edited: PlannedExercise = { ...rest, ...typed };
+  // An entry that joins a training max takes it as it stands.
+  const [max] = keepsWeight && !sharesMax ? sharersOf(logbook, edited) : [];
+  const kept = max ?? planned;
+  const exercise = exerciseOf(logbook, planned.exerciseId);
+  const guess = kept.estimated && !max && estimateBase(logbook, exercise, edited);
+  const written = withSharers(
+    logbook,
+    keepsWeight
+      ? { ...edited, baseKg: (guess || kept).baseKg, ...(kept.estimated && { estimated: true }) }
+      : edited,
+  );
+  if (keepsWeight) return written;
+  return [...written, ...refreshStartWeights(applyChanges(logbook, written))];
 }
 
-/** Keeps the sets, reps and rest where the new exercise is of the same kind, and finds its weight. */
+/** Keeps the sets, weeks and rule where the new exercise is of the same kind, and finds its weight. */
 export function swapPlannedExercise(
   logbook: Logbook,
   planned: PlannedExercise,
@@ -113,8 +159,12 @@ export function swapPlannedExercise(
     before.isCompound === exercise.isCompound &&
     before.loading === exercise.loading &&
     before.measure === exercise.measure;
-  const targets = isAlike
+  const { estimated: _before, ...kept } = planned;
+  const { weeks, rule, sharesMax, ...plain } = kept;
+  const { estimated, ...targets } = isAlike
     ? startingTargets(logbook, exercise, planned)
     : withSetCount(defaultPrescription(logbook, exercise), setCountOf(planned));
-  return [{ ...withTargets(planned, targets, targets.estimated), exerciseId }];
+  const swapped = { ...(isAlike ? kept : plain), ...targets, exerciseId };
+  const [max = { baseKg: targets.baseKg, estimated }] = sharersOf(logbook, swapped);
+  return [{ ...swapped, baseKg: max.baseKg, ...(max.estimated && { estimated: true }) }];
 }

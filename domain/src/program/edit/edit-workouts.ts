@@ -1,25 +1,44 @@
-import type { LocalDate } from '../../calendar';
+import { addDays, type LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
-import { plannedExercisesOf, scheduleOn, workoutsOf } from '../../logbook/plan';
+import { activeProgramOf, programIdOf, scheduleOn, workoutsOf } from '../../logbook/plan';
 import { plannedWeekOn } from '../../logbook/weeks';
-import { WORKOUT_ORDER_ID, type Schedule, type Workout } from '../../schema/plan';
-import { removalOf, type Change } from '../../schema/records';
+import { MAX_NAME_LENGTH } from '../../schema/fields';
+import type { Workout } from '../../schema/plan';
+import type { Change } from '../../schema/records';
+import { draftOfWorkout, workoutRecordsOf } from './drafts';
+import { newestRemoved } from './programs';
 
 export const MAX_WORKOUTS = 30;
 
-export const orderWorkouts = (logbook: Logbook, ids: readonly string[]): Change[] => [
-  {
-    ...logbook.tables.order.get(WORKOUT_ORDER_ID),
-    type: 'order',
-    id: WORKOUT_ORDER_ID,
-    ids: [...ids],
-  },
-];
+export function orderWorkouts(logbook: Logbook, ids: readonly string[]): Change[] {
+  const { id } = activeProgramOf(logbook);
+  return [{ ...logbook.tables.order.get(id), type: 'order', id, ids: [...ids] }];
+}
 
 export const addWorkout = (logbook: Logbook, id: string, name: string): Change[] => [
-  { type: 'workout', id, name },
+  { type: 'workout', id, name, programId: activeProgramOf(logbook).id },
   ...orderWorkouts(logbook, [...workoutsOf(logbook).map((workout) => workout.id), id]),
 ];
+
+/** `Upper 2` for a second `Upper`. */
+export function freeName(name: string, taken: readonly { name: string }[]) {
+  const isTaken = (text: string) => taken.some((other) => other.name === text);
+  let free = name;
+  for (let number = 2; isTaken(free); number++)
+    free = `${name.slice(0, MAX_NAME_LENGTH - 3)} ${number}`;
+  return free;
+}
+
+/** The copy comes right after it, on no day yet. */
+export function duplicateWorkout(logbook: Logbook, workout: Workout, id: string): Change[] {
+  const workouts = workoutsOf(logbook);
+  const name = freeName(workout.name, workouts);
+  const ids = workouts.flatMap((each) => (each.id === workout.id ? [each.id, id] : each.id));
+  return [
+    ...workoutRecordsOf({ ...draftOfWorkout(logbook, workout), name }, id, programIdOf(workout)),
+    ...orderWorkouts(logbook, ids),
+  ];
+}
 
 export const renameWorkout = (workout: Workout, name: string): Change[] => [{ ...workout, name }];
 
@@ -38,28 +57,34 @@ export function assignDay(
   return [{ type: 'scheduleDay', id, date, ...(programId && { programId }), weekday, workoutId }];
 }
 
-/** Starts a program's whole week on `date`. Days that were set for any other program no longer count. */
-export function planWeek(
-  { tables }: Logbook,
-  date: LocalDate,
-  week: Omit<Schedule, 'type' | 'id'>,
-): Change[] {
-  const outdated = [...tables.scheduleDay.values()].filter(
-    (day) => day.programId === week.programId && day.date >= date,
-  );
-  return [{ ...week, type: 'schedule', id: date }, ...outdated.map(removalOf)];
-}
-
-export const removalsOfWorkout = (logbook: Logbook, id: string): Change[] => [
-  removalOf({ type: 'workout', id }),
-  removalOf({ type: 'order', id }),
-  ...plannedExercisesOf(logbook, id).map(removalOf),
-];
-
-/** Its days become rest days. Its sessions stay in the history. */
+/** On weekdays its days become rest days. It can be brought back, and its sessions stay in the history. */
 export function deleteWorkout(logbook: Logbook, id: string, date: LocalDate): Change[] {
+  const workout = logbook.tables.workout.get(id);
+  const isInOrder = activeProgramOf(logbook).cadence === 'inOrder';
   const rests = scheduleOn(logbook, date).flatMap((held, weekday) =>
-    held === id ? assignDay(logbook, date, weekday, null) : [],
+    held === id && !isInOrder ? assignDay(logbook, date, weekday, null) : [],
   );
-  return [...removalsOfWorkout(logbook, id), ...rests];
+  return workout ? [{ ...workout, removedOn: date }, ...rests] : [];
 }
+
+/** It takes back those of its days that are still free. */
+export function restoreWorkout(logbook: Logbook, removed: Workout, date: LocalDate): Change[] {
+  const { removedOn = date, ...workout } = removed;
+  const now = scheduleOn(logbook, date);
+  const days = weekBefore(logbook, removedOn).flatMap((held, weekday) =>
+    held === workout.id && now[weekday] === null ? assignDay(logbook, date, weekday, held) : [],
+  );
+  return [{ ...workout, name: freeName(workout.name, workoutsOf(logbook)) }, ...days];
+}
+
+/** The week before the days that were set on `date`. */
+const weekBefore = ({ tables }: Logbook, date: LocalDate) =>
+  tables.schedule.get(date)?.days ?? scheduleOn({ tables }, addDays(date, -1));
+
+/** The active program's, most recently removed first. */
+export const removedWorkoutsOf = (logbook: Logbook) =>
+  newestRemoved(
+    [...logbook.tables.workout.values()].filter(
+      (workout) => programIdOf(workout) === activeProgramOf(logbook).id,
+    ),
+  );

@@ -3,6 +3,7 @@ import { allExercises, isFavorite } from '../../catalog/lookup';
 import { rankBy } from '../../catalog/rank';
 import { measureOf } from '../../catalog/traits';
 import type { Logbook } from '../../logbook/logbook';
+import { planOf } from '../../logbook/plan';
 import { profileOf } from '../../logbook/settings';
 import { FACILITIES } from '../../schema/athlete';
 import type { Exercise } from '../../schema/exercise';
@@ -69,7 +70,7 @@ const isFarLighter = (other: Exercise, { equipment, relativeMax = 0 }: Exercise)
 
 /** The same movement done a little differently, and not in the program already. */
 export function closeVariationOf(logbook: Logbook, exercise: Exercise): Exercise | undefined {
-  const planned = [...logbook.tables.plannedExercise.values()].map(({ exerciseId }) => exerciseId);
+  const planned = planOf(logbook).map(({ exerciseId }) => exerciseId);
   const close = rankSwaps(logbook, exercise).filter(
     (other) =>
       sharesPattern(other, exercise) &&

@@ -15,7 +15,7 @@ import { reversalOf } from '../../logbook/find';
 import { scheduleOn, workoutsOf } from '../../logbook/plan';
 import { recordSchemas } from '../../schema/records';
 import { sessionsLeft } from '../../tiers';
-import { isInUse, replaceProgram } from '../edit/replace';
+import { isInUse, startProgram } from '../edit/programs';
 import { routineIn } from './routine';
 
 const MONDAY = '2026-12-07';
@@ -176,7 +176,7 @@ test('taking it replaces the program from today, spends no free session, and can
     on(2, LEGS, 'Legs'),
   );
   const routine = routineOf(before);
-  const changes = replaceProgram(before, routine, TODAY);
+  const changes = startProgram(before, routine, TODAY);
   const after = applyChanges(before, changes);
   const [push, legs] = workoutsOf(after).map(({ id }) => id);
   expect(scheduleOn(after, TODAY)).toEqual([push, null, legs, null, null, null, null]);
@@ -215,7 +215,7 @@ test('any history gives valid records, with at most one workout a day', () => {
       );
       const routine = routineOf(logbook);
       fc.pre(routine !== undefined);
-      for (const change of replaceProgram(logbook, routine, TODAY))
+      for (const change of startProgram(logbook, routine, TODAY))
         recordSchemas[change.type].parse(change);
       const weekdays = routine.workouts.flatMap((one) => one.weekdays);
       expect(new Set(weekdays).size).toBe(weekdays.length);

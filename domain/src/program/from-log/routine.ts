@@ -8,9 +8,9 @@ import type { Logbook, LoggedSession } from '../../logbook/logbook';
 import { within } from '../../logbook/sessions';
 import { prescriptionOf } from '../../prescription/scheme';
 import { MAX_NAME_LENGTH } from '../../schema/fields';
+import type { DraftProgram, DraftWorkout } from '../edit/drafts';
 import { defaultPrescription, MAX_EXERCISES } from '../edit/edit-exercises';
 import { MAX_WORKOUTS } from '../edit/edit-workouts';
-import type { DraftProgram, DraftWorkout } from '../edit/replace';
 import { exerciseIdsOf, habitsIn, isNamed, liftedIn, type Habit } from './habits';
 import { loggedTargets } from './logged-targets';
 
@@ -77,6 +77,7 @@ export function routineIn(
   if (!workouts.length) return undefined;
   return {
     id: `routine-${newest.startedAt}`,
+    name: 'From your log',
     read,
     workouts: toldApart(inWeekOrder(workouts)).slice(0, MAX_WORKOUTS),
   };

@@ -70,7 +70,7 @@ function workInFavorites(logbook: Logbook, profile: Profile, week: Exercise[][])
 export const chooseExercises = (
   logbook: Logbook,
   profile: Profile,
-  templates: readonly WorkoutTemplate[],
+  templates: readonly Pick<WorkoutTemplate, 'slots'>[],
 ) =>
   workInFavorites(
     logbook,

@@ -3,7 +3,7 @@ import { logbookOf, session, straight } from '../../../test/builders';
 import { sum } from '../../arithmetic';
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { applyChanges } from '../../logbook/apply';
-import { plannedExercisesOf, scheduleOn, workoutsOf } from '../../logbook/plan';
+import { plannedExercisesOf, planOf, scheduleOn, workoutsOf } from '../../logbook/plan';
 import { gridOf, profileOf, unitOf } from '../../logbook/settings';
 import { GOALS, LEVELS } from '../../schema/athlete';
 import { recordSchemas } from '../../schema/records';
@@ -162,7 +162,7 @@ describe('rebuilding', () => {
 
   test('replaces the program and leaves earlier weeks as they were planned', () => {
     expect(workoutsOf(after).map(({ id }) => id)).toEqual(['second-1', 'second-2', 'second-3']);
-    expect(after.tables.plannedExercise.size).toBe(all.length);
+    expect(planOf(after)).toHaveLength(all.length);
     expect(scheduleOn(after, '2027-01-31').filter(Boolean)).toHaveLength(4);
   });
 

@@ -5,12 +5,13 @@ import type { Logbook } from '../../logbook/logbook';
 import type { Profile } from '../../schema/athlete';
 import type { Change } from '../../schema/records';
 import { startingTargets } from '../edit/edit-exercises';
-import { replaceProgram } from '../edit/replace';
+import { startProgram } from '../edit/programs';
+import { GOAL_LABELS } from '../labels';
 import { chooseExercises } from './choose-exercises';
 import { schemeFor } from './schemes';
 import { splitFor } from './splits';
 
-/** Stores the profile and replaces the program with one fitted to it, from `date` on. */
+/** Stores the profile and starts a program fitted to it on `date`. The old one is saved. */
 export function generateProgram(
   before: Logbook,
   profile: Profile,
@@ -28,5 +29,6 @@ export function generateProgram(
       ...startingTargets(logbook, exercise, schemeFor(exercise, profile, place < LEADING_PLACES)),
     })),
   }));
-  return [profile, ...replaceProgram(logbook, { id: programId, workouts }, date)];
+  const name = `${GOAL_LABELS[profile.goal]}, ${profile.daysPerWeek} days`;
+  return [profile, ...startProgram(logbook, { id: programId, name, workouts }, date)];
 }

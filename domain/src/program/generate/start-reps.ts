@@ -1,6 +1,7 @@
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
+import { planOf } from '../../logbook/plan';
 import { liftedSets } from '../../logbook/sets';
 import { mapTargets, topRepsOf } from '../../prescription/scheme';
 import type { PlannedExercise } from '../../schema/plan';
@@ -15,7 +16,7 @@ export const withTopReps = (planned: PlannedExercise, reps: number) =>
 
 /** Raises each untrained bodyweight entry to the reps that its last day reached in every set. */
 export const refreshStartReps = (logbook: Logbook): PlannedExercise[] =>
-  [...logbook.tables.plannedExercise.values()].flatMap((planned) => {
+  planOf(logbook).flatMap((planned) => {
     const { exerciseId, baseKg, estimated } = planned;
     const last = lastOf(logbook.history.byExercise.get(exerciseId) ?? []);
     const isBodyweight = baseKg === 0 && exerciseOf(logbook, exerciseId).loading === 'bodyweight';

@@ -1,6 +1,6 @@
 import { bestsOf } from '../../analysis/bests';
 import { clamp, mean, median } from '../../arithmetic';
-import { daysBetween } from '../../calendar';
+import { daysBetween, END_OF_TIME } from '../../calendar';
 import { CATALOG } from '../../catalog/exercises';
 import { exerciseOf } from '../../catalog/lookup';
 import { isLowerBody } from '../../catalog/traits';
@@ -9,17 +9,19 @@ import { estimatedOneRepMax } from '../../loads/one-rep-max';
 import { isHeavier, isSameWeight } from '../../loads/units';
 import { weighInsOf } from '../../logbook/body-weight';
 import type { Logbook, Performance } from '../../logbook/logbook';
+import { planOf } from '../../logbook/plan';
 import { liftedSets } from '../../logbook/sets';
 import { gridOf, profileOf } from '../../logbook/settings';
 import { topRepsOf } from '../../prescription/scheme';
-import { baseFor } from '../../prescription/weights';
+import { setupOf } from '../../prescription/setup';
+import { baseFor, topSetOf } from '../../prescription/weights';
 import type { Exercise } from '../../schema/exercise';
 import type { PlannedExercise } from '../../schema/plan';
 import type { Sets } from './schemes';
 
 export interface StartWeight {
   weightKg: number;
-  source: 'own' | 'related' | 'body';
+  source: 'own' | 'plan' | 'related' | 'body';
   /** A guess that the first session should correct. */
   estimated: boolean;
 }
@@ -86,8 +88,8 @@ function isCurrent({ history }: Logbook, { id }: Exercise) {
 function relatedMax(logbook: Logbook, exercise: Exercise) {
   if (exercise.loading !== 'external') return undefined;
   const implied = CATALOG.filter((source) => tellsAbout(source, exercise)).flatMap((source) => {
-    if (!source.relativeMax || !isCurrent(logbook, source)) return [];
-    const max = recentMax(logbook, source);
+    if (!source.relativeMax || source === exercise) return [];
+    const max = isCurrent(logbook, source) ? recentMax(logbook, source) : typedMax(logbook, source);
     return max ? (max / source.relativeMax) * relativeMaxOf(exercise) * RELATED_CAUTION : [];
   });
   return median(implied);
@@ -110,8 +112,21 @@ function typicalMax(logbook: Logbook, exercise: Exercise) {
   );
 }
 
-function bestKnownMax(logbook: Logbook, exercise: Exercise) {
+/** What the weights that the athlete typed for the lift elsewhere in the plan imply. */
+function typedMax(logbook: Logbook, { id, loading }: Exercise) {
+  const typed = planOf(logbook).filter(
+    ({ exerciseId, estimated }) => exerciseId === id && !estimated,
+  );
+  if (loading !== 'external' || !typed.length) return undefined;
+  const setup = setupOf(logbook, id, END_OF_TIME);
+  return Math.max(...typed.map((planned) => estimatedOneRepMax(topSetOf(planned, setup))));
+}
+
+/** A one-rep max from the lift's own sets, the plan, a related lift, or else the athlete's body. */
+export function bestKnownMax(logbook: Logbook, exercise: Exercise) {
   const own = recentMax(logbook, exercise);
+  const typed = own ? undefined : typedMax(logbook, exercise);
+  if (typed) return { source: 'plan', max: typed } as const;
   // A lift that was dropped long ago may have been outgrown by its relatives.
   const related = own && isCurrent(logbook, exercise) ? undefined : relatedMax(logbook, exercise);
   if (related && related > (own ?? 0)) return { source: 'related', max: related } as const;
@@ -169,7 +184,7 @@ export const isTooHeavyToStart = (logbook: Logbook, exercise: Exercise, reps: nu
 
 /** Replaces the plan's guesses with what the history now shows. Confirmed weights stay. */
 export const refreshStartWeights = (logbook: Logbook): PlannedExercise[] =>
-  [...logbook.tables.plannedExercise.values()].flatMap((planned) => {
+  planOf(logbook).flatMap((planned) => {
     if (!planned.estimated) return [];
     const exercise = exerciseOf(logbook, planned.exerciseId);
     const { baseKg, source, estimated } = estimateBase(logbook, exercise, planned);

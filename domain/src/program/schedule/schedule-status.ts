@@ -1,18 +1,22 @@
-import { addDays, datesIn, daysBetween, mondayOf, weekOf, type LocalDate } from '../../calendar';
+import {
+  addDays,
+  datesIn,
+  daysBetween,
+  isWithin,
+  mondayOf,
+  weekOf,
+  type LocalDate,
+} from '../../calendar';
 import { lastOf } from '../../collections';
-import { sessionsIn } from '../../logbook/sessions';
 import { wasLockedOut } from '../../lockouts';
 import type { Logbook } from '../../logbook/logbook';
-import { workoutOn } from '../../logbook/plan';
+import { activeProgramOf, workoutOn } from '../../logbook/plan';
+import { LONGEST_HARMLESS_GAP, sessionsIn } from '../../logbook/sessions';
 import { allSets, wasLifted } from '../../logbook/sets';
 import type { Workout } from '../../schema/plan';
 import type { Session } from '../../schema/session';
-import { LONGEST_HARMLESS_GAP } from '../../coach/targets/returning';
-
-export interface ScheduledWorkout {
-  workout: Workout;
-  date: LocalDate;
-}
+import { placeOn } from './place';
+import { isTrainingDay, scheduledIn, type ScheduledWorkout } from './upcoming';
 
 export type ScheduleStatus =
   | { kind: 'planned'; workout: Workout; missed?: ScheduledWorkout }
@@ -23,6 +27,7 @@ export type ScheduleStatus =
 export interface WeekDay {
   date: LocalDate;
   state: 'done' | 'planned' | 'missed' | 'rest';
+  workout?: Workout;
 }
 
 /** Any longer, and the workout's next turn is nearer than the one missed. */
@@ -33,13 +38,6 @@ const sessionsBetween = ({ history }: Logbook, first: LocalDate, last: LocalDate
   sessionsIn(history, { first, last })
     .filter((logged) => allSets(logged).some(wasLifted))
     .map(({ session }) => session);
-
-function scheduledIn(logbook: Logbook, first: LocalDate, last: LocalDate): ScheduledWorkout[] {
-  return datesIn({ first, last }).flatMap((date) => {
-    const workout = workoutOn(logbook, date);
-    return workout ? { workout, date } : [];
-  });
-}
 
 /** An imported session names no workout, and stands for whichever was due. */
 const wasTrainedOnItsDay = (logbook: Logbook, { workout, date }: ScheduledWorkout) =>
@@ -52,7 +50,7 @@ function isMissed(logbook: Logbook, scheduled: ScheduledWorkout, today: LocalDat
   if (wasTrainedOnItsDay(logbook, scheduled) || wasLockedOut(logbook, scheduled.date)) return false;
   const { workout, date } = scheduled;
   const sunday = addDays(mondayOf(date), -1);
-  const owed = scheduledIn(logbook, sunday, date).filter(
+  const owed = scheduledIn(logbook, { first: sunday, last: date }).filter(
     (each) => each.workout === workout && !wasTrainedOnItsDay(logbook, each),
   );
   const moved = sessionsBetween(logbook, sunday, today).filter(
@@ -67,30 +65,73 @@ function isOnABreak({ history }: Logbook, today: LocalDate) {
   return newest !== undefined && daysBetween(newest.date, today) > LONGEST_HARMLESS_GAP;
 }
 
-function missedBefore(logbook: Logbook, today: LocalDate) {
-  const last = lastOf(scheduledIn(logbook, addDays(today, -MAKE_UP_DAYS), addDays(today, -1)));
-  return last && !isOnABreak(logbook, today) && isMissed(logbook, last, today) ? last : undefined;
+const isInOrder = (logbook: Logbook, date: LocalDate) =>
+  activeProgramOf(logbook, date).cadence === 'inOrder';
+
+/** In order, a training day is missed while the week has had fewer sessions than such days. */
+function isBehindOn(logbook: Logbook, date: LocalDate, today: LocalDate) {
+  const first = mondayOf(date);
+  const owed = datesIn({ first, last: date }).filter((day) => isTrainingDay(logbook, day));
+  return (
+    isTrainingDay(logbook, date) &&
+    !wasLockedOut(logbook, date) &&
+    !sessionsBetween(logbook, date, date).length &&
+    sessionsBetween(logbook, first, today).length < owed.length
+  );
+}
+
+function missedBefore(logbook: Logbook, today: LocalDate): ScheduledWorkout | undefined {
+  if (isOnABreak(logbook, today)) return undefined;
+  const range = { first: addDays(today, -MAKE_UP_DAYS), last: addDays(today, -1) };
+  const { id, testOn } = activeProgramOf(logbook, today);
+  const isOwn = (date: LocalDate) => activeProgramOf(logbook, date).id === id;
+  const dates = datesIn(range).filter(isOwn);
+  if (!isInOrder(logbook, today)) {
+    const last = dates[0] && lastOf(scheduledIn(logbook, { ...range, first: dates[0] }));
+    return last && isMissed(logbook, last, today) ? last : undefined;
+  }
+  const date = lastOf(dates.filter((day) => isTrainingDay(logbook, day)));
+  const [workout] = placeOn(logbook, today).left;
+  const isOwed = date && workout && !sessionsBetween(logbook, date, today).length;
+  const isTestWeek =
+    testOn !== undefined && isWithin(testOn, { first: today, last: addDays(today, 6) });
+  return isOwed && !isTestWeek && isBehindOn(logbook, date, today) ? { workout, date } : undefined;
+}
+
+/** The workouts from today on, or from tomorrow once today has had its session. */
+export function workoutsAhead(logbook: Logbook, today: LocalDate, days: number) {
+  const first = sessionsBetween(logbook, today, today).length ? addDays(today, 1) : today;
+  return scheduledIn(logbook, { first, last: addDays(today, days) });
 }
 
 /** What today is. An open session, which comes before all of these, is not its concern. */
 export function scheduleStatus(logbook: Logbook, today: LocalDate): ScheduleStatus {
-  const [next] = scheduledIn(logbook, addDays(today, 1), addDays(today, 7));
+  const [next] = workoutsAhead(logbook, today, 7);
   const session = lastOf(sessionsBetween(logbook, today, today));
   if (session) return { kind: 'done', session, next };
-  const workout = workoutOn(logbook, today);
   const missed = missedBefore(logbook, today);
-  if (workout)
+  if (next?.date === today) {
+    const { workout } = next;
     return { kind: 'planned', workout, missed: missed?.workout === workout ? undefined : missed };
+  }
   return missed ? { kind: 'missed', missed, next } : { kind: 'rest', next };
+}
+
+function pastDay(logbook: Logbook, date: LocalDate, today: LocalDate): WeekDay {
+  if (isInOrder(logbook, date))
+    return { date, state: isBehindOn(logbook, date, today) ? 'missed' : 'rest' };
+  const [scheduled] = scheduledIn(logbook, { first: date, last: date });
+  const isOwed = scheduled && isMissed(logbook, scheduled, today);
+  return isOwed ? { ...scheduled, state: 'missed' } : { date, state: 'rest' };
 }
 
 /** Monday to Sunday of this week. A workout that was moved to another day is not missed. */
 export function weekDays(logbook: Logbook, today: LocalDate): WeekDay[] {
+  const ahead = workoutsAhead(logbook, today, 6);
   return datesIn(weekOf(today)).map((date) => {
     if (sessionsBetween(logbook, date, date).length) return { date, state: 'done' };
-    const workout = workoutOn(logbook, date);
-    if (!workout) return { date, state: 'rest' };
-    if (date >= today) return { date, state: 'planned' };
-    return { date, state: isMissed(logbook, { workout, date }, today) ? 'missed' : 'rest' };
+    if (date < today) return pastDay(logbook, date, today);
+    const scheduled = ahead.find((each) => each.date === date);
+    return scheduled ? { ...scheduled, state: 'planned' } : { date, state: 'rest' };
   });
 }

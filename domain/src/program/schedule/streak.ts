@@ -1,9 +1,22 @@
-import { addDays, datesIn, weekOf, type DateRange, type LocalDate } from '../../calendar';
+import {
+  addDays,
+  datesIn,
+  daysBetween,
+  weekOf,
+  type DateRange,
+  type LocalDate,
+} from '../../calendar';
 import { wasLockedOut } from '../../lockouts';
 import type { Logbook } from '../../logbook/logbook';
-import { scheduleOn, workoutIdOn } from '../../logbook/plan';
-import type { Session } from '../../schema/session';
+import { activeProgramOf, scheduleOn, workoutIdOn } from '../../logbook/plan';
 import { sessionsIn } from '../../logbook/sessions';
+import type { Session } from '../../schema/session';
+
+/** The seven days up to a test are mostly rest, whichever weeks they fall in. */
+function isTapering(logbook: Logbook, { first, last }: DateRange) {
+  const { testOn } = activeProgramOf(logbook, first);
+  return testOn !== undefined && first <= testOn && daysBetween(last, testOn) < 7;
+}
 
 /**
  * The days planned in a week, each as it stood on the day, and no more than the week began with. So
@@ -12,6 +25,7 @@ import { sessionsIn } from '../../logbook/sessions';
 function scheduledDaysIn(logbook: Logbook, week: DateRange) {
   const atStart = scheduleOn(logbook, week.first);
   const perWeek = atStart.filter((workoutId) => workoutId !== null).length;
+  if (isTapering(logbook, week)) return Math.min(1, perWeek);
   if (scheduleOn(logbook, week.last) === atStart) return perWeek;
   const asTheyStood = datesIn(week).filter((date) => workoutIdOn(logbook, date) !== undefined);
   return Math.min(asTheyStood.length, perWeek || Infinity);

@@ -1,11 +1,12 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
 import { liftPage, type LiftPage } from '@tracker/domain/coach/offers/lift-page';
 import { wordStatus } from '@tracker/domain/coach/wording/advice';
 import { explain } from '@tracker/domain/coach/wording/lift-page';
 import { offerLabel, wordOutcome } from '@tracker/domain/coach/wording/offers';
 import { wordPath } from '@tracker/domain/coach/wording/path';
+import { plannedOf } from '@tracker/domain/logbook/plan';
 import { formatDay } from '@tracker/domain/wording/dates';
-import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
 import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
@@ -91,7 +92,7 @@ export function LiftScreen() {
   const logbook = useLogbook();
   const today = useToday();
   const { allowed, openPaywall } = useFeature('progression');
-  const planned = logbook.tables.plannedExercise.get(id);
+  const planned = plannedOf(logbook, id);
   const page = useMemo(
     () => planned && liftPage(logbook, planned, today),
     [logbook, planned, today],

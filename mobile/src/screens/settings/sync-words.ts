@@ -19,6 +19,8 @@ export const RECORD_LABELS: Record<RecordType, string> = {
   exercise: 'Custom exercise',
   favorite: 'Favourite',
   exerciseSetting: 'Exercise settings',
+  program: 'Program',
+  programMove: 'Move in the program',
   workout: 'Workout',
   plannedExercise: 'Planned exercise',
   order: 'Order of a list',

@@ -69,7 +69,7 @@ function ChangeSheet({ logbook, day, onClose }: ChangeDayProps & { onClose: () =
 export function ChangeDay(props: ChangeDayProps) {
   const styles = useStyles();
   const [isOpen, setOpen] = useState(false);
-  if (!props.logbook.tables.workout.size) return null;
+  if (!workoutsOf(props.logbook).length) return null;
   return (
     <>
       <IconButton

@@ -1,15 +1,16 @@
+import { useMemo, useState } from 'react';
 import { adviceNow } from '@tracker/domain/coach/offers/advice';
 import { isRoutine } from '@tracker/domain/coach/offers/decide';
 import { deloadAdvice } from '@tracker/domain/coach/remedies/deload';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { plannedOf } from '@tracker/domain/logbook/plan';
 import { waitingOffers } from '@tracker/domain/today/preview';
 import { countOf, listOf } from '@tracker/domain/wording/numbers';
-import { useMemo, useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
-import { Sheet } from '@/components/overlays/sheet';
 import { Surface } from '@/components/layout/surface';
+import { Sheet } from '@/components/overlays/sheet';
 import { AdviceCard } from '@/screens/coach/advice-card';
 import { DeloadCard } from '@/screens/coach/deload-card';
 import { useAnswers } from '@/screens/coach/use-coach';
@@ -32,7 +33,7 @@ function OffersSheet({
   const groups = opened.map(({ workout, advices }) => ({
     workout,
     advices: advices.flatMap(({ planned }) => {
-      const current = logbook.tables.plannedExercise.get(planned.id);
+      const current = plannedOf(logbook, planned.id);
       return current ? adviceNow(logbook, current, today) : [];
     }),
   }));

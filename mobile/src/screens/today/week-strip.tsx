@@ -1,16 +1,15 @@
-import { weekdayOf, type LocalDate } from '@tracker/domain/calendar';
-import { weekDays, type WeekDay } from '@tracker/domain/program/schedule/schedule-status';
-import { lastOf } from '@tracker/domain/collections';
-import { sessionsIn } from '@tracker/domain/logbook/sessions';
-import type { Logbook } from '@tracker/domain/logbook/logbook';
-import { workoutOn } from '@tracker/domain/logbook/plan';
-import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { router } from 'expo-router';
 import { View } from 'react-native';
+import { weekdayOf, type LocalDate } from '@tracker/domain/calendar';
+import { lastOf } from '@tracker/domain/collections';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { sessionsIn } from '@tracker/domain/logbook/sessions';
+import { weekDays, type WeekDay } from '@tracker/domain/program/schedule/schedule-status';
+import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
+import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icon';
 import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/controls/touchable';
 import { makeStyles } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
 
@@ -21,7 +20,7 @@ interface WeekStripProps {
 }
 
 function DayCircle({
-  day: { date, state },
+  day: { date, state, workout },
   logbook,
   today,
   onChoose,
@@ -30,7 +29,7 @@ function DayCircle({
   const name = WEEKDAY_NAMES[weekdayOf(date)] ?? '';
   const sessions = state === 'done' ? sessionsIn(logbook.history, { first: date, last: date }) : [];
   const session = lastOf(sessions)?.session;
-  const workout = state === 'rest' ? undefined : workoutOn(logbook, date);
+
   const subject = session ?? workout;
   const label = `${name}${date === today ? ', today' : ''}: ${subject ? `${subject.name}, ` : ''}${state}`;
   const circle = (

@@ -1,10 +1,10 @@
-import { wordExercises } from '@tracker/domain/program/labels';
-import { isInUse, replaceProgram } from '@tracker/domain/program/edit/replace';
-import { routineIn } from '@tracker/domain/program/from-log/routine';
-import { importedSessions } from '@tracker/domain/transfer/undo';
-import { formatShortDate, WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { router } from 'expo-router';
 import { useMemo } from 'react';
+import { isInUse, startProgram } from '@tracker/domain/program/edit/programs';
+import { routineIn } from '@tracker/domain/program/from-log/routine';
+import { wordExercises } from '@tracker/domain/program/labels';
+import { importedSessions } from '@tracker/domain/transfer/undo';
+import { formatShortDate, WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
@@ -26,7 +26,7 @@ export function RoutineOffer() {
   if (!routine || isInUse(logbook, routine)) return null;
 
   const adopt = () => {
-    if (commit(replaceProgram(logbook, routine, today), { undo: 'Program replaced' }))
+    if (commit(startProgram(logbook, routine, today), { undo: 'Program replaced' }))
       router.dismissTo('/program');
   };
   return (

@@ -7,8 +7,9 @@ import { setFavorite } from '@tracker/domain/program/edit/exercise-settings';
 import { wordTargets } from '@tracker/domain/program/labels';
 import type { PlannedExercise } from '@tracker/domain/schema/plan';
 import { Icon } from '@/components/icon';
-import { MenuButton, type MenuAction } from '@/components/overlays/menu';
 import { Row } from '@/components/layout/row';
+import { MenuButton, type MenuAction } from '@/components/overlays/menu';
+import { now } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 
 interface PlannedRowProps {
@@ -49,7 +50,8 @@ export function PlannedRow({ logbook, planned, next, moves, onEdit, onSwap }: Pl
       label: 'Remove',
       icon: 'trash-outline',
       destructive: true,
-      onPress: () => commit(removePlannedExercise(logbook, planned), { undo: `${name} removed` }),
+      onPress: () =>
+        commit(removePlannedExercise(planned, now().date), { undo: `${name} removed` }),
     },
   ];
   return (

@@ -39,7 +39,7 @@ export function TargetsSheet({ logbook, planned, onClose }: TargetsSheetProps) {
     stepKg: textOf(ownStepKg && fromKg(ownStepKg, unit)),
   });
   const save = form.handleSubmit(({ stepKg, ...targets }) => {
-    const edits = editPlannedExercise(planned, targets);
+    const edits = editPlannedExercise(logbook, planned, targets);
     const step = setOwnStep(applyChanges(logbook, edits), exercise.id, stepKg);
     if (commit([...edits, ...step])) onClose();
   });

@@ -1,0 +1,61 @@
+import { datesIn, daysBetween, type DateRange, type LocalDate } from '../../calendar';
+import type { Logbook } from '../../logbook/logbook';
+import { activeProgramOf, workoutIdOn, workoutOn } from '../../logbook/plan';
+import type { Workout } from '../../schema/plan';
+import { isCountingDown, placeOn, roundAfter, startOf, type Place } from './place';
+
+export interface ScheduledWorkout {
+  workout: Workout;
+  date: LocalDate;
+}
+
+export const isTrainingDay = (logbook: Logbook, date: LocalDate) =>
+  workoutIdOn(logbook, date) !== undefined;
+
+export const wasSkipped = ({ tables }: Logbook, { workout, date }: ScheduledWorkout) =>
+  [...tables.programMove.values()].some(
+    (move) => move.skippedId === workout.id && move.date === date,
+  );
+
+function onWeekdays(logbook: Logbook, dates: readonly LocalDate[]) {
+  return dates.flatMap((date) => {
+    const workout = workoutOn(logbook, date);
+    return workout && !wasSkipped(logbook, { workout, date }) ? { workout, date } : [];
+  });
+}
+
+/** The test takes its date whatever the weekday, and nothing is trained on the day before. */
+function towardTest(logbook: Logbook, dates: readonly LocalDate[], testOn: LocalDate) {
+  let left: Workout[] = [];
+  return dates.flatMap((date, index) => {
+    const daysLeft = daysBetween(date, testOn);
+    if (daysLeft < 0) return [];
+    if (index === 0 || daysLeft % 7 === 6) left = [...placeOn(logbook, date).left];
+    const isFree =
+      isTrainingDay(logbook, date) && daysLeft > 1 && left.length > Number(daysLeft < 7);
+    const workout = daysLeft === 0 ? left.pop() : isFree ? left.shift() : undefined;
+    return workout ? { workout, date } : [];
+  });
+}
+
+function inOrder(logbook: Logbook, dates: readonly LocalDate[], from: Place) {
+  let { round } = from;
+  let left = [...from.left];
+  return dates.flatMap((date) => {
+    if (!isTrainingDay(logbook, date)) return [];
+    if (!left.length) {
+      const next = startOf(logbook, from.program, roundAfter(from.program, round), date);
+      [round, left] = [next.round, [...next.left]];
+    }
+    const workout = left.shift();
+    return workout ? { workout, date } : [];
+  });
+}
+
+/** The workouts of the days to come, if each is trained on its day. */
+export function scheduledIn(logbook: Logbook, range: DateRange): ScheduledWorkout[] {
+  const [program, dates] = [activeProgramOf(logbook, range.first), datesIn(range)];
+  if (isCountingDown(program, range.first)) return towardTest(logbook, dates, program.testOn);
+  if (program.cadence === 'weekdays') return onWeekdays(logbook, dates);
+  return inOrder(logbook, dates, placeOn(logbook, range.first));
+}
