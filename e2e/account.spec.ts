@@ -1,5 +1,5 @@
 import { displayOf } from '@tracker/domain/logbook/settings';
-import { profile } from '../domain/test/builders';
+import { profile, session } from '../domain/test/builders';
 import { EMAIL, expect, openTab, signIn, test } from './support/test';
 
 const button = (page, name) => page.getByRole('button', { name });
@@ -72,6 +72,25 @@ test('another device’s unsent writes bring nothing back after a deletion', asy
   await signIn(other);
   await expect(other.getByLabel('Birth year')).toBeVisible();
   expect((await world.logbook()).tables.display.size).toBe(0);
+});
+
+test('a server that has lost the account is offered the device’s copy', async ({ page, world }) => {
+  await world.begin(profile(), session('2027-01-01', [{ of: 'back-squat', reps: [5], kg: 100 }]));
+  await world.server.db.deleteFrom('users').execute();
+  await page.reload();
+  await expect(page.getByLabel('Email')).toBeVisible();
+  await signIn(page);
+  await expect(page.getByText('1 session')).toBeVisible();
+  await button(page, 'Not now').click();
+  await expect(page.getByLabel('Birth year')).toBeVisible();
+
+  await world.seed(profile());
+  await page.reload();
+  await openTab(page, 'Settings');
+  await button(page, 'Earlier training').click();
+  await button(page, 'Add to my account').click();
+  await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();
+  await expect.poll(async () => (await world.logbook()).history.sessions.length).toBe(1);
 });
 
 test('one tab owns the store, and hands it over with its unsent changes', async ({

@@ -46,9 +46,8 @@ export function CarryOver() {
       }
     >
       <Text tone="settled">
-        This device holds training from an earlier sign-in that the server no longer connects with
-        your address, as after a restore from a backup. Adding it also brings its program, settings
-        and meals. Until then it stays here, and Settings offers it again.
+        This device holds training that your account lacks, as happens when the server is restored
+        from an older backup. Adding it brings its program, settings and meals too.
       </Text>
       <Surface>
         {copies.map(({ userId, sessions, lastTrained }) => (
