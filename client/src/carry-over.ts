@@ -4,6 +4,7 @@ import { postponedCopies, readCopy } from './earlier-copies';
 import { erase, wasDeleted } from './errands';
 import { nextTurn } from './next-turn';
 import { afterCarrying } from './replica/reconcile';
+import { revival, voidedBy } from './replica/void-deletion';
 import { requireData, type AppThunk } from './runtime';
 import { selectEarlierCopies } from './selectors';
 import { update } from './update';
@@ -21,7 +22,8 @@ const mergeCopy =
     const { replica, saver } = requireData(runtime);
     for (const step of inSteps(await readCopy(environment.storage, userId))) {
       if (runtime.account !== account) throw new Error('The account was closed');
-      dispatch(update(step.flatMap((record) => afterCarrying(replica.find(record), record) ?? [])));
+      const news = step.flatMap((record) => afterCarrying(replica.find(record), record) ?? []);
+      dispatch(update([...news, ...voidedBy(replica, step, news).flatMap(revival)]));
       await nextTurn(environment.clock);
     }
     if (!(await saver.flush())) throw new Error('The disk refused');

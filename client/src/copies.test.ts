@@ -2,6 +2,7 @@ import { MINUTE_MS } from '@tracker/domain/calendar';
 import { workoutsOf } from '@tracker/domain/logbook/plan';
 import { displayOf, profileOf } from '@tracker/domain/logbook/settings';
 import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
+import { deleteSession } from '@tracker/domain/session/ending';
 import { describe, expect, it } from 'vitest';
 import { display, profile, session, tier } from '../../domain/test/builders';
 import { ADA, aWorkout, inEachWorld, NOW, workouts } from '../test/harness';
@@ -103,6 +104,28 @@ inEachWorld(({ createWorld, twoDevices }) => {
       await phone.run(carryOver());
       await phone.sync();
       expect([phone.phase, (await onServer('workout')).length]).toEqual(['ready', 400]);
+    });
+
+    it("a set is not lost to the other copy's deletion of its session", async () => {
+      const world = await createWorld();
+      const restore = await world.backend.backUp();
+      const phone = await world.signedIn();
+      const [header, first, second] = trained('2027-01-04');
+      await phone.save(profile(), header, first);
+      await phone.sync();
+      const tablet = await world.signedIn();
+      await restore();
+      await phone.save(second);
+      await world.pass(1_000);
+      await tablet.save(deleteSession(tablet.logbook.history.sessions[0]));
+      for (const device of [tablet, phone]) {
+        await device.sync();
+        await (await device.signIn()).run(carryOver());
+        await device.sync();
+      }
+      expect(
+        (await world.signedIn()).logbook.history.sessions[0].performances[0].sets,
+      ).toHaveLength(2);
     });
 
     it('the athlete may erase the copy', async () => {

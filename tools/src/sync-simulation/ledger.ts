@@ -37,12 +37,17 @@ interface Origin {
   at: number | undefined;
 }
 
+/** One validation of a row. Two devices may each validate the same row. */
+interface Lift {
+  id: string;
+  at: number | undefined;
+}
+
 interface Commit extends Origin {
   writes: Write[];
-  /** The ids of the sets that it validated. */
-  lifted: string[];
+  lifted: Lift[];
   /** The session that it deleted, and the validated sets that its device showed of it. */
-  deleted?: { sessionId: string; seen: string[] };
+  deleted?: { sessionId: string; seen: Lift[] };
   isSaved: boolean;
 }
 
@@ -62,17 +67,17 @@ function mayReplace(standing: Write | undefined, saved: Write) {
 const sessionIdOf = ({ type, id }: Change) =>
   type === 'session' ? id : type === 'set' ? parentIdOf(id) : undefined;
 
-function isValidated(logbook: Logbook, id: string) {
-  const record = findRecord(logbook, { type: 'set', id });
-  return record?.type === 'set' && record.validated;
-}
+const liftOf = (record: Change | undefined): Lift[] =>
+  record && 'validated' in record && record.validated
+    ? [{ id: record.id, at: record.validatedAt }]
+    : [];
+
+const isAmong = (lifts: readonly Lift[], { id, at }: Lift) =>
+  lifts.some((other) => other.id === id && other.at === at);
 
 function trainingIn(changes: readonly Change[], { logbook }: Holding) {
-  const rows = changes.filter(({ type }) => type === 'set');
-  const seen = rows.map(({ id }) => id).filter((id) => isValidated(logbook, id));
-  const lifted = rows
-    .filter((row) => 'validated' in row && row.validated && !seen.includes(row.id))
-    .map(({ id }) => id);
+  const seen = changes.flatMap((change) => liftOf(findRecord(logbook, change)));
+  const lifted = changes.flatMap(liftOf).filter((lift) => !isAmong(seen, lift));
   const deletion = changes.find((change) => change.type === 'session' && isTombstone(change));
   return { lifted, deleted: deletion && { sessionId: deletion.id, seen } };
 }
@@ -131,9 +136,12 @@ export class Ledger {
     const deletions = this.commits.flatMap(({ deleted }) => deleted ?? []);
     const unseen = this.commits
       .flatMap((commit) => (commit.isSaved && isOwed(commit) ? commit.lifted : []))
-      .filter((id) => !deletions.some(({ seen }) => seen.includes(id)));
+      .map(({ id }) => id)
+      .filter((id) => !deletions.some(({ seen }) => seen.some((lift) => lift.id === id)));
     const lost = unseen.find(
-      (id) => !isValidated(logbook, id) || !findSession(logbook, parentIdOf(id)),
+      (id) =>
+        !liftOf(findRecord(logbook, { type: 'set', id })).length ||
+        !findSession(logbook, parentIdOf(id)),
     );
     if (lost) throw new Error(`Set ${lost} is gone, though no deletion had seen it`);
     return unseen.filter((id) => deletions.some(({ sessionId }) => sessionId === parentIdOf(id)))
@@ -152,7 +160,7 @@ export class Ledger {
   private contestedSessions() {
     const lifted = this.commits.flatMap((commit) => commit.lifted);
     const missesSet = ({ sessionId, seen }: NonNullable<Commit['deleted']>) =>
-      lifted.some((id) => parentIdOf(id) === sessionId && !seen.includes(id));
+      lifted.some((lift) => parentIdOf(lift.id) === sessionId && !isAmong(seen, lift));
     return new Set<string | undefined>(
       this.commits.flatMap(({ deleted }) =>
         deleted && missesSet(deleted) ? deleted.sessionId : [],
