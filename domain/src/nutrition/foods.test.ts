@@ -92,6 +92,11 @@ test('editing a food leaves past totals alone, and is what a recent food then of
   expect(recentFoodsOf(logbook)[0].food.protein100).toBe(40);
 });
 
+test('a whole word comes before the beginning of a longer one', () => {
+  const names = searchFoods('toast', []).map(({ name }) => name);
+  expect(names.slice(0, 6).join()).not.toMatch(/Toaster/);
+});
+
 test('accents make no difference', () => {
   expect(searchFoods('jalapeño', [])).toEqual(searchFoods('jalapeno', []));
   expect(searchFoods('creme', [{ ...shake, name: 'Crème fraîche' }])[0].id).toBe('shake');

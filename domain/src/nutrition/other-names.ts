@@ -9,6 +9,7 @@ export const OTHER_NAMES = Object.entries({
   'semi skimmed': '2%',
   skimmed: 'skim',
   'full fat': 'whole',
+  '0%': 'nonfat',
   'fat free': 'nonfat',
   'double cream': 'cream heavy',
   'hard boiled': 'boiled',

@@ -34,21 +34,33 @@ function inCatalogWords(phrase: string) {
   );
 }
 
-/** Foods with a word for each one typed: those named exactly so, those that begin so, then the rest. */
+const ENDINGS = [' ', 's ', 'es ', 'y ', 'ies ', 'ed '];
+
+/**
+ * Foods with a word for each one typed. Those named exactly so lead, and whole words come before
+ * the beginnings of longer ones. Within each, a name that starts with the first word is ahead.
+ */
 function matchesIn(foods: readonly FoodFacts[], phrase: string) {
   const stems = phrase
     .trim()
     .split(' ')
     .map((word) => ` ${stemOf(word)}`);
-  const [named, begun, rest]: [FoodFacts[], FoodFacts[], FoodFacts[]] = [[], [], []];
+  const wholeWords = stems.map((stem) => ENDINGS.map((ending) => stem + ending));
+  const ranks: FoodFacts[][] = [[], [], [], [], []];
   const names = indexOf(foods);
   const [first = ''] = stems;
   foods.forEach((food, place) => {
     const name = names[place] ?? '';
     if (!name.includes(first) || !stems.every((stem) => name.includes(stem))) return;
-    (name.startsWith(phrase) ? named : name.startsWith(first) ? begun : rest).push(food);
+    const isWhole =
+      phrase.length > LEAST_BEGINNING &&
+      wholeWords.every((forms) => forms.some((form) => name.includes(form)));
+    const starts = (isWhole && wholeWords[0]) || [first];
+    const isLeading = starts.some((start) => name.startsWith(start));
+    const rank = name.startsWith(phrase) ? 0 : (isWhole ? 1 : 3) + (isLeading ? 0 : 1);
+    ranks[rank]?.push(food);
   });
-  return named.concat(begun, rest);
+  return ranks.flatMap((rank) => rank.slice(0, MOST_RESULTS));
 }
 
 /** The athlete's own foods first, then the staples, then the rest of the catalogue. */
@@ -57,7 +69,7 @@ export function searchFoods(text: string, own: readonly FoodFacts[]) {
   if (!phrase.trim()) return [];
   const phrases = [...new Set([phrase, inCatalogWords(phrase)])];
   const found = [own, STAPLE_FOODS, OTHER_FOODS].flatMap((foods) =>
-    phrases.flatMap((each) => matchesIn(foods, each).slice(0, MOST_RESULTS)),
+    phrases.flatMap((each) => matchesIn(foods, each)),
   );
   return [...new Set(found)].slice(0, MOST_RESULTS);
 }

@@ -62,5 +62,4 @@ export const goalBasis = z.object({
 export type WeighIn = z.infer<typeof weighIn>;
 export type Food = z.infer<typeof food>;
 export type FoodEntry = z.infer<typeof foodEntry>;
-export type NutritionGoal = z.infer<typeof nutritionGoal>;
 export type GoalBasis = z.infer<typeof goalBasis>;

@@ -1,5 +1,5 @@
 import { Redirect, useLocalSearchParams } from 'expo-router';
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { STAPLE_FOODS, type FoodFacts } from '@tracker/domain/catalog/foods';
 import { entryFor, recentFoodsOf, savedFoodsOf } from '@tracker/domain/nutrition/diary';

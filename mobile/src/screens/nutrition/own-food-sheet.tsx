@@ -1,4 +1,3 @@
-import { z } from 'zod';
 import { foodForm } from '@tracker/domain/nutrition/forms';
 import type { Food } from '@tracker/domain/schema/nutrition';
 import { removalOf } from '@tracker/domain/schema/records';

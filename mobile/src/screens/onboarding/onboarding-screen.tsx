@@ -1,6 +1,5 @@
 import { signOut } from '@tracker/client/account';
 import { router } from 'expo-router';
-import { useState } from 'react';
 import type { z } from 'zod';
 import type { trainingForm } from '@tracker/domain/program/edit/forms';
 import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';

@@ -12,7 +12,7 @@ import {
   weighIn,
   workout,
 } from '../../../../domain/test/builders';
-import { TODAY } from '../../../../domain/test/imports';
+import { advance, renderScreen, TODAY } from '../../../test/render';
 import { TodayScreen } from './today-screen';
 
 const squat = planned('back-squat');
