@@ -25,6 +25,15 @@ test('Sign-in explains a bad address, no connection and a wrong code', async ({
   await page.getByLabel('Code').fill('123456');
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toHaveText(/code/);
+
+  const mailing = new Promise((resolve) => void page.route('**/auth/email', resolve));
+  await button(page, 'Send again').click();
+  await expect(button(page, 'Send again')).toHaveAttribute('aria-busy', 'true');
+  await expect(button(page, 'Send again')).toBeDisabled();
+  await expect(page.getByRole('alert')).toBeHidden();
+  await (await mailing).continue();
+  await expect(page.getByText('New code sent').first()).toBeVisible();
+  await expect(button(page, 'Send again')).toBeEnabled();
   await page.getByLabel('Code').fill('000000');
   await page.keyboard.press('Enter');
   await expect(page.getByRole('tab', { name: 'Today' })).toBeVisible();

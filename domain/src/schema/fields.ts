@@ -16,8 +16,12 @@ export const childId = z.string().regex(/^[\w:.-]{1,120}\/[\w:.-]{1,120}$/);
 export const parentIdOf = (child: string) => child.slice(0, child.indexOf('/'));
 
 export const localDate = z.iso.date();
+/** The latest time whose date has a year of four digits in every time zone. */
+export const LAST_INSTANT = Date.UTC(9999, 0);
 /** Milliseconds since 1970. */
-export const instant = z.int().min(0);
+export const instant = z.int().min(0).max(LAST_INSTANT);
+/** The time of a write. It is never shown, and the server clamps one from the future. */
+export const writeStamp = z.int().min(0);
 export const weekday = z.int().min(0).max(6);
 
 export const name = z

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { compareText } from '../collections';
-import { instant } from './fields';
+import { writeStamp } from './fields';
 import type { SyncRecord } from './sync';
 
 /*
@@ -9,7 +9,7 @@ import type { SyncRecord } from './sync';
  * was set since. Two versions are blended part by part.
  */
 
-const setAt = z.object({ whole: instant, parts: z.record(z.string(), instant) });
+const setAt = z.object({ whole: writeStamp, parts: z.record(z.string(), writeStamp) });
 
 export type SetAt = z.infer<typeof setAt>;
 export type Fields = Readonly<Record<string, unknown>>;

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { instant, LAST_INSTANT } from './fields';
 import type { Fields } from './parts';
 import {
   isTombstone,
@@ -77,6 +78,9 @@ function variantReader({ def, options }: z.ZodDiscriminatedUnion): Reader {
 }
 
 function readerOf(schema: unknown): Reader | undefined {
+  // Release 1.0 stored any time at all, also one that has no date.
+  if (schema === instant)
+    return (value) => (typeof value === 'number' && value > LAST_INSTANT ? LAST_INSTANT : value);
   if (schema instanceof z.ZodEnum) {
     const words = new Set(schema.options);
     return (value) => (typeof value === 'string' && !words.has(value) ? UNKNOWN : value);

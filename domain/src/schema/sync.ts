@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { writeStamp } from './fields';
 import type { Change } from './records';
 
 /** A change as it is stored and sent. Fields and types that this version does not know ride along. */
@@ -15,8 +16,7 @@ export const CLOCK_TOLERANCE_MS = 60_000;
 export const envelope = z.looseObject({
   type: z.string().regex(/^[a-zA-Z]{1,40}$/),
   id: z.string().min(1).max(241),
-  /** Any time at all, since the server clamps one from the future. */
-  updatedAt: z.int().min(0),
+  updatedAt: writeStamp,
 });
 
 export const email = z

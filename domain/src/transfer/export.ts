@@ -36,26 +36,16 @@ const BOOKKEEPING = [
   'deviceId',
   'replaced',
 ];
-/** The end of the year 9999. A later time has no date to be written as. */
-const LAST_INSTANT = 253_402_300_799_999;
-
-const fitsCell = (value: unknown, kind: CellKind) =>
-  kind !== 'instant' || typeof value !== 'number' || value <= LAST_INSTANT;
 
 function cellOf(value: unknown, kind: CellKind) {
   if (kind === 'flag') return value ? YES : NO;
-  if (!fitsCell(value, kind)) return '';
   return kind === 'instant' && typeof value === 'number' ? new Date(value).toISOString() : value;
 }
 
 function csvOf({ columns }: Sheet, records: readonly Fields[]) {
-  const kinds = new Map(columns.map(({ field, kind }) => [field, kind]));
-  const isDetail = ([field, value]: [string, unknown]) => {
-    const kind = kinds.get(field);
-    return kind ? !fitsCell(value, kind) : !BOOKKEEPING.includes(field);
-  };
+  const written = new Set([...BOOKKEEPING, ...columns.map(({ field }) => field)]);
   const rows = records.map((record) => {
-    const others = Object.entries(record).filter(isDetail);
+    const others = Object.entries(record).filter(([field]) => !written.has(field));
     const cells = columns.map(({ field, kind }) => cellOf(record[field], kind));
     return [...cells, others.length ? JSON.stringify(Object.fromEntries(others)) : ''];
   });

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { CATALOG_BY_ID } from '../catalog/exercises';
 import { groupBy } from '../collections';
 import { customExercise, type CustomExercise } from '../schema/exercise';
-import { localDate, parentIdOf } from '../schema/fields';
+import { LAST_INSTANT, localDate, parentIdOf } from '../schema/fields';
 import { foodEntry, weighIn } from '../schema/nutrition';
 import type { Change } from '../schema/records';
 import { session, setLog } from '../schema/session';
@@ -48,7 +48,7 @@ const cellReaders = (order: DateOrder): Record<CellKind, (cell: string) => unkno
   number: onceEach(numberOf),
   flag: onceEach((cell) => FLAGS.get(fold(cell)) ?? cell),
   date: onceEach((cell) => stampOf(cell, order)?.date ?? cell),
-  instant: (cell) => Date.parse(cell.trim()),
+  instant: (cell) => Math.min(Date.parse(cell.trim()), LAST_INSTANT),
 });
 
 function detailsIn(cell: string) {

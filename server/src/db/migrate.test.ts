@@ -1,4 +1,6 @@
 import { readFileSync } from 'node:fs';
+import { buildLogbook } from '@tracker/domain/logbook/apply';
+import { exportFiles } from '@tracker/domain/transfer/export';
 import SQLite from 'better-sqlite3';
 import pg from 'pg';
 import { expect, it } from 'vitest';
@@ -41,6 +43,8 @@ onEachDatabase((newDatabase) => {
     expect(records).toHaveLength(17);
     for (const record of records.slice(0, -1))
       expect(sampleOf('002')).toContain(JSON.stringify(record).replaceAll("'", "''"));
+    const [sessions] = exportFiles(buildLogbook(records));
+    expect(sessions.text, 'a time that had no date').toContain('9999-01-01T00:00:00.000Z');
     const tooEarly = { type: 'report', id: 'week-2027-01-04' };
     expect(await phone.pullAll('ba24bdf178c77a2b.17')).toMatchObject([
       { ...tooEarly, deleted: true },

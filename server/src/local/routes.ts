@@ -4,7 +4,7 @@ import { z } from 'zod';
 import type { Context } from '../context';
 import { parseOrRefuse } from '../http/refusal';
 
-const clockBody = z.object({ now: instant.max(Date.UTC(9999, 0)) });
+const clockBody = z.object({ now: instant });
 
 export async function localRoutes(app: FastifyInstance, { clock }: Context) {
   app.get('/local/clock', async () => ({ now: clock.now() }));

@@ -4,7 +4,7 @@ import type { JobRow } from '../db/tables';
 export interface ReportTiming {
   /** How often an idle server looks for work. */
   pollMs: number;
-  /** How long the built-in writer may take. Fifty years of training take it a few seconds. */
+  /** How long the built-in writer may take. Fifty years of training take it some seconds. */
   builtInTimeoutMs: number;
   /** How long one attempt with a model may take. */
   timeoutMs: number;

@@ -1,5 +1,6 @@
 import { requestCode, signIn } from '@tracker/client/account';
 import { signInCode } from '@tracker/domain/schema/sync';
+import { useState } from 'react';
 import { z } from 'zod';
 import { Button } from '@/components/controls/button';
 import { FormField, useZodForm } from '@/components/forms/form';
@@ -18,8 +19,12 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
     if (outcome.ok) await awaitedCode.forget();
     else form.setError('code', { message: outcome.message });
   });
+  const [isResending, setResending] = useState(false);
   const resend = async () => {
+    form.clearErrors('code');
+    setResending(true);
     const outcome = await dispatch(requestCode(email));
+    setResending(false);
     if (outcome.ok) announce('New code sent');
     else form.setError('code', { message: outcome.message });
   };
@@ -32,7 +37,13 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       footer={
         <>
           <Button label="Sign in" busy={form.formState.isSubmitting} onPress={submit} />
-          <Button kind="text" tone="caption" label="Send again" onPress={resend} />
+          <Button
+            kind="text"
+            tone="caption"
+            label="Send again"
+            busy={isResending}
+            onPress={resend}
+          />
         </>
       }
     >

@@ -9,9 +9,10 @@ const write = reportPool(96);
 const FILLER = 'x'.repeat(30_000);
 
 /** A report on six weeks of training, and on 300 MB of what `bulkAt` makes. */
-function reportWith(bulkAt?) {
+function reportWith(bulkAt?, heldUpBy?) {
   async function* pages() {
     yield trainingBlock().map((record) => JSON.stringify(record));
+    await heldUpBy;
     for (let page = 0; bulkAt && page < 100; page++)
       yield Array.from({ length: 100 }, (_, at) => JSON.stringify(bulkAt(`bulk-${page}-${at}`)));
   }
@@ -25,6 +26,14 @@ it('fails the report that runs out of memory, and not the one behind it', async 
     { reason: { code: 'REPORT_PROCESS_DIED' } },
     { value: { written: { text: expect.stringContaining('140 kg') } } },
   ]);
+});
+
+it('does not keep a report waiting for a slow one ahead of it', async () => {
+  let release;
+  const slow = reportWith(undefined, new Promise((resolve) => (release = resolve)));
+  const quick = await reportWith();
+  release();
+  expect(await slow).toEqual(quick);
 });
 
 it('spends no memory on fields that it does not know', async () => {
