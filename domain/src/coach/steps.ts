@@ -31,7 +31,7 @@ export interface Step {
   isLighter: boolean;
 }
 
-const URGENCY = { stall: 4, remedy: 2, step: 1, plan: 0 };
+const URGENCY = { stall: 4, remedy: 2, step: 1, plan: 0, none: -2 };
 const LIGHTER: readonly LiftOffer['kind'][] = ['rebuild', 'stepBack'];
 const EXTRA_SETS = 2;
 const MOST_SETS_OF_AN_EXERCISE = 5;
@@ -92,16 +92,13 @@ function planStep(logbook: Logbook, planned: PlannedExercise, today: LocalDate):
     plannedDayOf(lift, { isDeload: !!deloadOn(logbook, today) }),
     true,
   );
-  const { exercise, prescription, sets, change, reason } = targets;
+  const { exercise, prescription, sets, change, reason, adjustments } = targets;
   const context = wordingContextOf(logbook, exercise.id, today);
   const hasGoals = sets.some(({ goalReps, target }) => goalReps !== target.reps);
-  const verbs = {
-    up: 'Step up on',
-    same: hasGoals ? 'Add reps to' : 'Repeat',
-    down: 'Go lighter on',
-  };
+  const isEasing = adjustments.includes('return');
+  const verbs = { up: 'Step up on', same: 'Next on', down: 'Go lighter on' };
   const action = {
-    title: `${verbs[change]} ${inSentence(exercise.name)}`,
+    title: `${isEasing ? 'Ease back into' : verbs[change]} ${inSentence(exercise.name)}`,
     lines: compact([
       sentenceCase(fullWork(prescription, context)),
       hasGoals ? `Aim for ${wordGoals(targets, context.unit)}` : wordReason(reason, context),
@@ -111,9 +108,9 @@ function planStep(logbook: Logbook, planned: PlannedExercise, today: LocalDate):
   return {
     action,
     exerciseId: exercise.id,
-    urgency: URGENCY.plan,
+    urgency: isEasing || change !== 'same' || hasGoals ? URGENCY.plan : URGENCY.none,
     isChange: false,
-    isLighter: change === 'down',
+    isLighter: change === 'down' && !isEasing,
   };
 }
 

@@ -14,6 +14,8 @@ import { liftedIn, type Study } from './study';
 import { dayOf, nameOf } from './wording';
 
 const MOST_CANDIDATES = 5;
+/** Today shows the next session anyway, so it fills only the room that offers leave. */
+const MOST_ROUTINE = 2;
 /** Pain that was not noted again for this long gets no action of its own. */
 const PAIN_IS_RECENT_DAYS = 14;
 
@@ -122,7 +124,7 @@ export function adviceFor(
     ...kept,
     ...allowed([...pressing, moreSets]),
     calorieAction(study, today),
-    ...allowed(routine),
+    ...allowed(routine).slice(0, Math.max(0, MOST_ROUTINE - allowed(pressing).length)),
   ]);
   const oneEach = [...groupBy(all, liftOf).values()].flatMap(([first]) => first ?? []);
   return {

@@ -66,7 +66,7 @@ export function draftReport(
       ...liftFindings(study),
       fatigue,
       // Fewer sessions and fewer sets follow from a break or a deload, and are no news beside it.
-      interruption ?? attendance ?? lowVolume(muscles),
+      interruption ?? attendance ?? lowVolume(study, muscles),
       gap,
       skipped(study),
       weightOffGoal(study),
@@ -75,6 +75,10 @@ export function draftReport(
     sections: [
       { heading: 'What came of the advice', rows: followUpRows(study) },
       { heading: 'Main lifts', lifts: study.mainLifts.map((lift) => mainLiftRow(study, lift)) },
+      {
+        heading: 'Other workouts',
+        rows: study.otherLeaders.map((lift) => mainLiftRow(study, lift)),
+      },
       {
         heading: 'Days trained',
         rows: [attendanceRow(study)],

@@ -1,6 +1,6 @@
 import { compact } from '../collections';
 import type { Draft } from './draft';
-import { isGoodNews, isUrgent, type FindingKind } from './findings/finding';
+import { isDetail, isGoodNews, isUrgent, type FindingKind } from './findings/finding';
 
 /** An editor's choices among a draft's findings and actions. It holds no words of its own. */
 export interface Edit {
@@ -23,8 +23,8 @@ export function editByRules({ findings: [lead, ...others] }: Draft): Edit {
   if (!lead) return { leaveOut: [], firstActions: [] };
   const beside =
     others.find(({ kind }) => SETBACKS.includes(lead.kind) && CIRCUMSTANCES.includes(kind)) ??
-    others.find((other) => isGoodNews(other) !== isGoodNews(lead)) ??
-    others[0];
+    others.find((other) => !isDetail(other) && isGoodNews(other) !== isGoodNews(lead)) ??
+    others.find((other) => lead.kind !== 'record' || other.kind !== 'smallRecord');
   return { lead: lead.kind, beside: beside?.kind, leaveOut: [], firstActions: [] };
 }
 

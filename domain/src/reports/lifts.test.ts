@@ -151,6 +151,6 @@ describe('a week', () => {
     };
     const legDay = session('2027-01-02', [{ of: 'own', kg: 80, reps: [10, 10] }]);
     const { rows } = reportOn(logbookOf(trainingBlock(), own, legDay), 'week', LAST_WEEK);
-    expect(rows('Main lifts').at(-1)).toContain('Best 80 kg × 10 on 2 Jan');
+    expect(rows('Other workouts')[0]).toContain('Best 80 kg × 10 on 2 Jan');
   });
 });

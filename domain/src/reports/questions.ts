@@ -1,12 +1,12 @@
 import { sum } from '../arithmetic';
 import { MUSCLE_LABELS } from '../catalog/labels';
 import { compact, maxBy } from '../collections';
-import type { Muscle } from '../schema/exercise';
 import type { MuscleSets, ReportSection } from '../schema/report';
 import { countOf } from '../wording/numbers';
 import { maintenanceOf } from './findings/body';
 import { contrastOf } from './findings/contrast';
 import { wordEffort } from './findings/effort';
+import { LARGE_MUSCLES } from './findings/volume';
 import type { LiftStudy, Study } from './study';
 import { liftRow, nameOf, wordDay } from './wording';
 
@@ -14,7 +14,6 @@ const MOST_LIFT_QUESTIONS = 2;
 const DAYS_QUOTED = 4;
 /** The coach looks for more sets under this many, and for fewer only with signs of fatigue. */
 const ENOUGH_WEEKLY_SETS = 10;
-const LARGE_MUSCLES: readonly Muscle[] = ['back', 'chest', 'quads', 'hamstrings', 'shoulders'];
 
 const ASKED: Partial<Record<LiftStudy['standing']['course'], (name: string) => string>> = {
   stalled: (name) => `Why is ${name} stuck?`,

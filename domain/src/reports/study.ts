@@ -5,7 +5,7 @@ import { mainLiftsOn } from '../analysis/main-lifts';
 import { addDays, daysBetween, weekOf, type DateRange } from '../calendar';
 import { standingOf, type Standing } from '../coach/briefing';
 import { wordingContextOf, type WordingContext } from '../coach/wording/phrases';
-import { compact, groupBy, lastOf, maxBy } from '../collections';
+import { groupBy, lastOf, maxBy } from '../collections';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { sessionsIn } from '../logbook/sessions';
 import { wasLifted } from '../logbook/sets';
@@ -40,10 +40,12 @@ export interface Study {
   /** The main lifts first. */
   lifts: readonly LiftStudy[];
   mainLifts: readonly LiftStudy[];
+  /** One lift of each workout that has no main lift. */
+  otherLeaders: readonly LiftStudy[];
 }
 
 const USUAL_WEEKS = { read: 8, least: 4 };
-const MAIN_LIFTS = { usually: 4, most: 7 };
+const MOST_LIFTS = { main: 4, inAll: 7 };
 
 export const liftedIn = ({ performances }: LoggedSession) =>
   performances.filter(({ sets }) => sets.some(wasLifted));
@@ -76,30 +78,22 @@ function studyLift(logbook: Logbook, exerciseId: string, period: Period): LiftSt
   };
 }
 
-/** The foremost main lifts, and then one for each workout that has none of them, so that no day goes unmentioned. */
+/** The foremost main lifts, and one more for each workout that has none of them, so that no day goes unmentioned. */
 function liftsToShow(logbook: Logbook, period: Period, sessions: readonly LoggedSession[]) {
   const days = sessions.map(exerciseIdsIn);
   const main = mainLiftsOn(logbook, period.last)
     .map(({ id }) => id)
     .filter((id) => days.some((ids) => ids.includes(id)));
-  const shown = main.slice(0, MAIN_LIFTS.usually);
-  while (shown.length < MAIN_LIFTS.most) {
+  const shown = main.slice(0, MOST_LIFTS.main);
+  while (shown.length < MOST_LIFTS.inAll) {
     const untold = days.filter((ids) => !ids.some((id) => shown.includes(id)));
-    const leaders = untold.map((ids) => main.find((id) => ids.includes(id)) ?? ids[0]);
-    const [next, alike = []] =
-      maxBy(
-        groupBy(leaders, (id) => id),
-        ([, own]) => own.length,
-      ) ?? [];
+    const byLeader = groupBy(untold, (ids) => main.find((id) => ids.includes(id)) ?? ids[0]);
+    const [next, own = []] = maxBy(byLeader, ([, each]) => each.length) ?? [];
     // In a month, a single odd session is no workout.
-    if (
-      !next ||
-      (period.kind === 'month' && alike.length < 2 && shown.length >= MAIN_LIFTS.usually)
-    )
-      break;
+    if (!next || (period.kind === 'month' && own.length < 2 && shown.length > 0)) break;
     shown.push(next);
   }
-  return shown;
+  return { shown, mainCount: Math.min(main.length, MOST_LIFTS.main) || shown.length };
 }
 
 /** Nothing for a period without a session. */
@@ -118,9 +112,9 @@ export function studyOf(logbook: Logbook, period: Period): Study | undefined {
     trainedIn(logbook, weekOf(addDays(weekOf(period.first).first, -7 * (back + 1)))),
   ).filter((week) => week.length > 0);
 
-  const shown = liftsToShow(logbook, period, sessions);
+  const { shown, mainCount } = liftsToShow(logbook, period, sessions);
   const ids = new Set([...shown, ...sessions.flatMap(exerciseIdsIn)]);
-  const lifts = compact([...ids].map((id) => studyLift(logbook, id, period)));
+  const lifts = [...ids].map((id) => studyLift(logbook, id, period));
   return {
     logbook,
     period,
@@ -131,6 +125,7 @@ export function studyOf(logbook: Logbook, period: Period): Study | undefined {
     sessionBefore,
     usualWeeks: earlierWeeks.length >= USUAL_WEEKS.least ? earlierWeeks : [],
     lifts,
-    mainLifts: lifts.slice(0, shown.length),
+    mainLifts: lifts.slice(0, mainCount),
+    otherLeaders: lifts.slice(mainCount, shown.length),
   };
 }

@@ -8,7 +8,7 @@ import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { gridOf, unitOf } from '@tracker/domain/logbook/settings';
 import type { Written } from '@tracker/domain/reports/compose';
 import type { Period } from '@tracker/domain/reports/periods';
-import type { ReportLift, ReportRow } from '@tracker/domain/schema/report';
+import type { ReportAction, ReportLift, ReportRow } from '@tracker/domain/schema/report';
 
 // It reads a finished report as an athlete would, against the stored sets, with none of the reports' code.
 
@@ -137,28 +137,35 @@ function withoutEvidence(logbook: Logbook, verdict: string, rows: readonly Repor
   });
 }
 
+/** A round weight that the athlete has lifted on that exercise can be loaded, whatever the rack says. */
+function unloadable(logbook: Logbook, { lines: [load = ''], aim }: ReportAction) {
+  if (!aim) return [];
+  const grid = gridOf(logbook, exerciseOf(logbook, aim.exerciseId));
+  const wasLifted = (amount: number) =>
+    Number.isInteger(10 * amount) &&
+    setsOf(logbook, aim.exerciseId).some(({ weight }) => Math.abs(weight - amount) < 0.011);
+  return [...load.matchAll(new RegExp(`(${NUMBER}) (kg|lb)`, 'g'))]
+    .filter(
+      ([, amount, unit]) =>
+        !grid.holds(numberIn(amount) * (unit === 'lb' ? KG_PER_LB : 1)) &&
+        !wasLifted(numberIn(amount)),
+    )
+    .map(([weight]) => `Cannot be loaded: ${aim.exerciseId}, ${weight}`);
+}
+
 /** What is wrong with a report that was written on the day after its period. */
 export function faultsIn(logbook: Logbook, period: Period, { text, content }: Written): string[] {
   const sections = [...content.sections, ...(content.questions ?? [])];
   const lifts = sections.flatMap((section) => section.lifts ?? []);
   const mainLifts = content.sections.flatMap((section) => section.lifts ?? []);
   const rows = sections.flatMap((section) => section.rows ?? []);
-  const perUnit = unitOf(logbook) === 'lb' ? KG_PER_LB : 1;
-  const unloadable = sections
-    .flatMap(({ actions = [] }) => actions)
-    .flatMap(({ lines: [load = ''], aim }) => {
-      const grid = aim && gridOf(logbook, exerciseOf(logbook, aim.exerciseId));
-      return [...load.matchAll(new RegExp(`(${NUMBER}) (?:kg|lb)`, 'g'))]
-        .filter(([, weight]) => grid && !grid.holds(numberIn(weight) * perUnit))
-        .map(([weight]) => `Cannot be loaded: ${aim?.exerciseId}, ${weight}`);
-    });
   const sentences = content.verdict.split('. ');
   return [
     ...[...rows, ...lifts].flatMap((row) => (row.exerciseId ? misquoted(logbook, row) : [])),
     ...mainLifts.flatMap((lift) => notTheBest(logbook, period, lift)),
     ...lifts.flatMap((lift) => otherStatus(logbook, period, lift)),
     ...withoutEvidence(logbook, content.verdict, content.sections[0]?.rows ?? []),
-    ...unloadable,
+    ...sections.flatMap(({ actions = [] }) => actions.flatMap((each) => unloadable(logbook, each))),
     ...(new Set(sentences).size < sentences.length ? [`Said twice: ${content.verdict}`] : []),
     ...(text.match(/.*(undefined|NaN|Infinity|false).*/g) ?? []).map((line) => `Broken: ${line}`),
   ];

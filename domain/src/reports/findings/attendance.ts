@@ -1,6 +1,7 @@
 import { median } from '../../arithmetic';
 import { datesIn, daysBetween } from '../../calendar';
 import { compact, lastOf } from '../../collections';
+import { wasLockedOut } from '../../lockouts';
 import { workoutIdOn } from '../../logbook/plan';
 import { plannedDaysIn } from '../../program/schedule/streak';
 import type { ReportRow } from '../../schema/report';
@@ -17,7 +18,9 @@ const FAIR_ATTENDANCE = 0.75;
 const FEWER_THAN_USUAL = 2;
 
 const workoutsDue = ({ logbook, span }: Study) =>
-  datesIn(span).flatMap((date) => workoutIdOn(logbook, date) ?? []);
+  datesIn(span)
+    .filter((date) => !wasLockedOut(logbook, date))
+    .flatMap((date) => workoutIdOn(logbook, date) ?? []);
 
 /** Imported sessions were not trained under this app's schedule. */
 function plannedSessions(study: Study) {
@@ -32,6 +35,9 @@ function usualSessions({ usualWeeks, weeks }: Study) {
   const weekly = median(usualWeeks.map((sessions) => sessions.length));
   return weekly && Math.round(weekly * weeks);
 }
+
+export const isShortOfSessions = (study: Study) =>
+  study.sessions.length < (plannedSessions(study) || (usualSessions(study) ?? 0));
 
 function leftOut(study: Study) {
   const names = [...new Set(workoutsDue(study))]

@@ -12,7 +12,7 @@ import type { LiftStudy } from '../study';
 
 const WEEKS_COMPARED = 8;
 /** The last rise is looked for month by month, this far back. */
-const MONTHS_SEARCHED = 12;
+const MONTHS_SEARCHED = 6;
 const LEAST_DAYS_SINCE = 14;
 
 interface Habit {
@@ -89,7 +89,7 @@ export function contrastOf(lift: LiftStudy) {
     const [before, since] = [formatNumber(a, decimals), formatNumber(b, decimals)];
     return before === since ? [] : { name, before, since };
   });
-  const when = `while it rose up to ${formatShortDate(rise.last, date)}`;
+  const when = `while it was rising, until ${formatShortDate(rise.last, date)}`;
   const [first] = differences;
   return {
     /** The first difference, in one line. */

@@ -21,6 +21,7 @@ export const FINDING_KINDS = [
   'repRecord',
   'easier',
   'harder',
+  'smallRecord',
   'lowVolume',
   'imbalance',
   'skipped',
@@ -45,6 +46,17 @@ export const isUrgent = ({ kind }: Finding) => kind === 'pain' || kind === 'fati
 export const byPriority = (a: Finding, b: Finding) =>
   FINDING_KINDS.indexOf(a.kind) - FINDING_KINDS.indexOf(b.kind);
 
-const GOOD_NEWS: readonly FindingKind[] = ['goal', 'record', 'rising', 'repRecord', 'easier'];
+const GOOD_NEWS: readonly FindingKind[] = [
+  'goal',
+  'record',
+  'rising',
+  'repRecord',
+  'easier',
+  'smallRecord',
+];
+
+/** A detail leads a report only where nothing larger happened. */
+export const isDetail = ({ kind }: Finding) =>
+  FINDING_KINDS.indexOf(kind) > FINDING_KINDS.indexOf('weightOffGoal');
 
 export const isGoodNews = ({ kind }: Finding) => GOOD_NEWS.includes(kind);

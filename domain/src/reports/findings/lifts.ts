@@ -1,10 +1,10 @@
 import { hasTargets, isTypical, plannedIdOf, type LiftDay } from '../../analysis/lift-day';
-import { daysIn } from '../../analysis/lift-log';
 import { bestSetsByReps, newRecordsOf } from '../../analysis/records';
 import { isWithin } from '../../calendar';
-import { compact, lastOf } from '../../collections';
+import { lastOf, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { amountOf } from '../../prescription/amount';
+import { strengthOf } from '../../prescription/difficulty';
 import type { ReportLift } from '../../schema/report';
 import type { SetLog } from '../../schema/session';
 import { wordNewRecord } from '../../wording/records';
@@ -20,14 +20,16 @@ const MOST_DAYS_QUOTED = 3;
 /** A lift's first few sessions beat each other as a matter of course. */
 const LEAST_DAYS_BEFORE_RECORD = 4;
 
+const LEAST_RECORD = 1.01;
+
 type Lines = (string | false | undefined)[];
 
 /** A kind of news about a lift: what it did and what several did, and the evidence where it applies. */
 interface News {
   kind: FindingKind;
   verbs: [one: string, several: string];
-  /** It is told of smaller lifts too, where no main lift has it. */
-  isOfAnyLift?: boolean;
+  /** The main lifts, unless it names others. */
+  among?(study: Study): readonly LiftStudy[];
   evidence(lift: LiftStudy, study: Study): Lines | false | undefined;
 }
 
@@ -62,17 +64,39 @@ function missed(lift: LiftStudy, { period }: Study) {
   );
 }
 
+/** A heavier weight for fewer reps is no way out of a plateau, and a hair's gain is no news. */
+function record(lift: LiftStudy, study: Study) {
+  const newest = recordOf(lift, study);
+  if (!newest || lift.standing.course === 'plateau') return undefined;
+  const [now, before] = [newest.set, newest.previous].map((set) => strengthOf(set, newest.lift));
+  const isSlight = newest.kind === 'oneRepMax' && !!now && !!before && now < LEAST_RECORD * before;
+  return !isSlight && [quoteSet(newest.set, lift), wordNewRecord(newest, lift.context.unit)];
+}
+
+function plateau(lift: LiftStudy) {
+  const { standing, context } = lift;
+  if (standing.course !== 'plateau') return undefined;
+  const best = standing.status.stretch.days.find(
+    ({ date }) => date === standing.status.plateau?.since,
+  );
+  return [
+    best ? `Plateau, no best since ${wordSetOn(best.best, best.date, context)}` : standing.line,
+    standing.diagnosis() ?? contrastOf(lift)?.line,
+  ];
+}
+
 /** More reps than ever at a weight, where heavier had been lifted before. */
-function repRecord(lift: LiftStudy, { period }: Study) {
+function repRecord(lift: LiftStudy, study: Study) {
   const { log, days, exercise, context } = lift;
-  if (!isEstablished(lift) || exercise.loading !== 'external') return undefined;
+  if (recordOf(lift, study) || !isEstablished(lift) || exercise.loading !== 'external')
+    return undefined;
   const before = bestSetsByReps({ ...log, count: log.count - days.length });
   const beaten = bestSetsByReps(log).flatMap(({ set, date }) => {
     const old = lastOf(
       before.filter((each) => !isHarderLoad(set.weightKg, each.set.weightKg, exercise.loading)),
     );
     const isNew =
-      isWithin(date, period) && days.some((day) => day.kind === 'full' && day.best === set);
+      isWithin(date, study.period) && days.some((day) => day.kind === 'full' && day.best === set);
     return old && isNew && amountOf(set) > amountOf(old.set) ? { set, date, old } : [];
   });
   const [first] = beaten;
@@ -91,33 +115,25 @@ function rising(lift: LiftStudy, { period }: Study) {
   if (period.kind !== 'week' || course !== 'rising' || !gain || !isWithin(gain.to.date, period))
     return undefined;
   const { formerBest } = stretch;
+  // Without targets it is the best set that gained.
+  const told = (day: LiftDay) =>
+    hasTargets(day) ? wordDay(day, lift.context) : wordSetOn(day.best, day.date, lift.context);
   return [
-    wordDay(gain.to, lift.context),
-    `Before: ${wordDay(gain.from, lift.context)}`,
+    told(gain.to),
+    `Before: ${told(gain.from)}`,
     formerBest && `Coming back to ${wordSetOn(formerBest.best, formerBest.date, lift.context)}`,
   ];
 }
 
-function falling(lift: LiftStudy, { period }: Study) {
-  const { standing, log, bests, context } = lift;
-  const full = daysIn(log, longViewOf(period)).filter(
-    (day) => day.kind === 'full' && standing.status.stretch.days.includes(day),
+function falling({ standing, context }: LiftStudy, { period }: Study) {
+  const full = standing.status.stretch.days.filter(
+    ({ kind, date }) => kind === 'full' && isWithin(date, longViewOf(period)),
   );
-  const peak = full.reduce<LiftDay | undefined>(
-    (best, day) => (best && best.strength > day.strength ? best : day),
-    undefined,
-  );
-  const last = lastOf(full);
-  return (
-    standing.course === 'falling' &&
-    bests &&
-    peak &&
-    last &&
-    isWithin(last.date, period) && [
-      standing.line,
-      `From ${wordSetOn(peak.best, peak.date, context)} to ${wordSetOn(last.best, last.date, context)}`,
-    ]
-  );
+  const [peak, last] = [maxBy(full, ({ strength }) => strength), lastOf(full)];
+  if (standing.course !== 'falling' || !peak || !last || !isWithin(last.date, period))
+    return undefined;
+  const bestOf = ({ best, date }: LiftDay) => wordSetOn(best, date, context);
+  return [standing.line, `From ${bestOf(peak)} to ${bestOf(last)}`];
 }
 
 /** Each lift has one piece of news, the first here that applies. */
@@ -125,7 +141,7 @@ const NEWS: News[] = [
   {
     kind: 'stalled',
     verbs: ['has stalled', 'have stalled'],
-    isOfAnyLift: true,
+    among: ({ lifts }) => lifts,
     evidence: (lift) =>
       lift.standing.course === 'stalled' &&
       lift.days.some(isMiss) && [
@@ -135,29 +151,17 @@ const NEWS: News[] = [
       ],
   },
   { kind: 'missed', verbs: ['fell short', 'fell short'], evidence: missed },
-  {
-    kind: 'record',
-    verbs: ['set a record', 'set records'],
-    isOfAnyLift: true,
-    evidence(lift, study) {
-      const record = recordOf(lift, study);
-      const counts = record && (study.mainLifts.includes(lift) || isEstablished(lift));
-      return counts && [quoteSet(record.set, lift), wordNewRecord(record, lift.context.unit)];
-    },
-  },
+  { kind: 'record', verbs: ['set a record', 'set records'], evidence: record },
   { kind: 'falling', verbs: ['is falling', 'are falling'], evidence: falling },
-  {
-    kind: 'plateau',
-    verbs: ['is on a plateau', 'are on a plateau'],
-    evidence: (lift) =>
-      lift.standing.course === 'plateau' && [
-        lift.standing.line,
-        lift.standing.diagnosis(),
-        contrastOf(lift)?.line,
-      ],
-  },
+  { kind: 'plateau', verbs: ['is on a plateau', 'are on a plateau'], evidence: plateau },
   { kind: 'rising', verbs: ['moved up', 'moved up'], evidence: rising },
   { kind: 'repRecord', verbs: ['set a rep record', 'set rep records'], evidence: repRecord },
+  {
+    kind: 'smallRecord',
+    verbs: ['set a record', 'set records'],
+    among: ({ lifts }) => lifts.filter(isEstablished),
+    evidence: record,
+  },
   {
     kind: 'easier',
     verbs: ['got easier', 'got easier'],
@@ -186,16 +190,11 @@ const NEWS: News[] = [
 
 export function liftFindings(study: Study): Finding[] {
   const told = new Set<LiftStudy>();
-  return NEWS.flatMap(({ kind, verbs, isOfAnyLift, evidence }) => {
-    const among = (lifts: readonly LiftStudy[]) =>
-      compact(
-        lifts.map((lift) => {
-          const lines = !told.has(lift) && evidence(lift, study);
-          return !!lines && { lift, row: liftRow(lift.exercise, ...lines) };
-        }),
-      );
-    const main = among(study.mainLifts);
-    const found = main.length > 0 || !isOfAnyLift ? main : among(study.lifts);
+  return NEWS.flatMap(({ kind, verbs, among, evidence }) => {
+    const found = (among?.(study) ?? study.mainLifts).flatMap((lift) => {
+      const lines = !told.has(lift) && evidence(lift, study);
+      return lines ? { lift, row: liftRow(lift.exercise, ...lines) } : [];
+    });
     for (const { lift } of found) told.add(lift);
     const named = found.slice(0, MOST_LIFTS_NAMED);
     if (named.length === 0) return [];
@@ -211,9 +210,13 @@ export function liftFindings(study: Study): Finding[] {
 export function mainLiftRow(study: Study, lift: LiftStudy): ReportLift {
   const { exercise, standing, bests } = lift;
   const best = bests && (bests.strongest ?? bests.top);
-  const record = recordOf(lift, study)?.set;
+  const newest = recordOf(lift, study);
+  const feat =
+    newest?.kind === 'load' && exercise.loading !== 'assisted'
+      ? ', your heaviest yet'
+      : ', a record';
   const named = (name: string, set: SetLog) =>
-    `${name} ${quoteSet(set, lift)}${set === record ? ', a record' : ''}`;
+    `${name} ${quoteSet(set, lift)}${set === newest?.set ? feat : ''}`;
   const isHeavier = best && isHarderLoad(bests.top.weightKg, best.weightKg, exercise.loading);
   return {
     ...liftRow(

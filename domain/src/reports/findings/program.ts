@@ -18,6 +18,11 @@ export function programVerdict(study: Study) {
   const [rising, falling, stuck] = [count('rising'), count('falling'), count('stalled', 'plateau')];
   const isMost = (lifts: number) => 2 * lifts > all;
 
+  const regaining = mainLifts.filter(
+    ({ standing }) => standing.course === 'rising' && standing.status.stretch.formerBest,
+  ).length;
+  if (isMost(regaining))
+    return `Strength is coming back: ${share(regaining, all)} climbing toward an earlier best`;
   if (isMost(rising)) return `Your program is working: ${share(rising, all)} rising`;
   if (all === 0 || isMost(count('unknown', 'underWay'))) return undefined;
   if (goal === 'fatLoss' && weightTrendOf(study)?.direction === 'down' && !isMost(falling))

@@ -10,6 +10,7 @@ import type { MuscleSets } from '../../schema/report';
 import { countOf } from '../../wording/numbers';
 import type { Study } from '../study';
 import { liftRow, nameOf } from '../wording';
+import { isShortOfSessions } from './attendance';
 import type { Finding } from './finding';
 
 /** Less than this is within what moving one exercise to another day does to a week. */
@@ -17,6 +18,14 @@ const FAR_UNDER = { sets: 5, share: 0.5 };
 /** With fewer weekly sets on the larger side, a ratio says nothing. */
 const FEWEST_SETS_COMPARED = 8;
 const FEWEST_SKIPS = 2;
+
+export const LARGE_MUSCLES: readonly Muscle[] = [
+  'back',
+  'chest',
+  'quads',
+  'hamstrings',
+  'shoulders',
+];
 
 /** Sets a week for each muscle that has any or usually has, the most first. */
 export function muscleSetsOf({ logbook, span, weeks, usualWeeks }: Study): MuscleSets[] {
@@ -36,12 +45,13 @@ export function muscleSetsOf({ logbook, span, weeks, usualWeeks }: Study): Muscl
     .sort((a, b) => b.sets - a.sets);
 }
 
-/** The muscle that fell furthest under its usual sets. */
-export function lowVolume(muscles: readonly MuscleSets[]): Finding | undefined {
+/** The large muscle that fell furthest under its usual sets, where fewer sessions do not account for it. */
+export function lowVolume(study: Study, muscles: readonly MuscleSets[]): Finding | undefined {
+  if (isShortOfSessions(study)) return undefined;
   const lack = ({ sets, usual = 0 }: MuscleSets) => usual - sets;
   const low = muscles.filter(
     (each) =>
-      each.muscle !== 'other' &&
+      LARGE_MUSCLES.includes(each.muscle) &&
       lack(each) >= Math.max(FAR_UNDER.sets, FAR_UNDER.share * (each.usual ?? 0)),
   );
   const lowest = maxBy(low, lack);
