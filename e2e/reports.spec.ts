@@ -1,10 +1,11 @@
 import AxeBuilder from '@axe-core/playwright';
 import type { Page } from '@playwright/test';
 import { edited, profile, session, tier } from '../domain/test/builders';
-import { bench, trainingBlock } from '../domain/test/training-block';
-import { expect, openTab, test } from './support/test';
+import { bench, meal, trainingBlock } from '../domain/test/training-block';
+import { expect, openTab, signIn, test, TODAY } from './support/test';
 
 const WEEK = '28 Dec to 3 Jan';
+const WEEK_ID = 'week-2026-12-28';
 
 async function openReports(page: Page) {
   await openTab(page, 'Progress');
@@ -77,6 +78,49 @@ test('an exercise’s name stays text, and the report can be read offline', asyn
   await button(page, `How is ${name} going?`).click();
   await expect(page.getByRole('dialog').getByText('Latest sessions')).toBeVisible();
   await expect(page.locator('a[href*="//y"], [role=link], b')).toHaveCount(0);
+});
+
+test('a report of the first release reads whole, in today’s unit', async ({ page, world, server }) => {
+  await world.seed(trainingBlock(), display({ weightUnit: 'lb' }));
+  const stored = server.db.selectFrom('records').select('body').where('id', '=', WEEK_ID);
+  await expect.poll(() => stored.executeTakeFirst()).toBeDefined();
+  const target = { sets: 3, reps: 5, weightKg: 105, restSec: 90 };
+  const aim = { plannedId: bench.id, exerciseId: 'bench-press', target };
+  const lift = { exerciseId: 'back-squat', name: 'Squat', lines: ['100 kg × 5'], sparkline: [1, 2] };
+  const content = {
+    verdict: 'Squat improved.',
+    sections: [
+      { heading: 'Next week', actions: [{ title: 'Step up', lines: ['105 kg, 3 × 5'], aim }], body: '' },
+      { heading: 'Main lifts', lifts: [lift], body: 'Squat went up to 100 kg\\.' },
+    ],
+    writer: 'builtIn',
+    byline: 'Written by the built-in writer, from your log.',
+  };
+  const body = JSON.stringify({ ...JSON.parse((await stored.executeTakeFirst()).body), content });
+  await server.db.updateTable('records').set({ body }).where('id', '=', WEEK_ID).execute();
+
+  await signIn(page);
+  await openReports(page);
+  await openWeek(page);
+  for (const words of [/230\slb, 3/, /220\.46\slb\s×\s5/, /went up to 220\.46\slb/, content.byline])
+    await expect(page.getByText(words)).toBeVisible();
+});
+
+test('a change of the calorie goal applies and can be undone', async ({ page, world }) => {
+  const december = datesIn({ first: '2026-12-01', last: '2027-01-03' });
+  await world.begin(
+    profile({ goal: 'fatLoss' }),
+    tier('elite'),
+    session('2026-12-28', [{ of: 'deadlift', kg: 150, reps: [5] }]),
+    december.flatMap((date) => [weighIn(date, 80), meal(date, 2400, 150)]),
+  );
+  await openReports(page);
+  await openWeek(page);
+  const goal = async () => nutritionGoalOn(await world.logbook(), TODAY).kcal;
+  await button(page, 'Apply: Lower your calorie goal').click();
+  await expect.poll(goal).toBe(2050);
+  await button(page, 'Undo: Lower your calorie goal').click();
+  await expect.poll(goal).toBe(2336);
 });
 
 test('the tab says why there is no report, and what the next tier adds', async ({
