@@ -80,17 +80,30 @@ test('an exercise’s name stays text, and the report can be read offline', asyn
   await expect(page.locator('a[href*="//y"], [role=link], b')).toHaveCount(0);
 });
 
-test('a report of the first release reads whole, in today’s unit', async ({ page, world, server }) => {
+test('a report of the first release reads whole, in today’s unit', async ({
+  page,
+  world,
+  server,
+}) => {
   await world.seed(trainingBlock(), display({ weightUnit: 'lb' }));
   const stored = server.db.selectFrom('records').select('body').where('id', '=', WEEK_ID);
   await expect.poll(() => stored.executeTakeFirst()).toBeDefined();
   const target = { sets: 3, reps: 5, weightKg: 105, restSec: 90 };
   const aim = { plannedId: bench.id, exerciseId: 'bench-press', target };
-  const lift = { exerciseId: 'back-squat', name: 'Squat', lines: ['100 kg × 5'], sparkline: [1, 2] };
+  const lift = {
+    exerciseId: 'back-squat',
+    name: 'Squat',
+    lines: ['100 kg × 5'],
+    sparkline: [1, 2],
+  };
   const content = {
     verdict: 'Squat improved.',
     sections: [
-      { heading: 'Next week', actions: [{ title: 'Step up', lines: ['105 kg, 3 × 5'], aim }], body: '' },
+      {
+        heading: 'Next week',
+        actions: [{ title: 'Step up', lines: ['105 kg, 3 × 5'], aim }],
+        body: '',
+      },
       { heading: 'Main lifts', lifts: [lift], body: 'Squat went up to 100 kg\\.' },
     ],
     writer: 'builtIn',

@@ -27,7 +27,7 @@ function creditFor(model: ModelWork | undefined): Pick<ReportContent, 'writer' |
   if (!model || jobs.length === 0)
     return {
       writer: 'builtIn',
-      byline: 'Written from your log by built-in rules, with no language model.',
+      byline: 'Written by the built-in writer from your log, with no language model.',
     };
   const where = 'Your notes go only to the model that your server’s host has set.';
   return {
