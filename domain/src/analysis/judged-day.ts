@@ -1,9 +1,9 @@
 import { sum } from '../arithmetic';
-import { lastOf } from '../collections';
+import { lastOf, maxBy } from '../collections';
 import { isHarderLoad } from '../loads/lift-load';
 import { repsAt } from '../prescription/difficulty';
 import { judgeSet } from '../prescription/judge';
-import { leastRepsOf, targetAt, topRepsOf } from '../prescription/scheme';
+import { leastRepsOf, shareOfBase, targetAt, topRepsOf } from '../prescription/scheme';
 import type { LiftSetup } from '../prescription/setup';
 import type { Loading } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
@@ -77,3 +77,10 @@ export const weakestReps = ({ sets, target }: JudgedDay) =>
 
 /** The reps that every set had in it, done or left. */
 export const repsInHand = (day: JudgedDay) => weakestReps(day) + (repsLeftIn(day) ?? 0);
+
+/** The heaviest open set that was lifted, with its target. */
+export function openSetOf({ sets, target }: JudgedDay) {
+  const open = sets.filter(({ index }) => targetAt(target, index).open);
+  const set = maxBy(open, ({ index }) => shareOfBase(targetAt(target, index)) ?? 0);
+  return set && { set, target: targetAt(target, set.index) };
+}

@@ -4,7 +4,10 @@ import type { LocalDate } from '../calendar';
 import { ensureSorted, firstIndexWhere, lastOf } from '../collections';
 import { compareSessions } from '../logbook/file-sessions';
 import type { Logbook, Performance } from '../logbook/logbook';
-import { prescriptionOf } from '../prescription/scheme';
+import { activeProgramOf } from '../logbook/plan';
+import { plannedWeekFrom, prescriptionIn, withPrescriptionIn } from '../prescription/weeks';
+import { isDeloadWeek } from '../program/cycle';
+import { weekFor } from '../program/schedule/place';
 import type { Decision, LiftDecision } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
 import type { Prescription } from '../schema/prescription';
@@ -16,6 +19,8 @@ import type { Session } from '../schema/session';
  */
 export interface PlannedLift extends LiftLog {
   planned: PlannedExercise;
+  /** The week of the program that `plan` is for. */
+  week: number;
   plan: Prescription;
   days: readonly JudgedDay[];
   decisions: readonly LiftDecision[];
@@ -35,6 +40,7 @@ function decisionsUntil(logbook: Logbook, plannedId: string, isLater: (own: Deci
 
 function plannedLiftOf(
   planned: PlannedExercise,
+  week: number,
   read: (exerciseId: string) => LiftLog,
   known: readonly LiftDecision[],
 ): PlannedLift {
@@ -53,21 +59,35 @@ function plannedLiftOf(
     days.push(...ownDaysIn(read(otherId)));
     ensureSorted(days, (a, b) => compareSessions(a.performance.session, b.performance.session));
   }
-  const plan = prescriptionOf(planned);
-  return { ...log, planned, plan, days: days.slice(-OWN_DAYS_READ), decisions };
+  const plan = prescriptionIn(planned, week);
+  return { ...log, planned, week, plan, days: days.slice(-OWN_DAYS_READ), decisions };
 }
 
-/** The lift as it stands on `date`. */
-export function liftOn(logbook: Logbook, planned: PlannedExercise, date: LocalDate) {
+const weekFrom = (logbook: Logbook, planned: PlannedExercise, week: number) =>
+  plannedWeekFrom(planned, week, activeProgramOf(logbook).weeks.length);
+
+/** The lift as it stands on `date`, by default for the week in which it is next trained. */
+export function liftOn(
+  logbook: Logbook,
+  planned: PlannedExercise,
+  date: LocalDate,
+  week = weekFrom(logbook, planned, weekFor(logbook, planned.workoutId, date)),
+) {
   const known = decisionsUntil(logbook, planned.id, (decision) => decision.date > date);
-  return plannedLiftOf(planned, (id) => readLift(logbook, id, date), known);
+  return plannedLiftOf(planned, week, (id) => readLift(logbook, id, date), known);
 }
 
 /** The lift as it stood when `performance` ended, before its offers were answered. */
 export function liftAfter(logbook: Logbook, planned: PlannedExercise, performance: Performance) {
   const { session, entry } = performance;
+  const week =
+    entry.plannedId === planned.id
+      ? (session.round?.week ?? 0)
+      : weekFrom(logbook, planned, weekFor(logbook, planned.workoutId, session.date));
   const asItStood: PlannedExercise =
-    entry.plannedId === planned.id && entry.plan ? { ...planned, ...entry.plan } : planned;
+    entry.plannedId === planned.id && entry.plan
+      ? withPrescriptionIn(planned, week, entry.plan)
+      : planned;
   const isStandIn = entry.adjustments?.includes('variation');
   const earlier = decisionsUntil(
     logbook,
@@ -76,9 +96,22 @@ export function liftAfter(logbook: Logbook, planned: PlannedExercise, performanc
   ).filter(({ offer }) => offer.source.id !== session.id);
   return plannedLiftOf(
     isStandIn ? asItStood : { ...asItStood, exerciseId: entry.exerciseId },
+    week,
     (id) => readLiftAfter(logbook, id, session),
     earlier,
   );
+}
+
+/** The same lift in the next week of the program that has it. */
+export function inNextWeek(lift: PlannedLift): PlannedLift {
+  const week = lift.days.length ? weekFrom(lift.logbook, lift.planned, lift.week + 1) : lift.week;
+  return week === lift.week ? lift : { ...lift, week, plan: prescriptionIn(lift.planned, week) };
+}
+
+/** Its next week is a deload, or begins another cycle. */
+export function endsBlock(lift: PlannedLift) {
+  const next = inNextWeek(lift).week;
+  return next <= lift.week || isDeloadWeek(activeProgramOf(lift.logbook), next);
 }
 
 export const isAfterDecision = (session: Session, { decidedAt, offer }: Decision) =>

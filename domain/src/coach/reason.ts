@@ -1,6 +1,7 @@
 import { REDUCED_DAYS } from '../analysis/lift-day';
 import type { LocalDate } from '../calendar';
 import type { Lifted } from '../loads/lift-load';
+import type { Muscle } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
 
 export type ReducedDay = (typeof REDUCED_DAYS)[number];
@@ -19,6 +20,19 @@ type Result =
   | { kind: 'slip'; set: Lifted }
   | { kind: 'hurt' }
   | { kind: 'reducedDay'; day: ReducedDay };
+
+/** What a program's own rule went by. */
+type Ruling =
+  | { kind: 'openSet'; set: Lifted }
+  | { kind: 'openSetShort'; reps: number; of: number; week: number }
+  | { kind: 'cycleMade' }
+  | { kind: 'lastStageMissed' }
+  | { kind: 'topSet'; set: Lifted; rpe?: number }
+  | { kind: 'muscleHeld'; muscle: Muscle }
+  | { kind: 'blockEnds' }
+  | { kind: 'deloadWeek' }
+  | { kind: 'attempts'; chances: number[] }
+  | { kind: 'outrun'; set: Lifted; week?: number };
 
 /** Why the coach has an alternative. */
 type Argument =
@@ -61,4 +75,4 @@ type Guidance =
   | { kind: 'hadRepsLeft'; reps: number }
   | { kind: 'lastTime'; sets: readonly Lifted[] };
 
-export type Reason = Result | Argument | Course | Guidance;
+export type Reason = Result | Ruling | Argument | Course | Guidance;

@@ -153,6 +153,12 @@ export function moreSetsStep(logbook: Logbook, muscle: Muscle, today: LocalDate,
   const host = open.find(({ exercise }) => !exercise.isCompound) ?? open[0];
   return (
     host &&
-    offerStep(logbook, addSetsOffer(host.planned, EXTRA_SETS, reportId), today, URGENCY.remedy, [])
+    offerStep(
+      logbook,
+      addSetsOffer(liftOn(logbook, host.planned, today), EXTRA_SETS, reportId),
+      today,
+      URGENCY.remedy,
+      [],
+    )
   );
 }

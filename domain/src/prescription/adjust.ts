@@ -39,6 +39,10 @@ const atBase = (prescription: Prescription): Lifted => ({
 export const directionBetween = (from: Prescription, to: Prescription, loading: Loading) =>
   directionOf(atBase(from), atBase(to), loading);
 
+/** Between two weeks of a program, whose sets differ by design. */
+export const baseDirection = (from: Prescription, to: Prescription, loading: Loading) =>
+  directionOf({ weightKg: from.baseKg, reps: 0 }, { weightKg: to.baseKg, reps: 0 }, loading);
+
 const shortened = (prescription: Prescription, percent: number) =>
   mapTargets(prescription, (target) =>
     withAmount(target, Math.round(amountOf(target) * (1 - percent / 100))),

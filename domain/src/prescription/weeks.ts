@@ -33,6 +33,20 @@ export const variesByWeek = (planned: PlannedExercise) =>
     (_, week) => !isSameWork(prescriptionIn(planned, week), prescriptionOf(planned)),
   );
 
+/** The entry as if `prescription` were what it asks in `week`. */
+export function withPrescriptionIn(
+  planned: PlannedExercise,
+  week: number,
+  { scheme, ...others }: Prescription,
+) {
+  if (!planned.weeks?.[week]?.length) return { ...planned, ...others, scheme };
+  return {
+    ...planned,
+    ...others,
+    weeks: planned.weeks.map((own, at) => (at === week ? scheme : own)),
+  };
+}
+
 export const mapSchemes = (planned: PlannedExercise, change: (scheme: Scheme) => Scheme) => ({
   ...planned,
   scheme: change(planned.scheme),

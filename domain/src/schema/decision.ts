@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { childId, id, instant, localDate, targetReps } from './fields';
 import { prescription } from './prescription';
+import { round } from './program';
 
 /** Offers that leave the plan alone, and run and end by their own terms. */
 export const INTERVENTIONS = ['moreSets', 'rebuild', 'extraVolume', 'variation'] as const;
@@ -18,6 +19,11 @@ const LIFT_OFFER_KINDS = [
   'addSets',
   'moreRest',
   'keepRest',
+  'nextStage',
+  'restart',
+  'lowerBase',
+  'weeklySets',
+  'fitMax',
   ...INTERVENTIONS,
 ] as const;
 
@@ -29,6 +35,8 @@ const liftOffer = z.object({
   source,
   plannedId: id,
   exerciseId: id,
+  /** The week of the program whose sets `before` and `plan` hold. */
+  week: round.shape.week.optional(),
   /** The plan entry that it was made for. */
   before: prescription,
   /** The plan entry once it is accepted. */

@@ -1,7 +1,7 @@
 import type { Moment } from '../calendar';
+import { roundToTrain } from '../coach/targets/day-targets';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf } from '../logbook/plan';
-import { roundFor } from '../program/schedule/place';
 import type { Change } from '../schema/records';
 import type { Session } from '../schema/session';
 import { rowsFor, targetsOf, withTargets } from './targets';
@@ -33,7 +33,7 @@ export function startSession(logbook: Logbook, workoutId: string, start: Start):
     type: 'session',
     ...fields,
     workoutId,
-    round: roundFor(logbook, workoutId, moment.date),
+    round: roundToTrain(logbook, workoutId, moment.date),
     name: workout.name,
     date: moment.date,
     startedAt: moment.at,

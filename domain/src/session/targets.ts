@@ -4,7 +4,6 @@ import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
 import { plannedOf } from '../logbook/plan';
 import { isSamePrescription } from '../prescription/compare';
-import { prescriptionOf } from '../prescription/scheme';
 import { swapPlannedExercise } from '../program/edit/edit-exercises';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
@@ -19,6 +18,7 @@ export function targetsOf(logbook: Logbook, session: Session, minutes?: number) 
   const readiness = asPlanned ? undefined : session.readiness;
   const coaching = mayUse(logbook, 'progression', startedAt);
   return dayTargets(logbook, workoutId, date, {
+    week: session.round?.week,
     coaching,
     readiness,
     skipReturn,
@@ -45,8 +45,8 @@ export const entryTargets = (logbook: Logbook, session: Session, entry: SessionE
 /** A stand-in gets the day's targets and no plan, which it must not move. */
 export function withTargets(entry: SessionEntry, targets: LiftTargets): SessionEntry {
   const { target: _target, adjustments: _adjustments, ...rest } = entry;
-  const { planned, prescription, adjustments } = targets;
-  const plan = entry.plannedId === undefined ? undefined : (entry.plan ?? prescriptionOf(planned));
+  const { prescription, adjustments } = targets;
+  const plan = entry.plannedId === undefined ? undefined : (entry.plan ?? targets.plan);
   return {
     ...rest,
     ...(plan && { plan }),

@@ -5,9 +5,11 @@ import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import type { Logbook, Performance } from '../../logbook/logbook';
 import { plannedOf } from '../../logbook/plan';
+import { baseDirection } from '../../prescription/adjust';
 import { isSamePrescription, isSameWork } from '../../prescription/compare';
 import type { Direction } from '../../prescription/difficulty';
 import { setupOf } from '../../prescription/setup';
+import { prescriptionIn, variesByWeek } from '../../prescription/weeks';
 import type { LiftDecision } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
 import type { PlannedExercise } from '../../schema/plan';
@@ -15,7 +17,7 @@ import type { Prescription } from '../../schema/prescription';
 import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from '../planned-lift';
 import { plannedStatusOf } from '../status';
 import { changeFrom, targetsForLift } from '../targets/lift-targets';
-import { fullDayOf } from '../targets/planned-day';
+import { plannedDayOf } from '../targets/planned-day';
 import { layoffOf } from '../targets/returning';
 import { awaitsAnswer, decisionAt, wasOverwritten, type OfferState } from './answers';
 import { reviewOf, type Review } from './review';
@@ -42,12 +44,16 @@ const isOvertaken = (now: PlannedLift, performance: Performance) =>
 /** Rest has no bearing on a step that was earned. */
 const isEdited = (now: PlannedLift, then: PlannedLift, { suggestion }: Review) =>
   now.planned.exerciseId !== then.planned.exerciseId ||
-  !(suggestion ? isSameWork : isSamePrescription)(now.plan, then.plan);
+  !(suggestion ? isSameWork : isSamePrescription)(
+    prescriptionIn(now.planned, then.week),
+    then.plan,
+  );
 
 /** A reduced day and another exercise are nothing to compare with. */
 function changeAfter(then: PlannedLift, next: Prescription, { id }: Exercise) {
   const day = lastOf(then.days);
   if (!day || isSetAside(day) || day.performance.entry.exerciseId !== id) return 'same';
+  if (variesByWeek(then.planned)) return baseDirection(day.target, next, then.setup.loading);
   return changeFrom(day.target, next, setupOf(then.logbook, id, then.date));
 }
 
@@ -98,7 +104,7 @@ export function adviceOn(lift: PlannedLift): Advice {
   const advice = performance && adviceAfter(lift, performance);
   if (advice && awaitsAnswer(advice.state)) return { ...advice, status };
   // Edits and breaks since then count, so the next session is read from today's targets.
-  const { exercise, prescription, change, reason } = targetsForLift(lift, fullDayOf(lift), true);
+  const { exercise, prescription, change, reason } = targetsForLift(lift, plannedDayOf(lift), true);
   const today = { planned: lift.planned, status, exercise, next: prescription, change };
   const isStale = !advice || advice.state === 'void' || status.kind === 'returning';
   return isStale ? { ...today, reason, state: 'none' } : { ...advice, ...today };

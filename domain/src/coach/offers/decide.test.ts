@@ -2,6 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { lifting, planned, straight } from '../../../test/builders';
 import { present, times, Trainee } from '../../../test/trainee';
 import { offer as offerSchema } from '../../schema/decision';
+import { liftOn } from '../planned-lift';
 import { wordOutcome } from '../wording/offers';
 import { waitingAdvice } from './advice';
 import { acceptAll, acceptOffer, canUndo, offerState, undoDecision } from './decide';
@@ -133,7 +134,9 @@ describe('an offer stored in a report', () => {
 
   test('adds its sets to a plan whose weight has moved, but not to one whose sets have', () => {
     const athlete = squatter().train();
-    const offer = stored(addSetsOffer(athlete.planned, 2, 'week-1'));
+    const offer = stored(
+      addSetsOffer(liftOn(athlete.logbook, athlete.planned, athlete.today), 2, 'week-1'),
+    );
     expect(straight(athlete.accept().accept(offer).planned)).toMatchObject({
       sets: 5,
       weightKg: 102.5,

@@ -1,6 +1,6 @@
 import type { LocalDate, Moment } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
-import { plannedOf } from '../../logbook/plan';
+import { plannedOf, withSharers } from '../../logbook/plan';
 import { isSamePrescription } from '../../prescription/compare';
 import type { Decision, LiftOffer, Offer } from '../../schema/decision';
 import { removalOf, type Change } from '../../schema/records';
@@ -57,7 +57,7 @@ export function acceptOffer(logbook: Logbook, offer: Offer, moment: Moment): Cha
   const isEstimate = offer.kind === 'harder' || (wasEstimated && offer.source.type === 'report');
   return [
     { ...decision, ...(wasEstimated && { wasEstimated }) },
-    { ...accepted, exerciseId, ...(isEstimate && { estimated: true }) },
+    ...withSharers(logbook, { ...accepted, exerciseId, ...(isEstimate && { estimated: true }) }),
   ];
 }
 
@@ -66,11 +66,20 @@ export const declineOffer = (logbook: Logbook, offer: Offer, moment: Moment): Ch
     ? [decisionOf(offer, 'declined', moment)]
     : [];
 
+/** A deload that the athlete starts unasked. It runs, and is undone, like one that was offered. */
+export function startOwnDeload(logbook: Logbook, moment: Moment): Change[] {
+  if (deloadAdvice(logbook, moment.date)?.state === 'accepted') return [];
+  const source = { type: 'session', id: `own-${moment.date}` } as const;
+  return [decisionOf({ kind: 'deload', source }, 'accepted', moment)];
+}
+
 const ROUTINE_STEP_PERCENT = 10;
 
 /** The suggestion is a large jump, or has poor odds. */
 const isLongShot = ({ alternativeReason: why }: Advice) =>
-  why?.kind === 'lowChance' || (why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
+  why?.kind === 'lowChance' ||
+  why?.kind === 'outrun' ||
+  (why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
 
 /** The offer that the coach would take, if it presses one. */
 export function advisedOffer(advice: Advice) {
@@ -109,6 +118,10 @@ export function undoDecision(logbook: Logbook, decision: Decision): Change[] {
   const { estimated, ...restored } = written(planned, offer, offer.before);
   return [
     removal,
-    { ...restored, exerciseId: offer.exerciseId, ...(wasEstimated && { estimated: true }) },
+    ...withSharers(logbook, {
+      ...restored,
+      exerciseId: offer.exerciseId,
+      ...(wasEstimated && { estimated: true }),
+    }),
   ];
 }

@@ -10,7 +10,7 @@ import { liftOn, type PlannedLift } from '../planned-lift';
 import { circumstancesOf, type Circumstances } from '../remedies/circumstances';
 import { runningAim, runningIntervention } from '../remedies/current';
 import { targetsForLift } from '../targets/lift-targets';
-import { fullDayOf } from '../targets/planned-day';
+import { plannedDayOf } from '../targets/planned-day';
 import { adviceOn, type Advice } from './advice';
 import { awaitsAnswer } from './answers';
 import { pastDecisions, type PastDecision } from './past-decisions';
@@ -69,7 +69,7 @@ function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Adv
 }
 
 function goalsOf(lift: PlannedLift) {
-  const { sets } = targetsForLift(lift, fullDayOf(lift), true);
+  const { sets } = targetsForLift(lift, plannedDayOf(lift), true);
   const isTarget = sets.every(({ goalReps, target }) => goalReps === target.reps);
   return isTarget ? undefined : sets.map(({ goalReps }) => goalReps);
 }

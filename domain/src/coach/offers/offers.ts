@@ -1,8 +1,10 @@
-import { prescriptionOf, setCountOf, withSetCount } from '../../prescription/scheme';
+import { setCountOf, withSetCount } from '../../prescription/scheme';
+import { prescriptionIn } from '../../prescription/weeks';
 import type { LiftOffer } from '../../schema/decision';
-import type { PlannedExercise } from '../../schema/plan';
 import type { Prescription } from '../../schema/prescription';
+import { inNextWeek, type PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
+import { written } from './plan-edit';
 
 /** What a rule proposes, before it is tied to a plan entry and a session. */
 export type Terms = Pick<LiftOffer, 'kind' | 'plan' | 'otherExerciseId' | 'aimReps'> & {
@@ -15,26 +17,28 @@ export interface Proposal {
   reason: Reason;
 }
 
-export const offerOf = (
-  planned: PlannedExercise,
-  source: LiftOffer['source'],
-  terms: Terms,
-): LiftOffer => ({
-  ...terms,
-  source,
-  plannedId: planned.id,
-  exerciseId: planned.exerciseId,
-  before: prescriptionOf(planned),
-  next: terms.next ?? terms.plan,
-});
+export function offerOf(lift: PlannedLift, source: LiftOffer['source'], terms: Terms): LiftOffer {
+  const { planned, plan: before, week } = lift;
+  const offer = {
+    ...terms,
+    source,
+    plannedId: planned.id,
+    exerciseId: planned.exerciseId,
+    before,
+    next: terms.next ?? terms.plan,
+    ...(planned.weeks && { week }),
+  };
+  if (terms.next || !planned.weeks) return offer;
+  return {
+    ...offer,
+    next: prescriptionIn(written(planned, offer, terms.plan), inNextWeek(lift).week),
+  };
+}
 
 /** A report's own offer, for a muscle that gets too little work. */
-export const addSetsOffer = (planned: PlannedExercise, extraSets: number, reportId: string) =>
+export const addSetsOffer = (lift: PlannedLift, extraSets: number, reportId: string) =>
   offerOf(
-    planned,
+    lift,
     { type: 'report', id: reportId },
-    {
-      kind: 'addSets',
-      plan: withSetCount(prescriptionOf(planned), setCountOf(planned) + extraSets),
-    },
+    { kind: 'addSets', plan: withSetCount(lift.plan, setCountOf(lift.plan) + extraSets) },
   );

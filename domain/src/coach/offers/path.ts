@@ -1,8 +1,8 @@
-import { addDays, weekdayOf, type LocalDate } from '../../calendar';
+import { addDays, type LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
-import { scheduleOn } from '../../logbook/plan';
 import { isSameWork } from '../../prescription/compare';
+import { scheduledIn } from '../../program/schedule/upcoming';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
 import type { Prescription } from '../../schema/prescription';
@@ -25,12 +25,8 @@ const MOST_STEPS = 12;
 
 /** The lift's first planned day after `date`. Outside the week's plan it is taken to be weekly. */
 function dayAfter({ logbook, planned }: PlannedLift, date: LocalDate) {
-  const week = scheduleOn(logbook, date);
-  const weekday = weekdayOf(date);
-  const days = [1, 2, 3, 4, 5, 6].find(
-    (ahead) => week[(weekday + ahead) % 7] === planned.workoutId,
-  );
-  return addDays(date, days ?? 7);
+  const week = scheduledIn(logbook, { first: addDays(date, 1), last: addDays(date, 7) });
+  return week.find(({ workout }) => workout.id === planned.workoutId)?.date ?? addDays(date, 7);
 }
 
 export function nextDayOf(lift: PlannedLift) {

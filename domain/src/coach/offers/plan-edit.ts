@@ -1,4 +1,6 @@
 import { differingParts, isSamePrescription, withPartsOf } from '../../prescription/compare';
+import { setCountOf, topRepsOf, withReps, withSetCount } from '../../prescription/scheme';
+import { mapSchemes, prescriptionIn, withPrescriptionIn } from '../../prescription/weeks';
 import type { LiftOffer } from '../../schema/decision';
 import type { PlannedExercise } from '../../schema/plan';
 import type { Prescription } from '../../schema/prescription';
@@ -13,7 +15,7 @@ export const exerciseIdAfter = ({ kind, exerciseId, otherExerciseId = exerciseId
   kind === 'harder' ? otherExerciseId : exerciseId;
 
 function holds(planned: PlannedExercise, offer: LiftOffer, side: Prescription) {
-  const differing = differingParts(planned, side);
+  const differing = differingParts(prescriptionIn(planned, offer.week), side);
   return differingParts(offer.before, offer.plan).every((part) => !differing.includes(part));
 }
 
@@ -29,5 +31,14 @@ export function written(
   offer: LiftOffer,
   side: Prescription,
 ): PlannedExercise {
-  return { ...planned, ...withPartsOf(planned, side, differingParts(offer.before, offer.plan)) };
+  const own = prescriptionIn(planned, offer.week);
+  const changed = withPartsOf(own, side, differingParts(offer.before, offer.plan));
+  // The other weeks gain or lose as many sets and reps as the offer's own.
+  const sets = setCountOf(changed) - setCountOf(own);
+  const reps = topRepsOf(changed) - topRepsOf(own);
+  const alike = mapSchemes(planned, (scheme) => {
+    const longer = withReps({ scheme }, topRepsOf({ scheme }) + reps);
+    return sets || reps ? withSetCount(longer, setCountOf(longer) + sets).scheme : scheme;
+  });
+  return withPrescriptionIn(alike, offer.week ?? 0, changed);
 }

@@ -1,4 +1,4 @@
-import { isMiss, totalReps, wasLightened } from '../../analysis/judged-day';
+import { isMiss, openSetOf, totalReps, wasLightened } from '../../analysis/judged-day';
 import {
   fellShort,
   isSetAside,
@@ -105,6 +105,8 @@ export function resultOf(lift: PlannedLift, day: JudgedDay): Reason {
   if (droppedUnderPlan(day, setup))
     return { kind: 'mixedWeights', lightestKg: easiestWeightOf(sets, setup.loading) };
   if (verdict === 'miss' || verdict === 'inRange') return shortfallOf(lift, day);
+  const open = openSetOf(day);
+  if (open) return { kind: 'openSet', set: open.set };
   const total = sum(sets.map(({ reps }) => reps));
   return { kind: 'allReps', total, repsLeft: lastOf(sets)?.repsLeft };
 }

@@ -6,16 +6,18 @@ import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import { percentHarder } from '../../prescription/difficulty';
 import type { LiftOffer } from '../../schema/decision';
-import type { PlannedLift } from '../planned-lift';
+import { inNextWeek, type PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { runningAim } from '../remedies/current';
 import { deloadAdvice } from '../remedies/deload';
 import { buildReps, successOf, type Success } from '../rules/after-success';
 import { alternativeIn } from '../rules/alternative';
 import type { Outlook } from '../rules/outlook';
+import { ruledStep } from '../rules/program-rules';
+import { withWeeklySets } from '../rules/weekly-sets';
 import { plannedStatusOf, type LiftStatus } from '../status';
 import { targetsForLift } from '../targets/lift-targets';
-import { fullDayOf, type PlannedDay } from '../targets/planned-day';
+import { plannedDayOf, type PlannedDay } from '../targets/planned-day';
 import { isAsleep } from './answers';
 import { offerOf, type Proposal } from './offers';
 import { nextDayOf } from './path';
@@ -59,18 +61,25 @@ const isMinor = ({ logbook, planned }: PlannedLift, { reason }: Proposal) =>
   reason.kind === 'plateau' && !isMainLift(logbook, planned);
 
 export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate) {
-  const { logbook, planned } = lift;
+  const { logbook } = lift;
   const status = plannedStatusOf(lift);
   const success = successOf(lift);
+  const ruled = ruledStep(lift, today) ?? withWeeklySets(lift, success?.suggestion);
+  const suggestion = ruled?.terms ?? success?.suggestion;
   const isDeloadDue = () => (deloadAdvice(logbook, today)?.state ?? 'declined') !== 'declined';
   // The standard rule takes a session as it was typed. The coach builds nothing on a slip.
   const isDoubted = lastOf(lift.days)?.kind === 'slip';
-  const proposal = isDoubted ? undefined : alternativeIn({ lift, status, success, isDeloadDue });
+  const proposal = isDoubted
+    ? undefined
+    : alternativeIn({ lift, status, success, ruled, isDeloadDue });
   // What is under way may have run out by the next session.
-  const ahead = fullDayOf({ ...lift, date: nextDayOf(lift) });
+  const ahead = plannedDayOf({ ...inNextWeek(lift), date: nextDayOf(lift) });
   const jump = success && !isDoubted ? buildReps(success)?.reason : undefined;
   const building = jump && runningAim(lift);
-  const reason = building?.reason ?? reasonOf(lift, status, ahead, success);
+  const reason =
+    building?.reason ??
+    (isDoubted ? undefined : ruled?.reason) ??
+    reasonOf(lift, status, ahead, success);
 
   const why = building ? jump : proposal?.reason;
   const source = { type: 'session', id: sessionId } as const;
@@ -78,15 +87,17 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
   const review: Review = {
     status,
     reason,
-    suggestion: success && offerOf(planned, source, success.suggestion),
+    suggestion: suggestion && offerOf(lift, source, suggestion),
     loadableKg: isLoadable ? undefined : success.step.baseKg,
     outlook: isDoubted ? undefined : success?.outlook,
-    alternative: proposal && offerOf(planned, source, proposal.terms),
+    alternative: proposal && offerOf(lift, source, proposal.terms),
     alternativeReason: why?.kind === reason.kind ? undefined : why,
   };
   const keepsLoad = isDoubted || building !== undefined;
   const isPressing = success
     ? !keepsLoad && !isFarUnderPlan(success) && !isAsleep(lift, success.suggestion.kind)
-    : proposal !== undefined && !isMinor(lift, proposal);
+    : ruled
+      ? !isDoubted
+      : proposal !== undefined && !isMinor(lift, proposal);
   return { review, ahead, isPressing, keepsLoad };
 }

@@ -22,7 +22,7 @@ import type { Prescription } from '../../schema/prescription';
 import type { Proposal, Terms } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
 import { outlookOf, type Outlook } from './outlook';
-import { earnedBase, loadableStep, steppedWeight, suggestionFor } from './progression';
+import { earnedBase, hasOwnRule, loadableStep, steppedWeight, suggestionFor } from './progression';
 
 /** A session that earned a step, and what that step would be. */
 export interface Success {
@@ -55,7 +55,7 @@ const OUTGROWN = {
 /** Nothing unless the lift's latest session earned a step. */
 export function successOf(lift: PlannedLift): Success | undefined {
   const { setup } = lift;
-  const day = lastOf(lift.days);
+  const day = hasOwnRule(lift.planned) ? undefined : lastOf(lift.days);
   const currentKg = day && earnedBase(day, setup);
   if (!day || currentKg === undefined) return undefined;
   const current = { ...day.plan, baseKg: currentKg };

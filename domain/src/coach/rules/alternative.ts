@@ -3,7 +3,8 @@ import { isSetAside, wasAdjusted, type JudgedDay } from '../../analysis/lift-day
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { directionBetween } from '../../prescription/adjust';
-import { setCountOf, withSetCount } from '../../prescription/scheme';
+import { liftsItsBase, setCountOf, withSetCount } from '../../prescription/scheme';
+import { variesByWeek } from '../../prescription/weeks';
 import { isAsleep } from '../offers/answers';
 import type { Proposal } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
@@ -27,6 +28,8 @@ import {
   type Success,
 } from './after-success';
 import { afterFarMiss, atOwnWeight, calibrated } from './calibration';
+import { maxThatFits } from './look-ahead';
+import { hasOwnRule } from './progression';
 
 // The coach's one alternative: the first rule, in order of weight, that has something to say.
 
@@ -34,6 +37,8 @@ export interface Situation {
   lift: PlannedLift;
   status: LiftStatus;
   success?: Success;
+  /** What the program's own rule suggests. */
+  ruled?: Proposal;
   /** A deload comes before any one lift's troubles. */
   isDeloadDue(): boolean;
 }
@@ -76,11 +81,20 @@ function keptSets(lift: PlannedLift, day: JudgedDay, success?: Success): Proposa
   };
 }
 
-function rulesFor({ lift, status, success, isDeloadDue }: Situation): Rule[] {
+function rulesFor({ lift, status, success, ruled, isDeloadDue }: Situation): Rule[] {
   const day = lastOf(lift.days);
+  if (hasOwnRule(lift.planned))
+    return [
+      () =>
+        day && wasAdjusted(day, 'calibration') && liftsItsBase(lift.plan)
+          ? recalibration(lift, day)
+          : undefined,
+      () => maxThatFits(lift, ruled?.terms.plan ?? lift.plan),
+    ];
   const ladder: Rule = () => {
-    // After a deload the lift gets a fresh try first.
-    const step = day && wasAdjusted(day, 'deload') ? undefined : ladderStep(lift, status);
+    // After a deload the lift gets a fresh try first, and weeks that differ have their own way.
+    const waits = (day && wasAdjusted(day, 'deload')) || variesByWeek(lift.planned);
+    const step = waits ? undefined : ladderStep(lift, status);
     return step && !isDeloadDue() ? step : undefined;
   };
   if (!day) return [ladder];

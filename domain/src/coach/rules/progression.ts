@@ -12,6 +12,7 @@ import { isAtTop, mapTargets, setCountOf, targetAt } from '../../prescription/sc
 import { isFromOtherUnit, type LiftSetup } from '../../prescription/setup';
 import { inOwnUnit, setWeights, topWeightOf, withTopWeight } from '../../prescription/weights';
 import { MAX_WEIGHT_KG } from '../../schema/fields';
+import type { PlannedExercise } from '../../schema/plan';
 import type { Prescription, SetTarget } from '../../schema/prescription';
 import type { SetLog } from '../../schema/session';
 import type { Terms } from '../offers/offers';
@@ -40,6 +41,10 @@ export function steppedWeight(currentKg: number, setup: LiftSetup) {
     : toMultiple(amount + sign * step, isFromOtherUnit(currentKg, setup) ? step : 0.5);
   return clamp(toKg(fromKg(toKg(next, unit), unit), unit), 0, MAX_WEIGHT_KG);
 }
+
+/** It does not earn the usual step, and has no use for the ladder. */
+export const hasOwnRule = ({ rule }: PlannedExercise) =>
+  rule !== undefined && rule.kind !== 'addSets';
 
 /** There is nothing to add, or nothing left to take away. */
 export function progressesByReps(weightKg: number, { exercise, ownStepKg, loading }: LiftSetup) {

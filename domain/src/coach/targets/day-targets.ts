@@ -1,8 +1,11 @@
 import type { LocalDate } from '../../calendar';
 import { compareText, lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
-import { plannedExercisesOf } from '../../logbook/plan';
+import { activeProgramOf, plannedExercisesOf } from '../../logbook/plan';
 import { restedTargetsOf } from '../../prescription/scheme';
+import { isPlannedIn } from '../../prescription/weeks';
+import { roundFor, weekFor } from '../../program/schedule/place';
+import type { Round } from '../../schema/program';
 import type { Readiness } from '../../schema/session';
 import { returnPath } from '../offers/path';
 import { liftOn, type PlannedLift } from '../planned-lift';
@@ -16,6 +19,8 @@ import { fitInto } from './short-day';
 export interface DayOptions {
   /** Off, every goal is its target. What is under way still runs to its end. */
   coaching: boolean;
+  /** The week of the program, where it is not the one that the workout is next trained in. */
+  week?: number;
   readiness?: Readiness;
   lightDay?: boolean;
   /** The athlete kept training elsewhere, so a gap in the log is no break. */
@@ -56,12 +61,27 @@ function returnNotice(lifts: readonly PlannedLift[]): Notice | undefined {
       };
 }
 
+/** A deload from outside a program of several weeks uses none of them up. */
+export function roundToTrain(logbook: Logbook, workoutId: string, date: LocalDate): Round {
+  const round = roundFor(logbook, workoutId, date);
+  const { weeks, testOn } = activeProgramOf(logbook, date);
+  const until = weeks.length > 1 && !testOn ? deloadOn(logbook, date)?.last : undefined;
+  return until ? { ...round, until } : round;
+}
+
 /** What to lift in a workout on a date. Today, Fitness of the Day and Start all ask here. */
 export function dayTargets(
   logbook: Logbook,
   workoutId: string,
   date: LocalDate,
-  { coaching, readiness, lightDay, minutes, skipReturn }: DayOptions,
+  {
+    coaching,
+    readiness,
+    lightDay,
+    minutes,
+    skipReturn,
+    week = weekFor(logbook, workoutId, date),
+  }: DayOptions,
 ): DayTargets {
   const deload = deloadOn(logbook, date);
   const score = readiness && readinessScore(readiness);
@@ -71,7 +91,9 @@ export function dayTargets(
     readinessScore: score,
     skipReturn,
   };
-  const lifts = plannedExercisesOf(logbook, workoutId).map((each) => liftOn(logbook, each, date));
+  const lifts = plannedExercisesOf(logbook, workoutId)
+    .filter((each) => isPlannedIn(each, week))
+    .map((each) => liftOn(logbook, each, date, week));
   const all = lifts.map((lift) => targetsForLift(lift, plannedDayOf(lift, reductions), coaching));
   const { exercises, dropped } =
     minutes === undefined ? { exercises: all, dropped: [] } : fitInto(logbook, all, minutes);

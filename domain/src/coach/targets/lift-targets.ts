@@ -4,6 +4,7 @@ import { lastDayOf } from '../../analysis/lift-log';
 import { sum } from '../../arithmetic';
 import { lastOf } from '../../collections';
 import { isLinkedToNext } from '../../logbook/plan';
+import { baseDirection } from '../../prescription/adjust';
 import { amountOf } from '../../prescription/amount';
 import { directionOf, percentHarder, repsAt, type Direction } from '../../prescription/difficulty';
 import {
@@ -14,6 +15,7 @@ import {
   topTargetOf,
 } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
+import { variesByWeek } from '../../prescription/weeks';
 import { setWeights, topWeightOf, withTopWeight } from '../../prescription/weights';
 import type { Exercise } from '../../schema/exercise';
 import { MAX_REPS } from '../../schema/fields';
@@ -24,6 +26,7 @@ import type { PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { runningAim } from '../remedies/current';
 import { outlookOf } from '../rules/outlook';
+import { hasOwnRule } from '../rules/progression';
 import { goalsAfter, plainGoals, sameGoals, type Goals } from './goals';
 import type { PlannedDay } from './planned-day';
 
@@ -37,6 +40,8 @@ export interface PrescribedSet {
 
 export interface LiftTargets {
   planned: PlannedExercise;
+  /** What the plan asks in this week of the program. */
+  plan: Prescription;
   /** Today's, which during a variation is not the planned one. */
   exercise: Exercise;
   prescription: Prescription;
@@ -89,6 +94,15 @@ export function changeFrom(before: Prescription, next: Prescription, setup: Lift
   return directionOf(top(before), top(next), setup.loading);
 }
 
+function changeSince(
+  { planned }: PlannedLift,
+  last: JudgedDay,
+  { prescription, setup }: PlannedDay,
+) {
+  if (variesByWeek(planned)) return baseDirection(last.plan, prescription, setup.loading);
+  return changeFrom(withTopWeight(last.target, openingKgOf(last), setup), prescription, setup);
+}
+
 function lastTimeOf(lift: PlannedLift, last: JudgedDay | undefined): Reason {
   const sets = last?.sets ?? lastDayOf(lift)?.work;
   return sets?.length ? { kind: 'lastTime', sets } : { kind: 'firstTime' };
@@ -107,20 +121,19 @@ export function targetsForLift(lift: PlannedLift, day: PlannedDay, coaching: boo
   const { prescription, adjustments, setup } = day;
   const last = lastFullDay(lift, day);
   const goals = coaching ? goalsOf(lift, day, last) : undefined;
-  const change = last
-    ? changeFrom(withTopWeight(last.target, openingKgOf(last), setup), prescription, setup)
-    : 'same';
+  const change = last ? changeSince(lift, last, day) : 'same';
 
   const ownReason = (): Reason => {
     const [slip] = lastOf(lift.days)?.slips ?? [];
     if (slip) return { kind: 'slip', set: slip };
     if (goals?.gain) return goals.gain;
-    if (change === 'up' && last?.verdict === 'success')
+    if (change === 'up' && last?.verdict === 'success' && !hasOwnRule(planned))
       return { kind: 'earned', total: sum(last.sets.map(({ reps }) => reps)) };
     return lastTimeOf(lift, last);
   };
   return {
     planned,
+    plan: lift.plan,
     exercise: setup.exercise,
     prescription,
     adjustments,

@@ -1,3 +1,4 @@
+import { activeProgramOf } from '../../logbook/plan';
 import {
   directionBetween,
   eased,
@@ -8,7 +9,9 @@ import {
 import { isSameWork } from '../../prescription/compare';
 import { setCountOf, withRest, withSetCount } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
+import { hasOwnWeek } from '../../prescription/weeks';
 import { inOwnUnit } from '../../prescription/weights';
+import { isDeloadWeek } from '../../program/cycle';
 import { isIntervention } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
 import type { Adjustment } from '../../schema/session';
@@ -17,6 +20,7 @@ import type { Reason } from '../reason';
 import { comebackOf, rebuildStepOf, runningIntervention, runningRest } from '../remedies/current';
 import { DELOAD } from '../remedies/deload';
 import { isBackFromVariation, isUntested } from '../rules/calibration';
+import { attemptsOf } from './attempts';
 import { forReadiness, percentOffFor } from './readiness';
 import { hasJustCaughtUp } from './returning';
 
@@ -54,6 +58,8 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): PlannedDay {
     };
   }
 
+  const attempts = attemptsOf(lift);
+  if (attempts) return { setup, adjustments: [], ...attempts };
   const course = runningIntervention(lift);
   if (course) {
     const { kind, otherExerciseId } = course.decision.offer;
@@ -87,7 +93,7 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): PlannedDay {
 }
 
 /** The lift's next session if the day is a full one. */
-export function fullDayOf(lift: PlannedLift, skipReturn = false): PlannedDay {
+function fullDayOf(lift: PlannedLift, skipReturn = false): PlannedDay {
   const day = underOverlays(lift, skipReturn);
   return { ...day, prescription: inOwnUnit(day.prescription, day.setup) };
 }
@@ -123,10 +129,21 @@ function reductionsOf(
 }
 
 /** Each reduction is taken from the plan and not from the last, so the largest wins. */
-export function plannedDayOf(lift: PlannedLift, day: DayReductions): PlannedDay {
-  const full = fullDayOf(lift, day.skipReturn);
+export function plannedDayOf(lift: PlannedLift, day: DayReductions = {}): PlannedDay {
+  const isPlannedDeload = isDeloadWeek(activeProgramOf(lift.logbook), lift.week);
+  // A deload week that has its own sets for the lift is as light as it should be.
+  const isWritten = isPlannedDeload && hasOwnWeek(lift.planned, lift.week);
+  const usual = fullDayOf(lift, day.skipReturn);
+  const full: PlannedDay = isWritten
+    ? {
+        ...usual,
+        adjustments: [...usual.adjustments, 'deload'],
+        reason: usual.reason ?? { kind: 'deloadWeek' },
+      }
+    : usual;
   const { setup, adjustments } = full;
-  const reductions = reductionsOf(day, setup);
+  const isDeload = !isWritten && (isPlannedDeload || day.isDeload);
+  const reductions = reductionsOf({ ...day, isDeload }, setup);
   if (!reductions.length) return full;
 
   const isOtherWork = adjustments.includes('variation') || adjustments.includes('moreSets');

@@ -1,5 +1,6 @@
 import { asLifted } from '../../analysis/judged-day';
 import { setCountOf } from '../../prescription/scheme';
+import { variesByWeek } from '../../prescription/weeks';
 import type { LiftOffer } from '../../schema/decision';
 import { formatShortDate } from '../../wording/dates';
 import { formatSet } from '../../wording/loads';
@@ -8,16 +9,18 @@ import { formatScheme, formatSchemeLine } from '../../wording/schemes';
 import type { Advice } from '../offers/advice';
 import { awaitsAnswer } from '../offers/answers';
 import type { LiftStatus } from '../status';
-import { load, sentenceCase, work, type WordingContext } from './phrases';
+import { load, maxOf, movesMax, sentenceCase, work, type WordingContext } from './phrases';
 import { timeOff, wordReason } from './reasons';
 
 /** The value that a row shows: the next load, or the scheme where it is the reps that move. */
 export function wordNext({ next, suggestion }: Advice, context: WordingContext) {
-  return suggestion?.kind === 'moreReps' ? formatScheme(next) : sentenceCase(work(next, context));
+  const isAboutSets = ['moreReps', 'nextStage', 'weeklySets'].includes(suggestion?.kind ?? '');
+  return isAboutSets ? formatScheme(next) : sentenceCase(work(next, context));
 }
 
 /** The load is the same, and yet the next session is another thing. */
-function isOtherWork({ status, decision, next }: Advice) {
+function isOtherWork({ status, decision, next, planned, suggestion }: Advice) {
+  if (variesByWeek(planned) || suggestion?.kind === 'nextStage') return true;
   if (status.kind === 'rebuilding' && status.course.kind === 'variation') return true;
   if (decision?.answer !== 'accepted') return false;
   return (
@@ -43,6 +46,7 @@ export function wordOutlook(advice: Advice, { unit }: WordingContext) {
 
 const TO_REVIEW: Partial<Record<LiftOffer['kind'], string>> = {
   calibrate: 'a correction',
+  fitMax: 'a lower max',
   stepBack: 'a step back',
   addSets: 'keeping the sets',
   moreRest: 'longer rest',
@@ -57,6 +61,8 @@ const TO_REVIEW: Partial<Record<LiftOffer['kind'], string>> = {
 export function wordWaiting(advice: Advice, context: WordingContext) {
   const { state, suggestion, alternative, status } = advice;
   if (state !== 'waiting') return undefined;
+  if (suggestion && movesMax(suggestion))
+    return `Max of ${maxOf(suggestion.plan, context)} suggested`;
   if (suggestion) return `${wordNext(advice, context)} suggested`;
   const review = `review ${(alternative && TO_REVIEW[alternative.kind]) ?? 'an offer'}`;
   const isStuck = status.kind === 'stalled' || status.kind === 'plateau';

@@ -9,7 +9,7 @@ import type { Circumstances } from '../remedies/circumstances';
 import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { VARIATION_DAYS } from '../remedies/variation';
 import { addedSets, otherName, weeks } from './offers';
-import { fullWork, percentChance, sentenceCase, work, type WordingContext } from './phrases';
+import { fullWork, maxOf, percentChance, sentenceCase, work, type WordingContext } from './phrases';
 import { wordReason } from './reasons';
 
 export interface Explanation {
@@ -51,6 +51,19 @@ function ofOffer(offer: LiftOffer, context: WordingContext): [heading: string, h
     case 'increase':
     case 'moreReps':
       return ['Move up', 'completing every planned set earns one step'];
+    case 'nextStage':
+      return ['Next stage', `a miss keeps the weight, and the program goes on to ${scheme}`];
+    case 'restart':
+      return ['Start again', `after its last stage the program goes back to ${scheme}, at ${next}`];
+    case 'lowerBase':
+      return ['Lower the max', `by the program's rule it goes to ${maxOf(offer.plan, context)}`];
+    case 'weeklySets':
+      return ['Sets of the week', `the block goes on with ${scheme}`];
+    case 'fitMax':
+      return [
+        'A max that fits',
+        `at ${maxOf(offer.plan, context)}, every set of the cycle is within what you have lifted lately`,
+      ];
     case 'nearestLoadable':
       return ['Move up', `${next} is the nearest weight that you can load`];
     case 'twoSteps':

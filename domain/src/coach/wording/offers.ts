@@ -1,12 +1,12 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { isSameWeight } from '../../loads/units';
-import { setCountOf, topRepsOf } from '../../prescription/scheme';
-import type { LiftOffer, Offer } from '../../schema/decision';
+import { setCountOf, targetAt, topRepsOf } from '../../prescription/scheme';
+import { isIntervention, type LiftOffer, type Offer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
 import { formatClock } from '../../wording/dates';
-import { formatSets } from '../../wording/loads';
+import { formatAmount, formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
-import { formatScheme } from '../../wording/schemes';
+import { formatScheme, formatTarget } from '../../wording/schemes';
 import type { Outcome, PastDecision } from '../offers/past-decisions';
 import { DELOAD } from '../remedies/deload';
 import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
@@ -14,6 +14,8 @@ import { VARIATION_DAYS } from '../remedies/variation';
 import {
   fullWork,
   inSentence,
+  maxOf,
+  movesMax,
   sentenceCase,
   shortWork,
   work,
@@ -38,7 +40,16 @@ export const otherName = ({ otherExerciseId = '' }: LiftOffer) => {
 
 /** For the button that accepts it. */
 export function offerLabel(offer: Offer, context: WordingContext): string {
+  if (offer.kind !== 'deload' && !isIntervention(offer.kind) && movesMax(offer))
+    return `${offer.kind === 'fitMax' ? 'Set' : 'Accept'} max ${formatAmount(offer.plan.baseKg, context.unit, 1)}`;
   switch (offer.kind) {
+    case 'restart':
+      return `Restart at ${shortWork(offer.next, context)}`;
+    case 'nextStage':
+    case 'weeklySets':
+      return `Accept ${setCountOf(offer.plan)} × ${formatTarget(targetAt(offer.plan, 0))}`;
+    case 'lowerBase':
+    case 'fitMax':
     case 'increase':
       return `Accept ${shortWork(offer.next, context)}`;
     case 'moreReps':
@@ -87,7 +98,15 @@ export function declineLabel(offer: Offer, context: WordingContext, kept?: Presc
   const { kind, before } = offer;
   if (kind === 'moreRest' || kind === 'keepRest') return `Keep ${formatClock(before.restSec)}`;
   if (kind === 'variation' || kind === 'harder') return 'Keep this lift';
-  const isAboutSets = ['moreReps', 'moreSets', 'extraVolume', 'addSets'].includes(kind);
+  if (movesMax(offer)) return `Keep max ${maxOf(before, context)}`;
+  const isAboutSets = [
+    'nextStage',
+    'weeklySets',
+    'moreReps',
+    'moreSets',
+    'extraVolume',
+    'addSets',
+  ].includes(kind);
   return `Keep ${isAboutSets ? formatScheme(before) : work(kept ?? before, context)}`;
 }
 
@@ -108,6 +127,14 @@ export function offerTitle(offer: Offer, exerciseName: string): string {
       return `Move on from ${name}`;
     case 'calibrate':
       return `Correct ${name}`;
+    case 'nextStage':
+      return `Take the next stage of ${name}`;
+    case 'weeklySets':
+      return `Change the sets of ${name}`;
+    case 'restart':
+      return `Restart ${name}`;
+    case 'lowerBase':
+    case 'fitMax':
     case 'stepBack':
       return `Step back on ${name}`;
     case 'addSets':
@@ -150,7 +177,9 @@ function detailOf(offer: Offer, context: WordingContext): string {
     case 'deload':
       return DELOAD_WORDS.detail;
     default:
-      return fullWork(offer.next, context);
+      return movesMax(offer)
+        ? `max ${maxOf(offer.plan, context)}, starting with ${work(offer.next, context)}`
+        : fullWork(offer.next, context);
   }
 }
 

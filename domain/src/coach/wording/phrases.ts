@@ -1,12 +1,15 @@
 import type { LocalDate } from '../../calendar';
+import { isSameWeight } from '../../loads/units';
 import type { Logbook } from '../../logbook/logbook';
 import { unitOf } from '../../logbook/settings';
 import { isUnloaded } from '../../prescription/adjust';
+import { liftsItsBase } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
-import { topWeightOf } from '../../prescription/weights';
+import { inOwnUnit, topWeightOf } from '../../prescription/weights';
 import type { Unit } from '../../schema/athlete';
+import type { LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
-import { formatAmount, formatLoad } from '../../wording/loads';
+import { formatAmount, formatLoad, formatWeight } from '../../wording/loads';
 import { formatScheme, formatSchemeLine } from '../../wording/schemes';
 
 /** What the coach must know to speak in the athlete's own numbers. */
@@ -32,13 +35,21 @@ export const load = (kg: number, { unit, loading }: WordingContext) =>
 export const work = (prescription: Prescription, context: WordingContext) =>
   isUnloaded(prescription, context.loading)
     ? formatScheme(prescription)
-    : load(topWeightOf(prescription, context), context);
+    : load(topWeightOf(inOwnUnit(prescription, context), context), context);
+
+/** The offer moves a max that is never lifted itself, so it is the max that has to be named. */
+export const movesMax = ({ before, plan, kind }: LiftOffer) =>
+  kind === 'fitMax' || (!liftsItsBase(plan) && !isSameWeight(before.baseKg, plan.baseKg));
+
+/** A max that came from a percentage has decimals that nobody needs. */
+export const maxOf = (prescription: Prescription, context: WordingContext) =>
+  formatWeight(prescription.baseKg, context.unit, 1);
 
 /** The same for a button, which has no room for the unit. */
 export function shortWork(prescription: Prescription, context: WordingContext) {
   const isPlain = context.loading === 'external' && prescription.baseKg > 0;
   return isPlain
-    ? formatAmount(topWeightOf(prescription, context), context.unit)
+    ? formatAmount(topWeightOf(inOwnUnit(prescription, context), context), context.unit)
     : work(prescription, context);
 }
 

@@ -1,10 +1,11 @@
+import { MUSCLE_LABELS } from '../../catalog/labels';
 import { isSameWeight } from '../../loads/units';
 import { directionOf } from '../../prescription/difficulty';
 import { isStraight, leastRepsOf, mapTargets, setCountOf } from '../../prescription/scheme';
 import type { Prescription } from '../../schema/prescription';
 import { formatClock, formatShortDate } from '../../wording/dates';
 import { formatSet, formatSets } from '../../wording/loads';
-import { countOf } from '../../wording/numbers';
+import { countOf, listOf } from '../../wording/numbers';
 import { formatScheme, formatTarget } from '../../wording/schemes';
 import type { Reason, ReducedDay } from '../reason';
 import { load, percentChance, sentenceCase, work, type WordingContext } from './phrases';
@@ -107,6 +108,26 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'reducedDay':
       return `${REDUCED_DAY_NAMES[reason.day]}, plan unchanged`;
 
+    case 'openSet':
+      return `${formatSet(reason.set, context.unit, context.loading)} on the open set`;
+    case 'openSetShort':
+      return `${reason.reps} of ${reason.of}+ reps in week ${reason.week + 1}`;
+    case 'cycleMade':
+      return 'No open set missed this cycle';
+    case 'lastStageMissed':
+      return 'The last stage was missed';
+    case 'topSet':
+      return `Top set ${formatSet(reason.set, context.unit, context.loading)}${reason.rpe ? ` at RPE ${reason.rpe}` : ''}`;
+    case 'muscleHeld':
+      return `${MUSCLE_LABELS[reason.muscle]} held, so one more set`;
+    case 'blockEnds':
+      return 'Sets start again with the next block';
+    case 'deloadWeek':
+      return 'Deload week';
+    case 'attempts':
+      return `Odds of ${listOf(reason.chances.map(percentChance))}`;
+    case 'outrun':
+      return `${formatSet(reason.set, context.unit, context.loading)}${reason.week === undefined ? '' : ` in week ${reason.week + 1}`} may fail`;
     case 'lowChance':
       return lowChance(reason, context);
     case 'bigStep':

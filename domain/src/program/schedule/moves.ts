@@ -20,7 +20,9 @@ export function skipWorkout(logbook: Logbook, skipped: ScheduledWorkout, moment:
 
 /** Starts a week from its first workout: the same one to repeat it, or any other. */
 export function goToWeek(logbook: Logbook, week: number, { date, at }: Moment): Change[] {
-  const round = { ...placeOn(logbook, date).round, week };
+  const { round: now } = placeOn(logbook, date);
+  // Going back to the first week from a later one begins the next cycle.
+  const round = { ...now, week, cycle: now.cycle + Number(week === 0 && now.week > 0) };
   return [{ type: 'programMove', id: `week.${at}`, date, at, round }];
 }
 
