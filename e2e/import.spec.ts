@@ -102,3 +102,30 @@ test('a backup takes the place of onboarding in a new account', async ({ page, w
   await button(other, 'Restore').click();
   await expect(other.getByRole('heading', { name: 'Legs' })).toBeVisible();
 });
+
+test('an imported exercise is renamed, and then merged with its history', async ({
+  page,
+  world,
+}) => {
+  await world.begin(profile());
+  await openImport(page);
+  await chooseFile(page, sampleLog('hevy-whole'));
+  await button(page, 'Review exercises').click();
+  await expect(page.getByText(/Its loads do not fit Overhead dumbbell extension/)).toBeVisible();
+  await button(page, 'Import 3 sessions').click();
+  await expect(page.getByText('3 sessions, added 4 Jan')).toBeVisible();
+
+  await page.goto('/settings/exercises');
+  await page.getByRole('button', { name: /^Seated Triceps Press/ }).click();
+  await button(page, 'Edit').click();
+  await page.getByLabel('Name').fill('Seated dips');
+  await button(page, 'Save').click();
+  await page.getByRole('button', { name: /^Seated dips/ }).click();
+  await button(page, 'Merge into another exercise').click();
+  await page.getByTestId('exercise').filter({ hasText: 'Machine dip' }).click();
+  await button(page, 'Merge').click();
+  await expect(page.getByText('None yet')).toBeVisible();
+  await expect
+    .poll(async () => (await world.logbook()).history.byExercise.has('machine-dip'))
+    .toBe(true);
+});

@@ -6,7 +6,7 @@ import type { Unit } from '../schema/athlete';
 import { MAX_REPS, MAX_SET_METERS, MAX_SET_SEC, MAX_WEIGHT_KG } from '../schema/fields';
 import type { SetKind } from '../schema/session';
 import { rowAligner } from './align';
-import { lengthUnitOf, presumedMeters, setSecondsOf } from './amounts';
+import { distanceOf, lengthUnitOf, presumedMeters, setSecondsOf } from './amounts';
 import { amountOf, labelOf, nameOf, numberOf, onceEach, unitOf } from './cells';
 import { stampOf, type Stamp } from './dates';
 import { repsLeftAt } from './effort';
@@ -116,9 +116,10 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
   }
 
   function metersIn(row: Row, seconds: number) {
-    const distance = read.number(cellAt(row, columns.distance));
-    if (!distance) return distance;
-    const unit = read.lengthUnit(cellAt(row, columns.distanceUnit)) ?? fileLengthUnit;
+    const cell = cellAt(row, columns.distance);
+    if (read.number(cell) === 0) return 0;
+    const columnUnit = read.lengthUnit(cellAt(row, columns.distanceUnit)) ?? fileLengthUnit;
+    const { distance, unit } = distanceOf(cell, columnUnit);
     return roundTo(unit ? distance * unit : presumedMeters(distance, seconds, fileUnit), 1);
   }
 
@@ -135,7 +136,8 @@ export function logRowReader(table: Table<Layout>, options: RowOptions) {
   function setIn(row: Row, name: string): Pick<ReadRow, 'set' | 'aside'> | Question {
     const mark = read.mark(cellAt(row, columns.setType ?? columns.order));
     const reps = read.number(cellAt(row, columns.reps));
-    if (mark.isNoSet || (mark.isUnknownWord && !reps))
+    // Strong translates `Rest Timer`, which stands in place of a set's number.
+    if (mark.isNoSet || (mark.isUnknownWord && !reps && columns.setType === undefined))
       return cellAt(row, columns.notes).trim() ? {} : { set: 'notASet' };
     if (!(reps >= 0)) return { set: 'badNumber' };
     if (reps > MAX_REPS) return { set: 'tooManyReps' };

@@ -64,9 +64,11 @@ function openUnpackedBackup(bytes: Uint8Array): FileContents {
 
 /** Throws `UnreadableFile`. */
 export async function openFile(file: ImportFile): Promise<FileContents> {
-  const limit = BACKUP_FILE.test(file.name) ? 'backupMegabytes' : 'csvMegabytes';
-  checkLimit(limit, file.size / MEGABYTE);
+  const isNamedBackup = BACKUP_FILE.test(file.name);
+  checkLimit(isNamedBackup ? 'backupMegabytes' : 'csvMegabytes', file.size / MEGABYTE);
   const bytes = await file.bytes();
   if (isZip(bytes)) return openZip(bytes);
-  return isBackupText(bytes) ? openUnpackedBackup(bytes) : { texts: [textOf(bytes)] };
+  return isNamedBackup || isBackupText(bytes)
+    ? openUnpackedBackup(bytes)
+    : { texts: [textOf(bytes)] };
 }

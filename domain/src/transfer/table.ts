@@ -106,7 +106,10 @@ export function readTable<Layout>(
   const candidates = DELIMITERS.flatMap((delimiter) => {
     const rows = rowsByLine(top, delimiter, 1);
     const found = recognize(rows);
-    const misfits = rows.filter(({ cells }) => cells.length !== found?.header.cells.length);
+    const misfits = rows.filter(
+      ({ cells }) =>
+        cells.length !== found?.header.cells.length || cells.some((cell) => cell.includes('"')),
+    );
     return found ? { ...found, delimiter, misfits: misfits.length } : [];
   });
   const best = maxBy(candidates, ({ misfits }) => -misfits);

@@ -86,10 +86,17 @@ describe('an import', () => {
     ['Date,Exercise,lb,Reps,Distance,Seconds', '0,0,1,600', '600s/1609.3m'],
     ['Date,Exercise,kg,Reps,Distance,Seconds', '0,0,1,1:30', '90s/1000m'],
     ['Date,Exercise,kg,Reps,Distance,Seconds', '0,0,500,110', '110s/500m'],
+    ['Date,Exercise,kg,Reps,Distance (meters),Seconds', ',,"5,000",1.620', '1620s/5000m'],
+    ['Date,Exercise,lb,Reps,Distance,Seconds', ',,1.2km,6m 30s', '390s/1200m'],
     ['Date,Exercise,kg,Reps,Time', '50,8,18:05', '50x8'],
   ])('reads %s with %s', (header, cells, set) =>
     expect(setsIn(`${header}\n2026-01-05,Run,${cells}`, { unit: undefined })).toEqual([set]),
   );
+
+  it('reads the same with a space after the commas that no quote follows', () => {
+    const spaced = HEVY.replace(/,(?![" ])/g, ', ');
+    expect(readingOf(spaced)).toEqual(readingOf(HEVY));
+  });
 
   it('keeps as a note what has no other place, and tells where it cuts one', () => {
     const rows = [

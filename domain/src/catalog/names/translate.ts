@@ -13,7 +13,7 @@ const LANGUAGES = [TURKISH, SPANISH, ITALIAN, GERMAN, FRENCH, PORTUGUESE];
 const LONGEST_PHRASE = 4;
 
 const LINKING_WORDS = new Set(
-  'a ai al alla am an au auf aux avec c com con d da das de dei del dem der des di do du el em en im in l la le les mit na nas no nos para por su sur vers von zur'.split(
+  'a ai al alla am an au auf aux avec c com con d da das de dei del della dem der des di do du el em en im in l la le les mit na nas no nos o os para por su sur vers von zur'.split(
     ' ',
   ),
 );

@@ -23,7 +23,7 @@ const SPELLINGS: readonly (readonly [RegExp, string])[] = [
   [/\bdeclined\b/g, 'decline'],
   [/\b(bi|tri)\b/g, '$1cep'],
   [/\bbentover\b/g, 'bent over'],
-  [/\bskullie\b/g, 'skullcrusher'],
+  [/\b(skullie|nose ?breaker)\b/g, 'skullcrusher'],
   [/\bpeck\b/g, 'pec'],
   [/\bpec dec\b|\bpecdeck\b/g, 'pec deck'],
   [/\b(bb|barbel)\b/g, 'barbell'],

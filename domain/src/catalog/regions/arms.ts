@@ -138,7 +138,7 @@ export const ARMS = [
     'close-grip-push-up': ['Close-grip push-up', 'bodyweight', 0],
   }),
   ...family('wrist', ['forearms'], {
-    'wrist-curl': ['Dumbbell wrist curl', 'dumbbell', 24, 'Palms-up DB wrist curl'],
+    'wrist-curl': ['Dumbbell wrist curl', 'dumbbell', 24, 'Palms-up wrist curl'],
     'barbell-wrist-curl': ['Barbell wrist curl', 'barbell', 52, 'Palms-up barbell wrist curl'],
     'reverse-wrist-curl': [
       'Reverse dumbbell wrist curl',

@@ -98,7 +98,7 @@ export const BACK = [
       'Lat pushdown',
       'Stiff-arm pulldown',
     ],
-    'dumbbell-pullover': ['Dumbbell pullover', 'dumbbell', 36],
+    'dumbbell-pullover': ['Dumbbell pullover', 'dumbbell', 36, 'Pullover'],
     'machine-pullover': ['Machine pullover', 'machine', 75],
   }),
   ...family('shrug', ['traps', 'forearms'], {

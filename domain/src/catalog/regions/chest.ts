@@ -3,7 +3,13 @@ import { family } from '../family';
 export const CHEST = [
   ...family('horizontalPush', ['chest', 'triceps', 'shoulders'], {
     'bench-press': ['Bench press', 'barbell', 105, 'Bench', 'BP', 'Barbell chest press'],
-    'dumbbell-bench-press': ['Dumbbell bench press', 'dumbbell', 42, 'Dumbbell chest press'],
+    'dumbbell-bench-press': [
+      'Dumbbell bench press',
+      'dumbbell',
+      42,
+      'Dumbbell chest press',
+      'Flat DB press',
+    ],
     'incline-bench-press': ['Incline bench press', 'barbell', 88, 'Incline barbell press'],
     'incline-dumbbell-press': ['Incline dumbbell press', 'dumbbell', 37, 'Incline DB bench press'],
     'machine-chest-press': ['Machine chest press', 'machine', 95, 'Machine bench press'],

@@ -12,7 +12,7 @@ export const CONDITIONING = [
       'l-sit': ['L-sit', 'bodyweight', 0, 'L-sit hold'],
     }),
     ...family('other', ['forearms', 'back'], {
-      'dead-hang': ['Dead hang', 'bodyweight', 0, 'Bar hang'],
+      'dead-hang': ['Dead hang', 'bodyweight', 0, 'Deadhang', 'Bar hang'],
       'flexed-arm-hang': ['Flexed-arm hang', 'bodyweight', 0],
     }),
     ...family('other', ['forearms'], { 'plate-pinch': ['Plate pinch', 'other', 16] }),

@@ -3,9 +3,9 @@ import { family } from '../family';
 export const CORE = family('trunk', ['core'], {
   'cable-crunch': ['Cable crunch', 'cable', 62, 'Kneeling cable crunch'],
   'hanging-leg-raise': ['Hanging leg raise', 'bodyweight', 0],
-  'hanging-knee-raise': ['Hanging knee raise', 'bodyweight', 0],
+  'hanging-knee-raise': ['Hanging knee raise', 'bodyweight', 0, 'Hanging knee-up'],
   'machine-crunch': ['Machine crunch', 'machine', 75, 'Ab crunch machine'],
-  'ab-wheel': ['Ab wheel', 'other', 0, 'Ab wheel rollout', 'Ab rollout'],
+  'ab-wheel': ['Ab wheel', 'other', 0, 'Ab wheel rollout', 'Ab rollout', 'Ab roller'],
   'lying-leg-raise': ['Lying leg raise', 'bodyweight', 0, 'Flat leg raise'],
   'captains-chair-knee-raise': [
     'Captain’s chair knee raise',

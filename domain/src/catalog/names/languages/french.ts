@@ -95,4 +95,11 @@ export const FRENCH = {
   swimming: 'natation',
   'jump rope': 'corde sauter',
   stretching: 'etirements',
+  'cross-body hammer curl': 'curl marteau oblique',
+  'palms up': 'paumes haut',
+  'good morning': 'flexion buste avant',
+  diamond: 'diamant',
+  'stair climber': 'escaliers',
+  'clean and jerk': 'epaule jete',
+  'plate front raise': 'elevation disque frontale',
 };

@@ -75,4 +75,6 @@ export const ITALIAN = {
   elliptical: 'ellittica',
   'rowing machine': 'vogatore',
   swimming: 'nuoto',
+  chest: 'petto',
+  'jump rope': 'salto corda',
 };

@@ -43,7 +43,7 @@ export const PORTUGUESE = {
   'chest dip': 'peito paralela',
   'triceps dip': 'triceps paralela',
   'bench dip': 'triceps banco, mergulho banco, fundos banco',
-  'shoulder press': 'desenvolvimento, desenvolvimento ombros, prensa ombros',
+  'shoulder press': 'desenvolvimento, desenvolvimento ombros, prensa ombros, press ombros',
   'overhead press': 'desenvolvimento militar',
   'arnold press': 'desenvolvimento arnold',
   'lateral raise': 'elevacao lateral, elevacoes laterais',
@@ -127,4 +127,9 @@ export const PORTUGUESE = {
   swimming: 'natacao',
   'jump rope': 'pular corda',
   stretching: 'alongamento',
+  'plate loaded': 'maquina placas',
+  'stiff leg': 'pernas esticadas',
+  low: 'baixo',
+  'straight arm': 'braco reto',
+  'reverse hyper': 'hiperextensao reversa',
 };
