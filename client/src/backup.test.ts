@@ -1,14 +1,15 @@
+import JSZip from 'jszip';
+import { describe, expect, it } from 'vitest';
 import { findRecord } from '@tracker/domain/logbook/find';
 import { workoutIdOn, workoutsOf } from '@tracker/domain/logbook/plan';
 import { unitOf } from '@tracker/domain/logbook/settings';
+import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
 import { removalOf } from '@tracker/domain/schema/records';
 import { deleteSession } from '@tracker/domain/session/ending';
 import { entitlementOf, sessionsLeft } from '@tracker/domain/tiers';
 import { backupArchive } from '@tracker/domain/transfer/backup';
 import { openFile } from '@tracker/domain/transfer/open-file';
 import { restorationOf } from '@tracker/domain/transfer/restore';
-import JSZip from 'jszip';
-import { describe, expect, it } from 'vitest';
 import {
   display,
   planned,
@@ -79,14 +80,8 @@ describe('a backup', () => {
 
   it('takes the place of what onboarding made, the day’s weigh-in included', async () => {
     const { old, fresh } = await accounts();
-    const generated = workout('Generated', [planned('deadlift', { workoutId: 'first' })]);
-    await fresh.save(
-      profile(),
-      display(),
-      generated,
-      schedule(TODAY, { 0: 'first' }),
-      weighIn(TODAY, 80),
-    );
+    const answers = { ...profile(), weightKg: 80, unit: 'kg' };
+    await fresh.save(completeOnboarding(fresh.logbook, answers, { at: NOW, date: TODAY }));
     const backup = await backupOf(old);
     expect(planOf(fresh, backup).hasMovedOn).toBe(false);
     await restore(fresh, backup);
@@ -104,6 +99,7 @@ describe('a backup', () => {
     await old.save(
       deleteSession(first),
       corrected,
+      weighIn(TODAY, 81),
       trained(TODAY),
       removalOf({ type: 'food', id: 'mine' }),
     );
@@ -112,6 +108,7 @@ describe('a backup', () => {
     await restore(old, backup);
     const repsOf = ({ performances }) => performances[0].sets.map(({ reps }) => reps).join();
     expect(old.logbook.history.sessions.map(repsOf)).toEqual(['5,5', '4,5', '5,5']);
+    expect(old.logbook.tables.weighIn.get(TODAY).weightKg).toBe(81);
     expect(findRecord(old.logbook, { type: 'food', id: 'mine' }).name).toBe('Skyr');
   });
 

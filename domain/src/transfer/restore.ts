@@ -51,9 +51,8 @@ function isNews(saved: SyncRecord, held: SyncRecord | undefined) {
   if (!held) return true;
   if (isTombstone(saved)) return isTombstone(held) && !usedFreeSession(held);
   if (isTombstone(held)) return true;
-  // A weigh-in's id is its date, so one that differs may be another, such as the one from onboarding.
-  const isOutdated = saved.updatedAt <= held.updatedAt && saved.type !== 'weighIn';
-  return (isSetup(saved) || !isOutdated) && !isSame(saved, held);
+  // What onboarding wrote, such as the day's weigh-in, bears a stamp from before any backup.
+  return (isSetup(saved) || saved.updatedAt > held.updatedAt) && !isSame(saved, held);
 }
 
 export interface Restoration {

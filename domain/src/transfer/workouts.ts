@@ -1,12 +1,12 @@
 import { MINUTE_MS } from '../calendar';
-import { groupBy } from '../collections';
+import { groupBy, lastOf } from '../collections';
 import { isCountedInReps } from '../logbook/sets';
 import { MAX_SESSION_ENTRIES, type SessionEntry, type SetLog } from '../schema/session';
 import { nameOf, secondsOf } from './cells';
 import { instantOf, minutesBetween, stampOf } from './dates';
 import type { Columns } from './layouts';
 import type { LoggedSet, ReadRow } from './log-rows';
-import { noteOf, noteWriter, type NoteParts } from './notes';
+import { noteOf, noteWriter, type NotePart } from './notes';
 import type { DateOrder, FoundSession, SkippedRow } from './reading';
 import { repeatsIn } from './repeats';
 import { cellAt } from './table';
@@ -24,8 +24,7 @@ export interface Workout {
   startedAt: number;
   endedAt: number | null;
   sets: LoggedSet[];
-  /** By exercise name, in lower case. Most workouts have none. */
-  notes?: Map<string, NoteParts>;
+  notes: NotePart[];
 }
 
 export function workoutBegunBy(
@@ -43,16 +42,20 @@ export function workoutBegunBy(
     startedAt,
     endedAt: hasEnd ? startedAt + Math.round(minutes * MINUTE_MS) : null,
     sets: [],
+    notes: [],
   };
 }
 
 /** Hevy repeats a note in every row, Strong writes it once, and FitNotes has one for each set. */
-function addNote(workout: Workout, about: string, cell: string | undefined, line: number) {
+function addNote({ notes }: Workout, name: string, cell: string | undefined, line: number) {
   const text = cell && noteOf(cell);
   if (!text) return;
-  const notes = (workout.notes ??= new Map<string, NoteParts>());
-  const parts = notes.get(about.toLowerCase()) ?? new Map<string, number>();
-  if (!parts.has(text)) notes.set(about.toLowerCase(), parts.set(text, line));
+  const about = name.toLowerCase();
+  // The workout's own note is its first, and an exercise's repeats in the rows that follow.
+  const isRepeat = [notes[0], lastOf(notes)].some(
+    (one) => one?.text === text && one.about === about,
+  );
+  if (!isRepeat) notes.push({ about, text, line });
 }
 
 export function addRow(workout: Workout, { row, exercise, set, aside }: ReadRow, columns: Columns) {
@@ -106,7 +109,7 @@ function blocksOf(sets: readonly LoggedSet[], exerciseIdOf: (set: LoggedSet) => 
 /** A workout as records. What it has to leave out goes to `skipped`. */
 export function sessionOf(
   id: string,
-  { sets: written, notes = new Map(), ...workout }: Workout,
+  { sets: written, notes, ...workout }: Workout,
   exerciseIdOf: (set: LoggedSet) => string,
   skipped: SkippedRow[],
 ): FoundSession {
@@ -118,7 +121,7 @@ export function sessionOf(
   );
 
   const write = noteWriter((line) => skipped.push({ line, reason: 'longNote' }));
-  const unplaced = new Map(notes);
+  const unplaced = groupBy(notes, ({ about }) => about);
   // The logbook also shows sets that have no entry, so a longer session loses nothing.
   const entries = blocks
     .slice(0, MAX_SESSION_ENTRIES)
@@ -129,9 +132,9 @@ export function sessionOf(
       return { key, exerciseId, ...(isLinked && { linkedToNext: true }), ...note };
     });
   // A note on an exercise without a set goes with the session's own.
-  const rest = [...unplaced].flatMap(([name, parts]) =>
-    [...parts].map(([text, line]) => [name ? `${name}: ${text}` : text, line] as const),
-  );
+  const rest = [...unplaced.values()]
+    .flat()
+    .map((part) => (part.about ? { ...part, text: `${part.about}: ${part.text}` } : part));
   return {
     session: {
       type: 'session',
@@ -140,7 +143,7 @@ export function sessionOf(
       status: 'completed',
       countsTowardLimit: false,
       importedWhole: true,
-      ...write(new Map(rest)),
+      ...write(rest),
       entries,
     },
     sets: blocks.flatMap((block) => block.own.map((set, place) => setLogOf(set, id, block, place))),
