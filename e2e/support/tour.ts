@@ -82,6 +82,7 @@ export const TOURS = {
     for (const name of [
       'Profile',
       'Bar and plates',
+      'Custom exercises',
       'Reminder',
       'Sync',
       'Import history',

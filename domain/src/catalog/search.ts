@@ -49,27 +49,33 @@ const bothSpellings = (text: string) => [plainWordsOf(text), wordsOf(text)];
 /** With a space around each, so that one `includes` finds a word or how it begins. */
 const phraseOf = (words: readonly string[]) => ` ${words.join(' ')} `;
 
+const labelPhrases = new Map<string, string>();
+
+/** A few dozen labels describe all the exercises, so each is read once. */
+function labelPhraseOf(label = '') {
+  const phrase = labelPhrases.get(label) ?? phraseOf(bothSpellings(label).flat());
+  labelPhrases.set(label, phrase);
+  return phrase;
+}
+
 const vocabularyOf = memoize((exercise: Exercise) => {
   const { name, aliases, muscle, equipment, pattern } = exercise;
-  const titles = [name, ...aliases].flatMap(bothSpellings);
-  const kind = [MUSCLE_LABELS[muscle], MUSCLE_NICKNAMES[muscle] ?? '', EQUIPMENT_LABELS[equipment]];
+  const spellings = [name, ...aliases].flatMap(bothSpellings);
+  const titles = new Map(spellings.map((words) => [phraseOf(words), words.length]));
+  const labels = [MUSCLE_LABELS[muscle], MUSCLE_NICKNAMES[muscle], EQUIPMENT_LABELS[equipment]];
+  const kind = [...labels, pattern === 'cardio' ? pattern : ''].map(labelPhraseOf).join('');
+  const incidental = phraseOf(incidentalWordsOf(exercise));
   return {
-    titles: [...new Map(titles.map((words) => [phraseOf(words), words.length]))],
-    kind: phraseOf([...kind, pattern === 'cardio' ? pattern : ''].flatMap(bothSpellings).flat()),
-    incidental: phraseOf(incidentalWordsOf(exercise)),
+    titles: [...titles],
+    kind,
+    incidental,
+    all: [...titles.keys(), kind, incidental].join(''),
   };
 });
 
-const knownWordsIn = memoize((exercises: readonly Exercise[]) => {
-  const phrases = exercises
-    .map(vocabularyOf)
-    .flatMap(({ titles, kind, incidental }) => [
-      ...titles.map(([title]) => title),
-      kind,
-      incidental,
-    ]);
-  return [...new Set(phrases.join('').split(' '))];
-});
+const knownWordsIn = memoize((exercises: readonly Exercise[]) => [
+  ...new Set(exercises.flatMap((exercise) => vocabularyOf(exercise).all.split(' '))),
+]);
 
 /** How well the words describe an exercise by its best title, and how many of them do not. */
 function fitOf(exercise: Exercise, words: readonly string[]) {
@@ -114,19 +120,27 @@ function scoresFor(text: string, exercises: readonly Exercise[]) {
   ];
   const match = matchExercise(text) ?? matchExercise(mended);
 
-  const fits = exercises.flatMap((exercise) =>
-    readings.flatMap((words) => {
-      const { strays, score } =
-        exercise === match ? { strays: 0, score: 1 + WEIGHT.match } : fitOf(exercise, words);
-      return strays <= words.length / 2 ? { exercise, strays, score } : [];
-    }),
-  );
+  const fits = readings.flatMap((words) => {
+    const beginnings = words.map((word) => ` ${word}`);
+    const mayFit = (exercise: Exercise) => {
+      const { all } = vocabularyOf(exercise);
+      return beginnings.some((beginning) => all.includes(beginning));
+    };
+    return exercises
+      .filter(mayFit)
+      .map((exercise) => ({ exercise, ...fitOf(exercise, words) }))
+      .filter(({ strays }) => strays <= words.length / 2);
+  });
+  if (match) fits.push({ exercise: match, strays: 0, score: 1 + WEIGHT.match });
   const fewest = Math.min(...fits.map(({ strays }) => strays));
   const scores = new Map<Exercise, number>();
   for (const { exercise, strays, score } of fits)
     if (strays === fewest) scores.set(exercise, Math.max(score, scores.get(exercise) ?? 0));
   return scores;
 }
+
+/** Reads the catalogue's names, which the first key would otherwise wait for. */
+export const prepareSearch = () => void scoresFor('squat', CATALOG);
 
 /**
  * First the exercise that an import would take the text for. The rest follow by how well they fit,

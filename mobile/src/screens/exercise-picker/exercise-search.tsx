@@ -1,11 +1,12 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { searchExercises, type ExerciseQuery } from '@tracker/domain/catalog/search';
-import type { Exercise } from '@tracker/domain/schema/exercise';
-import { useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { prepareSearch, searchExercises, type ExerciseQuery } from '@tracker/domain/catalog/search';
+import type { Exercise } from '@tracker/domain/schema/exercise';
 import { TextField } from '@/components/forms/text-field';
 import { Empty } from '@/components/layout/empty';
 import { Separator } from '@/components/layout/surface';
+import { afterPaint } from '@/services/after-paint';
 import { useLogbookSelector, useReadLogbook } from '@/state/logbook';
 import { space } from '@/theme/tokens';
 import { ExerciseRow } from './exercise-row';
@@ -39,6 +40,7 @@ export function ExerciseSearch({
   const logbook = { ...opened, tables: { ...opened.tables, exercise } };
   const [query, setQuery] = useState<ExerciseQuery>({ text: '' });
   const found = searchExercises(logbook, query, suggested);
+  useEffect(() => void afterPaint().then(prepareSearch), []);
   const list = useRef<FlashListRef<Exercise>>(null);
   const refine = (change: Partial<ExerciseQuery>) => {
     list.current?.scrollToOffset({ offset: 0, animated: false });

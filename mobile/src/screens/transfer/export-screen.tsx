@@ -3,7 +3,7 @@ import { heldRecords } from '@tracker/client/held-records';
 import { backupArchive } from '@tracker/domain/transfer/backup';
 import { exportArchive, exportCounts } from '@tracker/domain/transfer/export';
 import { countOf } from '@tracker/domain/wording/numbers';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';

@@ -3,7 +3,6 @@ import { skippedByReason, summaryOf } from '@tracker/domain/transfer/summary';
 import { formatFullDate, wordSkipped } from '@tracker/domain/transfer/wording';
 import { formatWeight } from '@tracker/domain/wording/loads';
 import { countOf, formatNumber } from '@tracker/domain/wording/numbers';
-import { useMemo } from 'react';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
 import { Surface } from '@/components/layout/surface';

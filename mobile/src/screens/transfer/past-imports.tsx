@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import type { ImportBatch } from '@tracker/domain/schema/import-batch';
 import { standingImports } from '@tracker/domain/transfer/undo';
 import { wordContents } from '@tracker/domain/transfer/wording';

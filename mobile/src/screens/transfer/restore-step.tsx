@@ -3,7 +3,7 @@ import type { Backup } from '@tracker/domain/transfer/backup';
 import { restorationOf } from '@tracker/domain/transfer/restore';
 import { countsIn, formatFullDate, wordLines } from '@tracker/domain/transfer/wording';
 import { countOf, formatNumber } from '@tracker/domain/wording/numbers';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { SwitchRow } from '@/components/controls/switch-row';
 import { Row } from '@/components/layout/row';

@@ -6,7 +6,7 @@ import type { Reading } from '@tracker/domain/transfer/reading';
 import { isEmpty } from '@tracker/domain/transfer/summary';
 import { SOURCE_LABELS, wordRivals } from '@tracker/domain/transfer/wording';
 import { countOf } from '@tracker/domain/wording/numbers';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { SwitchRow } from '@/components/controls/switch-row';
 import { Surface } from '@/components/layout/surface';
