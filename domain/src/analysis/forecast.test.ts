@@ -1,8 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { prescribed } from '../../test/builders';
 import { liftLog, weekNumber, type LiftedDay } from '../../test/lift-history';
 import { LOADINGS } from '../schema/exercise';
-import { forecastOf } from './forecast';
+import { forecastNextSet, forecastOf } from './forecast';
+import { lastDays } from './lift-log';
+import { chanceOfEverySet } from './odds';
 
 const fives = (kg: number, more = {}): LiftedDay => ({ kg, reps: [5, 5, 5], target: 5, ...more });
 const RISING = [fives(95), fives(97.5), fives(100)];
@@ -92,6 +95,68 @@ describe('forecast', () => {
 
   it('expects less after a long break', () => {
     expect(chance(RISING, 105, 5, { date: weekNumber(30) })).toBeLessThan(chance(RISING, 105, 5));
+  });
+});
+
+describe('the next set', () => {
+  const set = (weightKg, reps, more = {}) => ({ weightKg, reps, restSec: 150, ...more });
+  const next = (days, today, weightKg, query = {}) =>
+    forecastNextSet(liftLog(days), { today, weightKg, ...query });
+  const PLANNED = { targetReps: 5 };
+
+  it('fades as this athlete’s sets have faded', () => {
+    const fading = Array(3).fill({ kg: 60, reps: [12, 9, 7] });
+    const steady = Array(3).fill({ kg: 60, reps: [12, 12, 12] });
+    expect(next(fading, [set(60, 13)], 60).reps).toBe(10);
+    expect(next(steady, [set(60, 13)], 60).reps).toBe(13);
+  });
+
+  it('expects no more after a set that fell short, and the target again at a lighter weight', () => {
+    const today = [set(102.5, 3, PLANNED)];
+    expect(next(RISING, today, 102.5, PLANNED).reps).toBe(3);
+    expect(next(RISING, today, 92.5, PLANNED).reps).toBe(5);
+  });
+
+  it('gives better odds after more rest, and with more reps left', () => {
+    const odds = (repsLeft, restSec) =>
+      next(RISING, [set(102.5, 5, { ...PLANNED, repsLeft })], 102.5, {
+        ...PLANNED,
+        restSec,
+      }).chanceOf(6);
+    expect(odds(1, 300)).toBeGreaterThan(odds(1, 60));
+    expect(odds(3, 150)).toBeGreaterThan(odds(0, 150));
+  });
+
+  it('says what is in hand once a set was rated, and carries that to a heavier weight', () => {
+    const strong = next(RISING, [set(100, 5, { ...PLANNED, repsLeft: 3 })], 105, PLANNED);
+    expect(strong).toMatchObject({ reps: 5, inHand: { weightKg: 100, reps: 7.4 } });
+    expect(next(RISING, [set(100, 5, PLANNED)], 100, PLANNED).inHand).toBeUndefined();
+  });
+
+  it('goes by earlier days on the way up to the top set', () => {
+    expect(next(RISING, [set(70, 5, PLANNED)], 102.5, PLANNED).chanceOf(5)).toBe(
+      chance(RISING, 102.5, 5),
+    );
+  });
+});
+
+describe('the chance of every set', () => {
+  const oddsAfter = (days, weightKg) => {
+    const log = liftLog(days);
+    return chanceOfEverySet(lastDays(log, 9), prescribed({ weightKg }), log.setup);
+  };
+
+  it('falls with each recent miss', () => {
+    const miss = fives(100, { reps: [5, 5, 4] });
+    const odds = [RISING, [fives(97.5), miss, fives(100)], [miss, miss, fives(100)]].map((days) =>
+      Math.round(10 * oddsAfter(days, 102.5)),
+    );
+    expect(odds).toEqual([9, 5, 1]);
+  });
+
+  it('is poor for a leap, and for a step after a set with nothing left', () => {
+    expect(oddsAfter(RISING, 120)).toBeLessThan(0.02);
+    expect(oddsAfter([...RISING, fives(102.5, { repsLeft: 0 })], 107.5)).toBeLessThan(0.35);
   });
 });
 

@@ -1,10 +1,16 @@
 import { dayNumber, type LocalDate } from '../calendar';
-import { loadOf } from '../loads/lift-load';
-import { MAX_REPS } from '../schema/fields';
-import { limitsAfter } from './forecast/limits';
+import { lastOf } from '../collections';
+import { isHarderLoad, loadOf, type Lifted } from '../loads/lift-load';
+import { isCountedInReps } from '../logbook/sets';
+import type { SetLog } from '../schema/session';
+import { inHandAfter, LATER_SET_MODEL, laterSetOdds } from './forecast/later-sets';
+import { limitsAfter, OPEN_ENDED } from './forecast/limits';
+import { outcomeOf, type Forecast } from './forecast/outcome';
 import { topSetsBefore, type TopSets } from './forecast/top-sets';
-import { FITTED_MODEL, oddsByVote, type Odds } from './forecast/votes';
+import { FITTED_MODEL, oddsByVote } from './forecast/votes';
 import type { LiftLog } from './lift-log';
+
+export type { Forecast };
 
 export interface ForecastQuery {
   /** The log's own, unless given. Only earlier days are read. */
@@ -14,18 +20,7 @@ export interface ForecastQuery {
   targetReps?: number;
 }
 
-/** What to expect of the first set at a weight. */
-export interface Forecast {
-  reps: number;
-  /** Whole reps, both included, that hold about 80% of outcomes. */
-  low: number;
-  high: number;
-  /** The chance of at least `reps`, for an athlete who goes for them. */
-  chanceOf(reps: number): number;
-}
-
 const MIN_DAYS = 3;
-const RANGE_SHARE = 0.8;
 /** Beyond this share of a load, that load tells nothing. */
 const REACH = 0.5;
 
@@ -50,43 +45,45 @@ export function oddsOf(log: LiftLog, query: ForecastQuery, model = FITTED_MODEL)
   return { chanceOf, lastReps: last.first.reps };
 }
 
-/** The most reps that are at least as likely as not. */
-function medianOf(odds: Odds, guess: number) {
-  let reps = guess;
-  while (odds(reps) < 0.5) reps--;
-  while (odds(reps + 1) >= 0.5) reps++;
-  return reps;
-}
-
-/** Widens from the median towards the likelier side for as long as that comes closer to 80%. */
-function rangeAround(odds: Odds, median: number) {
-  const within = (low: number, high: number) => odds(low) - odds(high + 1);
-  let [low, high] = [median, median];
-  let held = within(low, high);
-  for (;;) {
-    const [withLower, withHigher] = [within(low - 1, high), within(low, high + 1)];
-    const wider = Math.max(withLower, withHigher);
-    if (wider <= held || wider - RANGE_SHARE >= RANGE_SHARE - held) return { low, high };
-    if (withLower >= withHigher) low--;
-    else high++;
-    held = wider;
-  }
-}
-
-/** Nothing with fewer than three full days, or for a load far from all that were lifted lately. */
-export function forecastOf(
-  log: LiftLog,
-  query: ForecastQuery,
-  model = FITTED_MODEL,
-): Forecast | undefined {
+/** For the day's top set. Nothing with fewer than three days, or for a load far from all of them. */
+export function forecastOf(log: LiftLog, query: ForecastQuery, model = FITTED_MODEL) {
   const odds = oddsOf(log, query, model);
-  if (!odds) return undefined;
-  const { chanceOf, lastReps } = odds;
-  const aim = query.targetReps ?? lastReps;
-  const known: number[] = [];
-  const outcome: Odds = (reps) =>
-    reps > (query.targetReps ?? MAX_REPS) ? 0 : (known[reps + 1] ??= chanceOf(reps, aim));
+  return odds && outcomeOf(odds.chanceOf, odds.lastReps, query.targetReps);
+}
 
-  const reps = medianOf(outcome, lastReps);
-  return { reps, ...rangeAround(outcome, reps), chanceOf: (count) => chanceOf(count, count) };
+export interface NextSetQuery extends ForecastQuery {
+  /** Today's lifted sets of the exercise, in the order done and without marked warm-ups. */
+  today: readonly SetLog[];
+  /** The rest since the last of them, taken or planned. */
+  restSec?: number;
+}
+
+export interface NextSetForecast extends Forecast {
+  /**
+   * What the athlete has in them for this set, as unrounded reps at the last set's weight. Only once
+   * that set was rated or showed a limit. `weightForReps` turns it into a load for any reps or effort.
+   */
+  inHand?: Lifted;
+}
+
+/** For any set of a session, from the sets before it. Nothing for a hold or a carry. */
+export function forecastNextSet(
+  log: LiftLog,
+  query: NextSetQuery,
+  model = LATER_SET_MODEL,
+): NextSetForecast | undefined {
+  const { today, weightKg, restSec, targetReps } = query;
+  const last = lastOf(today);
+  if (!last) return forecastOf(log, query);
+  if (!isCountedInReps(last)) return undefined;
+  const inHand = inHandAfter(last, restSec);
+  // On the way up, the sets so far say less than earlier days do.
+  const isOnTheWayUp = today.every((set) =>
+    isHarderLoad(weightKg, set.weightKg, log.setup.loading),
+  );
+  if (isOnTheWayUp && (!inHand || last.repsLeft === OPEN_ENDED)) {
+    const top = forecastOf(log, query);
+    if (top || !inHand) return top && { ...top, inHand };
+  }
+  return { ...outcomeOf(laterSetOdds(log, query, last, model), last.reps, targetReps), inHand };
 }

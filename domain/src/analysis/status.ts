@@ -1,6 +1,5 @@
 import { dayNumber } from '../calendar';
 import { groupBy, lastOf, maxBy } from '../collections';
-import { profileOf } from '../logbook/settings';
 import { wasMade } from './judged-day';
 import { fellShort, hasTargets, isTypical, plannedIdOf, type JudgedDay } from './lift-day';
 import { lastDays, type LiftLog } from './lift-log';
@@ -8,10 +7,11 @@ import { hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
 import { plateauIn, type Plateau } from './progress/plateau';
 import { stretchIn, type Stretch } from './progress/stretch';
 import { trendThrough, type Trend } from './progress/trend';
+import { untriedIn, type Untried } from './progress/untried';
 import { missesInARow, stallIn, type Stall } from './stall';
 import { attemptsAmong } from './strength';
 
-export type { Gain, Plateau, Stall, Stretch };
+export type { Gain, Plateau, Stall, Stretch, Untried };
 
 /** Where a lift stands as of a date, with the evidence. Every screen and report gives this answer. */
 export interface Status {
@@ -25,6 +25,8 @@ export interface Status {
   gain?: Gain;
   stall?: Stall;
   plateau?: Plateau;
+  /** In place of a plateau. */
+  untried?: Untried;
 }
 
 const DAYS_READ = 52;
@@ -46,9 +48,9 @@ function meetsEveryGoal(days: readonly JudgedDay[]) {
  * every entry count, or only those of `plannedId`. Trend and plateau are the lift's, from all its days.
  */
 export function statusOf(log: LiftLog, plannedId?: string): Status {
-  const { setup, date, logbook } = log;
+  const { setup, date } = log;
   const today = dayNumber(date);
-  const stretch = stretchIn(lastDays(log, DAYS_READ));
+  const stretch = stretchIn(lastDays(log, DAYS_READ), setup.loading);
   const attempts = attemptsAmong(stretch.days, log);
   const trend = trendThrough(attempts.filter(({ day }) => today - day <= TREND_DAYS));
   const entries = [...groupBy(stretch.days.filter(hasTargets), plannedIdOf)].flatMap(
@@ -59,7 +61,8 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   );
 
   const steps = entries.flatMap((days) => lastStepUp(days, setup.loading) ?? []);
-  const best = !entries.length && attempts.length >= LEAST_DAYS ? lastBest(attempts) : undefined;
+  const best =
+    !entries.length && attempts.length >= LEAST_DAYS ? lastBest(attempts, stretch) : undefined;
   const gain = maxBy(steps, ({ to }) => to.day) ?? best;
   const [stall] = entries.flatMap((days) => stallIn(days, setup) ?? []);
   const known = { stretch, trend, gain };
@@ -73,8 +76,9 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   if (age <= GAIN_DAYS.rising && !isSetBack) return { ...known, kind: 'rising' };
 
   const isMoving = age < GAIN_DAYS.notFlat || (entries.length > 0 && entries.every(meetsEveryGoal));
-  const level = profileOf(logbook)?.level ?? 'intermediate';
-  const plateau = isMoving ? undefined : plateauIn(stretch.days, attempts, date, level);
+  const untried = untriedIn(attempts, setup.loading);
+  if (untried) return { ...known, kind: 'level', untried };
+  const plateau = isMoving ? undefined : plateauIn(log, stretch, attempts);
   if (trend?.direction === 'falling') return { ...known, kind: 'falling', plateau };
   if (plateau) return { ...known, kind: 'stuck', plateau };
   // Planned work shows its own steps, and what a trend adds to them was gained earlier.

@@ -55,7 +55,7 @@ export function attemptsAmong(days: readonly LiftDay[], { setup }: LiftLog) {
  * A range too short to show its own noise takes it from a `longer` one, and then needs two.
  */
 export function trendIn(log: LiftLog, range: DateRange, longer = range) {
-  const attempts = attemptsAmong(stretchIn(daysIn(log, longer)).days, log);
+  const attempts = attemptsAmong(stretchIn(daysIn(log, longer), log.setup.loading).days, log);
   const recent = attempts.filter(({ date }) => date >= range.first);
   return trendThrough(recent, attempts);
 }

@@ -1,7 +1,7 @@
 import { clamp, mean, sum } from '@tracker/domain/arithmetic';
 import { groupBy } from '@tracker/domain/collections';
 import { isHeavierCase, keptReps, type Case } from './cases';
-import type { Prediction } from './predict';
+import type { Prediction } from './top-sets';
 
 interface Scored {
   score: number;
@@ -34,15 +34,23 @@ export function calibrationGap(scored: readonly Scored[]) {
   return scored.length ? sum(gaps) / scored.length : undefined;
 }
 
+/** The mean of the logs' mean absolute errors, in whole reps from 1 to 30. */
+export function errorByLog(guesses: readonly { log: string; reps: number; done: number }[]) {
+  const errors = [...groupBy(guesses, ({ log }) => log).values()].map(
+    (own) =>
+      sum(own.map(({ reps, done }) => Math.abs(clamp(Math.round(reps), 1, 30) - done))) /
+      own.length,
+  );
+  return mean(errors);
+}
+
 const formulaReps = ({ top, previous }: Case) => 30 * (previous.best / top.weightKg - 1);
 
 export function figuresOf(predictions: readonly Prediction[]) {
-  const byLog = [...groupBy(predictions, ({ of }) => of.log).values()];
-  const errorOf = (repsOf: (prediction: Prediction) => number) => {
-    const miss = (one: Prediction) =>
-      Math.abs(clamp(Math.round(repsOf(one)), 1, 30) - one.of.top.reps);
-    return mean(byLog.map((own) => sum(own.map(miss)) / own.length));
-  };
+  const errorOf = (repsOf: (prediction: Prediction) => number) =>
+    errorByLog(
+      predictions.map((one) => ({ log: one.of.log, reps: repsOf(one), done: one.of.top.reps })),
+    );
 
   const heavier = predictions.filter(({ of }) => isHeavierCase(of));
   const scoredBy = (scoreOf: (prediction: Prediction) => number) =>
@@ -56,7 +64,7 @@ export function figuresOf(predictions: readonly Prediction[]) {
   });
 
   return {
-    logs: byLog.length,
+    logs: new Set(predictions.map(({ of }) => of.log)).size,
     cases: predictions.length,
     error: errorOf(({ reps }) => reps),
     formulaError: errorOf(({ of }) => formulaReps(of)),

@@ -1,51 +1,45 @@
-import { oddsOf } from '@tracker/domain/analysis/forecast';
-import { FITTED_MODEL, type Model } from '@tracker/domain/analysis/forecast/votes';
-import type { LiftLog } from '@tracker/domain/analysis/lift-log';
 import { groupBy } from '@tracker/domain/collections';
-import { isHeavierCase, keptReps, type Case } from './cases';
 import { maximize } from './maximize';
-import { predict } from './predict';
+type Numbers = Record<string, number>;
 
-const NAMES = Object.keys(FITTED_MODEL) as (keyof Model)[];
+/** One of the coach's models, and how it is tried on a kind of case. */
+export interface Trial<Case, Model, Prediction> {
+  name: string;
+  /** As shipped. */
+  model: Model;
+  /** The log of the chance that a model gives to what happened. */
+  likelihoodOf(one: Case): (model: Model) => number;
+  predict(one: Case, model: Model): Prediction;
+}
+
 /** Keeps a mistyped set from steering the fit. */
 const LEAST_CHANCE = 1e-4;
-/** The chance shown beside an increase matters most, so its outcome counts again, this many times. */
-const INCREASE_WEIGHT = 3;
 
-const logOf = (chance: number) => Math.log(Math.max(0, chance) + LEAST_CHANCE);
-
-function logLikelihood(one: Case, log: LiftLog, model: Model) {
-  const odds = oddsOf(log, { weightKg: one.top.weightKg }, model);
-  if (!odds) return 0;
-  const chanceOf = (reps: number) => odds.chanceOf(reps, odds.lastReps);
-  const ofReps = logOf(chanceOf(one.top.reps) - chanceOf(one.top.reps + 1));
-  if (!isHeavierCase(one)) return ofReps;
-  const kept = chanceOf(odds.lastReps);
-  return ofReps + INCREASE_WEIGHT * logOf(keptReps(one) ? kept : 1 - kept);
-}
-
-const modelAt = (point: readonly number[]) =>
-  Object.fromEntries(NAMES.map((name, place) => [name, point[place]])) as Model;
+export const logOf = (chance: number) => Math.log(Math.max(0, chance) + LEAST_CHANCE);
 
 /** The model under which the cases were most likely. */
-export function fitModel(cases: readonly Case[], start = FITTED_MODEL) {
-  const read = cases.map((one) => ({ one, log: one.before() }));
-  const logLikelihoods = (point: readonly number[]) => {
+function fitModel<Model extends Numbers>(likelihoods: ((model: Model) => number)[], start: Model) {
+  const names = Object.keys(start);
+  const modelAt = (point: readonly number[]) =>
+    Object.fromEntries(names.map((name, place) => [name, point[place]])) as Model;
+  const sharesAt = (point: readonly number[]) => {
     const model = modelAt(point);
-    return read.map(({ one, log }) => logLikelihood(one, log, model));
+    return likelihoods.map((likelihood) => likelihood(model));
   };
-  return modelAt(
-    maximize(
-      logLikelihoods,
-      NAMES.map((name) => start[name]),
-    ),
-  );
+  return modelAt(maximize(sharesAt, Object.values(start)));
 }
 
-/** Each log's predictions, by a model that was fitted to all the other logs. */
-export const predictHeldOut = (cases: readonly Case[], start: Model) =>
-  [...groupBy(cases, ({ log }) => log)].flatMap(([log, own]) => {
-    const others = cases.filter((one) => one.log !== log);
-    const model = fitModel(others, start);
-    return own.map((one) => predict(one, model));
+/** The fit to all logs, and each log's predictions by a fit to all the others. */
+export function fitHeldOut<Case extends { log: string }, Model extends Numbers, Prediction>(
+  trial: Trial<Case, Model, Prediction>,
+  cases: readonly Case[],
+) {
+  const likelihoods = cases.map(trial.likelihoodOf);
+  const model = fitModel(likelihoods, trial.model);
+  const predictions = [...groupBy(cases, ({ log }) => log)].flatMap(([log, own]) => {
+    const others = likelihoods.filter((_, place) => cases[place]?.log !== log);
+    const heldOut = fitModel(others, model);
+    return own.map((one) => trial.predict(one, heldOut));
   });
+  return { model, predictions };
+}

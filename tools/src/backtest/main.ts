@@ -1,49 +1,65 @@
+import { groupBy } from '@tracker/domain/collections';
 import { readdirSync, writeFileSync } from 'node:fs';
 import { join, parse } from 'node:path';
 import { parseArgs } from 'node:util';
-import { groupBy } from '@tracker/domain/collections';
 import { runCommand } from '../command';
 import { typedPath } from '../paths';
 import { readTidyLog } from '../tidy/read';
-import { casesOf, type Case } from './cases';
+import { casesOf } from './cases';
+import { everySet, oddsCasesOf, oddsFiguresOf } from './every-set';
 import { figuresOf } from './figures';
-import { fitModel, predictHeldOut } from './fit';
-import { predict } from './predict';
-import { logTable, predictionsCsv, summaryTable } from './print';
+import { fitHeldOut, type Trial } from './fit';
+import { laterSets, setCasesOf, setFiguresOf } from './later-sets';
+import { liftsOf } from './lifts';
+import { logTable, oddsCsv, predictionsCsv, setsCsv, summaryTable } from './print';
+import { topSets } from './top-sets';
 
-const USAGE = 'Usage: npm run backtest -- DIR [--predictions FILE] [--fit]';
+const USAGE =
+  'Usage: npm run backtest -- DIR [--predictions FILE] [--sets FILE] [--odds FILE] [--fit]';
 
-function readCases(folder: string) {
+function readLogs(folder: string) {
   const files = readdirSync(folder).filter((file) => /\.csv$/i.test(file));
   if (!files.length) throw new Error(`${folder} holds no CSV files.`);
-  const cases = files
+  return files
     .sort()
-    .flatMap((file) => casesOf(parse(file).name, readTidyLog(join(folder, file))));
-  if (!cases.length) throw new Error(`No exercise in ${folder} has four days to forecast from.`);
-  return cases;
-}
-
-function refit(cases: readonly Case[]) {
-  if (new Set(cases.map(({ log }) => log)).size < 2) throw new Error('--fit needs two logs.');
-  const model = fitModel(cases);
-  console.log('Fitted to all logs:');
-  for (const [name, value] of Object.entries(model)) console.log(`  ${name}: ${value.toFixed(3)}`);
-  console.log('\nBelow, each log is forecast by a fit to the other logs.\n');
-  return predictHeldOut(cases, model);
+    .map((file) => ({ name: parse(file).name, sets: readTidyLog(join(folder, file)) }));
 }
 
 await runCommand(() => {
+  const file = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { predictions: { type: 'string' }, fit: { type: 'boolean' } },
+    options: { predictions: file, sets: file, odds: file, fit: { type: 'boolean' } },
   });
   const [folder, ...others] = positionals;
   if (folder === undefined || others.length) throw new Error(USAGE);
 
-  const cases = readCases(typedPath(folder));
-  const predictions = values.fit ? refit(cases) : cases.map((one) => predict(one));
-  const byLog = [...groupBy(predictions, ({ of }) => of.log)];
+  const logs = readLogs(typedPath(folder));
+  const lifts = logs.flatMap(({ name, sets }) => liftsOf(name, sets));
+  const cases = lifts.flatMap(casesOf);
+  if (!cases.length) throw new Error(`No exercise in ${folder} has four days to forecast from.`);
+  if (values.fit && logs.length < 2) throw new Error('--fit needs two logs.');
+
+  function run<Own extends { log: string }, Model extends Record<string, number>, Prediction>(
+    trial: Trial<Own, Model, Prediction>,
+    own: readonly Own[],
+  ) {
+    if (!values.fit) return own.map((one) => trial.predict(one, trial.model));
+    const { model, predictions } = fitHeldOut(trial, own);
+    console.log(`${trial.name}, fitted to all logs:`);
+    for (const [name, value] of Object.entries(model))
+      console.log(`  ${name}: ${value.toFixed(3)}`);
+    return predictions;
+  }
+  const odds = run(everySet, lifts.flatMap(oddsCasesOf));
+  const sets = run(laterSets, lifts.flatMap(setCasesOf));
+  const tops = run(topSets, cases);
+  if (values.fit) console.log('\nBelow, each log is forecast by a fit to the other logs.\n');
+
+  const byLog = [...groupBy(tops, ({ of }) => of.log)];
   console.log(`${logTable(byLog.map(([log, own]) => [log, figuresOf(own)]))}\n`);
-  console.log(summaryTable(figuresOf(predictions)));
-  if (values.predictions) writeFileSync(typedPath(values.predictions), predictionsCsv(predictions));
+  console.log(summaryTable(figuresOf(tops), setFiguresOf(sets), oddsFiguresOf(odds)));
+  if (values.predictions) writeFileSync(typedPath(values.predictions), predictionsCsv(tops));
+  if (values.sets) writeFileSync(typedPath(values.sets), setsCsv(sets));
+  if (values.odds) writeFileSync(typedPath(values.odds), oddsCsv(odds));
 });

@@ -1,10 +1,15 @@
-import Papa from 'papaparse';
 import { roundTo } from '@tracker/domain/arithmetic';
 import { countOf } from '@tracker/domain/wording/numbers';
+import Papa from 'papaparse';
+import type { Case } from './cases';
+import { oddsFiguresOf } from './every-set';
 import type { Figures } from './figures';
-import type { Prediction } from './predict';
+import { setFiguresOf } from './later-sets';
+import type { Prediction } from './top-sets';
 
 type Figure = number | undefined;
+
+const LATER_SET_SHARE = 0.95;
 
 const fixed = (value: Figure, decimals = 3) => value?.toFixed(decimals) ?? 'n/a';
 const percent = (share: Figure) => (share === undefined ? 'n/a' : `${fixed(100 * share, 1)}%`);
@@ -19,7 +24,12 @@ function table(rows: readonly string[][]) {
   return rows.map((row) => row.map(pad).join('  ').trimEnd()).join('\n');
 }
 
-export function summaryTable(figures: Figures) {
+export function summaryTable(
+  figures: Figures,
+  sets: ReturnType<typeof setFiguresOf>,
+  every: ReturnType<typeof oddsFiguresOf>,
+) {
+  const mostSetError = sets.repeatError && LATER_SET_SHARE * sets.repeatError;
   const { error, formulaError, inRange, odds, calibration, plateau, peerPlateau } = figures;
   const rows = [
     ['Figure', 'Coach', 'Baseline', 'Target'],
@@ -53,6 +63,21 @@ export function summaryTable(figures: Figures) {
       `at most ${percent(half(peerPlateau.falseShare))}`,
       verdict(plateau.falseShare, 0, half(peerPlateau.falseShare)),
     ],
+    [
+      `Later sets: error in ${countOf(sets.cases, 'case')}`,
+      fixed(sets.error),
+      `the set before ${fixed(sets.repeatError, 2)}`,
+      `at most ${fixed(mostSetError)}`,
+      verdict(sets.error, 0, mostSetError),
+    ],
+    [`Every set: odds in ${countOf(every.cases, 'case')}`, fixed(every.odds)],
+    [
+      'Every set: calibration',
+      fixed(every.calibration),
+      '',
+      'at most 0.06',
+      verdict(every.calibration, 0, 0.06),
+    ],
   ];
   return `${countOf(figures.cases, 'case')} in ${countOf(figures.logs, 'log')}\n\n${table(rows)}`;
 }
@@ -72,17 +97,36 @@ export const logTable = (byLog: readonly (readonly [string, Figures])[]) =>
     ]),
   ]);
 
+const csvOf = (fields: string[], data: (string | number)[][]) =>
+  Papa.unparse({ fields: ['log', 'exercise', 'date', ...fields], data }, { newline: '\n' }) + '\n';
+
+const named = ({ log, exercise, date }: Pick<Case, 'log' | 'exercise' | 'date'>) => [
+  log,
+  exercise,
+  date,
+];
+
 export const predictionsCsv = (predictions: readonly Prediction[]) =>
-  Papa.unparse(
-    predictions.map(({ of: { log, exercise, date }, reps, low, high, chance, stalled }) => ({
-      log,
-      exercise,
-      date,
+  csvOf(
+    ['reps', 'low', 'high', 'chance', 'stalled'],
+    predictions.map(({ of, reps, low, high, chance, stalled }) => [
+      ...named(of),
       reps,
       low,
       high,
-      chance: roundTo(chance, 6),
-      stalled: Number(stalled),
-    })),
-    { newline: '\n' },
-  ) + '\n';
+      roundTo(chance, 6),
+      Number(stalled),
+    ]),
+  );
+
+export const setsCsv = (predictions: Parameters<typeof setFiguresOf>[0]) =>
+  csvOf(
+    ['set', 'reps'],
+    predictions.map((one) => [...named(one), one.set, one.reps]),
+  );
+
+export const oddsCsv = (predictions: Parameters<typeof oddsFiguresOf>[0]) =>
+  csvOf(
+    ['chance', 'made'],
+    predictions.map((one) => [...named(one), roundTo(one.chance, 6), Number(one.made)]),
+  );

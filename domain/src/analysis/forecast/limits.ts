@@ -10,7 +10,7 @@ interface Limits {
 
 const LATEST_DAYS = 4;
 /** An answer of four reps left stands for four or more. */
-const OPEN_ENDED = 4;
+export const OPEN_ENDED = 4;
 /** Lifters underestimate their reps left by about one, and the first set is the freshest. */
 const HEADROOM = 2;
 /** What may have been left in a set that stopped at its target, with no word on effort. */

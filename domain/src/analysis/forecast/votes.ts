@@ -43,7 +43,7 @@ const WEEK_DAYS = 7;
 const USUAL_REPS_LEFT = 2;
 
 /** The chance of at least `reps`, if reps scatter around `centre` as they do after `near` reps. */
-export const chanceAround = (centre: number, near: number, model: Model): Odds => {
+export const chanceAround = (centre: number, near: number, model: Pick<Model, 'spread'>): Odds => {
   const scale = model.spread * (near + SPREAD_BASE_REPS);
   return (reps) => 1 / (1 + Math.exp((reps - 0.5 - centre) / scale));
 };

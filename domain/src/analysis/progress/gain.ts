@@ -5,6 +5,7 @@ import { directionOf } from '../../prescription/difficulty';
 import type { Loading } from '../../schema/exercise';
 import { wasMade } from '../judged-day';
 import { hasTargets, isSetAside, isTypical, type JudgedDay, type LiftDay } from '../lift-day';
+import type { Stretch } from './stretch';
 
 /** A day that did more than all before it in its stretch, and the day that it passed. */
 export interface Gain {
@@ -14,6 +15,8 @@ export interface Gain {
 
 /** A smaller difference is a conversion or a trade of weight for reps. */
 export const LEAST_GAIN = 1.005;
+/** Under an older best, a stretch sets new ones by luck, so they have to clear a day's scatter. */
+const LEAST_REGAIN = 1.04;
 /** A rep a set, and a hair for the rounding of a mean. */
 const SETBACK_REPS = 1.01;
 
@@ -45,9 +48,11 @@ export function lastStepUp(days: readonly JudgedDay[], loading: Loading) {
   );
 }
 
-/** The last day with a new best estimated 1RM. */
-export const lastBest = (days: readonly LiftDay[]) =>
-  lastToPass(days, (day, mark) => day.strength > mark.strength * LEAST_GAIN);
+/** The last of a stretch's attempts with a new best estimated 1RM. */
+export function lastBest(attempts: readonly LiftDay[], { formerBest }: Stretch) {
+  const least = formerBest ? LEAST_REGAIN : LEAST_GAIN;
+  return lastToPass(attempts, (day, mark) => day.strength > mark.strength * least);
+}
 
 /** More than a rep a set under the gain, at its load. */
 export function hasLost({ to }: Gain, latest: LiftDay) {

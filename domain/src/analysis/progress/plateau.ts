@@ -1,7 +1,13 @@
 import { dayNumber, type LocalDate } from '../../calendar';
+import { isHarderLoad } from '../../loads/lift-load';
+import { isRoughEstimate } from '../../loads/one-rep-max';
+import { profileOf } from '../../logbook/settings';
 import type { Level } from '../../schema/athlete';
+import type { Loading } from '../../schema/exercise';
 import { fellShort, type LiftDay } from '../lift-day';
+import type { LiftLog } from '../lift-log';
 import { lastBest, LEAST_GAIN } from './gain';
+import type { Stretch } from './stretch';
 import { trendThrough } from './trend';
 
 /** The evidence for a plateau. */
@@ -14,10 +20,13 @@ export interface Plateau {
   sessions: number;
 }
 
-export const WEEKS_WITHOUT_BEST: Record<Level, number> = { intermediate: 6, advanced: 10 };
+const WEEKS_WITHOUT_BEST: Record<Level, number> = { intermediate: 6, advanced: 10 };
 const LEAST_SESSIONS = 6;
-const LONGEST_GAP_DAYS = 14;
+/** One missed turn of a lift that comes every ten days is still regular training. */
+const LONGEST_GAP_DAYS = 21;
 const LATEST_DAYS = 3;
+/** Less than a rep from the best, a good day passes it by luck, unless that has failed to come for long. */
+const NEAR_BEST = { share: 0.975, ofLongSets: 0.95, sessions: 20 };
 
 /** Any kind of day is attendance. */
 function isRegular(days: readonly LiftDay[], first: number, today: number) {
@@ -25,32 +34,45 @@ function isRegular(days: readonly LiftDay[], first: number, today: number) {
   return marks.every((day, place) => day - (marks[place - 1] ?? day) <= LONGEST_GAP_DAYS);
 }
 
-/** Whoever has just climbed back to their best without a miss is more likely to pass it than stuck. */
-function isBackAtBest(attempts: readonly LiftDay[], best: LiftDay) {
-  const isAtBest = ({ strength }: LiftDay) => strength * LEAST_GAIN >= best.strength;
-  return (
-    !attempts.every(isAtBest) &&
-    attempts.slice(-LATEST_DAYS).some((day) => isAtBest(day) && !day.work.some(fellShort))
-  );
+/** The last days came near `bestKg` without being stopped by it, and the days before were weaker. */
+function isNearBest(recent: readonly LiftDay[], bestKg: number) {
+  const isNear = ({ strength, best, work }: LiftDay) =>
+    strength >= NEAR_BEST[isRoughEstimate(best) ? 'ofLongSets' : 'share'] * bestKg &&
+    !work.some((set) => fellShort(set) || set.repsLeft === 0);
+  const isFlat = recent.every(({ strength }) => strength * LEAST_GAIN >= bestKg);
+  return !isFlat && recent.slice(-LATEST_DAYS).some(isNear);
+}
+
+/** A weight that is new to the stretch is progress, though its first reps come to a lower estimate. */
+function hasNewLoad(attempts: readonly LiftDay[], loading: Loading) {
+  const earlier = attempts.slice(0, -LATEST_DAYS);
+  return attempts
+    .slice(-LATEST_DAYS)
+    .some(({ top }) =>
+      earlier.every((day) => isHarderLoad(top.weightKg, day.top.weightKg, loading)),
+    );
 }
 
 /** No best for weeks of one stretch, in spite of regular training, and no sign that one is coming. */
 export function plateauIn(
-  days: readonly LiftDay[],
+  { logbook, setup, date }: LiftLog,
+  stretch: Stretch,
   attempts: readonly LiftDay[],
-  date: LocalDate,
-  level: Level,
 ): Plateau | undefined {
   // The day itself has been lived, so the weeks run to its end.
   const today = dayNumber(date) + 1;
-  const first = today - 7 * WEEKS_WITHOUT_BEST[level];
-  const best = lastBest(attempts)?.to ?? attempts[0];
-  if (!best || best.day > first || !isRegular(days, first, today)) return undefined;
+  const first = today - 7 * WEEKS_WITHOUT_BEST[profileOf(logbook)?.level ?? 'intermediate'];
+  const best = lastBest(attempts, stretch)?.to ?? attempts[0];
+  if (!best || best.day > first || !isRegular(stretch.days, first, today)) return undefined;
   const sessions = attempts.length - 1 - attempts.indexOf(best);
   if (sessions < LEAST_SESSIONS) return undefined;
 
   const recent = attempts.filter(({ day }) => day >= first);
-  const trend = trendThrough(recent);
-  if (!trend || trend.direction === 'rising' || isBackAtBest(recent, best)) return undefined;
+  const trend = trendThrough(recent, attempts.slice(-Math.max(recent.length, LEAST_SESSIONS)));
+  const isComing =
+    trend?.direction === 'rising' ||
+    hasNewLoad(attempts, setup.loading) ||
+    (sessions < NEAR_BEST.sessions && isNearBest(recent, (stretch.formerBest ?? best).strength));
+  if (!trend || isComing) return undefined;
   return { since: best.date, weeks: Math.floor((today - best.day) / 7), sessions };
 }

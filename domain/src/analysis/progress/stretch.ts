@@ -1,4 +1,6 @@
 import { maxBy } from '../../collections';
+import { isHarderLoad } from '../../loads/lift-load';
+import type { Loading } from '../../schema/exercise';
 import { wasAdjusted, type LiftDay } from '../lift-day';
 import { usualBefore } from '../reading/kind';
 
@@ -12,38 +14,51 @@ export interface Stretch {
   formerBest?: LiftDay;
 }
 
-/** Longer than a holiday, after which even a lift whose muscles were trained is learnt anew. */
-const BREAK_DAYS = 28;
+/** A lift that was left for a while comes back as strong, if its muscles were trained meanwhile. */
+const BREAK_DAYS = { always: 56, ifWeaker: 21 };
+/** Of the usual strength. */
+const WEAKER = 0.95;
 /** A drop is a reset once it has outlasted any light week. */
-const RESET = { days: 14, sessions: 3, under: 0.95 };
+const RESET = { days: 13, sessions: 3 };
 /** A lift's other days of the week may come between two days of a return or a rebuild. */
 const DAYS_BETWEEN = 3;
 
-function causeAt(days: readonly LiftDay[], place: number): Stretch['cause'] {
-  const [day, previous] = [days[place] as LiftDay, days[place - 1] as LiftDay];
+/** From `place` the load only climbs, and stays under the usual for longer than a light week. */
+function isReset(days: readonly LiftDay[], place: number, loading: Loading) {
+  const first = days[place] as LiftDay;
+  const usual = usualBefore(first, (steps) => days[place - steps])?.strength ?? 0;
+  let { weightKg } = first.top;
+  for (let later = place + 1; later < days.length; later++) {
+    const { strength, top, day } = days[later] as LiftDay;
+    if (strength >= WEAKER * usual || isHarderLoad(weightKg, top.weightKg, loading)) return false;
+    weightKg = top.weightKg;
+    const hasLasted = later - place + 1 >= RESET.sessions && day - first.day >= RESET.days;
+    if (hasLasted && isHarderLoad(weightKg, first.top.weightKg, loading)) return true;
+  }
+  return false;
+}
+
+function causeAt(days: readonly LiftDay[], place: number, loading: Loading): Stretch['cause'] {
+  const day = days[place] as LiftDay;
+  const previous = days[place - 1] as LiftDay;
+  const gap = day.day - previous.day;
+  const isWeaker = day.strength < WEAKER * previous.strength;
+  if (gap > BREAK_DAYS[isWeaker ? 'ifWeaker' : 'always']) return 'break';
   const begins = (kind: 'return' | 'rebuild') =>
     wasAdjusted(day, kind) &&
     !days.slice(Math.max(0, place - DAYS_BETWEEN), place).some((each) => wasAdjusted(each, kind));
-  if (day.day - previous.day > BREAK_DAYS || begins('return')) return 'break';
-  if (begins('rebuild')) return 'reset';
-  if (day.kind !== 'light' || previous.kind !== 'full') return undefined;
-
-  const usual = usualBefore(day, (steps) => days[place - steps])?.strength ?? 0;
-  for (let later = place; later < days.length; later++) {
-    const { strength, day: at } = days[later] as LiftDay;
-    if (strength >= RESET.under * usual) break;
-    if (later - place + 1 >= RESET.sessions && at - day.day >= RESET.days - 1) return 'reset';
-  }
-  return undefined;
+  if (begins('return')) return 'break';
+  const isDrop = day.kind === 'light' && previous.kind === 'full';
+  return begins('rebuild') || (isDrop && isReset(days, place, loading)) ? 'reset' : undefined;
 }
 
 const strongestOf = (days: readonly LiftDay[]) =>
   maxBy([...days].reverse(), ({ strength }) => strength);
 
 /** The latest stretch among `days`. */
-export function stretchIn(days: readonly LiftDay[]): Stretch {
+export function stretchIn(days: readonly LiftDay[], loading: Loading): Stretch {
   for (let place = days.length - 1; place > 0; place--) {
-    const cause = causeAt(days, place);
+    const cause = causeAt(days, place, loading);
     if (!cause) continue;
     const own = days.slice(place);
     const best = strongestOf(days) as LiftDay;

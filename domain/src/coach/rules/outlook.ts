@@ -1,14 +1,14 @@
 import { forecastOf } from '../../analysis/forecast';
+import { chanceOfEverySet, EVERY_SET_MODEL } from '../../analysis/odds';
 import { addDays } from '../../calendar';
 import { leastRepsOf, topRepsOf, topTargetOf } from '../../prescription/scheme';
 import { topWeightOf } from '../../prescription/weights';
 import type { Prescription } from '../../schema/prescription';
 import type { PlannedLift } from '../planned-lift';
-import { lastSetOutlook } from './last-set';
 
 /** What to expect next time. */
 export interface Outlook {
-  /** In the first set. */
+  /** In the top set. */
   reps: number;
   /** In any set. */
   low: number;
@@ -18,16 +18,24 @@ export interface Outlook {
 }
 
 const TYPICAL_DAYS_TO_NEXT = 5;
+const LIKELY = { every: 0.75, some: 0.25 };
 
-export function outlookOf(lift: PlannedLift, next: Prescription): Outlook | undefined {
+export function outlookOf(
+  lift: PlannedLift,
+  next: Prescription,
+  model = EVERY_SET_MODEL,
+): Outlook | undefined {
   const forecast = forecastOf(lift, {
     date: addDays(lift.date, TYPICAL_DAYS_TO_NEXT),
     weightKg: topWeightOf(next, lift.setup),
     targetReps: topTargetOf(next).open ? undefined : topRepsOf(next),
   });
   if (!forecast) return undefined;
-  const { reps, low, high } = forecast;
-  const chance = forecast.chanceOf(leastRepsOf(next));
-  const last = lastSetOutlook(lift, next) ?? { reps: low, chance };
-  return { reps, low: Math.min(low, last.reps), high, chance: Math.min(chance, last.chance) };
+  const least = leastRepsOf(next);
+  const chance = chanceOfEverySet(lift.days, next, lift.setup, model) ?? forecast.chanceOf(least);
+  // The range is for any set, so it has to hold what the chance makes likely.
+  const low = Math.min(forecast.low, chance < LIKELY.every ? least - 1 : Infinity);
+  const high = Math.max(forecast.high, chance > LIKELY.some ? least : 0);
+  const reps = Math.max(forecast.reps, chance >= 0.5 ? least : 0);
+  return { reps, low, high, chance };
 }

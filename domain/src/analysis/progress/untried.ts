@@ -1,0 +1,59 @@
+import { mean, sum } from '../../arithmetic';
+import { lastOf, trailing } from '../../collections';
+import { isHarderLoad } from '../../loads/lift-load';
+import { isSameWeight } from '../../loads/units';
+import { amountOf } from '../../prescription/amount';
+import type { Loading } from '../../schema/exercise';
+import { MOST_RPE } from '../../schema/prescription';
+import { fellShort, type LiftDay } from '../lift-day';
+/** The same weight is being made with room to spare, so the next one has not been tried. */
+export interface Untried {
+  /** The latest days at that weight, oldest first. */
+  days: readonly LiftDay[];
+  /** Where the effort shows it: the last day's mean RPE, and the first's if that was higher. */
+  rpe?: number;
+  rpeBefore?: number;
+}
+
+const SAME_DAYS = 3;
+const EASY_RPE = 8;
+/** Smaller moves of a day's mean are how anybody's ratings wander. */
+const LEAST_RPE_FALL = 0.5;
+/** A heavier weight within this time was a try at the next step. */
+const TRIED_DAYS = 42;
+
+export const setsAtTop = ({ work, top }: LiftDay) =>
+  work.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg));
+
+/** The mean RPE of the rated sets at the day's top weight. */
+export const effortOn = (day: LiftDay) =>
+  mean(
+    setsAtTop(day).flatMap(({ repsLeft }) => (repsLeft === undefined ? [] : MOST_RPE - repsLeft)),
+  );
+
+const totalOn = (day: LiftDay) => sum(setsAtTop(day).map((set) => amountOf(set)));
+
+export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untried | undefined {
+  const last = lastOf(attempts);
+  if (!last || last.work.some(fellShort)) return undefined;
+  const { weightKg } = last.top;
+  const wasTried = attempts.some(
+    ({ day, top }) => last.day - day <= TRIED_DAYS && isHarderLoad(top.weightKg, weightKg, loading),
+  );
+  const days = trailing(attempts, ({ top }) => isSameWeight(top.weightKg, weightKg)).slice(
+    -SAME_DAYS,
+  );
+  const [first] = days;
+  if (wasTried || !first || days.length < SAME_DAYS) return undefined;
+
+  const [rpe, rpeBefore] = [effortOn(last), effortOn(first)];
+  if (rpe !== undefined && totalOn(last) >= totalOn(first)) {
+    if (rpeBefore !== undefined && rpeBefore - rpe >= LEAST_RPE_FALL)
+      return { days, rpe, rpeBefore };
+    if (rpe <= EASY_RPE) return { days, rpe };
+  }
+  const isMadeAlike = days
+    .flatMap(setsAtTop)
+    .every((set) => amountOf(set) === amountOf(last.top) && set.repsLeft !== 0 && !fellShort(set));
+  return isMadeAlike ? { days } : undefined;
+}
