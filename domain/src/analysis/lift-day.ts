@@ -73,6 +73,10 @@ export const isSetAside = (day: LiftDay) => !isTypical(day) && day.kind !== 'tri
 export const fellShort = ({ reps, goalReps, targetReps }: SetLog) =>
   reps < (goalReps ?? targetReps ?? 0);
 
+/** It had a set of as many reps as possible. */
+export const hadOpenSet = (day: DaySets) =>
+  hasTargets(day) && day.target.scheme.some(({ open }) => open);
+
 /** RPE 9 or more. */
 const MOST_LEFT_AT_LIMIT = 1;
 

@@ -140,6 +140,16 @@ describe('planned work', () => {
     expect(strengthNow(log).kg).toBeCloseTo(116.7, 1);
   });
 
+  test('a day of percentages is a floor even when it falls short, unless a set is open', () => {
+    const kindOf = (open) => {
+      const scheme = [{ count: 1, reps: 5, open, load: { of: 'base', percent: 90 } }];
+      const entry = { plan: { baseKg: 100, scheme, restSec: 90 } };
+      const day = session(weekNumber(0), [{ of: SQUAT, kg: 90, reps: [4], entry }]);
+      return kindsIn(readLift(logbookOf(day), SQUAT, weekNumber(0)))[0];
+    };
+    expect([kindOf(false), kindOf(true)]).toEqual(['light', 'full']);
+  });
+
   test('a day that hurt stays out of the trend', () => {
     const logbook = logbookOf(
       ...[5, 5, 5, 5, 2, 1].map((reps, week) =>

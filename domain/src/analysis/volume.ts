@@ -6,7 +6,7 @@ import { compareSessions } from '../logbook/file-sessions';
 import type { History, Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { sessionsIn } from '../logbook/sessions';
 import { isCountedInReps, liftedSets } from '../logbook/sets';
-import type { Muscle } from '../schema/exercise';
+import type { Exercise, Muscle } from '../schema/exercise';
 import type { Session } from '../schema/session';
 import { kindAsPlanned } from './lift-day';
 import { dayOf } from './lift-log';
@@ -64,17 +64,28 @@ export const weeklyVolumes = (logbook: Logbook, today: LocalDate, weeks: number)
   });
 
 /** The work sets that each muscle had within `range`. A secondary muscle has half of each. */
-export function setsByMuscle(logbook: Logbook, range: DateRange) {
+export function setsByMuscle(
+  logbook: Logbook,
+  range: DateRange,
+  counts?: (exercise: Exercise) => boolean,
+) {
   const totals = new Map<Muscle, number>();
   const add = (muscle: Muscle, sets: number) =>
     totals.set(muscle, (totals.get(muscle) ?? 0) + sets);
   for (const { performances } of sessionsIn(logbook.history, range))
     for (const performance of performances) {
-      const sets = dayOf(logbook, performance)?.work.length;
+      const exercise = exerciseOf(logbook, performance.entry.exerciseId);
+      const sets = (counts?.(exercise) ?? true) && dayOf(logbook, performance)?.work.length;
       if (!sets) continue;
-      const { muscle, secondaryMuscles } = exerciseOf(logbook, performance.entry.exerciseId);
+      const { muscle, secondaryMuscles } = exercise;
       add(muscle, sets);
       for (const other of secondaryMuscles) add(other, SECONDARY_SHARE * sets);
     }
   return totals;
 }
+
+/** Whether an exercise works the main muscle of `lift`. Of an unnamed muscle, only the lift is known to. */
+export const worksMuscleOf = (lift: Exercise) => (exercise: Exercise) =>
+  lift.muscle === 'other'
+    ? exercise.id === lift.id
+    : exercise.muscle === lift.muscle || exercise.secondaryMuscles.includes(lift.muscle);

@@ -5,14 +5,15 @@ import { addDays, isWithin, type DateRange, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { compact, compareText, lastOf, maxBy } from '../collections';
 import type { Logbook } from '../logbook/logbook';
-import { isIntervention, type Offer } from '../schema/decision';
+import { isIntervention, REARRANGEMENTS, type Offer } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
 import { decisionOn } from './offers/answers';
 import { pastDecisions } from './offers/past-decisions';
 import { isLiftDecision, liftOn } from './planned-lift';
-import { plannedStatusOf, type LiftStatus } from './status';
-import { deloadStep, entriesOf, moreSetsStep, nextSteps, type Step } from './steps';
+import { asTheLogSays, findingFor, plannedStatusOf, type LiftStatus } from './status';
+import { entriesOf } from './steps';
 import { wordStatus } from './wording/advice';
+import { wordFinding } from './wording/findings';
 import { offerTitle, wordOutcome } from './wording/offers';
 import { wordingContextOf } from './wording/phrases';
 
@@ -63,15 +64,9 @@ function asItStood({ decisions }: Logbook, planned: PlannedExercise, date: Local
 }
 
 /** A lift outside the plan has only what the log says of it. */
-function offPlan({ kind, plateau, gain, stretch, trend }: Status): LiftStatus | undefined {
-  if (plateau) return { kind: 'plateau', ...plateau };
-  if (kind === 'rising')
-    return { kind: 'progressing', lastGain: gain?.to.date, backTo: stretch.formerBest?.best };
-  if (kind === 'falling' && trend) return { kind, trend };
-  const last = lastOf(stretch.days.filter(isTypical));
-  return last && kind !== 'unknown'
-    ? { kind: 'holding', loadKg: last.top.weightKg, misses: 0 }
-    : undefined;
+function offPlan(status: Status) {
+  const last = lastOf(status.stretch.days.filter(isTypical));
+  return last && status.kind !== 'unknown' ? asTheLogSays(status, last.top.weightKg) : undefined;
 }
 
 /** Of a lift that is planned on several days, the day that is most pressing. */
@@ -87,7 +82,10 @@ export function standingOf(log: LiftLog): Standing {
     course: own ? COURSE_OF[own.kind] : 'unknown',
     line: own ? wordStatus(own, context) : 'Too few sessions to tell',
     status,
-    diagnosis: () => undefined,
+    diagnosis() {
+      const finding = own && findingFor(log, own);
+      return finding && wordFinding(finding, context);
+    },
   };
 }
 
@@ -95,7 +93,7 @@ export const answerTo = (logbook: Logbook, offer: Offer) => decisionOn(logbook, 
 
 /** More than an ordinary step. */
 const isChange = ({ kind }: Offer) =>
-  isIntervention(kind) || ['stepBack', 'addSets', 'harder'].includes(kind);
+  isIntervention(kind) || ['stepBack', 'addSets', 'harder', ...REARRANGEMENTS].includes(kind);
 
 /** Longer than any change runs. */
 const LONGEST_CHANGE_DAYS = 84;

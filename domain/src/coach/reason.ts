@@ -1,3 +1,4 @@
+import type { Finding } from '../analysis/diagnosis';
 import { REDUCED_DAYS } from '../analysis/lift-day';
 import type { LocalDate } from '../calendar';
 import type { Lifted } from '../loads/lift-load';
@@ -46,7 +47,8 @@ type Argument =
   | { kind: 'restHelped'; restSec: number }
   | { kind: 'stalled'; loadKg: number; misses: number; totals?: number[]; of: number }
   | { kind: 'plateau'; weeks: number }
-  | { kind: 'stillFlat' }
+  /** `workedOn` is when the athlete last took the same remedy, and a best followed. */
+  | { kind: 'finding'; finding: Finding; workedOn?: LocalDate }
   | { kind: 'newBest'; sets: number };
 
 /** What is under way. */
@@ -56,6 +58,7 @@ type Course =
   | { kind: 'moreSets'; to: Prescription; successesLeft: number }
   | { kind: 'extraVolume'; sets: number; until: LocalDate }
   | { kind: 'variation'; until: LocalDate }
+  | { kind: 'watching'; until: LocalDate }
   | { kind: 'buildingReps'; aimReps: number }
   | { kind: 'moreRest'; restSec: number };
 
@@ -67,6 +70,7 @@ type Guidance =
   | { kind: 'caughtUp' }
   | { kind: 'heldAfterStall' }
   | { kind: 'layoff'; days: number }
+  | { kind: 'longLeft'; days: number }
   | { kind: 'eased'; percent: number; from: Prescription }
   | { kind: 'trimmed'; sets: number; of: number }
   | { kind: 'earned'; total: number }

@@ -16,7 +16,7 @@ test('a session well under the last gain is holding, and a rep a set is noise', 
 test('an imported plateau gets no remedy once another workout trains it', () => {
   const flat = times(10, 0).flatMap((_, week) =>
     session(addDays(FIRST_MONDAY, -7 * (week + 1)), [
-      { of: 'back-squat', reps: [5, 5, 5], kg: 100 },
+      { of: 'back-squat', reps: [5, 5, 4], kg: 100 },
     ]),
   );
   const other = workout('B', [planned('back-squat', { id: 'other-squat', workoutId: 'b' })]);

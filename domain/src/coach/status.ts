@@ -1,7 +1,9 @@
+import { diagnose, untriedFinding } from '../analysis/diagnosis';
 import { isMiss } from '../analysis/judged-day';
 import { isTypical, wasAdjusted } from '../analysis/lift-day';
+import type { LiftLog } from '../analysis/lift-log';
 import { missesInARow, stallIn, type Stall } from '../analysis/stall';
-import { statusOf, type Plateau } from '../analysis/status';
+import { statusOf, type Plateau, type Status, type Untried } from '../analysis/status';
 import type { Trend } from '../analysis/strength';
 import { type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
@@ -14,17 +16,18 @@ import type { Reason } from './reason';
 import { isRunning, type Course } from './remedies/course';
 import { comebackOf, interventionOf } from './remedies/current';
 import { isUntested } from './rules/calibration';
+import type { Layoff } from './targets/returning';
 
 export type LiftStatus =
   | { kind: 'calibrating' }
-  | { kind: 'returning'; to: Prescription; layoffDays?: number }
+  | { kind: 'returning'; to: Prescription; layoff?: Layoff }
   /** A step of the ladder is under way. */
   | { kind: 'rebuilding'; course: Reason }
   | ({ kind: 'stalled' } & Stall)
   | ({ kind: 'plateau' } & Plateau)
   | { kind: 'progressing'; lastGain?: LocalDate; backTo?: Lifted }
   | { kind: 'falling'; trend: Trend }
-  | { kind: 'holding'; loadKg: number; misses: number };
+  | { kind: 'holding'; loadKg: number; misses: number; untried?: Untried };
 
 /** The days that can show a stall. Missing the old load after a break takes it up where it was. */
 function triesOf(lift: PlannedLift, course: Course | undefined) {
@@ -56,18 +59,29 @@ function stallOf(lift: PlannedLift): Stall | undefined {
 /** The log's own status of the lift, unless the coach has something under way for this plan entry. */
 export function plannedStatusOf(lift: PlannedLift): LiftStatus {
   const comeback = comebackOf(lift);
-  if (comeback) return { kind: 'returning', to: comeback.to, layoffDays: comeback.layoffDays };
+  if (comeback) return { kind: 'returning', to: comeback.to, layoff: comeback.layoff };
   const course = interventionOf(lift);
   if (isRunning(course)) return { kind: 'rebuilding', course: course.reason };
   if (isUntested(lift) || !lift.count) return { kind: 'calibrating' };
   const stall = stallOf(lift);
   if (stall) return { kind: 'stalled', ...stall };
 
-  const { kind, plateau, gain, stretch, trend } = statusOf(lift, lift.planned.id);
+  const loadKg = lastOf(lift.days.filter(isTypical))?.loadKg ?? topWeightOf(lift.plan, lift.setup);
+  return asTheLogSays(statusOf(lift, lift.planned.id), loadKg, missesInARow(lift.days).length);
+}
+
+export function asTheLogSays(status: Status, loadKg: number, misses = 0): LiftStatus {
+  const { kind, plateau, gain, stretch, trend, untried } = status;
   if (plateau) return { kind: 'plateau', ...plateau };
   if (kind === 'rising')
     return { kind: 'progressing', lastGain: gain?.to.date, backTo: stretch.formerBest?.best };
   if (kind === 'falling' && trend) return { kind, trend };
-  const loadKg = lastOf(lift.days.filter(isTypical))?.loadKg ?? topWeightOf(lift.plan, lift.setup);
-  return { kind: 'holding', loadKg, misses: missesInARow(lift.days).length };
+  return { kind: 'holding', loadKg, misses, untried };
+}
+
+/** What the log shows beside a lift that has stopped or is falling. */
+export function findingFor(log: LiftLog, status: LiftStatus) {
+  if (status.kind === 'holding') return status.untried && untriedFinding(status.untried);
+  if (status.kind !== 'plateau' && status.kind !== 'falling') return undefined;
+  return diagnose(log).find(({ cause }) => cause !== 'untried');
 }

@@ -6,6 +6,9 @@ import { round } from './program';
 /** Offers that leave the plan alone, and run and end by their own terms. */
 export const INTERVENTIONS = ['moreSets', 'rebuild', 'extraVolume', 'variation'] as const;
 
+/** Remedies that change the plan for good, and are then given time to show a best. */
+export const REARRANGEMENTS = ['fewerSets', 'secondDay', 'firstPlace'] as const;
+
 const LIFT_OFFER_KINDS = [
   'increase',
   'moreReps',
@@ -25,6 +28,7 @@ const LIFT_OFFER_KINDS = [
   'weeklySets',
   'fitMax',
   ...INTERVENTIONS,
+  ...REARRANGEMENTS,
 ] as const;
 
 const source = z.object({ type: z.enum(['session', 'report']), id });
@@ -47,6 +51,10 @@ const liftOffer = z.object({
   otherExerciseId: id.optional(),
   /** The reps to work up to at the same load. */
   aimReps: targetReps.optional(),
+  /** The plan entry that a second day adds. */
+  added: prescription.extend({ id, workoutId: id }).optional(),
+  /** The place, from 0, that the lift leaves for first place, and that Undo returns it to. */
+  fromPlace: z.int().min(0).optional(),
 });
 
 const deloadOffer = z.object({ kind: z.literal('deload'), source });

@@ -1,14 +1,13 @@
 import type { Moment } from '@tracker/domain/calendar';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { Advice } from '@tracker/domain/coach/offers/advice';
-import { acceptOffer } from '@tracker/domain/coach/offers/decide';
+import { acceptOffer, advisedOffer } from '@tracker/domain/coach/offers/decide';
 import { deloadAdvice } from '@tracker/domain/coach/remedies/deload';
 import type { Day, Policy } from './day';
 
-function choiceOf({ state, suggestion, alternative }: Advice, policy: Policy) {
-  if (policy === 'bare') return suggestion;
-  return alternative ?? (state === 'waiting' ? suggestion : undefined);
-}
+/** Under the coach it is the offer with the filled button, as the app recommends it. */
+const choiceOf = (advice: Advice, policy: Policy) =>
+  policy === 'bare' ? advice.suggestion : advisedOffer(advice);
 
 /** Answers a Summary as the policy says. */
 export function answer(day: Day, advices: readonly Advice[], moment: Moment) {

@@ -20,13 +20,16 @@ describe('plateau', () => {
     });
   });
 
-  it('is called when every session is the same', () => {
-    expect(plateau(at100(5, 5, 5, 5, 5, 5, 5))).toMatchObject({ sessions: 6 });
+  it('is called for the same shortfall every time, and not while every rep is made', () => {
+    expect(plateau(Array(7).fill({ kg: 100, reps: [5, 4] }))).toMatchObject({ sessions: 6 });
+    expect(plateau(Array(7).fill({ kg: 100, reps: [5, 5] }))).toBeUndefined();
   });
 
   it('ends with a new best, but not with a rounding error', () => {
     expect(plateau([...STUCK, { kg: 102.5, reps: [6] }])).toBeUndefined();
-    expect(plateau([...at100(5, 5, 5, 5, 5, 5), { kg: 100.2, reps: [5] }])).toBeDefined();
+    expect(
+      plateau([...Array(6).fill({ kg: 100, reps: [5, 4] }), { kg: 100.005, reps: [5, 4] }]),
+    ).toBeDefined();
   });
 
   it('needs regular training, up to the date', () => {

@@ -1,7 +1,7 @@
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import type { Loading } from '../../schema/exercise';
-import { hasTargets, showsLimit, type LiftDay } from '../lift-day';
+import { hadOpenSet, hasTargets, showsLimit, type LiftDay } from '../lift-day';
 
 /** After this long, a day that only met its targets says more than the last real attempt does. */
 const ATTEMPT_STANDS_DAYS = 56;
@@ -11,6 +11,7 @@ const keptToPlan = (day: LiftDay, than: LiftDay, loading: Loading) =>
   hasTargets(day) &&
   day.day - than.day <= ATTEMPT_STANDS_DAYS &&
   isHarderLoad(than.top.weightKg, day.top.weightKg, loading) &&
+  !hadOpenSet(day) &&
   !day.work.some(showsLimit);
 
 /**

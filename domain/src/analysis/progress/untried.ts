@@ -31,7 +31,7 @@ export const effortOn = (day: LiftDay) =>
     setsAtTop(day).flatMap(({ repsLeft }) => (repsLeft === undefined ? [] : MOST_RPE - repsLeft)),
   );
 
-const totalOn = (day: LiftDay) => sum(setsAtTop(day).map((set) => amountOf(set)));
+export const totalAtTop = (day: LiftDay) => sum(setsAtTop(day).map((set) => amountOf(set)));
 
 export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untried | undefined {
   const last = lastOf(attempts);
@@ -47,7 +47,7 @@ export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untri
   if (wasTried || !first || days.length < SAME_DAYS) return undefined;
 
   const [rpe, rpeBefore] = [effortOn(last), effortOn(first)];
-  if (rpe !== undefined && totalOn(last) >= totalOn(first)) {
+  if (rpe !== undefined && totalAtTop(last) >= totalAtTop(first)) {
     if (rpeBefore !== undefined && rpeBefore - rpe >= LEAST_RPE_FALL)
       return { days, rpe, rpeBefore };
     if (rpe <= EASY_RPE) return { days, rpe };

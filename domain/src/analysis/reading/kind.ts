@@ -1,7 +1,15 @@
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
+import { topTargetOf } from '../../prescription/scheme';
 import type { Loading } from '../../schema/exercise';
-import { hasTargets, kindAsPlanned, showsLimit, type DayKind, type DaySets } from '../lift-day';
+import {
+  hadOpenSet,
+  hasTargets,
+  kindAsPlanned,
+  showsLimit,
+  type DayKind,
+  type DaySets,
+} from '../lift-day';
 
 /** A day is held against those of the last three weeks, which any weekly pattern fits into. */
 const USUAL = { days: 21, most: 9 };
@@ -14,6 +22,12 @@ const isMistyped = (day: DaySets) =>
   (hasTargets(day)
     ? day.sets.every((set) => day.slips.includes(set) || !isSameWeight(set.weightKg, day.loadKg))
     : day.work.length === 0);
+
+/** Every set was planned at a percentage under its base, as on a volume day, and none was open. */
+function isUnderBase(day: DaySets) {
+  const load = hasTargets(day) && !hadOpenSet(day) && topTargetOf(day.target).load;
+  return load && load.of === 'base' && load.percent < 100;
+}
 
 /** The strongest recent day, or of three or more the second, since one may have been a fluke. */
 export function usualBefore({ day }: DaySets, earlier: (steps: number) => DaySets | undefined) {
@@ -42,8 +56,9 @@ export function kindOf(
   if (planned === 'reduced') return planned;
   if (isMistyped(day)) return 'slip';
   if (entry.hurt) return 'hurt';
-  const isAtLimit = showsLimit(day.best);
+  const isAtLimit = showsLimit(day.best) || hadOpenSet(day);
   if (planned === 'trial' || (planned && !isAtLimit)) return planned;
+  if (isUnderBase(day)) return 'light';
 
   const usual = usualBefore(day, earlier);
   if (!usual || !isHarderLoad(usual.top.weightKg, day.top.weightKg, loading)) return 'full';

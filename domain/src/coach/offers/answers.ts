@@ -1,7 +1,13 @@
 import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { plannedOf } from '../../logbook/plan';
-import { INTERVENTIONS, type Decision, type LiftOffer, type Offer } from '../../schema/decision';
+import {
+  INTERVENTIONS,
+  REARRANGEMENTS,
+  type Decision,
+  type LiftOffer,
+  type Offer,
+} from '../../schema/decision';
 import { daysSince, type PlannedLift } from '../planned-lift';
 import { editsPlan, isUnapplied } from './plan-edit';
 
@@ -14,7 +20,7 @@ export const awaitsAnswer = (state: OfferState) => state === 'waiting' || state 
 export const DELOAD_KEY = 'deload';
 export const SLEEP_SESSIONS = 3;
 
-const LADDER: readonly string[] = [...INTERVENTIONS, 'stepBack'];
+const LADDER: readonly string[] = [...INTERVENTIONS, ...REARRANGEMENTS, 'stepBack'];
 
 const keyOf = (offer: Offer) => (offer.kind === 'deload' ? DELOAD_KEY : offer.plannedId);
 

@@ -5,6 +5,7 @@ import { isSamePrescription } from '../../prescription/compare';
 import type { Decision, LiftOffer, Offer } from '../../schema/decision';
 import { removalOf, type Change } from '../../schema/records';
 import { deloadAdvice } from '../remedies/deload';
+import { putBack, rearranged } from '../remedies/rearrange';
 import { adviceNow, type Advice } from './advice';
 import { awaitsAnswer, decisionIdOf, decisionOn, wasOverwritten, type OfferState } from './answers';
 import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, written } from './plan-edit';
@@ -50,13 +51,16 @@ export function acceptOffer(logbook: Logbook, offer: Offer, moment: Moment): Cha
   if (offer.kind === 'deload') return [decision];
   const planned = plannedOf(logbook, offer.plannedId);
   const exerciseId = exerciseIdAfter(offer);
+  if (!planned) return [decision];
+  const others = rearranged(logbook, planned, offer);
   // Writing an unchanged plan entry could undo another device's edit.
-  if (!planned || !editsPlan(offer)) return [decision];
+  if (!editsPlan(offer)) return [decision, ...others];
 
   const { estimated: wasEstimated, ...accepted } = written(planned, offer, offer.plan);
   const isEstimate = offer.kind === 'harder' || (wasEstimated && offer.source.type === 'report');
   return [
     { ...decision, ...(wasEstimated && { wasEstimated }) },
+    ...others,
     ...withSharers(logbook, { ...accepted, exerciseId, ...(isEstimate && { estimated: true }) }),
   ];
 }
@@ -114,10 +118,13 @@ export function undoDecision(logbook: Logbook, decision: Decision): Change[] {
   const removal = removalOf(decision);
   if (answer === 'declined' || offer.kind === 'deload') return [removal];
   const planned = plannedOf(logbook, offer.plannedId);
-  if (!planned || !editsPlan(offer)) return [removal];
+  if (!planned) return [removal];
+  const others = putBack(logbook, planned, offer);
+  if (!editsPlan(offer)) return [removal, ...others];
   const { estimated, ...restored } = written(planned, offer, offer.before);
   return [
     removal,
+    ...others,
     ...withSharers(logbook, {
       ...restored,
       exerciseId: offer.exerciseId,

@@ -1,3 +1,4 @@
+import type { Finding } from '../../analysis/diagnosis';
 import type { LiftDay } from '../../analysis/lift-day';
 import { daysIn, lastDays } from '../../analysis/lift-log';
 import type { Trend } from '../../analysis/progress/trend';
@@ -8,7 +9,8 @@ import type { LiftDecision } from '../../schema/decision';
 import type { PlannedExercise } from '../../schema/plan';
 import { liftOn, type PlannedLift } from '../planned-lift';
 import { circumstancesOf, type Circumstances } from '../remedies/circumstances';
-import { runningAim, runningIntervention } from '../remedies/current';
+import { runningAim, runningIntervention, runningWatch } from '../remedies/current';
+import { findingFor } from '../status';
 import { targetsForLift } from '../targets/lift-targets';
 import { plannedDayOf } from '../targets/planned-day';
 import { adviceOn, type Advice } from './advice';
@@ -24,6 +26,8 @@ export interface LiftPage {
   slips: LiftDay[];
   /** Over the last twelve weeks. */
   trend?: Trend;
+  /** What the log shows beside a lift that has stopped. */
+  finding?: Finding;
   /** What else could explain a stall. */
   circumstances?: Circumstances;
   /** Of the waiting offer, or else of what is under way. */
@@ -77,16 +81,17 @@ function goalsOf(lift: PlannedLift) {
 export function liftPage(logbook: Logbook, planned: PlannedExercise, today: LocalDate): LiftPage {
   const lift = liftOn(logbook, planned, today);
   const advice = adviceOn(lift);
-  const { status } = advice;
+  const { status, alternativeReason: why } = advice;
   return {
     advice,
     evidence: [...evidenceFor(lift, advice)].reverse(),
     slips: slipsOf(lift).reverse(),
     trend: statusOf(lift, planned.id).trend,
+    finding: why?.kind === 'finding' ? why.finding : findingFor(lift, status),
     circumstances: status.kind === 'stalled' ? circumstancesOf(lift, status) : undefined,
     path: pathOf(lift, advice),
     goals: awaitsAnswer(advice.state) ? undefined : goalsOf(lift),
-    course: (runningIntervention(lift) ?? runningAim(lift))?.decision,
+    course: (runningIntervention(lift) ?? runningAim(lift) ?? runningWatch(lift))?.decision,
     past: pastDecisions(logbook, planned, today),
   };
 }

@@ -7,7 +7,10 @@ import type { Reason } from '../reason';
 import { written } from './plan-edit';
 
 /** What a rule proposes, before it is tied to a plan entry and a session. */
-export type Terms = Pick<LiftOffer, 'kind' | 'plan' | 'otherExerciseId' | 'aimReps'> & {
+export type Terms = Pick<
+  LiftOffer,
+  'kind' | 'plan' | 'otherExerciseId' | 'aimReps' | 'added' | 'fromPlace'
+> & {
   /** Only where the next session is not simply the plan. */
   next?: Prescription;
 };

@@ -57,8 +57,8 @@ const isFarUnderPlan = ({ lift, day, current }: Success) =>
   percentHarder(current.baseKg, day.target.baseKg, lift.setup) > SLIP_PERCENT;
 
 /** Most small lifts are flat at any one time, and Today would be nothing but offers for them. */
-const isMinor = ({ logbook, planned }: PlannedLift, { reason }: Proposal) =>
-  reason.kind === 'plateau' && !isMainLift(logbook, planned);
+const isMinor = ({ logbook, planned }: PlannedLift, { kind }: LiftStatus, { reason }: Proposal) =>
+  reason.kind === 'finding' && kind !== 'stalled' && !isMainLift(logbook, planned);
 
 export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate) {
   const { logbook } = lift;
@@ -98,6 +98,6 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
     ? !keepsLoad && !isFarUnderPlan(success) && !isAsleep(lift, success.suggestion.kind)
     : ruled
       ? !isDoubted
-      : proposal !== undefined && !isMinor(lift, proposal);
+      : proposal !== undefined && !isMinor(lift, status, proposal);
   return { review, ahead, isPressing, keepsLoad };
 }

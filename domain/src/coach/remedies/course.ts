@@ -1,5 +1,5 @@
 import { isSetAside, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
-import { addDays, daysBetween, type LocalDate } from '../../calendar';
+import { addDays, type LocalDate } from '../../calendar';
 import { LONGEST_HARMLESS_GAP } from '../../logbook/sessions';
 import { isSameWork } from '../../prescription/compare';
 import type { LiftDecision, LiftOffer } from '../../schema/decision';
@@ -63,8 +63,8 @@ export const isRunning = <Some extends Running | Ended>(
 
 export const endedBy = (day: JudgedDay, exit: Exit): Ended => ({ exit, on: day.date, day });
 
-const followsBreak = (day: JudgedDay, previous: { date: LocalDate }) =>
-  wasAdjusted(day, 'return') || daysBetween(previous.date, day.date) > LONGEST_HARMLESS_GAP;
+const followsBreak = (day: JudgedDay) =>
+  wasAdjusted(day, 'return') || day.performance.session.skipReturn === true;
 
 export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseRules): Course {
   const { offer } = decision;
@@ -78,9 +78,7 @@ export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseR
 
   const since = all.filter(({ date }) => date <= lastDay);
   const breaking = since.find(
-    (day, place) =>
-      isEdited(day.plan) ||
-      (!rules.survivesBreaks && followsBreak(day, since[place - 1] ?? decision)),
+    (day) => isEdited(day.plan) || (!rules.survivesBreaks && followsBreak(day)),
   );
   const days = (breaking ? since.slice(0, since.indexOf(breaking)) : since).filter(
     (day) => !isSetAside(day) && !wasAdjusted(day, 'return'),
@@ -92,7 +90,7 @@ export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseR
     return { ...progress, decision, ...(isLeftBehind && { holds: undefined }) };
   }
   if (breaking) return ended(isEdited(breaking.plan) ? 'planEdited' : 'layoff', breaking.date);
-  const layoffDays = rules.survivesBreaks ? undefined : layoffOf(lift);
+  const layoffDays = rules.survivesBreaks ? undefined : layoffOf(lift)?.days;
   if (layoffDays !== undefined) {
     const lapsedOn = addDays(lift.date, LONGEST_HARMLESS_GAP + 1 - layoffDays);
     if (lapsedOn <= lastDay) return ended('layoff', lapsedOn);

@@ -1,5 +1,10 @@
 import { memoize } from '../../collections';
-import { INTERVENTIONS, type LiftDecision, type LiftOffer } from '../../schema/decision';
+import {
+  INTERVENTIONS,
+  REARRANGEMENTS,
+  type LiftDecision,
+  type LiftOffer,
+} from '../../schema/decision';
 import { lastAccepted, type PlannedLift } from '../planned-lift';
 import { comebackTo } from '../targets/returning';
 import { buildReps, stay } from './add-reps';
@@ -7,6 +12,7 @@ import { isRunning, replay, type CourseRules } from './course';
 import { extraVolume } from './extra-volume';
 import { moreRest } from './more-rest';
 import { moreSets } from './more-sets';
+import { watched } from './rearrange';
 import { rebuild } from './rebuild';
 import { variation } from './variation';
 
@@ -18,6 +24,9 @@ const COURSE_RULES: Partial<Record<LiftOffer['kind'], CourseRules>> = {
   rebuild,
   extraVolume,
   variation,
+  fewerSets: watched,
+  secondDay: watched,
+  firstPlace: watched,
 };
 
 /** Nothing for a decision that only edited the plan. */
@@ -39,6 +48,7 @@ function running(lift: PlannedLift, kinds: readonly LiftOffer['kind'][]) {
 }
 
 export const runningAim = (lift: PlannedLift) => running(lift, ['stay', 'buildReps']);
+export const runningWatch = (lift: PlannedLift) => running(lift, REARRANGEMENTS);
 export const runningRest = (lift: PlannedLift) => running(lift, ['moreRest']);
 
 export function runningIntervention(lift: PlannedLift) {

@@ -1,52 +1,36 @@
-import { asLifted, completes, isMiss, wasMade, weakestReps } from '../../analysis/judged-day';
+import { asLifted, completes, isMiss } from '../../analysis/judged-day';
 import { isTypical, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
-import { lastDays } from '../../analysis/lift-log';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
-import { isHeavier } from '../../loads/units';
 import { scheduleOn } from '../../logbook/plan';
-import { directionBetween, gentlestOf, stepDown, stepToward } from '../../prescription/adjust';
+import { gentlestOf, stepDown, stepToward } from '../../prescription/adjust';
 import { easierOf } from '../../prescription/difficulty';
 import { setCountOf, topRepsOf, withSetCount } from '../../prescription/scheme';
-import { weeklySetsByMuscle } from '../../program/volume';
 import type { Prescription } from '../../schema/prescription';
 import { fatigueOn } from '../fatigue';
 import type { Terms } from '../offers/offers';
-import { isAfterDecision, type PlannedLift } from '../planned-lift';
+import { type PlannedLift } from '../planned-lift';
 import { climbed, isBigStepFrom, wasMissedAbove } from './climb';
 import { endedBy, type CourseRules, type Run } from './course';
 import { acceptedDeloads } from './deload';
+import { newBestIn } from './new-best';
 
-// Step 4: more work for six weeks, to see whether it is what the lift was missing.
+// More work for six weeks, to see whether it is what the lift was missing.
 
-const WEEKLY_SETS = { added: 2, most: 20 };
+const WEEKLY_SETS_ADDED = 2;
 export const EXTRA_VOLUME_DAYS = 42;
-const MOST_SETS_OF_A_LIFT = 7;
-const DAYS_TO_BEAT = 24;
+const MOST_SETS_OF_A_LIFT = 5;
 
 /** `start` is a load at which the athlete can complete them. */
 export function proposeExtraVolume(lift: PlannedLift, plan: Prescription, start: Prescription) {
-  const { logbook, date, planned, setup } = lift;
+  const { logbook, date, planned } = lift;
   const times = scheduleOn(logbook, date).filter((id) => id === planned.workoutId).length || 1;
-  const added = Math.ceil(WEEKLY_SETS.added / times);
-  const weekly = weeklySetsByMuscle(logbook, date).get(setup.exercise.muscle) ?? 0;
-  const sets = setCountOf(plan) + added;
-  if (weekly + added * times > WEEKLY_SETS.most || sets > MOST_SETS_OF_A_LIFT) return undefined;
-  return { kind: 'extraVolume', plan, next: withSetCount(start, sets) } satisfies Terms;
-}
-
-function newBestOf({ lift, decision, offer, days }: Run) {
-  const { setup } = lift;
-  const before = lastDays(lift, DAYS_TO_BEAT, ({ session }) => !isAfterDecision(session, decision));
-  const toBeat = Math.max(0, ...before.map(({ strength }) => strength));
-  // The plan that could not be completed before is a best too, once it is.
-  const wasOutOfReach = directionBetween(offer.plan, offer.next, setup.loading) === 'down';
-  const isPlanDone = (day: JudgedDay) =>
-    completes(day, offer.plan, setup.loading) && weakestReps(day) >= topRepsOf(offer.plan);
-  return days.find(
-    (day) =>
-      (wasMade(day) && isHeavier(day.strength, toBeat)) || (wasOutOfReach && isPlanDone(day)),
+  const sets = Math.min(
+    MOST_SETS_OF_A_LIFT,
+    setCountOf(plan) + Math.ceil(WEEKLY_SETS_ADDED / times),
   );
+  if (sets <= setCountOf(plan)) return undefined;
+  return { kind: 'extraVolume', plan, next: withSetCount(start, sets) } satisfies Terms;
 }
 
 /** Down after a miss, and up towards the plan after two successes. By reps where that step is out. */
@@ -84,7 +68,7 @@ export const extraVolume: CourseRules = {
   survivesEdits: true,
   follow(run) {
     const { lift, offer, days, lastDay } = run;
-    const [best, tiredOn] = [newBestOf(run), fatiguedOn(run)];
+    const [best, tiredOn] = [newBestIn(run), fatiguedOn(run)];
     if (best && (tiredOn === undefined || best.date <= tiredOn)) return endedBy(best, 'newBest');
     if (tiredOn !== undefined) return { exit: 'fatigued', on: tiredOn };
     const added = setCountOf(offer.next) - setCountOf(offer.plan);

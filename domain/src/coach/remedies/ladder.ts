@@ -1,35 +1,37 @@
+import { untriedFinding } from '../../analysis/diagnosis';
 import { asLifted, openingShortfall, planAsLifted, wasMade } from '../../analysis/judged-day';
 import { hasTargets, isSetAside, isTypical } from '../../analysis/lift-day';
 import { lastDays } from '../../analysis/lift-log';
+import type { Untried } from '../../analysis/progress/untried';
 import type { Stall } from '../../analysis/stall';
 import { daysBetween } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
-import { profileOf } from '../../logbook/settings';
 import { directionBetween, easedByAtLeastAStep, stepDown } from '../../prescription/adjust';
 import { percentHarder } from '../../prescription/difficulty';
 import { leastRepsOf, topRepsOf, withReps } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
+import { topWeightOf } from '../../prescription/weights';
+import { MAX_REPS } from '../../schema/fields';
 import type { Prescription } from '../../schema/prescription';
 import type { Proposal, Terms } from '../offers/offers';
 import { stallReason } from '../offers/result';
 import type { PlannedLift } from '../planned-lift';
+import { loadableStep, suggestionFor } from '../rules/progression';
 import type { LiftStatus } from '../status';
 import { isRunning } from './course';
 import { interventionOf } from './current';
-import { proposeExtraVolume } from './extra-volume';
 import { proposeMoreSets } from './more-sets';
 import { proposeRebuild } from './rebuild';
-import { proposeVariation } from './variation';
+import { remedyFor } from './remedy';
 
-// Which step a stalled or flat lift is on. Each step's terms and exits are in courses/.
+// Which step a stalled or flat lift is on. Each step's terms and exits are in a file of its own.
 
 const MEMORY_DAYS = 84;
 const STEP_BACK_PERCENT = 3;
 const COARSE_PERCENT = 10;
 export const FAR_SHORT_REPS = 2;
-const EXTRA_VOLUME_PERCENT = 7;
 /** After an intervention the plan gets this many tries before the lift is called flat again. */
 const TRIES = 2;
 
@@ -43,8 +45,6 @@ function recentStep(lift: PlannedLift) {
   return saysNothing ? undefined : { kind: decision.offer.kind, exit, on };
 }
 
-const isCutting = ({ logbook }: PlannedLift) => profileOf(logbook)?.goal === 'fatLoss';
-
 /** Work just under `stalled` that the athlete can complete: the last such, or a step down. */
 function withinReach({ days, setup }: PlannedLift, stalled: Prescription): Prescription {
   const stepped = easedByAtLeastAStep(stalled, STEP_BACK_PERCENT, setup);
@@ -55,15 +55,6 @@ function withinReach({ days, setup }: PlannedLift, stalled: Prescription): Presc
 }
 
 const lastVerdict = ({ days }: PlannedLift) => lastOf(days.filter(isTypical))?.verdict ?? 'success';
-
-/** More sets of a load that is not being completed would only be more misses. */
-function moreWork(lift: PlannedLift, plan: Prescription, made: Prescription) {
-  const start =
-    lastVerdict(lift) === 'success'
-      ? plan
-      : easedByAtLeastAStep(plan, EXTRA_VOLUME_PERCENT, lift.setup);
-  return proposeExtraVolume(lift, plan, start) ?? proposeVariation(lift, plan, made);
-}
 
 /** A coarse rack has no weights to climb through, so the way up is by reps at the lighter one. */
 function reset(stall: Stall, setup: LiftSetup): Terms {
@@ -87,18 +78,18 @@ export function afterTooBigAStep({ days, setup, plan }: PlannedLift): Proposal |
   };
 }
 
-function afterStall(lift: PlannedLift, stall: Stall): Terms {
+function afterStall(lift: PlannedLift, stall: Stall): Proposal {
   const recent = recentStep(lift);
   const { setup } = lift;
-  if (!recent) return proposeMoreSets(stall, setup) ?? reset(stall, setup);
-  if (recent.kind === 'moreSets' && recent.exit === 'missed') return reset(stall, setup);
+  const reason = stallReason(stall, setup);
+  if (!recent) return { terms: proposeMoreSets(stall, setup) ?? reset(stall, setup), reason };
+  if (recent.kind === 'moreSets' && recent.exit === 'missed')
+    return { terms: reset(stall, setup), reason };
 
   const plan = planAsLifted(stall.last);
   const made = withinReach(lift, plan);
-  // In a deficit, or with the ladder spent, holding a load is the success.
-  if (isCutting(lift) || recent.kind === 'variation') return { kind: 'stepBack', plan: made };
-  if (recent.kind === 'extraVolume') return proposeVariation(lift, plan, made);
-  return moreWork(lift, plan, made);
+  // With no remedy to try for now, holding a load is the success.
+  return remedyFor(lift, plan, made) ?? { terms: { kind: 'stepBack', plan: made }, reason };
 }
 
 /** The plan unless its last try missed, and then something that can be completed. */
@@ -109,23 +100,32 @@ const completable = (lift: PlannedLift) =>
 const awaitsFirstTry = (lift: PlannedLift) =>
   !lift.days.length && lastDays(lift, 1).some(hasTargets);
 
+/** The plan has had no session to earn a step, but the log before it has. */
+function afterUntried(lift: PlannedLift, untried: Untried): Proposal | undefined {
+  const { plan, setup, days } = lift;
+  const top = lastOf(untried.days)?.top;
+  const isPlanned =
+    top && isSameWeight(top.weightKg, topWeightOf(plan, setup)) && top.reps >= topRepsOf(plan);
+  const step = isPlanned && !days.length ? suggestionFor(plan, setup) : undefined;
+  if (!step) return undefined;
+  const baseKg = loadableStep(plan.baseKg, step.plan.baseKg, setup) ?? plan.baseKg;
+  const reason = { kind: 'finding', finding: untriedFinding(untried) } as const;
+  if (step.kind !== 'increase') return { terms: step, reason };
+  return percentHarder(plan.baseKg, baseKg, setup) > COARSE_PERCENT
+    ? { terms: { kind: 'stay', plan, aimReps: Math.min(MAX_REPS, topRepsOf(plan) + 1) }, reason }
+    : { terms: { kind: 'increase', plan: { ...plan, baseKg } }, reason };
+}
+
 function afterNoGain(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
+  if (awaitsFirstTry(lift)) return undefined;
+  if (status.kind === 'holding' && status.untried) return afterUntried(lift, status.untried);
   const recent = recentStep(lift);
-  if (isCutting(lift) || awaitsFirstTry(lift) || recent?.kind === 'variation') return undefined;
-  const { plan, days } = lift;
-  const tries = recent && days.filter((each) => isTypical(each) && each.date > recent.on).length;
-  if (recent?.kind === 'extraVolume') {
-    // One session at the plan shows whether six weeks of extra sets did anything.
-    const hasFailed = status.kind === 'holding' && recent.exit === 'expired' && tries === 1;
-    if (!hasFailed && !(status.kind === 'plateau' && tries)) return undefined;
-    return {
-      terms: proposeVariation(lift, plan, completable(lift)),
-      reason: { kind: 'stillFlat' },
-    };
-  }
-  if (status.kind !== 'plateau' || (tries ?? TRIES) < TRIES) return undefined;
-  const reason = { kind: 'plateau', weeks: status.weeks } as const;
-  return { terms: moreWork(lift, plan, completable(lift)), reason };
+  const tries = recent && lift.days.filter((day) => isTypical(day) && day.date > recent.on).length;
+  // One session at the plan shows whether six weeks of extra sets did anything.
+  const hasFailed = recent?.kind === 'extraVolume' && recent.exit === 'expired' && tries === 1;
+  const isFlat = status.kind === 'plateau' && (tries ?? TRIES) >= TRIES;
+  const isDue = isFlat || (hasFailed && (status.kind === 'holding' || status.kind === 'plateau'));
+  return isDue ? remedyFor(lift, lift.plan, completable(lift)) : undefined;
 }
 
 export function ladderStep(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
@@ -133,5 +133,5 @@ export function ladderStep(lift: PlannedLift, status: LiftStatus): Proposal | un
   // Whoever keeps missing above the plan has the plan to go back to.
   if (isHarderLoad(status.last.baseKg, status.last.target.baseKg, lift.setup.loading))
     return undefined;
-  return { terms: afterStall(lift, status), reason: stallReason(status, lift.setup) };
+  return afterStall(lift, status);
 }

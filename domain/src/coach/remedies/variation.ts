@@ -17,7 +17,6 @@ import {
 } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
 import { topWeightOf, withTopWeight } from '../../prescription/weights';
-import { closeVariationOf } from '../../program/edit/swaps';
 import { estimateStartWeight } from '../../program/generate/start-weight';
 import type { Exercise } from '../../schema/exercise';
 import type { Prescription } from '../../schema/prescription';
@@ -26,7 +25,7 @@ import type { PlannedLift } from '../planned-lift';
 import { climbed, isBigStepFrom } from './climb';
 import type { CourseRules, Run } from './course';
 
-// Step 5: four weeks of something close to the lift, with the plan waiting as it was.
+// Four weeks of something close to the lift, with the plan waiting as it was.
 
 export const VARIATION_DAYS = 28;
 const REPS_IN_HAND = 2;
@@ -88,10 +87,14 @@ function startWeightOf(lift: PlannedLift, other: Exercise, made: Prescription) {
   return weightToStart(alike, leastRepsOf(made), setupOf(logbook, other.id, date));
 }
 
-/** `made` is work that the athlete can complete on the lift itself. */
-export function proposeVariation(lift: PlannedLift, plan: Prescription, made: Prescription): Terms {
+/** The `other` exercise, or else another rep range. `made` is work that can be completed on the lift itself. */
+export function proposeVariation(
+  lift: PlannedLift,
+  plan: Prescription,
+  made: Prescription,
+  other?: Exercise,
+): Terms {
   const { logbook, setup } = lift;
-  const other = closeVariationOf(logbook, setup.exercise);
   // Without a load to set, nothing says how hard another exercise would be.
   const isOther = other !== undefined && made.baseKg > 0;
   const start = isOther

@@ -48,13 +48,14 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): PlannedDay {
   const { logbook, date, plan, setup } = lift;
   const comeback = skipReturn ? undefined : comebackOf(lift);
   if (comeback) {
-    const { next, to, layoffDays: days, recalibrates } = comeback;
+    const { next, to, layoff, recalibrates } = comeback;
     return {
       setup,
       prescription: next,
       adjustments: recalibrates || isUntested(lift) ? ['return', 'calibration'] : ['return'],
-      reason:
-        days === undefined ? { kind: 'catchingUp', from: next, to } : { kind: 'layoff', days },
+      reason: layoff
+        ? { kind: layoff.isLiftAlone ? 'longLeft' : 'layoff', days: layoff.days }
+        : { kind: 'catchingUp', from: next, to },
     };
   }
 

@@ -7,10 +7,14 @@ import {
   type LiftDay,
 } from '../../analysis/lift-day';
 import { daysIn, lastDays } from '../../analysis/lift-log';
+import { worksMuscleOf } from '../../analysis/volume';
 import { addDays, daysBetween, type LocalDate } from '../../calendar';
+import { exerciseOf } from '../../catalog/lookup';
 import { lastOf, trailing } from '../../collections';
 import { isHarderLoad, loadOf } from '../../loads/lift-load';
-import { LONGEST_HARMLESS_GAP } from '../../logbook/sessions';
+import type { Performance } from '../../logbook/logbook';
+import { LONGEST_HARMLESS_GAP, sessionsIn } from '../../logbook/sessions';
+import { wasLifted } from '../../logbook/sets';
 import { eased, gentlestOf, stepToward } from '../../prescription/adjust';
 import { isLoadedAlike, isSameWork } from '../../prescription/compare';
 import {
@@ -29,7 +33,7 @@ export interface Comeback {
   next: Prescription;
   to: Prescription;
   /** Only before the first session back. */
-  layoffDays?: number;
+  layoff?: Layoff;
   /** So long away that the old load says little. */
   recalibrates: boolean;
   /** Misses in a row on the way back. */
@@ -39,8 +43,11 @@ export interface Comeback {
 const CATCH_UP_PERCENT = 5;
 const EASY_CATCH_UP_PERCENT = 10;
 const MOST_SESSIONS = 12;
-/** Other workouts may have resumed the exercise this recently while this one has not. */
-const OTHERS_READ = 3;
+const OTHERS_READ = 6;
+/** A lift that was left this long while its muscle was trained starts a little lighter, once. */
+const LONG_LEFT = { afterDays: 56, percentOff: 5, sets: (sets: number) => sets };
+/** Any longer break is read alike, so no search goes further back. */
+const DAYS_SEARCHED = 120;
 
 const oneFewer = (sets: number) => Math.max(1, sets - 1);
 const two = (sets: number) => Math.min(2, sets);
@@ -56,26 +63,51 @@ const RETURNS = [
 const weightsHandled = ({ work }: LiftDay, plan: Prescription) =>
   work.filter(({ reps }) => 2 * reps >= leastRepsOf(plan)).map(({ weightKg }) => weightKg);
 
-/** The length of the break that this planned exercise has yet to come back from. */
-export function layoffOf(lift: PlannedLift) {
-  const { date, days, plan, setup } = lift;
-  const own = lastOf(days);
-  const others = lastDays(lift, OTHERS_READ).filter((day) => day.date > (own?.date ?? ''));
-  const known = own && others.length < OTHERS_READ ? [own, ...others] : others;
-  const reachesPlan = (day: LiftDay) =>
-    weightsHandled(day, plan).some(
-      (kg) => !isHarderLoad(topWeightOf(plan, setup), kg, setup.loading),
-    );
+/** A gap that this planned exercise has yet to come back from. */
+export interface Layoff {
+  days: number;
+  /** Only the lift was left, and its muscle was trained. */
+  isLiftAlone: boolean;
+}
+
+/** The days without any work for the lift's muscle, up to today or to within the last two weeks. */
+function muscleGapOf({ logbook, date, setup }: PlannedLift, since: LocalDate) {
+  const works = worksMuscleOf(setup.exercise);
+  const trains = ({ entry, sets }: Performance) =>
+    works(exerciseOf(logbook, entry.exerciseId)) && sets.some(wasLifted);
+  const first = addDays(date, -DAYS_SEARCHED);
+  const dates = sessionsIn(logbook.history, { first: since > first ? since : first, last: date })
+    .filter(({ performances }) => performances.some(trains))
+    .map(({ session }) => session.date);
 
   let later = date;
-  for (const day of known.reverse()) {
-    const earlier = day.date;
+  for (const earlier of [...dates.reverse(), since]) {
+    if (daysBetween(later, date) > LONGEST_HARMLESS_GAP) return undefined;
     if (daysBetween(earlier, later) > LONGEST_HARMLESS_GAP) return daysBetween(earlier, later);
-    const isOld = daysBetween(earlier, date) > LONGEST_HARMLESS_GAP;
-    if (isOld || reachesPlan(day)) return undefined;
     later = earlier;
   }
   return undefined;
+}
+
+/** It goes by the muscle: lifters who kept training come back to a lift as strong as they left it. */
+export function layoffOf(lift: PlannedLift): Layoff | undefined {
+  const { date, days, plan, setup } = lift;
+  const isOver = (day: LiftDay) =>
+    daysBetween(day.date, date) > LONGEST_HARMLESS_GAP ||
+    weightsHandled(day, plan).some(
+      (kg) => !isHarderLoad(topWeightOf(plan, setup), kg, setup.loading),
+    );
+  // Lighter work that another workout or app has logged lately may itself be part of the way back.
+  const own = lastOf(days);
+  const others =
+    own && daysBetween(own.date, date) <= LONGEST_HARMLESS_GAP ? [] : lastDays(lift, OTHERS_READ);
+  const since = lastOf(others.filter((day) => day.date > (own?.date ?? '') && isOver(day))) ?? own;
+  if (!since || daysBetween(since.date, date) <= LONGEST_HARMLESS_GAP) return undefined;
+
+  const gap = muscleGapOf(lift, since.date);
+  if (gap !== undefined) return { days: gap, isLiftAlone: false };
+  const left = Math.min(...[since, ...others].map((day) => daysBetween(day.date, date)));
+  return left > LONG_LEFT.afterDays ? { days: left, isLiftAlone: true } : undefined;
 }
 
 /** `count` of the plan's sets, at the base and the reps that `from` has reached. */
@@ -102,9 +134,11 @@ function loadBeforeBreak({ days, plan }: PlannedLift) {
   return lastOf(own)?.baseKg ?? plan.baseKg;
 }
 
-function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | undefined {
+function firstSessionBack(lift: PlannedLift, layoff: Layoff): Comeback | undefined {
   const { date, plan, setup, planned } = lift;
-  const terms = RETURNS.find(({ upToDays }) => layoffDays <= upToDays) ?? RECALIBRATION;
+  const terms = layoff.isLiftAlone
+    ? LONG_LEFT
+    : (RETURNS.find(({ upToDays }) => layoff.days <= upToDays) ?? RECALIBRATION);
   // An estimate was made knowing of the break.
   const percentOff = planned.estimated ? 0 : terms.percentOff;
   const start = eased({ ...plan, baseKg: loadBeforeBreak(lift) }, percentOff, setup);
@@ -121,7 +155,7 @@ function firstSessionBack(lift: PlannedLift, layoffDays: number): Comeback | und
     setup.loading,
   );
   if (isSameWork(next, plan)) return undefined;
-  return { next, to: plan, layoffDays, recalibrates: terms === RECALIBRATION, misses: 0 };
+  return { next, to: plan, layoff, recalibrates: terms === RECALIBRATION, misses: 0 };
 }
 
 function sessionsBack({ days }: PlannedLift) {
@@ -164,8 +198,8 @@ export const hasJustCaughtUp = ({ days, plan }: PlannedLift) =>
 
 /** The way back from a break, read from the sessions since. It ends once it has reached the plan. */
 export function comebackTo(lift: PlannedLift): Comeback | undefined {
-  const layoffDays = layoffOf(lift);
-  if (layoffDays !== undefined) return firstSessionBack(lift, layoffDays);
+  const layoff = layoffOf(lift);
+  if (layoff) return firstSessionBack(lift, layoff);
 
   const { plan, setup } = lift;
   const back = sessionsBack(lift);

@@ -55,6 +55,10 @@ const TO_REVIEW: Partial<Record<LiftOffer['kind'], string>> = {
   rebuild: 'a reset',
   extraVolume: 'extra sets',
   variation: 'a variation',
+  fewerSets: 'fewer sets',
+  secondDay: 'a second day',
+  firstPlace: 'its place',
+  increase: 'the next weight',
 };
 
 /** Today's line for an offer that has not been answered. */
@@ -74,9 +78,8 @@ export function wordStatus(status: LiftStatus, context: WordingContext): string 
     case 'calibrating':
       return 'Finding your working weight';
     case 'returning':
-      return status.layoffDays === undefined
-        ? `Returning, catching up to ${work(status.to, context)}`
-        : `Returning after ${timeOff(status.layoffDays)} off`;
+      if (!status.layoff) return `Returning, catching up to ${work(status.to, context)}`;
+      return `Returning after ${timeOff(status.layoff.days)} ${status.layoff.isLiftAlone ? 'of other lifts' : 'off'}`;
     case 'rebuilding':
       return wordReason(status.course, context);
     case 'stalled':
@@ -93,6 +96,7 @@ export function wordStatus(status: LiftStatus, context: WordingContext): string 
         : 'Progressing';
     case 'holding': {
       const holding = `Holding at ${load(status.loadKg, context)}`;
+      if (status.untried) return `${holding}, the next step untried`;
       return status.misses
         ? `${holding} after ${countOf(status.misses, 'miss', 'misses')}`
         : holding;

@@ -1,12 +1,14 @@
 import type { Trend } from '../../analysis/progress/trend';
 import type { LiftOffer } from '../../schema/decision';
-import { formatClock } from '../../wording/dates';
+import { formatClock, formatShortDate } from '../../wording/dates';
 import { countOf, formatNumber, listOf } from '../../wording/numbers';
 import { formatScheme } from '../../wording/schemes';
 import { awaitsAnswer } from '../offers/answers';
 import type { LiftPage } from '../offers/lift-page';
+import type { Reason } from '../reason';
 import type { Circumstances } from '../remedies/circumstances';
 import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
+import { WATCHED_DAYS } from '../remedies/rearrange';
 import { VARIATION_DAYS } from '../remedies/variation';
 import { addedSets, otherName, weeks } from './offers';
 import { fullWork, maxOf, percentChance, sentenceCase, work, type WordingContext } from './phrases';
@@ -43,6 +45,8 @@ function wordTrend({ direction, change, days }: Trend) {
   const percent = formatNumber(Math.abs(change) * 100);
   return `estimated strength is ${direction === 'rising' ? 'up' : 'down'} ${percent}% ${over}`;
 }
+
+const WATCHED = `The coach then changes nothing else for ${weeks(WATCHED_DAYS)}, to see whether a best follows`;
 
 function ofOffer(offer: LiftOffer, context: WordingContext): [heading: string, how: string] {
   const [next, plan] = [work(offer.next, context), work(offer.plan, context)];
@@ -105,13 +109,25 @@ function ofOffer(offer: LiftOffer, context: WordingContext): [heading: string, h
       ];
     case 'extraVolume':
       return [
-        'More sets',
+        'Try more sets',
         `this lift gets ${addedSets(offer)} more for up to ${weeks(EXTRA_VOLUME_DAYS)}, starting at ${next} and moving up as you complete them. A new best lets you keep them, and fatigue takes them away`,
       ];
     case 'variation':
       return [
         'A change for a while',
         `you train ${otherName(offer) ?? scheme} for ${weeks(VARIATION_DAYS)}, and then one session finds your level on the plan again`,
+      ];
+    case 'fewerSets':
+      return ['Try fewer sets', `the plan becomes ${fullWork(offer.plan, context)}. ${WATCHED}`];
+    case 'secondDay':
+      return [
+        'Try a second day',
+        `another of your workouts gets ${fullWork(offer.added ?? offer.plan, context)}. ${WATCHED}`,
+      ];
+    case 'firstPlace':
+      return [
+        'Try it first',
+        `it moves to the start of its workout, when you are fresh. ${WATCHED}`,
       ];
   }
 }
@@ -136,7 +152,10 @@ function ofStatus({ advice: { status }, trend }: LiftPage): Explanation {
     case 'plateau':
       return {
         heading: 'Hold steady',
-        text: sentences(trendLine, 'keeping this strength counts, above all while losing fat'),
+        text: sentences(
+          trendLine,
+          'there is no change to try for now, and keeping this strength counts',
+        ),
       };
     default:
       return {
@@ -144,6 +163,15 @@ function ofStatus({ advice: { status }, trend }: LiftPage): Explanation {
         text: sentences(trendLine, 'completing every planned set earns the next step'),
       };
   }
+}
+
+/** A finding has a place of its own on the page. */
+function wordWhy(reason: Reason, context: WordingContext) {
+  if (reason.kind !== 'finding') return wordReason(reason, context);
+  return (
+    reason.workedOn &&
+    `a best followed when you tried this on ${formatShortDate(reason.workedOn, context.today)}`
+  );
 }
 
 /** Why the coach offers what it offers, or else what is under way. */
@@ -160,7 +188,7 @@ export function explain(page: LiftPage, context: WordingContext): Explanation {
   const [heading, how] = ofOffer(offer, context);
   const why = circumstances
     ? wordCircumstances(circumstances)
-    : offer === alternative && alternativeReason && wordReason(alternativeReason, context);
+    : offer === alternative && alternativeReason && wordWhy(alternativeReason, context);
   const odds =
     offer === suggestion &&
     outlook &&

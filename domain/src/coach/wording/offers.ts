@@ -87,6 +87,12 @@ export function offerLabel(offer: Offer, context: WordingContext): string {
         : `${setCountOf(offer.next)} sets at ${shortWork(offer.next, context)}`;
     case 'variation':
       return `Try ${otherName(offer) ?? fullWork(offer.next, context)}`;
+    case 'fewerSets':
+      return `Cut to ${countOf(setCountOf(offer.next), 'set')}`;
+    case 'secondDay':
+      return 'Add a second day';
+    case 'firstPlace':
+      return 'Move it first';
     case 'deload':
       return DELOAD_WORDS.accept;
   }
@@ -99,7 +105,9 @@ export function declineLabel(offer: Offer, context: WordingContext, kept?: Presc
   if (kind === 'moreRest' || kind === 'keepRest') return `Keep ${formatClock(before.restSec)}`;
   if (kind === 'variation' || kind === 'harder') return 'Keep this lift';
   if (movesMax(offer)) return `Keep max ${maxOf(before, context)}`;
+  if (kind === 'secondDay' || kind === 'firstPlace') return 'Keep the plan';
   const isAboutSets = [
+    'fewerSets',
     'nextStage',
     'weeklySets',
     'moreReps',
@@ -149,6 +157,12 @@ export function offerTitle(offer: Offer, exerciseName: string): string {
       return `Reset ${name}`;
     case 'variation':
       return `Vary ${name}`;
+    case 'fewerSets':
+      return `Do fewer sets of ${name}`;
+    case 'secondDay':
+      return `Train ${name} on a second day`;
+    case 'firstPlace':
+      return `Open with ${name}`;
     case 'deload':
       return `Deload for ${countOf(DELOAD.days, 'day')}`;
   }
@@ -174,6 +188,10 @@ function detailOf(offer: Offer, context: WordingContext): string {
       return `${fullWork(offer.next, context)} for ${weeks(EXTRA_VOLUME_DAYS)}`;
     case 'variation':
       return `${otherName(offer) ?? fullWork(offer.next, context)} for ${weeks(VARIATION_DAYS)}`;
+    case 'secondDay':
+      return `${fullWork(offer.added ?? offer.next, context)} on a second day`;
+    case 'firstPlace':
+      return 'first in its workout';
     case 'deload':
       return DELOAD_WORDS.detail;
     default:

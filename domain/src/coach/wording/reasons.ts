@@ -8,6 +8,7 @@ import { formatSet, formatSets } from '../../wording/loads';
 import { countOf, listOf } from '../../wording/numbers';
 import { formatScheme, formatTarget } from '../../wording/schemes';
 import type { Reason, ReducedDay } from '../reason';
+import { wordFinding } from './findings';
 import { load, percentChance, sentenceCase, work, type WordingContext } from './phrases';
 
 /** What fits beside a value on a phone. */
@@ -148,8 +149,8 @@ export function wordReason(reason: Reason, context: WordingContext): string {
       return stalled(reason, context);
     case 'plateau':
       return `No best in ${countOf(reason.weeks, 'week')}`;
-    case 'stillFlat':
-      return 'No best with the extra sets';
+    case 'finding':
+      return wordFinding(reason.finding, context);
     case 'newBest':
       return `New best on ${countOf(reason.sets, 'set')}`;
 
@@ -165,6 +166,8 @@ export function wordReason(reason: Reason, context: WordingContext): string {
       return `${countOf(reason.sets, 'extra set')} until ${formatShortDate(reason.until, context.today)}`;
     case 'variation':
       return `Variation until ${formatShortDate(reason.until, context.today)}`;
+    case 'watching':
+      return `No other change until ${formatShortDate(reason.until, context.today)}`;
     case 'buildingReps':
       return `Building to ${countOf(reason.aimReps, 'rep')}`;
     case 'moreRest':
@@ -182,6 +185,8 @@ export function wordReason(reason: Reason, context: WordingContext): string {
       return 'Staying where the rebuild stalled';
     case 'layoff':
       return `Easing in after ${timeOff(reason.days)} off`;
+    case 'longLeft':
+      return `First time in ${timeOff(reason.days)}`;
     case 'eased':
       return `${reason.percent}% easier than ${work(reason.from, context)}`;
     case 'trimmed':

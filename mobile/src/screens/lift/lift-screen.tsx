@@ -19,6 +19,7 @@ import { Slips } from '@/screens/progress/slips';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useLogbook } from '@/state/logbook';
+import { Evidence } from './evidence';
 import { hasChoices, LiftChoices } from './lift-choices';
 
 function Lift({ page }: { page: LiftPage }) {
@@ -47,6 +48,7 @@ function Lift({ page }: { page: LiftPage }) {
           ))}
         </Rows>
       )}
+      {page.finding && <Evidence finding={page.finding} context={context} />}
       <Section title={heading}>
         <Column gap="md">
           <Text tone="settled">{text}</Text>

@@ -1,0 +1,151 @@
+import { mean, median, sum } from '../arithmetic';
+import { addDays, type LocalDate } from '../calendar';
+import { compact, lastOf } from '../collections';
+import { isCountedInReps } from '../logbook/sets';
+import { profileOf } from '../logbook/settings';
+import {
+  fadeOn,
+  lastEffortOn,
+  percentPerWeek,
+  placeOn,
+  readingsOf,
+  sessionsEachWeek,
+  setsEachWeek,
+  valuesOf,
+  weighInsWithin,
+} from './diagnosis/measures';
+import { isTypical, type LiftDay } from './lift-day';
+import { daysIn, lastDayOf, type LiftLog } from './lift-log';
+import { effortOn, totalAtTop, untriedIn, type Untried } from './progress/untried';
+import { attemptsAmong } from './strength';
+// What the log shows beside a lift that has stopped. It is no proof of a cause, and its words are
+// "while" and "try", never "because".
+
+import type { Reading } from './diagnosis/measures';
+
+export type { Reading };
+
+type Evidence =
+  /** The readings are of effort if that is what shows it, and otherwise of reps at the top weight. */
+  | ({ cause: 'untried' } & Untried)
+  /** Without a rate, it is only the athlete's goal that says so. */
+  | { cause: 'losingWeight'; percentPerWeek?: number }
+  | { cause: 'overworked'; weeklySets: number; rpe: number }
+  | { cause: 'fading'; weeklySets: number; percent: number; percentBefore: number }
+  | { cause: 'rare'; sessions: number; weeks: number }
+  | { cause: 'late'; place: number }
+  | { cause: 'fewSets'; weeklySets: number }
+  | { cause: 'sameReps'; least: number; most: number; weeks: number }
+  | { cause: 'none' };
+
+/** With the readings that show it, oldest first. Weights are kilograms. */
+export type Finding = Evidence & { readings: readonly Reading[] };
+export type Cause = Finding['cause'];
+
+const WEEKS = { recent: 6, sameReps: 12 };
+const LATEST_DAYS = 3;
+const LOSS = { percentPerWeek: 0.5, leastDays: 10 };
+const WEEKLY_SETS = { few: 10, many: 12 };
+const HARD_RPE = 9.5;
+/** In percentage points, which is about a rep in a set of eight. */
+const MORE_FADE = 12;
+/** A weekly lift that loses one week in six is still weekly. */
+const RARE_SESSIONS = 4;
+/** A main lift is one of the first two, and a third can still be fresh. */
+const LATE_PLACE = 4;
+/** Top sets within this ratio of reps are one range, as 4 to 6 or 8 to 12 are. */
+const ONE_RANGE = 1.5;
+
+export const untriedFinding = (untried: Untried): Finding => ({
+  cause: 'untried',
+  ...untried,
+  readings: readingsOf(untried.days, untried.rpe === undefined ? totalAtTop : effortOn),
+});
+
+function losingWeight({ logbook, date }: LiftLog): Finding | undefined {
+  const readings = weighInsWithin(logbook, { first: addDays(date, -7 * WEEKS.recent), last: date });
+  const loss = -(percentPerWeek(readings, LOSS.leastDays) ?? 0);
+  if (loss >= LOSS.percentPerWeek) return { cause: 'losingWeight', percentPerWeek: loss, readings };
+  return profileOf(logbook)?.goal === 'fatLoss' ? { cause: 'losingWeight', readings } : undefined;
+}
+
+function strain(attempts: readonly LiftDay[], weeklySets: number): Finding | undefined {
+  const rpe = mean(valuesOf(readingsOf(attempts.slice(-LATEST_DAYS), lastEffortOn))) ?? 0;
+  if (rpe >= HARD_RPE)
+    return { cause: 'overworked', weeklySets, rpe, readings: readingsOf(attempts, lastEffortOn) };
+
+  const readings = readingsOf(attempts, fadeOn);
+  const [before, now] = [
+    valuesOf(readings.slice(0, -LATEST_DAYS)),
+    valuesOf(readings.slice(-LATEST_DAYS)),
+  ];
+  const [percent = 0, percentBefore = 0] = [median(now), median(before)];
+  const isFading =
+    before.length >= LATEST_DAYS && percent - Math.max(0, percentBefore) >= MORE_FADE;
+  return isFading ? { cause: 'fading', weeklySets, percent, percentBefore, readings } : undefined;
+}
+
+function rare(log: LiftLog, last: LocalDate): Finding | undefined {
+  const readings = sessionsEachWeek(log, last, WEEKS.recent);
+  const sessions = sum(valuesOf(readings));
+  return sessions <= RARE_SESSIONS
+    ? { cause: 'rare', sessions, weeks: WEEKS.recent, readings }
+    : undefined;
+}
+
+/** Small lifts belong at the end of a workout. */
+function late({ setup }: LiftLog, days: readonly LiftDay[]): Finding | undefined {
+  const readings = readingsOf(days, placeOn);
+  const place = Math.floor(median(valuesOf(readings.slice(-WEEKS.recent))) ?? 0);
+  return setup.exercise.isCompound && place >= LATE_PLACE
+    ? { cause: 'late', place, readings }
+    : undefined;
+}
+
+function sameReps(log: LiftLog, days: readonly LiftDay[], first: LocalDate): Finding | undefined {
+  const readings = readingsOf(days, ({ top }) => (isCountedInReps(top) ? top.reps : undefined));
+  // One odd day at either end leaves it one range.
+  const reps = valuesOf(readings)
+    .sort((a, b) => a - b)
+    .slice(1, -1);
+  const [least, most] = [reps[0], lastOf(reps)];
+  const spansWeeks = daysIn(log, { first: addDays(first, -7), last: addDays(first, 7) }).length > 0;
+  if (!spansWeeks || !least || !most || most > Math.max(least * ONE_RANGE, least + 2))
+    return undefined;
+  return { cause: 'sameReps', least, most, weeks: WEEKS.sameReps, readings };
+}
+
+/** Everything that the log shows, the most telling first. The last is always that it shows no cause. */
+export function diagnose(log: LiftLog): Finding[] {
+  const last = lastDayOf(log)?.date ?? log.date;
+  const first = addDays(last, -7 * WEEKS.sameReps);
+  const days = daysIn(log, { first, last }).filter(isTypical);
+  const attempts = attemptsAmong(days, log);
+
+  const untried = untriedIn(attempts, log.setup.loading);
+  const sets = setsEachWeek(log, last, WEEKS.recent);
+  // The usual week, which a holiday or a deload does not lower.
+  const usualSets = Math.round(median(valuesOf(sets).filter(Boolean)) ?? 0);
+  const strained = strain(attempts, usualSets);
+  const isKnownMuscle = log.setup.exercise.muscle !== 'other';
+
+  const findings = compact<Finding>([
+    untried && untriedFinding(untried),
+    losingWeight(log),
+    usualSets >= WEEKLY_SETS.many && strained,
+    rare(log, last),
+    late(log, days),
+    isKnownMuscle &&
+      usualSets < WEEKLY_SETS.few &&
+      strained?.cause !== 'overworked' && {
+        cause: 'fewSets',
+        weeklySets: usualSets,
+        readings: sets,
+      },
+    sameReps(log, days, first),
+  ]);
+  return [
+    ...findings,
+    { cause: 'none', readings: readingsOf(attempts, ({ strength }) => strength || undefined) },
+  ];
+}

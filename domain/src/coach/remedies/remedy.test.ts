@@ -1,0 +1,189 @@
+import { describe, expect, test } from 'vitest';
+import { planned, prescribed, session, straight, weighIn, workout } from '../../../test/builders';
+import { imported } from '../../../test/lift-history';
+import { FIRST_MONDAY, times, Trainee } from '../../../test/trainee';
+import { addDays } from '../../calendar';
+import { plannedExercisesOf } from '../../logbook/plan';
+import { adviceNow } from '../offers/advice';
+import { undoDecision } from '../offers/decide';
+import { explainFinding } from '../wording/findings';
+import { wordReason } from '../wording/reasons';
+
+const ROW = 'barbell-row';
+const weeksAgo = (weeks: number, day = 0) => addDays(FIRST_MONDAY, day - 7 * weeks);
+
+/** A day a week, up to last week. */
+const pastWeeks = (exerciseId: string, days: string[], weekday = 0) =>
+  imported(
+    exerciseId,
+    Object.fromEntries(days.map((sets, week) => [weeksAgo(days.length - week, weekday), sets])),
+  );
+
+const FLAT = times(9, '60x8 60x8 60x7');
+/** Eight more weekly sets for the back. */
+const pulldowns = pastWeeks('lat-pulldown', times(9, times(8, '50x10').join(' ')), 3);
+const rowPlan = (plan = {}) => planned(ROW, { weightKg: 60, reps: 8, ...plan });
+const rower = (days: string[], ...others) =>
+  new Trainee([rowPlan()], pastWeeks(ROW, days), ...others);
+
+function adviceOf(athlete: Trainee) {
+  const { alternative, alternativeReason } = athlete.advice;
+  return [alternative?.kind, alternativeReason && wordReason(alternativeReason, athlete.context)];
+}
+
+describe('the remedy follows the evidence', () => {
+  test('the same reps at a falling effort call for more weight, and are no plateau', () => {
+    const easing = ['10', '10', '10', '10', '10', '9.5', '9.5', '9', '8.5'];
+    const athlete = rower(easing.map((rpe) => times(3, `60x8@${rpe}`).join(' ')));
+    expect(adviceOf(athlete)).toEqual(['increase', 'RPE down from 9.5 to 8.5']);
+    expect(athlete.advice.status.kind).toBe('holding');
+    expect(athlete.accept().planned.baseKg).toBe(62.5);
+  });
+
+  test('falling body weight calls for holding on', () => {
+    const scale = [84, 83.4, 82.6, 82, 81.2].map((kg, week) => weighIn(weeksAgo(5 - week), kg));
+    const athlete = rower(FLAT, scale);
+    expect(athlete.advice).toMatchObject({ status: { kind: 'plateau' }, alternative: undefined });
+    expect(explainFinding(athlete.page.finding, athlete.context)).toMatchObject({
+      text: expect.stringContaining('body weight fell by 0.9% a week'),
+      points: [...scale.map(({ id, weightKg }) => ({ date: id, value: weightKg })), { value: 80 }],
+    });
+  });
+
+  test('sets to the limit call for fewer on much volume, and never for more on little', () => {
+    const grinding = times(9, '60x8@9 60x8@9.5 60x7@10 60x6@10 60x6@10');
+    const hard = (...others) =>
+      new Trainee([rowPlan({ sets: 5 })], pastWeeks(ROW, grinding), ...others);
+    expect(adviceOf(hard(pulldowns))).toEqual(['fewerSets', 'RPE 10 on 13 sets a week']);
+    expect(straight(hard(pulldowns).accept().planned).sets).toBe(3);
+    expect(adviceOf(rower(times(9, '60x8@9.5 60x7@10')))[0]).toBe('variation');
+  });
+
+  test('reps that fade more than they did call for fewer sets', () => {
+    const days = [...times(6, '60x8 60x8 60x8 60x7'), ...times(3, '60x8 60x7 60x6 60x5')];
+    expect(adviceOf(rower(days, pulldowns))[0]).toBe('fewerSets');
+  });
+
+  test('few weekly sets call for more, up to five in a day', () => {
+    expect(adviceOf(rower(FLAT))).toEqual(['extraVolume', '3 sets a week for back']);
+    const setsAfter = (sets: number) =>
+      new Trainee([rowPlan({ sets })], pastWeeks(ROW, FLAT)).advice.alternative;
+    expect(straight(setsAfter(4).next).sets).toBe(5);
+    expect(setsAfter(5).kind).toBe('variation');
+  });
+
+  test('twelve weeks of one range call for another, and no cause for a variation', () => {
+    expect(adviceOf(rower([...FLAT, ...FLAT], pulldowns))).toEqual([
+      'variation',
+      'Sets of 8 for 12 weeks',
+    ]);
+    expect(rower([...FLAT, ...FLAT], pulldowns).advice.alternative.otherExerciseId).toBeUndefined();
+    expect(adviceOf(rower(FLAT, pulldowns))).toEqual(['variation', 'The log shows no cause']);
+  });
+
+  test('a rare lift gets a second day, which Undo takes away', () => {
+    const everyTwoWeeks = Object.fromEntries(
+      FLAT.map((sets, turn) => [weeksAgo(17 - 2 * turn), sets]),
+    );
+    const other = workout('B', [planned('bench-press', { workoutId: 'b' })]);
+    const athlete = new Trainee([rowPlan()], imported(ROW, everyTwoWeeks), other);
+    const inOther = () => plannedExercisesOf(athlete.logbook, 'b').map(({ baseKg }) => baseKg);
+    expect(adviceOf(athlete)).toEqual(['secondDay', 'Trained 3 times in 6 weeks']);
+    athlete.accept();
+    expect(inOther()).toEqual([100, 55]);
+    athlete.commit(undoDecision(athlete.logbook, athlete.page.course));
+    expect(inOther()).toEqual([100]);
+  });
+
+  test('a late lift goes first, and nothing else changes while that is watched', () => {
+    const order = ['back-squat', 'bench-press', 'deadlift', ROW];
+    const past = FLAT.map((_, week) =>
+      session(
+        weeksAgo(9 - week),
+        order.map((of) => ({ of, kg: 60, reps: [8, 8, 7] })),
+      ),
+    );
+    const lifts = order.map((id) => planned(id, { weightKg: 60, reps: 8, minReps: 6 }));
+    const athlete = new Trainee([lifts[3]], ...past, workout('A', lifts));
+    const placeOfRow = () =>
+      plannedExercisesOf(athlete.logbook, 'a').findIndex(({ exerciseId }) => exerciseId === ROW);
+    expect(adviceOf(athlete)).toEqual(['firstPlace', 'Done 4th in its workout']);
+    athlete.accept();
+    expect(placeOfRow()).toBe(0);
+    expect(athlete.weekly(...times(4, [7, 7, 7])).advice.alternative).toBeUndefined();
+    expect(athlete.weekly(...times(4, [7, 7, 6])).advice.alternative.kind).toBe('extraVolume');
+  });
+});
+
+test('a muscle gets one change at a time', () => {
+  const lifts = [rowPlan(), planned('lat-pulldown', { weightKg: 60, reps: 8 })];
+  const athlete = new Trainee(lifts, pastWeeks(ROW, FLAT), pastWeeks('lat-pulldown', FLAT, 3));
+  const forPulldown = () => adviceNow(athlete.logbook, lifts[1], athlete.today).alternative?.kind;
+  expect(forPulldown()).toBe('extraVolume');
+  athlete.accept();
+  expect(forPulldown()).toBeUndefined();
+});
+
+test('what has worked for the athlete on another lift comes first', () => {
+  const bench = planned('bench-press');
+  const [date, targets] = [weeksAgo(20), prescribed({})];
+  const source = { type: 'session', id: 'old' };
+  const otherRange = {
+    type: 'decision',
+    id: `${bench.id}/old`,
+    date,
+    decidedAt: Date.parse(date),
+    answer: 'accepted',
+    offer: {
+      kind: 'variation',
+      source,
+      plannedId: bench.id,
+      exerciseId: bench.exerciseId,
+      before: targets,
+      plan: targets,
+      next: targets,
+    },
+  };
+  const reasonAfter = (lastKg: number) => {
+    const days = [24, 22, 20, 18, 16].map((weeks) => [
+      weeksAgo(weeks, 2),
+      `${weeks === 16 ? lastKg : 100}x5`,
+    ]);
+    return rower(
+      [...FLAT, ...FLAT],
+      imported(bench.exerciseId, Object.fromEntries(days)),
+      otherRange,
+    ).advice.alternativeReason;
+  };
+  expect(reasonAfter(100)).toMatchObject({ finding: { cause: 'fewSets' }, workedOn: undefined });
+  expect(reasonAfter(105)).toMatchObject({ finding: { cause: 'sameReps' }, workedOn: date });
+});
+
+describe('a lift that was left', () => {
+  const after = (weeks: number, kept: string) => {
+    const athlete = new Trainee([rowPlan()]).train();
+    const others = Object.fromEntries(
+      times(weeks, 0).map((_, week) => [addDays(FIRST_MONDAY, 7 * week + 3), '50x10']),
+    );
+    return athlete.commit(imported(kept, others)).wait(7 * weeks);
+  };
+  const targetsOf = (athlete: Trainee) => straight(athlete.targets().prescription);
+
+  test('keeps its load and sets while its muscle was trained', () => {
+    expect(targetsOf(after(7, 'lat-pulldown'))).toMatchObject({ weightKg: 60, sets: 3 });
+    expect(targetsOf(after(7, 'leg-press'))).toMatchObject({ weightKg: 50, sets: 2 });
+  });
+
+  test('starts 5% lower once after more than eight weeks', () => {
+    const athlete = after(12, 'lat-pulldown');
+    expect(targetsOf(athlete)).toMatchObject({ weightKg: 57.5, sets: 3 });
+    expect(wordReason(athlete.targets().reason, athlete.context)).toBe('First time in 12 weeks');
+    expect(targetsOf(athlete.train().wait(7)).weightKg).toBe(60);
+  });
+
+  test('is still eased when another lift has just ended the muscle’s break', () => {
+    const athlete = new Trainee([rowPlan()]).train().wait(42);
+    athlete.commit(imported('lat-pulldown', { [addDays(athlete.today, -2)]: '50x10' }));
+    expect(targetsOf(athlete).weightKg).toBe(50);
+  });
+});
