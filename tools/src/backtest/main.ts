@@ -11,11 +11,12 @@ import { figuresOf } from './figures';
 import { fitHeldOut, type Trial } from './fit';
 import { laterSets, setCasesOf, setFiguresOf } from './later-sets';
 import { liftsOf } from './lifts';
-import { logTable, oddsCsv, predictionsCsv, setsCsv, summaryTable } from './print';
+import { logTable, oddsCsv, predictionsCsv, remedyTable, setsCsv, summaryTable } from './print';
+import { causesIn } from './remedies';
 import { topSets } from './top-sets';
 
 const USAGE =
-  'Usage: npm run backtest -- DIR [--predictions FILE] [--sets FILE] [--odds FILE] [--fit]';
+  'Usage: npm run backtest -- DIR [--predictions FILE] [--sets FILE] [--odds FILE] [--remedies] [--fit]';
 
 function readLogs(folder: string) {
   const files = readdirSync(folder).filter((file) => /\.csv$/i.test(file));
@@ -29,7 +30,13 @@ await runCommand(() => {
   const file = { type: 'string' } as const;
   const { values, positionals } = parseArgs({
     allowPositionals: true,
-    options: { predictions: file, sets: file, odds: file, fit: { type: 'boolean' } },
+    options: {
+      predictions: file,
+      sets: file,
+      odds: file,
+      remedies: { type: 'boolean' },
+      fit: { type: 'boolean' },
+    },
   });
   const [folder, ...others] = positionals;
   if (folder === undefined || others.length) throw new Error(USAGE);
@@ -59,6 +66,7 @@ await runCommand(() => {
   const byLog = [...groupBy(tops, ({ of }) => of.log)];
   console.log(`${logTable(byLog.map(([log, own]) => [log, figuresOf(own)]))}\n`);
   console.log(summaryTable(figuresOf(tops), setFiguresOf(sets), oddsFiguresOf(odds)));
+  if (values.remedies) console.log(`\n${remedyTable(logs.flatMap((log) => causesIn(log.sets)))}`);
   if (values.predictions) writeFileSync(typedPath(values.predictions), predictionsCsv(tops));
   if (values.sets) writeFileSync(typedPath(values.sets), setsCsv(sets));
   if (values.odds) writeFileSync(typedPath(values.odds), oddsCsv(odds));

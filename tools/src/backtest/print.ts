@@ -1,4 +1,5 @@
 import { roundTo } from '@tracker/domain/arithmetic';
+import { groupBy } from '@tracker/domain/collections';
 import { countOf } from '@tracker/domain/wording/numbers';
 import Papa from 'papaparse';
 import type { Case } from './cases';
@@ -95,6 +96,14 @@ export const logTable = (byLog: readonly (readonly [string, Figures])[]) =>
       fixed(figures.odds, 2),
       percent(figures.plateau.share),
     ]),
+  ]);
+
+export const remedyTable = (causes: readonly string[]) =>
+  table([
+    ['Evidence and remedy', 'Offers', 'Share'],
+    ...[...groupBy(causes, (cause) => cause)]
+      .sort(([, a], [, b]) => b.length - a.length)
+      .map(([cause, own]) => [cause, String(own.length), percent(own.length / causes.length)]),
   ]);
 
 const csvOf = (fields: string[], data: (string | number)[][]) =>

@@ -10,16 +10,12 @@ import type { Logbook } from '../../logbook/logbook';
 import { plannedExercisesOf, supersetsOf, workoutsOf } from '../../logbook/plan';
 import { eased } from '../../prescription/adjust';
 import { setCountOf, withSetCount } from '../../prescription/scheme';
-import {
-  MAX_EXERCISES,
-  orderExercises,
-  removePlannedExercise,
-} from '../../program/edit/edit-exercises';
+import { MAX_EXERCISES, orderExercises } from '../../program/edit/edit-exercises';
 import type { LiftOffer } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
 import type { PlannedExercise } from '../../schema/plan';
 import type { Prescription } from '../../schema/prescription';
-import type { Change } from '../../schema/records';
+import { removalOf, type Change } from '../../schema/records';
 import type { Terms } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
 import { endedBy, type CourseRules } from './course';
@@ -118,7 +114,7 @@ export function putBack(
 ): Change[] {
   if (fromPlace !== undefined) return withPlace(logbook, planned, fromPlace);
   const second = added && logbook.tables.plannedExercise.get(added.id);
-  return second ? removePlannedExercise(logbook, second) : [];
+  return second ? [removalOf(second)] : [];
 }
 
 export const watched: CourseRules = {
