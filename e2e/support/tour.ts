@@ -1,5 +1,5 @@
 import { addDays } from '@tracker/domain/calendar';
-import { planned, session } from '../../domain/test/builders';
+import { edited, planned, session } from '../../domain/test/builders';
 import { answerFitness } from './fitness';
 import { mondayAthlete } from './plans';
 import { expect, openTab, TODAY } from './test';
