@@ -93,6 +93,27 @@ describe('a free log', () => {
     expect(stretch.cause).toBeUndefined();
   });
 
+  test('a lasting move to lighter weights is no fall', () => {
+    const { trend } = statusOf(logOf(weekly(...times(5, '98x7 98x6'), ...times(7, '75x8 75x7'))));
+    expect(trend).toMatchObject({ direction: 'unclear', days: 5 });
+  });
+
+  test('a heaviest-ever weight is a gain, whatever its estimate', () => {
+    expect(statusOf(logOf(weekly(...times(8, '90x10 90x9'), '100x5'))).kind).toBe('rising');
+  });
+
+  test('it is climbing back only until the old weight is on the bar', () => {
+    const after = (...climb) =>
+      statusOf(logOf(weekly(...times(4, '98x9'), '80x7', '85x7', '90x7', ...climb)));
+    expect(after().backTo).toMatchObject({ weightKg: 98, reps: 9 });
+    expect(after('98x5').backTo).toBeUndefined();
+  });
+
+  test('the empty bar is a light day, and a lost digit a slip', () => {
+    const kindOf = (sets) => kindsIn(logOf(weekly(...times(3, '130x5'), sets))).at(-1);
+    expect([kindOf('20x8'), kindOf('13x5')]).toEqual(['light', 'slip']);
+  });
+
   test('reps that ebb at one weight are a fall', () => {
     const ebbing = [9, 9, 8, 8, 7, 6, 6].map((reps) => `100x${reps}`);
     expect(statusOf(logOf(weekly(...ebbing))).kind).toBe('falling');

@@ -1,15 +1,17 @@
-import { dayNumber } from '../calendar';
+import { addDays, dayNumber } from '../calendar';
 import { groupBy, lastOf, maxBy } from '../collections';
+import { isHarderLoad } from '../loads/lift-load';
+import type { SetLog } from '../schema/session';
 import { wasMade } from './judged-day';
 import { fellShort, hasTargets, isTypical, plannedIdOf, type JudgedDay } from './lift-day';
 import { lastDays, type LiftLog } from './lift-log';
 import { hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
 import { plateauIn, type Plateau } from './progress/plateau';
 import { stretchIn, type Stretch } from './progress/stretch';
-import { trendThrough, type Trend } from './progress/trend';
+import { type Trend } from './progress/trend';
 import { untriedIn, type Untried } from './progress/untried';
 import { missesInARow, stallIn, type Stall } from './stall';
-import { attemptsAmong } from './strength';
+import { attemptsAmong, trendSince } from './strength';
 
 export type { Gain, Plateau, Stall, Stretch, Untried };
 
@@ -17,12 +19,15 @@ export type { Gain, Plateau, Stall, Stretch, Untried };
 export interface Status {
   /** `stuck` is a stall or a plateau. `unknown` is too few days of this stretch to say. */
   kind: 'rising' | 'level' | 'stuck' | 'falling' | 'unknown';
-  /** With a `formerBest`, the lift is coming back to it. */
   stretch: Stretch;
   /** Over the stretch's last twelve weeks. */
   trend?: Trend;
   /** The stretch's latest, however old. */
   gain?: Gain;
+  /** The same, while it is what makes the lift rising. */
+  freshGain?: Gain;
+  /** The former best set, while its weight has not been reached again. */
+  backTo?: SetLog;
   stall?: Stall;
   plateau?: Plateau;
   /** In place of a plateau. */
@@ -52,7 +57,12 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   const today = dayNumber(date);
   const stretch = stretchIn(lastDays(log, DAYS_READ), setup.loading);
   const attempts = attemptsAmong(stretch.days, log);
-  const trend = trendThrough(attempts.filter(({ day }) => today - day <= TREND_DAYS));
+  const first = addDays(date, -TREND_DAYS);
+  const trend = trendSince(
+    first,
+    stretch.days.filter((day) => day.date >= first),
+    log,
+  );
   const entries = [...groupBy(stretch.days.filter(hasTargets), plannedIdOf)].flatMap(
     ([id, days]) =>
       (plannedId ?? id) === id && today - (lastOf(days)?.day ?? 0) <= GAIN_DAYS.notFlat
@@ -61,11 +71,13 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   );
 
   const steps = entries.flatMap((days) => lastStepUp(days, setup.loading) ?? []);
-  const best =
-    !entries.length && attempts.length >= LEAST_DAYS ? lastBest(attempts, stretch) : undefined;
+  const best = entries.length ? undefined : lastBest(attempts, stretch, setup.loading);
   const gain = maxBy(steps, ({ to }) => to.day) ?? best;
   const [stall] = entries.flatMap((days) => stallIn(days, setup) ?? []);
-  const known = { stretch, trend, gain };
+  const former = stretch.formerBest?.best;
+  const isUnder = (set: SetLog) =>
+    stretch.days.every(({ top }) => isHarderLoad(set.weightKg, top.weightKg, setup.loading));
+  const known = { stretch, trend, gain, backTo: former && isUnder(former) ? former : undefined };
   if (stall) return { ...known, kind: 'stuck', stall };
 
   const age = gain ? today - gain.to.day : Infinity;
@@ -73,7 +85,7 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   const latest = lastOf(own?.filter(isTypical) ?? attempts);
   const isSetBack =
     (own && missesInARow(own).length > 0) || (gain && latest && hasLost(gain, latest));
-  if (age <= GAIN_DAYS.rising && !isSetBack) return { ...known, kind: 'rising' };
+  if (age <= GAIN_DAYS.rising && !isSetBack) return { ...known, kind: 'rising', freshGain: gain };
 
   const isMoving = age < GAIN_DAYS.notFlat || (entries.length > 0 && entries.every(meetsEveryGoal));
   const untried = untriedIn(attempts, setup.loading);

@@ -1,5 +1,5 @@
 import { median } from '../arithmetic';
-import { dayNumber, type DateRange } from '../calendar';
+import { dayNumber, type DateRange, type LocalDate } from '../calendar';
 import { lastOf, maxBy } from '../collections';
 import { isTypical, type LiftDay } from './lift-day';
 import { daysIn, lastDays, type LiftLog } from './lift-log';
@@ -20,6 +20,7 @@ export interface Strength {
 }
 
 const DAYS_READ = 24;
+const LIGHTER_WORK_DAYS = 7;
 /** The best of these stands, so one poor day lowers nothing and three do. */
 const LATEST = { attempts: 3, days: 42 };
 /** A 1RM varies by about 4% between tests, which stands in until the athlete's own days show theirs. */
@@ -50,12 +51,28 @@ export function attemptsAmong(days: readonly LiftDay[], { setup }: LiftLog) {
   return first < 0 ? [] : tellingDays(days.slice(first).filter(isTypical), setup.loading);
 }
 
+/** More than a week of nothing but light days is a chosen move to lighter work, and a line across it would fall. */
+function sinceLighterWork(days: readonly LiftDay[]) {
+  let [start, firstLight] = [0, 0];
+  days.forEach(({ kind, day }, place) => {
+    if (kind !== 'light') firstLight = place + 1;
+    else if (day - (days[firstLight] as LiftDay).day >= LIGHTER_WORK_DAYS) start = place;
+  });
+  return days.slice(start);
+}
+
+/** The trend through a stretch's days from `first` on, with the scatter of them all as its noise. */
+export function trendSince(first: LocalDate, days: readonly LiftDay[], log: LiftLog) {
+  const attempts = attemptsAmong(sinceLighterWork(days), log);
+  return trendThrough(
+    attempts.filter(({ date }) => date >= first),
+    attempts,
+  );
+}
+
 /**
  * The trend over `range`, within the stretch in which it ends. Nothing with fewer than four attempts.
  * A range too short to show its own noise takes it from a `longer` one, and then needs two.
  */
-export function trendIn(log: LiftLog, range: DateRange, longer = range) {
-  const attempts = attemptsAmong(stretchIn(daysIn(log, longer), log.setup.loading).days, log);
-  const recent = attempts.filter(({ date }) => date >= range.first);
-  return trendThrough(recent, attempts);
-}
+export const trendIn = (log: LiftLog, range: DateRange, longer = range) =>
+  trendSince(range.first, stretchIn(daysIn(log, longer), log.setup.loading).days, log);

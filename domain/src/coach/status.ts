@@ -71,10 +71,9 @@ export function plannedStatusOf(lift: PlannedLift): LiftStatus {
 }
 
 export function asTheLogSays(status: Status, loadKg: number, misses = 0): LiftStatus {
-  const { kind, plateau, gain, stretch, trend, untried } = status;
+  const { kind, plateau, freshGain, backTo, trend, untried } = status;
   if (plateau) return { kind: 'plateau', ...plateau };
-  if (kind === 'rising')
-    return { kind: 'progressing', lastGain: gain?.to.date, backTo: stretch.formerBest?.best };
+  if (kind === 'rising') return { kind: 'progressing', lastGain: freshGain?.to.date, backTo };
   if (kind === 'falling' && trend) return { kind, trend };
   return { kind: 'holding', loadKg, misses, untried };
 }

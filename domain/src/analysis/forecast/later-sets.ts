@@ -13,21 +13,21 @@ import { chanceAround, feltRatio } from './votes';
 /** The fitted numbers for sets after the first. `npm run backtest -- DIR --fit` derives them. */
 export const LATER_SET_MODEL = {
   /** The share of a vote that goes to exactly its reps. */
-  habit: 0.55,
+  habit: 0.62,
   /** How widely the rest of it is spread, as in the first set's model. */
-  spread: 0.06,
+  spread: 0.058,
   /** The discount, in log odds, for each place that a set stood from this one after the top set. */
-  place: 0.3,
+  place: 0.36,
   /** The discount for each unit by which the log of the change in weight differed. */
-  change: 4,
+  change: 6.7,
   /** The discount where one set kept its weight and the other did not. */
-  kept: 1,
+  kept: 1.5,
   /** The discount for each unit in the log ratio of the reps in the sets before. */
-  reps: 5.6,
+  reps: 6.7,
   /** Reps gained for each unit in the log of a drop in weight. Lifters take a third of what they could. */
-  gain: 12,
+  gain: 11,
   /** The weight of the one vote that needs no history: the set before, again. */
-  repeat: 0.28,
+  repeat: 0.21,
 };
 
 export type LaterSetModel = typeof LATER_SET_MODEL;

@@ -1,4 +1,6 @@
 import { mean } from '../../arithmetic';
+import { compact, maxBy } from '../../collections';
+import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { amountOf } from '../../prescription/amount';
 import { directionOf } from '../../prescription/difficulty';
@@ -48,10 +50,21 @@ export function lastStepUp(days: readonly JudgedDay[], loading: Loading) {
   );
 }
 
-/** The last of a stretch's attempts with a new best estimated 1RM. */
-export function lastBest(attempts: readonly LiftDay[], { formerBest }: Stretch) {
+/** The last of a stretch's attempts with a new best estimated 1RM, or with a weight that is new. */
+export function lastBest(attempts: readonly LiftDay[], { formerBest }: Stretch, loading: Loading) {
   const least = formerBest ? LEAST_REGAIN : LEAST_GAIN;
-  return lastToPass(attempts, (day, mark) => day.strength > mark.strength * least);
+  const heaviest = lastToPass(attempts, (day, mark) =>
+    isHarderLoad(day.top.weightKg, mark.top.weightKg, loading),
+  );
+  const isOldGround =
+    formerBest &&
+    heaviest &&
+    isHarderLoad(formerBest.top.weightKg, heaviest.to.top.weightKg, loading);
+  const gains = compact([
+    lastToPass(attempts, (day, mark) => day.strength > mark.strength * least),
+    !isOldGround && heaviest,
+  ]);
+  return maxBy(gains, ({ to }) => to.day);
 }
 
 /** More than a rep a set under the gain, at its load. */

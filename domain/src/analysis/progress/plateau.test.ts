@@ -36,9 +36,14 @@ describe('plateau', () => {
     expect(plateau(STUCK, { date: weekNumber(9) })).toBeUndefined();
     const interrupted = [
       ...STUCK,
-      ...at100(5, 5).map((day, place) => ({ ...day, week: 9 + place })),
+      ...at100(5, 5).map((day, place) => ({ ...day, week: 10 + place })),
     ];
-    expect(plateau(interrupted, { date: weekNumber(11) })).toBeUndefined();
+    expect(plateau(interrupted, { date: weekNumber(12) })).toBeUndefined();
+  });
+
+  it('is not called on the best day of its weeks', () => {
+    expect(plateau([...at100(9), ...STUCK.slice(1), ...at100(5)])).toBeDefined();
+    expect(plateau([...at100(9), ...STUCK.slice(1), ...at100(7)])).toBeUndefined();
   });
 
   it('is not called during a climb back', () => {

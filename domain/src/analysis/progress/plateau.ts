@@ -1,9 +1,8 @@
 import { dayNumber, type LocalDate } from '../../calendar';
-import { isHarderLoad } from '../../loads/lift-load';
+import { lastOf } from '../../collections';
 import { isRoughEstimate } from '../../loads/one-rep-max';
 import { profileOf } from '../../logbook/settings';
 import type { Level } from '../../schema/athlete';
-import type { Loading } from '../../schema/exercise';
 import { fellShort, type LiftDay } from '../lift-day';
 import type { LiftLog } from '../lift-log';
 import { lastBest, LEAST_GAIN } from './gain';
@@ -26,7 +25,7 @@ const LEAST_SESSIONS = 6;
 const LONGEST_GAP_DAYS = 21;
 const LATEST_DAYS = 3;
 /** Less than a rep from the best, a good day passes it by luck, unless that has failed to come for long. */
-const NEAR_BEST = { share: 0.975, ofLongSets: 0.95, sessions: 20 };
+const NEAR_BEST = { share: 0.975, ofLongSets: 0.95, sessions: 30 };
 
 /** Any kind of day is attendance. */
 function isRegular(days: readonly LiftDay[], first: number, today: number) {
@@ -43,14 +42,11 @@ function isNearBest(recent: readonly LiftDay[], bestKg: number) {
   return !isFlat && recent.slice(-LATEST_DAYS).some(isNear);
 }
 
-/** A weight that is new to the stretch is progress, though its first reps come to a lower estimate. */
-function hasNewLoad(attempts: readonly LiftDay[], loading: Loading) {
-  const earlier = attempts.slice(0, -LATEST_DAYS);
-  return attempts
-    .slice(-LATEST_DAYS)
-    .some(({ top }) =>
-      earlier.every((day) => isHarderLoad(top.weightKg, day.top.weightKg, loading)),
-    );
+/** The last day was the best of these weeks, which is no moment to change anything. */
+function endsOnItsBest(recent: readonly LiftDay[]) {
+  const last = lastOf(recent);
+  if (!last || last.work.some(fellShort)) return false;
+  return recent.slice(0, -1).every(({ strength }) => last.strength > strength * LEAST_GAIN);
 }
 
 /** No best for weeks of one stretch, in spite of regular training, and no sign that one is coming. */
@@ -62,17 +58,18 @@ export function plateauIn(
   // The day itself has been lived, so the weeks run to its end.
   const today = dayNumber(date) + 1;
   const first = today - 7 * WEEKS_WITHOUT_BEST[profileOf(logbook)?.level ?? 'intermediate'];
-  const best = lastBest(attempts, stretch)?.to ?? attempts[0];
+  const best = lastBest(attempts, stretch, setup.loading)?.to ?? attempts[0];
   if (!best || best.day > first || !isRegular(stretch.days, first, today)) return undefined;
   const sessions = attempts.length - 1 - attempts.indexOf(best);
   if (sessions < LEAST_SESSIONS) return undefined;
 
   const recent = attempts.filter(({ day }) => day >= first);
   const trend = trendThrough(recent, attempts.slice(-Math.max(recent.length, LEAST_SESSIONS)));
+  const bestKg = stretch.formerBest?.strength ?? Math.max(...attempts.map((day) => day.strength));
   const isComing =
     trend?.direction === 'rising' ||
-    hasNewLoad(attempts, setup.loading) ||
-    (sessions < NEAR_BEST.sessions && isNearBest(recent, (stretch.formerBest ?? best).strength));
-  if (!trend || isComing) return undefined;
+    endsOnItsBest(recent) ||
+    (sessions < NEAR_BEST.sessions && isNearBest(recent, bestKg));
+  if (recent.length < LATEST_DAYS || isComing) return undefined;
   return { since: best.date, weeks: Math.floor((today - best.day) / 7), sessions };
 }

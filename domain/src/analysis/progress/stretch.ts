@@ -15,7 +15,7 @@ export interface Stretch {
 }
 
 /** A lift that was left for a while comes back as strong, if its muscles were trained meanwhile. */
-const BREAK_DAYS = { always: 56, ifWeaker: 21 };
+const BREAK_DAYS = { ifLevel: 56, ifWeaker: 21 };
 /** Of the usual strength. */
 const WEAKER = 0.95;
 /** A drop is a reset once it has outlasted any light week. */
@@ -43,7 +43,8 @@ function causeAt(days: readonly LiftDay[], place: number, loading: Loading): Str
   const previous = days[place - 1] as LiftDay;
   const gap = day.day - previous.day;
   const isWeaker = day.strength < WEAKER * previous.strength;
-  if (gap > BREAK_DAYS[isWeaker ? 'ifWeaker' : 'always']) return 'break';
+  const isStronger = day.strength > previous.strength;
+  if (!isStronger && gap > BREAK_DAYS[isWeaker ? 'ifWeaker' : 'ifLevel']) return 'break';
   const begins = (kind: 'return' | 'rebuild') =>
     wasAdjusted(day, kind) &&
     !days.slice(Math.max(0, place - DAYS_BETWEEN), place).some((each) => wasAdjusted(each, kind));

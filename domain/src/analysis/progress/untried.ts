@@ -16,7 +16,7 @@ export interface Untried {
 }
 
 const SAME_DAYS = 3;
-const EASY_RPE = 8;
+const RPE = { easy: 8, hard: 9.5 };
 /** Smaller moves of a day's mean are how anybody's ratings wander. */
 const LEAST_RPE_FALL = 0.5;
 /** A heavier weight within this time was a try at the next step. */
@@ -47,13 +47,18 @@ export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untri
   if (wasTried || !first || days.length < SAME_DAYS) return undefined;
 
   const [rpe, rpeBefore] = [effortOn(last), effortOn(first)];
+  if (rpe !== undefined && rpe >= RPE.hard) return undefined;
   if (rpe !== undefined && totalAtTop(last) >= totalAtTop(first)) {
     if (rpeBefore !== undefined && rpeBefore - rpe >= LEAST_RPE_FALL)
       return { days, rpe, rpeBefore };
-    if (rpe <= EASY_RPE) return { days, rpe };
+    if (rpe <= RPE.easy) return { days, rpe };
   }
-  const isMadeAlike = days
-    .flatMap(setsAtTop)
-    .every((set) => amountOf(set) === amountOf(last.top) && set.repsLeft !== 0 && !fellShort(set));
+  // A lone set with the same reps each time is as likely the limit. Several that never fade are not.
+  const sets = days.flatMap(setsAtTop);
+  const isMadeAlike =
+    sets.length > days.length &&
+    sets.every(
+      (set) => amountOf(set) === amountOf(last.top) && set.repsLeft !== 0 && !fellShort(set),
+    );
   return isMadeAlike ? { days } : undefined;
 }

@@ -1,7 +1,7 @@
 import type { Lift } from '../../loads/lift-load';
+import { isCountedInReps } from '../../logbook/sets';
 import { strengthOf } from '../../prescription/difficulty';
 import type { SetLog } from '../../schema/session';
-import { isCountedInReps } from '../../logbook/sets';
 
 // A slip is a set that was probably mistyped, as 425 for 225 or 33 reps for 3. It stops being one
 // when it is corrected or confirmed, or when another session comes near it.
@@ -13,6 +13,7 @@ const FAR = { above: 1.3, below: 0.5 };
 const FAR_ABOVE_ON_BODY = 1.5;
 /** A new lift may leap from the empty bar, so there it takes what only a digit too many explains. */
 const FAR_ABOVE_WHEN_NEW = 5;
+const DIGIT = 10;
 const NONE: readonly SetLog[] = [];
 
 const askedOf = ({ targetWeightKg, targetReps }: SetLog, lift: Lift) =>
@@ -39,7 +40,9 @@ export function slipsAmong(
   if (!witnesses.length) return NONE;
 
   const doubted = lifted.filter((set) => isCountedInReps(set) && !set.confirmed);
-  if (isKnown && peak < Math.min(...witnesses) * FAR.below) return doubted;
+  // Without a target, the empty bar is a light day unless a lost digit explains it.
+  const isExplained = asked > 0 || peak * DIGIT <= Math.max(...witnesses) * FAR.above;
+  if (isKnown && isExplained && peak < Math.min(...witnesses) * FAR.below) return doubted;
   const far = lift.loading === 'external' ? FAR.above : FAR_ABOVE_ON_BODY;
   const most = Math.max(...witnesses) * (isKnown ? far : FAR_ABOVE_WHEN_NEW);
   // A mistyped weight carries on to sets in which it cannot be moved at all.

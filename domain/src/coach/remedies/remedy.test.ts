@@ -40,6 +40,12 @@ describe('the remedy follows the evidence', () => {
     expect(athlete.accept().planned.baseKg).toBe(62.5);
   });
 
+  test('neither a set that is still near the limit nor a lone set shows room to spare', () => {
+    const easing = ['10', '10', '9.5'].map((rpe) => times(3, `60x8@${rpe}`).join(' '));
+    expect(rower(easing).advice.alternative).toBeUndefined();
+    expect(rower(times(3, '60x8')).advice.alternative).toBeUndefined();
+  });
+
   test('falling body weight calls for holding on', () => {
     const scale = [84, 83.4, 82.6, 82, 81.2].map((kg, week) => weighIn(weeksAgo(5 - week), kg));
     const athlete = rower(FLAT, scale);

@@ -73,6 +73,8 @@ export function closeVariationOf(logbook: Logbook, exercise: Exercise): Exercise
   const planned = planOf(logbook).map(({ exerciseId }) => exerciseId);
   const close = rankSwaps(logbook, exercise).filter(
     (other) =>
+      // How a custom exercise is loaded is anybody's guess.
+      !other.isCustom &&
       sharesPattern(other, exercise) &&
       sharesMuscle(other, exercise) &&
       other.loading === exercise.loading &&

@@ -121,7 +121,9 @@ function rising(lift: LiftStudy, { period }: Study) {
   return [
     told(gain.to),
     `Before: ${told(gain.from)}`,
-    formerBest && `Coming back to ${wordSetOn(formerBest.best, formerBest.date, lift.context)}`,
+    status.backTo &&
+      formerBest &&
+      `Coming back to ${wordSetOn(formerBest.best, formerBest.date, lift.context)}`,
   ];
 }
 
