@@ -10,10 +10,12 @@ import type { PlannedExercise } from '../schema/plan';
 import { decisionOn } from './offers/answers';
 import { pastDecisions } from './offers/past-decisions';
 import { isLiftDecision, liftOn } from './planned-lift';
+import { circumstancesOf } from './remedies/circumstances';
 import { asTheLogSays, findingFor, plannedStatusOf, type LiftStatus } from './status';
 import { entriesOf } from './steps';
 import { wordStatus } from './wording/advice';
-import { wordFinding } from './wording/findings';
+import { explainFinding, wordFinding } from './wording/findings';
+import { wordCircumstances } from './wording/lift-page';
 import { offerTitle, wordOutcome } from './wording/offers';
 import { wordingContextOf } from './wording/phrases';
 
@@ -40,7 +42,8 @@ export interface Standing {
   /** As the lift's page puts it. */
   line: string;
   status: Status;
-  diagnosis(): string | undefined;
+  /** What the log shows beside a lift that has stopped: in a line, and in full. */
+  diagnosis(): { line?: string; text: string } | undefined;
 }
 
 const COURSE_OF: Record<LiftStatus['kind'], Course> = {
@@ -76,24 +79,43 @@ export function standingOf(log: LiftLog): Standing {
   const status = statusOf(log);
   const onPlan = entriesOf(logbook)
     .filter(({ exerciseId }) => exerciseId === setup.exercise.id)
-    .map((planned) => plannedStatusOf(liftOn(logbook, asItStood(logbook, planned, date), date)));
-  const own = maxBy(onPlan, ({ kind }) => -COURSES.indexOf(COURSE_OF[kind])) ?? offPlan(status);
+    .map((planned) => liftOn(logbook, asItStood(logbook, planned, date), date))
+    .map((lift) => ({ lift, its: plannedStatusOf(lift) }));
+  const pressing = maxBy(onPlan, ({ its }) => -COURSES.indexOf(COURSE_OF[its.kind]));
+  const own = pressing?.its ?? offPlan(status);
   return {
     course: own ? COURSE_OF[own.kind] : 'unknown',
     line: own ? wordStatus(own, context) : 'Too few sessions to tell',
     status,
     diagnosis() {
+      if (pressing && own?.kind === 'stalled')
+        return { text: wordCircumstances(circumstancesOf(pressing.lift, own)) };
       const finding = own && findingFor(log, own);
-      return finding && wordFinding(finding, context);
+      return (
+        finding && {
+          line: wordFinding(finding, context),
+          text: explainFinding(finding, context).text,
+        }
+      );
     },
   };
 }
 
 export const answerTo = (logbook: Logbook, offer: Offer) => decisionOn(logbook, offer)?.answer;
 
+const CHANGES: readonly Offer['kind'][] = [
+  'stepBack',
+  'addSets',
+  'harder',
+  'nextStage',
+  'restart',
+  'lowerBase',
+  'fitMax',
+  ...REARRANGEMENTS,
+];
+
 /** More than an ordinary step. */
-const isChange = ({ kind }: Offer) =>
-  isIntervention(kind) || ['stepBack', 'addSets', 'harder', ...REARRANGEMENTS].includes(kind);
+const isChange = ({ kind }: Offer) => isIntervention(kind) || CHANGES.includes(kind);
 
 /** Longer than any change runs. */
 const LONGEST_CHANGE_DAYS = 84;

@@ -1,9 +1,11 @@
 import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import { compact } from '../collections';
+import { compact, maxBy } from '../collections';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
 import { setCountOf } from '../prescription/scheme';
+import { variesByWeek } from '../prescription/weeks';
+import { topWeightOf } from '../prescription/weights';
 import type { LiftOffer } from '../schema/decision';
 import type { Muscle } from '../schema/exercise';
 import type { PlannedExercise } from '../schema/plan';
@@ -12,6 +14,7 @@ import { adviceNow, waitingAdvice, type Advice } from './offers/advice';
 import { addSetsOffer } from './offers/offers';
 import { liftOn } from './planned-lift';
 import { deloadAdvice, deloadOn } from './remedies/deload';
+import { hasOwnRule } from './rules/progression';
 import { targetsForLift } from './targets/lift-targets';
 import { plannedDayOf } from './targets/planned-day';
 import { wordOutlook } from './wording/advice';
@@ -32,7 +35,14 @@ export interface Step {
 }
 
 const URGENCY = { stall: 4, remedy: 2, step: 1, plan: 0, none: -2 };
-const LIGHTER: readonly LiftOffer['kind'][] = ['rebuild', 'stepBack'];
+const LIGHTER: readonly LiftOffer['kind'][] = [
+  'rebuild',
+  'stepBack',
+  'fewerSets',
+  'restart',
+  'lowerBase',
+  'fitMax',
+];
 const EXTRA_SETS = 2;
 const MOST_SETS_OF_AN_EXERCISE = 5;
 
@@ -96,9 +106,11 @@ function planStep(logbook: Logbook, planned: PlannedExercise, today: LocalDate):
   const context = wordingContextOf(logbook, exercise.id, today);
   const hasGoals = sets.some(({ goalReps, target }) => goalReps !== target.reps);
   const isEasing = adjustments.includes('return');
+  // A program's weeks go up and down by design.
+  const move = variesByWeek(planned) ? 'same' : change;
   const verbs = { up: 'Step up on', same: 'Next on', down: 'Go lighter on' };
   const action = {
-    title: `${isEasing ? 'Ease back into' : verbs[change]} ${inSentence(exercise.name)}`,
+    title: `${isEasing ? 'Ease back into' : verbs[move]} ${inSentence(exercise.name)}`,
     lines: compact([
       sentenceCase(fullWork(prescription, context)),
       hasGoals ? `Aim for ${wordGoals(targets, context.unit)}` : wordReason(reason, context),
@@ -108,20 +120,30 @@ function planStep(logbook: Logbook, planned: PlannedExercise, today: LocalDate):
   return {
     action,
     exerciseId: exercise.id,
-    urgency: isEasing || change !== 'same' || hasGoals ? URGENCY.plan : URGENCY.none,
+    urgency: isEasing || move !== 'same' || hasGoals ? URGENCY.plan : URGENCY.none,
     isChange: false,
-    isLighter: change === 'down' && !isEasing,
+    isLighter: move === 'down' && !isEasing,
   };
 }
 
 /** Every offer that waits, and for the lifts in `guided` that have none, their next session. */
 export function nextSteps(logbook: Logbook, today: LocalDate, guided: readonly string[]): Step[] {
   const entries = entriesOf(logbook);
+  // Of a lift's heavy and light days, the heavy one speaks for it.
+  const heaviest = guided.map((id) =>
+    maxBy(
+      entries.filter(({ exerciseId }) => exerciseId === id),
+      (planned) => {
+        const { plan, setup } = liftOn(logbook, planned, today);
+        return topWeightOf(plan, setup);
+      },
+    ),
+  );
   return entries.flatMap((planned) => {
     const advice = waitingAdvice(logbook, planned, today);
     const step =
       (advice && waitingStep(logbook, advice, today)) ??
-      (guided.includes(planned.exerciseId) && planStep(logbook, planned, today));
+      (heaviest.includes(planned) && planStep(logbook, planned, today));
     if (!step) return [];
     // A lift that is planned on two days is told apart by its workout.
     if (entries.filter(({ exerciseId }) => exerciseId === planned.exerciseId).length > 1)
@@ -143,6 +165,7 @@ export function moreSetsStep(logbook: Logbook, muscle: Muscle, today: LocalDate,
   if (deloadOn(logbook, today)) return undefined;
   const open = entriesOf(logbook)
     .filter(({ exerciseId }) => exerciseOf(logbook, exerciseId).muscle === muscle)
+    .filter((planned) => !hasOwnRule(planned) && !variesByWeek(planned))
     .filter((planned) => setCountOf(planned) + EXTRA_SETS <= MOST_SETS_OF_AN_EXERCISE)
     .map((planned) => adviceNow(logbook, planned, today))
     .filter(

@@ -55,6 +55,7 @@ export function composeReport(draft: Draft, model?: ModelWork): Written {
   const { period, sections, questions } = draft;
   const { leading, others, actions } = applyEdit(draft, model?.edit ?? editByRules(draft));
   const content: ReportContent = {
+    place: draft.place,
     verdict: verdictOf(draft, leading),
     sections: [
       { heading: 'What matters', rows: evidenceOf(leading) },

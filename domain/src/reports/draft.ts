@@ -5,7 +5,7 @@ import type { Goal } from '../schema/athlete';
 import type { ReportAction, ReportSection } from '../schema/report';
 import { countOf } from '../wording/numbers';
 import { adviceFor } from './advice';
-import { absence, attendanceRow, comeback, deloaded } from './findings/attendance';
+import { absence, attendanceRow, comeback, deloaded, programPlace } from './findings/attendance';
 import { bodyRows, weightOffGoal } from './findings/body';
 import { byPriority, type Finding } from './findings/finding';
 import { followUpRows } from './findings/follow-up';
@@ -22,6 +22,7 @@ import { studyOf } from './study';
 export interface Draft {
   period: Period;
   goal: Goal;
+  place?: string;
   /** A month's answer to whether the program works, where the lifts give one. */
   programVerdict?: string;
   /** For a period in which nothing stood out. */
@@ -56,6 +57,7 @@ export function draftReport(
   return {
     period,
     goal,
+    place: programPlace(study),
     programVerdict: period.kind === 'month' ? programVerdict(study) : undefined,
     plainVerdict: sessions.length
       ? `A steady ${period.kind}, with ${countOf(sessions.length, 'session')}`

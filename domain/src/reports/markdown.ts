@@ -46,7 +46,16 @@ const blocksOf = ({
 ];
 
 /** The whole report as one document, with the figures that its pictures show. */
-export const markdownOf = (title: string, { verdict, sections, byline }: ReportContent) =>
-  [`# ${title}`, escapeMarkdown(verdict), ...sections.flatMap(blocksOf), escapeMarkdown(byline)]
+export const markdownOf = (
+  title: string,
+  { place = '', verdict, sections, byline }: ReportContent,
+) =>
+  [
+    `# ${title}`,
+    escapeMarkdown(place),
+    escapeMarkdown(verdict),
+    ...sections.flatMap(blocksOf),
+    escapeMarkdown(byline),
+  ]
     .filter(Boolean)
     .join('\n\n');

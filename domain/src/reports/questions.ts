@@ -30,7 +30,7 @@ function aboutLift(study: Study, lift: LiftStudy, heading: string): ReportSectio
     heading,
     lifts: [{ ...liftRow(exercise, standing.line), exerciseId: exercise.id }],
     rows: compact([
-      row('What the log shows', standing.diagnosis()),
+      row('What the log shows', standing.diagnosis()?.text),
       standing.course !== 'rising' && contrastOf(lift)?.row,
       row('Effort at the same load', wordEffort(lift, study.period)?.line),
       row('Latest sessions', ...latest.map((day) => wordDay(day, context))),

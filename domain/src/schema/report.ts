@@ -52,6 +52,8 @@ const section = z.object({
 });
 
 const content = z.object({
+  /** The program and its week. */
+  place: z.string().optional(),
   verdict: z.string(),
   sections: z.array(section),
   /** Each heading is a question, which its section answers. */

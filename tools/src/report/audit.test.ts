@@ -18,6 +18,8 @@ import {
 } from '../../../domain/test/builders';
 import { Trainee } from '../../../domain/test/trainee';
 import { LAST_WEEK, trainingBlock } from '../../../domain/test/training-block';
+import { templateOf } from '@tracker/domain/program/library/library';
+import { Rehearsal } from '../rehearse/rehearsal';
 import { simulateAthlete } from '../simulate/athlete';
 import { LIFTERS } from '../simulate/lifters';
 import { faultsIn } from './audit';
@@ -62,6 +64,21 @@ it.each(Object.entries(LIFTERS))('the reports of the %s lifter are sound', (_, l
   });
   for (const kind of PERIOD_KINDS)
     expect(expectSound(logbook, periodAround(kind, last))).not.toEqual([]);
+});
+
+it.each(['531-bbb', 'texas', 'top-sets'])('the weeks of %s are judged by its own rule', (id) => {
+  const athlete = new Rehearsal({ template: templateOf(id), unit: 'kg' });
+  const places = new Set();
+  for (let sessions = 0; sessions < 16; sessions++) {
+    athlete.accept(athlete.train());
+    if (sessions % 4 < 3) continue;
+    const period = periodAround('week', athlete.today);
+    expectSound(athlete.logbook, period);
+    const { text, content } = reportOn(athlete.logbook, period);
+    expect(text).not.toMatch(/short|stall|falling|plateau/i);
+    places.add(content.place);
+  }
+  if (id === '531-bbb') expect([...places].join()).toMatch(/Week 1 of 4.*Week 4 of 4, deload$/);
 });
 
 it('the reports of any coached career are sound, and advise no increase on a lift that hurt', () => {

@@ -23,7 +23,7 @@ const sentences = (...parts: (string | false | undefined)[]) =>
   parts.flatMap((part) => (part ? `${sentenceCase(part)}.` : [])).join(' ');
 
 /** Says only what the log shows. */
-function wordCircumstances({ rest, readiness, othersRising, othersStuck }: Circumstances) {
+export function wordCircumstances({ rest, readiness, othersRising, othersStuck }: Circumstances) {
   const normal = [rest === 'normal' && 'rest', readiness === 'normal' && 'readiness'].flatMap(
     (name) => name || [],
   );

@@ -2,8 +2,9 @@ import { median } from '../../arithmetic';
 import { datesIn, daysBetween } from '../../calendar';
 import { compact, lastOf } from '../../collections';
 import { wasLockedOut } from '../../lockouts';
-import { workoutIdOn } from '../../logbook/plan';
+import { activeProgramOf, programOf, workoutIdOn } from '../../logbook/plan';
 import { plannedDaysIn } from '../../program/schedule/streak';
+import { wordRound } from '../../program/schedule/wording';
 import type { ReportRow } from '../../schema/report';
 import { countOf, formatNumber, listOf } from '../../wording/numbers';
 import { isOnPlan, type Study } from '../study';
@@ -39,11 +40,20 @@ function usualSessions({ usualWeeks, weeks }: Study) {
 export const isShortOfSessions = (study: Study) =>
   study.sessions.length < (plannedSessions(study) || (usualSessions(study) ?? 0));
 
+/** Where workouts go in order, a missed one only moves along. */
 function leftOut(study: Study) {
+  if (activeProgramOf(study.logbook, study.period.last).cadence !== 'weekdays') return false;
   const names = [...new Set(workoutsDue(study))]
     .filter((id) => !study.sessions.some(({ session }) => session.workoutId === id))
     .flatMap((id) => study.logbook.tables.workout.get(id)?.name ?? []);
   return names.length > 0 && `Left out: ${listOf(names)}`;
+}
+
+/** `5/3/1: Week 3 of 4`, as of the period's last session in a program of several weeks. */
+export function programPlace({ logbook, sessions }: Study) {
+  const round = lastOf(sessions.flatMap(({ session }) => session.round ?? []));
+  const week = wordRound(logbook, round);
+  return round && week && `${programOf(logbook, round.programId).name}: ${week}`;
 }
 
 export function attendanceRow(study: Study): ReportRow {

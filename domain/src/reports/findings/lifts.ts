@@ -81,7 +81,7 @@ function plateau(lift: LiftStudy) {
   );
   return [
     best ? `Plateau, no best since ${wordSetOn(best.best, best.date, context)}` : standing.line,
-    standing.diagnosis() ?? contrastOf(lift)?.line,
+    standing.diagnosis()?.line ?? contrastOf(lift)?.line,
   ];
 }
 
@@ -112,7 +112,12 @@ function rising(lift: LiftStudy, { period }: Study) {
   const { course, status } = lift.standing;
   const { gain, stretch } = status;
   // A month's verdict counts its rising lifts already.
-  if (period.kind !== 'week' || course !== 'rising' || !gain || !isWithin(gain.to.date, period))
+  if (
+    period.kind !== 'week' ||
+    course !== 'rising' ||
+    gain?.to.kind !== 'full' ||
+    !isWithin(gain.to.date, period)
+  )
     return undefined;
   const { formerBest } = stretch;
   // Without targets it is the best set that gained.
@@ -135,7 +140,7 @@ function falling({ standing, context }: LiftStudy, { period }: Study) {
   if (standing.course !== 'falling' || !peak || !last || !isWithin(last.date, period))
     return undefined;
   const bestOf = ({ best, date }: LiftDay) => wordSetOn(best, date, context);
-  return [standing.line, `From ${bestOf(peak)} to ${bestOf(last)}`];
+  return [standing.line, `From ${bestOf(peak)} to ${bestOf(last)}`, standing.diagnosis()?.line];
 }
 
 /** Each lift has one piece of news, the first here that applies. */
@@ -149,7 +154,7 @@ const NEWS: News[] = [
       lift.days.some(isMiss) && [
         lift.standing.line,
         ...quote(lift.days.filter(isMiss).slice(-1), lift),
-        lift.standing.diagnosis(),
+        lift.standing.diagnosis()?.line,
       ],
   },
   { kind: 'missed', verbs: ['fell short', 'fell short'], evidence: missed },
@@ -161,7 +166,8 @@ const NEWS: News[] = [
   {
     kind: 'smallRecord',
     verbs: ['set a record', 'set records'],
-    among: ({ lifts }) => lifts.filter(isEstablished),
+    among: (study) =>
+      study.mainLifts.some((lift) => record(lift, study)) ? [] : study.lifts.filter(isEstablished),
     evidence: record,
   },
   {

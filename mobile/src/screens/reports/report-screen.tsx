@@ -28,7 +28,13 @@ export function ReportScreen() {
         />
       </Screen>
     );
-  const { verdict, sections, questions = [], byline } = inAthletesUnit(logbook, report.content);
+  const {
+    place,
+    verdict,
+    sections,
+    questions = [],
+    byline,
+  } = inAthletesUnit(logbook, report.content);
   const period = periodOf(report);
   const title = datedTitleOf(period, today);
   if (!allowed)
@@ -44,6 +50,7 @@ export function ReportScreen() {
     );
   return (
     <Screen title={title} back="Reports">
+      {place && <Text variant="aside">{place}</Text>}
       <Text variant="intro">{verdict}</Text>
       {sections.map((section) => (
         <Section key={section.heading} title={section.heading}>
