@@ -21,7 +21,7 @@ import { wordingContextOf } from './wording/phrases';
 
 // What the coach has to say of the past, in its own words, for a report to tell.
 
-export { deloadStep, moreSetsStep, nextSteps, type Step } from './steps';
+export { deloadStep, moreSetsStep, nextStep } from './steps';
 
 /** The most pressing first. */
 const COURSES = [

@@ -2,17 +2,16 @@ import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { compact, maxBy } from '../collections';
 import type { Logbook } from '../logbook/logbook';
-import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
+import { plannedExercisesOf, plannedOf, workoutsOf } from '../logbook/plan';
 import { setCountOf } from '../prescription/scheme';
 import { variesByWeek } from '../prescription/weeks';
 import { topWeightOf } from '../prescription/weights';
 import type { LiftOffer } from '../schema/decision';
 import type { Muscle } from '../schema/exercise';
-import type { PlannedExercise } from '../schema/plan';
 import type { ReportAction } from '../schema/report';
 import { adviceNow, waitingAdvice, type Advice } from './offers/advice';
 import { addSetsOffer } from './offers/offers';
-import { liftOn } from './planned-lift';
+import { liftOn, type PlannedLift } from './planned-lift';
 import { deloadAdvice, deloadOn } from './remedies/deload';
 import { hasOwnRule } from './rules/progression';
 import { targetsForLift } from './targets/lift-targets';
@@ -95,8 +94,8 @@ function waitingStep(logbook: Logbook, advice: Advice, today: LocalDate) {
 }
 
 /** The next session as Today will show it. */
-function planStep(logbook: Logbook, planned: PlannedExercise, today: LocalDate): Step {
-  const lift = liftOn(logbook, planned, today);
+function planStep(lift: PlannedLift): Step {
+  const { logbook, planned, date: today } = lift;
   const targets = targetsForLift(
     lift,
     plannedDayOf(lift, { isDeload: !!deloadOn(logbook, today) }),
@@ -126,30 +125,23 @@ function planStep(logbook: Logbook, planned: PlannedExercise, today: LocalDate):
   };
 }
 
-/** Every offer that waits, and for the lifts in `guided` that have none, their next session. */
-export function nextSteps(logbook: Logbook, today: LocalDate, guided: readonly string[]): Step[] {
-  const entries = entriesOf(logbook);
-  // Of a lift's heavy and light days, the heavy one speaks for it.
-  const heaviest = guided.map((id) =>
-    maxBy(
-      entries.filter(({ exerciseId }) => exerciseId === id),
-      (planned) => {
-        const { plan, setup } = liftOn(logbook, planned, today);
-        return topWeightOf(plan, setup);
-      },
-    ),
-  );
-  return entries.flatMap((planned) => {
+/** A lift's most pressing offer, or else the next session of its heaviest day. Nothing outside the plan. */
+export function nextStep(logbook: Logbook, exerciseId: string, today: LocalDate) {
+  const entries = entriesOf(logbook).filter((planned) => planned.exerciseId === exerciseId);
+  const offers = entries.flatMap((planned) => {
     const advice = waitingAdvice(logbook, planned, today);
-    const step =
-      (advice && waitingStep(logbook, advice, today)) ??
-      (heaviest.includes(planned) && planStep(logbook, planned, today));
-    if (!step) return [];
-    // A lift that is planned on two days is told apart by its workout.
-    if (entries.filter(({ exerciseId }) => exerciseId === planned.exerciseId).length > 1)
-      step.action.title += `, ${logbook.tables.workout.get(planned.workoutId)?.name}`;
-    return step;
+    return (advice && waitingStep(logbook, advice, today)) ?? [];
   });
+  const heaviest = maxBy(
+    entries.map((planned) => liftOn(logbook, planned, today)),
+    ({ plan, setup }) => topWeightOf(plan, setup),
+  );
+  const step = maxBy(offers, ({ urgency }) => urgency) ?? (heaviest && planStep(heaviest));
+  // A lift that is planned in several workouts is told apart by its workout.
+  const workoutId = plannedOf(logbook, step?.action.aim?.plannedId)?.workoutId ?? '';
+  if (step && entries.some((planned) => planned.workoutId !== workoutId))
+    step.action.title += `, ${logbook.tables.workout.get(workoutId)?.name}`;
+  return step;
 }
 
 export function deloadStep(logbook: Logbook, today: LocalDate) {

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import { answerTo, deloadStep, moreSetsStep, nextSteps, type Step } from '../coach/briefing';
-import { compact, groupBy } from '../collections';
+import { answerTo, deloadStep, moreSetsStep, nextStep } from '../coach/briefing';
+import { compact } from '../collections';
 import { sessionsIn, within } from '../logbook/sessions';
 import type { ReportAction } from '../schema/report';
 import { calorieAction } from './findings/body';
@@ -10,16 +10,14 @@ import type { Imbalance } from './findings/volume';
 import { notesIn, type Note, type Readings } from './notes/notes';
 import { lastFinishedPeriod, reportIdOf } from './periods';
 import { adviceOn } from './stored';
-import { liftedIn, type Study } from './study';
+import { hasStalled, liftedIn, type LiftStudy, type Study } from './study';
 import { dayOf, nameOf } from './wording';
 
-const MOST_CANDIDATES = 5;
+const FEWEST_LIFTS = 3;
 /** Today shows the next session anyway, so it fills only the room that offers leave. */
 const MOST_ROUTINE = 2;
 /** Pain that was not noted again for this long gets no action of its own. */
 const PAIN_IS_RECENT_DAYS = 14;
-
-const liftOf = ({ aim }: ReportAction) => aim?.exerciseId;
 
 /** A note on a whole session does not say which lift hurt, so it bears on them all. */
 const exercisesOf = ({ performance, logged }: Note) =>
@@ -56,13 +54,16 @@ function isOvertaken({ logbook, period }: Study, today: LocalDate) {
   return sessionsIn(logbook.history, since).length > 0;
 }
 
-/** A lift that the report shows comes before an equally pressing one that it does not. */
-function ranked(steps: readonly Step[], { mainLifts }: Study) {
-  const shown = mainLifts.map(({ exercise }) => exercise.id);
-  const placeOf = ({ exerciseId }: Step) =>
-    shown.includes(exerciseId) ? shown.indexOf(exerciseId) : shown.length;
-  const urgencyOf = (step: Step) => step.urgency + (shown.includes(step.exerciseId) ? 1.5 : 0);
-  return [...steps].sort((a, b) => urgencyOf(b) - urgencyOf(a) || placeOf(a) - placeOf(b));
+/** Of the main lifts and those that stalled, the most pressing first. Today has the steps of the rest. */
+function stepsFor({ logbook, lifts, mainLifts }: Study, today: LocalDate) {
+  const isMain = (lift: LiftStudy) => mainLifts.includes(lift);
+  return lifts
+    .filter((lift, place) => place < FEWEST_LIFTS || isMain(lift) || hasStalled(lift))
+    .flatMap((lift) => {
+      const step = nextStep(logbook, lift.exercise.id, today);
+      return step && (step.isChange || isMain(lift)) ? step : [];
+    })
+    .sort((a, b) => b.urgency - a.urgency);
 }
 
 interface ReportAdvice {
@@ -78,7 +79,7 @@ export function adviceFor(
   readings?: Readings,
   gap?: Imbalance,
 ): ReportAdvice {
-  const { logbook, period, mainLifts } = study;
+  const { logbook, period } = study;
   const pains = notesIn(logbook, { first: period.first, last: today }, readings).filter(
     ({ topic }) => topic === 'pain',
   );
@@ -100,35 +101,17 @@ export function adviceFor(
     return { fatigue, fixedActions: compact([deload.action, hold, ...kept]), actions: [] };
   }
 
-  const steps = ranked(
-    nextSteps(
-      logbook,
-      today,
-      mainLifts.map(({ exercise }) => exercise.id),
-    ),
-    study,
-  );
   const moreSets =
-    gap && study.goal !== 'fatLoss'
-      ? moreSetsStep(logbook, gap.muscle, today, reportIdOf(period))
-      : undefined;
-  const [pressing, routine] = [
-    steps.filter(({ isChange }) => isChange),
-    steps.filter(({ isChange }) => !isChange),
-  ];
-  const allowed = (some: readonly (Step | undefined)[]) =>
-    compact(some)
-      .filter(({ exerciseId, isLighter }) => isLighter || !hurt.has(exerciseId))
-      .map(({ action }) => action);
-  const all = compact([
-    ...kept,
-    ...allowed([...pressing, moreSets]),
-    calorieAction(study, today),
-    ...allowed(routine).slice(0, Math.max(0, MOST_ROUTINE - allowed(pressing).length)),
-  ]);
-  const oneEach = [...groupBy(all, liftOf).values()].flatMap(([first]) => first ?? []);
-  return {
-    fixedActions: compact([hold, ...kept]),
-    actions: oneEach.filter((action) => !kept.includes(action)).slice(0, MOST_CANDIDATES),
-  };
+    gap && study.goal !== 'fatLoss' && moreSetsStep(logbook, gap.muscle, today, reportIdOf(period));
+  const steps = compact([...stepsFor(study, today), moreSets]).filter(
+    ({ exerciseId, isLighter }) =>
+      (isLighter || !hurt.has(exerciseId)) &&
+      !kept.some(({ aim }) => aim?.exerciseId === exerciseId),
+  );
+  const actionsOf = (isChange: boolean) =>
+    steps.filter((step) => step.isChange === isChange).map(({ action }) => action);
+  const calories = !kept.some((action) => action.calories) && calorieAction(study, today);
+  const changes = compact([...actionsOf(true), calories]);
+  const routine = actionsOf(false).slice(0, Math.max(0, MOST_ROUTINE - changes.length));
+  return { fixedActions: compact([hold, ...kept]), actions: [...changes, ...routine] };
 }

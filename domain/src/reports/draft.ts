@@ -7,12 +7,12 @@ import { countOf } from '../wording/numbers';
 import { adviceFor } from './advice';
 import { absence, attendanceRow, comeback, deloaded, programPlace } from './findings/attendance';
 import { bodyRows, weightOffGoal } from './findings/body';
-import { byPriority, type Finding } from './findings/finding';
+import { byPriorityIn, type Finding } from './findings/finding';
 import { followUpRows } from './findings/follow-up';
 import { liftFindings, mainLiftRow } from './findings/lifts';
 import { noteFindings } from './findings/notes';
 import { programVerdict } from './findings/program';
-import { imbalance, lowVolume, muscleSetsOf, skipped } from './findings/volume';
+import { imbalance, isWorthListing, lowVolume, muscleSetsOf, skipped } from './findings/volume';
 import { notesIn, type Readings } from './notes/notes';
 import { periodBefore, reportIdOf, type Period } from './periods';
 import { questionsOf } from './questions';
@@ -72,7 +72,7 @@ export function draftReport(
       gap,
       skipped(study),
       weightOffGoal(study),
-    ]).sort(byPriority),
+    ]).sort(byPriorityIn(period.kind)),
     ...advice,
     sections: [
       { heading: 'What came of the advice', rows: followUpRows(study) },
@@ -86,7 +86,7 @@ export function draftReport(
         rows: [attendanceRow(study)],
         daysTrained: [...new Set(sessions.map(({ session }) => session.date))],
       },
-      { heading: 'Sets a week', muscles },
+      { heading: 'Sets a week', muscles: muscles.filter(isWorthListing) },
       { heading: 'Weight and food', ...body },
     ],
     questions: questionsOf(study, muscles),

@@ -1,5 +1,6 @@
 import { bestsOf, type Bests } from '../analysis/bests';
-import type { LiftDay } from '../analysis/lift-day';
+import { isMiss } from '../analysis/judged-day';
+import { hasTargets, type LiftDay } from '../analysis/lift-day';
 import { daysIn, readLift, type LiftLog } from '../analysis/lift-log';
 import { mainLiftsOn } from '../analysis/main-lifts';
 import { addDays, daysBetween, weekOf, type DateRange } from '../calendar';
@@ -61,10 +62,17 @@ const trainedIn = ({ history }: Logbook, range: DateRange) =>
 export const isOnPlan = (sessions: readonly LoggedSession[]) =>
   sessions.some(({ session }) => session.workoutId !== undefined);
 
+export const fellShortOn = (day: LiftDay) => hasTargets(day) && isMiss(day);
+
+/** It is stalled, and missed in the period. */
+export const hasStalled = (lift: LiftStudy) =>
+  lift.days.some(fellShortOn) && lift.standing.course === 'stalled';
+
 function studyLift(logbook: Logbook, exerciseId: string, period: Period): LiftStudy {
   const log = readLift(logbook, exerciseId, period.last);
   const { exercise } = log.setup;
   const days = daysIn(log, period);
+  let standing: Standing | undefined;
   return {
     exercise,
     context: wordingContextOf(logbook, exerciseId, period.last),
@@ -74,7 +82,10 @@ function studyLift(logbook: Logbook, exerciseId: string, period: Period): LiftSt
       days.flatMap(({ work }) => work),
       log.setup,
     ),
-    standing: standingOf(log),
+    // Most lifts are never asked about, and this is most of a report's time.
+    get standing() {
+      return (standing ??= standingOf(log));
+    },
   };
 }
 

@@ -1,4 +1,4 @@
-import type { ReportRow } from '../../schema/report';
+import type { PeriodKind, ReportRow } from '../../schema/report';
 
 /** The most pressing first. A report has at most one finding of a kind. */
 export const FINDING_KINDS = [
@@ -43,8 +43,14 @@ export interface Finding {
 /** No editor may keep these off the first screen. */
 export const isUrgent = ({ kind }: Finding) => kind === 'pain' || kind === 'fatigue';
 
-export const byPriority = (a: Finding, b: Finding) =>
-  FINDING_KINDS.indexOf(a.kind) - FINDING_KINDS.indexOf(b.kind);
+/** A plateau lasts for weeks, so it leads a month and not every week of it. */
+export function byPriorityIn(period: PeriodKind) {
+  const placeOf = ({ kind }: Finding) =>
+    kind === 'plateau' && period === 'month'
+      ? FINDING_KINDS.indexOf('falling') + 0.5
+      : FINDING_KINDS.indexOf(kind);
+  return (a: Finding, b: Finding) => placeOf(a) - placeOf(b);
+}
 
 const GOOD_NEWS: readonly FindingKind[] = [
   'goal',

@@ -1,4 +1,5 @@
 import { hasTargets, isTypical, plannedIdOf, type LiftDay } from '../../analysis/lift-day';
+import { lastDays } from '../../analysis/lift-log';
 import { bestSetsByReps, newRecordsOf } from '../../analysis/records';
 import { isWithin } from '../../calendar';
 import { lastOf, maxBy } from '../../collections';
@@ -9,7 +10,7 @@ import type { ReportLift } from '../../schema/report';
 import type { SetLog } from '../../schema/session';
 import { wordNewRecord } from '../../wording/records';
 import { longViewOf } from '../periods';
-import type { LiftStudy, Study } from '../study';
+import { fellShortOn, hasStalled, type LiftStudy, type Study } from '../study';
 import { liftRow, wordDay, wordLifts, wordSetOn, wordSets } from '../wording';
 import { contrastOf } from './contrast';
 import { effortChange } from './effort';
@@ -21,6 +22,7 @@ const MOST_DAYS_QUOTED = 3;
 const LEAST_DAYS_BEFORE_RECORD = 4;
 
 const LEAST_RECORD = 1.01;
+const DAYS_TO_BEAT = 16;
 
 type Lines = (string | false | undefined)[];
 
@@ -41,23 +43,35 @@ function quoteSet(set: SetLog, { days, context }: LiftStudy) {
   return day ? wordSetOn(set, day.date, context) : wordSets([set], context);
 }
 
-function recordOf({ days, exercise }: LiftStudy, { logbook }: Study) {
-  const records = newRecordsOf(logbook, exercise);
-  return lastOf(days.flatMap(({ performance }) => records.get(performance.session.id) ?? []));
+/** A record of any kind is first a best of the last few sessions, which spares reading years of most lifts. */
+function beatsLately({ log, days, exercise }: LiftStudy) {
+  const lately = lastDays({ ...log, count: log.count - days.length }, DAYS_TO_BEAT).flatMap(
+    ({ work }) => work,
+  );
+  const isMatched = (set: SetLog) =>
+    lately.some(
+      (old) =>
+        !isHarderLoad(set.weightKg, old.weightKg, exercise.loading) &&
+        amountOf(old) >= amountOf(set),
+    );
+  return days.some(({ work }) => !work.every(isMatched));
+}
+
+function recordOf(lift: LiftStudy, { logbook }: Study) {
+  const records = beatsLately(lift) ? newRecordsOf(logbook, lift.exercise) : undefined;
+  return lastOf(lift.days.flatMap(({ performance }) => records?.get(performance.session.id) ?? []));
 }
 
 const isEstablished = ({ log, days }: LiftStudy) =>
   log.count - days.length >= LEAST_DAYS_BEFORE_RECORD;
 
-const isMiss = (day: LiftDay | undefined) => !!day && hasTargets(day) && day.verdict === 'miss';
-
 /** A miss that no later day of its plan entry made good. In a month it takes two to be news. */
 function missed(lift: LiftStudy, { period }: Study) {
   const typical = lift.days.filter(isTypical);
-  const miss = lastOf(typical.filter(isMiss));
+  const miss = lastOf(typical.filter(fellShortOn));
   const own = typical.filter((day) => miss && plannedIdOf(day) === plannedIdOf(miss));
   const least = period.kind === 'week' ? 1 : 2;
-  const stands = own.length >= least && own.slice(-least).every(isMiss);
+  const stands = own.length >= least && own.slice(-least).every(fellShortOn);
   return (
     stands &&
     quote(period.kind === 'week' && typical.length <= MOST_DAYS_QUOTED ? typical : own, lift)
@@ -88,7 +102,12 @@ function plateau(lift: LiftStudy) {
 /** More reps than ever at a weight, where heavier had been lifted before. */
 function repRecord(lift: LiftStudy, study: Study) {
   const { log, days, exercise, context } = lift;
-  if (recordOf(lift, study) || !isEstablished(lift) || exercise.loading !== 'external')
+  if (
+    !beatsLately(lift) ||
+    recordOf(lift, study) ||
+    !isEstablished(lift) ||
+    exercise.loading !== 'external'
+  )
     return undefined;
   const before = bestSetsByReps({ ...log, count: log.count - days.length });
   const beaten = bestSetsByReps(log).flatMap(({ set, date }) => {
@@ -150,10 +169,9 @@ const NEWS: News[] = [
     verbs: ['has stalled', 'have stalled'],
     among: ({ lifts }) => lifts,
     evidence: (lift) =>
-      lift.standing.course === 'stalled' &&
-      lift.days.some(isMiss) && [
+      hasStalled(lift) && [
         lift.standing.line,
-        ...quote(lift.days.filter(isMiss).slice(-1), lift),
+        ...quote(lift.days.filter(fellShortOn).slice(-1), lift),
         lift.standing.diagnosis()?.line,
       ],
   },

@@ -45,6 +45,9 @@ export function muscleSetsOf({ logbook, span, weeks, usualWeeks }: Study): Muscl
     .sort((a, b) => b.sets - a.sets);
 }
 
+/** A set or two, mostly from helping in other lifts, only lengthens the list. */
+export const isWorthListing = ({ sets, usual = 0 }: MuscleSets) => Math.max(sets, usual) > 2;
+
 /** The large muscle that fell furthest under its usual sets, where fewer sessions do not account for it. */
 export function lowVolume(study: Study, muscles: readonly MuscleSets[]): Finding | undefined {
   if (isShortOfSessions(study)) return undefined;
