@@ -8,7 +8,7 @@ import type { Logbook } from '../logbook/logbook';
 import { isIntervention, REARRANGEMENTS, type Offer } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
 import { decisionOn } from './offers/answers';
-import { pastDecisions } from './offers/past-decisions';
+import { outcomeOf } from './offers/past-decisions';
 import { isLiftDecision, liftOn } from './planned-lift';
 import { circumstancesOf } from './remedies/circumstances';
 import { asTheLogSays, findingFor, plannedStatusOf, type LiftStatus } from './status';
@@ -118,17 +118,21 @@ const CHANGES: readonly Offer['kind'][] = [
 const isChange = ({ kind }: Offer) => isIntervention(kind) || CHANGES.includes(kind);
 
 /** Longer than any change runs. */
-const LONGEST_CHANGE_DAYS = 84;
+const LONGEST_CHANGE_DAYS = 70;
 
 /** The accepted changes that began, ran or ended within `range`, with what came of each. Newest first. */
 export function changesIn(logbook: Logbook, range: DateRange) {
-  const since = addDays(range.first, -LONGEST_CHANGE_DAYS);
+  const recent = { first: addDays(range.first, -LONGEST_CHANGE_DAYS), last: range.last };
   return entriesOf(logbook)
-    .filter(({ id }) =>
-      logbook.decisions.get(id)?.some(({ date, offer }) => date >= since && isChange(offer)),
+    .flatMap((planned) =>
+      (logbook.decisions.get(planned.id) ?? [])
+        .filter(isLiftDecision)
+        .filter(
+          ({ answer, date, offer }) =>
+            answer === 'accepted' && isChange(offer) && isWithin(date, recent),
+        )
+        .map((decision) => outcomeOf(logbook, planned, decision, range.last)),
     )
-    .flatMap((planned) => pastDecisions(logbook, planned, range.last))
-    .filter(({ decision }) => decision.answer === 'accepted' && isChange(decision.offer))
     .filter(
       ({ decision, outcome, on }) => outcome === 'running' || isWithin(on ?? decision.date, range),
     )

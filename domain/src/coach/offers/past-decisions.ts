@@ -50,7 +50,7 @@ function liftLater(
   return liftOn(logbook, { ...planned, exerciseId }, date);
 }
 
-function judge(
+export function outcomeOf(
   logbook: Logbook,
   planned: PlannedExercise,
   decision: LiftDecision,
@@ -75,5 +75,5 @@ function judge(
 export const pastDecisions = (logbook: Logbook, planned: PlannedExercise, today: LocalDate) =>
   recentDecisions(logbook, planned)
     .filter(({ date }) => date <= today)
-    .map((decision) => judge(logbook, planned, decision, today))
+    .map((decision) => outcomeOf(logbook, planned, decision, today))
     .reverse();
