@@ -222,7 +222,7 @@ test('a forgotten session ends at its last set, and its note returns', async ({ 
   await button(page, 'More').click();
   await button(page, 'Note').click();
   await page.getByLabel('Shown every time').fill('Rack on 7');
-  await button(page, 'Save').click();
+  await page.goto('/');
   await validateSet(page);
 
   await world.setTime('2027-01-11T17:30:00Z');

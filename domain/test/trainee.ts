@@ -11,6 +11,7 @@ import type { PlannedExercise } from '../src/schema/plan';
 import { isTombstone, recordSchemas, type Change } from '../src/schema/records';
 import type { SetLog } from '../src/schema/session';
 import { finishSession } from '../src/session/ending';
+import { pendingRowsOf } from '../src/session/rows';
 import { startSession, type DayChoices } from '../src/session/start';
 import { edited, profile, schedule, tier, weighIn, workout, type PlanFields } from './builders';
 
@@ -108,8 +109,8 @@ export class Trainee {
     const start = { id, deviceId: 'phone', moment: this.moment, ...choices };
     this.commit(startSession(this.logbook, workoutId, start));
     const open = () => present(this.logbook.openSessions.get(id));
-    open().performances.forEach(({ sets }, place) =>
-      this.commit(lifted(sets, effortAt(efforts, place))),
+    open().performances.forEach((performance, place) =>
+      this.commit(lifted(pendingRowsOf(performance), effortAt(efforts, place))),
     );
     this.hour++;
     this.lastSessionId = id;

@@ -1,8 +1,10 @@
 import { applyChanges } from '../src/logbook/apply';
 import { findSession } from '../src/logbook/find';
-import { recordSchemas, isTombstone, type Change } from '../src/schema/records';
+import { isTombstone, recordSchemas, type Change } from '../src/schema/records';
 import type { SetLog } from '../src/schema/session';
+import type { Drafts } from '../src/session/drafts';
 import { nextExercise } from '../src/session/order';
+import { revise } from '../src/session/revise';
 import { isPending, prefilledRows } from '../src/session/rows';
 import { validateSet } from '../src/session/sets';
 import { startSession, type DayChoices } from '../src/session/start';
@@ -19,7 +21,12 @@ export function training(records: (Change | Change[])[], choices: DayChoices = {
     get logged() {
       return findSession(gym.logbook, 'today');
     },
-    apply(changes: Change[]) {
+    drafts: {} as Drafts,
+    apply(wanted: Change[]) {
+      const { changes, drafts } = gym.logged
+        ? revise(gym.logbook, gym.logged, gym.drafts, wanted)
+        : { changes: wanted, drafts: {} };
+      gym.drafts = drafts;
       for (const change of changes)
         if (!isTombstone(change)) recordSchemas[change.type].parse(change);
       gym.logbook = applyChanges(gym.logbook, changes);

@@ -1,11 +1,12 @@
+import { describe, expect, it } from 'vitest';
 import { allSets } from '@tracker/domain/logbook/sets';
-import { setLightDay } from '@tracker/domain/session/day';
 import {
   abandonSession,
   deleteSession,
   discardSession,
   finishSession,
 } from '@tracker/domain/session/ending';
+import { setLightDay } from '@tracker/domain/session/light-day';
 import {
   resumableSession,
   sessionElsewhere,
@@ -15,7 +16,6 @@ import { pendingRowsOf } from '@tracker/domain/session/rows';
 import { removeSet, undoValidation, validateSet } from '@tracker/domain/session/sets';
 import { startSession } from '@tracker/domain/session/start';
 import { swapForToday } from '@tracker/domain/session/swap';
-import { describe, expect, it } from 'vitest';
 import { planned, profile, workout } from '../../../domain/test/builders';
 import { nameOf, NOW, twoDevices, workouts } from '../../test/harness';
 
@@ -56,9 +56,12 @@ describe.each(['phone', 'tablet'])(
       ['Continue here', () => []],
       ['Discard', discard],
       ['Abandon', (device, at) => abandonSession(open(device), at)],
-      ['a light day', (device) => setLightDay(device.logbook, open(device), true)],
+      ['a light day', (device) => setLightDay(open(device), true)],
       ['a skipped set', (device) => removeSet(squatOn(device).sets[0])],
-      ['a swap', (device) => swapForToday(device.logbook, squatOn(device), 'leg-press')],
+      [
+        'a swap',
+        (device) => swapForToday(device.logbook, open(device), squatOn(device), 'leg-press'),
+      ],
     ])('outlasts %s on the tablet', async (_, command) => {
       const world = await started();
       const { phone, tablet, act } = world;

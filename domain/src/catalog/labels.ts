@@ -52,3 +52,9 @@ export function wordKind({ muscle, equipment, pattern }: Exercise) {
   const keepsCase = equipment === 'smith' || equipment === 'ezBar';
   return `${MUSCLE_LABELS[muscle]}, ${keepsCase ? label : label.toLowerCase()}`;
 }
+
+export const AMOUNT_LABELS: Record<Measure, string> = {
+  reps: 'Reps',
+  seconds: 'Seconds',
+  meters: 'Metres',
+};

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import type { Unit } from '../schema/athlete';
-import { weightKg } from '../schema/fields';
+import { seconds, weightKg } from '../schema/fields';
 import { fromKg, toKg } from './units';
 
 // Three digits after the mark could as well be thousands (1,000), so they are not a number here.
@@ -15,6 +15,14 @@ function parseTypedNumber(text: string) {
 /** A text field that holds the stored `field`, with that field's limits and message. */
 export const typedNumber = (field: z.ZodNumber) =>
   z.string().transform(parseTypedNumber).pipe(field);
+
+/** Reads `90` and `1:30` alike. */
+function parseSeconds(text: string) {
+  const clock = /^(\d+):([0-5]\d)$/.exec(text.trim());
+  return clock ? 60 * Number(clock[1]) + Number(clock[2]) : parseTypedNumber(text);
+}
+
+export const typedSeconds = z.string().transform(parseSeconds).pipe(seconds);
 
 /** A text field that holds a weight in `unit`, and gives kilograms within the limits of `field`. */
 export function typedWeight(unit: Unit, field: z.ZodNumber = weightKg) {

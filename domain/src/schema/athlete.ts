@@ -37,11 +37,16 @@ export const profile = z.object({
   createdAt: instant,
 });
 
+export const EFFORT_SCALES = ['repsLeft', 'rpe'] as const;
+export type EffortScale = (typeof EFFORT_SCALES)[number];
+
 export const display = z.object({
   ...singleton('display'),
   style: z.enum(STYLES),
   palette: z.enum(PALETTES),
   weightUnit: z.enum(UNITS),
+  /** How effort is given and shown. Without one, as reps left. */
+  effortScale: z.enum(EFFORT_SCALES).optional(),
 });
 
 export const reminder = z.object({

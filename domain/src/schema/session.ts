@@ -13,6 +13,7 @@ import {
   weightKg,
   wholeNumber,
 } from './fields';
+import { plannedExercise } from './plan';
 import { prescription } from './prescription';
 import { round } from './program';
 
@@ -46,6 +47,17 @@ export const sessionEntry = z.object({
   plan: prescription.optional(),
   /** The day's targets, where they differ from the plan. */
   target: prescription.optional(),
+  /** The day's targets before a light day, for as long as that holds for it. */
+  fullTarget: prescription.optional(),
+  /** Of an exercise that was swapped in. */
+  swap: z
+    .object({
+      /** The entry that first held its place. */
+      firstKey: id,
+      /** The plan entry before a swap for good, which swapping back restores. */
+      formerPlan: plannedExercise.optional(),
+    })
+    .optional(),
   adjustments: z.array(z.enum(ADJUSTMENTS)).max(ADJUSTMENTS.length).optional(),
   linkedToNext: z.boolean().optional(),
   skipped: z.boolean().optional(),
@@ -87,6 +99,21 @@ export const session = z.object({
 /** Only `work` sets were planned, so only they decide progression. */
 export const SET_KINDS = ['warmup', 'work', 'added', 'drop'] as const;
 
+/** What a row asks for and holds, all of which a light day may change. */
+const rowValues = z.object({
+  targetReps: reps.optional(),
+  targetWeightKg: weightKg.optional(),
+  /** The reps aimed for on the day, where they differ from the target. */
+  goalReps: reps.optional(),
+  /** One for a hold or a carry, whose amount is its seconds or metres. */
+  reps,
+  seconds: seconds.optional(),
+  meters: meters.optional(),
+  weightKg,
+  /** Its weight was chosen for it, and so does not follow the set before. */
+  ownWeight: z.boolean().optional(),
+});
+
 /** A row of a session, filed under the session's id. It was lifted only if it is validated. */
 export const setLog = z.object({
   type: z.literal('set'),
@@ -97,23 +124,15 @@ export const setLog = z.object({
   /** Its place among the entry's sets. A warm-up ramp counts up from below zero. */
   index: z.int().min(-20).max(999),
   kind: z.enum(SET_KINDS),
-  targetReps: reps.optional(),
-  targetWeightKg: weightKg.optional(),
-  /** The reps aimed for on the day, where they differ from the target. */
-  goalReps: reps.optional(),
-  /** One for a hold or a carry, whose amount is its seconds or metres. */
-  reps,
-  seconds: seconds.optional(),
-  meters: meters.optional(),
-  weightKg,
+  ...rowValues.shape,
+  /** What a light day replaced. */
+  beforeLight: rowValues.optional(),
   restSec,
   validated: z.boolean(),
   validatedAt: instant.optional(),
   /** The latest validation that was taken back. A merge lets the row replace no later one. */
   undoneUpTo: instant.optional(),
   skipped: z.boolean().optional(),
-  /** Its weight was chosen for it, and so does not follow the set before. */
-  ownWeight: z.boolean().optional(),
   /** It looked mistyped, and the athlete said that it was not. */
   confirmed: z.boolean().optional(),
   /** From its validation to the next one. The limit stands for that long or longer. */

@@ -1,10 +1,11 @@
-import { bestsOf, type Bests } from '../analysis/bests';
+import { bestsOf, type Attempt, type Bests } from '../analysis/bests';
 import { personalRecordOf } from '../analysis/records';
-import { maxBy } from '../collections';
+import { compact, maxBy } from '../collections';
 import type { Lifted } from '../loads/lift-load';
 import { isHeavier } from '../loads/units';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
-import { allSets, wasLifted } from '../logbook/sets';
+import { allSets, isCountedInReps, wasLifted } from '../logbook/sets';
+import { measureOf, amountOf } from '../prescription/amount';
 import { strengthOf } from '../prescription/difficulty';
 import { setupOf, type LiftSetup } from '../prescription/setup';
 import type { SetLog } from '../schema/session';
@@ -13,7 +14,7 @@ import type { SetLog } from '../schema/session';
 export interface Doubt {
   kind: 'heavy' | 'light' | 'manyReps';
   set: SetLog;
-  against: Lifted;
+  against: Attempt;
 }
 
 interface Known {
@@ -27,6 +28,8 @@ interface Known {
 
 const SUSPICIOUS_GAIN = 1.2;
 const SUSPICIOUS_SHARE = 0.5;
+/** A hold can double on a good day, and a stray digit makes it ten times as long. */
+const SUSPICIOUS_LENGTH = 3;
 
 function tooHeavy(set: SetLog, { setup, bests, trusted }: Known): Doubt | undefined {
   const bestKg = bests?.top.weightKg;
@@ -38,7 +41,7 @@ function tooHeavy(set: SetLog, { setup, bests, trusted }: Known): Doubt | undefi
 
 /** Leaving off a belt's weight, or the assistance, is ordinary. */
 function tooLight(set: SetLog, { setup, row, trusted }: Known): Doubt | undefined {
-  if (setup.loading !== 'external') return undefined;
+  if (setup.loading !== 'external' || set.kind === 'drop') return undefined;
   const lightestKg = Math.min(...trusted.map(({ weightKg }) => weightKg));
   const leastKg = Math.min(lightestKg * SUSPICIOUS_SHARE, setup.grid.below(lightestKg));
   return isHeavier(leastKg, set.weightKg) ? { kind: 'light', set, against: row } : undefined;
@@ -55,6 +58,16 @@ function tooManyReps(set: SetLog, { setup, bests, row }: Known): Doubt | undefin
     : undefined;
 }
 
+function tooLong(set: SetLog, { bests, trusted }: Known): Doubt | undefined {
+  const against = maxBy([...trusted, ...compact([bests?.longest])], (own) =>
+    amountOf(own, measureOf(set)),
+  );
+  const most = against ? amountOf(against, measureOf(set)) : 0;
+  return against && most > 0 && amountOf(set) > SUSPICIOUS_LENGTH * most
+    ? { kind: 'manyReps', set, against }
+    : undefined;
+}
+
 /** What to ask before `set` is stored. Today's sets count, so nothing is questioned twice. */
 export function doubtAbout(logbook: Logbook, logged: LoggedSession, set: SetLog) {
   const setup = setupOf(logbook, set.exerciseId, logged.session.date);
@@ -66,5 +79,6 @@ export function doubtAbout(logbook: Logbook, logged: LoggedSession, set: SetLog)
     row,
     trusted: [row, ...today.filter(wasLifted)],
   };
-  return tooHeavy(set, known) ?? tooLight(set, known) ?? tooManyReps(set, known);
+  const tooMuch = isCountedInReps(set) ? tooManyReps : tooLong;
+  return tooHeavy(set, known) ?? tooLight(set, known) ?? tooMuch(set, known);
 }

@@ -2,9 +2,19 @@ import { describe, expect, it } from 'vitest';
 import { planned, workout } from '../../test/builders';
 import { training } from '../../test/training';
 import { HOUR_MS } from '../calendar';
+import { minutesOf } from '../logbook/sessions';
 import { sessionsLeft } from '../tiers';
-import { abandonSession, deleteSession, discardSession, finishSession, isIdle } from './ending';
+import {
+  abandonSession,
+  deleteSession,
+  deleteSet,
+  discardSession,
+  finishSession,
+  isIdle,
+} from './ending';
 import { resumableSession, sessionElsewhere, takeOverSession } from './resume';
+import { storeSet } from './revise';
+import { pendingRowsOf } from './rows';
 
 const begin = () => training([workout('Legs', [planned('back-squat')])]);
 
@@ -74,4 +84,27 @@ describe('an open session', () => {
     expect(resumableSession(gym.logbook, 'tablet')).toBe(gym.logged);
     expect(resumableSession(gym.logbook, 'phone')).toBeUndefined();
   });
+});
+
+it.each([0, 2])(
+  'files a session under the day on which it is taken up again, after %i sets',
+  (sets) => {
+    const gym = training([workout('Push', [planned('bench-press')])]);
+    for (let set = 0; set < sets; set++) gym.lift();
+    const friday = { at: gym.at + 49 * HOUR_MS, date: '2027-01-06' };
+    gym.apply(storeSet(gym.logged, pendingRowsOf(gym.exercise())[0], friday));
+    gym.apply(finishSession(gym.logged, friday.at + 60_000));
+    expect(gym.logged.session.date).toBe(friday.date);
+    expect(minutesOf(gym.logged.session)).toBe(2 * sets + 1);
+  },
+);
+
+it('deletes a finished session with its last set', () => {
+  const gym = training([workout('Push', [planned('bench-press')])]);
+  const sets = [gym.lift(), gym.lift()];
+  gym.apply(finishSession(gym.logged, gym.at));
+  const left = sets.map(
+    (set) => gym.apply(deleteSet(gym.logged, set)) && gym.logbook.history.sessions.length,
+  );
+  expect(left).toEqual([1, 0]);
 });

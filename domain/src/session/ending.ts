@@ -1,9 +1,11 @@
-import { HOUR_MS } from '../calendar';
+import { HOUR_MS, type Moment } from '../calendar';
 import type { LoggedSession } from '../logbook/logbook';
 import { allSets, wasLifted } from '../logbook/sets';
 import { removalsOfSession } from '../schema/deletion';
 import type { Change } from '../schema/records';
+import type { SetLog } from '../schema/session';
 import { latestSetOf } from './rows';
+import { removeSet } from './sets';
 
 const IDLE_MS = 6 * HOUR_MS;
 
@@ -11,10 +13,17 @@ const IDLE_MS = 6 * HOUR_MS;
 export const hasLiftedSet = (logged: LoggedSession) => allSets(logged).some(wasLifted);
 
 export const lastActivityOf = (logged: LoggedSession) =>
-  latestSetOf(logged)?.validatedAt ?? logged.session.startedAt;
+  Math.max(latestSetOf(logged)?.validatedAt ?? 0, logged.session.startedAt);
 
 /** Left open for so long that it was probably forgotten. */
 export const isIdle = (logged: LoggedSession, at: number) => at - lastActivityOf(logged) >= IDLE_MS;
+
+/** Lifting again in a forgotten session moves it to now, with the time that was trained before. */
+export function carryOn(logged: LoggedSession, { at, date }: Moment): Change[] {
+  const { session } = logged;
+  const startedAt = at - (lastActivityOf(logged) - session.startedAt);
+  return isIdle(logged, at) ? [{ ...session, date, startedAt }] : [];
+}
 
 /** A forgotten session ends at its last set, so that the night does not count as training. */
 function end(logged: LoggedSession, status: 'completed' | 'partial', at: number): Change[] {
@@ -43,3 +52,10 @@ export const isDiscarded = (logged: LoggedSession) =>
 /** Removes a finished session. It still counts toward the free limit. */
 export const deleteSession = (logged: LoggedSession): Change[] =>
   removalsOfSession(logged.session, allSets(logged));
+
+export const isLastSet = (logged: LoggedSession, set: SetLog) =>
+  wasLifted(set) && allSets(logged).filter(wasLifted).length === 1;
+
+/** Takes a set out of a finished session, which goes with its last one. */
+export const deleteSet = (logged: LoggedSession, set: SetLog) =>
+  isLastSet(logged, set) ? deleteSession(logged) : removeSet(set);

@@ -8,8 +8,9 @@ import { EMPTY_LOGBOOK } from '../logbook/logbook';
 import { STANDARD_RACKS } from '../schema/defaults';
 import { finishSession } from './ending';
 import { lastTimeOf, likelyReps, recordRowIds } from './hints';
+import { wordAgainstLastTime } from './row-wording';
 import { replacementFor } from './swap';
-import { wordAgainstLastTime, wordPlates, wordReplacement, wordToday } from './wording';
+import { wordPlates, wordReplacement, wordToday } from './wording';
 
 const bench = planned('bench-press');
 const push = workout('Push', [bench]);
@@ -107,7 +108,7 @@ describe('wording', () => {
     const done = session('2026-12-28', [{ of: 'decline-push-up', kg: 0, reps: [12] }]);
     const gym = training([workout('Push', [planned('push-up', { weightKg: 0 })]), done]);
     const words = (id) => {
-      const { entry } = replacementFor(gym.logbook, gym.exercise(), id);
+      const { entry } = replacementFor(gym.logbook, gym.logged, gym.exercise(), id);
       return wordReplacement(gym.logbook, exerciseOf(gym.logbook, 'push-up'), entry);
     };
     expect(

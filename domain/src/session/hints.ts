@@ -5,11 +5,9 @@ import { wouldBeRecord } from '../analysis/records';
 import { exerciseOf } from '../catalog/lookup';
 import { lastOf } from '../collections';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
-import { allSets, liftedSets } from '../logbook/sets';
+import { allSets, isCountedInReps, liftedSets } from '../logbook/sets';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
-import { isCalibrating } from './offers';
-import { latestSetOf, pendingRowsOf, performanceOf } from './rows';
 
 const DAYS_READ = 12;
 
@@ -40,7 +38,11 @@ export function recordRowIds(logbook: Logbook, logged: LoggedSession, rows: read
 /** The forecast for a row, on a paid tier. It speaks only of an exercise's first set. */
 export function likelyReps(logbook: Logbook, performance: Performance, row: SetLog) {
   const { date, startedAt } = performance.session;
-  if (liftedSets(performance).length > 0 || !mayUse(logbook, 'progression', startedAt))
+  if (
+    !isCountedInReps(row) ||
+    liftedSets(performance).length > 0 ||
+    !mayUse(logbook, 'progression', startedAt)
+  )
     return undefined;
   const log = readLift(logbook, row.exerciseId, date);
   const last = lastDayOf(log);
@@ -50,12 +52,4 @@ export function likelyReps(logbook: Logbook, performance: Performance, row: SetL
     weightKg: row.weightKg,
     targetReps: Math.max(row.targetReps ?? row.reps, row.goalReps ?? 0),
   });
-}
-
-/** The set to ask the reps left of: an exercise's last, or any while its weight is a guess. */
-export function setToRate(logged: LoggedSession) {
-  const set = latestSetOf(logged);
-  const performance = set && performanceOf(logged, set.entryKey);
-  if (!performance || set.kind === 'warmup' || set.reps === 0) return undefined;
-  return isCalibrating(performance) || pendingRowsOf(performance).length === 0 ? set : undefined;
 }

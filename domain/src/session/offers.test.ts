@@ -4,7 +4,7 @@ import { display, planned, session, tier, workout } from '../../test/builders';
 import { training } from '../../test/training';
 import { exerciseOf } from '../catalog/lookup';
 import { gridOf } from '../logbook/settings';
-import { setToRate } from './hints';
+import { setToRate } from './effort';
 import { acceptSetOffer, offerAfterSet } from './offers';
 import { pendingRowsOf } from './rows';
 import { wordSetOffer } from './wording';

@@ -2,7 +2,7 @@ import { lastOf } from '../collections';
 import { isHarderLoad, type Lifted } from '../loads/lift-load';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, Performance } from '../logbook/logbook';
-import { liftedSets } from '../logbook/sets';
+import { isCountedInReps, liftedSets } from '../logbook/sets';
 import { easedByAtLeastAStep } from '../prescription/adjust';
 import {
   directionOf,
@@ -11,8 +11,8 @@ import {
   repsAt,
   weightForReps,
 } from '../prescription/difficulty';
-import { askedOf, judgeSet } from '../prescription/judge';
-import { straightSets, targetAt } from '../prescription/scheme';
+import { judgeSet } from '../prescription/judge';
+import { straightSets } from '../prescription/scheme';
 import { setupOf, type LiftSetup } from '../prescription/setup';
 import { topSetOf } from '../prescription/weights';
 import { MAX_REPS, MAX_REST_SEC } from '../schema/fields';
@@ -20,7 +20,7 @@ import type { Change } from '../schema/records';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { skipExercise } from './exercises';
-import { goalOf, isPending, pendingRowsOf, prefilledRows } from './rows';
+import { goalOf, isPending, pendingRowsOf, prefilledRows, targetOfRow } from './rows';
 import { setRest } from './sets';
 
 /** What to do about the set just lifted. Nothing changes until it is accepted. */
@@ -91,8 +91,10 @@ const isInSuperset = ({ session: { entries }, entry }: Performance) =>
 /** Short of the goal but inside the rep range is no miss, and calls for no more than rest. */
 function afterShortSet(performance: Performance, set: SetLog, next: SetLog, setup: LiftSetup) {
   if (repsShortOf(set) === 0) return undefined;
-  const asked = askedOf(performance.entry);
-  const isMiss = (own: SetLog) => !asked || judgeSet(own, targetAt(asked, own.index)) === 'miss';
+  const isMiss = (own: SetLog) => {
+    const target = targetOfRow(performance, own);
+    return !target || judgeSet(own, target) === 'miss';
+  };
   const isBadMiss = (own: SetLog) => isMiss(own) && repsShortOf(own) >= 2;
   const earlier = liftedSets(performance).filter((own) => own !== set);
   if (set.reps === 0 || (isMiss(set) && earlier.some(isBadMiss)))
@@ -130,9 +132,10 @@ export function offerAfterSet(logbook: Logbook, performance: Performance): SetOf
   const { session, entry } = performance;
   const set = lastOf(liftedSets(performance));
   const next = prefilledRows(logbook, performance).find(isPending);
-  if (!set || !next || entry.skipped) return undefined;
+  if (!set || !next || entry.skipped || !isCountedInReps(set)) return undefined;
+  if (set.kind === 'drop' || next.kind === 'drop') return undefined;
   const setup = setupOf(logbook, entry.exerciseId, session.date);
-  if (isCalibrating(performance))
+  if (isCalibrating(performance) && !entry.hurt)
     return revise('correction', set, next, corrected(set, next, setup));
   return mayUse(logbook, 'progression', session.startedAt)
     ? afterShortSet(performance, set, next, setup)
@@ -144,7 +147,7 @@ export function acceptSetOffer(performance: Performance, offer: SetOffer): Chang
   if (offer.kind === 'end') return skipExercise(performance);
   if (offer.kind === 'moreRest') return setRest([offer.set], offer.set.restSec + offer.seconds);
   const { from, to } = offer;
-  const rows = pendingRowsOf(performance);
+  const rows = pendingRowsOf(performance).filter(({ kind }) => kind !== 'drop');
   const aimingAt = (row: SetLog) => ({ ...row, reps: to.reps, goalReps: to.reps });
   if (isSameWeight(from.weightKg, to.weightKg)) return rows.map(aimingAt);
   // The new weight carries on from the first row. A goal that was set for the old one may be too low.

@@ -3,6 +3,7 @@ import { edited, planned, workout } from '../../test/builders';
 import { training } from '../../test/training';
 import { skipExercise } from './exercises';
 import { nextExercise, partnersOf, restSecAfter } from './order';
+import { addDropSet } from './sets';
 import { swapForToday } from './swap';
 
 const [bench, row, squat] = ['bench-press', 'barbell-row', 'back-squat'].map((id) =>
@@ -61,7 +62,18 @@ describe('a superset', () => {
     const gym = training(withSuperset(edited(bench, { sets: 3 }), edited(row, { sets: 3 })));
     gym.lift();
     gym.lift();
-    gym.apply(swapForToday(gym.logbook, gym.exercise(1), 'lat-pulldown'));
+    gym.apply(swapForToday(gym.logbook, gym.logged, gym.exercise(1), 'lat-pulldown'));
     expect(trainOn(gym)).toEqual(['press 0', 'pulldown 90', 'press 0', 'pulldown 0']);
   });
+});
+
+it('goes straight on to a drop set, at a fifth less, before the partner in a superset', () => {
+  const plan = [planned('bench-press', { sets: 1 }), planned('barbell-row', { sets: 1 })];
+  const order = { type: 'order', id: 'a', ids: plan.map(({ id }) => id), linkedIds: [plan[0].id] };
+  const gym = training([workout('Upper', plan), order]);
+  gym.apply(addDropSet(gym.exercise()));
+  gym.apply(addDropSet(gym.exercise()));
+  const top = gym.lift({ weightKg: 110 });
+  expect(gym.shown()).toEqual(['110×5', '87.5×5', '70×5']);
+  expect([nextExercise(gym.logged), restSecAfter(gym.logged, top)]).toEqual([gym.exercise(), 0]);
 });

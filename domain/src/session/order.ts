@@ -5,6 +5,8 @@ import { latestSetOf, pendingRowsOf, roundsDone } from './rows';
 
 const hasWorkLeft = (performance: Performance) => pendingRowsOf(performance).length > 0;
 
+const isAtDrop = (performance: Performance) => pendingRowsOf(performance)[0]?.kind === 'drop';
+
 /** The exercises in order, with those of a superset together. */
 function blocksOf({ performances }: LoggedSession) {
   const blocks: Performance[][] = [];
@@ -27,7 +29,7 @@ export const partnersOf = (logged: LoggedSession, entryKey: string) =>
 
 /**
  * The exercise to do after the given one, by default after the latest set. In a superset that is
- * the one furthest behind. What was passed over comes round again at the end.
+ * the one furthest behind, once any drop set is done. What was passed over comes round again at the end.
  */
 export function nextExercise(logged: LoggedSession, afterKey = latestSetOf(logged)?.entryKey) {
   const blocks = blocksOf(logged);
@@ -38,13 +40,14 @@ export function nextExercise(logged: LoggedSession, afterKey = latestSetOf(logge
   const block = [...blocks.slice(from), ...blocks.slice(0, from)].find((own) =>
     own.some(hasWorkLeft),
   );
-  return maxBy((block ?? []).filter(hasWorkLeft), (performance) => -roundsDone(performance));
+  const open = (block ?? []).filter(hasWorkLeft);
+  return open.find(isAtDrop) ?? maxBy(open, (performance) => -roundsDone(performance));
 }
 
-/** The rest that follows `set`, just validated: none inside a superset's round, or at the very end. */
+/** The rest that follows `set`, just validated: none before a drop, in a superset's round, or at the end. */
 export function restSecAfter(logged: LoggedSession, set: SetLog) {
   const next = nextExercise(logged, set.entryKey);
-  if (!next) return 0;
+  if (!next || (next.entry.key === set.entryKey && isAtDrop(next))) return 0;
   const done = partnersOf(logged, next.entry.key).find(({ entry }) => entry.key === set.entryKey);
   return done && roundsDone(next) < roundsDone(done) ? 0 : set.restSec;
 }

@@ -1,12 +1,14 @@
+import type { Attempt } from '../analysis/bests';
 import { clamp } from '../arithmetic';
-import { lastOf } from '../collections';
-import type { Lifted } from '../loads/lift-load';
+import { lastOf, trailing } from '../collections';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import { askedOf } from '../prescription/judge';
+import { targetAt } from '../prescription/scheme';
 import { MAX_REST_SEC } from '../schema/fields';
 import { removalOf, type Change } from '../schema/records';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
-import { isPending, latestSetOf, prefilledRows, rowsOf } from './rows';
+import { goalOf, hasTarget, isPending, latestSetOf, prefilledRows, rowsOf } from './rows';
 
 /** What ties a row to its place. Its id follows from that place, so a repeated tap adds nothing. */
 export const rowAt = (session: Pick<Session, 'id'>, entry: SessionEntry, index: number) => ({
@@ -42,7 +44,8 @@ export function undoValidation(logbook: Logbook, performance: Performance, set: 
     : editSet(reopened, { weightKg: set.weightKg });
 }
 
-function withoutResult({ validatedAt, restTakenSec, repsLeft, ...set }: SetLog): SetLog {
+function withoutResult(lifted: SetLog): SetLog {
+  const { validatedAt, restTakenSec, repsLeft, confirmed, ...set } = lifted;
   const undone = set.validated && { undoneUpTo: Math.max(validatedAt ?? 0, set.undoneUpTo ?? 0) };
   return { ...set, ...undone, validated: false };
 }
@@ -52,7 +55,7 @@ export const removeRow = (set: SetLog) =>
   set.validated ? removalOf(set) : { ...removalOf(set), undoneUpTo: set.undoneUpTo ?? 0 };
 
 /** Changes an open row, or corrects a lifted set in any session. */
-export function editSet({ confirmed, ...set }: SetLog, values: Partial<Lifted>): Change[] {
+export function editSet({ confirmed, ...set }: SetLog, values: Partial<Attempt>): Change[] {
   const isChosen = isPending(set) && values.weightKg !== undefined;
   return [{ ...set, ...values, ...(isChosen && { ownWeight: true }) }];
 }
@@ -64,22 +67,50 @@ export const confirmSets = (sets: readonly SetLog[]): Change[] =>
 export const setRest = (sets: readonly SetLog[], restSec: number): Change[] =>
   sets.map((set) => ({ ...set, restSec }));
 
-export const setRepsLeft = (set: SetLog, repsLeft: number): Change[] => [{ ...set, repsLeft }];
+/** Without a figure, takes the rating back. */
+export const setRepsLeft = ({ repsLeft: _was, ...set }: SetLog, repsLeft?: number): Change[] => [
+  { ...set, ...(repsLeft !== undefined && { repsLeft }) },
+];
 
 /**
- * Skips an open row, or deletes a lifted set in any session. A planned row stays behind, unlifted,
- * so that the sets which remain do not pass for the whole exercise.
+ * Skips an open row, or takes out a lifted set. A row that was asked for stays behind, as it was
+ * asked, so that the sets which remain do not pass for the whole exercise.
  */
-export const removeSet = (set: SetLog): Change[] =>
-  set.kind === 'work' ? [{ ...withoutResult(set), skipped: true }] : [removeRow(set)];
+export function removeSet(set: SetLog): Change[] {
+  if (set.kind !== 'work' && !hasTarget(set)) return [removeRow(set)];
+  const asked = set.validated && {
+    weightKg: set.targetWeightKg ?? set.weightKg,
+    reps: goalOf(set) ?? set.reps,
+  };
+  return [{ ...withoutResult(set), ...asked, skipped: true }];
+}
 
 export const restoreSet = ({ skipped, ...set }: SetLog): Change[] => [set];
 
-/** One more set like the last. It counts for volume and records, and never decides progression. */
-export function addSet(performance: Performance): Change[] {
-  const last = lastOf(rowsOf(performance));
+function oneMore(performance: Performance, kind: 'added' | 'drop'): Change[] {
   const { session, entry } = performance;
-  const { weightKg = 0, reps = 1, restSec = 0 } = last ?? {};
-  const index = last ? last.index + 1 : 0;
-  return [{ ...rowAt(session, entry, index), kind: 'added', weightKg, reps, restSec }];
+  const rows = rowsOf(performance);
+  const like = lastOf(rows.filter((row) => kind === 'drop' || row.kind !== 'drop'));
+  const asked = askedOf(entry);
+  const { reps = 1, seconds, meters } = like ?? (asked && targetAt(asked, 0)) ?? {};
+  const { weightKg = 0, restSec = 0 } = like ?? {};
+  const index = (lastOf(rows)?.index ?? -1) + 1;
+  return [{ ...rowAt(session, entry, index), kind, weightKg, reps, seconds, meters, restSec }];
 }
+
+/**
+ * One more set: the first of those cut from the end, or else one like the last, which counts for
+ * volume and records and never decides progression.
+ */
+export function addSet(performance: Performance): Change[] {
+  const [cut] = trailing(rowsOf(performance), ({ skipped }) => skipped === true);
+  return cut ? restoreSet(cut) : oneMore(performance, 'added');
+}
+
+/** A lighter set straight after the last, with no rest between. */
+export const addDropSet = (performance: Performance) => oneMore(performance, 'drop');
+
+/** Only a set that the athlete added can be one. */
+export const markDropSet = (set: SetLog, isDrop: boolean): Change[] => [
+  { ...set, kind: isDrop ? 'drop' : 'added' },
+];

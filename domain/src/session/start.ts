@@ -1,9 +1,11 @@
 import type { Moment } from '../calendar';
 import { roundToTrain } from '../coach/targets/day-targets';
+import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
-import { plannedExercisesOf } from '../logbook/plan';
 import type { Change } from '../schema/records';
 import type { Session } from '../schema/session';
+import { settled } from './settle';
+import { trimToMinutes } from './short-of-time';
 import { rowsFor, targetsOf, withTargets } from './targets';
 
 /** What the athlete says about the day before it begins. */
@@ -42,22 +44,21 @@ export function startSession(logbook: Logbook, workoutId: string, start: Start):
     countsTowardLimit: true,
     entries: [],
   };
-  const { exercises, dropped } = targetsOf(logbook, session, minutes);
-  const parts = plannedExercisesOf(logbook, workoutId).flatMap(({ id: plannedId }, place) => {
-    const targets = [...exercises, ...dropped].find(({ planned }) => planned.id === plannedId);
-    if (!targets) return [];
+  const parts = targetsOf(logbook, session).exercises.map((targets, place) => {
     const entry = withTargets(
       {
         key: `e${place}`,
         exerciseId: targets.exercise.id,
-        plannedId,
+        plannedId: targets.planned.id,
         ...(targets.linkedToNext && { linkedToNext: true }),
-        ...(dropped.includes(targets) && { skipped: true }),
       },
       targets,
     );
     return { entry, rows: rowsFor(session, entry, targets) };
   });
   const entries = parts.map(({ entry }) => entry);
-  return [{ ...session, entries }, ...parts.flatMap(({ rows }) => rows)];
+  const whole = [{ ...session, entries }, ...parts.flatMap(({ rows }) => rows)];
+  const logged = applyChanges(logbook, whole).openSessions.get(session.id);
+  const cuts = logged && minutes !== undefined ? trimToMinutes(logbook, logged, minutes) : [];
+  return settled(logbook, session.id, [...whole, ...cuts]);
 }

@@ -5,16 +5,34 @@ import type { Logbook } from '../logbook/logbook';
 import { plannedOf } from '../logbook/plan';
 import { isSamePrescription } from '../prescription/compare';
 import { swapPlannedExercise } from '../program/edit/edit-exercises';
-import type { Session, SessionEntry, SetLog } from '../schema/session';
+import type { Adjustment, Session, SessionEntry, SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { rowAt } from './sets';
 
 /** The plan entry whose place an exercise holds today. */
 export const slotOf = (entry: SessionEntry) => entry.plannedId ?? entry.standsInFor;
 
-/** The coach's targets for a session's workout, given what the athlete said about the day. */
-export function targetsOf(logbook: Logbook, session: Session, minutes?: number) {
-  const { workoutId = '', date, startedAt, asPlanned, skipReturn, lightDay } = session;
+/** The plan entry that a swap for good would change. */
+export const plannedFor = (logbook: Logbook, entry: SessionEntry) =>
+  plannedOf(logbook, slotOf(entry));
+
+export const isMarked = ({ adjustments }: SessionEntry, mark: Adjustment) =>
+  adjustments?.includes(mark) ?? false;
+
+export function withMark(
+  { adjustments = [], ...entry }: SessionEntry,
+  mark: Adjustment,
+  is: boolean,
+): SessionEntry {
+  const marks = [...adjustments.filter((own) => own !== mark), ...(is ? [mark] : [])];
+  return marks.length ? { ...entry, adjustments: marks } : entry;
+}
+
+type Easing = Pick<Session, 'lightDay'>;
+
+/** The coach's targets for a session's workout, given what the athlete said before it began. */
+export function targetsOf(logbook: Logbook, session: Session, { lightDay }: Easing = {}) {
+  const { workoutId = '', date, startedAt, asPlanned, skipReturn } = session;
   const readiness = asPlanned ? undefined : session.readiness;
   const coaching = mayUse(logbook, 'progression', startedAt);
   return dayTargets(logbook, workoutId, date, {
@@ -23,7 +41,6 @@ export function targetsOf(logbook: Logbook, session: Session, minutes?: number) 
     readiness,
     skipReturn,
     lightDay,
-    minutes,
   });
 }
 
@@ -37,18 +54,22 @@ function withStandIn(logbook: Logbook, { standsInFor = '', exerciseId }: Session
 }
 
 /** Nothing for an exercise that was added today, or whose place has left the plan. */
-export const entryTargets = (logbook: Logbook, session: Session, entry: SessionEntry) =>
-  targetsOf(withStandIn(logbook, entry), session).exercises.find(
+export const entryTargets = (
+  logbook: Logbook,
+  session: Session,
+  entry: SessionEntry,
+  easing?: Easing,
+) =>
+  targetsOf(withStandIn(logbook, entry), session, easing).exercises.find(
     ({ planned, exercise }) => planned.id === slotOf(entry) && exercise.id === entry.exerciseId,
   );
 
 /** A stand-in gets the day's targets and no plan, which it must not move. */
 export function withTargets(entry: SessionEntry, targets: LiftTargets): SessionEntry {
-  const { target: _target, adjustments: _adjustments, ...rest } = entry;
   const { prescription, adjustments } = targets;
-  const plan = entry.plannedId === undefined ? undefined : (entry.plan ?? targets.plan);
+  const plan = entry.plannedId === undefined ? undefined : targets.plan;
   return {
-    ...rest,
+    ...entry,
     ...(plan && { plan }),
     ...(!(plan && isSamePrescription(plan, prescription)) && { target: prescription }),
     ...(adjustments.length > 0 && { adjustments }),

@@ -2,6 +2,7 @@ import { exerciseOf } from '../catalog/lookup';
 import { lastOf } from '../collections';
 import { isHeavier } from '../loads/units';
 import type { Logbook, Performance } from '../logbook/logbook';
+import { isCountedInReps } from '../logbook/sets';
 import { gridOf } from '../logbook/settings';
 import type { Exercise } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
@@ -55,6 +56,7 @@ export function warmUpRamp(logbook: Logbook, performance: Performance, firstSet:
   const isSmall = exercise.equipment === 'dumbbell' && !exercise.isCompound;
   const isNeeded =
     exercise.loading === 'external' &&
+    isCountedInReps(firstSet) &&
     (!isSmall || session.entries[0] === entry) &&
     !isAlreadyWarm(logbook, performance, exercise);
   const grid = gridOf(logbook, exercise);

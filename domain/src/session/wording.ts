@@ -1,23 +1,29 @@
+import type { LiftDay } from '../analysis/lift-day';
 import { HOUR_MS } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import type { WordingContext } from '../coach/wording/phrases';
+import { sentenceCase, type WordingContext } from '../coach/wording/phrases';
+import { compact, lastOf } from '../collections';
 import type { Lifted } from '../loads/lift-load';
 import { platesPerSide } from '../loads/plates';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
+import { isCountedInReps } from '../logbook/sets';
 import { unitOf } from '../logbook/settings';
-import { leastRepsOf, topRepsOf } from '../prescription/scheme';
+import { isSameWork } from '../prescription/compare';
+import { floorOf } from '../prescription/scheme';
 import { topWeightOf } from '../prescription/weights';
 import type { Rack, Unit } from '../schema/athlete';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { Adjustment, SessionEntry, SetLog } from '../schema/session';
-import { formatAmount, formatLoad, formatSet } from '../wording/loads';
+import { formatDone, formatLoad, formatSet } from '../wording/loads';
 import { countOf, formatNumber } from '../wording/numbers';
 import { formatScheme } from '../wording/schemes';
 import type { Doubt } from './doubts';
+import { effortScaleOf, wordEffort } from './effort';
 import { lastActivityOf } from './ending';
 import { repsShortOf, type SetOffer } from './offers';
 import { nextExercise } from './order';
+import { sharedRangeOf } from './row-wording';
 import { goalOf, isPending, pendingRowsOf, prefilledRows } from './rows';
 
 const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
@@ -35,6 +41,7 @@ const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
 
 function wordPlan({ adjustments, plan, target }: SessionEntry, context: WordingContext) {
   if (!plan || !target || !adjustments || adjustments.includes('variation')) return undefined;
+  if (isSameWork(plan, target)) return undefined;
   const isSameBase = isSameWeight(plan.baseKg, target.baseKg);
   return `planned ${isSameBase ? formatScheme(plan) : formatLoad(topWeightOf(plan, context), context.unit, context.loading)}`;
 }
@@ -42,23 +49,22 @@ function wordPlan({ adjustments, plan, target }: SessionEntry, context: WordingC
 /** What the rows cannot show: a rep range, and why today is not the plan. `Deload, planned 100 kg`. */
 export function wordToday(entry: SessionEntry, context: WordingContext) {
   const { adjustments = [], plan, target = plan } = entry;
-  const range =
-    target &&
-    leastRepsOf(target) < topRepsOf(target) &&
-    `${leastRepsOf(target)} to ${topRepsOf(target)} reps`;
+  const shared = target && sharedRangeOf(target);
+  const range = shared && `${floorOf(shared)} to ${shared.reps} reps`;
   const names = adjustments.map((adjustment) => ADJUSTMENT_NAMES[adjustment]);
-  const line = [range, ...names, wordPlan(entry, context)].filter(Boolean).join(', ');
-  return line.charAt(0).toUpperCase() + line.slice(1);
+  const facts = [range, ...names, wordPlan(entry, context), entry.hurt && 'it hurt'];
+  return sentenceCase(facts.filter(Boolean).join(', '));
 }
 
-/** `1 more` at the same load, `Last 100 × 5` at another, and nothing for the same set again. */
-export function wordAgainstLastTime(set: Lifted, last: Lifted, unit: Unit) {
-  // The figures are joined by spaces that do not break, for a narrow screen.
-  if (!isSameWeight(set.weightKg, last.weightKg))
-    return `Last ${formatAmount(last.weightKg, unit)}\u00a0×\u00a0${last.reps}`;
-  const more = set.reps - last.reps;
-  if (more === 0) return undefined;
-  return more > 0 ? `${more} more` : `${-more} fewer`;
+/** What else was logged of a past day: `Light day, RPE 8. Elbow was sore`. */
+export function wordPastDay(logbook: Logbook, { performance: { entry }, work }: LiftDay) {
+  const repsLeft = lastOf(work.flatMap((set) => set.repsLeft ?? []));
+  const facts = compact([
+    entry.hurt && 'it hurt',
+    ...(entry.adjustments ?? []).map((adjustment) => ADJUSTMENT_NAMES[adjustment]),
+    repsLeft !== undefined && wordEffort(repsLeft, effortScaleOf(logbook)),
+  ]);
+  return [sentenceCase(facts.join(', ')), entry.note].filter(Boolean).join('. ') || undefined;
 }
 
 /** What to pick up: `20 + 10 a side` on a bar, and that a dumbbell's weight is not the pair's. */
@@ -90,11 +96,9 @@ export function wordReplacement(logbook: Logbook, old: Exercise, entry: SessionE
   return leadsTo(logbook, exercise, old) ? `${source}, easier` : source;
 }
 
-export const wordRepsLeft = (repsLeft: number) => (repsLeft === 4 ? '4+' : String(repsLeft));
-
 function wordResult(set: SetLog) {
   if (repsShortOf(set) > 0) return `${set.reps} of ${countOf(goalOf(set) ?? 0, 'rep')}`;
-  const left = set.repsLeft ? ` with ${wordRepsLeft(set.repsLeft)} left` : '';
+  const left = set.repsLeft ? ` with ${wordEffort(set.repsLeft, 'repsLeft')}` : '';
   return countOf(set.reps, 'rep') + left;
 }
 
@@ -117,11 +121,11 @@ export function wordSetOffer(offer: SetOffer, unit: Unit, loading: Loading) {
 /** The question about a set that may be a slip, what it is measured against, and the answer yes. */
 export function wordDoubt({ kind, set, against }: Doubt, unit: Unit, loading: Loading) {
   const load = ({ weightKg }: Lifted) => formatLoad(weightKg, unit, loading);
-  const typed = kind === 'manyReps' ? countOf(set.reps, 'rep') : load(set);
+  const typed = kind === 'manyReps' ? formatDone(set) : load(set);
   const reasons = {
     heavy: `Your best is ${load(against)}.`,
     light: `Today's weight is ${load(against)}.`,
-    manyReps: `Your best is ${formatSet(against, unit, loading)}.`,
+    manyReps: `${isCountedInReps(set) ? 'Your best is' : 'The most so far is'} ${formatSet(against, unit, loading)}.`,
   };
   return { question: `Was it ${typed}?`, reason: reasons[kind], confirm: `Log ${typed}` };
 }

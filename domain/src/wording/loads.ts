@@ -1,7 +1,11 @@
+import { lastOf } from '../collections';
 import type { Lifted } from '../loads/lift-load';
 import { fromKg, isSameWeight } from '../loads/units';
+import { isCountedInReps } from '../logbook/sets';
 import type { Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';
+import type { SetLog } from '../schema/session';
+import { formatClock, formatMinutes } from './dates';
 import { countOf, formatNumber } from './numbers';
 
 /** `102.5`, in the athlete's unit. */
@@ -19,22 +23,49 @@ export function formatLoad(kg: number, unit: Unit, loading: Loading) {
   return `${loading === 'assisted' ? '−' : '+'}${formatWeight(kg, unit)}`;
 }
 
-/** `80 kg × 8, 8, 6`, naming the load again wherever it changes. Unloaded sets read `12, 10 reps`. */
-export function formatSets(sets: readonly Lifted[], unit: Unit, loading: Loading) {
-  const runs: { weightKg: number; reps: number[] }[] = [];
-  for (const { weightKg, reps } of sets) {
-    const run = runs[runs.length - 1];
-    if (run && isSameWeight(run.weightKg, weightKg)) run.reps.push(reps);
-    else runs.push({ weightKg, reps: [reps] });
+type Done = Lifted & Pick<SetLog, 'seconds' | 'meters'>;
+
+/** From here on a time reads better on a clock. */
+const CLOCK_FROM_SEC = 120;
+
+/** `45 s`, `2:30` or `20 min`. */
+export function formatSeconds(seconds: number) {
+  if (seconds < CLOCK_FROM_SEC) return `${seconds} s`;
+  return seconds % 60 === 0 ? formatMinutes(seconds / 60) : formatClock(seconds);
+}
+
+/** `8 reps`, `45 s`, `30 m` or `5,000 m in 25 min`. */
+export function formatDone({ reps, seconds, meters }: Omit<Done, 'weightKg'>) {
+  const time = seconds === undefined ? undefined : formatSeconds(seconds);
+  if (meters === undefined) return time ?? countOf(reps, 'rep');
+  return `${formatNumber(meters, 1)} m${time ? ` in ${time}` : ''}`;
+}
+
+/** `80 kg × 8, 8, 6`, naming the load again wherever it changes. Unloaded: `12, 10 reps`, `45, 40 s`. */
+export function formatSets(sets: readonly Done[], unit: Unit, loading: Loading) {
+  const runs: { weightKg: number; sets: Done[] }[] = [];
+  for (const set of sets) {
+    const run = lastOf(runs);
+    if (run && isSameWeight(run.weightKg, set.weightKg)) run.sets.push(set);
+    else runs.push({ weightKg: set.weightKg, sets: [set] });
   }
-  const wordRun = ({ weightKg, reps }: (typeof runs)[number]) => {
-    if (weightKg > 0 || loading === 'external')
-      return `${formatLoad(weightKg, unit, loading)} × ${reps.join(', ')}`;
+  const wordRun = ({ weightKg, sets: own }: (typeof runs)[number]) => {
+    const load = `${formatLoad(weightKg, unit, loading)} × `;
+    if (!own.every(isCountedInReps)) {
+      // Neighbours in one unit name it once.
+      const amounts = own
+        .map(formatDone)
+        .join(', ')
+        .replace(/ (s|m|min)(?=, [\d.]+ \1(,|$))/g, '');
+      return (weightKg > 0 ? load : '') + amounts;
+    }
+    const reps = own.map((set) => set.reps);
+    if (weightKg > 0 || loading === 'external') return load + reps.join(', ');
     return reps.length === 1 ? countOf(reps[0] ?? 0, 'rep') : `${reps.join(', ')} reps`;
   };
   return runs.map(wordRun).join('; ');
 }
 
 /** `80 kg × 8`. */
-export const formatSet = (set: Lifted, unit: Unit, loading: Loading) =>
+export const formatSet = (set: Done, unit: Unit, loading: Loading) =>
   formatSets([set], unit, loading);

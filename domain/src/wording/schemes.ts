@@ -1,3 +1,4 @@
+import { measureOf } from '../prescription/amount';
 import { compact } from '../collections';
 import {
   floorOf,
@@ -10,7 +11,7 @@ import {
 } from '../prescription/scheme';
 import type { Unit } from '../schema/athlete';
 import type { Prescription, SetGroup, SetTarget } from '../schema/prescription';
-import { formatWeight } from './loads';
+import { formatDone, formatWeight } from './loads';
 import { formatNumber } from './numbers';
 
 type WithScheme = Pick<Prescription, 'scheme'>;
@@ -20,9 +21,8 @@ const MOST_GROUPS_LISTED = 3;
 
 /** `5`, `8–12`, `5+`, `45 s` or `30 m`. */
 export function formatTarget(target: SetTarget) {
-  const { reps, open, seconds, meters } = target;
-  if (meters !== undefined) return `${formatNumber(meters, 1)} m`;
-  if (seconds !== undefined) return `${formatNumber(seconds)} s`;
+  const { reps, open } = target;
+  if (measureOf(target) !== 'reps') return `${formatDone(target)}${open ? '+' : ''}`;
   return floorOf(target) < reps ? `${floorOf(target)}–${reps}` : `${reps}${open ? '+' : ''}`;
 }
 

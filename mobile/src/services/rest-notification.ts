@@ -31,12 +31,12 @@ async function mayNotify() {
 
 /** Ends a rest while the app is in the background. In the foreground the system does not show it. */
 export const restNotification = {
-  schedule: (endsAt: number, body: string) =>
+  schedule: (endsAt: number, body: string, title = 'Rest is over') =>
     enqueue(async () => {
       if (!(await mayNotify()) || endsAt - Date.now() <= LEAST_NOTICE_MS) return;
       await Notifications.scheduleNotificationAsync({
         identifier: IDENTIFIER,
-        content: { title: 'Rest is over', body, sound: true },
+        content: { title, body, sound: true },
         trigger: {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           channelId: CHANNEL,

@@ -1,4 +1,4 @@
-import { hasTargets, isSetAside } from '../../analysis/lift-day';
+import { hasTargets, isSetAside, wasAdjusted } from '../../analysis/lift-day';
 import { dayOf, lastDayOf } from '../../analysis/lift-log';
 import type { LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
@@ -92,9 +92,12 @@ export function sessionAdvice(logbook: Logbook, sessionId: string, today: LocalD
     const { plannedId = '' } = performance.entry;
     const planned = plannedOf(logbook, plannedId);
     const day = dayOf(logbook, performance);
-    return planned && day && hasTargets(day)
-      ? adviceAfter(liftOn(logbook, planned, today), performance)
-      : [];
+    if (!planned || !day || !hasTargets(day)) return [];
+    const advice = adviceAfter(liftOn(logbook, planned, today), performance);
+    // An exercise that was swapped out has no next session, unless the coach's offer moved it on.
+    const ids = [planned.exerciseId, advice.decision?.offer.exerciseId];
+    const isOwn = ids.includes(performance.entry.exerciseId) || wasAdjusted(day, 'variation');
+    return isOwn ? advice : [];
   });
 }
 

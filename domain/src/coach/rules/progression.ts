@@ -80,7 +80,8 @@ export function earnedBase(day: JudgedDay, setup: LiftSetup) {
   const sets = decidingSets(day);
   const isMade = sets.every((set, index) => judgeSet(set, targetAt(plan, index)) === 'success');
   if (day.kind === 'reduced' || sets.length < setCountOf(plan) || !isMade) return undefined;
-  if (day.performance.entry.exerciseId !== setup.exercise.id) return undefined;
+  const { exerciseId, hurt } = day.performance.entry;
+  if (hurt || exerciseId !== setup.exercise.id) return undefined;
   const baseKg = currentBase(sets, plan, setup);
   if (baseKg === undefined) return undefined;
   // Below the plan's weight these climb by themselves.

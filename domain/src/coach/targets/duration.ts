@@ -6,7 +6,7 @@ import { liftedSets } from '../../logbook/sets';
 import type { SetLog } from '../../schema/session';
 
 /** The sets of one exercise. */
-type Work = readonly Pick<SetLog, 'restSec' | 'seconds'>[];
+export type Work = readonly Pick<SetLog, 'restSec' | 'seconds'>[];
 
 const SET_SEC = 40;
 /** Walking over, loading and warming up. */

@@ -41,7 +41,7 @@ export interface DayReductions {
   readinessScore?: number;
 }
 
-const LIGHT_DAY_PERCENT = 20;
+export const LIGHT_DAY_PERCENT = 20;
 const AFTER_VARIATION_PERCENT = 5;
 
 function underOverlays(lift: PlannedLift, skipReturn: boolean): PlannedDay {

@@ -1,15 +1,17 @@
-import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
-import { unitOf } from '@tracker/domain/logbook/settings';
-import type { SetKind, SetLog } from '@tracker/domain/schema/session';
-import { wordRepsLeft } from '@tracker/domain/session/wording';
-import { formatSet } from '@tracker/domain/wording/loads';
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import { compact } from '@tracker/domain/collections';
+import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
+import { unitOf } from '@tracker/domain/logbook/settings';
+import type { EffortScale } from '@tracker/domain/schema/athlete';
+import type { SetKind, SetLog } from '@tracker/domain/schema/session';
+import { effortScaleOf, wordEffort } from '@tracker/domain/session/effort';
+import { formatSet } from '@tracker/domain/wording/loads';
+import { Touchable } from '@/components/controls/touchable';
 import { Row } from '@/components/layout/row';
 import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/controls/touchable';
 import { space } from '@/theme/tokens';
 import { RecordStar } from './record-star';
 
@@ -20,10 +22,8 @@ const KIND_NOTES: Record<SetKind, string | undefined> = {
   drop: 'Drop set',
 };
 
-function noteOn({ kind, repsLeft }: SetLog) {
-  const effort = repsLeft === undefined ? undefined : `${wordRepsLeft(repsLeft)} left`;
-  return KIND_NOTES[kind] ?? effort;
-}
+const noteOn = ({ kind, repsLeft }: SetLog, scale: EffortScale) =>
+  compact([KIND_NOTES[kind], repsLeft !== undefined && wordEffort(repsLeft, scale)]).join(', ');
 
 interface ExerciseSetsProps {
   logbook: Logbook;
@@ -36,16 +36,23 @@ interface ExerciseSetsProps {
 export function ExerciseSets({ logbook, performance, recordSets, onCorrect }: ExerciseSetsProps) {
   const { id, name, loading } = exerciseOf(logbook, performance.entry.exerciseId);
   const sets = performance.sets.filter(({ validated }) => validated);
+  const { hurt, note } = performance.entry;
+  const remark = [hurt && 'It hurt', note].filter(Boolean).join('. ') || undefined;
   const numbered = sets.filter(({ kind }) => kind !== 'warmup');
   if (!sets.length)
     return (
       <Surface>
-        <Row title={name} tone="caption" accessory={<Text variant="aside">Skipped</Text>} />
+        <Row
+          title={name}
+          subtitle={remark}
+          tone="caption"
+          accessory={<Text variant="aside">Skipped</Text>}
+        />
       </Surface>
     );
   return (
     <Surface role="group" aria-label={name}>
-      <Row chevron title={name} onPress={() => router.push(`/records/${id}`)} />
+      <Row chevron title={name} subtitle={remark} onPress={() => router.push(`/records/${id}`)} />
       <View>
         {sets.map((set) => (
           <Touchable key={set.id} style={styles.set} onPress={() => onCorrect(set)}>
@@ -55,7 +62,7 @@ export function ExerciseSets({ logbook, performance, recordSets, onCorrect }: Ex
             <Text tone="settled">{formatSet(set, unitOf(logbook), loading)}</Text>
             {recordSets.includes(set) && <RecordStar />}
             <Text variant="aside" style={styles.note}>
-              {noteOn(set)}
+              {noteOn(set, effortScaleOf(logbook))}
             </Text>
           </Touchable>
         ))}

@@ -6,6 +6,7 @@ import { deleteSession } from '@tracker/domain/session/ending';
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { Button } from '@/components/controls/button';
+import { Text } from '@/components/text';
 import { Screen } from '@/components/layout/screen';
 import { goBack } from '@/components/layout/top-bar';
 import { SessionFigures } from '@/screens/summary/session-figures';
@@ -31,6 +32,7 @@ function SessionDetail({ logbook, logged }: { logbook: Logbook; logged: LoggedSe
   return (
     <Screen title={session.name} back="Back" fact={wordSessionDay(session, today)}>
       <SessionFigures logbook={logbook} logged={logged} />
+      {session.note ? <Text tone="settled">{session.note}</Text> : null}
       <Slips days={slipsIn(logbook, logged)} namesExercise />
       {performances.map((performance) => (
         <ExerciseSets
@@ -45,6 +47,7 @@ function SessionDetail({ logbook, logged }: { logbook: Logbook; logged: LoggedSe
       {correcting && (
         <CorrectSetSheet
           set={correcting}
+          onLastSet={goBack}
           exercise={exerciseOf(logbook, correcting.exerciseId)}
           onClose={() => setCorrecting(undefined)}
         />

@@ -1,28 +1,26 @@
 import { deviceValue } from '@tracker/client/device-value';
+import { drafts } from '@tracker/domain/session/drafts';
 import { z } from 'zod';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/state/store';
 
-const text = z.string().optional();
-
-/** A weight is kept under its unit, so that a change of unit cannot reread it. */
-const draft = z.object({ kg: text, lb: text, reps: text });
+const countdown = z.object({ setId: z.string(), startedAt: z.number(), endsAt: z.number() });
 
 const screenState = z.object({
   sessionId: z.string(),
   entryKey: z.string().optional(),
   /** The row in the fields, where it is not the next one to lift. */
   setId: z.string().optional(),
-  /** What was typed and not yet validated, by the row's id, whether or not it is a number. */
-  drafts: z.record(z.string(), draft),
-  rest: z.object({ setId: z.string(), startedAt: z.number(), endsAt: z.number() }).optional(),
-  /** The sets whose offer has been answered. */
+  drafts,
+  rest: countdown.optional(),
+  /** The timed set that is under way. */
+  hold: countdown.optional(),
+  /** The sets whose offer has been answered, and the exercises that hurt and were carried on with. */
   answered: z.array(z.string()),
 });
 
-export type Draft = z.infer<typeof draft>;
 /** What the session screen shows and holds unsaved. It stays on this device, and survives a kill. */
 export type ScreenState = z.infer<typeof screenState>;
-export type Rest = NonNullable<ScreenState['rest']>;
+export type Countdown = z.infer<typeof countdown>;
 
 const stored = deviceValue('place', screenState);
 
@@ -32,6 +30,7 @@ const screenStateIn = (sessionId: string, held: ScreenState | undefined): Screen
 export const useScreenState = (sessionId: string) =>
   screenStateIn(sessionId, useAppSelector(stored.select));
 
+export const useHoldDeadline = () => useAppSelector((state) => stored.select(state)?.hold?.endsAt);
 export const useRestDeadline = () => useAppSelector((state) => stored.select(state)?.rest?.endsAt);
 
 /** For handlers, which need it as it stands after the changes of the same tap. */
@@ -50,6 +49,3 @@ export function useSetScreenState(sessionId: string) {
     if (JSON.stringify(changed) !== JSON.stringify(held)) dispatch(stored.set(changed));
   };
 }
-
-export const withoutDrafts = ({ drafts }: ScreenState, rows: readonly { id: string }[]) =>
-  Object.fromEntries(Object.entries(drafts).filter(([id]) => !rows.some((row) => row.id === id)));

@@ -1,21 +1,30 @@
-import type { Session } from '@tracker/domain/schema/session';
-import { formatClock } from '@tracker/domain/wording/dates';
 import { type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { LoggedSession } from '@tracker/domain/logbook/logbook';
+import { lastActivityOf } from '@tracker/domain/session/ending';
+import { formatClock } from '@tracker/domain/wording/dates';
+import { Touchable } from '@/components/controls/touchable';
 import { Backdrop } from '@/components/layout/backdrop';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/controls/touchable';
 import { size } from '@/theme/tokens';
 import { useSecondsSince } from './use-seconds';
 
 /** Three words have to share one line. */
 const MOST_TEXT_SCALE = 1.3;
 
-function Elapsed({ since }: { since: number }) {
+interface Clock {
+  logged: LoggedSession;
+  isIdle: boolean;
+}
+
+/** The clock of a forgotten session stands at its last set, and goes on from there with the next. */
+function Elapsed({ logged, isIdle }: Clock) {
+  const { startedAt } = logged.session;
+  const trainedSec = Math.floor((lastActivityOf(logged) - startedAt) / 1000);
   return (
     <Text variant="aside" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-      {formatClock(useSecondsSince(since))}
+      {formatClock(useSecondsSince(startedAt, isIdle ? trainedSec : Infinity))}
     </Text>
   );
 }
@@ -25,7 +34,7 @@ interface Exits {
   onFinish: () => void;
 }
 
-function Bar({ startedAt, onAbandon, onFinish }: Exits & { startedAt: number }) {
+function Bar({ onAbandon, onFinish, ...clock }: Exits & Clock) {
   return (
     <View style={styles.bar}>
       <View style={styles.side}>
@@ -35,7 +44,7 @@ function Bar({ startedAt, onAbandon, onFinish }: Exits & { startedAt: number }) 
           </Text>
         </Touchable>
       </View>
-      <Elapsed since={startedAt} />
+      <Elapsed {...clock} />
       <View style={[styles.side, styles.end]}>
         <Touchable onPress={onFinish}>
           <Text variant="action" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
@@ -47,20 +56,13 @@ function Bar({ startedAt, onAbandon, onFinish }: Exits & { startedAt: number }) 
   );
 }
 
-interface SessionHeaderProps extends Exits {
-  session: Session;
+interface SessionHeaderProps extends Exits, Clock {
   /** Reports the room that content has to leave for it. */
   onHeight: (height: number) => void;
   children: ReactNode;
 }
 
-export function SessionHeader({
-  session,
-  onAbandon,
-  onFinish,
-  onHeight,
-  children,
-}: SessionHeaderProps) {
+export function SessionHeader({ onHeight, children, ...bar }: SessionHeaderProps) {
   const { top } = useSafeAreaInsets();
   return (
     <View
@@ -68,7 +70,7 @@ export function SessionHeader({
       style={[styles.header, { paddingTop: top }]}
     >
       <Backdrop />
-      <Bar startedAt={session.startedAt} onAbandon={onAbandon} onFinish={onFinish} />
+      <Bar {...bar} />
       {children}
     </View>
   );

@@ -163,6 +163,19 @@ describe('a slip of the finger', () => {
     expect(lifted(logbook().history.sessions[0])).toMatchObject([{ reps: 4 }]);
   });
 
+  it('keeps a correction through a light day, and asks at Finish about one that cannot stand', async () => {
+    const { logbook } = await train();
+    await correctFirstSet('3x');
+    await choose(/^Light day/);
+    await tap('Finish');
+    expect(screen.getByText(/Enter a whole number from 0 to 100\.$/)).toBeOnTheScreen();
+    await tap('Change it');
+    fireEvent.changeText(screen.getByLabelText('Reps'), '55');
+    await tap('Finish');
+    await tap('Log 55 reps');
+    expect(lifted(logbook().history.sessions[0])).toMatchObject([{ reps: 55, confirmed: true }]);
+  });
+
   it('asks before it keeps an unlikely one', async () => {
     await train([bench, planned('barbell-row')]);
     await correctFirstSet('33');
@@ -309,4 +322,38 @@ describe('a day that goes differently', () => {
     await tap('Restore');
     expectRow('Validate set 1');
   });
+});
+
+it('counts a hold down, and logs the time held when it is cut short', async () => {
+  await train([planned('plank', { weightKg: 0, scheme: [{ count: 3, reps: 1, seconds: 45 }] })]);
+  await tap('Start countdown');
+  expect(screen.getByLabelText('Get ready, 5')).toBeOnTheScreen();
+  await advance(50_000);
+  expect(player.play).toHaveBeenCalledTimes(1);
+  await validate(1);
+  await tap('Start countdown');
+  await advance(37_000);
+  await validate(2);
+  expectRow('Edit set 1, 45 s');
+  expectRow('Edit set 2, 32 s');
+  expect(screen.getByLabelText('Seconds')).toHaveDisplayValue('45');
+});
+
+it('takes an RPE, a drop set and a pain, and recalls the past by the name', async () => {
+  await train(
+    [bench],
+    session('2026-12-28', [{ of: bench, reps: [5, 5, 4], entry: { note: 'Wide grip' } }]),
+  );
+  await validate(1);
+  await choose('Effort of set 1');
+  await tap('RPE', 'tab');
+  await tap('8.5', 'radio');
+  expectRow(/^Edit set 1, .*RPE 8.5$/);
+  await choose('Add drop set');
+  expectRow('Edit set 4, 80 kg × 5, Drop set');
+  await choose('It hurt');
+  await tap('Light day');
+  expectRow(/^Edit set 2, 80 kg × 5/);
+  await tap('History of Bench press');
+  expect(screen.getByText('Wide grip')).toBeOnTheScreen();
 });

@@ -1,25 +1,26 @@
-import type { LoggedSession } from '@tracker/domain/logbook/logbook';
-import { hasLiftedSet, isIdle } from '@tracker/domain/session/ending';
 import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { LoggedSession } from '@tracker/domain/logbook/logbook';
+import { hasLiftedSet, isIdle } from '@tracker/domain/session/ending';
 import { Button } from '@/components/controls/button';
 import { Empty } from '@/components/layout/empty';
+import { AbandonSheet, IdleSheet } from '@/screens/session/ending/ending-sheets';
+import { useEnding } from '@/screens/session/ending/use-ending';
+import { AddExercise } from '@/screens/session/exercise/add-exercise';
+import { ExercisePage } from '@/screens/session/exercise/exercise-page';
+import { ExerciseStrip } from '@/screens/session/exercise/exercise-strip';
+import { exerciseViewOf, lingeringOn } from '@/screens/session/exercise/exercise-view';
+import { SetQuestion } from '@/screens/session/sets/set-question';
+import { usePause } from '@/screens/session/sets/use-pause';
 import { useNow } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { makeStyles } from '@/theme/theme';
 import { size } from '@/theme/tokens';
-import { AddExercise } from './exercise/add-exercise';
-import { AbandonSheet, IdleSheet } from './ending/ending-sheets';
-import { ExercisePage } from './exercise/exercise-page';
-import { ExerciseStrip } from './exercise/exercise-strip';
 import { useScreenState } from './screen-state';
 import { SessionHeader } from './session-header';
-import { lingeringOn, exerciseViewOf } from './exercise/exercise-view';
-import { useEnding } from './ending/use-ending';
-import { usePause } from './sets/use-pause';
 import { useMarkResumed } from './use-resume-at-launch';
 import { useOpenSession } from './use-start-workout';
 
@@ -38,16 +39,17 @@ function NoExercises({ logged, top }: { logged: LoggedSession; top: number }) {
 interface LiveSessionProps {
   logged: LoggedSession;
   hasEnded: boolean;
-  onEnd: () => void;
+  onEnd: (logged: LoggedSession) => void;
 }
 
 function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
   const styles = useStyles();
   const screenState = useScreenState(logged.session.id);
-  const view = exerciseViewOf(useLogbook(), logged, screenState);
+  const logbook = useLogbook();
+  const view = exerciseViewOf(logbook, logged, screenState);
   const pause = usePause();
   const page = view && lingeringOn(pause.after, view);
-  const ending = useEnding(logged, screenState, onEnd);
+  const ending = useEnding(logged.session.id, onEnd);
   const { at } = useNow();
   const { top } = useSafeAreaInsets();
   const [headerHeight, setHeaderHeight] = useState(top + 2 * size.target);
@@ -56,12 +58,20 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
   useMarkResumed(logged.session.id);
 
+  const isForgotten = isIdle(logged, at);
+  const isFree = !hasEnded && !ending.question;
+  const stay = () => {
+    ending.stay();
+    setAbandoning(false);
+    setStaysOpen(true);
+  };
   const askToAbandon = () => setAbandoning(true);
   const finish = hasLiftedSet(logged) ? ending.finish : askToAbandon;
   return (
     <View style={styles.screen}>
       <SessionHeader
-        session={logged.session}
+        logged={logged}
+        isIdle={isForgotten}
         onAbandon={askToAbandon}
         onFinish={finish}
         onHeight={setHeaderHeight}
@@ -79,10 +89,18 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
       ) : (
         <NoExercises logged={logged} top={headerHeight} />
       )}
-      {!hasEnded && isAbandoning && (
+      {ending.question && (
+        <SetQuestion
+          logbook={logbook}
+          typed={ending.question}
+          onAnswer={ending.answer}
+          onCancel={stay}
+        />
+      )}
+      {isFree && isAbandoning && (
         <AbandonSheet logged={logged} ending={ending} onClose={() => setAbandoning(false)} />
       )}
-      {!hasEnded && !staysOpen && isIdle(logged, at) && (
+      {isFree && !staysOpen && isForgotten && (
         <IdleSheet logged={logged} ending={ending} at={at} onClose={() => setStaysOpen(true)} />
       )}
     </View>
@@ -95,9 +113,7 @@ export function SessionScreen() {
   const [ended, setEnded] = useState<LoggedSession>();
   const logged = ended ?? open;
   if (!logged) return <Redirect href="/" />;
-  return (
-    <LiveSession logged={logged} hasEnded={ended !== undefined} onEnd={() => setEnded(logged)} />
-  );
+  return <LiveSession logged={logged} hasEnded={ended !== undefined} onEnd={setEnded} />;
 }
 
 const useStyles = makeStyles((colors) => ({ screen: { flex: 1, backgroundColor: colors.page } }));

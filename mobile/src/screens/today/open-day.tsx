@@ -30,7 +30,7 @@ export function OpenDay({ logbook, logged }: { logbook: Logbook; logged: LoggedS
             value={
               performance.entry.skipped
                 ? 'Skipped'
-                : `${liftedSets(performance).length} of ${rowsOf(performance).length}`
+                : `${liftedSets(performance).length} of ${rowsOf(performance).filter(({ skipped }) => !skipped).length}`
             }
           />
         ))}

@@ -1,35 +1,50 @@
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
-import type { Change } from '@tracker/domain/schema/records';
+import type { SetLog } from '@tracker/domain/schema/session';
+import { correctionsIn, needsAnswer, type TypedSet } from '@tracker/domain/session/drafts';
 import { abandonSession, discardSession, finishSession } from '@tracker/domain/session/ending';
 import { router } from 'expo-router';
+import { useState } from 'react';
 import { haptics } from '@/services/haptics';
 import { now } from '@/state/clock';
-import { useCommit } from '@/state/commit';
-import { useUnit } from '@/state/logbook';
-import type { ScreenState } from '../screen-state';
-import { correctionsIn } from '../exercise/exercise-view';
+import { useReadLogbook } from '@/state/logbook';
 import { useRest } from '../rest/use-rest';
+import { useReadScreenState } from '../screen-state';
+import { useRevise } from '../use-revise';
 
-/** The three ways out of a session. `onEnd` is told before the screen is left. */
-export function useEnding(logged: LoggedSession, screenState: ScreenState, onEnd: () => void) {
-  const commit = useCommit();
-  const unit = useUnit();
-  const rest = useRest(screenState.sessionId);
-  const end = (changes: Change[], leave: () => void) => {
-    if (!commit([...correctionsIn(logged, screenState, unit), ...changes])) return;
+const WAYS_OUT = { finish: finishSession, abandon: abandonSession, discard: discardSession };
+
+type WayOut = keyof typeof WAYS_OUT;
+
+/** The three ways out of a session, each after any open correction. `onEnd` is told before it is left. */
+export function useEnding(sessionId: string, onEnd: (logged: LoggedSession) => void) {
+  const revise = useRevise(sessionId);
+  const readLogbook = useReadLogbook();
+  const readScreenState = useReadScreenState(sessionId);
+  const rest = useRest(sessionId);
+  const [held, setHeld] = useState<{ way: WayOut; question: TypedSet }>();
+
+  const end = (way: WayOut) => {
+    const logbook = readLogbook();
+    const logged = logbook.openSessions.get(sessionId);
+    if (!logged) return;
+    const corrections = correctionsIn(logbook, logged, readScreenState().drafts);
+    const question = corrections.find(needsAnswer);
+    setHeld(question && { way, question });
+    if (question) return;
+    if (!revise([...corrections.map(({ set }) => set), ...WAYS_OUT[way](logged, now().at)])) return;
     rest.stop();
-    onEnd();
-    leave();
-  };
-  const toToday = () => router.dismissTo('/');
-  const toSummary = () => {
+    onEnd(logged);
+    if (way !== 'finish') return router.dismissTo('/');
     haptics.success();
-    router.replace(`/summary/${logged.session.id}`);
+    router.replace(`/summary/${sessionId}`);
   };
   return {
-    finish: () => end(finishSession(logged, now().at), toSummary),
-    abandon: () => end(abandonSession(logged, now().at), toToday),
-    discard: () => end(discardSession(logged), toToday),
+    finish: () => end('finish'),
+    abandon: () => end('abandon'),
+    discard: () => end('discard'),
+    question: held?.question,
+    answer: (set: SetLog) => held && revise([set]) && end(held.way),
+    stay: () => setHeld(undefined),
   };
 }
 

@@ -1,26 +1,31 @@
-import type { Change } from '@tracker/domain/schema/records';
-import { setLightDay } from '@tracker/domain/session/day';
-import { restoreExercise, skipExercise } from '@tracker/domain/session/exercises';
-import { pendingRowsOf, rowsOf } from '@tracker/domain/session/rows';
-import { addSet, removeSet } from '@tracker/domain/session/sets';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { compact, lastOf } from '@tracker/domain/collections';
+import { liftedSets } from '@tracker/domain/logbook/sets';
+import type { Change } from '@tracker/domain/schema/records';
+import { restoreExercise, setHurt, skipExercise } from '@tracker/domain/session/exercises';
+import { setLightDay } from '@tracker/domain/session/light-day';
+import { hasTarget, pendingRowsOf, rowsOf } from '@tracker/domain/session/rows';
+import { addDropSet, addSet, markDropSet, removeSet } from '@tracker/domain/session/sets';
+import { hasSetsToHandOver } from '@tracker/domain/session/swap';
+import { plannedFor } from '@tracker/domain/session/targets';
 import { Button } from '@/components/controls/button';
-import { Menu, type MenuAction } from '@/components/overlays/menu';
 import { Inline } from '@/components/layout/stack';
-import { Text } from '@/components/text';
 import { goBack } from '@/components/layout/top-bar';
-import { useCommit } from '@/state/commit';
+import { Menu, type MenuAction } from '@/components/overlays/menu';
+import { Text } from '@/components/text';
+import { useRest } from '@/screens/session/rest/use-rest';
+import { EffortSheet } from '@/screens/session/sets/effort';
+import { useRevise } from '@/screens/session/use-revise';
 import { space } from '@/theme/tokens';
 import { AddExercise } from './add-exercise';
-import { NoteSheet } from './note-sheet';
-import { useSetScreenState } from '../screen-state';
 import { numberOf, type ExerciseView } from './exercise-view';
+import { NoteSheet } from './note-sheet';
 import { SwapSheet } from './swap-sheet';
 import { TimeSheet } from './time-sheet';
 import { useTurns } from './use-turns';
 
-type SheetName = 'more' | 'swap' | 'note' | 'add' | 'time';
+type SheetName = 'more' | 'swap' | 'note' | 'effort' | 'add' | 'time';
 
 interface MoreMenuProps {
   view: ExerciseView;
@@ -28,34 +33,60 @@ interface MoreMenuProps {
   onClose: () => void;
 }
 
+/** The lifted set in the fields, or else the exercise's last. */
+const ratedSetOf = ({ current, performance }: ExerciseView) =>
+  current?.validated ? current : lastOf(liftedSets(performance));
+
 function MoreMenu({ view, open, onClose }: MoreMenuProps) {
-  const { logbook, logged, performance, current, screenState } = view;
-  const commit = useCommit();
-  const setScreenState = useSetScreenState(screenState.sessionId);
-  const { goOnFrom } = useTurns(screenState.sessionId);
+  const { logged, performance, current, screenState } = view;
+  const { entry } = performance;
+  const revise = useRevise(screenState.sessionId);
+  const rest = useRest(screenState.sessionId);
+  const { show, goOnFrom } = useTurns(screenState.sessionId);
   // What is skipped stays on screen, with Restore beside it.
   const skip = (changes: Change[], undo?: string) => {
-    commit(changes, { undo });
-    goOnFrom(performance.entry.key);
+    revise(changes, undo);
+    goOnFrom(entry.key);
   };
   // The stored row, since the one in view holds a carried weight.
   const set = rowsOf(performance).find(({ id }) => id === current?.id);
-  const isSkippable = set?.kind === 'work' && !set.validated;
+  const rated = ratedSetOf(view);
+  const hasSetsLeft = pendingRowsOf(performance).length > 0;
   const isLight = logged.session.lightDay === true;
-  const toggleLight = () => {
-    commit(setLightDay(logbook, logged, !isLight));
-    setScreenState({ drafts: {} });
+  const drop = () => {
+    revise(addDropSet(performance));
+    show(entry.key);
+    if (!hasSetsLeft) rest.stop();
   };
-  const actions: (MenuAction | false | undefined)[] = [
+  const actions = compact<MenuAction>([
     set && {
-      label: `${isSkippable ? 'Skip' : 'Remove'} set ${numberOf(view, set)}`,
+      label: `${hasTarget(set) && !set.validated ? 'Skip' : 'Remove'} set ${numberOf(view, set)}`,
       icon: 'remove-circle-outline',
       onPress: () => skip(removeSet(set), set.validated ? 'Set removed' : undefined),
     },
-    pendingRowsOf(performance).length > 0 && {
+    rated && {
+      label: `Effort of set ${numberOf(view, rated)}`,
+      icon: 'speedometer-outline',
+      onPress: () => open('effort'),
+    },
+    set && !hasTarget(set)
+      ? {
+          label: 'Drop set',
+          icon: 'trending-down',
+          selected: set.kind === 'drop',
+          onPress: () => revise(markDropSet(set, set.kind !== 'drop')),
+        }
+      : !entry.skipped && { label: 'Add drop set', icon: 'trending-down', onPress: drop },
+    hasSetsLeft && {
       label: 'Skip exercise',
       icon: 'play-skip-forward-outline',
       onPress: () => skip(skipExercise(performance)),
+    },
+    {
+      label: 'It hurt',
+      icon: 'bandage-outline',
+      selected: entry.hurt,
+      onPress: () => revise(setHurt(performance, !entry.hurt)),
     },
     { label: 'Note', icon: 'create-outline', onPress: () => open('note') },
     { label: 'Add exercise', icon: 'add-circle-outline', onPress: () => open('add') },
@@ -64,7 +95,7 @@ function MoreMenu({ view, open, onClose }: MoreMenuProps) {
       subtitle: 'Lighter today, and the plan stays',
       icon: 'leaf-outline',
       selected: isLight,
-      onPress: toggleLight,
+      onPress: () => revise(setLightDay(logged, !isLight)),
     },
     { label: 'Short of time', icon: 'time-outline', onPress: () => open('time') },
     {
@@ -73,21 +104,22 @@ function MoreMenu({ view, open, onClose }: MoreMenuProps) {
       icon: 'chevron-back',
       onPress: goBack,
     },
-  ];
-  const shown = actions.flatMap((action) => action || []);
-  return <Menu title={view.exercise.name} actions={shown} onClose={onClose} />;
+  ]);
+  return <Menu title={view.exercise.name} actions={actions} onClose={onClose} />;
 }
 
 const QUIET = { kind: 'text', tone: 'caption', compact: true } as const;
 
 /** For when the day goes differently. */
 export function ExerciseActions({ view }: { view: ExerciseView }) {
-  const { logged, performance, rows } = view;
-  const commit = useCommit();
+  const { logbook, logged, performance, rows } = view;
+  const revise = useRevise(logged.session.id);
+  const rated = ratedSetOf(view);
+  const maySwap = hasSetsToHandOver(performance) || plannedFor(logbook, performance.entry);
   const [sheet, setSheet] = useState<SheetName>();
   const { skipped } = performance.entry;
   const onClose = () => setSheet(undefined);
-  const add = () => commit(addSet(performance));
+  const add = () => revise(addSet(performance));
   return (
     <>
       {skipped && (
@@ -96,13 +128,15 @@ export function ExerciseActions({ view }: { view: ExerciseView }) {
           <Button
             kind="text"
             label="Restore"
-            onPress={() => commit(restoreExercise(performance))}
+            onPress={() => revise(restoreExercise(performance))}
           />
         </Inline>
       )}
       <Inline wrap gap="xl" style={styles.actions}>
         {!skipped && <Button {...QUIET} icon="add" label="Add set" onPress={add} />}
-        <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => setSheet('swap')} />
+        {maySwap && (
+          <Button {...QUIET} icon="swap-horizontal" label="Swap" onPress={() => setSheet('swap')} />
+        )}
         <Button
           {...QUIET}
           icon="ellipsis-horizontal"
@@ -113,6 +147,7 @@ export function ExerciseActions({ view }: { view: ExerciseView }) {
       {sheet === 'more' && <MoreMenu view={view} open={setSheet} onClose={onClose} />}
       {sheet === 'swap' && <SwapSheet view={view} onClose={onClose} />}
       {sheet === 'note' && <NoteSheet view={view} onClose={onClose} />}
+      {sheet === 'effort' && rated && <EffortSheet view={view} set={rated} onClose={onClose} />}
       {sheet === 'time' && <TimeSheet view={view} onClose={onClose} />}
       {sheet === 'add' && <AddExercise logged={logged} onClose={onClose} />}
     </>

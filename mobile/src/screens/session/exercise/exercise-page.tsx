@@ -1,36 +1,17 @@
-import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { lastTimeOf, recordRowIds } from '@tracker/domain/session/hints';
-import { wordAgainstLastTime, wordDoubt } from '@tracker/domain/session/wording';
-import { formatSet } from '@tracker/domain/wording/loads';
-import { ConfirmDialog } from '@/components/overlays/confirm-dialog';
+import { wordRow } from '@tracker/domain/session/row-wording';
+import { SessionControls } from '@/screens/session/sets/session-controls';
+import { SetQuestion } from '@/screens/session/sets/set-question';
+import { SetRow } from '@/screens/session/sets/set-row';
+import { useLogging } from '@/screens/session/sets/use-logging';
+import type { Pause } from '@/screens/session/sets/use-pause';
+import { useRowActions } from '@/screens/session/sets/use-row-actions';
+import { WarmUp } from '@/screens/session/sets/warm-up';
 import { ExerciseActions } from './exercise-actions';
 import { ExerciseFrame } from './exercise-frame';
 import { ExerciseHeading } from './exercise-heading';
-import { SessionControls } from '../sets/session-controls';
-import { SetRow } from '../sets/set-row';
 import { numberOf, type ExerciseView } from './exercise-view';
-import { useLogging, type Logging } from '../sets/use-logging';
-import type { Pause } from '../sets/use-pause';
-import { useRowActions } from '../sets/use-row-actions';
-import { WarmUp } from '../sets/warm-up';
-
-function DoubtDialog({ view, logging }: { view: ExerciseView; logging: Logging }) {
-  const { doubt } = logging;
-  if (!doubt) return null;
-  const { loading } = exerciseOf(view.logbook, doubt.set.exerciseId);
-  const words = wordDoubt(doubt, view.unit, loading);
-  return (
-    <ConfirmDialog
-      title={words.question}
-      message={words.reason}
-      confirmLabel={words.confirm}
-      cancelLabel="Change it"
-      onConfirm={() => logging.confirm(doubt.set)}
-      onCancel={() => logging.reconsider(doubt)}
-    />
-  );
-}
 
 interface ExercisePageProps {
   view: ExerciseView;
@@ -43,7 +24,7 @@ interface ExercisePageProps {
 
 /** One exercise at a time. Rows are keyed by position, so that the next exercise reuses their views. */
 export function ExercisePage({ view, page, pause, headerHeight, onFinish }: ExercisePageProps) {
-  const { logbook, logged, performance, exercise, rows, current, unit } = page;
+  const { logbook, logged, performance, exercise, rows, current } = page;
   const logging = useLogging(view, pause);
   const lastTime = lastTimeOf(logbook, performance);
   const records = recordRowIds(logbook, logged, rows);
@@ -56,8 +37,7 @@ export function ExercisePage({ view, page, pause, headerHeight, onFinish }: Exer
         key={position}
         number={position + 1}
         state={row.validated ? 'validated' : row.skipped ? 'skipped' : 'open'}
-        values={formatSet(row, unit, exercise.loading)}
-        comparison={last && wordAgainstLastTime(row, last, unit)}
+        {...wordRow(logbook, performance, row, { loading: exercise.loading, last })}
         isCurrent={row === current}
         isRecord={records.has(row.id)}
         onAction={onAction}
@@ -80,7 +60,14 @@ export function ExercisePage({ view, page, pause, headerHeight, onFinish }: Exer
         trail={<ExerciseActions view={view} />}
         dock={<SessionControls {...{ view, logging, onFinish }} />}
       />
-      <DoubtDialog view={view} logging={logging} />
+      {logging.question && (
+        <SetQuestion
+          logbook={logbook}
+          typed={logging.question}
+          onAnswer={logging.store}
+          onCancel={logging.dismissQuestion}
+        />
+      )}
     </>
   );
 }

@@ -1,38 +1,60 @@
 import { setExerciseNote } from '@tracker/domain/program/edit/exercise-settings';
 import { note } from '@tracker/domain/schema/fields';
-import { z } from 'zod';
+import type { Change } from '@tracker/domain/schema/records';
+import { setEntryNote, setSessionNote } from '@tracker/domain/session/exercises';
+import { useState } from 'react';
 import { Button } from '@/components/controls/button';
-import { FormField, useZodForm } from '@/components/forms/form';
+import { TextField, type TextFieldProps } from '@/components/forms/text-field';
 import { Sheet } from '@/components/overlays/sheet';
-import { useCommit } from '@/state/commit';
+import { useRevise } from '../use-revise';
 import type { ExerciseView } from './exercise-view';
 
-const NOTE_FORM = z.object({ note: z.string().trim().pipe(note) });
+interface NoteFieldProps extends Pick<TextFieldProps, 'label' | 'placeholder' | 'autoFocus'> {
+  saved: string | undefined;
+  onSave: (text: string) => void;
+}
+
+/** It is saved as it is typed, so that neither a kill nor a tap beside the sheet loses a word. */
+function NoteField({ saved, onSave, ...field }: NoteFieldProps) {
+  const [text, setText] = useState(saved ?? '');
+  const type = (typed: string) => {
+    setText(typed);
+    onSave(typed.trim().slice(0, note.maxLength ?? undefined));
+  };
+  const error = note.safeParse(text.trim()).error?.issues[0]?.message;
+  return <TextField multiline value={text} error={error} onChangeText={type} {...field} />;
+}
 
 export function NoteSheet({ view, onClose }: { view: ExerciseView; onClose: () => void }) {
-  const { logbook, exercise } = view;
-  const commit = useCommit();
-  const before = logbook.tables.exerciseSetting.get(exercise.id)?.note ?? '';
-  const form = useZodForm(NOTE_FORM, { note: before });
-  // Closing saves too, so that a tap beside the sheet loses nothing.
-  const save = form.handleSubmit((typed) => {
-    if (typed.note !== before) commit(setExerciseNote(logbook, exercise.id, typed.note));
-    onClose();
-  });
+  const { logbook, exercise, performance } = view;
+  const { session, entry } = performance;
+  const revise = useRevise(session.id);
+  const saving = (write: (text: string) => Change[]) => (text: string) => revise(write(text));
   return (
     <Sheet
       title="Note"
       fact={exercise.name}
-      onClose={() => void save()}
-      footer={<Button label="Save" onPress={save} />}
+      onClose={onClose}
+      footer={<Button label="Done" onPress={onClose} />}
     >
-      <FormField
-        control={form.control}
-        name="note"
+      <NoteField
+        autoFocus
+        label="Today only"
+        placeholder="How it went"
+        saved={entry.note}
+        onSave={saving((text) => setEntryNote(performance, text))}
+      />
+      <NoteField
         label="Shown every time"
         placeholder="Seat height, grip"
-        multiline
-        autoFocus
+        saved={logbook.tables.exerciseSetting.get(exercise.id)?.note}
+        onSave={saving((text) => setExerciseNote(logbook, exercise.id, text))}
+      />
+      <NoteField
+        label="On the whole session"
+        placeholder="Sleep, gym, anything else"
+        saved={session.note}
+        onSave={saving((text) => setSessionNote(session, text))}
       />
     </Sheet>
   );

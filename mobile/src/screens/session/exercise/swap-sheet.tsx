@@ -1,22 +1,25 @@
-import { rankSwaps } from '@tracker/domain/program/edit/swaps';
+import { useState } from 'react';
 import type { Exercise } from '@tracker/domain/schema/exercise';
-import { freeKey } from '@tracker/domain/session/exercises';
+import { isPending } from '@tracker/domain/session/rows';
 import {
-  plannedFor,
+  hasSetsToHandOver,
+  holderOf,
   replacementFor,
+  swapChoices,
   swapForGood,
   swapForToday,
+  takenExerciseIds,
 } from '@tracker/domain/session/swap';
+import { plannedFor } from '@tracker/domain/session/targets';
 import { wordReplacement } from '@tracker/domain/session/wording';
 import { formatSets } from '@tracker/domain/wording/loads';
-import { useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
-import { Sheet } from '@/components/overlays/sheet';
 import { Rows } from '@/components/layout/surface';
+import { Sheet } from '@/components/overlays/sheet';
 import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
-import { useCommit } from '@/state/commit';
+import { useRevise } from '@/screens/session/use-revise';
 import type { ExerciseView } from './exercise-view';
 import { useTurns } from './use-turns';
 
@@ -24,22 +27,24 @@ const SHOWN = 5;
 
 /** An alternative, with the set that it would start at. */
 function optionFor(
-  { logbook, performance, exercise: old, unit }: ExerciseView,
+  { logbook, logged, performance, exercise: old, unit }: ExerciseView,
   exercise: Exercise,
 ) {
-  const { entry, rows } = replacementFor(logbook, performance, exercise.id);
+  const { entry, rows } = replacementFor(logbook, logged, performance, exercise.id);
   return {
     exercise,
-    firstSet: formatSets(rows.slice(0, 1), unit, exercise.loading),
+    firstSet: formatSets(rows.filter(isPending).slice(0, 1), unit, exercise.loading),
     source: wordReplacement(logbook, old, entry),
   };
 }
 
 export function SwapSheet({ view, onClose }: { view: ExerciseView; onClose: () => void }) {
   const { logbook, logged, performance, exercise, screenState } = view;
-  const commit = useCommit();
-  const { show } = useTurns(screenState.sessionId);
-  const [ranked] = useState(() => rankSwaps(logbook, exercise));
+  const revise = useRevise(screenState.sessionId);
+  const { show, readSession } = useTurns(screenState.sessionId);
+  const taken = takenExerciseIds(logbook, logged, performance);
+  const isFree = ({ id }: Exercise) => !taken.includes(id);
+  const [ranked] = useState(() => swapChoices(logbook, logged, performance));
   const [options, setOptions] = useState(() =>
     ranked.slice(0, SHOWN).map((other) => optionFor(view, other)),
   );
@@ -55,13 +60,16 @@ export function SwapSheet({ view, onClose }: { view: ExerciseView; onClose: () =
     if (!chosen) return;
     onClose();
     const undo = swap === swapForGood ? 'Program changed' : undefined;
-    commit(swap(logbook, performance, chosen.id), { undo });
-    show(freeKey(logged.session));
+    revise(swap(logbook, logged, performance, chosen.id), undo);
+    const holder = holderOf(readSession() ?? logged, performance);
+    if (holder) show(holder.entry.key);
   };
 
   const footer = (
     <>
-      <Button label="Swap for today" disabled={!chosen} onPress={swapWith(swapForToday)} />
+      {hasSetsToHandOver(performance) && (
+        <Button label="Swap for today" disabled={!chosen} onPress={swapWith(swapForToday)} />
+      )}
       {plannedFor(logbook, performance.entry) && (
         <Button
           kind="secondary"
@@ -105,6 +113,7 @@ export function SwapSheet({ view, onClose }: { view: ExerciseView; onClose: () =
         visible={isSearching}
         title="Swap for"
         suggested={ranked}
+        accepts={isFree}
         onPick={addOption}
         onClose={() => setSearching(false)}
       />

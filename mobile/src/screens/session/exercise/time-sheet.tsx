@@ -1,9 +1,9 @@
 import { applyChanges } from '@tracker/domain/logbook/apply';
-import { minutesLeft, trimToMinutes } from '@tracker/domain/session/day';
+import { minutesLeft, trimToMinutes } from '@tracker/domain/session/short-of-time';
 import { wordWorkLeft } from '@tracker/domain/session/wording';
 import { formatMinutes } from '@tracker/domain/wording/dates';
 import { Menu } from '@/components/overlays/menu';
-import { useCommit } from '@/state/commit';
+import { useRevise } from '@/screens/session/use-revise';
 import type { ExerciseView } from './exercise-view';
 import { useTurns } from './use-turns';
 
@@ -12,7 +12,7 @@ const CHOICES = [10, 15, 20, 30, 45, 60];
 /** Each choice shows what would be left. One that would change nothing cannot be chosen. */
 export function TimeSheet({ view, onClose }: { view: ExerciseView; onClose: () => void }) {
   const { logbook, logged, performance, screenState } = view;
-  const commit = useCommit();
+  const revise = useRevise(screenState.sessionId);
   const { goOnFrom } = useTurns(screenState.sessionId);
   const actions = CHOICES.map((minutes) => {
     const changes = trimToMinutes(logbook, logged, minutes);
@@ -21,7 +21,7 @@ export function TimeSheet({ view, onClose }: { view: ExerciseView; onClose: () =
       subtitle: wordWorkLeft(applyChanges(logbook, changes), logged.session.id),
       disabled: changes.length === 0,
       onPress: () => {
-        commit(changes, { undo: `Trimmed to ${formatMinutes(minutes)}` });
+        revise(changes, `Trimmed to ${formatMinutes(minutes)}`);
         goOnFrom(performance.entry.key);
       },
     };

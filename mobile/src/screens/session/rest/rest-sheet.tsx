@@ -1,17 +1,17 @@
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
 import { typedNumber } from '@tracker/domain/loads/typed';
 import { restSec } from '@tracker/domain/schema/fields';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { rowsOf } from '@tracker/domain/session/rows';
 import { setRest } from '@tracker/domain/session/sets';
 import { formatClock } from '@tracker/domain/wording/dates';
-import { useWatch } from 'react-hook-form';
-import { z } from 'zod';
 import { Button } from '@/components/controls/button';
 import { Chips } from '@/components/controls/chips';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { Sheet } from '@/components/overlays/sheet';
-import { useCommit } from '@/state/commit';
-import { numberOf, type ExerciseView } from '../exercise/exercise-view';
+import { numberOf, type ExerciseView } from '@/screens/session/exercise/exercise-view';
+import { useRevise } from '@/screens/session/use-revise';
 
 const REST_FORM = z.object({ seconds: typedNumber(restSec) });
 const USUAL_RESTS = [60, 90, 120, 180, 300].map((seconds) => ({
@@ -28,13 +28,13 @@ export function RestSheet({
   row: SetLog;
   onClose: () => void;
 }) {
-  const commit = useCommit();
+  const revise = useRevise(view.logged.session.id);
   const form = useZodForm(REST_FORM, { seconds: String(row.restSec) });
   const typed = useWatch({ control: form.control, name: 'seconds' });
   const fromHere = rowsOf(view.performance).filter(({ index }) => index >= row.index);
   const saveFor = (sets: readonly SetLog[]) =>
     form.handleSubmit(({ seconds }) => {
-      commit(setRest(sets, seconds));
+      revise(setRest(sets, seconds));
       onClose();
     });
   const footer = (

@@ -3,7 +3,7 @@ import { wordNextSet } from '@tracker/domain/session/wording';
 import { restNotification } from '@/services/rest-notification';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
-import { useSetScreenState, useReadScreenState, type Rest } from '../screen-state';
+import { useSetScreenState, useReadScreenState, type Countdown } from '../screen-state';
 
 /** The stored deadline and its notification always change together. */
 export function useRest(sessionId: string) {
@@ -11,8 +11,8 @@ export function useRest(sessionId: string) {
   const readScreenState = useReadScreenState(sessionId);
   const readLogbook = useReadLogbook();
 
-  const set = (next: Rest | undefined) => {
-    setScreenState({ rest: next });
+  const set = (next: Countdown | undefined) => {
+    setScreenState({ rest: next, hold: undefined });
     if (next) restNotification.schedule(next.endsAt, wordNextSet(readLogbook(), sessionId));
     else restNotification.cancel();
   };

@@ -1,88 +1,107 @@
-import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import type { SetLog } from '@tracker/domain/schema/session';
-import { setToRate } from '@tracker/domain/session/hints';
-import { acceptSetOffer, offerAfterSet, type SetOffer } from '@tracker/domain/session/offers';
-import { isPending } from '@tracker/domain/session/rows';
-import { setRepsLeft } from '@tracker/domain/session/sets';
-import { wordRepsLeft, wordSetOffer } from '@tracker/domain/session/wording';
+import { useState } from 'react';
 import { View } from 'react-native';
+import { compact } from '@tracker/domain/collections';
+import { setToRate } from '@tracker/domain/session/effort';
+import { setLightDay } from '@tracker/domain/session/light-day';
+import { acceptSetOffer, offerAfterSet, type SetOffer } from '@tracker/domain/session/offers';
+import { pendingRowsOf } from '@tracker/domain/session/rows';
+import { wordSetOffer } from '@tracker/domain/session/wording';
 import { Button, IconButton } from '@/components/controls/button';
-import { Chips } from '@/components/controls/chips';
 import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
-import { useCommit } from '@/state/commit';
-import { useSetScreenState, withoutDrafts } from '../screen-state';
-import type { ExerciseView } from '../exercise/exercise-view';
-import { useIsCramped } from '../use-cramped';
-import { useRest } from '../rest/use-rest';
-import { useTurns } from '../exercise/use-turns';
+import type { ExerciseView } from '@/screens/session/exercise/exercise-view';
+import { SwapSheet } from '@/screens/session/exercise/swap-sheet';
+import { useTurns } from '@/screens/session/exercise/use-turns';
+import { useRest } from '@/screens/session/rest/use-rest';
+import { useSetScreenState } from '@/screens/session/screen-state';
+import { useIsCramped } from '@/screens/session/use-cramped';
+import { useRevise } from '@/screens/session/use-revise';
+import { EffortPrompt } from './effort';
 
-const REPS_LEFT = [0, 1, 2, 3, 4].map((value) => ({ value, label: wordRepsLeft(value) }));
+interface AskProps {
+  view: ExerciseView;
+  /** What `answered` remembers it by. */
+  id: string;
+  reason: string;
+  actions: readonly { label: string; onPress: () => void }[];
+  decline: string;
+}
 
-function OfferPrompt({ view, offer }: { view: ExerciseView; offer: SetOffer }) {
-  const { performance, exercise, screenState, rows, unit } = view;
-  const commit = useCommit();
+function useClose({ screenState }: ExerciseView, id: string) {
   const setScreenState = useSetScreenState(screenState.sessionId);
-  const rest = useRest(screenState.sessionId);
-  const { goOnFrom } = useTurns(screenState.sessionId);
-  const isCramped = useIsCramped();
-  const words = wordSetOffer(offer, unit, exercise.loading);
+  return () => setScreenState({ answered: [...screenState.answered, id] });
+}
 
-  const close = () =>
-    setScreenState({ answered: [...screenState.answered.slice(-2), offer.set.id] });
-  const accept = () => {
-    commit(acceptSetOffer(performance, offer));
-    close();
-    if (offer.kind === 'moreRest') rest.extend(offer.set.id, offer.seconds);
-    else if (offer.kind === 'end') goOnFrom(offer.set.entryKey);
-    else setScreenState({ drafts: withoutDrafts(screenState, rows.filter(isPending)) });
-  };
+function Ask({ view, id, reason, actions, decline }: AskProps) {
+  const isCramped = useIsCramped();
+  const close = useClose(view, id);
   return (
     <View>
       <Text aria-live="polite" variant="aside" tone="coach">
-        {words.reason}
+        {reason}
       </Text>
       <Inline wrap>
-        <Button compact label={words.accept} onPress={accept} />
+        {actions.map((action) => (
+          <Button compact key={action.label} {...action} />
+        ))}
         {isCramped ? (
-          <IconButton icon="close" tone="caption" label={words.decline} onPress={close} />
+          <IconButton icon="close" tone="caption" label={decline} onPress={close} />
         ) : (
-          <Button compact kind="secondary" label={words.decline} onPress={close} />
+          <Button compact kind="secondary" label={decline} onPress={close} />
         )}
       </Inline>
     </View>
   );
 }
 
-function EffortPrompt({
-  view: { logbook, screenState },
-  set,
-}: {
-  view: ExerciseView;
-  set: SetLog;
-}) {
-  const commit = useCommit();
-  const setScreenState = useSetScreenState(screenState.sessionId);
-  const rate = (repsLeft: number) => {
-    commit(setRepsLeft(set, repsLeft));
-    setScreenState({ answered: screenState.answered.filter((id) => id !== set.id) });
+function OfferPrompt({ view, offer }: { view: ExerciseView; offer: SetOffer }) {
+  const { performance, exercise, screenState, unit } = view;
+  const revise = useRevise(screenState.sessionId);
+  const rest = useRest(screenState.sessionId);
+  const { goOnFrom } = useTurns(screenState.sessionId);
+  const { id, entryKey } = offer.set;
+  const close = useClose(view, id);
+  const { accept: label, ...words } = wordSetOffer(offer, unit, exercise.loading);
+  const onPress = () => {
+    revise(acceptSetOffer(performance, offer));
+    close();
+    if (offer.kind === 'moreRest') rest.extend(id, offer.seconds);
+    else if (offer.kind === 'end') goOnFrom(entryKey);
   };
+  return <Ask {...{ view, id }} {...words} actions={[{ label, onPress }]} />;
+}
+
+function HurtPrompt({ view }: { view: ExerciseView }) {
+  const { logged, performance } = view;
+  const revise = useRevise(logged.session.id);
+  const [isSwapping, setSwapping] = useState(false);
+  const id = performance.entry.key;
+  const close = useClose(view, id);
+  const lighten = () => {
+    revise(setLightDay(logged, true));
+    close();
+  };
+  const actions = compact([
+    { label: 'Swap it', onPress: () => setSwapping(true) },
+    !logged.session.lightDay && { label: 'Light day', onPress: lighten },
+  ]);
   return (
-    <View>
-      <Text variant="aside" numberOfLines={1}>
-        Reps left, {exerciseOf(logbook, set.exerciseId).name}
-      </Text>
-      <Chips label="Reps left" options={REPS_LEFT} value={set.repsLeft} onChange={rate} />
-    </View>
+    <>
+      <Ask {...{ view, id, actions }} reason="It hurt, so today is not judged" decline="Carry on" />
+      {isSwapping && <SwapSheet view={view} onClose={() => setSwapping(false)} />}
+    </>
   );
 }
 
 /** At most one question at a time, and each can be ignored. */
 export function Prompt({ view }: { view: ExerciseView }) {
   const { logbook, logged, performance, screenState } = view;
+  const isOpen = (id: string) => !screenState.answered.includes(id);
+  const { hurt, key } = performance.entry;
+  if (hurt && isOpen(key) && pendingRowsOf(performance).length > 0)
+    return <HurtPrompt view={view} />;
   const offer = offerAfterSet(logbook, performance);
-  if (offer && !screenState.answered.includes(offer.set.id))
-    return <OfferPrompt view={view} offer={offer} />;
+  if (offer && isOpen(offer.set.id)) return <OfferPrompt view={view} offer={offer} />;
   const set = setToRate(logged);
   return set ? <EffortPrompt view={view} set={set} /> : null;
 }

@@ -1,24 +1,28 @@
+import { measureOf } from '@tracker/domain/prescription/amount';
+import { useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { rackOf } from '@tracker/domain/logbook/settings';
 import type { SetLog } from '@tracker/domain/schema/session';
+import { effortScaleOf, wordEffort } from '@tracker/domain/session/effort';
 import { nextExercise } from '@tracker/domain/session/order';
 import { wordPlates } from '@tracker/domain/session/wording';
 import { formatClock } from '@tracker/domain/wording/dates';
-import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/button';
+import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icon';
 import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
-import { Touchable } from '@/components/controls/touchable';
+import { numberOf, type ExerciseView } from '@/screens/session/exercise/exercise-view';
+import { useTurns } from '@/screens/session/exercise/use-turns';
+import { RestSheet } from '@/screens/session/rest/rest-sheet';
+import { HoldTimer, RestTimer } from '@/screens/session/rest/rest-timer';
+import { useHold } from '@/screens/session/rest/use-hold';
 import { space } from '@/theme/tokens';
+import { EffortSheet } from './effort';
 import { Prompt } from './prompts';
-import { RestSheet } from '../rest/rest-sheet';
-import { RestTimer } from '../rest/rest-timer';
 import { SetFields } from './set-fields';
-import { numberOf, type ExerciseView } from '../exercise/exercise-view';
 import type { Logging } from './use-logging';
-import { useTurns } from '../exercise/use-turns';
 
 interface ControlsProps {
   view: ExerciseView;
@@ -35,20 +39,35 @@ function SetControls({
   row: SetLog;
   logging: Logging;
 }) {
-  const [isEditingRest, setEditingRest] = useState(false);
+  const { logbook, exercise, screenState } = view;
+  const [sheet, setSheet] = useState<'rest' | 'effort'>();
+  const hold = useHold(screenState.sessionId);
+  const onClose = () => setSheet(undefined);
+  const isToTime = measureOf(row) === 'seconds' && !row.validated && !screenState.hold;
+  const effort =
+    row.repsLeft === undefined ? 'Effort' : wordEffort(row.repsLeft, effortScaleOf(logbook));
   return (
     <>
+      {isToTime && (
+        <Button
+          kind="secondary"
+          icon="timer-outline"
+          label="Start countdown"
+          onPress={() => hold.start(row, exercise.name)}
+        />
+      )}
       <SetFields view={view} row={row} wasRefused={logging.refusedId === row.id} />
       <Inline style={styles.facts}>
         <Text variant="aside" style={styles.plates}>
-          {wordPlates(row.weightKg, view.exercise, rackOf(view.logbook))}
+          {wordPlates(row.weightKg, exercise, rackOf(logbook))}
         </Text>
-        <Touchable onPress={() => setEditingRest(true)} style={styles.rest}>
-          <Text variant="aside">Rest {formatClock(row.restSec)}</Text>
+        <Touchable onPress={() => setSheet(row.validated ? 'effort' : 'rest')} style={styles.rest}>
+          <Text variant="aside">{row.validated ? effort : `Rest ${formatClock(row.restSec)}`}</Text>
           <Icon name="chevron-forward" size={14} tone="caption" />
         </Touchable>
       </Inline>
-      {isEditingRest && <RestSheet view={view} row={row} onClose={() => setEditingRest(false)} />}
+      {sheet === 'rest' && <RestSheet view={view} row={row} onClose={onClose} />}
+      {sheet === 'effort' && <EffortSheet view={view} set={row} onClose={onClose} />}
     </>
   );
 }
@@ -81,6 +100,7 @@ export function SessionControls(props: ControlsProps) {
     <>
       <Prompt view={view} />
       {screenState.rest && <RestTimer sessionId={screenState.sessionId} rest={screenState.rest} />}
+      {screenState.hold && <HoldTimer sessionId={screenState.sessionId} hold={screenState.hold} />}
       {current && <SetControls view={view} row={current} logging={logging} />}
       <MainButton {...props} />
     </>

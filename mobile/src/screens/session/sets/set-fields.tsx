@@ -1,15 +1,15 @@
-import { clamp } from '@tracker/domain/arithmetic';
-import { WEIGHT_LABELS } from '@tracker/domain/catalog/labels';
+import { StyleSheet, View } from 'react-native';
+import { AMOUNT_LABELS, WEIGHT_LABELS } from '@tracker/domain/catalog/labels';
 import { fromKg } from '@tracker/domain/loads/units';
 import { gridOf } from '@tracker/domain/logbook/settings';
-import { MAX_REPS } from '@tracker/domain/schema/fields';
+import { amountOf, measureOf, steppedAmount } from '@tracker/domain/prescription/amount';
 import type { SetLog } from '@tracker/domain/schema/session';
+import { readDraft, type Draft } from '@tracker/domain/session/drafts';
 import { likelyReps } from '@tracker/domain/session/hints';
-import { StyleSheet, View } from 'react-native';
 import { Stepper } from '@/components/controls/stepper';
+import type { ExerciseView } from '@/screens/session/exercise/exercise-view';
+import { useSetScreenState } from '@/screens/session/screen-state';
 import { space } from '@/theme/tokens';
-import { useSetScreenState, type Draft } from '../screen-state';
-import { readDraft, type ExerciseView } from '../exercise/exercise-view';
 
 const LONGEST_TEXT = 8;
 const UNIT_SUFFIXES = { external: '', bodyweight: ' added', assisted: ' assist' };
@@ -21,27 +21,30 @@ interface SetFieldsProps {
   wasRefused: boolean;
 }
 
-/** The current row's weight and reps, to type over or to nudge. */
+/** The current row's weight and amount, to type over or to nudge. */
 export function SetFields({ view, row, wasRefused }: SetFieldsProps) {
   const { logbook, performance, exercise, screenState, unit } = view;
   const setScreenState = useSetScreenState(screenState.sessionId);
   const draft = screenState.drafts[row.id];
-  const { values, weightError, repsError } = readDraft(draft, unit);
-  const { weightKg, reps } = { ...row, ...values };
+  const { values, weightError, amountError } = readDraft(draft, unit);
+  const set = { ...row, ...values };
+  const { weightKg } = set;
+  const measure = measureOf(row);
+  const label = AMOUNT_LABELS[measure];
   const weightText = draft?.[unit] ?? String(fromKg(weightKg, unit));
-  const repsText = draft?.reps ?? String(reps);
+  const amountText = draft?.[measure] ?? String(amountOf(set));
   const likely = likelyReps(logbook, performance, row);
 
   const type = (typed: Draft) =>
     setScreenState({ drafts: { ...screenState.drafts, [row.id]: { ...draft, ...typed } } });
   const typeWeight = (text: string) => type({ [unit]: text });
-  const typeReps = (text: string) => type({ reps: text });
+  const typeAmount = (text: string) => type({ [measure]: text });
   const stepWeight = (direction: 1 | -1) => {
     const grid = gridOf(logbook, exercise);
     const next = direction > 0 ? grid.above(weightKg) : Math.min(weightKg, grid.below(weightKg));
     typeWeight(String(fromKg(next, unit)));
   };
-  const stepReps = (direction: 1 | -1) => typeReps(String(clamp(reps + direction, 0, MAX_REPS)));
+  const stepAmount = (direction: 1 | -1) => typeAmount(String(steppedAmount(set, direction)));
 
   return (
     <View style={styles.fields}>
@@ -56,14 +59,18 @@ export function SetFields({ view, row, wasRefused }: SetFieldsProps) {
         style={styles.weight}
       />
       <Stepper
-        label="Reps"
-        unit={likely ? `likely ${[...new Set([likely.low, likely.high])].join('–')} reps` : 'reps'}
-        inputMode="numeric"
-        value={repsText}
+        label={label}
+        unit={
+          likely
+            ? `likely ${[...new Set([likely.low, likely.high])].join('–')} reps`
+            : label.toLowerCase()
+        }
+        inputMode={measure === 'meters' ? 'decimal' : 'numeric'}
+        value={amountText}
         maxLength={LONGEST_TEXT}
-        error={repsText || wasRefused ? repsError : undefined}
-        onChangeText={typeReps}
-        onStep={stepReps}
+        error={amountText || wasRefused ? amountError : undefined}
+        onChangeText={typeAmount}
+        onStep={stepAmount}
         style={styles.reps}
       />
     </View>

@@ -14,14 +14,14 @@ interface SetRowProps {
   number: number;
   state: 'open' | 'validated' | 'skipped';
   values: string;
-  comparison: string | undefined;
+  caption: string | undefined;
   isCurrent: boolean;
   isRecord: boolean;
   onAction: (action: RowAction, number: number) => void;
 }
 
 export function SetRow(props: SetRowProps) {
-  const { number, state, values, comparison, isCurrent, isRecord, onAction } = props;
+  const { number, state, values, caption, isCurrent, isRecord, onAction } = props;
   const styles = useStyles();
   const isCramped = useIsCramped();
   const { fontScale } = useWindowDimensions();
@@ -48,7 +48,7 @@ export function SetRow(props: SetRowProps) {
       </View>
     );
 
-  const spoken = [`Edit set ${number}`, values, isRecord && 'record', comparison];
+  const spoken = [`Edit set ${number}`, values, isRecord && 'record', caption];
   return (
     <View style={frame}>
       <Touchable
@@ -64,12 +64,12 @@ export function SetRow(props: SetRowProps) {
           {values}
         </Text>
         {isRecord && <RecordStar />}
-        {comparison && (
+        {caption && (
           <Text
             variant={isCramped ? 'axis' : 'aside'}
-            style={[styles.comparison, { flexBasis: space.xxxl * fontScale }]}
+            style={[styles.caption, { flexBasis: space.xxxl * fontScale }]}
           >
-            {comparison}
+            {caption}
           </Text>
         )}
       </Touchable>
@@ -106,5 +106,5 @@ const useStyles = makeStyles((colors) => ({
   },
   number: { minWidth: space.md },
   // Where it has no room beside the figures, it goes under them.
-  comparison: { flexGrow: 1, textAlign: 'right' },
+  caption: { flexGrow: 1, textAlign: 'right' },
 }));

@@ -1,24 +1,25 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { rackOf } from '@tracker/domain/logbook/settings';
 import type { SetLog } from '@tracker/domain/schema/session';
-import { undoValidation, validateSet } from '@tracker/domain/session/sets';
+import { storeSet } from '@tracker/domain/session/revise';
+import { undoValidation } from '@tracker/domain/session/sets';
 import { steadyRamp } from '@tracker/domain/session/warm-ups';
 import { wordPlates } from '@tracker/domain/session/wording';
 import { formatAmount, formatSet } from '@tracker/domain/wording/loads';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
-import { Sheet } from '@/components/overlays/sheet';
 import { Rows } from '@/components/layout/surface';
+import { Sheet } from '@/components/overlays/sheet';
 import { Span, Text } from '@/components/text';
-import { Touchable } from '@/components/controls/touchable';
+import type { ExerciseView } from '@/screens/session/exercise/exercise-view';
+import { useTurns } from '@/screens/session/exercise/use-turns';
+import { useRevise } from '@/screens/session/use-revise';
 import { haptics } from '@/services/haptics';
 import { now } from '@/state/clock';
-import { useCommit } from '@/state/commit';
 import { space } from '@/theme/tokens';
 import { Check } from './check';
-import type { ExerciseView } from '../exercise/exercise-view';
-import { useTurns } from '../exercise/use-turns';
 
 interface RampProps {
   view: ExerciseView;
@@ -28,13 +29,13 @@ interface RampProps {
 
 function RampSheet({ view, ramp, onClose }: RampProps) {
   const { logbook, logged, performance, exercise, screenState, unit } = view;
-  const commit = useCommit();
+  const revise = useRevise(screenState.sessionId);
   const { show } = useTurns(screenState.sessionId);
   const open = ramp.filter(({ validated }) => !validated);
   const toggle = (set: SetLog) => {
     show(set.entryKey);
-    if (set.validated) return commit(undoValidation(logbook, performance, set));
-    commit(validateSet(logged, set, now().at));
+    if (set.validated) return revise(undoValidation(logbook, performance, set));
+    revise(storeSet(logged, set, now()));
     haptics.tap();
     if (open.length === 1) onClose();
   };
