@@ -21,8 +21,6 @@ import { wordingContextOf } from './wording/phrases';
 
 // What the coach has to say of the past, in its own words, for a report to tell.
 
-export { deloadStep, moreSetsStep, nextStep } from './steps';
-
 /** The most pressing first. */
 const COURSES = [
   'stalled',
@@ -93,7 +91,7 @@ export function standingOf(log: LiftLog): Standing {
       const finding = own && findingFor(log, own);
       return (
         finding && {
-          line: wordFinding(finding, context),
+          line: finding.cause === 'none' ? undefined : wordFinding(finding, context),
           text: explainFinding(finding, context).text,
         }
       );
@@ -120,7 +118,7 @@ const isChange = ({ kind }: Offer) => isIntervention(kind) || CHANGES.includes(k
 /** Longer than any change runs. */
 const LONGEST_CHANGE_DAYS = 70;
 
-/** The accepted changes that began, ran or ended within `range`, with what came of each. Newest first. */
+/** The accepted changes that began or ended within `range`, with what came of each. Newest first. */
 export function changesIn(logbook: Logbook, range: DateRange) {
   const recent = { first: addDays(range.first, -LONGEST_CHANGE_DAYS), last: range.last };
   return entriesOf(logbook)
@@ -133,9 +131,7 @@ export function changesIn(logbook: Logbook, range: DateRange) {
         )
         .map((decision) => outcomeOf(logbook, planned, decision, range.last)),
     )
-    .filter(
-      ({ decision, outcome, on }) => outcome === 'running' || isWithin(on ?? decision.date, range),
-    )
+    .filter(({ decision, on }) => [decision.date, on].some((date) => date && isWithin(date, range)))
     .map((past) => {
       const { offer, date } = past.decision;
       const { exerciseId, otherExerciseId = exerciseId } = offer;

@@ -1,6 +1,6 @@
 import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import { compact, maxBy } from '../collections';
+import { maxBy } from '../collections';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf, plannedOf, workoutsOf } from '../logbook/plan';
 import { setCountOf } from '../prescription/scheme';
@@ -8,22 +8,23 @@ import { variesByWeek } from '../prescription/weeks';
 import { topWeightOf } from '../prescription/weights';
 import type { LiftOffer } from '../schema/decision';
 import type { Muscle } from '../schema/exercise';
+import type { Prescription } from '../schema/prescription';
 import type { ReportAction } from '../schema/report';
 import { adviceNow, waitingAdvice, type Advice } from './offers/advice';
 import { addSetsOffer } from './offers/offers';
 import { liftOn, type PlannedLift } from './planned-lift';
 import { deloadAdvice, deloadOn } from './remedies/deload';
-import { hasOwnRule } from './rules/progression';
+import { hasOwnRule, progressesByReps, steppedWeight } from './rules/progression';
 import { targetsForLift } from './targets/lift-targets';
 import { plannedDayOf } from './targets/planned-day';
 import { wordOutlook } from './wording/advice';
 import { wordFatigue, wordGoals } from './wording/day';
 import { offerDetail, offerLabel, offerTitle } from './wording/offers';
-import { fullWork, inSentence, sentenceCase, wordingContextOf } from './wording/phrases';
+import { fullWork, inSentence, load, sentenceCase, wordingContextOf } from './wording/phrases';
 import { wordReason } from './wording/reasons';
 
 /** The coach's next move on one plan entry, worded to stand in a list. */
-export interface Step {
+interface Step {
   action: ReportAction;
   exerciseId: string;
   urgency: number;
@@ -93,35 +94,49 @@ function waitingStep(logbook: Logbook, advice: Advice, today: LocalDate) {
   return step;
 }
 
+/** The weight that completing the plan earns, where the usual rule moves it by weight. */
+function prizeOf({ planned, setup }: PlannedLift, day: Prescription) {
+  const weightKg = topWeightOf(day, setup);
+  if (hasOwnRule(planned) || variesByWeek(planned) || progressesByReps(weightKg, setup))
+    return undefined;
+  const prizeKg = steppedWeight(weightKg, setup);
+  return setup.grid.holds(prizeKg) ? prizeKg : undefined;
+}
+
 /** The next session as Today will show it. */
 function planStep(lift: PlannedLift): Step {
   const { logbook, planned, date: today } = lift;
-  const targets = targetsForLift(
-    lift,
-    plannedDayOf(lift, { isDeload: !!deloadOn(logbook, today) }),
-    true,
-  );
-  const { exercise, prescription, sets, change, reason, adjustments } = targets;
+  const day = plannedDayOf(lift, { isDeload: !!deloadOn(logbook, today) });
+  const targets = targetsForLift(lift, day, true);
+  const { exercise, prescription, sets, reason, adjustments } = targets;
   const context = wordingContextOf(logbook, exercise.id, today);
+  const name = inSentence(exercise.name);
   const hasGoals = sets.some(({ goalReps, target }) => goalReps !== target.reps);
   const isEasing = adjustments.includes('return');
   // A program's weeks go up and down by design.
-  const move = variesByWeek(planned) ? 'same' : change;
-  const verbs = { up: 'Step up on', same: 'Next on', down: 'Go lighter on' };
+  const change = variesByWeek(planned) ? 'same' : targets.change;
+  const prizeKg = adjustments.length === 0 ? prizeOf(lift, prescription) : undefined;
+  const titles = {
+    up: `Step up on ${name}`,
+    same: prizeKg ? `Work toward ${load(prizeKg, context)} on ${name}` : `Next on ${name}`,
+    down: `Go lighter on ${name}`,
+  };
   const action = {
-    title: `${isEasing ? 'Ease back into' : verbs[move]} ${inSentence(exercise.name)}`,
-    lines: compact([
+    title: isEasing ? `Ease back into ${name}` : titles[change],
+    lines: [
       sentenceCase(fullWork(prescription, context)),
-      hasGoals ? `Aim for ${wordGoals(targets, context.unit)}` : wordReason(reason, context),
-    ]),
+      hasGoals && !isEasing
+        ? `Aim for ${wordGoals(targets, context.unit)}`
+        : wordReason(reason, context),
+    ],
     aim: { plannedId: planned.id, exerciseId: exercise.id, target: prescription },
   };
   return {
     action,
     exerciseId: exercise.id,
-    urgency: isEasing || move !== 'same' || hasGoals ? URGENCY.plan : URGENCY.none,
+    urgency: isEasing || change !== 'same' ? URGENCY.plan : URGENCY.none,
     isChange: false,
-    isLighter: move === 'down' && !isEasing,
+    isLighter: change === 'down' && !isEasing,
   };
 }
 

@@ -1,6 +1,7 @@
 import { addDays, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import { answerTo, deloadStep, moreSetsStep, nextStep } from '../coach/briefing';
+import { answerTo } from '../coach/briefing';
+import { deloadStep, moreSetsStep, nextStep } from '../coach/steps';
 import { compact } from '../collections';
 import { sessionsIn, within } from '../logbook/sessions';
 import type { ReportAction } from '../schema/report';
@@ -10,10 +11,12 @@ import type { Imbalance } from './findings/volume';
 import { notesIn, type Note, type Readings } from './notes/notes';
 import { lastFinishedPeriod, reportIdOf } from './periods';
 import { adviceOn } from './stored';
-import { hasStalled, liftedIn, type LiftStudy, type Study } from './study';
+import { fellShortOn, hasStalled, liftedIn, type LiftStudy, type Study } from './study';
 import { dayOf, nameOf } from './wording';
 
 const FEWEST_LIFTS = 3;
+/** Of equally pressing steps, the one for a lift that fell short comes first. */
+const AFTER_A_MISS = 0.5;
 /** Today shows the next session anyway, so it fills only the room that offers leave. */
 const MOST_ROUTINE = 2;
 /** Pain that was not noted again for this long gets no action of its own. */
@@ -61,7 +64,9 @@ function stepsFor({ logbook, lifts, mainLifts }: Study, today: LocalDate) {
     .filter((lift, place) => place < FEWEST_LIFTS || isMain(lift) || hasStalled(lift))
     .flatMap((lift) => {
       const step = nextStep(logbook, lift.exercise.id, today);
-      return step && (step.isChange || isMain(lift)) ? step : [];
+      return step && (step.isChange || isMain(lift))
+        ? { ...step, urgency: step.urgency + (lift.days.some(fellShortOn) ? AFTER_A_MISS : 0) }
+        : [];
     })
     .sort((a, b) => b.urgency - a.urgency);
 }

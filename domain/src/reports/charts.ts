@@ -11,7 +11,10 @@ import { longViewOf, type Period } from './periods';
 
 const inView = (series: Series, period: Period): Series => ({
   ...series,
-  points: series.points.filter(({ date }) => isWithin(date, longViewOf(period))),
+  // A second line would flatten the first in so low a chart.
+  points: series.points
+    .filter(({ date }) => isWithin(date, longViewOf(period)))
+    .map(({ topWeight: _, ...point }) => point),
 });
 
 /** A lift's strength over the weeks that end with the period, with its records and the coach's changes. */

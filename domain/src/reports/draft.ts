@@ -5,7 +5,14 @@ import type { Goal } from '../schema/athlete';
 import type { ReportAction, ReportSection } from '../schema/report';
 import { countOf } from '../wording/numbers';
 import { adviceFor } from './advice';
-import { absence, attendanceRow, comeback, deloaded, programPlace } from './findings/attendance';
+import {
+  absence,
+  attendanceRow,
+  comeback,
+  deloaded,
+  lapse,
+  programPlace,
+} from './findings/attendance';
 import { bodyRows, weightOffGoal } from './findings/body';
 import { byPriorityIn, type Finding } from './findings/finding';
 import { followUpRows } from './findings/follow-up';
@@ -49,16 +56,17 @@ export function draftReport(
   if (!study) return undefined;
   const { goal, sessions } = study;
   const muscles = muscleSetsOf(study);
-  const gap = imbalance(study, muscles);
+  const stop = lapse(study);
+  const gap = stop ? undefined : imbalance(study, muscles);
   const { fatigue, ...advice } = adviceFor(study, today, readings, gap);
   const attendance = absence(study);
-  const interruption = comeback(study) ?? deloaded(study);
+  const interruption = stop ?? comeback(study) ?? deloaded(study);
   const body = bodyRows(study);
   return {
     period,
     goal,
     place: programPlace(study),
-    programVerdict: period.kind === 'month' ? programVerdict(study) : undefined,
+    programVerdict: period.kind === 'month' && !stop ? programVerdict(study) : undefined,
     plainVerdict: sessions.length
       ? `A steady ${period.kind}, with ${countOf(sessions.length, 'session')}`
       : 'No set was logged',

@@ -50,6 +50,16 @@ describe('attendance', () => {
     expect(section('Days trained').daysTrained).toEqual(['2027-01-04']);
   });
 
+  it('passes no verdict on a month that ended in a break', () => {
+    const logbook = logbookOf(
+      plan('2027-01-04'),
+      ...['04', '06', '08', '11'].map((day) => trained(`2027-01-${day}`)),
+    );
+    expect(reportOn(logbook, 'month', '2027-01-04').verdict).toMatch(
+      /^You logged no session after 11 Jan\./,
+    );
+  });
+
   it('leads with a return from a break, and holds no missed session against it', () => {
     const logbook = logbookOf(plan('2026-11-02'), trained('2026-11-02'), trained('2027-01-08'));
     expect(reportOn(logbook, 'week', '2027-01-04').verdict).toBe(
@@ -86,7 +96,7 @@ describe('notes', () => {
 
   it('stand beside the sets that fell short, and are left out where they bear on nothing', () => {
     expect(reportWith({ ...upper, note: 'Slept 4 hours' }).text).toContain(
-      '**“Slept 4 hours”**: Overhead press: 57.5 kg × 5, 4, 3 on 28 Dec, short of the plan',
+      '**“Slept 4 hours”**: On the whole of Workout. Overhead press: 57.5 kg × 5, 4, 3 on 28 Dec, short of the plan',
     );
     expect(reportWith({ ...upper, note: 'No pain, felt great' }).text).toBe(reportWith(upper).text);
   });

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { logbookOf, planned, profile, session } from '../../test/builders';
 import { reportOn } from '../../test/reports';
-import { Trainee } from '../../test/trainee';
+import { times, Trainee } from '../../test/trainee';
 import { LAST_WEEK, trainingBlock } from '../../test/training-block';
 import { addDays } from '../calendar';
 
@@ -114,9 +114,13 @@ describe('a week', () => {
       ]),
     );
     const { verdict, rows } = reportOn(logbook, 'week', LAST_WEEK);
-    expect(verdict).toBe('Bench press got easier.');
+    expect(verdict).toBe('Bench press is ready for more.');
     expect(rows('What matters')).toEqual([
-      ['Bench press', '100 kg × 5 was RPE 9 on 7 Dec and 7 on 28 Dec'],
+      [
+        'Bench press',
+        'Holding at 100 kg, the next step untried',
+        '100 kg × 5 was RPE 9 on 7 Dec and 7 on 28 Dec',
+      ],
     ]);
   });
 
@@ -137,6 +141,35 @@ describe('a week', () => {
         '90 kg × 8 on 28 Dec, your most reps at that weight or more',
         'Before: 90 kg × 7 on 7 Dec',
       ],
+    ]);
+  });
+
+  it('says of a lift made three times at one weight that it is ready for more', () => {
+    const logbook = logbookOf(profile(), weekly('bench-press', times(8, [100, 5])));
+    expect(reportOn(logbook, 'week', LAST_WEEK).verdict).toBe('Bench press is ready for more.');
+  });
+
+  it('sets a plateau against the weeks in which the lift last rose', () => {
+    const on = (week: number, day: number, kg: number, reps: number[]) =>
+      session(addDays(LAST_WEEK, 7 * (week - 17) + day), [{ of: 'bench-press', kg, reps }]);
+    const rise = [0, 1, 2, 3, 4, 5, 6, 7].flatMap((week) =>
+      [0, 3].flatMap((day) => on(week, day, 82.5 + 2.5 * week, [5, 5, 4])),
+    );
+    const flat = [8, 9, 10, 11, 12, 13, 14, 15, 16, 17].flatMap((week) =>
+      on(week, 0, 100, [4, 4, 3]),
+    );
+    const { verdict, rows, questions } = reportOn(
+      logbookOf(profile(), rise, flat),
+      'week',
+      LAST_WEEK,
+    );
+    expect(verdict).toBe('Bench press is on a plateau.');
+    expect(rows('What matters')).toEqual([
+      ['Bench press', 'Plateau, no best since 100 kg × 5 on 19 Oct', '3 sets a week for chest'],
+    ]);
+    expect(questions[0].rows[1].lines).toEqual([
+      'Sessions a week: 1 now, 2.1 then',
+      'Sets a week: 3 now, 6 then',
     ]);
   });
 

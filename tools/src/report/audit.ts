@@ -28,6 +28,7 @@ const PROMISES: [headline: RegExp, evidence: RegExp][] = [
   [/set (a record|records)/, / on \d+ \w+ .*(up|down) \d/],
   [/rep record/, /most reps.*Before/],
   [/moved up/, /Before/],
+  [/ready for more/, /untried/],
   [/plateau/, /no best since/],
   [/(is|are) falling/, /down \d+%/],
   [/got easier|more effort/, /RPE/],
@@ -142,7 +143,7 @@ function unloadable(logbook: Logbook, { lines: [load = ''], aim }: ReportAction)
   if (!aim) return [];
   const grid = gridOf(logbook, exerciseOf(logbook, aim.exerciseId));
   const wasLifted = (amount: number) =>
-    Number.isInteger(10 * amount) &&
+    Number.isInteger(20 * amount) &&
     setsOf(logbook, aim.exerciseId).some(({ weight }) => Math.abs(weight - amount) < 0.011);
   return [...load.matchAll(new RegExp(`(${NUMBER}) (kg|lb)`, 'g'))]
     .filter(

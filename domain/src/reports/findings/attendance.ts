@@ -114,6 +114,17 @@ export function comeback(study: Study): Finding | undefined {
   };
 }
 
+/** The period ended in a break. */
+export function lapse(study: Study): Finding | undefined {
+  const last = lastOf(study.sessions)?.session.date;
+  if (!last || daysBetween(last, study.period.last) <= LONGEST_HARMLESS_GAP_DAYS) return undefined;
+  return {
+    kind: 'comeback',
+    headline: `You logged no session after ${dayOf(last, study)}`,
+    evidence: [attendanceRow(study)],
+  };
+}
+
 export function deloaded(study: Study): Finding | undefined {
   const dates = study.sessions
     .filter(({ session }) =>

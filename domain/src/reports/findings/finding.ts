@@ -15,6 +15,7 @@ export const FINDING_KINDS = [
   'record',
   'plateau',
   'rising',
+  'untried',
   'weightOffGoal',
   'sleep',
   'travel',

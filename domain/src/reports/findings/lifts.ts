@@ -1,28 +1,20 @@
 import { hasTargets, isTypical, plannedIdOf, type LiftDay } from '../../analysis/lift-day';
-import { lastDays } from '../../analysis/lift-log';
-import { bestSetsByReps, newRecordsOf } from '../../analysis/records';
 import { isWithin } from '../../calendar';
 import { lastOf, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
-import { amountOf } from '../../prescription/amount';
-import { strengthOf } from '../../prescription/difficulty';
+import { isRoughEstimate } from '../../loads/one-rep-max';
 import type { ReportLift } from '../../schema/report';
 import type { SetLog } from '../../schema/session';
-import { wordNewRecord } from '../../wording/records';
 import { longViewOf } from '../periods';
 import { fellShortOn, hasStalled, type LiftStudy, type Study } from '../study';
-import { liftRow, wordDay, wordLifts, wordSetOn, wordSets } from '../wording';
+import { liftRow, wordDay, wordLifts, wordSetOn } from '../wording';
 import { contrastOf } from './contrast';
 import { effortChange } from './effort';
 import type { Finding, FindingKind } from './finding';
+import { isEstablished, quoteSet, record, recordOf, repRecord } from './records';
 
 const MOST_LIFTS_NAMED = 2;
 const MOST_DAYS_QUOTED = 3;
-/** A lift's first few sessions beat each other as a matter of course. */
-const LEAST_DAYS_BEFORE_RECORD = 4;
-
-const LEAST_RECORD = 1.01;
-const DAYS_TO_BEAT = 16;
 
 type Lines = (string | false | undefined)[];
 
@@ -38,33 +30,6 @@ interface News {
 const quote = (days: readonly LiftDay[], { context }: LiftStudy) =>
   days.slice(-MOST_DAYS_QUOTED).map((day) => wordDay(day, context));
 
-function quoteSet(set: SetLog, { days, context }: LiftStudy) {
-  const day = days.find(({ work }) => work.includes(set));
-  return day ? wordSetOn(set, day.date, context) : wordSets([set], context);
-}
-
-/** A record of any kind is first a best of the last few sessions, which spares reading years of most lifts. */
-function beatsLately({ log, days, exercise }: LiftStudy) {
-  const lately = lastDays({ ...log, count: log.count - days.length }, DAYS_TO_BEAT).flatMap(
-    ({ work }) => work,
-  );
-  const isMatched = (set: SetLog) =>
-    lately.some(
-      (old) =>
-        !isHarderLoad(set.weightKg, old.weightKg, exercise.loading) &&
-        amountOf(old) >= amountOf(set),
-    );
-  return days.some(({ work }) => !work.every(isMatched));
-}
-
-function recordOf(lift: LiftStudy, { logbook }: Study) {
-  const records = beatsLately(lift) ? newRecordsOf(logbook, lift.exercise) : undefined;
-  return lastOf(lift.days.flatMap(({ performance }) => records?.get(performance.session.id) ?? []));
-}
-
-const isEstablished = ({ log, days }: LiftStudy) =>
-  log.count - days.length >= LEAST_DAYS_BEFORE_RECORD;
-
 /** A miss that no later day of its plan entry made good. In a month it takes two to be news. */
 function missed(lift: LiftStudy, { period }: Study) {
   const typical = lift.days.filter(isTypical);
@@ -78,15 +43,6 @@ function missed(lift: LiftStudy, { period }: Study) {
   );
 }
 
-/** A heavier weight for fewer reps is no way out of a plateau, and a hair's gain is no news. */
-function record(lift: LiftStudy, study: Study) {
-  const newest = recordOf(lift, study);
-  if (!newest || lift.standing.course === 'plateau') return undefined;
-  const [now, before] = [newest.set, newest.previous].map((set) => strengthOf(set, newest.lift));
-  const isSlight = newest.kind === 'oneRepMax' && !!now && !!before && now < LEAST_RECORD * before;
-  return !isSlight && [quoteSet(newest.set, lift), wordNewRecord(newest, lift.context.unit)];
-}
-
 function plateau(lift: LiftStudy) {
   const { standing, context } = lift;
   if (standing.course !== 'plateau') return undefined;
@@ -97,34 +53,6 @@ function plateau(lift: LiftStudy) {
     best ? `Plateau, no best since ${wordSetOn(best.best, best.date, context)}` : standing.line,
     standing.diagnosis()?.line ?? contrastOf(lift)?.line,
   ];
-}
-
-/** More reps than ever at a weight, where heavier had been lifted before. */
-function repRecord(lift: LiftStudy, study: Study) {
-  const { log, days, exercise, context } = lift;
-  if (
-    !beatsLately(lift) ||
-    recordOf(lift, study) ||
-    !isEstablished(lift) ||
-    exercise.loading !== 'external'
-  )
-    return undefined;
-  const before = bestSetsByReps({ ...log, count: log.count - days.length });
-  const beaten = bestSetsByReps(log).flatMap(({ set, date }) => {
-    const old = lastOf(
-      before.filter((each) => !isHarderLoad(set.weightKg, each.set.weightKg, exercise.loading)),
-    );
-    const isNew =
-      isWithin(date, study.period) && days.some((day) => day.kind === 'full' && day.best === set);
-    return old && isNew && amountOf(set) > amountOf(old.set) ? { set, date, old } : [];
-  });
-  const [first] = beaten;
-  return (
-    first && [
-      `${wordSetOn(first.set, first.date, context)}, your most reps at that weight or more`,
-      `Before: ${wordSetOn(first.old.set, first.old.date, context)}`,
-    ]
-  );
 }
 
 function rising(lift: LiftStudy, { period }: Study) {
@@ -151,7 +79,8 @@ function rising(lift: LiftStudy, { period }: Study) {
   ];
 }
 
-function falling({ standing, context }: LiftStudy, { period }: Study) {
+function falling(lift: LiftStudy, { period }: Study) {
+  const { standing, context } = lift;
   const full = standing.status.stretch.days.filter(
     ({ kind, date }) => kind === 'full' && isWithin(date, longViewOf(period)),
   );
@@ -159,7 +88,11 @@ function falling({ standing, context }: LiftStudy, { period }: Study) {
   if (standing.course !== 'falling' || !peak || !last || !isWithin(last.date, period))
     return undefined;
   const bestOf = ({ best, date }: LiftDay) => wordSetOn(best, date, context);
-  return [standing.line, `From ${bestOf(peak)} to ${bestOf(last)}`, standing.diagnosis()?.line];
+  return [
+    standing.line,
+    `From ${bestOf(peak)} to ${bestOf(last)}`,
+    standing.diagnosis()?.line ?? contrastOf(lift)?.line,
+  ];
 }
 
 /** Each lift has one piece of news, the first here that applies. */
@@ -180,13 +113,23 @@ const NEWS: News[] = [
   { kind: 'falling', verbs: ['is falling', 'are falling'], evidence: falling },
   { kind: 'plateau', verbs: ['is on a plateau', 'are on a plateau'], evidence: plateau },
   { kind: 'rising', verbs: ['moved up', 'moved up'], evidence: rising },
+  {
+    kind: 'untried',
+    verbs: ['is ready for more', 'are ready for more'],
+    evidence(lift, { period }) {
+      const { standing } = lift;
+      const line = standing.course === 'level' && standing.diagnosis()?.line;
+      return !!line && [standing.line, ...(effortChange(lift, period, 'easier') || [line])];
+    },
+  },
   { kind: 'repRecord', verbs: ['set a rep record', 'set rep records'], evidence: repRecord },
   {
     kind: 'smallRecord',
     verbs: ['set a record', 'set records'],
     among: (study) =>
       study.mainLifts.some((lift) => record(lift, study)) ? [] : study.lifts.filter(isEstablished),
-    evidence: record,
+    evidence: (lift, study) =>
+      !lift.bests || isRoughEstimate(lift.bests.top) ? undefined : record(lift, study),
   },
   {
     kind: 'easier',

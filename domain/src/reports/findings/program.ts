@@ -2,6 +2,8 @@ import type { Course } from '../../coach/briefing';
 import type { Study } from '../study';
 import { weightTrendOf } from './body';
 
+const FEWEST_SESSIONS = 4;
+
 /** `3 of 4 main lifts are`, `all 4 main lifts are` or `your main lift is`. */
 function share(part: number, whole: number) {
   if (whole === 1) return 'your main lift is';
@@ -11,7 +13,8 @@ function share(part: number, whole: number) {
 
 /** Whether the program works for the athlete's goal. Nothing while most lifts are too new or on their way back. */
 export function programVerdict(study: Study) {
-  const { mainLifts, goal } = study;
+  const { mainLifts, goal, sessions } = study;
+  if (sessions.length < FEWEST_SESSIONS) return undefined;
   const count = (...courses: Course[]) =>
     mainLifts.filter(({ standing }) => courses.includes(standing.course)).length;
   const all = mainLifts.length;
