@@ -36,6 +36,7 @@ const config: ExpoConfig = {
     blockedPermissions: [
       'android.permission.RECORD_AUDIO',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.ACCESS_NOTIFICATION_POLICY',
     ],
   },
   experiments: { reactCompiler: true },
@@ -46,7 +47,7 @@ const config: ExpoConfig = {
     crashlytics: { android: Boolean(firebase.android), ios: Boolean(firebase.ios) },
   },
   plugins: [
-    // Listed before expo-notifications, because the last plugin's edits are made first.
+    // Listed before those that add it, because the last plugin's edits are made first.
     './plugins/without-push-entitlement',
     './plugins/with-storage-size',
     ['expo-router', { sitemap: false }],
@@ -65,6 +66,7 @@ const config: ExpoConfig = {
       'expo-audio',
       { microphonePermission: false, recordAudioAndroid: false, enableBackgroundPlayback: false },
     ],
+    ['expo-widgets', { bundleIdentifier: `${APP_ID}.widgets`, groupIdentifier: `group.${APP_ID}` }],
     ...crashlyticsPlugins,
   ],
 };

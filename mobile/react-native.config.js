@@ -9,5 +9,7 @@ module.exports = {
   dependencies: {
     '@react-native-firebase/app': linking,
     '@react-native-firebase/crashlytics': linking,
+    // On iOS it would compete with expo-notifications for the one delegate.
+    'react-native-notify-kit': { platforms: { ios: null } },
   },
 };

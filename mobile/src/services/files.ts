@@ -1,6 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
+import { Platform } from 'react-native';
 
 export interface OutgoingFile {
   name: string;
@@ -16,7 +17,7 @@ export interface PickedFile {
 }
 
 const OUTGOING = 'outgoing';
-/** Where the picker puts its copies, on both platforms. */
+/** Where the picker puts its copies. */
 const PICKED = 'DocumentPicker';
 
 export async function shareFile({ name, mimeType, bytes }: OutgoingFile) {
@@ -28,10 +29,12 @@ export async function shareFile({ name, mimeType, bytes }: OutgoingFile) {
 
 /** Any type may be picked, because Android's providers disagree on what a CSV file is. */
 export async function pickFile(): Promise<PickedFile | undefined> {
-  const [asset] = (await getDocumentAsync({ copyToCacheDirectory: true })).assets ?? [];
+  // Android's file is read where it lies, because Expo Go may not read the picker's copy.
+  const copyToCacheDirectory = Platform.OS !== 'android';
+  const [asset] = (await getDocumentAsync({ copyToCacheDirectory })).assets ?? [];
   if (!asset) return undefined;
   const file = new File(asset.uri);
-  return { name: asset.name, size: file.size, bytes: () => file.bytes() };
+  return { name: asset.name, size: asset.size ?? file.size, bytes: () => file.bytes() };
 }
 
 /** The first release left its exports in the cache itself, among other libraries' files. */

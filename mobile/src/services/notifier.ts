@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { openChannel } from './notification-channel';
 import type { Notifier, Permission } from './notifier.types';
 
 const CHANNEL = 'reminders';
@@ -16,9 +17,8 @@ const permissionOf = ({
 }: Notifications.NotificationPermissionsStatus): Permission =>
   granted ? 'granted' : canAskAgain ? 'askable' : 'denied';
 
-/** Android shows no permission prompt until a channel exists. On iOS this does nothing. */
-const openChannel = () =>
-  Notifications.setNotificationChannelAsync(CHANNEL, {
+const openReminders = () =>
+  openChannel(CHANNEL, {
     name: 'Training reminders',
     importance: Notifications.AndroidImportance.DEFAULT,
   });
@@ -40,7 +40,7 @@ const scheduleOn = (day: number, time: string) =>
 
 export const notifier: Notifier = {
   async schedule(days, time) {
-    await openChannel();
+    await openReminders();
     await Promise.all(
       WEEK.map((day) => (days.includes(day) ? scheduleOn(day, time) : cancelOn(day))),
     );
@@ -50,7 +50,7 @@ export const notifier: Notifier = {
   },
   permission: async () => permissionOf(await Notifications.getPermissionsAsync()),
   async requestPermission() {
-    await openChannel();
+    await openReminders();
     return permissionOf(await Notifications.requestPermissionsAsync());
   },
 };

@@ -1,5 +1,10 @@
 import * as Notifications from 'expo-notifications';
+import { AndroidNotificationSetting } from 'react-native-notify-kit';
+import { announce } from './announce';
 import { reportError } from './crash-reports';
+import { openChannel } from './notification-channel';
+import { openNotifyKit } from './notify-kit';
+import { oneAtATime } from './one-at-a-time';
 
 /** Scheduling under the same identifier replaces the notification, which is how it is moved. */
 const IDENTIFIER = 'rest-end';
@@ -9,16 +14,13 @@ const CHANNEL = 'rest';
 const LEAST_NOTICE_MS = 1000;
 
 let hasAsked = false;
-let queue: Promise<unknown> = Promise.resolve();
+let hasCheckedAlarms = false;
 
-/** In turn, so that a Skip made while the permission prompt is up still cancels. */
-function enqueue(task: () => Promise<unknown>) {
-  queue = queue.then(task).catch(reportError);
-}
+/** So that a Skip made while the permission prompt is up still cancels. */
+const enqueue = oneAtATime(reportError);
 
 async function mayNotify() {
-  // Android shows no permission prompt until a channel exists. On iOS this does nothing.
-  await Notifications.setNotificationChannelAsync(CHANNEL, {
+  await openChannel(CHANNEL, {
     name: 'End of rest',
     importance: Notifications.AndroidImportance.HIGH,
   });
@@ -27,6 +29,17 @@ async function mayNotify() {
   if (granted || !canAskAgain || hasAsked) return granted;
   hasAsked = true;
   return (await Notifications.requestPermissionsAsync()).granted;
+}
+
+/** From Android 14 an alarm may come minutes late until the athlete allows exact ones. */
+async function askForExactAlarms() {
+  const kit = openNotifyKit();
+  if (!kit || hasCheckedAlarms) return;
+  hasCheckedAlarms = true;
+  const { alarm } = (await kit.getNotificationSettings()).android;
+  if (alarm !== AndroidNotificationSetting.DISABLED) return;
+  const onPress = () => void kit.openAlarmPermissionSettings();
+  announce('Rest alerts need alarms to be on time', { action: { label: 'Allow', onPress } });
 }
 
 /** Ends a rest while the app is in the background. In the foreground the system does not show it. */
@@ -43,6 +56,16 @@ export const restNotification = {
           date: endsAt,
         },
       });
+      await askForExactAlarms();
     }),
   cancel: () => enqueue(() => Notifications.cancelScheduledNotificationAsync(IDENTIFIER)),
+  /** Calls `listener` on a tap, until the returned function is called. */
+  onPress(listener: () => void) {
+    const subscription = Notifications.addNotificationResponseReceivedListener(
+      ({ notification }) => {
+        if (notification.request.identifier === IDENTIFIER) listener();
+      },
+    );
+    return () => subscription.remove();
+  },
 };

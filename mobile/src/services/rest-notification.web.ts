@@ -2,4 +2,5 @@
 export const restNotification = {
   schedule: (_endsAt: number, _body: string, _title?: string) => undefined,
   cancel: () => undefined,
+  onPress: (_listener: () => void) => undefined,
 };

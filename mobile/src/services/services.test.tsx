@@ -1,4 +1,5 @@
 import { getCrashlytics, recordError } from '@react-native-firebase/crashlytics';
+import { isRunningInExpoGo } from 'expo';
 import Constants from 'expo-constants';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
@@ -6,7 +7,7 @@ import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
 import * as SecureStore from 'expo-secure-store';
 import { shareAsync } from 'expo-sharing';
-import { Platform } from 'react-native';
+import { NativeModules, Platform } from 'react-native';
 import { apiUrl } from './api-url';
 import { reportError, startCrashReports } from './crash-reports';
 import { eraseFiles, pickFile, shareFile } from './files';
@@ -15,6 +16,7 @@ import { notifier } from './notifier';
 import { tokenStore } from './token-store';
 
 jest.mock('expo-constants', () => ({ __esModule: true, default: { expoConfig: {} } }));
+jest.mock('expo', () => ({ ...jest.requireActual('expo'), isRunningInExpoGo: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('@react-native-firebase/crashlytics', () => ({
@@ -82,6 +84,13 @@ describe('reminders', () => {
     expect(await notifier.permission()).toBe(expected);
   });
 
+  test('in Expo Go, which can make no channel, they are set all the same', async () => {
+    isRunningInExpoGo.mockReturnValueOnce(true);
+    await notifier.schedule([0], '07:05');
+    expect(Notifications.setNotificationChannelAsync).not.toHaveBeenCalled();
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
   test('the channel exists before the permission is asked for', async () => {
     expect(await notifier.requestPermission()).toBe('granted');
     expect(Notifications.setNotificationChannelAsync.mock.invocationCallOrder[0]).toBeLessThan(
@@ -135,12 +144,19 @@ describe('files', () => {
     expect(files.map(({ exists }) => exists)).toEqual([false, false, false, true]);
   });
 
+  test('the address of an Android document reaches the file system as it came', () => {
+    const uri =
+      'content://com.android.externalstorage.documents/document/primary%3ADownload%2Flog.csv';
+    expect(Paths.join(uri)).toBe(uri);
+  });
+
   test('a picked file gives its size and bytes, and cancelling gives nothing', async () => {
     await shareFile({ name: 'copy', mimeType: 'text/csv', bytes: Uint8Array.of(7, 8) });
     const [uri] = firstArguments(shareAsync);
     getDocumentAsync.mockResolvedValueOnce({ canceled: false, assets: [{ uri, name: 'log.csv' }] });
     const picked = await pickFile();
     expect(picked).toMatchObject({ name: 'log.csv', size: 2 });
+    expect(getDocumentAsync).toHaveBeenCalledWith({ copyToCacheDirectory: Platform.OS === 'ios' });
     expect([...(await picked.bytes())]).toEqual([7, 8]);
 
     getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
@@ -181,11 +197,14 @@ describe('crash reports', () => {
   });
 });
 
-test('the server is the one set for the build, or else the development computer', () => {
-  Constants.expoConfig = { hostUri: '192.168.1.20:8081', extra: { apiPort: '3100' } };
+test('the server is the one set for the build, or else the computer that the script came from', () => {
+  const loadFrom = (scriptURL) =>
+    jest.spyOn(NativeModules.SourceCode, 'getConstants').mockReturnValue({ scriptURL });
+  Constants.expoConfig = { extra: { apiPort: '3100' } };
+  loadFrom('http://192.168.1.20:8081/.expo/.virtual-metro-entry.bundle?platform=ios');
   expect(apiUrl()).toBe('http://192.168.1.20:3100');
+  loadFrom('assets://index.android.bundle');
+  expect(apiUrl).toThrow('Set API_URL');
   Constants.expoConfig.extra.apiUrl = 'https://tracker.example.com';
   expect(apiUrl()).toBe('https://tracker.example.com');
-  Constants.expoConfig = {};
-  expect(apiUrl).toThrow('Set API_URL');
 });

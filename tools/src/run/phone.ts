@@ -13,7 +13,10 @@ const printCode = async (email: string, code: string) =>
 /** The app takes the backend's host from Expo, so it needs to be told only the port. */
 function startExpo(apiPort: string) {
   const cli = createRequire(import.meta.url).resolve('expo/bin/cli');
-  return spawn(process.execPath, [cli, 'start', ...process.argv.slice(2)], {
+  const options = process.argv.slice(2);
+  // With expo-dev-client installed, Expo would take a debug build for granted.
+  if (!options.includes('--dev-client')) options.push('--go');
+  return spawn(process.execPath, [cli, 'start', ...options], {
     cwd: join(ROOT, 'mobile'),
     env: { ...process.env, API_PORT: apiPort, EXPO_NO_TELEMETRY: '1' },
     stdio: 'inherit',

@@ -1,17 +1,9 @@
 import BottomSheet, { BottomSheetView } from '@gorhom/bottom-sheet';
-import {
-  createContext,
-  use,
-  useEffect,
-  useEffectEvent,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-} from 'react';
-import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { createContext, use, useLayoutEffect, useRef, useState, type ReactNode } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHardwareBack } from '@/services/hardware-back';
 import { MOTION_MS } from '@/theme/motion';
 import { radius, size, space } from '@/theme/tokens';
 import { Backdrop } from '../layout/backdrop';
@@ -30,18 +22,6 @@ const Background = () => (
   </View>
 );
 
-/** The newest listener is asked first, so Back closes the top sheet and leaves the screen alone. */
-function useBackCloses(onClose: () => void) {
-  const close = useEffectEvent(onClose);
-  useEffect(() => {
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      close();
-      return true;
-    });
-    return () => subscription.remove();
-  }, []);
-}
-
 function Panel({ onClose, tall, header, children }: SheetFrameProps) {
   const sheet = useRef<BottomSheet>(null);
   const insets = useSafeAreaInsets();
@@ -50,7 +30,7 @@ function Panel({ onClose, tall, header, children }: SheetFrameProps) {
   // The library makes way only for its own kind of field, so the content pads itself.
   const keyboard = useKeyboardState(({ isVisible, height }) => (isVisible ? height : 0));
   const paddingBottom = Math.max(keyboard, insets.bottom) + space.lg;
-  useBackCloses(onClose);
+  useHardwareBack(onClose);
 
   const onDraggedAway = () => {
     // It comes back, unless closing unmounts it first.

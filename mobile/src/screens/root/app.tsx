@@ -2,6 +2,7 @@ import { selectPhase } from '@tracker/client/selectors';
 import type { Client } from '@tracker/client/store';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { LockScreen } from '@/screens/lock-screen/lock-screen';
 import { RestSignal } from '@/screens/session/rest/rest-signal';
 import { claimStore } from '@/services/store-lock';
 import { useAppSelector } from '@/state/store';
@@ -70,6 +71,7 @@ export function App({ client }: { client: Client }) {
       <Phases client={client} />
       <Upkeep />
       <RestSignal />
+      <LockScreen />
     </Providers>
   );
 }

@@ -29,6 +29,7 @@ export function Routes({ phase }: { phase: Phase }) {
           <Route key={name} name={name} />
         ))}
         <Route name="session" options={{ gestureEnabled: false, animation: 'fade' }} />
+        <Route name="next-set" options={{ animation: 'none' }} />
         <Route name="paywall" options={{ animation: 'slide_from_bottom' }} />
       </Stack.Protected>
       <Stack.Protected guard={phase === 'onboarding'}>

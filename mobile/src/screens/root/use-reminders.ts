@@ -5,6 +5,7 @@ import { useEffect } from 'react';
 import { reportError } from '@/services/crash-reports';
 import { onForeground } from '@/services/foreground';
 import { notifier } from '@/services/notifier';
+import { oneAtATime } from '@/services/one-at-a-time';
 import { useAppSelector } from '@/state/store';
 
 async function apply(reminder: Reminder | undefined) {
@@ -13,14 +14,7 @@ async function apply(reminder: Reminder | undefined) {
   else await notifier.cancel();
 }
 
-let queue = Promise.resolve();
-
-/** One at a time, or a slow schedule could land after the cancel that followed it. */
-function applyInTurn(reminder: Reminder | undefined) {
-  queue = queue
-    .then(() => apply(reminder))
-    .catch((error) => reportError(faultOf('Reminders could not be set', error)));
-}
+const inTurn = oneAtATime((error) => reportError(faultOf('Reminders could not be set', error)));
 
 /** Keeps the phone's reminders equal to the account's, wherever those were set. */
 export function useReminders(phase: Phase) {
@@ -29,7 +23,7 @@ export function useReminders(phase: Phase) {
   const isKnown = phase !== 'starting' && phase !== 'unreadable';
   useEffect(() => {
     if (!isKnown) return;
-    const update = () => applyInTurn(reminder);
+    const update = () => inTurn(() => apply(reminder));
     update();
     // The permission may have changed in the system's settings.
     return onForeground(update);

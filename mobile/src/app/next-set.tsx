@@ -1,0 +1,1 @@
+export { NextSetScreen as default } from '@/screens/lock-screen/next-set-screen';
