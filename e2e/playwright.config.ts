@@ -15,6 +15,8 @@ export default defineConfig({
     viewport: { width: 402, height: 874 },
     locale: 'en-GB',
     timezoneId: 'UTC',
+    // Each test would copy the whole build into a cache. Those about starting offline allow it.
+    serviceWorkers: 'block',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: browserOptions(),

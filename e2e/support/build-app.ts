@@ -1,5 +1,5 @@
 import { buildWeb } from '../../tools/src/build/web';
 
-export default function buildApp() {
-  process.env.WEB_ROOT ??= buildWeb();
+export default async function buildApp() {
+  process.env.WEB_ROOT ??= await buildWeb();
 }

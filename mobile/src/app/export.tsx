@@ -1,1 +1,3 @@
-export { ExportScreen as default } from '@/screens/transfer/export-screen';
+import { transfer } from '@/screens/on-demand/parts';
+
+export default transfer.component('ExportScreen');

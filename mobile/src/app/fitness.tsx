@@ -1,1 +1,3 @@
-export { FitnessScreen as default } from '@/screens/fitness/fitness-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('FitnessScreen');

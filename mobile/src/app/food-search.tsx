@@ -1,1 +1,3 @@
-export { FoodSearchScreen as default } from '@/screens/nutrition/food-search-screen';
+import { foods } from '@/screens/on-demand/parts';
+
+export default foods.component('FoodSearchScreen');

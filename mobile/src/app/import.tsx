@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '@/screens/transfer/import-screen';
+import { transfer } from '@/screens/on-demand/parts';
+
+export default transfer.component('ImportScreen');

@@ -1,1 +1,3 @@
-export { OnboardingScreen as default } from '@/screens/onboarding/onboarding-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('OnboardingScreen');

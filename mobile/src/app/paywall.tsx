@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '@/screens/paywall/paywall-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('PaywallScreen');

@@ -1,1 +1,3 @@
-export { RestoreScreen as default } from '@/screens/transfer/restore-screen';
+import { transfer } from '@/screens/on-demand/parts';
+
+export default transfer.component('RestoreScreen');

@@ -12,10 +12,16 @@ import { join } from 'node:path';
 import { DAY_MS } from '@tracker/domain/calendar';
 import { ROOT } from '../paths';
 import { expoExport } from './expo-export';
+import { writeServiceWorker } from './service-worker';
 
 const BUILDS = join(ROOT, 'mobile/dist/web');
-const SOURCE_FOLDERS = ['domain/src', 'client/src', 'mobile/src', 'mobile/assets'];
-const SOURCE_FILES = ['package-lock.json', 'mobile/app.config.ts'];
+const SOURCE_FOLDERS = ['domain/src', 'client/src', 'mobile/src', 'mobile/assets', 'mobile/public'];
+const SOURCE_FILES = [
+  'package-lock.json',
+  'mobile/app.config.ts',
+  'mobile/metro.config.js',
+  'tools/src/build/service-worker.ts',
+];
 
 function fingerprintOfSources() {
   const inFolders = SOURCE_FOLDERS.flatMap((folder) =>
@@ -42,7 +48,7 @@ function removeOldBuilds() {
 }
 
 /** The folder that holds the web app as the sources now stand, built if it is not there yet. */
-export function buildWeb() {
+export async function buildWeb() {
   const build = join(BUILDS, fingerprintOfSources());
   if (existsSync(build)) return build;
 
@@ -52,6 +58,7 @@ export function buildWeb() {
   // Built aside and then renamed, so that an interrupted build is never taken for a whole one.
   const draft = mkdtempSync(join(BUILDS, 'draft-'));
   expoExport(draft, ['--platform', 'web']);
+  await writeServiceWorker(draft);
   if (!existsSync(build)) renameSync(draft, build);
   return build;
 }

@@ -26,7 +26,7 @@ await runCommand(async () => {
     ...localSettings(process.env, join(ROOT, '.data/local')),
     database: ':memory:',
   };
-  const { url } = await runServer(settings, buildWeb());
+  const { url } = await runServer(settings, await buildWeb());
   await (await localAccount(url, EMAIL)).push(records, at);
   console.log(
     `The demo is at ${url}\nSign in as ${EMAIL} with the code ${LOCAL_CODE}. Its data lasts until you stop it.`,

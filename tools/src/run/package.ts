@@ -10,5 +10,5 @@ const DIST = join(ROOT, 'dist');
 await runCommand(async () => {
   rmSync(DIST, { recursive: true, force: true });
   await bundleServer(join(ROOT, 'server/src/command/main.ts'), join(DIST, 'cli.js'));
-  cpSync(buildWeb(), join(DIST, 'web'), { recursive: true });
+  cpSync(await buildWeb(), join(DIST, 'web'), { recursive: true });
 });

@@ -7,6 +7,6 @@ import { ROOT } from '../paths';
 
 await runCommand(async () => {
   const settings = localSettings(process.env, join(ROOT, '.data/local'));
-  const { url } = await runServer(settings, buildWeb());
+  const { url } = await runServer(settings, await buildWeb());
   console.log(localGreeting(url));
 });

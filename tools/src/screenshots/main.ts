@@ -69,7 +69,7 @@ async function photograph(page: Page) {
 }
 
 await runCommand(async () => {
-  const server = await startServer({ access: { mode: 'local' }, webRoot: buildWeb() });
+  const server = await startServer({ access: { mode: 'local' }, webRoot: await buildWeb() });
   server.clock.set(NOW);
   const account = await localAccount(server.url, EMAIL);
   await account.push(withMealsToday(generatedRecords(TODAY)), NOW);

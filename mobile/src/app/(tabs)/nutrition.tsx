@@ -1,1 +1,3 @@
-export { NutritionScreen as default } from '@/screens/nutrition/nutrition-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('NutritionScreen');

@@ -1,1 +1,3 @@
-export { ProgramScreen as default } from '@/screens/program/program-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('ProgramScreen');

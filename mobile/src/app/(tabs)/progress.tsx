@@ -1,1 +1,3 @@
-export { ProgressScreen as default } from '@/screens/progress/progress-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('ProgressScreen');

@@ -1,1 +1,3 @@
-export { SettingsScreen as default } from '@/screens/settings/settings-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('SettingsScreen');

@@ -1,1 +1,3 @@
-export { SessionDetailScreen as default } from '@/screens/progress/session-detail-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('SessionDetailScreen');

@@ -1,1 +1,3 @@
-export { LiftScreen as default } from '@/screens/lift/lift-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('LiftScreen');

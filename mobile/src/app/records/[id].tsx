@@ -1,1 +1,3 @@
-export { CurveScreen as default } from '@/screens/progress/curve-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('CurveScreen');

@@ -1,1 +1,3 @@
-export { ReportScreen as default } from '@/screens/reports/report-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('ReportScreen');

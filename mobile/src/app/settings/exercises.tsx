@@ -1,1 +1,3 @@
-export { CustomExercisesScreen as default } from '@/screens/exercise-picker/custom-exercises-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('CustomExercisesScreen');

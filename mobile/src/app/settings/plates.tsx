@@ -1,1 +1,3 @@
-export { PlatesScreen as default } from '@/screens/settings/plates-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('PlatesScreen');

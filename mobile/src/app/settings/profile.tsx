@@ -1,1 +1,3 @@
-export { ProfileScreen as default } from '@/screens/settings/profile-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('ProfileScreen');

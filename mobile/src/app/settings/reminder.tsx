@@ -1,1 +1,3 @@
-export { ReminderScreen as default } from '@/screens/settings/reminder-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('ReminderScreen');

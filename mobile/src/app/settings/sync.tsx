@@ -1,1 +1,3 @@
-export { SyncScreen as default } from '@/screens/settings/sync-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('SyncScreen');

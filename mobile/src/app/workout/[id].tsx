@@ -1,1 +1,3 @@
-export { WorkoutEditorScreen as default } from '@/screens/workout-editor/workout-editor-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('WorkoutEditorScreen');

@@ -21,7 +21,8 @@ jest.mock('expo', () => ({
   ...jest.requireActual('expo'),
   requireOptionalNativeModule: (name) => (name === 'ExpoWidgets' && mockWidgets) || null,
   requireNativeModule: (name) =>
-    ({ ExpoWidgets: mockWidgets, ExpoUI: {} })[name] ?? jest.requireActual('expo').requireNativeModule(name),
+    ({ ExpoWidgets: mockWidgets, ExpoUI: {} })[name] ??
+    jest.requireActual('expo').requireNativeModule(name),
   requireNativeView: (_module, name) => name,
 }));
 jest.mock('@/services/crash-reports');
@@ -78,6 +79,7 @@ function installIos() {
 function installAndroid() {
   const shown = new Map();
   NativeModules.NotifeeApiModule = {
+    getConstants: () => ({ ANDROID_API_LEVEL: 35 }),
     addListener: jest.fn(),
     removeListeners: jest.fn(),
     createChannel: async () => undefined,

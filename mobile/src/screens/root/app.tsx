@@ -3,7 +3,9 @@ import type { Client } from '@tracker/client/store';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { LockScreen } from '@/screens/lock-screen/lock-screen';
+import { secondary } from '@/screens/on-demand/parts';
 import { RestSignal } from '@/screens/session/rest/rest-signal';
+import { afterPaint } from '@/services/after-paint';
 import { claimStore } from '@/services/store-lock';
 import { useAppSelector } from '@/state/store';
 import { CarryOver } from './carry-over';
@@ -11,6 +13,7 @@ import { FirstPull, OtherTab, Unreadable } from './interludes';
 import { Notices } from './notices';
 import { Providers } from './providers';
 import { Routes } from './routes';
+import { useOfflineCopy } from './use-offline-copy';
 import { useReminders } from './use-reminders';
 import { useSyncTriggers } from './use-sync-triggers';
 import { useTimeZone } from './use-time-zone';
@@ -35,7 +38,12 @@ function Phases({ client }: { client: Client }) {
   const phase = useAppSelector(selectPhase);
   const rival = useLaunch(client);
   useEffect(() => {
-    if (phase !== 'starting') SplashScreen.hide();
+    if (phase === 'starting') return;
+    SplashScreen.hide();
+    // A failure shows when one of its screens is opened.
+    afterPaint()
+      .then(secondary.load)
+      .catch(() => undefined);
   }, [phase]);
 
   switch (phase) {
@@ -58,10 +66,11 @@ function Phases({ client }: { client: Client }) {
 }
 
 /** What goes on beside the screens. It stands apart so that it never redraws them. */
-function Upkeep() {
+function Upkeep({ client }: { client: Client }) {
   useSyncTriggers();
   useReminders(useAppSelector(selectPhase));
   useTimeZone();
+  useOfflineCopy(client);
   return null;
 }
 
@@ -69,7 +78,7 @@ export function App({ client }: { client: Client }) {
   return (
     <Providers store={client.store}>
       <Phases client={client} />
-      <Upkeep />
+      <Upkeep client={client} />
       <RestSignal />
       <LockScreen />
     </Providers>

@@ -1,0 +1,27 @@
+import { createElement, useEffect, useState, type ComponentType } from 'react';
+
+/** Not `React.lazy`, which holds back a screen for 300 ms and never tries a failed download again. */
+function onDemand<Part>(download: () => Promise<Part>) {
+  let loaded: Part | undefined;
+  const load = async () => (loaded ??= await download());
+
+  function usePart() {
+    const [part, setPart] = useState(loaded);
+    const [error, setError] = useState<Error>();
+    useEffect(() => void load().then(setPart, setError), []);
+    if (error) throw error;
+    return part;
+  }
+
+  const component = <Name extends keyof Part>(name: Name) =>
+    function OnDemand(props: object) {
+      const part = usePart();
+      return part ? createElement(part[name] as ComponentType, props) : null;
+    } as Part[Name];
+  return { load, component };
+}
+
+// Expo moves whatever two parts share into the launch, so a heavy library may be used by only one.
+export const secondary = onDemand(() => import('./secondary'));
+export const foods = onDemand(() => import('./foods'));
+export const transfer = onDemand(() => import('./transfer'));
