@@ -41,7 +41,7 @@ test('the app installs, starts offline for a whole workout, and syncs it later',
   const basement = await context.newPage();
   await basement.goto('/nutrition');
   await button(basement, 'Add food to lunch').click();
-  await expect(button(basement, /^Oats /)).toBeVisible();
+  await expect(button(basement, /^Egg, boiled /)).toBeVisible();
   await basement.goBack();
   await openTab(basement, 'Today');
   await startWorkout(basement);

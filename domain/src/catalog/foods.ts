@@ -1,5 +1,5 @@
 import type { Food } from '../schema/nutrition';
-import generated from './foods.generated.json' with { type: 'json' };
+import staples from './staples.generated.json' with { type: 'json' };
 
 /** A food of the catalogue, of the athlete's own, or as an entry copied it. */
 export type FoodFacts = Omit<Food, 'type'>;
@@ -8,7 +8,7 @@ const ID_PREFIX = 'usda-';
 
 export const isCatalogFoodId = (id: string) => id.startsWith(ID_PREFIX);
 
-const foodOf = (row: unknown[]): FoodFacts => {
+export const foodOf = (row: unknown[]): FoodFacts => {
   const [number, name, kcal100, protein100, carbs100, fat100] = row as [
     string,
     string,
@@ -20,12 +20,9 @@ const foodOf = (row: unknown[]): FoodFacts => {
   return { id: ID_PREFIX + number, name, kcal100, protein100, carbs100, fat100 };
 };
 
-export const STAPLE_FOODS: readonly FoodFacts[] = generated.staples.map(foodOf);
+export const STAPLE_FOODS: readonly FoodFacts[] = staples.map(foodOf);
 
-/** Plainest first. */
-export const OTHER_FOODS: readonly FoodFacts[] = generated.others.map(foodOf);
-
-const MEASURES = new Map(generated.staples.map((row) => [ID_PREFIX + String(row[0]), row[6]]));
+const MEASURES = new Map(staples.map((row) => [ID_PREFIX + String(row[0]), row[6]]));
 
 /** The grams in each household measure of a staple, by the measure's name. */
 export const householdMeasuresOf = (foodId: string) =>

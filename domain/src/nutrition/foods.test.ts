@@ -1,7 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { logbookOf } from '../../test/builders';
-import { OTHER_FOODS, STAPLE_FOODS } from '../catalog/foods';
+import { STAPLE_FOODS } from '../catalog/foods';
+import { OTHER_FOODS } from '../catalog/other-foods';
 import { foodEntry } from '../schema/nutrition';
 import { entryFor, recentFoodsOf } from './diary';
 import { helpingForm } from './forms';

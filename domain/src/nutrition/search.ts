@@ -1,4 +1,5 @@
-import { OTHER_FOODS, STAPLE_FOODS, type FoodFacts } from '../catalog/foods';
+import { STAPLE_FOODS, type FoodFacts } from '../catalog/foods';
+import { OTHER_FOODS } from '../catalog/other-foods';
 import { memoize } from '../collections';
 import { OTHER_NAMES } from './other-names';
 

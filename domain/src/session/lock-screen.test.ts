@@ -8,7 +8,8 @@ const exercises = ['bench-press', 'back-squat'].map((id) => planned(id, { sets: 
 it('follows the exercise in view while it has sets left, with what was typed', () => {
   const gym = training([workout('Full', exercises)]);
   const [bench, squat] = [0, 1].map((position) => gym.exercise(position).entry.key);
-  const card = (...view) => nextSetCard(gym.logbook, gym.logged, ...view);
+  const card = (entryKey?, drafts = {}) =>
+    nextSetCard(gym.logbook, gym.logged, { entryKey, drafts });
   expect(card()).toEqual({
     title: 'Bench press',
     detail: 'Set 1 of 2, 100 kg × 5',
@@ -17,8 +18,8 @@ it('follows the exercise in view while it has sets left, with what was typed', (
   expect(card(squat)).toMatchObject({ title: 'Squat', entryKey: squat });
 
   gym.lift({ weightKg: 90 });
-  const edits = { [gym.exercise(0).sets[1].id]: { reps: 3 } };
-  expect(card(bench, edits).detail).toBe('Set 2 of 2, 90 kg × 3');
+  const drafts = { [gym.exercise(0).sets[1].id]: { reps: '3' } };
+  expect(card(bench, drafts).detail).toBe('Set 2 of 2, 90 kg × 3');
   gym.lift();
   expect(card(bench).entryKey).toBe(squat);
 

@@ -2,8 +2,9 @@ import { exerciseOf } from '../catalog/lookup';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { unitOf } from '../logbook/settings';
 import { formatSet } from '../wording/loads';
+import { editsIn, type Drafts } from './drafts';
 import { nextExercise } from './order';
-import { isPending, pendingRowsOf, performanceOf, prefilledRows, type RowEdits } from './rows';
+import { isPending, pendingRowsOf, performanceOf, prefilledRows } from './rows';
 
 export interface NextSetCard {
   title: string;
@@ -16,16 +17,16 @@ export interface NextSetCard {
 export function nextSetCard(
   logbook: Logbook,
   logged: LoggedSession,
-  entryKeyInView?: string,
-  edits?: RowEdits,
+  { entryKey, drafts }: { entryKey?: string; drafts: Drafts },
 ): NextSetCard {
-  const inView = performanceOf(logged, entryKeyInView ?? '');
+  const unit = unitOf(logbook);
+  const inView = performanceOf(logged, entryKey ?? '');
   const next = inView && pendingRowsOf(inView).length > 0 ? inView : nextExercise(logged);
-  const rows = next ? prefilledRows(logbook, next, edits) : [];
+  const rows = next ? prefilledRows(logbook, next, editsIn(drafts, unit)) : [];
   const row = rows.find(isPending);
   if (!row) return { title: logged.session.name, detail: 'No sets left' };
   const { name, loading } = exerciseOf(logbook, row.exerciseId);
-  const set = formatSet(row, unitOf(logbook), loading);
+  const set = formatSet(row, unit, loading);
   return {
     title: name,
     detail: `Set ${rows.indexOf(row) + 1} of ${rows.length}, ${set}`,

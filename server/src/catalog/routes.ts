@@ -1,5 +1,6 @@
 import { CATALOG } from '@tracker/domain/catalog/exercises';
-import { OTHER_FOODS, STAPLE_FOODS } from '@tracker/domain/catalog/foods';
+import { STAPLE_FOODS } from '@tracker/domain/catalog/foods';
+import { OTHER_FOODS } from '@tracker/domain/catalog/other-foods';
 import type { FastifyInstance } from 'fastify';
 
 /** The lists that the app bundles, for whoever wants them without the app. */

@@ -7,7 +7,7 @@ import { ROOT } from '../paths';
 import { STAPLES } from './staples';
 import { readUsdaFoods, type UsdaFood } from './usda';
 
-const OUTPUT = join(ROOT, 'domain/src/catalog/foods.generated.json');
+const CATALOG = join(ROOT, 'domain/src/catalog');
 
 /** Baby, fast and restaurant foods. */
 const LEFT_OUT_GROUPS = ['0300', '2100', '3600'];
@@ -46,7 +46,8 @@ await runCommand(() => {
     )
     .sort((a, b) => a.name.length - b.name.length || compareText(a.name, b.name));
 
-  const list = (rows: Row[]) => `[\n${rows.map(rowOf).join(',\n')}\n]`;
-  writeFileSync(OUTPUT, `{"staples":${list(staples)},"others":${list(others)}}\n`);
+  const list = (rows: Row[]) => `[\n${rows.map(rowOf).join(',\n')}\n]\n`;
+  writeFileSync(join(CATALOG, 'staples.generated.json'), list(staples));
+  writeFileSync(join(CATALOG, 'foods.generated.json'), list(others));
   console.log(`Wrote ${staples.length} staples and ${others.length} other foods.`);
 });

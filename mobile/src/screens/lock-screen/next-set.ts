@@ -3,9 +3,7 @@ import type { RootState } from '@tracker/client/store';
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
 import { nextSetCard } from '@tracker/domain/session/lock-screen';
 import { resumableSession } from '@tracker/domain/session/resume';
-import { editsIn } from '@/screens/session/exercise/exercise-view';
 import { useScreenState } from '@/screens/session/screen-state';
-import { useUnit } from '@/state/logbook';
 import { useAppSelector } from '@/state/store';
 
 export const selectOpenSession = (state: RootState) =>
@@ -13,7 +11,6 @@ export const selectOpenSession = (state: RootState) =>
 
 export function useNextSet(logged: LoggedSession) {
   const screenState = useScreenState(logged.session.id);
-  const edits = editsIn(screenState, useUnit());
-  const card = nextSetCard(useAppSelector(selectLogbook), logged, screenState.entryKey, edits);
+  const card = nextSetCard(useAppSelector(selectLogbook), logged, screenState);
   return { ...card, rest: screenState.rest };
 }

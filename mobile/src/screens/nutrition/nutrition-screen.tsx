@@ -10,16 +10,14 @@ import { DateTimeField } from '@/components/forms/date-time-field';
 import { Empty } from '@/components/layout/empty';
 import { Screen } from '@/components/layout/screen';
 import { Inline } from '@/components/layout/stack';
-import { foods } from '@/screens/on-demand/parts';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useFeature } from '@/state/feature';
 import { useLogbook } from '@/state/logbook';
 import { DayTotals } from './day-totals';
 import { GoalsSheet } from './goals-sheet';
+import { HelpingSheet } from './helping-sheet';
 import { MealSection } from './meal-section';
-
-const HelpingSheet = foods.component('HelpingSheet');
 
 /** Meals can be planned ahead. */
 const DAYS_AHEAD = 365;

@@ -1,4 +1,5 @@
 import { createElement, useEffect, useState, type ComponentType } from 'react';
+import { Platform } from 'react-native';
 
 /** Not `React.lazy`, which holds back a screen for 300 ms and never tries a failed download again. */
 function onDemand<Part>(download: () => Promise<Part>) {
@@ -23,5 +24,11 @@ function onDemand<Part>(download: () => Promise<Part>) {
 
 // Expo moves whatever two parts share into the launch, so a heavy library may be used by only one.
 export const secondary = onDemand(() => import('./secondary'));
-export const foods = onDemand(() => import('./foods'));
+export const foods = onDemand(() => import('../nutrition/food-search-screen'));
 export const transfer = onDemand(() => import('./transfer'));
+
+/** For after the first screen. A browser takes every part, since it may lose its connection first. */
+export const loadAhead = () =>
+  Promise.allSettled(
+    (Platform.OS === 'web' ? [secondary, foods, transfer] : [secondary]).map(({ load }) => load()),
+  );

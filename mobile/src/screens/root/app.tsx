@@ -3,7 +3,7 @@ import type { Client } from '@tracker/client/store';
 import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
 import { LockScreen } from '@/screens/lock-screen/lock-screen';
-import { secondary } from '@/screens/on-demand/parts';
+import { loadAhead } from '@/screens/on-demand/parts';
 import { RestSignal } from '@/screens/session/rest/rest-signal';
 import { afterPaint } from '@/services/after-paint';
 import { claimStore } from '@/services/store-lock';
@@ -40,10 +40,7 @@ function Phases({ client }: { client: Client }) {
   useEffect(() => {
     if (phase === 'starting') return;
     SplashScreen.hide();
-    // A failure shows when one of its screens is opened.
-    afterPaint()
-      .then(secondary.load)
-      .catch(() => undefined);
+    void afterPaint().then(loadAhead);
   }, [phase]);
 
   switch (phase) {

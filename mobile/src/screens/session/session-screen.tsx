@@ -1,4 +1,3 @@
-import { useKeepAwake } from 'expo-keep-awake';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
@@ -15,6 +14,7 @@ import { ExerciseStrip } from '@/screens/session/exercise/exercise-strip';
 import { exerciseViewOf, lingeringOn } from '@/screens/session/exercise/exercise-view';
 import { SetQuestion } from '@/screens/session/sets/set-question';
 import { usePause } from '@/screens/session/sets/use-pause';
+import { useKeepAwake } from '@/services/keep-awake';
 import { useNow } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { makeStyles } from '@/theme/theme';
@@ -55,7 +55,7 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
   const [headerHeight, setHeaderHeight] = useState(top + 2 * size.target);
   const [isAbandoning, setAbandoning] = useState(false);
   const [staysOpen, setStaysOpen] = useState(false);
-  useKeepAwake(undefined, { suppressDeactivateWarnings: true });
+  useKeepAwake();
   useMarkResumed(logged.session.id);
 
   const isForgotten = isIdle(logged, at);
