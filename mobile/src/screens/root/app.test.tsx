@@ -30,7 +30,9 @@ jest.mock('@/services/notifier', () => ({
   notifier: jest.requireActual('@/services/recording-notifier').recordingNotifier('granted'),
 }));
 jest.mock('@/services/crash-reports');
-jest.mock('@/services/rest-notification', () => require('@/services/rest-notification.web'));
+jest.mock('@/services/rest-notification', () =>
+  jest.requireActual('@/services/rest-notification.web'),
+);
 jest.mock('@/services/time-zone');
 jest.mock('expo-system-ui', () => ({ setBackgroundColorAsync: jest.fn() }));
 
