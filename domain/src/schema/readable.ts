@@ -44,11 +44,14 @@ function objectReader({ shape }: z.ZodObject, standIns: Fields = {}): Reader | u
   });
   if (!readers.length) return undefined;
   return (value) => {
-    if (!isFields(value)) return value;
-    let fields = value;
-    for (const { field, read } of readers) {
-      const own = read(value[field]);
-      if (own === value[field]) continue;
+    if (typeof value !== 'object' || !value) return value;
+    let fields = value as Fields;
+    // Every set of the log passes here at launch, and iterators are slow on Hermes.
+    for (let place = 0; place < readers.length; place++) {
+      const { field, read } = readers[place] as (typeof readers)[number];
+      const stored = fields[field];
+      const own = stored === undefined ? stored : read(stored);
+      if (own === stored) continue;
       if (own === UNKNOWN && !(field in standIns)) return UNKNOWN;
       fields = { ...fields, [field]: own === UNKNOWN ? standIns[field] : own };
     }
@@ -112,7 +115,7 @@ const READERS = new Map(
 
 /** The record in words that this version knows, or a tombstone if there are none for it. */
 export function readable(change: Change): Change {
-  const read = isTombstone(change) ? change : (READERS.get(change.type)?.(change) ?? change);
+  const read = READERS.get(change.type)?.(change) ?? change;
   return read === UNKNOWN ? removalOf(change) : (read as Change);
 }
 
