@@ -4,7 +4,7 @@ import { displayOf, profileOf } from '@tracker/domain/logbook/settings';
 import { completeOnboarding } from '@tracker/domain/program/generate/onboarding';
 import { deleteSession } from '@tracker/domain/session/ending';
 import { describe, expect, it } from 'vitest';
-import { display, profile, session, tier } from '../../domain/test/builders';
+import { display, profile, schedule, session, tier } from '../../domain/test/builders';
 import { ADA, aWorkout, inEachWorld, NOW, workouts } from '../test/harness';
 import { deleteAccount, signOut } from './account';
 import { carryOver, eraseEarlierCopies, offerCarryOver, postponeCarryOver } from './carry-over';
@@ -64,7 +64,7 @@ inEachWorld(({ createWorld, twoDevices }) => {
     });
 
     it('a copy that was put off waits through onboarding, a sign-out and another account', async () => {
-      const { phone } = await restored(aWorkout('mine'));
+      const { phone } = await restored(aWorkout('mine'), schedule('2026-12-28', { 0: 'mine' }));
       phone.dispatch(postponeCarryOver());
       await phone.sync();
       expect((await phone.launch()).phase).toBe('onboarding');
@@ -80,7 +80,7 @@ inEachWorld(({ createWorld, twoDevices }) => {
       await phone.signIn();
       await phone.run(carryOver());
       expect([profileOf(phone.logbook).heightCm, datesOn(phone).length]).toEqual([180, 2]);
-      expect(workoutsOf(phone.logbook).map(({ id }) => id)).toContain('mine');
+      expect(workoutsOf(phone.logbook).map(({ id }) => id)).toEqual(['mine']);
     });
 
     it('an unsent workout reaches its own account once the right database is back', async () => {

@@ -21,7 +21,7 @@ it('opens storage that was written in format 1', async () => {
     refused: [{ type: 'exercise', id: 'deadlift' }],
   });
   expect(allSets(logbook.history.sessions[0]).map(({ reps }) => reps)).toEqual([5, 5, 4]);
-  expect(logbook.tables.plannedExercise.get('plan-back-squat').weightKg).toBe(102.5);
+  expect(logbook.tables.plannedExercise.get('plan-back-squat').baseKg).toBe(102.5);
   expect([...logbook.tables.weighIn.keys()]).toEqual(['2027-01-05']);
   expect(deviceValue('rest', z.number()).select(state)).toBe(90);
 });
