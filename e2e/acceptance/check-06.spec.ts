@@ -13,7 +13,7 @@ test('check 6: bench 82.5 × 5 after 80 × 5 is a new record, in the summary and
     session('2026-12-28', [{ of: bench, reps: [5] }]),
   );
   await openTab(page, 'Progress');
-  await expect(button(page, /^Bench press 80 kg × 5 Estimated/)).toBeVisible();
+  await expect(button(page, /^Bench press 80 kg × 5 on .* Estimated/)).toBeVisible();
 
   await openTab(page, 'Today');
   await startWorkout(page);
@@ -24,5 +24,5 @@ test('check 6: bench 82.5 × 5 after 80 × 5 is a new record, in the summary and
 
   await button(page, 'Done').click();
   await openTab(page, 'Progress');
-  await expect(button(page, /^Bench press 82.5 kg × 5 Estimated 1RM 96.3 kg/)).toBeVisible();
+  await expect(button(page, /^Bench press 82.5 kg × 5 on .* Estimated 1RM 96.3 kg/)).toBeVisible();
 });

@@ -25,7 +25,7 @@ const records = [
   session('2026-12-21', [{ of: edited(squat, { weightKg: 97.5 }), reps: [5, 5, 5] }]),
   session('2026-12-28', [{ of: squat, reps: [5, 5, 5] }]),
 ];
-const plannedKg = (app) => app.logbook().tables.plannedExercise.get(squat.id).weightKg;
+const plannedKg = (app) => app.logbook().tables.plannedExercise.get(squat.id).baseKg;
 
 const press = async (name) => {
   fireEvent.press(screen.getByRole('button', { name }));
