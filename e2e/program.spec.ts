@@ -135,10 +135,10 @@ test.describe('with a program', () => {
 
     const typed = {
       Sets: '4',
-      Reps: '6',
+      Reps: '4-6',
       Weight: '122,5',
       Rest: '150',
-      'Range from': '4',
+
       'Back-off': '90',
       'Own step': '5',
     };

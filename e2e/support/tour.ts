@@ -76,6 +76,19 @@ export const TOURS = {
     await look('Summary');
   },
 
+  async library(page, look) {
+    const { tab, open, sheet } = walker(page, look);
+    await tab('Program');
+    await open('Library', 'Program library');
+    await open('Start a program', /^GZCLP/);
+    await open('Today in a program', 'Start this program');
+    await tab('Program');
+    await open('Workout of a program', /^Squat and bench Squat/);
+    await open('Set by set', /^Squat/);
+    await sheet('Progression', /^Progression/);
+    await sheet('Sets', /^4 × 3/);
+  },
+
   async planning(page, look) {
     const { tab, open, sheet, visit } = walker(page, look);
     await tab('Settings');
@@ -93,6 +106,7 @@ export const TOURS = {
     }
     await sheet('Delete account', /^Delete account/);
     await tab('Program');
+    await visit('Weeks', 'Weeks and order');
     await open('Workout editor', /^Monday.*Squat/);
     await sheet('Targets', /^Squat/);
     await open('Exercise picker', 'Add exercise');

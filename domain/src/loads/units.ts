@@ -17,3 +17,6 @@ export const isSameWeight = (aKg: number, bKg: number) =>
   Math.abs(aKg - bKg) <= WEIGHT_TOLERANCE_KG;
 
 export const isHeavier = (aKg: number, thanKg: number) => aKg - thanKg > WEIGHT_TOLERANCE_KG;
+
+/** A program's small step, in each unit. A large one is twice that. */
+export const SMALL_STEP: Record<Unit, number> = { kg: 2.5, lb: 5 };

@@ -93,6 +93,9 @@ export const leastRepsOf = (prescription: WithScheme) => floorOf(topTargetOf(pre
 export const totalRepsOf = ({ scheme }: WithScheme) =>
   sum(scheme.map(({ count, reps }) => count * reps));
 
+export const isAtOneLoad = (prescription: WithScheme) =>
+  setTargetsOf(prescription).every((target) => isAtTop(target, prescription));
+
 /** Every set has the top set's load and reps. */
 export const isStraight = (prescription: WithScheme) =>
   setTargetsOf(prescription).every((target) => isSameTarget(target, topTargetOf(prescription)));

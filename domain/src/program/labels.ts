@@ -1,6 +1,11 @@
+import { WEIGHT_LABELS } from '../catalog/labels';
 import { exerciseOf } from '../catalog/lookup';
 import type { Logbook } from '../logbook/logbook';
-import type { Facility, Goal, Level, Sex, Unit } from '../schema/athlete';
+import { liftsItsBase } from '../prescription/scheme';
+import type { LiftSetup } from '../prescription/setup';
+import { variesByWeek } from '../prescription/weeks';
+import { shownBaseOf } from '../prescription/weights';
+import type { Facility, Goal, Level, Sex } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';
 import type { PlannedExercise } from '../schema/plan';
 import { formatClock } from '../wording/dates';
@@ -32,10 +37,17 @@ export const wordExercises = (logbook: Logbook, exercises: readonly { exerciseId
   firstAndMore(exercises.map(({ exerciseId }) => exerciseOf(logbook, exerciseId).name)) ??
   'No exercises';
 
-/** `About 100 kg, 3 × 5, rest 3:00`, or `3 × 12, rest 1:00` without a load. */
-export function wordTargets(planned: PlannedExercise, unit: Unit, loading: Loading) {
-  const { baseKg, estimated } = planned;
-  const work = `${formatSchemeLine(planned, unit)}, rest\u00a0${formatClock(planned.restSec)}`;
-  if (baseKg === 0 && loading !== 'external') return work;
-  return `${estimated ? 'About ' : ''}${formatLoad(baseKg, unit, loading)}, ${work}`;
+/** An entry's base is a max where no set is done at it. */
+export const baseNameOf = (planned: PlannedExercise, loading: Loading) =>
+  liftsItsBase(planned) ? WEIGHT_LABELS[loading] : 'Training max';
+
+/** `About 100 kg, 3 × 5, rest 3:00`, `3 × 12, rest 1:00` without a load, or `Max 140 kg, sets by week`. */
+export function wordTargets(planned: PlannedExercise, setup: LiftSetup) {
+  const [unit, { loading }] = [setup.rack.id, setup];
+  const sets = variesByWeek(planned) ? 'sets by week' : formatSchemeLine(planned, unit);
+  const work = `${sets}, rest\u00a0${formatClock(planned.restSec)}`;
+  if (planned.baseKg === 0 && loading !== 'external')
+    return work.charAt(0).toUpperCase() + work.slice(1);
+  const lead = planned.estimated ? 'About ' : liftsItsBase(planned) ? '' : 'Max ';
+  return `${lead}${formatLoad(shownBaseOf(planned, setup), unit, loading)}, ${work}`;
 }

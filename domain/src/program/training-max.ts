@@ -1,7 +1,9 @@
 import type { LocalDate } from '../calendar';
+import { groupBy } from '../collections';
 import { isSameWeight } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
-import { sharersOf } from '../logbook/plan';
+import { planOf, sharersOf } from '../logbook/plan';
+import { liftsItsBase } from '../prescription/scheme';
 import type { PlannedExercise } from '../schema/plan';
 
 export interface DatedBase {
@@ -33,3 +35,14 @@ export function baseHistoryOf(logbook: Logbook, planned: PlannedExercise, today:
     .filter(({ baseKg }, place) => !isSameWeight(baseKg, values[place - 1]?.baseKg ?? -1))
     .map(({ date, baseKg }): DatedBase => ({ date, baseKg }));
 }
+
+/** One entry for each lift whose sets hang on a shared max: the one whose rule moves it, if any does. */
+export const trainingMaxesOf = (logbook: Logbook) =>
+  [
+    ...groupBy(
+      planOf(logbook).filter(({ sharesMax }) => sharesMax),
+      ({ exerciseId }) => exerciseId,
+    ).values(),
+  ]
+    .filter((entries) => !entries.every(liftsItsBase))
+    .flatMap((entries) => entries.find(({ rule }) => rule?.kind !== 'none') ?? entries.slice(0, 1));

@@ -1,5 +1,6 @@
 import type { LocalDate } from '../calendar';
 import type { Logbook } from '../logbook/logbook';
+import { workoutsOf } from '../logbook/plan';
 import { scheduleStatus } from '../program/schedule/schedule-status';
 import type { ScheduledWorkout } from '../program/schedule/upcoming';
 import type { Session } from '../schema/session';
@@ -18,7 +19,7 @@ export interface Agenda {
 
 /** The schedule's word on today, unless the athlete has chosen a workout, which any day allows. */
 export function agendaOf(logbook: Logbook, today: LocalDate, chosenId?: string): Agenda {
-  const chosen = chosenId === undefined ? undefined : logbook.tables.workout.get(chosenId);
+  const chosen = workoutsOf(logbook).find(({ id }) => id === chosenId);
   if (chosen) return { shown: { workout: chosen, date: today }, isDue: true };
 
   const status = scheduleStatus(logbook, today);

@@ -21,12 +21,14 @@ export function wordAgenda(
   { shown, isDue, finished, missed }: Agenda,
   day: DayTargets | undefined,
   today: LocalDate,
+  /** The week of the program that the shown workout is in. */
+  week?: string,
 ) {
   if (shown && isDue) {
     return {
       title: shown.workout.name,
       fact: day?.exercises.length
-        ? `About ${formatMinutes(roughly(day.minutes))}`
+        ? `${week ? `${week}, about` : 'About'} ${formatMinutes(roughly(day.minutes))}`
         : 'No exercises yet',
     };
   }
@@ -38,7 +40,7 @@ export function wordAgenda(
   return {
     title,
     fact: shown
-      ? `Next is ${shown.workout.name}, ${when(shown.date, today)}`
+      ? `Next is ${shown.workout.name}, ${when(shown.date, today)}${week ? `. ${week}` : ''}`
       : 'No workout is planned',
   };
 }

@@ -1,9 +1,11 @@
-import { measureOf } from '../prescription/amount';
 import { compact } from '../collections';
+import { measureOf } from '../prescription/amount';
 import {
   floorOf,
+  isAtOneLoad,
   isSameAmount,
   isSameTarget,
+  mapTargets,
   schemeOf,
   setCountOf,
   setTargetsOf,
@@ -11,7 +13,7 @@ import {
 } from '../prescription/scheme';
 import type { Unit } from '../schema/athlete';
 import type { Prescription, SetGroup, SetTarget } from '../schema/prescription';
-import { formatDone, formatWeight } from './loads';
+import { formatAmount, formatDone, formatWeight } from './loads';
 import { formatNumber } from './numbers';
 
 type WithScheme = Pick<Prescription, 'scheme'>;
@@ -55,3 +57,27 @@ export const formatSchemeLine = (prescription: WithScheme, unit: Unit) =>
   schemeOf(setTargetsOf(prescription), isSameTarget).length < MOST_GROUPS_LISTED
     ? formatFullScheme(prescription, unit)
     : formatScheme(prescription);
+
+/** `90 × 5, 105 × 5+, 70 × 10 (5 sets)`: each set at its weight, unless they all have one. */
+export function formatWeightedSets(
+  prescription: WithScheme,
+  weightsKg: readonly number[],
+  unit: Unit,
+) {
+  if (isAtOneLoad(prescription))
+    return formatFullScheme(
+      mapTargets(prescription, ({ load, ...target }) => target),
+      unit,
+    );
+  const weighted = setTargetsOf(prescription).map((target, index): SetTarget => ({
+    ...target,
+    load: { of: 'fixed', weightKg: weightsKg[index] ?? 0 },
+  }));
+  return schemeOf(weighted, isSameTarget)
+    .map((group) => {
+      const weightKg = group.load?.of === 'fixed' ? group.load.weightKg : 0;
+      const set = `${weightKg ? `${formatAmount(weightKg, unit)} × ` : ''}${formatTarget(group)}`;
+      return `${set}${group.rpe ? ` at RPE ${group.rpe}` : ''}${group.count > 1 ? ` (${group.count}\u00a0sets)` : ''}`;
+    })
+    .join(', ');
+}

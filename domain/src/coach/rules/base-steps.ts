@@ -1,16 +1,14 @@
-import type { Step } from '../../schema/program';
 import { clamp } from '../../arithmetic';
-import { fromKg, toKg } from '../../loads/units';
+import { fromKg, SMALL_STEP, toKg } from '../../loads/units';
 import { baseDirection } from '../../prescription/adjust';
 import { nextHarder } from '../../prescription/difficulty';
 import { liftsItsBase } from '../../prescription/scheme';
 import { isFromOtherUnit, type LiftSetup } from '../../prescription/setup';
 import { MAX_WEIGHT_KG } from '../../schema/fields';
 import type { Prescription } from '../../schema/prescription';
+import type { Step } from '../../schema/program';
 import type { Terms } from '../offers/offers';
 import { loadableStep } from './progression';
-
-const SMALL_STEP = { kg: 2.5, lb: 5 };
 
 /** `count` steps harder than `baseKg`, in the athlete's unit. The athlete's own step is their small one. */
 export function afterSteps(baseKg: number, step: Step, count: number, setup: LiftSetup): number {

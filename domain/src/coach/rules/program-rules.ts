@@ -1,4 +1,3 @@
-import type { Step } from '../../schema/program';
 import { isMiss, openSetOf, planAsLifted, wasMade } from '../../analysis/judged-day';
 import { isSetAside, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { strengthNow } from '../../analysis/strength';
@@ -6,7 +5,7 @@ import type { LocalDate } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { estimatedOneRepMax } from '../../loads/one-rep-max';
-import { isSameWeight } from '../../loads/units';
+import { fromKg, isSameWeight, toKg } from '../../loads/units';
 import { eased } from '../../prescription/adjust';
 import { isSameWork } from '../../prescription/compare';
 import { easierOf, nextHarder } from '../../prescription/difficulty';
@@ -16,7 +15,7 @@ import type { LiftSetup } from '../../prescription/setup';
 import { roundFor } from '../../program/schedule/place';
 import { INTERVENTIONS } from '../../schema/decision';
 import { MOST_RPE } from '../../schema/prescription';
-import type { Rule } from '../../schema/program';
+import type { Rule, Step } from '../../schema/program';
 import type { SetLog } from '../../schema/session';
 import type { Proposal } from '../offers/offers';
 import { resultOf } from '../offers/result';
@@ -62,7 +61,8 @@ function byCycle(lift: PlannedLift, day: JudgedDay, step: Step): Proposal | unde
   for (const each of tries) {
     const open = openSetOf(each);
     if (!open || open.set.reps >= open.target.reps) continue;
-    const baseKg = plan.baseKg * (1 - CYCLE_RESET_PERCENT / 100);
+    const unit = setup.rack.id;
+    const baseKg = toKg(fromKg(plan.baseKg * (1 - CYCLE_RESET_PERCENT / 100), unit), unit);
     const lower = liftsItsBase(plan)
       ? eased(plan, CYCLE_RESET_PERCENT, setup)
       : { ...plan, baseKg };

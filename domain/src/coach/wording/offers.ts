@@ -1,6 +1,7 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { isSameWeight } from '../../loads/units';
 import { setCountOf, targetAt, topRepsOf } from '../../prescription/scheme';
+import { shownBaseOf } from '../../prescription/weights';
 import { isIntervention, type LiftOffer, type Offer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
 import { formatClock } from '../../wording/dates';
@@ -41,7 +42,7 @@ export const otherName = ({ otherExerciseId = '' }: LiftOffer) => {
 /** For the button that accepts it. */
 export function offerLabel(offer: Offer, context: WordingContext): string {
   if (offer.kind !== 'deload' && !isIntervention(offer.kind) && movesMax(offer))
-    return `${offer.kind === 'fitMax' ? 'Set' : 'Accept'} max ${formatAmount(offer.plan.baseKg, context.unit, 1)}`;
+    return `${offer.kind === 'fitMax' ? 'Set' : 'Accept'} max ${formatAmount(shownBaseOf(offer.plan, context), context.unit)}`;
   switch (offer.kind) {
     case 'restart':
       return `Restart at ${shortWork(offer.next, context)}`;

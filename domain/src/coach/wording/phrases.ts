@@ -5,7 +5,7 @@ import { unitOf } from '../../logbook/settings';
 import { isUnloaded } from '../../prescription/adjust';
 import { liftsItsBase } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
-import { inOwnUnit, topWeightOf } from '../../prescription/weights';
+import { inOwnUnit, shownBaseOf, topWeightOf } from '../../prescription/weights';
 import type { Unit } from '../../schema/athlete';
 import type { LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
@@ -41,9 +41,8 @@ export const work = (prescription: Prescription, context: WordingContext) =>
 export const movesMax = ({ before, plan, kind }: LiftOffer) =>
   kind === 'fitMax' || (!liftsItsBase(plan) && !isSameWeight(before.baseKg, plan.baseKg));
 
-/** A max that came from a percentage has decimals that nobody needs. */
 export const maxOf = (prescription: Prescription, context: WordingContext) =>
-  formatWeight(prescription.baseKg, context.unit, 1);
+  formatWeight(shownBaseOf(prescription, context), context.unit);
 
 /** The same for a button, which has no room for the unit. */
 export function shortWork(prescription: Prescription, context: WordingContext) {

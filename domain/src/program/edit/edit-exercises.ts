@@ -13,7 +13,7 @@ import {
   withSharers,
 } from '../../logbook/plan';
 import { profileOf } from '../../logbook/settings';
-import { setCountOf, withSetCount } from '../../prescription/scheme';
+import { isSameTarget, setCountOf, topTargetOf, withSetCount } from '../../prescription/scheme';
 import { setupOf } from '../../prescription/setup';
 import { shownBaseOf } from '../../prescription/weights';
 import type { Exercise } from '../../schema/exercise';
@@ -107,6 +107,16 @@ export function setSuperset(logbook: Logbook, planned: PlannedExercise, linked: 
 /** What the editor sets of a plan entry. */
 export type EntryTargets = Prescription & Pick<PlannedExercise, 'weeks' | 'rule' | 'sharesMax'>;
 
+/** Without the fields that are not set. */
+const targetsOf = ({ baseKg, scheme, restSec, weeks, rule, sharesMax }: EntryTargets) => ({
+  baseKg,
+  scheme,
+  restSec,
+  ...(weeks && { weeks }),
+  ...(rule && { rule }),
+  ...(sharesMax && { sharesMax }),
+});
+
 const setsOf = ({ scheme, restSec, weeks, rule, sharesMax }: EntryTargets) =>
   JSON.stringify([scheme, restSec, weeks, rule, Boolean(sharesMax)], (_, value: unknown) =>
     value && typeof value === 'object' && !Array.isArray(value)
@@ -129,12 +139,14 @@ export function editPlannedExercise(
   const keepsWeight = [planned.baseKg, shownKg].some((kg) => isSameWeight(typed.baseKg, kg));
   if (keepsWeight && setsOf(typed) === setsOf(planned)) return [];
   const { estimated, weeks, rule, sharesMax, ...rest } = planned;
-  const edited: PlannedExercise = { ...rest, ...typed };
+  const edited: PlannedExercise = { ...rest, ...targetsOf(typed) };
   // An entry that joins a training max takes it as it stands.
   const [max] = keepsWeight && !sharesMax ? sharersOf(logbook, edited) : [];
   const kept = max ?? planned;
   const exercise = exerciseOf(logbook, planned.exerciseId);
-  const guess = kept.estimated && !max && estimateBase(logbook, exercise, edited);
+  // A guess follows the reps, and is left alone by a change of rest.
+  const isOtherSet = !isSameTarget(topTargetOf(edited), topTargetOf(planned));
+  const guess = kept.estimated && !max && isOtherSet && estimateBase(logbook, exercise, edited);
   const written = withSharers(
     logbook,
     keepsWeight

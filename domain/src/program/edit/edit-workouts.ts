@@ -2,6 +2,7 @@ import { addDays, type LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
 import { activeProgramOf, programIdOf, scheduleOn, workoutsOf } from '../../logbook/plan';
 import { plannedWeekOn } from '../../logbook/weeks';
+import { remindersFollowing } from '../../reminder';
 import { MAX_NAME_LENGTH } from '../../schema/fields';
 import type { Workout } from '../../schema/plan';
 import type { Change } from '../../schema/records';
@@ -32,6 +33,7 @@ export function freeName(name: string, taken: readonly { name: string }[]) {
 /** The copy comes right after it, on no day yet. */
 export function duplicateWorkout(logbook: Logbook, workout: Workout, id: string): Change[] {
   const workouts = workoutsOf(logbook);
+  if (workouts.length >= MAX_WORKOUTS) return [];
   const name = freeName(workout.name, workouts);
   const ids = workouts.flatMap((each) => (each.id === workout.id ? [each.id, id] : each.id));
   return [
@@ -54,7 +56,15 @@ export function assignDay(
 ): Change[] {
   const { programId } = plannedWeekOn(logbook, date);
   const id = `${programId ?? 'week'}/${date}.${weekday}`;
-  return [{ type: 'scheduleDay', id, date, ...(programId && { programId }), weekday, workoutId }];
+  const week = scheduleOn(logbook, date);
+  return [
+    { type: 'scheduleDay', id, date, ...(programId && { programId }), weekday, workoutId },
+    ...remindersFollowing(
+      logbook,
+      week,
+      week.map((held, day) => (day === weekday ? workoutId : held)),
+    ),
+  ];
 }
 
 /** On weekdays its days become rest days. It can be brought back, and its sessions stay in the history. */

@@ -14,6 +14,7 @@ import {
 } from '../../logbook/plan';
 import { setupOf } from '../../prescription/setup';
 import { STANDARD_RACKS } from '../../schema/defaults';
+import { formatScheme } from '../../wording/schemes';
 import { weeklySetsByMuscle } from '../volume';
 import { customExerciseForm } from './custom-exercises';
 import {
@@ -26,7 +27,8 @@ import {
 } from './edit-exercises';
 import { addWorkout, assignDay, deleteWorkout } from './edit-workouts';
 import { setOwnStep, setRack } from './exercise-settings';
-import { bodyForm, targetsForm } from './forms';
+import { bodyForm } from './forms';
+import { fitsQuickForm, quickFields, quickForm } from './target-forms';
 
 const TODAY = '2027-02-03';
 const squat = planned('back-squat', { estimated: true, minReps: 3 });
@@ -126,13 +128,13 @@ describe('a planned exercise', () => {
 describe('forms', () => {
   const typed = {
     sets: '3',
-    reps: '8',
-    minReps: '',
-    weightKg: '82,5',
-    backoffPercent: ' ',
+    amount: '8',
+    baseKg: '82,5',
+    backoff: ' ',
     restSec: '90',
     stepKg: '0',
   };
+  const targetsForm = (unit) => quickForm(unit, 'reps');
   const faults = (result) => result.error.issues.map(({ path }) => path[0]);
 
   test('read either decimal mark, and empty optional fields', () => {
@@ -143,10 +145,23 @@ describe('forms', () => {
   });
 
   test.each([
-    [{ weightKg: '501' }, 'weightKg'],
+    ['8-12', '3 × 8–12'],
+    [' 8 – 12', '3 × 8–12'],
+    ['5+', '2 × 5, 1 × 5+'],
+  ])('read %s reps, and show them again as they were typed', (amount, shown) => {
+    const entry = { ...squat, ...targetsForm('kg').parse({ ...typed, amount }) };
+    expect(formatScheme(entry)).toBe(shown);
+    expect(fitsQuickForm(entry)).toBe(true);
+    expect(targetsForm('kg').parse(quickFields(logbook, entry)).scheme).toEqual(entry.scheme);
+  });
+
+  test.each([
+    [{ baseKg: '501' }, 'baseKg'],
     [{ restSec: '601' }, 'restSec'],
-    [{ minReps: '9' }, 'minReps'],
-    [{ sets: '1', backoffPercent: '90' }, 'backoffPercent'],
+    [{ amount: '12-8' }, 'amount'],
+    [{ amount: '8-12+' }, 'amount'],
+    [{ amount: '0' }, 'amount'],
+    [{ sets: '1', backoff: '90' }, 'backoff'],
   ])('refuse %o beside its field', (fields, field) => {
     expect(faults(targetsForm('kg').safeParse({ ...typed, ...fields }))).toEqual([field]);
   });

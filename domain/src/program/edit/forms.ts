@@ -4,12 +4,10 @@ import { addDays, datesIn, type LocalDate } from '../../calendar';
 import { optional, typedNumber, typedWeight } from '../../loads/typed';
 import type { Logbook } from '../../logbook/logbook';
 import { workoutOn, workoutsOf } from '../../logbook/plan';
-import { typedHeight } from './height';
 import { GOALS, LEVELS, profile, rack, SEXES, type Profile, type Unit } from '../../schema/athlete';
-import { exerciseSetting } from '../../schema/exercise';
-import { name, restSec, setCount, targetReps, wholeNumber } from '../../schema/fields';
+import { name, wholeNumber } from '../../schema/fields';
 import { bodyWeightKg } from '../../schema/nutrition';
-import { fromReleased } from '../../schema/upgrade';
+import { typedHeight } from './height';
 
 const MIN_AGE = 13;
 const MAX_AGE = 100;
@@ -66,24 +64,3 @@ export function rebuildDefaults(logbook: Logbook, athlete: Profile, today: Local
     daysPerWeek: planned ? clamp(planned, minValue ?? 0, maxValue ?? 7) : athlete.daysPerWeek,
   };
 }
-
-export const targetsForm = (unit: Unit) =>
-  z
-    .object({
-      sets: typedNumber(setCount),
-      reps: typedNumber(targetReps),
-      minReps: optional(typedNumber(targetReps)),
-      weightKg: typedWeight(unit),
-      backoffPercent: optional(typedNumber(wholeNumber(50, 99))),
-      restSec: typedNumber(restSec),
-      stepKg: optional(typedWeight(unit, exerciseSetting.shape.stepKg.unwrap())),
-    })
-    .refine(({ minReps, reps }) => minReps === undefined || minReps <= reps, {
-      path: ['minReps'],
-      message: 'Enter at most the reps, or leave it empty',
-    })
-    .refine(({ backoffPercent, sets }) => backoffPercent === undefined || sets > 1, {
-      path: ['backoffPercent'],
-      message: 'Back-off needs two sets or more',
-    })
-    .transform(fromReleased);

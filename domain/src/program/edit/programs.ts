@@ -1,3 +1,5 @@
+import { z } from 'zod';
+import { name } from '../../schema/fields';
 import { addDays, weekdayOf, type LocalDate } from '../../calendar';
 import { compareText } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
@@ -53,10 +55,10 @@ export function switchToProgram(logbook: Logbook, program: Program, date: LocalD
   const old = activeProgramOf(logbook);
   const week = scheduleOn(logbook, date);
   const isKept = old.id !== program.id && workoutsOf(logbook).length > 0;
-  const { removedOn, ...restored } = program;
+
   return [
     ...(isKept ? [{ ...old, days: [...week] }] : []),
-    ...(removedOn ? [restored] : []),
+    ...(program.removedOn ? restoreProgram(program) : []),
     ...planWeek(logbook, date, program),
     ...remindersFollowing(logbook, week, program.days ?? NO_DAYS),
   ];
@@ -66,20 +68,26 @@ export function switchToProgram(logbook: Logbook, program: Program, date: LocalD
 export function startProgram(logbook: Logbook, draft: DraftProgram, date: LocalDate): Change[] {
   const stored = logbook.tables.program.get(draft.id);
   if (stored) return switchToProgram(logbook, stored, date);
-  const name = freeName(
+  const free = freeName(
     draft.name,
     allProgramsOf(logbook).filter(({ removedOn }) => !removedOn),
   );
-  const { program, records } = programRecordsOf({ ...draft, name }, date);
+  const { program, records } = programRecordsOf({ ...draft, name: free }, date);
   return [...records, ...switchToProgram(logbook, program, date)];
 }
 
 export const isInUse = (logbook: Logbook, { id }: DraftProgram) =>
   activeProgramOf(logbook).id === id;
 
-export const renameProgram = (program: Program, name: string): Change[] => [{ ...program, name }];
+export const programForm = z.object({ name });
 
-/** Only a saved program can be deleted, and switching to it brings it back. */
+export const renameProgram = (program: Program, text: string): Change[] => [
+  { ...program, name: text },
+];
+
+export const restoreProgram = ({ removedOn, ...program }: Program): Change[] => [program];
+
+/** Only a saved program can be deleted. */
 export const deleteProgram = (logbook: Logbook, program: Program, date: LocalDate): Change[] =>
   program.id === activeProgramOf(logbook).id ? [] : [{ ...program, removedOn: date }];
 

@@ -4,13 +4,14 @@ import {
   daysBetween,
   isWithin,
   mondayOf,
+  weekdayOf,
   weekOf,
   type LocalDate,
 } from '../../calendar';
 import { lastOf } from '../../collections';
 import { wasLockedOut } from '../../lockouts';
 import type { Logbook } from '../../logbook/logbook';
-import { activeProgramOf, workoutOn } from '../../logbook/plan';
+import { activeProgramOf, scheduleOn, workoutOn, workoutsOf } from '../../logbook/plan';
 import { LONGEST_HARMLESS_GAP, sessionsIn } from '../../logbook/sessions';
 import { allSets, wasLifted } from '../../logbook/sets';
 import type { Workout } from '../../schema/plan';
@@ -134,4 +135,15 @@ export function weekDays(logbook: Logbook, today: LocalDate): WeekDay[] {
     const scheduled = ahead.find((each) => each.date === date);
     return scheduled ? { ...scheduled, state: 'planned' } : { date, state: 'rest' };
   });
+}
+
+/** Monday first, the workout that each weekday will next bring. */
+export function comingWeek(logbook: Logbook, today: LocalDate) {
+  const workouts = workoutsOf(logbook);
+  const ahead = isInOrder(logbook, today) ? workoutsAhead(logbook, today, 7) : undefined;
+  return scheduleOn(logbook, today).map((id, weekday) =>
+    ahead
+      ? ahead.find(({ date }) => weekdayOf(date) === weekday)?.workout
+      : workouts.find((one) => one.id === id),
+  );
 }

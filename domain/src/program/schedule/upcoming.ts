@@ -1,6 +1,6 @@
 import { datesIn, daysBetween, type DateRange, type LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
-import { activeProgramOf, workoutIdOn, workoutOn } from '../../logbook/plan';
+import { activeProgramOf, scheduleOn, workoutIdOn, workoutOn } from '../../logbook/plan';
 import type { Workout } from '../../schema/plan';
 import { isCountingDown, placeOn, roundAfter, startOf, type Place } from './place';
 
@@ -12,7 +12,10 @@ export interface ScheduledWorkout {
 export const isTrainingDay = (logbook: Logbook, date: LocalDate) =>
   workoutIdOn(logbook, date) !== undefined;
 
-export const wasSkipped = ({ tables }: Logbook, { workout, date }: ScheduledWorkout) =>
+export const trainingDaysOf = (logbook: Logbook, date: LocalDate) =>
+  scheduleOn(logbook, date).filter((id) => id !== null).length;
+
+const wasSkipped = ({ tables }: Logbook, { workout, date }: ScheduledWorkout) =>
   [...tables.programMove.values()].some(
     (move) => move.skippedId === workout.id && move.date === date,
   );

@@ -1,10 +1,11 @@
-import type { Logbook } from '@tracker/domain/logbook/logbook';
-import { scheduleOn, workoutsOf } from '@tracker/domain/logbook/plan';
-import { assignDay } from '@tracker/domain/program/edit/edit-workouts';
-import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { useState } from 'react';
-import { Menu } from '@/components/overlays/menu';
+import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { activeProgramOf, scheduleOn, workoutsOf } from '@tracker/domain/logbook/plan';
+import { assignDay } from '@tracker/domain/program/edit/edit-workouts';
+import { comingWeek } from '@tracker/domain/program/schedule/schedule-status';
+import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { Surface } from '@/components/layout/surface';
+import { Menu } from '@/components/overlays/menu';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { DayRow } from './day-row';
@@ -14,13 +15,16 @@ export function PlannedWeek({ logbook }: { logbook: Logbook }) {
   const today = useToday();
   const [choosing, setChoosing] = useState<{ day: string; weekday: number }>();
   const workouts = workoutsOf(logbook);
-  const week = scheduleOn(logbook, today).map((id) => workouts.find((one) => one.id === id));
+  const week = comingWeek(logbook, today);
+  const slots = scheduleOn(logbook, today);
+  const isInOrder = activeProgramOf(logbook).cadence === 'inOrder';
   const choicesFor = (weekday: number) =>
-    [...workouts, undefined].map((workout) => ({
-      label: workout?.name ?? 'Rest',
-      selected: workout === week[weekday],
+    [...workouts.slice(0, isInOrder ? 1 : undefined), undefined].map((workout) => ({
+      label: workout ? (isInOrder ? 'Training day' : workout.name) : 'Rest',
+      selected: isInOrder ? !workout === !slots[weekday] : workout === week[weekday],
       onPress: () => commit(assignDay(logbook, today, weekday, workout?.id ?? null)),
     }));
+
   return (
     <>
       <Surface role="group" aria-label="Week">

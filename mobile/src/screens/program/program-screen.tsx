@@ -1,30 +1,38 @@
+import { placeOn } from '@tracker/domain/program/schedule/place';
+import { router } from 'expo-router';
+import { useState } from 'react';
 import { sum } from '@tracker/domain/arithmetic';
-import { plannedExercisesOf, scheduleOn, workoutsOf } from '@tracker/domain/logbook/plan';
+import { activeProgramOf, plannedExercisesOf, workoutsOf } from '@tracker/domain/logbook/plan';
 import { profileOf } from '@tracker/domain/logbook/settings';
 import {
   addWorkout,
   MAX_WORKOUTS,
   orderWorkouts,
+  removedWorkoutsOf,
+  restoreWorkout,
 } from '@tracker/domain/program/edit/edit-workouts';
+import { removedProgramsOf, savedProgramsOf } from '@tracker/domain/program/edit/programs';
 import { wordExercises } from '@tracker/domain/program/labels';
+import { trainingDaysOf } from '@tracker/domain/program/schedule/upcoming';
+import { wordRound } from '@tracker/domain/program/schedule/wording';
 import { weeklySetsByMuscle } from '@tracker/domain/program/volume';
 import { countOf } from '@tracker/domain/wording/numbers';
-import { router } from 'expo-router';
-import { useState } from 'react';
 import { Button } from '@/components/controls/button';
+import { SortableRows, usePageRef } from '@/components/controls/sortable-rows';
 import { Empty } from '@/components/layout/empty';
 import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
-import { SortableRows, usePageRef } from '@/components/controls/sortable-rows';
-import { Rows } from '@/components/layout/surface';
+import { Rows, Surface } from '@/components/layout/surface';
+import { newId } from '@/services/ids';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
-import { newId } from '@/services/ids';
 import { useLogbook } from '@/state/logbook';
+import { DeletedItems } from './deleted-items';
 import { NameSheet } from './name-sheet';
 import { PlannedWeek } from './planned-week';
 import { RebuildSheet } from './rebuild-sheet';
+import { TrainingMaxes } from './training-maxes';
 import { WeeklySetsSheet } from './weekly-sets-sheet';
 import { WorkoutMenu } from './workout-menu';
 
@@ -41,9 +49,22 @@ export function ProgramScreen() {
   const profile = profileOf(logbook);
   const workouts = workoutsOf(logbook);
   const weeklySets = weeklySetsByMuscle(logbook, today);
-  const trainingDays = scheduleOn(logbook, today).filter(
-    (id) => id && logbook.tables.workout.has(id),
+  const program = activeProgramOf(logbook);
+  const days = countOf(trainingDaysOf(logbook, today), 'training day');
+  const saved = savedProgramsOf(logbook).length + removedProgramsOf(logbook).length;
+  const deleted = removedWorkoutsOf(logbook).map((workout) => ({
+    ...workout,
+    restore: () => commit(restoreWorkout(logbook, workout, today)),
+  }));
+  const cycle = (
+    <Row
+      chevron
+      title={program.weeks.length > 1 ? program.name : 'Weeks and order'}
+      subtitle={wordRound(logbook, placeOn(logbook, today).round)}
+      onPress={() => router.push('/cycle')}
+    />
   );
+
   const create = (name: string) => {
     const id = newId();
     if (commit(addWorkout(logbook, id, name))) openWorkout(id);
@@ -52,9 +73,10 @@ export function ProgramScreen() {
   return (
     <Screen
       title="Program"
-      fact={`${countOf(trainingDays.length, 'training day')} a week`}
+      fact={`${days} a week${program.cadence === 'inOrder' ? ', workouts in order' : ''}`}
       scrollRef={pageRef}
     >
+      {program.weeks.length > 1 && <Surface>{cycle}</Surface>}
       <PlannedWeek logbook={logbook} />
       <Section
         title="Workouts"
@@ -87,6 +109,9 @@ export function ProgramScreen() {
           <Empty title="No workouts" message="Add one, or rebuild the program." />
         )}
       </Section>
+
+      <TrainingMaxes logbook={logbook} />
+
       <Rows>
         {weeklySets.size > 0 && (
           <Row
@@ -96,7 +121,15 @@ export function ProgramScreen() {
             onPress={() => setSheet('sets')}
           />
         )}
+        {program.weeks.length === 1 && cycle}
+        <Row chevron title="Program library" onPress={() => router.push('/library')} />
+        {saved > 0 && (
+          <Row chevron title="Saved programs" onPress={() => router.push('/programs')} />
+        )}
         <Row chevron title="Rebuild program" onPress={() => setSheet('rebuild')} />
+        {deleted.length > 0 && (
+          <DeletedItems items={deleted} isFull={workouts.length >= MAX_WORKOUTS} />
+        )}
       </Rows>
       {sheet === 'name' && <NameSheet onSave={create} onClose={close} />}
       {sheet === 'sets' && <WeeklySetsSheet first="Planned" onClose={close} />}

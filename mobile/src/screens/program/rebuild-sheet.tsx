@@ -26,7 +26,7 @@ export function RebuildSheet({ profile, onClose }: { profile: Profile; onClose: 
   return (
     <Sheet
       title="Rebuild program"
-      fact="Replaces every workout. History stays."
+      fact="The program that you have now is saved, to go back to."
       onClose={onClose}
       footer={<Button label="Rebuild" onPress={rebuild} />}
     >

@@ -5,6 +5,11 @@ import { Route, ScreenStack } from './screen-stack';
 const SIGNED_IN_ROUTES = [
   '(tabs)',
   'workout/[id]',
+  'entry/[id]',
+  'cycle',
+  'programs',
+  'library/index',
+  'library/[id]',
   'fitness',
   'summary/[id]',
   'lift/[id]',

@@ -1,17 +1,18 @@
+import { useState } from 'react';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { workoutsOf } from '@tracker/domain/logbook/plan';
 import { timeChoices } from '@tracker/domain/today/preview';
 import { formatMinutes } from '@tracker/domain/wording/dates';
-import { useState } from 'react';
 import { IconButton } from '@/components/controls/button';
 import { Chips } from '@/components/controls/chips';
 import { Field } from '@/components/forms/field';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
-import { Sheet } from '@/components/overlays/sheet';
 import { Surface } from '@/components/layout/surface';
+import { Sheet } from '@/components/overlays/sheet';
 import { makeStyles } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
+import { ProgramMoves } from './program-moves';
 import type { Day } from './use-day';
 
 const TITLE = 'Change today';
@@ -61,6 +62,7 @@ function ChangeSheet({ logbook, day, onClose }: ChangeDayProps & { onClose: () =
           {isChosen && <Row title="Back to the plan" onPress={() => choose(undefined)} />}
         </Surface>
       </Field>
+      <ProgramMoves logbook={logbook} day={day} onDone={onClose} />
     </Sheet>
   );
 }

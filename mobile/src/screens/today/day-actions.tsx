@@ -1,14 +1,17 @@
+import { router } from 'expo-router';
+import { StyleSheet } from 'react-native';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { activeProgramOf } from '@tracker/domain/logbook/plan';
+import { moveAlong } from '@tracker/domain/program/schedule/moves';
 import type { Workout } from '@tracker/domain/schema/plan';
 import { sessionsLeft } from '@tracker/domain/tiers';
 import { wordMissed } from '@tracker/domain/today/wording';
-import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Column, Inline } from '@/components/layout/stack';
 import { useStartWorkout } from '@/screens/session/use-start-workout';
 import { useNow } from '@/state/clock';
+import { useCommit } from '@/state/commit';
 import { useFeature } from '@/state/feature';
 import { ChangeDay } from './change-day';
 import type { Day } from './use-day';
@@ -90,24 +93,29 @@ export function DayActions({ logbook, day }: DayProps) {
   );
 }
 
-/** A missed workout, offered in place of the one that is due. */
+/** A workout that was missed on its weekday: to do in place of the one due, or to move the week along for. */
 export function MissedWorkout({ logbook, day }: DayProps) {
+  const commit = useCommit();
   const isLockedOut = useIsLockedOut(logbook);
   const { isDue, missed } = day.agenda;
-  if (!isDue || !missed || isLockedOut) return null;
+  if (!missed || isLockedOut || activeProgramOf(logbook).cadence === 'inOrder') return null;
+  const move = () =>
+    commit(moveAlong(logbook, missed, day.today), { undo: 'The week has moved along' });
   return (
-    <Row
-      title={missed.workout.name}
-      subtitle={wordMissed(missed, day.today)}
-      trailing={
-        <Button
-          compact
-          kind="secondary"
-          label="Do it today"
-          onPress={() => day.choose(missed.workout.id)}
-        />
-      }
-    />
+    <Column gap="xs">
+      {isDue && <Row title={missed.workout.name} subtitle={wordMissed(missed, day.today)} />}
+      <Inline wrap>
+        {isDue && (
+          <Button
+            compact
+            kind="secondary"
+            label="Do it today"
+            onPress={() => day.choose(missed.workout.id)}
+          />
+        )}
+        <Button compact kind="secondary" label="Move the week along" onPress={move} />
+      </Inline>
+    </Column>
   );
 }
 

@@ -1,5 +1,7 @@
 import { selectDeviceId } from '@tracker/client/selectors';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
+import { roundFor } from '@tracker/domain/program/schedule/place';
+import { wordRound } from '@tracker/domain/program/schedule/wording';
 import { sessionElsewhere } from '@tracker/domain/session/resume';
 import { wordAgenda, wordDropped } from '@tracker/domain/today/wording';
 import { Button } from '@/components/controls/button';
@@ -38,11 +40,17 @@ function OpenElsewhere({ logbook }: { logbook: Logbook }) {
 export function PlannedDay({ logbook }: { logbook: Logbook }) {
   const day = useDay(logbook);
   const { today, coaching, agenda, whole, preview, choices } = day;
+  const { shown } = agenda;
   const exercises = preview?.exercises ?? [];
   return (
     <TodayFrame
       logbook={logbook}
-      {...wordAgenda(agenda, preview?.day, today)}
+      {...wordAgenda(
+        agenda,
+        preview?.day,
+        today,
+        shown && wordRound(logbook, roundFor(logbook, shown.workout.id, shown.date)),
+      )}
       onChoose={day.choose}
       actions={<DayActions logbook={logbook} day={day} />}
     >

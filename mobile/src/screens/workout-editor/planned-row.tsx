@@ -1,7 +1,7 @@
 import { exerciseOf, isFavorite } from '@tracker/domain/catalog/lookup';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { isLinkedToNext } from '@tracker/domain/logbook/plan';
-import { unitOf } from '@tracker/domain/logbook/settings';
+import { setupOf } from '@tracker/domain/prescription/setup';
 import { removePlannedExercise, setSuperset } from '@tracker/domain/program/edit/edit-exercises';
 import { setFavorite } from '@tracker/domain/program/edit/exercise-settings';
 import { wordTargets } from '@tracker/domain/program/labels';
@@ -9,7 +9,7 @@ import type { PlannedExercise } from '@tracker/domain/schema/plan';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { MenuButton, type MenuAction } from '@/components/overlays/menu';
-import { now } from '@/state/clock';
+import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 
 interface PlannedRowProps {
@@ -23,12 +23,13 @@ interface PlannedRowProps {
 
 export function PlannedRow({ logbook, planned, next, moves, onEdit, onSwap }: PlannedRowProps) {
   const commit = useCommit();
-  const { id, name, loading } = exerciseOf(logbook, planned.exerciseId);
+  const today = useToday();
+  const { id, name } = exerciseOf(logbook, planned.exerciseId);
   const favorite = isFavorite(logbook, id);
   const nextName = next && exerciseOf(logbook, next.exerciseId).name;
   const isLinked = next !== undefined && isLinkedToNext(logbook, planned.workoutId, planned.id);
   const lines = [
-    wordTargets(planned, unitOf(logbook), loading),
+    wordTargets(planned, setupOf(logbook, id, today)),
     ...(isLinked ? [`Superset with ${nextName}`] : []),
   ];
   const actions: MenuAction[] = [
@@ -50,8 +51,7 @@ export function PlannedRow({ logbook, planned, next, moves, onEdit, onSwap }: Pl
       label: 'Remove',
       icon: 'trash-outline',
       destructive: true,
-      onPress: () =>
-        commit(removePlannedExercise(planned, now().date), { undo: `${name} removed` }),
+      onPress: () => commit(removePlannedExercise(planned, today), { undo: `${name} removed` }),
     },
   ];
   return (

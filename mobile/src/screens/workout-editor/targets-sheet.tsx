@@ -1,19 +1,16 @@
+import { router } from 'expo-router';
 import { WEIGHT_LABELS } from '@tracker/domain/catalog/labels';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { defaultStep } from '@tracker/domain/loads/loadable';
-import { fromKg } from '@tracker/domain/loads/units';
-import { applyChanges } from '@tracker/domain/logbook/apply';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
-import { ownStepKgOf, rackOf, unitOf } from '@tracker/domain/logbook/settings';
-import { setCountOf, targetAt, topTargetOf } from '@tracker/domain/prescription/scheme';
-import { editPlannedExercise } from '@tracker/domain/program/edit/edit-exercises';
-import { setOwnStep } from '@tracker/domain/program/edit/exercise-settings';
-import { targetsForm } from '@tracker/domain/program/edit/forms';
+import { unitOf } from '@tracker/domain/logbook/settings';
+import { quickFields, quickForm } from '@tracker/domain/program/edit/target-forms';
 import type { PlannedExercise } from '@tracker/domain/schema/plan';
 import { FieldPair } from '@/components/forms/field-pair';
 import { FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
-import { useCommit } from '@/state/commit';
+import { Row } from '@/components/layout/row';
+import { AMOUNT_FIELDS, DECIMAL, NUMBER, ownStepField } from './fields';
+import { useSaveTargets } from './save-targets';
 
 interface TargetsSheetProps {
   logbook: Logbook;
@@ -21,79 +18,61 @@ interface TargetsSheetProps {
   onClose: () => void;
 }
 
-const textOf = (value: number | undefined) => value?.toString() ?? '';
-
+/** Straight sets in four fields. Anything more is a tap away. */
 export function TargetsSheet({ logbook, planned, onClose }: TargetsSheetProps) {
-  const commit = useCommit();
   const unit = unitOf(logbook);
   const exercise = exerciseOf(logbook, planned.exerciseId);
-  const ownStepKg = ownStepKgOf(logbook, exercise.id);
-  const [top, later] = [topTargetOf(planned), targetAt(planned, 1).load];
-  const form = useZodForm(targetsForm(unit), {
-    sets: textOf(setCountOf(planned)),
-    reps: textOf(top.reps),
-    weightKg: textOf(fromKg(planned.baseKg, unit)),
-    restSec: textOf(planned.restSec),
-    minReps: textOf(top.minReps),
-    backoffPercent: textOf(later?.of === 'topSet' ? later.percent : undefined),
-    stepKg: textOf(ownStepKg && fromKg(ownStepKg, unit)),
-  });
-  const save = form.handleSubmit(({ stepKg, ...targets }) => {
-    const edits = editPlannedExercise(logbook, planned, targets);
-    const step = setOwnStep(applyChanges(logbook, edits), exercise.id, stepKg);
-    if (commit([...edits, ...step])) onClose();
-  });
+  const { measure = 'reps' } = exercise;
+  const form = useZodForm(quickForm(unit, measure), quickFields(logbook, planned));
+  const { control } = form;
+  const saveTargets = useSaveTargets(logbook, planned);
+  const saveAnd = (next?: () => void) =>
+    form.handleSubmit((targets) => {
+      if (!saveTargets(targets)) return;
+      onClose();
+      next?.();
+    });
 
-  const field = { control: form.control, selectTextOnFocus: true, inputMode: 'numeric' } as const;
   return (
     <FormSheet
       title={exercise.name}
       submitLabel="Save"
       isDirty={form.formState.isDirty}
-      onSubmit={save}
+      onSubmit={saveAnd()}
       onClose={onClose}
     >
       <FieldPair>
-        <FormField {...field} name="sets" label="Sets" />
-        <FormField {...field} name="reps" label="Reps" />
+        <FormField {...NUMBER} control={control} name="sets" label="Sets" />
+        <FormField {...AMOUNT_FIELDS[measure]} control={control} name="amount" />
       </FieldPair>
       <FieldPair>
         <FormField
-          {...field}
-          name="weightKg"
+          {...DECIMAL}
+          control={control}
+          name="baseKg"
           label={WEIGHT_LABELS[exercise.loading]}
           suffix={unit}
-          inputMode="decimal"
           hint={planned.estimated ? 'Estimated' : undefined}
         />
-        <FormField {...field} name="restSec" label="Rest" suffix="s" />
+        <FormField {...NUMBER} control={control} name="restSec" label="Rest" suffix="s" />
       </FieldPair>
-
       <FieldPair>
         <FormField
-          {...field}
-          name="minReps"
-          placeholder="Optional"
-          label="Range from"
-          hint="Fewer reps are a miss"
-        />
-        <FormField
-          {...field}
-          name="backoffPercent"
+          {...NUMBER}
+          control={control}
+          name="backoff"
           placeholder="Optional"
           label="Back-off"
           suffix="%"
           hint="Of the first set"
         />
+        <FormField {...ownStepField(logbook, exercise)} control={control} name="stepKg" />
       </FieldPair>
-      <FormField
-        {...field}
-        name="stepKg"
-        placeholder="Optional"
-        label="Own step"
-        suffix={unit}
-        inputMode="decimal"
-        hint={`Usually ${defaultStep(exercise, rackOf(logbook))} ${unit}. With 0 it progresses by reps.`}
+      <Row
+        chevron
+        title="Set by set"
+        subtitle="Percentages, efforts, weeks and progression"
+        onPress={saveAnd(() => router.push(`/entry/${planned.id}`))}
       />
     </FormSheet>
   );

@@ -1,30 +1,39 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
-import { plannedExercisesOf, scheduleOn } from '@tracker/domain/logbook/plan';
+import {
+  activeProgramOf,
+  plannedExercisesOf,
+  scheduleOn,
+  workoutsOf,
+} from '@tracker/domain/logbook/plan';
 import {
   addPlannedExercise,
   MAX_EXERCISES,
   orderExercises,
+  removedExercisesOf,
+  restorePlannedExercise,
   swapPlannedExercise,
 } from '@tracker/domain/program/edit/edit-exercises';
 import { rankSwaps } from '@tracker/domain/program/edit/swaps';
+import { fitsQuickForm } from '@tracker/domain/program/edit/target-forms';
 import type { Workout } from '@tracker/domain/schema/plan';
 import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { countOf, listOf } from '@tracker/domain/wording/numbers';
-import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
 import { Button } from '@/components/controls/button';
+import { SortableRows, usePageRef } from '@/components/controls/sortable-rows';
 import { Empty } from '@/components/layout/empty';
 import { Screen } from '@/components/layout/screen';
-import { SortableRows, usePageRef } from '@/components/controls/sortable-rows';
 import { goBack } from '@/components/layout/top-bar';
-import { useToday } from '@/state/clock';
-import { useCommit } from '@/state/commit';
-import { newId } from '@/services/ids';
-import { useLogbook, useReadLogbook } from '@/state/logbook';
 import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
+import { DeletedItems } from '@/screens/program/deleted-items';
 import { WorkoutMenu } from '@/screens/program/workout-menu';
 import { useStartWorkout } from '@/screens/session/use-start-workout';
+import { newId } from '@/services/ids';
+import { useToday } from '@/state/clock';
+import { useCommit } from '@/state/commit';
+import { useLogbook, useReadLogbook } from '@/state/logbook';
 import { PlannedRow } from './planned-row';
 import { TargetsSheet } from './targets-sheet';
 
@@ -39,11 +48,12 @@ function Editor({ logbook, workout }: { logbook: Logbook; workout: Workout }) {
 
   const exercises = plannedExercisesOf(logbook, workout.id);
   const chosen = exercises.find(({ id }) => id === sheet?.plannedId);
+  const isInOrder = activeProgramOf(logbook).cadence === 'inOrder';
   const days = WEEKDAY_NAMES.filter((_, weekday) => week[weekday] === workout.id);
   return (
     <Screen
       title={workout.name}
-      fact={`${countOf(exercises.length, 'exercise')}, ${days.length ? `on ${listOf(days)}` : 'on no day yet'}`}
+      fact={`${countOf(exercises.length, 'exercise')}, ${isInOrder ? 'in its turn' : days.length ? `on ${listOf(days)}` : 'on no day yet'}`}
       trailing={
         exercises.length > 0 && (
           <Button compact kind="secondary" label="Start" onPress={() => start(workout.id)} />
@@ -71,7 +81,11 @@ function Editor({ logbook, workout }: { logbook: Logbook; workout: Workout }) {
               planned={planned}
               next={exercises[place + 1]}
               moves={moves}
-              onEdit={() => setSheet({ kind: 'targets', plannedId: planned.id })}
+              onEdit={() =>
+                fitsQuickForm(planned)
+                  ? setSheet({ kind: 'targets', plannedId: planned.id })
+                  : router.push(`/entry/${planned.id}`)
+              }
               onSwap={() => setSheet({ kind: 'swap', plannedId: planned.id })}
             />
           )}
@@ -79,6 +93,14 @@ function Editor({ logbook, workout }: { logbook: Logbook; workout: Workout }) {
       ) : (
         <Empty title="No exercises" message="Add the first, with the heaviest lift leading." />
       )}
+      <DeletedItems
+        items={removedExercisesOf(logbook, workout.id).map((planned) => ({
+          ...planned,
+          name: exerciseOf(logbook, planned.exerciseId).name,
+          restore: () => commit(restorePlannedExercise(logbook, planned)),
+        }))}
+        isFull={exercises.length >= MAX_EXERCISES}
+      />
       <ExercisePicker
         visible={sheet?.kind === 'add'}
         title="Add exercise"
@@ -107,11 +129,14 @@ function Editor({ logbook, workout }: { logbook: Logbook; workout: Workout }) {
 export function WorkoutEditorScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const logbook = useLogbook();
-  const workout = logbook.tables.workout.get(id);
+  const workout = workoutsOf(logbook).find((each) => each.id === id);
   if (workout) return <Editor logbook={logbook} workout={workout} />;
   return (
     <Screen title="Workout" back="Program">
-      <Empty title="This workout was deleted" message="Its sessions are still in History." />
+      <Empty
+        title="This workout is not in the program"
+        message="Its sessions are still in History."
+      />
     </Screen>
   );
 }

@@ -1,0 +1,1 @@
+export { CycleScreen as default } from '@/screens/program/cycle-screen';

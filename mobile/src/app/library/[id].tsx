@@ -1,0 +1,1 @@
+export { StartProgramScreen as default } from '@/screens/library/start-program-screen';

@@ -1,0 +1,1 @@
+export { SavedProgramsScreen as default } from '@/screens/program/saved-programs-screen';
