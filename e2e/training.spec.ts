@@ -237,6 +237,28 @@ test('a forgotten session ends at its last set, and its note returns', async ({ 
   await expect(page.getByText('Rack on 7')).toBeVisible();
 });
 
+test('Full loads outlasts a restart, and a session taken up two days on is that day’s', async ({
+  page,
+  world,
+}) => {
+  await world.begin(athlete(bench), session('2026-11-30', [{ of: bench, reps: [5, 5, 4] }]));
+  await button(page, 'Full loads').click();
+  await page.reload();
+  await startWorkout(page);
+  await expect(setRow(page, 3)).toContainText('100 kg × 5');
+
+  await world.setTime('2027-01-06T18:00:00Z');
+  await page.reload();
+  await button(page, 'Keep training').click();
+  await expect(page.getByText('0:00', { exact: true })).toBeVisible();
+  await validateSet(page);
+  await finishWorkout(page);
+  const newest = async () => (await world.logbook()).history.sessions.at(-1).session;
+  await expect.poll(newest).toMatchObject({ date: '2027-01-06' });
+  const { startedAt, endedAt } = await newest();
+  expect(endedAt - startedAt).toBeLessThan(5 * 60_000);
+});
+
 test('Discard costs no free session, and Abandon keeps a partial one', async ({ page, world }) => {
   await world.begin(athlete(bench).filter(({ type }) => type !== 'entitlement'));
   await startWorkout(page);

@@ -4,8 +4,10 @@ import { acceptOffer, declineOffer } from '../src/coach/offers/decide';
 import { liftPage } from '../src/coach/offers/lift-page';
 import { dayTargets, type DayOptions } from '../src/coach/targets/day-targets';
 import { wordingContextOf, type WordingContext } from '../src/coach/wording/phrases';
+import { lastOf } from '../src/collections';
 import { applyChanges } from '../src/logbook/apply';
 import { EMPTY_LOGBOOK } from '../src/logbook/logbook';
+import { measureOf } from '../src/prescription/amount';
 import type { Offer } from '../src/schema/decision';
 import type { PlannedExercise } from '../src/schema/plan';
 import { isTombstone, recordSchemas, type Change } from '../src/schema/records';
@@ -22,6 +24,8 @@ export interface Effort {
   reps?: number[];
   kg?: number | number[];
   repsLeft?: number;
+  /** Seconds or metres, for each set. */
+  amounts?: number[];
 }
 
 export function present<Value>(value: Value | undefined): Value {
@@ -139,7 +143,7 @@ function effortAt(efforts: number[] | Effort | Effort[], place: number): Effort 
     : ((efforts as Effort[])[place] ?? {});
 }
 
-function lifted(rows: readonly SetLog[], { reps, kg, repsLeft }: Effort): SetLog[] {
+function lifted(rows: readonly SetLog[], { reps, amounts, kg, repsLeft }: Effort): SetLog[] {
   const done = reps ?? rows.map((row) => row.targetReps ?? 0);
   return done.map((count, index) => {
     const first = present(rows[0]);
@@ -147,6 +151,7 @@ function lifted(rows: readonly SetLog[], { reps, kg, repsLeft }: Effort): SetLog
     return {
       ...row,
       reps: count,
+      ...(amounts && { [measureOf(row)]: amounts[index] ?? lastOf(amounts) }),
       weightKg: (Array.isArray(kg) ? kg[index] : kg) ?? row.weightKg,
       validated: true,
       ...(index === done.length - 1 && repsLeft !== undefined && { repsLeft }),

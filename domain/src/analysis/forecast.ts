@@ -10,6 +10,7 @@ import { topSetsBefore, type TopSets } from './forecast/top-sets';
 import { FITTED_MODEL, oddsByVote } from './forecast/votes';
 import type { LiftLog } from './lift-log';
 
+export { inHandAfter };
 export type { Forecast };
 
 export interface ForecastQuery {

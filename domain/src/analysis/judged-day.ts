@@ -1,9 +1,18 @@
 import { sum } from '../arithmetic';
 import { lastOf, maxBy } from '../collections';
 import { isHarderLoad } from '../loads/lift-load';
+import { isCountedInReps } from '../logbook/sets';
+import { amountOf } from '../prescription/amount';
 import { repsAt } from '../prescription/difficulty';
 import { judgeSet } from '../prescription/judge';
-import { leastRepsOf, shareOfBase, targetAt, topRepsOf } from '../prescription/scheme';
+import {
+  countsReps,
+  leastRepsOf,
+  shareOfBase,
+  targetAt,
+  topRepsOf,
+  topTargetOf,
+} from '../prescription/scheme';
 import type { LiftSetup } from '../prescription/setup';
 import type { Loading } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
@@ -38,6 +47,7 @@ export const wasLightened = (set: SetLog, { loadKg, topSets }: JudgedDay, loadin
   topSets.includes(set) && isHarderLoad(loadKg, set.weightKg, loading);
 
 function repsOfSet(set: SetLog, day: JudgedDay, setup: LiftSetup) {
+  if (!isCountedInReps(set)) return amountOf(set);
   const isLightened = wasLightened(set, day, setup.loading);
   return isLightened ? Math.round(repsAt(set, day.loadKg, setup)) : set.reps;
 }
@@ -50,7 +60,7 @@ export const repsAtLoad = (day: JudgedDay, setup: LiftSetup) =>
 export const totalReps = (
   day: JudgedDay,
   setup: LiftSetup,
-  most = (target: SetTarget) => target.reps,
+  most = (target: SetTarget) => amountOf(target),
 ) =>
   sum(
     day.sets.map((set) =>
@@ -67,9 +77,11 @@ export function repsLeftIn({ sets }: JudgedDay) {
 /** The set's limit was out of sight, so the reps left are only a floor. */
 export const wasEasy = (day: JudgedDay) => repsLeftIn(day) === OPEN_ENDED.meant;
 
-/** How far the top set ended under the least that was asked. */
+/** How far the top set ended under the least that was asked. A short hold counts as one rep. */
 export const openingShortfall = ({ topSets, target }: JudgedDay) =>
-  leastRepsOf(target) - (topSets[0]?.reps ?? 0);
+  countsReps(target)
+    ? leastRepsOf(target) - (topSets[0]?.reps ?? 0)
+    : Number(topSets.slice(0, 1).some((set) => judgeSet(set, topTargetOf(target)) === 'miss'));
 
 /** The top set's reps, had it gone like the set that did worst against its own target. */
 export const weakestReps = ({ sets, target }: JudgedDay) =>

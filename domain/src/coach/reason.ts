@@ -1,3 +1,4 @@
+import type { Attempt } from '../analysis/bests';
 import type { Finding } from '../analysis/diagnosis';
 import { REDUCED_DAYS } from '../analysis/lift-day';
 import type { LocalDate } from '../calendar';
@@ -11,6 +12,8 @@ export type ReducedDay = (typeof REDUCED_DAYS)[number];
 type Result =
   | { kind: 'allReps'; total: number; repsLeft?: number }
   | { kind: 'someReps'; total: number; of: number; gain?: number }
+  | { kind: 'allHeld'; target: Prescription }
+  | { kind: 'shortHold'; place: number; set: Attempt; target: SetTarget }
   | { kind: 'goalsMet'; target: Prescription }
   | { kind: 'inRange'; toGo: number; target: Prescription }
   | { kind: 'shortSet'; set: number; reps: number; of: number }

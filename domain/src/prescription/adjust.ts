@@ -2,7 +2,7 @@ import { isHarderLoad, type Lifted } from '../loads/lift-load';
 import { isSameWeight } from '../loads/units';
 import type { Loading } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
-import { amountOf, withAmount, withAmountSteps } from './amount';
+import { amountOf, withAmount, withAmountShare, withAmountSteps } from './amount';
 import {
   directionOf,
   easierOf,
@@ -44,9 +44,7 @@ export const baseDirection = (from: Prescription, to: Prescription, loading: Loa
   directionOf({ weightKg: from.baseKg, reps: 0 }, { weightKg: to.baseKg, reps: 0 }, loading);
 
 const shortened = (prescription: Prescription, percent: number) =>
-  mapTargets(prescription, (target) =>
-    withAmount(target, Math.round(amountOf(target) * (1 - percent / 100))),
-  );
+  mapTargets(prescription, (target) => withAmountShare(target, 1 - percent / 100));
 
 /** With no load to take off, reps come off instead. */
 export function eased(prescription: Prescription, percent: number, setup: LiftSetup): Prescription {

@@ -1,6 +1,7 @@
 import { clamp, sum } from '../arithmetic';
 import { lastOf, maxBy, memoize } from '../collections';
 import { estimatedOneRepMax } from '../loads/one-rep-max';
+import { isCountedInReps } from '../logbook/sets';
 import { MAX_REPS, MAX_REST_SEC, MAX_SETS } from '../schema/fields';
 import {
   MOST_RPE,
@@ -89,6 +90,9 @@ export const topIndexOf = (prescription: WithScheme) =>
 
 export const topRepsOf = (prescription: WithScheme) => topTargetOf(prescription).reps;
 export const leastRepsOf = (prescription: WithScheme) => floorOf(topTargetOf(prescription));
+
+/** Not a hold or a carry, which the rules about reps leave alone. */
+export const countsReps = (prescription: WithScheme) => isCountedInReps(topTargetOf(prescription));
 
 export const totalRepsOf = ({ scheme }: WithScheme) =>
   sum(scheme.map(({ count, reps }) => count * reps));

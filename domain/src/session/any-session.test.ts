@@ -14,7 +14,7 @@ import { correctionsIn, editsIn, typedSet } from './drafts';
 import { finishSession } from './ending';
 import { addExercise, restoreExercise, setHurt, skipExercise } from './exercises';
 import { setLightDay } from './light-day';
-import { acceptSetOffer, offerAfterSet } from './offers';
+import { acceptSetOffer, offerAfterSet } from './offers/offers';
 import { nextExercise } from './order';
 import { storeSet } from './revise';
 import { hasTarget, isPending, pendingRowsOf, prefilledRows, rowsOf } from './rows';

@@ -1,11 +1,11 @@
 import type { Logbook, LoggedSession } from '../logbook/logbook';
+import { isCountedInReps } from '../logbook/sets';
 import { displayOf } from '../logbook/settings';
 import { amountOf } from '../prescription/amount';
 import type { EffortScale } from '../schema/athlete';
 import { MOST_RPE } from '../schema/prescription';
 import type { Change } from '../schema/records';
-import { isCountedInReps } from '../logbook/sets';
-import { isCalibrating } from './offers';
+import { isCalibrating } from './offers/guessed-weight';
 import { latestSetOf, pendingRowsOf, performanceOf, targetOfRow } from './rows';
 
 // Effort is stored once, as reps left. RPE is the same figure counted down from ten.

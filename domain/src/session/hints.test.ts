@@ -8,7 +8,7 @@ import { EMPTY_LOGBOOK } from '../logbook/logbook';
 import { STANDARD_RACKS } from '../schema/defaults';
 import { finishSession } from './ending';
 import { lastTimeOf, likelyReps, recordRowIds } from './hints';
-import { wordAgainstLastTime } from './row-wording';
+import { wordAgainstLastTime, wordOpenSet, wordRow } from './row-wording';
 import { replacementFor } from './swap';
 import { wordPlates, wordReplacement, wordToday } from './wording';
 
@@ -128,5 +128,47 @@ describe('wording', () => {
     expect(words(training([push], { lightDay: true }))).toBe('Light day, planned 100 kg');
     const range = workout('Push', [edited(bench, { minReps: 3, estimated: true })]);
     expect(words(training([range]))).toBe('3 to 5 reps, estimated weight');
+  });
+});
+
+describe('a row', () => {
+  const share = (percent, reps, more = {}) => ({
+    count: 1,
+    reps,
+    load: { of: 'base', percent },
+    ...more,
+  });
+  const scheme = [
+    share(75, 5),
+    share(85, 5, { open: true }),
+    share(50, 12, { minReps: 8, rpe: 7 }),
+  ];
+  const past = ['2026-12-14', '2026-12-21', '2026-12-28'].map((date) =>
+    session(date, [{ of: 'back-squat', kg: 85, reps: [8] }]),
+  );
+  const legs = (name) =>
+    training([workout('Legs', [planned('back-squat', { scheme })]), tier(name), ...past]);
+
+  it('shows its own target', () => {
+    const gym = legs('free');
+    const words = gym
+      .rows()
+      .map((row) => wordRow(gym.logbook, gym.exercise(), row, { loading: 'external' }));
+    expect(words).toEqual([
+      { values: '75 kg × 5', caption: '75%' },
+      { values: '85 kg × 5+', caption: '85%' },
+      { values: '50 kg × 12', caption: 'of 8–12, at RPE 7' },
+    ]);
+  });
+
+  it('says what an open set needs, and how many reps are likely past its minimum', () => {
+    const [gym, free] = [legs('pro'), legs('free')];
+    gym.lift();
+    const needs = (own) => wordOpenSet(own.logbook, own.exercise(), own.rows()[1]);
+    expect([gym, free].map(needs)).toEqual([
+      'Reps: 5 for the next step, 9 for a record',
+      'Reps: 9 for a record',
+    ]);
+    expect(likelyReps(gym.logbook, gym.exercise(), gym.rows()[1]).reps).toBe(8);
   });
 });

@@ -1,4 +1,4 @@
-import { forecastOf } from '../analysis/forecast';
+import { forecastNextSet } from '../analysis/forecast';
 import { isSetAside, plannedIdOf, wasAdjusted } from '../analysis/lift-day';
 import { lastDayOf, lastDays, readLift } from '../analysis/lift-log';
 import { wouldBeRecord } from '../analysis/records';
@@ -8,6 +8,7 @@ import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { allSets, isCountedInReps, liftedSets } from '../logbook/sets';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
+import { goalOf, targetOfRow } from './rows';
 
 const DAYS_READ = 12;
 
@@ -35,21 +36,27 @@ export function recordRowIds(logbook: Logbook, logged: LoggedSession, rows: read
   return ids;
 }
 
-/** The forecast for a row, on a paid tier. It speaks only of an exercise's first set. */
+/**
+ * The live forecast for an open row, on a paid tier. After the first set it speaks only of an open
+ * set, or where it has something to add to the reps that the row holds.
+ */
 export function likelyReps(logbook: Logbook, performance: Performance, row: SetLog) {
   const { date, startedAt } = performance.session;
-  if (
-    !isCountedInReps(row) ||
-    liftedSets(performance).length > 0 ||
-    !mayUse(logbook, 'progression', startedAt)
-  )
-    return undefined;
+  if (row.validated || row.kind === 'drop' || !isCountedInReps(row)) return undefined;
+  if (!mayUse(logbook, 'progression', startedAt)) return undefined;
   const log = readLift(logbook, row.exerciseId, date);
-  const last = lastDayOf(log);
+  const today = liftedSets(performance);
+  const [lastDay, lastSet] = [lastDayOf(log), lastOf(today)];
   // It reads no session of a return, and would still speak of the time before the break.
-  if (last && wasAdjusted(last, 'return')) return undefined;
-  return forecastOf(log, {
+  if (!lastSet && lastDay && wasAdjusted(lastDay, 'return')) return undefined;
+  const isOpen = targetOfRow(performance, row)?.open;
+  const aim = Math.max(row.targetReps ?? row.reps, row.goalReps ?? 0);
+  const forecast = forecastNextSet(log, {
+    today,
     weightKg: row.weightKg,
-    targetReps: Math.max(row.targetReps ?? row.reps, row.goalReps ?? 0),
+    targetReps: isOpen ? undefined : aim,
+    restSec: lastSet?.restSec,
   });
+  const isNews = !lastSet || isOpen || (forecast && forecast.reps < (goalOf(row) ?? 0));
+  return isNews ? forecast : undefined;
 }

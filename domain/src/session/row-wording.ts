@@ -1,4 +1,5 @@
 import type { Attempt } from '../analysis/bests';
+import { openSetAims } from '../coach/rules/open-set';
 import { compact } from '../collections';
 import { isSameWeight } from '../loads/units';
 import type { Logbook, Performance } from '../logbook/logbook';
@@ -11,11 +12,12 @@ import type { Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
 import type { SetLog } from '../schema/session';
+import { mayUse } from '../tiers';
 import { formatAmount, formatDone, formatSet } from '../wording/loads';
 import { formatNumber } from '../wording/numbers';
 import { formatTarget } from '../wording/schemes';
 import { effortScaleOf, wordEffort } from './effort';
-import { targetOfRow } from './rows';
+import { isPending, targetOfRow } from './rows';
 
 /** A rep range that every set has, which the heading then names once. */
 export function sharedRangeOf(asked: Prescription) {
@@ -72,4 +74,23 @@ export function wordRow(
       ((target && wordShare(performance, target)) ??
         (last && wordAgainstLastTime(row, last, unit))),
   };
+}
+
+const STEP_COUNTS = ['the next step', 'two', 'three', 'four', 'five'];
+
+/** What an open set needs: `5 for the next step, 9 for a record`. Steps are for a paid tier. */
+export function wordOpenSet(logbook: Logbook, performance: Performance, row: SetLog) {
+  const isOpen = targetOfRow(performance, row)?.open && isPending(row) && isCountedInReps(row);
+  const aims = isOpen ? openSetAims(logbook, performance, row) : undefined;
+  if (!aims) return undefined;
+  const { session, entry } = performance;
+  const moves = !entry.hurt && mayUse(logbook, 'progression', session.startedAt);
+  const steps = (moves ? aims.forSteps : [])
+    .slice(0, STEP_COUNTS.length)
+    .map((reps, place) => `${reps} for ${STEP_COUNTS[place]}`);
+  const needs = compact([
+    ...steps,
+    aims.forRecord !== undefined && `${aims.forRecord} for a record`,
+  ]);
+  return needs.length ? `Reps: ${needs.join(', ')}` : 'As many reps as possible';
 }

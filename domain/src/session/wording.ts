@@ -21,7 +21,7 @@ import { formatScheme } from '../wording/schemes';
 import type { Doubt } from './doubts';
 import { effortScaleOf, wordEffort } from './effort';
 import { lastActivityOf } from './ending';
-import { repsShortOf, type SetOffer } from './offers';
+import { repsShortOf, type SetOffer } from './offers/set-offer';
 import { nextExercise } from './order';
 import { sharedRangeOf } from './row-wording';
 import { goalOf, isPending, pendingRowsOf, prefilledRows } from './rows';
@@ -104,7 +104,11 @@ function wordResult(set: SetLog) {
 
 /** An offer's one line of the athlete's own numbers, and its two answers. */
 export function wordSetOffer(offer: SetOffer, unit: Unit, loading: Loading) {
-  const reason = wordResult(offer.set);
+  const { set } = offer;
+  const isRated = offer.kind === 'effort' && set.repsLeft !== undefined;
+  const reason = isRated
+    ? `${countOf(set.reps, 'rep')} at ${wordEffort(set.repsLeft ?? 0, 'rpe')}`
+    : wordResult(set);
   if (offer.kind === 'moreRest')
     return { reason, accept: `Rest ${offer.seconds} s more`, decline: 'Keep rest' };
   if (offer.kind === 'end') {

@@ -38,3 +38,13 @@ test('dates and durations', () => {
   expect([54, 60, 80].map(formatMinutes)).toEqual(['54 min', '1 h', '1 h 20 min']);
   expect([72, 3849].map(formatClock)).toEqual(['1:12', '1:04:09']);
 });
+
+test.each([
+  [[{ seconds: 45 }, { seconds: 40 }], 0, '45, 40 s'],
+  [[{ seconds: 150 }, { seconds: 90 }, { seconds: 1200 }], 0, '2:30, 90 s, 20 min'],
+  [[{ meters: 30 }, { meters: 27.5 }], 24, '24 kg × 30, 27.5 m'],
+  [[{ meters: 5000, seconds: 1530 }], 0, '5,000 m in 25:30'],
+])('words the holds and carries %j', (amounts, weightKg, words) => {
+  const sets = amounts.map((amount) => ({ reps: 1, weightKg, ...amount }));
+  expect(formatSets(sets, 'kg', 'external')).toBe(words);
+});

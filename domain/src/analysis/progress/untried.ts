@@ -2,6 +2,7 @@ import { mean, sum } from '../../arithmetic';
 import { lastOf, trailing } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
+import { isCountedInReps } from '../../logbook/sets';
 import { amountOf } from '../../prescription/amount';
 import type { Loading } from '../../schema/exercise';
 import { MOST_RPE } from '../../schema/prescription';
@@ -35,7 +36,7 @@ export const totalAtTop = (day: LiftDay) => sum(setsAtTop(day).map((set) => amou
 
 export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untried | undefined {
   const last = lastOf(attempts);
-  if (!last || last.work.some(fellShort)) return undefined;
+  if (!last || !isCountedInReps(last.top) || last.work.some(fellShort)) return undefined;
   const { weightKg } = last.top;
   const wasTried = attempts.some(
     ({ day, top }) => last.day - day <= TRIED_DAYS && isHarderLoad(top.weightKg, weightKg, loading),

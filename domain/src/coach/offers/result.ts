@@ -11,9 +11,11 @@ import { sum } from '../../arithmetic';
 import { lastOf, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
+import { amountOf } from '../../prescription/amount';
 import { isSameWork } from '../../prescription/compare';
 import { easiestWeightOf } from '../../prescription/judge';
 import {
+  countsReps,
   floorOf,
   leastRepsOf,
   setCountOf,
@@ -36,6 +38,7 @@ export function stallReason({ misses, last }: Stall, setup: LiftSetup): Reason {
   const shown = misses.slice(-TOTALS_SHOWN);
   // In a range, a total would be out of its bottom here and out of its top everywhere else.
   const areComparable =
+    countsReps(last.target) &&
     leastRepsOf(last.target) === topRepsOf(last.target) &&
     shown.every((miss) => !wentLighter(miss, setup) && isSameWork(miss.target, last.target));
   return {
@@ -90,6 +93,20 @@ function shortfallOf(lift: PlannedLift, day: JudgedDay): Reason {
   return { kind: 'someReps', total, of, gain: gainSinceLastTime(lift, day) };
 }
 
+/** Of a hold or a carry: the set that fell furthest short, if any did. */
+function resultOfHolds(day: JudgedDay): Reason {
+  const { sets, target } = day;
+  const lackOf = (set: SetLog) => amountOf(targetAt(target, set.index)) - amountOf(set);
+  const set = isMiss(day) ? maxBy(sets, lackOf) : undefined;
+  if (!set) return { kind: 'allHeld', target };
+  return {
+    kind: 'shortHold',
+    place: sets.indexOf(set) + 1,
+    set,
+    target: targetAt(target, set.index),
+  };
+}
+
 /** What happened in the lift's latest day, as far as it bears on the next. */
 export function resultOf(lift: PlannedLift, day: JudgedDay): Reason {
   const { setup } = lift;
@@ -104,6 +121,7 @@ export function resultOf(lift: PlannedLift, day: JudgedDay): Reason {
   if (isMiss(day) && wentLighter(day, setup)) return { kind: 'wentLighter', missedKg: day.loadKg };
   if (droppedUnderPlan(day, setup))
     return { kind: 'mixedWeights', lightestKg: easiestWeightOf(sets, setup.loading) };
+  if (!countsReps(target)) return resultOfHolds(day);
   if (verdict === 'miss' || verdict === 'inRange') return shortfallOf(lift, day);
   const open = openSetOf(day);
   if (open) return { kind: 'openSet', set: open.set };

@@ -10,7 +10,7 @@ import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { directionBetween, easedByAtLeastAStep, stepDown } from '../../prescription/adjust';
 import { percentHarder } from '../../prescription/difficulty';
-import { leastRepsOf, topRepsOf, withReps } from '../../prescription/scheme';
+import { countsReps, leastRepsOf, topRepsOf, withReps } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
 import { topWeightOf } from '../../prescription/weights';
 import { MAX_REPS } from '../../schema/fields';
@@ -49,7 +49,8 @@ function recentStep(lift: PlannedLift) {
 function withinReach({ days, setup }: PlannedLift, stalled: Prescription): Prescription {
   const stepped = easedByAtLeastAStep(stalled, STEP_BACK_PERCENT, setup);
   const made = lastOf(days.filter((each) => wasMade(each) && isTypical(each)));
-  if (!made || leastRepsOf(made.target) > leastRepsOf(stalled)) return stepped;
+  if (!made || !countsReps(stalled) || leastRepsOf(made.target) > leastRepsOf(stalled))
+    return stepped;
   const easier = withReps({ ...stalled, baseKg: made.baseKg }, topRepsOf(made.target));
   return directionBetween(stalled, asLifted(made), setup.loading) === 'down' ? easier : stepped;
 }

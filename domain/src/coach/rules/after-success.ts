@@ -10,6 +10,7 @@ import { within } from '../../logbook/sessions';
 import { liftedSets } from '../../logbook/sets';
 import { percentHarder, repsAt } from '../../prescription/difficulty';
 import {
+  countsReps,
   leastRepsOf,
   liftsItsBase,
   mapTargets,
@@ -111,7 +112,7 @@ export function harderVariation(lift: PlannedLift, day: JudgedDay): Proposal | u
 
 export function twoSteps({ lift: { setup }, day, current, step }: Success): Proposal | undefined {
   const spare = repsInHand(day) - topRepsOf(current);
-  if (spare < PLENTY_TO_SPARE) return undefined;
+  if (spare < PLENTY_TO_SPARE || !countsReps(current)) return undefined;
   const reason = { kind: 'repsToSpare', reps: PLENTY_TO_SPARE } as const;
   if (topRepsOf(step) > topRepsOf(current)) {
     const plan = withReps(current, topRepsOf(current) + spare - 1);
@@ -143,6 +144,7 @@ const hasTriedTheStep = ({ lift, day, step }: Success) =>
 
 export function buildReps(success: Success): Proposal | undefined {
   const { lift, day, current, step } = success;
+  if (!countsReps(current)) return undefined;
   const percent = percentHarder(current.baseKg, step.baseKg, lift.setup);
   const aimReps = Math.min(
     repsWorthTheStep(success),

@@ -1,7 +1,7 @@
 import { forecastOf } from '../../analysis/forecast';
 import { chanceOfEverySet, EVERY_SET_MODEL } from '../../analysis/odds';
 import { addDays } from '../../calendar';
-import { leastRepsOf, topRepsOf, topTargetOf } from '../../prescription/scheme';
+import { countsReps, leastRepsOf, topRepsOf, topTargetOf } from '../../prescription/scheme';
 import { topWeightOf } from '../../prescription/weights';
 import type { Prescription } from '../../schema/prescription';
 import type { PlannedLift } from '../planned-lift';
@@ -25,6 +25,7 @@ export function outlookOf(
   next: Prescription,
   model = EVERY_SET_MODEL,
 ): Outlook | undefined {
+  if (!countsReps(next)) return undefined;
   const forecast = forecastOf(lift, {
     date: addDays(lift.date, TYPICAL_DAYS_TO_NEXT),
     weightKg: topWeightOf(next, lift.setup),

@@ -8,6 +8,7 @@ import { baseDirection } from '../../prescription/adjust';
 import { amountOf } from '../../prescription/amount';
 import { directionOf, percentHarder, repsAt, type Direction } from '../../prescription/difficulty';
 import {
+  countsReps,
   leastRepsOf,
   setCountOf,
   targetAt,
@@ -73,6 +74,7 @@ function firstGoalOf(lift: PlannedLift, { prescription, setup }: PlannedDay) {
 
 function goalsOf(lift: PlannedLift, day: PlannedDay, last: JudgedDay | undefined): Goals {
   const { prescription, adjustments, setup } = day;
+  if (!countsReps(prescription)) return plainGoals(prescription);
   const isTest = adjustments.includes('calibration');
   if (!last) return plainGoals(prescription, isTest ? MAX_REPS : firstGoalOf(lift, day));
   const isLightened = kindAsPlanned(day) === 'reduced';
@@ -128,7 +130,10 @@ export function targetsForLift(lift: PlannedLift, day: PlannedDay, coaching: boo
     if (slip) return { kind: 'slip', set: slip };
     if (goals?.gain) return goals.gain;
     if (change === 'up' && last?.verdict === 'success' && !hasOwnRule(planned))
-      return { kind: 'earned', total: sum(last.sets.map(({ reps }) => reps)) };
+      return {
+        kind: 'earned',
+        total: countsReps(prescription) ? sum(last.sets.map(({ reps }) => reps)) : 1,
+      };
     return lastTimeOf(lift, last);
   };
   return {

@@ -1,6 +1,6 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { isSameWeight } from '../../loads/units';
-import { setCountOf, targetAt, topRepsOf } from '../../prescription/scheme';
+import { countsReps, setCountOf, targetAt, topRepsOf } from '../../prescription/scheme';
 import { shownBaseOf } from '../../prescription/weights';
 import { isIntervention, type LiftOffer, type Offer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
@@ -129,7 +129,7 @@ export function offerTitle(offer: Offer, exerciseName: string): string {
       return `Move ${name} up`;
     case 'moreReps':
     case 'stay':
-      return `Add a rep to ${name}`;
+      return countsReps(offer.next) ? `Add a rep to ${name}` : `Go longer on ${name}`;
     case 'buildReps':
       return `Build reps on ${name}`;
     case 'harder':

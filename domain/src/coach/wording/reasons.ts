@@ -4,7 +4,7 @@ import { directionOf } from '../../prescription/difficulty';
 import { isStraight, leastRepsOf, mapTargets, setCountOf } from '../../prescription/scheme';
 import type { Prescription } from '../../schema/prescription';
 import { formatClock, formatShortDate } from '../../wording/dates';
-import { formatSet, formatSets } from '../../wording/loads';
+import { formatDone, formatSet, formatSets } from '../../wording/loads';
 import { countOf, listOf } from '../../wording/numbers';
 import { formatScheme, formatTarget } from '../../wording/schemes';
 import type { Reason, ReducedDay } from '../reason';
@@ -88,6 +88,10 @@ export function wordReason(reason: Reason, context: WordingContext): string {
       return allReps(reason);
     case 'someReps':
       return someReps(reason);
+    case 'allHeld':
+      return fitting(`All of ${formatScheme(reason.target)}`, 'Every set made');
+    case 'shortHold':
+      return `Set ${reason.place} was ${formatDone(reason.set)} of ${formatTarget(reason.target)}`;
     case 'goalsMet':
       return `Goals met, working up to ${atTheTop(reason.target)}`;
     case 'inRange':

@@ -16,16 +16,25 @@ const MOST_TEXT_SCALE = 1.3;
 interface Clock {
   logged: LoggedSession;
   isIdle: boolean;
+  /** Where the session stands in its program. */
+  week: string | undefined;
 }
 
 /** The clock of a forgotten session stands at its last set, and goes on from there with the next. */
-function Elapsed({ logged, isIdle }: Clock) {
+function Elapsed({ logged, isIdle, week }: Clock) {
   const { startedAt } = logged.session;
   const trainedSec = Math.floor((lastActivityOf(logged) - startedAt) / 1000);
   return (
-    <Text variant="aside" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-      {formatClock(useSecondsSince(startedAt, isIdle ? trainedSec : Infinity))}
-    </Text>
+    <View style={styles.middle}>
+      <Text variant="aside" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+        {formatClock(useSecondsSince(startedAt, isIdle ? trainedSec : Infinity))}
+      </Text>
+      {week && (
+        <Text variant="axis" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
+          {week}
+        </Text>
+      )}
+    </View>
   );
 }
 
@@ -79,6 +88,7 @@ export function SessionHeader({ onHeight, children, ...bar }: SessionHeaderProps
 const styles = StyleSheet.create({
   header: { position: 'absolute', top: 0, left: 0, right: 0, zIndex: 1 },
   bar: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: size.margin },
+  middle: { alignItems: 'center' },
   side: { flex: 1, flexDirection: 'row' },
   end: { justifyContent: 'flex-end' },
 });

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
+import { wordRound } from '@tracker/domain/program/schedule/wording';
 import { hasLiftedSet, isIdle } from '@tracker/domain/session/ending';
 import { Button } from '@/components/controls/button';
 import { Empty } from '@/components/layout/empty';
@@ -72,6 +73,7 @@ function LiveSession({ logged, hasEnded, onEnd }: LiveSessionProps) {
       <SessionHeader
         logged={logged}
         isIdle={isForgotten}
+        week={wordRound(logbook, logged.session.round)}
         onAbandon={askToAbandon}
         onFinish={finish}
         onHeight={setHeaderHeight}

@@ -1,11 +1,12 @@
-import { measureOf } from '@tracker/domain/prescription/amount';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { rackOf } from '@tracker/domain/logbook/settings';
+import { measureOf } from '@tracker/domain/prescription/amount';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { effortScaleOf, wordEffort } from '@tracker/domain/session/effort';
 import { nextExercise } from '@tracker/domain/session/order';
+import { wordOpenSet } from '@tracker/domain/session/row-wording';
 import { wordPlates } from '@tracker/domain/session/wording';
 import { formatClock } from '@tracker/domain/wording/dates';
 import { Button } from '@/components/controls/button';
@@ -44,6 +45,7 @@ function SetControls({
   const hold = useHold(screenState.sessionId);
   const onClose = () => setSheet(undefined);
   const isToTime = measureOf(row) === 'seconds' && !row.validated && !screenState.hold;
+  const aims = wordOpenSet(logbook, view.performance, row);
   const effort =
     row.repsLeft === undefined ? 'Effort' : wordEffort(row.repsLeft, effortScaleOf(logbook));
   return (
@@ -55,6 +57,11 @@ function SetControls({
           label="Start countdown"
           onPress={() => hold.start(row, exercise.name)}
         />
+      )}
+      {aims && (
+        <Text variant="aside" tone="settled">
+          {aims}
+        </Text>
       )}
       <SetFields view={view} row={row} wasRefused={logging.refusedId === row.id} />
       <Inline style={styles.facts}>

@@ -1,13 +1,15 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { display, planned, session, tier, workout } from '../../test/builders';
-import { training } from '../../test/training';
-import { exerciseOf } from '../catalog/lookup';
-import { gridOf } from '../logbook/settings';
-import { setToRate } from './effort';
+import { display, planned, session, tier, workout } from '../../../test/builders';
+import { training } from '../../../test/training';
+import { exerciseOf } from '../../catalog/lookup';
+import { gridOf } from '../../logbook/settings';
+import { setToRate } from '../effort';
+import { setHurt } from '../exercises';
+import { setLightDay } from '../light-day';
+import { pendingRowsOf } from '../rows';
+import { wordSetOffer } from '../wording';
 import { acceptSetOffer, offerAfterSet } from './offers';
-import { pendingRowsOf } from './rows';
-import { wordSetOffer } from './wording';
 
 function trainingOf(id, fields = {}, ...records) {
   const gym = training([workout('Day', [planned(id, fields)]), tier('pro'), ...records]);
@@ -220,5 +222,86 @@ describe('an estimated start weight', () => {
     expect(setToRate(known.logged)).toBeUndefined();
     const last = known.lift();
     expect(setToRate(known.logged)).toEqual(last);
+  });
+});
+
+const share = (percent, reps, more = {}) => ({
+  count: 1,
+  reps,
+  load: { of: 'base', percent },
+  ...more,
+});
+
+describe('in a scheme of percentages', () => {
+  const scheme = [share(75, 5), share(85, 5, { open: true }), share(50, 10, { count: 3 })];
+
+  it('leaves the light sets alone after a missed top set', () => {
+    const { gym, offer } = trainingOf('back-squat', { scheme });
+    gym.lift();
+    gym.lift({ reps: 2 });
+    expect(offer()).toBeUndefined();
+  });
+
+  it('offers a top set within reach after a miss on the way up', () => {
+    const { gym, accept } = trainingOf('back-squat', { scheme });
+    gym.lift({ reps: 3 });
+    accept();
+    expect(gym.shown().slice(0, 3)).toEqual(['75×3', '67.5×5', '50×10']);
+  });
+});
+
+describe('on a day planned by effort', () => {
+  const scheme = [
+    { count: 1, reps: 3, rpe: 8, load: { of: 'effort' } },
+    { count: 2, reps: 3, load: { of: 'topSet', percent: 90 } },
+  ];
+
+  it.each([
+    [{ weightKg: 155, repsLeft: 2 }, 140, undefined],
+    [{ repsLeft: 1.5 }, 135, undefined],
+    [{ repsLeft: 0 }, 135, 127.5],
+    [{ repsLeft: 4 }, 135, 142.5],
+  ])('follows a top set of %j with %i kg, and offers %s', (top, backOffKg, offeredKg) => {
+    const { gym, offer } = trainingOf('back-squat', { weightKg: 175, scheme });
+    expect(gym.shown()).toEqual(['150×3', '135×3', '135×3']);
+    expect(setToRate((gym.lift(top), gym.logged))).toBeDefined();
+    expect([gym.rows()[2].weightKg, offer()?.to.weightKg]).toEqual([backOffKg, offeredKg]);
+  });
+
+  it('offers the weight at which the next set takes its own effort', () => {
+    const { gym, offer } = trainingOf('back-squat', {
+      restSec: 180,
+      scheme: [{ count: 3, reps: 5, rpe: 8 }],
+    });
+    const set = gym.lift({ repsLeft: 2 });
+    expect(offer()).toBeUndefined();
+    gym.apply([{ ...set, repsLeft: 0 }]);
+    expect(wordSetOffer(offer(), 'kg', 'external')).toMatchObject({
+      reason: '5 reps at RPE 10',
+      accept: 'Use 92.5 kg',
+    });
+  });
+});
+
+describe('on a strong day', () => {
+  it.each([
+    [{}, undefined],
+    [{ repsLeft: 2 }, undefined],
+    [{ repsLeft: 4 }, 102.5],
+    [{ reps: 15 }, 105],
+  ])('offers after %j a next set of %s kg', (result, weightKg) => {
+    const { gym, offer } = trainingOf('back-squat');
+    gym.lift(result);
+    expect(offer()?.to.weightKg).toBe(weightKg);
+  });
+
+  it.each([
+    ['on a light day', (gym) => setLightDay(gym.logged, true)],
+    ['when it hurt', (gym) => setHurt(gym.exercise(), true)],
+  ])('offers nothing heavier %s', (_, choose) => {
+    const { gym, offer } = trainingOf('back-squat');
+    gym.apply(choose(gym));
+    gym.lift({ repsLeft: 4 });
+    expect(offer()).toBeUndefined();
   });
 });
