@@ -120,3 +120,15 @@ test('three low days bring a deload, also when they were trained as planned', as
   await expect(page.getByText('Deload until Mon 11 Jan')).toBeVisible();
   await expect(button(page, /^Squat 90 kg/)).toBeVisible();
 });
+
+test('a plateau shows its evidence, and the remedy for it', async ({ page, world }) => {
+  const flat = [9, 8, 7, 6, 5, 4, 3, 2, 1].map((weeks) =>
+    done(weeks, { of: 'back-squat', kg: 100, reps: [5, 5, 4] }),
+  );
+  await world.begin(mondayAthlete('pro', [squat]), ...flat);
+  await page.goto(`/lift/${squat.id}`);
+  await expect(page.getByText(/a usual week had 3 sets for quads/)).toBeVisible();
+  await expect(page.getByLabel('Sets each week for quads: 3, 3, 3, 3, 3, 3')).toBeVisible();
+  await button(page, 'Add 2 sets').click();
+  await expect(page.getByText(/^2 extra sets until/)).toBeVisible();
+});

@@ -6,6 +6,7 @@ import type { Decision, LiftOffer, Offer } from '../../schema/decision';
 import { removalOf, type Change } from '../../schema/records';
 import { deloadAdvice } from '../remedies/deload';
 import { putBack, rearranged } from '../remedies/rearrange';
+import { LOW_CHANCE } from '../rules/after-success';
 import { adviceNow, type Advice } from './advice';
 import { awaitsAnswer, decisionIdOf, decisionOn, wasOverwritten, type OfferState } from './answers';
 import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, written } from './plan-edit';
@@ -80,8 +81,8 @@ export function startOwnDeload(logbook: Logbook, moment: Moment): Change[] {
 const ROUTINE_STEP_PERCENT = 10;
 
 /** The suggestion is a large jump, or has poor odds. */
-const isLongShot = ({ alternativeReason: why }: Advice) =>
-  why?.kind === 'lowChance' ||
+const isLongShot = ({ alternative, alternativeReason: why, outlook }: Advice) =>
+  (alternative !== undefined && (outlook?.chance ?? 1) < LOW_CHANCE) ||
   why?.kind === 'outrun' ||
   (why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
 

@@ -37,7 +37,8 @@ export interface Success {
   outlook?: Outlook;
 }
 
-const LOW_CHANCE = 0.35;
+/** About even odds or worse. With less, modelled lifters who take the advice miss too often. */
+export const LOW_CHANCE = 0.6;
 const BIG_STEP_PERCENT = 5;
 const MOST_AT_ONCE_PERCENT = 10;
 /** Beyond this, reps say little about a heavier weight. */

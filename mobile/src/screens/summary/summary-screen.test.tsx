@@ -27,10 +27,13 @@ test('a reduced day says once that the plan stays', async () => {
   expect(screen.queryByText('Stays')).toBeNull();
 });
 
-test('a slip is named, and the lift’s page leads to its correction', async () => {
+test('a slip is no record until it is confirmed', async () => {
   const before = ['2026-12-14', '2026-12-21', '2026-12-28'].flatMap((date) => squatted(date));
   await summaryOf(tier('pro'), before, squatted('2027-01-04', { kg: 400 }));
-  fireEvent.press(screen.getByRole('button', { name: /400 kg × 5 looks mistyped/ }));
+  expect(screen.getByRole('button', { name: 'Correct' })).toBeOnTheScreen();
+  expect(screen.queryByText('Back squat record')).toBeNull();
+  fireEvent.press(screen.getByRole('button', { name: 'I lifted it' }));
   await advance(20);
-  expect(screen.getByRole('button', { name: /Today, left out until corrected/ })).toBeOnTheScreen();
+  expect(screen.getByText('Back squat record')).toBeOnTheScreen();
+  expect(screen.queryByText(/looks mistyped/)).toBeNull();
 });
