@@ -59,6 +59,7 @@ export const EMPTY_LOGBOOK: Logbook = {
     exercise: new Map(),
     favorite: new Map(),
     exerciseSetting: new Map(),
+    liftGoal: new Map(),
     program: new Map(),
     programMove: new Map(),
     workout: new Map(),

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { decimal, id, name, note } from './fields';
+import { decimal, id, name, note, localDate, weightKg } from './fields';
 
 export const MUSCLES = [
   'chest',
@@ -120,5 +120,16 @@ export const exerciseSetting = z.object({
   note: note.optional(),
 });
 
+/** A weight that the athlete means to lift once. Its id is the exercise's. */
+export const liftGoal = z.object({
+  type: z.literal('liftGoal'),
+  id,
+  weightKg,
+  by: localDate.optional(),
+  /** Only a set from this day on reaches it. */
+  setOn: localDate,
+});
+
+export type LiftGoal = z.infer<typeof liftGoal>;
 export type CustomExercise = z.infer<typeof customExercise>;
 export type ExerciseSetting = z.infer<typeof exerciseSetting>;

@@ -1,7 +1,7 @@
 import type { z } from 'zod';
 import { display, entitlement, profile, rack, reminder } from './athlete';
 import { decision } from './decision';
-import { customExercise, exerciseSetting, favorite } from './exercise';
+import { customExercise, exerciseSetting, favorite, liftGoal } from './exercise';
 import { importBatch } from './import-batch';
 import { food, foodEntry, goalBasis, nutritionGoal, weighIn } from './nutrition';
 import { order, plannedExercise, schedule, scheduleDay, workout } from './plan';
@@ -22,6 +22,7 @@ export const recordSchemas = {
   exercise: customExercise,
   favorite,
   exerciseSetting,
+  liftGoal,
   program,
   programMove,
   workout,

@@ -61,6 +61,7 @@ function abandonedExercises(logbook: Logbook) {
     ...[...tables.plannedExercise.values()].map(({ exerciseId }) => exerciseId),
     ...tables.favorite.keys(),
     ...tables.exerciseSetting.keys(),
+    ...tables.liftGoal.keys(),
   ]);
   return [...tables.exercise.values()].filter((exercise) => {
     const importId = importIdOf(exercise);

@@ -10,6 +10,8 @@ export interface Trend {
   /** Half the width of the change's 95% interval. */
   margin: number;
   days: number;
+  /** Calendar days from the first to the last. */
+  span: number;
 }
 
 const MIN_DAYS = 4;
@@ -55,5 +57,5 @@ export function trendThrough(
   const scale = slope === 0 ? span : change / slope;
   const margin = criticalValue(freedom) * slopeError * scale;
   const direction = Math.abs(change) <= margin ? 'unclear' : change > 0 ? 'rising' : 'falling';
-  return { direction, change, margin, days: times.length };
+  return { direction, change, margin, days: times.length, span };
 }

@@ -94,7 +94,7 @@ function renamed(records: readonly AnyRecord[], from: string, to: string) {
   });
 }
 
-/** Moves a custom exercise's history, plan entries, heart and settings to another exercise. */
+/** Moves a custom exercise's history, plan entries, heart, settings and goal to another exercise. */
 export function mergeExercise(logbook: Logbook, id: string, targetId: string): Change[] {
   const { tables, decisions } = logbook;
   const held = tables.exercise.get(id);
@@ -107,7 +107,7 @@ export function mergeExercise(logbook: Logbook, id: string, targetId: string): C
     ...planned.filter(({ workoutId }) => !taken.has(workoutId)),
     ...[...decisions.values()].flat(),
   ];
-  const marks = [tables.favorite, tables.exerciseSetting].flatMap((table): Change[] => {
+  const marks = [tables.favorite, tables.exerciseSetting, tables.liftGoal].flatMap((table): Change[] => {
     const own = table.get(id);
     return own ? [{ ...own, ...table.get(targetId), id: targetId }, removalOf(own)] : [];
   });

@@ -14,6 +14,7 @@ import { Column } from '@/components/layout/stack';
 import { Rows, Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { useWordingContext } from '@/screens/coach/use-coach';
+import { Goal } from '@/screens/goal/goal';
 import { PerformanceRow } from '@/screens/progress/performance-row';
 import { Slips } from '@/screens/progress/slips';
 import { useToday } from '@/state/clock';
@@ -59,6 +60,7 @@ function Lift({ page }: { page: LiftPage }) {
           </Surface>
         </Column>
       </Section>
+      <Goal exercise={exercise} />
       {past.length > 0 && (
         <Section title="Past suggestions">
           <Rows>

@@ -12,6 +12,7 @@ import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
 import { Surface } from '@/components/layout/surface';
 import { useWordingContext } from '@/screens/coach/use-coach';
+import { Goal } from '@/screens/goal/goal';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
@@ -88,6 +89,7 @@ export function CurveScreen() {
         </ChartGate>
       )}
       <Slips days={days.filter(({ slips }) => slips.length).slice(0, MOST_SLIPS)} />
+      <Goal exercise={exercise} />
       <BestSets log={log} />
     </ListScreen>
   );

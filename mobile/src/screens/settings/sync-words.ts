@@ -19,6 +19,7 @@ export const RECORD_LABELS: Record<RecordType, string> = {
   exercise: 'Custom exercise',
   favorite: 'Favourite',
   exerciseSetting: 'Exercise settings',
+  liftGoal: 'Goal on a lift',
   program: 'Program',
   programMove: 'Move in the program',
   workout: 'Workout',
