@@ -28,7 +28,10 @@ export function wordRates({ toGoKg, neededKgAWeek, own }: GoalProgress, { unit }
   const weekly = (kg: number) =>
     formatChange(fromKg(kg, unit), Math.abs(kg) < 0.1 ? 2 : 1, ` ${unit} a week`);
   const yours = own
-    ? { name: `Your last ${own.weeks} weeks`, rate: own.kgAWeek ? weekly(own.kgAWeek) : 'no clear change' }
+    ? {
+        name: `Your last ${own.weeks} weeks`,
+        rate: own.kgAWeek ? weekly(own.kgAWeek) : 'no clear change',
+      }
     : { name: 'Your rate', rate: 'too few sessions to say' };
   return neededKgAWeek ? [{ name: 'It needs', rate: weekly(neededKgAWeek) }, yours] : [yours];
 }

@@ -107,10 +107,12 @@ export function mergeExercise(logbook: Logbook, id: string, targetId: string): C
     ...planned.filter(({ workoutId }) => !taken.has(workoutId)),
     ...[...decisions.values()].flat(),
   ];
-  const marks = [tables.favorite, tables.exerciseSetting, tables.liftGoal].flatMap((table): Change[] => {
-    const own = table.get(id);
-    return own ? [{ ...own, ...table.get(targetId), id: targetId }, removalOf(own)] : [];
-  });
+  const marks = [tables.favorite, tables.exerciseSetting, tables.liftGoal].flatMap(
+    (table): Change[] => {
+      const own = table.get(id);
+      return own ? [{ ...own, ...table.get(targetId), id: targetId }, removalOf(own)] : [];
+    },
+  );
   return [
     ...renamed(records, id, targetId),
     ...planned.filter(({ workoutId }) => taken.has(workoutId)).map(removalOf),

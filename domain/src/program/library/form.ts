@@ -33,13 +33,16 @@ export function startFields(
   template: ProgramTemplate,
   today: LocalDate,
   days: number,
+  testOn?: string,
 ) {
   const bases = proposedBases(logbook, template, today).map(
     ({ exercise, baseKg }) => [exercise.id, String(fromKg(baseKg, unitOf(logbook)))] as const,
   );
   return {
     daysPerWeek: maxBy(daysOf(template), (offered) => -Math.abs(offered - days)) ?? days,
-    testOn: addDays(mondayOf(today), 7 * (USUAL_WEEKS_TO_TEST - 1) + SATURDAY),
+    testOn:
+      localDate.safeParse(testOn).data ??
+      addDays(mondayOf(today), 7 * (USUAL_WEEKS_TO_TEST - 1) + SATURDAY),
     basesKg: Object.fromEntries(bases),
   };
 }

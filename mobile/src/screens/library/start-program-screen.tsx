@@ -29,7 +29,14 @@ import { useLogbook } from '@/state/logbook';
 const pairsOf = <Item,>(items: readonly Item[]) =>
   items.flatMap((_, place) => (place % 2 ? [] : [items.slice(place, place + 2)]));
 
-function StartProgram({ template, days }: { template: ProgramTemplate; days: number }) {
+interface StartProgramProps {
+  template: ProgramTemplate;
+  days: number;
+  /** The date of the goal that led here. */
+  testOn: string | undefined;
+}
+
+function StartProgram({ template, days, testOn }: StartProgramProps) {
   const logbook = useLogbook();
   const today = useToday();
   const commit = useCommit();
@@ -37,7 +44,7 @@ function StartProgram({ template, days }: { template: ProgramTemplate; days: num
   const [id] = useState(newId);
   const [week, setWeek] = useState(0);
   const schema = startForm(template, unit, today);
-  const form = useZodForm(schema, startFields(logbook, template, today, days));
+  const form = useZodForm(schema, startFields(logbook, template, today, days, testOn));
   const { control } = form;
 
   const draftOf = (choices: Omit<ProgramChoices, 'id'>) =>
@@ -119,10 +126,14 @@ function StartProgram({ template, days }: { template: ProgramTemplate; days: num
 
 /** A library program in the athlete's own weights. Nothing changes until they start it. */
 export function StartProgramScreen() {
-  const { id, days } = useLocalSearchParams<{ id: string; days?: string }>();
+  const { id, days, testOn } = useLocalSearchParams<{
+    id: string;
+    days?: string;
+    testOn?: string;
+  }>();
   const template = templateOf(id);
   return template ? (
-    <StartProgram template={template} days={Number(days) || 4} />
+    <StartProgram template={template} days={Number(days) || 4} testOn={testOn} />
   ) : (
     <Screen title="Not in the library" back="Library" />
   );
