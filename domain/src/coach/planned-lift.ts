@@ -22,6 +22,8 @@ export interface PlannedLift extends LiftLog {
   /** The week of the program that `plan` is for. */
   week: number;
   plan: Prescription;
+  /** The athlete kept training elsewhere, so a gap in the log is no break. */
+  skipReturn?: boolean;
   days: readonly JudgedDay[];
   decisions: readonly LiftDecision[];
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { display, planned, profile } from '../../test/builders';
 import { times, Trainee } from '../../test/trainee';
-import { daysBetween } from '../calendar';
+import { addDays, daysBetween } from '../calendar';
 import { isHarderLoad } from '../loads/lift-load';
 import { isSameWeight, toKg } from '../loads/units';
 import { applyChanges, buildLogbook } from '../logbook/apply';
@@ -11,9 +11,12 @@ import { floorOf } from '../prescription/scheme';
 import { setupOf } from '../prescription/setup';
 import { isIntervention, offer as offerSchema } from '../schema/decision';
 import { prescription } from '../schema/prescription';
+import { agendaOf } from '../today/agenda';
+import { previewOf } from '../today/preview';
 import { adviceNow, waitingAdvice } from './offers/advice';
 import { awaitsAnswer } from './offers/answers';
-import { acceptOffer } from './offers/decide';
+import { acceptOffer, startOwnDeload } from './offers/decide';
+import { liftPage } from './offers/lift-page';
 import { deloadAdvice } from './remedies/deload';
 import { dayTargets } from './targets/day-targets';
 import { wordNext, wordOutlook, wordStatus, wordWaiting } from './wording/advice';
@@ -271,4 +274,46 @@ test('every reason fits its line, and nothing is worded with a gap or a flourish
     ];
     expect(texts.filter((text) => /undefined|NaN|Infinity|[!·]/.test(text))).toEqual([]);
   });
+});
+
+test('the Summary, the lift page and Today name one next session, in a deload and after a break too', () => {
+  fc.assert(
+    fc.property(careers, (career) => {
+      const athlete = signUp(career.setup);
+      for (const step of career.steps) {
+        train(athlete, step, career.isStuck);
+        if (step.skips) athlete.commit(startOwnDeload(athlete.logbook, athlete.moment));
+        const { suggestion, state, next: promised, reason } = athlete.summary;
+        answer(athlete, step);
+        const { logbook, planned: entry, today, summary } = athlete;
+        const { shown } = agendaOf(logbook, today);
+        const asked = (options = {}) =>
+          previewOf(logbook, shown, today, { coaching: true, ...options }).day.exercises[0]
+            .prescription;
+        if (awaitsAnswer(summary.state)) continue;
+        expect([summary.next, athlete.page.path[0].prescription]).toEqual([asked(), asked()]);
+        const tookSuggestion =
+          state === 'waiting' && summary.decision?.offer.kind === suggestion?.kind;
+        if (
+          tookSuggestion &&
+          summary.state === 'accepted' &&
+          reason.kind !== 'slip' &&
+          !summary.isDeloadNext
+        )
+          expect(promised).toEqual(asked());
+
+        const later = addDays(today, 21);
+        const { date } = agendaOf(logbook, later, 'a').shown;
+        for (const skipReturn of [false, true]) {
+          const { path, advice } = liftPage(logbook, entry, later, { date, skipReturn });
+          const [{ prescription }] = dayTargets(logbook, 'a', date, {
+            coaching: true,
+            skipReturn,
+          }).exercises;
+          if (!awaitsAnswer(advice.state)) expect(path[0].prescription).toEqual(prescription);
+        }
+      }
+    }),
+    RUNS,
+  );
 });

@@ -5,11 +5,12 @@ import type { LiftLog } from '../analysis/lift-log';
 import { missesInARow, stallIn, type Stall } from '../analysis/stall';
 import { statusOf, type Plateau, type Status, type Untried } from '../analysis/status';
 import type { Trend } from '../analysis/strength';
-import { type LocalDate } from '../calendar';
+import type { LocalDate } from '../calendar';
 import { lastOf } from '../collections';
 import type { Lifted } from '../loads/lift-load';
+import { isSameWeight } from '../loads/units';
 import { isSameWork } from '../prescription/compare';
-import { topWeightOf } from '../prescription/weights';
+import { inOwnUnit, topWeightOf } from '../prescription/weights';
 import type { Prescription } from '../schema/prescription';
 import { daysSince, type PlannedLift } from './planned-lift';
 import type { Reason } from './reason';
@@ -66,8 +67,12 @@ export function plannedStatusOf(lift: PlannedLift): LiftStatus {
   const stall = stallOf(lift);
   if (stall) return { kind: 'stalled', ...stall };
 
-  const loadKg = lastOf(lift.days.filter(isTypical))?.loadKg ?? topWeightOf(lift.plan, lift.setup);
-  return asTheLogSays(statusOf(lift, lift.planned.id), loadKg, missesInARow(lift.days).length);
+  const last = lastOf(lift.days.filter(isTypical));
+  // Once the plan has moved, the old load and its misses are behind the athlete.
+  const isAtPlan = last && isSameWeight(last.plan.baseKg, lift.plan.baseKg);
+  const loadKg = isAtPlan ? last.loadKg : topWeightOf(inOwnUnit(lift.plan, lift.setup), lift.setup);
+  const misses = isAtPlan ? missesInARow(lift.days).length : 0;
+  return asTheLogSays(statusOf(lift, lift.planned.id), loadKg, misses);
 }
 
 export function asTheLogSays(status: Status, loadKg: number, misses = 0): LiftStatus {

@@ -106,8 +106,7 @@ function prizeOf({ planned, setup }: PlannedLift, day: Prescription) {
 /** The next session as Today will show it. */
 function planStep(lift: PlannedLift): Step {
   const { logbook, planned, date: today } = lift;
-  const day = plannedDayOf(lift, { isDeload: !!deloadOn(logbook, today) });
-  const targets = targetsForLift(lift, day, true);
+  const targets = targetsForLift(lift, plannedDayOf(lift), true);
   const { exercise, prescription, sets, reason, adjustments } = targets;
   const context = wordingContextOf(logbook, exercise.id, today);
   const name = inSentence(exercise.name);

@@ -17,9 +17,9 @@ import type { Prescription } from '../../schema/prescription';
 import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from '../planned-lift';
 import { plannedStatusOf } from '../status';
 import { changeFrom, targetsForLift } from '../targets/lift-targets';
-import { plannedDayOf } from '../targets/planned-day';
 import { layoffOf } from '../targets/returning';
 import { awaitsAnswer, decisionAt, wasOverwritten, type OfferState } from './answers';
+import { nextSessionOf, type Wishes } from './next-session';
 import { reviewOf, type Review } from './review';
 
 export interface Advice extends Review {
@@ -32,6 +32,8 @@ export interface Advice extends Review {
   change: Direction;
   state: OfferState;
   decision?: LiftDecision;
+  /** The next session is a deload, so it is lighter than the plan that any offer is about. */
+  isDeloadNext: boolean;
 }
 
 /** An imported history has no days of the plan's, and its last performance is what the coach goes by. */
@@ -58,7 +60,7 @@ function changeAfter(then: PlannedLift, next: Prescription, { id }: Exercise) {
 }
 
 /** The review of `performance`, with what has become of it since. */
-function adviceAfter(now: PlannedLift, performance: Performance): Advice {
+function adviceAfter(now: PlannedLift, performance: Performance, wishes: Wishes = {}): Advice {
   const { logbook, planned, date } = now;
   const after = liftAfter(logbook, planned, performance);
   // An import had no plan of its own, so it is held against today's.
@@ -76,13 +78,17 @@ function adviceAfter(now: PlannedLift, performance: Performance): Advice {
   };
   const state = decision?.answer ?? unanswered();
   const suggested = awaitsAnswer(state) && !keepsLoad ? review.suggestion : undefined;
-  const shown = state === 'accepted' ? decision?.offer : suggested;
-  const next = shown?.next ?? ahead.prescription;
-  const exercise = shown
-    ? exerciseOf(logbook, shown.otherExerciseId ?? shown.exerciseId)
-    : ahead.setup.exercise;
-  const change = changeAfter(then, next, exercise);
-  return { ...review, planned, exercise, next, change, state, decision };
+  // An older session's advice stays as it was given. The latest one's names what Today will ask.
+  const coming =
+    latestOf(now) === performance ? nextSessionOf(now, wishes, suggested).day : undefined;
+  const shown = state === 'accepted' ? decision?.offer : undefined;
+  const next = coming?.prescription ?? shown?.next ?? ahead.prescription;
+  const exercise =
+    coming?.setup.exercise ??
+    (shown ? exerciseOf(logbook, shown.otherExerciseId ?? shown.exerciseId) : ahead.setup.exercise);
+  const isDeloadNext = (coming ?? ahead).adjustments.includes('deload');
+  const change = isDeloadNext ? 'same' : changeAfter(then, next, exercise);
+  return { ...review, planned, exercise, next, change, state, decision, isDeloadNext };
 }
 
 /** For each planned exercise that was lifted in a finished session. */
@@ -101,16 +107,28 @@ export function sessionAdvice(logbook: Logbook, sessionId: string, today: LocalD
   });
 }
 
-export function adviceOn(lift: PlannedLift): Advice {
+export function adviceOn(lift: PlannedLift, wishes: Wishes = {}): Advice {
   const performance = latestOf(lift);
   const status = plannedStatusOf(lift);
-  const advice = performance && adviceAfter(lift, performance);
+  const advice = performance && adviceAfter(lift, performance, wishes);
   if (advice && awaitsAnswer(advice.state)) return { ...advice, status };
-  // Edits and breaks since then count, so the next session is read from today's targets.
-  const { exercise, prescription, change, reason } = targetsForLift(lift, plannedDayOf(lift), true);
-  const today = { planned: lift.planned, status, exercise, next: prescription, change };
+  const coming = nextSessionOf(lift, wishes);
+  const { exercise, prescription, change, reason, adjustments } = targetsForLift(
+    coming.lift,
+    coming.day,
+    true,
+  );
+  const isDeloadNext = adjustments.includes('deload');
+  const today = {
+    planned: lift.planned,
+    status,
+    exercise,
+    next: prescription,
+    change,
+    isDeloadNext,
+  };
   const isStale = !advice || advice.state === 'void' || status.kind === 'returning';
-  return isStale ? { ...today, reason, state: 'none' } : { ...advice, ...today };
+  return isStale ? { ...today, reason, state: 'none', isOrdinary: false } : { ...advice, ...today };
 }
 
 /** A planned exercise as it stands today, with the offer that its last session left. */

@@ -47,6 +47,13 @@ export function wasOverwritten(logbook: Logbook, decision: Decision) {
   return isLatest && planned !== undefined && isUnapplied(planned, offer);
 }
 
+/** The offer that was declined last, and the sessions left until it may come back. */
+export function sleepingOf(lift: PlannedLift) {
+  const decision = lastOf(lift.decisions.filter(({ answer }) => answer === 'declined'));
+  const sessions = decision ? SLEEP_SESSIONS - daysSince(lift, decision).length : 0;
+  return decision && sessions > 0 ? { offer: decision.offer, sessions } : undefined;
+}
+
 /** Declining one step of the ladder rests all of it. */
 export function isAsleep(lift: PlannedLift, kind: LiftOffer['kind']) {
   const kinds = LADDER.includes(kind) ? LADDER : [kind];

@@ -96,8 +96,13 @@ export function advisedOffer(advice: Advice) {
 export const isRoutine = (advice: Advice) =>
   advice.state === 'waiting' &&
   advice.suggestion !== undefined &&
+  !['lowerBase', 'restart'].includes(advice.suggestion.kind) &&
   advice.change !== 'down' &&
   !isLongShot(advice);
+
+/** There is more to it than the usual step, whether or not it has been answered. */
+export const hasChoice = ({ isOrdinary, suggestion, alternative }: Advice) =>
+  !isOrdinary && (suggestion ?? alternative) !== undefined;
 
 /** Takes every routine suggestion. An alternative is always a choice of its own. */
 export const acceptAll = (logbook: Logbook, advices: readonly Advice[], moment: Moment) =>

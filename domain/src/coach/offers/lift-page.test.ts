@@ -4,7 +4,13 @@ import { FIRST_MONDAY, present, times, Trainee } from '../../../test/trainee';
 import { addDays } from '../../calendar';
 import { wordNext, wordOutlook, wordStatus, wordWaiting } from '../wording/advice';
 import { explain } from '../wording/lift-page';
-import { declineLabel, offerDetail, offerLabel, offerTitle } from '../wording/offers';
+import {
+  declineLabel,
+  offerDetail,
+  offerLabel,
+  offerTitle,
+  wordPastOffer,
+} from '../wording/offers';
 import { wordPath } from '../wording/path';
 import { wordReason } from '../wording/reasons';
 
@@ -105,4 +111,30 @@ test('the next session carries the goals that Today shows', () => {
   expect(wordPath(athlete.page, athlete.context)).toEqual([
     { when: 'Next session', what: '100 kg', how: '3 × 5', note: 'Goal 4, 4, 4' },
   ]);
+});
+
+test('a corrected plan is what the lift is holding at', () => {
+  const athlete = new Trainee([planned('back-squat', { weightKg: 107.5 })])
+    .train([2, 2, 1])
+    .accept();
+  expect(wordStatus(athlete.page.advice.status, athlete.context)).toBe(
+    `Holding at ${athlete.planned.baseKg} kg`,
+  );
+  expect(athlete.planned.baseKg).toBeLessThan(100);
+});
+
+test('a declined offer says when it can come back', () => {
+  const athlete = new Trainee([planned('back-squat')])
+    .weekly([4, 4, 3], [4, 4, 3], [4, 4, 3])
+    .decline()
+    .weekly([4, 4, 3]);
+  expect(explain(athlete.page, athlete.context).text).toContain(
+    'You declined “Reset to 90”, and it can come back after 2 more sessions.',
+  );
+});
+
+test('a past button reads in the unit that it was tapped in', () => {
+  const athlete = new Trainee([planned('back-squat', { weightKg: 107.5 })]).train().accept();
+  const [{ decision }] = athlete.commit([display({ weightUnit: 'lb' })]).page.past;
+  expect(wordPastOffer(decision.offer, athlete.context)).toBe('Accept 110 kg');
 });

@@ -12,9 +12,9 @@ import { circumstancesOf, type Circumstances } from '../remedies/circumstances';
 import { runningAim, runningIntervention, runningWatch } from '../remedies/current';
 import { findingFor } from '../status';
 import { targetsForLift } from '../targets/lift-targets';
-import { plannedDayOf } from '../targets/planned-day';
 import { adviceOn, type Advice } from './advice';
-import { awaitsAnswer } from './answers';
+import { awaitsAnswer, sleepingOf } from './answers';
+import { nextSessionOf, type Wishes } from './next-session';
 import { pastDecisions, type PastDecision } from './past-decisions';
 import { dated, offerPath, returnPath, type PathStep } from './path';
 
@@ -36,6 +36,8 @@ export interface LiftPage {
   goals?: number[];
   /** The accepted offer that is still running. Undoing it stops it. */
   course?: LiftDecision;
+  /** A declined offer that will be made again, if it still fits by then. */
+  sleeping?: ReturnType<typeof sleepingOf>;
   past: PastDecision[];
 }
 
@@ -54,9 +56,14 @@ const slipsOf = (lift: PlannedLift) =>
     ({ slips }) => slips.length,
   );
 
-function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Advice) {
-  const offer = awaitsAnswer(state) ? (suggestion ?? alternative) : undefined;
-  if (offer) return offerPath(lift, state === 'waiting' ? (alternative ?? offer) : offer);
+function pathOf(
+  lift: PlannedLift,
+  { state, alternative, suggestion, next, isDeloadNext, exercise }: Advice,
+) {
+  if (isDeloadNext) return dated(lift, [next]).map((step) => ({ ...step, exercise }));
+  const offer = state === 'waiting' ? (alternative ?? suggestion) : undefined;
+  if (offer && offer !== suggestion) return offerPath(lift, offer);
+  if (suggestion && awaitsAnswer(state)) return dated(lift, [next]);
   const wayBack = returnPath(lift);
   if (wayBack.length) return wayBack;
   const course = runningIntervention(lift);
@@ -72,15 +79,21 @@ function pathOf(lift: PlannedLift, { state, alternative, suggestion, next }: Adv
   return dated(lift, [next]);
 }
 
-function goalsOf(lift: PlannedLift) {
-  const { sets } = targetsForLift(lift, plannedDayOf(lift), true);
+function goalsOf(lift: PlannedLift, wishes: Wishes) {
+  const coming = nextSessionOf(lift, wishes);
+  const { sets } = targetsForLift(coming.lift, coming.day, true);
   const isTarget = sets.every(({ goalReps, target }) => goalReps === target.reps);
   return isTarget ? undefined : sets.map(({ goalReps }) => goalReps);
 }
 
-export function liftPage(logbook: Logbook, planned: PlannedExercise, today: LocalDate): LiftPage {
-  const lift = liftOn(logbook, planned, today);
-  const advice = adviceOn(lift);
+export function liftPage(
+  logbook: Logbook,
+  planned: PlannedExercise,
+  today: LocalDate,
+  wishes: Wishes = {},
+): LiftPage {
+  const lift = { ...liftOn(logbook, planned, today), skipReturn: wishes.skipReturn };
+  const advice = adviceOn(lift, wishes);
   const { status, alternativeReason: why } = advice;
   return {
     advice,
@@ -89,8 +102,9 @@ export function liftPage(logbook: Logbook, planned: PlannedExercise, today: Loca
     trend: statusOf(lift, planned.id).trend,
     finding: why?.kind === 'finding' ? why.finding : findingFor(lift, status),
     circumstances: status.kind === 'stalled' ? circumstancesOf(lift, status) : undefined,
-    path: pathOf(lift, advice),
-    goals: awaitsAnswer(advice.state) ? undefined : goalsOf(lift),
+    path: pathOf({ ...lift, date: wishes.date ?? today }, advice),
+    goals: awaitsAnswer(advice.state) ? undefined : goalsOf(lift, wishes),
+    sleeping: sleepingOf(lift),
     course: (runningIntervention(lift) ?? runningAim(lift) ?? runningWatch(lift))?.decision,
     past: pastDecisions(logbook, planned, today),
   };

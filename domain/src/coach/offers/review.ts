@@ -4,6 +4,7 @@ import { isMainLift } from '../../analysis/main-lifts';
 import type { LocalDate } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
+import { baseDirection } from '../../prescription/adjust';
 import { percentHarder } from '../../prescription/difficulty';
 import type { LiftOffer } from '../../schema/decision';
 import { inNextWeek, type PlannedLift } from '../planned-lift';
@@ -17,10 +18,10 @@ import { ruledStep } from '../rules/program-rules';
 import { withWeeklySets } from '../rules/weekly-sets';
 import { plannedStatusOf, type LiftStatus } from '../status';
 import { targetsForLift } from '../targets/lift-targets';
-import { plannedDayOf, type PlannedDay } from '../targets/planned-day';
+import type { PlannedDay } from '../targets/planned-day';
 import { isAsleep } from './answers';
+import { nextSessionOf } from './next-session';
 import { offerOf, type Proposal } from './offers';
-import { nextDayOf } from './path';
 import { resultOf, stallReason } from './result';
 
 /** What the coach makes of a lift's latest session, before the athlete has answered. */
@@ -36,6 +37,8 @@ export interface Review {
   alternative?: LiftOffer;
   /** Why not simply the suggestion, where that adds to `reason`. */
   alternativeReason?: Reason;
+  /** A step that needs no second look, with nothing to choose beside it. */
+  isOrdinary: boolean;
 }
 
 function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: PlannedDay, success?: Success) {
@@ -73,7 +76,7 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
     ? undefined
     : alternativeIn({ lift, status, success, ruled, isDeloadDue });
   // What is under way may have run out by the next session.
-  const ahead = plannedDayOf({ ...inNextWeek(lift), date: nextDayOf(lift) });
+  const ahead = nextSessionOf(inNextWeek(lift), {}).day;
   const jump = success && !isDoubted ? buildReps(success)?.reason : undefined;
   const building = jump && runningAim(lift);
   const reason =
@@ -84,7 +87,16 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
   const why = building ? jump : proposal?.reason;
   const source = { type: 'session', id: sessionId } as const;
   const isLoadable = !success || isSameWeight(success.suggestion.plan.baseKg, success.step.baseKg);
+  const keepsLoad = isDoubted || building !== undefined;
+  const isPressing = success
+    ? !keepsLoad && !isFarUnderPlan(success) && !isAsleep(lift, success.suggestion.kind)
+    : ruled
+      ? !isDoubted
+      : proposal !== undefined && !isMinor(lift, status, proposal);
+  const isLower =
+    suggestion && baseDirection(lift.plan, suggestion.plan, lift.setup.loading) === 'down';
   const review: Review = {
+    isOrdinary: suggestion !== undefined && isPressing && !isLower && !proposal,
     status,
     reason,
     suggestion: suggestion && offerOf(lift, source, suggestion),
@@ -93,11 +105,5 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
     alternative: proposal && offerOf(lift, source, proposal.terms),
     alternativeReason: why?.kind === reason.kind ? undefined : why,
   };
-  const keepsLoad = isDoubted || building !== undefined;
-  const isPressing = success
-    ? !keepsLoad && !isFarUnderPlan(success) && !isAsleep(lift, success.suggestion.kind)
-    : ruled
-      ? !isDoubted
-      : proposal !== undefined && !isMinor(lift, status, proposal);
   return { review, ahead, isPressing, keepsLoad };
 }

@@ -65,5 +65,5 @@ export function rebuildStepOf(lift: PlannedLift) {
 
 /** The return from a break. During a rebuild it leads to the step reached, and not to the old load. */
 export const comebackOf = memoize((lift: PlannedLift) =>
-  comebackTo({ ...lift, plan: rebuildStepOf(lift) ?? lift.plan }),
+  lift.skipReturn ? undefined : comebackTo({ ...lift, plan: rebuildStepOf(lift) ?? lift.plan }),
 );

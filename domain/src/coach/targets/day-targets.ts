@@ -86,14 +86,12 @@ export function dayTargets(
   const deload = deloadOn(logbook, date);
   const score = readiness && readinessScore(readiness);
   const reductions = {
-    isDeload: deload !== undefined,
     isLight: lightDay,
     readinessScore: score,
-    skipReturn,
   };
   const lifts = plannedExercisesOf(logbook, workoutId)
     .filter((each) => isPlannedIn(each, week))
-    .map((each) => liftOn(logbook, each, date, week));
+    .map((each) => ({ ...liftOn(logbook, each, date, week), skipReturn }));
   const all = lifts.map((lift) => targetsForLift(lift, plannedDayOf(lift, reductions), coaching));
   const { exercises, dropped } =
     minutes === undefined ? { exercises: all, dropped: [] } : fitInto(logbook, all, minutes);
@@ -104,8 +102,6 @@ export function dayTargets(
     dropped,
     minutes: Math.round(minutesFor(logbook.history, work)),
     readiness: score === undefined ? undefined : { score, percentOff: percentOffFor(score), of },
-    notice: deload
-      ? { kind: 'deload', endsOn: deload.last }
-      : returnNotice(skipReturn ? [] : lifts),
+    notice: deload ? { kind: 'deload', endsOn: deload.last } : returnNotice(lifts),
   };
 }

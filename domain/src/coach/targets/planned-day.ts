@@ -18,7 +18,7 @@ import type { Adjustment } from '../../schema/session';
 import type { PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { comebackOf, rebuildStepOf, runningIntervention, runningRest } from '../remedies/current';
-import { DELOAD } from '../remedies/deload';
+import { DELOAD, deloadOn } from '../remedies/deload';
 import { isBackFromVariation, isUntested } from '../rules/calibration';
 import { attemptsOf } from './attempts';
 import { forReadiness, percentOffFor } from './readiness';
@@ -35,8 +35,6 @@ export interface PlannedDay {
 
 /** What holds for every lift of a day alike. */
 export interface DayReductions {
-  skipReturn?: boolean;
-  isDeload?: boolean;
   isLight?: boolean;
   readinessScore?: number;
 }
@@ -44,9 +42,9 @@ export interface DayReductions {
 export const LIGHT_DAY_PERCENT = 20;
 const AFTER_VARIATION_PERCENT = 5;
 
-function underOverlays(lift: PlannedLift, skipReturn: boolean): PlannedDay {
+function underOverlays(lift: PlannedLift): PlannedDay {
   const { logbook, date, plan, setup } = lift;
-  const comeback = skipReturn ? undefined : comebackOf(lift);
+  const comeback = comebackOf(lift);
   if (comeback) {
     const { next, to, layoff, recalibrates } = comeback;
     return {
@@ -94,8 +92,8 @@ function underOverlays(lift: PlannedLift, skipReturn: boolean): PlannedDay {
 }
 
 /** The lift's next session if the day is a full one. */
-function fullDayOf(lift: PlannedLift, skipReturn = false): PlannedDay {
-  const day = underOverlays(lift, skipReturn);
+function fullDayOf(lift: PlannedLift): PlannedDay {
+  const day = underOverlays(lift);
   return { ...day, prescription: inOwnUnit(day.prescription, day.setup) };
 }
 
@@ -106,7 +104,7 @@ interface Reduction {
 }
 
 function reductionsOf(
-  { isDeload, isLight, readinessScore: score }: DayReductions,
+  { isDeload, isLight, readinessScore: score }: DayReductions & { isDeload: boolean },
   setup: LiftSetup,
 ) {
   const all: (Reduction | false | undefined)[] = [
@@ -134,7 +132,7 @@ export function plannedDayOf(lift: PlannedLift, day: DayReductions = {}): Planne
   const isPlannedDeload = isDeloadWeek(activeProgramOf(lift.logbook), lift.week);
   // A deload week that has its own sets for the lift is as light as it should be.
   const isWritten = isPlannedDeload && hasOwnWeek(lift.planned, lift.week);
-  const usual = fullDayOf(lift, day.skipReturn);
+  const usual = fullDayOf(lift);
   const full: PlannedDay = isWritten
     ? {
         ...usual,
@@ -143,7 +141,8 @@ export function plannedDayOf(lift: PlannedLift, day: DayReductions = {}): Planne
       }
     : usual;
   const { setup, adjustments } = full;
-  const isDeload = !isWritten && (isPlannedDeload || day.isDeload);
+  const isDeload =
+    !isWritten && (isPlannedDeload || deloadOn(lift.logbook, lift.date) !== undefined);
   const reductions = reductionsOf({ ...day, isDeload }, setup);
   if (!reductions.length) return full;
 

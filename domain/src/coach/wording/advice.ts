@@ -32,6 +32,7 @@ function isOtherWork({ status, decision, next, planned, suggestion }: Advice) {
 /** The caption under that value. */
 export function wordOutlook(advice: Advice, { unit }: WordingContext) {
   const { outlook, change, state, decision, suggestion, next, reason } = advice;
+  if (advice.isDeloadNext) return 'Deload';
   const isSuggested =
     state === 'accepted'
       ? decision?.offer.kind === suggestion?.kind
@@ -67,7 +68,7 @@ export function wordWaiting(advice: Advice, context: WordingContext) {
   if (state !== 'waiting') return undefined;
   if (suggestion && movesMax(suggestion))
     return `Max of ${maxOf(suggestion.plan, context)} suggested`;
-  if (suggestion) return `${wordNext(advice, context)} suggested`;
+  if (suggestion) return `${wordNext({ ...advice, next: suggestion.next }, context)} suggested`;
   const review = `review ${(alternative && TO_REVIEW[alternative.kind]) ?? 'an offer'}`;
   const isStuck = status.kind === 'stalled' || status.kind === 'plateau';
   return sentenceCase(isStuck ? `${status.kind}, ${review}` : review);

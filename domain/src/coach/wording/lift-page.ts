@@ -1,4 +1,6 @@
 import type { Trend } from '../../analysis/progress/trend';
+import { compact } from '../../collections';
+import { RULE_LABELS } from '../../program/edit/rule-form';
 import type { LiftOffer } from '../../schema/decision';
 import { formatClock, formatShortDate } from '../../wording/dates';
 import { countOf, formatNumber, listOf } from '../../wording/numbers';
@@ -10,7 +12,7 @@ import type { Circumstances } from '../remedies/circumstances';
 import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { WATCHED_DAYS } from '../remedies/rearrange';
 import { VARIATION_DAYS } from '../remedies/variation';
-import { addedSets, otherName, weeks } from './offers';
+import { addedSets, otherName, weeks, wordPastOffer } from './offers';
 import { fullWork, maxOf, percentChance, sentenceCase, work, type WordingContext } from './phrases';
 import { wordReason } from './reasons';
 
@@ -132,7 +134,7 @@ function ofOffer(offer: LiftOffer, context: WordingContext): [heading: string, h
   }
 }
 
-function ofStatus({ advice: { status }, trend }: LiftPage): Explanation {
+function ofStatus({ advice: { status, planned }, trend }: LiftPage): Explanation {
   // The status reads whole sessions and the trend only their best sets, which can lag behind.
   const isBelied = status.kind === 'progressing' && trend?.direction !== 'rising';
   const trendLine = trend && !isBelied && wordTrend(trend);
@@ -160,7 +162,12 @@ function ofStatus({ advice: { status }, trend }: LiftPage): Explanation {
     default:
       return {
         heading: 'Next',
-        text: sentences(trendLine, 'completing every planned set earns the next step'),
+        text: sentences(
+          trendLine,
+          planned.rule
+            ? RULE_LABELS[planned.rule.kind][1]
+            : 'completing every planned set earns the next step',
+        ),
       };
   }
 }
@@ -183,9 +190,18 @@ export function explain(page: LiftPage, context: WordingContext): Explanation {
     state === 'waiting'
       ? open
       : ((advice.status.kind === 'returning' ? undefined : course?.offer) ?? open);
-  if (!offer) return ofStatus(page);
+  const { sleeping } = page;
+  const returns =
+    sleeping &&
+    `you declined “${wordPastOffer(sleeping.offer, context)}”, and it can come back after ${countOf(sleeping.sessions, 'more session')}`;
+  if (!offer) {
+    const { heading, text } = ofStatus(page);
+    return { heading, text: compact([text, returns && sentences(returns)]).join(' ') };
+  }
 
-  const [heading, how] = ofOffer(offer, context);
+  const [heading, usual] = ofOffer(offer, context);
+  const { rule } = advice.planned;
+  const how = rule && offer.kind === 'increase' ? RULE_LABELS[rule.kind][1] : usual;
   const why = circumstances
     ? wordCircumstances(circumstances)
     : offer === alternative && alternativeReason && wordWhy(alternativeReason, context);
@@ -194,5 +210,5 @@ export function explain(page: LiftPage, context: WordingContext): Explanation {
     outlook &&
     `by your history, the chance of making every set is ${percentChance(outlook.chance)}`;
   const flat = advice.status.kind === 'plateau' && trend && wordTrend(trend);
-  return { heading, text: sentences(flat, why, how, odds) };
+  return { heading, text: sentences(flat, why, how, odds, returns) };
 }

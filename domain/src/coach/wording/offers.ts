@@ -1,8 +1,11 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
+import { loadGrid } from '../../loads/loadable';
 import { isSameWeight } from '../../loads/units';
 import { countsReps, setCountOf, targetAt, topRepsOf } from '../../prescription/scheme';
+import { isFromOtherUnit } from '../../prescription/setup';
 import { shownBaseOf } from '../../prescription/weights';
 import { isIntervention, type LiftOffer, type Offer } from '../../schema/decision';
+import { STANDARD_RACKS } from '../../schema/defaults';
 import type { Prescription } from '../../schema/prescription';
 import { formatClock } from '../../wording/dates';
 import { formatAmount, formatSets } from '../../wording/loads';
@@ -223,3 +226,14 @@ const OUTCOMES: Record<Outcome, string> = {
 
 export const wordOutcome = ({ outcome, sets }: PastDecision, { unit, loading }: WordingContext) =>
   sets ? `${OUTCOMES[outcome]}: ${formatSets(sets, unit, loading)}` : OUTCOMES[outcome];
+
+/** An answered offer's button as it read then, with its unit if the athlete has changed that since. */
+export function wordPastOffer(offer: LiftOffer, context: WordingContext) {
+  if (!isFromOtherUnit(offer.plan.baseKg, context) && !isFromOtherUnit(offer.next.baseKg, context))
+    return offerLabel(offer, context);
+  const unit = context.unit === 'kg' ? 'lb' : 'kg';
+  const rack = STANDARD_RACKS[unit];
+  const then = { ...context, unit, rack, grid: loadGrid(context.exercise, rack) } as const;
+  const [label, now] = [offerLabel(offer, then), offerLabel(offer, context)];
+  return label === now || label.includes(` ${unit}`) ? label : `${label} ${unit}`;
+}

@@ -67,30 +67,46 @@ function Choices({ advice, onWhy }: { advice: Advice; onWhy: () => void }) {
   );
 }
 
-/** What to lift next time, why, and the choice that there is to make. */
-export function AdviceCard({ advice, onLeave }: { advice: Advice; onLeave?: () => void }) {
-  const { exercise, planned, state, decision, reason } = advice;
+interface AdviceProps {
+  advice: Advice;
+  onLeave?: () => void;
+}
+
+function openLift({ advice, onLeave }: AdviceProps) {
+  onLeave?.();
+  router.push(`/lift/${advice.planned.id}`);
+}
+
+/** What to lift next time, and why. */
+export function AdviceRow(props: AdviceProps) {
+  const { advice } = props;
+  const { exercise, reason } = advice;
   const context = useWordingContext(exercise);
-  const openLift = () => {
-    onLeave?.();
-    router.push(`/lift/${planned.id}`);
-  };
+  return (
+    <Row
+      title={exercise.name}
+      value={<MarkedLoad text={wordNext(advice, context)} change={advice.change} />}
+      subtitle={wordReason(reason, context)}
+      subtitleTone={reason.kind === 'slip' ? 'coach' : undefined}
+      detail={wordOutlook(advice, context)}
+      onPress={() => openLift(props)}
+    />
+  );
+}
+
+/** The same with the choice that there is to make. */
+export function AdviceCard(props: AdviceProps) {
+  const { advice } = props;
+  const { exercise, state, decision } = advice;
   const foot = decision ? (
     <Answered decision={decision} subject={exercise.name} />
   ) : (
-    awaitsAnswer(state) && <Choices advice={advice} onWhy={openLift} />
+    awaitsAnswer(state) && <Choices advice={advice} onWhy={() => openLift(props)} />
   );
   return (
     <Surface role="group" aria-label={exercise.name}>
       <View>
-        <Row
-          title={exercise.name}
-          value={<MarkedLoad text={wordNext(advice, context)} change={advice.change} />}
-          subtitle={wordReason(reason, context)}
-          subtitleTone={reason.kind === 'slip' ? 'coach' : undefined}
-          detail={wordOutlook(advice, context)}
-          onPress={openLift}
-        />
+        <AdviceRow {...props} />
         {foot && <View style={styles.foot}>{foot}</View>}
       </View>
     </Surface>

@@ -15,10 +15,12 @@ interface AnsweredProps {
   subject: string;
   /** What was answered, where the screen does not show it. */
   detail?: string;
+  /** Where it stands for several answers. */
+  onUndo?: () => void;
 }
 
 /** Stands where an offer's buttons stood, at their height, so that nothing moves under the thumb. */
-export function Answered({ decision, subject, detail }: AnsweredProps) {
+export function Answered({ decision, subject, detail, onUndo }: AnsweredProps) {
   const { undo } = useAnswers();
   const isUndoable = useLogbookSelector((logbook) => canUndo(logbook, decision));
   const isAccepted = decision.answer === 'accepted';
@@ -36,7 +38,7 @@ export function Answered({ decision, subject, detail }: AnsweredProps) {
           kind="secondary"
           label="Undo"
           aria-label={`Undo for ${subject}`}
-          onPress={() => undo(decision)}
+          onPress={onUndo ?? (() => undo(decision))}
         />
       )}
     </Inline>

@@ -24,6 +24,8 @@ export function useAnswers() {
     accept: (offer: Offer) => commit(acceptOffer(read(), offer, now())),
     decline: (offer: Offer) => commit(declineOffer(read(), offer, now())),
     undo: (decision: Decision) => commit(undoDecision(read(), decision)),
+    undoAll: (decisions: readonly Decision[]) =>
+      commit(decisions.flatMap((decision) => undoDecision(read(), decision))),
     acceptAll: (advices: readonly Advice[], undo?: string) =>
       commit(acceptAll(read(), advices, now()), { undo }),
   };

@@ -1,9 +1,8 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useMemo } from 'react';
 import { liftPage, type LiftPage } from '@tracker/domain/coach/offers/lift-page';
 import { wordStatus } from '@tracker/domain/coach/wording/advice';
 import { explain } from '@tracker/domain/coach/wording/lift-page';
-import { offerLabel, wordOutcome } from '@tracker/domain/coach/wording/offers';
+import { wordOutcome, wordPastOffer } from '@tracker/domain/coach/wording/offers';
 import { wordPath } from '@tracker/domain/coach/wording/path';
 import { plannedOf } from '@tracker/domain/logbook/plan';
 import { formatDay } from '@tracker/domain/wording/dates';
@@ -17,6 +16,7 @@ import { useWordingContext } from '@/screens/coach/use-coach';
 import { Goal } from '@/screens/goal/goal';
 import { PerformanceRow } from '@/screens/progress/performance-row';
 import { Slips } from '@/screens/progress/slips';
+import { useWishesFor } from '@/screens/today/use-day';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';
 import { useLogbook } from '@/state/logbook';
@@ -67,7 +67,7 @@ function Lift({ page }: { page: LiftPage }) {
             {past.map((each) => (
               <Row
                 key={each.decision.id}
-                title={offerLabel(each.decision.offer, context)}
+                title={wordPastOffer(each.decision.offer, context)}
                 subtitle={wordOutcome(each, context)}
                 detail={formatDay(each.decision.date, context.today)}
               />
@@ -97,10 +97,8 @@ export function LiftScreen() {
   const today = useToday();
   const { allowed, openPaywall } = useFeature('progression');
   const planned = plannedOf(logbook, id);
-  const page = useMemo(
-    () => planned && liftPage(logbook, planned, today),
-    [logbook, planned, today],
-  );
+  const wishes = useWishesFor(logbook, planned?.workoutId);
+  const page = planned && liftPage(logbook, planned, today, wishes);
 
   if (!page) return <Screen title="Not in the plan" back="Back" />;
   if (allowed) return <Lift page={page} />;

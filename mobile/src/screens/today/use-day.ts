@@ -27,6 +27,16 @@ function useWishes({ history }: Logbook, today: LocalDate) {
   return [current, (next: typeof current) => dispatch(stored.set({ ...next, occasion }))] as const;
 }
 
+/** When and how Today has a workout, if it is the one shown there. */
+export function useWishesFor(logbook: Logbook, workoutId: string | undefined) {
+  const today = useToday();
+  const [{ workoutId: chosenId, choices }] = useWishes(logbook, today);
+  const { shown } = agendaOf(logbook, today, chosenId);
+  return shown && shown.workout.id === workoutId
+    ? { date: shown.date, skipReturn: choices.skipReturn }
+    : {};
+}
+
 /** What today holds, with the changes that the athlete has made to it. */
 export function useDay(logbook: Logbook) {
   const today = useToday();
