@@ -1,9 +1,9 @@
-import { clamp } from '../arithmetic';
+import { clamp, roundTo } from '../arithmetic';
 import { firstIndexWhere } from '../collections';
 import type { Rack } from '../schema/athlete';
-import type { Exercise } from '../schema/exercise';
+import type { Exercise, ExerciseSetting } from '../schema/exercise';
 import { MAX_WEIGHT_KG } from '../schema/fields';
-import { barbellLoads } from './plates';
+import { barFor, plateLoads } from './plates';
 import { fromKg, isSameWeight, toKg, WEIGHT_TOLERANCE_KG } from './units';
 
 const STEP_LB = 5;
@@ -11,6 +11,7 @@ const STEP_LB = 5;
 /** The weights that an athlete can load for one exercise. All are kilograms, and all within limits. */
 export interface LoadGrid {
   lightest: number;
+  heaviest: number;
   /** The closest weight; of two equally close, the lighter. */
   nearest(kg: number): number;
   /** The next weight up, or the heaviest if there is none. */
@@ -27,12 +28,13 @@ interface Rungs {
   countBelow(kg: number): number;
 }
 
-function plateRungs(rack: Rack): Rungs {
-  const loads = barbellLoads(rack);
+function plateRungs(rack: Rack, bar: number): Rungs {
+  const loads = plateLoads(rack);
+  const kgWith = (load = 0) => toKg(roundTo(bar + load, 2), rack.id);
   return {
-    count: loads.length,
-    at: (index) => toKg(loads[index] ?? rack.bar, rack.id),
-    countBelow: (kg) => firstIndexWhere(loads, (load) => toKg(load, rack.id) >= kg),
+    count: firstIndexWhere(loads, (load) => kgWith(load) > MAX_WEIGHT_KG),
+    at: (index) => kgWith(loads[index]),
+    countBelow: (kg) => firstIndexWhere(loads, (load) => kgWith(load) >= kg),
   };
 }
 
@@ -53,12 +55,11 @@ export const dumbbellStepOf = ({ equipment, loading }: Exercise, { dumbbellStep 
 export const defaultStep = (exercise: Exercise, rack: Rack) =>
   dumbbellStepOf(exercise, rack) ?? (rack.id === 'lb' ? STEP_LB : exercise.incrementKg);
 
-/** A barbell takes what the plates allow. Everything else goes in steps: the athlete's, or the usual. */
-export function loadGrid(exercise: Exercise, rack: Rack, ownStepKg?: number): LoadGrid {
-  const step = fromKg(ownStepKg ?? 0, rack.id) || defaultStep(exercise, rack);
-  const rungs =
-    exercise.equipment === 'barbell' && exercise.loading === 'external'
-      ? plateRungs(rack)
+/** A bar takes what the plates allow. Everything else goes in steps: the athlete's, or the usual. */
+export function loadGrid(exercise: Exercise, rack: Rack, own: Pick<ExerciseSetting, 'stepKg' | 'barKg'> = {}): LoadGrid {
+  const step = fromKg(own.stepKg ?? 0, rack.id) || defaultStep(exercise, rack);
+  const bar = barFor(exercise, rack, own.barKg);
+  const rungs = bar ? plateRungs(rack, bar)
       : evenRungs(step, rack, exercise.loading === 'external' ? 1 : 0);
   const at = (index: number) => rungs.at(clamp(index, 0, rungs.count - 1));
   const nearest = (kg: number) => {
@@ -68,6 +69,7 @@ export function loadGrid(exercise: Exercise, rack: Rack, ownStepKg?: number): Lo
   };
   return {
     lightest: at(0),
+    heaviest: at(Infinity),
     nearest,
     above: (kg) => at(rungs.countBelow(kg + WEIGHT_TOLERANCE_KG)),
     below: (kg) => at(rungs.countBelow(kg - WEIGHT_TOLERANCE_KG) - 1),

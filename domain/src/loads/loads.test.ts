@@ -54,8 +54,8 @@ describe('loadable weights', () => {
 
   test('an own step leads to its next multiple', () => {
     expect(loadGrid(dumbbell, kg).above(20)).toBe(21);
-    expect(loadGrid(dumbbell, kg, 2.5).above(20)).toBe(22.5);
-    expect(fromKg(loadGrid(dumbbell, lb, toKg(10, 'lb')).above(toKg(65, 'lb')), 'lb')).toBe(70);
+    expect(loadGrid(dumbbell, kg, { stepKg: 2.5 }).above(20)).toBe(22.5);
+    expect(fromKg(loadGrid(dumbbell, lb, { stepKg: toKg(10, 'lb') }).above(toKg(65, 'lb')), 'lb')).toBe(70);
   });
 
   test('nothing is lighter than the bar, and the body needs no load', () => {
@@ -86,5 +86,47 @@ describe('loadable weights', () => {
         }
       }),
     );
+  });
+});
+
+describe('equipment as it is', () => {
+  const trapBar = { ...barbell, equipment: 'trapBar' };
+
+  test('a plate that has run out is made up of lighter ones', () => {
+    const home = { ...kg, plates: [20, 10, 5], pairs: { 20: 1, 10: 2, 5: 1 } };
+    expect(platesPerSide(100, home)).toEqual([20, 10, 10]);
+    expect(platesPerSide(120, home)).toBeUndefined();
+    expect(loadGrid(barbell, home).nearest(140)).toBe(110);
+  });
+
+  test('a specialty bar takes plates once its weight is known, in either unit', () => {
+    expect(loadGrid(trapBar, kg).nearest(101)).toBe(100);
+    expect(loadGrid(trapBar, kg, { barKg: 27 }).nearest(101)).toBe(102);
+    expect(fromKg(loadGrid(trapBar, lb, { barKg: 25 }).lightest, 'lb')).toBe(55);
+    expect(fromKg(loadGrid(trapBar, lb, { barKg: toKg(17.5, 'lb') }).lightest, 'lb')).toBe(17.5);
+  });
+
+  test('the weights offered are exactly those that the pairs can make', () => {
+    const stock = fc.uniqueArray(
+      fc.tuple(fc.constantFrom(25, 20, 15, 10, 2.5, 2, 1.25), fc.integer({ min: 1, max: 3 })),
+      { minLength: 1, maxLength: 4, selector: ([plate]) => plate },
+    );
+    const property = fc.property(stock, fc.constantFrom(7.5, 20, 32), (owned, barKg) => {
+      const rack = { ...kg, plates: owned.map(([plate]) => plate), pairs: Object.fromEntries(owned) };
+      const everyWay = owned
+        .flatMap(([plate, pairs]) => Array(pairs).fill(2 * plate))
+        .reduce((loads, pair) => [...new Set(loads.flatMap((own) => [own, own + pair]))], [barKg]);
+      const grid = loadGrid(barbell, rack, { barKg });
+      const offered = [grid.lightest];
+      while (offered.at(-1) < grid.heaviest) offered.push(grid.above(offered.at(-1)));
+      expect(offered).toEqual(everyWay.sort((a, b) => a - b));
+      for (const weight of offered) {
+        const side = platesPerSide(weight, rack, barKg);
+        expect(barKg + 2 * sum(side)).toBe(weight);
+        const overdrawn = owned.filter(([plate, pairs]) => side.filter((own) => own === plate).length > pairs);
+        expect(overdrawn).toEqual([]);
+      }
+    });
+    fc.assert(property);
   });
 });

@@ -13,6 +13,12 @@ export const toKg = (amount: number, unit: Unit) => (unit === 'kg' ? amount : am
 export const fromKg = (kg: number, unit: Unit, decimals = 2) =>
   roundTo(unit === 'kg' ? kg : kg / KG_PER_LB, decimals);
 
+const TYPED_EXACTLY_KG = 1e-6;
+
+/** 100 kg reads 220.46 lb, which nobody typed and no plates make. */
+export const isExactIn = (kg: number, unit: Unit) =>
+  Math.abs(toKg(fromKg(kg, unit), unit) - kg) <= TYPED_EXACTLY_KG;
+
 export const isSameWeight = (aKg: number, bKg: number) =>
   Math.abs(aKg - bKg) <= WEIGHT_TOLERANCE_KG;
 

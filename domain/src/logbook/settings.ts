@@ -1,4 +1,5 @@
 import { loadGrid } from '../loads/loadable';
+import { barFor } from '../loads/plates';
 import { DEFAULT_DISPLAY, STANDARD_RACKS } from '../schema/defaults';
 import type { Exercise } from '../schema/exercise';
 import type { Logbook } from './logbook';
@@ -20,5 +21,12 @@ export function rackOf(logbook: WithTables) {
 export const ownStepKgOf = ({ tables }: WithTables, exerciseId: string) =>
   tables.exerciseSetting.get(exerciseId)?.stepKg;
 
+export const ownBarKgOf = ({ tables }: WithTables, exerciseId: string) =>
+  tables.exerciseSetting.get(exerciseId)?.barKg;
+
+/** In the athlete's unit. Nothing for an exercise that is not loaded with plates. */
+export const barOf = (logbook: WithTables, exercise: Exercise) =>
+  barFor(exercise, rackOf(logbook), ownBarKgOf(logbook, exercise.id));
+
 export const gridOf = (logbook: WithTables, exercise: Exercise) =>
-  loadGrid(exercise, rackOf(logbook), ownStepKgOf(logbook, exercise.id));
+  loadGrid(exercise, rackOf(logbook), logbook.tables.exerciseSetting.get(exercise.id));

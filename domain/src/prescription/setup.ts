@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import type { Lift } from '../loads/lift-load';
 import { dumbbellStepOf, type LoadGrid } from '../loads/loadable';
-import { fromKg, toKg } from '../loads/units';
+import { isExactIn, toKg } from '../loads/units';
 import { bodyWeightOn } from '../logbook/body-weight';
 import type { Logbook } from '../logbook/logbook';
 import { gridOf, ownStepKgOf, rackOf } from '../logbook/settings';
@@ -31,11 +31,7 @@ export function setupOf(logbook: Logbook, exerciseId: string, date: LocalDate): 
   };
 }
 
-const TYPED_EXACTLY_KG = 1e-6;
-
-/** 100 kg reads 220.46 lb, which nobody typed and no plates make. */
-export const isFromOtherUnit = (kg: number, { rack: { id: unit } }: LiftSetup) =>
-  Math.abs(toKg(fromKg(kg, unit), unit) - kg) > TYPED_EXACTLY_KG;
+export const isFromOtherUnit = (kg: number, { rack }: LiftSetup) => !isExactIn(kg, rack.id);
 
 /** For percentages of the weight as written: on a weighted pull-up, of the added load alone. */
 export const atFaceValue = (setup: LiftSetup): LiftSetup =>

@@ -73,12 +73,16 @@ export const entitlement = z.object({
     .optional(),
 });
 
+export const MAX_PAIRS = 8;
+
 /** The athlete's bar, plates and dumbbells, one record for each unit and stated in that unit. */
 export const rack = z.object({
   type: z.literal('rack'),
   id: z.enum(UNITS),
   bar: decimal(1, 100),
   plates: z.array(decimal(0.125, 100)).min(1, 'Choose at least one plate').max(16),
+  /** How many pairs there are, by plate. Of a plate that is not listed there are plenty. */
+  pairs: z.record(z.string().max(8), wholeNumber(1, MAX_PAIRS)).optional(),
   /** From one dumbbell to the next. */
   dumbbellStep: decimal(0.5, 20).optional(),
 });

@@ -117,6 +117,8 @@ export const exerciseSetting = z.object({
   id,
   /** The athlete's own step. Zero means progress by reps. */
   stepKg: decimal(0, 50).optional(),
+  /** Its own bar, which then takes the rack's plates. */
+  barKg: decimal(1, 100).optional(),
   note: note.optional(),
 });
 

@@ -1,11 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { edited, planned, session, tier, workout } from '../../test/builders';
+import { display, edited, logbookOf, planned, session, tier, workout } from '../../test/builders';
 import { DATE, training } from '../../test/training';
 import { exerciseOf } from '../catalog/lookup';
 import { wordingContextOf } from '../coach/wording/phrases';
 import { toKg } from '../loads/units';
 import { EMPTY_LOGBOOK } from '../logbook/logbook';
-import { STANDARD_RACKS } from '../schema/defaults';
 import { finishSession } from './ending';
 import { lastTimeOf, likelyReps, recordRowIds } from './hints';
 import { wordAgainstLastTime, wordOpenSet, wordRow } from './row-wording';
@@ -90,7 +89,7 @@ describe('wording', () => {
     [415, 'lb', '4×45 + 5 a side'],
   ] as const)('loads %d %s as %s', (weight, unit, words) => {
     const exercise = exerciseOf(EMPTY_LOGBOOK, 'bench-press');
-    expect(wordPlates(toKg(weight, unit), exercise, STANDARD_RACKS[unit])).toBe(words);
+    expect(wordPlates(logbookOf(display({ weightUnit: unit })), exercise, toKg(weight, unit))).toBe(words);
   });
 
   it('compares a row with last time', () => {

@@ -3,7 +3,7 @@ import { lastOf } from '../collections';
 import { isHeavier } from '../loads/units';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { isCountedInReps } from '../logbook/sets';
-import { gridOf } from '../logbook/settings';
+import { barOf, gridOf } from '../logbook/settings';
 import type { Exercise } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
 import { rowAt } from './sets';
@@ -30,6 +30,10 @@ const RAMPS: Partial<Record<Exercise['equipment'], readonly Step[]>> = {
   ],
 };
 
+/** Whatever takes plates is warmed up as a barbell is. */
+const equipmentOf = (logbook: Logbook, exercise: Exercise) =>
+  barOf(logbook, exercise) ? 'barbell' : exercise.equipment;
+
 /** A barbell lift warms up its pattern for whatever follows, and dumbbells only for dumbbells. */
 function isAlreadyWarm(logbook: Logbook, { session, entry }: Performance, exercise: Exercise) {
   return session.entries
@@ -37,10 +41,10 @@ function isAlreadyWarm(logbook: Logbook, { session, entry }: Performance, exerci
     .filter(({ skipped }) => !skipped)
     .map(({ exerciseId }) => exerciseOf(logbook, exerciseId))
     .some(
-      ({ pattern, equipment }) =>
-        pattern === exercise.pattern &&
-        pattern !== 'other' &&
-        (equipment === 'barbell' || equipment === exercise.equipment),
+      (other) =>
+        other.pattern === exercise.pattern &&
+        other.pattern !== 'other' &&
+        ['barbell', exercise.equipment].includes(equipmentOf(logbook, other)),
     );
 }
 
@@ -51,7 +55,7 @@ function isAlreadyWarm(logbook: Logbook, { session, entry }: Performance, exerci
 export function warmUpRamp(logbook: Logbook, performance: Performance, firstSet: SetLog) {
   const { session, entry, sets } = performance;
   const exercise = exerciseOf(logbook, entry.exerciseId);
-  const steps = RAMPS[exercise.equipment] ?? [];
+  const steps = RAMPS[equipmentOf(logbook, exercise)] ?? [];
   // A small lift late in a session finds its muscle warm.
   const isSmall = exercise.equipment === 'dumbbell' && !exercise.isCompound;
   const isNeeded =

@@ -5,14 +5,14 @@ import { sentenceCase, type WordingContext } from '../coach/wording/phrases';
 import { compact, lastOf } from '../collections';
 import type { Lifted } from '../loads/lift-load';
 import { platesPerSide } from '../loads/plates';
-import { isSameWeight } from '../loads/units';
+import { fromKg, isSameWeight } from '../loads/units';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { isCountedInReps } from '../logbook/sets';
-import { unitOf } from '../logbook/settings';
+import { barOf, rackOf, unitOf } from '../logbook/settings';
 import { isSameWork } from '../prescription/compare';
 import { floorOf } from '../prescription/scheme';
 import { topWeightOf } from '../prescription/weights';
-import type { Rack, Unit } from '../schema/athlete';
+import type { Unit } from '../schema/athlete';
 import type { Exercise, Loading } from '../schema/exercise';
 import type { Adjustment, SessionEntry, SetLog } from '../schema/session';
 import { formatDone, formatLoad, formatSet } from '../wording/loads';
@@ -68,11 +68,12 @@ export function wordPastDay(logbook: Logbook, { performance: { entry }, work }: 
 }
 
 /** What to pick up: `20 + 10 a side` on a bar, and that a dumbbell's weight is not the pair's. */
-export function wordPlates(weightKg: number, { equipment, loading }: Exercise, rack: Rack) {
-  if (loading !== 'external') return undefined;
-  if (equipment !== 'barbell') return equipment === 'dumbbell' ? 'Per dumbbell' : undefined;
-  const plates = platesPerSide(weightKg, rack);
-  if (!plates) return 'Not with your plates';
+export function wordPlates(logbook: Logbook, exercise: Exercise, weightKg: number) {
+  if (exercise.loading !== 'external') return undefined;
+  const [rack, bar] = [rackOf(logbook), barOf(logbook, exercise)];
+  if (!bar) return exercise.equipment === 'dumbbell' ? 'Per dumbbell' : undefined;
+  const plates = platesPerSide(weightKg, rack, bar);
+  if (!plates) return fromKg(weightKg, rack.id) < bar ? 'Lighter than the bar' : 'Not with your plates';
   if (!plates.length) return 'Empty bar';
   const runs = [...new Set(plates)].map((plate) => {
     const count = plates.filter((own) => own === plate).length;

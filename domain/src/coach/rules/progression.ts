@@ -47,8 +47,10 @@ export const hasOwnRule = ({ rule }: PlannedExercise) =>
   rule !== undefined && rule.kind !== 'addSets';
 
 /** There is nothing to add, or nothing left to take away. */
-export function progressesByReps(weightKg: number, { exercise, ownStepKg, loading }: LiftSetup) {
-  if (ownStepKg === 0) return true;
+export function progressesByReps(weightKg: number, setup: LiftSetup) {
+  const { exercise, ownStepKg, loading, rack, grid } = setup;
+  const isOutOfPlates = rack.pairs !== undefined && isSameWeight(weightKg, grid.heaviest);
+  if (ownStepKg === 0 || isOutOfPlates) return true;
   if (weightKg > 0) return false;
   const takesNoLoad = loading === 'bodyweight' || exercise.equipment === 'band';
   return loading === 'assisted' || (takesNoLoad && ownStepKg === undefined);

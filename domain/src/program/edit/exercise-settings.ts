@@ -31,13 +31,16 @@ function withLoadableEstimates(before: Logbook, change: Rack | ExerciseSetting):
 
 export const setRack = (logbook: Logbook, rack: Rack) => withLoadableEstimates(logbook, rack);
 
-/** Without a step, the exercise goes back to the usual one. */
-export function setOwnStep(logbook: Logbook, id: string, stepKg: number | undefined): Change[] {
-  const { stepKg: before, ...rest } = settingOf(logbook, id);
-  const isUnchanged = stepKg && before ? isSameWeight(stepKg, before) : stepKg === before;
+/** Without a weight, the exercise goes back to the usual one. */
+const setOwn = (field: 'stepKg' | 'barKg') => (logbook: Logbook, id: string, kg: number | undefined): Change[] => {
+  const { [field]: before, ...rest } = settingOf(logbook, id);
+  const isUnchanged = kg && before ? isSameWeight(kg, before) : kg === before;
   if (isUnchanged) return [];
-  return withLoadableEstimates(logbook, stepKg === undefined ? rest : { ...rest, stepKg });
-}
+  return withLoadableEstimates(logbook, kg === undefined ? rest : { ...rest, [field]: kg });
+};
+
+export const setOwnStep = setOwn('stepKg');
+export const setOwnBar = setOwn('barKg');
 
 export const setExerciseNote = (logbook: Logbook, id: string, note: string): Change[] => [
   { ...settingOf(logbook, id), note },

@@ -5,6 +5,7 @@ import { optional, typedNumber, typedWeight } from '../../loads/typed';
 import type { Logbook } from '../../logbook/logbook';
 import { workoutOn, workoutsOf } from '../../logbook/plan';
 import { GOALS, LEVELS, profile, rack, SEXES, type Profile, type Unit } from '../../schema/athlete';
+import { exerciseSetting } from '../../schema/exercise';
 import { name, wholeNumber } from '../../schema/fields';
 import { bodyWeightKg } from '../../schema/nutrition';
 import { typedHeight } from './height';
@@ -33,8 +34,12 @@ export const trainingForm = z.object({
 export const rackForm = z.object({
   bar: typedNumber(rack.shape.bar),
   plates: rack.shape.plates,
+  pairs: rack.shape.pairs,
   dumbbellStep: optional(typedNumber(rack.shape.dumbbellStep.unwrap())),
 });
+
+export const barForm = (unit: Unit) =>
+  z.object({ barKg: optional(typedWeight(unit, exerciseSetting.shape.barKg.unwrap())) });
 
 const comparable = (text: string) => text.toLowerCase().replace(/\s+/g, ' ');
 

@@ -1,3 +1,4 @@
+import { Controller, useWatch } from 'react-hook-form';
 import { rackOf } from '@tracker/domain/logbook/settings';
 import { setRack } from '@tracker/domain/program/edit/exercise-settings';
 import { rackForm } from '@tracker/domain/program/edit/forms';
@@ -5,6 +6,8 @@ import type { Unit } from '@tracker/domain/schema/athlete';
 import { FormField, FormMultiChips, useZodForm } from '@/components/forms/form';
 import { useLogbook } from '@/state/logbook';
 import { FormPage } from './form-page';
+import { OwnBars } from './own-bars';
+import { PlatePairs } from './plate-pairs';
 
 const PLATE_SIZES: Record<Unit, number[]> = {
   kg: [25, 20, 15, 10, 5, 2.5, 2, 1.5, 1.25, 1, 0.5, 0.25],
@@ -18,8 +21,10 @@ export function PlatesScreen() {
   const form = useZodForm(rackForm, {
     bar: String(rack.bar),
     plates: rack.plates,
+    pairs: rack.pairs,
     dumbbellStep: String(rack.dumbbellStep ?? ''),
   });
+  const plates = useWatch({ control: form.control, name: 'plates' });
   const sizes = [...new Set([...PLATE_SIZES[unit], ...rack.plates])].sort((a, b) => b - a);
   return (
     <FormPage
@@ -39,6 +44,12 @@ export function PlatesScreen() {
           spoken: `${value} ${unit}`,
         }))}
       />
+      <Controller
+        control={form.control}
+        name="pairs"
+        render={({ field: { value = {}, onChange } }) => <PlatePairs {...{ plates, unit, value, onChange }} />}
+      />
+      <OwnBars logbook={logbook} />
       <FormField
         control={form.control}
         name="dumbbellStep"

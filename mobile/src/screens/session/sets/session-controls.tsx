@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
-import { rackOf } from '@tracker/domain/logbook/settings';
+import { usesBar } from '@tracker/domain/loads/plates';
 import { measureOf } from '@tracker/domain/prescription/amount';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { effortScaleOf, wordEffort } from '@tracker/domain/session/effort';
@@ -19,6 +19,7 @@ import { useTurns } from '@/screens/session/exercise/use-turns';
 import { RestSheet } from '@/screens/session/rest/rest-sheet';
 import { HoldTimer, RestTimer } from '@/screens/session/rest/rest-timer';
 import { useHold } from '@/screens/session/rest/use-hold';
+import { BarSheet } from '@/screens/settings/bar-sheet';
 import { space } from '@/theme/tokens';
 import { EffortSheet } from './effort';
 import { Prompt } from './prompts';
@@ -41,10 +42,11 @@ function SetControls({
   logging: Logging;
 }) {
   const { logbook, exercise, screenState } = view;
-  const [sheet, setSheet] = useState<'rest' | 'effort'>();
+  const [sheet, setSheet] = useState<'rest' | 'effort' | 'bar'>();
   const hold = useHold(screenState.sessionId);
   const onClose = () => setSheet(undefined);
   const isToTime = measureOf(row) === 'seconds' && !row.validated && !screenState.hold;
+  const plates = wordPlates(logbook, exercise, row.weightKg);
   const aims = wordOpenSet(logbook, view.performance, row);
   const effort =
     row.repsLeft === undefined ? 'Effort' : wordEffort(row.repsLeft, effortScaleOf(logbook));
@@ -65,15 +67,22 @@ function SetControls({
       )}
       <SetFields view={view} row={row} wasRefused={logging.refusedId === row.id} />
       <Inline style={styles.facts}>
-        <Text variant="aside" style={styles.plates}>
-          {wordPlates(row.weightKg, exercise, rackOf(logbook))}
-        </Text>
+        <View style={styles.plates}>
+          {usesBar(exercise) ? (
+            <Touchable accessibilityHint="Sets the bar's weight" onPress={() => setSheet('bar')}>
+              <Text variant="aside">{plates ?? 'Set the bar weight'}</Text>
+            </Touchable>
+          ) : (
+            <Text variant="aside">{plates}</Text>
+          )}
+        </View>
         <Touchable onPress={() => setSheet(row.validated ? 'effort' : 'rest')} style={styles.rest}>
           <Text variant="aside">{row.validated ? effort : `Rest ${formatClock(row.restSec)}`}</Text>
           <Icon name="chevron-forward" size={14} tone="caption" />
         </Touchable>
       </Inline>
       {sheet === 'rest' && <RestSheet view={view} row={row} onClose={onClose} />}
+      {sheet === 'bar' && <BarSheet exercise={exercise} onClose={onClose} />}
       {sheet === 'effort' && <EffortSheet view={view} set={row} onClose={onClose} />}
     </>
   );
@@ -117,6 +126,6 @@ export function SessionControls(props: ControlsProps) {
 const styles = StyleSheet.create({
   // The rest button's target is the whole gap between the fields and the button.
   facts: { marginVertical: -space.sm },
-  plates: { flex: 1, paddingVertical: space.xs },
+  plates: { flex: 1, alignItems: 'flex-start' },
   rest: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 });

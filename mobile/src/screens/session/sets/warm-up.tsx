@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { rackOf } from '@tracker/domain/logbook/settings';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { storeSet } from '@tracker/domain/session/revise';
 import { undoValidation } from '@tracker/domain/session/sets';
@@ -46,7 +45,7 @@ function RampSheet({ view, ramp, onClose }: RampProps) {
           <Row
             key={set.id}
             title={formatSet(set, unit, exercise.loading)}
-            subtitle={wordPlates(set.weightKg, exercise, rackOf(logbook))}
+            subtitle={wordPlates(logbook, exercise, set.weightKg)}
             trailing={
               <Check
                 label={`Warm-up ${position + 1}`}
