@@ -56,11 +56,16 @@ export const defaultStep = (exercise: Exercise, rack: Rack) =>
   dumbbellStepOf(exercise, rack) ?? (rack.id === 'lb' ? STEP_LB : exercise.incrementKg);
 
 /** A bar takes what the plates allow. Everything else goes in steps: the athlete's, or the usual. */
-export function loadGrid(exercise: Exercise, rack: Rack, own: Pick<ExerciseSetting, 'stepKg' | 'barKg'> = {}): LoadGrid {
+export function loadGrid(
+  exercise: Exercise,
+  rack: Rack,
+  own: Pick<ExerciseSetting, 'stepKg' | 'barKg'> = {},
+): LoadGrid {
   const step = fromKg(own.stepKg ?? 0, rack.id) || defaultStep(exercise, rack);
   const bar = barFor(exercise, rack, own.barKg);
-  const rungs = bar ? plateRungs(rack, bar)
-      : evenRungs(step, rack, exercise.loading === 'external' ? 1 : 0);
+  const rungs = bar
+    ? plateRungs(rack, bar)
+    : evenRungs(step, rack, exercise.loading === 'external' ? 1 : 0);
   const at = (index: number) => rungs.at(clamp(index, 0, rungs.count - 1));
   const nearest = (kg: number) => {
     const index = rungs.countBelow(kg);

@@ -55,7 +55,9 @@ describe('loadable weights', () => {
   test('an own step leads to its next multiple', () => {
     expect(loadGrid(dumbbell, kg).above(20)).toBe(21);
     expect(loadGrid(dumbbell, kg, { stepKg: 2.5 }).above(20)).toBe(22.5);
-    expect(fromKg(loadGrid(dumbbell, lb, { stepKg: toKg(10, 'lb') }).above(toKg(65, 'lb')), 'lb')).toBe(70);
+    expect(
+      fromKg(loadGrid(dumbbell, lb, { stepKg: toKg(10, 'lb') }).above(toKg(65, 'lb')), 'lb'),
+    ).toBe(70);
   });
 
   test('nothing is lighter than the bar, and the body needs no load', () => {
@@ -112,7 +114,11 @@ describe('equipment as it is', () => {
       { minLength: 1, maxLength: 4, selector: ([plate]) => plate },
     );
     const property = fc.property(stock, fc.constantFrom(7.5, 20, 32), (owned, barKg) => {
-      const rack = { ...kg, plates: owned.map(([plate]) => plate), pairs: Object.fromEntries(owned) };
+      const rack = {
+        ...kg,
+        plates: owned.map(([plate]) => plate),
+        pairs: Object.fromEntries(owned),
+      };
       const everyWay = owned
         .flatMap(([plate, pairs]) => Array(pairs).fill(2 * plate))
         .reduce((loads, pair) => [...new Set(loads.flatMap((own) => [own, own + pair]))], [barKg]);
@@ -123,7 +129,9 @@ describe('equipment as it is', () => {
       for (const weight of offered) {
         const side = platesPerSide(weight, rack, barKg);
         expect(barKg + 2 * sum(side)).toBe(weight);
-        const overdrawn = owned.filter(([plate, pairs]) => side.filter((own) => own === plate).length > pairs);
+        const overdrawn = owned.filter(
+          ([plate, pairs]) => side.filter((own) => own === plate).length > pairs,
+        );
         expect(overdrawn).toEqual([]);
       }
     });

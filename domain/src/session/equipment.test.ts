@@ -27,14 +27,16 @@ it('loads warm-ups, back-offs and a light day on the exercise’s bar, from the 
   ]);
   const exercise = exerciseOf(gym.logbook, 'trap-bar-deadlift');
   const sets = [...warmUpRamp(gym.logbook, gym.exercise(), gym.rows()[0]), ...gym.rows()];
-  expect(sets.map(({ weightKg: kg }) => `${kg}: ${wordPlates(gym.logbook, exercise, kg)}`)).toEqual([
-    '27: Empty bar',
-    '47: 10 a side',
-    '67: 20 a side',
-    '92: 20 + 10 + 2.5 a side',
-    '112: 20 + 10 + 10 + 2.5 a side',
-    '102: 20 + 10 + 5 + 2.5 a side',
-  ]);
+  expect(sets.map(({ weightKg: kg }) => `${kg}: ${wordPlates(gym.logbook, exercise, kg)}`)).toEqual(
+    [
+      '27: Empty bar',
+      '47: 10 a side',
+      '67: 20 a side',
+      '92: 20 + 10 + 2.5 a side',
+      '112: 20 + 10 + 10 + 2.5 a side',
+      '102: 20 + 10 + 5 + 2.5 a side',
+    ],
+  );
   gym.apply(setLightDay(gym.logged, true));
   expect(gym.shown()).toEqual(['92×6', '82×6']);
 });

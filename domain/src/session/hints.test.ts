@@ -89,7 +89,9 @@ describe('wording', () => {
     [415, 'lb', '4×45 + 5 a side'],
   ] as const)('loads %d %s as %s', (weight, unit, words) => {
     const exercise = exerciseOf(EMPTY_LOGBOOK, 'bench-press');
-    expect(wordPlates(logbookOf(display({ weightUnit: unit })), exercise, toKg(weight, unit))).toBe(words);
+    expect(wordPlates(logbookOf(display({ weightUnit: unit })), exercise, toKg(weight, unit))).toBe(
+      words,
+    );
   });
 
   it('compares a row with last time', () => {

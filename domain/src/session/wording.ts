@@ -73,7 +73,8 @@ export function wordPlates(logbook: Logbook, exercise: Exercise, weightKg: numbe
   const [rack, bar] = [rackOf(logbook), barOf(logbook, exercise)];
   if (!bar) return exercise.equipment === 'dumbbell' ? 'Per dumbbell' : undefined;
   const plates = platesPerSide(weightKg, rack, bar);
-  if (!plates) return fromKg(weightKg, rack.id) < bar ? 'Lighter than the bar' : 'Not with your plates';
+  if (!plates)
+    return fromKg(weightKg, rack.id) < bar ? 'Lighter than the bar' : 'Not with your plates';
   if (!plates.length) return 'Empty bar';
   const runs = [...new Set(plates)].map((plate) => {
     const count = plates.filter((own) => own === plate).length;

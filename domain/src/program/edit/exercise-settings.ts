@@ -32,12 +32,14 @@ function withLoadableEstimates(before: Logbook, change: Rack | ExerciseSetting):
 export const setRack = (logbook: Logbook, rack: Rack) => withLoadableEstimates(logbook, rack);
 
 /** Without a weight, the exercise goes back to the usual one. */
-const setOwn = (field: 'stepKg' | 'barKg') => (logbook: Logbook, id: string, kg: number | undefined): Change[] => {
-  const { [field]: before, ...rest } = settingOf(logbook, id);
-  const isUnchanged = kg && before ? isSameWeight(kg, before) : kg === before;
-  if (isUnchanged) return [];
-  return withLoadableEstimates(logbook, kg === undefined ? rest : { ...rest, [field]: kg });
-};
+const setOwn =
+  (field: 'stepKg' | 'barKg') =>
+  (logbook: Logbook, id: string, kg: number | undefined): Change[] => {
+    const { [field]: before, ...rest } = settingOf(logbook, id);
+    const isUnchanged = kg && before ? isSameWeight(kg, before) : kg === before;
+    if (isUnchanged) return [];
+    return withLoadableEstimates(logbook, kg === undefined ? rest : { ...rest, [field]: kg });
+  };
 
 export const setOwnStep = setOwn('stepKg');
 export const setOwnBar = setOwn('barKg');

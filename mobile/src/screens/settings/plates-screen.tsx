@@ -47,7 +47,9 @@ export function PlatesScreen() {
       <Controller
         control={form.control}
         name="pairs"
-        render={({ field: { value = {}, onChange } }) => <PlatePairs {...{ plates, unit, value, onChange }} />}
+        render={({ field: { value = {}, onChange } }) => (
+          <PlatePairs {...{ plates, unit, value, onChange }} />
+        )}
       />
       <OwnBars logbook={logbook} />
       <FormField

@@ -69,7 +69,7 @@ function SetControls({
       <Inline style={styles.facts}>
         <View style={styles.plates}>
           {usesBar(exercise) ? (
-            <Touchable accessibilityHint="Sets the bar's weight" onPress={() => setSheet('bar')}>
+            <Touchable onPress={() => setSheet('bar')}>
               <Text variant="aside">{plates ?? 'Set the bar weight'}</Text>
             </Touchable>
           ) : (

@@ -41,7 +41,10 @@ export function SetFields({ view, row, wasRefused }: SetFieldsProps) {
   const typeAmount = (text: string) => type({ [measure]: text });
   const stepWeight = (direction: 1 | -1) => {
     const grid = gridOf(logbook, exercise);
-    const next = direction > 0 ? Math.max(weightKg, grid.above(weightKg)) : Math.min(weightKg, grid.below(weightKg));
+    const next =
+      direction > 0
+        ? Math.max(weightKg, grid.above(weightKg))
+        : Math.min(weightKg, grid.below(weightKg));
     typeWeight(String(fromKg(next, unit)));
   };
   const stepAmount = (direction: 1 | -1) => typeAmount(String(steppedAmount(set, direction)));
