@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { groupBy } from '@tracker/domain/collections';
 import { topicOf, type Topic } from '@tracker/domain/reports/notes/topics';
 import { modelSettings } from '@tracker/server/command/settings';
 import { editJob } from '@tracker/server/reports/edit-job';
@@ -19,15 +20,20 @@ const share = (right: number, all: number) =>
 function scoreNotes(reader: string, read: (text: string) => Topic | undefined, isVerbose: boolean) {
   const isRight = ({ text, topic }: Labelled) => read(text) === topic;
   const score = (notes: readonly Labelled[]) => share(notes.filter(isRight).length, notes.length);
-  const heldOut = LABELLED_NOTES.filter(({ isHeldOut }) => isHeldOut);
-  const pain = heldOut.filter(({ topic }) => topic === 'pain');
-  const falseAlarms = heldOut.filter((note) => read(note.text) === 'pain' && !isRight(note)).length;
-  console.log(`${reader}: held out ${score(heldOut)}, all ${score(LABELLED_NOTES)}`);
-  console.log(
-    `  held-out pain found ${score(pain)}, with ${falseAlarms} other notes taken for pain`,
-  );
+  console.log(reader);
+  for (const [name, notes] of groupBy(LABELLED_NOTES, ({ isFresh }) =>
+    isFresh ? 'fresh' : 'first',
+  )) {
+    const pain = notes.filter(({ topic }) => topic === 'pain');
+    const alarms = notes.filter((note) => read(note.text) === 'pain' && !isRight(note));
+    console.log(
+      `  ${name} notes ${score(notes)}, pain found ${score(pain)}, ${alarms.length} others taken for pain`,
+    );
+  }
+  // The fresh notes' mistakes are not shown, so that nothing is fitted to them.
+  const mistaken = LABELLED_NOTES.filter((note) => !note.isFresh && !isRight(note));
   if (isVerbose)
-    for (const { text, topic } of LABELLED_NOTES.filter((note) => !isRight(note)))
+    for (const { text, topic } of mistaken)
       console.log(`  ${topic} read as ${read(text)}: ${text}`);
 }
 
