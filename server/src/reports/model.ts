@@ -48,7 +48,9 @@ const requestFor = ({ name, instructions, examples, given, answer }: Job<unknown
   },
   temperature: 0,
   max_tokens: MAX_TOKENS,
+  // Thinking is turned off by the first in llama.cpp, and by the second in Ollama.
   chat_template_kwargs: { enable_thinking: false },
+  reasoning_effort: 'none',
 });
 
 function parseJson(text: string): unknown {
@@ -76,7 +78,7 @@ export async function ask<Answer>({ settings, signal, warn }: Model, job: Job<An
   });
   const body = await response.text();
   if (!response.ok)
-    throw Object.assign(new Error('The model refused'), { code: `HTTP_${response.status}` });
+    throw Object.assign(new Error(`The model’s server answered ${response.status}`), { code: `HTTP_${response.status}` });
 
   const [{ message, finish_reason }] = completion.parse(parseJson(body)).choices;
   const { data } = job.answer.safeParse(parseJson(message.content ?? ''));

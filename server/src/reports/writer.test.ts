@@ -106,9 +106,10 @@ it('sends its own key and no vendor’s, with thinking off and a note as data', 
     'Bearer own-key',
     'Bearer own-key',
   ]);
-  const { messages, chat_template_kwargs } = JSON.parse(requests[0].body);
+  const { messages, chat_template_kwargs, reasoning_effort } = JSON.parse(requests[0].body);
   expect(JSON.parse(messages.at(-1).content)).toBe(note);
   expect(chat_template_kwargs).toEqual({ enable_thinking: false });
+  expect(reasoning_effort).toBe('none');
 });
 
 it('logs a cut-off answer without the athlete’s words', async () => {
