@@ -6,4 +6,4 @@ const labelled = (notes: Record<string, readonly string[]>, isFresh: boolean) =>
     texts.map((text) => ({ text, topic, isFresh })),
   );
 
-export const LABELLED_NOTES = [...labelled(FIRST_NOTES, false), ...labelled(FRESH_NOTES, true)];
+export const LABELLED_NOTES = [...labelled(FRESH_NOTES, true), ...labelled(FIRST_NOTES, false)];
