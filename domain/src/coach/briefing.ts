@@ -1,5 +1,6 @@
 import { isTypical } from '../analysis/lift-day';
 import type { LiftLog } from '../analysis/lift-log';
+import type { Stall } from '../analysis/stall';
 import { statusOf, type Status } from '../analysis/status';
 import { addDays, isWithin, type DateRange, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
@@ -9,7 +10,7 @@ import { isIntervention, REARRANGEMENTS, type Offer } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
 import { decisionOn } from './offers/answers';
 import { outcomeOf } from './offers/past-decisions';
-import { isLiftDecision, liftOn } from './planned-lift';
+import { isLiftDecision, liftOn, type PlannedLift } from './planned-lift';
 import { circumstancesOf } from './remedies/circumstances';
 import { asTheLogSays, findingFor, plannedStatusOf, type LiftStatus } from './status';
 import { entriesOf } from './steps';
@@ -70,6 +71,18 @@ function offPlan(status: Status) {
   return last && status.kind !== 'unknown' ? asTheLogSays(status, last.top.weightKg) : undefined;
 }
 
+/** Its line holds only what was amiss. */
+function stallDiagnosis(lift: PlannedLift, stall: Stall) {
+  const all = circumstancesOf(lift, stall);
+  const line = wordCircumstances({
+    rest: all.rest === 'short' ? all.rest : undefined,
+    readiness: all.readiness === 'low' ? all.readiness : undefined,
+    othersRising: 0,
+    othersStuck: 0,
+  });
+  return { line, text: wordCircumstances(all) };
+}
+
 /** Of a lift that is planned on several days, the day that is most pressing. */
 export function standingOf(log: LiftLog): Standing {
   const { logbook, date, setup } = log;
@@ -86,8 +99,7 @@ export function standingOf(log: LiftLog): Standing {
     line: own ? wordStatus(own, context) : 'Too few sessions to tell',
     status,
     diagnosis() {
-      if (pressing && own?.kind === 'stalled')
-        return { text: wordCircumstances(circumstancesOf(pressing.lift, own)) };
+      if (pressing && own?.kind === 'stalled') return stallDiagnosis(pressing.lift, own);
       const finding = own && findingFor(log, own);
       return (
         finding && {

@@ -11,12 +11,12 @@ import type { Imbalance } from './findings/volume';
 import { notesIn, type Note, type Readings } from './notes/notes';
 import { lastFinishedPeriod, reportIdOf } from './periods';
 import { adviceOn } from './stored';
-import { fellShortOn, hasStalled, liftedIn, type LiftStudy, type Study } from './study';
+import { fellShortOn, hasStalled, hasStopped, liftedIn, type LiftStudy, type Study } from './study';
 import { dayOf, nameOf } from './wording';
 
 const FEWEST_LIFTS = 3;
-/** Of equally pressing steps, the one for a lift that fell short comes first. */
-const AFTER_A_MISS = 0.5;
+/** Of equally pressing steps, the one for a lift that fell short or has stopped comes first. */
+const IN_TROUBLE = 0.5;
 /** Today shows the next session anyway, so it fills only the room that offers leave. */
 const MOST_ROUTINE = 2;
 /** Pain that was not noted again for this long gets no action of its own. */
@@ -60,12 +60,14 @@ function isOvertaken({ logbook, period }: Study, today: LocalDate) {
 /** Of the main lifts and those that stalled, the most pressing first. Today has the steps of the rest. */
 function stepsFor({ logbook, lifts, mainLifts }: Study, today: LocalDate) {
   const isMain = (lift: LiftStudy) => mainLifts.includes(lift);
+  const isInTrouble = (lift: LiftStudy) =>
+    lift.days.some(fellShortOn) || (isMain(lift) && hasStopped(lift));
   return lifts
     .filter((lift, place) => place < FEWEST_LIFTS || isMain(lift) || hasStalled(lift))
     .flatMap((lift) => {
       const step = nextStep(logbook, lift.exercise.id, today);
       return step && (step.isChange || isMain(lift))
-        ? { ...step, urgency: step.urgency + (lift.days.some(fellShortOn) ? AFTER_A_MISS : 0) }
+        ? { ...step, urgency: step.urgency + (isInTrouble(lift) ? IN_TROUBLE : 0) }
         : [];
     })
     .sort((a, b) => b.urgency - a.urgency);

@@ -3,7 +3,7 @@ import type { ReportContent, ReportSection } from '../schema/report';
 import { listOf } from '../wording/numbers';
 import type { Draft } from './draft';
 import { applyEdit, editByRules, type Edit } from './edit';
-import { isUrgent, type Finding } from './findings/finding';
+import type { Finding } from './findings/finding';
 import { markdownOf } from './markdown';
 import { titleOf } from './periods';
 
@@ -36,12 +36,8 @@ function creditFor(model: ModelWork | undefined): Pick<ReportContent, 'writer' |
   };
 }
 
-/** A month's verdict has the program's to give as well, and so room for one finding fewer. */
 function verdictOf({ programVerdict, plainVerdict }: Draft, leading: readonly Finding[]) {
-  const told = leading.filter(
-    (finding, place) => !programVerdict || place === 0 || isUrgent(finding),
-  );
-  const sentences = compact([programVerdict, ...told.map(({ headline }) => headline)]);
+  const sentences = compact([programVerdict, ...leading.map(({ headline }) => headline)]);
   return (sentences.length > 0 ? sentences : [plainVerdict]).map((each) => `${each}.`).join(' ');
 }
 
@@ -49,6 +45,9 @@ const isEmpty = ({ heading: _, ...parts }: ReportSection) =>
   Object.values(parts).every((part) => !part || (Array.isArray(part) && part.length === 0));
 
 const evidenceOf = (findings: readonly Finding[]) => findings.flatMap(({ evidence }) => evidence);
+
+/** Days trained holds the evidence of an absence already. */
+const isToldNowhereElse = ({ kind }: Finding) => kind !== 'absence';
 
 /** The finished report, as the model edited it or else as the rules do. */
 export function composeReport(draft: Draft, model?: ModelWork): Written {
@@ -60,7 +59,7 @@ export function composeReport(draft: Draft, model?: ModelWork): Written {
     sections: [
       { heading: 'What matters', rows: evidenceOf(leading) },
       { heading: period.kind === 'week' ? 'Next week' : 'Next', actions },
-      { heading: `Also this ${period.kind}`, rows: evidenceOf(others) },
+      { heading: `Also this ${period.kind}`, rows: evidenceOf(others.filter(isToldNowhereElse)) },
       ...sections,
     ].filter((section) => !isEmpty(section)),
     questions,

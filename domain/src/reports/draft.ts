@@ -16,6 +16,7 @@ import {
 import { bodyRows, weightOffGoal } from './findings/body';
 import { byPriorityIn, type Finding } from './findings/finding';
 import { followUpRows } from './findings/follow-up';
+import { goalsOf } from './findings/goals';
 import { liftFindings, mainLiftRow } from './findings/lifts';
 import { noteFindings } from './findings/notes';
 import { programVerdict } from './findings/program';
@@ -62,6 +63,7 @@ export function draftReport(
   const attendance = absence(study);
   const interruption = stop ?? comeback(study) ?? deloaded(study);
   const body = bodyRows(study);
+  const goals = goalsOf(study);
   return {
     period,
     goal,
@@ -73,7 +75,8 @@ export function draftReport(
     lastVerdict: logbook.tables.report.get(reportIdOf(periodBefore(period)))?.content?.verdict,
     findings: compact([
       ...noteFindings(study, notesIn(logbook, period, readings)),
-      ...liftFindings(study),
+      goals.reached,
+      ...liftFindings(study, goals.reached),
       fatigue,
       // Fewer sessions and fewer sets follow from a break or a deload, and are no news beside it.
       interruption ?? attendance ?? lowVolume(study, muscles),
@@ -84,6 +87,7 @@ export function draftReport(
     ...advice,
     sections: [
       { heading: 'What came of the advice', rows: followUpRows(study) },
+      { heading: 'Goals', rows: goals.open },
       { heading: 'Main lifts', lifts: study.mainLifts.map((lift) => mainLiftRow(study, lift)) },
       {
         heading: 'Other workouts',
@@ -94,7 +98,7 @@ export function draftReport(
         rows: [attendanceRow(study)],
         daysTrained: [...new Set(sessions.map(({ session }) => session.date))],
       },
-      { heading: 'Sets a week', muscles: muscles.filter(isWorthListing) },
+      { heading: 'Sets a week', muscles: muscles.filter((each) => isWorthListing(study, each)) },
       { heading: 'Weight and food', ...body },
     ],
     questions: questionsOf(study, muscles),

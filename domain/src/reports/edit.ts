@@ -31,13 +31,12 @@ export function editByRules({ findings: [lead, ...others] }: Draft): Edit {
 const distinct = <Item>(items: readonly (Item | undefined)[]) => [...new Set(compact(items))];
 
 /** Whatever the edit says, urgent findings and fixed actions stay, and nothing is added. */
-export function applyEdit({ findings, fixedActions, actions }: Draft, edit: Edit) {
+export function applyEdit({ programVerdict, findings, fixedActions, actions }: Draft, edit: Edit) {
   const named = (wanted?: FindingKind) => findings.find(({ kind }) => kind === wanted);
   const needed = distinct([named(edit.lead) ?? findings[0], ...findings.filter(isUrgent)]);
-  const leading = distinct([...needed, named(edit.beside)]).slice(
-    0,
-    Math.max(MOST.leading, needed.length),
-  );
+  // A month's verdict on the program takes the room of one finding.
+  const room = Math.max(MOST.leading - (programVerdict ? 1 : 0), needed.length);
+  const leading = distinct([...needed, named(edit.beside)]).slice(0, room);
   return {
     leading,
     others: findings

@@ -1,5 +1,5 @@
 import { exerciseOf } from '../catalog/lookup';
-import { toKg } from '../loads/units';
+import { fromKg, toKg } from '../loads/units';
 import type { Logbook } from '../logbook/logbook';
 import { gridOf, unitOf } from '../logbook/settings';
 import type { Unit } from '../schema/athlete';
@@ -9,6 +9,14 @@ import { formatWeight } from '../wording/loads';
 const WEIGHT = /(\d[\d,]*(?:\.\d+)?) (kg|lb)\b/;
 const QUOTATION = /“[^”]*”/;
 const escaped = (text: string) => text.replace(/[^\w ]/g, '\\$&');
+
+/** `61.23 kg` was lifted as 135 lb, and must not come back as 134.99. */
+function kgMeant(written: string, from: Unit, to: Unit) {
+  const amount = Number(written.replace(/,/g, ''));
+  const kg = toKg(amount, from);
+  const roundKg = toKg(Math.round(2 * fromKg(kg, to)) / 2, to);
+  return fromKg(roundKg, from) === amount ? roundKg : kg;
+}
 
 /** Restates a text's weights in the athlete's unit. Their own words, quoted or in a name, stay. */
 function restater(logbook: Logbook) {
@@ -24,7 +32,7 @@ function restater(logbook: Logbook) {
   return (text: string, fit = (kg: number) => kg) =>
     text.replace(pattern, (found, amount: string | undefined, from: Unit) => {
       if (amount === undefined || from === unit) return found;
-      return formatWeight(fit(toKg(Number(amount.replace(/,/g, '')), from)), unit);
+      return formatWeight(fit(kgMeant(amount, from, unit)), unit);
     });
 }
 

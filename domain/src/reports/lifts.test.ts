@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { logbookOf, planned, profile, session } from '../../test/builders';
+import { logbookOf, planned, profile, session, workout } from '../../test/builders';
 import { reportOn } from '../../test/reports';
 import { times, Trainee } from '../../test/trainee';
 import { LAST_WEEK, trainingBlock } from '../../test/training-block';
@@ -34,6 +34,42 @@ it('opens with the verdict, its evidence and what to do', () => {
     'Move bench press up: 105 kg, 3 × 5',
   ]);
   expect(questions[0].heading).toBe('Why is overhead press stuck?');
+});
+
+describe('a goal', () => {
+  const reportWith = (weightKg: number, fields = {}) => {
+    const goal = { type: 'liftGoal', id: 'back-squat', weightKg, setOn: '2026-12-01', ...fields };
+    return reportOn(logbookOf(trainingBlock(), goal), 'week', LAST_WEEK);
+  };
+
+  it('shows its distance, and the rate that it needs beside the athlete’s own', () => {
+    expect(reportWith(180, { by: '2027-03-28' }).rows('Goals')).toEqual(
+      [
+        [
+          "Squat",
+          "Goal of 180 kg by 28 Mar",
+          "16.7 kg to go from your estimated 1RM",
+          "It needs: up 1.4 kg a week",
+          "Your last 5 weeks: up 2.9 kg a week",
+        ],
+      ]
+    );
+  });
+
+  it('is news in the week that reaches it, in place of the record', () => {
+    const { verdict, rows } = reportWith(140);
+    expect(verdict).toBe('Overhead press has stalled. Squat reached your goal.');
+    expect(rows('What matters')[1]).toEqual(['Squat', 'Goal of 140 kg', 'Reached with 140 kg × 5 on 31 Dec']);
+    expect([...rows('Goals'), ...rows('Also this week')].flat()).not.toContain('Squat');
+  });
+
+  it.each([
+    ['was reached earlier', 135, {}],
+    ['ran out earlier', 180, { by: '2026-12-20' }],
+    ['was set later', 180, { setOn: '2027-01-04' }],
+  ])('is left out if it %s', (_, weightKg, fields) => {
+    expect(reportWith(weightKg, fields).text).not.toContain('Goal of');
+  });
 });
 
 describe('a month', () => {
@@ -144,6 +180,20 @@ describe('a week', () => {
     ]);
   });
 
+  it('calls more reps with a far lighter weight no record', () => {
+    const logbook = logbookOf(profile(), weekly('bench-press', [...times(3, [80, 8]), ...times(17, [60, 8]), [60, 9]]));
+    expect(reportOn(logbook, 'week', LAST_WEEK).text).not.toContain('record');
+  });
+
+  it('names short rest beside a stall', () => {
+    const bench = planned('bench-press');
+    const hurried = [14, 7, 0].flatMap((back) =>
+      session(addDays(LAST_WEEK, -back), [{ of: bench, reps: [5, 4, 3], set: { restTakenSec: 30 } }]),
+    );
+    const { rows } = reportOn(logbookOf(profile(), workout('A', [bench]), hurried), 'week', LAST_WEEK);
+    expect(rows('What matters')[0]).toContain('Possible cause: you rested less than planned');
+  });
+
   it('says of a lift made three times at one weight that it is ready for more', () => {
     const logbook = logbookOf(profile(), weekly('bench-press', times(8, [100, 5])));
     expect(reportOn(logbook, 'week', LAST_WEEK).verdict).toBe('Bench press is ready for more.');
@@ -165,11 +215,15 @@ describe('a week', () => {
     );
     expect(verdict).toBe('Bench press is on a plateau.');
     expect(rows('What matters')).toEqual([
-      ['Bench press', 'Plateau, no best since 100 kg × 5 on 19 Oct', '3 sets a week for chest'],
+      ['Bench press', 'Plateau, no best since 100 kg × 5 on 19 Oct', 'Possible cause: 3 sets a week for chest'],
     ]);
     expect(questions[0].rows[1].lines).toEqual([
       'Sessions a week: 1 now, 2.1 then',
       'Sets a week: 3 now, 6 then',
+    ]);
+    expect([questions[1].heading, questions[1].rows[0].lines[0]]).toEqual([
+      'Enough work for chest?',
+      'Under 10, more sets are worth a try now that bench press has stopped rising',
     ]);
   });
 

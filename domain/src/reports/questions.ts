@@ -7,7 +7,7 @@ import { maintenanceOf } from './findings/body';
 import { contrastOf } from './findings/contrast';
 import { wordEffort } from './findings/effort';
 import { LARGE_MUSCLES } from './findings/volume';
-import { fellShortOn, type LiftStudy, type Study } from './study';
+import { fellShortOn, hasStopped, type LiftStudy, type Study } from './study';
 import { liftRow, nameOf, wordDay } from './wording';
 
 const MOST_LIFT_QUESTIONS = 2;
@@ -53,35 +53,41 @@ function liftQuestions(study: Study) {
     .map(({ lift, heading }) => aboutLift(study, lift, heading));
 }
 
-/** Of the large muscles, the one with the fewest sets. */
-function muscleQuestion(
-  { lifts }: Study,
-  muscles: readonly MuscleSets[],
-): ReportSection | undefined {
-  const least = maxBy(
-    muscles.filter(({ muscle }) => LARGE_MUSCLES.includes(muscle)),
-    ({ sets }) => -sets,
-  );
-  if (!least) return undefined;
-  const { muscle, sets } = least;
-  const sources = lifts.flatMap(({ exercise, days }) => {
+/** What a muscle's own lifts say of its sets, before any rule of thumb. */
+function judgeSets({ mainLifts }: Study, { muscle, sets, usual = sets }: MuscleSets) {
+  if (sets === 0) return `Nothing trained it, against ${countOf(usual, 'set')} in a usual week`;
+  const own = mainLifts.filter(({ exercise }) => exercise.muscle === muscle);
+  const stuck = own.find(hasStopped);
+  const rising = own.find(({ standing }) => standing.course === 'rising');
+  if (rising && !stuck) return `Enough for now: ${nameOf(rising.exercise)} is rising`;
+  if (sets >= ENOUGH_WEEKLY_SETS) return `${ENOUGH_WEEKLY_SETS} or more is enough for most lifters`;
+  if (usual >= ENOUGH_WEEKLY_SETS) return `Your usual ${usual} is enough for most lifters`;
+  const when = stuck ? `now that ${nameOf(stuck.exercise)} has stopped` : 'if its lifts stop';
+  return `Under ${ENOUGH_WEEKLY_SETS}, more sets are worth a try ${when} rising`;
+}
+
+/** The muscle of a lift that has stopped, or else the large muscle with the fewest sets. */
+function muscleQuestion(study: Study, muscles: readonly MuscleSets[]): ReportSection | undefined {
+  const large = muscles.filter(({ muscle }) => LARGE_MUSCLES.includes(muscle));
+  const asked =
+    large.find(({ muscle }) => muscle === study.mainLifts.find(hasStopped)?.exercise.muscle) ??
+    maxBy(large, ({ sets }) => -sets);
+  if (!asked) return undefined;
+  const { muscle, sets } = asked;
+  const sources = study.lifts.flatMap(({ exercise, days }) => {
     const count = countOf(sum(days.map(({ work }) => work.length)), 'set');
     if (exercise.muscle === muscle) return `${exercise.name}: ${count}`;
     return exercise.secondaryMuscles.includes(muscle)
       ? `${exercise.name}: ${count}, counted half`
       : [];
   });
-  const judgement =
-    sets >= ENOUGH_WEEKLY_SETS
-      ? `${ENOUGH_WEEKLY_SETS} or more is enough for most lifters`
-      : `Under ${ENOUGH_WEEKLY_SETS}, more sets are worth a try if its lifts stop rising`;
   return {
     heading: `Enough work for ${MUSCLE_LABELS[muscle].toLowerCase()}?`,
     rows: compact([
-      { name: `${countOf(sets, 'set')} a week`, lines: [judgement] },
+      { name: `${countOf(sets, 'set')} a week`, lines: [judgeSets(study, asked)] },
       sources.length > 0 && { name: 'In all', lines: sources },
     ]),
-    muscles: [least],
+    muscles: [asked],
   };
 }
 

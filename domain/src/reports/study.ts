@@ -68,6 +68,9 @@ export const fellShortOn = (day: LiftDay) => hasTargets(day) && isMiss(day);
 export const hasStalled = (lift: LiftStudy) =>
   lift.days.some(fellShortOn) && lift.standing.course === 'stalled';
 
+export const hasStopped = ({ standing }: LiftStudy) =>
+  ['stalled', 'plateau', 'falling'].includes(standing.course);
+
 function studyLift(logbook: Logbook, exerciseId: string, period: Period): LiftStudy {
   const log = readLift(logbook, exerciseId, period.last);
   const { exercise } = log.setup;

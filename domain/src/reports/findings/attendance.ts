@@ -17,6 +17,10 @@ const LONGEST_HARMLESS_GAP_DAYS = 14;
 const FAIR_ATTENDANCE = 0.75;
 /** Without a plan, a week a session short of the habit is ordinary. */
 const FEWER_THAN_USUAL = 2;
+/** Without a plan, this many sessions a week are enough, whatever the habit. */
+const ENOUGH_A_WEEK = 3;
+/** A shorter break is old news once the athlete has been back for longer than a harmless gap. */
+const LONG_BREAK_DAYS = 28;
 
 const workoutsDue = ({ logbook, span }: Study) =>
   datesIn(span)
@@ -65,12 +69,14 @@ export function attendanceRow(study: Study): ReportRow {
     : usual && usual !== done && `, usually ${usual}`;
   const early = sessions.filter(({ session }) => session.status === 'partial').length;
   const dates = [...new Set(sessions.map(({ session }) => session.date))];
+  const { first } = study.span;
+  const since = first > study.period.first ? ` from ${dayOf(first, study)}` : '';
   return {
     name: `${count}${against || ''}`,
     lines: compact([
       study.period.kind === 'week'
         ? listOf(dates.map((date) => dayOf(date, study)))
-        : `${formatNumber(done / study.weeks, 1)} a week from ${dayOf(study.span.first, study)}`,
+        : `${formatNumber(done / study.weeks, 1)} a week${since}`,
       early > 0 && `${early} ended early`,
       planned > done && leftOut(study),
     ]),
@@ -85,7 +91,7 @@ export function absence(study: Study): Finding | undefined {
   ];
   const isShort = planned
     ? done < FAIR_ATTENDANCE * planned
-    : done < FAIR_ATTENDANCE * usual && usual - done >= FEWER_THAN_USUAL;
+    : done < Math.min(FAIR_ATTENDANCE * usual, ENOUGH_A_WEEK * study.weeks) && usual - done >= FEWER_THAN_USUAL;
   if (!isShort) return undefined;
   const headline = planned
     ? `You missed ${countOf(planned - done, 'planned session')}`
@@ -102,9 +108,12 @@ export function comeback(study: Study): Finding | undefined {
     gaps.filter(({ left, back }) => daysBetween(left, back) > LONGEST_HARMLESS_GAP_DAYS),
   );
   if (!gap) return undefined;
+  const days = daysBetween(gap.left, gap.back);
+  const isPast = daysBetween(gap.back, study.period.last) > LONGEST_HARMLESS_GAP_DAYS;
+  if (isPast && days < LONG_BREAK_DAYS) return undefined;
   return {
     kind: 'comeback',
-    headline: `You are back after ${wordTimeOff(daysBetween(gap.left, gap.back))} off`,
+    headline: `You are back after ${wordTimeOff(days)} off`,
     evidence: [
       {
         name: 'The break',

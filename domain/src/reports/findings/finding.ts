@@ -66,4 +66,4 @@ const GOOD_NEWS: readonly FindingKind[] = [
 export const isDetail = ({ kind }: Finding) =>
   FINDING_KINDS.indexOf(kind) > FINDING_KINDS.indexOf('weightOffGoal');
 
-export const isGoodNews = ({ kind }: Finding) => GOOD_NEWS.includes(kind);
+export const isGoodNews = ({ kind }: Pick<Finding, 'kind'>) => GOOD_NEWS.includes(kind);

@@ -1,5 +1,6 @@
 import { hasTargets, isTypical, plannedIdOf, type LiftDay } from '../../analysis/lift-day';
 import { isWithin } from '../../calendar';
+import { inSentence } from '../../coach/wording/phrases';
 import { lastOf, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isRoughEstimate } from '../../loads/one-rep-max';
@@ -10,7 +11,7 @@ import { fellShortOn, hasStalled, type LiftStudy, type Study } from '../study';
 import { liftRow, wordDay, wordLifts, wordSetOn } from '../wording';
 import { contrastOf } from './contrast';
 import { effortChange } from './effort';
-import type { Finding, FindingKind } from './finding';
+import { isGoodNews, type Finding, type FindingKind } from './finding';
 import { isEstablished, quoteSet, record, recordOf, repRecord } from './records';
 
 const MOST_LIFTS_NAMED = 2;
@@ -43,6 +44,12 @@ function missed(lift: LiftStudy, { period }: Study) {
   );
 }
 
+/** The coach's diagnosis, or else how the lift's training has changed since it last rose. */
+function causeOf(lift: LiftStudy) {
+  const line = lift.standing.diagnosis()?.line;
+  return line ? `Possible cause: ${inSentence(line)}` : contrastOf(lift)?.line;
+}
+
 function plateau(lift: LiftStudy) {
   const { standing, context } = lift;
   if (standing.course !== 'plateau') return undefined;
@@ -51,19 +58,20 @@ function plateau(lift: LiftStudy) {
   );
   return [
     best ? `Plateau, no best since ${wordSetOn(best.best, best.date, context)}` : standing.line,
-    standing.diagnosis()?.line ?? contrastOf(lift)?.line,
+    causeOf(lift),
   ];
 }
 
 function rising(lift: LiftStudy, { period }: Study) {
   const { course, status } = lift.standing;
   const { gain, stretch } = status;
-  // A month's verdict counts its rising lifts already.
+  // A month's verdict counts its rising lifts already, and passing a set of last season is no step.
   if (
     period.kind !== 'week' ||
     course !== 'rising' ||
     gain?.to.kind !== 'full' ||
-    !isWithin(gain.to.date, period)
+    !isWithin(gain.to.date, period) ||
+    !isWithin(gain.from.date, longViewOf(period))
   )
     return undefined;
   const { formerBest } = stretch;
@@ -91,7 +99,7 @@ function falling(lift: LiftStudy, { period }: Study) {
   return [
     standing.line,
     `From ${bestOf(peak)} to ${bestOf(last)}`,
-    standing.diagnosis()?.line ?? contrastOf(lift)?.line,
+    causeOf(lift),
   ];
 }
 
@@ -105,7 +113,7 @@ const NEWS: News[] = [
       hasStalled(lift) && [
         lift.standing.line,
         ...quote(lift.days.filter(fellShortOn).slice(-1), lift),
-        lift.standing.diagnosis()?.line,
+        causeOf(lift),
       ],
   },
   { kind: 'missed', verbs: ['fell short', 'fell short'], evidence: missed },
@@ -157,11 +165,14 @@ const NEWS: News[] = [
   },
 ];
 
-export function liftFindings(study: Study): Finding[] {
+/** A lift that `reached` its goal has no better news than that. */
+export function liftFindings(study: Study, reached?: Finding): Finding[] {
   const told = new Set<LiftStudy>();
+  const isOutdone = (kind: FindingKind, { exercise }: LiftStudy) =>
+    isGoodNews({ kind }) && reached?.evidence.some((row) => row.exerciseId === exercise.id);
   return NEWS.flatMap(({ kind, verbs, among, evidence }) => {
     const found = (among?.(study) ?? study.mainLifts).flatMap((lift) => {
-      const lines = !told.has(lift) && evidence(lift, study);
+      const lines = !told.has(lift) && !isOutdone(kind, lift) && evidence(lift, study);
       return lines ? { lift, row: liftRow(lift.exercise, ...lines) } : [];
     });
     for (const { lift } of found) told.add(lift);

@@ -15,6 +15,8 @@ const LEAST_DAYS_BEFORE_RECORD = 4;
 
 const LEAST_RECORD = 1.01;
 const DAYS_TO_BEAT = 16;
+/** Of the beaten set's weight. Anyone does more reps with much less. */
+const LEAST_REP_RECORD_SHARE = 0.95;
 
 export function quoteSet(set: SetLog, { days, context }: LiftStudy) {
   const day = days.find(({ work }) => work.includes(set));
@@ -49,7 +51,10 @@ export function record(lift: LiftStudy, study: Study) {
   if (!newest || lift.standing.course === 'plateau') return undefined;
   const [now, before] = [newest.set, newest.previous].map((set) => strengthOf(set, newest.lift));
   const isSlight = newest.kind === 'oneRepMax' && !!now && !!before && now < LEAST_RECORD * before;
-  return !isSlight && [quoteSet(newest.set, lift), wordNewRecord(newest, lift.context.unit)];
+  const { unit } = lift.context;
+  // A gain in weight names its unit, so that it can be restated in the other.
+  const gain = wordNewRecord(newest, unit) + (newest.kind === 'reps' ? '' : ` ${unit}`);
+  return !isSlight && [`${quoteSet(newest.set, lift)}, a record`, gain];
 }
 
 /** More reps than ever at a weight, where heavier had been lifted before. */
@@ -69,7 +74,11 @@ export function repRecord(lift: LiftStudy, study: Study) {
     );
     const isNew =
       isWithin(date, study.period) && days.some((day) => day.kind === 'full' && day.best === set);
-    return old && isNew && amountOf(set) > amountOf(old.set) ? { set, date, old } : [];
+    const isBetter =
+      old &&
+      amountOf(set) > amountOf(old.set) &&
+      set.weightKg >= LEAST_REP_RECORD_SHARE * old.set.weightKg;
+    return isNew && isBetter ? { set, date, old } : [];
   });
   const [first] = beaten;
   return (

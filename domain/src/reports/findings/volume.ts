@@ -45,8 +45,12 @@ export function muscleSetsOf({ logbook, span, weeks, usualWeeks }: Study): Muscl
     .sort((a, b) => b.sets - a.sets);
 }
 
-/** A set or two, mostly from helping in other lifts, only lengthens the list. */
-export const isWorthListing = ({ sets, usual = 0 }: MuscleSets) => Math.max(sets, usual) > 2;
+const HELPERS: readonly Muscle[] = ['forearms', 'traps', 'adductors', 'lowerBack'];
+
+/** A set or two only lengthens the list, and so does a small muscle that just helped in other lifts. */
+export const isWorthListing = ({ lifts }: Study, { muscle, sets, usual = 0 }: MuscleSets) =>
+  Math.max(sets, usual) > 2 &&
+  (!HELPERS.includes(muscle) || lifts.some(({ exercise }) => exercise.muscle === muscle));
 
 /** The large muscle that fell furthest under its usual sets, where fewer sessions do not account for it. */
 export function lowVolume(study: Study, muscles: readonly MuscleSets[]): Finding | undefined {
