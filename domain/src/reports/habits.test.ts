@@ -115,12 +115,20 @@ describe('notes', () => {
 
 it('restates every weight in the other unit, and a round one stays round', () => {
   const lifted = [125, 135].flatMap((pounds, week) =>
-    session(addDays(LAST_WEEK, 7 * (week - 1)), [{ of: 'bench-press', kg: toKg(pounds, 'lb'), reps: [1] }]),
+    session(addDays(LAST_WEEK, 7 * (week - 1)), [
+      { of: 'bench-press', kg: toKg(pounds, 'lb'), reps: [1] },
+    ]),
   );
   const logbook = logbookOf(profile(), lifted);
   const { content } = reportOn(logbook, 'week', LAST_WEEK).record;
-  const { sections } = inAthletesUnit(applyChanges(logbook, [display({ weightUnit: 'lb' })]), content);
-  expect(sections[0].rows[0].lines).toEqual(['135 lb × 1 on 28 Dec, a record', expect.stringMatching(/^Estimated 1RM 139.5\d? lb, up 10.3\d? lb$/)]);
+  const { sections } = inAthletesUnit(
+    applyChanges(logbook, [display({ weightUnit: 'lb' })]),
+    content,
+  );
+  expect(sections[0].rows[0].lines).toEqual([
+    '135 lb × 1 on 28 Dec, a record',
+    expect.stringMatching(/^Estimated 1RM 139.5\d? lb, up 10.3\d? lb$/),
+  ]);
 });
 
 describe('calories', () => {

@@ -43,23 +43,25 @@ describe('a goal', () => {
   };
 
   it('shows its distance, and the rate that it needs beside the athlete’s own', () => {
-    expect(reportWith(180, { by: '2027-03-28' }).rows('Goals')).toEqual(
+    expect(reportWith(180, { by: '2027-03-28' }).rows('Goals')).toEqual([
       [
-        [
-          "Squat",
-          "Goal of 180 kg by 28 Mar",
-          "16.7 kg to go from your estimated 1RM",
-          "It needs: up 1.4 kg a week",
-          "Your last 5 weeks: up 2.9 kg a week",
-        ],
-      ]
-    );
+        'Squat',
+        'Goal of 180 kg by 28 Mar',
+        '16.7 kg to go from your estimated 1RM',
+        'It needs: up 1.4 kg a week',
+        'Your last 5 weeks: up 2.9 kg a week',
+      ],
+    ]);
   });
 
   it('is news in the week that reaches it, in place of the record', () => {
     const { verdict, rows } = reportWith(140);
     expect(verdict).toBe('Overhead press has stalled. Squat reached your goal.');
-    expect(rows('What matters')[1]).toEqual(['Squat', 'Goal of 140 kg', 'Reached with 140 kg × 5 on 31 Dec']);
+    expect(rows('What matters')[1]).toEqual([
+      'Squat',
+      'Goal of 140 kg',
+      'Reached with 140 kg × 5 on 31 Dec',
+    ]);
     expect([...rows('Goals'), ...rows('Also this week')].flat()).not.toContain('Squat');
   });
 
@@ -181,16 +183,25 @@ describe('a week', () => {
   });
 
   it('calls more reps with a far lighter weight no record', () => {
-    const logbook = logbookOf(profile(), weekly('bench-press', [...times(3, [80, 8]), ...times(17, [60, 8]), [60, 9]]));
+    const logbook = logbookOf(
+      profile(),
+      weekly('bench-press', [...times(3, [80, 8]), ...times(17, [60, 8]), [60, 9]]),
+    );
     expect(reportOn(logbook, 'week', LAST_WEEK).text).not.toContain('record');
   });
 
   it('names short rest beside a stall', () => {
     const bench = planned('bench-press');
     const hurried = [14, 7, 0].flatMap((back) =>
-      session(addDays(LAST_WEEK, -back), [{ of: bench, reps: [5, 4, 3], set: { restTakenSec: 30 } }]),
+      session(addDays(LAST_WEEK, -back), [
+        { of: bench, reps: [5, 4, 3], set: { restTakenSec: 30 } },
+      ]),
     );
-    const { rows } = reportOn(logbookOf(profile(), workout('A', [bench]), hurried), 'week', LAST_WEEK);
+    const { rows } = reportOn(
+      logbookOf(profile(), workout('A', [bench]), hurried),
+      'week',
+      LAST_WEEK,
+    );
     expect(rows('What matters')[0]).toContain('Possible cause: you rested less than planned');
   });
 
@@ -215,7 +226,11 @@ describe('a week', () => {
     );
     expect(verdict).toBe('Bench press is on a plateau.');
     expect(rows('What matters')).toEqual([
-      ['Bench press', 'Plateau, no best since 100 kg × 5 on 19 Oct', 'Possible cause: 3 sets a week for chest'],
+      [
+        'Bench press',
+        'Plateau, no best since 100 kg × 5 on 19 Oct',
+        'Possible cause: 3 sets a week for chest',
+      ],
     ]);
     expect(questions[0].rows[1].lines).toEqual([
       'Sessions a week: 1 now, 2.1 then',

@@ -78,7 +78,9 @@ export async function ask<Answer>({ settings, signal, warn }: Model, job: Job<An
   });
   const body = await response.text();
   if (!response.ok)
-    throw Object.assign(new Error(`The model’s server answered ${response.status}`), { code: `HTTP_${response.status}` });
+    throw Object.assign(new Error(`The model’s server answered ${response.status}`), {
+      code: `HTTP_${response.status}`,
+    });
 
   const [{ message, finish_reason }] = completion.parse(parseJson(body)).choices;
   const { data } = job.answer.safeParse(parseJson(message.content ?? ''));

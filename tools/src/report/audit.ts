@@ -25,7 +25,7 @@ const KG_PER_LB = 0.45359237;
 const PROMISES: [headline: RegExp, evidence: RegExp][] = [
   [/stalled/, /Stalled.*short of the plan/],
   [/fell short/, /short of the plan/],
-  [/set (a record|records)/, / on \d+ \w+ .*(up|down) \d/],
+  [/set (a record|records)/, / on \d+ \w+, a record .*(up|down) \d/],
   [/rep record/, /most reps.*Before/],
   [/moved up/, /Before/],
   [/ready for more/, /untried/],

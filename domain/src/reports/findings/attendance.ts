@@ -91,7 +91,8 @@ export function absence(study: Study): Finding | undefined {
   ];
   const isShort = planned
     ? done < FAIR_ATTENDANCE * planned
-    : done < Math.min(FAIR_ATTENDANCE * usual, ENOUGH_A_WEEK * study.weeks) && usual - done >= FEWER_THAN_USUAL;
+    : done < Math.min(FAIR_ATTENDANCE * usual, ENOUGH_A_WEEK * study.weeks) &&
+      usual - done >= FEWER_THAN_USUAL;
   if (!isShort) return undefined;
   const headline = planned
     ? `You missed ${countOf(planned - done, 'planned session')}`

@@ -96,11 +96,7 @@ function falling(lift: LiftStudy, { period }: Study) {
   if (standing.course !== 'falling' || !peak || !last || !isWithin(last.date, period))
     return undefined;
   const bestOf = ({ best, date }: LiftDay) => wordSetOn(best, date, context);
-  return [
-    standing.line,
-    `From ${bestOf(peak)} to ${bestOf(last)}`,
-    causeOf(lift),
-  ];
+  return [standing.line, `From ${bestOf(peak)} to ${bestOf(last)}`, causeOf(lift)];
 }
 
 /** Each lift has one piece of news, the first here that applies. */
