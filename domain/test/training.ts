@@ -1,5 +1,6 @@
 import { applyChanges } from '../src/logbook/apply';
 import { findSession } from '../src/logbook/find';
+import type { Logbook } from '../src/logbook/logbook';
 import { isTombstone, recordSchemas, type Change } from '../src/schema/records';
 import type { SetLog } from '../src/schema/session';
 import type { Drafts } from '../src/session/drafts';
@@ -7,14 +8,26 @@ import { nextExercise } from '../src/session/order';
 import { revise } from '../src/session/revise';
 import { isPending, prefilledRows } from '../src/session/rows';
 import { validateSet } from '../src/session/sets';
-import { startSession, type DayChoices } from '../src/session/start';
+import { startSession, startUnplanned, type Start } from '../src/session/start';
 import { logbookOf, profile, weighIn } from './builders';
 
 export const DATE = '2027-01-04';
 const STARTED_AT = Date.parse(`${DATE}T17:00:00Z`);
 
-/** Workout `a`, started and trained through the real commands. Every write is checked as a store would. */
-export function training(records: (Change | Change[])[], choices: DayChoices = {}) {
+const START = { id: 'today', deviceId: 'phone', moment: { at: STARTED_AT, date: DATE } };
+
+type Records = (Change | Change[])[];
+
+/** Workout `a`, started and trained through the real commands. */
+export const training = (records: Records, choices: Partial<Start> = {}) =>
+  gymOf(records, (logbook) => startSession(logbook, 'a', { ...START, ...choices }));
+
+/** The same without a plan: empty, or as a repeat of a session among the records. */
+export const unplannedTraining = (records: Records, modelId = '') =>
+  gymOf(records, (logbook) => startUnplanned(logbook, START, logbook.history.byId.get(modelId)));
+
+/** Every write is checked as a store would. */
+function gymOf(records: Records, start: (logbook: Logbook) => Change[]) {
   const gym = {
     logbook: logbookOf(profile(), weighIn('2026-01-01', 80), ...records),
     at: STARTED_AT,
@@ -43,7 +56,6 @@ export function training(records: (Change | Change[])[], choices: DayChoices = {
       return gym.apply(validateSet(gym.logged, { ...row, ...values }, gym.at))[0] as SetLog;
     },
   };
-  const moment = { at: STARTED_AT, date: DATE };
-  gym.apply(startSession(gym.logbook, 'a', { id: 'today', deviceId: 'phone', moment, ...choices }));
+  gym.apply(start(gym.logbook));
   return gym;
 }

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { allSets } from '@tracker/domain/logbook/sets';
+import { lateExerciseOf, logLateSet } from '@tracker/domain/session/amend';
 import {
   abandonSession,
   deleteSession,
@@ -8,6 +9,7 @@ import {
 } from '@tracker/domain/session/ending';
 import { setLightDay } from '@tracker/domain/session/light-day';
 import {
+  reopenSession,
   resumableSession,
   sessionElsewhere,
   takeOverSession,
@@ -122,6 +124,57 @@ describe('what is removed on purpose', () => {
     await act(tablet, ({ logbook }) => deleteSession(logbook.history.sessions[0]));
     await syncBoth();
     expect([phone.logbook.history.sessions, phone.logbook.straySets.size]).toEqual([[], 0]);
+  });
+});
+
+describe.each(['phone', 'tablet'])('a finished session, when the %s syncs first', (first) => {
+  const done = (device) => device.logbook.history.byId.get('s');
+  const reopen = (device, at) => reopenSession(done(device), 'phone', at);
+  const move = (device) => [{ ...done(device).session, date: '2027-01-05' }];
+  const add = (exerciseId, reps) => (device, at) => {
+    const { row, withIt } = lateExerciseOf(device.logbook, done(device), exerciseId);
+    return [...withIt, ...logLateSet({ ...row, reps }, at)];
+  };
+
+  it.each([
+    ['is open again once it is resumed', [reopen, lift(4)], [move], 'active', [4, 5]],
+    ['can be finished a second time', [reopen, lift(4), finish], [reopen], 'completed', [4, 5]],
+    [
+      'keeps an exercise from each device',
+      [add('deadlift', 3)],
+      [add('push-up', 9)],
+      'completed',
+      [3, 5, 9],
+    ],
+    [
+      'takes a set that both remembered once',
+      [add('back-squat', 4)],
+      [add('back-squat', 4)],
+      'completed',
+      [4, 5],
+    ],
+    [
+      'keeps a late exercise through a change of date',
+      [add('deadlift', 3)],
+      [move],
+      'completed',
+      [3, 5],
+    ],
+  ])('%s', async (_, onPhone, onTablet, status, reps) => {
+    const world = await started();
+    const { phone, tablet, act } = world;
+    for (const step of [lift(5), finish]) await act(phone, step);
+    await world.syncBoth();
+    phone.isOffline = tablet.isOffline = true;
+    for (const step of onPhone) await act(phone, step);
+    for (const step of onTablet) await act(tablet, step);
+    world[first].isOffline = false;
+    await world[first].sync();
+    await world.syncBoth();
+    for (const device of [phone, tablet]) {
+      const logged = open(device) ?? done(device);
+      expect([logged.session.status, repsIn(logged).sort()]).toEqual([status, reps]);
+    }
   });
 });
 

@@ -28,9 +28,10 @@ export const volumeOf = (logbook: Logbook, { performances }: LoggedSession) =>
 export const repsOf = ({ performances }: LoggedSession) =>
   sum(performances.flatMap(setsOfReps).map(({ reps }) => reps));
 
-/** Completed, and with nothing held back. */
+/** A workout of the plan, completed with nothing held back. */
 const isFullSession = ({ session }: LoggedSession) =>
   session.status === 'completed' &&
+  !session.unplanned &&
   !session.entries.some(
     (entry) => kindAsPlanned(entry) === 'reduced' || entry.adjustments?.includes('return'),
   );

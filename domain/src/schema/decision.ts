@@ -69,6 +69,8 @@ export const decision = z.object({
   decidedAt: instant,
   answer: z.enum(['accepted', 'declined']),
   offer,
+  /** A digest of the sets on which it was accepted. */
+  grounds: id.optional(),
   /** The plan's weight was an estimate, which Undo makes it again. */
   wasEstimated: z.boolean().optional(),
 });

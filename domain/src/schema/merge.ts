@@ -44,7 +44,11 @@ function keepingWhatWasUsed(winner: SyncRecord, loser: SyncRecord): SyncRecord |
   return undefined;
 }
 
-const PROGRESS: Record<Session['status'], number> = { active: 0, partial: 1, completed: 2 };
+const STAGES: Record<Session['status'], number> = { active: 0, partial: 1, completed: 2 };
+
+/** It only ever rises: a session that is resumed on purpose goes through the stages again. */
+const progressOf = ({ status, reopenings = 0 }: Session) =>
+  reopenings * (STAGES.completed + 1) + STAGES[status];
 
 /** A tombstone that does not say otherwise deletes a set on purpose, whenever it was validated. */
 function undoneUpTo(record: SyncRecord) {
@@ -57,7 +61,7 @@ function wouldEraseTraining(winner: SyncRecord, loser: SyncRecord) {
   if (isTombstone(loser)) return false;
   const written = isTombstone(winner) ? undefined : winner;
   if (loser.type === 'session')
-    return written?.type === 'session' && PROGRESS[written.status] < PROGRESS[loser.status];
+    return written?.type === 'session' && progressOf(written) < progressOf(loser);
   if (loser.type !== 'set' || !loser.validated) return false;
   const isValidated = written?.type === 'set' && written.validated;
   return !isValidated && undoneUpTo(winner) < (loser.validatedAt ?? 0);

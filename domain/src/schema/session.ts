@@ -70,6 +70,10 @@ export const session = z.object({
   type: z.literal('session'),
   id,
   workoutId: id.optional(),
+  /** Begun without a plan. It has a workout only if the athlete counts it as that one. */
+  unplanned: z.boolean().optional(),
+  /** The session whose exercises it began with. */
+  repeatOf: id.optional(),
   /** Where in the program its workout was trained. */
   round: round.optional(),
   /** The workout's name on the day, so that history outlives the workout. */
@@ -77,8 +81,11 @@ export const session = z.object({
   /** The local date on which it began. */
   date: localDate,
   startedAt: instant,
+  /** An open session has one only while it is written down afterwards. */
   endedAt: instant.nullable(),
   status: z.enum(['active', 'completed', 'partial']),
+  /** How often it was resumed after its end, by which a merge tells that from a stale write. */
+  reopenings: z.int().min(1).optional(),
   readiness: readiness.optional(),
   /** The athlete gave the answers above, and then chose not to have the workout adjusted. */
   asPlanned: z.boolean().optional(),

@@ -1,24 +1,31 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { planned, session, tier, workout } from '../../test/builders';
-import { DATE, training } from '../../test/training';
+import { DATE, training, unplannedTraining } from '../../test/training';
 import { HOUR_MS } from '../calendar';
 import { sessionAdvice } from '../coach/offers/advice';
+import { acceptAll } from '../coach/offers/decide';
 import { groupBy } from '../collections';
+import { applyChanges } from '../logbook/apply';
+import { planOf } from '../logbook/plan';
 import { allSets } from '../logbook/sets';
 import { amountOf, measureOf } from '../prescription/amount';
+import { isSamePrescription } from '../prescription/compare';
 import { setTargetsOf } from '../prescription/scheme';
 import { setupOf } from '../prescription/setup';
 import { setWeights } from '../prescription/weights';
+import { amend, lateExerciseOf, lateSetOf, logLateSet, removeExercise } from './amend';
 import { correctionsIn, editsIn, typedSet } from './drafts';
 import { finishSession } from './ending';
 import { addExercise, restoreExercise, setHurt, skipExercise } from './exercises';
 import { setLightDay } from './light-day';
 import { acceptSetOffer, offerAfterSet } from './offers/offers';
 import { nextExercise } from './order';
+import { outdatedSteps, putStepRight } from './outdated-steps';
+import { reopenSession } from './resume';
 import { storeSet } from './revise';
 import { hasTarget, isPending, pendingRowsOf, prefilledRows, rowsOf } from './rows';
-import { addDropSet, addSet, removeSet, restoreSet, undoValidation } from './sets';
+import { addDropSet, addSet, editSet, removeSet, restoreSet, undoValidation } from './sets';
 import { settled } from './settle';
 import { minutesLeft, trimToMinutes } from './short-of-time';
 import { holderOf, swapForGood, swapForToday } from './swap';
@@ -154,6 +161,44 @@ const ACTIONS = {
     rereadOpenRows(gym, model);
   },
   forget: (gym) => (gym.at += 7 * HOUR_MS),
+  finishByMistake(gym, _model, _own, n) {
+    if (!gym.apply(finishSession(gym.logged, gym.at)).length) return;
+    gym.at += n * 120_000;
+    gym.apply(reopenSession(gym.logged, 'phone', gym.at));
+  },
+};
+
+/** Leaves the session its last set. */
+function amendWith(gym, wanted, then) {
+  const { changes, deletes } = amend(gym.logbook, gym.logged, wanted);
+  if (!deletes && gym.apply(changes)) then();
+}
+
+function addLate(gym, model, { row, withIt }, n) {
+  const set = n % 2 ? row : { ...row, weightKg: 60 + 5 * n };
+  expect(model.lifted.has(set.id)).toBe(false);
+  amendWith(gym, [...withIt, ...logLateSet(set, gym.at)], () =>
+    model.lifted.set(set.id, textOf(set)),
+  );
+}
+
+const AMENDMENTS = {
+  correct: withRow(isLifted, (gym, model, row, _own, n) => {
+    const values = n % 2 ? { [measureOf(row)]: n } : { weightKg: 60 + 5 * n };
+    amendWith(gym, editSet(row, values), () =>
+      model.lifted.set(row.id, textOf({ ...row, ...values })),
+    );
+  }),
+  deleteSet: withRow(isLifted, (gym, model, row) =>
+    amendWith(gym, removeSet(row), () => model.lifted.delete(row.id)),
+  ),
+  deleteExercise: (gym, model, own) =>
+    amendWith(gym, removeExercise(own), () =>
+      own.sets.forEach(({ id }) => model.lifted.delete(id)),
+    ),
+  lateSet: (gym, model, own, n) => addLate(gym, model, lateSetOf(own), n),
+  lateExercise: (gym, model, _own, n) =>
+    addLate(gym, model, lateExerciseOf(gym.logbook, gym.logged, pick(IDS, n)), n),
 };
 
 /** What holds after every action. */
@@ -168,13 +213,13 @@ function check(gym, model, plan) {
     expect(new Set(entries.map(({ exerciseId }) => exerciseId)).size).toBe(entries.length);
 
   // Unless the athlete has chosen a weight, a light day is 20% off the plan and a full day is the plan.
-  for (const own of performances.filter(({ entry }) => entry.key === 'e0')) {
+  for (const own of performances.filter(({ entry }) => entry.key === 'e0' && entry.plan)) {
     const setup = setupOf(gym.logbook, own.entry.exerciseId, DATE);
     const weights = setWeights({ ...plan[0], baseKg: today.lightDay ? 80 : 100 }, setup);
     const isUntouched = own.sets.every(
       (set) => !set.ownWeight && (!set.validated || set.weightKg === set.targetWeightKg),
     );
-    if (!isUntouched || own.entry.skipped) continue;
+    if (!isUntouched || own.entry.skipped || today.status !== 'active') continue;
     for (const row of prefilledRows(gym.logbook, own).filter(isPending).filter(hasTarget))
       expect(row.weightKg).toBe(weights[row.index]);
   }
@@ -244,6 +289,29 @@ function checkSteps(gym, plan) {
   }
 }
 
+/** Accepts the steps, corrects the session and takes what is then offered. No step stays unearned. */
+function putRight(gym, model, plan, amendments) {
+  const moment = { at: gym.at, date: DATE };
+  const [before, { decisions }] = [planOf(gym.logbook), gym.logbook];
+  gym.apply(acceptAll(gym.logbook, sessionAdvice(gym.logbook, 'today', DATE), moment));
+  for (const [name, place, n] of amendments) {
+    AMENDMENTS[name](gym, model, pick(gym.logged.performances, place), n);
+    check(gym, model, plan);
+  }
+  for (const outdated of outdatedSteps(gym.logbook, DATE))
+    gym.apply(putStepRight(gym.logbook, outdated, moment));
+
+  const unanswered = { ...applyChanges(gym.logbook, before), decisions };
+  const offers = sessionAdvice(unanswered, 'today', DATE).flatMap((own) => [
+    own.suggestion,
+    own.alternative,
+  ]);
+  planOf(gym.logbook).forEach((now, place) => {
+    const earned = offers.flatMap((offer) => (offer?.plannedId === now.id ? offer.plan : []));
+    expect([before[place], ...earned].some((right) => isSamePrescription(right, now))).toBe(true);
+  });
+}
+
 const step = fc.tuple(
   fc.oneof(
     { arbitrary: fc.constant('lift'), weight: 1 },
@@ -261,11 +329,16 @@ const day = fc.record({
   minutes: fc.constantFrom(undefined, undefined, 15),
   steps: fc.array(step, { maxLength: 25, size: 'max' }),
   makesUp: fc.boolean(),
+  way: fc.constantFrom('planned', 'planned', 'afterwards', 'repeat'),
+  amendments: fc.array(
+    fc.tuple(fc.constantFrom(...Object.keys(AMENDMENTS)), fc.nat(3), fc.nat(20)),
+    { maxLength: 4 },
+  ),
 });
 
 it('stores what was typed and earns the step for every planned set made, whatever the athlete does', () => {
   fc.assert(
-    fc.property(day, ({ schemes, other, isSuperset, minutes, steps, makesUp }) => {
+    fc.property(day, ({ schemes, other, isSuperset, minutes, steps, makesUp, way, amendments }) => {
       const plan = [
         planned('bench-press', { scheme: schemes[0] }),
         planned('barbell-row', { scheme: schemes[1] }),
@@ -274,7 +347,13 @@ it('stores what was typed and earns the step for every planned set made, whateve
       const ids = plan.map(({ id }) => id);
       const order = { type: 'order', id: 'a', ids, linkedIds: isSuperset ? [ids[0]] : [] };
       const past = session('2026-12-30', [{ of: 'bench-press', kg: 100, reps: [6, 5, 5] }]);
-      const gym = training([workout('Upper', plan), order, tier('pro'), past], { minutes });
+      const records = [workout('Upper', plan), order, tier('pro'), past];
+      const endedAt = way === 'afterwards' ? Date.parse(`${DATE}T18:00Z`) : null;
+      const gym =
+        way === 'repeat'
+          ? unplannedTraining(records, past[0].id)
+          : training(records, { minutes, endedAt });
+      if (endedAt) gym.at = endedAt + HOUR_MS;
       const model = { lifted: new Map(), typed: new Map() };
       for (const [name, place, n] of steps) {
         const wasLight = gym.logged.session.lightDay;
@@ -282,12 +361,14 @@ it('stores what was typed and earns the step for every planned set made, whateve
         if (wasLight || gym.logged.session.lightDay) rereadOpenRows(gym, model);
         check(gym, model, plan);
       }
-      if (makesUp) makeUpForIt(gym, model, plan);
+      if (makesUp && way !== 'repeat') makeUpForIt(gym, model, plan);
       finish(gym, model);
       check(gym, model, plan);
       checkSteps(gym, plan);
-      const { startedAt, endedAt } = gym.logged.session;
-      expect((endedAt ?? startedAt) - startedAt).toBeLessThan(6 * HOUR_MS);
+      const today = gym.logged.session;
+      expect(today.endedAt).toBe(endedAt ?? today.endedAt);
+      expect((today.endedAt ?? today.startedAt) - today.startedAt).toBeLessThan(6 * HOUR_MS);
+      if (today.status === 'completed') putRight(gym, model, plan, amendments);
     }),
     { numRuns: 200 },
   );

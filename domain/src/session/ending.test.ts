@@ -4,15 +4,10 @@ import { training } from '../../test/training';
 import { HOUR_MS } from '../calendar';
 import { minutesOf } from '../logbook/sessions';
 import { sessionsLeft } from '../tiers';
-import {
-  abandonSession,
-  deleteSession,
-  deleteSet,
-  discardSession,
-  finishSession,
-  isIdle,
-} from './ending';
+import { amend } from './amend';
+import { abandonSession, deleteSession, discardSession, finishSession, isIdle } from './ending';
 import { resumableSession, sessionElsewhere, takeOverSession } from './resume';
+import { removeSet } from './sets';
 import { storeSet } from './revise';
 import { pendingRowsOf } from './rows';
 
@@ -104,7 +99,9 @@ it('deletes a finished session with its last set', () => {
   const sets = [gym.lift(), gym.lift()];
   gym.apply(finishSession(gym.logged, gym.at));
   const left = sets.map(
-    (set) => gym.apply(deleteSet(gym.logged, set)) && gym.logbook.history.sessions.length,
+    (set) =>
+      gym.apply(amend(gym.logbook, gym.logged, removeSet(set)).changes) &&
+      gym.logbook.history.sessions.length,
   );
   expect(left).toEqual([1, 0]);
 });

@@ -3,9 +3,8 @@ import type { LoggedSession } from '../logbook/logbook';
 import { allSets, wasLifted } from '../logbook/sets';
 import { removalsOfSession } from '../schema/deletion';
 import type { Change } from '../schema/records';
-import type { SetLog } from '../schema/session';
 import { latestSetOf } from './rows';
-import { removeSet } from './sets';
+import { isUntimed } from './times';
 
 const IDLE_MS = 6 * HOUR_MS;
 
@@ -16,7 +15,8 @@ export const lastActivityOf = (logged: LoggedSession) =>
   Math.max(latestSetOf(logged)?.validatedAt ?? 0, logged.session.startedAt);
 
 /** Left open for so long that it was probably forgotten. */
-export const isIdle = (logged: LoggedSession, at: number) => at - lastActivityOf(logged) >= IDLE_MS;
+export const isIdle = (logged: LoggedSession, at: number) =>
+  !isUntimed(logged.session) && at - lastActivityOf(logged) >= IDLE_MS;
 
 /** Lifting again in a forgotten session moves it to now, with the time that was trained before. */
 export function carryOn(logged: LoggedSession, { at, date }: Moment): Change[] {
@@ -29,7 +29,7 @@ export function carryOn(logged: LoggedSession, { at, date }: Moment): Change[] {
 function end(logged: LoggedSession, status: 'completed' | 'partial', at: number): Change[] {
   const lastActivity = lastActivityOf(logged);
   const endedAt = isIdle(logged, at) ? lastActivity : Math.max(at, lastActivity);
-  return [{ ...logged.session, status, endedAt }];
+  return [{ ...logged.session, status, endedAt: logged.session.endedAt ?? endedAt }];
 }
 
 export const finishSession = (logged: LoggedSession, at: number) =>
@@ -39,11 +39,13 @@ export const abandonSession = (logged: LoggedSession, at: number) => end(logged,
 
 /**
  * Puts away a session in which nothing was lifted. It does not count toward the free limit. Nothing
- * is deleted, because another device may be training it without a connection.
+ * is deleted, because another device may be training it without a connection. One that was
+ * finished before has counted already, and goes as a finished one does.
  */
 export function discardSession(logged: LoggedSession): Change[] {
   const { deviceId, ...session } = logged.session;
-  return hasLiftedSet(logged) ? [] : [{ ...session, discarded: true }];
+  if (hasLiftedSet(logged)) return [];
+  return session.reopenings ? deleteSession(logged) : [{ ...session, discarded: true }];
 }
 
 export const isDiscarded = (logged: LoggedSession) =>
@@ -52,10 +54,3 @@ export const isDiscarded = (logged: LoggedSession) =>
 /** Removes a finished session. It still counts toward the free limit. */
 export const deleteSession = (logged: LoggedSession): Change[] =>
   removalsOfSession(logged.session, allSets(logged));
-
-export const isLastSet = (logged: LoggedSession, set: SetLog) =>
-  wasLifted(set) && allSets(logged).filter(wasLifted).length === 1;
-
-/** Takes a set out of a finished session, which goes with its last one. */
-export const deleteSet = (logged: LoggedSession, set: SetLog) =>
-  isLastSet(logged, set) ? deleteSession(logged) : removeSet(set);

@@ -1,13 +1,7 @@
-import { exerciseOf } from '../catalog/lookup';
-import { plainGoals } from '../coach/targets/goals';
-import { prescribedSets } from '../coach/targets/lift-targets';
 import type { Logbook, Performance } from '../logbook/logbook';
-import { prescriptionOf } from '../prescription/scheme';
-import { setupOf } from '../prescription/setup';
-import { defaultPrescription } from '../program/edit/edit-exercises';
 import type { Change } from '../schema/records';
 import type { Session, SessionEntry } from '../schema/session';
-import { rowsFor } from './targets';
+import { rowsFor, unplannedTargets, withTargets } from './targets';
 
 /** The session with `entries` in the place of one. */
 export const replaceEntry = (session: Session, key: string, ...entries: SessionEntry[]) => ({
@@ -43,19 +37,16 @@ export const setSessionNote = (session: Session, note: string): Change[] => [
   { ...session, note: note || undefined },
 ];
 
-/** An exercise outside the plan, at a weight from its own history or a marked estimate. */
-export function unplannedExercise(logbook: Logbook, session: Session, exerciseId: string) {
-  const start = defaultPrescription(logbook, exerciseOf(logbook, exerciseId));
-  const prescription = prescriptionOf(start);
-  const entry: SessionEntry = {
-    key: freeKey(session),
-    exerciseId,
-    target: prescription,
-    ...(start.estimated && { adjustments: ['calibration'] }),
-  };
-  const setup = setupOf(logbook, exerciseId, session.date);
-  const sets = prescribedSets(prescription, setup, plainGoals(prescription));
-  return { entry, rows: rowsFor(session, entry, { sets }) };
+/** An exercise outside the plan, with targets from its own history or a marked estimate. */
+export function unplannedExercise(
+  logbook: Logbook,
+  session: Session,
+  exerciseId: string,
+  key = freeKey(session),
+) {
+  const targets = unplannedTargets(logbook, session, { key, exerciseId });
+  const entry = withTargets({ key, exerciseId }, targets);
+  return { entry, rows: rowsFor(session, entry, targets) };
 }
 
 export function addExercise(logbook: Logbook, session: Session, exerciseId: string): Change[] {

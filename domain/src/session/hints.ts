@@ -9,6 +9,7 @@ import { allSets, isCountedInReps, liftedSets } from '../logbook/sets';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
 import { goalOf, targetOfRow } from './rows';
+import { isUntimed } from './times';
 
 const DAYS_READ = 12;
 
@@ -43,7 +44,8 @@ export function recordRowIds(logbook: Logbook, logged: LoggedSession, rows: read
 export function likelyReps(logbook: Logbook, performance: Performance, row: SetLog) {
   const { date, startedAt } = performance.session;
   if (row.validated || row.kind === 'drop' || !isCountedInReps(row)) return undefined;
-  if (!mayUse(logbook, 'progression', startedAt)) return undefined;
+  if (isUntimed(performance.session) || !mayUse(logbook, 'progression', startedAt))
+    return undefined;
   const log = readLift(logbook, row.exerciseId, date);
   const today = liftedSets(performance);
   const [lastDay, lastSet] = [lastDayOf(log), lastOf(today)];

@@ -2,6 +2,7 @@ import { lastOf, maxBy } from '../collections';
 import type { LoggedSession, Performance } from '../logbook/logbook';
 import type { SetLog } from '../schema/session';
 import { latestSetOf, pendingRowsOf, roundsDone } from './rows';
+import { isUntimed } from './times';
 
 const hasWorkLeft = (performance: Performance) => pendingRowsOf(performance).length > 0;
 
@@ -47,7 +48,8 @@ export function nextExercise(logged: LoggedSession, afterKey = latestSetOf(logge
 /** The rest that follows `set`, just validated: none before a drop, in a superset's round, or at the end. */
 export function restSecAfter(logged: LoggedSession, set: SetLog) {
   const next = nextExercise(logged, set.entryKey);
-  if (!next || (next.entry.key === set.entryKey && isAtDrop(next))) return 0;
+  if (!next || isUntimed(logged.session)) return 0;
+  if (next.entry.key === set.entryKey && isAtDrop(next)) return 0;
   const done = partnersOf(logged, next.entry.key).find(({ entry }) => entry.key === set.entryKey);
   return done && roundsDone(next) < roundsDone(done) ? 0 : set.restSec;
 }

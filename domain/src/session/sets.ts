@@ -9,6 +9,7 @@ import { MAX_REST_SEC } from '../schema/fields';
 import { removalOf, type Change } from '../schema/records';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
 import { goalOf, hasTarget, isPending, latestSetOf, prefilledRows, rowsOf } from './rows';
+import { isUntimed } from './times';
 
 /** What ties a row to its place. Its id follows from that place, so a repeated tap adds nothing. */
 export const rowAt = (session: Pick<Session, 'id'>, entry: SessionEntry, index: number) => ({
@@ -26,7 +27,8 @@ export function validateSet(logged: LoggedSession, set: SetLog, at: number): Cha
   const { skipped, ownWeight, ...row } = set;
   const validated = { ...row, validated: true, validatedAt: at };
   const before = latestSetOf(logged);
-  if (before?.validatedAt === undefined || before.id === set.id) return [validated];
+  if (before?.validatedAt === undefined || before.id === set.id || isUntimed(logged.session))
+    return [validated];
   const restTakenSec = clamp(Math.round((at - before.validatedAt) / 1000), 0, MAX_REST_SEC);
   return [validated, { ...before, restTakenSec }];
 }
@@ -87,15 +89,18 @@ export function removeSet(set: SetLog): Change[] {
 
 export const restoreSet = ({ skipped, ...set }: SetLog): Change[] => [set];
 
-function oneMore(performance: Performance, kind: 'added' | 'drop'): Change[] {
+/** A row after the exercise's last, with the values of `like`. */
+export function oneMore(
+  performance: Performance,
+  kind: 'added' | 'drop',
+  like = lastOf(rowsOf(performance).filter((row) => kind === 'drop' || row.kind !== 'drop')),
+): SetLog {
   const { session, entry } = performance;
-  const rows = rowsOf(performance);
-  const like = lastOf(rows.filter((row) => kind === 'drop' || row.kind !== 'drop'));
   const asked = askedOf(entry);
   const { reps = 1, seconds, meters } = like ?? (asked && targetAt(asked, 0)) ?? {};
   const { weightKg = 0, restSec = 0 } = like ?? {};
-  const index = (lastOf(rows)?.index ?? -1) + 1;
-  return [{ ...rowAt(session, entry, index), kind, weightKg, reps, seconds, meters, restSec }];
+  const index = (lastOf(rowsOf(performance))?.index ?? -1) + 1;
+  return { ...rowAt(session, entry, index), kind, weightKg, reps, seconds, meters, restSec };
 }
 
 /**
@@ -104,11 +109,11 @@ function oneMore(performance: Performance, kind: 'added' | 'drop'): Change[] {
  */
 export function addSet(performance: Performance): Change[] {
   const [cut] = trailing(rowsOf(performance), ({ skipped }) => skipped === true);
-  return cut ? restoreSet(cut) : oneMore(performance, 'added');
+  return cut ? restoreSet(cut) : [oneMore(performance, 'added')];
 }
 
 /** A lighter set straight after the last, with no rest between. */
-export const addDropSet = (performance: Performance) => oneMore(performance, 'drop');
+export const addDropSet = (performance: Performance): Change[] => [oneMore(performance, 'drop')];
 
 /** Only a set that the athlete added can be one. */
 export const markDropSet = (set: SetLog, isDrop: boolean): Change[] => [

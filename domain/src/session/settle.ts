@@ -18,6 +18,11 @@ function keepingResult(row: SetLog, was: SetLog | undefined): SetLog {
   return { ...row, weightKg, reps, seconds, meters, ownWeight: true };
 }
 
+/** One change for each record. */
+export const lastOfEach = (changes: readonly Change[]) => [
+  ...new Map(changes.map((change) => [`${change.type} ${change.id}`, change])).values(),
+];
+
 /** `changes` to a session, with all that follows from them. */
 export function settled(logbook: Logbook, sessionId: string, changes: readonly Change[]): Change[] {
   const changed = applyChanges(logbook, changes);
@@ -35,6 +40,5 @@ export function settled(logbook: Logbook, sessionId: string, changes: readonly C
     .filter((set) => !written.has(set))
     .map((set) => keepingResult(set, earlier.get(set.id)));
 
-  const all = [...changes, ...(isSame ? [] : [{ ...session, entries }]), ...rows];
-  return [...new Map(all.map((change) => [`${change.type} ${change.id}`, change])).values()];
+  return lastOfEach([...changes, ...(isSame ? [] : [{ ...session, entries }]), ...rows]);
 }

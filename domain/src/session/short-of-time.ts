@@ -20,7 +20,7 @@ function isMain(logbook: Logbook, { session, entry }: Performance) {
   const planned = plannedFor(logbook, entry);
   if (planned) return isMainLift(logbook, planned);
   const leads = session.entries.indexOf(entry) < LEADING_PLACES;
-  return !session.workoutId && leads && exerciseOf(logbook, entry.exerciseId).isCompound;
+  return session.unplanned === true && leads && exerciseOf(logbook, entry.exerciseId).isCompound;
 }
 
 /** The open rows, most needed first: the top set, its lead-in, the sets after it, and added sets. */

@@ -36,7 +36,7 @@ const formerPlanOf = (logged: LoggedSession, old: Performance) =>
 export function takenExerciseIds(logbook: Logbook, logged: LoggedSession, old: Performance) {
   const { session, entry } = old;
   const today = logged.performances.filter((own) => placeOf(own.entry) !== placeOf(entry));
-  const planned = plannedExercisesOf(logbook, session.workoutId ?? '');
+  const planned = session.unplanned ? [] : plannedExercisesOf(logbook, session.workoutId ?? '');
   return [
     entry,
     ...today.map((own) => own.entry),

@@ -1,5 +1,6 @@
 import { dayTargets } from '../coach/targets/day-targets';
 import type { LiftTargets } from '../coach/targets/lift-targets';
+import { readinessScore } from '../coach/targets/readiness';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
 import { plannedOf } from '../logbook/plan';
@@ -7,7 +8,10 @@ import { isSamePrescription } from '../prescription/compare';
 import { swapPlannedExercise } from '../program/edit/edit-exercises';
 import type { Adjustment, Session, SessionEntry, SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
+import { withPlanThen } from './plan-then';
 import { rowAt } from './sets';
+import { isUntimed } from './times';
+import { usualTargets } from './usual-targets';
 
 /** The plan entry whose place an exercise holds today. */
 export const slotOf = (entry: SessionEntry) => entry.plannedId ?? entry.standsInFor;
@@ -30,18 +34,24 @@ export function withMark(
 
 type Easing = Pick<Session, 'lightDay'>;
 
+const readinessOf = ({ asPlanned, readiness }: Session) => (asPlanned ? undefined : readiness);
+
 /** The coach's targets for a session's workout, given what the athlete said before it began. */
 export function targetsOf(logbook: Logbook, session: Session, { lightDay }: Easing = {}) {
-  const { workoutId = '', date, startedAt, asPlanned, skipReturn } = session;
-  const readiness = asPlanned ? undefined : session.readiness;
+  const { workoutId = '', date, startedAt, skipReturn } = session;
   const coaching = mayUse(logbook, 'progression', startedAt);
-  return dayTargets(logbook, workoutId, date, {
-    week: session.round?.week,
-    coaching,
-    readiness,
-    skipReturn,
-    lightDay,
-  });
+  return dayTargets(
+    isUntimed(session) ? withPlanThen(logbook, session) : logbook,
+    workoutId,
+    date,
+    {
+      week: session.round?.week,
+      coaching,
+      readiness: readinessOf(session),
+      skipReturn,
+      lightDay,
+    },
+  );
 }
 
 /** The logbook as if a stand-in were in the plan, so that the day's reductions reach it too. */
@@ -53,19 +63,35 @@ function withStandIn(logbook: Logbook, { standsInFor = '', exerciseId }: Session
   return { ...applyChanges(logbook, swapPlannedExercise(logbook, planned, exerciseId)), decisions };
 }
 
-/** Nothing for an exercise that was added today, or whose place has left the plan. */
+export function unplannedTargets(
+  logbook: Logbook,
+  session: Session,
+  entry: SessionEntry,
+  { lightDay }: Easing = {},
+) {
+  const readiness = readinessOf(session);
+  const reductions = { isLight: lightDay, readinessScore: readiness && readinessScore(readiness) };
+  return usualTargets(logbook, session, entry, reductions);
+}
+
+/** Nothing for an exercise whose place has left the plan. */
 export const entryTargets = (
   logbook: Logbook,
   session: Session,
   entry: SessionEntry,
   easing?: Easing,
 ) =>
-  targetsOf(withStandIn(logbook, entry), session, easing).exercises.find(
-    ({ planned, exercise }) => planned.id === slotOf(entry) && exercise.id === entry.exerciseId,
-  );
+  slotOf(entry) === undefined
+    ? unplannedTargets(logbook, session, entry, easing)
+    : targetsOf(withStandIn(logbook, entry), session, easing).exercises.find(
+        ({ planned, exercise }) => planned.id === slotOf(entry) && exercise.id === entry.exerciseId,
+      );
 
 /** A stand-in gets the day's targets and no plan, which it must not move. */
-export function withTargets(entry: SessionEntry, targets: LiftTargets): SessionEntry {
+export function withTargets(
+  entry: SessionEntry,
+  targets: Pick<LiftTargets, 'plan' | 'prescription' | 'adjustments'>,
+): SessionEntry {
   const { prescription, adjustments } = targets;
   const plan = entry.plannedId === undefined ? undefined : targets.plan;
   return {

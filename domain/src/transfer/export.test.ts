@@ -4,11 +4,14 @@ import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { display, logbookOf, planned, session, weighIn } from '../../test/builders';
 import { readingOf, TODAY } from '../../test/imports';
+import { unplannedTraining } from '../../test/training';
 import { addDays } from '../calendar';
 import { applyChanges } from '../logbook/apply';
 import { EMPTY_LOGBOOK } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
-import { deleteSession } from '../session/ending';
+import { lateExerciseOf, logLateSet } from '../session/amend';
+import { deleteSession, finishSession } from '../session/ending';
+import { reopenSession } from '../session/resume';
 import { sessionsLeft } from '../tiers';
 import { exportArchive, exportCounts, exportFiles } from './export';
 import { importChanges } from './import';
@@ -222,4 +225,17 @@ describe('importing the export', () => {
     ]);
     expect(() => readingOf([sets])).toThrow('Choose the whole ZIP file.');
   });
+});
+
+it('brings back a repeat that was resumed and added to', () => {
+  const model = session('2026-12-28', [{ of: 'deadlift', kg: [140, 120], reps: [3, 6] }]);
+  const gym = unplannedTraining([model], model[0].id);
+  gym.lift();
+  gym.apply(finishSession(gym.logged, gym.at));
+  gym.apply(reopenSession(gym.logged, 'phone', gym.at));
+  gym.apply(finishSession(gym.logged, gym.at));
+  const { row, withIt } = lateExerciseOf(gym.logbook, gym.logged, 'plank');
+  gym.apply([...withIt, ...logLateSet(row, gym.at)]);
+  const expected = dataOf(gym.logbook).map(({ deviceId, ...record }) => record);
+  expect(dataOf(imported(EMPTY_LOGBOOK, textsOf(gym.logbook)))).toEqual(expected);
 });

@@ -157,6 +157,8 @@ onEachDatabase((newDatabase) => {
     expect(await after(logged, sets)).toContain('Best 100 kg × 5');
     expect(await after({ ...sets[2], reps: 3 })).toContain('100 kg × 5, 5, 3');
     expect(await after(weighIn('2026-12-30', 81))).toContain('81 kg');
+    expect(await after({ ...logged, date: '2027-01-05' })).toBeUndefined();
+    expect(await after(logged)).toContain('100 kg × 5, 5, 3');
     expect(await after({ type: 'session', id: logged.id, deleted: true })).toBeUndefined();
   });
 

@@ -9,6 +9,7 @@ import { putBack, rearranged } from '../remedies/rearrange';
 import { LOW_CHANCE } from '../rules/after-success';
 import { adviceNow, type Advice } from './advice';
 import { awaitsAnswer, decisionIdOf, decisionOn, wasOverwritten, type OfferState } from './answers';
+import { groundsOf } from './grounds';
 import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, written } from './plan-edit';
 
 const isSameOffer = (a: LiftOffer | undefined, b: LiftOffer) =>
@@ -60,7 +61,7 @@ export function acceptOffer(logbook: Logbook, offer: Offer, moment: Moment): Cha
   const { estimated: wasEstimated, ...accepted } = written(planned, offer, offer.plan);
   const isEstimate = offer.kind === 'harder' || (wasEstimated && offer.source.type === 'report');
   return [
-    { ...decision, ...(wasEstimated && { wasEstimated }) },
+    { ...decision, grounds: groundsOf(logbook, offer), ...(wasEstimated && { wasEstimated }) },
     ...others,
     ...withSharers(logbook, { ...accepted, exerciseId, ...(isEstimate && { estimated: true }) }),
   ];

@@ -10,7 +10,7 @@ import type { Program, Round } from '../../schema/program';
 import { weekTowardTest } from './countdown';
 
 // The place in a program is read from the log. Each session names the round that it was trained in,
-// so the newest one says which round is open, and deleting it gives its place back.
+// so the furthest one says which round is open, and deleting it gives its place back.
 
 export interface Place {
   program: Program;
@@ -30,7 +30,10 @@ interface Mark {
 /** No session of a program is looked for longer than this before it was made. */
 const BACKDATED_DAYS = 31;
 
-const isSameRound = (a: Round, b: Round) => a.cycle === b.cycle && a.week === b.week;
+/** How far among the marks of earlier rounds a session that was moved there is still found. */
+const MARKS_PASSED = 12;
+
+const compareRounds = (a: Round, b: Round) => a.cycle - b.cycle || a.week - b.week;
 
 export function roundAfter({ weeks }: Program, { programId, cycle, week }: Round): Round {
   return week + 1 < weeks.length
@@ -74,13 +77,15 @@ function* marksUntil(
   yield* moves.reverse();
 }
 
-/** The newest round that has a mark, and its marks. */
+/** The marks of the furthest round. It is the newest too, unless a session has been dated otherwise. */
 function lastRound(marks: Iterable<Mark>) {
-  const own: Mark[] = [];
+  let own: Mark[] = [];
+  let passed = 0;
   for (const mark of marks) {
-    if (own[0] && !isSameRound(own[0].round, mark.round)) break;
-    own.push(mark);
-    if (mark.workoutId === undefined) break;
+    const lead = own[0] ? compareRounds(mark.round, own[0].round) : 0;
+    if (lead < 0) passed++;
+    else own = lead > 0 ? [mark] : [...own, mark];
+    if (mark.workoutId === undefined || passed > MARKS_PASSED) break;
   }
   return own;
 }

@@ -35,10 +35,16 @@ export interface WeekDay {
 const MAKE_UP_DAYS = 3;
 
 /** A session that was abandoned before its first set leaves the day open. */
-const sessionsBetween = ({ history }: Logbook, first: LocalDate, last: LocalDate) =>
+const trainedBetween = ({ history }: Logbook, first: LocalDate, last: LocalDate) =>
   sessionsIn(history, { first, last })
     .filter((logged) => allSets(logged).some(wasLifted))
     .map(({ session }) => session);
+
+/** So does one without a plan, unless the athlete counts it as a workout. */
+const sessionsBetween = (logbook: Logbook, first: LocalDate, last: LocalDate) =>
+  trainedBetween(logbook, first, last).filter(
+    ({ unplanned, workoutId }) => !unplanned || workoutId,
+  );
 
 /** An imported session names no workout, and stands for whichever was due. */
 const wasTrainedOnItsDay = (logbook: Logbook, { workout, date }: ScheduledWorkout) =>
@@ -118,6 +124,14 @@ export function scheduleStatus(logbook: Logbook, today: LocalDate): ScheduleStat
   return missed ? { kind: 'missed', missed, next } : { kind: 'rest', next };
 }
 
+/** The workout that `date` was waiting for: its own, or one that was missed just before. */
+export function workoutOwedOn(logbook: Logbook, date: LocalDate) {
+  const status = scheduleStatus(logbook, date);
+  if (status.kind === 'planned') return status.workout;
+  if (status.kind === 'missed') return status.missed.workout;
+  return status.kind === 'rest' && isInOrder(logbook, date) ? status.next?.workout : undefined;
+}
+
 function pastDay(logbook: Logbook, date: LocalDate, today: LocalDate): WeekDay {
   if (isInOrder(logbook, date))
     return { date, state: isBehindOn(logbook, date, today) ? 'missed' : 'rest' };
@@ -129,12 +143,17 @@ function pastDay(logbook: Logbook, date: LocalDate, today: LocalDate): WeekDay {
 /** Monday to Sunday of this week. A workout that was moved to another day is not missed. */
 export function weekDays(logbook: Logbook, today: LocalDate): WeekDay[] {
   const ahead = workoutsAhead(logbook, today, 6);
-  return datesIn(weekOf(today)).map((date) => {
+  const asPlanned = (date: LocalDate): WeekDay => {
     if (sessionsBetween(logbook, date, date).length) return { date, state: 'done' };
     if (date < today) return pastDay(logbook, date, today);
     const scheduled = ahead.find((each) => each.date === date);
     return scheduled ? { ...scheduled, state: 'planned' } : { date, state: 'rest' };
-  });
+  };
+  const isExtraDay = ({ date, state }: WeekDay) =>
+    state === 'rest' && trainedBetween(logbook, date, date).length > 0;
+  return datesIn(weekOf(today))
+    .map(asPlanned)
+    .map((day) => (isExtraDay(day) ? { ...day, state: 'done' } : day));
 }
 
 /** Monday first, the workout that each weekday will next bring. */

@@ -12,6 +12,7 @@ import { skipExercise } from '../exercises';
 import { isPending, pendingRowsOf, prefilledRows } from '../rows';
 import { setRest } from '../sets';
 import { plannedFor } from '../targets';
+import { isUntimed } from '../times';
 import { afterShortSet } from './after-miss';
 import { byEffort, onStrongDay } from './by-effort';
 import { afterGuess, isCalibrating } from './guessed-weight';
@@ -26,6 +27,8 @@ export function offerAfterSet(logbook: Logbook, performance: Performance): SetOf
   const set = lastOf(liftedSets(performance));
   const next = prefilledRows(logbook, performance).find(isPending);
   if (!set || !next || entry.skipped || !isCountedInReps(set)) return undefined;
+  // What is written down afterwards has been lifted already.
+  if (isUntimed(session)) return undefined;
   const planned = plannedFor(logbook, entry);
   // A test day's attempts are the athlete's own to choose.
   if (set.kind === 'drop' || next.kind === 'drop' || planned?.rule?.kind === 'attempts')

@@ -1,6 +1,7 @@
 import { faultOf } from '@tracker/client/fault';
 import { selectPhase } from '@tracker/client/selectors';
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
+import { isUntimed } from '@tracker/domain/session/times';
 import { router } from 'expo-router';
 import { useEffect } from 'react';
 import { reportError } from '@/services/crash-reports';
@@ -47,5 +48,6 @@ export function LockScreen() {
   const phase = useAppSelector(selectPhase);
   const logged = useAppSelector(selectOpenSession);
   if (phase === 'starting') return null;
-  return phase === 'ready' && logged ? <OpenSession logged={logged} /> : <NoSession />;
+  const isTraining = phase === 'ready' && logged && !isUntimed(logged.session);
+  return isTraining ? <OpenSession logged={logged} /> : <NoSession />;
 }

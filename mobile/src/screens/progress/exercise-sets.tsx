@@ -8,8 +8,10 @@ import type { EffortScale } from '@tracker/domain/schema/athlete';
 import type { SetKind, SetLog } from '@tracker/domain/schema/session';
 import { effortScaleOf, wordEffort } from '@tracker/domain/session/effort';
 import { formatSet } from '@tracker/domain/wording/loads';
+import { Button } from '@/components/controls/button';
 import { Touchable } from '@/components/controls/touchable';
 import { Row } from '@/components/layout/row';
+import { Inline } from '@/components/layout/stack';
 import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { space } from '@/theme/tokens';
@@ -22,32 +24,45 @@ const KIND_NOTES: Record<SetKind, string | undefined> = {
   drop: 'Drop set',
 };
 
-const noteOn = ({ kind, repsLeft }: SetLog, scale: EffortScale) =>
-  compact([KIND_NOTES[kind], repsLeft !== undefined && wordEffort(repsLeft, scale)]).join(', ');
+const QUIET = { kind: 'text', tone: 'caption', compact: true } as const;
+
+/** A set counts as added only where there was a plan to add it to. */
+const noteOn = ({ kind, plannedId, repsLeft }: SetLog, scale: EffortScale) =>
+  compact([
+    (kind !== 'added' || plannedId !== undefined) && KIND_NOTES[kind],
+    repsLeft !== undefined && wordEffort(repsLeft, scale),
+  ]).join(', ');
 
 interface ExerciseSetsProps {
   logbook: Logbook;
   performance: Performance;
   recordSets: readonly SetLog[];
   onCorrect: (set: SetLog) => void;
+  onAdd: () => void;
+  onRemove: () => void;
 }
 
 /** An exercise of a past session. Its name opens its curve, and a set opens its correction. */
-export function ExerciseSets({ logbook, performance, recordSets, onCorrect }: ExerciseSetsProps) {
+export function ExerciseSets(props: ExerciseSetsProps) {
+  const { logbook, performance, recordSets, onCorrect, onAdd, onRemove } = props;
   const { id, name, loading } = exerciseOf(logbook, performance.entry.exerciseId);
   const sets = performance.sets.filter(({ validated }) => validated);
   const { hurt, note } = performance.entry;
   const remark = [hurt && 'It hurt', note].filter(Boolean).join('. ') || undefined;
   const numbered = sets.filter(({ kind }) => kind !== 'warmup');
+  const add = (
+    <Button
+      {...QUIET}
+      icon="add"
+      label="Add set"
+      aria-label={`Add set to ${name}`}
+      onPress={onAdd}
+    />
+  );
   if (!sets.length)
     return (
       <Surface>
-        <Row
-          title={name}
-          subtitle={remark}
-          tone="caption"
-          accessory={<Text variant="aside">Skipped</Text>}
-        />
+        <Row title={name} subtitle={remark ?? 'Skipped'} tone="caption" trailing={add} />
       </Surface>
     );
   return (
@@ -66,6 +81,10 @@ export function ExerciseSets({ logbook, performance, recordSets, onCorrect }: Ex
             </Text>
           </Touchable>
         ))}
+        <Inline spread>
+          {add}
+          <Button {...QUIET} label="Remove" aria-label={`Remove ${name}`} onPress={onRemove} />
+        </Inline>
       </View>
     </Surface>
   );

@@ -17,9 +17,12 @@ import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
 import { Surface } from '@/components/layout/surface';
 import { WeeklySetsSheet } from '@/screens/program/weekly-sets-sheet';
+import { useOpenSession } from '@/screens/session/use-start-workout';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
+import { EarlierDaySheet } from './earlier-day-sheet';
+import { OutdatedSteps } from './outdated-steps';
 import { RecordStar } from './record-star';
 import { wordSessionDay } from './session-day';
 import { VolumeChart } from './volume-chart';
@@ -63,14 +66,20 @@ function SessionRow({ logbook, logged, today }: SessionRowProps) {
   );
 }
 
-function SetsByMuscle() {
-  const [isOpen, setOpen] = useState(false);
+function Tools({ hasSessions }: { hasSessions: boolean }) {
+  const [sheet, setSheet] = useState<'sets' | 'earlier'>();
+  const isTraining = useOpenSession() !== undefined;
+  const onClose = () => setSheet(undefined);
   return (
     <>
       <Surface>
-        <Row chevron title="Sets by muscle" onPress={() => setOpen(true)} />
+        {hasSessions && <Row chevron title="Sets by muscle" onPress={() => setSheet('sets')} />}
+        {!isTraining && (
+          <Row chevron title="Log an earlier day" onPress={() => setSheet('earlier')} />
+        )}
       </Surface>
-      {isOpen && <WeeklySetsSheet first="This week" onClose={() => setOpen(false)} />}
+      {sheet === 'sets' && <WeeklySetsSheet first="This week" onClose={onClose} />}
+      {sheet === 'earlier' && <EarlierDaySheet onClose={onClose} />}
     </>
   );
 }
@@ -106,14 +115,13 @@ export function HistoryTab({ tabs }: { tabs: ReactNode }) {
       }}
     >
       {tabs}
+      <OutdatedSteps logbook={logbook} />
       {items.length > 0 && (
-        <>
-          <ChartGate title="Weekly volume">
-            <VolumeChart logbook={logbook} />
-          </ChartGate>
-          <SetsByMuscle />
-        </>
+        <ChartGate title="Weekly volume">
+          <VolumeChart logbook={logbook} />
+        </ChartGate>
       )}
+      <Tools hasSessions={items.length > 0} />
     </ListScreen>
   );
 }

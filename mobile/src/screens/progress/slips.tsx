@@ -12,7 +12,7 @@ import { Text } from '@/components/text';
 import { useWordingContext } from '@/screens/coach/use-coach';
 import { useCommit } from '@/state/commit';
 import { useLogbook } from '@/state/logbook';
-import { CorrectSetSheet } from './correct-set-sheet';
+import { CorrectSetSheet } from './set-sheets';
 
 interface SlipProps {
   day: LiftDay;
@@ -38,9 +38,7 @@ function Slip({ day, set, namesExercise }: SlipProps) {
         <Button compact kind="secondary" label="Correct" onPress={() => setCorrecting(true)} />
         <Button compact kind="secondary" label="I lifted it" onPress={confirm} />
       </Inline>
-      {isCorrecting && (
-        <CorrectSetSheet set={set} exercise={exercise} onClose={() => setCorrecting(false)} />
-      )}
+      {isCorrecting && <CorrectSetSheet set={set} onClose={() => setCorrecting(false)} />}
     </Surface>
   );
 }

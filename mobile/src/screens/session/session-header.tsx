@@ -3,10 +3,12 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
 import { lastActivityOf } from '@tracker/domain/session/ending';
-import { formatClock } from '@tracker/domain/wording/dates';
+import { isUntimed } from '@tracker/domain/session/times';
+import { formatClock, formatDay } from '@tracker/domain/wording/dates';
 import { Touchable } from '@/components/controls/touchable';
 import { Backdrop } from '@/components/layout/backdrop';
 import { Text } from '@/components/text';
+import { useToday } from '@/state/clock';
 import { size } from '@/theme/tokens';
 import { useSecondsSince } from './use-seconds';
 
@@ -21,13 +23,19 @@ interface Clock {
 }
 
 /** The clock of a forgotten session stands at its last set, and goes on from there with the next. */
-function Elapsed({ logged, isIdle, week }: Clock) {
+function Elapsed({ logged, isIdle }: Omit<Clock, 'week'>) {
   const { startedAt } = logged.session;
   const trainedSec = Math.floor((lastActivityOf(logged) - startedAt) / 1000);
+  return formatClock(useSecondsSince(startedAt, isIdle ? trainedSec : Infinity));
+}
+
+function When({ week, ...clock }: Clock) {
+  const { session } = clock.logged;
+  const today = useToday();
   return (
     <View style={styles.middle}>
       <Text variant="aside" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
-        {formatClock(useSecondsSince(startedAt, isIdle ? trainedSec : Infinity))}
+        {isUntimed(session) ? formatDay(session.date, today) : <Elapsed {...clock} />}
       </Text>
       {week && (
         <Text variant="axis" maxFontSizeMultiplier={MOST_TEXT_SCALE}>
@@ -53,7 +61,7 @@ function Bar({ onAbandon, onFinish, ...clock }: Exits & Clock) {
           </Text>
         </Touchable>
       </View>
-      <Elapsed {...clock} />
+      <When {...clock} />
       <View style={[styles.side, styles.end]}>
         <Touchable onPress={onFinish}>
           <Text variant="action" maxFontSizeMultiplier={MOST_TEXT_SCALE}>

@@ -29,7 +29,7 @@ function NoExercises({ logged, top }: { logged: LoggedSession; top: number }) {
   const [isAdding, setAdding] = useState(false);
   return (
     <View style={{ paddingTop: top, paddingHorizontal: size.margin }}>
-      <Empty title={`${logged.session.name} has no exercises`}>
+      <Empty title="No exercises yet" message="Each starts from what you last lifted of it.">
         <Button label="Add exercise" onPress={() => setAdding(true)} />
       </Empty>
       {isAdding && <AddExercise logged={logged} onClose={() => setAdding(false)} />}

@@ -1,10 +1,22 @@
 import { selectDeviceId } from '@tracker/client/selectors';
-import type { LoggedSession } from '@tracker/domain/logbook/logbook';
-import { resumableSession, takeOverSession } from '@tracker/domain/session/resume';
-import { startSession, type DayChoices } from '@tracker/domain/session/start';
+import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
+import type { Change } from '@tracker/domain/schema/records';
+import {
+  canReopen,
+  reopenSession,
+  resumableSession,
+  takeOverSession,
+} from '@tracker/domain/session/resume';
+import {
+  startSession,
+  startUnplanned,
+  type DayChoices,
+  type Start,
+} from '@tracker/domain/session/start';
+import type { Times } from '@tracker/domain/session/times';
 import { sessionsLeft } from '@tracker/domain/tiers';
 import { router } from 'expo-router';
-import { now } from '@/state/clock';
+import { now, useNow } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useFeature } from '@/state/feature';
 import { newId } from '@/services/ids';
@@ -14,6 +26,8 @@ import { useAppSelector } from '@/state/store';
 interface StartOptions extends DayChoices {
   /** The session takes the place of the screen that starts it. */
   replace?: boolean;
+  /** Of a session that is written down afterwards. */
+  times?: Times;
 }
 
 const openSession = (replace = false) =>
@@ -25,18 +39,47 @@ export function useOpenSession() {
   return useLogbookSelector((logbook) => resumableSession(logbook, deviceId));
 }
 
-/** Starts a workout. An open session is resumed instead, and past the free limit the Paywall opens. */
-export function useStartWorkout() {
+/** Starts a session. An open one is resumed instead, and past the free limit the Paywall opens. */
+function useStart() {
   const deviceId = useAppSelector(selectDeviceId);
   const readLogbook = useReadLogbook();
   const commit = useCommit();
   const { openPaywall } = useFeature('unlimitedSessions');
-  return (workoutId: string, { replace, ...choices }: StartOptions = {}) => {
-    const [logbook, moment] = [readLogbook(), now()];
+  return (
+    { replace, times, ...choices }: StartOptions,
+    command: (logbook: Logbook, start: Start) => Change[],
+  ) => {
+    const logbook = readLogbook();
     if (resumableSession(logbook, deviceId)) return openSession(replace);
-    if (sessionsLeft(logbook, moment.at) === 0) return openPaywall();
-    const start = { ...choices, id: newId(), deviceId, moment };
-    if (commit(startSession(logbook, workoutId, start))) openSession(replace);
+    if (sessionsLeft(logbook, now().at) === 0) return openPaywall();
+    const moment = times ? { date: times.date, at: times.startedAt } : now();
+    const start = { ...choices, id: newId(), deviceId, moment, endedAt: times?.endedAt };
+    if (commit(command(logbook, start))) openSession(replace);
+  };
+}
+
+export function useStartWorkout() {
+  const begin = useStart();
+  return (workoutId: string, options: StartOptions = {}) =>
+    begin(options, (logbook, start) => startSession(logbook, workoutId, start));
+}
+
+/** With a `model`, the session repeats that one. */
+export function useStartUnplanned() {
+  const begin = useStart();
+  return ({ model, ...options }: StartOptions & { model?: LoggedSession } = {}) =>
+    begin(options, (logbook, start) => startUnplanned(logbook, start, model));
+}
+
+/** Goes back into a session that has ended. Nothing once that is too late, or while another is open. */
+export function useReopen(logged: LoggedSession | undefined) {
+  const deviceId = useAppSelector(selectDeviceId);
+  const commit = useCommit();
+  const open = useOpenSession();
+  const { at } = useNow();
+  if (open || !logged || !canReopen(logged, at)) return undefined;
+  return ({ replace }: Pick<StartOptions, 'replace'> = {}) => {
+    if (commit(reopenSession(logged, deviceId, now().at))) openSession(replace);
   };
 }
 

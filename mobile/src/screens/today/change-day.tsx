@@ -10,8 +10,10 @@ import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { Surface } from '@/components/layout/surface';
 import { Sheet } from '@/components/overlays/sheet';
+import { EarlierDaySheet } from '@/screens/progress/earlier-day-sheet';
 import { makeStyles } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
+import { OtherSessions, RepeatSheet } from './other-sessions';
 import { ProgramMoves } from './program-moves';
 import type { Day } from './use-day';
 
@@ -22,7 +24,15 @@ interface ChangeDayProps {
   day: Day;
 }
 
-function ChangeSheet({ logbook, day, onClose }: ChangeDayProps & { onClose: () => void }) {
+type SheetName = 'change' | 'repeat' | 'earlier';
+
+function ChangeSheet({
+  logbook,
+  day,
+  open,
+}: ChangeDayProps & { open: (sheet?: SheetName) => void }) {
+  const onClose = () => open();
+  const workouts = workoutsOf(logbook);
   const { agenda, whole, choices, isChosen } = day;
   const times = whole && (agenda.isDue || agenda.missed) ? timeChoices(whole.day.minutes) : [];
   const dueId = agenda.isDue ? agenda.shown?.workout.id : undefined;
@@ -49,38 +59,43 @@ function ChangeSheet({ logbook, day, onClose }: ChangeDayProps & { onClose: () =
           />
         </Field>
       )}
-      <Field label="Another workout">
-        <Surface role="group" aria-label="Another workout">
-          {workoutsOf(logbook).map(({ id, name }) => (
-            <Row
-              key={id}
-              title={name}
-              accessory={id === dueId && <Icon name="checkmark" label="Selected" />}
-              onPress={() => choose(id)}
-            />
-          ))}
-          {isChosen && <Row title="Back to the plan" onPress={() => choose(undefined)} />}
-        </Surface>
-      </Field>
-      <ProgramMoves logbook={logbook} day={day} onDone={onClose} />
+      {workouts.length > 0 && (
+        <Field label="Another workout">
+          <Surface role="group" aria-label="Another workout">
+            {workouts.map(({ id, name }) => (
+              <Row
+                key={id}
+                title={name}
+                accessory={id === dueId && <Icon name="checkmark" label="Selected" />}
+                onPress={() => choose(id)}
+              />
+            ))}
+            {isChosen && <Row title="Back to the plan" onPress={() => choose(undefined)} />}
+          </Surface>
+        </Field>
+      )}
+      <OtherSessions logbook={logbook} open={open} />
+      {workouts.length > 0 && <ProgramMoves logbook={logbook} day={day} onDone={onClose} />}
     </Sheet>
   );
 }
 
-/** The ways in which a day can differ from the plan: less time, or another workout. */
+/** The ways in which a day can differ from the plan: less time, another workout, or none. */
 export function ChangeDay(props: ChangeDayProps) {
   const styles = useStyles();
-  const [isOpen, setOpen] = useState(false);
-  if (!workoutsOf(props.logbook).length) return null;
+  const [sheet, setSheet] = useState<SheetName>();
+  const onClose = () => setSheet(undefined);
   return (
     <>
       <IconButton
         icon="ellipsis-horizontal"
         label={TITLE}
         style={styles.button}
-        onPress={() => setOpen(true)}
+        onPress={() => setSheet('change')}
       />
-      {isOpen && <ChangeSheet {...props} onClose={() => setOpen(false)} />}
+      {sheet === 'change' && <ChangeSheet {...props} open={setSheet} />}
+      {sheet === 'repeat' && <RepeatSheet logbook={props.logbook} onClose={onClose} />}
+      {sheet === 'earlier' && <EarlierDaySheet onClose={onClose} />}
     </>
   );
 }

@@ -9,6 +9,7 @@ import { Row } from '@/components/layout/row';
 import { Column } from '@/components/layout/stack';
 import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
+import { OutdatedSteps } from '@/screens/progress/outdated-steps';
 import { useResumeSession } from '@/screens/session/use-start-workout';
 import { useAppSelector } from '@/state/store';
 import { Allowance } from './allowance';
@@ -57,6 +58,7 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
       <Column>
         <Allowance logbook={logbook} />
         <OpenElsewhere logbook={logbook} />
+        <OutdatedSteps logbook={logbook} />
         {coaching && <WaitingOffers logbook={logbook} />}
         {whole?.day.notice && (
           <DayNotice

@@ -7,6 +7,7 @@ import type { SetLog } from '@tracker/domain/schema/session';
 import { effortScaleOf, wordEffort } from '@tracker/domain/session/effort';
 import { nextExercise } from '@tracker/domain/session/order';
 import { wordOpenSet } from '@tracker/domain/session/row-wording';
+import { isUntimed } from '@tracker/domain/session/times';
 import { wordPlates } from '@tracker/domain/session/wording';
 import { formatClock } from '@tracker/domain/wording/dates';
 import { Button } from '@/components/controls/button';
@@ -20,7 +21,7 @@ import { RestSheet } from '@/screens/session/rest/rest-sheet';
 import { HoldTimer, RestTimer } from '@/screens/session/rest/rest-timer';
 import { useHold } from '@/screens/session/rest/use-hold';
 import { BarSheet } from '@/screens/settings/bar-sheet';
-import { space } from '@/theme/tokens';
+import { size, space } from '@/theme/tokens';
 import { EffortSheet } from './effort';
 import { Prompt } from './prompts';
 import { SetFields } from './set-fields';
@@ -45,7 +46,8 @@ function SetControls({
   const [sheet, setSheet] = useState<'rest' | 'effort' | 'bar'>();
   const hold = useHold(screenState.sessionId);
   const onClose = () => setSheet(undefined);
-  const isToTime = measureOf(row) === 'seconds' && !row.validated && !screenState.hold;
+  const isToLift = !row.validated && !isUntimed(view.logged.session);
+  const isToTime = isToLift && measureOf(row) === 'seconds' && !screenState.hold;
   const plates = wordPlates(logbook, exercise, row.weightKg);
   const aims = wordOpenSet(logbook, view.performance, row);
   const effort =
@@ -76,10 +78,17 @@ function SetControls({
             <Text variant="aside">{plates}</Text>
           )}
         </View>
-        <Touchable onPress={() => setSheet(row.validated ? 'effort' : 'rest')} style={styles.rest}>
-          <Text variant="aside">{row.validated ? effort : `Rest ${formatClock(row.restSec)}`}</Text>
-          <Icon name="chevron-forward" size={14} tone="caption" />
-        </Touchable>
+        {(row.validated || isToLift) && (
+          <Touchable
+            onPress={() => setSheet(row.validated ? 'effort' : 'rest')}
+            style={styles.rest}
+          >
+            <Text variant="aside">
+              {row.validated ? effort : `Rest ${formatClock(row.restSec)}`}
+            </Text>
+            <Icon name="chevron-forward" size={14} tone="caption" />
+          </Touchable>
+        )}
       </Inline>
       {sheet === 'rest' && <RestSheet view={view} row={row} onClose={onClose} />}
       {sheet === 'bar' && <BarSheet exercise={exercise} onClose={onClose} />}
@@ -125,7 +134,7 @@ export function SessionControls(props: ControlsProps) {
 
 const styles = StyleSheet.create({
   // The rest button's target is the whole gap between the fields and the button.
-  facts: { marginVertical: -space.sm },
+  facts: { minHeight: size.target, marginVertical: -space.sm },
   plates: { flex: 1, alignItems: 'flex-start' },
   rest: { flexDirection: 'row', alignItems: 'center', gap: space.xxs },
 });
