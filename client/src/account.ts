@@ -33,9 +33,9 @@ export const signIn = (email: string, code: string) =>
 /** Erases this device's copy, unless the server lacks some of it: that waits for the next sign-in. */
 export const signOut = (): AppThunk<Promise<void>> => async (dispatch, _getState, runtime) => {
   const { link } = runtime;
-  if (!link) return;
-  const { userId, data } = link.account;
-  const { replica } = data();
+  await link?.account.loading;
+  if (!link || runtime.link !== link) return;
+  const { userId, replica } = link.account;
   // Signing out works offline too, so the token is revoked whenever the server can be reached.
   runtime.revoking.push(link.token);
   await dispatch(unlink());

@@ -6,7 +6,7 @@ import type { Environment, Storage } from './environment';
 import { Replica } from './replica/replica';
 import { eraseUser, type User } from './storage/device';
 import { keysOf } from './storage/keys';
-import { Loader } from './storage/load';
+import { load } from './storage/load';
 
 /** What this device holds for the signed-in address under an id that the server no longer gives it. */
 export interface EarlierCopy {
@@ -19,9 +19,8 @@ export interface EarlierCopy {
 export const postponedCopies = deviceValue('postponedCopies', z.array(z.string()));
 
 export async function readCopy(storage: Storage, userId: string) {
-  const loader = await Loader.read(storage, keysOf(userId));
-  loader.decode(loader.undecodedKeys);
-  return new Replica(loader.result().shards).records();
+  const { shards, stale } = await load(storage, keysOf(userId));
+  return new Replica(shards, stale).records();
 }
 
 /** One that holds no record is not worth an offer, and is dropped. */

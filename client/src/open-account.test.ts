@@ -42,9 +42,10 @@ describe('old meals', () => {
     expect(gramsOn(phone)).toEqual({ '2025-03-01': 100, '2025-03-02': 200, '2027-01-06': 100 });
   });
 
-  it('load at once when something is written before that', async () => {
+  it('keep what is written to their month before that', async () => {
     const { phone, pass } = await relaunched();
     await phone.save(meal('2025-03-01', 300));
+    await pass(0);
     const expected = { '2025-03-01': 300, '2025-03-02': 200, '2027-01-06': 100 };
     expect(gramsOn(phone)).toEqual(expected);
     await phone.launch();

@@ -7,17 +7,12 @@ import type { Saver } from './storage/saver';
 import type { Login } from './storage/secrets';
 import type { Scheduler } from './sync/scheduler';
 
-export interface Data {
-  replica: Replica;
-  saver: Saver;
-}
-
 /** An account while its data is in memory. It outlives a 401, so nothing unsaved is dropped. */
 export interface OpenAccount {
   userId: string;
-  /** Finishes loading first, where that is still going on in the background. */
-  data(): Data;
-  /** Resolves once the background has loaded everything. */
+  replica: Replica;
+  saver: Saver;
+  /** Resolves once the background has loaded everything. Only then is the replica's queue whole. */
   loading: Promise<void>;
 }
 
@@ -48,7 +43,7 @@ export type AppThunk<Result = void> = ThunkAction<Result, RootState, Runtime, Un
 
 export function requireData({ account }: Runtime) {
   if (!account) throw new Error('Sign in first');
-  return account.data();
+  return account;
 }
 
 /** Opening and erasing take turns, so that a double tap cannot give one store two writers. */

@@ -37,7 +37,7 @@ export function createClient(environment: Environment) {
       runtime.link?.scheduler.stop();
       runtime.errands?.stop();
       runtime.link = runtime.errands = undefined;
-      await runtime.account?.data().saver.close();
+      await runtime.account?.saver.close();
     },
   };
 }

@@ -69,3 +69,18 @@ export function trailing<Item>(items: readonly Item[], test: (item: Item) => boo
   while (start > 0 && test(items[start - 1] as Item)) start--;
   return items.slice(start);
 }
+
+/** `items.map(compute)`, with each answer worked out when it is first read. */
+export function mapLazily<Item, Answer>(
+  items: readonly Item[],
+  compute: (item: Item, place: number) => Answer,
+): readonly Answer[] {
+  return new Proxy(new Array<Answer | undefined>(items.length).fill(undefined), {
+    get(answers, key) {
+      const known = answers[key as keyof typeof answers];
+      if (known !== undefined || typeof key === 'symbol') return known;
+      const place = Number(key);
+      return place in items ? (answers[place] = compute(items[place] as Item, place)) : undefined;
+    },
+  }) as Answer[];
+}

@@ -3,15 +3,13 @@ import { compact, lastOf, memoize } from './collections';
 import type { Logbook } from './logbook/logbook';
 import { profileOf } from './logbook/settings';
 import { MAX_LOCKOUTS, type Entitlement } from './schema/athlete';
-import { entitlementOf, freeSessionsLeft } from './tiers';
+import { countedSessions, entitlementOf, freeSessionsLeft } from './tiers';
 
 /** The day from which no session can be started, as things stand. A trial's end may put it ahead. */
 const lockedOutFrom = memoize((logbook: Logbook): LocalDate | undefined => {
   const { tier, expiresAt } = entitlementOf(logbook);
   if ((tier !== 'free' && expiresAt === null) || freeSessionsLeft(logbook) > 0) return undefined;
-  const counted = lastOf(
-    logbook.history.sessions.filter(({ session }) => session.countsTowardLimit),
-  );
+  const counted = lastOf(countedSessions(logbook.history));
   const starts = compact([
     expiresAt !== null && momentAt(expiresAt, profileOf(logbook)?.timeZone ?? 'UTC').date,
     counted && addDays(counted.session.date, 1),

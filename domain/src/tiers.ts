@@ -1,5 +1,6 @@
 import { memoize } from './collections';
 import type { History, Logbook } from './logbook/logbook';
+import { headingsOf } from './logbook/sessions';
 import { TIERS, type Entitlement, type Tier } from './schema/athlete';
 
 export const FREE_SESSIONS = 3;
@@ -39,12 +40,12 @@ export const tierHas = (tier: Tier, feature: Feature) =>
 export const mayUse = (logbook: Pick<Logbook, 'tables'>, feature: Feature, now: number) =>
   tierHas(tierAt(entitlementOf(logbook), now), feature);
 
-const countedSessions = memoize(
-  ({ sessions }: History) => sessions.filter(({ session }) => session.countsTowardLimit).length,
+export const countedSessions = memoize((history: History) =>
+  headingsOf(history).filter(({ session }) => session.countsTowardLimit),
 );
 
 export const freeSessionsLeft = ({ history, spentSessionIds }: Logbook) =>
-  Math.max(0, FREE_SESSIONS - countedSessions(history) - spentSessionIds.size);
+  Math.max(0, FREE_SESSIONS - countedSessions(history).length - spentSessionIds.size);
 
 /** How many more sessions may be started: without end on a paid tier. */
 export const sessionsLeft = (logbook: Logbook, now: number) =>

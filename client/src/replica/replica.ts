@@ -9,11 +9,17 @@ export interface Refusal extends RecordKey {
   reason: string;
 }
 
+interface Stored {
+  names: readonly string[];
+  get(name: string): Shard | undefined;
+}
+
 const cachedIndexOf = memoize((shard: Shard) => indexOf(entriesOf(shard)));
 
 /**
  * Every record of one account, with the tombstones and unknown types that the logbook leaves out.
  * It changes in place, outside Redux, so that a write costs the same however much is held or queued.
+ * A shard is decoded when it is first needed, and only then do its marks join the queue.
  */
 export class Replica {
   private readonly shards = new Map<string, Shard>();
@@ -22,20 +28,28 @@ export class Replica {
   private readonly refusalsByShard = new Map<string, Refusal[]>();
   unsentCount = 0;
 
-  constructor(shards: ReadonlyMap<string, Shard>) {
-    shards.forEach((shard, name) => this.setShard(name, shard));
+  constructor(
+    private readonly stored: Stored,
+    changedSince: ReadonlyMap<string, Shard>,
+  ) {
+    changedSince.forEach((shard, name) => this.setShard(name, shard));
+  }
+
+  shard(name: string) {
+    const stored = this.shards.has(name) ? undefined : this.stored.get(name);
+    if (stored) this.setShard(name, stored);
+    return this.shards.get(name) ?? EMPTY_SHARD;
   }
 
   find(key: RecordKey) {
-    const shard = this.shards.get(shardNameOf(key));
-    return shard && cachedIndexOf(shard).get(keyOf(key));
+    return cachedIndexOf(this.shard(shardNameOf(key))).get(keyOf(key));
   }
 
   /** Stores the entries, and returns the shards that changed. */
   put(entries: readonly Entry[]) {
     const changed = new Map<string, Shard>();
     groupBy(entries, ({ record }) => shardNameOf(record)).forEach((own, name) => {
-      const shard = patchShard(this.shards.get(name), own);
+      const shard = patchShard(this.shard(name), own);
       this.setShard(name, shard);
       changed.set(name, shard);
     });
@@ -43,17 +57,15 @@ export class Replica {
   }
 
   entries() {
-    return Array.from(this.shards.values()).flatMap(entriesOf);
+    return this.names().flatMap((name) => this.entriesIn(name));
   }
 
   entriesIn(shardName: string) {
-    return entriesOf(this.shards.get(shardName) ?? EMPTY_SHARD);
+    return entriesOf(this.shard(shardName));
   }
 
-  records(inShard: (name: string) => boolean = () => true) {
-    const lists: (readonly SyncRecord[])[] = [];
-    this.shards.forEach(({ records }, name) => inShard(name) && lists.push(records));
-    return ([] as SyncRecord[]).concat(...lists);
+  records(shardNames = this.names()) {
+    return ([] as SyncRecord[]).concat(...shardNames.map((name) => this.shard(name).records));
   }
 
   /** The front of the queue. A shard is split only if it is over the limit by itself. */
@@ -68,6 +80,10 @@ export class Replica {
 
   refusals() {
     return Array.from(this.refusalsByShard.values()).flat();
+  }
+
+  private names(): readonly string[] {
+    return Array.from(new Set([...this.stored.names, ...this.shards.keys()]));
   }
 
   private setShard(name: string, shard: Shard) {

@@ -11,12 +11,15 @@ function bucketOf(id: string) {
   return total % BUCKETS;
 }
 
+export const sessionShardOf = (sessionId: string) => `session/${sessionId}`;
+
 /** A session shares a shard with its sets, so that no kill can part them. */
 export function shardNameOf({ type, id }: RecordKey) {
   switch (type) {
     case 'set':
-      return `session/${parentIdOf(id)}`;
+      return sessionShardOf(parentIdOf(id));
     case 'session':
+      return sessionShardOf(id);
     case 'report':
       return `${type}/${id}`;
     case 'decision':
@@ -32,3 +35,6 @@ export function shardNameOf({ type, id }: RecordKey) {
 /** Whether a shard holds the meals of a month that ended before `date`'s began. */
 export const holdsMealsBefore = (name: string, date: LocalDate) =>
   name.startsWith('foodEntry/') && name < shardNameOf({ type: 'foodEntry', id: date });
+
+export const holdsReport = (name: string) => name.startsWith('report/');
+export const holdsSession = (name: string) => name.startsWith(sessionShardOf(''));

@@ -1,4 +1,5 @@
 import { createAction } from '@reduxjs/toolkit';
+import type { History } from '@tracker/domain/logbook/logbook';
 import type { SyncRecord } from '@tracker/domain/schema/sync';
 import type { EarlierCopy } from '../earlier-copies';
 import type { Head } from '../replica/head';
@@ -22,7 +23,11 @@ export const signedIn = createAction<{ user: User; earlierCopies: EarlierCopy[] 
 export const signedOut = createAction('account/signedOut');
 export const copyErased = createAction<string>('account/copyErased');
 
-/** Comes twice: with what the first screen needs, and then with the rest. */
-export const dataLoaded = createAction<News & { head: Head; damaged: boolean }>('data/loaded');
+type Found = News & { head: Head; damaged: boolean };
+
+/** What Today and a workout need. `records` are laid over `history`. */
+export const dataOpened = createAction<Found & { history: History }>('data/opened');
+/** The rest. */
+export const dataLoaded = createAction<Found>('data/loaded');
 export const dataUpdated = createAction<News & Update>('data/updated');
 export const dataClosed = createAction('data/closed');

@@ -1,6 +1,6 @@
 import { createSlice, isAnyOf, type PayloadAction } from '@reduxjs/toolkit';
 import type { Refusal } from '../replica/replica';
-import { dataClosed, dataLoaded, dataUpdated, signedOut } from './actions';
+import { dataClosed, dataLoaded, dataOpened, dataUpdated, signedOut } from './actions';
 
 export interface SyncStatus {
   /** `failing` means that the server answers, but not with success. */
@@ -16,6 +16,8 @@ export interface SyncStatus {
   saveFailed: boolean;
   /** A stored value could not be read, and the account is being fetched again. */
   damaged: boolean;
+  /** Reports, old meals and the marks of the queue are still being read from storage. */
+  loading: boolean;
 }
 
 const initialState: SyncStatus = {
@@ -26,6 +28,7 @@ const initialState: SyncStatus = {
   lastSyncedAt: null,
   saveFailed: false,
   damaged: false,
+  loading: false,
 };
 
 const status = createSlice({
@@ -56,13 +59,14 @@ const status = createSlice({
   extraReducers: (builder) =>
     builder
       .addCase(dataClosed, () => initialState)
-      .addCase(dataLoaded, (state, { payload }) => {
-        state.damaged = payload.damaged;
-      })
       .addCase(signedOut, (state) => {
         state.activity = 'idle';
       })
-      .addMatcher(isAnyOf(dataLoaded, dataUpdated), (state, { payload }) => {
+      .addMatcher(isAnyOf(dataOpened, dataLoaded), (state, action) => {
+        state.damaged = action.payload.damaged;
+        state.loading = dataOpened.match(action);
+      })
+      .addMatcher(isAnyOf(dataOpened, dataLoaded, dataUpdated), (state, { payload }) => {
         state.unsent = payload.unsent;
         if (payload.refused.length || state.refused.length) state.refused = payload.refused;
       }),

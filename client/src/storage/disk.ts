@@ -1,9 +1,10 @@
 import type { Storage } from '../environment';
 import type { Entry } from '../replica/entry';
-import type { Head } from '../replica/head';
+import { rewound, type Head } from '../replica/head';
 import { EMPTY_SHARD, shardOf, type Shard } from '../replica/shards';
 import type { Keys } from './keys';
 import type { Loaded } from './load';
+import type { Outlines } from './outlines';
 import { encodePage } from './page';
 
 /** One change to an account's data. */
@@ -29,7 +30,9 @@ export class Disk {
   private sequence: number;
   private journalKeys: string[];
   private readonly stale: Map<string, Shard>;
-  private readonly damaged: Map<string, string>;
+  private readonly damaged: ReadonlyMap<string, string>;
+  private repairedCount = 0;
+  private readonly outlines: Outlines;
 
   constructor(
     private readonly storage: Storage,
@@ -39,25 +42,35 @@ export class Disk {
     this.head = loaded.head;
     this.sequence = loaded.sequence;
     this.journalKeys = loaded.journalKeys;
-    this.stale = loaded.stale;
+    this.stale = new Map(loaded.stale);
     this.damaged = loaded.damaged;
+    this.outlines = loaded.outlines;
   }
 
   get hasLongJournal() {
     return this.journalKeys.length >= LONG_JOURNAL;
   }
 
+  get needsRepair() {
+    return this.damaged.size > this.repairedCount;
+  }
+
+  get hasUnsavedOutlines() {
+    return !this.outlines.isSaved;
+  }
+
   /** Keeps damaged values aside. The rewound cursor is stored before the evidence goes. */
   async repair() {
-    if (!this.damaged.size) return;
+    const found = new Map(Array.from(this.damaged).slice(this.repairedCount));
     const { all, damaged } = this.keys;
     const asideKeyOf = (key: string) => `${damaged}${this.sequence}/${key.slice(all.length)}`;
-    await this.storage.multiSet(Array.from(this.damaged, ([key, text]) => [asideKeyOf(key), text]));
+    await this.storage.multiSet(Array.from(found, ([key, text]) => [asideKeyOf(key), text]));
     // A damaged step may have had the next number, and must not take this one's place.
-    while (this.damaged.has(this.stepKeyOf(this.sequence + 1))) this.sequence++;
-    await this.append({ entries: [], shards: new Map(), head: this.head });
-    await this.storage.multiRemove(Array.from(this.damaged.keys()));
-    this.damaged.clear();
+    while (found.has(this.stepKeyOf(this.sequence + 1))) this.sequence++;
+    const head = { ...this.head, position: rewound(this.head.position) };
+    await this.append({ entries: [], shards: new Map(), head });
+    await this.storage.multiRemove(Array.from(found.keys()));
+    this.repairedCount += found.size;
   }
 
   /** Stores an update as one value, so that all of it survives a kill or none. */
@@ -78,17 +91,21 @@ export class Disk {
     const sequence = ++this.sequence;
     const stale = Array.from(this.stale);
     for (let start = 0; start < stale.length; start += SHARDS_AT_ONCE) {
-      await this.storage.multiSet(
-        stale
-          .slice(start, start + SHARDS_AT_ONCE)
-          .map(([name, shard]) => [this.keys.shards + name, encodePage({ sequence, shard })]),
-      );
+      const pages = stale
+        .slice(start, start + SHARDS_AT_ONCE)
+        .map(([name, shard]) => ({ name, shard, text: encodePage({ sequence, shard }) }));
+      await this.storage.multiSet(pages.map(({ name, text }) => [this.keys.shards + name, text]));
+      for (const { name, shard, text } of pages) this.outlines.note(name, shard, text);
     }
     this.stale.clear();
     const headText = encodePage({ sequence, shard: EMPTY_SHARD, head: this.head });
     await this.storage.multiSet([[this.keys.head, headText]]);
     if (this.journalKeys.length) await this.storage.multiRemove(this.journalKeys);
     this.journalKeys = [];
+  }
+
+  saveOutlines() {
+    return this.outlines.save(this.storage, this.keys);
   }
 
   private stepKeyOf(sequence: number) {

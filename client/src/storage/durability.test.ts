@@ -42,7 +42,9 @@ describe('a kill between any two writes', () => {
         await pass(0);
       }
       const wasKilled = phone.writesLeft === 0;
-      return { wasKilled, logbook: (await phone.launch()).logbook };
+      await phone.launch();
+      await pass(0);
+      return { wasKilled, logbook: phone.logbook };
     };
 
     await killAfter(Infinity);

@@ -8,6 +8,7 @@ export function keysOf(userId: string) {
     head: `${all}head`,
     shards: `${all}shard/`,
     journal: `${all}journal/`,
+    outlines: `${all}outlines/`,
     damaged: `${all}damaged/`,
   };
 }

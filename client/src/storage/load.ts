@@ -1,90 +1,86 @@
-import { groupBy } from '@tracker/domain/collections';
+import { compareText, groupBy } from '@tracker/domain/collections';
 import type { Storage } from '../environment';
-import { FIRST_HEAD, rewound, type Head } from '../replica/head';
+import { FIRST_HEAD, type Head } from '../replica/head';
 import { shardNameOf } from '../replica/shard-names';
 import { entriesOf, patchShard, type Shard } from '../replica/shards';
 import type { Keys } from './keys';
-import { decodePage, type Page } from './page';
+import { Outlines } from './outlines';
+import { decodePage, sequenceOf, type Page } from './page';
+import { StoredShards } from './stored-shards';
 
+/** An account as it was found in storage. */
 export interface Loaded {
-  shards: Map<string, Shard>;
   head: Head;
   /** The number of the last write. */
   sequence: number;
   journalKeys: string[];
-  /** Shards that are stored without the journal's changes. */
-  stale: Map<string, Shard>;
-  /** Values that could not be read, by key. */
-  damaged: Map<string, string>;
+  shards: StoredShards;
+  /** The shards that the journal changes, with those changes. */
+  stale: ReadonlyMap<string, Shard>;
+  outlines: Outlines;
+  /** Values that could not be read, by key. It grows as the shards are decoded. */
+  damaged: ReadonlyMap<string, string>;
 }
 
-/** Plays over each shard the steps of the journal that it does not include. */
-function replay(
-  keys: Keys,
-  pages: ReadonlyMap<string, Page>,
-  damaged: Map<string, string>,
-): Loaded {
-  const shards = new Map<string, Shard>();
-  const journal: [key: string, step: Page][] = [];
-  let sequence = 0;
-  pages.forEach((page, key) => {
-    sequence = Math.max(sequence, page.sequence);
-    if (key.startsWith(keys.shards)) shards.set(key.slice(keys.shards.length), page.shard);
-    else if (key.startsWith(keys.journal)) journal.push([key, page]);
+async function readTexts(storage: Storage, keys: Keys) {
+  const ownKeys = (await storage.getAllKeys()).filter(
+    (key) => key.startsWith(keys.all) && !key.startsWith(keys.damaged),
+  );
+  const shards = new Map<string, string>();
+  const years: [key: string, text: string][] = [];
+  const others: [key: string, text: string][] = [];
+  (await storage.multiGet(ownKeys)).forEach(({ 0: key, 1: text }) => {
+    if (key.startsWith(keys.shards)) shards.set(key.slice(keys.shards.length), text ?? '');
+    else (key.startsWith(keys.outlines) ? years : others).push([key, text ?? '']);
   });
-
-  const isNewTo = (key: string, step: Page) => step.sequence > (pages.get(key)?.sequence ?? 0);
-  const stale = new Map<string, Shard>();
-  let head = { ...FIRST_HEAD, ...pages.get(keys.head)?.head };
-  for (const [, step] of journal.sort(([, a], [, b]) => a.sequence - b.sequence)) {
-    if (isNewTo(keys.head, step)) head = { ...head, ...step.head };
-    groupBy(entriesOf(step.shard), ({ record }) => shardNameOf(record)).forEach((entries, name) => {
-      if (!isNewTo(keys.shards + name, step)) return;
-      const shard = patchShard(shards.get(name), entries);
-      shards.set(name, shard);
-      stale.set(name, shard);
-    });
-  }
-
-  if (damaged.size) head = { ...head, position: rewound(head.position) };
-  return { shards, head, sequence, journalKeys: journal.map(([key]) => key), stale, damaged };
+  years.sort(([a], [b]) => compareText(a, b));
+  return { shards, years: years.map(([, text]) => text), others };
 }
 
-/** An account's stored values, which can be decoded a few at a time. */
-export class Loader {
-  private readonly pages = new Map<string, Page>();
-  private readonly damaged = new Map<string, string>();
+/** Reads an account, and plays over each shard the steps of the journal that it does not include. */
+export async function load(storage: Storage, keys: Keys): Promise<Loaded> {
+  const { shards: texts, years, others } = await readTexts(storage, keys);
+  const outlines = new Outlines(years, texts);
+  const damaged = new Map<string, string>();
 
-  private constructor(
-    private readonly keys: Keys,
-    private readonly texts: Map<string, string | null>,
-  ) {}
-
-  static async read(storage: Storage, keys: Keys) {
-    const ownKeys = (await storage.getAllKeys()).filter(
-      (key) => key.startsWith(keys.all) && !key.startsWith(keys.damaged),
-    );
-    return new Loader(keys, new Map(await storage.multiGet(ownKeys)));
-  }
-
-  get undecodedKeys() {
-    return Array.from(this.texts.keys());
-  }
-
-  decode(keys: readonly string[]) {
-    for (const key of keys) {
-      const text = this.texts.get(key) ?? '';
-      this.texts.delete(key);
-      try {
-        this.pages.set(key, decodePage(text));
-      } catch {
-        this.damaged.set(key, text);
-      }
+  function decode(key: string, text: string) {
+    try {
+      return decodePage(text);
+    } catch {
+      return void damaged.set(key, text);
     }
   }
 
-  /** The account as far as it has been decoded. */
-  result() {
-    return replay(this.keys, this.pages, this.damaged);
+  const shards = new StoredShards(texts, (name, text) => decode(keys.shards + name, text));
+  let sequence = 0;
+  texts.forEach((text) => (sequence = Math.max(sequence, sequenceOf(text))));
+  let headPage: Page | undefined;
+  const journal: (Page & { key: string })[] = [];
+  for (const [key, text] of others) {
+    const page = decode(key, text);
+    if (!page) continue;
+    sequence = Math.max(sequence, page.sequence);
+    if (key === keys.head) headPage = page;
+    else if (key.startsWith(keys.journal)) journal.push({ ...page, key });
   }
+  journal.sort((a, b) => a.sequence - b.sequence);
+
+  const isNewTo = (page: Page | undefined) => (step: { sequence: number }) =>
+    step.sequence > (page?.sequence ?? 0);
+  const head = journal
+    .filter(isNewTo(headPage))
+    .reduce((before, step) => ({ ...before, ...step.head }), { ...FIRST_HEAD, ...headPage?.head });
+
+  const changes = journal.flatMap(({ shard, sequence }) =>
+    entriesOf(shard).map((entry) => ({ entry, sequence })),
+  );
+  const stale = new Map<string, Shard>();
+  groupBy(changes, ({ entry }) => shardNameOf(entry.record)).forEach((own, name) => {
+    const page = shards.page(name);
+    const entries = own.filter(isNewTo(page)).map(({ entry }) => entry);
+    stale.set(name, patchShard(page?.shard, entries));
+  });
+
+  const journalKeys = journal.map(({ key }) => key);
+  return { head, sequence, journalKeys, shards, stale, outlines, damaged };
 }

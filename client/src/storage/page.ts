@@ -29,6 +29,11 @@ export function encodePage({ sequence, shard: { records, ...marks }, head }: Pag
   return JSON.stringify(stored);
 }
 
+const OPENING = new RegExp(`^\\{"format":${FORMAT},"sequence":(\\d+),`);
+
+/** A page's sequence without the cost of decoding it. Zero for what does not begin as a page. */
+export const sequenceOf = (text: string) => Number(OPENING.exec(text)?.[1] ?? 0);
+
 /** Throws for anything but a page in this format. */
 export function decodePage(text: string): Page {
   const { format, sequence, cells, unsent, refused, head } = JSON.parse(text) as StoredPage;

@@ -60,8 +60,7 @@ export class Saver {
     // Lets the rest of this tick's updates join the same write.
     await Promise.resolve();
     try {
-      await this.disk.repair();
-      while (!this.isClosed && this.hasWork()) await this.writeNext();
+      for (let write = this.nextWrite(); write; write = this.nextWrite()) await write;
       if (this.failures) this.onFailingChanged(false);
       this.failures = 0;
     } catch (error) {
@@ -71,11 +70,16 @@ export class Saver {
     return !this.waiting.length;
   }
 
-  private hasWork() {
-    return this.waiting.length > 0 || (this.mayFold && this.disk.hasLongJournal);
+  /** Repair comes first, or a write could take the place of a damaged value and be removed with it. */
+  private nextWrite() {
+    const { disk, mayFold } = this;
+    if (this.isClosed) return undefined;
+    if (disk.needsRepair) return disk.repair();
+    if (this.waiting.length || (mayFold && disk.hasLongJournal)) return this.writeUpdates();
+    return mayFold && disk.hasUnsavedOutlines ? disk.saveOutlines() : undefined;
   }
 
-  private async writeNext() {
+  private async writeUpdates() {
     const fitting = countFitting(this.waiting);
     const [first] = this.waiting;
     if (fitting) await this.disk.append(join(this.waiting.slice(0, fitting)));

@@ -33,8 +33,7 @@ const pullAll =
 const pushAll =
   (link: Link): AppThunk<Promise<void>> =>
   async (dispatch, getState, runtime) => {
-    const { userId, data } = link.account;
-    const { replica, saver } = data();
+    const { userId, replica, saver } = link.account;
     // Later writes wait for the next round, whose pull checks their timestamps first.
     const { issued } = getState().head.stamps;
     while (runtime.link === link && replica.unsentCount) {

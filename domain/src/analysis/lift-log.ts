@@ -1,7 +1,7 @@
 import type { DateRange, LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { firstIndexWhere } from '../collections';
-import { compareSessions } from '../logbook/file-sessions';
+import { compareSessions } from '../logbook/history';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { setupOf, type LiftSetup } from '../prescription/setup';
 import type { Session } from '../schema/session';

@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { lastOf, memoize } from '../collections';
 import { isHarderLoad, type Lift } from '../loads/lift-load';
-import { compareSessions } from '../logbook/file-sessions';
+import { compareSessions } from '../logbook/history';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { amountOf } from '../prescription/amount';
 import type { Exercise } from '../schema/exercise';

@@ -2,7 +2,7 @@ import { sum } from '../arithmetic';
 import { addDays, weekOf, type DateRange, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { firstIndexWhere } from '../collections';
-import { compareSessions } from '../logbook/file-sessions';
+import { compareSessions } from '../logbook/history';
 import type { History, Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { sessionsIn } from '../logbook/sessions';
 import { isCountedInReps, liftedSets } from '../logbook/sets';

@@ -2,7 +2,7 @@ import { hasTargets, type JudgedDay } from '../analysis/lift-day';
 import { lastDays, readLift, readLiftAfter, type LiftLog } from '../analysis/lift-log';
 import type { LocalDate } from '../calendar';
 import { ensureSorted, firstIndexWhere, lastOf } from '../collections';
-import { compareSessions } from '../logbook/file-sessions';
+import { compareSessions } from '../logbook/history';
 import type { Logbook, Performance } from '../logbook/logbook';
 import { activeProgramOf } from '../logbook/plan';
 import { plannedWeekFrom, prescriptionIn, withPrescriptionIn } from '../prescription/weeks';

@@ -2,16 +2,13 @@ import { compareText, ensureSorted, groupBy, type Comparator } from '../collecti
 import { isTombstone, type Change } from '../schema/records';
 import type { Session, SetLog } from '../schema/session';
 import { byParent, patchList } from './groups';
-import type { History, Logbook, LoggedSession, Performance } from './logbook';
-import { allSets, wasLifted } from './sets';
+import { refile } from './history';
+import type { Logbook, LoggedSession, Performance } from './logbook';
+import { allSets } from './sets';
 
-export const compareSessions: Comparator<Session> = (a, b) =>
-  compareText(a.date, b.date) || a.startedAt - b.startedAt || compareText(a.id, b.id);
-
-const byTime: Comparator<{ session: Session }> = (a, b) => compareSessions(a.session, b.session);
 const byPlace: Comparator<SetLog> = (a, b) => a.index - b.index || compareText(a.id, b.id);
 
-function assemble(session: Session, sets: readonly SetLog[]): LoggedSession {
+export function assemble(session: Session, sets: readonly SetLog[]): LoggedSession {
   const rows = groupBy(sets, (set) => set.entryKey);
   const performances = session.entries.map((entry): Performance => {
     const own = rows.get(entry.key) ?? [];
@@ -25,59 +22,6 @@ function assemble(session: Session, sets: readonly SetLog[]): LoggedSession {
       performances.push({ session, entry: { key, exerciseId: first.exerciseId }, sets: own });
   }
   return { session, performances };
-}
-
-/** `kept` without the sessions in `gone`, and with `added`, in order of time. */
-function replaceIn<Item extends { session: Session }>(
-  kept: readonly Item[],
-  gone: ReadonlySet<string>,
-  added: readonly Item[],
-) {
-  const rest = gone.size ? kept.filter(({ session }) => !gone.has(session.id)) : kept;
-  const merged = rest.concat(added);
-  const [last, next] = [rest[rest.length - 1], added[0]];
-  return last && next && byTime(last, next) > 0 ? sortStably(merged) : merged;
-}
-
-/** One session can hold an exercise twice, and Hermes's sort does not keep ties in order. */
-const sortStably = <Item extends { session: Session }>(items: readonly Item[]) =>
-  items
-    .map((item, index) => ({ item, index }))
-    .sort((a, b) => byTime(a.item, b.item) || a.index - b.index)
-    .map(({ item }) => item);
-
-function refile(
-  history: History,
-  removed: readonly LoggedSession[],
-  added: LoggedSession[],
-): History {
-  if (!removed.length && !added.length) return history;
-  ensureSorted(added, byTime);
-  const gone = new Set(removed.map(({ session }) => session.id));
-
-  const byId = new Map(history.byId);
-  gone.forEach((id) => byId.delete(id));
-  for (const logged of added) byId.set(logged.session.id, logged);
-
-  const lifted: Performance[] = [];
-  for (const { performances } of added)
-    for (const performance of performances)
-      if (performance.sets.some(wasLifted)) lifted.push(performance);
-  const arrivals = groupBy(lifted, ({ entry }) => entry.exerciseId);
-  const departures = removed.flatMap(({ performances }) =>
-    performances.map(({ entry }) => entry.exerciseId),
-  );
-  const byExercise = new Map(history.byExercise);
-  for (const exerciseId of new Set([...arrivals.keys(), ...departures])) {
-    const performances = replaceIn(
-      byExercise.get(exerciseId) ?? [],
-      gone,
-      arrivals.get(exerciseId) ?? [],
-    );
-    if (performances.length) byExercise.set(exerciseId, performances);
-    else byExercise.delete(exerciseId);
-  }
-  return { sessions: replaceIn(history.sessions, gone, added), byId, byExercise };
 }
 
 function spend(spent: ReadonlySet<string>, sessionChanges: readonly Change[]) {

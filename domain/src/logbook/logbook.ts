@@ -15,12 +15,24 @@ export interface LoggedSession {
   performances: readonly Performance[];
 }
 
+/** What the rules that pass over every session need of each. */
+export type Heading = Pick<Session, 'id' | 'date' | 'startedAt' | 'status' | 'countsTowardLimit'>;
+
+/** Enough of a finished session to file it unread. */
+export interface Outline {
+  session: Heading;
+  /** Of its performances in which something was lifted. */
+  exerciseIds: readonly string[];
+}
+
 /** Finished sessions. Every list is oldest first, and keeps its identity until it changes. */
 export interface History {
   sessions: readonly LoggedSession[];
-  byId: ReadonlyMap<string, LoggedSession>;
+  byId: Pick<ReadonlyMap<string, LoggedSession>, 'get'>;
   /** Only performances in which something besides a warm-up was lifted. */
   byExercise: ReadonlyMap<string, readonly Performance[]>;
+  /** Only while the sessions are read on demand, as they are just after a launch. */
+  outlines?: readonly Outline[];
 }
 
 /** Records filed under the first half of their id. */

@@ -1,10 +1,10 @@
 import { MINUTE_MS, type DateRange } from '../calendar';
 import { firstIndexWhere } from '../collections';
-import type { History } from './logbook';
+import type { Heading, History } from './logbook';
 import type { Session } from '../schema/session';
 
 /** The sessions or performances, of a list that is oldest first, that began within `range`. */
-export const within = <Item extends { session: Session }>(
+export const within = <Item extends { session: Heading }>(
   items: readonly Item[],
   { first, last }: DateRange,
 ) =>
@@ -14,6 +14,10 @@ export const within = <Item extends { session: Session }>(
   );
 
 export const sessionsIn = (history: History, range: DateRange) => within(history.sessions, range);
+
+/** For a rule that passes over every session, and would otherwise have a launch read them all. */
+export const headingsOf = (history: History): readonly { session: Heading }[] =>
+  history.outlines ?? history.sessions;
 
 /** Nothing where the session is open, or its source gave no times. */
 export const minutesOf = ({ startedAt, endedAt }: Session) =>

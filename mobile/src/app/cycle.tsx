@@ -1,1 +1,3 @@
-export { CycleScreen as default } from '@/screens/program/cycle-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('CycleScreen');

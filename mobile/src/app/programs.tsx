@@ -1,1 +1,3 @@
-export { SavedProgramsScreen as default } from '@/screens/program/saved-programs-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('SavedProgramsScreen');

@@ -52,9 +52,7 @@ export class Device {
   }
 
   get replica() {
-    return this.client?.store.dispatch(
-      (_dispatch, _getState, { account }) => account?.data().replica,
-    );
+    return this.client?.store.dispatch((_dispatch, _getState, { account }) => account?.replica);
   }
 
   get userId() {

@@ -18,6 +18,7 @@ const PAUSES_MS = [0, 0, 10, 50, 300, 1_000, 5_000, 40_000, 3 * MINUTE_MS];
 
 const STEPS_A_DAY = 40;
 const DISASTERS = ['corruption', 'restore', 'older restore', 'deletion', 'none'] as const;
+type Disaster = (typeof DISASTERS)[number];
 
 const byKey = (records: SyncRecord[]) => new Map(records.map((record) => [keyOf(record), record]));
 
@@ -27,15 +28,16 @@ class Schedule {
   /** Devices whose storage was corrupted, which hold everything again only after a pull. */
   private readonly corrupted = new Set<Device>();
   /** A record can outlive a corrupt device or a restored server, but not both at once. */
-  private readonly disaster: (typeof DISASTERS)[number];
   private restore: (() => Promise<void>) | undefined;
   private readonly userIds = new Set<string>();
   private ids = 0;
   private step = 0;
 
-  constructor(private readonly world: World) {
+  constructor(
+    private readonly world: World,
+    private readonly disaster: Disaster,
+  ) {
     this.devices = ['phone', 'tablet', 'browser'].map((name) => new Device(name, world));
-    this.disaster = world.dice.pick(DISASTERS);
   }
 
   async run() {
@@ -184,7 +186,8 @@ export async function runSchedule(seed: number, tally: Tally) {
   const timeline = new Timeline(Date.UTC(2027, 0, 6));
   const backend = await createBackend(timeline.now);
   try {
-    await new Schedule({ dice: diceOf(seed), timeline, backend, tally, isCalm: false }).run();
+    const world = { dice: diceOf(seed), timeline, backend, tally, isCalm: false };
+    await new Schedule(world, DISASTERS[seed % DISASTERS.length] ?? 'none').run();
   } finally {
     await backend.close();
   }

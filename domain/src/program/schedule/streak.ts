@@ -9,7 +9,7 @@ import {
 import { wasLockedOut } from '../../lockouts';
 import type { Logbook } from '../../logbook/logbook';
 import { activeProgramOf, scheduleOn, workoutIdOn } from '../../logbook/plan';
-import { sessionsIn } from '../../logbook/sessions';
+import { headingsOf, within } from '../../logbook/sessions';
 import type { Session } from '../../schema/session';
 
 /** The seven days up to a test are mostly rest, whichever weeks they fall in. */
@@ -39,7 +39,7 @@ export const plannedDaysIn = (logbook: Logbook, week: DateRange) =>
   Math.max(0, scheduledDaysIn(logbook, week) - lockedDaysIn(logbook, week));
 
 const completedIn = ({ history }: Logbook, week: DateRange) =>
-  sessionsIn(history, week).filter(({ session }) => session.status === 'completed');
+  within(headingsOf(history), week).filter(({ session }) => session.status === 'completed');
 
 /** The session that brought a week up to its scheduled days, if one has. */
 const decidingSession = (logbook: Logbook, week: DateRange) =>

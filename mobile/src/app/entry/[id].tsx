@@ -1,1 +1,3 @@
-export { EntryScreen as default } from '@/screens/workout-editor/entry-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('EntryScreen');

@@ -1,1 +1,3 @@
-export { StartProgramScreen as default } from '@/screens/library/start-program-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('StartProgramScreen');

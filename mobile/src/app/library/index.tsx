@@ -1,1 +1,3 @@
-export { LibraryScreen as default } from '@/screens/library/library-screen';
+import { secondary } from '@/screens/on-demand/parts';
+
+export default secondary.component('LibraryScreen');

@@ -1,5 +1,9 @@
+import { selectSyncStatus } from '@tracker/client/selectors';
 import { createElement, useEffect, useState, type ComponentType } from 'react';
-import { Platform } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
+import { useAppSelector } from '@/state/store';
+
+const LOADING = createElement(ActivityIndicator, { 'aria-label': 'Loading', style: { flex: 1 } });
 
 /** Not `React.lazy`, which holds back a screen for 300 ms and never tries a failed download again. */
 function onDemand<Part>(download: () => Promise<Part>) {
@@ -17,6 +21,8 @@ function onDemand<Part>(download: () => Promise<Part>) {
   const component = <Name extends keyof Part>(name: Name) =>
     function OnDemand(props: object) {
       const part = usePart();
+      // These screens may read the whole account, and a phone draws every tab at launch.
+      if (useAppSelector((state) => selectSyncStatus(state).loading)) return LOADING;
       return part ? createElement(part[name] as ComponentType, props) : null;
     } as Part[Name];
   return { load, component };
