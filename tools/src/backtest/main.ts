@@ -1,9 +1,9 @@
 import { groupBy } from '@tracker/domain/collections';
-import { readdirSync, writeFileSync } from 'node:fs';
-import { join, parse } from 'node:path';
+import { writeFileSync } from 'node:fs';
 import { parseArgs } from 'node:util';
 import { runCommand } from '../command';
 import { typedPath } from '../paths';
+import { logFilesIn } from '../tidy/folder';
 import { readTidyLog } from '../tidy/read';
 import { casesOf } from './cases';
 import { everySet, oddsCasesOf, oddsFiguresOf } from './every-set';
@@ -17,14 +17,6 @@ import { topSets } from './top-sets';
 
 const USAGE =
   'Usage: npm run backtest -- DIR [--predictions FILE] [--sets FILE] [--odds FILE] [--remedies] [--fit]';
-
-function readLogs(folder: string) {
-  const files = readdirSync(folder).filter((file) => /\.csv$/i.test(file));
-  if (!files.length) throw new Error(`${folder} holds no CSV files.`);
-  return files
-    .sort()
-    .map((file) => ({ name: parse(file).name, sets: readTidyLog(join(folder, file)) }));
-}
 
 await runCommand(() => {
   const file = { type: 'string' } as const;
@@ -41,7 +33,7 @@ await runCommand(() => {
   const [folder, ...others] = positionals;
   if (folder === undefined || others.length) throw new Error(USAGE);
 
-  const logs = readLogs(typedPath(folder));
+  const logs = logFilesIn(folder).map(({ name, path }) => ({ name, sets: readTidyLog(path) }));
   const lifts = logs.flatMap(({ name, sets }) => liftsOf(name, sets));
   const cases = lifts.flatMap(casesOf);
   if (!cases.length) throw new Error(`No exercise in ${folder} has four days to forecast from.`);

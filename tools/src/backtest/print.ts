@@ -2,28 +2,16 @@ import { roundTo } from '@tracker/domain/arithmetic';
 import { groupBy } from '@tracker/domain/collections';
 import { countOf } from '@tracker/domain/wording/numbers';
 import Papa from 'papaparse';
+import { fixed, percent, table, verdict, type Figure } from '../table';
 import type { Case } from './cases';
 import { oddsFiguresOf } from './every-set';
 import type { Figures } from './figures';
 import { setFiguresOf } from './later-sets';
 import type { Prediction } from './top-sets';
 
-type Figure = number | undefined;
-
 const LATER_SET_SHARE = 0.95;
 
-const fixed = (value: Figure, decimals = 3) => value?.toFixed(decimals) ?? 'n/a';
-const percent = (share: Figure) => (share === undefined ? 'n/a' : `${fixed(100 * share, 1)}%`);
-
-const verdict = (value: Figure, min: number, max: Figure) =>
-  value === undefined || max === undefined ? '' : value >= min && value <= max ? 'met' : 'MISSED';
 const half = (value: Figure) => (value === undefined ? undefined : value / 2);
-
-function table(rows: readonly string[][]) {
-  const widthOf = (column: number) => Math.max(...rows.map((row) => row[column]?.length ?? 0));
-  const pad = (cell: string, column: number) => cell.padEnd(widthOf(column));
-  return rows.map((row) => row.map(pad).join('  ').trimEnd()).join('\n');
-}
 
 export function summaryTable(
   figures: Figures,

@@ -6,13 +6,11 @@ import { lastOf } from '../../collections';
 import { isLinkedToNext } from '../../logbook/plan';
 import { baseDirection } from '../../prescription/adjust';
 import { amountOf } from '../../prescription/amount';
-import { directionOf, percentHarder, repsAt, type Direction } from '../../prescription/difficulty';
+import { directionOf, percentHarder, type Direction } from '../../prescription/difficulty';
 import {
   countsReps,
-  leastRepsOf,
   setCountOf,
   targetAt,
-  topRepsOf,
   topTargetOf,
 } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
@@ -26,8 +24,8 @@ import type { Adjustment } from '../../schema/session';
 import type { PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { runningAim } from '../remedies/current';
-import { outlookOf } from '../rules/outlook';
 import { hasOwnRule } from '../rules/progression';
+import { firstGoals, loggedAtPlan } from './first-goals';
 import { goalsAfter, plainGoals, sameGoals, type Goals } from './goals';
 import type { PlannedDay } from './planned-day';
 
@@ -63,20 +61,11 @@ const lastFullDay = ({ days }: PlannedLift, { setup }: PlannedDay) =>
     ),
   );
 
-/** A range starts at its bottom, unless earlier training makes more than that likely. */
-function firstGoalOf(lift: PlannedLift, { prescription, setup }: PlannedDay) {
-  if (setup !== lift.setup || leastRepsOf(prescription) === topRepsOf(prescription))
-    return undefined;
-  const lastSet = lastOf(lastDayOf(lift)?.work ?? []);
-  const carried = lastSet && Math.floor(repsAt(lastSet, topWeightOf(prescription, setup), setup));
-  return outlookOf(lift, prescription)?.low ?? carried;
-}
-
 function goalsOf(lift: PlannedLift, day: PlannedDay, last: JudgedDay | undefined): Goals {
   const { prescription, adjustments, setup } = day;
   if (!countsReps(prescription)) return plainGoals(prescription);
   const isTest = adjustments.includes('calibration');
-  if (!last) return plainGoals(prescription, isTest ? MAX_REPS : firstGoalOf(lift, day));
+  if (!last) return isTest ? plainGoals(prescription, MAX_REPS) : firstGoals(lift, day);
   const isLightened = kindAsPlanned(day) === 'reduced';
   const isGentleReturn =
     adjustments.includes('return') &&
@@ -106,7 +95,7 @@ function changeSince(
 }
 
 function lastTimeOf(lift: PlannedLift, last: JudgedDay | undefined): Reason {
-  const sets = last?.sets ?? lastDayOf(lift)?.work;
+  const sets = last?.sets ?? (loggedAtPlan(lift) ?? lastDayOf(lift))?.work;
   return sets?.length ? { kind: 'lastTime', sets } : { kind: 'firstTime' };
 }
 

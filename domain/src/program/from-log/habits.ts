@@ -1,84 +1,62 @@
-import { median } from '../../arithmetic';
-import { daysBetween, weekdayOf, type LocalDate } from '../../calendar';
+import { mean, sum } from '../../arithmetic';
 import { groupBy, maxBy } from '../../collections';
-import type { LoggedSession } from '../../logbook/logbook';
-import { liftedSets } from '../../logbook/sets';
+import { likenessOf, type TrainingDay } from './training-days';
 
-/** Two sessions are one workout when more than this share of the shorter's exercises is in both. */
-const SHARED_EXERCISES = { named: 0.3, unnamed: 0.6 };
-/** What the other apps call a session that has no routine. */
-const STOCK_NAME = /^((early |late )?(morning|midday|afternoon|evening|night) )?workout\W*$/i;
+/** The days on which one workout was done, newest first. */
+export type Habit = readonly [TrainingDay, ...TrainingDay[]];
 
-type Sessions = readonly LoggedSession[];
+/** Days are one workout from this likeness on. Under the name of one routine, half of it will do. */
+const ONE_WORKOUT = 0.5;
+/** In training days: two rounds of a six-day split, and one for what was done only once. */
+const CURRENT = { repeated: 12, once: 6 };
+/** A workout has been given up once another was done this often without it. */
+const LAPS = 4;
+/** Each time that a workout was done counts this much of the time after. */
+const FADE = 0.6;
 
-/** A workout that an athlete keeps doing. */
-export interface Habit {
-  model: LoggedSession;
-  /** Its own later sessions and later one-offs, newest first. They may hold newer weights. */
-  since: Sessions;
-  weekdays: number[];
-}
+function groupsIn(days: readonly TrainingDay[]): Habit[] {
+  // A name that stands once, as `Week 3, day 1` does, names no routine.
+  const byName = groupBy(days, ({ name }) => name);
+  const routineOf = ({ name }: TrainingDay) => (byName.get(name)?.length ?? 0) > 1 && name;
+  const fitOf = (a: TrainingDay, b: TrainingDay) =>
+    likenessOf(a, b) * (routineOf(a) && routineOf(b) ? 2 * Number(a.name === b.name) : 1);
 
-export const liftedIn = ({ performances }: LoggedSession) =>
-  performances.filter((one) => liftedSets(one).length);
-export const exerciseIdsOf = (logged: LoggedSession) =>
-  liftedIn(logged).map(({ entry }) => entry.exerciseId);
-const sizeOf = (logged: LoggedSession) => liftedIn(logged).length;
-const usualSizeOf = (sessions: Sessions) => median(sessions.map(sizeOf)) ?? 0;
-
-export const isNamed = ({ session }: LoggedSession) => !STOCK_NAME.test(session.name);
-
-function isSameWorkout(a: LoggedSession, b: LoggedSession) {
-  const areNamed = isNamed(a) && isNamed(b);
-  if (areNamed && a.session.name !== b.session.name) return false;
-  const [these, those] = [exerciseIdsOf(a), exerciseIdsOf(b)];
-  const shared = these.filter((id) => those.includes(id)).length;
-  return (
-    shared / Math.min(these.length, those.length) > SHARED_EXERCISES[areNamed ? 'named' : 'unnamed']
-  );
-}
-
-/** The sessions of each workout, which goes by its latest session that was not cut short. */
-function workoutsIn(newestFirst: Sessions) {
-  const groups: LoggedSession[][] = [];
-  for (const logged of newestFirst) {
-    const group = groups.find(([latest]) => latest && isSameWorkout(latest, logged));
-    if (group) group.push(logged);
-    else groups.push([logged]);
+  const groups: [TrainingDay, ...TrainingDay[]][] = [];
+  for (const day of [...days].reverse()) {
+    const fitTo = (group: Habit) => mean(group.map((other) => fitOf(day, other))) ?? 0;
+    const nearest = maxBy(groups, fitTo);
+    if (nearest && fitTo(nearest) >= ONE_WORKOUT) nearest.push(day);
+    else groups.push([day]);
   }
-  return groups.flatMap((sessions) => {
-    const model = sessions.find((one) => sizeOf(one) >= usualSizeOf(sessions));
-    return model ? { model, sessions } : [];
+  return groups;
+}
+
+/** The workouts that the athlete is doing now, the latest first. */
+export function habitsIn(days: readonly TrainingDay[]) {
+  const groups = groupsIn(days);
+  const current = groups.filter(([latest, earlier]) => {
+    const since = days.slice(days.indexOf(latest));
+    const isLapped = groups.some((own) => own.filter((day) => since.includes(day)).length >= LAPS);
+    return since.length <= CURRENT[earlier ? 'repeated' : 'once'] && !isLapped;
   });
+  // One odd day is a hotel gym. Several are a routine that is changing.
+  const repeated = current.filter(({ length }) => length > 1);
+  return repeated.length > 1 && current.length === repeated.length + 1 ? repeated : current;
 }
 
-/** The latest seven days that hold the usual number of training days, each by its longest session. */
-function usualWeekIn(newestFirst: Sessions, last: LocalDate) {
-  const days = [...groupBy(newestFirst, ({ session }) => session.date).values()].flatMap(
-    (sessions) => maxBy(sessions, sizeOf) ?? [],
-  );
-  const weeksAgo = ({ session }: LoggedSession) => Math.floor(daysBetween(session.date, last) / 7);
-  const weeks = [...groupBy(days, weeksAgo).values()];
-  const usual = median(weeks.map(({ length }) => length)) ?? 0;
-  return maxBy(weeks, ({ length }) => -Math.abs(length - Math.ceil(usual))) ?? [];
-}
-
-/** The workouts of a usual week, and on no day any other that was done more than once. */
-export function habitsIn(sessions: Sessions, last: LocalDate): Habit[] {
-  const newestFirst = sessions.filter((logged) => sizeOf(logged) > 0).reverse();
-  const week = usualWeekIn(newestFirst, last);
-  const kept = workoutsIn(newestFirst).filter(
-    (workout) => workout.sessions.length > 1 || week.includes(workout.model),
-  );
-  const isOneOff = (logged: LoggedSession) => !kept.some((one) => one.sessions.includes(logged));
-  return kept.map(({ model, sessions: own }) => ({
-    model,
-    since: newestFirst
-      .slice(0, newestFirst.indexOf(model))
-      .filter((logged) => own.includes(logged) || isOneOff(logged)),
-    weekdays: week
-      .filter((day) => own.includes(day))
-      .map(({ session }) => weekdayOf(session.date))
-      .sort((a, b) => a - b),
-  }));
+/** As many exercises as the workout usually has, those done most often of late, in their usual order. */
+export function usualExercisesOf(habit: Habit) {
+  const days = habit.map(({ lifts }, age) => ({ ids: [...lifts.keys()], weight: FADE ** age }));
+  const weightOf = (own: typeof days) => sum(own.map(({ weight }) => weight));
+  const usual = (own: typeof days, valueOf: (ids: string[]) => number) =>
+    sum(own.map(({ ids, weight }) => weight * valueOf(ids))) / weightOf(own);
+  return [...new Set(days.flatMap(({ ids }) => ids))]
+    .map((id) => {
+      const own = days.filter(({ ids }) => ids.includes(id));
+      return { id, weight: weightOf(own), place: usual(own, (ids) => ids.indexOf(id)) };
+    })
+    .sort((a, b) => b.weight - a.weight)
+    .slice(0, Math.round(usual(days, ({ length }) => length)))
+    .sort((a, b) => a.place - b.place)
+    .map(({ id }) => id);
 }

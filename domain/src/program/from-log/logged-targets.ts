@@ -1,47 +1,99 @@
-import { bestsOf } from '../../analysis/bests';
 import type { LiftDay } from '../../analysis/lift-day';
-import { median } from '../../arithmetic';
+import { median, roundTo } from '../../arithmetic';
+import { lastOf, trailing } from '../../collections';
 import { isSameWeight } from '../../loads/units';
+import { liftedSets } from '../../logbook/sets';
+import { amountOf, measureOf } from '../../prescription/amount';
 import { schemeOf } from '../../prescription/scheme';
-import type { Loading } from '../../schema/exercise';
+import type { LiftSetup } from '../../prescription/setup';
+import { weightOf } from '../../prescription/weights';
 import { MAX_SETS } from '../../schema/fields';
-import type { Load, Prescription } from '../../schema/prescription';
+import { percentage, type Load, type SetTarget } from '../../schema/prescription';
 import type { SetLog } from '../../schema/session';
 
-/** Other sets at no less than this percentage of the top set are planned at its weight. */
-const STRAIGHT_PERCENT = 95;
+type Sets = readonly SetLog[];
 
-const LEAST_BACKOFF_PERCENT = 50;
+/** Of the top weight. A ramp's sets count from here, as Madcow's do. */
+const RAMP_SHARE = 0.5;
+/** So many times the reps of the other sets at its weight is a digit typed twice. */
+const TYPO_RATIO = 4;
+/** A last set that goes this far past the others was as many reps as possible. */
+const OPEN_REPS = 2;
 
-function backoffOf(top: SetLog, work: readonly SetLog[]): Load | undefined {
-  const others = work.filter((set) => set !== top);
-  const percent = median(others.map(({ weightKg }) => (100 * weightKg) / top.weightKg)) ?? 100;
-  if (percent >= STRAIGHT_PERCENT) return undefined;
-  return { of: 'topSet', percent: Math.max(LEAST_BACKOFF_PERCENT, Math.round(percent)) };
+const atWeightOf = ({ weightKg }: SetLog, sets: Sets) =>
+  sets.filter((set) => isSameWeight(set.weightKg, weightKg));
+
+/** The way up to a lone top set. Warm-ups lose reps as they near it, and a ramp or a pyramid does not. */
+function rampOf({ performance, work, top }: LiftDay) {
+  if (atWeightOf(top, work).length > 1) return [];
+  const lifted = liftedSets(performance);
+  return trailing(
+    lifted.slice(0, lifted.indexOf(top)),
+    ({ weightKg, reps }) =>
+      reps >= top.reps && weightKg >= RAMP_SHARE * top.weightKg && weightKg < top.weightKg,
+  );
 }
 
-/** The work, less sets far from the usual reps, as a heavy single is. */
-function usualSetsOf(day: LiftDay) {
-  const work = day.work.filter(({ kind, reps }) => kind !== 'drop' && reps > 0);
-  const usual = median(work.map(({ reps }) => reps)) ?? 0;
-  return work.filter(({ reps }) => reps >= usual / 2 && reps <= usual * 2);
+function plannedSetsOf(day: LiftDay) {
+  const { performance, work, top } = day;
+  const ramp = rampOf(day);
+  const done = liftedSets(performance)
+    .filter((set) => work.includes(set) || ramp.includes(set))
+    .filter((set) => measureOf(set) === measureOf(top) && amountOf(set) > 0)
+    .filter((set) => set.kind !== 'drop' || set === top);
+  const isTypo = (set: SetLog) =>
+    set.reps > TYPO_RATIO * (median(atWeightOf(set, done).map(({ reps }) => reps)) ?? 0);
+  const first = Math.max(0, done.indexOf(top) + 1 - MAX_SETS);
+  return done.slice(first, first + MAX_SETS).filter((set) => !isTypo(set));
 }
 
-/** The targets that would have an athlete repeat a logged exercise, its heaviest set first. */
-export function loggedTargets(
-  day: LiftDay,
-  loading: Loading,
-  restSec: number,
-): Prescription | undefined {
-  const work = usualSetsOf(day);
-  const top = bestsOf(work, { loading })?.top;
-  if (!top) return undefined;
-  const atTop = work.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg));
-  const minReps = Math.min(...atTop.map(({ reps }) => reps));
-  const target = { reps: top.reps, ...(minReps < top.reps && { minReps }) };
-  const load = loading === 'external' ? backoffOf(top, work) : undefined;
-  const targets = work
-    .slice(0, MAX_SETS)
-    .map((_, index) => (load && index ? { ...target, load } : target));
-  return { baseKg: top.weightKg, scheme: schemeOf(targets), restSec };
+/** Neighbours at one weight. */
+function runsOf(sets: Sets) {
+  const runs: [SetLog, ...SetLog[]][] = [];
+  for (const set of sets) {
+    const run = lastOf(runs);
+    if (run && isSameWeight(run[0].weightKg, set.weightKg)) run.push(set);
+    else runs.push([set]);
+  }
+  return runs;
+}
+
+/** Reps that differ at one weight are a range, though a set cut to under half is a miss. */
+function amountsOf(run: Sets): SetTarget[] {
+  const counts = run.map(({ reps }) => reps);
+  const [least, most] = [Math.min(...counts), Math.max(...counts)];
+  const isOpen =
+    counts.length > 2 && most >= least + OPEN_REPS && counts.slice(0, -1).every((n) => n === least);
+  const minReps = Math.max(least, Math.ceil(most / 2));
+  return run.map((set) => {
+    const measure = measureOf(set);
+    if (measure !== 'reps') return { reps: 1, [measure]: amountOf(set) };
+    if (isOpen) return { reps: least, ...(set.reps === most && { open: true }) };
+    return { reps: most, ...(minReps < most && { minReps }) };
+  });
+}
+
+/** A percentage moves with the top set. It is whole where that loads the same weight. */
+function loadOf(weightKg: number, topKg: number, of: 'base' | 'topSet', setup: LiftSetup): Load {
+  const exact = roundTo((100 * weightKg) / topKg, 1);
+  if (setup.loading === 'assisted' || !percentage.safeParse(exact).success)
+    return { of: 'fixed', weightKg };
+  const loaded = (percent: number) =>
+    weightOf({ reps: 1, load: { of, percent } }, topKg, topKg, setup);
+  const whole = Math.round(exact);
+  return { of, percent: whole < 100 && loaded(whole) === loaded(exact) ? whole : exact };
+}
+
+/** The sets that would have an athlete repeat a logged exercise, each in its place. */
+export function loggedTargets(day: LiftDay, setup: LiftSetup) {
+  const baseKg = day.top.weightKg;
+  const runs = runsOf(plannedSetsOf(day));
+  const topPlace = runs.findIndex(([{ weightKg }]) => isSameWeight(weightKg, baseKg));
+  const targets = runs.flatMap((run, place) => {
+    const [{ weightKg }] = run;
+    if (isSameWeight(weightKg, baseKg)) return amountsOf(run);
+    const load = loadOf(weightKg, baseKg, place < topPlace ? 'base' : 'topSet', setup);
+    return amountsOf(run).map((target) => ({ ...target, load }));
+  });
+  return topPlace < 0 ? undefined : { baseKg, scheme: schemeOf(targets) };
 }

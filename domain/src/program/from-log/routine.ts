@@ -1,39 +1,30 @@
-import { dayOf } from '../../analysis/lift-log';
 import { LEADING_PLACES } from '../../analysis/main-lifts';
-import { addDays, type DateRange } from '../../calendar';
-import { exerciseOf } from '../../catalog/lookup';
+import { dayNumber, type DateRange, type LocalDate } from '../../calendar';
 import { isLowerBody } from '../../catalog/traits';
 import { lastOf } from '../../collections';
 import type { Logbook, LoggedSession } from '../../logbook/logbook';
-import { within } from '../../logbook/sessions';
 import { prescriptionOf } from '../../prescription/scheme';
+import { setupOf } from '../../prescription/setup';
 import { MAX_NAME_LENGTH } from '../../schema/fields';
-import type { DraftProgram, DraftWorkout } from '../edit/drafts';
+import type { DraftExercise, DraftProgram, DraftWorkout } from '../edit/drafts';
 import { defaultPrescription, MAX_EXERCISES } from '../edit/edit-exercises';
-import { MAX_WORKOUTS } from '../edit/edit-workouts';
-import { exerciseIdsOf, habitsIn, isNamed, liftedIn, type Habit } from './habits';
+import { usualExercisesOf, type Habit } from './habits';
 import { loggedTargets } from './logged-targets';
-
-const DAYS_READ = 28;
+import { modelDayOf } from './model-day';
+import { rotationIn } from './rotation';
+import { trainingDaysIn, type TrainingDay } from './training-days';
 
 export interface Routine extends DraftProgram {
   /** The days that it rests on. */
   read: DateRange;
 }
 
-function nameOf(logbook: Logbook, model: LoggedSession) {
-  if (isNamed(model)) return model.session.name;
-  const muscles = exerciseIdsOf(model).map((id) => exerciseOf(logbook, id).muscle);
+function nameOf(habit: Habit) {
+  const [{ muscles }] = habit;
   const share = muscles.filter(isLowerBody).length / muscles.length;
-  return share >= 0.5 ? 'Lower' : share <= 0.2 ? 'Upper' : 'Full body';
+  const given = habit.find(({ name }) => name)?.name;
+  return given ?? (share >= 0.5 ? 'Lower' : share <= 0.2 ? 'Upper' : 'Full body');
 }
-
-const inWeekOrder = (workouts: readonly DraftWorkout[]) => [
-  ...workouts
-    .filter(({ weekdays }) => weekdays.length)
-    .sort((a, b) => Math.min(...a.weekdays) - Math.min(...b.weekdays)),
-  ...workouts.filter(({ weekdays }) => !weekdays.length),
-];
 
 /** `Upper A` and `Upper B` where two are called `Upper`. */
 const toldApart = (workouts: readonly DraftWorkout[]) =>
@@ -44,41 +35,55 @@ const toldApart = (workouts: readonly DraftWorkout[]) =>
     return { ...workout, name: `${workout.name.slice(0, MAX_NAME_LENGTH - 2)} ${letter}` };
   });
 
-/** The model's exercises, each as it was last done. */
-function exercisesOf(logbook: Logbook, { model, since }: Habit) {
-  const later = since.flatMap(liftedIn);
-  return liftedIn(model)
+function exercisesOf(logbook: Logbook, habit: Habit, days: readonly TrainingDay[]) {
+  const others = days.filter((day) => !habit.includes(day)).reverse();
+  return usualExercisesOf(habit)
     .slice(0, MAX_EXERCISES)
-    .flatMap((modelled, place) => {
-      const exercise = exerciseOf(logbook, modelled.entry.exerciseId);
-      const performance = later.find(({ entry }) => entry.exerciseId === exercise.id) ?? modelled;
-      const usual = defaultPrescription(logbook, exercise, place < LEADING_PLACES);
-      const day = dayOf(logbook, performance);
-      const targets = day && loggedTargets(day, exercise.loading, usual.restSec);
+    .flatMap((exerciseId, place, ids): DraftExercise | [] => {
+      const liftOn = ({ lifts }: TrainingDay) => lifts.get(exerciseId) ?? [];
+      const model = modelDayOf(habit.flatMap(liftOn), others.flatMap(liftOn));
+      const setup = setupOf(logbook, exerciseId, habit[0].date);
+      const targets = model && loggedTargets(model, setup);
       if (!targets) return [];
-      const { plan = targets } = performance.entry;
-      return { exerciseId: exercise.id, ...prescriptionOf(plan) };
+      const { restSec } = defaultPrescription(logbook, setup.exercise, place < LEADING_PLACES);
+      const { plan = { ...targets, restSec } } = model.performance.entry;
+      const linkedToNext = isSuperset(habit[0], exerciseId, ids[place + 1]);
+      return { exerciseId, ...prescriptionOf(plan), linkedToNext };
     });
 }
 
-/** The program that the last four weeks of `sessions` follow. */
+function isSuperset({ lifts }: TrainingDay, first: string, second: string | undefined) {
+  const ids = [...lifts.keys()];
+  return lifts.get(first)?.performance.entry.linkedToNext && ids[ids.indexOf(first) + 1] === second;
+}
+
+/** One log makes one program. Its order depends on the day, so two days must not share its records. */
+function idOf({ tables }: Logbook, { session }: LoggedSession, today: LocalDate) {
+  const ofLog = `routine-${session.startedAt}`;
+  const stored = [...tables.program.keys()].find((id) => id.startsWith(ofLog));
+  return stored ?? `${ofLog}-${dayNumber(today)}`;
+}
+
+/** The program that the last weeks of `sessions` follow, as it goes on from `today`. */
 export function routineIn(
   logbook: Logbook,
   sessions: readonly LoggedSession[],
+  today: LocalDate,
 ): Routine | undefined {
-  const newest = lastOf(sessions)?.session;
-  if (!newest) return undefined;
-  const read = { first: addDays(newest.date, 1 - DAYS_READ), last: newest.date };
-  const workouts = habitsIn(within(sessions, read), read.last).map((habit) => ({
-    name: nameOf(logbook, habit.model),
-    weekdays: habit.weekdays,
-    exercises: exercisesOf(logbook, habit),
+  const days = trainingDaysIn(logbook, sessions);
+  const [first, newest] = [days[0], lastOf(sessions)];
+  if (!first || !newest) return undefined;
+  const { cadence, turns } = rotationIn(days, today);
+  const workouts = turns.map(({ habit, weekdays }) => ({
+    name: nameOf(habit),
+    weekdays,
+    exercises: exercisesOf(logbook, habit, days),
   }));
-  if (!workouts.length) return undefined;
   return {
-    id: `routine-${newest.startedAt}`,
+    id: idOf(logbook, newest, today),
     name: 'From your log',
-    read,
-    workouts: toldApart(inWeekOrder(workouts)).slice(0, MAX_WORKOUTS),
+    cadence,
+    read: { first: first.date, last: newest.session.date },
+    workouts: toldApart(workouts),
   };
 }

@@ -1,0 +1,52 @@
+import { isTypical, type LiftDay } from '../../analysis/lift-day';
+import { lastDayOf, lastDays } from '../../analysis/lift-log';
+import { setsAtTop } from '../../analysis/progress/untried';
+import { clamp } from '../../arithmetic';
+import { lastOf } from '../../collections';
+import { isSameWeight } from '../../loads/units';
+import { repsAt } from '../../prescription/difficulty';
+import { floorOf, isAtTop, leastRepsOf, targetAt, topRepsOf } from '../../prescription/scheme';
+import { setWeights, topWeightOf } from '../../prescription/weights';
+import { MAX_REPS } from '../../schema/fields';
+import type { PlannedLift } from '../planned-lift';
+import { outlookOf } from '../rules/outlook';
+import { plainGoals, type Goals } from './goals';
+import type { PlannedDay } from './planned-day';
+
+// A plan entry that has had no session goes by what the athlete logged before it, here or elsewhere.
+
+const DAYS_READ = 6;
+
+/** The latest day on which the plan's top set was lifted. */
+export function loggedAtPlan(lift: PlannedLift) {
+  const { plan, setup } = lift;
+  const isAtPlan = (day: LiftDay) =>
+    isSameWeight(day.top.weightKg, topWeightOf(plan, setup)) &&
+    setsAtTop(day).some(({ reps }) => reps >= leastRepsOf(plan));
+  return lastOf(lastDays(lift, DAYS_READ).filter((day) => isTypical(day) && isAtPlan(day)));
+}
+
+/** Each set aims for what its like got that day. */
+function asLogged(day: LiftDay, { prescription, setup }: PlannedDay): Goals {
+  const left = [...day.work];
+  const reps = setWeights(prescription, setup).map((kg, index) => {
+    const target = targetAt(prescription, index);
+    const thenKg = isAtTop(target, prescription) ? day.top.weightKg : kg;
+    const place = left.findIndex(({ weightKg }) => isSameWeight(weightKg, thenKg));
+    const [like] = place < 0 ? [] : left.splice(place, 1);
+    return like ? clamp(like.reps, 1, target.open ? MAX_REPS : target.reps) : floorOf(target);
+  });
+  return { reps };
+}
+
+/** At a weight that is new, a range starts at its bottom, unless the log makes more than that likely. */
+export function firstGoals(lift: PlannedLift, day: PlannedDay): Goals {
+  const { prescription, setup } = day;
+  if (setup !== lift.setup) return plainGoals(prescription);
+  const logged = loggedAtPlan(lift);
+  if (logged) return asLogged(logged, day);
+  if (leastRepsOf(prescription) === topRepsOf(prescription)) return plainGoals(prescription);
+  const lastSet = lastOf(lastDayOf(lift)?.work ?? []);
+  const carried = lastSet && Math.floor(repsAt(lastSet, topWeightOf(prescription, setup), setup));
+  return plainGoals(prescription, outlookOf(lift, prescription)?.low ?? carried);
+}
