@@ -52,10 +52,6 @@ test('a log becomes valid records that end last week, in its own unit, with a pl
   expect(unitOf(logbook)).toBe('lb');
   expect([...logbook.tables.exercise.values()].map(({ name }) => name)).toEqual(['Moon press']);
   const [squat] = plannedExercisesOf(logbook, workoutOn(logbook, '2027-01-04').id);
-  expect([squat.exerciseId, squat.sets, squat.reps, fromKg(squat.weightKg, 'lb')]).toEqual([
-    'back-squat',
-    2,
-    5,
-    315,
-  ]);
+  expect(squat).toMatchObject({ exerciseId: 'back-squat', scheme: [{ count: 2, reps: 5 }] });
+  expect(fromKg(squat.baseKg, 'lb')).toBe(315);
 });

@@ -5,9 +5,10 @@ import { clamp } from '../../arithmetic';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import { repsAt } from '../../prescription/difficulty';
-import { floorOf, isAtTop, leastRepsOf, targetAt, topRepsOf } from '../../prescription/scheme';
-import { setWeights, topWeightOf } from '../../prescription/weights';
+import { floorOf, isAtTop, leastRepsOf, setTargetsOf, topIndexOf, topRepsOf } from '../../prescription/scheme';
+import { topWeightOf } from '../../prescription/weights';
 import { MAX_REPS } from '../../schema/fields';
+import type { Prescription } from '../../schema/prescription';
 import type { PlannedLift } from '../planned-lift';
 import { outlookOf } from '../rules/outlook';
 import { plainGoals, type Goals } from './goals';
@@ -26,15 +27,14 @@ export function loggedAtPlan(lift: PlannedLift) {
   return lastOf(lastDays(lift, DAYS_READ).filter((day) => isTypical(day) && isAtPlan(day)));
 }
 
-/** Each set aims for what its like got that day. */
-function asLogged(day: LiftDay, { prescription, setup }: PlannedDay): Goals {
-  const left = [...day.work];
-  const reps = setWeights(prescription, setup).map((kg, index) => {
-    const target = targetAt(prescription, index);
-    const thenKg = isAtTop(target, prescription) ? day.top.weightKg : kg;
-    const place = left.findIndex(({ weightKg }) => isSameWeight(weightKg, thenKg));
-    const [like] = place < 0 ? [] : left.splice(place, 1);
-    return like ? clamp(like.reps, 1, target.open ? MAX_REPS : target.reps) : floorOf(target);
+/** Each set aims for what was done in its place, counted from the top set. */
+function asLogged(day: LiftDay, prescription: Prescription): Goals {
+  const atTop = setsAtTop(day);
+  const first = day.work.indexOf(day.top) - topIndexOf(prescription);
+  const reps = setTargetsOf(prescription).map((target, index) => {
+    const like = day.work[first + index];
+    const isLike = like && atTop.includes(like) === isAtTop(target, prescription);
+    return isLike ? clamp(like.reps, 1, target.open ? MAX_REPS : target.reps) : floorOf(target);
   });
   return { reps };
 }
@@ -44,7 +44,7 @@ export function firstGoals(lift: PlannedLift, day: PlannedDay): Goals {
   const { prescription, setup } = day;
   if (setup !== lift.setup) return plainGoals(prescription);
   const logged = loggedAtPlan(lift);
-  if (logged) return asLogged(logged, day);
+  if (logged) return asLogged(logged, prescription);
   if (leastRepsOf(prescription) === topRepsOf(prescription)) return plainGoals(prescription);
   const lastSet = lastOf(lastDayOf(lift)?.work ?? []);
   const carried = lastSet && Math.floor(repsAt(lastSet, topWeightOf(prescription, setup), setup));

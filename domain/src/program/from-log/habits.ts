@@ -1,4 +1,5 @@
 import { mean, sum } from '../../arithmetic';
+import { daysBetween } from '../../calendar';
 import { groupBy, maxBy } from '../../collections';
 import { likenessOf, type TrainingDay } from './training-days';
 
@@ -9,8 +10,8 @@ export type Habit = readonly [TrainingDay, ...TrainingDay[]];
 const ONE_WORKOUT = 0.5;
 /** In training days: two rounds of a six-day split, and one for what was done only once. */
 const CURRENT = { repeated: 12, once: 6 };
-/** A workout has been given up once another was done this often without it. */
-const LAPS = 4;
+/** A workout has been given up after so long, or once another was done so often without it. */
+const GIVEN_UP = { days: 28, laps: 4 };
 /** Each time that a workout was done counts this much of the time after. */
 const FADE = 0.6;
 
@@ -36,8 +37,10 @@ export function habitsIn(days: readonly TrainingDay[]) {
   const groups = groupsIn(days);
   const current = groups.filter(([latest, earlier]) => {
     const since = days.slice(days.indexOf(latest));
-    const isLapped = groups.some((own) => own.filter((day) => since.includes(day)).length >= LAPS);
-    return since.length <= CURRENT[earlier ? 'repeated' : 'once'] && !isLapped;
+    const isGivenUp =
+      since.some(({ date }) => daysBetween(latest.date, date) > GIVEN_UP.days) ||
+      groups.some((own) => own.filter((day) => since.includes(day)).length >= GIVEN_UP.laps);
+    return since.length <= CURRENT[earlier ? 'repeated' : 'once'] && !isGivenUp;
   });
   // One odd day is a hotel gym. Several are a routine that is changing.
   const repeated = current.filter(({ length }) => length > 1);

@@ -1,7 +1,7 @@
 import type { LiftDay } from '../../analysis/lift-day';
 import { median, roundTo } from '../../arithmetic';
-import { lastOf, trailing } from '../../collections';
-import { isSameWeight } from '../../loads/units';
+import { lastOf, maxBy, trailing } from '../../collections';
+import { isHeavier, isSameWeight } from '../../loads/units';
 import { liftedSets } from '../../logbook/sets';
 import { amountOf, measureOf } from '../../prescription/amount';
 import { schemeOf } from '../../prescription/scheme';
@@ -13,8 +13,10 @@ import type { SetLog } from '../../schema/session';
 
 type Sets = readonly SetLog[];
 
-/** Of the top weight. A ramp's sets count from here, as Madcow's do. */
-const RAMP_SHARE = 0.5;
+/** A ramp counts from half its top weight, as Madcow's does. The way to a single or a double is warm-up. */
+const RAMP = { share: 0.5, leastReps: 3, mostSetsAfter: 1 };
+/** A percentage that loads less than this share of the weight lifted is another set. */
+const LEAST_LOADED = 0.95;
 /** So many times the reps of the other sets at its weight is a digit typed twice. */
 const TYPO_RATIO = 4;
 /** A last set that goes this far past the others was as many reps as possible. */
@@ -25,12 +27,14 @@ const atWeightOf = ({ weightKg }: SetLog, sets: Sets) =>
 
 /** The way up to a lone top set. Warm-ups lose reps as they near it, and a ramp or a pyramid does not. */
 function rampOf({ performance, work, top }: LiftDay) {
-  if (atWeightOf(top, work).length > 1) return [];
+  const isLone = atWeightOf(top, work).length === 1;
+  const setsAfter = work.length - 1 - work.indexOf(top);
+  if (!isLone || top.reps < RAMP.leastReps || setsAfter > RAMP.mostSetsAfter) return [];
   const lifted = liftedSets(performance);
   return trailing(
     lifted.slice(0, lifted.indexOf(top)),
     ({ weightKg, reps }) =>
-      reps >= top.reps && weightKg >= RAMP_SHARE * top.weightKg && weightKg < top.weightKg,
+      reps >= top.reps && weightKg >= RAMP.share * top.weightKg && weightKg < top.weightKg,
   );
 }
 
@@ -73,15 +77,16 @@ function amountsOf(run: Sets): SetTarget[] {
   });
 }
 
-/** A percentage moves with the top set. It is whole where that loads the same weight. */
+/** A percentage, which moves with the top set, unless that would not load the weight that was lifted. */
 function loadOf(weightKg: number, topKg: number, of: 'base' | 'topSet', setup: LiftSetup): Load {
-  const exact = roundTo((100 * weightKg) / topKg, 1);
-  if (setup.loading === 'assisted' || !percentage.safeParse(exact).success)
-    return { of: 'fixed', weightKg };
   const loaded = (percent: number) =>
     weightOf({ reps: 1, load: { of, percent } }, topKg, topKg, setup);
-  const whole = Math.round(exact);
-  return { of, percent: whole < 100 && loaded(whole) === loaded(exact) ? whole : exact };
+  const fitting = [0, 1]
+    .map((decimals) => roundTo((100 * weightKg) / topKg, decimals))
+    .filter((own) => own < 100 && percentage.safeParse(own).success)
+    .filter((own) => !isHeavier(loaded(own), weightKg) && loaded(own) >= LEAST_LOADED * weightKg);
+  const percent = maxBy(fitting, loaded);
+  return percent ? { of, percent } : { of: 'fixed', weightKg };
 }
 
 /** The sets that would have an athlete repeat a logged exercise, each in its place. */

@@ -1,30 +1,50 @@
 import type { LiftDay } from '../../analysis/lift-day';
-import { median } from '../../arithmetic';
+import { sum } from '../../arithmetic';
 import { maxBy } from '../../collections';
 
-const DAYS_READ = 3;
-/** Top sets within this ratio of reps are the same kind of work. A single among fives is a test. */
+/** Top sets within this ratio of reps are the same kind of work. */
 const LIKE_REPS = 2;
+/** What was lifted before a longer gap is something to come back to, and nothing to start from. */
+const LONGEST_GAP_DAYS = 21;
+const CANDIDATES = 3;
+/** A day within a 1RM's usual scatter of another is as strong. */
+const AS_STRONG = 0.04;
+/**
+ * A day bears out those within about `reach` of its strength, and most of all one a step above it.
+ * Round numbers, chosen on the replay of real logs.
+ */
+const VOTE = { fade: 0.5, light: 2 / 3, reach: 0.1, step: 1.01 };
 
-const isLike = (reps: number, other: number) =>
-  reps <= LIKE_REPS * other && other <= LIKE_REPS * reps;
+const isLight = ({ kind }: LiftDay) => kind !== 'full';
+
+const hasLikeReps = (a: LiftDay, b: LiftDay) =>
+  a.top.reps <= LIKE_REPS * b.top.reps && b.top.reps <= LIKE_REPS * a.top.reps;
+
+const nearnessOf = (day: LiftDay, voter: LiftDay) =>
+  Math.exp(-((Math.log(day.strength / (VOTE.step * voter.strength)) / VOTE.reach) ** 2) / 2);
+
+const firstSinceGap = (newestFirst: readonly LiftDay[]) =>
+  newestFirst.find(({ day }, age) => day - (newestFirst[age + 1]?.day ?? day) > LONGEST_GAP_DAYS);
 
 /**
- * The day whose sets a lift starts from: its latest in this workout, unless that was a test or an
- * easy day among hard ones, or the athlete has since done more at like reps in another workout.
- * Both lists are newest first.
+ * The day whose sets a lift starts from: the latest at the strength that its days best bear out, so
+ * that one easy day or one fluke sets nothing. `all` is newest first, and `own` those of them that
+ * were in this workout. A workout's light day keeps to itself, and speaks for no other.
  */
-export function modelDayOf(own: readonly LiftDay[], others: readonly LiftDay[]) {
-  const recent = own.slice(0, DAYS_READ);
-  const [latest, previous] = recent;
-  if (!latest) return undefined;
-  // Twice running, a lighter day is the plan: a volume day, or a reset.
-  if (latest.kind === 'light' && previous?.kind === 'light') return latest;
+export function modelDayOf(all: readonly LiftDay[], own: readonly LiftDay[]) {
+  const [latest, previous] = own;
+  if (!latest?.strength) return latest;
+  const isLightDay = previous !== undefined && isLight(previous) && isLight(latest);
+  const standsIn = (day: LiftDay) => !isLightDay && !isLight(day) && hasLikeReps(day, latest);
+  const first = firstSinceGap(all)?.day ?? 0;
+  const days = all
+    .filter((day) => day.strength && (own.includes(day) || standsIn(day)))
+    .filter(({ day }, age) => age === 0 || day >= first);
 
-  const usualReps = median(recent.map(({ top }) => top.reps)) ?? 0;
-  const isUsual = ({ kind, top }: LiftDay) => kind === 'full' && isLike(top.reps, usualReps);
-  const model = recent.find(isUsual) ?? latest;
-  const since = others.find(isUsual);
-  const isNewer = since && (since.day > model.day || model.kind !== 'full');
-  return maxBy(isNewer ? [model, since] : [model], ({ strength }) => strength);
+  const weightOf = (day: LiftDay, age: number) =>
+    VOTE.fade ** age * (isLight(day) && !isLightDay ? VOTE.light : 1);
+  const supportOf = (day: LiftDay) =>
+    sum(days.map((voter, age) => weightOf(voter, age) * nearnessOf(day, voter)));
+  const { strength } = maxBy(days.slice(0, CANDIDATES), supportOf) ?? latest;
+  return days.find((day) => Math.abs(day.strength / strength - 1) <= AS_STRONG);
 }

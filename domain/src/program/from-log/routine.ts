@@ -36,18 +36,19 @@ const toldApart = (workouts: readonly DraftWorkout[]) =>
   });
 
 function exercisesOf(logbook: Logbook, habit: Habit, days: readonly TrainingDay[]) {
-  const others = days.filter((day) => !habit.includes(day)).reverse();
+  const newestFirst = [...days].reverse();
   return usualExercisesOf(habit)
     .slice(0, MAX_EXERCISES)
     .flatMap((exerciseId, place, ids): DraftExercise | [] => {
       const liftOn = ({ lifts }: TrainingDay) => lifts.get(exerciseId) ?? [];
-      const model = modelDayOf(habit.flatMap(liftOn), others.flatMap(liftOn));
+      const model = modelDayOf(newestFirst.flatMap(liftOn), habit.flatMap(liftOn));
       const setup = setupOf(logbook, exerciseId, habit[0].date);
       const targets = model && loggedTargets(model, setup);
       if (!targets) return [];
       const { restSec } = defaultPrescription(logbook, setup.exercise, place < LEADING_PLACES);
       const { plan = { ...targets, restSec } } = model.performance.entry;
-      const linkedToNext = isSuperset(habit[0], exerciseId, ids[place + 1]);
+      const linked = habit.filter((day) => isSuperset(day, exerciseId, ids[place + 1]));
+      const linkedToNext = 2 * linked.length > habit.length;
       return { exerciseId, ...prescriptionOf(plan), linkedToNext };
     });
 }

@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
-import { useMemo } from 'react';
+import { reviewRoutine } from '@tracker/domain/coach/routine-review';
 import { isInUse, startProgram } from '@tracker/domain/program/edit/programs';
-import { routineIn } from '@tracker/domain/program/from-log/routine';
+import { routineIn, type Routine } from '@tracker/domain/program/from-log/routine';
+import { wordRoutine, wordTurn } from '@tracker/domain/program/from-log/wording';
 import { wordExercises } from '@tracker/domain/program/labels';
 import { importedSessions } from '@tracker/domain/transfer/undo';
-import { formatShortDate, WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';
@@ -14,37 +14,65 @@ import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useLogbook } from '@/state/logbook';
 
-const wordDays = (weekdays: readonly number[]) =>
-  weekdays.map((weekday) => WEEKDAY_NAMES[weekday]?.slice(0, 3)).join(', ') || 'No day';
+function LogReview({ routine }: { routine: Routine }) {
+  const { lifts, change } = reviewRoutine(useLogbook(), routine, useToday());
+  return (
+    <>
+      {lifts.length > 0 && (
+        <Section title="What your log says">
+          <Surface>
+            {lifts.map(({ exercise, line, isStuck }) => (
+              <Row
+                key={exercise.id}
+                title={exercise.name}
+                subtitle={line}
+                subtitleTone={isStuck ? 'coach' : undefined}
+              />
+            ))}
+          </Surface>
+          {!change && <Text variant="aside">Nothing in it calls for a change yet.</Text>}
+        </Section>
+      )}
+      {change && (
+        <Section quiet title="Most worth changing">
+          <Surface>
+            <Row title={change.title} subtitle={change.evidence} />
+          </Surface>
+        </Section>
+      )}
+    </>
+  );
+}
 
-/** The workouts that the imported history ends with, until they are the program. */
+/** The routine that the imported history ends with, until it is the program. */
 export function RoutineOffer() {
   const logbook = useLogbook();
   const commit = useCommit();
   const today = useToday();
-  const routine = useMemo(() => routineIn(logbook, importedSessions(logbook)), [logbook]);
+  const routine = routineIn(logbook, importedSessions(logbook), today);
   if (!routine || isInUse(logbook, routine)) return null;
 
   const adopt = () => {
-    if (commit(startProgram(logbook, routine, today), { undo: 'Program replaced' }))
+    if (commit(startProgram(logbook, routine, today), { undo: 'Program changed' }))
       router.dismissTo('/program');
   };
   return (
-    <Section title="Your recent workouts">
-      <Text variant="aside">
-        {`From the four weeks to ${formatShortDate(routine.read.last, today)}. They would replace every workout in Program.`}
-      </Text>
-      <Button kind="secondary" label="Use as my program" onPress={adopt} />
-      <Surface>
-        {routine.workouts.map(({ name, weekdays, exercises }, place) => (
-          <Row
-            key={place}
-            title={name}
-            value={wordDays(weekdays)}
-            subtitle={wordExercises(logbook, exercises)}
-          />
-        ))}
-      </Surface>
-    </Section>
+    <>
+      <LogReview routine={routine} />
+      <Section title="Your routine">
+        <Text variant="aside">{wordRoutine(routine, today)}</Text>
+        <Button kind="secondary" label="Use as my program" onPress={adopt} />
+        <Surface>
+          {routine.workouts.map(({ name, exercises }, place) => (
+            <Row
+              key={place}
+              title={name}
+              value={wordTurn(routine, place)}
+              subtitle={wordExercises(logbook, exercises)}
+            />
+          ))}
+        </Surface>
+      </Section>
+    </>
   );
 }

@@ -57,7 +57,8 @@ test('the imported workouts become the program on a tap, which can be undone', a
   await press('Choose file');
   await press('Review exercises');
   await press('Import 1 session');
-  expect(screen.getByText('Tue')).toBeOnTheScreen();
+  expect(screen.getByText(/^Holding at 140/)).toBeOnTheScreen();
+  expect(screen.getByText('Next')).toBeOnTheScreen();
   expect(names()).toEqual(['Generated']);
 
   await press('Use as my program');
