@@ -2,7 +2,8 @@
 export type Figure = number | undefined;
 
 export const fixed = (value: Figure, decimals = 3) => value?.toFixed(decimals) ?? 'n/a';
-export const percent = (share: Figure) => (share === undefined ? 'n/a' : `${fixed(100 * share, 1)}%`);
+export const percent = (share: Figure) =>
+  share === undefined ? 'n/a' : `${fixed(100 * share, 1)}%`;
 
 export const verdict = (value: Figure, min: number, max: Figure) =>
   value === undefined || max === undefined ? '' : value >= min && value <= max ? 'met' : 'MISSED';

@@ -24,7 +24,10 @@ test('a routine comes with its main lifts’ status, and the change that a main 
     ['back-squat', 'Progressing, last gain on 9 Nov', false],
     ['bench-press', 'Plateau, no best since 7 Sep', true],
   ]);
-  expect(change).toEqual({ title: 'Add 2 sets of bench press', evidence: '3 sets a week for chest' });
+  expect(change).toEqual({
+    title: 'Add 2 sets of bench press',
+    evidence: '3 sets a week for chest',
+  });
 });
 
 test('a short log calls for no change', () => {

@@ -43,7 +43,9 @@ function reportOf(reading: Reading) {
 }
 
 await runCommand(async () => {
-  const { data } = commandLine.safeParse(parseArgs({ allowPositionals: true, options: ANSWER_OPTIONS }));
+  const { data } = commandLine.safeParse(
+    parseArgs({ allowPositionals: true, options: ANSWER_OPTIONS }),
+  );
   if (!data) throw new Error(USAGE);
   const reading = await readingAt(typedPath(data.positionals[0]), data.values);
   console.log(JSON.stringify(reportOf(reading)));

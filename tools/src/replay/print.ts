@@ -63,7 +63,14 @@ export function plansCsv(logs: Logs) {
   const data = logs.flatMap(({ name, days }) =>
     days.flatMap(({ date, asked }) =>
       [...asked].flatMap(([exercise, sets]) =>
-        sets.map(({ weightKg, reps }, at) => [name, date, exercise, at + 1, roundTo(weightKg, 2), reps]),
+        sets.map(({ weightKg, reps }, at) => [
+          name,
+          date,
+          exercise,
+          at + 1,
+          roundTo(weightKg, 2),
+          reps,
+        ]),
       ),
     ),
   );

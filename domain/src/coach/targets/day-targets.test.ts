@@ -67,7 +67,7 @@ describe('goals', () => {
 
   test('a first session in a range starts from the history', () => {
     const before = session('2027-01-01', [{ of: 'back-squat', reps: [11, 11, 10], kg: 100 }]);
-    expect(rowOf(squatter({ minReps: 8, reps: 12 }, before))[0]).toBe('3 × 10');
+    expect(rowOf(squatter({ minReps: 8, reps: 12 }, before))[0]).toBe('11, 11, 10');
   });
 
   test('a weight rounded by the athlete loses no reps, and is offered as the plan', () => {

@@ -5,7 +5,14 @@ import { clamp } from '../../arithmetic';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import { repsAt } from '../../prescription/difficulty';
-import { floorOf, isAtTop, leastRepsOf, setTargetsOf, topIndexOf, topRepsOf } from '../../prescription/scheme';
+import {
+  floorOf,
+  isAtTop,
+  leastRepsOf,
+  setTargetsOf,
+  topIndexOf,
+  topRepsOf,
+} from '../../prescription/scheme';
 import { topWeightOf } from '../../prescription/weights';
 import { MAX_REPS } from '../../schema/fields';
 import type { Prescription } from '../../schema/prescription';

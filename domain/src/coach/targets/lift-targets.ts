@@ -7,12 +7,7 @@ import { isLinkedToNext } from '../../logbook/plan';
 import { baseDirection } from '../../prescription/adjust';
 import { amountOf } from '../../prescription/amount';
 import { directionOf, percentHarder, type Direction } from '../../prescription/difficulty';
-import {
-  countsReps,
-  setCountOf,
-  targetAt,
-  topTargetOf,
-} from '../../prescription/scheme';
+import { countsReps, setCountOf, targetAt, topTargetOf } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
 import { variesByWeek } from '../../prescription/weeks';
 import { setWeights, topWeightOf, withTopWeight } from '../../prescription/weights';

@@ -13,8 +13,10 @@ import type { SetLog } from '../../schema/session';
 
 type Sets = readonly SetLog[];
 
-/** A ramp counts from half its top weight, as Madcow's does. The way to a single or a double is warm-up. */
-const RAMP = { share: 0.5, leastReps: 3, mostSetsAfter: 1 };
+/** Of the top weight: a ramp counts from half, as Madcow's does, but later where back-offs are the work. */
+const RAMP_FROM = { alone: 0.5, beforeBackOffs: 0.7 };
+/** The way to a single or a double is warm-up, and fives are work even before a longer top set. */
+const RAMP_REPS = { least: 3, ample: 5 };
 /** A percentage that loads less than this share of the weight lifted is another set. */
 const LEAST_LOADED = 0.95;
 /** So many times the reps of the other sets at its weight is a digit typed twice. */
@@ -27,14 +29,14 @@ const atWeightOf = ({ weightKg }: SetLog, sets: Sets) =>
 
 /** The way up to a lone top set. Warm-ups lose reps as they near it, and a ramp or a pyramid does not. */
 function rampOf({ performance, work, top }: LiftDay) {
-  const isLone = atWeightOf(top, work).length === 1;
+  if (atWeightOf(top, work).length > 1 || top.reps < RAMP_REPS.least) return [];
   const setsAfter = work.length - 1 - work.indexOf(top);
-  if (!isLone || top.reps < RAMP.leastReps || setsAfter > RAMP.mostSetsAfter) return [];
+  const leastKg = RAMP_FROM[setsAfter > 1 ? 'beforeBackOffs' : 'alone'] * top.weightKg;
+  const leastReps = Math.min(top.reps, RAMP_REPS.ample);
   const lifted = liftedSets(performance);
   return trailing(
     lifted.slice(0, lifted.indexOf(top)),
-    ({ weightKg, reps }) =>
-      reps >= top.reps && weightKg >= RAMP.share * top.weightKg && weightKg < top.weightKg,
+    ({ weightKg, reps }) => reps >= leastReps && weightKg >= leastKg && weightKg < top.weightKg,
   );
 }
 

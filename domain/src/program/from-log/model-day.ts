@@ -7,6 +7,7 @@ const LIKE_REPS = 2;
 /** What was lifted before a longer gap is something to come back to, and nothing to start from. */
 const LONGEST_GAP_DAYS = 21;
 const CANDIDATES = 3;
+const MOST_TEST_REPS = 2;
 /** A day within a 1RM's usual scatter of another is as strong. */
 const AS_STRONG = 0.04;
 /**
@@ -23,6 +24,13 @@ const hasLikeReps = (a: LiftDay, b: LiftDay) =>
 const nearnessOf = (day: LiftDay, voter: LiftDay) =>
   Math.exp(-((Math.log(day.strength / (VOTE.step * voter.strength)) / VOTE.reach) ** 2) / 2);
 
+/** Singles and doubles are a test of the max, unless they are the rule for the lift or for its workout. */
+function withoutTests(all: readonly LiftDay[], own: readonly LiftDay[]) {
+  const isTest = ({ top }: LiftDay) => top.reps <= MOST_TEST_REPS;
+  const isRule = (days: readonly LiftDay[]) => days.slice(0, CANDIDATES).filter(isTest).length > 1;
+  return isRule(own) || isRule(all) || all.every(isTest) ? all : all.filter((day) => !isTest(day));
+}
+
 const firstSinceGap = (newestFirst: readonly LiftDay[]) =>
   newestFirst.find(({ day }, age) => day - (newestFirst[age + 1]?.day ?? day) > LONGEST_GAP_DAYS);
 
@@ -32,12 +40,13 @@ const firstSinceGap = (newestFirst: readonly LiftDay[]) =>
  * were in this workout. A workout's light day keeps to itself, and speaks for no other.
  */
 export function modelDayOf(all: readonly LiftDay[], own: readonly LiftDay[]) {
-  const [latest, previous] = own;
-  if (!latest?.strength) return latest;
+  if (!own[0]?.strength) return own[0];
+  const training = withoutTests(all, own);
+  const [latest = training[0] ?? own[0], previous] = own.filter((day) => training.includes(day));
   const isLightDay = previous !== undefined && isLight(previous) && isLight(latest);
   const standsIn = (day: LiftDay) => !isLightDay && !isLight(day) && hasLikeReps(day, latest);
   const first = firstSinceGap(all)?.day ?? 0;
-  const days = all
+  const days = training
     .filter((day) => day.strength && (own.includes(day) || standsIn(day)))
     .filter(({ day }, age) => age === 0 || day >= first);
 
@@ -46,5 +55,5 @@ export function modelDayOf(all: readonly LiftDay[], own: readonly LiftDay[]) {
   const supportOf = (day: LiftDay) =>
     sum(days.map((voter, age) => weightOf(voter, age) * nearnessOf(day, voter)));
   const { strength } = maxBy(days.slice(0, CANDIDATES), supportOf) ?? latest;
-  return days.find((day) => Math.abs(day.strength / strength - 1) <= AS_STRONG);
+  return days.find((day) => Math.abs(day.strength / strength - 1) <= AS_STRONG) ?? latest;
 }

@@ -18,7 +18,9 @@ const WEEKS_READ = 4;
 const KEPT_SHARE = 0.85;
 /** Done this many times as often as the others, a workout has two turns in a round. */
 const TWICE = 1.75;
-/** Round numbers, chosen on the replay of real logs, which halving or doubling any barely moves. */
+/** Two weeks of a four-day split. A longer round is a list of one-offs. */
+const MOST_TURNS = 8;
+/** Round numbers, chosen on the replay of real logs. */
 const VOTE = { anyDay: 0.2, sameWeekday: 3, fade: 0.9, sameMuscles: 0.4 };
 
 /** How far back two runs of days agree: 1 for each day alike, until one is not. */
@@ -53,7 +55,7 @@ function roundOf(habits: readonly Habit[], days: Days, weekday: number) {
   const twice = habits.filter((own) => habits.length > 2 && timesOf(own) >= TWICE * usualTimes);
 
   const [left, round] = [[...habits, ...twice], [] as Habit[]];
-  while (left.length) {
+  while (left.length && round.length < MOST_TURNS) {
     const past = [...days, ...round.map(([latest]) => latest)];
     const due = maxBy(left, (habit) => claimOf(habit, past, round.length ? undefined : weekday));
     round.push(...left.splice(left.indexOf(due as Habit), 1));

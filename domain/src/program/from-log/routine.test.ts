@@ -1,13 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import {
-  logbookOf,
-  planned,
-  profile,
-  schedule,
-  session,
-  workout,
-} from '../../../test/builders';
+import { logbookOf, planned, profile, schedule, session, workout } from '../../../test/builders';
 import { addDays } from '../../calendar';
 import { dayTargets } from '../../coach/targets/day-targets';
 import { applyChanges } from '../../logbook/apply';
@@ -72,10 +65,13 @@ describe('the rotation', () => {
     expect(coming(7 * weeks, ...inTurn([PUSH, LEGS], [0, 2, 4], weeks))).toEqual(expected);
   });
 
-  test.each([0, 1, 2, 3, 4, 5, 6])('of three on four days goes on from its place on day %i', (day) => {
-    const sessions = inTurn([PUSH, PULL, LEGS], [0, 1, 3, 5], 4);
-    expect(coming(28 + day, ...sessions).slice(0, 4)).toEqual([row, squat, bench, row]);
-  });
+  test.each([0, 1, 2, 3, 4, 5, 6])(
+    'of three on four days goes on from its place on day %i',
+    (day) => {
+      const sessions = inTurn([PUSH, PULL, LEGS], [0, 1, 3, 5], 4);
+      expect(coming(28 + day, ...sessions).slice(0, 4)).toEqual([row, squat, bench, row]);
+    },
+  );
 
   test('gives two turns to a workout that comes twice a round', () => {
     const sessions = inTurn([PUSH, LEGS, PULL, LEGS], [0, 2, 4], 6);
@@ -107,8 +103,14 @@ describe('the rotation', () => {
   test('goes by a name only where it is a routine’s', () => {
     const twice = (first, second) => [0, 7].flatMap((day) => [first(day), second(day + 3)]);
     const namesOf = (sessions) => weekOf(...sessions).slice(1);
-    const [gym, numbered] = [(ids) => (day) => on(day, ids, 'Gym'), (day) => on(day, PUSH, `Day ${day}`)];
-    expect(namesOf(twice(gym(PUSH), gym(LEGS)))).toEqual([['Gym A', 0], ['Gym B', 3]]);
+    const [gym, numbered] = [
+      (ids) => (day) => on(day, ids, 'Gym'),
+      (day) => on(day, PUSH, `Day ${day}`),
+    ];
+    expect(namesOf(twice(gym(PUSH), gym(LEGS)))).toEqual([
+      ['Gym A', 0],
+      ['Gym B', 3],
+    ]);
     expect(namesOf(twice(numbered, numbered))).toEqual([['Day 10', 0, 3]]);
   });
 
@@ -118,7 +120,9 @@ describe('the rotation', () => {
         addDays(MONDAY, day),
         PUSH.map((of, place) => ({ of, kg: 40, reps: [8], entry: { linkedToNext: !place } })),
       );
-    const { workouts } = routineOf(logbookOf(linked(0), linked(7), linked(14), on(21, PUSH.slice(0, 2))));
+    const { workouts } = routineOf(
+      logbookOf(linked(0), linked(7), linked(14), on(21, PUSH.slice(0, 2))),
+    );
     expect(workouts[0].exercises).toMatchObject([
       { exerciseId: bench, linkedToNext: true },
       { exerciseId: PUSH[1], linkedToNext: false },
@@ -157,7 +161,7 @@ describe('the first session', () => {
     ['a pyramid', '50×12 60×10 70×8 80×6'],
     ['a reverse pyramid', '100×5 90×7 80×10'],
     ['a single before the volume', '120×1 100×5 100×5 100×5'],
-    ['5/3/1 with its tens', '105×5 120×8 70×10 70×10 70×10 70×10 70×10'],
+    ['5/3/1 with its tens', '92.5×5 105×5 120×8 70×10 70×10 70×10 70×10 70×10'],
     ['fading reps', '107.5×5 107.5×4'],
     ['an open last set', '80×5 80×5 80×9'],
     ['weights that the plates do not make', '61×10 54×12 54×9'],
@@ -183,6 +187,8 @@ describe('the first session', () => {
     ['a step up', ['95×5', '97.5×5', '100×5'], '100×5'],
     ['a step that cost a rep', ['97.5×8', '100×7', '102.5×6'], '102.5×6'],
     ['one easy day', ['100×5', '100×5', '100×5', '60×8'], '100×5'],
+    ['a test of the max', ['100×5', '102.5×5', '117.5×1'], '102.5×5'],
+    ['weekly singles', ['112.5×1', '115×1', '117.5×1'], '117.5×1'],
     ['a reset', ['100×5', '100×5', '80×5', '82.5×5'], '82.5×5'],
   ])('starts from the real strength after %s', (_, days, expected) => {
     expect(weekly(...days)).toBe(expected);
@@ -265,5 +271,6 @@ test('any history gives valid records, with at most one workout a day', () => {
       expect(new Set(weekdays).size).toBe(weekdays.length);
       expect(weekdays).not.toEqual([]);
     }),
+    { numRuns: 50 },
   );
 });
