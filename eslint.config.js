@@ -1,4 +1,5 @@
 import expo from 'eslint-config-expo/flat.js';
+import imports from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import typescript from 'typescript-eslint';
 
@@ -16,10 +17,28 @@ const mayNotImport = (folder, group) => ({
   },
 });
 
-/** The app's folders, each of which imports only those before it. */
-const APP_LAYERS = ['theme', 'services', 'state', 'components', 'screens', 'app'].map(
-  (layer) => `mobile/src/${layer}`,
-);
+/** A workspace's parts in rows. Each imports only from rows above its own. */
+const layered = (workspace, rows) => {
+  const paths = (parts) => parts.map((part) => `${workspace}/src/${part}`);
+  const zones = rows.flatMap((row, index) =>
+    row.map((part) => ({
+      target: paths([part]),
+      from: paths(rows.slice(index).flatMap((own) => own.filter((other) => other !== part))),
+    })),
+  );
+  return {
+    files: [`${workspace}/src/**`],
+    ignores: TESTS,
+    plugins: imports.flatConfigs.recommended.plugins,
+    settings: { 'import/resolver': { node: { extensions: ['.ts', '.tsx'] } } },
+    rules: {
+      'import/no-restricted-paths': [
+        'error',
+        { basePath: import.meta.dirname, zones: zones.filter(({ from }) => from.length) },
+      ],
+    },
+  };
+};
 
 export default defineConfig(
   globalIgnores([
@@ -35,22 +54,21 @@ export default defineConfig(
     extends: [expo],
     settings: { 'import/resolver': { typescript: { project: 'mobile' } } },
   },
-  {
-    files: ['mobile/src/**'],
-    ignores: TESTS,
-    rules: {
-      'import/no-restricted-paths': [
-        'error',
-        {
-          basePath: import.meta.dirname,
-          zones: APP_LAYERS.slice(1).map((from, index) => ({
-            from,
-            target: APP_LAYERS.slice(0, index + 1),
-          })),
-        },
-      ],
-    },
-  },
+  layered('mobile', [['theme'], ['services'], ['state'], ['components'], ['screens'], ['app']]),
+  layered('server', [['db', 'http'], ['auth'], ['sync'], ['reports', 'local']]),
+  layered('domain', [
+    ['schema'],
+    ['loads'],
+    ['logbook'],
+    ['catalog'],
+    ['prescription'],
+    ['analysis'],
+    ['wording'],
+    ['program', 'nutrition'],
+    ['coach'],
+    ['goals'],
+    ['session', 'today', 'reports', 'transfer'],
+  ]),
   {
     files: ['**/*.{ts,tsx,js,mjs}'],
     plugins: { '@typescript-eslint': typescript.plugin },

@@ -1,7 +1,9 @@
 import type { PlannedExercise } from '../schema/plan';
 import type { Prescription, Scheme } from '../schema/prescription';
 import { isSameWork } from './compare';
-import { prescriptionOf } from './scheme';
+import { liftsItsBase, prescriptionOf } from './scheme';
+import type { LiftSetup } from './setup';
+import { inOwnUnit } from './weights';
 
 // A plan entry has its usual sets, and may have others for any week of its program.
 
@@ -32,6 +34,13 @@ export const variesByWeek = (planned: PlannedExercise) =>
   (planned.weeks ?? []).some(
     (_, week) => !isSameWork(prescriptionIn(planned, week), prescriptionOf(planned)),
   );
+
+/** A base that other weeks or days take percentages of need not be loadable, until a set lifts it. */
+export function asLoaded(planned: PlannedExercise, prescription: Prescription, setup: LiftSetup) {
+  const own = inOwnUnit(prescription, setup);
+  const isRounded = (planned.sharesMax || variesByWeek(planned)) && liftsItsBase(own);
+  return isRounded ? { ...own, baseKg: setup.grid.nearest(own.baseKg) } : own;
+}
 
 /** The entry as if `prescription` were what it asks in `week`. */
 export function withPrescriptionIn(

@@ -4,8 +4,8 @@ import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
 import { forDeload } from '../prescription/adjust';
 import { setupOf, type LiftSetup } from '../prescription/setup';
-import { hasOwnWeek, isPlannedIn, prescriptionIn } from '../prescription/weeks';
-import { inOwnUnit, setWeights } from '../prescription/weights';
+import { asLoaded, hasOwnWeek, isPlannedIn, prescriptionIn } from '../prescription/weeks';
+import { setWeights } from '../prescription/weights';
 import type { Exercise } from '../schema/exercise';
 import type { PlannedExercise, Workout } from '../schema/plan';
 import type { Prescription } from '../schema/prescription';
@@ -31,7 +31,7 @@ export const isDeloadWeek = ({ weeks }: Program, week: number) => weeks[week]?.d
 
 /** A deload week halves and lightens an exercise that has no sets of its own for it. */
 function trainedIn(program: Program, week: number, planned: PlannedExercise, setup: LiftSetup) {
-  const prescription = inOwnUnit(prescriptionIn(planned, week), setup);
+  const prescription = asLoaded(planned, prescriptionIn(planned, week), setup);
   const isEased = isDeloadWeek(program, week) && !hasOwnWeek(planned, week);
   return isEased ? forDeload(prescription, setup) : prescription;
 }

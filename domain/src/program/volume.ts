@@ -1,21 +1,24 @@
 import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import type { Logbook } from '../logbook/logbook';
-import { plannedExercisesOf, scheduleOn } from '../logbook/plan';
+import { plannedExercisesOf } from '../logbook/plan';
 import { setCountOf } from '../prescription/scheme';
+import { schemeIn } from '../prescription/weeks';
 import type { Muscle } from '../schema/exercise';
+import { placeOn, turnsIn } from './schedule/place';
+import { trainingDaysOf } from './schedule/upcoming';
 
-type WithTables = Pick<Logbook, 'tables'>;
-
-/** The sets of the week as planned on `date`, each counted for its primary muscle. */
-export function weeklySetsByMuscle(logbook: WithTables, date: LocalDate) {
+/** The sets planned for seven days in the program's present week, each counted for its primary muscle. */
+export function weeklySetsByMuscle(logbook: Logbook, date: LocalDate) {
+  const { program, round } = placeOn(logbook, date);
+  const turns = turnsIn(logbook, program, round.week, date);
+  // Four workouts in order on three days a week each come round less than weekly.
+  const timesAWeek = trainingDaysOf(logbook, date) / turns.length;
   const totals = new Map<Muscle, number>();
-  const week = scheduleOn(logbook, date).flatMap((workoutId) =>
-    workoutId === null ? [] : plannedExercisesOf(logbook, workoutId),
-  );
-  for (const planned of week) {
+  for (const planned of turns.flatMap(({ id }) => plannedExercisesOf(logbook, id))) {
     const { muscle } = exerciseOf(logbook, planned.exerciseId);
-    totals.set(muscle, (totals.get(muscle) ?? 0) + setCountOf(planned));
+    const sets = timesAWeek * setCountOf({ scheme: schemeIn(planned, round.week) });
+    if (sets) totals.set(muscle, (totals.get(muscle) ?? 0) + sets);
   }
   return totals;
 }

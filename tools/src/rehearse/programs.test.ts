@@ -21,6 +21,7 @@ import { placeOn } from '@tracker/domain/program/schedule/place';
 import { scheduleStatus, workoutsAhead } from '@tracker/domain/program/schedule/schedule-status';
 import { streakOf } from '@tracker/domain/program/schedule/streak';
 import { baseHistoryOf } from '@tracker/domain/program/training-max';
+import { weeklySetsByMuscle } from '@tracker/domain/program/volume';
 import { recordSchemas } from '@tracker/domain/schema/records';
 import { deleteSession } from '@tracker/domain/session/ending';
 import { targetOfRow } from '@tracker/domain/session/rows';
@@ -173,6 +174,15 @@ describe('the place in a program', () => {
       { numRuns: 25 },
     );
   });
+});
+
+test("a week's sets are those of the program's week, at the pace of the training days", () => {
+  const quadsOf = ({ logbook, today }) => weeklySetsByMuscle(logbook, today).get('quads');
+  const athlete = running('531-bbb');
+  const usual = quadsOf(athlete);
+  athlete.commit(goToWeek(athlete.logbook, 3, athlete.moment));
+  expect(usual - quadsOf(athlete)).toBe(5);
+  expect(quadsOf(running('gzclp'))).toBe(((5 + 3) * 3) / 4);
 });
 
 describe('the coach in a program', () => {

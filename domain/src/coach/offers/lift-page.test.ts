@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { planned, session } from '../../../test/builders';
+import { display, planned, session } from '../../../test/builders';
 import { FIRST_MONDAY, present, times, Trainee } from '../../../test/trainee';
 import { addDays } from '../../calendar';
 import { wordNext, wordOutlook, wordStatus, wordWaiting } from '../wording/advice';

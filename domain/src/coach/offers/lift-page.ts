@@ -70,18 +70,13 @@ function pathOf(
   if (course) {
     const { decision, reason } = course;
     const successesLeft = reason.kind === 'moreSets' ? reason.successesLeft : undefined;
-    return offerPath(lift, decision.offer, {
-      since: decision.date,
-      next: course.next,
-      successesLeft,
-    });
+    return offerPath(lift, decision.offer, { since: decision.date, next, successesLeft });
   }
   return dated(lift, [next]);
 }
 
-function goalsOf(lift: PlannedLift, wishes: Wishes) {
-  const coming = nextSessionOf(lift, wishes);
-  const { sets } = targetsForLift(coming.lift, coming.day, true);
+function goalsOf({ lift, day }: ReturnType<typeof nextSessionOf>) {
+  const { sets } = targetsForLift(lift, day, true);
   const isTarget = sets.every(({ goalReps, target }) => goalReps === target.reps);
   return isTarget ? undefined : sets.map(({ goalReps }) => goalReps);
 }
@@ -94,6 +89,7 @@ export function liftPage(
 ): LiftPage {
   const lift = { ...liftOn(logbook, planned, today), skipReturn: wishes.skipReturn };
   const advice = adviceOn(lift, wishes);
+  const coming = nextSessionOf(lift, wishes);
   const { status, alternativeReason: why } = advice;
   return {
     advice,
@@ -102,8 +98,8 @@ export function liftPage(
     trend: statusOf(lift, planned.id).trend,
     finding: why?.kind === 'finding' ? why.finding : findingFor(lift, status),
     circumstances: status.kind === 'stalled' ? circumstancesOf(lift, status) : undefined,
-    path: pathOf({ ...lift, date: wishes.date ?? today }, advice),
-    goals: awaitsAnswer(advice.state) ? undefined : goalsOf(lift, wishes),
+    path: pathOf(coming.lift, advice),
+    goals: awaitsAnswer(advice.state) ? undefined : goalsOf(coming),
     sleeping: sleepingOf(lift),
     course: (runningIntervention(lift) ?? runningAim(lift) ?? runningWatch(lift))?.decision,
     past: pastDecisions(logbook, planned, today),

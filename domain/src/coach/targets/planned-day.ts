@@ -9,8 +9,7 @@ import {
 import { isSameWork } from '../../prescription/compare';
 import { setCountOf, withRest, withSetCount } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
-import { hasOwnWeek } from '../../prescription/weeks';
-import { inOwnUnit } from '../../prescription/weights';
+import { asLoaded, hasOwnWeek } from '../../prescription/weeks';
 import { isDeloadWeek } from '../../program/cycle';
 import { isIntervention } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
@@ -94,7 +93,7 @@ function underOverlays(lift: PlannedLift): PlannedDay {
 /** The lift's next session if the day is a full one. */
 function fullDayOf(lift: PlannedLift): PlannedDay {
   const day = underOverlays(lift);
-  return { ...day, prescription: inOwnUnit(day.prescription, day.setup) };
+  return { ...day, prescription: asLoaded(lift.planned, day.prescription, day.setup) };
 }
 
 interface Reduction {
@@ -148,7 +147,9 @@ export function plannedDayOf(lift: PlannedLift, day: DayReductions = {}): Planne
 
   const isOtherWork = adjustments.includes('variation') || adjustments.includes('moreSets');
   const sets = Math.max(setCountOf(lift.plan), setCountOf(full.prescription));
-  const base = isOtherWork ? full.prescription : withSetCount(inOwnUnit(lift.plan, setup), sets);
+  const base = isOtherWork
+    ? full.prescription
+    : withSetCount(asLoaded(lift.planned, lift.plan, setup), sets);
   const lightest = reductions.reduce(
     (soFar, reduction) => gentlestOf(soFar, reduction.of(base), setup.loading),
     base,

@@ -167,7 +167,8 @@ describe('forms', () => {
   });
 
   test('refuse a birth year of this year, and a name that the catalogue has', () => {
-    const body = { sex: 'male', birthYear: '2027', heightCm: '180', weightKg: '180' };
+    const height = { cm: '', feet: '5', inches: '11' };
+    const body = { sex: 'male', birthYear: '2027', heightCm: height, weightKg: '180' };
     expect(faults(bodyForm('lb', TODAY).safeParse(body))).toEqual(['birthYear']);
     const exercise = {
       name: ' bench PRESS',

@@ -117,7 +117,7 @@ export function ProgramScreen() {
           <Row
             chevron
             title="Sets a week"
-            value={sum([...weeklySets.values()])}
+            value={Math.round(sum([...weeklySets.values()]))}
             onPress={() => setSheet('sets')}
           />
         )}

@@ -4,7 +4,7 @@ import { volumeSeries, type ChartPoint } from '@tracker/domain/analysis/series';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { G, Rect } from 'react-native-svg';
 import { ChartFrame } from '@/components/charts/chart-frame';
 import { Figure } from '@/components/charts/figure';
@@ -23,7 +23,7 @@ const LEAST_HEIGHT = 2;
 export function VolumeChart({ logbook }: { logbook: Logbook }) {
   const { colors } = useTheme();
   const today = useToday();
-  const series = useMemo(() => volumeSeries(logbook, today, WEEKS), [logbook, today]);
+  const series = volumeSeries(logbook, today, WEEKS);
   const { name, unit, points: weeks } = series;
   const [touched, setTouched] = useState<ChartPoint>();
 

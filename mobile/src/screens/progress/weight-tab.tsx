@@ -3,7 +3,7 @@ import { bodyWeightSeries } from '@tracker/domain/nutrition/weight-trend';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { WeighIn } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';
-import { useMemo, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Empty } from '@/components/layout/empty';
 import { Row } from '@/components/layout/row';
@@ -19,8 +19,8 @@ export function WeightTab({ tabs }: { tabs: ReactNode }) {
   const weighIns = weighInsOf(logbook);
   const today = useToday();
   const [sheet, setSheet] = useState<{ editing?: WeighIn }>();
-  const newestFirst = useMemo(() => [...weighIns].reverse(), [weighIns]);
-  const series = useMemo(() => bodyWeightSeries(logbook), [logbook]);
+  const newestFirst = [...weighIns].reverse();
+  const series = bodyWeightSeries(logbook);
 
   return (
     <>

@@ -3,7 +3,6 @@ import { offerLabel } from '@tracker/domain/coach/wording/offers';
 import { actionStateOf, type ActionState } from '@tracker/domain/coach/offers/action-state';
 import type { ReportAction } from '@tracker/domain/schema/report';
 import { router } from 'expo-router';
-import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
@@ -35,7 +34,7 @@ export function ActionRow({ action }: { action: ReportAction }) {
   const { accept } = useAnswers();
   const { title, lines, aim, offer } = action;
   const context = useWordingContext(exerciseOf(logbook, aim?.exerciseId ?? ''));
-  const state = useMemo(() => actionStateOf(logbook, action, today), [logbook, action, today]);
+  const state = actionStateOf(logbook, action, today);
   const isPlanned = aim && logbook.tables.plannedExercise.has(aim.plannedId);
   const alternative = state.kind === 'open' && state.alternative;
   const taken =

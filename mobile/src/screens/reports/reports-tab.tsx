@@ -3,7 +3,7 @@ import { reportsToList, wordNextReport } from '@tracker/domain/reports/awaited';
 import { REPORT_FEATURES } from '@tracker/domain/reports/periods';
 import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
 import { useFocusEffect } from 'expo-router';
-import { useCallback, useMemo, type ReactNode } from 'react';
+import { useCallback, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
@@ -65,7 +65,7 @@ function useSyncWhile(isWaiting: boolean) {
 
 export function ReportsTab({ tabs }: { tabs: ReactNode }) {
   const [logbook, tier, today, isOnline] = [useLogbook(), useTier(), useToday(), useOnline()];
-  const reports = useMemo(() => reportsToList(logbook, tier, today), [logbook, tier, today]);
+  const reports = reportsToList(logbook, tier, today);
   useSyncWhile(isOnline && reports.some(({ status }) => status === 'pending'));
   return (
     <ListScreen

@@ -1,7 +1,7 @@
 import { streakOf } from '@tracker/domain/program/schedule/streak';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { wordStreak } from '@tracker/domain/wording/records';
-import { useMemo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/text';
@@ -24,7 +24,7 @@ interface TodayFrameProps {
 export function TodayFrame(props: TodayFrameProps) {
   const { logbook, title, fact, onChoose, actions, children } = props;
   const today = useToday();
-  const streak = useMemo(() => streakOf(logbook, today), [logbook, today]);
+  const streak = streakOf(logbook, today);
   return (
     <Screen
       title={title}

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { adviceNow } from '@tracker/domain/coach/offers/advice';
 import { isRoutine } from '@tracker/domain/coach/offers/decide';
 import { deloadAdvice } from '@tracker/domain/coach/remedies/deload';
@@ -65,8 +65,8 @@ function OffersSheet({
 export function WaitingOffers({ logbook }: { logbook: Logbook }) {
   const today = useToday();
   const [opened, setOpened] = useState<Groups>();
-  const groups = useMemo(() => waitingOffers(logbook, today), [logbook, today]);
-  const deload = useMemo(() => deloadAdvice(logbook, today), [logbook, today]);
+  const groups = waitingOffers(logbook, today);
+  const deload = deloadAdvice(logbook, today);
   const count = groups.flatMap(({ advices }) => advices).length;
   const isDeloadNews = deload && (deload.decision?.date ?? today) === today;
   return (
