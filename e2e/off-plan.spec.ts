@@ -40,6 +40,7 @@ test('a session without a plan starts from history, and stands in only when aske
   await button(page, 'Resume session').click();
   await expect(validateButton(page)).toHaveText('Validate set 2');
   await validateSet(page);
+  await expect(button(page, 'Add exercise')).toBeVisible();
   await finishWorkout(page);
   await button(page, 'Save as a workout').click();
   await page.getByLabel('Name').fill('Push');

@@ -118,6 +118,7 @@ export const TOURS = {
     await look('Records');
     await visit('Curve', /^Squat/);
     await tab('History');
+    await sheet('An earlier day', 'Log an earlier day');
     await visit('Session detail', /^Workout/);
     await tab('Weight');
     await sheet('Weigh-in', 'Add weigh-in');

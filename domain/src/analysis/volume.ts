@@ -25,8 +25,15 @@ export const volumeOf = (logbook: Logbook, { performances }: LoggedSession) =>
       .map(({ weightKg, reps }) => weightKg * reps),
   );
 
-export const repsOf = ({ performances }: LoggedSession) =>
+const repsOf = ({ performances }: LoggedSession) =>
   sum(performances.flatMap(setsOfReps).map(({ reps }) => reps));
+
+/** What a session without any load is counted in: its reps, or its sets if all were holds and carries. */
+export function unloadedWorkOf(logged: LoggedSession) {
+  const reps = repsOf(logged);
+  const sets = logged.performances.flatMap(liftedSets).length;
+  return reps > 0 ? { count: reps, of: 'rep' } : { count: sets, of: 'set' };
+}
 
 /** A workout of the plan, completed with nothing held back. */
 const isFullSession = ({ session }: LoggedSession) =>

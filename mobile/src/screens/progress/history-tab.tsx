@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { recordsSetIn } from '@tracker/domain/analysis/records';
-import { repsOf, volumeOf } from '@tracker/domain/analysis/volume';
+import { unloadedWorkOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { LocalDate } from '@tracker/domain/calendar';
 import { groupBy } from '@tracker/domain/collections';
 import type { History, Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
@@ -48,6 +48,7 @@ function SessionRow({ logbook, logged, today }: SessionRowProps) {
   const { session } = logged;
   const minutes = minutesOf(session);
   const volumeKg = volumeOf(logbook, logged);
+  const work = unloadedWorkOf(logged);
   const records = recordsSetIn(logbook, logged).length;
   return (
     <Row
@@ -59,7 +60,7 @@ function SessionRow({ logbook, logged, today }: SessionRowProps) {
       subtitle={wordSessionDay(session, today)}
       value={minutes === undefined ? undefined : formatMinutes(Math.max(1, minutes))}
       detail={
-        volumeKg > 0 ? formatWeight(volumeKg, unitOf(logbook), 0) : countOf(repsOf(logged), 'rep')
+        volumeKg > 0 ? formatWeight(volumeKg, unitOf(logbook), 0) : countOf(work.count, work.of)
       }
       onPress={() => router.push(`/history/${session.id}`)}
     />

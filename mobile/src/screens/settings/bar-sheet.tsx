@@ -18,7 +18,8 @@ export function BarSheet({ exercise, onClose }: { exercise: Exercise; onClose: (
   const save = form.handleSubmit(({ barKg }) => {
     if (commit(setOwnBar(logbook, exercise.id, barKg))) onClose();
   });
-  const otherwise = exercise.equipment === 'barbell' ? `your ${bar} ${unit} bar` : 'no plates';
+  const otherwise =
+    exercise.equipment === 'barbell' ? `it is your ${bar} ${unit} bar` : 'no plates are shown';
   return (
     <FormSheet
       title="Bar weight"
@@ -36,7 +37,7 @@ export function BarSheet({ exercise, onClose }: { exercise: Exercise; onClose: (
         inputMode="decimal"
         autoFocus
         selectTextOnFocus
-        hint={`Logged weights include it. Leave blank for ${otherwise}.`}
+        hint={`Logged weights include it. Left blank, ${otherwise}.`}
         onSubmitEditing={() => save()}
       />
     </FormSheet>

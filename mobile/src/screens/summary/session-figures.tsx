@@ -1,5 +1,5 @@
 import { minutesOf } from '@tracker/domain/logbook/sessions';
-import { repsOf, volumeChangeOf, volumeOf } from '@tracker/domain/analysis/volume';
+import { unloadedWorkOf, volumeChangeOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatMinutes } from '@tracker/domain/wording/dates';
@@ -18,10 +18,11 @@ function Tally({ value, caption }: { value: string; caption: string }) {
   );
 }
 
-/** Duration and volume. A session without any load counts its reps instead. */
+/** Duration and volume. */
 export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: LoggedSession }) {
   const minutes = minutesOf(logged.session);
   const volumeKg = volumeOf(logbook, logged);
+  const work = unloadedWorkOf(logged);
   const change = volumeChangeOf(logbook, logged);
   return (
     <Inline gap="xxl" wrap>
@@ -36,7 +37,7 @@ export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: 
           }
         />
       ) : (
-        <Tally value={formatNumber(repsOf(logged))} caption="Reps" />
+        <Tally value={formatNumber(work.count)} caption={work.of === 'rep' ? 'Reps' : 'Sets'} />
       )}
     </Inline>
   );

@@ -9,6 +9,7 @@ import { hasTarget, pendingRowsOf, rowsOf } from '@tracker/domain/session/rows';
 import { addDropSet, addSet, markDropSet, removeSet } from '@tracker/domain/session/sets';
 import { hasSetsToHandOver } from '@tracker/domain/session/swap';
 import { plannedFor } from '@tracker/domain/session/targets';
+import { isUntimed } from '@tracker/domain/session/times';
 import { Button } from '@/components/controls/button';
 import { Inline } from '@/components/layout/stack';
 import { goBack } from '@/components/layout/top-bar';
@@ -97,7 +98,11 @@ function MoreMenu({ view, open, onClose }: MoreMenuProps) {
       selected: isLight,
       onPress: () => revise(setLightDay(logged, !isLight)),
     },
-    { label: 'Short of time', icon: 'time-outline', onPress: () => open('time') },
+    !isUntimed(logged.session) && {
+      label: 'Short of time',
+      icon: 'time-outline',
+      onPress: () => open('time'),
+    },
     {
       label: 'Back to Today',
       subtitle: 'The session stays open',

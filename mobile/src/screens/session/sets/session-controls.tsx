@@ -15,6 +15,7 @@ import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icon';
 import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';
+import { AddExercise } from '@/screens/session/exercise/add-exercise';
 import { numberOf, type ExerciseView } from '@/screens/session/exercise/exercise-view';
 import { useTurns } from '@/screens/session/exercise/use-turns';
 import { RestSheet } from '@/screens/session/rest/rest-sheet';
@@ -97,6 +98,17 @@ function SetControls({
   );
 }
 
+/** Without a plan, the end of an exercise is where the next is chosen. */
+function NextExercise({ logged }: Pick<ExerciseView, 'logged'>) {
+  const [isAdding, setAdding] = useState(false);
+  return (
+    <>
+      <Button kind="secondary" icon="add" label="Add exercise" onPress={() => setAdding(true)} />
+      {isAdding && <AddExercise logged={logged} onClose={() => setAdding(false)} />}
+    </>
+  );
+}
+
 /** One button in one spot, whatever comes next. */
 function MainButton({ view, logging, onFinish }: ControlsProps) {
   const { logbook, logged, screenState, current } = view;
@@ -120,13 +132,15 @@ function MainButton({ view, logging, onFinish }: ControlsProps) {
 /** All that is used between sets, at the thumb. It grows upwards, so the button never moves. */
 export function SessionControls(props: ControlsProps) {
   const { view, logging } = props;
-  const { current, screenState } = view;
+  const { logged, current, screenState } = view;
+  const isAtOpenEnd = logged.session.unplanned && !current && !nextExercise(logged);
   return (
     <>
       <Prompt view={view} />
       {screenState.rest && <RestTimer sessionId={screenState.sessionId} rest={screenState.rest} />}
       {screenState.hold && <HoldTimer sessionId={screenState.sessionId} hold={screenState.hold} />}
       {current && <SetControls view={view} row={current} logging={logging} />}
+      {isAtOpenEnd && <NextExercise logged={logged} />}
       <MainButton {...props} />
     </>
   );
