@@ -111,7 +111,7 @@ test('the frame stays put when rest starts and when the keyboard opens', async (
   await validateSet(page, { weight: 102.5, reps: 7 });
   await expectReachable(button(page, /^Use /), setCheck(page, 3));
   await validateSet(page);
-  await expectReachable(page.getByRole('heading', { name: 'Barbell row' }), setCheck(page, 1));
+  await expectReachable(button(page, 'History of Barbell row'), setCheck(page, 1));
 });
 
 test('a long name in large text leaves every control within reach', async ({ page, world }) => {

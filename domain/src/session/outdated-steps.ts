@@ -39,7 +39,7 @@ function outdatedStepOf(
   const { offer } = decision;
   const isDeleted = logbook.spentSessionIds.has(offer.source.id);
   // A session that has yet to arrive from another device is no reason for doubt.
-  if (!isDeleted && !logbook.history.byId.has(offer.source.id)) return undefined;
+  if (!isDeleted && !logbook.history.byId.get(offer.source.id)) return undefined;
   if (!mayHaveChanged(logbook, decision) || !editsPlan(offer) || !canUndo(logbook, decision))
     return undefined;
   // Once the new weight has been tried, that session speaks for it.
