@@ -37,8 +37,9 @@ test('onboarding in pounds refuses bad answers, keeps them on the way back, and 
 }) => {
   await signIn(page);
   await page.getByLabel('Birth year').fill('95');
-  await page.getByLabel('Height').fill('165,5');
   await page.getByRole('radio', { name: 'lb' }).click();
+  await page.getByLabel('Height').fill('5');
+  await page.getByLabel('Inches').fill('5,5');
   await page.getByLabel('Weight').fill('140');
   await button(page, 'Continue').click();
   await expect(page.getByText('Choose one')).toBeVisible();
@@ -49,7 +50,7 @@ test('onboarding in pounds refuses bad answers, keeps them on the way back, and 
   await button(page, 'Continue').click();
   await page.getByRole('radio', { name: /^Hypertrophy/ }).click();
   await button(page, /About you/).click();
-  await expect(page.getByLabel('Height')).toHaveValue('165,5');
+  await expect(page.getByLabel('Inches')).toHaveValue('5,5');
   await button(page, 'Continue').click();
   await page.getByRole('radio', { name: 'Advanced' }).click();
   await page.getByRole('checkbox', { name: /^Dumbbells/ }).click();
