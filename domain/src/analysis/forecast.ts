@@ -2,13 +2,16 @@ import { dayNumber, type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
 import { isHarderLoad, loadOf, type Lifted } from '../loads/lift-load';
 import { isCountedInReps } from '../logbook/sets';
+import { repsAt } from '../prescription/difficulty';
 import type { SetLog } from '../schema/session';
-import { inHandAfter, LATER_SET_MODEL, laterSetOdds } from './forecast/later-sets';
+import { inHandAfter, LATER_SET_MODEL, laterSetOdds, LEFT_AT_TARGET } from './forecast/later-sets';
 import { limitsAfter, OPEN_ENDED } from './forecast/limits';
 import { outcomeOf, type Forecast } from './forecast/outcome';
 import { topSetsBefore, type TopSets } from './forecast/top-sets';
-import { FITTED_MODEL, oddsByVote } from './forecast/votes';
+import { chanceAround, FITTED_MODEL, oddsByVote } from './forecast/votes';
+import { showsLimit } from './lift-day';
 import type { LiftLog } from './lift-log';
+import { strengthNow } from './strength';
 
 export { inHandAfter };
 export type { Forecast };
@@ -24,6 +27,8 @@ export interface ForecastQuery {
 const MIN_DAYS = 3;
 /** Beyond this share of a load, that load tells nothing. */
 const REACH = 0.5;
+/** The 1RM formula says nothing of longer sets. */
+const MOST_FORECAST_REPS = 40;
 
 /** The chance of so many reps at the queried load, for an athlete who goes for `aim`. */
 export function oddsOf(log: LiftLog, query: ForecastQuery, model = FITTED_MODEL) {
@@ -57,6 +62,8 @@ export interface NextSetQuery extends ForecastQuery {
   today: readonly SetLog[];
   /** The rest since the last of them, taken or planned. */
   restSec?: number;
+  /** For as many reps as possible. */
+  isOpen?: boolean;
 }
 
 export interface NextSetForecast extends Forecast {
@@ -67,6 +74,17 @@ export interface NextSetForecast extends Forecast {
   inHand?: Lifted;
 }
 
+/** Habit says where an athlete tends to stop, so a fresh all-out set goes by the lift's strength. */
+function forecastAllOut(log: LiftLog, weightKg: number) {
+  const best = strengthNow(log)?.from.best;
+  if (!best) return undefined;
+  const left = best.repsLeft ?? (showsLimit(best) ? 0 : LEFT_AT_TARGET);
+  const reps = repsAt({ ...best, reps: best.reps + left }, weightKg, log.setup);
+  if (reps > MOST_FORECAST_REPS) return undefined;
+  const odds = chanceAround(reps, reps, FITTED_MODEL);
+  return outcomeOf((count) => (count <= 0 ? 1 : odds(count)), Math.round(reps));
+}
+
 /** For any set of a session, from the sets before it. Nothing for a hold or a carry. */
 export function forecastNextSet(
   log: LiftLog,
@@ -75,7 +93,8 @@ export function forecastNextSet(
 ): NextSetForecast | undefined {
   const { today, weightKg, restSec, targetReps } = query;
   const last = lastOf(today);
-  if (!last) return forecastOf(log, query);
+  const asTopSet = () => (query.isOpen ? forecastAllOut(log, weightKg) : forecastOf(log, query));
+  if (!last) return asTopSet();
   if (!isCountedInReps(last)) return undefined;
   const inHand = inHandAfter(last, restSec);
   // On the way up, the sets so far say less than earlier days do.
@@ -83,7 +102,7 @@ export function forecastNextSet(
     isHarderLoad(weightKg, set.weightKg, log.setup.loading),
   );
   if (isOnTheWayUp && (!inHand || last.repsLeft === OPEN_ENDED)) {
-    const top = forecastOf(log, query);
+    const top = asTopSet();
     if (top || !inHand) return top && { ...top, inHand };
   }
   return { ...outcomeOf(laterSetOdds(log, query, last, model), last.reps, targetReps), inHand };

@@ -1,9 +1,16 @@
 import { addDays, dayNumber } from '../calendar';
-import { groupBy, lastOf, maxBy } from '../collections';
+import { compact, groupBy, lastOf, maxBy } from '../collections';
 import { isHarderLoad } from '../loads/lift-load';
 import type { SetLog } from '../schema/session';
 import { wasMade } from './judged-day';
-import { fellShort, hasTargets, isTypical, plannedIdOf, type JudgedDay } from './lift-day';
+import {
+  fellShort,
+  hadOpenSet,
+  hasTargets,
+  isTypical,
+  plannedIdOf,
+  type JudgedDay,
+} from './lift-day';
 import { lastDays, type LiftLog } from './lift-log';
 import { hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
 import { plateauIn, type Plateau } from './progress/plateau';
@@ -71,8 +78,10 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   );
 
   const steps = entries.flatMap((days) => lastStepUp(days, setup.loading) ?? []);
-  const best = entries.length ? undefined : lastBest(attempts, stretch, setup.loading);
-  const gain = maxBy(steps, ({ to }) => to.day) ?? best;
+  // Sets that stop at their targets gain only by steps. A first day or an open set can show a best.
+  const goesBySteps = entries.some((days) => days.length > 1 && !days.some(hadOpenSet));
+  const best = goesBySteps ? undefined : lastBest(attempts, stretch, setup.loading);
+  const gain = maxBy(compact([...steps, best]), ({ to }) => to.day);
   const [stall] = entries.flatMap((days) => stallIn(days, setup) ?? []);
   const former = stretch.formerBest?.best;
   const isUnder = (set: SetLog) =>
@@ -94,6 +103,6 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   if (trend?.direction === 'falling') return { ...known, kind: 'falling', plateau };
   if (plateau) return { ...known, kind: 'stuck', plateau };
   // Planned work shows its own steps, and what a trend adds to them was gained earlier.
-  if (trend?.direction === 'rising' && !entries.length) return { ...known, kind: 'rising' };
+  if (trend?.direction === 'rising' && !goesBySteps) return { ...known, kind: 'rising' };
   return { ...known, kind: trend || gain ? 'level' : 'unknown' };
 }

@@ -170,6 +170,6 @@ describe('a row', () => {
       'Reps: 5 for the next step, 9 for a record',
       'Reps: 9 for a record',
     ]);
-    expect(likelyReps(gym.logbook, gym.exercise(), gym.rows()[1]).reps).toBe(8);
+    expect(likelyReps(gym.logbook, gym.exercise(), gym.rows()[1]).reps).toBe(9);
   });
 });

@@ -3,8 +3,11 @@ import { isSetAside, plannedIdOf, wasAdjusted } from '../analysis/lift-day';
 import { lastDayOf, lastDays, readLift } from '../analysis/lift-log';
 import { wouldBeRecord } from '../analysis/records';
 import { exerciseOf } from '../catalog/lookup';
+import { liftOn } from '../coach/planned-lift';
+import { loggedAtPlan } from '../coach/targets/first-goals';
 import { lastOf } from '../collections';
 import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import { plannedOf } from '../logbook/plan';
 import { allSets, isCountedInReps, liftedSets } from '../logbook/sets';
 import type { SetLog } from '../schema/session';
 import { mayUse } from '../tiers';
@@ -17,6 +20,11 @@ const DAYS_READ = 12;
 export function lastTimeOf(logbook: Logbook, { session, entry }: Performance) {
   const recent = lastDays(readLift(logbook, entry.exerciseId, session.date), DAYS_READ);
   const own = recent.filter((day) => entry.plannedId && plannedIdOf(day) === entry.plannedId);
+  const planned = own.length ? undefined : plannedOf(logbook, entry.plannedId ?? '');
+  const atPlan =
+    planned?.exerciseId === entry.exerciseId &&
+    loggedAtPlan(liftOn(logbook, planned, session.date));
+  if (atPlan) return atPlan.work;
   const comparable = own.length ? own : recent;
   return (lastOf(comparable.filter((day) => !isSetAside(day))) ?? lastOf(comparable))?.work ?? [];
 }
@@ -57,6 +65,7 @@ export function likelyReps(logbook: Logbook, performance: Performance, row: SetL
     today,
     weightKg: row.weightKg,
     targetReps: isOpen ? undefined : aim,
+    isOpen,
     restSec: lastSet?.restSec,
   });
   const isNews = !lastSet || isOpen || (forecast && forecast.reps < (goalOf(row) ?? 0));

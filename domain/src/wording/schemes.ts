@@ -30,11 +30,15 @@ export function formatTarget(target: SetTarget) {
 
 const formatGroup = (group: SetGroup) => `${group.count} × ${formatTarget(group)}`;
 
+const formatTopSet = (prescription: WithScheme) =>
+  `${setCountOf(prescription)} sets, top ${formatTarget(topTargetOf(prescription))}`;
+
 /** `3 × 5`, `4 × 3, 1 × 3+` or `9 sets, top 1+`: the amounts, whatever the loads. */
 export function formatScheme(prescription: WithScheme) {
   const groups = schemeOf(setTargetsOf(prescription), isSameAmount);
-  if (groups.length <= MOST_GROUPS_LISTED) return groups.map(formatGroup).join(', ');
-  return `${setCountOf(prescription)} sets, top ${formatTarget(topTargetOf(prescription))}`;
+  return groups.length <= MOST_GROUPS_LISTED
+    ? groups.map(formatGroup).join(', ')
+    : formatTopSet(prescription);
 }
 
 function formatLoadOf({ load, rpe }: SetTarget, unit: Unit) {
@@ -52,11 +56,11 @@ export const formatFullScheme = (prescription: WithScheme, unit: Unit) =>
     .map((group) => formatGroup(group) + formatLoadOf(group, unit))
     .join(', ');
 
-/** The same where that is short enough for a row, and otherwise only the amounts. */
+/** The same where that is short enough for a row, beside the top set's weight. */
 export const formatSchemeLine = (prescription: WithScheme, unit: Unit) =>
   schemeOf(setTargetsOf(prescription), isSameTarget).length < MOST_GROUPS_LISTED
     ? formatFullScheme(prescription, unit)
-    : formatScheme(prescription);
+    : formatTopSet(prescription);
 
 /** `90 × 5, 105 × 5+, 70 × 10 (5 sets)`: each set at its weight, unless they all have one. */
 export function formatWeightedSets(

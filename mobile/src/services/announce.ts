@@ -15,3 +15,5 @@ export function announce(message: string, notice: Notice = {}) {
   Toast.show({ text1: message, props: notice, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
 }
+
+export const dismissAnnouncement = () => Toast.hide();

@@ -24,6 +24,7 @@ import { baseHistoryOf } from '@tracker/domain/program/training-max';
 import { weeklySetsByMuscle } from '@tracker/domain/program/volume';
 import { recordSchemas } from '@tracker/domain/schema/records';
 import { deleteSession } from '@tracker/domain/session/ending';
+import { likelyReps } from '@tracker/domain/session/hints';
 import { targetOfRow } from '@tracker/domain/session/rows';
 import { formatScheme } from '@tracker/domain/wording/schemes';
 import { bodyOf } from '../simulate/body';
@@ -198,6 +199,18 @@ describe('the coach in a program', () => {
       '125 kg × 9 on the open set',
     ]);
     expect(formatScheme(next)).toBe('8 sets, top 1+');
+  });
+
+  test("an open set's likely reps follow the lift's strength, and not the fives before it", () => {
+    const athlete = running('531-bbb');
+    run(athlete, 4, openSets(9));
+    const likely = [];
+    run(athlete, 4, (row, performance) => {
+      if (row.exerciseId === SQUAT && targetOfRow(performance, row).open)
+        likely.push(likelyReps(athlete.logbook, performance, row).reps);
+    });
+    // 120 × 9 is as hard as 125 × 7.4.
+    expect(likely).toEqual([7]);
   });
 
   test('an open set says what a record and each step need', () => {

@@ -49,7 +49,7 @@ const FADE = { share: 0.12, restSec: 150, least: 0.5, most: 2.5 };
 /** Lifters underestimate their reps left by about one, and a failed rep was half made. */
 const HEADROOM = { rated: 1.5, short: 0.5 };
 /** What a set that stopped at its target had left, at the least. */
-const LEFT_AT_TARGET = 1;
+export const LEFT_AT_TARGET = 1;
 
 const fadeAfter = (restSec: number = FADE.restSec) =>
   FADE.share * clamp(FADE.restSec / Math.max(1, restSec), FADE.least, FADE.most);

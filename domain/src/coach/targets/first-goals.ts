@@ -25,9 +25,10 @@ import type { PlannedDay } from './planned-day';
 
 const DAYS_READ = 6;
 
-/** The latest day on which the plan's top set was lifted. */
+/** The latest day on which the plan's top set was lifted. A program's own weight would match one by chance. */
 export function loggedAtPlan(lift: PlannedLift) {
-  const { plan, setup } = lift;
+  const { planned, plan, setup } = lift;
+  if (planned.rule) return undefined;
   const isAtPlan = (day: LiftDay) =>
     isSameWeight(day.top.weightKg, topWeightOf(plan, setup)) &&
     setsAtTop(day).some(({ reps }) => reps >= leastRepsOf(plan));

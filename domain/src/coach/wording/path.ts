@@ -1,8 +1,9 @@
-import { lastOf } from '../../collections';
-import { setCountOf } from '../../prescription/scheme';
+import { compact, lastOf } from '../../collections';
+import { isAtOneLoad, setCountOf } from '../../prescription/scheme';
+import { setWeights } from '../../prescription/weights';
 import { formatShortDate } from '../../wording/dates';
 import { countOf } from '../../wording/numbers';
-import { formatSchemeLine } from '../../wording/schemes';
+import { formatWeightedSets } from '../../wording/schemes';
 import type { LiftPage } from '../offers/lift-page';
 import type { PathStep } from '../offers/path';
 import { sentenceCase, work, type WordingContext } from './phrases';
@@ -32,12 +33,16 @@ function whenOf({ path, advice }: LiftPage, step: PathStep, context: WordingCont
 function rowOf(page: LiftPage, step: PathStep, context: WordingContext): PathRow {
   const { prescription, exercise } = step;
   const goals = step === page.path[0] && page.goals && `Goal ${page.goals.join(', ')}`;
-  const note = exercise.id === page.advice.planned.exerciseId ? goals : exercise.name;
-  const [what, how] = [work(prescription, context), formatSchemeLine(prescription, context.unit)];
+  const aside = exercise.id === page.advice.planned.exerciseId ? goals : exercise.name;
+  const what = work(prescription, context);
+  const how = formatWeightedSets(prescription, setWeights(prescription, context), context.unit);
+  // Sets at several weights need the longer line.
+  const isRamp = !isAtOneLoad(prescription);
+  const note = compact([isRamp && how, aside]).join('\n');
   return {
     when: whenOf(page, step, context),
     what: sentenceCase(what),
-    ...(how !== what && { how }),
+    ...(!isRamp && how !== what && { how }),
     ...(note && { note }),
   };
 }

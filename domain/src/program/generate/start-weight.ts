@@ -119,7 +119,10 @@ function typedMax(logbook: Logbook, { id, loading }: Exercise) {
   );
   if (loading !== 'external' || !typed.length) return undefined;
   const setup = setupOf(logbook, id, END_OF_TIME);
-  return Math.max(...typed.map((planned) => estimatedOneRepMax(topSetOf(planned, setup))));
+  // A training max is no more than the 1RM, however light the sets that hang on it.
+  return Math.max(
+    ...typed.flatMap((planned) => [planned.baseKg, estimatedOneRepMax(topSetOf(planned, setup))]),
+  );
 }
 
 /** A one-rep max from the lift's own sets, the plan, a related lift, or else the athlete's body. */

@@ -67,7 +67,7 @@ function StartProgram({ template, days, testOn }: StartProgramProps) {
   return (
     <Screen
       title={template.name}
-      fact={template.author && `By ${template.author}, with no part in this app`}
+      fact={template.author && `By ${template.author}, who has no part in this app`}
       back="Library"
       footer={<Button label="Start this program" onPress={start} />}
     >

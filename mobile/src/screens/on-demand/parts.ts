@@ -1,9 +1,10 @@
 import { selectSyncStatus } from '@tracker/client/selectors';
 import { createElement, useEffect, useState, type ComponentType } from 'react';
-import { ActivityIndicator, Platform } from 'react-native';
+import { Platform } from 'react-native';
+import { Spinner } from '@/components/spinner';
 import { useAppSelector } from '@/state/store';
 
-const LOADING = createElement(ActivityIndicator, { 'aria-label': 'Loading', style: { flex: 1 } });
+const LOADING = createElement(Spinner, { 'aria-label': 'Loading', style: { flex: 1 } });
 
 /** Not `React.lazy`, which holds back a screen for 300 ms and never tries a failed download again. */
 function onDemand<Part>(download: () => Promise<Part>) {

@@ -19,6 +19,7 @@ import { router } from 'expo-router';
 import { now, useNow } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useFeature } from '@/state/feature';
+import { dismissAnnouncement } from '@/services/announce';
 import { newId } from '@/services/ids';
 import { useLogbookSelector, useReadLogbook } from '@/state/logbook';
 import { useAppSelector } from '@/state/store';
@@ -30,8 +31,12 @@ interface StartOptions extends DayChoices {
   times?: Times;
 }
 
-const openSession = (replace = false) =>
-  replace ? router.replace('/session') : router.navigate('/session');
+function openSession(replace = false) {
+  // An Undo from before would act on the plan that the session has just copied.
+  dismissAnnouncement();
+  if (replace) router.replace('/session');
+  else router.navigate('/session');
+}
 
 /** The session that is open on this device. */
 export function useOpenSession() {

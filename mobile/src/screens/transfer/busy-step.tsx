@@ -1,4 +1,4 @@
-import { ActivityIndicator } from 'react-native';
+import { Spinner } from '@/components/spinner';
 import { ProgressBar } from '@/components/charts/progress-bar';
 import { Screen } from '@/components/layout/screen';
 
@@ -6,7 +6,7 @@ export function BusyStep({ title, share }: { title: string; share?: number }) {
   return (
     <Screen title={title}>
       {share === undefined ? (
-        <ActivityIndicator aria-label={title} />
+        <Spinner aria-label={title} />
       ) : (
         <ProgressBar label={title} share={share} />
       )}
