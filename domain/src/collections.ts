@@ -58,8 +58,11 @@ export function firstIndexWhere<Item>(items: readonly Item[], reached: (item: It
 export function memoize<Argument extends object, Answer>(compute: (argument: Argument) => Answer) {
   const answers = new WeakMap<Argument, Answer>();
   return (argument: Argument) => {
-    if (!answers.has(argument)) answers.set(argument, compute(argument));
-    return answers.get(argument) as Answer;
+    const known = answers.get(argument);
+    if (known !== undefined || answers.has(argument)) return known as Answer;
+    const answer = compute(argument);
+    answers.set(argument, answer);
+    return answer;
   };
 }
 

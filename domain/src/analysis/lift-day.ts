@@ -18,16 +18,16 @@ export type DayKind = 'full' | 'light' | 'trial' | 'reduced' | 'hurt' | 'slip';
 export const REDUCED_DAYS = ['readiness', 'deload', 'light', 'short'] as const;
 
 /** The first that applies. Extra or fewer sets leave a day to be read like any other. */
-const KINDS_AS_PLANNED: readonly [DayKind, readonly Adjustment[]][] = [
-  ['reduced', REDUCED_DAYS],
-  ['trial', ['return', 'calibration', 'variation', 'moreSets']],
-  ['light', ['rebuild']],
+const KINDS_AS_PLANNED: readonly { kind: DayKind; by: readonly Adjustment[] }[] = [
+  { kind: 'reduced', by: REDUCED_DAYS },
+  { kind: 'trial', by: ['return', 'calibration', 'variation', 'moreSets'] },
+  { kind: 'light', by: ['rebuild'] },
 ];
 
 /** What a day's adjustments say of it, before anything is lifted. */
 export const kindAsPlanned = ({ adjustments }: Pick<SessionEntry, 'adjustments'>) =>
   adjustments &&
-  KINDS_AS_PLANNED.find(([, own]) => own.some((each) => adjustments.includes(each)))?.[0];
+  KINDS_AS_PLANNED.find(({ by }) => adjustments.some((each) => by.includes(each)))?.kind;
 
 /** What was lifted of one exercise in one session. */
 export interface DaySets {

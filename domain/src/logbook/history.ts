@@ -58,16 +58,9 @@ function sessionIdsByExercise(outlines: readonly Outline[]) {
   return lists;
 }
 
-/**
- * The whole history, in which a session is read only when a rule first looks at it. So every rule
- * gives its usual answer, at the cost of just the sessions that it needs. `read` must
- * give the same object each time.
- */
-export function historyOnDemand(
-  outlines: Outline[],
-  read: (id: string) => LoggedSession | undefined,
-): History {
-  ensureSorted(outlines, byTime);
+type Read = History['byId']['get'];
+
+function liftsOnDemand(outlines: readonly Outline[], read: Read) {
   const byExercise = new Map<string, readonly Performance[]>();
   sessionIdsByExercise(outlines).forEach((ids, exerciseId) => {
     const performanceAt = (id: string, place: number) => {
@@ -78,8 +71,25 @@ export function historyOnDemand(
     };
     byExercise.set(exerciseId, mapLazily(ids, performanceAt));
   });
-  const sessions = mapLazily(outlines, ({ session }) => read(session.id) as LoggedSession);
-  return { sessions, byId: { get: read }, byExercise, outlines };
+  return byExercise;
+}
+
+/**
+ * The whole history, in which a session is read only when a rule first looks at it. So every rule
+ * gives its usual answer, at the cost of just the sessions that it needs. `read` must
+ * give the same object each time.
+ */
+export function historyOnDemand(outlines: Outline[], read: Read): History {
+  ensureSorted(outlines, byTime);
+  let byExercise: History['byExercise'] | undefined;
+  return {
+    outlines,
+    sessions: mapLazily(outlines, ({ session }) => read(session.id) as LoggedSession),
+    byId: { get: read },
+    get byExercise() {
+      return (byExercise ??= liftsOnDemand(outlines, read));
+    },
+  };
 }
 
 const indexById = (sessions: readonly LoggedSession[]) =>

@@ -1,11 +1,11 @@
 import { lastOf } from '../collections';
+import { isHarderLoad } from '../loads/lift-load';
 import type { Performance } from '../logbook/logbook';
 import type { Loading, Measure } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
 import type { SessionEntry, SetLog } from '../schema/session';
 import { amountOf, measureOf } from './amount';
-import { easierOf } from './difficulty';
-import { floorOf, isAtTop, setCountOf, targetAt } from './scheme';
+import { floorOf, groupAt, isAtTop, setCountOf } from './scheme';
 import { baseFor } from './weights';
 
 // Each set is judged against its own target, so a planned light set is never a miss.
@@ -16,7 +16,7 @@ export type Verdict = SetVerdict | 'unfinished';
 
 export function judgeSet(set: Pick<SetLog, Measure>, target: SetTarget): SetVerdict {
   const measure = measureOf(target);
-  if (amountOf(set, measure) >= amountOf(target)) return 'success';
+  if (amountOf(set, measure) >= amountOf(target, measure)) return 'success';
   return measure === 'reps' && set.reps >= floorOf(target) ? 'inRange' : 'miss';
 }
 
@@ -40,14 +40,17 @@ export interface Judgement {
 }
 
 function verdictOn(sets: readonly SetLog[], target: Prescription): Verdict {
-  const verdicts = sets.map((set) => judgeSet(set, targetAt(target, set.index)));
-  if (verdicts.includes('miss')) return 'miss';
-  if (sets.length < setCountOf(target)) return 'unfinished';
-  return verdicts.includes('inRange') ? 'inRange' : 'success';
+  let verdict: SetVerdict = 'success';
+  for (const set of sets) {
+    const own = judgeSet(set, groupAt(target, set.index));
+    if (own === 'miss') return own;
+    if (own === 'inRange') verdict = own;
+  }
+  return sets.length < setCountOf(target) ? 'unfinished' : verdict;
 }
 
 export const easiestWeightOf = (sets: readonly SetLog[], loading: Loading) =>
-  sets.map(({ weightKg }) => weightKg).reduce((a, b) => easierOf(a, b, loading));
+  sets.reduce((a, b) => (isHarderLoad(a.weightKg, b.weightKg, loading) ? b : a)).weightKg;
 
 /** Nothing for a performance without a plan, as an imported one is, or without a planned set. */
 export function judge({ entry, sets: rows }: Performance, loading: Loading): Judgement | undefined {
@@ -56,8 +59,8 @@ export function judge({ entry, sets: rows }: Performance, loading: Loading): Jud
   const last = lastOf(sets);
   if (!plan || !target || !last) return undefined;
   const verdict = verdictOn(sets, target);
-  const atTop = sets.filter((set) => isAtTop(targetAt(target, set.index), target));
-  const [first = last] = atTop;
+  const atTop = sets.filter((set) => isAtTop(groupAt(target, set.index), target));
+  const first = atTop[0] ?? last;
   const topSets = atTop.length ? atTop : [last];
   // Going lighter after a miss does not change which weight was missed.
   const loadKg = verdict === 'miss' ? first.weightKg : easiestWeightOf(topSets, loading);

@@ -21,12 +21,23 @@ const expand = memoize((scheme: Scheme): readonly SetTarget[] =>
 
 export const setTargetsOf = ({ scheme }: WithScheme) => expand(scheme);
 
-export const setCountOf = ({ scheme }: WithScheme) => sum(scheme.map(({ count }) => count));
+export const setCountOf = ({ scheme }: WithScheme) =>
+  scheme.reduce((total, { count }) => total + count, 0);
 
 /** A set beyond the last has the last one's target. */
 export function targetAt(prescription: WithScheme, index: number) {
   const targets = setTargetsOf(prescription);
   return targets[clamp(index, 0, targets.length - 1)] as SetTarget;
+}
+
+/** The same target as its group, which spares a pass over years of sessions the expansion. */
+export function groupAt({ scheme }: WithScheme, index: number) {
+  let place = 0;
+  for (let sets = 0; place < scheme.length - 1; place++) {
+    sets += (scheme[place] as SetGroup).count;
+    if (index < sets) break;
+  }
+  return scheme[place] as SetGroup;
 }
 
 /** Fewer reps than this is a miss. */
@@ -76,23 +87,29 @@ export function shareOfBase({ load, reps, rpe = MOST_RPE }: SetTarget) {
   return undefined;
 }
 
+const topAmong = <Target extends SetTarget>(targets: readonly Target[]) =>
+  (targets.length > 1
+    ? maxBy(targets, (target) => shareOfBase(target) ?? 0)
+    : targets[0]) as Target;
+
 /** The top set is the first at the highest share of the base. It stands for the whole exercise. */
-export const topTargetOf = (prescription: WithScheme) =>
-  maxBy(setTargetsOf(prescription), (target) => shareOfBase(target) ?? 0) as SetTarget;
+export const topTargetOf = (prescription: WithScheme) => topAmong(setTargetsOf(prescription));
+export const topGroupOf = ({ scheme }: WithScheme) => topAmong(scheme);
 
 /** Whether a set is planned as heavy as the top set, as all straight sets are. */
-export const isAtTop = (target: SetTarget, prescription: WithScheme) =>
-  isSameLoad(target, topTargetOf(prescription)) &&
-  shareOfBase(target) === shareOfBase(topTargetOf(prescription));
+export function isAtTop(target: SetTarget, prescription: WithScheme) {
+  const top = topGroupOf(prescription);
+  return target === top || (isSameLoad(target, top) && shareOfBase(target) === shareOfBase(top));
+}
 
 export const topIndexOf = (prescription: WithScheme) =>
   setTargetsOf(prescription).indexOf(topTargetOf(prescription));
 
-export const topRepsOf = (prescription: WithScheme) => topTargetOf(prescription).reps;
-export const leastRepsOf = (prescription: WithScheme) => floorOf(topTargetOf(prescription));
+export const topRepsOf = (prescription: WithScheme) => topGroupOf(prescription).reps;
+export const leastRepsOf = (prescription: WithScheme) => floorOf(topGroupOf(prescription));
 
 /** Not a hold or a carry, which the rules about reps leave alone. */
-export const countsReps = (prescription: WithScheme) => isCountedInReps(topTargetOf(prescription));
+export const countsReps = (prescription: WithScheme) => isCountedInReps(topGroupOf(prescription));
 
 export const totalRepsOf = ({ scheme }: WithScheme) =>
   sum(scheme.map(({ count, reps }) => count * reps));

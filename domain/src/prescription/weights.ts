@@ -9,6 +9,7 @@ import {
   setTargetsOf,
   shareOfBase,
   topRepsOf,
+  topGroupOf,
   topTargetOf,
 } from './scheme';
 import { atFaceValue, isFromOtherUnit, type LiftSetup } from './setup';
@@ -41,7 +42,7 @@ export function setWeights(prescription: Prescription, setup: LiftSetup) {
 
 /** The base at which the top set weighs `topKg`, given that it weighs `plannedKg` now. */
 export function baseFor(prescription: Prescription, topKg: number, plannedKg: number) {
-  const share = shareOfBase(topTargetOf(prescription)) ?? 1;
+  const share = shareOfBase(topGroupOf(prescription)) ?? 1;
   if (share === 1) return topKg;
   return clamp(prescription.baseKg + (topKg - plannedKg) / share, 0, MAX_WEIGHT_KG);
 }

@@ -1,6 +1,6 @@
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
-import { topTargetOf } from '../../prescription/scheme';
+import { topGroupOf } from '../../prescription/scheme';
 import type { Loading } from '../../schema/exercise';
 import {
   hadOpenSet,
@@ -25,7 +25,7 @@ const isMistyped = (day: DaySets) =>
 
 /** Every set was planned at a percentage under its base, as on a volume day, and none was open. */
 function isUnderBase(day: DaySets) {
-  const load = hasTargets(day) && !hadOpenSet(day) && topTargetOf(day.target).load;
+  const load = hasTargets(day) && !hadOpenSet(day) && topGroupOf(day.target).load;
   return load && load.of === 'base' && load.percent < 100;
 }
 

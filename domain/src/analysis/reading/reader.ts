@@ -67,9 +67,10 @@ function newReader(
   });
 
   const dayAt = byPlace(count, (place) => {
-    const day = setsAt(place);
+    const day = setsAt(place) as LiftDay;
     const earlier = (steps: number) => (steps > place ? undefined : setsAt(place - steps));
-    return Object.assign(day, { kind: kindOf(day, earlier, loading) });
+    day.kind = kindOf(day, earlier, loading);
+    return day;
   });
   return { performances, loading, liftAt, slipsAt: (place) => setsAt(place).slips, dayAt };
 }

@@ -28,7 +28,8 @@ export function slipsAmong(
   peakAt: (offset: number) => number,
   lift: Lift,
 ) {
-  const [peak, previous] = [peakAt(0), peakAt(-1)];
+  const peak = peakAt(0);
+  const previous = peakAt(-1);
   // Nearly every session is in line with the last, and is settled without reading further.
   if (!peak || (peak <= previous * FAR.above && peak >= previous * FAR.below)) return NONE;
 

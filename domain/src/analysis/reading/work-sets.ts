@@ -15,14 +15,16 @@ export const repStrengthOf = (set: SetLog, lift: Lift) =>
  * the first set that had a target, was at the day's hardest load or came near its best.
  */
 export function workAmong(lifted: readonly SetLog[], lift: Lift) {
-  let [top, best] = [lifted[0], lifted[0]];
-  if (!top || !best) return undefined;
+  let top = lifted[0];
+  if (!top) return undefined;
+  let best = top;
   let strength = 0;
   for (const set of lifted) {
     if (set.reps > 0 && (top.reps === 0 || isHarderLoad(set.weightKg, top.weightKg, lift.loading)))
       top = set;
     const own = repStrengthOf(set, lift);
-    if (own > strength) [best, strength] = [set, own];
+    if (own > strength) best = set;
+    strength = Math.max(strength, own);
   }
   const start = lifted.findIndex(
     (set) =>

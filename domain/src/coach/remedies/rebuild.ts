@@ -34,17 +34,20 @@ export const rebuild: CourseRules = {
   days: 112,
   survivesBreaks: true,
   follow({ lift: { setup }, offer, days }) {
-    let { next } = offer;
+    const goal = inOwnUnit(offer.plan, setup);
+    let made: JudgedDay | undefined;
     let stalledBy: JudgedDay | undefined;
     for (const [index, day] of days.entries()) {
-      if (completes(day, inOwnUnit(offer.plan, setup), setup.loading))
-        return endedBy(day, 'completed');
+      if (completes(day, goal, setup.loading)) return endedBy(day, 'completed');
       if (wasMade(day)) {
-        next = rebuiltFrom(gentlestOf(offer.plan, asLifted(day), setup.loading), offer, setup);
+        made = day;
         // Whoever stayed on and got through a stall goes on climbing.
         stalledBy = undefined;
       } else if (stallIn(days.slice(0, index + 1), setup)) stalledBy ??= day;
     }
+    const next = made
+      ? rebuiltFrom(gentlestOf(offer.plan, asLifted(made), setup.loading), offer, setup)
+      : offer.next;
     if (stalledBy) return { ...endedBy(stalledBy, 'stalled'), holds: next };
     return {
       next,
