@@ -1,6 +1,5 @@
 import type { Series } from '../analysis/series';
-import { sum } from '../arithmetic';
-import { dayNumber } from '../calendar';
+import { dayNumber, isWithin, type DateRange } from '../calendar';
 import { fromKg } from '../loads/units';
 import { bodyWeightIn, weighInsOf } from '../logbook/body-weight';
 import type { Logbook } from '../logbook/logbook';
@@ -20,25 +19,32 @@ interface Reading {
  * average would lag behind a steady loss at both ends of the chart.
  */
 function levelOn(day: number, readings: readonly Reading[]) {
-  const pulls = readings.map((each) => Math.exp(-(((each.day - day) / SMOOTHING_DAYS) ** 2) / 2));
-  const averageOf = (figureOf: (reading: Reading) => number) =>
-    sum(readings.map((each, place) => (pulls[place] ?? 0) * figureOf(each))) / sum(pulls);
-  const [midDay, midKg] = [averageOf((each) => each.day), averageOf((each) => each.weightKg)];
-  const spread = averageOf((each) => (each.day - midDay) ** 2);
-  const kgPerDay =
-    spread && averageOf((each) => (each.day - midDay) * (each.weightKg - midKg)) / spread;
-  return midKg + kgPerDay * (day - midDay);
+  const sums = { pull: 0, days: 0, kg: 0, daysSquared: 0, dayKg: 0 };
+  readings.forEach(({ day: own, weightKg }) => {
+    const days = own - day;
+    const pull = Math.exp((-days * days) / (2 * SMOOTHING_DAYS * SMOOTHING_DAYS));
+    sums.pull += pull;
+    sums.days += pull * days;
+    sums.kg += pull * weightKg;
+    sums.daysSquared += pull * days * days;
+    sums.dayKg += pull * days * weightKg;
+  });
+  const [midDays, midKg] = [sums.days / sums.pull, sums.kg / sums.pull];
+  const spread = sums.daysSquared - midDays * sums.days;
+  const kgPerDay = spread && (sums.dayKg - midKg * sums.days) / spread;
+  return midKg - kgPerDay * midDays;
 }
 
-/** Each weigh-in with the trend that it scatters around. */
-export function bodyWeightSeries(logbook: Logbook): Series {
+/** Each weigh-in, or each within `range`, with the trend that it scatters around. */
+export function bodyWeightSeries(logbook: Logbook, range?: DateRange): Series {
   const unit = unitOf(logbook);
   const readings = weighInsOf(logbook).map(({ id, weightKg }) => ({
     date: id,
     day: dayNumber(id),
     weightKg,
   }));
-  const points = readings.map(({ date, day, weightKg }, place) => {
+  const points = readings.flatMap(({ date, day, weightKg }, place) => {
+    if (range && !isWithin(date, range)) return [];
     const around = readings.slice(
       Math.max(0, place - SMOOTHING_REACH),
       place + SMOOTHING_REACH + 1,

@@ -31,4 +31,4 @@ export function strengthChart(logbook: Logbook, exerciseId: string, period: Peri
 }
 
 export const weightChart = (logbook: Logbook, period: Period) =>
-  inView(bodyWeightSeries(logbook), period);
+  inView(bodyWeightSeries(logbook, longViewOf(period)), period);
