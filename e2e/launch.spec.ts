@@ -38,3 +38,13 @@ test('the screen is kept awake again after each return to the page', async ({ pa
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
   await expect.poll(() => page.evaluate(() => window.wakeLocks)).toBe(2);
 });
+
+test('over plain HTTP the app asks for a secure address', async ({ page, server }) => {
+  const insecure = 'http://gym.test';
+  await page.route(`${insecure}/**`, async (route) => {
+    const url = route.request().url().replace(insecure, server.url);
+    await route.fulfill({ response: await page.request.get(url) });
+  });
+  await page.goto(insecure);
+  await expect(page.getByText('Open this over HTTPS')).toBeVisible();
+});

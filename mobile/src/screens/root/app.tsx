@@ -9,7 +9,7 @@ import { afterPaint } from '@/services/after-paint';
 import { claimStore } from '@/services/store-lock';
 import { useAppSelector } from '@/state/store';
 import { CarryOver } from './carry-over';
-import { FirstPull, OtherTab, Unreadable } from './interludes';
+import { FirstPull, NeedsHttps, OtherTab, Unreadable } from './interludes';
 import { Notices } from './notices';
 import { Providers } from './providers';
 import { Routes } from './routes';
@@ -72,6 +72,13 @@ function Upkeep({ client }: { client: Client }) {
 }
 
 export function App({ client }: { client: Client }) {
+  // Over plain HTTP a browser has no locks, random ids or service worker.
+  if (globalThis.isSecureContext === false)
+    return (
+      <Providers store={client.store}>
+        <NeedsHttps />
+      </Providers>
+    );
   return (
     <Providers store={client.store}>
       <Phases client={client} />

@@ -59,3 +59,14 @@ export function OtherTab({ onTakeOver }: { onTakeOver: () => void }) {
     </Screen>
   );
 }
+
+export function NeedsHttps() {
+  return (
+    <Screen title="Open this over HTTPS">
+      <Text tone="settled">
+        A browser keeps your training safe only at a secure address. Ask your server’s host for the
+        one that begins with https.
+      </Text>
+    </Screen>
+  );
+}
