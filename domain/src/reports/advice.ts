@@ -11,13 +11,13 @@ import type { Imbalance } from './findings/volume';
 import { notesIn, type Note, type Readings } from './notes/notes';
 import { lastFinishedPeriod, reportIdOf } from './periods';
 import { adviceOn } from './stored';
-import { fellShortOn, hasStalled, hasStopped, liftedIn, type LiftStudy, type Study } from './study';
+import { hasStalled, isInTrouble, liftedIn, type LiftStudy, type Study } from './study';
 import { dayOf, nameOf } from './wording';
 
 const FEWEST_LIFTS = 3;
 /** Of equally pressing steps, the one for a lift that fell short or has stopped comes first. */
 const IN_TROUBLE = 0.5;
-/** Today shows the next session anyway, so it fills only the room that offers leave. */
+/** Today shows the next session anyway, so it fills only the room that offers leave, unless its lift is in trouble. */
 const MOST_ROUTINE = 2;
 /** Pain that was not noted again for this long gets no action of its own. */
 const PAIN_IS_RECENT_DAYS = 14;
@@ -60,15 +60,12 @@ function isOvertaken({ logbook, period }: Study, today: LocalDate) {
 /** Of the main lifts and those that stalled, the most pressing first. Today has the steps of the rest. */
 function stepsFor({ logbook, lifts, mainLifts }: Study, today: LocalDate) {
   const isMain = (lift: LiftStudy) => mainLifts.includes(lift);
-  const isInTrouble = (lift: LiftStudy) =>
-    lift.days.some(fellShortOn) || (isMain(lift) && hasStopped(lift));
   return lifts
     .filter((lift, place) => place < FEWEST_LIFTS || isMain(lift) || hasStalled(lift))
     .flatMap((lift) => {
       const step = nextStep(logbook, lift.exercise.id, today);
-      return step && (step.isChange || isMain(lift))
-        ? { ...step, urgency: step.urgency + (isInTrouble(lift) ? IN_TROUBLE : 0) }
-        : [];
+      if (!step || !(step.isChange || isMain(lift))) return [];
+      return { ...step, urgency: step.urgency + (isInTrouble(lift) ? IN_TROUBLE : 0) };
     })
     .sort((a, b) => b.urgency - a.urgency);
 }
@@ -115,10 +112,12 @@ export function adviceFor(
       (isLighter || !hurt.has(exerciseId)) &&
       !kept.some(({ aim }) => aim?.exerciseId === exerciseId),
   );
-  const actionsOf = (isChange: boolean) =>
-    steps.filter((step) => step.isChange === isChange).map(({ action }) => action);
   const calories = !kept.some((action) => action.calories) && calorieAction(study, today);
-  const changes = compact([...actionsOf(true), calories]);
-  const routine = actionsOf(false).slice(0, Math.max(0, MOST_ROUTINE - changes.length));
+  const changes = compact([...steps.map(({ isChange, action }) => isChange && action), calories]);
+  const troubled = study.mainLifts.filter(isInTrouble).map(({ exercise }) => exercise.id);
+  const routine = steps
+    .filter(({ isChange }) => !isChange)
+    .filter(({ exerciseId }, place) => changes.length + place < MOST_ROUTINE || troubled.includes(exerciseId))
+    .map(({ action }) => action);
   return { fixedActions: compact([hold, ...kept]), actions: [...changes, ...routine] };
 }

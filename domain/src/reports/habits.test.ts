@@ -97,7 +97,7 @@ describe('notes', () => {
 
   it('stand beside the sets that fell short, and are left out where they bear on nothing', () => {
     expect(reportWith({ ...upper, note: 'Slept 4 hours' }).text).toContain(
-      '**“Slept 4 hours”**: On the whole of Workout. Overhead press: 57.5 kg × 5, 4, 3 on 28 Dec, short of the plan',
+      '**“Slept 4 hours”**: Noted on Workout. Overhead press: 57.5 kg × 5, 4, 3 on 28 Dec, short of the plan',
     );
     expect(reportWith({ ...upper, note: 'No pain, felt great' }).text).toBe(reportWith(upper).text);
   });

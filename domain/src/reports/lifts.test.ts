@@ -122,6 +122,14 @@ describe('a week', () => {
     ]);
   });
 
+  it('says what is next for the lift that fell short, beside the offers for others', () => {
+    const plan = ['back-squat', 'bench-press', 'barbell-row'].map((id) => planned(id));
+    const day = session(LAST_WEEK, plan.map((of, place) => ({ of, reps: [5, 5, place === 1 ? 3 : 5] })));
+    const { actions, questions } = reportOn(logbookOf(profile(), workout('A', plan), day), 'week', LAST_WEEK);
+    expect(actions.map(({ title }) => title)).toEqual(['Move squat up', 'Move barbell row up', 'Work toward 102.5 kg on bench press']);
+    expect(questions[0].heading).toBe('How is bench press going?');
+  });
+
   it('has no stall once the reset is applied, and says what came of it', () => {
     const athlete = squatter().weekly([5, 4, 3], [5, 4, 3], [5, 4, 3]);
     const before = weekOf(athlete);

@@ -7,7 +7,7 @@ import { maintenanceOf } from './findings/body';
 import { contrastOf } from './findings/contrast';
 import { wordEffort } from './findings/effort';
 import { LARGE_MUSCLES } from './findings/volume';
-import { fellShortOn, hasStopped, type LiftStudy, type Study } from './study';
+import { hasStopped, isInTrouble, type LiftStudy, type Study } from './study';
 import { liftRow, nameOf, wordDay } from './wording';
 
 const MOST_LIFT_QUESTIONS = 2;
@@ -43,7 +43,7 @@ function liftQuestions(study: Study) {
     const heading = ASKED[lift.standing.course]?.(nameOf(lift.exercise));
     return heading ? { lift, heading } : [];
   });
-  const first = study.mainLifts.find(({ days }) => days.some(fellShortOn)) ?? study.mainLifts[0];
+  const first = study.mainLifts.find(isInTrouble) ?? study.mainLifts[0];
   const asked =
     troubled.length > 0 || !first
       ? troubled

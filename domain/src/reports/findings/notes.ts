@@ -43,7 +43,7 @@ function rowOf(study: Study, [note, ...earlier]: [Note, ...Note[]]): ReportRow {
   return {
     name: note.text ? quoted(note.text) : 'Marked as having hurt',
     lines: compact([
-      !note.performance && day && `On the whole of ${name}`,
+      !note.performance && day && `Noted on ${name}`,
       `${exerciseId ? exerciseOf(logbook, exerciseId).name : name}: ${numbers}`,
       note.text !== '' && !!note.performance?.entry.hurt && 'Marked as having hurt',
       earlier.length > 0 && `Also in ${countOf(earlier.length, 'earlier session')}`,
