@@ -117,7 +117,10 @@ export function adviceFor(
   const troubled = study.mainLifts.filter(isInTrouble).map(({ exercise }) => exercise.id);
   const routine = steps
     .filter(({ isChange }) => !isChange)
-    .filter(({ exerciseId }, place) => changes.length + place < MOST_ROUTINE || troubled.includes(exerciseId))
+    .filter(
+      ({ exerciseId }, place) =>
+        changes.length + place < MOST_ROUTINE || troubled.includes(exerciseId),
+    )
     .map(({ action }) => action);
   return { fixedActions: compact([hold, ...kept]), actions: [...changes, ...routine] };
 }

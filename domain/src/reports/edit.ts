@@ -24,7 +24,7 @@ export function editByRules({ findings: [lead, ...others] }: Draft): Edit {
   const beside =
     others.find(({ kind }) => SETBACKS.includes(lead.kind) && CIRCUMSTANCES.includes(kind)) ??
     others.find((other) => !isDetail(other) && isGoodNews(other) !== isGoodNews(lead)) ??
-    others[0];
+    others.find((other) => isDetail(other) === isDetail(lead));
   return { lead: lead.kind, beside: beside?.kind, leaveOut: [], firstActions: [] };
 }
 

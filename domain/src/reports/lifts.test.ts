@@ -124,9 +124,20 @@ describe('a week', () => {
 
   it('says what is next for the lift that fell short, beside the offers for others', () => {
     const plan = ['back-squat', 'bench-press', 'barbell-row'].map((id) => planned(id));
-    const day = session(LAST_WEEK, plan.map((of, place) => ({ of, reps: [5, 5, place === 1 ? 3 : 5] })));
-    const { actions, questions } = reportOn(logbookOf(profile(), workout('A', plan), day), 'week', LAST_WEEK);
-    expect(actions.map(({ title }) => title)).toEqual(['Move squat up', 'Move barbell row up', 'Work toward 102.5 kg on bench press']);
+    const day = session(
+      LAST_WEEK,
+      plan.map((of, place) => ({ of, reps: times(3, place === 1 ? 4 : 5) })),
+    );
+    const { actions, questions } = reportOn(
+      logbookOf(profile(), workout('A', plan), day),
+      'week',
+      LAST_WEEK,
+    );
+    expect(actions.map(({ title }) => title)).toEqual([
+      'Move squat up',
+      'Move barbell row up',
+      'Work toward 102.5 kg on bench press',
+    ]);
     expect(questions[0].heading).toBe('How is bench press going?');
   });
 
@@ -236,7 +247,7 @@ describe('a week', () => {
     expect(rows('What matters')).toEqual([
       [
         'Bench press',
-        'Plateau, no best since 100 kg × 5 on 19 Oct',
+        'No clear gain since 100 kg × 5 on 19 Oct',
         'Possible cause: 3 sets a week for chest',
       ],
     ]);

@@ -72,7 +72,8 @@ export const hasStopped = ({ standing }: LiftStudy) =>
   ['stalled', 'plateau', 'falling'].includes(standing.course);
 
 /** It has stopped, or fell short the last time. */
-export const isInTrouble = (lift: LiftStudy) => lift.days.slice(-1).some(fellShortOn) || hasStopped(lift);
+export const isInTrouble = (lift: LiftStudy) =>
+  lift.days.slice(-1).some(fellShortOn) || hasStopped(lift);
 
 function studyLift(logbook: Logbook, exerciseId: string, period: Period): LiftStudy {
   const log = readLift(logbook, exerciseId, period.last);

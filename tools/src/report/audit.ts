@@ -29,7 +29,7 @@ const PROMISES: [headline: RegExp, evidence: RegExp][] = [
   [/rep record/, /most reps.*Before/],
   [/moved up/, /Before/],
   [/ready for more/, /untried/],
-  [/plateau/, /no best since/],
+  [/plateau/, /(Plateau|No clear gain).* since/],
   [/(is|are) falling/, /down \d+%/],
   [/got easier|more effort/, /RPE/],
   [/ hurt on /, /having hurt/],

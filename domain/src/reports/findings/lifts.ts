@@ -57,7 +57,7 @@ function plateau(lift: LiftStudy) {
     ({ date }) => date === standing.status.plateau?.since,
   );
   return [
-    best ? `Plateau, no best since ${wordSetOn(best.best, best.date, context)}` : standing.line,
+    best ? `No clear gain since ${wordSetOn(best.best, best.date, context)}` : standing.line,
     causeOf(lift),
   ];
 }
