@@ -26,13 +26,13 @@ const PAIN_IS_RECENT_DAYS = 14;
 const exercisesOf = ({ performance, logged }: Note) =>
   (performance ? [performance] : liftedIn(logged)).map(({ entry }) => entry.exerciseId);
 
-/** It says what to do about pain, and nothing of what the pain is. */
-function holdAction(study: Study, { performance, logged }: Note): ReportAction {
+/** It says what to do about pain, and nothing of what the pain is. A model may be wrong that there was any. */
+function holdAction(study: Study, { performance, logged, isGuess }: Note): ReportAction {
   const subject = performance
     ? nameOf(exerciseOf(study.logbook, performance.entry.exerciseId))
     : `the lifts of ${dayOf(logged.session.date, study)}`;
   return {
-    title: `Add nothing to ${subject} for now`,
+    title: `Add nothing to ${subject} ${isGuess ? 'if anything hurt' : 'for now'}`,
     lines: ['If a set hurts, stop, and swap it or go lighter', 'Have pain that lasts looked at'],
   };
 }

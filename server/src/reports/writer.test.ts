@@ -80,6 +80,12 @@ it('prints nothing false when the model misreads a note', async () => {
   expect(text).not.toMatch(/sick|\bill/i);
 });
 
+it('does not state pain that only the model found', async () => {
+  const { settings } = await mockModel(answering('injury', () => ({})));
+  const { text } = await writtenBy(settings, noted('Red band'));
+  expect(text).toContain('Add nothing to the lifts of 28 Dec if anything hurt');
+});
+
 it.each([
   ['inventsFacts', 'did not fit its schema'],
   ['brokenJson', 'did not fit its schema'],
