@@ -3,6 +3,7 @@ import { display, planned } from '../../test/builders';
 import { Trainee } from '../../test/trainee';
 import { allSets } from '../logbook/sets';
 import { setOwnStep } from '../program/edit/exercise-settings';
+import { lateSetOf, logLateSet } from './amend';
 import { deleteSession } from './ending';
 import { keepStep, outdatedSteps, putStepRight, wordOutdatedStep } from './outdated-steps';
 import { editSet, removeSet } from './sets';
@@ -21,6 +22,16 @@ it.each([
   ['one set was 90', 115, first({ weightKg: 90 }), 'Back to 115 kg', 115],
   ['a set was missed', 115, first({ reps: 3 }), 'Back to 115 kg', 115],
   ['a set is deleted', 115, (logged) => removeSet(allSets(logged)[2]), 'Back to 115 kg', 115],
+  [
+    'an extra set stands where a planned one did',
+    115,
+    (logged) => [
+      ...logLateSet(lateSetOf(logged.performances[0]).row, 1),
+      ...removeSet(allSets(logged)[2]),
+    ],
+    'Back to 115 kg',
+    115,
+  ],
   ['the session is deleted', 110, deleteSession, 'Back to 110 kg', 110],
 ])('offers the right weight when %s', (_, planKg, command, accept, kg) => {
   const athlete = correct(stepped(planKg), command);

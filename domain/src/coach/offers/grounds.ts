@@ -11,7 +11,7 @@ export function groundsOf({ history }: Logbook, { source, plannedId }: LiftOffer
     ?.performances.filter(({ entry }) => entry.plannedId === plannedId)
     .map((own) => [
       own.entry.hurt,
-      liftedSets(own).map((set) => [set.weightKg, amountOf(set), set.repsLeft]),
+      liftedSets(own).map((set) => [set.index, set.weightKg, amountOf(set), set.repsLeft]),
     ]);
   return hashOf(JSON.stringify(lifted ?? []));
 }
