@@ -10,6 +10,8 @@ import {
 } from 'react-hook-form';
 import type { z } from 'zod';
 import { Chips, MultiChips, type Option } from '../controls/chips';
+import { DateTimeField } from './date-time-field';
+import type { DateTimeFieldProps } from './date-time-field.types';
 import { Field } from './field';
 import { useRevealingRef } from './reveal';
 import { TextField, type TextFieldProps } from './text-field';
@@ -44,6 +46,22 @@ export function FormField<Input extends FieldValues, Output>({
       onBlur={onBlur}
       error={fieldState.error?.message}
       {...props}
+    />
+  );
+}
+
+export function FormDateTime<Input extends FieldValues, Output>({
+  control,
+  name,
+  ...props
+}: Bound<Input, Output> & Omit<DateTimeFieldProps, 'value' | 'onChange'>) {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <DateTimeField
+      {...props}
+      value={field.value}
+      onChange={field.onChange}
+      error={fieldState.error?.message}
     />
   );
 }

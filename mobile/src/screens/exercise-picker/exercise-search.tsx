@@ -3,7 +3,7 @@ import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { prepareSearch, searchExercises, type ExerciseQuery } from '@tracker/domain/catalog/search';
 import type { Exercise } from '@tracker/domain/schema/exercise';
-import { TextField } from '@/components/forms/text-field';
+import { SearchField } from '@/components/forms/search-field';
 import { Empty } from '@/components/layout/empty';
 import { Separator } from '@/components/layout/surface';
 import { afterPaint } from '@/services/after-paint';
@@ -49,14 +49,8 @@ export function ExerciseSearch({
   return (
     <>
       <View>
-        <TextField
-          hideLabel
+        <SearchField
           label="Search exercises"
-          placeholder="Search"
-          icon="search"
-          autoCorrect={false}
-          autoCapitalize="none"
-          enterKeyHint="search"
           value={query.text}
           onChangeText={(text) => refine({ text })}
           style={{ marginBottom: space.xs }}

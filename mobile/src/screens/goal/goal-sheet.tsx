@@ -6,8 +6,7 @@ import type { LiftGoal } from '@tracker/domain/schema/exercise';
 import { removalOf } from '@tracker/domain/schema/records';
 import { Button } from '@/components/controls/button';
 import { SwitchRow } from '@/components/controls/switch-row';
-import { DateTimeField } from '@/components/forms/date-time-field';
-import { FormField, useZodForm } from '@/components/forms/form';
+import { FormDateTime, FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { useCommit } from '@/state/commit';
 
@@ -24,7 +23,6 @@ export function GoalSheet({ context, held, onClose }: GoalSheetProps) {
     goalFields(context, held),
   );
   const { field: hasDate } = useController({ control, name: 'hasDate' });
-  const { field: by, fieldState } = useController({ control, name: 'by' });
 
   const save = handleSubmit((goal) => {
     if (commit([goal])) onClose();
@@ -52,15 +50,7 @@ export function GoalSheet({ context, held, onClose }: GoalSheetProps) {
         onSubmitEditing={() => save()}
       />
       <SwitchRow title="By a date" value={hasDate.value} onChange={hasDate.onChange} />
-      {hasDate.value && (
-        <DateTimeField
-          mode="date"
-          label="Date"
-          value={by.value}
-          onChange={by.onChange}
-          error={fieldState.error?.message}
-        />
-      )}
+      {hasDate.value && <FormDateTime control={control} name="by" mode="date" label="Date" />}
       {held && <Button kind="destructive" label="Remove" onPress={() => remove(held)} />}
     </FormSheet>
   );

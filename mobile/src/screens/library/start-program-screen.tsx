@@ -1,6 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
-import { Controller, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { cycleOfDraft } from '@tracker/domain/program/cycle';
 import { startProgram } from '@tracker/domain/program/edit/programs';
@@ -13,9 +13,8 @@ import { startFields, startForm } from '@tracker/domain/program/library/form';
 import { daysOf, templateOf, testDaysOf } from '@tracker/domain/program/library/library';
 import type { ProgramTemplate } from '@tracker/domain/program/library/template';
 import { Button } from '@/components/controls/button';
-import { DateTimeField } from '@/components/forms/date-time-field';
 import { FieldPair } from '@/components/forms/field-pair';
-import { FormChips, FormField, useZodForm } from '@/components/forms/form';
+import { FormChips, FormDateTime, FormField, useZodForm } from '@/components/forms/form';
 import { Screen } from '@/components/layout/screen';
 import { Section } from '@/components/layout/section';
 import { Text } from '@/components/text';
@@ -82,19 +81,7 @@ function StartProgram({ template, days, testOn }: StartProgramProps) {
         />
       )}
       {testDaysOf(template, today) && (
-        <Controller
-          control={control}
-          name="testOn"
-          render={({ field: { value, onChange }, fieldState }) => (
-            <DateTimeField
-              mode="date"
-              label="Test day"
-              value={value}
-              onChange={onChange}
-              error={fieldState.error?.message}
-            />
-          )}
-        />
+        <FormDateTime control={control} name="testOn" mode="date" label="Test day" />
       )}
       {bases.length > 0 && (
         <Section title={template.baseName}>

@@ -15,7 +15,7 @@ import { Text } from '@/components/text';
 import { useWordingContext } from '@/screens/coach/use-coach';
 import { Goal } from '@/screens/goal/goal';
 import { PerformanceRow } from '@/screens/progress/performance-row';
-import { Slips } from '@/screens/progress/slips';
+import { Slips } from '@/screens/history/slips';
 import { useWishesFor } from '@/screens/today/use-day';
 import { useToday } from '@/state/clock';
 import { useFeature } from '@/state/feature';

@@ -12,7 +12,7 @@ import { foodEntry, type Food, type FoodEntry } from '@tracker/domain/schema/nut
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { Button, IconButton } from '@/components/controls/button';
-import { TextField } from '@/components/forms/text-field';
+import { SearchField } from '@/components/forms/search-field';
 import { Empty } from '@/components/layout/empty';
 import { ListHeading } from '@/components/layout/list-heading';
 import { Row } from '@/components/layout/row';
@@ -128,16 +128,7 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
           ),
         }}
       >
-        <TextField
-          label="Search foods"
-          hideLabel
-          icon="search"
-          placeholder="Search foods"
-          inputMode="search"
-          autoCorrect={false}
-          value={text}
-          onChangeText={setText}
-        />
+        <SearchField label="Search foods" value={text} onChangeText={setText} />
       </ListScreen>
       {choice && (
         <HelpingSheet

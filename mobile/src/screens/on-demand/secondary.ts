@@ -12,7 +12,7 @@ export { ProgramScreen } from '../program/program-screen';
 export { SavedProgramsScreen } from '../program/saved-programs-screen';
 export { CurveScreen } from '../progress/curve-screen';
 export { ProgressScreen } from '../progress/progress-screen';
-export { SessionDetailScreen } from '../progress/session-detail-screen';
+export { SessionDetailScreen } from '../history/session-detail-screen';
 export { ReportScreen } from '../reports/report-screen';
 export { PlatesScreen } from '../settings/plates-screen';
 export { ProfileScreen } from '../settings/profile-screen';

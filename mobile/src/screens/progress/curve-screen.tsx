@@ -17,7 +17,7 @@ import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
 import { PerformanceRow } from './performance-row';
-import { Slips } from './slips';
+import { Slips } from '@/screens/history/slips';
 import { Trend } from './trend';
 
 /** Older ones are dealt with as these are. */

@@ -3,7 +3,7 @@ import { profile, session, tier, weighIn } from '../../../../domain/test/builder
 import { advance, renderScreen, TODAY } from '../../../test/render';
 import { CurveScreen } from './curve-screen';
 import { ProgressScreen } from './progress-screen';
-import { SessionDetailScreen } from './session-detail-screen';
+import { SessionDetailScreen } from '@/screens/history/session-detail-screen';
 
 const records = [
   profile(),

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { Chips } from '@/components/controls/chips';
 import { ReportsTab } from '@/screens/reports/reports-tab';
-import { HistoryTab } from './history-tab';
+import { HistoryTab } from '@/screens/history/history-tab';
 import { RecordsTab } from './records-tab';
 import { WeightTab } from './weight-tab';
 

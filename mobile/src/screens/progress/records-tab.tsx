@@ -12,7 +12,7 @@ import { formatSet } from '@tracker/domain/wording/loads';
 import { wordOtherBest } from '@tracker/domain/wording/records';
 import { unbroken } from '@tracker/domain/wording/unbroken';
 import { Sparkline } from '@/components/charts/sparkline';
-import { TextField } from '@/components/forms/text-field';
+import { SearchField } from '@/components/forms/search-field';
 import { Empty } from '@/components/layout/empty';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
@@ -24,9 +24,9 @@ import { useLogbook } from '@/state/logbook';
 /** About three months of a weekly lift. */
 const SPARKLINE_DAYS = 12;
 
-type Standing = ReturnType<typeof allPersonalRecords>[number];
+type LiftRecords = ReturnType<typeof allPersonalRecords>[number];
 
-interface RecordRowProps extends Standing {
+interface RecordRowProps extends LiftRecords {
   logbook: Logbook;
   today: LocalDate;
   hasChart: boolean;
@@ -59,7 +59,7 @@ export function RecordsTab({ tabs }: { tabs: ReactNode }) {
   const { allowed } = useFeature('charts');
   const [text, setText] = useState('');
   const all = allPersonalRecords(logbook);
-  const byId = new Map(all.map((standing) => [standing.exercise.id, standing]));
+  const byId = new Map(all.map((lift) => [lift.exercise.id, lift]));
   const found = text.trim()
     ? searchExercises(logbook, { text }).flatMap(({ id }) => byId.get(id) ?? [])
     : all;
@@ -80,18 +80,7 @@ export function RecordsTab({ tabs }: { tabs: ReactNode }) {
       }}
     >
       {tabs}
-      {all.length > 0 && (
-        <TextField
-          label="Search records"
-          hideLabel
-          icon="search"
-          placeholder="Search records"
-          inputMode="search"
-          autoCorrect={false}
-          value={text}
-          onChangeText={setText}
-        />
-      )}
+      {all.length > 0 && <SearchField label="Search records" value={text} onChangeText={setText} />}
     </ListScreen>
   );
 }

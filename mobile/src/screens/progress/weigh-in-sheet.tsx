@@ -1,4 +1,3 @@
-import { Controller } from 'react-hook-form';
 import { z } from 'zod';
 import { lastOf } from '@tracker/domain/collections';
 import { typedWeight } from '@tracker/domain/loads/typed';
@@ -7,8 +6,7 @@ import { keepingPastGoals } from '@tracker/domain/nutrition/basis';
 import { bodyWeightKg, type WeighIn } from '@tracker/domain/schema/nutrition';
 import { removalOf } from '@tracker/domain/schema/records';
 import { Button } from '@/components/controls/button';
-import { DateTimeField } from '@/components/forms/date-time-field';
-import { FormField, useZodForm } from '@/components/forms/form';
+import { FormDateTime, FormField, useZodForm } from '@/components/forms/form';
 import { FormSheet } from '@/components/forms/form-sheet';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
@@ -70,20 +68,7 @@ export function WeighInSheet({ editing, onClose }: WeighInSheetProps) {
         placeholder={latest && String(bodyWeightIn(latest.weightKg, unit))}
         onSubmitEditing={() => save()}
       />
-      <Controller
-        control={form.control}
-        name="date"
-        render={({ field, fieldState }) => (
-          <DateTimeField
-            mode="date"
-            label="Date"
-            max={today}
-            value={field.value}
-            onChange={field.onChange}
-            error={fieldState.error?.message}
-          />
-        )}
-      />
+      <FormDateTime control={form.control} name="date" mode="date" label="Date" max={today} />
       {/* The nutrition goals and start weights need one weigh-in. */}
       {editing && weighIns.length > 1 && (
         <Button kind="destructive" label="Remove" onPress={() => remove(editing)} />

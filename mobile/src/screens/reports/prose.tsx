@@ -1,5 +1,4 @@
 import { unbroken } from '@tracker/domain/wording/unbroken';
-import { useMemo } from 'react';
 import { useMarkdown } from 'react-native-marked';
 import { Column } from '@/components/layout/stack';
 import { useTheme } from '@/theme/theme';
@@ -7,12 +6,9 @@ import { typography } from '@/theme/tokens';
 
 export function Prose({ markdown }: { markdown: string }) {
   const { colors } = useTheme();
-  const styles = useMemo(
-    () => ({
-      text: { ...typography.prose, color: colors.settled },
-      paragraph: { paddingVertical: 0 },
-    }),
-    [colors],
-  );
+  const styles = {
+    text: { ...typography.prose, color: colors.settled },
+    paragraph: { paddingVertical: 0 },
+  };
   return <Column gap="md">{useMarkdown(unbroken(markdown), { styles })}</Column>;
 }

@@ -10,7 +10,7 @@ import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { Surface } from '@/components/layout/surface';
 import { Sheet } from '@/components/overlays/sheet';
-import { EarlierDaySheet } from '@/screens/progress/earlier-day-sheet';
+import { EarlierDaySheet } from '@/screens/history/earlier-day-sheet';
 import { makeStyles } from '@/theme/theme';
 import { radius, size } from '@/theme/tokens';
 import { OtherSessions, RepeatSheet } from './other-sessions';

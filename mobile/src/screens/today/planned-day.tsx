@@ -9,7 +9,7 @@ import { Row } from '@/components/layout/row';
 import { Column } from '@/components/layout/stack';
 import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
-import { OutdatedSteps } from '@/screens/progress/outdated-steps';
+import { OutdatedSteps } from '@/screens/history/outdated-steps';
 import { useResumeSession } from '@/screens/session/use-start-workout';
 import { useAppSelector } from '@/state/store';
 import { Allowance } from './allowance';

@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { lastOf } from '@tracker/domain/collections';
 import { setCountOf, topTargetOf } from '@tracker/domain/prescription/scheme';
 import type { LiftSetup } from '@tracker/domain/prescription/setup';
-import { inOwnUnit, setWeights } from '@tracker/domain/prescription/weights';
+import { asLoaded } from '@tracker/domain/prescription/weeks';
+import { setWeights } from '@tracker/domain/prescription/weights';
 import { withLine, type SchemePart } from '@tracker/domain/program/edit/edit-schemes';
 import { MAX_SETS } from '@tracker/domain/schema/fields';
 import type { PlannedExercise } from '@tracker/domain/schema/plan';
@@ -31,7 +32,7 @@ export function SchemeSection({ planned, part, previous, setup, onChange }: Sche
   const { title, scheme } = part;
   const [unit, { loading, measure = 'reps' }] = [setup.rack.id, setup.exercise];
   const weightsKg = scheme.length
-    ? setWeights(inOwnUnit({ ...planned, scheme }, setup), setup)
+    ? setWeights(asLoaded(planned, { ...planned, scheme }, setup), setup)
     : [];
   const weightOfLine = (line: number) =>
     weightsKg[setCountOf({ scheme: scheme.slice(0, line) })] ?? 0;

@@ -15,7 +15,7 @@ import { Inline } from '@/components/layout/stack';
 import { Surface } from '@/components/layout/surface';
 import { Text } from '@/components/text';
 import { space } from '@/theme/tokens';
-import { RecordStar } from './record-star';
+import { RecordStar } from '@/screens/progress/record-star';
 
 const KIND_NOTES: Record<SetKind, string | undefined> = {
   warmup: 'Warm-up',

@@ -1,8 +1,7 @@
-import { Controller, type Control, type FieldPath } from 'react-hook-form';
+import type { Control, FieldPath } from 'react-hook-form';
 import type { TypedTimes } from '@tracker/domain/session/times';
-import { DateTimeField } from '@/components/forms/date-time-field';
 import { FieldPair } from '@/components/forms/field-pair';
-import { FormField } from '@/components/forms/form';
+import { FormDateTime, FormField } from '@/components/forms/form';
 import { useToday } from '@/state/clock';
 
 /** A session's date, start and length, in any form that holds them as `times`. */
@@ -13,24 +12,11 @@ export function TimesFields<Input extends { times: TypedTimes }, Output>({
 }) {
   const today = useToday();
   const pathOf = (field: keyof TypedTimes) => `times.${field}` as FieldPath<Input>;
-  const picker = (mode: 'date' | 'time', label: string, max?: string) => (
-    <Controller
-      control={control}
-      name={pathOf(mode)}
-      render={({ field: { value, onChange }, fieldState }) => (
-        <DateTimeField
-          {...{ mode, label, max, onChange }}
-          value={value as string}
-          error={fieldState.error?.message}
-        />
-      )}
-    />
-  );
   return (
     <>
-      {picker('date', 'Date', today)}
+      <FormDateTime control={control} name={pathOf('date')} mode="date" label="Date" max={today} />
       <FieldPair>
-        {picker('time', 'Start')}
+        <FormDateTime control={control} name={pathOf('time')} mode="time" label="Start" />
         <FormField
           control={control}
           name={pathOf('minutes')}

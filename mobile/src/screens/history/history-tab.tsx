@@ -20,10 +20,10 @@ import { WeeklySetsSheet } from '@/screens/program/weekly-sets-sheet';
 import { useOpenSession } from '@/screens/session/use-start-workout';
 import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
-import { ChartGate } from './chart-gate';
+import { ChartGate } from '@/screens/progress/chart-gate';
 import { EarlierDaySheet } from './earlier-day-sheet';
 import { OutdatedSteps } from './outdated-steps';
-import { RecordStar } from './record-star';
+import { RecordStar } from '@/screens/progress/record-star';
 import { wordSessionDay } from './session-day';
 import { VolumeChart } from './volume-chart';
 
