@@ -7,9 +7,9 @@ import { completeOnboarding } from '@tracker/domain/program/generate/onboarding'
 import { removalOf } from '@tracker/domain/schema/records';
 import { deleteSession } from '@tracker/domain/session/ending';
 import { entitlementOf, sessionsLeft } from '@tracker/domain/tiers';
-import { backupArchive } from '@tracker/domain/transfer/backup';
-import { openFile } from '@tracker/domain/transfer/open-file';
-import { restorationOf } from '@tracker/domain/transfer/restore';
+import { backupArchive } from '@tracker/domain/transfer/backup/backup';
+import { restorationOf } from '@tracker/domain/transfer/backup/restore';
+import { openFile } from '@tracker/domain/transfer/files/open-file';
 import {
   display,
   planned,

@@ -13,7 +13,7 @@ import type { PlannedExercise } from '../src/schema/plan';
 import { isTombstone, recordSchemas, type Change } from '../src/schema/records';
 import type { SetLog } from '../src/schema/session';
 import { finishSession } from '../src/session/ending';
-import { pendingRowsOf } from '../src/session/rows';
+import { pendingRowsOf } from '../src/session/sets/rows';
 import { startSession, type DayChoices } from '../src/session/start';
 import { edited, profile, schedule, tier, weighIn, workout, type PlanFields } from './builders';
 

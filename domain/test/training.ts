@@ -3,11 +3,11 @@ import { findSession } from '../src/logbook/find';
 import type { Logbook } from '../src/logbook/logbook';
 import { isTombstone, recordSchemas, type Change } from '../src/schema/records';
 import type { SetLog } from '../src/schema/session';
-import type { Drafts } from '../src/session/drafts';
-import { nextExercise } from '../src/session/order';
+import { nextExercise } from '../src/session/exercises/order';
 import { revise } from '../src/session/revise';
-import { isPending, prefilledRows } from '../src/session/rows';
-import { validateSet } from '../src/session/sets';
+import type { Drafts } from '../src/session/sets/drafts';
+import { isPending, prefilledRows } from '../src/session/sets/rows';
+import { validateSet } from '../src/session/sets/sets';
 import { startSession, startUnplanned, type Start } from '../src/session/start';
 import { logbookOf, profile, weighIn } from './builders';
 

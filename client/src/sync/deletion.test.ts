@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@tracker/domain/calendar';
 import { allSets } from '@tracker/domain/logbook/sets';
 import { deleteSession, finishSession } from '@tracker/domain/session/ending';
 import { takeOverSession } from '@tracker/domain/session/resume';
-import { validateSet } from '@tracker/domain/session/sets';
+import { validateSet } from '@tracker/domain/session/sets/sets';
 import { startSession } from '@tracker/domain/session/start';
 import { describe, expect, it } from 'vitest';
 import { planned, profile, workout } from '../../../domain/test/builders';

@@ -18,12 +18,12 @@ import { plannedDaysIn, streakOf } from '@tracker/domain/program/schedule/streak
 import { removalOf } from '@tracker/domain/schema/records';
 import { deleteSession, discardSession, finishSession } from '@tracker/domain/session/ending';
 import { resumableSession } from '@tracker/domain/session/resume';
-import { validateSet } from '@tracker/domain/session/sets';
+import { validateSet } from '@tracker/domain/session/sets/sets';
 import { startSession } from '@tracker/domain/session/start';
 import { entitlementOf, mayUse, sessionsLeft } from '@tracker/domain/tiers';
-import { importChanges } from '@tracker/domain/transfer/import';
+import { importChanges } from '@tracker/domain/transfer/import/import';
+import { importsOf, undoImport } from '@tracker/domain/transfer/import/undo';
 import { readImport } from '@tracker/domain/transfer/read';
-import { importsOf, undoImport } from '@tracker/domain/transfer/undo';
 import {
   display,
   edited,

@@ -1,23 +1,23 @@
 import { describe, expect, it } from 'vitest';
 import { allSets } from '@tracker/domain/logbook/sets';
-import { lateExerciseOf, logLateSet } from '@tracker/domain/session/amend';
+import { lateExerciseOf, logLateSet } from '@tracker/domain/session/corrections/amend';
 import {
   abandonSession,
   deleteSession,
   discardSession,
   finishSession,
 } from '@tracker/domain/session/ending';
-import { setLightDay } from '@tracker/domain/session/light-day';
+import { swapForToday } from '@tracker/domain/session/exercises/swap';
 import {
   reopenSession,
   resumableSession,
   sessionElsewhere,
   takeOverSession,
 } from '@tracker/domain/session/resume';
-import { pendingRowsOf } from '@tracker/domain/session/rows';
-import { removeSet, undoValidation, validateSet } from '@tracker/domain/session/sets';
+import { pendingRowsOf } from '@tracker/domain/session/sets/rows';
+import { removeSet, undoValidation, validateSet } from '@tracker/domain/session/sets/sets';
 import { startSession } from '@tracker/domain/session/start';
-import { swapForToday } from '@tracker/domain/session/swap';
+import { setLightDay } from '@tracker/domain/session/targets/light-day';
 import { planned, profile, workout } from '../../../domain/test/builders';
 import { nameOf, NOW, twoDevices, workouts } from '../../test/harness';
 

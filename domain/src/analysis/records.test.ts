@@ -1,11 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { logbookOf, session } from '../../test/builders';
+import { estimatedOneRepMax, isRoughEstimate } from '../loads/one-rep-max';
 import { applyChanges } from '../logbook/apply';
 import { removalOf } from '../schema/records';
-import { confirmSets, editSet } from '../session/sets';
+import { confirmSets, editSet } from '../session/sets/sets';
 import { wordNewRecord, wordOtherBest } from '../wording/records';
 import { readLift } from './lift-log';
-import { estimatedOneRepMax, isRoughEstimate } from '../loads/one-rep-max';
 import { bestSetsByReps, newRecordsOf, personalRecordOf, slipsIn, wouldBeRecord } from './records';
 
 const bench = { id: 'bench-press', loading: 'external' };

@@ -14,21 +14,21 @@ import { isSamePrescription } from '../prescription/compare';
 import { setTargetsOf } from '../prescription/scheme';
 import { setupOf } from '../prescription/setup';
 import { setWeights } from '../prescription/weights';
-import { amend, lateExerciseOf, lateSetOf, logLateSet, removeExercise } from './amend';
-import { correctionsIn, editsIn, typedSet } from './drafts';
+import { amend, lateExerciseOf, lateSetOf, logLateSet, removeExercise } from './corrections/amend';
+import { outdatedSteps, putStepRight } from './corrections/outdated-steps';
 import { finishSession } from './ending';
-import { addExercise, restoreExercise, setHurt, skipExercise } from './exercises';
-import { setLightDay } from './light-day';
+import { addExercise, restoreExercise, setHurt, skipExercise } from './exercises/exercises';
+import { nextExercise } from './exercises/order';
+import { holderOf, swapForGood, swapForToday } from './exercises/swap';
 import { acceptSetOffer, offerAfterSet } from './offers/offers';
-import { nextExercise } from './order';
-import { outdatedSteps, putStepRight } from './outdated-steps';
 import { reopenSession } from './resume';
 import { storeSet } from './revise';
-import { hasTarget, isPending, pendingRowsOf, prefilledRows, rowsOf } from './rows';
-import { addDropSet, addSet, editSet, removeSet, restoreSet, undoValidation } from './sets';
+import { correctionsIn, editsIn, typedSet } from './sets/drafts';
+import { hasTarget, isPending, pendingRowsOf, prefilledRows, rowsOf } from './sets/rows';
+import { addDropSet, addSet, editSet, removeSet, restoreSet, undoValidation } from './sets/sets';
 import { settled } from './settle';
-import { minutesLeft, trimToMinutes } from './short-of-time';
-import { holderOf, swapForGood, swapForToday } from './swap';
+import { setLightDay } from './targets/light-day';
+import { minutesLeft, trimToMinutes } from './targets/short-of-time';
 
 // A model of the session that knows only what the athlete typed and saw, held against the real
 // commands in any order.

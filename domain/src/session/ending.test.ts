@@ -4,12 +4,12 @@ import { training } from '../../test/training';
 import { HOUR_MS } from '../calendar';
 import { minutesOf } from '../logbook/sessions';
 import { sessionsLeft } from '../tiers';
-import { amend } from './amend';
+import { amend } from './corrections/amend';
 import { abandonSession, deleteSession, discardSession, finishSession, isIdle } from './ending';
 import { resumableSession, sessionElsewhere, takeOverSession } from './resume';
-import { removeSet } from './sets';
 import { storeSet } from './revise';
-import { pendingRowsOf } from './rows';
+import { pendingRowsOf } from './sets/rows';
+import { removeSet } from './sets/sets';
 
 const begin = () => training([workout('Legs', [planned('back-squat')])]);
 

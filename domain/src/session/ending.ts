@@ -3,7 +3,7 @@ import type { LoggedSession } from '../logbook/logbook';
 import { allSets, wasLifted } from '../logbook/sets';
 import { removalsOfSession } from '../schema/deletion';
 import type { Change } from '../schema/records';
-import { latestSetOf } from './rows';
+import { latestSetOf } from './sets/rows';
 import { isUntimed } from './times';
 
 const IDLE_MS = 6 * HOUR_MS;

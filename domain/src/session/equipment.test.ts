@@ -5,9 +5,9 @@ import { training } from '../../test/training';
 import { exerciseOf } from '../catalog/lookup';
 import { setOwnBar } from '../program/edit/exercise-settings';
 import { STANDARD_RACKS } from '../schema/defaults';
-import { setLightDay } from './light-day';
-import { warmUpRamp } from './warm-ups';
-import { wordPlates } from './wording';
+import { warmUpRamp } from './sets/warm-ups';
+import { setLightDay } from './targets/light-day';
+import { wordPlates } from './wording/wording';
 
 const home = {
   ...STANDARD_RACKS.kg,

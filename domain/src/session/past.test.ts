@@ -12,12 +12,12 @@ import { placeOn } from '../program/schedule/place';
 import { streakOf } from '../program/schedule/streak';
 import { FIRST_PROGRAM_ID } from '../schema/program';
 import { freeSessionsLeft } from '../tiers';
-import { amend, lateExerciseOf, lateSetOf, logLateSet, removeExercise } from './amend';
+import { amend, lateExerciseOf, lateSetOf, logLateSet, removeExercise } from './corrections/amend';
 import { discardSession, finishSession, isIdle } from './ending';
-import { restSecAfter } from './order';
+import { restSecAfter } from './exercises/order';
 import { canReopen, reopenSession } from './resume';
 import { storeSet } from './revise';
-import { undoValidation } from './sets';
+import { undoValidation } from './sets/sets';
 import { startSession } from './start';
 import { timesAsTyped, timesForm } from './times';
 

@@ -5,9 +5,9 @@ import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { unitOf } from '../logbook/settings';
 import type { Change } from '../schema/records';
 import type { SetLog } from '../schema/session';
-import { draftsAfter, type Drafts } from './drafts';
 import { carryOn } from './ending';
-import { validateSet } from './sets';
+import { draftsAfter, type Drafts } from './sets/drafts';
+import { validateSet } from './sets/sets';
 import { settled } from './settle';
 
 /** The one way by which the session's screen changes anything: what to commit, and what stays typed. */

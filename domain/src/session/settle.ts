@@ -4,8 +4,8 @@ import type { Logbook } from '../logbook/logbook';
 import { allSets } from '../logbook/sets';
 import type { Change } from '../schema/records';
 import type { SetLog } from '../schema/session';
-import { settleLight } from './light-day';
-import { settleShort } from './short-of-time';
+import { settleLight } from './targets/light-day';
+import { settleShort } from './targets/short-of-time';
 
 // A command writes only what the athlete did or chose. What follows from that, the rows' targets and
 // the marks that say how the day counts, is worked out here after every change. So no command has to

@@ -6,10 +6,10 @@ import { programIdOf } from '../logbook/plan';
 import type { Workout } from '../schema/plan';
 import type { Change } from '../schema/records';
 import type { Session, SessionEntry, SetLog } from '../schema/session';
-import { unplannedExercise } from './exercises';
+import { unplannedExercise } from './exercises/exercises';
 import { settled } from './settle';
-import { trimToMinutes } from './short-of-time';
-import { rowsFor, targetsOf, withTargets } from './targets';
+import { trimToMinutes } from './targets/short-of-time';
+import { rowsFor, targetsOf, withTargets } from './targets/targets';
 import { liftedExercisesOf } from './unplanned';
 
 /** What the athlete says about the day before it begins. */

@@ -8,10 +8,10 @@ import { placeOn } from '../program/schedule/place';
 import { scheduleStatus, weekDays } from '../program/schedule/schedule-status';
 import { FIRST_PROGRAM_ID } from '../schema/program';
 import { finishSession } from './ending';
-import { addExercise } from './exercises';
-import { likelyReps } from './hints';
-import { setLightDay } from './light-day';
-import { nextExercise } from './order';
+import { addExercise } from './exercises/exercises';
+import { nextExercise } from './exercises/order';
+import { likelyReps } from './sets/hints';
+import { setLightDay } from './targets/light-day';
 import { countAs, saveAsWorkout, sessionsToRepeat, workoutToCountAs } from './unplanned';
 
 const ago = (days, ...liftings) => session(addDays(DATE, -days), liftings, { id: `ago-${days}` });

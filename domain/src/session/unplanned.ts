@@ -15,7 +15,7 @@ import { percentage, type Prescription } from '../schema/prescription';
 import type { Change } from '../schema/records';
 import type { Session } from '../schema/session';
 import { hasLiftedSet } from './ending';
-import { prescriptionLike, repeatableSets } from './usual-targets';
+import { prescriptionLike, repeatableSets } from './targets/usual-targets';
 
 const SESSIONS_SEARCHED = 60;
 const REPEATS_OFFERED = 10;

@@ -7,7 +7,7 @@ import { fromKg } from '../loads/units';
 import { minutesOf } from '../logbook/sessions';
 import { isCountedInReps } from '../logbook/sets';
 import { recordSchemas } from '../schema/records';
-import { openFile } from './open-file';
+import { openFile } from './files/open-file';
 import { readImport } from './read';
 import { UnreadableFile } from './reading';
 import { summaryOf } from './summary';

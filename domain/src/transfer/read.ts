@@ -1,9 +1,9 @@
-import { recognizeLack, recognizeLog } from './layouts';
-import { readExport, recognizeSheet } from './read-export';
-import { readLog } from './read-log';
+import { readExport, recognizeSheet } from './export/read-export';
+import { readTable, type Recognizer } from './files/table';
+import { recognizeLack, recognizeLog } from './other-apps/layouts';
+import { readLog } from './other-apps/read-log';
 import { UnreadableFile, type Outcome, type Reading, type ReadOptions } from './reading';
 import { isEmpty, skippedByReason } from './summary';
-import { readTable, type Recognizer } from './table';
 import { wordSkipped } from './wording';
 
 const tablesIn = <Layout>(texts: readonly string[], recognize: Recognizer<Layout>) =>

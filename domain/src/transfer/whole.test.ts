@@ -9,11 +9,11 @@ import { allSets } from '../logbook/sets';
 import { mergeExercise } from '../program/edit/custom-exercises';
 import { recordSchemas, removalOf } from '../schema/records';
 import { MAX_RECORD_BYTES } from '../schema/sync';
-import { exportFiles } from './export';
-import { importChanges } from './import';
-import { matchesOf } from './matches';
+import { exportFiles } from './export/export';
+import { importChanges } from './import/import';
+import { matchesOf } from './import/matches';
 import { summaryOf } from './summary';
-import { standingImports, undoImport } from './undo';
+import { standingImports, undoImport } from './import/undo';
 
 const HEVY = sampleLog('hevy-whole');
 const PUSH = 'import-2026-12-14-1080';

@@ -7,8 +7,8 @@ import type { SetLog } from '../schema/session';
 import { formatDate } from '../wording/dates';
 import { formatWeight } from '../wording/loads';
 import { countOf, formatNumber, listOf } from '../wording/numbers';
-import type { RivalWeighIn } from './news';
-import type { DumbbellLift } from './pairs';
+import type { RivalWeighIn } from './import/news';
+import type { DumbbellLift } from './import/pairs';
 import type { Question, SkipReason, Source } from './reading';
 import type { Contents, SkippedGroup } from './summary';
 

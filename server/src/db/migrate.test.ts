@@ -1,6 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { buildLogbook } from '@tracker/domain/logbook/apply';
-import { exportFiles } from '@tracker/domain/transfer/export';
+import { exportFiles } from '@tracker/domain/transfer/export/export';
 import { expect, it } from 'vitest';
 import { loadSql, newSqlite, onEachDatabase } from '../../test/databases';
 import { aWorkout, deviceOf, post, serve, serveHosted } from '../../test/harness';

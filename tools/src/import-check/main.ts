@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { roundTo } from '@tracker/domain/arithmetic';
 import { measureOf } from '@tracker/domain/catalog/traits';
 import { EMPTY_LOGBOOK } from '@tracker/domain/logbook/logbook';
-import { matchesOf } from '@tracker/domain/transfer/matches';
+import { matchesOf } from '@tracker/domain/transfer/import/matches';
 import type { Reading } from '@tracker/domain/transfer/reading';
 import { skippedByReason, summaryOf } from '@tracker/domain/transfer/summary';
 import { wordSkipped } from '@tracker/domain/transfer/wording';

@@ -3,7 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
 import { momentAt } from '@tracker/domain/calendar';
 import { UNITS } from '@tracker/domain/schema/athlete';
-import { openFile } from '@tracker/domain/transfer/open-file';
+import { openFile } from '@tracker/domain/transfer/files/open-file';
 import { readImport } from '@tracker/domain/transfer/read';
 import { wordQuestion } from '@tracker/domain/transfer/wording';
 

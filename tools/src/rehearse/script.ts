@@ -7,7 +7,7 @@ import { LIBRARY, templateOf } from '@tracker/domain/program/library/library';
 import type { ProgramTemplate } from '@tracker/domain/program/library/template';
 import { UNITS } from '@tracker/domain/schema/athlete';
 import { MAX_WEIGHT_KG, reps } from '@tracker/domain/schema/fields';
-import { rowsOf, targetOfRow } from '@tracker/domain/session/rows';
+import { rowsOf, targetOfRow } from '@tracker/domain/session/sets/rows';
 import { Rehearsal } from './rehearsal';
 
 const MOST_SESSIONS = 2_000;

@@ -4,13 +4,13 @@ import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { startProgram } from '@tracker/domain/program/edit/programs';
 import { routineIn } from '@tracker/domain/program/from-log/routine';
 import type { Unit } from '@tracker/domain/schema/athlete';
-import { prefilledRows } from '@tracker/domain/session/rows';
+import { prefilledRows } from '@tracker/domain/session/sets/rows';
 import { startSession } from '@tracker/domain/session/start';
 import { agendaOf } from '@tracker/domain/today/agenda';
-import { importChanges } from '@tracker/domain/transfer/import';
-import { matchesOf } from '@tracker/domain/transfer/matches';
+import { importChanges } from '@tracker/domain/transfer/import/import';
+import { matchesOf } from '@tracker/domain/transfer/import/matches';
+import { importedSessions } from '@tracker/domain/transfer/import/undo';
 import type { Reading } from '@tracker/domain/transfer/reading';
-import { importedSessions } from '@tracker/domain/transfer/undo';
 import { ordinaryAthlete } from '../tidy/athlete';
 import { isLoadedWork, type Sheet } from './days';
 

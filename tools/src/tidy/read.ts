@@ -2,8 +2,8 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { z } from 'zod';
 import { compareText } from '@tracker/domain/collections';
-import { labelOf, nameOf, numberOf } from '@tracker/domain/transfer/cells';
-import { readTable, type Row } from '@tracker/domain/transfer/table';
+import { labelOf, nameOf, numberOf } from '@tracker/domain/transfer/cells/cells';
+import { readTable, type Row } from '@tracker/domain/transfer/files/table';
 
 const number = (field: z.ZodNumber) =>
   z.string().min(1, 'fill in the weight and the reps').transform(numberOf).pipe(field);

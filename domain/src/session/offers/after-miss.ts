@@ -7,7 +7,7 @@ import { judgeSet } from '../../prescription/judge';
 import type { LiftSetup } from '../../prescription/setup';
 import { MAX_REST_SEC } from '../../schema/fields';
 import type { SetLog } from '../../schema/session';
-import { targetOfRow } from '../rows';
+import { targetOfRow } from '../sets/rows';
 import { lighter, repsShortOf, revisedTo, type Between, type SetOffer } from './set-offer';
 
 const MORE_REST_SEC = 60;

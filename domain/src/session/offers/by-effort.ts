@@ -15,7 +15,7 @@ import { askedOf } from '../../prescription/judge';
 import { floorOf, topIndexOf } from '../../prescription/scheme';
 import { weightOf } from '../../prescription/weights';
 import { MOST_RPE } from '../../schema/prescription';
-import { targetOfRow } from '../rows';
+import { targetOfRow } from '../sets/rows';
 import { REPS_IN_HAND, repsShortOf, revisedTo, type Between } from './set-offer';
 
 /** Ratings are good to about a rep, so less than that moves no weight. */

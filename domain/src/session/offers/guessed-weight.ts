@@ -7,7 +7,7 @@ import { isAtTop } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
 import { MAX_REPS } from '../../schema/fields';
 import type { SetLog } from '../../schema/session';
-import { goalOf, targetOfRow } from '../rows';
+import { goalOf, targetOfRow } from '../sets/rows';
 import { lighter, REPS_IN_HAND, repsShortOf, revisedTo, type Between } from './set-offer';
 
 const AFTER_FAILURE_PERCENT = 20;

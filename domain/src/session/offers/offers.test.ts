@@ -4,11 +4,11 @@ import { display, planned, session, tier, workout } from '../../../test/builders
 import { training } from '../../../test/training';
 import { exerciseOf } from '../../catalog/lookup';
 import { gridOf } from '../../logbook/settings';
-import { setToRate } from '../effort';
-import { setHurt } from '../exercises';
-import { setLightDay } from '../light-day';
-import { pendingRowsOf } from '../rows';
-import { wordSetOffer } from '../wording';
+import { setHurt } from '../exercises/exercises';
+import { setToRate } from '../sets/effort';
+import { pendingRowsOf } from '../sets/rows';
+import { setLightDay } from '../targets/light-day';
+import { wordSetOffer } from '../wording/wording';
 import { acceptSetOffer, offerAfterSet } from './offers';
 
 function trainingOf(id, fields = {}, ...records) {

@@ -6,7 +6,7 @@ import { straightSets } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
 import { topSetOf } from '../../prescription/weights';
 import type { SetLog } from '../../schema/session';
-import { goalOf } from '../rows';
+import { goalOf } from '../sets/rows';
 
 /** Other values for the next set: after a miss, at a guessed weight, for an effort, or on a strong day. */
 type Revision = 'lighter' | 'correction' | 'effort' | 'heavier';

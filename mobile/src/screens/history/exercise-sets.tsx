@@ -6,7 +6,7 @@ import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { EffortScale } from '@tracker/domain/schema/athlete';
 import type { SetKind, SetLog } from '@tracker/domain/schema/session';
-import { effortScaleOf, wordEffort } from '@tracker/domain/session/effort';
+import { effortScaleOf, wordEffort } from '@tracker/domain/session/sets/effort';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { Button } from '@/components/controls/button';
 import { Touchable } from '@/components/controls/touchable';

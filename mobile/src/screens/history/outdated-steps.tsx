@@ -7,7 +7,7 @@ import {
   putStepRight,
   wordOutdatedStep,
   type OutdatedStep,
-} from '@tracker/domain/session/outdated-steps';
+} from '@tracker/domain/session/corrections/outdated-steps';
 import { Button } from '@/components/controls/button';
 import { Inline } from '@/components/layout/stack';
 import { Surface } from '@/components/layout/surface';

@@ -7,7 +7,7 @@ import {
   lateSetOf,
   removeExercise,
   type LateSet,
-} from '@tracker/domain/session/amend';
+} from '@tracker/domain/session/corrections/amend';
 import { deleteSession } from '@tracker/domain/session/ending';
 import { useLocalSearchParams } from 'expo-router';
 import { Fragment, useState } from 'react';

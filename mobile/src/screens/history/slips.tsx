@@ -1,8 +1,8 @@
 import type { LiftDay } from '@tracker/domain/analysis/lift-day';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
-import { confirmSets } from '@tracker/domain/session/sets';
 import type { SetLog } from '@tracker/domain/schema/session';
+import { confirmSets } from '@tracker/domain/session/sets/sets';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { useState } from 'react';
 import { Button } from '@/components/controls/button';

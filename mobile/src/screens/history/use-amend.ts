@@ -1,5 +1,5 @@
 import type { Change } from '@tracker/domain/schema/records';
-import { amend } from '@tracker/domain/session/amend';
+import { amend } from '@tracker/domain/session/corrections/amend';
 import { useCommit } from '@/state/commit';
 import { useReadLogbook } from '@/state/logbook';
 

@@ -1,8 +1,8 @@
 import { selectDeviceId, selectLogbook } from '@tracker/client/selectors';
 import type { RootState } from '@tracker/client/store';
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
-import { nextSetCard } from '@tracker/domain/session/lock-screen';
 import { resumableSession } from '@tracker/domain/session/resume';
+import { nextSetCard } from '@tracker/domain/session/wording/lock-screen';
 import { useScreenState } from '@/screens/session/screen-state';
 import { useAppSelector } from '@/state/store';
 

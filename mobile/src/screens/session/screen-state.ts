@@ -1,5 +1,5 @@
 import { deviceValue } from '@tracker/client/device-value';
-import { drafts } from '@tracker/domain/session/drafts';
+import { drafts } from '@tracker/domain/session/sets/drafts';
 import { z } from 'zod';
 import { useAppDispatch, useAppSelector, useAppStore } from '@/state/store';
 

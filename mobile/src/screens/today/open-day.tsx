@@ -1,7 +1,7 @@
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
-import { rowsOf } from '@tracker/domain/session/rows';
+import { rowsOf } from '@tracker/domain/session/sets/rows';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';

@@ -1,4 +1,4 @@
-import type { DumbbellLift } from '@tracker/domain/transfer/pairs';
+import type { DumbbellLift } from '@tracker/domain/transfer/import/pairs';
 import { wordDumbbells } from '@tracker/domain/transfer/wording';
 import type { ReactNode } from 'react';
 import { Button } from '@/components/controls/button';

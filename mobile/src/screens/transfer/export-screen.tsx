@@ -1,7 +1,7 @@
 import { faultOf } from '@tracker/client/fault';
 import { heldRecords } from '@tracker/client/held-records';
-import { backupArchive } from '@tracker/domain/transfer/backup';
-import { exportArchive, exportCounts } from '@tracker/domain/transfer/export';
+import { backupArchive } from '@tracker/domain/transfer/backup/backup';
+import { exportArchive, exportCounts } from '@tracker/domain/transfer/export/export';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';
 import { Button } from '@/components/controls/button';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { CustomExercise } from '@tracker/domain/schema/exercise';
-import { canCountAs, type Choices, type Match } from '@tracker/domain/transfer/matches';
+import { canCountAs, type Choices, type Match } from '@tracker/domain/transfer/import/matches';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { Chips } from '@/components/controls/chips';
 import { Row } from '@/components/layout/row';

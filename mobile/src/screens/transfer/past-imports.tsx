@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { ImportBatch } from '@tracker/domain/schema/import-batch';
-import { standingImports } from '@tracker/domain/transfer/undo';
+import { standingImports } from '@tracker/domain/transfer/import/undo';
 import { wordContents } from '@tracker/domain/transfer/wording';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { Button } from '@/components/controls/button';

@@ -1,6 +1,6 @@
 import { heldRecords } from '@tracker/client/held-records';
-import type { Backup } from '@tracker/domain/transfer/backup';
-import { restorationOf } from '@tracker/domain/transfer/restore';
+import type { Backup } from '@tracker/domain/transfer/backup/backup';
+import { restorationOf } from '@tracker/domain/transfer/backup/restore';
 import { countsIn, formatFullDate, wordLines } from '@tracker/domain/transfer/wording';
 import { countOf, formatNumber } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';

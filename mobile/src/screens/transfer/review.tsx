@@ -1,7 +1,12 @@
-import type { Import } from '@tracker/domain/transfer/import';
-import { matchesOf, type Choices } from '@tracker/domain/transfer/matches';
-import { newsIn, rivalWeighIns } from '@tracker/domain/transfer/news';
-import { dumbbellLiftsIn, pairsOf, perDumbbell, type Pairs } from '@tracker/domain/transfer/pairs';
+import type { Import } from '@tracker/domain/transfer/import/import';
+import { matchesOf, type Choices } from '@tracker/domain/transfer/import/matches';
+import { newsIn, rivalWeighIns } from '@tracker/domain/transfer/import/news';
+import {
+  dumbbellLiftsIn,
+  pairsOf,
+  perDumbbell,
+  type Pairs,
+} from '@tracker/domain/transfer/import/pairs';
 import type { Reading } from '@tracker/domain/transfer/reading';
 import { isEmpty } from '@tracker/domain/transfer/summary';
 import { SOURCE_LABELS, wordRivals } from '@tracker/domain/transfer/wording';

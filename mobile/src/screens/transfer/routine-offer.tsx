@@ -4,7 +4,7 @@ import { isInUse, startProgram } from '@tracker/domain/program/edit/programs';
 import { routineIn, type Routine } from '@tracker/domain/program/from-log/routine';
 import { wordRoutine, wordTurn } from '@tracker/domain/program/from-log/wording';
 import { wordExercises } from '@tracker/domain/program/labels';
-import { importedSessions } from '@tracker/domain/transfer/undo';
+import { importedSessions } from '@tracker/domain/transfer/import/undo';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';

@@ -1,7 +1,7 @@
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
 import { allSets, wasLifted } from '@tracker/domain/logbook/sets';
 import { hasLiftedSet } from '@tracker/domain/session/ending';
-import { wordIdleTime } from '@tracker/domain/session/wording';
+import { wordIdleTime } from '@tracker/domain/session/wording/wording';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { Button } from '@/components/controls/button';
 import { ConfirmDialog } from '@/components/overlays/confirm-dialog';

@@ -1,7 +1,7 @@
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
 import type { SetLog } from '@tracker/domain/schema/session';
-import { correctionsIn, needsAnswer, type TypedSet } from '@tracker/domain/session/drafts';
 import { abandonSession, discardSession, finishSession } from '@tracker/domain/session/ending';
+import { correctionsIn, needsAnswer, type TypedSet } from '@tracker/domain/session/sets/drafts';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { haptics } from '@/services/haptics';

@@ -1,6 +1,6 @@
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
 import type { Exercise } from '@tracker/domain/schema/exercise';
-import { addExercise, freeKey } from '@tracker/domain/session/exercises';
+import { addExercise, freeKey } from '@tracker/domain/session/exercises/exercises';
 import { ExercisePicker } from '@/screens/exercise-picker/exercise-picker';
 import { useSetScreenState } from '@/screens/session/screen-state';
 import { useRevise } from '@/screens/session/use-revise';

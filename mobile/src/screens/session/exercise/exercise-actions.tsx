@@ -3,12 +3,16 @@ import { StyleSheet } from 'react-native';
 import { compact, lastOf } from '@tracker/domain/collections';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { Change } from '@tracker/domain/schema/records';
-import { restoreExercise, setHurt, skipExercise } from '@tracker/domain/session/exercises';
-import { setLightDay } from '@tracker/domain/session/light-day';
-import { hasTarget, pendingRowsOf, rowsOf } from '@tracker/domain/session/rows';
-import { addDropSet, addSet, markDropSet, removeSet } from '@tracker/domain/session/sets';
-import { hasSetsToHandOver } from '@tracker/domain/session/swap';
-import { plannedFor } from '@tracker/domain/session/targets';
+import {
+  restoreExercise,
+  setHurt,
+  skipExercise,
+} from '@tracker/domain/session/exercises/exercises';
+import { hasSetsToHandOver } from '@tracker/domain/session/exercises/swap';
+import { hasTarget, pendingRowsOf, rowsOf } from '@tracker/domain/session/sets/rows';
+import { addDropSet, addSet, markDropSet, removeSet } from '@tracker/domain/session/sets/sets';
+import { setLightDay } from '@tracker/domain/session/targets/light-day';
+import { plannedFor } from '@tracker/domain/session/targets/targets';
 import { isUntimed } from '@tracker/domain/session/times';
 import { Button } from '@/components/controls/button';
 import { Inline } from '@/components/layout/stack';

@@ -1,6 +1,6 @@
 import type { SetLog } from '@tracker/domain/schema/session';
-import { lastTimeOf, recordRowIds } from '@tracker/domain/session/hints';
-import { wordRow } from '@tracker/domain/session/row-wording';
+import { lastTimeOf, recordRowIds } from '@tracker/domain/session/sets/hints';
+import { wordRow } from '@tracker/domain/session/wording/rows';
 import { SessionControls } from '@/screens/session/sets/session-controls';
 import { SetQuestion } from '@/screens/session/sets/set-question';
 import { SetRow } from '@/screens/session/sets/set-row';

@@ -3,7 +3,7 @@ import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import type { Logbook, LoggedSession, Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { SessionEntry } from '@tracker/domain/schema/session';
-import { pendingRowsOf } from '@tracker/domain/session/rows';
+import { pendingRowsOf } from '@tracker/domain/session/sets/rows';
 import { useEffect, useRef, useState, type Dispatch, type SetStateAction } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Chip } from '@/components/controls/chips';

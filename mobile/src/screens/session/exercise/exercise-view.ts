@@ -3,9 +3,9 @@ import { lastOf } from '@tracker/domain/collections';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { SetLog } from '@tracker/domain/schema/session';
-import { editsIn } from '@tracker/domain/session/drafts';
-import { nextExercise } from '@tracker/domain/session/order';
-import { isPending, performanceOf, prefilledRows } from '@tracker/domain/session/rows';
+import { nextExercise } from '@tracker/domain/session/exercises/order';
+import { editsIn } from '@tracker/domain/session/sets/drafts';
+import { isPending, performanceOf, prefilledRows } from '@tracker/domain/session/sets/rows';
 import type { ScreenState } from '@/screens/session/screen-state';
 
 /** What the screen shows: one exercise, its rows, and the row in the fields. */

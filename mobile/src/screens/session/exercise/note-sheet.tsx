@@ -1,7 +1,7 @@
 import { setExerciseNote } from '@tracker/domain/program/edit/exercise-settings';
 import { note } from '@tracker/domain/schema/fields';
 import type { Change } from '@tracker/domain/schema/records';
-import { setEntryNote, setSessionNote } from '@tracker/domain/session/exercises';
+import { setEntryNote, setSessionNote } from '@tracker/domain/session/exercises/exercises';
 import { useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { TextField, type TextFieldProps } from '@/components/forms/text-field';

@@ -1,7 +1,7 @@
 import type { LiftDay } from '@tracker/domain/analysis/lift-day';
 import { compact } from '@tracker/domain/collections';
-import { recallOf } from '@tracker/domain/session/recall';
-import { wordPastDay } from '@tracker/domain/session/wording';
+import { recallOf } from '@tracker/domain/session/exercises/recall';
+import { wordPastDay } from '@tracker/domain/session/wording/wording';
 import { formatDay, formatShortDate } from '@tracker/domain/wording/dates';
 import { formatSet, formatSets } from '@tracker/domain/wording/loads';
 import { Row } from '@/components/layout/row';

@@ -1,6 +1,5 @@
 import { useState } from 'react';
 import type { Exercise } from '@tracker/domain/schema/exercise';
-import { isPending } from '@tracker/domain/session/rows';
 import {
   hasSetsToHandOver,
   holderOf,
@@ -9,9 +8,10 @@ import {
   swapForGood,
   swapForToday,
   takenExerciseIds,
-} from '@tracker/domain/session/swap';
-import { plannedFor } from '@tracker/domain/session/targets';
-import { wordReplacement } from '@tracker/domain/session/wording';
+} from '@tracker/domain/session/exercises/swap';
+import { isPending } from '@tracker/domain/session/sets/rows';
+import { plannedFor } from '@tracker/domain/session/targets/targets';
+import { wordReplacement } from '@tracker/domain/session/wording/wording';
 import { formatSets } from '@tracker/domain/wording/loads';
 import { Button } from '@/components/controls/button';
 import { Icon } from '@/components/icon';

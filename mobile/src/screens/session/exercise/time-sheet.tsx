@@ -1,6 +1,6 @@
 import { applyChanges } from '@tracker/domain/logbook/apply';
-import { minutesLeft, trimToMinutes } from '@tracker/domain/session/short-of-time';
-import { wordWorkLeft } from '@tracker/domain/session/wording';
+import { minutesLeft, trimToMinutes } from '@tracker/domain/session/targets/short-of-time';
+import { wordWorkLeft } from '@tracker/domain/session/wording/wording';
 import { formatMinutes } from '@tracker/domain/wording/dates';
 import { Menu } from '@/components/overlays/menu';
 import { useRevise } from '@/screens/session/use-revise';

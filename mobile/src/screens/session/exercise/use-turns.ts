@@ -1,4 +1,4 @@
-import { nextExercise } from '@tracker/domain/session/order';
+import { nextExercise } from '@tracker/domain/session/exercises/order';
 import { useReadLogbook } from '@/state/logbook';
 import { useSetScreenState } from '../screen-state';
 import { useRest } from '../rest/use-rest';

@@ -1,5 +1,5 @@
 import { MAX_REST_SEC } from '@tracker/domain/schema/fields';
-import { wordNextSet } from '@tracker/domain/session/wording';
+import { wordNextSet } from '@tracker/domain/session/wording/wording';
 import { restNotification } from '@/services/rest-notification';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';

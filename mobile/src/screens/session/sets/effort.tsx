@@ -6,9 +6,9 @@ import {
   effortFigure,
   effortScaleOf,
   setEffortScale,
-} from '@tracker/domain/session/effort';
-import { performanceOf, targetOfRow } from '@tracker/domain/session/rows';
-import { setRepsLeft } from '@tracker/domain/session/sets';
+} from '@tracker/domain/session/sets/effort';
+import { performanceOf, targetOfRow } from '@tracker/domain/session/sets/rows';
+import { setRepsLeft } from '@tracker/domain/session/sets/sets';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { View } from 'react-native';
 import { Button } from '@/components/controls/button';

@@ -1,12 +1,12 @@
 import { useState } from 'react';
 import { View } from 'react-native';
 import { compact } from '@tracker/domain/collections';
-import { setToRate } from '@tracker/domain/session/effort';
-import { setLightDay } from '@tracker/domain/session/light-day';
 import { acceptSetOffer, offerAfterSet } from '@tracker/domain/session/offers/offers';
 import type { SetOffer } from '@tracker/domain/session/offers/set-offer';
-import { pendingRowsOf } from '@tracker/domain/session/rows';
-import { wordSetOffer } from '@tracker/domain/session/wording';
+import { setToRate } from '@tracker/domain/session/sets/effort';
+import { pendingRowsOf } from '@tracker/domain/session/sets/rows';
+import { setLightDay } from '@tracker/domain/session/targets/light-day';
+import { wordSetOffer } from '@tracker/domain/session/wording/wording';
 import { Button, IconButton } from '@/components/controls/button';
 import { Inline } from '@/components/layout/stack';
 import { Text } from '@/components/text';

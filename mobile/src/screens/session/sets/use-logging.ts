@@ -1,14 +1,14 @@
 import type { SetLog } from '@tracker/domain/schema/session';
+import { restSecAfter } from '@tracker/domain/session/exercises/order';
+import { storeSet } from '@tracker/domain/session/revise';
 import {
   correctionsIn,
   needsAnswer,
   typedSet,
   type TypedSet,
-} from '@tracker/domain/session/drafts';
-import { recordRowIds } from '@tracker/domain/session/hints';
-import { restSecAfter } from '@tracker/domain/session/order';
-import { storeSet } from '@tracker/domain/session/revise';
-import { undoValidation } from '@tracker/domain/session/sets';
+} from '@tracker/domain/session/sets/drafts';
+import { recordRowIds } from '@tracker/domain/session/sets/hints';
+import { undoValidation } from '@tracker/domain/session/sets/sets';
 import { useEffect, useState } from 'react';
 import { Keyboard } from 'react-native';
 import { haptics } from '@/services/haptics';

@@ -1,4 +1,4 @@
-import { restoreSet } from '@tracker/domain/session/sets';
+import { restoreSet } from '@tracker/domain/session/sets/sets';
 import type { ExerciseView } from '@/screens/session/exercise/exercise-view';
 import { useTurns } from '@/screens/session/exercise/use-turns';
 import { useRevise } from '@/screens/session/use-revise';
