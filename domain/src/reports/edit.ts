@@ -30,7 +30,7 @@ export function editByRules({ findings: [lead, ...others] }: Draft): Edit {
 
 const distinct = <Item>(items: readonly (Item | undefined)[]) => [...new Set(compact(items))];
 
-/** Whatever the edit says, urgent findings and fixed actions stay, and nothing is added. */
+/** Whatever the edit says, urgent findings lead, fixed actions stay, only details go, and nothing is added. */
 export function applyEdit({ programVerdict, findings, fixedActions, actions }: Draft, edit: Edit) {
   const named = (wanted?: FindingKind) => findings.find(({ kind }) => kind === wanted);
   const needed = distinct([named(edit.lead) ?? findings[0], ...findings.filter(isUrgent)]);
@@ -40,7 +40,8 @@ export function applyEdit({ programVerdict, findings, fixedActions, actions }: D
   return {
     leading,
     others: findings
-      .filter((finding) => !leading.includes(finding) && !edit.leaveOut.includes(finding.kind))
+      .filter((finding) => !leading.includes(finding))
+      .filter((finding) => !isDetail(finding) || !edit.leaveOut.includes(finding.kind))
       .slice(0, MOST.others),
     actions: distinct([
       ...fixedActions,

@@ -71,6 +71,13 @@ it('lets no model hide pain or a waiting deload', async () => {
   expect(content.sections[1].actions[0].offer.kind).toBe('deload');
 });
 
+it('lets the model leave out a detail, and no stall', async () => {
+  const editor = answering('travel', () => ({ lead: 'record', beside: 'record', leaveOut: ['stalled', 'travel'] }));
+  const { text } = await writtenBy((await mockModel(editor)).settings, noted('In Berlin for work'));
+  expect(text).toContain('## Also this week\n\n- **Overhead press**: Stalled');
+  expect(text).not.toContain('Berlin');
+});
+
 it('prints nothing false when the model misreads a note', async () => {
   const { text } = await writtenBy(
     (await mockModel(answering('sickness', () => ({})))).settings,
