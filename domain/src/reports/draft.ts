@@ -61,14 +61,14 @@ export function draftReport(
   const gap = stop ? undefined : imbalance(study, muscles);
   const { fatigue, ...advice } = adviceFor(study, today, readings, gap);
   const attendance = absence(study);
-  const interruption = stop ?? comeback(study) ?? deloaded(study);
+  const timeOff = stop ?? comeback(study);
   const body = bodyRows(study);
   const goals = goalsOf(study);
   return {
     period,
     goal,
     place: programPlace(study),
-    programVerdict: period.kind === 'month' && !stop ? programVerdict(study) : undefined,
+    programVerdict: period.kind === 'month' && !timeOff ? programVerdict(study) : undefined,
     plainVerdict: sessions.length
       ? `A steady ${period.kind}, with ${countOf(sessions.length, 'session')}`
       : 'No set was logged',
@@ -79,7 +79,7 @@ export function draftReport(
       ...liftFindings(study, goals.reached),
       fatigue,
       // Fewer sessions and fewer sets follow from a break or a deload, and are no news beside it.
-      interruption ?? attendance ?? lowVolume(study, muscles),
+      timeOff ?? deloaded(study) ?? attendance ?? lowVolume(study, muscles),
       gap,
       skipped(study),
       weightOffGoal(study),

@@ -61,6 +61,18 @@ describe('attendance', () => {
     );
   });
 
+  it('passes none on the month of a return either, unless the break was short and early', () => {
+    const january = ['04', '11', '18', '25'].flatMap((day, week) =>
+      session(`2027-01-${day}`, [{ of: 'deadlift', kg: 152.5 + 2.5 * week, reps: [5] }]),
+    );
+    const verdictAfter = (date: string) => {
+      const before = session(date, [{ of: 'deadlift', kg: 150, reps: [5] }]);
+      return reportOn(logbookOf(profile(), before, january), 'month', '2027-01-04').verdict;
+    };
+    expect(verdictAfter('2026-05-04')).toMatch(/^You are back after 8 months off/);
+    expect(verdictAfter('2026-12-18')).toBe('Your program is working: your main lift is rising. Deadlift set a record.');
+  });
+
   it('leads with a return from a break, and holds no missed session against it', () => {
     const logbook = logbookOf(plan('2026-11-02'), trained('2026-11-02'), trained('2027-01-08'));
     expect(reportOn(logbook, 'week', '2027-01-04').verdict).toBe(
