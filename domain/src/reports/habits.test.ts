@@ -70,7 +70,9 @@ describe('attendance', () => {
       return reportOn(logbookOf(profile(), before, january), 'month', '2027-01-04').verdict;
     };
     expect(verdictAfter('2026-05-04')).toMatch(/^You are back after 8 months off/);
-    expect(verdictAfter('2026-12-18')).toBe('Your program is working: your main lift is rising. Deadlift set a record.');
+    expect(verdictAfter('2026-12-18')).toBe(
+      'Your program is working: your main lift is rising. Deadlift set a record.',
+    );
   });
 
   it('leads with a return from a break, and holds no missed session against it', () => {

@@ -72,7 +72,11 @@ it('lets no model hide pain or a waiting deload', async () => {
 });
 
 it('lets the model leave out a detail, and no stall', async () => {
-  const editor = answering('travel', () => ({ lead: 'record', beside: 'record', leaveOut: ['stalled', 'travel'] }));
+  const editor = answering('travel', () => ({
+    lead: 'record',
+    beside: 'record',
+    leaveOut: ['stalled', 'travel'],
+  }));
   const { text } = await writtenBy((await mockModel(editor)).settings, noted('In Berlin for work'));
   expect(text).toContain('## Also this week\n\n- **Overhead press**: Stalled');
   expect(text).not.toContain('Berlin');

@@ -15,10 +15,12 @@ const FEWEST_FINDINGS = 3;
 const pick = <Item>(items: readonly Item[], chance: number) =>
   items[Math.floor(chance * items.length)];
 
-/** Weeks of the simulated lifters, each with a labelled note and a real choice of lead, without end. */
-export function* weeksToEdit(): Generator<Draft> {
+/** Weeks of the simulated lifters, each with a labelled note and a real choice of lead. */
+export function weeksToEdit(count: number) {
+  const drafts: Draft[] = [];
   for (let seed = 1; ; seed++) {
     for (const [name, lifter] of Object.entries(LIFTERS)) {
+      if (drafts.length === count) return drafts;
       const day = DAYS.least + Math.floor(DAYS.more * chanceOf(seed, name));
       const period = periodAround('week', addDays(YEAR.first, day));
       const { logbook } = simulateAthlete({
@@ -32,7 +34,7 @@ export function* weeksToEdit(): Generator<Draft> {
       const note = pick(LABELLED_NOTES, chanceOf(seed, `${name} note`))?.text;
       const noted = applyChanges(logbook, logged ? [{ ...logged.session, note }] : []);
       const draft = draftReport(noted, period, addDays(period.last, 1));
-      if (draft && draft.findings.length >= FEWEST_FINDINGS) yield draft;
+      if (draft && draft.findings.length >= FEWEST_FINDINGS) drafts.push(draft);
     }
   }
 }

@@ -1,5 +1,6 @@
 import { parseArgs } from 'node:util';
 import { groupBy } from '@tracker/domain/collections';
+import type { Draft } from '@tracker/domain/reports/draft';
 import { topicOf, type Topic } from '@tracker/domain/reports/notes/topics';
 import { modelSettings } from '@tracker/server/command/settings';
 import { editJob } from '@tracker/server/reports/edit-job';
@@ -37,20 +38,20 @@ function scoreNotes(reader: string, read: (text: string) => Topic | undefined, i
       console.log(`  ${topic} read as ${read(text)}: ${text}`);
 }
 
-async function scoreLeads(model: Model, count: number) {
+async function scoreLeads(model: Model, drafts: readonly Draft[]) {
+  const count = drafts.length;
   const right = { ranked: 0, shuffled: 0 };
-  let [done, byChance] = [0, 0];
-  for (const draft of weeksToEdit()) {
+  let byChance = 0;
+  for (const [seed, draft] of drafts.entries()) {
     for (const [order, given] of [
       ['ranked', draft],
-      ['shuffled', shuffled(draft, done)],
+      ['shuffled', shuffled(draft, seed)],
     ] as const) {
       const job = editJob(given);
       const edit = job && (await ask(model, job));
       if (edit?.lead === draft.findings[0]?.kind) right[order]++;
     }
     byChance += 1 / draft.findings.length;
-    if (++done === count) break;
   }
   console.log(`Leads with the most pressing finding: ${share(right.ranked, count)}`);
   console.log(
@@ -70,9 +71,11 @@ await runCommand(async () => {
   const settings = modelSettings(process.env);
   if (!settings) return console.log('Set MODEL_URL and MODEL_NAME to score a model too.');
   const model = { settings, signal: new AbortController().signal, warn: console.error };
+  // Before any request: a server drops a connection that lies idle while a career is simulated.
+  const drafts = weeksToEdit(Number(reports));
   const readings = new Map<string, Topic | undefined>();
   for (const { text } of LABELLED_NOTES) readings.set(text, await ask(model, noteJob(text)));
   scoreNotes('Model alone', (text) => readings.get(text), verbose);
   scoreNotes('Rules and model', (text) => topicOf(text, readings.get(text)), verbose);
-  if (Number(reports) > 0) await scoreLeads(model, Number(reports));
+  if (drafts.length > 0) await scoreLeads(model, drafts);
 });
