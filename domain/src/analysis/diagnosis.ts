@@ -13,15 +13,15 @@ import {
   setsEachWeek,
   valuesOf,
   weighInsWithin,
+  type Reading,
 } from './diagnosis/measures';
 import { isTypical, type LiftDay } from './lift-day';
 import { daysIn, lastDayOf, type LiftLog } from './lift-log';
-import { effortOn, totalAtTop, untriedIn, type Untried } from './progress/untried';
+import { effortOn, setsAtTop, totalAtTop, untriedIn, type Untried } from './progress/untried';
 import { attemptsAmong } from './strength';
+
 // What the log shows beside a lift that has stopped. It is no proof of a cause, and its words are
 // "while" and "try", never "because".
-
-import type { Reading } from './diagnosis/measures';
 
 export type { Reading };
 
@@ -49,6 +49,7 @@ const WEEKLY_SETS = { few: 10, many: 12 };
 const HARD_RPE = 9.5;
 /** In percentage points, which is about a rep in a set of eight. */
 const MORE_FADE = 12;
+const SPENT_FADE = 50;
 /** A weekly lift that loses one week in six is still weekly. */
 const RARE_SESSIONS = 4;
 /** A main lift is one of the first two, and a third can still be fresh. */
@@ -69,6 +70,9 @@ function losingWeight({ logbook, date }: LiftLog): Finding | undefined {
   return profileOf(logbook)?.goal === 'fatLoss' ? { cause: 'losingWeight', readings } : undefined;
 }
 
+const lastRepsOf = (days: readonly LiftDay[]) =>
+  median(days.map((day) => lastOf(setsAtTop(day))?.reps ?? 0)) ?? 0;
+
 function strain(attempts: readonly LiftDay[], weeklySets: number): Finding | undefined {
   const rpe = mean(valuesOf(readingsOf(attempts.slice(-LATEST_DAYS), lastEffortOn))) ?? 0;
   if (rpe >= HARD_RPE)
@@ -80,18 +84,29 @@ function strain(attempts: readonly LiftDay[], weeklySets: number): Finding | und
     valuesOf(readings.slice(-LATEST_DAYS)),
   ];
   const [percent = 0, percentBefore = 0] = [median(now), median(before)];
+  // A first set that has gained a rep fades more, and is no sign of fatigue.
+  const hasLostReps =
+    lastRepsOf(attempts.slice(-LATEST_DAYS)) < lastRepsOf(attempts.slice(0, -LATEST_DAYS));
   const isFading =
-    before.length >= LATEST_DAYS && percent - Math.max(0, percentBefore) >= MORE_FADE;
+    before.length >= LATEST_DAYS &&
+    hasLostReps &&
+    percent - Math.max(0, percentBefore) >= MORE_FADE;
   return isFading ? { cause: 'fading', weeklySets, percent, percentBefore, readings } : undefined;
 }
 
+/** A lift that is back to every week after a holiday is not rare. */
 function rare(log: LiftLog, last: LocalDate): Finding | undefined {
   const readings = sessionsEachWeek(log, last, WEEKS.recent);
   const sessions = sum(valuesOf(readings));
-  return sessions <= RARE_SESSIONS
+  const isWeeklyNow = sum(valuesOf(readings.slice(-LATEST_DAYS))) >= LATEST_DAYS;
+  return sessions <= RARE_SESSIONS && !isWeeklyNow
     ? { cause: 'rare', sessions, weeks: WEEKS.recent, readings }
     : undefined;
 }
+
+/** With the last set already down to a part of the first, another would add nothing but fatigue. */
+const isSpent = (attempts: readonly LiftDay[]) =>
+  (median(valuesOf(readingsOf(attempts.slice(-LATEST_DAYS), fadeOn))) ?? 0) >= SPENT_FADE;
 
 /** Small lifts belong at the end of a workout. */
 function late({ setup }: LiftLog, days: readonly LiftDay[]): Finding | undefined {
@@ -110,8 +125,10 @@ function sameReps(log: LiftLog, days: readonly LiftDay[], first: LocalDate): Fin
     .slice(1, -1);
   const [least, most] = [reps[0], lastOf(reps)];
   const spansWeeks = daysIn(log, { first: addDays(first, -7), last: addDays(first, 7) }).length > 0;
-  if (!spansWeeks || !least || !most || most > Math.max(least * ONE_RANGE, least + 2))
-    return undefined;
+  if (!spansWeeks || !least || !most) return undefined;
+  // Triples that are followed by tens are two ranges already.
+  const usual = median(days.flatMap(({ work }) => work.map((set) => set.reps))) ?? 0;
+  if (Math.max(most, usual) > Math.max(least * ONE_RANGE, least + 2)) return undefined;
   return { cause: 'sameReps', least, most, weeks: WEEKS.sameReps, readings };
 }
 
@@ -137,7 +154,8 @@ export function diagnose(log: LiftLog): Finding[] {
     late(log, days),
     isKnownMuscle &&
       usualSets < WEEKLY_SETS.few &&
-      strained?.cause !== 'overworked' && {
+      !strained &&
+      !isSpent(attempts) && {
         cause: 'fewSets',
         weeklySets: usualSets,
         readings: sets,

@@ -119,6 +119,23 @@ describe('a free log', () => {
     expect(statusOf(logOf(weekly(...ebbing))).kind).toBe('falling');
   });
 
+  test('a fall is over once the lift levels or turns up, and longer sets are none', () => {
+    const turned = [10, 9, 9, 8, 7, 6, 6, 7].map((reps) => `100x${reps}`);
+    const longer = ['100x4', '100x4', '92.5x6', '85x8', '77.5x10', '72.5x12', '72.5x12'];
+    const level = [10, 10, 9, 7, 7, 7, 7, 7, 7].map((reps) => `100x${reps}`);
+    for (const days of [level, turned, longer]) {
+      const { kind, trend } = statusOf(logOf(weekly(...days)));
+      expect([trend.direction, kind === 'falling']).toEqual(['falling', false]);
+    }
+  });
+
+  test('gains of two months ago do not make a lift rising', () => {
+    const { kind, trend } = statusOf(
+      logOf(weekly('80x8', '85x8', '90x8', '95x8', '100x8', ...times(7, '100x8'))),
+    );
+    expect([trend.direction, kind === 'rising']).toEqual(['rising', false]);
+  });
+
   test('heavy and light days give one trend', () => {
     const weeks = [100, 102, 104, 106, 108].flatMap((kg) => [`${kg}x5`, '70x10']);
     expect(statusOf(logOf(weekly(...weeks)))).toMatchObject({

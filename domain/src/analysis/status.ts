@@ -12,6 +12,7 @@ import {
   type JudgedDay,
 } from './lift-day';
 import { lastDays, type LiftLog } from './lift-log';
+import { isFalling } from './progress/fall';
 import { hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
 import { plateauIn, type Plateau } from './progress/plateau';
 import { stretchIn, type Stretch } from './progress/stretch';
@@ -98,11 +99,16 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
 
   const isMoving = age < GAIN_DAYS.notFlat || (entries.length > 0 && entries.every(meetsEveryGoal));
   const untried = untriedIn(attempts, setup.loading);
-  if (untried) return { ...known, kind: 'level', untried };
+  // After lighter days, it is the old weight that has to be tried first.
+  const isCurrent =
+    entries.length || stretch.days.slice(-2).some((day) => day === lastOf(attempts));
+  if (untried && isCurrent) return { ...known, kind: 'level', untried };
   const plateau = isMoving ? undefined : plateauIn(log, stretch, attempts);
-  if (trend?.direction === 'falling') return { ...known, kind: 'falling', plateau };
+  if (isFalling(trend, stretch, attempts, setup.loading))
+    return { ...known, kind: 'falling', plateau };
   if (plateau) return { ...known, kind: 'stuck', plateau };
   // Planned work shows its own steps, and what a trend adds to them was gained earlier.
-  if (trend?.direction === 'rising' && !goesBySteps) return { ...known, kind: 'rising' };
+  if (trend?.direction === 'rising' && !goesBySteps && (isMoving || !gain))
+    return { ...known, kind: 'rising' };
   return { ...known, kind: trend || gain ? 'level' : 'unknown' };
 }

@@ -8,12 +8,17 @@ import type { Muscle } from '../schema/exercise';
 import { placeOn, turnsIn } from './schedule/place';
 import { trainingDaysOf } from './schedule/upcoming';
 
-/** The sets planned for seven days in the program's present week, each counted for its primary muscle. */
-export function weeklySetsByMuscle(logbook: Logbook, date: LocalDate) {
+/** The turns of the program's present week, and how often each comes in seven days. */
+export function weeklyTurnsOn(logbook: Logbook, date: LocalDate) {
   const { program, round } = placeOn(logbook, date);
   const turns = turnsIn(logbook, program, round.week, date);
   // Four workouts in order on three days a week each come round less than weekly.
-  const timesAWeek = trainingDaysOf(logbook, date) / turns.length;
+  return { round, turns, timesAWeek: trainingDaysOf(logbook, date) / turns.length };
+}
+
+/** The sets planned for seven days in the program's present week, each counted for its primary muscle. */
+export function weeklySetsByMuscle(logbook: Logbook, date: LocalDate) {
+  const { round, turns, timesAWeek } = weeklyTurnsOn(logbook, date);
   const totals = new Map<Muscle, number>();
   for (const planned of turns.flatMap(({ id }) => plannedExercisesOf(logbook, id))) {
     const { muscle } = exerciseOf(logbook, planned.exerciseId);

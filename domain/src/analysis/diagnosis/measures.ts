@@ -8,6 +8,7 @@ import type { LiftDay } from '../lift-day';
 import { daysIn, type LiftLog } from '../lift-log';
 import { setsAtTop } from '../progress/untried';
 import { setsByMuscle, worksMuscleOf } from '../volume';
+
 // What the diagnosis measures of a lift's training. Each is a series, so that its evidence can be drawn.
 
 export interface Reading {

@@ -1,5 +1,7 @@
 import { describe, expect, it } from 'vitest';
+import { logbookOf, session } from '../../../test/builders';
 import { liftLog, weekNumber, type LiftedDay } from '../../../test/lift-history';
+import { readLift } from '../lift-log';
 import { statusOf } from '../status';
 
 const at100 = (...reps: number[]): LiftedDay[] => reps.map((done) => ({ kg: 100, reps: [done] }));
@@ -49,6 +51,20 @@ describe('plateau', () => {
   it('is not called during a climb back', () => {
     const rebuilding = [100, 85, 87.5, 90, 92.5, 95, 97.5].map((kg) => ({ kg, reps: [5] }));
     expect(plateau(rebuilding)).toBeUndefined();
+  });
+
+  it('is not called while a block adds weight under an older best', () => {
+    const fours = (...loads: number[]) => loads.map((kg) => ({ kg, reps: [4, 3] }));
+    const before = [{ kg: 105, reps: [4] }, { kg: 105, reps: [3] }, ...fours(97.5, 97.5, 97.5)];
+    expect(plateau([...before, ...fours(97.5, 97.5)])).toBeDefined();
+    expect(plateau([...before, ...fours(97.5, 100)])).toBeUndefined();
+    expect(plateau([...before, ...fours(102.5, 95, 97.5, 100)])).toBeUndefined();
+  });
+
+  it('is not called on a hold that never had a target', () => {
+    const hold = { of: 'plank', reps: [1], set: { seconds: 60 } };
+    const logbook = logbookOf(...STUCK.map((_, week) => session(weekNumber(week), [hold])));
+    expect(statusOf(readLift(logbook, 'plank', weekNumber(7))).plateau).toBeUndefined();
   });
 
   it('waits when the best was just matched, unless that day was a miss too', () => {

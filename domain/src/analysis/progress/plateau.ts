@@ -1,10 +1,12 @@
 import { dayNumber, type LocalDate } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isRoughEstimate } from '../../loads/one-rep-max';
+import { LONGEST_HARMLESS_GAP } from '../../logbook/sessions';
 import { profileOf } from '../../logbook/settings';
 import type { Level } from '../../schema/athlete';
-import { fellShort, type LiftDay } from '../lift-day';
+import { fellShort, hasTargets, type LiftDay } from '../lift-day';
 import type { LiftLog } from '../lift-log';
+import { isAddingWeight } from './adding-weight';
 import { lastBest, LEAST_GAIN } from './gain';
 import type { Stretch } from './stretch';
 import { trendThrough } from './trend';
@@ -32,6 +34,12 @@ function isRegular(days: readonly LiftDay[], first: number, today: number) {
   const marks = [first, ...days.map(({ day }) => day).filter((day) => day >= first), today];
   return marks.every((day, place) => day - (marks[place - 1] ?? day) <= LONGEST_GAP_DAYS);
 }
+
+/** The first sessions after weeks away say nothing of what the training is worth. */
+const isJustBack = (days: readonly LiftDay[]) =>
+  days
+    .slice(-LATEST_DAYS)
+    .some(({ day }, place, last) => day - (last[place - 1]?.day ?? day) > LONGEST_HARMLESS_GAP);
 
 /** The last days came near `bestKg` without being stopped by it, and the days before were weaker. */
 function isNearBest(recent: readonly LiftDay[], bestKg: number) {
@@ -61,7 +69,7 @@ export function plateauIn(
   const best = lastBest(attempts, stretch, setup.loading)?.to ?? attempts[0];
   if (!best || best.day > first || !isRegular(stretch.days, first, today)) return undefined;
   const sessions = attempts.length - 1 - attempts.indexOf(best);
-  if (sessions < LEAST_SESSIONS) return undefined;
+  if (sessions < LEAST_SESSIONS || isJustBack(stretch.days)) return undefined;
 
   const recent = attempts.filter(({ day }) => day >= first);
   const trend = trendThrough(recent, attempts.slice(-Math.max(recent.length, LEAST_SESSIONS)));
@@ -69,7 +77,10 @@ export function plateauIn(
   const isComing =
     trend?.direction === 'rising' ||
     endsOnItsBest(recent) ||
+    isAddingWeight(recent, setup.loading) ||
     (sessions < NEAR_BEST.sessions && isNearBest(recent, bestKg));
-  if (recent.length < LATEST_DAYS || isComing) return undefined;
+  // A hold or a stretch without a target lasts as long as the athlete chooses, and shows no limit.
+  const canTell = recent.length >= LATEST_DAYS && (best.strength > 0 || recent.some(hasTargets));
+  if (!canTell || isComing) return undefined;
   return { since: best.date, weeks: Math.floor((today - best.day) / 7), sessions };
 }

@@ -1,12 +1,14 @@
 import { mean, sum } from '../../arithmetic';
-import { lastOf, trailing } from '../../collections';
+import { compact, lastOf, trailing } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { isCountedInReps } from '../../logbook/sets';
 import { amountOf } from '../../prescription/amount';
 import type { Loading } from '../../schema/exercise';
 import { MOST_RPE } from '../../schema/prescription';
+import type { SetLog } from '../../schema/session';
 import { fellShort, type LiftDay } from '../lift-day';
+
 /** The same weight is being made with room to spare, so the next one has not been tried. */
 export interface Untried {
   /** The latest days at that weight, oldest first. */
@@ -26,11 +28,15 @@ const TRIED_DAYS = 42;
 export const setsAtTop = ({ work, top }: LiftDay) =>
   work.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg));
 
+const meanEffortOf = (sets: readonly SetLog[]) =>
+  mean(sets.flatMap(({ repsLeft }) => (repsLeft === undefined ? [] : MOST_RPE - repsLeft)));
+
 /** The mean RPE of the rated sets at the day's top weight. */
-export const effortOn = (day: LiftDay) =>
-  mean(
-    setsAtTop(day).flatMap(({ repsLeft }) => (repsLeft === undefined ? [] : MOST_RPE - repsLeft)),
-  );
+export const effortOn = (day: LiftDay) => meanEffortOf(setsAtTop(day));
+
+/** Sets that were done at the top weight before were done lighter. */
+const hasBackedOff = (last: LiftDay, before: LiftDay) =>
+  setsAtTop(last).length < Math.min(setsAtTop(before).length, last.work.length);
 
 export const totalAtTop = (day: LiftDay) => sum(setsAtTop(day).map((set) => amountOf(set)));
 
@@ -47,8 +53,11 @@ export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untri
   const [first] = days;
   if (wasTried || !first || days.length < SAME_DAYS) return undefined;
 
-  const [rpe, rpeBefore] = [effortOn(last), effortOn(first)];
-  if (rpe !== undefined && rpe >= RPE.hard) return undefined;
+  // A rating stands for as long as the same reps follow it.
+  const alike = trailing(days, (day) => totalAtTop(day) === totalAtTop(last));
+  const [rpe, rpeBefore] = [lastOf(compact(alike.map(effortOn))), effortOn(first)];
+  const isHard = [rpe, meanEffortOf(last.work)].some((own = 0) => own >= RPE.hard);
+  if (isHard || days.some((before) => hasBackedOff(last, before))) return undefined;
   if (rpe !== undefined && totalAtTop(last) >= totalAtTop(first)) {
     if (rpeBefore !== undefined && rpeBefore - rpe >= LEAST_RPE_FALL)
       return { days, rpe, rpeBefore };
@@ -57,7 +66,7 @@ export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untri
   // A lone set with the same reps each time is as likely the limit. Several that never fade are not.
   const sets = days.flatMap(setsAtTop);
   const isMadeAlike =
-    sets.length > days.length &&
+    sets.length >= 2 * days.length &&
     sets.every(
       (set) => amountOf(set) === amountOf(last.top) && set.repsLeft !== 0 && !fellShort(set),
     );

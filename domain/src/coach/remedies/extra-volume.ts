@@ -2,10 +2,16 @@ import { asLifted, completes, isMiss } from '../../analysis/judged-day';
 import { isTypical, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
-import { scheduleOn } from '../../logbook/plan';
 import { gentlestOf, stepDown, stepToward } from '../../prescription/adjust';
 import { easierOf } from '../../prescription/difficulty';
-import { setCountOf, topRepsOf, withSetCount } from '../../prescription/scheme';
+import {
+  mapTargets,
+  setCountOf,
+  topIndexOf,
+  topRepsOf,
+  withSetCount,
+} from '../../prescription/scheme';
+import { weeklyTurnsOn } from '../../program/volume';
 import type { Prescription } from '../../schema/prescription';
 import { fatigueOn } from '../fatigue';
 import type { Terms } from '../offers/offers';
@@ -20,17 +26,30 @@ import { newBestIn } from './new-best';
 const WEEKLY_SETS_ADDED = 2;
 export const EXTRA_VOLUME_DAYS = 42;
 const MOST_SETS_OF_A_LIFT = 5;
+const BACK_OFF = { of: 'topSet', percent: 90 } as const;
+
+/** A ramp's top set cannot be done again, so the sets that follow it are back-offs. */
+function withExtraSets(prescription: Prescription, sets: number) {
+  const [longer, top] = [withSetCount(prescription, sets), topIndexOf(prescription)];
+  if (top === 0 || top < setCountOf(prescription) - 1) return longer;
+  return mapTargets(longer, (target, index) => {
+    const { open, ...closed } = target;
+    return index > top ? { ...closed, load: BACK_OFF } : target;
+  });
+}
 
 /** `start` is a load at which the athlete can complete them. */
 export function proposeExtraVolume(lift: PlannedLift, plan: Prescription, start: Prescription) {
   const { logbook, date, planned } = lift;
-  const times = scheduleOn(logbook, date).filter((id) => id === planned.workoutId).length || 1;
+  const { turns, timesAWeek } = weeklyTurnsOn(logbook, date);
+  const times =
+    Math.round(timesAWeek * turns.filter(({ id }) => id === planned.workoutId).length) || 1;
   const sets = Math.min(
     MOST_SETS_OF_A_LIFT,
     setCountOf(plan) + Math.ceil(WEEKLY_SETS_ADDED / times),
   );
   if (sets <= setCountOf(plan)) return undefined;
-  return { kind: 'extraVolume', plan, next: withSetCount(start, sets) } satisfies Terms;
+  return { kind: 'extraVolume', plan, next: withExtraSets(start, sets) } satisfies Terms;
 }
 
 /** Down after a miss, and up towards the plan after two successes. By reps where that step is out. */
@@ -74,7 +93,7 @@ export const extraVolume: CourseRules = {
     const added = setCountOf(offer.next) - setCountOf(offer.plan);
     const load = loadAfter(days, lift) ?? gentlestOf(lift.plan, offer.next, lift.setup.loading);
     return {
-      next: withSetCount(load, setCountOf(lift.plan) + added),
+      next: withExtraSets(load, setCountOf(lift.plan) + added),
       reason: { kind: 'extraVolume', sets: added, until: lastDay },
     };
   },

@@ -117,9 +117,16 @@ function afterUntried(lift: PlannedLift, untried: Untried): Proposal | undefined
     : { terms: { kind: 'increase', plan: { ...plan, baseKg } }, reason };
 }
 
+/** More or other work is no answer to a fall. Too much of it, or too little practice, has one. */
+function afterFall(lift: PlannedLift) {
+  const remedy = remedyFor(lift, lift.plan, completable(lift));
+  return ['fewerSets', 'secondDay'].includes(remedy?.terms.kind ?? '') ? remedy : undefined;
+}
+
 function afterNoGain(lift: PlannedLift, status: LiftStatus): Proposal | undefined {
   if (awaitsFirstTry(lift)) return undefined;
   if (status.kind === 'holding' && status.untried) return afterUntried(lift, status.untried);
+  if (status.kind === 'falling') return afterFall(lift);
   const recent = recentStep(lift);
   const tries = recent && lift.days.filter((day) => isTypical(day) && day.date > recent.on).length;
   // One session at the plan shows whether six weeks of extra sets did anything.

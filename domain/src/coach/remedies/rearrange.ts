@@ -20,6 +20,7 @@ import type { Terms } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
 import { endedBy, type CourseRules } from './course';
 import { newBestIn } from './new-best';
+
 // Remedies that edit the plan: fewer sets, a second day, or first place. Nothing is laid over the
 // sessions that follow, which are only watched for a best before anything else is tried.
 

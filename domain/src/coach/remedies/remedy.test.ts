@@ -40,10 +40,29 @@ describe('the remedy follows the evidence', () => {
     expect(athlete.accept().planned.baseKg).toBe(62.5);
   });
 
+  test('an easy rating stands while the same reps follow it unrated', () => {
+    const days = [...times(7, '60x8 60x7'), '60x8@7 60x7@8', '60x8 60x7'];
+    expect(adviceOf(rower(days))).toEqual(['increase', 'Made at only RPE 7.5']);
+  });
+
   test('neither a set that is still near the limit nor a lone set shows room to spare', () => {
     const easing = ['10', '10', '9.5'].map((rpe) => times(3, `60x8@${rpe}`).join(' '));
     expect(rower(easing).advice.alternative).toBeUndefined();
     expect(rower(times(3, '60x8')).advice.alternative).toBeUndefined();
+  });
+
+  test.each([
+    [
+      'has just gone lighter on its later sets',
+      ['60x8 60x8 60x8', '60x8 60x8 60x8', '60x8 55x8 55x8'],
+    ],
+    [
+      'ends at the limit after an easier top set',
+      ['9.5', '9', '9'].map((rpe) => `60x8@${rpe} 55x9@10 50x9@10`),
+    ],
+    ['was done lighter twice since', [...times(3, '60x8 60x8'), '40x8 40x8', '40x8 40x8']],
+  ])('no more weight for a lift that %s', (_, days) => {
+    expect(rower(days).advice.alternative).toBeUndefined();
   });
 
   test('falling body weight calls for holding on', () => {
@@ -70,12 +89,52 @@ describe('the remedy follows the evidence', () => {
     expect(adviceOf(rower(days, pulldowns))[0]).toBe('fewerSets');
   });
 
+  test('a rep more on the first set is no fading', () => {
+    const days = [...FLAT.slice(-3), ...times(5, '60x4 60x4 60x4 60x4'), ...times(3, '60x5 60x4 60x4 60x4')];
+    expect(adviceOf(rower(days, pulldowns))[0]).toBe('variation');
+  });
+
+  test('a falling lift is offered fewer sets if they were at the limit, and never more', () => {
+    const ebbing = (rpe) => [10, 9, 8, 7, 6].map((reps) => times(4, `60x${reps}${rpe}`).join(' '));
+    expect(adviceOf(rower(ebbing('@10'), pulldowns))[0]).toBe('fewerSets');
+    expect(rower(ebbing('')).advice).toMatchObject({
+      status: { kind: 'falling' },
+      alternative: undefined,
+    });
+  });
+
   test('few weekly sets call for more, up to five in a day', () => {
     expect(adviceOf(rower(FLAT))).toEqual(['extraVolume', '3 sets a week for back']);
     const setsAfter = (sets: number) =>
       new Trainee([rowPlan({ sets })], pastWeeks(ROW, FLAT)).advice.alternative;
     expect(straight(setsAfter(4).next).sets).toBe(5);
     expect(setsAfter(5).kind).toBe('variation');
+  });
+
+  test('no more sets where the last is already down to half of the first', () => {
+    expect(adviceOf(rower(times(9, '60x8 60x6 60x4')))[0]).toBe('variation');
+  });
+
+  test('the sets that are added to a ramp are back-offs, for as long as they run', () => {
+    const scheme = [
+      { count: 1, reps: 8, load: { of: 'base', percent: 85 } },
+      { count: 1, reps: 8 },
+    ];
+    const athlete = new Trainee([rowPlan({ scheme })], pastWeeks(ROW, times(9, '50x8 60x8')));
+    const { sets } = athlete.accept().targets();
+    expect(sets.map(({ weightKg }) => weightKg)).toEqual([50, 60, 55, 55]);
+  });
+
+  test('a holiday does not make a weekly lift rare, and no remedy comes straight after one', () => {
+    const after = (...weeks: number[]) => {
+      const days = [14, 13, 12, 11, 10, 9, 8, 7, 6, ...weeks].map((ago) => [
+        weeksAgo(ago),
+        FLAT[0],
+      ]);
+      const other = workout('B', [planned('bench-press', { workoutId: 'b' })]);
+      return adviceOf(new Trainee([rowPlan()], imported(ROW, Object.fromEntries(days)), other))[0];
+    };
+    expect([after(3, 2, 1), after(5, 4, 1)]).toEqual(['extraVolume', undefined]);
   });
 
   test('twelve weeks of one range call for another, and no cause for a variation', () => {
@@ -85,6 +144,11 @@ describe('the remedy follows the evidence', () => {
     ]);
     expect(rower([...FLAT, ...FLAT], pulldowns).advice.alternative.otherExerciseId).toBeUndefined();
     expect(adviceOf(rower(FLAT, pulldowns))).toEqual(['variation', 'The log shows no cause']);
+  });
+
+  test('top sets that are followed by long back-offs are not one range', () => {
+    const days = times(18, '60x8 45x15 45x14');
+    expect(adviceOf(rower(days, pulldowns))).toEqual(['variation', 'The log shows no cause']);
   });
 
   test('a rare lift gets a second day, which Undo takes away', () => {

@@ -16,6 +16,7 @@ import { runningWatch } from './current';
 import { proposeExtraVolume } from './extra-volume';
 import { proposeFewerSets, proposeFirstPlace, proposeSecondDay, WATCHED_DAYS } from './rearrange';
 import { proposeVariation } from './variation';
+
 // The remedy follows the evidence: the first finding whose remedy fits the plan and has not just
 // failed on this lift, with those that have worked for this athlete ahead of the others.
 

@@ -41,6 +41,30 @@ describe('another rep range', () => {
   test('goes to more reps after a miss, when nothing heavier may be offered', () => {
     expect(workFor(rower().train([9, 8, 7]))).toBe('22.5 kg, 3 × 13–17');
   });
+
+  test('goes to fewer reps where the sets are long already', () => {
+    expect(workFor(lifter('dumbbell-pullover', [16, 18, 20]))).toBe('22.5 kg, 3 × 10');
+  });
+
+  test('is not offered where it would take half the weight', () => {
+    const { logbook, planned: entry, today } = lifter('dumbbell-fly', [10, 11, 5]);
+    const lift = liftOn(logbook, entry, today);
+    expect(proposeVariation(lift, lift.plan, lift.plan)).toBeUndefined();
+  });
+
+  test.each([
+    ['gym', '+2.5 kg, 3 × 6'],
+    ['bodyweight', '5 × 5'],
+  ])('of pull-ups, for an athlete with %s, is %s', (facility, expected) => {
+    const pullUp = planned('pull-up', { reps: 10, weightKg: 0 });
+    expect(workFor(new Trainee([pullUp], profile({ equipment: [facility] })))).toBe(expected);
+  });
+
+  test('makes straight sets of a pyramid', () => {
+    const after = (reps, percent) => ({ count: 1, reps, load: { of: 'topSet', percent } });
+    const scheme = [{ count: 1, reps: 3 }, after(6, 90), after(10, 80), after(12, 70)];
+    expect(workFor(new Trainee([planned('bench-press', { scheme })]))).toBe('82.5 kg, 3 × 8');
+  });
 });
 
 describe('a close variation on a coarse rack', () => {

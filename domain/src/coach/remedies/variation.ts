@@ -3,9 +3,10 @@ import { isTypical } from '../../analysis/lift-day';
 import { lastOf } from '../../collections';
 import { isHarderLoad, type Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
+import { profileOf } from '../../logbook/settings';
 import { isUnloaded, stepDown } from '../../prescription/adjust';
 import { amountOf, withAmount } from '../../prescription/amount';
-import { easierOf, weightForReps } from '../../prescription/difficulty';
+import { easierOf, strengthOf, weightForReps } from '../../prescription/difficulty';
 import {
   leastRepsOf,
   mapTargets,
@@ -16,7 +17,7 @@ import {
   withReps,
 } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
-import { topWeightOf, withTopWeight } from '../../prescription/weights';
+import { topSetOf, topWeightOf, withTopWeight } from '../../prescription/weights';
 import { estimateStartWeight } from '../../program/generate/start-weight';
 import type { Exercise } from '../../schema/exercise';
 import type { Prescription } from '../../schema/prescription';
@@ -30,7 +31,9 @@ import type { CourseRules, Run } from './course';
 export const VARIATION_DAYS = 28;
 const REPS_IN_HAND = 2;
 const SHORT_SETS = 5;
-const HIGHER_BY_REPS = 5;
+const MOST_GROUPS_KEPT = 2;
+const LEVEL_SETS = 3;
+const HIGHER = { byReps: 5, mostReps: 20, leastShare: 0.75 };
 const LOWER = { fromReps: 8, share: 0.6 };
 
 const hasJustMissed = ({ days }: PlannedLift) => days.slice(-1).some(isMiss);
@@ -50,29 +53,48 @@ function weightToStart(proven: Lifted, reps: number, setup: LiftSetup) {
   return isBigStepFrom(cautiousKg, setup) ? weightForReps(proven, reps, setup) : cautiousKg;
 }
 
-/** Heavier for fewer reps where that suits the lift and can be loaded, or else lighter for more. */
-function otherRepRange(lift: PlannedLift, made: Prescription): Prescription {
+const hasWeights = ({ logbook }: PlannedLift) =>
+  profileOf(logbook)?.equipment.some((facility) => facility !== 'bodyweight');
+
+/** With no load to change, the sets get shorter. */
+function shorterSets(made: Prescription): Prescription {
+  const { minReps, ...target } = topTargetOf(made);
+  const short = withAmount(target, Math.ceil(amountOf(target) / 2));
+  return { ...made, scheme: straightSets(Math.max(setCountOf(made), SHORT_SETS), short) };
+}
+
+/** Moving every rung of a pyramid by some reps makes no scheme that anybody would write. */
+const levelled = (made: Prescription): Prescription =>
+  made.scheme.length <= MOST_GROUPS_KEPT
+    ? made
+    : { ...made, scheme: straightSets(Math.min(setCountOf(made), LEVEL_SETS), topTargetOf(made)) };
+
+/**
+ * Heavier for fewer reps where that suits the lift and can be loaded, or else lighter for more.
+ * Nothing where the next weight down is far too light even for those.
+ */
+function otherRepRange(lift: PlannedLift, made: Prescription): Prescription | undefined {
   const { setup } = lift;
-  // With no load to change, the sets get shorter.
-  if (isUnloaded(made, setup.loading)) {
-    const { minReps, ...target } = topTargetOf(made);
-    const short = withAmount(target, Math.ceil(amountOf(target) / 2));
-    return { ...made, scheme: straightSets(Math.max(setCountOf(made), SHORT_SETS), short) };
-  }
+  const proven = provenSet(lift, made);
   const loaded = (sets: Prescription) =>
-    withTopWeight(sets, weightToStart(provenSet(lift, made), leastRepsOf(sets), setup), setup);
+    withTopWeight(sets, weightToStart(proven, leastRepsOf(sets), setup), setup);
   const lower = loaded(
-    mapTargets(made, ({ minReps, ...target }) => ({
+    mapTargets(levelled(made), ({ minReps, ...target }) => ({
       ...target,
       reps: Math.max(1, Math.round((minReps ?? target.reps) * LOWER.share)),
     })),
   );
-  const goesLower =
-    setup.exercise.isCompound &&
-    leastRepsOf(made) >= LOWER.fromReps &&
-    !hasJustMissed(lift) &&
-    isHarderLoad(lower.baseKg, lift.plan.baseKg, setup.loading);
-  return goesLower ? lower : loaded(withReps(made, topRepsOf(made) + HIGHER_BY_REPS));
+  const higher = loaded(withReps(levelled(made), topRepsOf(made) + HIGHER.byReps));
+  const suitsLower =
+    topRepsOf(higher) > HIGHER.mostReps ||
+    (setup.exercise.isCompound && leastRepsOf(made) >= LOWER.fromReps);
+  const isHeavier = isHarderLoad(lower.baseKg, lift.plan.baseKg, setup.loading);
+  const isBare = isUnloaded(made, setup.loading);
+  const canLoad = !isBare || (setup.loading === 'bodyweight' && hasWeights(lift));
+  if (suitsLower && isHeavier && canLoad && !hasJustMissed(lift)) return lower;
+  if (isBare) return shorterSets(made);
+  const share = strengthOf(topSetOf(higher, setup), setup) / strengthOf(proven, setup);
+  return share >= HIGHER.leastShare ? higher : undefined;
 }
 
 /** From the variation's own history, or else in the usual proportion to the lift. */
@@ -93,13 +115,14 @@ export function proposeVariation(
   plan: Prescription,
   made: Prescription,
   other?: Exercise,
-): Terms {
+): Terms | undefined {
   const { logbook, setup } = lift;
   // Without a load to set, nothing says how hard another exercise would be.
   const isOther = other !== undefined && made.baseKg > 0;
   const start = isOther
     ? withTopWeight(plan, startWeightOf(lift, other, made), setup)
     : otherRepRange(lift, made);
+  if (!start) return undefined;
   const { grid } = isOther ? setupOf(logbook, other.id, lift.date) : setup;
   // Not even another exercise makes a heavier weight right after a miss.
   const madeKg = easierOf(made.baseKg, grid.nearest(made.baseKg), setup.loading);

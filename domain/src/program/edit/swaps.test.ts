@@ -23,3 +23,8 @@ test('an exercise with a fraction of the load is no close variation', () => {
   const logbook = logbookOf(profile({ equipment: ['dumbbells'] }));
   expect(closeVariationOf(logbook, exerciseOf(logbook, 'dumbbell-calf-raise'))).toBeUndefined();
 });
+
+test('the same exercise under another name is no variation', () => {
+  const logbook = logbookOf(profile());
+  expect(closeVariationOf(logbook, exerciseOf(logbook, 'pec-deck')).id).not.toBe('machine-fly');
+});

@@ -13,12 +13,21 @@ import { isPossibleAt } from '../generate/equipment';
 const CLOSEST_VARIATIONS = new Map([
   ['bench-press', 'paused-bench-press'],
   ['back-squat', 'paused-squat'],
+  ['low-bar-squat', 'paused-squat'],
   ['deadlift', 'paused-deadlift'],
   ['overhead-press', 'seated-overhead-press'],
   ['barbell-row', 'pendlay-row'],
   ['romanian-deadlift', 'stiff-leg-deadlift'],
   ['lat-pulldown', 'neutral-grip-pulldown'],
 ]);
+
+/** Names that logs keep apart for what a lifter would call one exercise. */
+const TWINS = [
+  ['pec-deck', 'machine-fly'],
+  ['dumbbell-shoulder-press', 'seated-dumbbell-press'],
+  ['triceps-pushdown', 'cable-triceps-extension'],
+  ['back-squat', 'low-bar-squat'],
+];
 
 const NEUTRAL_RUNGS = 2;
 /** With much less load on the same equipment it is another exercise, as a kickback is. */
@@ -79,6 +88,7 @@ export function closeVariationOf(logbook: Logbook, exercise: Exercise): Exercise
       sharesMuscle(other, exercise) &&
       other.loading === exercise.loading &&
       !isFarLighter(other, exercise) &&
+      !TWINS.some((ids) => ids.includes(exercise.id) && ids.includes(other.id)) &&
       !planned.includes(other.id),
   );
   return close.find(({ id }) => id === CLOSEST_VARIATIONS.get(exercise.id)) ?? close[0];
