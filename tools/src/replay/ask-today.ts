@@ -12,7 +12,7 @@ import { matchesOf } from '@tracker/domain/transfer/import/matches';
 import { importedSessions } from '@tracker/domain/transfer/import/undo';
 import type { Reading } from '@tracker/domain/transfer/reading';
 import { ordinaryAthlete } from '../tidy/athlete';
-import { isLoadedWork, type Sheet } from './days';
+import { asWritten, isLoadedWork, type Sheet } from './days';
 
 /** The file as it would have been exported on the eve of `date`. */
 function exportedBefore(reading: Reading, date: LocalDate): Reading {
@@ -53,7 +53,7 @@ export function askToday(whole: Reading, unit: Unit, date: LocalDate): Sheet {
   return new Map(
     performances.flatMap((performance) => {
       const { exerciseId } = performance.entry;
-      const rows = prefilledRows(logbook, performance).filter(isLoadedWork);
+      const rows = prefilledRows(logbook, performance).filter(isLoadedWork).map(asWritten);
       return rows.length ? [[names.get(exerciseId) ?? exerciseId, rows] as const] : [];
     }),
   );

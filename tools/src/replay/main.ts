@@ -1,4 +1,4 @@
-import { writeFileSync } from 'node:fs';
+import { readFileSync, writeFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
@@ -6,6 +6,7 @@ import { runCommand } from '../command';
 import { ANSWER_OPTIONS, answers, readingAt } from '../import-check/read-file';
 import { typedPath } from '../paths';
 import { logFilesIn } from '../tidy/folder';
+import { spellingsIn } from './days';
 import { plansCsv, reportOf } from './print';
 import { replay } from './replay';
 
@@ -27,7 +28,7 @@ await runCommand(async () => {
     const reading = await readingAt(path, values).catch((error: Error) => {
       throw new Error(`${basename(path)}: ${error.message}`);
     });
-    logs.push({ name, days: replay(reading) });
+    logs.push({ name, days: replay(reading), spellings: spellingsIn(readFileSync(path, 'utf8')) });
   }
   if (!logs.some(({ days }) => days.length))
     throw new Error(`No log in ${positionals[0]} has 21 training days.`);

@@ -1,11 +1,11 @@
-import { roundTo, sum } from '@tracker/domain/arithmetic';
+import { sum } from '@tracker/domain/arithmetic';
 import { countOf } from '@tracker/domain/wording/numbers';
 import Papa from 'papaparse';
 import { fixed, percent, table, verdict } from '../table';
 import { figuresOf, meanOfLogs, type Figures } from './figures';
 import type { Replayed } from './replay';
 
-type Logs = readonly { name: string; days: readonly Replayed[] }[];
+type Logs = readonly { name: string; days: readonly Replayed[]; spellings: ReadonlyMap<string, string> }[];
 
 /** As multiples of the baseline. */
 const TARGETS = { workout: 1.1, tooEasy: 0.85, tooHard: 1.25 };
@@ -60,15 +60,15 @@ export function reportOf(logs: Logs) {
 }
 
 export function plansCsv(logs: Logs) {
-  const data = logs.flatMap(({ name, days }) =>
+  const data = logs.flatMap(({ name, days, spellings }) =>
     days.flatMap(({ date, asked }) =>
       [...asked].flatMap(([exercise, sets]) =>
         sets.map(({ weightKg, reps }, at) => [
           name,
           date,
-          exercise,
+          spellings.get(exercise) ?? exercise,
           at + 1,
-          roundTo(weightKg, 2),
+          weightKg,
           reps,
         ]),
       ),

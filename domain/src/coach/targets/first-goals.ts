@@ -1,4 +1,4 @@
-import { isTypical, type LiftDay } from '../../analysis/lift-day';
+import { isTypical, showsLimit, type LiftDay } from '../../analysis/lift-day';
 import { lastDayOf, lastDays } from '../../analysis/lift-log';
 import { setsAtTop } from '../../analysis/progress/untried';
 import { clamp } from '../../arithmetic';
@@ -18,12 +18,15 @@ import { MAX_REPS } from '../../schema/fields';
 import type { Prescription } from '../../schema/prescription';
 import type { PlannedLift } from '../planned-lift';
 import { outlookOf } from '../rules/outlook';
+import { hasOwnRule } from '../rules/progression';
 import { plainGoals, type Goals } from './goals';
 import type { PlannedDay } from './planned-day';
 
 // A plan entry that has had no session goes by what the athlete logged before it, here or elsewhere.
 
 const DAYS_READ = 6;
+/** This far under a recent best, a set has a rep in hand, if it is long enough for one to be a small step. */
+const ROOM = { share: 0.95, leastReps: 8 };
 
 /** The latest day on which the plan's top set was lifted. A program's own weight would match one by chance. */
 export function loggedAtPlan(lift: PlannedLift) {
@@ -47,12 +50,30 @@ function asLogged(day: LiftDay, prescription: Prescription): Goals {
   return { reps };
 }
 
+const hasRoom = (day: LiftDay, lift: PlannedLift) =>
+  day.kind === 'full' &&
+  day.top.reps >= ROOM.leastReps &&
+  !showsLimit(day.top) &&
+  lastDays(lift, DAYS_READ).some(({ strength }) => day.strength < ROOM.share * strength);
+
+function withOneMore({ reps }: Goals, prescription: Prescription): Goals {
+  const top = topIndexOf(prescription);
+  return {
+    reps: reps.map((own, index) => Math.min(MAX_REPS, own + Number(index === top))),
+    gain: { kind: 'oneMoreRep', set: top + 1 },
+  };
+}
+
 /** At a weight that is new, a range starts at its bottom, unless the log makes more than that likely. */
 export function firstGoals(lift: PlannedLift, day: PlannedDay): Goals {
   const { prescription, setup } = day;
   if (setup !== lift.setup) return plainGoals(prescription);
   const logged = loggedAtPlan(lift);
-  if (logged) return asLogged(logged, prescription);
+  if (logged) {
+    const goals = asLogged(logged, prescription);
+    const isFree = !day.adjustments.length && !hasOwnRule(lift.planned);
+    return isFree && hasRoom(logged, lift) ? withOneMore(goals, prescription) : goals;
+  }
   if (leastRepsOf(prescription) === topRepsOf(prescription)) return plainGoals(prescription);
   const lastSet = lastOf(lastDayOf(lift)?.work ?? []);
   const carried = lastSet && Math.floor(repsAt(lastSet, topWeightOf(prescription, setup), setup));

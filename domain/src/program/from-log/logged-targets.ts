@@ -27,24 +27,22 @@ const OPEN_REPS = 2;
 const atWeightOf = ({ weightKg }: SetLog, sets: Sets) =>
   sets.filter((set) => isSameWeight(set.weightKg, weightKg));
 
-/** The way up to a lone top set. Warm-ups lose reps as they near it, and a ramp or a pyramid does not. */
-function rampOf({ performance, work, top }: LiftDay) {
-  if (atWeightOf(top, work).length > 1 || top.reps < RAMP_REPS.least) return [];
+/** The way up to the top set. Warm-ups lose reps as they near it, and a ramp or a pyramid does not. */
+function leadInOf({ performance, work, top }: LiftDay) {
+  const isRamp = atWeightOf(top, work).length === 1 && top.reps >= RAMP_REPS.least;
   const setsAfter = work.length - 1 - work.indexOf(top);
   const leastKg = RAMP_FROM[setsAfter > 1 ? 'beforeBackOffs' : 'alone'] * top.weightKg;
-  const leastReps = Math.min(top.reps, RAMP_REPS.ample);
   const lifted = liftedSets(performance);
-  return trailing(
-    lifted.slice(0, lifted.indexOf(top)),
-    ({ weightKg, reps }) => reps >= leastReps && weightKg >= leastKg && weightKg < top.weightKg,
-  );
+  return trailing(lifted.slice(0, lifted.indexOf(top)), (set) => {
+    const next = lifted[lifted.indexOf(set) + 1] ?? top;
+    const isOnRamp = isRamp && set.weightKg >= leastKg && set.weightKg < top.weightKg;
+    return set.reps >= Math.min(next.reps, RAMP_REPS.ample) && (work.includes(set) || isOnRamp);
+  });
 }
 
 function plannedSetsOf(day: LiftDay) {
-  const { performance, work, top } = day;
-  const ramp = rampOf(day);
-  const done = liftedSets(performance)
-    .filter((set) => work.includes(set) || ramp.includes(set))
+  const { work, top } = day;
+  const done = [...leadInOf(day), ...work.slice(work.indexOf(top))]
     .filter((set) => measureOf(set) === measureOf(top) && amountOf(set) > 0)
     .filter((set) => set.kind !== 'drop' || set === top);
   const isTypo = (set: SetLog) =>

@@ -8,13 +8,13 @@ const LIKE_REPS = 2;
 const LONGEST_GAP_DAYS = 21;
 const CANDIDATES = 3;
 const MOST_TEST_REPS = 2;
-/** A day within a 1RM's usual scatter of another is as strong. */
-const AS_STRONG = 0.04;
+/** A later day is taken in its place if a little stronger, or weaker by less than a deload would be. */
+const AS_STRONG = { least: 0.91, most: 1.04 };
 /**
  * A day bears out those within about `reach` of its strength, and most of all one a step above it.
  * Round numbers, chosen on the replay of real logs.
  */
-const VOTE = { fade: 0.5, light: 2 / 3, reach: 0.1, step: 1.01 };
+const VOTE = { fade: 0.5, light: 0.7, reach: 0.1, step: 1.01 };
 
 const isLight = ({ kind }: LiftDay) => kind !== 'full';
 
@@ -55,5 +55,6 @@ export function modelDayOf(all: readonly LiftDay[], own: readonly LiftDay[]) {
   const supportOf = (day: LiftDay) =>
     sum(days.map((voter, age) => weightOf(voter, age) * nearnessOf(day, voter)));
   const { strength } = maxBy(days.slice(0, CANDIDATES), supportOf) ?? latest;
-  return days.find((day) => Math.abs(day.strength / strength - 1) <= AS_STRONG) ?? latest;
+  const isAsStrong = (share: number) => share >= AS_STRONG.least && share <= AS_STRONG.most;
+  return days.find((day) => isAsStrong(day.strength / strength)) ?? latest;
 }
