@@ -4,10 +4,10 @@ import { compareText, groupBy } from '@tracker/domain/collections';
 import type { Lifted } from '@tracker/domain/loads/lift-load';
 import { isCountedInReps } from '@tracker/domain/logbook/sets';
 import type { SetLog } from '@tracker/domain/schema/session';
-import { nameOf } from '@tracker/domain/transfer/cells';
-import { recognizeLog } from '@tracker/domain/transfer/layouts';
+import { nameOf } from '@tracker/domain/transfer/cells/cells';
+import { recognizeLog } from '@tracker/domain/transfer/other-apps/layouts';
 import type { Reading } from '@tracker/domain/transfer/reading';
-import { cellAt, readTable } from '@tracker/domain/transfer/table';
+import { cellAt, readTable } from '@tracker/domain/transfer/files/table';
 
 /** Sets by the log's own name for their exercise. */
 export type Sheet = ReadonlyMap<string, readonly Lifted[]>;
@@ -31,7 +31,9 @@ export function daysOf({ sessions, exercises }: Reading): LogDay[] {
     .map(([date, own]) => ({
       date,
       done: groupBy(
-        own.flatMap(({ sets }) => sets.filter((set) => set.validated && isLoadedWork(set))).map(asWritten),
+        own
+          .flatMap(({ sets }) => sets.filter((set) => set.validated && isLoadedWork(set)))
+          .map(asWritten),
         ({ exerciseId }) => names.get(exerciseId) ?? exerciseId,
       ),
     }))
@@ -42,6 +44,8 @@ export function daysOf({ sessions, exercises }: Reading): LogDay[] {
 /** The importer tidies the spaces of a name. This leads back to the file's own. */
 export function spellingsIn(text: string) {
   const table = readTable(text, recognizeLog);
-  const cells = table ? [...table.rows].map((row) => cellAt(row, table.layout.columns.exercise)) : [];
+  const cells = table
+    ? [...table.rows].map((row) => cellAt(row, table.layout.columns.exercise))
+    : [];
   return new Map([...new Set(cells)].map((cell) => [nameOf(cell), cell]));
 }

@@ -5,7 +5,11 @@ import { fixed, percent, table, verdict } from '../table';
 import { figuresOf, meanOfLogs, type Figures } from './figures';
 import type { Replayed } from './replay';
 
-type Logs = readonly { name: string; days: readonly Replayed[]; spellings: ReadonlyMap<string, string> }[];
+type Logs = readonly {
+  name: string;
+  days: readonly Replayed[];
+  spellings: ReadonlyMap<string, string>;
+}[];
 
 /** As multiples of the baseline. */
 const TARGETS = { workout: 1.1, tooEasy: 0.85, tooHard: 1.25 };

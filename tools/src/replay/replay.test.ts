@@ -18,7 +18,8 @@ const text = ['date,exercise,weight_kg,reps,rpe', ...rows.flat()].join('\n');
 const days = replay(readImport([text], { today: '2027-01-01' }).reading);
 
 test('the plans are of every seventh day from the 21st, from earlier days, under the log’s names', () => {
-  expect(plansCsv([{ name: 'ab', days, spellings: spellingsIn(text) }])).toBe(`log,date,exercise,set,weight_kg,reps
+  expect(plansCsv([{ name: 'ab', days, spellings: spellingsIn(text) }]))
+    .toBe(`log,date,exercise,set,weight_kg,reps
 ab,2026-02-14,Squat (Barbell),1,102.5,5
 ab,2026-02-14,Squat (Barbell),2,102.5,4
 ab,2026-02-28,Bench Press (Barbell),1,60,8

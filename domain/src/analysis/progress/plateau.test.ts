@@ -34,6 +34,14 @@ describe('plateau', () => {
     ).toBeDefined();
   });
 
+  it('says so when its best was passed by a hair, under an older one', () => {
+    const back = at100(5, 5, 6, 5, 5, 5, 5).map((day, place) => ({ ...day, week: 10 + place }));
+    expect(plateau([...at100(12), ...back], { date: weekNumber(17) })).toMatchObject({
+      since: weekNumber(10),
+      wasEdged: true,
+    });
+  });
+
   it('needs regular training, up to the date', () => {
     expect(plateau(STUCK, { date: weekNumber(9) })).toBeUndefined();
     const interrupted = [

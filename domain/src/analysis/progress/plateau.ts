@@ -19,6 +19,8 @@ export interface Plateau {
   weeks: number;
   /** Attempts since then. */
   sessions: number;
+  /** A later day did pass it, by less than a day's scatter. */
+  wasEdged?: true;
 }
 
 const WEEKS_WITHOUT_BEST: Record<Level, number> = { intermediate: 6, advanced: 10 };
@@ -82,5 +84,9 @@ export function plateauIn(
   // A hold or a stretch without a target lasts as long as the athlete chooses, and shows no limit.
   const canTell = recent.length >= LATEST_DAYS && (best.strength > 0 || recent.some(hasTargets));
   if (!canTell || isComing) return undefined;
-  return { since: best.date, weeks: Math.floor((today - best.day) / 7), sessions };
+  const wasEdged = attempts
+    .slice(-sessions)
+    .some((day) => day.strength > LEAST_GAIN * best.strength);
+  const weeks = Math.floor((today - best.day) / 7);
+  return { since: best.date, weeks, sessions, ...(wasEdged && { wasEdged }) };
 }

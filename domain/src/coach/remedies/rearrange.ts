@@ -2,12 +2,13 @@ import { lastDayOf } from '../../analysis/lift-log';
 import { LEADING_PLACES } from '../../analysis/main-lifts';
 import { worksMuscleOf } from '../../analysis/volume';
 import { mean } from '../../arithmetic';
-import { dayNumber } from '../../calendar';
+import { addDays, dayNumber } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { isLowerBody } from '../../catalog/traits';
 import { maxBy } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { plannedExercisesOf, supersetsOf, workoutsOf } from '../../logbook/plan';
+import { sessionsIn } from '../../logbook/sessions';
 import { eased } from '../../prescription/adjust';
 import { setCountOf, withSetCount } from '../../prescription/scheme';
 import { MAX_EXERCISES, orderExercises } from '../../program/edit/edit-exercises';
@@ -28,7 +29,7 @@ export const WATCHED_DAYS = 42;
 const FEWER = { share: 2 / 3, leastSets: 2 };
 /** Leaves room within the length of an id. */
 const ID_TAIL = 80;
-const SECOND_DAY = { percentOff: 10, mostSets: 3 };
+const SECOND_DAY = { percentOff: 10, mostSets: 3, leastSessionsAWeek: 1.5 };
 
 export function proposeFewerSets(plan: Prescription): Terms | undefined {
   const sets = Math.max(FEWER.leastSets, Math.round(setCountOf(plan) * FEWER.share));
@@ -50,6 +51,11 @@ export function proposeFirstPlace(
     ? undefined
     : { kind: 'firstPlace', plan, fromPlace };
 }
+
+/** A lift is rare for whoever seldom comes, and another day in the plan would not change that. */
+const comesOften = ({ logbook, date }: PlannedLift) =>
+  sessionsIn(logbook.history, { first: addDays(date, -WATCHED_DAYS), last: date }).length >=
+  (SECOND_DAY.leastSessionsAWeek * WATCHED_DAYS) / 7;
 
 /** A lighter day, in the workout that trains most of the same half of the body. Not for a lift that has one. */
 export function proposeSecondDay(lift: PlannedLift, plan: Prescription): Terms | undefined {
@@ -73,7 +79,7 @@ export function proposeSecondDay(lift: PlannedLift, plan: Prescription): Terms |
     others.filter(({ exercises }) => shareAlike(exercises) > 0 && exercises.length < MAX_EXERCISES),
     ({ exercises }) => shareAlike(exercises) + Number(exercises.some(worksMuscleOf(exercise))),
   );
-  if (!host) return undefined;
+  if (!host || !comesOften(lift)) return undefined;
   const sets = Math.min(SECOND_DAY.mostSets, setCountOf(plan));
   const lighter = withSetCount(eased(plan, SECOND_DAY.percentOff, setup), sets);
   // The same on every device, so that accepting it twice adds one entry.

@@ -154,12 +154,14 @@ describe('the remedy follows the evidence', () => {
     expect(adviceOf(rower(days, pulldowns))).toEqual(['variation', 'The log shows no cause']);
   });
 
-  test('a rare lift gets a second day, which Undo takes away', () => {
+  test('a rare lift of one who comes often gets a second day, which Undo takes away', () => {
     const everyTwoWeeks = Object.fromEntries(
       FLAT.map((sets, turn) => [weeksAgo(17 - 2 * turn), sets]),
     );
     const other = workout('B', [planned('bench-press', { workoutId: 'b' })]);
     const athlete = new Trainee([rowPlan()], imported(ROW, everyTwoWeeks), other);
+    expect(adviceOf(athlete)[0]).toBe('extraVolume');
+    athlete.commit(pastWeeks('bench-press', FLAT, 3));
     const inOther = () => plannedExercisesOf(athlete.logbook, 'b').map(({ baseKg }) => baseKg);
     expect(adviceOf(athlete)).toEqual(['secondDay', 'Trained 3 times in 6 weeks']);
     athlete.accept();

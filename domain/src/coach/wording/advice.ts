@@ -86,7 +86,7 @@ export function wordStatus(status: LiftStatus, context: WordingContext): string 
     case 'stalled':
       return `Stalled at ${work(asLifted(status.last), context)} for ${countOf(status.misses.length, 'session')}`;
     case 'plateau':
-      return `Plateau, no best since ${formatShortDate(status.since, context.today)}`;
+      return `Plateau, no ${status.wasEdged ? 'clear gain' : 'best'} since ${formatShortDate(status.since, context.today)}`;
     case 'falling':
       return `Falling, ${formatChange(100 * status.trend.change, 0, '%')} in ${countOf(status.trend.days, 'session')}`;
     case 'progressing':
