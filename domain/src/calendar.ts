@@ -39,6 +39,11 @@ export const weekOf = (date: LocalDate): DateRange => {
   return { first, last: addDays(first, 6) };
 };
 
+export const weeksUpTo = (last: LocalDate, weeks: number): DateRange => ({
+  first: addDays(last, 1 - 7 * weeks),
+  last,
+});
+
 export const isWithin = (date: LocalDate, { first, last }: DateRange) =>
   date >= first && date <= last;
 

@@ -20,6 +20,20 @@ export function groupBy<Item, Key>(items: Iterable<Item>, keyOf: (item: Item) =>
   return groups;
 }
 
+/** Cuts `items` into runs of neighbours. Each item goes on with the run before it, if it `joins` that. */
+export function runsOf<Item>(
+  items: readonly Item[],
+  joins: (item: Item, run: [Item, ...Item[]]) => unknown,
+) {
+  const runs: [Item, ...Item[]][] = [];
+  for (const item of items) {
+    const run = lastOf(runs);
+    if (run && joins(item, run)) run.push(item);
+    else runs.push([item]);
+  }
+  return runs;
+}
+
 /** The first item with the highest score. */
 export function maxBy<Item>(items: Iterable<Item>, scoreOf: (item: Item) => number) {
   let best: Item | undefined;

@@ -1,6 +1,7 @@
 import type { LocalDate } from './calendar';
 import type { Logbook } from './logbook/logbook';
 import { scheduleOn } from './logbook/plan';
+import { trainingWeekdays } from './logbook/weeks';
 import type { Reminder } from './schema/athlete';
 import { NO_REMINDER } from './schema/defaults';
 import type { Change } from './schema/records';
@@ -14,8 +15,7 @@ export const reminderOf = ({ tables }: Logbook) => tables.reminder.get('reminder
 /** With the days that it had, or else those of the plan, or all of them without one. */
 export function reminderTurnedOn(logbook: Logbook, today: LocalDate): Reminder {
   const reminder = reminderOf(logbook);
-  const week = scheduleOn(logbook, today);
-  const trainingDays = EVERY_DAY.filter((weekday) => week[weekday]);
+  const trainingDays = trainingWeekdays(scheduleOn(logbook, today));
   const days = [reminder.formerDays, trainingDays].find((some) => some?.length) ?? EVERY_DAY;
   return { ...reminder, days };
 }
@@ -38,10 +38,9 @@ export function remindersFollowing(
   after: readonly (string | null)[],
 ): Change[] {
   const reminder = reminderOf(logbook);
-  const daysOf = (week: typeof before) => EVERY_DAY.filter((weekday) => week[weekday]);
   const isSetFor = (week: typeof before) =>
-    String([...reminder.days].sort()) === String(daysOf(week));
-  const days = daysOf(after);
+    String([...reminder.days].sort()) === String(trainingWeekdays(week));
+  const days = trainingWeekdays(after);
   const follows =
     reminder.days.length > 0 && days.length > 0 && isSetFor(before) && !isSetFor(after);
   return follows ? [{ ...reminder, days }] : [];

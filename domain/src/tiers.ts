@@ -1,5 +1,5 @@
 import { memoize } from './collections';
-import type { History, Logbook } from './logbook/logbook';
+import type { History, Logbook, WithTables } from './logbook/logbook';
 import { headingsOf } from './logbook/sessions';
 import { TIERS, type Entitlement, type Tier } from './schema/athlete';
 
@@ -27,7 +27,7 @@ export const NO_ENTITLEMENT: Entitlement = {
   expiresAt: null,
 };
 
-export const entitlementOf = ({ tables }: Pick<Logbook, 'tables'>) =>
+export const entitlementOf = ({ tables }: WithTables) =>
   tables.entitlement.get('entitlement') ?? NO_ENTITLEMENT;
 
 /** Expiry is computed on reading, so nothing has to be written when a tier lapses. */
@@ -37,7 +37,7 @@ export const tierAt = ({ tier, expiresAt }: Entitlement, now: number): Tier =>
 export const tierHas = (tier: Tier, feature: Feature) =>
   TIERS.indexOf(tier) >= TIERS.indexOf(FEATURE_TIERS[feature]);
 
-export const mayUse = (logbook: Pick<Logbook, 'tables'>, feature: Feature, now: number) =>
+export const mayUse = (logbook: WithTables, feature: Feature, now: number) =>
   tierHas(tierAt(entitlementOf(logbook), now), feature);
 
 export const countedSessions = memoize((history: History) =>

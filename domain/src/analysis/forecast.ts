@@ -3,9 +3,9 @@ import { lastOf } from '../collections';
 import { isHarderLoad, loadOf, type Lifted } from '../loads/lift-load';
 import { isCountedInReps } from '../logbook/sets';
 import { repsAt } from '../prescription/difficulty';
-import type { SetLog } from '../schema/session';
+import { MOST_REPS_LEFT, type SetLog } from '../schema/session';
 import { inHandAfter, LATER_SET_MODEL, laterSetOdds, LEFT_AT_TARGET } from './forecast/later-sets';
-import { limitsAfter, OPEN_ENDED } from './forecast/limits';
+import { limitsAfter } from './forecast/limits';
 import { outcomeOf, type Forecast } from './forecast/outcome';
 import { topSetsBefore, type TopSets } from './forecast/top-sets';
 import { chanceAround, FITTED_MODEL, oddsByVote } from './forecast/votes';
@@ -101,7 +101,7 @@ export function forecastNextSet(
   const isOnTheWayUp = today.every((set) =>
     isHarderLoad(weightKg, set.weightKg, log.setup.loading),
   );
-  if (isOnTheWayUp && (!inHand || last.repsLeft === OPEN_ENDED)) {
+  if (isOnTheWayUp && (!inHand || last.repsLeft === MOST_REPS_LEFT)) {
     const top = asTopSet();
     if (top || !inHand) return top && { ...top, inHand };
   }

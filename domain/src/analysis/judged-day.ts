@@ -16,12 +16,13 @@ import {
 import type { LiftSetup } from '../prescription/setup';
 import type { Loading } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
-import type { SetLog } from '../schema/session';
+import { MOST_REPS_LEFT, type SetLog } from '../schema/session';
 import type { JudgedDay } from './lift-day';
 
 // What the rules ask of a day that had targets.
 
-const OPEN_ENDED = { said: 4, meant: 6 };
+/** What "4 or more" is taken as, since lifters underestimate what they have left. */
+const PLENTY_LEFT = 6;
 
 export const isMiss = ({ verdict }: JudgedDay) => verdict === 'miss';
 
@@ -68,14 +69,13 @@ export const totalReps = (
     ),
   );
 
-/** The answer "4 or more" is taken as six, since lifters underestimate what they have left. */
-export function repsLeftIn({ sets }: JudgedDay) {
-  const said = lastOf(sets)?.repsLeft;
-  return said === OPEN_ENDED.said ? OPEN_ENDED.meant : said;
-}
+export const repsLeftAfter = (set: SetLog | undefined) =>
+  set?.repsLeft === MOST_REPS_LEFT ? PLENTY_LEFT : set?.repsLeft;
+
+export const repsLeftIn = ({ sets }: JudgedDay) => repsLeftAfter(lastOf(sets));
 
 /** The set's limit was out of sight, so the reps left are only a floor. */
-export const wasEasy = (day: JudgedDay) => repsLeftIn(day) === OPEN_ENDED.meant;
+export const wasEasy = (day: JudgedDay) => repsLeftIn(day) === PLENTY_LEFT;
 
 /** How far the top set ended under the least that was asked. A short hold counts as one rep. */
 export const openingShortfall = ({ topSets, target }: JudgedDay) =>

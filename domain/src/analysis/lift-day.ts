@@ -60,8 +60,11 @@ export const hasTargets = (day: DaySets): day is JudgedDay => 'verdict' in day;
 /** Its entry in the plan, where it had one. */
 export const plannedIdOf = ({ performance }: DaySets) => performance.entry.plannedId;
 
+export const isAdjusted = ({ adjustments }: SessionEntry, kind: Adjustment) =>
+  adjustments?.includes(kind) ?? false;
+
 export const wasAdjusted = ({ performance }: DaySets, ...kinds: readonly Adjustment[]) =>
-  performance.entry.adjustments?.some((adjustment) => kinds.includes(adjustment)) ?? false;
+  kinds.some((kind) => isAdjusted(performance.entry, kind));
 
 /** The plan's own work, which is all that can stall or progress. */
 export const isTypical = ({ kind }: LiftDay) => kind === 'full' || kind === 'light';

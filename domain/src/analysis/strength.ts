@@ -23,8 +23,9 @@ const DAYS_READ = 24;
 const LIGHTER_WORK_DAYS = 7;
 /** The best of these stands, so one poor day lowers nothing and three do. */
 const LATEST = { attempts: 3, days: 42 };
-/** A 1RM varies by about 4% between tests, which stands in until the athlete's own days show theirs. */
-const MARGIN = { usual: 0.04, least: 0.02, fromDays: 4, freshDays: 14, eachWeek: 0.005 };
+/** How much a 1RM varies between tests. It stands in until the athlete's own days show theirs. */
+export const USUAL_SCATTER = 0.04;
+const MARGIN = { least: 0.02, fromDays: 4, freshDays: 14, eachWeek: 0.005 };
 
 /** Nothing before the first set that was counted in reps. */
 export function strengthNow(log: LiftLog): Strength | undefined {
@@ -39,7 +40,7 @@ export function strengthNow(log: LiftLog): Strength | undefined {
   const steps = days
     .slice(1)
     .map(({ strength }, place) => Math.abs(strength / (days[place] as LiftDay).strength - 1));
-  const scatter = days.length < MARGIN.fromDays ? MARGIN.usual : 2 * (median(steps) ?? 0);
+  const scatter = days.length < MARGIN.fromDays ? USUAL_SCATTER : 2 * (median(steps) ?? 0);
   const weeksOld = Math.max(0, dayNumber(log.date) - from.day - MARGIN.freshDays) / 7;
   const margin = Math.max(MARGIN.least, scatter) + MARGIN.eachWeek * weeksOld;
   return { kg: from.strength, margin, from };

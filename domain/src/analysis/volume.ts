@@ -8,7 +8,7 @@ import { sessionsIn } from '../logbook/sessions';
 import { isCountedInReps, liftedSets } from '../logbook/sets';
 import type { Exercise, Muscle } from '../schema/exercise';
 import type { Session } from '../schema/session';
-import { kindAsPlanned } from './lift-day';
+import { isAdjusted, kindAsPlanned } from './lift-day';
 import { dayOf } from './lift-log';
 
 const SECONDARY_SHARE = 0.5;
@@ -40,7 +40,7 @@ const isFullSession = ({ session }: LoggedSession) =>
   session.status === 'completed' &&
   !session.unplanned &&
   !session.entries.some(
-    (entry) => kindAsPlanned(entry) === 'reduced' || entry.adjustments?.includes('return'),
+    (entry) => kindAsPlanned(entry) === 'reduced' || isAdjusted(entry, 'return'),
   );
 
 /** The last time that the same workout was done in full before `session`. */

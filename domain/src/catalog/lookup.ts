@@ -1,11 +1,9 @@
 import { memoize } from '../collections';
-import type { Logbook } from '../logbook/logbook';
+import type { WithTables } from '../logbook/logbook';
 import type { CustomExercise, Exercise } from '../schema/exercise';
 import { CATALOG, CATALOG_BY_ID } from './exercises';
 import { guessPattern } from './guess';
 import { incrementKgOf, isCompoundPattern } from './traits';
-
-type WithTables = Pick<Logbook, 'tables'>;
 
 /** The name tells the movement, and the catalogue which other muscles that movement works. */
 const readCustom = memoize(

@@ -6,6 +6,7 @@ import { addDays, isWithin, type DateRange, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { compact, compareText, lastOf, maxBy } from '../collections';
 import type { Logbook } from '../logbook/logbook';
+import { planOf } from '../logbook/plan';
 import { isIntervention, REARRANGEMENTS, type Offer } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
 import { decisionOn } from './offers/answers';
@@ -13,7 +14,6 @@ import { outcomeOf } from './offers/past-decisions';
 import { isLiftDecision, liftOn, type PlannedLift } from './planned-lift';
 import { circumstancesOf } from './remedies/circumstances';
 import { asTheLogSays, findingFor, plannedStatusOf, type LiftStatus } from './status';
-import { entriesOf } from './steps';
 import { wordStatus } from './wording/advice';
 import { explainFinding, wordFinding } from './wording/findings';
 import { wordCircumstances } from './wording/lift-page';
@@ -88,7 +88,7 @@ export function standingOf(log: LiftLog): Standing {
   const { logbook, date, setup } = log;
   const context = wordingContextOf(logbook, setup.exercise.id, date);
   const status = statusOf(log);
-  const onPlan = entriesOf(logbook)
+  const onPlan = planOf(logbook)
     .filter(({ exerciseId }) => exerciseId === setup.exercise.id)
     .map((planned) => liftOn(logbook, asItStood(logbook, planned, date), date))
     .map((lift) => ({ lift, its: plannedStatusOf(lift) }));
@@ -133,7 +133,7 @@ const LONGEST_CHANGE_DAYS = 70;
 /** The accepted changes that began or ended within `range`, with what came of each. Newest first. */
 export function changesIn(logbook: Logbook, range: DateRange) {
   const recent = { first: addDays(range.first, -LONGEST_CHANGE_DAYS), last: range.last };
-  return entriesOf(logbook)
+  return planOf(logbook)
     .flatMap((planned) =>
       (logbook.decisions.get(planned.id) ?? [])
         .filter(isLiftDecision)

@@ -1,4 +1,4 @@
-import { hasTargets, type JudgedDay } from '../analysis/lift-day';
+import { hasTargets, isAdjusted, type JudgedDay } from '../analysis/lift-day';
 import { lastDays, readLift, readLiftAfter, type LiftLog } from '../analysis/lift-log';
 import type { LocalDate } from '../calendar';
 import { ensureSorted, firstIndexWhere, lastOf } from '../collections';
@@ -90,7 +90,7 @@ export function liftAfter(logbook: Logbook, planned: PlannedExercise, performanc
     entry.plannedId === planned.id && entry.plan
       ? withPrescriptionIn(planned, week, entry.plan)
       : planned;
-  const isStandIn = entry.adjustments?.includes('variation');
+  const isStandIn = isAdjusted(entry, 'variation');
   const earlier = decisionsUntil(
     logbook,
     planned.id,

@@ -2,7 +2,7 @@ import type { LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
 import { maxBy } from '../collections';
 import type { Logbook } from '../logbook/logbook';
-import { plannedExercisesOf, plannedOf, workoutsOf } from '../logbook/plan';
+import { plannedOf, planOf } from '../logbook/plan';
 import { setCountOf } from '../prescription/scheme';
 import { variesByWeek } from '../prescription/weeks';
 import { topWeightOf } from '../prescription/weights';
@@ -10,6 +10,7 @@ import type { LiftOffer } from '../schema/decision';
 import type { Muscle } from '../schema/exercise';
 import type { Prescription } from '../schema/prescription';
 import type { ReportAction } from '../schema/report';
+import { inSentence, sentenceCase } from '../wording/text';
 import { adviceNow, waitingAdvice, type Advice } from './offers/advice';
 import { addSetsOffer } from './offers/offers';
 import { liftOn, type PlannedLift } from './planned-lift';
@@ -20,7 +21,7 @@ import { plannedDayOf } from './targets/planned-day';
 import { wordOutlook } from './wording/advice';
 import { wordFatigue, wordGoals } from './wording/day';
 import { offerDetail, offerLabel, offerTitle } from './wording/offers';
-import { fullWork, inSentence, load, sentenceCase, wordingContextOf } from './wording/phrases';
+import { fullWork, load, wordingContextOf } from './wording/phrases';
 import { wordReason } from './wording/reasons';
 
 /** The coach's next move on one plan entry, worded to stand in a list. */
@@ -45,9 +46,6 @@ const LIGHTER: readonly LiftOffer['kind'][] = [
 ];
 const EXTRA_SETS = 2;
 const MOST_SETS_OF_AN_EXERCISE = 5;
-
-export const entriesOf = (logbook: Logbook) =>
-  workoutsOf(logbook).flatMap(({ id }) => plannedExercisesOf(logbook, id));
 
 function offerStep(
   logbook: Logbook,
@@ -141,7 +139,7 @@ function planStep(lift: PlannedLift): Step {
 
 /** A lift's most pressing offer, or else the next session of its heaviest day. Nothing outside the plan. */
 export function nextStep(logbook: Logbook, exerciseId: string, today: LocalDate) {
-  const entries = entriesOf(logbook).filter((planned) => planned.exerciseId === exerciseId);
+  const entries = planOf(logbook).filter((planned) => planned.exerciseId === exerciseId);
   const offers = entries.flatMap((planned) => {
     const advice = waitingAdvice(logbook, planned, today);
     return (advice && waitingStep(logbook, advice, today)) ?? [];
@@ -169,7 +167,7 @@ export function deloadStep(logbook: Logbook, today: LocalDate) {
 /** Two more sets for a muscle, on a lift where they void no offer and muddy no remedy or return. */
 export function moreSetsStep(logbook: Logbook, muscle: Muscle, today: LocalDate, reportId: string) {
   if (deloadOn(logbook, today)) return undefined;
-  const open = entriesOf(logbook)
+  const open = planOf(logbook)
     .filter(({ exerciseId }) => exerciseOf(logbook, exerciseId).muscle === muscle)
     .filter((planned) => !hasOwnRule(planned) && !variesByWeek(planned))
     .filter((planned) => setCountOf(planned) + EXTRA_SETS <= MOST_SETS_OF_AN_EXERCISE)

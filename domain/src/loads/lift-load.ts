@@ -1,6 +1,7 @@
+import { runsOf } from '../collections';
 import type { Loading } from '../schema/exercise';
 import type { SetLog } from '../schema/session';
-import { isHeavier } from './units';
+import { isHeavier, isSameWeight } from './units';
 
 export type Lifted = Pick<SetLog, 'weightKg' | 'reps'>;
 
@@ -23,3 +24,7 @@ export function loadOf(weightKg: number, { loading, bodyWeightKg = TYPICAL_BODY_
 /** More weight is harder, unless the weight is assistance. */
 export const isHarderLoad = (aKg: number, thanKg: number, loading: Loading) =>
   loading === 'assisted' ? isHeavier(thanKg, aKg) : isHeavier(aKg, thanKg);
+
+/** Neighbours at one weight. */
+export const runsByWeight = <Set extends Lifted>(sets: readonly Set[]) =>
+  runsOf(sets, (set, [first]) => isSameWeight(first.weightKg, set.weightKg));

@@ -4,9 +4,7 @@ import type { Rack } from '../schema/athlete';
 import type { Exercise, ExerciseSetting } from '../schema/exercise';
 import { MAX_WEIGHT_KG } from '../schema/fields';
 import { barFor, plateLoads } from './plates';
-import { fromKg, isSameWeight, toKg, WEIGHT_TOLERANCE_KG } from './units';
-
-const STEP_LB = 5;
+import { fromKg, isSameWeight, SMALL_STEP, toKg, WEIGHT_TOLERANCE_KG } from './units';
 
 /** The weights that an athlete can load for one exercise. All are kilograms, and all within limits. */
 export interface LoadGrid {
@@ -53,7 +51,7 @@ export const dumbbellStepOf = ({ equipment, loading }: Exercise, { dumbbellStep 
 
 /** The usual step for an exercise, in the rack's unit. */
 export const defaultStep = (exercise: Exercise, rack: Rack) =>
-  dumbbellStepOf(exercise, rack) ?? (rack.id === 'lb' ? STEP_LB : exercise.incrementKg);
+  dumbbellStepOf(exercise, rack) ?? (rack.id === 'lb' ? SMALL_STEP.lb : exercise.incrementKg);
 
 /** A bar takes what the plates allow. Everything else goes in steps: the athlete's, or the usual. */
 export function loadGrid(

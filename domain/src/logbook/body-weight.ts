@@ -1,7 +1,7 @@
 import type { LocalDate } from '../calendar';
 import { compareText, ensureSorted, firstIndexWhere, memoize } from '../collections';
 import { fromKg } from '../loads/units';
-import type { Logbook, Tables } from './logbook';
+import type { Tables, WithTables } from './logbook';
 import type { Unit } from '../schema/athlete';
 import type { WeighIn } from '../schema/nutrition';
 import { removalOf, type Change } from '../schema/records';
@@ -11,10 +11,10 @@ const byDate = memoize((table: Tables['weighIn']): readonly WeighIn[] =>
 );
 
 /** Oldest first. */
-export const weighInsOf = ({ tables }: Pick<Logbook, 'tables'>) => byDate(tables.weighIn);
+export const weighInsOf = ({ tables }: WithTables) => byDate(tables.weighIn);
 
 /** The latest weigh-in up to `date`, or failing that the first one after it. */
-export function bodyWeightOn(logbook: Pick<Logbook, 'tables'>, date: LocalDate) {
+export function bodyWeightOn(logbook: WithTables, date: LocalDate) {
   const weighIns = weighInsOf(logbook);
   return weighIns[Math.max(0, firstIndexWhere(weighIns, ({ id }) => id > date) - 1)]?.weightKg;
 }

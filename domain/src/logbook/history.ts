@@ -8,7 +8,7 @@ import {
 } from '../collections';
 import { EMPTY_LOGBOOK } from './logbook';
 import type { Heading, History, LoggedSession, Outline, Performance } from './logbook';
-import { wasLifted } from './sets';
+import { liftedIn } from './sets';
 
 export const compareSessions: Comparator<Heading> = (a, b) =>
   compareText(a.date, b.date) || a.startedAt - b.startedAt || compareText(a.id, b.id);
@@ -34,9 +34,6 @@ const sortStably = <Item extends { session: Heading }>(items: readonly Item[]) =
     .map((item, index) => ({ item, index }))
     .sort((a, b) => byTime(a.item, b.item) || a.index - b.index)
     .map(({ item }) => item);
-
-const liftedIn = ({ performances }: LoggedSession) =>
-  performances.filter(({ sets }) => sets.some(wasLifted));
 
 export const outlineOf = (logged: LoggedSession): Outline => ({
   session: logged.session,

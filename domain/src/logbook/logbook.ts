@@ -61,6 +61,8 @@ export interface Logbook {
   spentSessionIds: ReadonlySet<string>;
 }
 
+export type WithTables = Pick<Logbook, 'tables'>;
+
 export const EMPTY_LOGBOOK: Logbook = {
   tables: {
     profile: new Map(),

@@ -3,10 +3,8 @@ import { compareText, groupBy, memoize } from '../collections';
 import { parentIdOf } from '../schema/fields';
 import type { Order, PlannedExercise } from '../schema/plan';
 import { FIRST_PROGRAM_ID, type Program } from '../schema/program';
-import type { Logbook, Tables } from './logbook';
+import type { Tables, WithTables } from './logbook';
 import { plannedWeekOn } from './weeks';
-
-type WithTables = Pick<Logbook, 'tables'>;
 
 /** What the order does not name, because another device added it, comes last. */
 function arrange<Item extends { id: string }>(items: Item[], order: Order | undefined) {

@@ -1,7 +1,8 @@
 import { MINUTE_MS, type DateRange } from '../calendar';
 import { firstIndexWhere } from '../collections';
-import type { Heading, History } from './logbook';
+import type { Heading, History, Logbook } from './logbook';
 import type { Session } from '../schema/session';
+import { hasLiftedSet } from './sets';
 
 /** The sessions or performances, of a list that is oldest first, that began within `range`. */
 export const within = <Item extends { session: Heading }>(
@@ -14,6 +15,9 @@ export const within = <Item extends { session: Heading }>(
   );
 
 export const sessionsIn = (history: History, range: DateRange) => within(history.sessions, range);
+
+export const trainedIn = ({ history }: Logbook, range: DateRange) =>
+  sessionsIn(history, range).filter(hasLiftedSet);
 
 /** For a rule that passes over every session, and would otherwise have a launch read them all. */
 export const headingsOf = (history: History): readonly { session: Heading }[] =>

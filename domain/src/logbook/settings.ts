@@ -2,9 +2,7 @@ import { loadGrid } from '../loads/loadable';
 import { barFor } from '../loads/plates';
 import { DEFAULT_DISPLAY, STANDARD_RACKS } from '../schema/defaults';
 import type { Exercise } from '../schema/exercise';
-import type { Logbook } from './logbook';
-
-type WithTables = Pick<Logbook, 'tables'>;
+import type { WithTables } from './logbook';
 
 export const profileOf = ({ tables }: WithTables) => tables.profile.get('profile');
 

@@ -1,13 +1,10 @@
 import type { LocalDate } from '../calendar';
 import { compareText, firstIndexWhere, lastOf, memoize } from '../collections';
 import type { Schedule, ScheduleDay } from '../schema/plan';
-import type { Logbook, Tables } from './logbook';
+import type { Tables, WithTables } from './logbook';
 
-const NO_WEEK: Schedule = {
-  type: 'schedule',
-  id: '',
-  days: Array.from({ length: 7 }, () => null),
-};
+export const NO_DAYS = Array.from({ length: 7 }, () => null);
+const NO_WEEK: Schedule = { type: 'schedule', id: '', days: NO_DAYS };
 
 const dateOf = (record: Schedule | ScheduleDay) =>
   record.type === 'schedule' ? record.id : record.date;
@@ -37,7 +34,10 @@ const weeksOf = memoize((schedules: Tables['schedule']) =>
 );
 
 /** The schedule that stood on `date`, with the days that had been set since it began. */
-export function plannedWeekOn({ tables }: Pick<Logbook, 'tables'>, date: LocalDate) {
+export function plannedWeekOn({ tables }: WithTables, date: LocalDate) {
   const weeks = weeksOf(tables.schedule)(tables.scheduleDay);
   return weeks[firstIndexWhere(weeks, ({ id }) => id > date) - 1] ?? NO_WEEK;
 }
+
+export const trainingWeekdays = (week: readonly (string | null)[]) =>
+  week.flatMap((id, weekday) => (id === null ? [] : weekday));

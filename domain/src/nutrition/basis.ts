@@ -3,12 +3,10 @@ import { compareText, firstIndexWhere, lastOf, memoize } from '../collections';
 import { WEIGHT_TOLERANCE_KG } from '../loads/units';
 import { applyChanges } from '../logbook/apply';
 import { weighInsOf } from '../logbook/body-weight';
-import type { Logbook, Tables } from '../logbook/logbook';
+import type { Logbook, Tables, WithTables } from '../logbook/logbook';
 import { profileOf } from '../logbook/settings';
 import type { GoalBasis } from '../schema/nutrition';
 import type { Change } from '../schema/records';
-
-type WithTables = Pick<Logbook, 'tables'>;
 
 /** What a day's goals are computed from. */
 export type Basis = Omit<GoalBasis, 'type' | 'id'>;

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../calendar';
 import type { FoodFacts } from '../catalog/foods';
 import { compareText, memoize } from '../collections';
-import type { Logbook, Tables } from '../logbook/logbook';
+import type { Logbook, Tables, WithTables } from '../logbook/logbook';
 import type { FoodEntry, Meal } from '../schema/nutrition';
 import type { Amount } from './measures';
 
@@ -23,7 +23,7 @@ const factsOf = ({ name, kcal100, protein100, carbs100, fat100 }: Omit<FoodFacts
   fat100,
 });
 
-const foodOf = ({ tables }: Pick<Logbook, 'tables'>, entry: FoodEntry) =>
+const foodOf = ({ tables }: WithTables, entry: FoodEntry) =>
   tables.food.get(entry.foodId) ?? { id: entry.foodId, ...factsOf(entry) };
 
 export const entryFor = (food: FoodFacts, { id, date, ...helping }: Helping): FoodEntry => ({
@@ -49,7 +49,7 @@ export function previousMeal(logbook: Pick<Logbook, 'meals'>, date: LocalDate, m
 
 /** The same helpings on `date`, in their order. A saved food is as it now stands. */
 export const repeatEntries = (
-  logbook: Pick<Logbook, 'tables'>,
+  logbook: WithTables,
   entries: readonly FoodEntry[],
   { id, date, loggedAt }: Pick<Helping, 'id' | 'date' | 'loggedAt'>,
 ) =>
@@ -68,7 +68,7 @@ const byName = memoize((foods: Tables['food']) =>
   [...foods.values()].sort((a, b) => compareText(a.name.toLowerCase(), b.name.toLowerCase())),
 );
 
-export const savedFoodsOf = ({ tables }: Pick<Logbook, 'tables'>) => byName(tables.food);
+export const savedFoodsOf = ({ tables }: WithTables) => byName(tables.food);
 
 /** The last ten distinct foods logged, each with the amount of that time. A saved food is as it now stands. */
 export function recentFoodsOf({ meals, tables }: Pick<Logbook, 'meals' | 'tables'>) {

@@ -1,12 +1,10 @@
 import { dayNumber, type LocalDate } from '../calendar';
 import { maxBy } from '../collections';
-import type { Logbook } from '../logbook/logbook';
+import type { WithTables } from '../logbook/logbook';
 import type { Goal, Sex } from '../schema/athlete';
 import { removalOf, type Change } from '../schema/records';
 import { basisOn, type Basis } from './basis';
 import type { Macros } from './totals';
-
-type WithTables = Pick<Logbook, 'tables'>;
 
 /** What the athlete set. The rest is computed. */
 export type OwnGoals = Partial<Macros>;

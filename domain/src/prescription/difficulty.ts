@@ -1,5 +1,5 @@
 import { isHarderLoad, loadOf, type Lift, type Lifted } from '../loads/lift-load';
-import { estimatedOneRepMax } from '../loads/one-rep-max';
+import { EPLEY_REPS, estimatedOneRepMax } from '../loads/one-rep-max';
 import { isSameWeight } from '../loads/units';
 import type { Loading } from '../schema/exercise';
 import type { LiftSetup } from './setup';
@@ -8,8 +8,6 @@ import type { LiftSetup } from './setup';
 // reps. This module knows which, so that the rules need not.
 
 export type Direction = 'up' | 'down' | 'same';
-
-export const EPLEY_REPS = 30;
 
 /** The weight to write down for a load moved: the inverse of `loadOf`. */
 function weightOfLoad(loadKg: number, setup: LiftSetup) {

@@ -1,6 +1,6 @@
 import { clamp, sum } from '../arithmetic';
 import { lastOf, maxBy, memoize } from '../collections';
-import { estimatedOneRepMax } from '../loads/one-rep-max';
+import { epleyFactor } from '../loads/one-rep-max';
 import { isCountedInReps } from '../logbook/sets';
 import { MAX_REPS, MAX_REST_SEC, MAX_SETS } from '../schema/fields';
 import {
@@ -13,7 +13,7 @@ import {
 
 // A scheme is stored as groups of like sets, and read as one target for each set.
 
-type WithScheme = Pick<Prescription, 'scheme'>;
+export type WithScheme = Pick<Prescription, 'scheme'>;
 
 const expand = memoize((scheme: Scheme): readonly SetTarget[] =>
   scheme.flatMap(({ count, ...target }) => Array.from({ length: count }, () => target)),
@@ -82,8 +82,7 @@ export const mapTargets = <Some extends WithScheme>(
 export function shareOfBase({ load, reps, rpe = MOST_RPE }: SetTarget) {
   if (!load) return 1;
   if (load.of === 'base') return load.percent / 100;
-  if (load.of === 'effort')
-    return 1 / estimatedOneRepMax({ weightKg: 1, reps: reps + MOST_RPE - rpe });
+  if (load.of === 'effort') return 1 / epleyFactor(reps + MOST_RPE - rpe);
   return undefined;
 }
 

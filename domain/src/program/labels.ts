@@ -9,9 +9,9 @@ import type { Facility, Goal, Level, Sex } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';
 import type { PlannedExercise } from '../schema/plan';
 import { formatClock } from '../wording/dates';
-import { firstAndMore } from '../wording/first-and-more';
 import { formatLoad } from '../wording/loads';
 import { formatSchemeLine } from '../wording/schemes';
+import { firstAndMore, sentenceCase } from '../wording/text';
 
 export const SEX_LABELS: Record<Sex, string> = { male: 'Male', female: 'Female' };
 
@@ -46,8 +46,7 @@ export function wordTargets(planned: PlannedExercise, setup: LiftSetup) {
   const [unit, { loading }] = [setup.rack.id, setup];
   const sets = variesByWeek(planned) ? 'sets by week' : formatSchemeLine(planned, unit);
   const work = `${sets}, rest\u00a0${formatClock(planned.restSec)}`;
-  if (planned.baseKg === 0 && loading !== 'external')
-    return work.charAt(0).toUpperCase() + work.slice(1);
+  if (planned.baseKg === 0 && loading !== 'external') return sentenceCase(work);
   const lead = planned.estimated ? 'About ' : liftsItsBase(planned) ? '' : 'Max ';
   return `${lead}${formatLoad(shownBaseOf(planned, setup), unit, loading)}, ${work}`;
 }

@@ -4,6 +4,7 @@ import { answerTo } from '../coach/briefing';
 import { deloadStep, moreSetsStep, nextStep } from '../coach/steps';
 import { compact } from '../collections';
 import { sessionsIn, within } from '../logbook/sessions';
+import { liftedIn } from '../logbook/sets';
 import type { ReportAction } from '../schema/report';
 import { calorieAction } from './findings/body';
 import type { Finding } from './findings/finding';
@@ -11,7 +12,7 @@ import type { Imbalance } from './findings/volume';
 import { notesIn, type Note, type Readings } from './notes/notes';
 import { lastFinishedPeriod, reportIdOf } from './periods';
 import { adviceOn } from './stored';
-import { hasStalled, isInTrouble, liftedIn, type LiftStudy, type Study } from './study';
+import { hasStalled, isInTrouble, type LiftStudy, type Study } from './study';
 import { dayOf, nameOf } from './wording';
 
 const FEWEST_LIFTS = 3;

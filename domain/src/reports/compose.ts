@@ -1,6 +1,6 @@
 import { compact } from '../collections';
 import type { ReportContent, ReportSection } from '../schema/report';
-import { listOf } from '../wording/numbers';
+import { listOf } from '../wording/text';
 import type { Draft } from './draft';
 import { applyEdit, editByRules, type Edit } from './edit';
 import type { Finding } from './findings/finding';

@@ -1,4 +1,4 @@
-import { addDays, weekOf, type DateRange, type LocalDate } from '../calendar';
+import { addDays, weekOf, weeksUpTo, type DateRange, type LocalDate } from '../calendar';
 import type { PeriodKind, Report } from '../schema/report';
 import type { Feature } from '../tiers';
 import { formatDate, isYearObvious } from '../wording/dates';
@@ -30,11 +30,6 @@ export const lastFinishedPeriod = (kind: PeriodKind, today: LocalDate) =>
 
 export const periodOf = ({ period, periodStart }: Pick<Report, 'period' | 'periodStart'>) =>
   periodAround(period, periodStart);
-
-export const weeksUpTo = (last: LocalDate, weeks: number): DateRange => ({
-  first: addDays(last, 1 - 7 * weeks),
-  last,
-});
 
 /** How far back a report looks for what is usual, and for trends. */
 const LONG_VIEW_WEEKS = 12;

@@ -1,6 +1,6 @@
 import { TZDate, tzOffset } from '@date-fns/tz';
 import { DAY_MS, momentAt, type LocalDate } from '../calendar';
-import type { Logbook } from '../logbook/logbook';
+import type { WithTables } from '../logbook/logbook';
 import { profileOf } from '../logbook/settings';
 import type { Entitlement } from '../schema/athlete';
 import type { PeriodKind } from '../schema/report';
@@ -35,7 +35,7 @@ const knownZone = (timeZone: string) =>
 export const dateIn = (timeZone: string, at: number) => momentAt(at, knownZone(timeZone)).date;
 
 /** The athlete's date at an instant. */
-export const dateFor = (logbook: Pick<Logbook, 'tables'>, at: number) =>
+export const dateFor = (logbook: WithTables, at: number) =>
   dateIn(profileOf(logbook)?.timeZone ?? 'UTC', at);
 
 function startOf(date: LocalDate, timeZone: string) {

@@ -1,5 +1,5 @@
 import { compareText } from '../collections';
-import type { Logbook } from '../logbook/logbook';
+import type { WithTables } from '../logbook/logbook';
 import type { Report } from '../schema/report';
 import type { Written } from './compose';
 import { periodOf, reportIdOf, type Period } from './periods';
@@ -30,7 +30,7 @@ export const newestFirst = (reports: Iterable<Report>) =>
   );
 
 /** What the report on `period` advised and when it came out, if there is one. */
-export function adviceOn({ tables }: Pick<Logbook, 'tables'>, period: Period) {
+export function adviceOn({ tables }: WithTables, period: Period) {
   const { content, createdAt = 0 } = tables.report.get(reportIdOf(period)) ?? {};
   return { actions: content?.sections.flatMap(({ actions = [] }) => actions) ?? [], createdAt };
 }

@@ -8,8 +8,8 @@ import { standingOf, type Standing } from '../coach/briefing';
 import { wordingContextOf, type WordingContext } from '../coach/wording/phrases';
 import { groupBy, lastOf, maxBy } from '../collections';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
-import { sessionsIn } from '../logbook/sessions';
-import { wasLifted } from '../logbook/sets';
+import { sessionsIn, trainedIn } from '../logbook/sessions';
+import { liftedIn } from '../logbook/sets';
 import { profileOf } from '../logbook/settings';
 import type { Goal } from '../schema/athlete';
 import type { Exercise } from '../schema/exercise';
@@ -48,15 +48,8 @@ export interface Study {
 const USUAL_WEEKS = { read: 8, least: 4 };
 const MOST_LIFTS = { main: 4, inAll: 7 };
 
-export const liftedIn = ({ performances }: LoggedSession) =>
-  performances.filter(({ sets }) => sets.some(wasLifted));
-
 const exerciseIdsIn = (logged: LoggedSession) =>
   liftedIn(logged).map(({ entry }) => entry.exerciseId);
-
-/** A session in which nothing was lifted was no training. */
-const trainedIn = ({ history }: Logbook, range: DateRange) =>
-  sessionsIn(history, range).filter((logged) => liftedIn(logged).length > 0);
 
 /** An imported session, or one without a workout, was not trained under the app's schedule. */
 export const isOnPlan = (sessions: readonly LoggedSession[]) =>

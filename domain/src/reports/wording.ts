@@ -1,13 +1,14 @@
 import { hasTargets, type DaySets } from '../analysis/lift-day';
 import type { LocalDate } from '../calendar';
-import { inSentence, sentenceCase, type WordingContext } from '../coach/wording/phrases';
+import type { WordingContext } from '../coach/wording/phrases';
 import type { Exercise } from '../schema/exercise';
 import type { ReportRow } from '../schema/report';
 import type { SetLog } from '../schema/session';
 import { formatShortDate } from '../wording/dates';
 import { formatSets } from '../wording/loads';
-import { countOf, listOf } from '../wording/numbers';
+import { countOf } from '../wording/numbers';
 import { compact } from '../collections';
+import { inSentence, listOf, sentenceCase } from '../wording/text';
 
 const MOST_SETS_LISTED = 6;
 

@@ -18,6 +18,8 @@ import { prescription } from './prescription';
 import { round } from './program';
 
 export const MAX_SESSION_ENTRIES = 60;
+/** It stands for that many or more. */
+export const MOST_REPS_LEFT = 4;
 
 const answer = wholeNumber(1, 5);
 export const readiness = z.object({ sleep: answer, soreness: answer, energy: answer });
@@ -144,8 +146,8 @@ export const setLog = z.object({
   confirmed: z.boolean().optional(),
   /** From its validation to the next one. The limit stands for that long or longer. */
   restTakenSec: restSec.optional(),
-  /** The effort: ten less the RPE, in halves. Four stands for four or more. */
-  repsLeft: z.number().min(0).max(4).multipleOf(0.5).optional(),
+  /** The effort: ten less the RPE, in halves. */
+  repsLeft: z.number().min(0).max(MOST_REPS_LEFT).multipleOf(0.5).optional(),
 });
 
 export type Readiness = z.infer<typeof readiness>;

@@ -1,15 +1,12 @@
 import { HOUR_MS, type Moment } from '../calendar';
 import type { LoggedSession } from '../logbook/logbook';
-import { allSets, wasLifted } from '../logbook/sets';
+import { allSets, hasLiftedSet } from '../logbook/sets';
 import { removalsOfSession } from '../schema/deletion';
 import type { Change } from '../schema/records';
 import { latestSetOf } from './sets/rows';
 import { isUntimed } from './times';
 
 const IDLE_MS = 6 * HOUR_MS;
-
-/** Without a lifted set there is nothing to finish, and the session may be discarded. */
-export const hasLiftedSet = (logged: LoggedSession) => allSets(logged).some(wasLifted);
 
 export const lastActivityOf = (logged: LoggedSession) =>
   Math.max(latestSetOf(logged)?.validatedAt ?? 0, logged.session.startedAt);

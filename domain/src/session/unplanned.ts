@@ -5,7 +5,7 @@ import { roundToTrain } from '../coach/targets/day-targets';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { activeProgramOf, workoutsOf } from '../logbook/plan';
-import { wasLifted } from '../logbook/sets';
+import { hasLiftedSet, wasLifted } from '../logbook/sets';
 import { mapTargets } from '../prescription/scheme';
 import { workoutRecordsOf } from '../program/edit/drafts';
 import { MAX_EXERCISES } from '../program/edit/edit-exercises';
@@ -14,7 +14,6 @@ import { workoutOwedOn } from '../program/schedule/schedule-status';
 import { percentage, type Prescription } from '../schema/prescription';
 import type { Change } from '../schema/records';
 import type { Session } from '../schema/session';
-import { hasLiftedSet } from './ending';
 import { prescriptionLike, repeatableSets } from './targets/usual-targets';
 
 const SESSIONS_SEARCHED = 60;

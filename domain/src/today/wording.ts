@@ -2,7 +2,7 @@ import { daysBetween, type LocalDate } from '../calendar';
 import type { DayTargets } from '../coach/targets/day-targets';
 import type { ScheduledWorkout } from '../program/schedule/upcoming';
 import { formatDate, formatMinutes } from '../wording/dates';
-import { listOf } from '../wording/numbers';
+import { listOf } from '../wording/text';
 import type { Agenda } from './agenda';
 
 function when(date: LocalDate, today: LocalDate) {

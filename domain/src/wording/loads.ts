@@ -1,6 +1,5 @@
-import { lastOf } from '../collections';
-import type { Lifted } from '../loads/lift-load';
-import { fromKg, isSameWeight } from '../loads/units';
+import { runsByWeight, type Lifted } from '../loads/lift-load';
+import { fromKg } from '../loads/units';
 import { isCountedInReps } from '../logbook/sets';
 import type { Unit } from '../schema/athlete';
 import type { Loading } from '../schema/exercise';
@@ -43,13 +42,8 @@ export function formatDone({ reps, seconds, meters }: Omit<Done, 'weightKg'>) {
 
 /** `80 kg × 8, 8, 6`, naming the load again wherever it changes. Unloaded: `12, 10 reps`, `45, 40 s`. */
 export function formatSets(sets: readonly Done[], unit: Unit, loading: Loading) {
-  const runs: { weightKg: number; sets: Done[] }[] = [];
-  for (const set of sets) {
-    const run = lastOf(runs);
-    if (run && isSameWeight(run.weightKg, set.weightKg)) run.sets.push(set);
-    else runs.push({ weightKg: set.weightKg, sets: [set] });
-  }
-  const wordRun = ({ weightKg, sets: own }: (typeof runs)[number]) => {
+  const wordRun = (own: [Done, ...Done[]]) => {
+    const [{ weightKg }] = own;
     const load = `${formatLoad(weightKg, unit, loading)} × `;
     if (!own.every(isCountedInReps)) {
       // Neighbours in one unit name it once.
@@ -63,7 +57,7 @@ export function formatSets(sets: readonly Done[], unit: Unit, loading: Loading) 
     if (weightKg > 0 || loading === 'external') return load + reps.join(', ');
     return reps.length === 1 ? countOf(reps[0] ?? 0, 'rep') : `${reps.join(', ')} reps`;
   };
-  return runs.map(wordRun).join('; ');
+  return runsByWeight(sets).map(wordRun).join('; ');
 }
 
 /** `80 kg × 8`. */

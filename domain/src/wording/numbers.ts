@@ -11,12 +11,6 @@ export function formatNumber(value: number, decimals = 0) {
 export const countOf = (count: number, singular: string, plural = `${singular}s`) =>
   `${formatNumber(count, 1)} ${count === 1 ? singular : plural}`;
 
-/** `a, b and c`. */
-export const listOf = (items: readonly string[]) =>
-  items.length < 2
-    ? items.join('')
-    : `${items.slice(0, -1).join(', ')} and ${items[items.length - 1]}`;
-
 /** `up 2.9`, `down 4%` or `no change`. */
 export function formatChange(change: number, decimals = 0, suffix = '') {
   if (roundTo(Math.abs(change), decimals) === 0) return 'no change';

@@ -10,13 +10,12 @@ import {
   setCountOf,
   setTargetsOf,
   topTargetOf,
+  type WithScheme,
 } from '../prescription/scheme';
 import type { Unit } from '../schema/athlete';
-import type { Prescription, SetGroup, SetTarget } from '../schema/prescription';
+import type { SetGroup, SetTarget } from '../schema/prescription';
 import { formatAmount, formatDone, formatWeight } from './loads';
 import { formatNumber } from './numbers';
-
-type WithScheme = Pick<Prescription, 'scheme'>;
 
 /** A longer scheme is told by its count of sets and its top set. */
 const MOST_GROUPS_LISTED = 3;

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { unbroken } from './unbroken';
+import { unbroken } from './text';
 
 test.each([
   ['Last time 60 kg × 8, 6; 55 kg × 8', ['Last', 'time', '60 kg × 8,', '6;', '55 kg × 8']],

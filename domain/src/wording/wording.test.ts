@@ -3,8 +3,9 @@ import { prescribed } from '../../test/builders';
 import { toKg } from '../loads/units';
 import { formatClock, formatDay, formatMinutes } from './dates';
 import { formatLoad, formatSets } from './loads';
-import { formatNumber, listOf } from './numbers';
+import { formatNumber } from './numbers';
 import { formatScheme } from './schemes';
+import { listOf } from './text';
 
 test('numbers', () => {
   expect([

@@ -18,7 +18,7 @@ import { finishSession } from '@tracker/domain/session/ending';
 import { isPending, performanceOf, prefilledRows } from '@tracker/domain/session/sets/rows';
 import { validateSet } from '@tracker/domain/session/sets/sets';
 import { startSession, type DayChoices } from '@tracker/domain/session/start';
-import { listOf } from '@tracker/domain/wording/numbers';
+import { listOf } from '@tracker/domain/wording/text';
 import { Ledger } from '../simulate/ledger';
 
 const FIRST_MONDAY = '2024-01-01';

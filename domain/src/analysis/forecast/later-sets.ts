@@ -3,11 +3,10 @@ import { maxBy } from '../../collections';
 import { loadOf, type Lift, type Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { repsAt } from '../../prescription/difficulty';
-import type { SetLog } from '../../schema/session';
+import { MOST_REPS_LEFT, type SetLog } from '../../schema/session';
 import type { NextSetQuery } from '../forecast';
 import { fellShort, isSetAside, showsLimit } from '../lift-day';
 import { lastDays, type LiftLog } from '../lift-log';
-import { OPEN_ENDED } from './limits';
 import type { AimedOdds } from './outcome';
 import { chanceAround, feltRatio } from './votes';
 /** The fitted numbers for sets after the first. `npm run backtest -- DIR --fit` derives them. */
@@ -132,7 +131,7 @@ export function laterSetOdds(
   const inHand = inHandAfter(last, restSec);
   const least = inHand ?? (inHandAfter({ ...last, repsLeft: LEFT_AT_TARGET }, restSec) as Lifted);
   const floor = targetReps === undefined ? () => 0 : around(least);
-  const isRated = (last.repsLeft ?? OPEN_ENDED) < OPEN_ENDED;
+  const isRated = (last.repsLeft ?? MOST_REPS_LEFT) < MOST_REPS_LEFT;
   const headroom = fellShort(last) ? HEADROOM.short : isRated && HEADROOM.rated;
   const ceiling = headroom ? around(least, headroom) : () => 1;
   return (reps, aim) =>

@@ -1,4 +1,6 @@
 import { groupBy, lastOf } from '../../collections';
+import { EPLEY_REPS } from '../../loads/one-rep-max';
+import { MOST_REPS_LEFT } from '../../schema/session';
 import { fellShort } from '../lift-day';
 import type { TopSets } from './top-sets';
 import { chanceAround, feltRatio, repsLostTo, type Attempt, type Model, type Odds } from './votes';
@@ -9,8 +11,6 @@ interface Limits {
 }
 
 const LATEST_DAYS = 4;
-/** An answer of four reps left stands for four or more. */
-export const OPEN_ENDED = 4;
 /** Lifters underestimate their reps left by about one, and the first set is the freshest. */
 const HEADROOM = 2;
 /** What may have been left in a set that stopped at its target, with no word on effort. */
@@ -27,12 +27,12 @@ function possibleReps({ first, later }: TopSets) {
   if (!telling) return { least: first.reps + AT_TARGET.least, most: first.reps + AT_TARGET.most };
   const left = telling.repsLeft ?? 0;
   const least = Math.max(first.reps, telling.reps + left);
-  return { least, most: least + HEADROOM + (left >= OPEN_ENDED ? OPEN_ENDED : 0) };
+  return { least, most: least + HEADROOM + (left >= MOST_REPS_LEFT ? MOST_REPS_LEFT : 0) };
 }
 
 function limitsOfDay(top: TopSets, { load, daysOff }: Attempt, model: Model): Limits {
   const oddsFrom = (reps: number) => {
-    const byFormula = ((30 + reps) * top.load) / load - 30;
+    const byFormula = ((EPLEY_REPS + reps) * top.load) / load - EPLEY_REPS;
     return chanceAround(byFormula - repsLostTo(daysOff, model), top.first.reps, model);
   };
   const { least, most } = possibleReps(top);
@@ -41,7 +41,9 @@ function limitsOfDay(top: TopSets, { load, daysOff }: Attempt, model: Model): Li
 
 function outerCeiling(tops: readonly TopSets[], { load }: Attempt, model: Model) {
   const mostIn = (top: TopSets) => Math.max(top.first.reps + FREE_HEADROOM, possibleReps(top).most);
-  const most = Math.max(...tops.map((top) => (30 + mostIn(top)) * feltRatio(top.load, load) - 30));
+  const most = Math.max(
+    ...tops.map((top) => (EPLEY_REPS + mostIn(top)) * feltRatio(top.load, load) - EPLEY_REPS),
+  );
   return chanceAround(most, Math.max(0, most), model);
 }
 

@@ -2,7 +2,7 @@ import { dayNumber } from '../../calendar';
 import { memoize } from '../../collections';
 import type { Lift } from '../../loads/lift-load';
 import { bodyWeightOn } from '../../logbook/body-weight';
-import type { Logbook, Performance } from '../../logbook/logbook';
+import type { Logbook, Performance, WithTables } from '../../logbook/logbook';
 import { liftedSets } from '../../logbook/sets';
 import { judge } from '../../prescription/judge';
 import type { Exercise } from '../../schema/exercise';
@@ -30,7 +30,7 @@ function byPlace<Answer>(count: number, compute: (place: number) => Answer) {
 
 function newReader(
   performances: readonly Performance[],
-  { tables }: Pick<Logbook, 'tables'>,
+  { tables }: WithTables,
   loading: Lift['loading'],
 ): Reader {
   const count = performances.length;

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../../calendar';
 import { decisionOn, awaitsAnswer } from './answers';
 import { canUndo, offerState } from './decide';
-import { DELOAD } from '../remedies/deload';
+import { DELOAD_DAYS } from '../remedies/deload';
 import { within } from '../../logbook/sessions';
 import type { Logbook } from '../../logbook/logbook';
 import type { Decision, Offer } from '../../schema/decision';
@@ -17,7 +17,7 @@ export type ActionState =
 
 /** Taking advice back after training on it would only rewrite the past. */
 function isSpent(logbook: Logbook, { offer, date, decidedAt }: Decision, today: LocalDate) {
-  if (offer.kind === 'deload') return today > addDays(date, DELOAD.days);
+  if (offer.kind === 'deload') return today > addDays(date, DELOAD_DAYS);
   const performances =
     logbook.history.byExercise.get(offer.otherExerciseId ?? offer.exerciseId) ?? [];
   return within(performances, { first: date, last: today }).some(

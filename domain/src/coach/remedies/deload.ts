@@ -2,7 +2,6 @@ import { addDays, daysBetween, isWithin, type DateRange, type LocalDate } from '
 import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { sessionsIn } from '../../logbook/sessions';
-import { DELOAD_PERCENT } from '../../prescription/adjust';
 import type { Decision, DeloadOffer } from '../../schema/decision';
 import { fatigueOn, type Fatigue } from '../fatigue';
 import { DELOAD_KEY, SLEEP_SESSIONS } from '../offers/answers';
@@ -16,7 +15,7 @@ export interface DeloadAdvice {
   decision?: Decision;
 }
 
-export const DELOAD = { days: 7, percentOff: DELOAD_PERCENT };
+export const DELOAD_DAYS = 7;
 /** Long enough for the signs that led to a deload to have left every window. */
 const DAYS_BETWEEN_DELOADS = 21;
 
@@ -32,7 +31,7 @@ function deloadDays({ history }: Logbook, decision: Decision): DateRange {
     ({ session }) => !isAfterDecision(session, decision),
   );
   const first = hadTrained ? addDays(date, 1) : date;
-  return { first, last: addDays(first, DELOAD.days - 1) };
+  return { first, last: addDays(first, DELOAD_DAYS - 1) };
 }
 
 function latestDeload(logbook: Logbook, date: LocalDate) {
@@ -77,7 +76,7 @@ export function deloadAdvice(logbook: Logbook, today: LocalDate): DeloadAdvice |
 
   const newest = lastOf(logbook.history.sessions)?.session;
   // A week without training has been rest enough.
-  if (!newest || daysBetween(newest.date, today) >= DELOAD.days) return undefined;
+  if (!newest || daysBetween(newest.date, today) >= DELOAD_DAYS) return undefined;
   const fatigue = fatigueOn(logbook, today);
   return fatigue && { offer: offerOf(newest.id), state: 'waiting', fatigue };
 }

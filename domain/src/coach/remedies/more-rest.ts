@@ -11,7 +11,7 @@ import { endedBy, type CourseRules } from './course';
 
 // Step 1 of the ladder: a first set that held shows the strength is there, and the rest is not.
 
-const EXTRA_SEC = 60;
+export const MORE_REST_SEC = 60;
 const EXTRA_REST_DAYS = 42;
 const FADING_SESSIONS = 3;
 const MOST_KEPT_SEC = 240;
@@ -43,7 +43,7 @@ export function proposeMoreRest(lift: PlannedLift, day: JudgedDay): Proposal | u
   const hasFirstHeld = isMiss(day) && openingShortfall(day) <= 0;
   if (!isTypical(day) || !(hasFirstHeld || keepsFading(lift, day))) return undefined;
   if (plan.restSec >= MAX_REST_SEC || target.restSec > plan.restSec) return undefined;
-  const restSec = Math.min(MAX_REST_SEC, plan.restSec + EXTRA_SEC);
+  const restSec = Math.min(MAX_REST_SEC, plan.restSec + MORE_REST_SEC);
   const next = withRest(plan, restSec);
   if (isMiss(day) && restSec <= MOST_KEPT_SEC && hasHelped(lift, day))
     return { terms: { kind: 'keepRest', plan: next }, reason: { kind: 'restHelped', restSec } };

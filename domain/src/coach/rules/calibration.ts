@@ -27,7 +27,7 @@ import type { PlannedLift } from '../planned-lift';
 
 /** Epley's formula flatters long sets. */
 const MOST_SPARE_REPS = 8;
-const AFTER_FAILURE_PERCENT = 20;
+export const AFTER_FAILURE_PERCENT = 20;
 /** A working weight leaves a rep in hand, so that the next sessions have somewhere to go. */
 const REPS_IN_HAND = 1;
 

@@ -4,7 +4,7 @@ import { strengthNow } from '../../analysis/strength';
 import type { LocalDate } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
-import { estimatedOneRepMax } from '../../loads/one-rep-max';
+import { epleyFactor, estimatedOneRepMax } from '../../loads/one-rep-max';
 import { fromKg, isSameWeight, toKg } from '../../loads/units';
 import { eased } from '../../prescription/adjust';
 import { isSameWork } from '../../prescription/compare';
@@ -102,7 +102,7 @@ function restartKgOf(lift: PlannedLift, day: JudgedDay, { restart }: RuleOf<'sta
   if (restart.from === 'lastStart')
     return afterSteps(lastStartOf(lift), 'small', restart.smallSteps, setup);
   const best = strengthNow(lift)?.from.best ?? day.top;
-  const fiveRepKg = estimatedOneRepMax(best) / estimatedOneRepMax({ weightKg: 1, reps: FIVE_REPS });
+  const fiveRepKg = estimatedOneRepMax(best) / epleyFactor(FIVE_REPS);
   return easierOf((fiveRepKg * restart.percent) / 100, day.baseKg, setup.loading);
 }
 

@@ -1,15 +1,13 @@
 import { showsLimit } from '../../analysis/lift-day';
-import { strengthNow } from '../../analysis/strength';
+import { strengthNow, USUAL_SCATTER } from '../../analysis/strength';
 import { lastOf } from '../../collections';
-import { estimatedOneRepMax } from '../../loads/one-rep-max';
+import { epleyFactor } from '../../loads/one-rep-max';
 import type { SetGroup } from '../../schema/prescription';
 import type { PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 
 /** An opener that is all but certain, a likely second, and a third at even odds. */
 const WANTED_CHANCES = [0.95, 0.8, 0.5];
-/** A 1RM varies by about 4% between tests. */
-const SCATTER = 0.04;
 /** The logistic curve whose deviation is one. */
 const LOGISTIC = Math.PI / Math.sqrt(3);
 
@@ -18,7 +16,7 @@ function likelyMaxOf(lift: PlannedLift) {
   const strength = strengthNow(lift);
   const plannedKg = lift.plan.baseKg;
   if (!strength) return plannedKg;
-  const singleKg = strength.kg / estimatedOneRepMax({ weightKg: 1, reps: 1 });
+  const singleKg = strength.kg / epleyFactor(1);
   return showsLimit(strength.from.best) ? singleKg : Math.max(singleKg, plannedKg);
 }
 
@@ -27,10 +25,11 @@ export function attemptsOf(lift: PlannedLift) {
   const { planned, plan, setup } = lift;
   if (planned.rule?.kind !== 'attempts' || setup.loading !== 'external') return undefined;
   const maxKg = likelyMaxOf(lift);
-  const chanceAt = (kg: number) => 1 / (1 + Math.exp((LOGISTIC * (kg / maxKg - 1)) / SCATTER));
+  const chanceAt = (kg: number) =>
+    1 / (1 + Math.exp((LOGISTIC * (kg / maxKg - 1)) / USUAL_SCATTER));
   const weightsKg: number[] = [];
   for (const chance of WANTED_CHANCES) {
-    const wantedKg = maxKg * (1 + (SCATTER * Math.log(1 / chance - 1)) / LOGISTIC);
+    const wantedKg = maxKg * (1 + (USUAL_SCATTER * Math.log(1 / chance - 1)) / LOGISTIC);
     const lastKg = lastOf(weightsKg);
     weightsKg.push(Math.max(setup.grid.nearest(wantedKg), lastKg ? setup.grid.above(lastKg) : 0));
   }

@@ -1,5 +1,7 @@
+import { compact } from '../../collections';
 import { activeProgramOf } from '../../logbook/plan';
 import {
+  DELOAD_PERCENT,
   directionBetween,
   eased,
   easedForADay,
@@ -17,7 +19,7 @@ import type { Adjustment } from '../../schema/session';
 import type { PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { comebackOf, rebuildStepOf, runningIntervention, runningRest } from '../remedies/current';
-import { DELOAD, deloadOn } from '../remedies/deload';
+import { deloadOn } from '../remedies/deload';
 import { isBackFromVariation, isUntested } from '../rules/calibration';
 import { attemptsOf } from './attempts';
 import { forReadiness, percentOffFor } from './readiness';
@@ -106,10 +108,10 @@ function reductionsOf(
   { isDeload, isLight, readinessScore: score }: DayReductions & { isDeload: boolean },
   setup: LiftSetup,
 ) {
-  const all: (Reduction | false | undefined)[] = [
+  return compact<Reduction>([
     isDeload && {
       adjustment: 'deload',
-      percent: DELOAD.percentOff,
+      percent: DELOAD_PERCENT,
       of: (base) => forDeload(base, setup),
     },
     score !== undefined && {
@@ -122,8 +124,7 @@ function reductionsOf(
       percent: LIGHT_DAY_PERCENT,
       of: (base) => easedForADay(base, LIGHT_DAY_PERCENT, setup),
     },
-  ];
-  return all.filter((each): each is Reduction => Boolean(each && each.percent > 0));
+  ]).filter(({ percent }) => percent > 0);
 }
 
 /** Each reduction is taken from the plan and not from the last, so the largest wins. */

@@ -14,7 +14,7 @@ import { lastOf, trailing } from '../../collections';
 import { isHarderLoad, loadOf } from '../../loads/lift-load';
 import type { Performance } from '../../logbook/logbook';
 import { LONGEST_HARMLESS_GAP, sessionsIn } from '../../logbook/sessions';
-import { wasLifted } from '../../logbook/sets';
+import { liftedIn } from '../../logbook/sets';
 import { eased, gentlestOf, stepToward } from '../../prescription/adjust';
 import { isLoadedAlike, isSameWork } from '../../prescription/compare';
 import {
@@ -73,11 +73,10 @@ export interface Layoff {
 /** The days without any work for the lift's muscle, up to today or to within the last two weeks. */
 function muscleGapOf({ logbook, date, setup }: PlannedLift, since: LocalDate) {
   const works = worksMuscleOf(setup.exercise);
-  const trains = ({ entry, sets }: Performance) =>
-    works(exerciseOf(logbook, entry.exerciseId)) && sets.some(wasLifted);
+  const trains = ({ entry }: Performance) => works(exerciseOf(logbook, entry.exerciseId));
   const first = addDays(date, -DAYS_SEARCHED);
   const dates = sessionsIn(logbook.history, { first: since > first ? since : first, last: date })
-    .filter(({ performances }) => performances.some(trains))
+    .filter((logged) => liftedIn(logged).some(trains))
     .map(({ session }) => session.date);
 
   let later = date;

@@ -6,10 +6,11 @@ import { formatShortDate } from '../../wording/dates';
 import { formatSet } from '../../wording/loads';
 import { countOf, formatChange } from '../../wording/numbers';
 import { formatScheme, formatSchemeLine } from '../../wording/schemes';
+import { sentenceCase } from '../../wording/text';
 import type { Advice } from '../offers/advice';
 import { awaitsAnswer } from '../offers/answers';
 import type { LiftStatus } from '../status';
-import { load, maxOf, movesMax, sentenceCase, work, type WordingContext } from './phrases';
+import { load, maxOf, movesMax, work, type WordingContext } from './phrases';
 import { timeOff, wordReason } from './reasons';
 
 /** The value that a row shows: the next load, or the scheme where it is the reps that move. */

@@ -2,13 +2,13 @@ import type { LocalDate } from '../../calendar';
 import { isStraight, mapTargets } from '../../prescription/scheme';
 import type { Unit } from '../../schema/athlete';
 import { formatDate, formatShortDate } from '../../wording/dates';
-import { countOf, listOf } from '../../wording/numbers';
+import { countOf } from '../../wording/numbers';
 import { formatSchemeLine } from '../../wording/schemes';
+import { inSentence, listOf, sentenceCase } from '../../wording/text';
 import type { Fatigue } from '../fatigue';
 import type { DayTargets, Notice } from '../targets/day-targets';
 import type { LiftTargets } from '../targets/lift-targets';
 import { LOW_READINESS } from '../targets/readiness';
-import { inSentence, sentenceCase } from './phrases';
 
 const MOST_GOALS_LISTED = 6;
 

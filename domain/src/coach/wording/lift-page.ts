@@ -3,8 +3,9 @@ import { compact } from '../../collections';
 import { RULE_LABELS } from '../../program/edit/rule-form';
 import type { LiftOffer } from '../../schema/decision';
 import { formatClock, formatShortDate } from '../../wording/dates';
-import { countOf, formatNumber, listOf } from '../../wording/numbers';
+import { countOf, formatNumber } from '../../wording/numbers';
 import { formatScheme } from '../../wording/schemes';
+import { listOf, sentenceCase } from '../../wording/text';
 import { awaitsAnswer } from '../offers/answers';
 import type { LiftPage } from '../offers/lift-page';
 import type { Reason } from '../reason';
@@ -13,7 +14,7 @@ import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { WATCHED_DAYS } from '../remedies/rearrange';
 import { VARIATION_DAYS } from '../remedies/variation';
 import { addedSets, otherName, weeks, wordPastOffer } from './offers';
-import { fullWork, maxOf, percentChance, sentenceCase, work, type WordingContext } from './phrases';
+import { fullWork, maxOf, percentChance, work, type WordingContext } from './phrases';
 import { wordReason } from './reasons';
 
 export interface Explanation {
@@ -26,9 +27,7 @@ const sentences = (...parts: (string | false | undefined)[]) =>
 
 /** Says only what the log shows. */
 export function wordCircumstances({ rest, readiness, othersRising, othersStuck }: Circumstances) {
-  const normal = [rest === 'normal' && 'rest', readiness === 'normal' && 'readiness'].flatMap(
-    (name) => name || [],
-  );
+  const normal = compact([rest === 'normal' && 'rest', readiness === 'normal' && 'readiness']);
   const facts = [
     normal.length > 0 && `${listOf(normal)} ${normal.length > 1 ? 'were' : 'was'} normal`,
     rest === 'short' && 'you rested less than planned',
@@ -38,7 +37,7 @@ export function wordCircumstances({ rest, readiness, othersRising, othersStuck }
       : othersRising > 0 &&
         `${countOf(othersRising, 'other main lift is', 'other main lifts are')} progressing`,
   ];
-  return facts.flatMap((fact) => (fact ? sentenceCase(fact) : [])).join('. ');
+  return compact(facts).map(sentenceCase).join('. ');
 }
 
 function wordTrend({ direction, change, days }: Trend) {

@@ -1,6 +1,7 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { loadGrid } from '../../loads/loadable';
 import { isSameWeight } from '../../loads/units';
+import { DELOAD_PERCENT } from '../../prescription/adjust';
 import { countsReps, setCountOf, targetAt, topRepsOf } from '../../prescription/scheme';
 import { isFromOtherUnit } from '../../prescription/setup';
 import { shownBaseOf } from '../../prescription/weights';
@@ -11,23 +12,15 @@ import { formatClock } from '../../wording/dates';
 import { formatAmount, formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
 import { formatScheme, formatTarget } from '../../wording/schemes';
+import { inSentence, sentenceCase } from '../../wording/text';
 import type { Outcome, PastDecision } from '../offers/past-decisions';
-import { DELOAD } from '../remedies/deload';
+import { DELOAD_DAYS } from '../remedies/deload';
 import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { VARIATION_DAYS } from '../remedies/variation';
-import {
-  fullWork,
-  inSentence,
-  maxOf,
-  movesMax,
-  sentenceCase,
-  shortWork,
-  work,
-  type WordingContext,
-} from './phrases';
+import { fullWork, maxOf, movesMax, shortWork, work, type WordingContext } from './phrases';
 
 export const DELOAD_WORDS = {
-  detail: `Half the sets, ${DELOAD.percentOff}% lighter`,
+  detail: `Half the sets, ${DELOAD_PERCENT}% lighter`,
   accept: 'Start the deload',
   decline: 'Train as planned',
 };
@@ -168,7 +161,7 @@ export function offerTitle(offer: Offer, exerciseName: string): string {
     case 'firstPlace':
       return `Open with ${name}`;
     case 'deload':
-      return `Deload for ${countOf(DELOAD.days, 'day')}`;
+      return `Deload for ${countOf(DELOAD_DAYS, 'day')}`;
   }
 }
 

@@ -4,9 +4,10 @@ import { setWeights } from '../../prescription/weights';
 import { formatShortDate } from '../../wording/dates';
 import { countOf } from '../../wording/numbers';
 import { formatWeightedSets } from '../../wording/schemes';
+import { sentenceCase } from '../../wording/text';
 import type { LiftPage } from '../offers/lift-page';
 import type { PathStep } from '../offers/path';
-import { sentenceCase, work, type WordingContext } from './phrases';
+import { work, type WordingContext } from './phrases';
 
 interface PathRow {
   when: string;

@@ -58,18 +58,6 @@ export const fullWork = (prescription: Prescription, context: WordingContext) =>
     ? formatScheme(prescription)
     : `${work(prescription, context)}, ${formatSchemeLine(prescription, context.unit)}`;
 
-export const sentenceCase = (text: string) => text.charAt(0).toUpperCase() + text.slice(1);
-
-const PROPER_NOUN =
-  /^(Arnold|Bulgarian|Cossack|Meadows|Nordic|Pallof|Pendlay|Romanian|Russian|Smith|Spoto|Zercher|Zottman|[A-Z][A-Z-])/;
-const TITLE_CASE = / (?!Romanian|Smith)[A-Z][a-z]/;
-
-/** A name inside a sentence. `Romanian deadlift`, `EZ-bar curl` and `Chest Fly` stay as they are. */
-export const inSentence = (name: string) =>
-  PROPER_NOUN.test(name) || TITLE_CASE.test(name)
-    ? name
-    : name.charAt(0).toLowerCase() + name.slice(1);
-
 /** To the nearest 5%, and never certain either way. */
 export const percentChance = (chance: number) =>
   `${Math.min(95, Math.max(5, Math.round(chance * 20) * 5))}%`;

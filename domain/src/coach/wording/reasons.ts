@@ -3,13 +3,15 @@ import { isSameWeight } from '../../loads/units';
 import { directionOf } from '../../prescription/difficulty';
 import { isStraight, leastRepsOf, mapTargets, setCountOf } from '../../prescription/scheme';
 import type { Prescription } from '../../schema/prescription';
+import { MOST_REPS_LEFT } from '../../schema/session';
 import { formatClock, formatShortDate } from '../../wording/dates';
 import { formatDone, formatSet, formatSets } from '../../wording/loads';
-import { countOf, listOf } from '../../wording/numbers';
+import { countOf } from '../../wording/numbers';
 import { formatScheme, formatTarget } from '../../wording/schemes';
+import { listOf, sentenceCase } from '../../wording/text';
 import type { Reason, ReducedDay } from '../reason';
 import { wordFinding } from './findings';
-import { load, percentChance, sentenceCase, work, type WordingContext } from './phrases';
+import { load, percentChance, work, type WordingContext } from './phrases';
 
 /** What fits beside a value on a phone. */
 export const LINE_LENGTH = 36;
@@ -33,7 +35,8 @@ const atTheTop = (target: Prescription) =>
 function allReps({ total, repsLeft }: Of<'allReps'>) {
   const reps = total === 1 ? 'The rep was made' : `All ${total} reps`;
   if (repsLeft === undefined) return reps;
-  const left = repsLeft === 0 ? 'none' : repsLeft >= 4 ? '4 or more' : `about ${repsLeft}`;
+  const left =
+    repsLeft === 0 ? 'none' : repsLeft >= MOST_REPS_LEFT ? '4 or more' : `about ${repsLeft}`;
   return `${reps}, ${left} left`;
 }
 
@@ -198,7 +201,7 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'earned':
       return reason.total === 1 ? 'Made last time' : `All ${reason.total} reps last time`;
     case 'hadRepsLeft':
-      return `${reason.reps >= 4 ? '4 or more' : reason.reps} reps left last time`;
+      return `${reason.reps >= MOST_REPS_LEFT ? '4 or more' : reason.reps} reps left last time`;
     case 'twoMoreReps':
       return 'Two more reps on every set';
     case 'oneMoreRep':

@@ -13,8 +13,7 @@ import {
 } from '../../schema/exercise';
 import { name } from '../../schema/fields';
 import { removalOf, type AnyRecord, type Change } from '../../schema/records';
-
-const CHOOSE_ONE = 'Choose one';
+import { CHOOSE_ONE } from './forms';
 
 const hasName = (text: string) => (exercise: { name: string }) =>
   exercise.name.toLowerCase() === text.toLowerCase();

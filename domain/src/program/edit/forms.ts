@@ -12,7 +12,7 @@ import { typedHeight } from './height';
 
 const MIN_AGE = 13;
 const MAX_AGE = 100;
-const CHOOSE_ONE = 'Choose one';
+export const CHOOSE_ONE = 'Choose one';
 
 export function bodyForm(unit: Unit, today: LocalDate) {
   const thisYear = Number(today.slice(0, 4));

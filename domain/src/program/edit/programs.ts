@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { NO_DAYS } from '../../logbook/weeks';
 import { name } from '../../schema/fields';
 import { addDays, weekdayOf, type LocalDate } from '../../calendar';
 import { compareText } from '../../collections';
@@ -18,8 +19,6 @@ import { programRecordsOf, type DraftProgram } from './drafts';
 import { assignDay, freeName } from './edit-workouts';
 
 // Several programs are saved and one is active. Switching deletes nothing and changes no history.
-
-const NO_DAYS = Array.from({ length: 7 }, () => null);
 
 /** Most recently removed first. */
 export const newestRemoved = <Item extends { removedOn?: LocalDate }>(items: readonly Item[]) =>

@@ -1,6 +1,7 @@
 import type { LiftDay } from '../../analysis/lift-day';
 import { median, roundTo } from '../../arithmetic';
-import { lastOf, maxBy, trailing } from '../../collections';
+import { maxBy, trailing } from '../../collections';
+import { runsByWeight } from '../../loads/lift-load';
 import { isHeavier, isSameWeight } from '../../loads/units';
 import { liftedSets } from '../../logbook/sets';
 import { amountOf, measureOf } from '../../prescription/amount';
@@ -51,17 +52,6 @@ function plannedSetsOf(day: LiftDay) {
   return done.slice(first, first + MAX_SETS).filter((set) => !isTypo(set));
 }
 
-/** Neighbours at one weight. */
-function runsOf(sets: Sets) {
-  const runs: [SetLog, ...SetLog[]][] = [];
-  for (const set of sets) {
-    const run = lastOf(runs);
-    if (run && isSameWeight(run[0].weightKg, set.weightKg)) run.push(set);
-    else runs.push([set]);
-  }
-  return runs;
-}
-
 /** Reps that differ at one weight are a range, though a set cut to under half is a miss. */
 function amountsOf(run: Sets): SetTarget[] {
   const counts = run.map(({ reps }) => reps);
@@ -92,7 +82,7 @@ function loadOf(weightKg: number, topKg: number, of: 'base' | 'topSet', setup: L
 /** The sets that would have an athlete repeat a logged exercise, each in its place. */
 export function loggedTargets(day: LiftDay, setup: LiftSetup) {
   const baseKg = day.top.weightKg;
-  const runs = runsOf(plannedSetsOf(day));
+  const runs = runsByWeight(plannedSetsOf(day));
   const topPlace = runs.findIndex(([{ weightKg }]) => isSameWeight(weightKg, baseKg));
   const targets = runs.flatMap((run, place) => {
     const [{ weightKg }] = run;

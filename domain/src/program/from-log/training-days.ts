@@ -1,7 +1,7 @@
 import type { LiftDay } from '../../analysis/lift-day';
 import { dayOf } from '../../analysis/lift-log';
 import { median, sum } from '../../arithmetic';
-import { addDays, type LocalDate } from '../../calendar';
+import { weeksUpTo, type LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { groupBy, lastOf, maxBy } from '../../collections';
 import type { Logbook, LoggedSession } from '../../logbook/logbook';
@@ -47,7 +47,7 @@ const setsOn = ({ lifts }: TrainingDay) => sum([...lifts.values()].map(({ work }
 export function trainingDaysIn(logbook: Logbook, sessions: readonly LoggedSession[]) {
   const last = lastOf(sessions)?.session.date;
   if (!last) return [];
-  const recent = within(sessions, { first: addDays(last, 1 - 7 * READ.weeks), last })
+  const recent = within(sessions, weeksUpTo(last, READ.weeks))
     .map((logged) => trainingDayOf(logbook, logged))
     .filter(setsOn);
   const days = [...groupBy(recent, ({ date }) => date).values()]

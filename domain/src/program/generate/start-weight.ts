@@ -5,7 +5,7 @@ import { CATALOG } from '../../catalog/exercises';
 import { exerciseOf } from '../../catalog/lookup';
 import { isLowerBody } from '../../catalog/traits';
 import { lastOf, maxBy } from '../../collections';
-import { estimatedOneRepMax } from '../../loads/one-rep-max';
+import { epleyFactor, estimatedOneRepMax } from '../../loads/one-rep-max';
 import { isHeavier, isSameWeight } from '../../loads/units';
 import { weighInsOf } from '../../logbook/body-weight';
 import type { Logbook, Performance } from '../../logbook/logbook';
@@ -38,8 +38,7 @@ const FEMALE_FACTORS = { lower: 0.76, upper: 0.62 };
 /** What a typical intermediate man can pull or dip once, himself included, in percent of his weight. */
 const ASSISTED_RELATIVE_MAX = 125;
 
-const weightForReps = (oneRepMax: number, reps: number) =>
-  oneRepMax / estimatedOneRepMax({ weightKg: 1, reps });
+const weightForReps = (oneRepMax: number, reps: number) => oneRepMax / epleyFactor(reps);
 
 const bodyKgOf = (logbook: Logbook) => lastOf(weighInsOf(logbook))?.weightKg ?? REFERENCE_BODY_KG;
 

@@ -7,6 +7,7 @@ import { exerciseOf } from '../../catalog/lookup';
 import type { Logbook } from '../../logbook/logbook';
 import { scheduleOn } from '../../logbook/plan';
 import { gridOf, profileOf } from '../../logbook/settings';
+import { trainingWeekdays } from '../../logbook/weeks';
 import { setCountOf } from '../../prescription/scheme';
 import type { Profile } from '../../schema/athlete';
 import type { Exercise } from '../../schema/exercise';
@@ -113,7 +114,7 @@ function weeksUntil(count: number, today: LocalDate, testOn: LocalDate) {
 
 /** The athlete's own days where they are as many, and otherwise those of a generated week. */
 function trainingDays(logbook: Logbook, today: LocalDate, count: number) {
-  const own = scheduleOn(logbook, today).flatMap((id, weekday) => (id === null ? [] : weekday));
+  const own = trainingWeekdays(scheduleOn(logbook, today));
   return own.length === count ? own : splitFor(count).map(({ weekday }) => weekday);
 }
 

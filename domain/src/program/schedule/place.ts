@@ -3,7 +3,7 @@ import { compareText, firstIndexWhere, lastOf } from '../../collections';
 import type { Logbook, LoggedSession } from '../../logbook/logbook';
 import { onceADay } from '../../logbook/once-a-day';
 import { activeProgramOf, plannedExercisesOf, scheduleOn, workoutsOf } from '../../logbook/plan';
-import { allSets, wasLifted } from '../../logbook/sets';
+import { hasLiftedSet } from '../../logbook/sets';
 import { isPlannedIn } from '../../prescription/weeks';
 import type { Workout } from '../../schema/plan';
 import type { Program, Round } from '../../schema/program';
@@ -69,7 +69,7 @@ function* marksUntil(
     if (daysBetween(day, program.createdOn ?? day) > BACKDATED_DAYS) break;
     // What release 1.0 trained names no round, and nothing before it does either.
     if (workoutId !== undefined && !round && !program.createdOn) break;
-    if (!counts(round) || workoutId === undefined || !allSets(logged).some(wasLifted)) continue;
+    if (!counts(round) || workoutId === undefined || !hasLiftedSet(logged)) continue;
     const isLater = (move?: Mark) => move && (move.date === day ? move.at > at : move.date > day);
     while (isLater(lastOf(moves))) yield moves.pop() as Mark;
     yield { date: day, at, round, workoutId };

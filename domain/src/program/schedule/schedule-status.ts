@@ -12,8 +12,7 @@ import { lastOf } from '../../collections';
 import { wasLockedOut } from '../../lockouts';
 import type { Logbook } from '../../logbook/logbook';
 import { activeProgramOf, scheduleOn, workoutOn, workoutsOf } from '../../logbook/plan';
-import { LONGEST_HARMLESS_GAP, sessionsIn } from '../../logbook/sessions';
-import { allSets, wasLifted } from '../../logbook/sets';
+import { LONGEST_HARMLESS_GAP, trainedIn } from '../../logbook/sessions';
 import type { Workout } from '../../schema/plan';
 import type { Session } from '../../schema/session';
 import { placeOn } from './place';
@@ -34,17 +33,11 @@ export interface WeekDay {
 /** Any longer, and the workout's next turn is nearer than the one missed. */
 const MAKE_UP_DAYS = 3;
 
-/** A session that was abandoned before its first set leaves the day open. */
-const trainedBetween = ({ history }: Logbook, first: LocalDate, last: LocalDate) =>
-  sessionsIn(history, { first, last })
-    .filter((logged) => allSets(logged).some(wasLifted))
-    .map(({ session }) => session);
-
-/** So does one without a plan, unless the athlete counts it as a workout. */
+/** A session without a plan leaves the day open, unless the athlete counts it as a workout. */
 const sessionsBetween = (logbook: Logbook, first: LocalDate, last: LocalDate) =>
-  trainedBetween(logbook, first, last).filter(
-    ({ unplanned, workoutId }) => !unplanned || workoutId,
-  );
+  trainedIn(logbook, { first, last })
+    .map(({ session }) => session)
+    .filter(({ unplanned, workoutId }) => !unplanned || workoutId);
 
 /** An imported session names no workout, and stands for whichever was due. */
 const wasTrainedOnItsDay = (logbook: Logbook, { workout, date }: ScheduledWorkout) =>
@@ -150,7 +143,7 @@ export function weekDays(logbook: Logbook, today: LocalDate): WeekDay[] {
     return scheduled ? { ...scheduled, state: 'planned' } : { date, state: 'rest' };
   };
   const isExtraDay = ({ date, state }: WeekDay) =>
-    state === 'rest' && trainedBetween(logbook, date, date).length > 0;
+    state === 'rest' && trainedIn(logbook, { first: date, last: date }).length > 0;
   return datesIn(weekOf(today))
     .map(asPlanned)
     .map((day) => (isExtraDay(day) ? { ...day, state: 'done' } : day));

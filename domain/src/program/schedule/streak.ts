@@ -10,6 +10,7 @@ import { wasLockedOut } from '../../lockouts';
 import type { Logbook } from '../../logbook/logbook';
 import { activeProgramOf, scheduleOn, workoutIdOn } from '../../logbook/plan';
 import { headingsOf, within } from '../../logbook/sessions';
+import { trainingWeekdays } from '../../logbook/weeks';
 import type { Session } from '../../schema/session';
 
 /** The seven days up to a test are mostly rest, whichever weeks they fall in. */
@@ -24,7 +25,7 @@ function isTapering(logbook: Logbook, { first, last }: DateRange) {
  */
 function scheduledDaysIn(logbook: Logbook, week: DateRange) {
   const atStart = scheduleOn(logbook, week.first);
-  const perWeek = atStart.filter((workoutId) => workoutId !== null).length;
+  const perWeek = trainingWeekdays(atStart).length;
   if (isTapering(logbook, week)) return Math.min(1, perWeek);
   if (scheduleOn(logbook, week.last) === atStart) return perWeek;
   const asTheyStood = datesIn(week).filter((date) => workoutIdOn(logbook, date) !== undefined);

@@ -1,6 +1,7 @@
 import { datesIn, daysBetween, type DateRange, type LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
 import { activeProgramOf, scheduleOn, workoutIdOn, workoutOn } from '../../logbook/plan';
+import { trainingWeekdays } from '../../logbook/weeks';
 import type { Workout } from '../../schema/plan';
 import { isCountingDown, placeOn, roundAfter, startOf, type Place } from './place';
 
@@ -13,7 +14,7 @@ export const isTrainingDay = (logbook: Logbook, date: LocalDate) =>
   workoutIdOn(logbook, date) !== undefined;
 
 export const trainingDaysOf = (logbook: Logbook, date: LocalDate) =>
-  scheduleOn(logbook, date).filter((id) => id !== null).length;
+  trainingWeekdays(scheduleOn(logbook, date)).length;
 
 const wasSkipped = ({ tables }: Logbook, { workout, date }: ScheduledWorkout) =>
   [...tables.programMove.values()].some(

@@ -1,18 +1,19 @@
+import { isAdjusted } from '../../analysis/lift-day';
 import { median } from '../../arithmetic';
 import { datesIn, daysBetween } from '../../calendar';
 import { compact, lastOf } from '../../collections';
 import { wasLockedOut } from '../../lockouts';
 import { activeProgramOf, programOf, workoutIdOn } from '../../logbook/plan';
+import { LONGEST_HARMLESS_GAP } from '../../logbook/sessions';
 import { plannedDaysIn } from '../../program/schedule/streak';
 import { wordRound } from '../../program/schedule/wording';
 import type { ReportRow } from '../../schema/report';
-import { countOf, formatNumber, listOf } from '../../wording/numbers';
+import { countOf, formatNumber } from '../../wording/numbers';
+import { listOf } from '../../wording/text';
 import { isOnPlan, type Study } from '../study';
 import { dayOf, wordTimeOff } from '../wording';
 import type { Finding } from './finding';
 
-/** Strength holds over two weeks off. */
-const LONGEST_HARMLESS_GAP_DAYS = 14;
 /** One session in four may go missing without being news. */
 const FAIR_ATTENDANCE = 0.75;
 /** Without a plan, a week a session short of the habit is ordinary. */
@@ -106,11 +107,11 @@ export function comeback(study: Study): Finding | undefined {
   );
   const gaps = dates.slice(1).map((back, place) => ({ left: dates[place] ?? back, back }));
   const gap = lastOf(
-    gaps.filter(({ left, back }) => daysBetween(left, back) > LONGEST_HARMLESS_GAP_DAYS),
+    gaps.filter(({ left, back }) => daysBetween(left, back) > LONGEST_HARMLESS_GAP),
   );
   if (!gap) return undefined;
   const days = daysBetween(gap.left, gap.back);
-  const isPast = daysBetween(gap.back, study.period.last) > LONGEST_HARMLESS_GAP_DAYS;
+  const isPast = daysBetween(gap.back, study.period.last) > LONGEST_HARMLESS_GAP;
   if (isPast && days < LONG_BREAK_DAYS) return undefined;
   return {
     kind: 'comeback',
@@ -127,7 +128,7 @@ export function comeback(study: Study): Finding | undefined {
 /** The period ended in a break. */
 export function lapse(study: Study): Finding | undefined {
   const last = lastOf(study.sessions)?.session.date;
-  if (!last || daysBetween(last, study.period.last) <= LONGEST_HARMLESS_GAP_DAYS) return undefined;
+  if (!last || daysBetween(last, study.period.last) <= LONGEST_HARMLESS_GAP) return undefined;
   return {
     kind: 'comeback',
     headline: `You logged no session after ${dayOf(last, study)}`,
@@ -137,9 +138,7 @@ export function lapse(study: Study): Finding | undefined {
 
 export function deloaded(study: Study): Finding | undefined {
   const dates = study.sessions
-    .filter(({ session }) =>
-      session.entries.some(({ adjustments }) => adjustments?.includes('deload')),
-    )
+    .filter(({ session }) => session.entries.some((entry) => isAdjusted(entry, 'deload')))
     .map(({ session }) => dayOf(session.date, study));
   if (2 * dates.length < study.sessions.length) return undefined;
   return {

@@ -2,12 +2,11 @@ import type { LiftDay } from '../../analysis/lift-day';
 import { daysIn } from '../../analysis/lift-log';
 import { trendIn } from '../../analysis/strength';
 import { mean, median, sum } from '../../arithmetic';
-import { addDays, daysBetween, type DateRange } from '../../calendar';
-import { sentenceCase } from '../../coach/wording/phrases';
+import { addDays, daysBetween, weeksUpTo, type DateRange } from '../../calendar';
 import { compact } from '../../collections';
 import { formatShortDate } from '../../wording/dates';
 import { formatNumber } from '../../wording/numbers';
-import { weeksUpTo } from '../periods';
+import { sentenceCase } from '../../wording/text';
 import type { LiftStudy } from '../study';
 
 const WEEKS_COMPARED = 8;

@@ -1,8 +1,11 @@
 import type { LiftDay } from '../../analysis/lift-day';
 import { daysIn } from '../../analysis/lift-log';
+import { setsAtTop } from '../../analysis/progress/untried';
 import { isWithin } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
+import { MOST_RPE } from '../../schema/prescription';
+import { MOST_REPS_LEFT } from '../../schema/session';
 import { longViewOf, type Period } from '../periods';
 import type { LiftStudy } from '../study';
 import { formatShortDate } from '../../wording/dates';
@@ -12,12 +15,9 @@ import { wordSets } from '../wording';
 const CHANGE = { leastRepsLeft: 1.5, leastDays: 14 };
 
 /** The last set of the day's top weight that has an effort. */
-function ratedOn({ work, top, date, day }: LiftDay) {
-  const set = lastOf(
-    work.filter(
-      ({ weightKg, repsLeft }) => repsLeft !== undefined && isSameWeight(weightKg, top.weightKg),
-    ),
-  );
+function ratedOn(lifted: LiftDay) {
+  const { date, day } = lifted;
+  const set = lastOf(setsAtTop(lifted).filter(({ repsLeft }) => repsLeft !== undefined));
   return set?.repsLeft === undefined ? [] : { set, date, day, repsLeft: set.repsLeft };
 }
 
@@ -31,7 +31,8 @@ function sameLoad({ log }: LiftStudy, period: Period) {
   );
 }
 
-const wordRpe = (repsLeft: number) => `${10 - repsLeft}${repsLeft === 4 ? ' or less' : ''}`;
+const wordRpe = (repsLeft: number) =>
+  `${MOST_RPE - repsLeft}${repsLeft === MOST_REPS_LEFT ? ' or less' : ''}`;
 
 /** `100 kg × 5 was RPE 9 on 1 Dec and 7.5 on 5 Jan`. */
 export function wordEffort(lift: LiftStudy, period: Period) {

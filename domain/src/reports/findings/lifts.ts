@@ -1,11 +1,11 @@
 import { hasTargets, isTypical, plannedIdOf, type LiftDay } from '../../analysis/lift-day';
 import { isWithin } from '../../calendar';
-import { inSentence } from '../../coach/wording/phrases';
 import { lastOf, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isRoughEstimate } from '../../loads/one-rep-max';
 import type { ReportLift } from '../../schema/report';
 import type { SetLog } from '../../schema/session';
+import { inSentence } from '../../wording/text';
 import { longViewOf } from '../periods';
 import { fellShortOn, hasStalled, type LiftStudy, type Study } from '../study';
 import { liftRow, wordDay, wordLifts, wordSetOn } from '../wording';

@@ -3,10 +3,11 @@ import { hasTargets } from '../../analysis/lift-day';
 import { exerciseOf } from '../../catalog/lookup';
 import { wordingContextOf } from '../../coach/wording/phrases';
 import { compact, groupBy } from '../../collections';
+import { liftedIn } from '../../logbook/sets';
 import type { ReportRow } from '../../schema/report';
 import { countOf } from '../../wording/numbers';
 import type { Note } from '../notes/notes';
-import { liftedIn, type Study } from '../study';
+import type { Study } from '../study';
 import { dayOf, nameOf, wordDay } from '../wording';
 import type { Finding } from './finding';
 

@@ -1,10 +1,11 @@
+import { isAdjusted } from '../../analysis/lift-day';
 import { setsByMuscle } from '../../analysis/volume';
 import { median, sum } from '../../arithmetic';
 import { weekOf } from '../../calendar';
 import { MUSCLE_LABELS } from '../../catalog/labels';
 import { exerciseOf } from '../../catalog/lookup';
 import { groupBy, maxBy } from '../../collections';
-import { wasLifted } from '../../logbook/sets';
+import { wasPerformed } from '../../logbook/sets';
 import { MUSCLES, type Muscle } from '../../schema/exercise';
 import type { MuscleSets } from '../../schema/report';
 import { countOf } from '../../wording/numbers';
@@ -115,12 +116,12 @@ export function skipped({ logbook, sessions }: Study): Finding | undefined {
   const due = sessions
     .filter(({ session }) => session.status === 'completed')
     .flatMap(({ performances }) => performances)
-    .filter(({ entry }) => entry.plannedId !== undefined && !entry.adjustments?.includes('short'));
+    .filter(({ entry }) => entry.plannedId !== undefined && !isAdjusted(entry, 'short'));
   const habits = [...groupBy(due, ({ entry }) => entry.exerciseId)]
     .map(([id, own]) => ({
       id,
       due: own.length,
-      skips: own.filter(({ sets }) => !sets.some(wasLifted)).length,
+      skips: own.filter((each) => !wasPerformed(each)).length,
     }))
     .filter((each) => each.skips >= FEWEST_SKIPS && 2 * each.skips >= each.due);
   const most = maxBy(habits, ({ skips }) => skips);

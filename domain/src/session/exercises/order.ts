@@ -1,4 +1,4 @@
-import { lastOf, maxBy } from '../../collections';
+import { lastOf, maxBy, runsOf } from '../../collections';
 import type { LoggedSession, Performance } from '../../logbook/logbook';
 import type { SetLog } from '../../schema/session';
 import { latestSetOf, pendingRowsOf, roundsDone } from '../sets/rows';
@@ -9,15 +9,8 @@ const hasWorkLeft = (performance: Performance) => pendingRowsOf(performance).len
 const isAtDrop = (performance: Performance) => pendingRowsOf(performance)[0]?.kind === 'drop';
 
 /** The exercises in order, with those of a superset together. */
-function blocksOf({ performances }: LoggedSession) {
-  const blocks: Performance[][] = [];
-  for (const performance of performances) {
-    const block = lastOf(blocks);
-    if (block && lastOf(block)?.entry.linkedToNext) block.push(performance);
-    else blocks.push([performance]);
-  }
-  return blocks;
-}
+const blocksOf = ({ performances }: LoggedSession) =>
+  runsOf(performances, (_, block) => lastOf(block)?.entry.linkedToNext);
 
 const holds = (block: readonly Performance[], entryKey: string | undefined) =>
   block.some(({ entry }) => entry.key === entryKey);

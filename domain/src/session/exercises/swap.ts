@@ -1,3 +1,4 @@
+import { isAdjusted } from '../../analysis/lift-day';
 import { exerciseOf } from '../../catalog/lookup';
 import { compact, lastOf } from '../../collections';
 import { applyChanges } from '../../logbook/apply';
@@ -12,11 +13,10 @@ import { hasTarget, isPending } from '../sets/rows';
 import { removeRow } from '../sets/sets';
 import {
   entryTargets,
-  isMarked,
   plannedFor,
   rowsFor,
   slotOf,
-  withMark,
+  withAdjustment,
   withTargets,
 } from '../targets/targets';
 import { freeKey, unplannedExercise } from './exercises';
@@ -124,7 +124,7 @@ function handOver(
   const { entry, rows } = replacementFor(logbook, logged, old, exerciseId);
   const { skipped: _then, ...fields } = entry;
   const swap = { firstKey: placeOf(old.entry), formerPlan };
-  const holder = withMark({ ...fields, swap }, 'short', isMarked(old.entry, 'short'));
+  const holder = withAdjustment({ ...fields, swap }, 'short', isAdjusted(old.entry, 'short'));
   const stays = old.sets.some(({ validated }) => validated) || old.entry.hurt || old.entry.note;
 
   // The holder stands last in its place, and those before it pass on a partner's link.

@@ -1,3 +1,4 @@
+import { MORE_REST_SEC } from '../../coach/remedies/more-rest';
 import { isHarderLoad, type Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import type { Performance } from '../../logbook/logbook';
@@ -10,7 +11,6 @@ import type { SetLog } from '../../schema/session';
 import { targetOfRow } from '../sets/rows';
 import { lighter, repsShortOf, revisedTo, type Between, type SetOffer } from './set-offer';
 
-const MORE_REST_SEC = 60;
 const PERCENT_A_REP = 3;
 const MOST_PERCENT_OFF = 15;
 /** A coarse rack may take off this many times what the missing reps call for. */

@@ -1,7 +1,7 @@
 import { kindAsPlanned } from '../../analysis/lift-day';
 import { clamp } from '../../arithmetic';
 import { isHarderLoad } from '../../loads/lift-load';
-import { estimatedOneRepMax } from '../../loads/one-rep-max';
+import { epleyFactor } from '../../loads/one-rep-max';
 import { isSameWeight } from '../../loads/units';
 import { liftedSets } from '../../logbook/sets';
 import {
@@ -49,9 +49,7 @@ function backOffKg({ performance, set, next, setup }: Between) {
   const [had, left] = [set.reps + set.repsLeft, MOST_RPE - top.rpe];
   const wanted = clamp(had, floorOf(top) + left, top.reps + left);
   if (Math.abs(had - wanted) < LEAST_REPS_OFF) return undefined;
-  const share =
-    estimatedOneRepMax({ weightKg: 1, reps: had }) /
-    estimatedOneRepMax({ weightKg: 1, reps: wanted });
+  const share = epleyFactor(had) / epleyFactor(wanted);
   return weightOf(target, asked.baseKg, weightAtShare(set.weightKg, share, setup), setup);
 }
 

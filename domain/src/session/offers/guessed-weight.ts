@@ -1,3 +1,6 @@
+import { repsLeftAfter } from '../../analysis/judged-day';
+import { isAdjusted } from '../../analysis/lift-day';
+import { AFTER_FAILURE_PERCENT } from '../../coach/rules/calibration';
 import { isHarderLoad, type Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import type { Performance } from '../../logbook/logbook';
@@ -10,20 +13,16 @@ import type { SetLog } from '../../schema/session';
 import { goalOf, targetOfRow } from '../sets/rows';
 import { lighter, REPS_IN_HAND, repsShortOf, revisedTo, type Between } from './set-offer';
 
-const AFTER_FAILURE_PERCENT = 20;
 const TOO_MANY_IN_HAND = 4;
-/** "4+" is open-ended, and lifters underestimate what they have left. */
-const READ_FOUR_LEFT_AS = 6;
 const MOST_IN_HAND_TRUSTED = 10;
 
-export const isCalibrating = ({ entry }: Performance) =>
-  entry.adjustments?.includes('calibration') ?? false;
+export const isCalibrating = ({ entry }: Performance) => isAdjusted(entry, 'calibration') ?? false;
 
 /** What the next set should be when the weight was a guess, from the reps done and the reps left. */
 function corrected(set: SetLog, next: SetLog, setup: LiftSetup): Lifted {
   if (set.reps === 0) return lighter(next, AFTER_FAILURE_PERCENT, setup);
   const goal = goalOf(set) ?? set.reps;
-  const left = set.repsLeft === 4 ? READ_FOUR_LEFT_AS : (set.repsLeft ?? 0);
+  const left = repsLeftAfter(set) ?? 0;
   const reps = Math.min(set.reps + left, goal + MOST_IN_HAND_TRUSTED, MAX_REPS);
   const wasHard = reps < goal;
   if (!wasHard && reps < goal + TOO_MANY_IN_HAND) return next;

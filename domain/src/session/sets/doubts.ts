@@ -49,7 +49,7 @@ function tooLight(set: SetLog, { setup, row, trusted }: Known): Doubt | undefine
 
 function tooManyReps(set: SetLog, { setup, bests, row }: Known): Doubt | undefined {
   const strength = (lifted: Lifted) => strengthOf(lifted, setup);
-  const records = [bests?.top, bests?.strongest, bests?.unloaded].flatMap((own) => own ?? []);
+  const records = compact([bests?.top, bests?.strongest, bests?.unloaded]);
   const against = maxBy(records, strength);
   if (!against) return undefined;
   const expected = Math.max(strength(against), strength({ ...set, reps: Math.max(1, row.reps) }));

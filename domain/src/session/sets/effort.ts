@@ -1,20 +1,17 @@
-import type { Logbook, LoggedSession } from '../../logbook/logbook';
+import type { Logbook, LoggedSession, WithTables } from '../../logbook/logbook';
 import { isCountedInReps } from '../../logbook/sets';
 import { displayOf } from '../../logbook/settings';
 import { amountOf } from '../../prescription/amount';
 import type { EffortScale } from '../../schema/athlete';
 import { MOST_RPE } from '../../schema/prescription';
 import type { Change } from '../../schema/records';
+import { MOST_REPS_LEFT } from '../../schema/session';
 import { isCalibrating } from '../offers/guessed-weight';
 import { latestSetOf, pendingRowsOf, performanceOf, targetOfRow } from './rows';
 
 // Effort is stored once, as reps left. RPE is the same figure counted down from ten.
 
-/** It stands for that many or more. */
-const MOST_LEFT = 4;
-
-export const effortScaleOf = (logbook: Pick<Logbook, 'tables'>) =>
-  displayOf(logbook).effortScale ?? 'repsLeft';
+export const effortScaleOf = (logbook: WithTables) => displayOf(logbook).effortScale ?? 'repsLeft';
 
 export const setEffortScale = (logbook: Logbook, effortScale: EffortScale): Change[] => [
   { ...displayOf(logbook), effortScale },
@@ -29,7 +26,7 @@ export const EFFORT_CHOICES: Record<EffortScale, readonly number[]> = {
 /** `2`, `4+`, or as RPE `8.5`. */
 export function effortFigure(repsLeft: number, scale: EffortScale) {
   if (scale === 'rpe') return String(MOST_RPE - repsLeft);
-  return repsLeft === MOST_LEFT ? `${MOST_LEFT}+` : String(repsLeft);
+  return repsLeft === MOST_REPS_LEFT ? `${MOST_REPS_LEFT}+` : String(repsLeft);
 }
 
 /** `2 left` or `RPE 8`. */

@@ -4,8 +4,8 @@ import { display, planned, workout } from '../../../test/builders';
 import { training } from '../../../test/training';
 import { volumeOf } from '../../analysis/volume';
 import { exerciseOf } from '../../catalog/lookup';
+import { hasLiftedSet } from '../../logbook/sets';
 import { gridOf } from '../../logbook/settings';
-import { hasLiftedSet } from '../ending';
 import { undoValidation, validateSet } from './sets';
 import { warmUpRamp } from './warm-ups';
 

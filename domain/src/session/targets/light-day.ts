@@ -1,3 +1,4 @@
+import { isAdjusted } from '../../analysis/lift-day';
 import { clamp } from '../../arithmetic';
 import { LIGHT_DAY_PERCENT } from '../../coach/targets/planned-day';
 import { isHarderLoad } from '../../loads/lift-load';
@@ -13,7 +14,7 @@ import type { Prescription } from '../../schema/prescription';
 import type { Change } from '../../schema/records';
 import type { SessionEntry, SetLog } from '../../schema/session';
 import { goalOf, hasTarget, isPending } from '../sets/rows';
-import { entryTargets, isMarked, withMark } from './targets';
+import { entryTargets, withAdjustment } from './targets';
 
 // The athlete's choice is one flag on the session. Each row that it lightens keeps what it had, so
 // that taking the choice back restores the day exactly, whatever was done in between.
@@ -83,7 +84,7 @@ function wasLiftedLight(set: SetLog, full: Prescription, { loading }: LiftSetup)
 
 function withoutLight({ fullTarget, target: _light, ...entry }: SessionEntry, full: Prescription) {
   const isPlan = entry.plan && isSamePrescription(entry.plan, full);
-  return withMark({ ...entry, ...(!isPlan && { target: full }) }, 'light', false);
+  return withAdjustment({ ...entry, ...(!isPlan && { target: full }) }, 'light', false);
 }
 
 /** An exercise is light while it has light sets to come, and for good once one is lifted light. */
@@ -92,7 +93,7 @@ export function settleLight(logbook: Logbook, performance: Performance): Perform
   const isOn = session.lightDay && session.status === 'active' && !entry.skipped;
   const full = entry.fullTarget ?? askedOf(entry);
   // The first release kept nothing to go back to, so what it lightened stays as it is.
-  if (!full || (!entry.fullTarget && (!isOn || isMarked(entry, 'light')))) return performance;
+  if (!full || (!entry.fullTarget && (!isOn || isAdjusted(entry, 'light')))) return performance;
 
   const setup = setupOf(logbook, entry.exerciseId, session.date);
   const isDue = (set: SetLog) => isOn && isPending(set) && hasTarget(set);
@@ -107,7 +108,7 @@ export function settleLight(logbook: Logbook, performance: Performance): Perform
     session,
     entry: entry.fullTarget
       ? entry
-      : withMark({ ...entry, target: light, fullTarget: full }, 'light', true),
+      : withAdjustment({ ...entry, target: light, fullTarget: full }, 'light', true),
     sets: sets.map((set) => {
       if (set.validated) return set;
       if (!isDue(set)) return restored(set);

@@ -1,4 +1,5 @@
-import { isMainLift, LEADING_PLACES } from '../../analysis/main-lifts';
+import { isAdjusted } from '../../analysis/lift-day';
+import { isMainAt, isMainLift } from '../../analysis/main-lifts';
 import { exerciseOf } from '../../catalog/lookup';
 import { minutesFor } from '../../coach/targets/duration';
 import { setsThatFit } from '../../coach/targets/short-day';
@@ -10,7 +11,7 @@ import type { Change } from '../../schema/records';
 import type { SetLog } from '../../schema/session';
 import { hasTarget, pendingRowsOf } from '../sets/rows';
 import { removeSet } from '../sets/sets';
-import { isMarked, plannedFor, withMark } from './targets';
+import { plannedFor, withAdjustment } from './targets';
 
 /** How long the open rows will take, at the athlete's own pace. */
 export const minutesLeft = ({ history }: Logbook, { performances }: LoggedSession) =>
@@ -19,8 +20,8 @@ export const minutesLeft = ({ history }: Logbook, { performances }: LoggedSessio
 function isMain(logbook: Logbook, { session, entry }: Performance) {
   const planned = plannedFor(logbook, entry);
   if (planned) return isMainLift(logbook, planned);
-  const leads = session.entries.indexOf(entry) < LEADING_PLACES;
-  return session.unplanned === true && leads && exerciseOf(logbook, entry.exerciseId).isCompound;
+  const exercise = exerciseOf(logbook, entry.exerciseId);
+  return session.unplanned === true && isMainAt(exercise, session.entries.indexOf(entry));
 }
 
 /** The open rows, most needed first: the top set, its lead-in, the sets after it, and added sets. */
@@ -51,7 +52,7 @@ export function trimToMinutes(logbook: Logbook, logged: LoggedSession, minutes: 
     if (!cut.length) return [];
     if (!cut.some(hasTarget)) return { entry, cut };
     if (cut.length === rows.length) return { entry: { ...entry, skipped: true }, cut: [] };
-    return { entry: withMark(entry, 'short', true), cut };
+    return { entry: withAdjustment(entry, 'short', true), cut };
   });
   if (!cuts.length) return [];
   const entries = session.entries.map(
@@ -63,10 +64,10 @@ export function trimToMinutes(logbook: Logbook, logged: LoggedSession, minutes: 
 /** An exercise is short only while it lacks a set. */
 export function settleShort(performance: Performance): Performance {
   const { entry, sets } = performance;
-  if (!isMarked(entry, 'short') || sets.some(({ skipped }) => skipped)) return performance;
+  if (!isAdjusted(entry, 'short') || sets.some(({ skipped }) => skipped)) return performance;
   // The first release left the sets out, where they are now skipped.
   const { plan, target, adjustments } = entry;
   if (plan && target && adjustments?.length === 1 && setCountOf(target) < setCountOf(plan))
     return performance;
-  return { ...performance, entry: withMark(entry, 'short', false) };
+  return { ...performance, entry: withAdjustment(entry, 'short', false) };
 }

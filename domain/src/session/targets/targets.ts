@@ -20,10 +20,7 @@ export const slotOf = (entry: SessionEntry) => entry.plannedId ?? entry.standsIn
 export const plannedFor = (logbook: Logbook, entry: SessionEntry) =>
   plannedOf(logbook, slotOf(entry));
 
-export const isMarked = ({ adjustments }: SessionEntry, mark: Adjustment) =>
-  adjustments?.includes(mark) ?? false;
-
-export function withMark(
+export function withAdjustment(
   { adjustments = [], ...entry }: SessionEntry,
   mark: Adjustment,
   is: boolean,

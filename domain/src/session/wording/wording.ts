@@ -1,7 +1,7 @@
-import type { LiftDay } from '../../analysis/lift-day';
+import { isAdjusted, type LiftDay } from '../../analysis/lift-day';
 import { HOUR_MS } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
-import { sentenceCase, type WordingContext } from '../../coach/wording/phrases';
+import type { WordingContext } from '../../coach/wording/phrases';
 import { compact, lastOf } from '../../collections';
 import type { Lifted } from '../../loads/lift-load';
 import { platesPerSide } from '../../loads/plates';
@@ -18,6 +18,7 @@ import type { Adjustment, SessionEntry, SetLog } from '../../schema/session';
 import { formatDone, formatLoad, formatSet } from '../../wording/loads';
 import { countOf, formatNumber } from '../../wording/numbers';
 import { formatScheme } from '../../wording/schemes';
+import { sentenceCase } from '../../wording/text';
 import { lastActivityOf } from '../ending';
 import { nextExercise } from '../exercises/order';
 import { repsShortOf, type SetOffer } from '../offers/set-offer';
@@ -93,7 +94,7 @@ function leadsTo(logbook: Logbook, { harderId }: Exercise, other: Exercise): boo
 export function wordReplacement(logbook: Logbook, old: Exercise, entry: SessionEntry) {
   const exercise = exerciseOf(logbook, entry.exerciseId);
   const known = logbook.history.byExercise.has(exercise.id) ? 'From your history' : 'First time';
-  const source = entry.adjustments?.includes('calibration') ? 'Estimate' : known;
+  const source = isAdjusted(entry, 'calibration') ? 'Estimate' : known;
   if (leadsTo(logbook, old, exercise)) return `${source}, harder`;
   return leadsTo(logbook, exercise, old) ? `${source}, easier` : source;
 }

@@ -11,18 +11,10 @@ import { unitOf } from '../../logbook/settings';
 import type { Unit } from '../../schema/athlete';
 import { parentIdOf } from '../../schema/fields';
 import type { FoodEntry } from '../../schema/nutrition';
+import type { Fields } from '../../schema/parts';
 import type { SetLog } from '../../schema/session';
 import { zipOf } from '../files/zip';
-import {
-  DETAILS,
-  NEEDS_APOSTROPHE,
-  NO,
-  SHEETS,
-  YES,
-  type CellKind,
-  type Fields,
-  type Sheet,
-} from './sheets';
+import { DETAILS, NEEDS_APOSTROPHE, NO, SHEETS, YES, type CellKind, type Sheet } from './sheets';
 
 /** Without it, Excel reads accented names in the system's old code page. */
 const BYTE_ORDER_MARK = '\ufeff';

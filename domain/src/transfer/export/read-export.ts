@@ -4,6 +4,7 @@ import { groupBy } from '../../collections';
 import { customExercise, type CustomExercise } from '../../schema/exercise';
 import { LAST_INSTANT, localDate, parentIdOf } from '../../schema/fields';
 import { foodEntry, weighIn } from '../../schema/nutrition';
+import type { Fields } from '../../schema/parts';
 import type { Change } from '../../schema/records';
 import { session, setLog } from '../../schema/session';
 import { upgraded } from '../../schema/upgrade';
@@ -20,7 +21,7 @@ import {
   type SkippedRow,
   type SkipReason,
 } from '../reading';
-import { DETAILS, NO, SHEETS, YES, type CellKind, type Fields, type Sheet } from './sheets';
+import { DETAILS, NO, SHEETS, YES, type CellKind, type Sheet } from './sheets';
 
 const FLAGS = new Map([
   [YES, true],
@@ -67,7 +68,7 @@ function fieldReader({ layout, header }: Table<Sheet>, order: DateOrder) {
   return (row: Row) => {
     const others = detailsIn(cellAt(row, detailsPlace));
     if (!others || row.isMalformed || row.cells.length > header.cells.length) return undefined;
-    const fields: Fields = {};
+    const fields: Record<string, unknown> = {};
     for (const { field, kind, place } of columns) {
       const cell = cellAt(row, place);
       if (cell.trim()) fields[field] = read[kind](cell);

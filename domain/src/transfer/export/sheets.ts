@@ -102,7 +102,5 @@ export const SHEETS = {
   },
 } satisfies Record<string, Sheet>;
 
-export type Fields = Record<string, unknown>;
-
 /** A spreadsheet would run these as formulas. An apostrophe keeps them text, so it needs one too. */
 export const NEEDS_APOSTROPHE = /^[\s=+\-@']/;

@@ -1,3 +1,8 @@
-/** An RPE of 10 is no rep left, 9.5 half a one, and so on. Four stands for four or more. */
+import { MOST_RPE } from '../../schema/prescription';
+import { MOST_REPS_LEFT } from '../../schema/session';
+
+/** An RPE of 10 is no rep left, 9.5 half a one, and so on. */
 export const repsLeftAt = (rpe: number) =>
-  rpe >= 1 && rpe <= 10 ? Math.min(4, Math.floor(2 * (10 - rpe)) / 2) : undefined;
+  rpe >= 1 && rpe <= MOST_RPE
+    ? Math.min(MOST_REPS_LEFT, Math.floor(2 * (MOST_RPE - rpe)) / 2)
+    : undefined;

@@ -1,4 +1,4 @@
-import { unbroken } from '@tracker/domain/wording/unbroken';
+import { unbroken } from '@tracker/domain/wording/text';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space, type Tone } from '@/theme/tokens';

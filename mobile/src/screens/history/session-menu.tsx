@@ -1,7 +1,7 @@
+import { hasLiftedSet } from '@tracker/domain/logbook/sets';
 import { useState } from 'react';
 import { compact } from '@tracker/domain/collections';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
-import { hasLiftedSet } from '@tracker/domain/session/ending';
 import { canSaveAsWorkout } from '@tracker/domain/session/unplanned';
 import { MenuButton, type MenuAction } from '@/components/overlays/menu';
 import { useOpenSession, useReopen, useStartUnplanned } from '@/screens/session/use-start-workout';

@@ -1,3 +1,4 @@
+import { firstAndMore } from '@tracker/domain/wording/text';
 import { router } from 'expo-router';
 import type { LocalDate } from '@tracker/domain/calendar';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
@@ -6,7 +7,6 @@ import { totalsOf } from '@tracker/domain/nutrition/totals';
 import { MEAL_NAMES, wordAmount, wordKcal } from '@tracker/domain/nutrition/wording';
 import type { FoodEntry, Meal } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';
-import { firstAndMore } from '@tracker/domain/wording/first-and-more';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';

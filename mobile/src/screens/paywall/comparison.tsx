@@ -1,7 +1,7 @@
 import { TIER_LABELS } from '@tracker/domain/billing';
 import { TIERS, type Tier } from '@tracker/domain/schema/athlete';
 import { FREE_SESSIONS, tierHas, type Feature } from '@tracker/domain/tiers';
-import { listOf } from '@tracker/domain/wording/numbers';
+import { listOf } from '@tracker/domain/wording/text';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '@/components/icon';

@@ -7,7 +7,6 @@ import {
   switchToProgram,
 } from '@tracker/domain/program/edit/programs';
 import type { Program } from '@tracker/domain/schema/program';
-import { listOf } from '@tracker/domain/wording/numbers';
 import { Button, IconButton } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Screen } from '@/components/layout/screen';
@@ -17,6 +16,7 @@ import { goBack } from '@/components/layout/top-bar';
 import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useLogbook } from '@/state/logbook';
+import { listOf } from '@tracker/domain/wording/text';
 import { DeletedItems } from './deleted-items';
 
 export function SavedProgramsScreen() {

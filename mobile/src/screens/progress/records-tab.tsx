@@ -1,3 +1,4 @@
+import { unbroken } from '@tracker/domain/wording/text';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { readLift } from '@tracker/domain/analysis/lift-log';
@@ -10,7 +11,6 @@ import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { wordOtherBest } from '@tracker/domain/wording/records';
-import { unbroken } from '@tracker/domain/wording/unbroken';
 import { Sparkline } from '@/components/charts/sparkline';
 import { SearchField } from '@/components/forms/search-field';
 import { Empty } from '@/components/layout/empty';

@@ -1,4 +1,4 @@
-import { unbroken } from '@tracker/domain/wording/unbroken';
+import { unbroken } from '@tracker/domain/wording/text';
 import { useMarkdown } from 'react-native-marked';
 import { Column } from '@/components/layout/stack';
 import { useTheme } from '@/theme/theme';

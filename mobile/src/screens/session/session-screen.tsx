@@ -1,10 +1,11 @@
+import { hasLiftedSet } from '@tracker/domain/logbook/sets';
 import { Redirect } from 'expo-router';
 import { useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
 import { wordRound } from '@tracker/domain/program/schedule/wording';
-import { hasLiftedSet, isIdle } from '@tracker/domain/session/ending';
+import { isIdle } from '@tracker/domain/session/ending';
 import { Button } from '@/components/controls/button';
 import { Empty } from '@/components/layout/empty';
 import { AbandonSheet, IdleSheet } from '@/screens/session/ending/ending-sheets';

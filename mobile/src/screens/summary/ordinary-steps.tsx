@@ -1,7 +1,7 @@
+import { listOf } from '@tracker/domain/wording/text';
 import { StyleSheet, View } from 'react-native';
 import type { Advice } from '@tracker/domain/coach/offers/advice';
 import { offerLabel } from '@tracker/domain/coach/wording/offers';
-import { listOf } from '@tracker/domain/wording/numbers';
 import { Button } from '@/components/controls/button';
 import { Inline } from '@/components/layout/stack';
 import { Rows, Surface } from '@/components/layout/surface';

@@ -1,3 +1,4 @@
+import { unbroken } from '@tracker/domain/wording/text';
 import { router } from 'expo-router';
 import { wordWaiting } from '@tracker/domain/coach/wording/advice';
 import { wordGoals } from '@tracker/domain/coach/wording/day';
@@ -6,7 +7,6 @@ import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import { isAtOneLoad } from '@tracker/domain/prescription/scheme';
 import type { PreviewedExercise } from '@tracker/domain/today/preview';
 import { formatWeightedSets } from '@tracker/domain/wording/schemes';
-import { unbroken } from '@tracker/domain/wording/unbroken';
 import { Icon } from '@/components/icon';
 import { Row } from '@/components/layout/row';
 import { Surface } from '@/components/layout/surface';

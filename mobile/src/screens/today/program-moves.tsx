@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { startOwnDeload, undoDecision } from '@tracker/domain/coach/offers/decide';
-import { DELOAD, deloadAdvice } from '@tracker/domain/coach/remedies/deload';
+import { DELOAD_DAYS, deloadAdvice } from '@tracker/domain/coach/remedies/deload';
 import { DELOAD_WORDS } from '@tracker/domain/coach/wording/offers';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { activeProgramOf } from '@tracker/domain/logbook/plan';
@@ -64,7 +64,7 @@ export function ProgramMoves({
         ) : (
           <Row
             title="Start a deload"
-            subtitle={`${DELOAD_WORDS.detail}, for ${countOf(DELOAD.days, 'day')}`}
+            subtitle={`${DELOAD_WORDS.detail}, for ${countOf(DELOAD_DAYS, 'day')}`}
             onPress={() => make(startOwnDeload(logbook, now()), 'Deload started')}
           />
         )}

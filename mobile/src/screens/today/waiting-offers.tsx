@@ -1,3 +1,4 @@
+import { listOf } from '@tracker/domain/wording/text';
 import { useState } from 'react';
 import { adviceNow } from '@tracker/domain/coach/offers/advice';
 import { isRoutine } from '@tracker/domain/coach/offers/decide';
@@ -5,7 +6,7 @@ import { deloadAdvice } from '@tracker/domain/coach/remedies/deload';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { plannedOf } from '@tracker/domain/logbook/plan';
 import { waitingOffers } from '@tracker/domain/today/preview';
-import { countOf, listOf } from '@tracker/domain/wording/numbers';
+import { countOf } from '@tracker/domain/wording/numbers';
 import { Button } from '@/components/controls/button';
 import { Row } from '@/components/layout/row';
 import { Section } from '@/components/layout/section';

@@ -1,3 +1,4 @@
+import { listOf } from '@tracker/domain/wording/text';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
@@ -20,7 +21,7 @@ import { rankSwaps } from '@tracker/domain/program/edit/swaps';
 import { fitsQuickForm } from '@tracker/domain/program/edit/target-forms';
 import type { Workout } from '@tracker/domain/schema/plan';
 import { WEEKDAY_NAMES } from '@tracker/domain/wording/dates';
-import { countOf, listOf } from '@tracker/domain/wording/numbers';
+import { countOf } from '@tracker/domain/wording/numbers';
 import { Button } from '@/components/controls/button';
 import { SortableRows, usePageRef } from '@/components/controls/sortable-rows';
 import { Empty } from '@/components/layout/empty';

@@ -1,6 +1,5 @@
 import type { LoggedSession } from '@tracker/domain/logbook/logbook';
-import { allSets, wasLifted } from '@tracker/domain/logbook/sets';
-import { hasLiftedSet } from '@tracker/domain/session/ending';
+import { allSets, hasLiftedSet, wasLifted } from '@tracker/domain/logbook/sets';
 import { wordIdleTime } from '@tracker/domain/session/wording/wording';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { Button } from '@/components/controls/button';

@@ -1,3 +1,4 @@
+import { listOf } from '@tracker/domain/wording/text';
 import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
@@ -6,7 +7,6 @@ import type { SetLog } from '@tracker/domain/schema/session';
 import { partnersOf } from '@tracker/domain/session/exercises/order';
 import { wordToday } from '@tracker/domain/session/wording/wording';
 import { formatSets } from '@tracker/domain/wording/loads';
-import { listOf } from '@tracker/domain/wording/numbers';
 import { Touchable } from '@/components/controls/touchable';
 import { Icon } from '@/components/icon';
 import { Heading, Text } from '@/components/text';
