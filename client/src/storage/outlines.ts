@@ -1,7 +1,7 @@
 import { ensureSorted } from '@tracker/domain/collections';
 import { finishedSessionOf } from '@tracker/domain/logbook/apply';
 import { byTime, outlineOf } from '@tracker/domain/logbook/history';
-import type { Heading, Outline } from '@tracker/domain/logbook/logbook';
+import type { Outline, SessionHeading } from '@tracker/domain/logbook/logbook';
 import type { Storage } from '../environment';
 import { holdsSession, sessionShardOf } from '../replica/shard-names';
 import type { Shard } from '../replica/shards';
@@ -18,7 +18,7 @@ type Row = [
   id: string,
   date: string,
   startedAt: number,
-  status: Heading['status'],
+  status: SessionHeading['status'],
   countsTowardLimit: boolean,
   /** A place in `lineUps`. */
   lineUp: number,

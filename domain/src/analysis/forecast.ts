@@ -6,7 +6,7 @@ import { repsAt } from '../prescription/difficulty';
 import { MOST_REPS_LEFT, type SetLog } from '../schema/session';
 import { inHandAfter, LATER_SET_MODEL, laterSetOdds, LEFT_AT_TARGET } from './forecast/later-sets';
 import { limitsAfter } from './forecast/limits';
-import { outcomeOf, type Forecast } from './forecast/outcome';
+import { forecastFromOdds, type Forecast } from './forecast/outcome';
 import { topSetsBefore, type TopSets } from './forecast/top-sets';
 import { chanceAround, FITTED_MODEL, oddsByVote } from './forecast/votes';
 import { showsLimit } from './lift-day';
@@ -54,7 +54,7 @@ export function oddsOf(log: LiftLog, query: ForecastQuery, model = FITTED_MODEL)
 /** For the day's top set. Nothing with fewer than three days, or for a load far from all of them. */
 export function forecastOf(log: LiftLog, query: ForecastQuery, model = FITTED_MODEL) {
   const odds = oddsOf(log, query, model);
-  return odds && outcomeOf(odds.chanceOf, odds.lastReps, query.targetReps);
+  return odds && forecastFromOdds(odds.chanceOf, odds.lastReps, query.targetReps);
 }
 
 export interface NextSetQuery extends ForecastQuery {
@@ -82,7 +82,7 @@ function forecastAllOut(log: LiftLog, weightKg: number) {
   const reps = repsAt({ ...best, reps: best.reps + left }, weightKg, log.setup);
   if (reps > MOST_FORECAST_REPS) return undefined;
   const odds = chanceAround(reps, reps, FITTED_MODEL);
-  return outcomeOf((count) => (count <= 0 ? 1 : odds(count)), Math.round(reps));
+  return forecastFromOdds((count) => (count <= 0 ? 1 : odds(count)), Math.round(reps));
 }
 
 /** For any set of a session, from the sets before it. Nothing for a hold or a carry. */
@@ -105,5 +105,8 @@ export function forecastNextSet(
     const top = asTopSet();
     if (top || !inHand) return top && { ...top, inHand };
   }
-  return { ...outcomeOf(laterSetOdds(log, query, last, model), last.reps, targetReps), inHand };
+  return {
+    ...forecastFromOdds(laterSetOdds(log, query, last, model), last.reps, targetReps),
+    inHand,
+  };
 }

@@ -16,4 +16,4 @@ export const isLowerBody = (muscle: Muscle) => LOWER_BODY.includes(muscle);
 export const incrementKgOf = (equipment: Equipment) =>
   equipment === 'dumbbell' ? 1 : equipment === 'kettlebell' ? 4 : 2.5;
 
-export const measureOf = ({ measure }: Pick<Exercise, 'measure'>) => measure ?? 'reps';
+export const measureOfExercise = ({ measure }: Pick<Exercise, 'measure'>) => measure ?? 'reps';

@@ -55,7 +55,7 @@ type Argument =
   | { kind: 'newBest'; sets: number };
 
 /** What is under way. */
-type Course =
+type UnderWay =
   | { kind: 'rebuilding'; to: Prescription; isRetry: boolean }
   | { kind: 'catchingUp'; from: Prescription; to: Prescription }
   | { kind: 'moreSets'; to: Prescription; successesLeft: number }
@@ -82,4 +82,4 @@ type Guidance =
   | { kind: 'hadRepsLeft'; reps: number }
   | { kind: 'lastTime'; sets: readonly Lifted[] };
 
-export type Reason = Result | Ruling | Argument | Course | Guidance;
+export type Reason = Result | Ruling | Argument | UnderWay | Guidance;

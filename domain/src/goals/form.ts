@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { addDays } from '../calendar';
-import { measureOf } from '../catalog/traits';
+import { measureOfExercise } from '../catalog/traits';
 import type { WordingContext } from '../coach/wording/phrases';
 import { typedWeight } from '../loads/typed';
 import { fromKg } from '../loads/units';
@@ -10,7 +10,7 @@ import { weightKg } from '../schema/fields';
 const USUAL_WEEKS = 12;
 
 /** A hold or a carry has no one-rep max to measure a distance from. */
-export const canHaveGoal = (exercise: Exercise) => measureOf(exercise) === 'reps';
+export const canHaveGoal = (exercise: Exercise) => measureOfExercise(exercise) === 'reps';
 
 export const goalFields = ({ unit, today }: WordingContext, held?: LiftGoal) => ({
   weight: held ? String(fromKg(held.weightKg, unit)) : '',

@@ -1,8 +1,6 @@
 import type { LocalDate } from '../calendar';
 import { compareText, ensureSorted, firstIndexWhere, memoize } from '../collections';
-import { fromKg } from '../loads/units';
 import type { Tables, WithTables } from './logbook';
-import type { Unit } from '../schema/athlete';
 import type { WeighIn } from '../schema/nutrition';
 import { removalOf, type Change } from '../schema/records';
 
@@ -24,11 +22,3 @@ export const saveWeighIn = (date: LocalDate, weightKg: number, edited?: WeighIn)
   ...(edited && edited.id !== date ? [removalOf(edited)] : []),
   { ...edited, type: 'weighIn', id: date, weightKg },
 ];
-
-/** As it was typed, or to one decimal where it was typed in the other unit. */
-export function bodyWeightIn(kg: number, unit: Unit) {
-  const isAsTyped = fromKg(kg, unit, 2) === fromKg(kg, unit, 6);
-  return fromKg(kg, unit, isAsTyped ? 2 : 1);
-}
-
-export const formatBodyWeight = (kg: number, unit: Unit) => `${bodyWeightIn(kg, unit)} ${unit}`;

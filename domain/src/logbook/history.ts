@@ -7,17 +7,17 @@ import {
   type Comparator,
 } from '../collections';
 import { EMPTY_LOGBOOK } from './logbook';
-import type { Heading, History, LoggedSession, Outline, Performance } from './logbook';
+import type { History, LoggedSession, Outline, Performance, SessionHeading } from './logbook';
 import { liftedIn } from './sets';
 
-export const compareSessions: Comparator<Heading> = (a, b) =>
+export const compareSessions: Comparator<SessionHeading> = (a, b) =>
   compareText(a.date, b.date) || a.startedAt - b.startedAt || compareText(a.id, b.id);
 
-export const byTime: Comparator<{ session: Heading }> = (a, b) =>
+export const byTime: Comparator<{ session: SessionHeading }> = (a, b) =>
   compareSessions(a.session, b.session);
 
 /** `kept` without the sessions in `gone`, and with `added`, in order of time. */
-function replaceIn<Item extends { session: Heading }>(
+function replaceIn<Item extends { session: SessionHeading }>(
   kept: readonly Item[],
   gone: ReadonlySet<string>,
   added: readonly Item[],
@@ -29,7 +29,7 @@ function replaceIn<Item extends { session: Heading }>(
 }
 
 /** One session can hold an exercise twice, and Hermes's sort does not keep ties in order. */
-const sortStably = <Item extends { session: Heading }>(items: readonly Item[]) =>
+const sortStably = <Item extends { session: SessionHeading }>(items: readonly Item[]) =>
   items
     .map((item, index) => ({ item, index }))
     .sort((a, b) => byTime(a.item, b.item) || a.index - b.index)

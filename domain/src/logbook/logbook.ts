@@ -16,11 +16,14 @@ export interface LoggedSession {
 }
 
 /** What the rules that pass over every session need of each. */
-export type Heading = Pick<Session, 'id' | 'date' | 'startedAt' | 'status' | 'countsTowardLimit'>;
+export type SessionHeading = Pick<
+  Session,
+  'id' | 'date' | 'startedAt' | 'status' | 'countsTowardLimit'
+>;
 
 /** Enough of a finished session to file it unread. */
 export interface Outline {
-  session: Heading;
+  session: SessionHeading;
   /** Of its performances in which something was lifted. */
   exerciseIds: readonly string[];
 }

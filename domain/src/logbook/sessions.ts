@@ -1,11 +1,11 @@
 import { MINUTE_MS, type DateRange } from '../calendar';
 import { firstIndexWhere } from '../collections';
-import type { Heading, History, Logbook } from './logbook';
+import type { History, Logbook, SessionHeading } from './logbook';
 import type { Session } from '../schema/session';
 import { hasLiftedSet } from './sets';
 
 /** The sessions or performances, of a list that is oldest first, that began within `range`. */
-export const within = <Item extends { session: Heading }>(
+export const within = <Item extends { session: SessionHeading }>(
   items: readonly Item[],
   { first, last }: DateRange,
 ) =>
@@ -20,7 +20,7 @@ export const trainedIn = ({ history }: Logbook, range: DateRange) =>
   sessionsIn(history, range).filter(hasLiftedSet);
 
 /** For a rule that passes over every session, and would otherwise have a launch read them all. */
-export const headingsOf = (history: History): readonly { session: Heading }[] =>
+export const headingsOf = (history: History): readonly { session: SessionHeading }[] =>
   history.outlines ?? history.sessions;
 
 /** Nothing where the session is open, or its source gave no times. */

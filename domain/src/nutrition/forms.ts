@@ -50,7 +50,7 @@ export function helpingForm(measures: Readonly<Record<string, number>>) {
 const typedGoal = (field: z.ZodOptional<z.ZodNumber>) => optional(typedNumber(field.unwrap()));
 
 /** An empty field is left to be computed. */
-export const goalFields = z.object({
+export const ownGoalFields = z.object({
   kcal: typedGoal(nutritionGoal.shape.kcal),
   proteinG: typedGoal(nutritionGoal.shape.proteinG),
   carbsG: typedGoal(nutritionGoal.shape.carbsG),
@@ -58,7 +58,7 @@ export const goalFields = z.object({
 });
 
 export const goalsForm = (logbook: Logbook, today: LocalDate) =>
-  goalFields.superRefine((own, context) => {
+  ownGoalFields.superRefine((own, context) => {
     const goals = goalsWith(logbook, today, own);
     const isAnySet = Object.values(own).some((goal) => goal !== undefined);
     if (!goals || !isAnySet || Math.abs(kcalIn(goals) / goals.kcal - 1) <= GOAL_SLACK) return;

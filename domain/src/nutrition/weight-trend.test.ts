@@ -3,8 +3,7 @@ import { expect, test } from 'vitest';
 import { display, logbookOf, weighIn } from '../../test/builders';
 import { addDays } from '../calendar';
 import { toKg } from '../loads/units';
-import { formatWeight } from '../wording/loads';
-import { bodyWeightIn, formatBodyWeight } from '../logbook/body-weight';
+import { bodyWeightIn, formatBodyWeight, formatWeight } from '../wording/loads';
 import { bodyWeightSeries } from './weight-trend';
 
 const pointsOf = (everyDays, weights, ...records) =>

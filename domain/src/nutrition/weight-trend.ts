@@ -1,9 +1,10 @@
 import type { Series } from '../analysis/series';
 import { dayNumber, isWithin, type DateRange } from '../calendar';
 import { fromKg } from '../loads/units';
-import { bodyWeightIn, weighInsOf } from '../logbook/body-weight';
+import { weighInsOf } from '../logbook/body-weight';
 import type { Logbook } from '../logbook/logbook';
 import { unitOf } from '../logbook/settings';
+import { bodyWeightIn } from '../wording/loads';
 
 /** Water and meals even out within about a week, and weigh-ins a month apart stay as they are. */
 const SMOOTHING_DAYS = 7;

@@ -5,12 +5,12 @@ import { plannedExercisesOf } from '../logbook/plan';
 import { setCountOf } from '../prescription/scheme';
 import { schemeIn } from '../prescription/weeks';
 import type { Muscle } from '../schema/exercise';
-import { placeOn, turnsIn } from './schedule/place';
+import { programPlaceOn, turnsIn } from './schedule/place';
 import { trainingDaysOf } from './schedule/upcoming';
 
 /** The turns of the program's present week, and how often each comes in seven days. */
 export function weeklyTurnsOn(logbook: Logbook, date: LocalDate) {
-  const { program, round } = placeOn(logbook, date);
+  const { program, round } = programPlaceOn(logbook, date);
   const turns = turnsIn(logbook, program, round.week, date);
   // Four workouts in order on three days a week each come round less than weekly.
   return { round, turns, timesAWeek: trainingDaysOf(logbook, date) / turns.length };

@@ -1,7 +1,7 @@
 import { addDays, type LocalDate } from '../calendar';
 import { exerciseOf } from '../catalog/lookup';
-import { answerTo } from '../coach/briefing';
-import { deloadStep, moreSetsStep, nextStep } from '../coach/steps';
+import { answerTo } from '../coach/briefing/changes';
+import { deloadStep, moreSetsStep, nextStep } from '../coach/briefing/steps';
 import { compact } from '../collections';
 import { sessionsIn, within } from '../logbook/sessions';
 import { liftedIn } from '../logbook/sets';
@@ -11,9 +11,9 @@ import type { Finding } from './findings/finding';
 import type { Imbalance } from './findings/volume';
 import { notesIn, type Note, type Readings } from './notes/notes';
 import { lastFinishedPeriod, reportIdOf } from './periods';
-import { adviceOn } from './stored';
+import { storedAdviceOf } from './stored';
 import { hasStalled, isInTrouble, type LiftStudy, type Study } from './study';
-import { dayOf, nameOf } from './wording';
+import { nameOf, wordDate } from './wording';
 
 const FEWEST_LIFTS = 3;
 /** Of equally pressing steps, the one for a lift that fell short or has stopped comes first. */
@@ -31,7 +31,7 @@ const exercisesOf = ({ performance, logged }: Note) =>
 function holdAction(study: Study, { performance, logged, isGuess }: Note): ReportAction {
   const subject = performance
     ? nameOf(exerciseOf(study.logbook, performance.entry.exerciseId))
-    : `the lifts of ${dayOf(logged.session.date, study)}`;
+    : `the lifts of ${wordDate(logged.session.date, study)}`;
   return {
     title: `Add nothing to ${subject} ${isGuess ? 'if anything hurt' : 'for now'}`,
     lines: ['If a set hurts, stop, and swap it or go lighter', 'Have pain that lasts looked at'],
@@ -89,7 +89,7 @@ export function adviceFor(
     ({ topic }) => topic === 'pain',
   );
   const hurt = new Set(pains.flatMap(exercisesOf));
-  const earlier = adviceOn(logbook, period).actions;
+  const earlier = storedAdviceOf(logbook, period).actions;
   if (isOvertaken(study, today)) return { fixedActions: earlier, actions: [] };
 
   const kept = earlier.filter((action) => wasActedOn(study, action, today));

@@ -2,7 +2,7 @@ import { daysIn, readLift } from '../analysis/lift-log';
 import { newRecordsOf } from '../analysis/records';
 import { liftSeries, type Series } from '../analysis/series';
 import { isWithin } from '../calendar';
-import { changeMarks } from '../coach/briefing';
+import { changeMarks } from '../coach/briefing/changes';
 import type { Logbook } from '../logbook/logbook';
 import { bodyWeightSeries } from '../nutrition/weight-trend';
 import { longViewOf, type Period } from './periods';

@@ -1,7 +1,7 @@
 import { compact } from '../collections';
 import type { ReportContent, ReportSection } from '../schema/report';
 import { listOf } from '../wording/text';
-import type { Draft } from './draft';
+import type { ReportDraft } from './draft';
 import { applyEdit, editByRules, type Edit } from './edit';
 import type { Finding } from './findings/finding';
 import { markdownOf } from './markdown';
@@ -36,7 +36,7 @@ function creditFor(model: ModelWork | undefined): Pick<ReportContent, 'writer' |
   };
 }
 
-function verdictOf({ programVerdict, plainVerdict }: Draft, leading: readonly Finding[]) {
+function verdictOf({ programVerdict, plainVerdict }: ReportDraft, leading: readonly Finding[]) {
   const sentences = compact([programVerdict, ...leading.map(({ headline }) => headline)]);
   return (sentences.length > 0 ? sentences : [plainVerdict]).map((each) => `${each}.`).join(' ');
 }
@@ -50,7 +50,7 @@ const evidenceOf = (findings: readonly Finding[]) => findings.flatMap(({ evidenc
 const isToldNowhereElse = ({ kind }: Finding) => kind !== 'absence';
 
 /** The finished report, as the model edited it or else as the rules do. */
-export function composeReport(draft: Draft, model?: ModelWork): Written {
+export function composeReport(draft: ReportDraft, model?: ModelWork): Written {
   const { period, sections, questions } = draft;
   const { leading, others, actions } = applyEdit(draft, model?.edit ?? editByRules(draft));
   const content: ReportContent = {

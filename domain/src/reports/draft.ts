@@ -27,7 +27,7 @@ import { questionsOf } from './questions';
 import { studyOf } from './study';
 
 /** All that a report could say, before an editor has chosen. */
-export interface Draft {
+export interface ReportDraft {
   period: Period;
   goal: Goal;
   place?: string;
@@ -52,7 +52,7 @@ export function draftReport(
   period: Period,
   today: LocalDate,
   readings?: Readings,
-): Draft | undefined {
+): ReportDraft | undefined {
   const study = studyOf(logbook, period);
   if (!study) return undefined;
   const { goal, sessions } = study;

@@ -1,5 +1,5 @@
 import { compact } from '../collections';
-import type { Draft } from './draft';
+import type { ReportDraft } from './draft';
 import { isDetail, isGoodNews, isUrgent, type FindingKind } from './findings/finding';
 
 /** An editor's choices among a draft's findings and actions. It holds no words of its own. */
@@ -19,7 +19,7 @@ const CIRCUMSTANCES: readonly FindingKind[] = ['illness', 'sleep', 'travel'];
 const SETBACKS: readonly FindingKind[] = ['fatigue', 'comeback', 'falling', 'absence', 'missed'];
 
 /** The most pressing finding leads, with its circumstances or else with the other side of the story. */
-export function editByRules({ findings: [lead, ...others] }: Draft): Edit {
+export function editByRules({ findings: [lead, ...others] }: ReportDraft): Edit {
   if (!lead) return { leaveOut: [], firstActions: [] };
   const beside =
     others.find(({ kind }) => SETBACKS.includes(lead.kind) && CIRCUMSTANCES.includes(kind)) ??
@@ -31,7 +31,10 @@ export function editByRules({ findings: [lead, ...others] }: Draft): Edit {
 const distinct = <Item>(items: readonly (Item | undefined)[]) => [...new Set(compact(items))];
 
 /** Whatever the edit says, urgent findings lead, fixed actions stay, only details go, and nothing is added. */
-export function applyEdit({ programVerdict, findings, fixedActions, actions }: Draft, edit: Edit) {
+export function applyEdit(
+  { programVerdict, findings, fixedActions, actions }: ReportDraft,
+  edit: Edit,
+) {
   const named = (wanted?: FindingKind) => findings.find(({ kind }) => kind === wanted);
   const needed = distinct([named(edit.lead) ?? findings[0], ...findings.filter(isUrgent)]);
   // A month's verdict on the program takes the room of one finding.

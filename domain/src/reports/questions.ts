@@ -5,7 +5,7 @@ import type { MuscleSets, ReportSection } from '../schema/report';
 import { countOf } from '../wording/numbers';
 import { maintenanceOf } from './findings/body';
 import { contrastOf } from './findings/contrast';
-import { wordEffort } from './findings/effort';
+import { effortAtSameLoad } from './findings/effort';
 import { LARGE_MUSCLES } from './findings/volume';
 import { hasStopped, isInTrouble, type LiftStudy, type Study } from './study';
 import { liftRow, nameOf, wordDay } from './wording';
@@ -15,7 +15,7 @@ const DAYS_QUOTED = 4;
 /** The coach looks for more sets under this many, and for fewer only with signs of fatigue. */
 const ENOUGH_WEEKLY_SETS = 10;
 
-const ASKED: Partial<Record<LiftStudy['standing']['course'], (name: string) => string>> = {
+const ASKED: Partial<Record<LiftStudy['standing']['state'], (name: string) => string>> = {
   stalled: (name) => `Why is ${name} stuck?`,
   plateau: (name) => `Why is ${name} stuck?`,
   falling: (name) => `Why is ${name} down?`,
@@ -31,8 +31,8 @@ function aboutLift(study: Study, lift: LiftStudy, heading: string): ReportSectio
     lifts: [{ ...liftRow(exercise, standing.line), exerciseId: exercise.id }],
     rows: compact([
       row('What the log shows', standing.diagnosis()?.text),
-      standing.course !== 'rising' && contrastOf(lift)?.row,
-      row('Effort at the same load', wordEffort(lift, study.period)?.line),
+      standing.state !== 'rising' && contrastOf(lift)?.row,
+      row('Effort at the same load', effortAtSameLoad(lift, study.period)?.line),
       row('Latest sessions', ...latest.map((day) => wordDay(day, context))),
     ]),
   };
@@ -40,7 +40,7 @@ function aboutLift(study: Study, lift: LiftStudy, heading: string): ReportSectio
 
 function liftQuestions(study: Study) {
   const troubled = study.mainLifts.flatMap((lift) => {
-    const heading = ASKED[lift.standing.course]?.(nameOf(lift.exercise));
+    const heading = ASKED[lift.standing.state]?.(nameOf(lift.exercise));
     return heading ? { lift, heading } : [];
   });
   const first = study.mainLifts.find(isInTrouble) ?? study.mainLifts[0];
@@ -58,7 +58,7 @@ function judgeSets({ mainLifts }: Study, { muscle, sets, usual = sets }: MuscleS
   if (sets === 0) return `Nothing trained it, against ${countOf(usual, 'set')} in a usual week`;
   const own = mainLifts.filter(({ exercise }) => exercise.muscle === muscle);
   const stuck = own.find(hasStopped);
-  const rising = own.find(({ standing }) => standing.course === 'rising');
+  const rising = own.find(({ standing }) => standing.state === 'rising');
   if (rising && !stuck) return `Enough for now: ${nameOf(rising.exercise)} is rising`;
   if (sets >= ENOUGH_WEEKLY_SETS) return `${ENOUGH_WEEKLY_SETS} or more is enough for most lifters`;
   if (usual >= ENOUGH_WEEKLY_SETS) return `Your usual ${usual} is enough for most lifters`;

@@ -30,7 +30,7 @@ export const newestFirst = (reports: Iterable<Report>) =>
   );
 
 /** What the report on `period` advised and when it came out, if there is one. */
-export function adviceOn({ tables }: WithTables, period: Period) {
+export function storedAdviceOf({ tables }: WithTables, period: Period) {
   const { content, createdAt = 0 } = tables.report.get(reportIdOf(period)) ?? {};
   return { actions: content?.sections.flatMap(({ actions = [] }) => actions) ?? [], createdAt };
 }

@@ -4,7 +4,7 @@ import { hasTargets, type LiftDay } from '../analysis/lift-day';
 import { daysIn, readLift, type LiftLog } from '../analysis/lift-log';
 import { mainLiftsOn } from '../analysis/main-lifts';
 import { addDays, daysBetween, weekOf, type DateRange } from '../calendar';
-import { standingOf, type Standing } from '../coach/briefing';
+import { standingOf, type Standing } from '../coach/briefing/standing';
 import { wordingContextOf, type WordingContext } from '../coach/wording/phrases';
 import { groupBy, lastOf, maxBy } from '../collections';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
@@ -59,10 +59,10 @@ export const fellShortOn = (day: LiftDay) => hasTargets(day) && isMiss(day);
 
 /** It is stalled, and missed in the period. */
 export const hasStalled = (lift: LiftStudy) =>
-  lift.days.some(fellShortOn) && lift.standing.course === 'stalled';
+  lift.days.some(fellShortOn) && lift.standing.state === 'stalled';
 
 export const hasStopped = ({ standing }: LiftStudy) =>
-  ['stalled', 'plateau', 'falling'].includes(standing.course);
+  ['stalled', 'plateau', 'falling'].includes(standing.state);
 
 /** It has stopped, or fell short the last time. */
 export const isInTrouble = (lift: LiftStudy) =>

@@ -13,7 +13,7 @@ import { inSentence, listOf, sentenceCase } from '../wording/text';
 const MOST_SETS_LISTED = 6;
 
 /** `6 Jan`, with the year once it is no longer obvious. */
-export const dayOf = (date: LocalDate, { period }: { period: { last: LocalDate } }) =>
+export const wordDate = (date: LocalDate, { period }: { period: { last: LocalDate } }) =>
   formatShortDate(date, period.last);
 
 export const wordTimeOff = (days: number) =>

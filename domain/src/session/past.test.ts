@@ -8,7 +8,7 @@ import { exerciseOf } from '../catalog/lookup';
 import { findSession } from '../logbook/find';
 import { minutesOf } from '../logbook/sessions';
 import { allSets } from '../logbook/sets';
-import { placeOn } from '../program/schedule/place';
+import { programPlaceOn } from '../program/schedule/place';
 import { streakOf } from '../program/schedule/streak';
 import { FIRST_PROGRAM_ID } from '../schema/program';
 import { freeSessionsLeft } from '../tiers';
@@ -103,7 +103,7 @@ describe('a finished session', () => {
     const athlete = new Trainee([squat], program).weekly({}, {}, {});
     const { date, at } = evening(addDays(monday(1), -1));
     change(athlete, [{ ...last(athlete).session, date, startedAt: at, endedAt: at }]);
-    expect(placeOn(athlete.logbook, athlete.today).round.week).toBe(3);
+    expect(programPlaceOn(athlete.logbook, athlete.today).round.week).toBe(3);
   });
 });
 

@@ -4,7 +4,7 @@ import { DATE, unplannedTraining } from '../../test/training';
 import { addDays } from '../calendar';
 import { dayTargets } from '../coach/targets/day-targets';
 import { planOf, workoutsOf } from '../logbook/plan';
-import { placeOn } from '../program/schedule/place';
+import { programPlaceOn } from '../program/schedule/place';
 import { scheduleStatus, weekDays } from '../program/schedule/schedule-status';
 import { FIRST_PROGRAM_ID } from '../schema/program';
 import { finishSession } from './ending';
@@ -131,7 +131,7 @@ describe.each(['weekdays', 'inOrder'])('on a day with a workout, in a program by
   const standing = ({ logbook }) => [
     scheduleStatus(logbook, DATE).kind,
     weekDays(logbook, addDays(DATE, 1))[0].state,
-    placeOn(logbook, DATE).left[0].name,
+    programPlaceOn(logbook, DATE).left[0].name,
   ];
 
   it('stands in for it only once the athlete says so, and moves no weight', () => {

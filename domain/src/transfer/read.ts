@@ -2,7 +2,7 @@ import { readExport, recognizeSheet } from './export/read-export';
 import { readTable, type Recognizer } from './files/table';
 import { recognizeLack, recognizeLog } from './other-apps/layouts';
 import { readLog } from './other-apps/read-log';
-import { UnreadableFile, type Outcome, type Reading, type ReadOptions } from './reading';
+import { UnreadableFile, type FileReading, type ReadOptions, type ReadOutcome } from './reading';
 import { isEmpty, skippedByReason } from './summary';
 import { wordSkipped } from './wording';
 
@@ -27,7 +27,7 @@ function outcomeOf(texts: readonly string[], options: ReadOptions) {
   return readLog(log, options);
 }
 
-function checkHoldsSomething(reading: Reading) {
+function checkHoldsSomething(reading: FileReading) {
   if (!isEmpty(reading)) return;
   const [commonest] = skippedByReason(reading.skipped).map(wordSkipped);
   throw new UnreadableFile(
@@ -38,7 +38,7 @@ function checkHoldsSomething(reading: Reading) {
 }
 
 /** Reads the texts that `openFile` gave, or asks what they cannot tell. Throws `UnreadableFile`. */
-export function readImport(texts: readonly string[], options: ReadOptions): Outcome {
+export function readImport(texts: readonly string[], options: ReadOptions): ReadOutcome {
   const outcome = outcomeOf(texts, options);
   if ('reading' in outcome) checkHoldsSomething(outcome.reading);
   return outcome;

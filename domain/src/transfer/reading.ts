@@ -50,7 +50,7 @@ export interface FoundSession {
 }
 
 /** A file as records, none of them stored yet. */
-export interface Reading {
+export interface FileReading {
   source: Source;
   sessions: FoundSession[];
   /** Every exercise that the file does not know as a catalogue entry, before any matching. */
@@ -60,7 +60,7 @@ export interface Reading {
   skipped: SkippedRow[];
 }
 
-export type Outcome = { reading: Reading } | { question: Question };
+export type ReadOutcome = { reading: FileReading } | { question: Question };
 
 /** The file cannot be read at all. Its message names the cause and is fit to show. */
 export class UnreadableFile extends Error {}

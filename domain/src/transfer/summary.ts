@@ -1,7 +1,7 @@
 import { compareText, groupBy, lastOf } from '../collections';
 import { isCountedInReps } from '../logbook/sets';
 import type { SetLog } from '../schema/session';
-import type { Reading, SkippedRow } from './reading';
+import type { FileReading, SkippedRow } from './reading';
 
 export interface SkippedGroup extends Omit<SkippedRow, 'line'> {
   lines: number[];
@@ -25,7 +25,7 @@ export const isEmpty = ({ sessions, weighIns, foodEntries }: Contents) =>
 export const wasDone = ({ validated }: SetLog) => validated;
 
 /** What a file holds. Its days, dates, sets and heaviest weight are those of the sets in reps. */
-export function summaryOf({ sessions }: Pick<Reading, 'sessions'>) {
+export function summaryOf({ sessions }: Pick<FileReading, 'sessions'>) {
   const done = sessions.flatMap(({ sets }) => sets.filter(wasDone));
   const lifted = done.filter(isCountedInReps);
   const withLifts = sessions.filter(({ sets }) => !sets.length || sets.some(isCountedInReps));

@@ -63,3 +63,11 @@ export function formatSets(sets: readonly Done[], unit: Unit, loading: Loading) 
 /** `80 kg × 8`. */
 export const formatSet = (set: Done, unit: Unit, loading: Loading) =>
   formatSets([set], unit, loading);
+
+/** As it was typed, or to one decimal where it was typed in the other unit. */
+export function bodyWeightIn(kg: number, unit: Unit) {
+  const isAsTyped = fromKg(kg, unit, 2) === fromKg(kg, unit, 6);
+  return fromKg(kg, unit, isAsTyped ? 2 : 1);
+}
+
+export const formatBodyWeight = (kg: number, unit: Unit) => `${bodyWeightIn(kg, unit)} ${unit}`;

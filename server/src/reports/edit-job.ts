@@ -1,4 +1,4 @@
-import type { Draft } from '@tracker/domain/reports/draft';
+import type { ReportDraft } from '@tracker/domain/reports/draft';
 import type { Edit } from '@tracker/domain/reports/edit';
 import { z } from 'zod';
 import { asData, type Job } from './model';
@@ -50,7 +50,7 @@ const EXAMPLES: [Brief, object][] = [
 
 const keyAt = (place: number) => String.fromCharCode('a'.charCodeAt(0) + place);
 
-const briefOf = ({ goal, lastVerdict, findings, actions }: Draft): Brief => ({
+const briefOf = ({ goal, lastVerdict, findings, actions }: ReportDraft): Brief => ({
   goal,
   lastReport: lastVerdict,
   findings: Object.fromEntries(
@@ -63,7 +63,7 @@ const briefOf = ({ goal, lastVerdict, findings, actions }: Draft): Brief => ({
 });
 
 /** Nothing where the draft leaves no choice. */
-export function editJob(draft: Draft): Job<Edit> | undefined {
+export function editJob(draft: ReportDraft): Job<Edit> | undefined {
   if (draft.findings.length < 2) return undefined;
   const finding = z.enum(draft.findings.map(({ kind }) => kind));
   // A schema needs a choice, even where there is no action to choose.

@@ -1,10 +1,10 @@
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { roundTo } from '@tracker/domain/arithmetic';
-import { measureOf } from '@tracker/domain/catalog/traits';
+import { measureOfExercise } from '@tracker/domain/catalog/traits';
 import { EMPTY_LOGBOOK } from '@tracker/domain/logbook/logbook';
 import { matchesOf } from '@tracker/domain/transfer/import/matches';
-import type { Reading } from '@tracker/domain/transfer/reading';
+import type { FileReading } from '@tracker/domain/transfer/reading';
 import { skippedByReason, summaryOf } from '@tracker/domain/transfer/summary';
 import { wordSkipped } from '@tracker/domain/transfer/wording';
 import { runCommand } from '../command';
@@ -15,10 +15,10 @@ const USAGE = 'Usage: npm run import:check -- FILE [--unit kg|lb] [--dates dmy|m
 
 const commandLine = z.object({ positionals: z.tuple([z.string()]), values: answers });
 
-function reportOf(reading: Reading) {
+function reportOf(reading: FileReading) {
   const { days, first, last, sets, timedSets, notes, heaviestKg, sessions } = summaryOf(reading);
   const unmatched = matchesOf(EMPTY_LOGBOOK, reading).filter(
-    ({ found, target }) => !target && measureOf(found) === 'reps',
+    ({ found, target }) => !target && measureOfExercise(found) === 'reps',
   );
   return {
     days,

@@ -4,7 +4,7 @@ import { dayOf } from '@tracker/domain/analysis/lift-log';
 import { advisedOffer } from '@tracker/domain/coach/offers/decide';
 import { applyChanges, buildLogbook } from '@tracker/domain/logbook/apply';
 import { setupOf } from '@tracker/domain/prescription/setup';
-import { placeOn } from '@tracker/domain/program/schedule/place';
+import { programPlaceOn } from '@tracker/domain/program/schedule/place';
 import { STEPS } from '@tracker/domain/schema/program';
 import { recordSchemas } from '@tracker/domain/schema/records';
 import { deleteSession } from '@tracker/domain/session/ending';
@@ -77,7 +77,7 @@ test('any program asks for loadable weights, judges each set by its own target, 
   fc.assert(
     fc.property(programs, fc.constantFrom('kg', 'lb'), days, (template, unit, extraReps) => {
       const athlete = new Rehearsal({ template, unit });
-      const placeIn = (logbook) => placeOn(logbook, athlete.today);
+      const placeIn = (logbook) => programPlaceOn(logbook, athlete.today);
       for (const extra of extraReps) {
         if (!athlete.nextWorkout()) athlete.nextWorkout();
         const before = placeIn(athlete.logbook);

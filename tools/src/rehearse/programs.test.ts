@@ -17,7 +17,7 @@ import { setupOf } from '@tracker/domain/prescription/setup';
 import { savedProgramsOf, switchToProgram } from '@tracker/domain/program/edit/programs';
 import { LIBRARY, templateOf } from '@tracker/domain/program/library/library';
 import { goToWeek, skipWorkout } from '@tracker/domain/program/schedule/moves';
-import { placeOn } from '@tracker/domain/program/schedule/place';
+import { programPlaceOn } from '@tracker/domain/program/schedule/place';
 import { scheduleStatus, workoutsAhead } from '@tracker/domain/program/schedule/schedule-status';
 import { streakOf } from '@tracker/domain/program/schedule/streak';
 import { baseHistoryOf } from '@tracker/domain/program/training-max';
@@ -37,7 +37,7 @@ const running = (id, fields = {}) =>
 const run = (athlete, sessions, lifting?) =>
   Array.from({ length: sessions }, () => athlete.accept(athlete.train(lifting))).at(-1);
 const placeOf = ({ logbook, today }) => {
-  const { round, left } = placeOn(logbook, today);
+  const { round, left } = programPlaceOn(logbook, today);
   return `${round.cycle}.${round.week} ${left.map(({ name }) => name)}`;
 };
 const workoutNamed = ({ logbook }, name) => workoutsOf(logbook).find((each) => each.name === name);
@@ -145,7 +145,7 @@ describe('the place in a program', () => {
           for (const { move, pick } of steps) {
             athlete.nextWorkout();
             const { logbook, today } = athlete;
-            const { left, program } = placeOn(logbook, today);
+            const { left, program } = programPlaceOn(logbook, today);
             if (move === 'miss') athlete.today = addDays(today, 1 + pick);
             else if (move === 'jump')
               athlete.commit(goToWeek(logbook, pick % program.weeks.length, athlete.moment));

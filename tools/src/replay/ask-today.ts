@@ -10,12 +10,12 @@ import { agendaOf } from '@tracker/domain/today/agenda';
 import { importChanges } from '@tracker/domain/transfer/import/import';
 import { matchesOf } from '@tracker/domain/transfer/import/matches';
 import { importedSessions } from '@tracker/domain/transfer/import/undo';
-import type { Reading } from '@tracker/domain/transfer/reading';
+import type { FileReading } from '@tracker/domain/transfer/reading';
 import { ordinaryAthlete } from '../tidy/athlete';
 import { asWritten, isLoadedWork, type Sheet } from './days';
 
 /** The file as it would have been exported on the eve of `date`. */
-function exportedBefore(reading: Reading, date: LocalDate): Reading {
+function exportedBefore(reading: FileReading, date: LocalDate): FileReading {
   const sessions = reading.sessions
     .filter(({ session }) => session.date < date)
     .sort((a, b) => a.session.startedAt - b.session.startedAt);
@@ -24,7 +24,7 @@ function exportedBefore(reading: Reading, date: LocalDate): Reading {
 }
 
 /** From the app's exercises back to the file's names. Of two names for one, the later stands. */
-function namesIn(logbook: Logbook, reading: Reading) {
+function namesIn(logbook: Logbook, reading: FileReading) {
   const matches = new Map(matchesOf(logbook, reading).map((match) => [match.found.id, match]));
   return new Map(
     reading.sessions
@@ -34,7 +34,7 @@ function namesIn(logbook: Logbook, reading: Reading) {
 }
 
 /** A new athlete imports the days before `date`, takes "Use as my program" and starts what Today shows. */
-export function askToday(whole: Reading, unit: Unit, date: LocalDate): Sheet {
+export function askToday(whole: FileReading, unit: Unit, date: LocalDate): Sheet {
   const moment = { date, at: Date.parse(date) + 12 * HOUR_MS };
   const reading = exportedBefore(whole, date);
   let logbook = buildLogbook(ordinaryAthlete(unit));

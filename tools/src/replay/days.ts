@@ -4,9 +4,9 @@ import { compareText, groupBy } from '@tracker/domain/collections';
 import type { Lifted } from '@tracker/domain/loads/lift-load';
 import { isCountedInReps } from '@tracker/domain/logbook/sets';
 import type { SetLog } from '@tracker/domain/schema/session';
-import { nameOf } from '@tracker/domain/transfer/cells/cells';
+import { cleanName } from '@tracker/domain/transfer/cells/cells';
 import { recognizeLog } from '@tracker/domain/transfer/other-apps/layouts';
-import type { Reading } from '@tracker/domain/transfer/reading';
+import type { FileReading } from '@tracker/domain/transfer/reading';
 import { cellAt, readTable } from '@tracker/domain/transfer/files/table';
 
 /** Sets by the log's own name for their exercise. */
@@ -25,7 +25,7 @@ export const isLoadedWork = (set: SetLog) =>
 export const asWritten = (set: SetLog) => ({ ...set, weightKg: roundTo(set.weightKg, 2) });
 
 /** A file's training days, oldest first. */
-export function daysOf({ sessions, exercises }: Reading): LogDay[] {
+export function daysOf({ sessions, exercises }: FileReading): LogDay[] {
   const names = new Map(exercises.map(({ id, name }) => [id, name]));
   return [...groupBy(sessions, ({ session }) => session.date)]
     .map(([date, own]) => ({
@@ -47,5 +47,5 @@ export function spellingsIn(text: string) {
   const cells = table
     ? [...table.rows].map((row) => cellAt(row, table.layout.columns.exercise))
     : [];
-  return new Map([...new Set(cells)].map((cell) => [nameOf(cell), cell]));
+  return new Map([...new Set(cells)].map((cell) => [cleanName(cell), cell]));
 }

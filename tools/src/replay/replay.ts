@@ -1,5 +1,5 @@
 import type { LocalDate } from '@tracker/domain/calendar';
-import type { Reading } from '@tracker/domain/transfer/reading';
+import type { FileReading } from '@tracker/domain/transfer/reading';
 import { asTyped, unitOfLog } from '../tidy/unit';
 import { askToday } from './ask-today';
 import { daysOf, type LogDay, type Sheet } from './days';
@@ -27,7 +27,7 @@ function baselineAfter(days: readonly LogDay[]): Sheet {
 }
 
 /** Every seventh training day from the 21st, with what the app and the baseline would have asked on it. */
-export function replay(file: Reading): Replayed[] {
+export function replay(file: FileReading): Replayed[] {
   const unit = unitOfLog(file.sessions.flatMap(({ sets }) => sets));
   const sessions = file.sessions.map(({ session, sets }) => ({
     session,

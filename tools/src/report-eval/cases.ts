@@ -1,7 +1,7 @@
 import { addDays } from '@tracker/domain/calendar';
 import { applyChanges } from '@tracker/domain/logbook/apply';
 import { sessionsIn } from '@tracker/domain/logbook/sessions';
-import { draftReport, type Draft } from '@tracker/domain/reports/draft';
+import { draftReport, type ReportDraft } from '@tracker/domain/reports/draft';
 import { periodAround } from '@tracker/domain/reports/periods';
 import { simulateAthlete } from '../simulate/athlete';
 import { YEAR } from '../simulate/compare';
@@ -17,7 +17,7 @@ const pick = <Item>(items: readonly Item[], chance: number) =>
 
 /** Weeks of the simulated lifters, each with a labelled note and a real choice of lead. */
 export function weeksToEdit(count: number) {
-  const drafts: Draft[] = [];
+  const drafts: ReportDraft[] = [];
   for (let seed = 1; ; seed++) {
     for (const [name, lifter] of Object.entries(LIFTERS)) {
       if (drafts.length === count) return drafts;
@@ -40,7 +40,7 @@ export function weeksToEdit(count: number) {
 }
 
 /** So that a model cannot score by taking the first that it is given. */
-export const shuffled = (draft: Draft, seed: number): Draft => ({
+export const shuffled = (draft: ReportDraft, seed: number): ReportDraft => ({
   ...draft,
   findings: [...draft.findings].sort((a, b) => chanceOf(seed, a.kind) - chanceOf(seed, b.kind)),
 });

@@ -1,6 +1,6 @@
 import { parseArgs } from 'node:util';
 import { groupBy } from '@tracker/domain/collections';
-import type { Draft } from '@tracker/domain/reports/draft';
+import type { ReportDraft } from '@tracker/domain/reports/draft';
 import { topicOf, type Topic } from '@tracker/domain/reports/notes/topics';
 import { modelSettings } from '@tracker/server/command/settings';
 import { editJob } from '@tracker/server/reports/edit-job';
@@ -38,7 +38,7 @@ function scoreNotes(reader: string, read: (text: string) => Topic | undefined, i
       console.log(`  ${topic} read as ${read(text)}: ${text}`);
 }
 
-async function scoreLeads(model: Model, drafts: readonly Draft[]) {
+async function scoreLeads(model: Model, drafts: readonly ReportDraft[]) {
   const count = drafts.length;
   const right = { ranked: 0, shuffled: 0 };
   let byChance = 0;

@@ -1,7 +1,7 @@
 import { HOUR_MS, MINUTE_MS } from '@tracker/domain/calendar';
 import { guessExercise } from '@tracker/domain/catalog/guess';
 import { matchExercise } from '@tracker/domain/catalog/match';
-import { measureOf } from '@tracker/domain/catalog/traits';
+import { measureOfExercise } from '@tracker/domain/catalog/traits';
 import { groupBy } from '@tracker/domain/collections';
 import { MAX_NAME_LENGTH, MAX_REPS, MAX_WEIGHT_KG } from '@tracker/domain/schema/fields';
 import type { Change } from '@tracker/domain/schema/records';
@@ -63,7 +63,7 @@ export function historyRecords(log: readonly TidySet[]): Change[] {
   const ids = new Map<string, string>();
   const idOf = (name: string) => {
     const match = ids.has(name) ? undefined : matchExercise(name);
-    const known = match && measureOf(match) === 'reps' ? match.id : ids.get(name);
+    const known = match && measureOfExercise(match) === 'reps' ? match.id : ids.get(name);
     const id = known ?? `log-exercise-${customs.length}`;
     if (!known)
       customs.push({

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 import { basename } from 'node:path';
 import { z } from 'zod';
 import { compareText } from '@tracker/domain/collections';
-import { labelOf, nameOf, numberOf } from '@tracker/domain/transfer/cells/cells';
+import { cleanName, labelOf, numberOf } from '@tracker/domain/transfer/cells/cells';
 import { readTable, type Row } from '@tracker/domain/transfer/files/table';
 
 const number = (field: z.ZodNumber) =>
@@ -10,7 +10,7 @@ const number = (field: z.ZodNumber) =>
 
 const row = z.object({
   date: z.iso.date('write the date as YYYY-MM-DD'),
-  exercise: z.string().transform(nameOf).refine(Boolean, 'name the exercise'),
+  exercise: z.string().transform(cleanName).refine(Boolean, 'name the exercise'),
   'weight kg': number(z.number('write the weight as a number').min(0)),
   reps: number(z.number('write the reps as a number').int('write whole reps').min(0)),
   rpe: z.union([z.literal('').transform(() => undefined), number(z.number())]).optional(),

@@ -3,7 +3,14 @@ import { EPLEY_REPS } from '../../loads/one-rep-max';
 import { MOST_REPS_LEFT } from '../../schema/session';
 import { fellShort } from '../lift-day';
 import type { TopSets } from './top-sets';
-import { chanceAround, feltRatio, repsLostTo, type Attempt, type Model, type Odds } from './votes';
+import {
+  chanceAround,
+  feltRatio,
+  repsLostTo,
+  type ComingSet,
+  type Model,
+  type Odds,
+} from './votes';
 
 interface Limits {
   floor: Odds;
@@ -30,7 +37,7 @@ function possibleReps({ first, later }: TopSets) {
   return { least, most: least + HEADROOM + (left >= MOST_REPS_LEFT ? MOST_REPS_LEFT : 0) };
 }
 
-function limitsOfDay(top: TopSets, { load, daysOff }: Attempt, model: Model): Limits {
+function limitsOfDay(top: TopSets, { load, daysOff }: ComingSet, model: Model): Limits {
   const oddsFrom = (reps: number) => {
     const byFormula = ((EPLEY_REPS + reps) * top.load) / load - EPLEY_REPS;
     return chanceAround(byFormula - repsLostTo(daysOff, model), top.first.reps, model);
@@ -39,7 +46,7 @@ function limitsOfDay(top: TopSets, { load, daysOff }: Attempt, model: Model): Li
   return { floor: oddsFrom(least), ceiling: oddsFrom(most) };
 }
 
-function outerCeiling(tops: readonly TopSets[], { load }: Attempt, model: Model) {
+function outerCeiling(tops: readonly TopSets[], { load }: ComingSet, model: Model) {
   const mostIn = (top: TopSets) => Math.max(top.first.reps + FREE_HEADROOM, possibleReps(top).most);
   const most = Math.max(
     ...tops.map((top) => (EPLEY_REPS + mostIn(top)) * feltRatio(top.load, load) - EPLEY_REPS),
@@ -54,7 +61,7 @@ function outerCeiling(tops: readonly TopSets[], { load }: Attempt, model: Model)
  */
 export function limitsAfter(
   newestFirst: readonly TopSets[],
-  attempt: Attempt,
+  attempt: ComingSet,
   model: Model,
 ): Limits {
   if (newestFirst[0]?.first.targetReps === undefined)

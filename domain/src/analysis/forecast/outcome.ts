@@ -39,7 +39,7 @@ function rangeAround(odds: Odds, median: number) {
 }
 
 /** What `odds` come to for an athlete who stops at `targetReps`, and last did `lastReps`. */
-export function outcomeOf(odds: AimedOdds, lastReps: number, targetReps?: number): Forecast {
+export function forecastFromOdds(odds: AimedOdds, lastReps: number, targetReps?: number): Forecast {
   const known: number[] = [];
   const outcome: Odds = (reps) =>
     reps > (targetReps ?? MAX_REPS) ? 0 : (known[reps + 1] ??= odds(reps, targetReps ?? lastReps));

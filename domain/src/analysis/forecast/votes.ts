@@ -26,7 +26,7 @@ export const FITTED_MODEL = {
 export type Model = typeof FITTED_MODEL;
 
 /** The set to be forecast. */
-export interface Attempt {
+export interface ComingSet {
   load: number;
   /** Days since the last full day. */
   daysOff: number;
@@ -83,7 +83,7 @@ function strainOf({ first, later }: TopSets, model: Model) {
  */
 export function oddsByVote(
   newestFirst: readonly TopSets[],
-  { load, daysOff }: Attempt,
+  { load, daysOff }: ComingSet,
   model: Model,
 ): Odds {
   const habit = model.habit + model.habitOfRepeater * repeatRate(newestFirst);

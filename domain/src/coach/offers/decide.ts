@@ -10,7 +10,7 @@ import { LOW_CHANCE } from '../rules/after-success';
 import { adviceNow, type Advice } from './advice';
 import { awaitsAnswer, decisionIdOf, decisionOn, wasOverwritten, type OfferState } from './answers';
 import { groundsOf } from './grounds';
-import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, written } from './plan-edit';
+import { editsPlan, exerciseIdAfter, isApplied, isUnapplied, withOfferedParts } from './plan-edit';
 
 const isSameOffer = (a: LiftOffer | undefined, b: LiftOffer) =>
   a?.kind === b.kind &&
@@ -58,7 +58,7 @@ export function acceptOffer(logbook: Logbook, offer: Offer, moment: Moment): Cha
   // Writing an unchanged plan entry could undo another device's edit.
   if (!editsPlan(offer)) return [decision, ...others];
 
-  const { estimated: wasEstimated, ...accepted } = written(planned, offer, offer.plan);
+  const { estimated: wasEstimated, ...accepted } = withOfferedParts(planned, offer, offer.plan);
   const isEstimate = offer.kind === 'harder' || (wasEstimated && offer.source.type === 'report');
   return [
     { ...decision, grounds: groundsOf(logbook, offer), ...(wasEstimated && { wasEstimated }) },
@@ -128,7 +128,7 @@ export function undoDecision(logbook: Logbook, decision: Decision): Change[] {
   if (!planned) return [removal];
   const others = putBack(logbook, planned, offer);
   if (!editsPlan(offer)) return [removal, ...others];
-  const { estimated, ...restored } = written(planned, offer, offer.before);
+  const { estimated, ...restored } = withOfferedParts(planned, offer, offer.before);
   return [
     removal,
     ...others,

@@ -16,7 +16,7 @@ import { adviceOn, type Advice } from './advice';
 import { awaitsAnswer, sleepingOf } from './answers';
 import { nextSessionOf, type Wishes } from './next-session';
 import { pastDecisions, type PastDecision } from './past-decisions';
-import { dated, offerPath, returnPath, type PathStep } from './path';
+import { offerPath, onPlannedDays, returnPath, type PathStep } from './path';
 
 export interface LiftPage {
   advice: Advice;
@@ -60,10 +60,10 @@ function pathOf(
   lift: PlannedLift,
   { state, alternative, suggestion, next, isDeloadNext, exercise }: Advice,
 ) {
-  if (isDeloadNext) return dated(lift, [next]).map((step) => ({ ...step, exercise }));
+  if (isDeloadNext) return onPlannedDays(lift, [next]).map((step) => ({ ...step, exercise }));
   const offer = state === 'waiting' ? (alternative ?? suggestion) : undefined;
   if (offer && offer !== suggestion) return offerPath(lift, offer);
-  if (suggestion && awaitsAnswer(state)) return dated(lift, [next]);
+  if (suggestion && awaitsAnswer(state)) return onPlannedDays(lift, [next]);
   const wayBack = returnPath(lift);
   if (wayBack.length) return wayBack;
   const course = runningIntervention(lift);
@@ -72,7 +72,7 @@ function pathOf(
     const successesLeft = reason.kind === 'moreSets' ? reason.successesLeft : undefined;
     return offerPath(lift, decision.offer, { since: decision.date, next, successesLeft });
   }
-  return dated(lift, [next]);
+  return onPlannedDays(lift, [next]);
 }
 
 function goalsOf({ lift, day }: ReturnType<typeof nextSessionOf>) {

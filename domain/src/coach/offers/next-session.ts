@@ -4,7 +4,7 @@ import type { LiftOffer } from '../../schema/decision';
 import type { PlannedLift } from '../planned-lift';
 import { plannedDayOf } from '../targets/planned-day';
 import { nextDayOf } from './path';
-import { written } from './plan-edit';
+import { withOfferedParts } from './plan-edit';
 
 /** What the athlete has said about the workout on Today. */
 export interface Wishes {
@@ -22,7 +22,7 @@ export function nextSessionOf(
   { date = nextDayOf(lift) }: Wishes,
   offer?: LiftOffer,
 ) {
-  const planned = offer ? written(lift.planned, offer, offer.plan) : lift.planned;
+  const planned = offer ? withOfferedParts(lift.planned, offer, offer.plan) : lift.planned;
   const ahead = { ...lift, date, planned, plan: prescriptionIn(planned, lift.week) };
   return { lift: ahead, day: plannedDayOf(ahead) };
 }

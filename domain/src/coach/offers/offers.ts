@@ -4,7 +4,7 @@ import type { LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
 import { inNextWeek, type PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
-import { written } from './plan-edit';
+import { withOfferedParts } from './plan-edit';
 
 /** What a rule proposes, before it is tied to a plan entry and a session. */
 export type Terms = Pick<
@@ -34,7 +34,7 @@ export function offerOf(lift: PlannedLift, source: LiftOffer['source'], terms: T
   if (terms.next || !planned.weeks) return offer;
   return {
     ...offer,
-    next: prescriptionIn(written(planned, offer, terms.plan), inNextWeek(lift).week),
+    next: prescriptionIn(withOfferedParts(planned, offer, terms.plan), inNextWeek(lift).week),
   };
 }
 

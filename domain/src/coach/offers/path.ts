@@ -35,7 +35,10 @@ export function nextDayOf(lift: PlannedLift) {
 }
 
 /** One session after another. */
-export function dated(lift: PlannedLift, prescriptions: readonly Prescription[]): PathStep[] {
+export function onPlannedDays(
+  lift: PlannedLift,
+  prescriptions: readonly Prescription[],
+): PathStep[] {
   let date: LocalDate | undefined;
   return prescriptions.map((prescription) => {
     date = date === undefined ? nextDayOf(lift) : dayAfter(lift, date);
@@ -56,7 +59,7 @@ export function returnPath(lift: PlannedLift) {
   if (!comeback) return [];
   const { next, to } = comeback;
   const steps = climb(next, to, (at) => caughtUp(at, to, lift.setup));
-  return dated(lift, steps);
+  return onPlannedDays(lift, steps);
 }
 
 /** Where an offer stands: just accepted, unless it is already under way. */
@@ -82,12 +85,12 @@ export function offerPath(
   });
   switch (offer.kind) {
     case 'rebuild':
-      return dated(
+      return onPlannedDays(
         lift,
         climb(next, plan, (at) => rebuiltFrom(at, offer, lift.setup)),
       );
     case 'moreSets':
-      return dated(lift, [...Array.from({ length: successesLeft }, () => next), plan]);
+      return onPlannedDays(lift, [...Array.from({ length: successesLeft }, () => next), plan]);
     case 'extraVolume':
       return [first, backAfter(EXTRA_VOLUME_DAYS)];
     case 'variation':

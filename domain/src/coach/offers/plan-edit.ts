@@ -26,7 +26,7 @@ export const isApplied = (planned: PlannedExercise, offer: LiftOffer) =>
   planned.exerciseId === exerciseIdAfter(offer) && holds(planned, offer, offer.plan);
 
 /** The plan entry with `side`'s value in every part that the offer changes. */
-export function written(
+export function withOfferedParts(
   planned: PlannedExercise,
   offer: LiftOffer,
   side: Prescription,

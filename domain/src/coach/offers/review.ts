@@ -11,7 +11,7 @@ import { inNextWeek, type PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { runningAim } from '../remedies/current';
 import { deloadAdvice } from '../remedies/deload';
-import { buildReps, successOf, type Success } from '../rules/after-success';
+import { proposeBuildReps, successOf, type Success } from '../rules/after-success';
 import { alternativeIn } from '../rules/alternative';
 import type { Outlook } from '../rules/outlook';
 import { ruledStep } from '../rules/program-rules';
@@ -77,7 +77,7 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
     : alternativeIn({ lift, status, success, ruled, isDeloadDue });
   // What is under way may have run out by the next session.
   const ahead = nextSessionOf(inNextWeek(lift), {}).day;
-  const jump = success && !isDoubted ? buildReps(success)?.reason : undefined;
+  const jump = success && !isDoubted ? proposeBuildReps(success)?.reason : undefined;
   const building = jump && runningAim(lift);
   const reason =
     building?.reason ??

@@ -143,7 +143,7 @@ const hasTriedTheStep = ({ lift, day, step }: Success) =>
     ({ weightKg }) => !isHarderLoad(topWeightOf(step, lift.setup), weightKg, lift.setup.loading),
   );
 
-export function buildReps(success: Success): Proposal | undefined {
+export function proposeBuildReps(success: Success): Proposal | undefined {
   const { lift, day, current, step } = success;
   if (!countsReps(current)) return undefined;
   const percent = percentHarder(current.baseKg, step.baseKg, lift.setup);
@@ -164,7 +164,7 @@ export function buildReps(success: Success): Proposal | undefined {
   };
 }
 
-export function stay({ day, current, step, outlook }: Success): Proposal | undefined {
+export function proposeStay({ day, current, step, outlook }: Success): Proposal | undefined {
   if (!outlook || outlook.chance >= LOW_CHANCE) return undefined;
   return {
     terms: { kind: 'stay', plan: current, aimReps: Math.min(MAX_REPS, weakestReps(day) + 1) },

@@ -20,10 +20,10 @@ import { afterTooBigAStep, FAR_SHORT_REPS, ladderStep } from '../remedies/ladder
 import { proposeMoreRest } from '../remedies/more-rest';
 import type { LiftStatus } from '../status';
 import {
-  buildReps,
   harderVariation,
   nearestLoadable,
-  stay,
+  proposeBuildReps,
+  proposeStay,
   twoSteps,
   type Success,
 } from './after-success';
@@ -74,7 +74,7 @@ function keptSets(lift: PlannedLift, day: JudgedDay, success?: Success): Proposa
   if (!course || isRunning(course) || course.exit !== 'newBest' || course.day !== day)
     return undefined;
   const sets = setCountOf(day.target);
-  const isStepLikely = success && !buildReps(success) && !stay(success);
+  const isStepLikely = success && !proposeBuildReps(success) && !proposeStay(success);
   return {
     terms: { kind: 'addSets', plan: withSetCount(isStepLikely ? success.step : lift.plan, sets) },
     reason: { kind: 'newBest', sets },
@@ -116,7 +116,7 @@ function rulesFor({ lift, status, success, ruled, isDeloadDue }: Situation): Rul
       moreRest,
     ];
   }
-  if (runningAim(lift) && buildReps(success)) return [];
+  if (runningAim(lift) && proposeBuildReps(success)) return [];
   // Under the plan the choice is between the suggestion and keeping the plan.
   if (isHarderLoad(day.target.baseKg, success.current.baseKg, lift.setup.loading))
     return [...first, () => nearestLoadable(success)];
@@ -124,9 +124,9 @@ function rulesFor({ lift, status, success, ruled, isDeloadDue }: Situation): Rul
     ...first,
     () => twoSteps(success),
     // A step that is within reach ends a plateau more simply than the ladder would.
-    () => ((buildReps(success) ?? stay(success)) ? ladder() : undefined),
-    () => buildReps(success),
-    () => stay(success),
+    () => ((proposeBuildReps(success) ?? proposeStay(success)) ? ladder() : undefined),
+    () => proposeBuildReps(success),
+    () => proposeStay(success),
     () => nearestLoadable(success),
   ];
 }

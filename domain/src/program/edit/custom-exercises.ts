@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { allExercises } from '../../catalog/lookup';
-import { measureOf } from '../../catalog/traits';
+import { measureOfExercise } from '../../catalog/traits';
 import type { Logbook, LoggedSession } from '../../logbook/logbook';
 import { allSets } from '../../logbook/sets';
 import {
@@ -38,7 +38,7 @@ export function customExerciseForm(logbook: Logbook, edited?: Exercise) {
     (edited && hasName(text)(edited)) || !allExercises(logbook).some(hasName(text));
   const mayMeasure = (measure: string) =>
     !edited ||
-    measure === measureOf(edited) ||
+    measure === measureOfExercise(edited) ||
     !Object.values(usesOf(logbook, edited.id)).some(Boolean);
   return z.object({
     name: name.refine(isFree, 'This exercise exists already'),
@@ -63,7 +63,8 @@ export function editedExercise(
 /** One that was deleted comes back under its name, and with it its history. */
 export function createdExercise(logbook: Logbook, newId: string, fields: CustomFields) {
   const deleted = [...logbook.tables.exercise.values()].find(
-    (one) => !one.mergedInto && hasName(fields.name)(one) && measureOf(one) === fields.measure,
+    (one) =>
+      !one.mergedInto && hasName(fields.name)(one) && measureOfExercise(one) === fields.measure,
   );
   return editedExercise(logbook, deleted?.id ?? newId, fields);
 }
@@ -77,7 +78,7 @@ export function deleteExercise(logbook: Logbook, id: string): Change[] {
 /** Seconds are not reps, and more assistance is not more weight. */
 export const canMerge = (source: Exercise, target: Exercise) =>
   source.id !== target.id &&
-  measureOf(source) === measureOf(target) &&
+  measureOfExercise(source) === measureOfExercise(target) &&
   (source.loading === 'assisted') === (target.loading === 'assisted');
 
 /** The records that name the exercise `from` in any field, at any depth, naming `to` instead. */

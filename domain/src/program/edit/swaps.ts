@@ -1,7 +1,7 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { allExercises, isFavorite } from '../../catalog/lookup';
 import { rankBy } from '../../catalog/rank';
-import { measureOf } from '../../catalog/traits';
+import { measureOfExercise } from '../../catalog/traits';
 import type { Logbook } from '../../logbook/logbook';
 import { planOf } from '../../logbook/plan';
 import { profileOf } from '../../logbook/settings';
@@ -58,7 +58,7 @@ export function rankSwaps(logbook: Logbook, exercise: Exercise): Exercise[] {
   const candidates = allExercises(logbook).filter(
     (other) =>
       other.id !== exercise.id &&
-      measureOf(other) === measureOf(exercise) &&
+      measureOfExercise(other) === measureOfExercise(exercise) &&
       (sharesPattern(other, exercise) || sharesMuscle(other, exercise)) &&
       (isPossibleAt(facilities, other) || other.isCustom || isFavorite(logbook, other.id)),
   );

@@ -3,7 +3,7 @@ import type { Logbook } from '../../logbook/logbook';
 import { activeProgramOf, scheduleOn } from '../../logbook/plan';
 import type { Change } from '../../schema/records';
 import { assignDay } from '../edit/edit-workouts';
-import { placeOn, roundFor } from './place';
+import { programPlaceOn, roundFor } from './place';
 import type { ScheduledWorkout } from './upcoming';
 
 // The athlete's own moves through a program. None of them touches the log.
@@ -20,7 +20,7 @@ export function skipWorkout(logbook: Logbook, skipped: ScheduledWorkout, moment:
 
 /** Starts a week from its first workout: the same one to repeat it, or any other. */
 export function goToWeek(logbook: Logbook, week: number, { date, at }: Moment): Change[] {
-  const { round: now } = placeOn(logbook, date);
+  const { round: now } = programPlaceOn(logbook, date);
   // Going back to the first week from a later one begins the next cycle.
   const round = { ...now, week, cycle: now.cycle + Number(week === 0 && now.week > 0) };
   return [{ type: 'programMove', id: `week.${at}`, date, at, round }];

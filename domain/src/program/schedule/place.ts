@@ -12,7 +12,7 @@ import { weekTowardTest } from './countdown';
 // The place in a program is read from the log. Each session names the round that it was trained in,
 // so the furthest one says which round is open, and deleting it gives its place back.
 
-export interface Place {
+export interface ProgramPlace {
   program: Program;
   round: Round;
   /** The workouts of the round that are neither done nor skipped, in order. */
@@ -100,8 +100,13 @@ function leftOf(turns: readonly Workout[], marks: readonly Mark[]) {
 }
 
 /** The start of the first round from `round` on that has something to train. */
-export function startOf(logbook: Logbook, program: Program, round: Round, date: LocalDate): Place {
-  let place: Place = { program, round, left: [] };
+export function startOf(
+  logbook: Logbook,
+  program: Program,
+  round: Round,
+  date: LocalDate,
+): ProgramPlace {
+  let place: ProgramPlace = { program, round, left: [] };
   for (let tries = program.weeks.length; tries--; round = roundAfter(program, round)) {
     place = { program, round, left: turnsIn(logbook, program, round.week, date) };
     if (place.left.length) break;
@@ -110,7 +115,12 @@ export function startOf(logbook: Logbook, program: Program, round: Round, date: 
 }
 
 /** The seven days that hold `date` are a week of the program, however much of it gets done. */
-function datedPlace(logbook: Logbook, program: Program, date: LocalDate, testOn: LocalDate): Place {
+function datedPlace(
+  logbook: Logbook,
+  program: Program,
+  date: LocalDate,
+  testOn: LocalDate,
+): ProgramPlace {
   const weeksLeft = Math.floor(daysBetween(date, testOn) / 7);
   const first = addDays(testOn, -7 * weeksLeft - 6);
   const marks = [...marksUntil(logbook, program, date)];
@@ -128,7 +138,7 @@ export const isCountingDown = (
   program.testOn !== undefined && date <= program.testOn;
 
 /** Where the athlete stands once everything that was logged up to `date` is counted. */
-export const placeOn = onceADay((logbook, date): Place => {
+export const programPlaceOn = onceADay((logbook, date): ProgramPlace => {
   const program = activeProgramOf(logbook, date);
   if (isCountingDown(program, date)) return datedPlace(logbook, program, date, program.testOn);
   const marks = lastRound(marksUntil(logbook, program, date));
@@ -142,7 +152,7 @@ export const placeOn = onceADay((logbook, date): Place => {
 
 /** The round in which a workout is next trained. One that this round has had opens the next. */
 export function roundFor(logbook: Logbook, workoutId: string, date: LocalDate): Round {
-  const { program, round, left } = placeOn(logbook, date);
+  const { program, round, left } = programPlaceOn(logbook, date);
   const has = (workouts: readonly Workout[]) => workouts.some(({ id }) => id === workoutId);
   const isAgain = !has(left) && has(turnsIn(logbook, program, round.week, date));
   return isAgain && !isCountingDown(program, date) ? roundAfter(program, round) : round;

@@ -15,7 +15,7 @@ import { activeProgramOf, scheduleOn, workoutOn, workoutsOf } from '../../logboo
 import { LONGEST_HARMLESS_GAP, trainedIn } from '../../logbook/sessions';
 import type { Workout } from '../../schema/plan';
 import type { Session } from '../../schema/session';
-import { placeOn } from './place';
+import { programPlaceOn } from './place';
 import { isTrainingDay, scheduledIn, type ScheduledWorkout } from './upcoming';
 
 export type ScheduleStatus =
@@ -91,7 +91,7 @@ function missedBefore(logbook: Logbook, today: LocalDate): ScheduledWorkout | un
     return last && isMissed(logbook, last, today) ? last : undefined;
   }
   const date = lastOf(dates.filter((day) => isTrainingDay(logbook, day)));
-  const [workout] = placeOn(logbook, today).left;
+  const [workout] = programPlaceOn(logbook, today).left;
   const isOwed = date && workout && !sessionsBetween(logbook, date, today).length;
   const isTestWeek =
     testOn !== undefined && isWithin(testOn, { first: today, last: addDays(today, 6) });

@@ -3,7 +3,7 @@ import type { Logbook } from '../../logbook/logbook';
 import { activeProgramOf, scheduleOn, workoutIdOn, workoutOn } from '../../logbook/plan';
 import { trainingWeekdays } from '../../logbook/weeks';
 import type { Workout } from '../../schema/plan';
-import { isCountingDown, placeOn, roundAfter, startOf, type Place } from './place';
+import { isCountingDown, programPlaceOn, roundAfter, startOf, type ProgramPlace } from './place';
 
 export interface ScheduledWorkout {
   workout: Workout;
@@ -34,7 +34,7 @@ function towardTest(logbook: Logbook, dates: readonly LocalDate[], testOn: Local
   return dates.flatMap((date, index) => {
     const daysLeft = daysBetween(date, testOn);
     if (daysLeft < 0) return [];
-    if (index === 0 || daysLeft % 7 === 6) left = [...placeOn(logbook, date).left];
+    if (index === 0 || daysLeft % 7 === 6) left = [...programPlaceOn(logbook, date).left];
     const isFree =
       isTrainingDay(logbook, date) && daysLeft > 1 && left.length > Number(daysLeft < 7);
     const workout = daysLeft === 0 ? left.pop() : isFree ? left.shift() : undefined;
@@ -42,7 +42,7 @@ function towardTest(logbook: Logbook, dates: readonly LocalDate[], testOn: Local
   });
 }
 
-function inOrder(logbook: Logbook, dates: readonly LocalDate[], from: Place) {
+function inOrder(logbook: Logbook, dates: readonly LocalDate[], from: ProgramPlace) {
   let { round } = from;
   let left = [...from.left];
   return dates.flatMap((date) => {
@@ -61,5 +61,5 @@ export function scheduledIn(logbook: Logbook, range: DateRange): ScheduledWorkou
   const [program, dates] = [activeProgramOf(logbook, range.first), datesIn(range)];
   if (isCountingDown(program, range.first)) return towardTest(logbook, dates, program.testOn);
   if (program.cadence === 'weekdays') return onWeekdays(logbook, dates);
-  return inOrder(logbook, dates, placeOn(logbook, range.first));
+  return inOrder(logbook, dates, programPlaceOn(logbook, range.first));
 }

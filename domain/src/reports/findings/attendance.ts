@@ -11,7 +11,7 @@ import type { ReportRow } from '../../schema/report';
 import { countOf, formatNumber } from '../../wording/numbers';
 import { listOf } from '../../wording/text';
 import { isOnPlan, type Study } from '../study';
-import { dayOf, wordTimeOff } from '../wording';
+import { wordDate, wordTimeOff } from '../wording';
 import type { Finding } from './finding';
 
 /** One session in four may go missing without being news. */
@@ -71,12 +71,12 @@ export function attendanceRow(study: Study): ReportRow {
   const early = sessions.filter(({ session }) => session.status === 'partial').length;
   const dates = [...new Set(sessions.map(({ session }) => session.date))];
   const { first } = study.span;
-  const since = first > study.period.first ? ` from ${dayOf(first, study)}` : '';
+  const since = first > study.period.first ? ` from ${wordDate(first, study)}` : '';
   return {
     name: `${count}${against || ''}`,
     lines: compact([
       study.period.kind === 'week'
-        ? listOf(dates.map((date) => dayOf(date, study)))
+        ? listOf(dates.map((date) => wordDate(date, study)))
         : `${formatNumber(done / study.weeks, 1)} a week${since}`,
       early > 0 && `${early} ended early`,
       planned > done && leftOut(study),
@@ -119,7 +119,7 @@ export function comeback(study: Study): Finding | undefined {
     evidence: [
       {
         name: 'The break',
-        lines: [`No session between ${dayOf(gap.left, study)} and ${dayOf(gap.back, study)}`],
+        lines: [`No session between ${wordDate(gap.left, study)} and ${wordDate(gap.back, study)}`],
       },
     ],
   };
@@ -131,7 +131,7 @@ export function lapse(study: Study): Finding | undefined {
   if (!last || daysBetween(last, study.period.last) <= LONGEST_HARMLESS_GAP) return undefined;
   return {
     kind: 'comeback',
-    headline: `You logged no session after ${dayOf(last, study)}`,
+    headline: `You logged no session after ${wordDate(last, study)}`,
     evidence: [attendanceRow(study)],
   };
 }
@@ -139,7 +139,7 @@ export function lapse(study: Study): Finding | undefined {
 export function deloaded(study: Study): Finding | undefined {
   const dates = study.sessions
     .filter(({ session }) => session.entries.some((entry) => isAdjusted(entry, 'deload')))
-    .map(({ session }) => dayOf(session.date, study));
+    .map(({ session }) => wordDate(session.date, study));
   if (2 * dates.length < study.sessions.length) return undefined;
   return {
     kind: 'deloaded',

@@ -10,7 +10,7 @@ import { formatWeight } from '../../wording/loads';
 import { countOf, formatNumber } from '../../wording/numbers';
 import { mealsReadFor } from '../periods';
 import type { Study } from '../study';
-import { dayOf } from '../wording';
+import { wordDate } from '../wording';
 import type { Finding } from './finding';
 
 /** Water and meals swing a weigh-in by more than a week's true change. */
@@ -52,7 +52,7 @@ export const weightTrendOf = memoize((study: Study) => {
   const rate = isFlat
     ? 'No clear change'
     : `${weeklyKg > 0 ? 'Up' : 'Down'} ${formatWeight(Math.abs(weeklyKg), unitOf(study.logbook), 1)} a week`;
-  const line = `${rate} over ${countOf(days.length, 'weigh-in')} since ${dayOf(weighIns[0]?.id ?? '', study)}`;
+  const line = `${rate} over ${countOf(days.length, 'weigh-in')} since ${wordDate(weighIns[0]?.id ?? '', study)}`;
   return { direction, weeklyKg, meanKg, line } as const;
 });
 
@@ -123,7 +123,7 @@ export function weightOffGoal(study: Study): Finding | undefined {
 function weightRow(study: Study): ReportRow | undefined {
   const last = lastOf(weighInsIn(study, study.period));
   const reading =
-    last && `${formatWeight(last.weightKg, unitOf(study.logbook))} on ${dayOf(last.id, study)}`;
+    last && `${formatWeight(last.weightKg, unitOf(study.logbook))} on ${wordDate(last.id, study)}`;
   return reading
     ? { name: 'Body weight', lines: compact([reading, weightTrendOf(study)?.line]) }
     : undefined;

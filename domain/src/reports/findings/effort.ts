@@ -35,7 +35,7 @@ const wordRpe = (repsLeft: number) =>
   `${MOST_RPE - repsLeft}${repsLeft === MOST_REPS_LEFT ? ' or less' : ''}`;
 
 /** `100 kg × 5 was RPE 9 on 1 Dec and 7.5 on 5 Jan`. */
-export function wordEffort(lift: LiftStudy, period: Period) {
+export function effortAtSameLoad(lift: LiftStudy, period: Period) {
   const sets = sameLoad(lift, period);
   const [first, last] = [sets[0], lastOf(sets)];
   if (!first || !last || last.day - first.day < CHANGE.leastDays) return undefined;
@@ -48,7 +48,7 @@ export function wordEffort(lift: LiftStudy, period: Period) {
 }
 
 export function effortChange(lift: LiftStudy, period: Period, direction: 'easier' | 'harder') {
-  const effort = wordEffort(lift, period);
+  const effort = effortAtSameLoad(lift, period);
   return (
     effort &&
     (direction === 'easier' ? effort.eased : -effort.eased) >= CHANGE.leastRepsLeft && [effort.line]

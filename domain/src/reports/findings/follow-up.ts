@@ -1,11 +1,11 @@
 import { hasTargets, isSetAside, plannedIdOf } from '../../analysis/lift-day';
-import { answerTo, changesIn } from '../../coach/briefing';
+import { answerTo, changesIn } from '../../coach/briefing/changes';
 import { compact } from '../../collections';
 import type { ReportAction, ReportRow } from '../../schema/report';
 import { periodBefore } from '../periods';
-import { adviceOn } from '../stored';
+import { storedAdviceOf } from '../stored';
 import type { Study } from '../study';
-import { dayOf, wordDay } from '../wording';
+import { wordDate, wordDay } from '../wording';
 
 const MOST_ROWS = 4;
 const ANSWERS = { accepted: 'Applied', declined: 'Declined' };
@@ -39,10 +39,10 @@ export function followUpRows(study: Study): ReportRow[] {
   const { logbook, period } = study;
   const changes = changesIn(logbook, period).map(({ exerciseId, title, date, outcome }) => ({
     name: title,
-    lines: [`Applied on ${dayOf(date, study)}`, outcome],
+    lines: [`Applied on ${wordDate(date, study)}`, outcome],
     exerciseId,
   }));
-  const { actions, createdAt } = adviceOn(logbook, periodBefore(period));
+  const { actions, createdAt } = storedAdviceOf(logbook, periodBefore(period));
   const results = compact(actions.map((action) => resultOf(study, action, createdAt))).filter(
     ({ exerciseId }) => !changes.some((change) => change.exerciseId === exerciseId),
   );

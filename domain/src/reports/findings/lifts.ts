@@ -52,7 +52,7 @@ function causeOf(lift: LiftStudy) {
 
 function plateau(lift: LiftStudy) {
   const { standing, context } = lift;
-  if (standing.course !== 'plateau') return undefined;
+  if (standing.state !== 'plateau') return undefined;
   const best = standing.status.stretch.days.find(
     ({ date }) => date === standing.status.plateau?.since,
   );
@@ -63,12 +63,12 @@ function plateau(lift: LiftStudy) {
 }
 
 function rising(lift: LiftStudy, { period }: Study) {
-  const { course, status } = lift.standing;
+  const { state, status } = lift.standing;
   const { gain, stretch } = status;
   // A month's verdict counts its rising lifts already, and passing a set of last season is no step.
   if (
     period.kind !== 'week' ||
-    course !== 'rising' ||
+    state !== 'rising' ||
     gain?.to.kind !== 'full' ||
     !isWithin(gain.to.date, period) ||
     !isWithin(gain.from.date, longViewOf(period))
@@ -93,7 +93,7 @@ function falling(lift: LiftStudy, { period }: Study) {
     ({ kind, date }) => kind === 'full' && isWithin(date, longViewOf(period)),
   );
   const [peak, last] = [maxBy(full, ({ strength }) => strength), lastOf(full)];
-  if (standing.course !== 'falling' || !peak || !last || !isWithin(last.date, period))
+  if (standing.state !== 'falling' || !peak || !last || !isWithin(last.date, period))
     return undefined;
   const bestOf = ({ best, date }: LiftDay) => wordSetOn(best, date, context);
   return [standing.line, `From ${bestOf(peak)} to ${bestOf(last)}`, causeOf(lift)];
@@ -122,7 +122,7 @@ const NEWS: News[] = [
     verbs: ['is ready for more', 'are ready for more'],
     evidence(lift, { period }) {
       const { standing } = lift;
-      const line = standing.course === 'level' && standing.diagnosis()?.line;
+      const line = standing.state === 'level' && standing.diagnosis()?.line;
       return !!line && [standing.line, ...(effortChange(lift, period, 'easier') || [line])];
     },
   },

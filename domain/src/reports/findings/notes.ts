@@ -1,5 +1,5 @@
-import { dayOf as liftDayOf } from '../../analysis/lift-log';
 import { hasTargets } from '../../analysis/lift-day';
+import { dayOf } from '../../analysis/lift-log';
 import { exerciseOf } from '../../catalog/lookup';
 import { wordingContextOf } from '../../coach/wording/phrases';
 import { compact, groupBy } from '../../collections';
@@ -8,7 +8,7 @@ import type { ReportRow } from '../../schema/report';
 import { countOf } from '../../wording/numbers';
 import type { Note } from '../notes/notes';
 import type { Study } from '../study';
-import { dayOf, nameOf, wordDay } from '../wording';
+import { nameOf, wordDate, wordDay } from '../wording';
 import type { Finding } from './finding';
 
 // A note's topic sets its place in the report and is never printed, since a reader can mistake it.
@@ -27,7 +27,7 @@ function opening(text: string) {
 /** The note's own exercise. For a session's, the first that fell short, or else the first. */
 function dayBeside({ logbook }: Study, { logged, performance }: Note) {
   const days = compact(
-    (performance ? [performance] : liftedIn(logged)).map((each) => liftDayOf(logbook, each)),
+    (performance ? [performance] : liftedIn(logged)).map((each) => dayOf(logbook, each)),
   );
   return days.find((day) => hasTargets(day) && day.verdict === 'miss') ?? days[0];
 }
@@ -40,7 +40,7 @@ function rowOf(study: Study, [note, ...earlier]: [Note, ...Note[]]): ReportRow {
   const numbers =
     day && exerciseId
       ? wordDay(day, wordingContextOf(logbook, exerciseId, period.last))
-      : `No set on ${dayOf(date, study)}`;
+      : `No set on ${wordDate(date, study)}`;
   return {
     name: note.text ? quoted(note.text) : 'Marked as having hurt',
     lines: compact([
@@ -55,7 +55,7 @@ function rowOf(study: Study, [note, ...earlier]: [Note, ...Note[]]): ReportRow {
 
 function headlineOf(study: Study, { text, performance, logged }: Note) {
   const exercise = performance && exerciseOf(study.logbook, performance.entry.exerciseId);
-  const day = dayOf(logged.session.date, study);
+  const day = wordDate(logged.session.date, study);
   if (exercise && performance.entry.hurt) return `${exercise.name} hurt on ${day}`;
   return `You noted ${quoted(opening(text))} on ${exercise ? nameOf(exercise) : day}`;
 }

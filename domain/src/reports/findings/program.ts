@@ -1,4 +1,4 @@
-import type { Course } from '../../coach/briefing';
+import type { LiftState } from '../../coach/briefing/standing';
 import type { Study } from '../study';
 import { weightTrendOf } from './body';
 
@@ -15,14 +15,14 @@ function share(part: number, whole: number) {
 export function programVerdict(study: Study) {
   const { mainLifts, goal, sessions } = study;
   if (sessions.length < FEWEST_SESSIONS) return undefined;
-  const count = (...courses: Course[]) =>
-    mainLifts.filter(({ standing }) => courses.includes(standing.course)).length;
+  const count = (...states: LiftState[]) =>
+    mainLifts.filter(({ standing }) => states.includes(standing.state)).length;
   const all = mainLifts.length;
   const [rising, falling, stuck] = [count('rising'), count('falling'), count('stalled', 'plateau')];
   const isMost = (lifts: number) => 2 * lifts > all;
 
   const regaining = mainLifts.filter(
-    ({ standing }) => standing.course === 'rising' && standing.status.stretch.formerBest,
+    ({ standing }) => standing.state === 'rising' && standing.status.stretch.formerBest,
   ).length;
   if (isMost(regaining))
     return `Strength is coming back: ${share(regaining, all)} climbing toward an earlier best`;

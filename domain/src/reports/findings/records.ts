@@ -48,7 +48,7 @@ export const isEstablished = ({ log, days }: LiftStudy) =>
 /** A heavier weight for fewer reps is no way out of a plateau, and a hair's gain is no news. */
 export function record(lift: LiftStudy, study: Study) {
   const newest = recordOf(lift, study);
-  if (!newest || lift.standing.course === 'plateau') return undefined;
+  if (!newest || lift.standing.state === 'plateau') return undefined;
   const [now, before] = [newest.set, newest.previous].map((set) => strengthOf(set, newest.lift));
   const isSlight = newest.kind === 'oneRepMax' && !!now && !!before && now < LEAST_RECORD * before;
   const { unit } = lift.context;

@@ -32,7 +32,7 @@ export const labelOf = (cell: string) =>
     .trim();
 
 /** One line of text that a record can hold as a name. */
-export const nameOf = (cell: string) =>
+export const cleanName = (cell: string) =>
   cell
     .normalize('NFC')
     .replace(/[^!-~\u00a1-\uffff]+/g, ' ')
@@ -56,14 +56,14 @@ export const isNumber = (cell: string) => !Number.isNaN(numberOf(cell));
 const UNIT_AT_END = /(?:^|[^a-z])(?:(kgs?|kilo\w*|кг|公斤|千克)|lbs?|pounds?|libras?|磅)$/;
 
 /** The unit with which a header or a cell ends. */
-export function unitOf(cell: string): Unit | undefined {
+export function weightUnitOf(cell: string): Unit | undefined {
   const match = UNIT_AT_END.exec(labelOf(cell));
   return match ? (match[1] ? 'kg' : 'lb') : undefined;
 }
 
 /** `102.5`, or `102.5 kg` where someone typed the unit beside it. */
-export function amountOf(cell: string) {
-  const unit = unitOf(cell);
+export function writtenWeightOf(cell: string) {
+  const unit = weightUnitOf(cell);
   return { unit, amount: numberOf(unit ? fold(cell).replace(/[^\d]+$/, '') : cell) };
 }
 

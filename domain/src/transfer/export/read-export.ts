@@ -15,9 +15,9 @@ import { cellAt, type Recognizer, type Row, type Table } from '../files/table';
 import {
   UnreadableFile,
   type DateOrder,
-  type Outcome,
   type Question,
   type ReadOptions,
+  type ReadOutcome,
   type SkippedRow,
   type SkipReason,
 } from '../reading';
@@ -81,7 +81,7 @@ function fieldReader({ layout, header }: Table<Sheet>, order: DateOrder) {
 const finishedSession = session.refine(({ status }) => status !== 'active');
 
 /** The sessions, sets, weigh-ins and food entries in the files of the app's own export. */
-export function readExport(tables: readonly Table<Sheet>[], options: ReadOptions): Outcome {
+export function readExport(tables: readonly Table<Sheet>[], options: ReadOptions): ReadOutcome {
   const tableOf = (sheet: Sheet) => tables.find(({ layout }) => layout === sheet);
   if (!tableOf(SHEETS.sessions) !== !tableOf(SHEETS.sets))
     throw new UnreadableFile('Sessions and sets import together. Choose the whole ZIP file.');

@@ -13,8 +13,8 @@ import {
 } from '../../schema/import-batch';
 import type { PlannedExercise } from '../../schema/plan';
 import type { Change } from '../../schema/records';
-import { nameOf } from '../cells/cells';
-import type { Reading } from '../reading';
+import { cleanName } from '../cells/cells';
+import type { FileReading } from '../reading';
 import { isEmpty } from '../summary';
 import { matchesOf, type Choices } from './matches';
 import { newsIn, rivalWeighIns } from './news';
@@ -23,7 +23,7 @@ import { replacedIn } from './undo';
 
 export interface Import {
   fileName: string;
-  reading: Reading;
+  reading: FileReading;
   choices: Choices;
   pairs: Pairs;
   /** Where a day's weigh-in differs from the file's, the one that is here stays. */
@@ -83,7 +83,7 @@ export function importChanges(
   const batch: ImportBatch = {
     type: 'import',
     id: importId,
-    fileName: nameOf(fileName) || 'File',
+    fileName: cleanName(fileName) || 'File',
     date,
     importedAt: at,
     choices: [...choices].slice(0, MAX_REMEMBERED_CHOICES),

@@ -2,13 +2,13 @@ import { median } from '../../arithmetic';
 import { currentExerciseOf, customExercises } from '../../catalog/lookup';
 import { matchExercise } from '../../catalog/match';
 import { equipmentNamedBy, wordsOf } from '../../catalog/names/words';
-import { measureOf } from '../../catalog/traits';
+import { measureOfExercise } from '../../catalog/traits';
 import { compareText, groupBy } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import type { CustomExercise, Exercise } from '../../schema/exercise';
 import type { SetLog } from '../../schema/session';
 import { fold } from '../cells/cells';
-import type { Reading, Source } from '../reading';
+import type { FileReading, Source } from '../reading';
 import { wasDone } from '../summary';
 import { mayBePair, relativeStrengthOf } from './strength';
 import { importsOf } from './undo';
@@ -46,10 +46,10 @@ function namedBy({ name, loading }: CustomExercise, source: Source) {
 
 /** Whether sets of `found` have the reps, seconds or metres in which `exercise` is counted. */
 export const canCountAs = (found: CustomExercise, exercise: Exercise) =>
-  (measureOf(found) === 'reps') === (measureOf(exercise) === 'reps');
+  (measureOfExercise(found) === 'reps') === (measureOfExercise(exercise) === 'reps');
 
 function hasAmountsOf(exercise: Exercise, sets: readonly SetLog[]) {
-  const measure = measureOf(exercise);
+  const measure = measureOfExercise(exercise);
   return 2 * sets.filter((set) => set[measure] !== undefined).length >= sets.length;
 }
 
@@ -65,7 +65,7 @@ function isRuledOut({ name }: CustomExercise, target: Exercise, ratio: number) {
 }
 
 /** What the catalogue makes of each of a file's exercises, by its name and its loads. */
-function catalogueMatchesOf(reading: Reading) {
+function catalogueMatchesOf(reading: FileReading) {
   const named = reading.exercises.map((found) => {
     const target = namedBy(found, reading.source);
     return { found, target, strength: relativeStrengthOf(reading, found.id, target) };
@@ -86,7 +86,7 @@ function catalogueMatchesOf(reading: Reading) {
  */
 export function matchesOf(
   logbook: Logbook,
-  reading: Reading,
+  reading: FileReading,
   choices: Choices = new Map(),
 ): Match[] {
   const customs = groupBy(customExercises(logbook), ({ name }) => fold(name));

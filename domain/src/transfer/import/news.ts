@@ -5,7 +5,7 @@ import type { Logbook, LoggedSession } from '../../logbook/logbook';
 import { sessionsIn } from '../../logbook/sessions';
 import { allSets, isCountedInReps } from '../../logbook/sets';
 import type { SetLog } from '../../schema/session';
-import type { FoundSession, Reading } from '../reading';
+import type { FileReading, FoundSession } from '../reading';
 import { wasDone } from '../summary';
 import { completionOf } from './complete';
 import type { Match } from './matches';
@@ -50,7 +50,7 @@ function isHeldAlready(logbook: Logbook, found: FoundSession, fileIds: ReadonlyS
 }
 
 /** A day holds one weigh-in, so where the file has another, only one of the two can stay. */
-export const rivalWeighIns = ({ tables }: Logbook, { weighIns }: Reading) =>
+export const rivalWeighIns = ({ tables }: Logbook, { weighIns }: FileReading) =>
   weighIns.flatMap((found) => {
     const held = tables.weighIn.get(found.id);
     return held && roundTo(held.weightKg - found.weightKg, 3) !== 0 ? { found, held } : [];
@@ -59,7 +59,7 @@ export const rivalWeighIns = ({ tables }: Logbook, { weighIns }: Reading) =>
 export type RivalWeighIn = ReturnType<typeof rivalWeighIns>[number];
 
 /** The part of a file that the logbook lacks, with its exercises as matched. */
-export function newsIn(logbook: Logbook, reading: Reading, matches: readonly Match[]) {
+export function newsIn(logbook: Logbook, reading: FileReading, matches: readonly Match[]) {
   const targets = new Map(matches.map(({ found, target }) => [found.id, (target ?? found).id]));
   const fileIds = new Set(reading.sessions.map(({ session }) => session.id));
   const [sessions, completions]: [FoundSession[], FoundSession[]] = [[], []];

@@ -1,7 +1,7 @@
 import { median } from '../../arithmetic';
 import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
-import type { Reading } from '../reading';
+import type { FileReading } from '../reading';
 import type { Match } from './matches';
 import { mayBePair, relativeStrengthOf, topsIn } from './strength';
 import { importsOf } from './undo';
@@ -21,7 +21,7 @@ export interface DumbbellLift {
 const HABIT_RATIO = 1.6;
 const LIFT_RATIO = 1.4;
 
-function liftsOf(reading: Reading, matches: readonly Match[]) {
+function liftsOf(reading: FileReading, matches: readonly Match[]) {
   return matches.flatMap(({ found, target }) => {
     const { id, name } = found;
     const last = lastOf(topsIn(reading).get(id) ?? []);
@@ -48,7 +48,7 @@ const usualStrength = (lifts: readonly { strength?: number }[]) =>
  */
 export function dumbbellLiftsIn(
   logbook: Logbook,
-  reading: Reading,
+  reading: FileReading,
   matches: readonly Match[],
 ): DumbbellLift[] {
   if (reading.source === 'export') return [];
@@ -73,7 +73,7 @@ export const pairsOf = (lifts: readonly DumbbellLift[]): Pairs =>
   new Map(lifts.map(({ id, isPair }) => [id, isPair]));
 
 /** The file with every pair's total brought to one dumbbell, which is what this app logs. */
-export const perDumbbell = (reading: Reading, pairs: Pairs): Reading => ({
+export const perDumbbell = (reading: FileReading, pairs: Pairs): FileReading => ({
   ...reading,
   sessions: reading.sessions.map(({ session, sets }) => ({
     session,

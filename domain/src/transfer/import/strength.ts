@@ -4,10 +4,10 @@ import { groupBy, memoize } from '../../collections';
 import { estimatedOneRepMax } from '../../loads/one-rep-max';
 import { isCountedInReps } from '../../logbook/sets';
 import type { Exercise } from '../../schema/exercise';
-import type { Reading } from '../reading';
+import type { FileReading } from '../reading';
 
 /** Each exercise's strongest set of each session, oldest first. */
-export const topsIn = memoize(({ sessions }: Reading) => {
+export const topsIn = memoize(({ sessions }: FileReading) => {
   const tops = [...sessions]
     .sort((a, b) => a.session.startedAt - b.session.startedAt)
     .flatMap(({ sets }) => [
@@ -18,7 +18,7 @@ export const topsIn = memoize(({ sessions }: Reading) => {
 });
 
 /** The usual 1RM of a file's exercise, over the catalogue's figure for what it is taken to be. */
-export function relativeStrengthOf(reading: Reading, id: string, target: Exercise | undefined) {
+export function relativeStrengthOf(reading: FileReading, id: string, target: Exercise | undefined) {
   const max = median((topsIn(reading).get(id) ?? []).map(estimatedOneRepMax));
   return max && target?.relativeMax ? max / target.relativeMax : undefined;
 }

@@ -1,5 +1,5 @@
 import { lastOf } from '../../collections';
-import { amountOf, isNumber, labelOf, numberOf, unitOf } from '../cells/cells';
+import { isNumber, labelOf, numberOf, weightUnitOf, writtenWeightOf } from '../cells/cells';
 import { stampOf } from '../cells/dates';
 import { cellAt, type Recognizer, type Row } from '../files/table';
 import type { Source } from '../reading';
@@ -76,12 +76,12 @@ function columnsByOrder(row: Row): Columns | undefined {
   const hasDuration = /^\s*(\d|$)/.test(cellAt(row, date + 2));
   const exercise = date + (hasDuration ? 3 : 2);
   const weight = exercise + 2;
-  const hasUnit = unitOf(cellAt(row, weight + 1)) !== undefined;
+  const hasUnit = weightUnitOf(cellAt(row, weight + 1)) !== undefined;
   const reps = weight + (hasUnit ? 2 : 1);
   const isSet =
     !isNumber(cellAt(row, exercise)) &&
     /^\s*\d{1,2}([.,]0+)?\s*$/.test(cellAt(row, exercise + 1)) &&
-    !Number.isNaN(amountOf(cellAt(row, weight)).amount) &&
+    !Number.isNaN(writtenWeightOf(cellAt(row, weight)).amount) &&
     numberOf(cellAt(row, reps)) >= 1;
   if (!isSet) return undefined;
   return {

@@ -6,7 +6,14 @@ import type { Unit } from '../../schema/athlete';
 import { MAX_REPS, MAX_SET_METERS, MAX_SET_SEC, MAX_WEIGHT_KG } from '../../schema/fields';
 import type { SetKind } from '../../schema/session';
 import { distanceOf, lengthUnitOf, presumedMeters, setSecondsOf } from '../cells/amounts';
-import { amountOf, labelOf, nameOf, numberOf, onceEach, unitOf } from '../cells/cells';
+import {
+  cleanName,
+  labelOf,
+  numberOf,
+  onceEach,
+  weightUnitOf,
+  writtenWeightOf,
+} from '../cells/cells';
 import { stampOf, type Stamp } from '../cells/dates';
 import { cellAt, type Row, type Table } from '../files/table';
 import type { DateOrder, Question, SkipReason } from '../reading';
@@ -62,7 +69,7 @@ function kilogramsOf(amount: number, unit: Unit) {
 function assistedNameOf(name: string) {
   const { loading } = guessExercise(name);
   if (loading === 'external') return undefined;
-  return loading === 'assisted' ? name : nameOf(`Assisted ${name}`);
+  return loading === 'assisted' ? name : cleanName(`Assisted ${name}`);
 }
 
 /** A row with a date, and so with a workout that its notes belong to. */
@@ -85,19 +92,19 @@ interface RowOptions {
 /** Reads each row of `table` as a set, as a reason to leave it out, or as a question. */
 export function logRowReader(table: Table<Layout>, options: RowOptions) {
   const { columns } = table.layout;
-  const fileUnit = unitOf(cellAt(table.header, columns.weight)) ?? options.unit;
+  const fileUnit = weightUnitOf(cellAt(table.header, columns.weight)) ?? options.unit;
   const fileLengthUnit = lengthUnitOf(cellAt(table.header, columns.distance));
   // The file may come from a time zone that is a day ahead.
   const lastDate = addDays(options.today, 1);
   const aligned = rowAligner(table);
   const read = {
     stamp: onceEach((cell) => stampOf(cell, options.dateOrder)),
-    name: onceEach(nameOf),
+    name: onceEach(cleanName),
     assistedName: onceEach(assistedNameOf),
     mark: onceEach(markOf),
     number: onceEach(numberOf),
-    amount: onceEach(amountOf),
-    unit: onceEach(unitOf),
+    amount: onceEach(writtenWeightOf),
+    unit: onceEach(weightUnitOf),
     seconds: onceEach(setSecondsOf),
     lengthUnit: onceEach(lengthUnitOf),
   };

@@ -3,14 +3,14 @@ import { groupBy } from '../../collections';
 import { hashOf } from '../../hash';
 import { isCountedInReps } from '../../logbook/sets';
 import type { CustomExercise } from '../../schema/exercise';
-import { nameOf, onceEach } from '../cells/cells';
+import { cleanName, onceEach } from '../cells/cells';
 import { readInDateOrder } from '../cells/dates';
 import { checkLimit } from '../files/limits';
 import { cellAt, type Table } from '../files/table';
-import type { DateOrder, Outcome, Question, ReadOptions, SkippedRow } from '../reading';
+import type { DateOrder, Question, ReadOptions, ReadOutcome, SkippedRow } from '../reading';
 import type { Columns, Layout } from './layouts';
 import { logRowReader, type LoggedSet, type ReadRow } from './log-rows';
-import { addRow, sessionOf, workoutBegunBy, type Workout } from './workouts';
+import { addRow, sessionOf, workoutBegunBy, type WorkoutRows } from './workouts';
 
 const TIMED = '-timed';
 
@@ -44,16 +44,19 @@ function exercisesOf(logged: readonly LoggedSet[], exerciseIdOf: (set: LoggedSet
     const hasNamesake = byId.has(id.slice(0, -TIMED.length));
     return {
       ...exercise,
-      name: hasNamesake ? nameOf(`${name} (timed)`) : name,
+      name: hasNamesake ? cleanName(`${name} (timed)`) : name,
       measure: isMostlyTimed ? 'seconds' : 'meters',
     };
   });
 }
 
-function readRows(table: Table<Layout>, options: ReadOptions & { dateOrder: DateOrder }): Outcome {
+function readRows(
+  table: Table<Layout>,
+  options: ReadOptions & { dateOrder: DateOrder },
+): ReadOutcome {
   const { source, columns } = table.layout;
   const readRow = logRowReader(table, options);
-  const workouts = new Map<string, Workout>();
+  const workouts = new Map<string, WorkoutRows>();
   const skipped: SkippedRow[] = [];
   let question: Question | undefined;
   for (const row of table.rows) {
@@ -81,7 +84,7 @@ function readRows(table: Table<Layout>, options: ReadOptions & { dateOrder: Date
 }
 
 /** The sessions in a log of Strong, Hevy or FitNotes. */
-export const readLog = (table: Table<Layout>, options: ReadOptions): Outcome =>
+export const readLog = (table: Table<Layout>, options: ReadOptions): ReadOutcome =>
   readInDateOrder(table.rows, table.layout.columns.date, options.dateOrder, (rows, dateOrder) =>
     readRows({ ...table, rows }, { ...options, dateOrder }),
   );

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '../../calendar';
 import { groupBy, lastOf } from '../../collections';
 import { isCountedInReps } from '../../logbook/sets';
 import { MAX_SESSION_ENTRIES, type SessionEntry, type SetLog } from '../../schema/session';
-import { nameOf, secondsOf } from '../cells/cells';
+import { cleanName, secondsOf } from '../cells/cells';
 import { instantOf, minutesBetween, stampOf } from '../cells/dates';
 import { cellAt } from '../files/table';
 import type { DateOrder, FoundSession, SkippedRow } from '../reading';
@@ -18,7 +18,7 @@ const LAST_INDEX = 999;
 const WHOLE_WORKOUT = '';
 
 /** The rows of another app's log that share a start. */
-export interface Workout {
+export interface WorkoutRows {
   name: string;
   date: string;
   startedAt: number;
@@ -31,13 +31,13 @@ export function workoutBegunBy(
   { row, stamp }: ReadRow,
   columns: Columns,
   order: DateOrder,
-): Workout {
+): WorkoutRows {
   const end = stampOf(cellAt(row, columns.end), order);
   const minutes = end ? minutesBetween(stamp, end) : secondsOf(cellAt(row, columns.duration)) / 60;
   const startedAt = instantOf(stamp);
   const hasEnd = minutes > 0 && minutes <= LONGEST_MINUTES;
   return {
-    name: nameOf(cellAt(row, columns.workout)) || 'Workout',
+    name: cleanName(cellAt(row, columns.workout)) || 'Workout',
     date: stamp.date,
     startedAt,
     endedAt: hasEnd ? startedAt + Math.round(minutes * MINUTE_MS) : null,
@@ -47,7 +47,7 @@ export function workoutBegunBy(
 }
 
 /** Hevy repeats a note in every row, Strong writes it once, and FitNotes has one for each set. */
-function addNote({ notes }: Workout, name: string, cell: string | undefined, line: number) {
+function addNote({ notes }: WorkoutRows, name: string, cell: string | undefined, line: number) {
   const text = cell && noteOf(cell);
   if (!text) return;
   const about = name.toLowerCase();
@@ -58,7 +58,11 @@ function addNote({ notes }: Workout, name: string, cell: string | undefined, lin
   if (!isRepeat) notes.push({ about, text, line });
 }
 
-export function addRow(workout: Workout, { row, exercise, set, aside }: ReadRow, columns: Columns) {
+export function addRow(
+  workout: WorkoutRows,
+  { row, exercise, set, aside }: ReadRow,
+  columns: Columns,
+) {
   if (typeof set === 'object') workout.sets.push(set);
   addNote(workout, WHOLE_WORKOUT, cellAt(row, columns.workoutNotes), row.line);
   addNote(workout, exercise, cellAt(row, columns.notes), row.line);
@@ -109,7 +113,7 @@ function blocksOf(sets: readonly LoggedSet[], exerciseIdOf: (set: LoggedSet) => 
 /** A workout as records. What it has to leave out goes to `skipped`. */
 export function sessionOf(
   id: string,
-  { sets: written, notes, ...workout }: Workout,
+  { sets: written, notes, ...workout }: WorkoutRows,
   exerciseIdOf: (set: LoggedSet) => string,
   skipped: SkippedRow[],
 ): FoundSession {

@@ -8,7 +8,7 @@ import {
 } from '@tracker/domain/catalog/labels';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { searchExercises } from '@tracker/domain/catalog/search';
-import { measureOf } from '@tracker/domain/catalog/traits';
+import { measureOfExercise } from '@tracker/domain/catalog/traits';
 import {
   createdExercise,
   customExerciseForm,
@@ -59,7 +59,7 @@ export function CustomExerciseSheet({ name, edited, onDone, onClose }: CustomExe
     muscle: start.muscle,
     equipment: start.equipment,
     loading: start.loading,
-    measure: measureOf(edited ?? {}),
+    measure: measureOfExercise(edited ?? {}),
   });
   const { isDirty, dirtyFields } = useFormState({ control });
   const [typed, equipment] = useWatch({ control, name: ['name', 'equipment'] });

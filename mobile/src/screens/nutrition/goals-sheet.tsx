@@ -1,5 +1,5 @@
 import { useWatch } from 'react-hook-form';
-import { goalFields, goalsForm } from '@tracker/domain/nutrition/forms';
+import { goalsForm, ownGoalFields } from '@tracker/domain/nutrition/forms';
 import { goalsWith, ownGoalsOn, setOwnGoals, type OwnGoals } from '@tracker/domain/nutrition/goals';
 import { MACROS } from '@tracker/domain/nutrition/wording';
 import { Button } from '@/components/controls/button';
@@ -19,7 +19,7 @@ export function GoalsSheet({ onClose }: { onClose: () => void }) {
     goalsForm(logbook, today),
     Object.fromEntries(MACROS.map(({ key }) => [key, String(own[key] ?? '')])),
   );
-  const typed = goalFields.safeParse(useWatch({ control: form.control })).data;
+  const typed = ownGoalFields.safeParse(useWatch({ control: form.control })).data;
   const computed = goalsWith(logbook, today, typed ?? {});
   const save = (goals: OwnGoals) => {
     onClose();

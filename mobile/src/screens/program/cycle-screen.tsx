@@ -1,4 +1,4 @@
-import { placeOn } from '@tracker/domain/program/schedule/place';
+import { programPlaceOn } from '@tracker/domain/program/schedule/place';
 import { useState } from 'react';
 import { compact } from '@tracker/domain/collections';
 import { cycleOf } from '@tracker/domain/program/cycle';
@@ -34,7 +34,7 @@ export function CycleScreen() {
   const logbook = useLogbook();
   const today = useToday();
   const commit = useCommit();
-  const { program, round } = placeOn(logbook, today);
+  const { program, round } = programPlaceOn(logbook, today);
   const [chosen, setChosen] = useState(round.week);
   const [isRenaming, setRenaming] = useState(false);
   const cycle = cycleOf(logbook, program, today);

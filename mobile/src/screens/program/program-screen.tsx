@@ -1,4 +1,4 @@
-import { placeOn } from '@tracker/domain/program/schedule/place';
+import { programPlaceOn } from '@tracker/domain/program/schedule/place';
 import { router } from 'expo-router';
 import { useState } from 'react';
 import { sum } from '@tracker/domain/arithmetic';
@@ -60,7 +60,7 @@ export function ProgramScreen() {
     <Row
       chevron
       title={program.weeks.length > 1 ? program.name : 'Weeks and order'}
-      subtitle={wordRound(logbook, placeOn(logbook, today).round)}
+      subtitle={wordRound(logbook, programPlaceOn(logbook, today).round)}
       onPress={() => router.push('/cycle')}
     />
   );

@@ -1,7 +1,8 @@
+import { bodyWeightIn } from '@tracker/domain/wording/loads';
 import { z } from 'zod';
 import { lastOf } from '@tracker/domain/collections';
 import { typedWeight } from '@tracker/domain/loads/typed';
-import { bodyWeightIn, saveWeighIn, weighInsOf } from '@tracker/domain/logbook/body-weight';
+import { saveWeighIn, weighInsOf } from '@tracker/domain/logbook/body-weight';
 import { keepingPastGoals } from '@tracker/domain/nutrition/basis';
 import { bodyWeightKg, type WeighIn } from '@tracker/domain/schema/nutrition';
 import { removalOf } from '@tracker/domain/schema/records';

@@ -1,8 +1,9 @@
-import { formatBodyWeight, weighInsOf } from '@tracker/domain/logbook/body-weight';
+import { weighInsOf } from '@tracker/domain/logbook/body-weight';
 import { bodyWeightSeries } from '@tracker/domain/nutrition/weight-trend';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { WeighIn } from '@tracker/domain/schema/nutrition';
 import { formatDay } from '@tracker/domain/wording/dates';
+import { formatBodyWeight } from '@tracker/domain/wording/loads';
 import { useState, type ReactNode } from 'react';
 import { Button } from '@/components/controls/button';
 import { Empty } from '@/components/layout/empty';

@@ -1,4 +1,4 @@
-import type { Reading } from '@tracker/domain/transfer/reading';
+import type { FileReading } from '@tracker/domain/transfer/reading';
 import { skippedByReason, summaryOf } from '@tracker/domain/transfer/summary';
 import { formatFullDate, wordSkipped } from '@tracker/domain/transfer/wording';
 import { formatWeight } from '@tracker/domain/wording/loads';
@@ -8,7 +8,7 @@ import { Section } from '@/components/layout/section';
 import { Surface } from '@/components/layout/surface';
 import { useUnit } from '@/state/logbook';
 
-export function Findings({ reading, newSessions }: { reading: Reading; newSessions: number }) {
+export function Findings({ reading, newSessions }: { reading: FileReading; newSessions: number }) {
   const unit = useUnit();
   const { sessions, sets, timedSets, notes, first, last, heaviestKg } = summaryOf(reading);
   const skipped = skippedByReason(reading.skipped);

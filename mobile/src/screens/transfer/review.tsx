@@ -7,7 +7,7 @@ import {
   perDumbbell,
   type Pairs,
 } from '@tracker/domain/transfer/import/pairs';
-import type { Reading } from '@tracker/domain/transfer/reading';
+import type { FileReading } from '@tracker/domain/transfer/reading';
 import { isEmpty } from '@tracker/domain/transfer/summary';
 import { SOURCE_LABELS, wordRivals } from '@tracker/domain/transfer/wording';
 import { countOf } from '@tracker/domain/wording/numbers';
@@ -24,7 +24,7 @@ import { MatchStep } from './match-step';
 
 interface ReviewProps {
   fileName: string;
-  reading: Reading;
+  reading: FileReading;
   onImport: (reviewed: Import) => void;
   onBack: () => void;
 }

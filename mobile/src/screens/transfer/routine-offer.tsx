@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { reviewRoutine } from '@tracker/domain/coach/routine-review';
+import { reviewRoutine } from '@tracker/domain/coach/briefing/routine-review';
 import { isInUse, startProgram } from '@tracker/domain/program/edit/programs';
 import { routineIn, type Routine } from '@tracker/domain/program/from-log/routine';
 import { wordRoutine, wordTurn } from '@tracker/domain/program/from-log/wording';

@@ -9,7 +9,7 @@ import { openFile } from '@tracker/domain/transfer/files/open-file';
 import { importChanges, type Import } from '@tracker/domain/transfer/import/import';
 import { undoImport } from '@tracker/domain/transfer/import/undo';
 import { readImport } from '@tracker/domain/transfer/read';
-import { UnreadableFile, type Answers, type Outcome } from '@tracker/domain/transfer/reading';
+import { UnreadableFile, type Answers, type ReadOutcome } from '@tracker/domain/transfer/reading';
 import { useState } from 'react';
 import { announce } from '@/services/announce';
 import { reportError } from '@/services/crash-reports';
@@ -28,7 +28,7 @@ interface OpenedFile {
 type Step =
   | { kind: 'pick'; error?: string }
   | { kind: 'busy'; title: string; share?: number }
-  | { kind: 'read'; file: OpenedFile; outcome: Outcome }
+  | { kind: 'read'; file: OpenedFile; outcome: ReadOutcome }
   | { kind: 'backup'; backup: Backup };
 
 const reviewOf = (file: OpenedFile): Step => ({

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
-import { logbookOf, profile, session } from '../../test/builders';
-import { addDays } from '../calendar';
-import { routineIn } from '../program/from-log/routine';
+import { logbookOf, profile, session } from '../../../test/builders';
+import { addDays } from '../../calendar';
+import { routineIn } from '../../program/from-log/routine';
 import { reviewRoutine } from './routine-review';
 
 const MONDAY = '2026-09-07';

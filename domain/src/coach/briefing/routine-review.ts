@@ -1,17 +1,17 @@
-import { readLift } from '../analysis/lift-log';
-import { mainLiftsOn } from '../analysis/main-lifts';
-import type { LocalDate } from '../calendar';
-import { applyChanges } from '../logbook/apply';
-import type { Logbook } from '../logbook/logbook';
-import { planOf } from '../logbook/plan';
-import { startProgram } from '../program/edit/programs';
-import type { Routine } from '../program/from-log/routine';
-import type { PlannedExercise } from '../schema/plan';
-import { standingOf } from './briefing';
-import { adviceNow } from './offers/advice';
-import { offerTitle } from './wording/offers';
-import { wordingContextOf } from './wording/phrases';
-import { wordReason } from './wording/reasons';
+import { readLift } from '../../analysis/lift-log';
+import { mainLiftsOn } from '../../analysis/main-lifts';
+import type { LocalDate } from '../../calendar';
+import { applyChanges } from '../../logbook/apply';
+import type { Logbook } from '../../logbook/logbook';
+import { planOf } from '../../logbook/plan';
+import { startProgram } from '../../program/edit/programs';
+import type { Routine } from '../../program/from-log/routine';
+import type { PlannedExercise } from '../../schema/plan';
+import { adviceNow } from '../offers/advice';
+import { offerTitle } from '../wording/offers';
+import { wordingContextOf } from '../wording/phrases';
+import { wordReason } from '../wording/reasons';
+import { standingOf } from './standing';
 
 const MOST_LIFTS = 4;
 
@@ -41,8 +41,8 @@ export function reviewRoutine(before: Logbook, routine: Routine, today: LocalDat
     .slice(0, MOST_LIFTS);
   return {
     lifts: main.map((exercise) => {
-      const { line, course } = standingOf(readLift(logbook, exercise.id, today));
-      return { exercise, line, isStuck: course === 'plateau' || course === 'falling' };
+      const { line, state } = standingOf(readLift(logbook, exercise.id, today));
+      return { exercise, line, isStuck: state === 'plateau' || state === 'falling' };
     }),
     change: firstChangeAmong(logbook, [...new Set([...main.flatMap(entriesOf), ...plan])], today),
   };
