@@ -12,7 +12,7 @@ import { fitHeldOut, type Trial } from './fit';
 import { laterSets, setCasesOf, setFiguresOf } from './later-sets';
 import { liftsOf } from './lifts';
 import { logTable, oddsCsv, predictionsCsv, remedyTable, setsCsv, summaryTable } from './print';
-import { causesIn } from './remedies';
+import { remediesIn } from './remedies';
 import { topSets } from './top-sets';
 
 const USAGE =
@@ -58,7 +58,7 @@ await runCommand(() => {
   const byLog = [...groupBy(tops, ({ of }) => of.log)];
   console.log(`${logTable(byLog.map(([log, own]) => [log, figuresOf(own)]))}\n`);
   console.log(summaryTable(figuresOf(tops), setFiguresOf(sets), oddsFiguresOf(odds)));
-  if (values.remedies) console.log(`\n${remedyTable(logs.flatMap((log) => causesIn(log.sets)))}`);
+  if (values.remedies) console.log(`\n${remedyTable(logs.flatMap((log) => remediesIn(log.sets)))}`);
   if (values.predictions) writeFileSync(typedPath(values.predictions), predictionsCsv(tops));
   if (values.sets) writeFileSync(typedPath(values.sets), setsCsv(sets));
   if (values.odds) writeFileSync(typedPath(values.odds), oddsCsv(odds));

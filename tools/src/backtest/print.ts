@@ -86,12 +86,17 @@ export const logTable = (byLog: readonly (readonly [string, Figures])[]) =>
     ]),
   ]);
 
-export const remedyTable = (causes: readonly string[]) =>
+export const remedyTable = (offers: readonly { cause: string; remedy: string }[]) =>
   table([
-    ['Evidence and remedy', 'Offers', 'Share'],
-    ...[...groupBy(causes, (cause) => cause)]
+    ['Remedy', 'Offers', 'Share', 'Evidence'],
+    ...[...groupBy(offers, ({ remedy }) => remedy)]
       .sort(([, a], [, b]) => b.length - a.length)
-      .map(([cause, own]) => [cause, String(own.length), percent(own.length / causes.length)]),
+      .map(([remedy, own]) => [
+        remedy,
+        String(own.length),
+        percent(own.length / offers.length),
+        [...new Set(own.map(({ cause }) => cause))].join(', '),
+      ]),
   ]);
 
 const csvOf = (fields: string[], data: (string | number)[][]) =>

@@ -38,7 +38,7 @@ const REMEDIES_RECALLED = 6;
 const DECISIONS_SEARCHED = 60;
 const EXTRA_VOLUME_PERCENT = 7;
 
-function remedyIn({ kind, otherExerciseId }: Pick<LiftOffer, 'kind' | 'otherExerciseId'>) {
+export function remedyIn({ kind, otherExerciseId }: Pick<LiftOffer, 'kind' | 'otherExerciseId'>) {
   if (kind === 'variation' && otherExerciseId === undefined) return 'otherRange';
   return Object.values(REMEDY_FOR).find((remedy) => remedy === kind);
 }

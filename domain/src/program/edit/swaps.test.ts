@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { logbookOf, profile } from '../../../test/builders';
+import { logbookOf, profile, session } from '../../../test/builders';
 import { exerciseOf } from '../../catalog/lookup';
 import { closeVariationOf, rankSwaps } from './swaps';
 
@@ -24,7 +24,9 @@ test('an exercise with a fraction of the load is no close variation', () => {
   expect(closeVariationOf(logbook, exerciseOf(logbook, 'dumbbell-calf-raise'))).toBeUndefined();
 });
 
-test('the same exercise under another name is no variation', () => {
-  const logbook = logbookOf(profile());
-  expect(closeVariationOf(logbook, exerciseOf(logbook, 'pec-deck')).id).not.toBe('machine-fly');
+test('a variation is the same movement, but not the same exercise under another name', () => {
+  const logbook = logbookOf(profile(), session('2027-01-04', [{ of: 'front-raise', reps: [10] }]));
+  const variationOf = (id) => closeVariationOf(logbook, exerciseOf(logbook, id)).id;
+  expect(variationOf('lateral-raise')).toMatch(/lateral-raise/);
+  expect(variationOf('pec-deck')).not.toBe('machine-fly');
 });

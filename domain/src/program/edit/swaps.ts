@@ -2,6 +2,7 @@ import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { allExercises, isFavorite } from '../../catalog/lookup';
 import { rankBy } from '../../catalog/rank';
 import { measureOfExercise } from '../../catalog/traits';
+import { maxBy } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { planOf } from '../../logbook/plan';
 import { profileOf } from '../../logbook/settings';
@@ -77,6 +78,10 @@ export function rankSwaps(logbook: Logbook, exercise: Exercise): Exercise[] {
 const isFarLighter = (other: Exercise, { equipment, relativeMax = 0 }: Exercise) =>
   other.equipment === equipment && (other.relativeMax ?? 0) < CLOSE_LOAD_SHARE * relativeMax;
 
+/** The catalogue's patterns do not tell a lateral raise from a front raise, and its ids do. */
+const sharedWordsOf = (a: Exercise, b: Exercise) =>
+  a.id.split('-').filter((word) => word !== a.equipment && b.id.split('-').includes(word)).length;
+
 /** The same movement done a little differently, and not in the program already. */
 export function closeVariationOf(logbook: Logbook, exercise: Exercise): Exercise | undefined {
   const planned = planOf(logbook).map(({ exerciseId }) => exerciseId);
@@ -91,5 +96,8 @@ export function closeVariationOf(logbook: Logbook, exercise: Exercise): Exercise
       !TWINS.some((ids) => ids.includes(exercise.id) && ids.includes(other.id)) &&
       !planned.includes(other.id),
   );
-  return close.find(({ id }) => id === CLOSEST_VARIATIONS.get(exercise.id)) ?? close[0];
+  return (
+    close.find(({ id }) => id === CLOSEST_VARIATIONS.get(exercise.id)) ??
+    maxBy(close, (other) => sharedWordsOf(other, exercise))
+  );
 }

@@ -4,6 +4,8 @@ import { maxBy } from '../../collections';
 
 /** Top sets within this ratio of reps are the same kind of work. */
 const LIKE_REPS = 2;
+/** Whatever its reps, a later day that is this much stronger shows the lift to have moved on. */
+const MOVED_ON = 1.25;
 /** What was lifted before a longer gap is something to come back to, and nothing to start from. */
 const LONGEST_GAP_DAYS = 21;
 const CANDIDATES = 3;
@@ -44,7 +46,10 @@ export function modelDayOf(all: readonly LiftDay[], own: readonly LiftDay[]) {
   const training = withoutTests(all, own);
   const [latest = training[0] ?? own[0], previous] = own.filter((day) => training.includes(day));
   const isLightDay = previous !== undefined && isLight(previous) && isLight(latest);
-  const standsIn = (day: LiftDay) => !isLightDay && !isLight(day) && hasLikeReps(day, latest);
+  const hasMovedOn = (day: LiftDay) =>
+    day.day > latest.day && day.strength > MOVED_ON * latest.strength;
+  const standsIn = (day: LiftDay) =>
+    !isLightDay && !isLight(day) && (hasLikeReps(day, latest) || hasMovedOn(day));
   const first = firstSinceGap(all)?.day ?? 0;
   const days = training
     .filter((day) => day.strength && (own.includes(day) || standsIn(day)))

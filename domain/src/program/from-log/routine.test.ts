@@ -202,6 +202,12 @@ describe('the first session', () => {
     expect(rowsOn(45, ...before, logged(42, '85×5'))).toEqual(['85×5']);
   });
 
+  test('does not start far under what the lift has done since in another workout', () => {
+    const old = [0, 3].map((day) => logged(day, '40×15', { name: 'Old' }));
+    const since = [7, 10].map((day) => logged(day, '70×5', { name: 'New' }));
+    expect(rowsOn(12, ...old, ...since)).toEqual(['70×5', '70×5']);
+  });
+
   test('keeps a heavy and a light day apart', () => {
     const sessions = [0, 7, 14].flatMap((day) => [
       logged(day, '100×5', { name: 'Heavy' }),
