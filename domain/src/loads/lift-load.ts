@@ -12,7 +12,7 @@ export interface Lift {
   bodyWeightKg?: number;
 }
 
-const TYPICAL_BODY_KG = 80;
+export const TYPICAL_BODY_KG = 80;
 const LEAST_LOAD_KG = 0.5;
 
 /** The load that is moved, which rises with the difficulty of a set on every kind of lift. */

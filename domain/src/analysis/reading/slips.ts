@@ -11,12 +11,12 @@ const WITNESSES = { eachSide: 6, least: 3 };
 const FAR = { above: 1.3, below: 0.5 };
 /** Without a load, one all-out set can honestly double the reps. */
 const FAR_ABOVE_ON_BODY = 1.5;
-/** A new lift may leap from the empty bar, so there it takes what only a digit too many explains. */
-const FAR_ABOVE_WHEN_NEW = 5;
+/** A new lift may leap from the empty bar, so there it takes what only a wrong digit explains. */
+const FAR_WHEN_NEW = { times: 5, kg: 200 };
 const DIGIT = 10;
 const NONE: readonly SetLog[] = [];
 
-const askedOf = ({ targetWeightKg, targetReps }: SetLog, lift: Lift) =>
+const strengthAsked = ({ targetWeightKg, targetReps }: SetLog, lift: Lift) =>
   strengthOf({ weightKg: targetWeightKg ?? 0, reps: targetReps ?? 0 }, lift);
 
 /**
@@ -36,7 +36,7 @@ export function slipsAmong(
   const sessions: number[] = [];
   for (let step = 1; step <= WITNESSES.eachSide; step++) sessions.push(peakAt(-step), peakAt(step));
   const isKnown = sessions.filter(Boolean).length >= WITNESSES.least;
-  const asked = Math.max(...lifted.map((set) => askedOf(set, lift)));
+  const asked = Math.max(...lifted.map((set) => strengthAsked(set, lift)));
   const witnesses = [...sessions, asked].filter(Boolean);
   if (!witnesses.length) return NONE;
 
@@ -45,7 +45,8 @@ export function slipsAmong(
   const isExplained = asked > 0 || peak * DIGIT <= Math.max(...witnesses) * FAR.above;
   if (isKnown && isExplained && peak < Math.min(...witnesses) * FAR.below) return doubted;
   const far = lift.loading === 'external' ? FAR.above : FAR_ABOVE_ON_BODY;
-  const most = Math.max(...witnesses) * (isKnown ? far : FAR_ABOVE_WHEN_NEW);
+  const best = Math.max(...witnesses);
+  const most = isKnown ? best * far : Math.min(best * FAR_WHEN_NEW.times, best + FAR_WHEN_NEW.kg);
   // A mistyped weight carries on to sets in which it cannot be moved at all.
   return doubted.filter(
     ({ weightKg, reps }) => strengthOf({ weightKg, reps: reps || 1 }, lift) > most,

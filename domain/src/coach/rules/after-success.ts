@@ -1,13 +1,12 @@
 import { repsInHand, wasMade, weakestReps } from '../../analysis/judged-day';
 import { isTypical, type JudgedDay } from '../../analysis/lift-day';
+import { daysIn, readLift } from '../../analysis/lift-log';
 import { addDays } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { planOf } from '../../logbook/plan';
-import { within } from '../../logbook/sessions';
-import { liftedSets } from '../../logbook/sets';
 import { percentHarder, repsAt } from '../../prescription/difficulty';
 import {
   countsReps,
@@ -18,6 +17,7 @@ import {
   withReps,
 } from '../../prescription/scheme';
 import { topWeightOf } from '../../prescription/weights';
+import { provenRepsOf } from '../../program/generate/start-reps';
 import { MAX_REPS } from '../../schema/fields';
 import type { Prescription } from '../../schema/prescription';
 import type { Proposal, Terms } from '../offers/offers';
@@ -81,9 +81,8 @@ function nextRung({ logbook, setup }: PlannedLift) {
 /** What every set of the harder exercise reached lately, or else a guess from the easier one. */
 function startRepsOf({ logbook, date }: PlannedLift, exerciseId: string, easier: JudgedDay) {
   const lately = { first: addDays(date, -OUTGROWN.historyDays), last: date };
-  const last = lastOf(within(logbook.history.byExercise.get(exerciseId) ?? [], lately));
-  const done = last ? liftedSets(last).flatMap(({ reps }) => reps || []) : [];
-  if (done.length) return Math.min(...done);
+  const proven = provenRepsOf(daysIn(readLift(logbook, exerciseId, date), lately));
+  if (proven) return proven;
   const guess = Math.round(weakestReps(easier) * OUTGROWN.restartShare);
   return Math.min(guess, OUTGROWN.reps - OUTGROWN.roomToGrow);
 }

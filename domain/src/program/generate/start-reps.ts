@@ -1,10 +1,14 @@
+import { isSetAside, type LiftDay } from '../../analysis/lift-day';
+import { lastDays, readLift } from '../../analysis/lift-log';
+import { END_OF_TIME } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { planOf } from '../../logbook/plan';
-import { liftedSets } from '../../logbook/sets';
 import { mapTargets, topRepsOf } from '../../prescription/scheme';
 import type { PlannedExercise } from '../../schema/plan';
+
+const DAYS_READ = 6;
 
 /** Whether any session has trained this very entry of the plan. */
 export const wasTrained = ({ history }: Logbook, { id, exerciseId }: PlannedExercise) =>
@@ -14,14 +18,19 @@ export const wasTrained = ({ history }: Logbook, { id, exerciseId }: PlannedExer
 export const withTopReps = (planned: PlannedExercise, reps: number) =>
   mapTargets(planned, (target) => ({ ...target, reps }));
 
+/** What every work set reached on the last of `days` that counts. */
+export function provenRepsOf(days: readonly LiftDay[]) {
+  const last = lastOf(days.filter((day) => !isSetAside(day)));
+  const done = last?.work.flatMap(({ reps }) => reps || []) ?? [];
+  return done.length ? Math.min(...done) : undefined;
+}
+
 /** Raises each untrained bodyweight entry to the reps that its last day reached in every set. */
 export const refreshStartReps = (logbook: Logbook): PlannedExercise[] =>
   planOf(logbook).flatMap((planned) => {
     const { exerciseId, baseKg, estimated } = planned;
-    const last = lastOf(logbook.history.byExercise.get(exerciseId) ?? []);
     const isBodyweight = baseKg === 0 && exerciseOf(logbook, exerciseId).loading === 'bodyweight';
-    if (!last || !isBodyweight || estimated || wasTrained(logbook, planned)) return [];
-    const done = liftedSets(last).map(({ reps }) => reps);
-    const reps = Math.min(...done);
-    return done.length && reps > topRepsOf(planned) ? withTopReps(planned, reps) : [];
+    if (!isBodyweight || estimated || wasTrained(logbook, planned)) return [];
+    const reps = provenRepsOf(lastDays(readLift(logbook, exerciseId, END_OF_TIME), DAYS_READ)) ?? 0;
+    return reps > topRepsOf(planned) ? withTopReps(planned, reps) : [];
   });

@@ -44,6 +44,29 @@ describe('start weights', () => {
     expect(start(logbook, 'bench-press', 10).weightKg).toBe(87.5);
   });
 
+  test('rest on neither a slip nor days that were eased or hurt', () => {
+    const heavy = lifted('2027-01-04', 'bench-press', 100);
+    const eased = (date, entry) =>
+      session(date, [{ of: 'bench-press', kg: 70, reps: [5, 5], entry }]);
+    const logbook = athlete(
+      heavy,
+      eased('2027-01-06', { adjustments: ['deload'] }),
+      eased('2027-01-08', { hurt: true }),
+    );
+    expect(start(logbook, 'bench-press').weightKg).toBe(100);
+
+    const curls = athlete(
+      lifted('2027-01-04', 'barbell-curl', 30),
+      lifted('2027-01-06', 'barbell-curl', 300),
+    );
+    expect(start(curls, 'barbell-curl').weightKg).toBe(30);
+  });
+
+  test('of a carry are its last weight', () => {
+    const walk = { of: 'farmers-walk', kg: 40, reps: [1, 1], set: { meters: 30 } };
+    expect(start(athlete(session('2027-01-04', [walk])), 'farmers-walk', 1).weightKg).toBe(40);
+  });
+
   test('stay under a top set that was done only once', () => {
     const logbook = athlete(lifted('2027-01-04', 'bench-press', [125, 115, 110]));
     expect(start(logbook, 'bench-press').weightKg).toBe(117.5);

@@ -1,17 +1,20 @@
 import { bestsOf } from '../../analysis/bests';
+import { lastDayOf, readLift } from '../../analysis/lift-log';
+import { strengthNow } from '../../analysis/strength';
 import { clamp, mean, median } from '../../arithmetic';
 import { daysBetween, END_OF_TIME } from '../../calendar';
 import { CATALOG } from '../../catalog/exercises';
 import { exerciseOf } from '../../catalog/lookup';
 import { isLowerBody } from '../../catalog/traits';
 import { lastOf, maxBy } from '../../collections';
+import { TYPICAL_BODY_KG } from '../../loads/lift-load';
 import { epleyFactor, estimatedOneRepMax } from '../../loads/one-rep-max';
 import { isHeavier, isSameWeight } from '../../loads/units';
 import { weighInsOf } from '../../logbook/body-weight';
-import type { Logbook, Performance } from '../../logbook/logbook';
+import type { Logbook } from '../../logbook/logbook';
 import { planOf } from '../../logbook/plan';
-import { liftedSets } from '../../logbook/sets';
 import { gridOf, profileOf } from '../../logbook/settings';
+import { strengthOf } from '../../prescription/difficulty';
 import { topRepsOf } from '../../prescription/scheme';
 import { setupOf } from '../../prescription/setup';
 import { baseFor, topSetOf } from '../../prescription/weights';
@@ -26,38 +29,28 @@ export interface StartWeight {
   estimated: boolean;
 }
 
-const RECENT_DAYS = 3;
 const RECENT_WITHIN_DAYS = 120;
 const RELATED_CAUTION = 0.85;
 /** A weight that was good for a single set is about two reps too much for several. */
 const LONE_SET_CAUTION = 0.95;
 const BODY_CAUTION = 0.8;
-const REFERENCE_BODY_KG = 80;
 const ADVANCED_FACTOR = 1.25;
 const FEMALE_FACTORS = { lower: 0.76, upper: 0.62 };
 /** What a typical intermediate man can pull or dip once, himself included, in percent of his weight. */
 const ASSISTED_RELATIVE_MAX = 125;
 
-const weightForReps = (oneRepMax: number, reps: number) => oneRepMax / epleyFactor(reps);
+const repMaxOf = (oneRepMax: number, reps: number) => oneRepMax / epleyFactor(reps);
 
-const bodyKgOf = (logbook: Logbook) => lastOf(weighInsOf(logbook))?.weightKg ?? REFERENCE_BODY_KG;
+const bodyKgOf = (logbook: Logbook) => lastOf(weighInsOf(logbook))?.weightKg ?? TYPICAL_BODY_KG;
 
-/** The 1RM that the last days' top sets show, by their median, so that one typo does not count. */
-function recentMax(logbook: Logbook, { id, loading }: Exercise) {
-  const bodyKg = loading === 'external' ? 0 : bodyKgOf(logbook);
-  const maxOf = (performance: Performance) => {
-    const top = bestsOf(performance.sets, { loading })?.top;
-    if (!top) return [];
-    const weightKg = bodyKg + (loading === 'assisted' ? -top.weightKg : top.weightKg);
-    const atTop = liftedSets(performance).filter((set) => isSameWeight(set.weightKg, top.weightKg));
-    const caution = atTop.length === 1 ? LONE_SET_CAUTION : 1;
-    return mean(atTop.map(({ reps }) => caution * estimatedOneRepMax({ weightKg, reps }))) ?? [];
-  };
-  const days = (logbook.history.byExercise.get(id) ?? []).slice(-RECENT_DAYS);
-  const newest = lastOf(days)?.session.date;
-  const isRecent = ({ session }: Performance) =>
-    daysBetween(session.date, newest ?? session.date) <= RECENT_WITHIN_DAYS;
-  return median(days.filter(isRecent).flatMap(maxOf));
+/** The 1RM that several sets can rely on, from the day that the lift's strength rests on. */
+function ownMax(logbook: Logbook, { id }: Exercise) {
+  const log = readLift(logbook, id, END_OF_TIME);
+  // A hold or a carry has no strength, and starts from its last weight.
+  const day = strengthNow(log)?.from ?? lastDayOf(log);
+  const sets = day?.work.filter(({ weightKg }) => isSameWeight(weightKg, day.best.weightKg)) ?? [];
+  const caution = sets.length === 1 ? LONE_SET_CAUTION : 1;
+  return mean(sets.map((set) => caution * strengthOf(set, log.setup)));
 }
 
 /** A custom exercise is taken to be as light as the lightest of its kind. */
@@ -88,7 +81,7 @@ function relatedMax(logbook: Logbook, exercise: Exercise) {
   if (exercise.loading !== 'external') return undefined;
   const implied = CATALOG.filter((source) => tellsAbout(source, exercise)).flatMap((source) => {
     if (!source.relativeMax || source === exercise) return [];
-    const max = isCurrent(logbook, source) ? recentMax(logbook, source) : typedMax(logbook, source);
+    const max = isCurrent(logbook, source) ? ownMax(logbook, source) : typedMax(logbook, source);
     return max ? (max / source.relativeMax) * relativeMaxOf(exercise) * RELATED_CAUTION : [];
   });
   return median(implied);
@@ -97,7 +90,7 @@ function relatedMax(logbook: Logbook, exercise: Exercise) {
 function typicalMax(logbook: Logbook, exercise: Exercise) {
   const profile = profileOf(logbook);
   // Strength grows with the two-thirds power of body mass.
-  const scaledKg = REFERENCE_BODY_KG * (bodyKgOf(logbook) / REFERENCE_BODY_KG) ** (2 / 3);
+  const scaledKg = TYPICAL_BODY_KG * (bodyKgOf(logbook) / TYPICAL_BODY_KG) ** (2 / 3);
   const age = profile ? new Date(profile.createdAt).getUTCFullYear() - profile.birthYear : 0;
   return (
     (relativeMaxOf(exercise) / 100) *
@@ -126,7 +119,7 @@ function typedMax(logbook: Logbook, { id, loading }: Exercise) {
 
 /** A one-rep max from the lift's own sets, the plan, a related lift, or else the athlete's body. */
 export function bestKnownMax(logbook: Logbook, exercise: Exercise) {
-  const own = recentMax(logbook, exercise);
+  const own = ownMax(logbook, exercise);
   const typed = own ? undefined : typedMax(logbook, exercise);
   if (typed) return { source: 'plan', max: typed } as const;
   // A lift that was dropped long ago may have been outgrown by its relatives.
@@ -164,7 +157,7 @@ export function estimateStartWeight(
 ): StartWeight {
   const { source, max } = bestKnownMax(logbook, exercise);
   return {
-    weightKg: loadFor(logbook, exercise, weightForReps(max, reps)),
+    weightKg: loadFor(logbook, exercise, repMaxOf(max, reps)),
     source,
     estimated: source !== 'own' && exercise.loading !== 'bodyweight',
   };
@@ -181,7 +174,7 @@ export const isTooHeavyToStart = (logbook: Logbook, exercise: Exercise, reps: nu
   exercise.equipment === 'barbell' &&
   isHeavier(
     gridOf(logbook, exercise).lightest,
-    weightForReps(bestKnownMax(logbook, exercise).max, reps),
+    repMaxOf(bestKnownMax(logbook, exercise).max, reps),
   );
 
 /** Replaces the plan's guesses with what the history now shows. Confirmed weights stay. */
