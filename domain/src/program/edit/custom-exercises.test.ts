@@ -88,6 +88,14 @@ describe('a custom exercise', () => {
     expect(applyChanges(logbook, reversalOf(START, changes))).toEqual(START);
   });
 
+  it('keeps its place in a workout from which the other exercise was removed', () => {
+    const removed = planned('bench-press', { workoutId: 'b', removedOn: '2027-01-01' });
+    const before = applyChanges(START, [removed]);
+    const logbook = applyChanges(before, mergeExercise(before, 'mine', 'bench-press'));
+    expect(planOf(before, 'b')).toEqual(['mine']);
+    expect(planOf(logbook, 'b')).toEqual(['bench-press']);
+  });
+
   it('is not merged into a hold or an assisted lift', () => {
     const targets = ['plank', 'assisted-dip', 'mine', 'push-up'];
     expect(targets.filter((id) => canMerge(MINE, exerciseOf(START, id)))).toEqual(['push-up']);

@@ -99,7 +99,8 @@ export function mergeExercise(logbook: Logbook, id: string, targetId: string): C
   const { tables, decisions } = logbook;
   const held = tables.exercise.get(id);
   if (!held) return [];
-  const taken = new Set(plannedWith(logbook, targetId).map(({ workoutId }) => workoutId));
+  const inUse = plannedWith(logbook, targetId).filter(({ removedOn }) => !removedOn);
+  const taken = new Set(inUse.map(({ workoutId }) => workoutId));
   const planned = plannedWith(logbook, id);
   const logged = sessionsWith(logbook, id).flatMap((one) => [one.session, ...allSets(one)]);
   const records = [
