@@ -1,4 +1,4 @@
-import { TZDate } from '@date-fns/tz';
+import { TZDate, tzOffset } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 
 /** A calendar date, `YYYY-MM-DD`. Such dates sort as text and know no clock changes. */
@@ -50,7 +50,19 @@ export const isWithin = (date: LocalDate, { first, last }: DateRange) =>
 export const datesIn = ({ first, last }: DateRange) =>
   Array.from({ length: daysBetween(first, last) + 1 }, (_, offset) => addDays(first, offset));
 
+/** A profile may name a zone that this engine does not know. */
+const knownZone = (timeZone: string) =>
+  Number.isNaN(tzOffset(timeZone, new Date(0))) ? 'UTC' : timeZone;
+
 export const momentAt = (at: number, timeZone: string): Moment => ({
   at,
-  date: lightFormat(new TZDate(at, timeZone), 'yyyy-MM-dd'),
+  date: lightFormat(new TZDate(at, knownZone(timeZone)), 'yyyy-MM-dd'),
 });
+
+/** When a clock in `timeZone` shows `time`, as `18:30`, on `date`. */
+export function instantAt(date: LocalDate, time: string, timeZone: string) {
+  const [year = 0, month = 1, day = 1, hour = 0, minute = 0] = `${date}-${time}`
+    .split(/[-:]/)
+    .map(Number);
+  return new TZDate(year, month - 1, day, hour, minute, knownZone(timeZone)).getTime();
+}

@@ -30,6 +30,12 @@ test('with a free session left, it is', () => {
   expect(weekDays(logbook, '2027-01-15')[3].state).toBe('missed');
 });
 
+test('a time zone that is unknown here counts as UTC', () => {
+  const logbook = applyChanges(lapsed, [profile({ timeZone: 'Mars/Olympus' })]);
+  expect(wasLockedOut(logbook, '2027-01-12')).toBe(false);
+  expect(wasLockedOut(logbook, '2027-01-13')).toBe(true);
+});
+
 test('Free locks out from the day after its last session', () => {
   const logbook = logbookOf(plan, trained('2027-01-04', '2027-01-07', '2027-01-11'));
   expect(['2027-01-11', '2027-01-12'].map((date) => wasLockedOut(logbook, date))).toEqual([

@@ -1,7 +1,7 @@
-import { addDays, isWithin, momentAt, type LocalDate } from './calendar';
+import { addDays, isWithin, type LocalDate } from './calendar';
 import { compact, lastOf, memoize } from './collections';
 import type { Logbook } from './logbook/logbook';
-import { profileOf } from './logbook/settings';
+import { dateFor } from './logbook/settings';
 import { MAX_LOCKOUTS, type Entitlement } from './schema/athlete';
 import { countedSessions, entitlementOf, freeSessionsLeft } from './tiers';
 
@@ -11,7 +11,7 @@ const lockedOutFrom = memoize((logbook: Logbook): LocalDate | undefined => {
   if ((tier !== 'free' && expiresAt === null) || freeSessionsLeft(logbook) > 0) return undefined;
   const counted = lastOf(countedSessions(logbook.history));
   const starts = compact([
-    expiresAt !== null && momentAt(expiresAt, profileOf(logbook)?.timeZone ?? 'UTC').date,
+    expiresAt !== null && dateFor(logbook, expiresAt),
     counted && addDays(counted.session.date, 1),
   ]);
   return lastOf(starts.sort());

@@ -1,3 +1,4 @@
+import { momentAt } from '../calendar';
 import { loadGrid } from '../loads/loadable';
 import { barFor } from '../loads/plates';
 import { DEFAULT_DISPLAY, STANDARD_RACKS } from '../schema/defaults';
@@ -5,6 +6,10 @@ import type { Exercise } from '../schema/exercise';
 import type { WithTables } from './logbook';
 
 export const profileOf = ({ tables }: WithTables) => tables.profile.get('profile');
+
+/** The athlete's date at an instant. */
+export const dateFor = (logbook: WithTables, at: number) =>
+  momentAt(at, profileOf(logbook)?.timeZone ?? 'UTC').date;
 
 export const displayOf = ({ tables }: WithTables) =>
   tables.display.get('display') ?? DEFAULT_DISPLAY;

@@ -1,7 +1,7 @@
 import { TZDate } from '@date-fns/tz';
 import { lightFormat } from 'date-fns/lightFormat';
 import { z } from 'zod';
-import { addDays, MINUTE_MS, type LocalDate, type Moment } from '../calendar';
+import { addDays, instantAt, MINUTE_MS, type LocalDate, type Moment } from '../calendar';
 import { lastOf } from '../collections';
 import { optional, typedNumber } from '../loads/typed';
 import type { Logbook } from '../logbook/logbook';
@@ -16,13 +16,6 @@ const FIRST_DATE = '1990-01-01';
 
 /** It is being written down afterwards, so its times are settled and no clock runs. */
 export const isUntimed = ({ status, endedAt }: Session) => status === 'active' && endedAt !== null;
-
-function instantOf(date: LocalDate, time: string, timeZone: string) {
-  const [year = 0, month = 1, day = 1, hour = 0, minute = 0] = `${date}-${time}`
-    .split(/[-:]/)
-    .map(Number);
-  return new TZDate(year, month - 1, day, hour, minute, timeZone).getTime();
-}
 
 /** A session's times as they stand in `timesForm`. */
 export function timesAsTyped(session: Session, timeZone: string) {
@@ -66,7 +59,7 @@ export const timesForm = (now: () => Moment, timeZone: string, edited?: Session)
       const kept = was?.date === date && was.time === time ? edited : undefined;
       if (kept && Number(was?.minutes) === minutes)
         return { date, startedAt: kept.startedAt, endedAt: kept.endedAt };
-      const startedAt = kept?.startedAt ?? instantOf(date, time, timeZone);
+      const startedAt = kept?.startedAt ?? instantAt(date, time, timeZone);
       const endedAt = startedAt + minutes * MINUTE_MS;
       const refuse = (field: keyof TypedTimes, message: string) =>
         context.addIssue({ code: 'custom', path: [field], message });

@@ -1,5 +1,6 @@
+import { momentAt } from '@tracker/domain/calendar';
 import { periodAround } from '@tracker/domain/reports/periods';
-import { dateIn, reportsOwed, type Owed } from '@tracker/domain/reports/schedule';
+import { reportsOwed, type Owed } from '@tracker/domain/reports/schedule';
 import { readable } from '@tracker/domain/schema/readable';
 import { isTombstone } from '@tracker/domain/schema/records';
 import { PERIOD_KINDS, type PeriodKind } from '@tracker/domain/schema/report';
@@ -53,7 +54,7 @@ async function scheduleFor(trx: Trx, userId: string, now: number) {
   const subscriber = schedule && (await readSubscriber(trx, userId));
   if (!subscriber) return;
 
-  const today = dateIn(subscriber.timeZone, now);
+  const today = momentAt(now, subscriber.timeZone).date;
   const hasClockGoneBack = schedule.checked_at > now + CLOCK_TOLERANCE_MS;
   if (hasClockGoneBack) await rewindReports(trx, userId, now, today);
 

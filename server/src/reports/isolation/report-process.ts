@@ -1,6 +1,6 @@
 import { sessionsIn } from '@tracker/domain/logbook/sessions';
 import { buildLogbook } from '@tracker/domain/logbook/apply';
-import { dateFor } from '@tracker/domain/reports/schedule';
+import { dateFor } from '@tracker/domain/logbook/settings';
 import { recordSchemas, type Change } from '@tracker/domain/schema/records';
 import { writeReport } from '../writer';
 import type { Assignment, Outcome, Reply, Request } from './messages';
