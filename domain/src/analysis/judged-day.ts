@@ -17,14 +17,15 @@ import type { LiftSetup } from '../prescription/setup';
 import type { Loading } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
 import { MOST_REPS_LEFT, type SetLog } from '../schema/session';
-import type { JudgedDay } from './lift-day';
+import { hasTargets, type DaySets, type JudgedDay } from './lift-day';
 
 // What the rules ask of a day that had targets.
 
 /** What "4 or more" is taken as, since lifters underestimate what they have left. */
 const PLENTY_LEFT = 6;
 
-export const isMiss = ({ verdict }: JudgedDay) => verdict === 'miss';
+/** A day without targets cannot be one. */
+export const isMiss = (day: DaySets) => hasTargets(day) && day.verdict === 'miss';
 
 /** Every set was done and none missed. */
 export const wasMade = ({ verdict }: JudgedDay) => verdict === 'success' || verdict === 'inRange';

@@ -1,6 +1,6 @@
 import { bestsOf, type Bests } from '../analysis/bests';
 import { isMiss } from '../analysis/judged-day';
-import { hasTargets, type LiftDay } from '../analysis/lift-day';
+import type { LiftDay } from '../analysis/lift-day';
 import { daysIn, readLift, type LiftLog } from '../analysis/lift-log';
 import { mainLiftsOn } from '../analysis/main-lifts';
 import { addDays, daysBetween, weekOf, type DateRange } from '../calendar';
@@ -55,18 +55,16 @@ const exerciseIdsIn = (logged: LoggedSession) =>
 export const isOnPlan = (sessions: readonly LoggedSession[]) =>
   sessions.some(({ session }) => session.workoutId !== undefined);
 
-export const fellShortOn = (day: LiftDay) => hasTargets(day) && isMiss(day);
-
 /** It is stalled, and missed in the period. */
 export const hasStalled = (lift: LiftStudy) =>
-  lift.days.some(fellShortOn) && lift.standing.state === 'stalled';
+  lift.days.some(isMiss) && lift.standing.state === 'stalled';
 
 export const hasStopped = ({ standing }: LiftStudy) =>
   ['stalled', 'plateau', 'falling'].includes(standing.state);
 
 /** It has stopped, or fell short the last time. */
 export const isInTrouble = (lift: LiftStudy) =>
-  lift.days.slice(-1).some(fellShortOn) || hasStopped(lift);
+  lift.days.slice(-1).some(isMiss) || hasStopped(lift);
 
 function studyLift(logbook: Logbook, exerciseId: string, period: Period): LiftStudy {
   const log = readLift(logbook, exerciseId, period.last);

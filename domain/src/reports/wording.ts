@@ -1,4 +1,5 @@
-import { hasTargets, type DaySets } from '../analysis/lift-day';
+import { isMiss } from '../analysis/judged-day';
+import type { DaySets } from '../analysis/lift-day';
 import type { LocalDate } from '../calendar';
 import type { WordingContext } from '../coach/wording/phrases';
 import type { Exercise } from '../schema/exercise';
@@ -16,9 +17,6 @@ const MOST_SETS_LISTED = 6;
 export const wordDate = (date: LocalDate, { period }: { period: { last: LocalDate } }) =>
   formatShortDate(date, period.last);
 
-export const wordTimeOff = (days: number) =>
-  days < 60 ? countOf(Math.floor(days / 7), 'week') : countOf(Math.round(days / 30), 'month');
-
 /** `100 kg × 5, 5; 90 kg × 8`. Of a long list, the start and the number left out. */
 export function wordSets(sets: readonly SetLog[], { unit, loading }: WordingContext) {
   const listed = formatSets(sets.slice(0, MOST_SETS_LISTED), unit, loading);
@@ -33,8 +31,7 @@ export const wordSetOn = (set: SetLog, date: LocalDate, context: WordingContext)
 /** `100 kg × 5, 4, 3 on 6 Jan, short of the plan`. */
 export function wordDay(day: DaySets, context: WordingContext) {
   const sets = wordSets(day.work.length > 0 ? day.work : day.slips, context);
-  const isShort = hasTargets(day) && day.verdict === 'miss';
-  return `${sets} on ${formatShortDate(day.date, context.today)}${isShort ? ', short of the plan' : ''}`;
+  return `${sets} on ${formatShortDate(day.date, context.today)}${isMiss(day) ? ', short of the plan' : ''}`;
 }
 
 /** `Bench press and squat`, to open a sentence. An athlete's own name for a lift stays as typed. */

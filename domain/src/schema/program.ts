@@ -86,4 +86,3 @@ export type Cadence = Program['cadence'];
 export type Step = (typeof STEPS)[number];
 export type Rule = z.infer<typeof rule>;
 export type Round = z.infer<typeof round>;
-export type ProgramMove = z.infer<typeof programMove>;

@@ -1,17 +1,15 @@
 import { dayOf } from '../analysis/lift-log';
-import { clamp, roundTo } from '../arithmetic';
-import { exerciseOf } from '../catalog/lookup';
 import { roundToTrain } from '../coach/targets/day-targets';
 import { applyChanges } from '../logbook/apply';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
 import { activeProgramOf, workoutsOf } from '../logbook/plan';
 import { hasLiftedSet, wasLifted } from '../logbook/sets';
-import { mapTargets } from '../prescription/scheme';
+import { setupOf } from '../prescription/setup';
 import { workoutRecordsOf } from '../program/edit/drafts';
 import { MAX_EXERCISES } from '../program/edit/edit-exercises';
 import { MAX_WORKOUTS, orderWorkouts } from '../program/edit/edit-workouts';
+import { loggedTargets } from '../program/from-log/logged-targets';
 import { workoutOwedOn } from '../program/schedule/schedule-status';
-import { percentage, type Prescription } from '../schema/prescription';
 import type { Change } from '../schema/records';
 import type { Session } from '../schema/session';
 import { prescriptionLike, repeatableSets } from './targets/usual-targets';
@@ -60,15 +58,6 @@ export function countAs(logbook: Logbook, session: Session, workoutId?: string):
   return [{ ...extra, workoutId, round }];
 }
 
-/** In a plan the lighter sets are shares of the heaviest, so that they rise with it. */
-const inShares = (prescription: Prescription) =>
-  mapTargets(prescription, (target) => {
-    if (target.load?.of !== 'fixed') return target;
-    const percent = roundTo((100 * target.load.weightKg) / prescription.baseKg, 0);
-    const isShare = percent === clamp(percent, percentage.minValue ?? 0, 99);
-    return isShare ? { ...target, load: { of: 'base', percent } } : target;
-  });
-
 export const canSaveAsWorkout = (logbook: Logbook, logged: LoggedSession) =>
   hasLiftedSet(logged) && workoutsOf(logbook).length < MAX_WORKOUTS;
 
@@ -83,10 +72,15 @@ export function saveAsWorkout(
   const exercises = liftedExercisesOf(logged)
     .slice(0, MAX_EXERCISES)
     .map(({ performance, linkedToNext }) => {
-      const exercise = exerciseOf(logbook, performance.entry.exerciseId);
-      const sets = repeatableSets(dayOf(logbook, performance));
-      const targets = inShares(prescriptionLike(logbook, exercise, sets));
-      return { exerciseId: exercise.id, ...targets, linkedToNext };
+      const setup = setupOf(logbook, performance.entry.exerciseId, logged.session.date);
+      const day = dayOf(logbook, performance);
+      return {
+        exerciseId: setup.exercise.id,
+        ...prescriptionLike(logbook, setup.exercise, repeatableSets(day)),
+        // In a plan the lighter sets are shares of the heaviest, so that they rise with it.
+        ...(day && loggedTargets(day, setup)),
+        linkedToNext,
+      };
     });
   return [
     ...workoutRecordsOf({ name, weekdays: [], exercises }, id, activeProgramOf(logbook).id),

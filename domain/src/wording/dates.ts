@@ -1,6 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { addDays, daysBetween, type LocalDate } from '../calendar';
+import { countOf } from './numbers';
 
 /** Words a date by a date-fns pattern. */
 export const formatDate = (date: LocalDate, pattern: string) => format(parseISO(date), pattern);
@@ -26,6 +27,13 @@ const A_MONDAY = '2024-01-01';
 export const WEEKDAY_NAMES = Array.from({ length: 7 }, (_, weekday) =>
   formatDate(addDays(A_MONDAY, weekday), 'EEEE'),
 );
+
+/** `16 days`, `5 weeks` or `6 months`. */
+export function formatTimeOff(days: number) {
+  if (days < 21) return countOf(days, 'day');
+  if (days < 120) return countOf(Math.round(days / 7), 'week');
+  return countOf(Math.round(days / 30.4), 'month');
+}
 
 /** `54 min` or `1 h 20 min`. */
 export function formatMinutes(minutes: number) {

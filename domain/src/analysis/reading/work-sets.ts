@@ -7,7 +7,7 @@ import type { SetLog } from '../../schema/session';
 /** Of the day's best estimated 1RM. The first set of a pyramid reaches it, and a warm-up does not. */
 const WORK_SHARE = 0.82;
 
-export const repStrengthOf = (set: SetLog, lift: Lift) =>
+const repStrengthOf = (set: SetLog, lift: Lift) =>
   isCountedInReps(set) ? strengthOf(set, lift) : 0;
 
 /**

@@ -19,7 +19,7 @@ export interface Circumstances {
 const SHORT_REST_SHARE = 0.8;
 
 /** The rest taken between the sets of `days`, against what was planned. */
-export function restIn(days: readonly JudgedDay[]) {
+function restIn(days: readonly JudgedDay[]) {
   const shares = days
     .flatMap(({ sets }) => sets.slice(0, -1))
     .flatMap(({ restTakenSec, restSec }) =>

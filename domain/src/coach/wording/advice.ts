@@ -2,7 +2,7 @@ import { asLifted } from '../../analysis/judged-day';
 import { setCountOf } from '../../prescription/scheme';
 import { variesByWeek } from '../../prescription/weeks';
 import type { LiftOffer } from '../../schema/decision';
-import { formatShortDate } from '../../wording/dates';
+import { formatShortDate, formatTimeOff } from '../../wording/dates';
 import { formatSet } from '../../wording/loads';
 import { countOf, formatChange } from '../../wording/numbers';
 import { formatScheme, formatSchemeLine } from '../../wording/schemes';
@@ -11,7 +11,7 @@ import type { Advice } from '../offers/advice';
 import { awaitsAnswer } from '../offers/answers';
 import type { LiftStatus } from '../status';
 import { load, maxOf, movesMax, work, type WordingContext } from './phrases';
-import { timeOff, wordReason } from './reasons';
+import { wordReason } from './reasons';
 
 /** The value that a row shows: the next load, or the scheme where it is the reps that move. */
 export function wordNext({ next, suggestion }: Advice, context: WordingContext) {
@@ -81,7 +81,7 @@ export function wordStatus(status: LiftStatus, context: WordingContext): string 
       return 'Finding your working weight';
     case 'returning':
       if (!status.layoff) return `Returning, catching up to ${work(status.to, context)}`;
-      return `Returning after ${timeOff(status.layoff.days)} ${status.layoff.isLiftAlone ? 'of other lifts' : 'off'}`;
+      return `Returning after ${formatTimeOff(status.layoff.days)} ${status.layoff.isLiftAlone ? 'of other lifts' : 'off'}`;
     case 'rebuilding':
       return wordReason(status.course, context);
     case 'stalled':

@@ -4,7 +4,7 @@ import { directionOf } from '../../prescription/difficulty';
 import { isStraight, leastRepsOf, mapTargets, setCountOf } from '../../prescription/scheme';
 import type { Prescription } from '../../schema/prescription';
 import { MOST_REPS_LEFT } from '../../schema/session';
-import { formatClock, formatShortDate } from '../../wording/dates';
+import { formatClock, formatShortDate, formatTimeOff } from '../../wording/dates';
 import { formatDone, formatSet, formatSets } from '../../wording/loads';
 import { countOf } from '../../wording/numbers';
 import { formatScheme, formatTarget } from '../../wording/schemes';
@@ -76,13 +76,6 @@ function lastTime({ sets }: Of<'lastTime'>, { unit, loading }: WordingContext) {
   const isOneLoad = sets.every(({ weightKg }) => isSameWeight(weightKg, hardest.weightKg));
   return isOneLoad ? fitting(`Last time ${all}`, top) : top;
 }
-
-export const timeOff = (days: number) =>
-  days < 21
-    ? countOf(days, 'day')
-    : days < 120
-      ? countOf(Math.round(days / 7), 'week')
-      : countOf(Math.round(days / 30.4), 'month');
 
 /** One line of the athlete's own numbers. */
 export function wordReason(reason: Reason, context: WordingContext): string {
@@ -191,9 +184,9 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'heldAfterStall':
       return 'Staying where the rebuild stalled';
     case 'layoff':
-      return `Easing in after ${timeOff(reason.days)} off`;
+      return `Easing in after ${formatTimeOff(reason.days)} off`;
     case 'longLeft':
-      return `First time in ${timeOff(reason.days)}`;
+      return `First time in ${formatTimeOff(reason.days)}`;
     case 'eased':
       return `${reason.percent}% easier than ${work(reason.from, context)}`;
     case 'trimmed':

@@ -8,10 +8,11 @@ import { LONGEST_HARMLESS_GAP } from '../../logbook/sessions';
 import { plannedDaysIn } from '../../program/schedule/streak';
 import { wordRound } from '../../program/schedule/wording';
 import type { ReportRow } from '../../schema/report';
+import { formatTimeOff } from '../../wording/dates';
 import { countOf, formatNumber } from '../../wording/numbers';
 import { listOf } from '../../wording/text';
 import { isOnPlan, type Study } from '../study';
-import { wordDate, wordTimeOff } from '../wording';
+import { wordDate } from '../wording';
 import type { Finding } from './finding';
 
 /** One session in four may go missing without being news. */
@@ -115,7 +116,7 @@ export function comeback(study: Study): Finding | undefined {
   if (isPast && days < LONG_BREAK_DAYS) return undefined;
   return {
     kind: 'comeback',
-    headline: `You are back after ${wordTimeOff(days)} off`,
+    headline: `You are back after ${formatTimeOff(days)} off`,
     evidence: [
       {
         name: 'The break',

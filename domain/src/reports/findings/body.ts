@@ -6,7 +6,7 @@ import { unitOf } from '../../logbook/settings';
 import { GOAL_OFFSET_KCAL, nutritionGoalOn } from '../../nutrition/goals';
 import { totalsOn } from '../../nutrition/totals';
 import type { ReportAction, ReportRow } from '../../schema/report';
-import { formatWeight } from '../../wording/loads';
+import { formatBodyWeight, formatWeight } from '../../wording/loads';
 import { countOf, formatNumber } from '../../wording/numbers';
 import { mealsReadFor } from '../periods';
 import type { Study } from '../study';
@@ -123,7 +123,8 @@ export function weightOffGoal(study: Study): Finding | undefined {
 function weightRow(study: Study): ReportRow | undefined {
   const last = lastOf(weighInsIn(study, study.period));
   const reading =
-    last && `${formatWeight(last.weightKg, unitOf(study.logbook))} on ${wordDate(last.id, study)}`;
+    last &&
+    `${formatBodyWeight(last.weightKg, unitOf(study.logbook))} on ${wordDate(last.id, study)}`;
   return reading
     ? { name: 'Body weight', lines: compact([reading, weightTrendOf(study)?.line]) }
     : undefined;

@@ -1,3 +1,4 @@
+import { isMiss } from '../../analysis/judged-day';
 import { hasTargets, isTypical, plannedIdOf, type LiftDay } from '../../analysis/lift-day';
 import { isWithin } from '../../calendar';
 import { lastOf, maxBy } from '../../collections';
@@ -7,7 +8,7 @@ import type { ReportLift } from '../../schema/report';
 import type { SetLog } from '../../schema/session';
 import { inSentence } from '../../wording/text';
 import { longViewOf } from '../periods';
-import { fellShortOn, hasStalled, type LiftStudy, type Study } from '../study';
+import { hasStalled, type LiftStudy, type Study } from '../study';
 import { liftRow, wordDay, wordLifts, wordSetOn } from '../wording';
 import { contrastOf } from './contrast';
 import { effortChange } from './effort';
@@ -34,10 +35,10 @@ const quote = (days: readonly LiftDay[], { context }: LiftStudy) =>
 /** A miss that no later day of its plan entry made good. In a month it takes two to be news. */
 function missed(lift: LiftStudy, { period }: Study) {
   const typical = lift.days.filter(isTypical);
-  const miss = lastOf(typical.filter(fellShortOn));
+  const miss = lastOf(typical.filter(isMiss));
   const own = typical.filter((day) => miss && plannedIdOf(day) === plannedIdOf(miss));
   const least = period.kind === 'week' ? 1 : 2;
-  const stands = own.length >= least && own.slice(-least).every(fellShortOn);
+  const stands = own.length >= least && own.slice(-least).every(isMiss);
   return (
     stands &&
     quote(period.kind === 'week' && typical.length <= MOST_DAYS_QUOTED ? typical : own, lift)
@@ -108,7 +109,7 @@ const NEWS: News[] = [
     evidence: (lift) =>
       hasStalled(lift) && [
         lift.standing.line,
-        ...quote(lift.days.filter(fellShortOn).slice(-1), lift),
+        ...quote(lift.days.filter(isMiss).slice(-1), lift),
         causeOf(lift),
       ],
   },

@@ -1,4 +1,4 @@
-import { hasTargets } from '../../analysis/lift-day';
+import { isMiss } from '../../analysis/judged-day';
 import { dayOf } from '../../analysis/lift-log';
 import { exerciseOf } from '../../catalog/lookup';
 import { wordingContextOf } from '../../coach/wording/phrases';
@@ -29,7 +29,7 @@ function dayBeside({ logbook }: Study, { logged, performance }: Note) {
   const days = compact(
     (performance ? [performance] : liftedIn(logged)).map((each) => dayOf(logbook, each)),
   );
-  return days.find((day) => hasTargets(day) && day.verdict === 'miss') ?? days[0];
+  return days.find(isMiss) ?? days[0];
 }
 
 function rowOf(study: Study, [note, ...earlier]: [Note, ...Note[]]): ReportRow {

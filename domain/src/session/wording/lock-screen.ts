@@ -13,23 +13,36 @@ export interface NextSetCard {
   entryKey?: string;
 }
 
+interface InView {
+  entryKey?: string;
+  drafts: Drafts;
+}
+
 /** The set to lift next, as typed so far: of the exercise in view while it has sets left. */
-export function nextSetCard(
-  logbook: Logbook,
-  logged: LoggedSession,
-  { entryKey, drafts }: { entryKey?: string; drafts: Drafts },
-): NextSetCard {
+function nextSetOf(logbook: Logbook, logged: LoggedSession, { entryKey = '', drafts }: InView) {
   const unit = unitOf(logbook);
-  const inView = performanceOf(logged, entryKey ?? '');
+  const inView = performanceOf(logged, entryKey);
   const next = inView && pendingRowsOf(inView).length > 0 ? inView : nextExercise(logged);
   const rows = next ? prefilledRows(logbook, next, editsIn(drafts, unit)) : [];
   const row = rows.find(isPending);
-  if (!row) return { title: logged.session.name, detail: 'No sets left' };
+  if (!row) return undefined;
+
   const { name, loading } = exerciseOf(logbook, row.exerciseId);
-  const set = formatSet(row, unit, loading);
-  return {
-    title: name,
-    detail: `Set ${rows.indexOf(row) + 1} of ${rows.length}, ${set}`,
-    entryKey: row.entryKey,
-  };
+  return { rows, row, name, set: formatSet(row, unit, loading) };
+}
+
+export function nextSetCard(logbook: Logbook, logged: LoggedSession, view: InView): NextSetCard {
+  const next = nextSetOf(logbook, logged, view);
+  if (!next) return { title: logged.session.name, detail: 'No sets left' };
+
+  const { rows, row, name, set } = next;
+  const detail = `Set ${rows.indexOf(row) + 1} of ${rows.length}, ${set}`;
+  return { title: name, detail, entryKey: row.entryKey };
+}
+
+/** `Squat, 100 kg × 5`, for the notification that ends a rest. */
+export function wordNextSet(logbook: Logbook, sessionId: string) {
+  const logged = logbook.openSessions.get(sessionId);
+  const next = logged && nextSetOf(logbook, logged, { drafts: {} });
+  return next ? `${next.name}, ${next.set}` : '';
 }

@@ -8,7 +8,7 @@ import { platesPerSide } from '../../loads/plates';
 import { fromKg, isSameWeight } from '../../loads/units';
 import type { Logbook, LoggedSession } from '../../logbook/logbook';
 import { isCountedInReps } from '../../logbook/sets';
-import { barOf, rackOf, unitOf } from '../../logbook/settings';
+import { barOf, rackOf } from '../../logbook/settings';
 import { isSameWork } from '../../prescription/compare';
 import { floorOf } from '../../prescription/scheme';
 import { topWeightOf } from '../../prescription/weights';
@@ -20,11 +20,10 @@ import { countOf, formatNumber } from '../../wording/numbers';
 import { formatScheme } from '../../wording/schemes';
 import { sentenceCase } from '../../wording/text';
 import { lastActivityOf } from '../ending';
-import { nextExercise } from '../exercises/order';
 import { repsShortOf, type SetOffer } from '../offers/set-offer';
 import type { Doubt } from '../sets/doubts';
 import { effortScaleOf, wordEffort } from '../sets/effort';
-import { goalOf, isPending, pendingRowsOf, prefilledRows } from '../sets/rows';
+import { goalOf, pendingRowsOf } from '../sets/rows';
 import { sharedRangeOf } from './rows';
 
 const ADJUSTMENT_NAMES: Record<Adjustment, string> = {
@@ -135,16 +134,6 @@ export function wordDoubt({ kind, set, against }: Doubt, unit: Unit, loading: Lo
     manyReps: `${isCountedInReps(set) ? 'Your best is' : 'The most so far is'} ${formatSet(against, unit, loading)}.`,
   };
   return { question: `Was it ${typed}?`, reason: reasons[kind], confirm: `Log ${typed}` };
-}
-
-/** `Squat, 100 kg × 5`, for the lock screen. */
-export function wordNextSet(logbook: Logbook, sessionId: string) {
-  const logged = logbook.openSessions.get(sessionId);
-  const next = logged && nextExercise(logged);
-  const row = next && prefilledRows(logbook, next).find(isPending);
-  if (!row) return '';
-  const { name, loading } = exerciseOf(logbook, row.exerciseId);
-  return `${name}, ${formatSet(row, unitOf(logbook), loading)}`;
 }
 
 /** `2 exercises, 5 sets`. */

@@ -1,8 +1,8 @@
 import { MAX_REST_SEC } from '@tracker/domain/schema/fields';
-import { wordNextSet } from '@tracker/domain/session/wording/wording';
 import { restNotification } from '@/services/rest-notification';
 import { now } from '@/state/clock';
 import { useReadLogbook } from '@/state/logbook';
+import { wordNextSet } from '@tracker/domain/session/wording/lock-screen';
 import { useSetScreenState, useReadScreenState, type Countdown } from '../screen-state';
 
 /** The stored deadline and its notification always change together. */
