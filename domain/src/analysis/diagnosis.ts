@@ -1,24 +1,24 @@
 import { mean, median, sum } from '../arithmetic';
 import { addDays, type LocalDate } from '../calendar';
 import { compact, lastOf } from '../collections';
+import { weighInsIn } from '../logbook/body-weight';
 import { isCountedInReps } from '../logbook/sets';
 import { profileOf } from '../logbook/settings';
 import {
   fadeOn,
   lastEffortOn,
-  percentPerWeek,
   placeOn,
   readingsOf,
   sessionsEachWeek,
   setsEachWeek,
   valuesOf,
-  weighInsWithin,
   type Reading,
 } from './diagnosis/measures';
-import { isTypical, type LiftDay } from './lift-day';
+import { isTypical, setsAtTop, type LiftDay } from './lift-day';
 import { daysIn, lastDayOf, type LiftLog } from './lift-log';
-import { effortOn, setsAtTop, totalAtTop, untriedIn, type Untried } from './progress/untried';
+import { effortOn, totalAtTop, untriedIn, type Untried } from './progress/untried';
 import { attemptsAmong } from './strength';
+import { weightChangeIn } from './weight-change';
 
 // What the log shows beside a lift that has stopped. It is no proof of a cause, and its words are
 // "while" and "try", never "because".
@@ -44,8 +44,7 @@ export type Cause = Finding['cause'];
 
 const WEEKS = { recent: 6, sameReps: 12 };
 const LATEST_DAYS = 3;
-const LOSS = { percentPerWeek: 0.5, leastDays: 10 };
-const WEEKLY_SETS = { few: 10, many: 12 };
+export const WEEKLY_SETS = { few: 10, many: 12 };
 const HARD_RPE = 9.5;
 /** In percentage points, which is about a rep in a set of eight. */
 const MORE_FADE = 12;
@@ -64,9 +63,11 @@ export const untriedFinding = (untried: Untried): Finding => ({
 });
 
 function losingWeight({ logbook, date }: LiftLog): Finding | undefined {
-  const readings = weighInsWithin(logbook, { first: addDays(date, -7 * WEEKS.recent), last: date });
-  const loss = -(percentPerWeek(readings, LOSS.leastDays) ?? 0);
-  if (loss >= LOSS.percentPerWeek) return { cause: 'losingWeight', percentPerWeek: loss, readings };
+  const weighIns = weighInsIn(logbook, { first: addDays(date, -7 * WEEKS.recent), last: date });
+  const readings = weighIns.map(({ id, weightKg }) => ({ date: id, value: weightKg }));
+  const change = weightChangeIn(weighIns);
+  if (change?.isFastLoss)
+    return { cause: 'losingWeight', percentPerWeek: -100 * change.weeklyShare, readings };
   return profileOf(logbook)?.goal === 'fatLoss' ? { cause: 'losingWeight', readings } : undefined;
 }
 

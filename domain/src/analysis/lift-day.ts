@@ -1,4 +1,5 @@
 import type { LocalDate } from '../calendar';
+import { isSameWeight } from '../loads/units';
 import type { Performance } from '../logbook/logbook';
 import type { Judgement } from '../prescription/judge';
 import type { Adjustment, SessionEntry, SetLog } from '../schema/session';
@@ -56,6 +57,9 @@ export interface LiftDay extends DaySets {
 export interface JudgedDay extends LiftDay, Judgement {}
 
 export const hasTargets = (day: DaySets): day is JudgedDay => 'verdict' in day;
+
+export const setsAtTop = ({ work, top }: DaySets) =>
+  work.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg));
 
 /** Its entry in the plan, where it had one. */
 export const plannedIdOf = ({ performance }: DaySets) => performance.entry.plannedId;

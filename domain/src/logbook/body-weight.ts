@@ -1,4 +1,4 @@
-import type { LocalDate } from '../calendar';
+import type { DateRange, LocalDate } from '../calendar';
 import { compareText, ensureSorted, firstIndexWhere, memoize } from '../collections';
 import type { Tables, WithTables } from './logbook';
 import type { WeighIn } from '../schema/nutrition';
@@ -22,3 +22,11 @@ export const saveWeighIn = (date: LocalDate, weightKg: number, edited?: WeighIn)
   ...(edited && edited.id !== date ? [removalOf(edited)] : []),
   { ...edited, type: 'weighIn', id: date, weightKg },
 ];
+
+export function weighInsIn(logbook: WithTables, { first, last }: DateRange) {
+  const all = weighInsOf(logbook);
+  return all.slice(
+    firstIndexWhere(all, ({ id }) => id >= first),
+    firstIndexWhere(all, ({ id }) => id > last),
+  );
+}

@@ -1,3 +1,4 @@
+import { WEEKLY_SETS } from '../analysis/diagnosis';
 import { sum } from '../arithmetic';
 import { MUSCLE_LABELS } from '../catalog/labels';
 import { compact, maxBy } from '../collections';
@@ -12,8 +13,7 @@ import { liftRow, nameOf, wordDay } from './wording';
 
 const MOST_LIFT_QUESTIONS = 2;
 const DAYS_QUOTED = 4;
-/** The coach looks for more sets under this many, and for fewer only with signs of fatigue. */
-const ENOUGH_WEEKLY_SETS = 10;
+const ENOUGH_WEEKLY_SETS = WEEKLY_SETS.few;
 
 const ASKED: Partial<Record<LiftStudy['standing']['state'], (name: string) => string>> = {
   stalled: (name) => `Why is ${name} stuck?`,

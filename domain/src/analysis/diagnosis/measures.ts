@@ -1,12 +1,8 @@
-import { sum } from '../../arithmetic';
-import { addDays, dayNumber, type DateRange, type LocalDate } from '../../calendar';
-import { firstIndexWhere, lastOf } from '../../collections';
-import { weighInsOf } from '../../logbook/body-weight';
-import type { Logbook } from '../../logbook/logbook';
+import { addDays, type DateRange, type LocalDate } from '../../calendar';
+import { lastOf } from '../../collections';
 import { MOST_RPE } from '../../schema/prescription';
-import type { LiftDay } from '../lift-day';
+import { setsAtTop, type LiftDay } from '../lift-day';
 import { daysIn, type LiftLog } from '../lift-log';
-import { setsAtTop } from '../progress/untried';
 import { setsByMuscle, worksMuscleOf } from '../volume';
 
 // What the diagnosis measures of a lift's training. Each is a series, so that its evidence can be drawn.
@@ -64,26 +60,4 @@ export function fadeOn(day: LiftDay) {
   const sets = setsAtTop(day);
   const [first, last] = [sets[0], lastOf(sets)];
   return first?.reps && last && first !== last ? 100 * (1 - last.reps / first.reps) : undefined;
-}
-
-export const weighInsWithin = (logbook: Logbook, range: DateRange) => {
-  const all = weighInsOf(logbook);
-  return all
-    .slice(
-      firstIndexWhere(all, ({ id }) => id >= range.first),
-      firstIndexWhere(all, ({ id }) => id > range.last),
-    )
-    .map(({ id, weightKg }): Reading => ({ date: id, value: weightKg }));
-};
-
-/** Between the means of the earlier and the later half, so that no one weigh-in decides. */
-export function percentPerWeek(readings: readonly Reading[], leastDays: number) {
-  const half = Math.floor(readings.length / 2);
-  if (!half) return undefined;
-  const [from, to] = [readings.slice(0, half), readings.slice(-half)].map((own) => ({
-    day: sum(own.map(({ date }) => dayNumber(date))) / half,
-    value: sum(valuesOf(own)) / half,
-  }));
-  if (!from || !to || to.day - from.day < leastDays) return undefined;
-  return (700 * (to.value / from.value - 1)) / (to.day - from.day);
 }

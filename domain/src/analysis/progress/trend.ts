@@ -1,4 +1,4 @@
-import { sum } from '../../arithmetic';
+import { fitLine } from '../../arithmetic';
 import type { LiftDay } from '../lift-day';
 
 /** A straight line through each day's best set. Shares are of the strength at the start. */
@@ -21,21 +21,12 @@ const LEAST_NOISE = 0.005;
 /** Student's t for a 95% interval, to within 2%. */
 const criticalValue = (freedom: number) => 1.96 + 2.37 / freedom + 4.4 / freedom ** 2;
 
-function centred(values: readonly number[]) {
-  const middle = sum(values) / values.length;
-  return values.map((value) => value - middle);
-}
-
-const dot = (a: readonly number[], b: readonly number[]) =>
-  sum(a.map((value, index) => value * (b[index] ?? 0)));
-
 /** The least-squares line through the log of each day's strength. */
 function lineThrough(days: readonly LiftDay[]) {
   const points = days.filter(({ strength }) => strength > 0);
-  const times = centred(points.map(({ day }) => day));
-  const levels = centred(points.map(({ strength }) => Math.log(strength)));
-  const slope = dot(times, levels) / dot(times, times);
-  return { times, slope, scatter: dot(levels, levels) - slope * dot(times, levels) };
+  const times = points.map(({ day }) => day);
+  const levels = points.map(({ strength }) => Math.log(strength));
+  return { times, ...fitLine(times, levels) };
 }
 
 /** The trend through some days, with the scatter of `noiseDays` around their line as its noise. */
@@ -50,7 +41,7 @@ export function trendThrough(
 
   const freedom = noise.times.length - 2;
   const variance = Math.max(noise.scatter / freedom, LEAST_NOISE ** 2);
-  const slopeError = Math.sqrt(variance / dot(times, times));
+  const slopeError = Math.sqrt(variance / line.spread);
   const span = Math.max(...times) - Math.min(...times);
   const change = Math.expm1(slope * span);
   // Scaled from log units, so that the change exceeds the margin exactly when the slope does.

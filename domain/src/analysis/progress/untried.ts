@@ -7,7 +7,7 @@ import { amountOf } from '../../prescription/amount';
 import type { Loading } from '../../schema/exercise';
 import { MOST_RPE } from '../../schema/prescription';
 import type { SetLog } from '../../schema/session';
-import { fellShort, type LiftDay } from '../lift-day';
+import { fellShort, setsAtTop, type LiftDay } from '../lift-day';
 
 /** The same weight is being made with room to spare, so the next one has not been tried. */
 export interface Untried {
@@ -24,9 +24,6 @@ const RPE = { easy: 8, hard: 9.5 };
 const LEAST_RPE_FALL = 0.5;
 /** A heavier weight within this time was a try at the next step. */
 const TRIED_DAYS = 42;
-
-export const setsAtTop = ({ work, top }: LiftDay) =>
-  work.filter(({ weightKg }) => isSameWeight(weightKg, top.weightKg));
 
 const meanEffortOf = (sets: readonly SetLog[]) =>
   mean(sets.flatMap(({ repsLeft }) => (repsLeft === undefined ? [] : MOST_RPE - repsLeft)));

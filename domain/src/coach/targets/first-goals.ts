@@ -1,6 +1,5 @@
-import { isTypical, showsLimit, type LiftDay } from '../../analysis/lift-day';
+import { isTypical, setsAtTop, showsLimit, type LiftDay } from '../../analysis/lift-day';
 import { lastDayOf, lastDays } from '../../analysis/lift-log';
-import { setsAtTop } from '../../analysis/progress/untried';
 import { clamp } from '../../arithmetic';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';

@@ -1,22 +1,22 @@
-import { clamp, mean, sum } from '../../arithmetic';
-import { datesIn, dayNumber, isWithin, type DateRange } from '../../calendar';
+import { weightChangeIn } from '../../analysis/weight-change';
+import { clamp, mean } from '../../arithmetic';
+import { datesIn, type DateRange, type LocalDate } from '../../calendar';
 import { compact, lastOf, memoize } from '../../collections';
-import { weighInsOf } from '../../logbook/body-weight';
+import { weighInsIn } from '../../logbook/body-weight';
 import { unitOf } from '../../logbook/settings';
 import { GOAL_OFFSET_KCAL, nutritionGoalOn } from '../../nutrition/goals';
 import { totalsOn } from '../../nutrition/totals';
 import type { ReportAction, ReportRow } from '../../schema/report';
 import { formatBodyWeight, formatWeight } from '../../wording/loads';
 import { countOf, formatNumber } from '../../wording/numbers';
+import { sentenceCase } from '../../wording/text';
 import { mealsReadFor } from '../periods';
 import type { Study } from '../study';
 import { wordDate } from '../wording';
 import type { Finding } from './finding';
 
 /** Water and meals swing a weigh-in by more than a week's true change. */
-const TREND = { weighIns: 4, days: 14, leastWeeklyKg: 0.1 };
-/** A share of body weight a week, beyond which strength is hard to build. */
-const FAST_LOSS = 0.005;
+const LEAST_WEIGH_INS = 4;
 /** A day with less than this share of its calories was logged only in part. */
 const FULL_DAY_SHARE = 0.5;
 /** With fewer days logged, an average tells more of which days were logged than of what was eaten. */
@@ -28,32 +28,19 @@ const CHANGE_KCAL = { least: 150, most: 300, rounding: 50 };
 /** No report takes a goal under this. */
 const LOWEST_GOAL_KCAL = 1500;
 
-const weighInsIn = ({ logbook }: Study, range: DateRange) =>
-  weighInsOf(logbook).filter(({ id }) => isWithin(id, range));
-
-/** The least-squares line through the last weeks' weigh-ins. It is flat unless its slope is twice its error. */
+/** The line through the last weeks' weigh-ins, and its words. */
 export const weightTrendOf = memoize((study: Study) => {
-  const weighIns = weighInsIn(study, mealsReadFor(study.period));
-  const days = weighIns.map(({ id }) => dayNumber(id));
-  if (days.length < TREND.weighIns || Math.max(...days) - Math.min(...days) < TREND.days)
-    return undefined;
-  const [midDay = 0, meanKg = 0] = [mean(days), mean(weighIns.map(({ weightKg }) => weightKg))];
-  const points = weighIns.map(({ id, weightKg }) => ({
-    x: (dayNumber(id) - midDay) / 7,
-    y: weightKg - meanKg,
-  }));
-  const spread = sum(points.map(({ x }) => x * x));
-  const weeklyKg = sum(points.map(({ x, y }) => x * y)) / spread;
-  const error = Math.sqrt(
-    sum(points.map(({ x, y }) => (y - weeklyKg * x) ** 2)) / (points.length - 2) / spread,
-  );
-  const isFlat = Math.abs(weeklyKg) < Math.max(TREND.leastWeeklyKg, 2 * error);
-  const direction = isFlat ? 'flat' : weeklyKg > 0 ? 'up' : 'down';
-  const rate = isFlat
-    ? 'No clear change'
-    : `${weeklyKg > 0 ? 'Up' : 'Down'} ${formatWeight(Math.abs(weeklyKg), unitOf(study.logbook), 1)} a week`;
-  const line = `${rate} over ${countOf(days.length, 'weigh-in')} since ${wordDate(weighIns[0]?.id ?? '', study)}`;
-  return { direction, weeklyKg, meanKg, line } as const;
+  const weighIns = weighInsIn(study.logbook, mealsReadFor(study.period));
+  const change = weighIns.length < LEAST_WEIGH_INS ? undefined : weightChangeIn(weighIns);
+  if (!change) return undefined;
+
+  const { direction, weeklyKg } = change;
+  const rate =
+    direction === 'flat'
+      ? 'No clear change'
+      : `${sentenceCase(direction)} ${formatWeight(Math.abs(weeklyKg), unitOf(study.logbook), 1)} a week`;
+  const line = `${rate} over ${countOf(weighIns.length, 'weigh-in')} since ${wordDate(weighIns[0]?.id ?? '', study)}`;
+  return { ...change, line };
 });
 
 /** Averages over the days that were logged in full. The other days are unknown, not zero. */
@@ -89,7 +76,7 @@ export function maintenanceOf(study: Study) {
 }
 
 /** Nothing while an earlier change of the goal is still too new to show in the weight. */
-export function calorieAction(study: Study, today: string): ReportAction | undefined {
+export function calorieAction(study: Study, today: LocalDate): ReportAction | undefined {
   const { logbook, goal, period } = study;
   const [maintenance, from] = [maintenanceOf(study), nutritionGoalOn(logbook, today)?.kcal];
   const isNew = [...logbook.tables.nutritionGoal.keys()].some(
@@ -110,18 +97,17 @@ export function calorieAction(study: Study, today: string): ReportAction | undef
 export function weightOffGoal(study: Study): Finding | undefined {
   const trend = weightTrendOf(study);
   if (!trend) return undefined;
-  const isLosing = trend.direction === 'down';
   const headline =
     study.goal === 'fatLoss'
-      ? !isLosing && 'Body weight is not falling'
-      : isLosing && -trend.weeklyKg >= FAST_LOSS * trend.meanKg && 'Body weight is falling';
+      ? trend.direction !== 'down' && 'Body weight is not falling'
+      : trend.isFastLoss && 'Body weight is falling';
   return headline
     ? { kind: 'weightOffGoal', headline, evidence: [{ name: 'Body weight', lines: [trend.line] }] }
     : undefined;
 }
 
 function weightRow(study: Study): ReportRow | undefined {
-  const last = lastOf(weighInsIn(study, study.period));
+  const last = lastOf(weighInsIn(study.logbook, study.period));
   const reading =
     last &&
     `${formatBodyWeight(last.weightKg, unitOf(study.logbook))} on ${wordDate(last.id, study)}`;

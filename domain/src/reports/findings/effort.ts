@@ -1,6 +1,5 @@
-import type { LiftDay } from '../../analysis/lift-day';
+import { setsAtTop, type LiftDay } from '../../analysis/lift-day';
 import { daysIn } from '../../analysis/lift-log';
-import { setsAtTop } from '../../analysis/progress/untried';
 import { isWithin } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
