@@ -78,7 +78,7 @@ describe('attendance', () => {
   it('leads with a return from a break, and holds no missed session against it', () => {
     const logbook = logbookOf(plan('2026-11-02'), trained('2026-11-02'), trained('2027-01-08'));
     expect(reportOn(logbook, 'week', '2027-01-04').verdict).toBe(
-      'You are back after 2 months off.',
+      'You are back after 10 weeks off.',
     );
   });
 });

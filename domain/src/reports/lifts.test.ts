@@ -100,6 +100,21 @@ describe('a month', () => {
     ]);
   });
 
+  it('reads two more reps on a weighted pull-up as a gain, under a heavier single', () => {
+    const days = weekly('pull-up', [
+      [30, 1],
+      [20, 6],
+      [20, 6],
+      [20, 6],
+      [20, 8],
+    ]);
+    const { verdict, rows } = reportOn(logbookOf(profile(), days), 'month', LAST_WEEK);
+    expect(verdict).toBe(
+      'Your program is working: your main lift is rising. Pull-up set a record.',
+    );
+    expect(rows('What matters')[0]).toContain('Estimated 1RM with body 126.7 kg, up 6.7 kg');
+  });
+
   it('does not call a lift gaining that has missed three times', () => {
     const athlete = squatter(95)
       .weekly({})

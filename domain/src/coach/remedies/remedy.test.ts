@@ -67,6 +67,11 @@ describe('the remedy follows the evidence', () => {
     expect(rower(days).advice.alternative).toBeUndefined();
   });
 
+  test('weigh-ins that only swing are no loss', () => {
+    const scale = [84, 81, 84, 80, 83].map((kg, week) => weighIn(weeksAgo(5 - week), kg));
+    expect(rower(FLAT, scale).page.finding.cause).toBe(rower(FLAT).page.finding.cause);
+  });
+
   test('falling body weight calls for holding on', () => {
     const scale = [84, 83.4, 82.6, 82, 81.2].map((kg, week) => weighIn(weeksAgo(5 - week), kg));
     const athlete = rower(FLAT, scale);
