@@ -31,7 +31,7 @@ const isMore = (set: Attempt, than?: Attempt) =>
 
 const outranks = (set: Attempt, top: Attempt, loading: Loading) =>
   isHarderLoad(set.weightKg, top.weightKg, loading) ||
-  (isMore(set, top) && !isHarderLoad(top.weightKg, set.weightKg, loading));
+  (!isHarderLoad(top.weightKg, set.weightKg, loading) && isMore(set, top));
 
 /** `bests` itself when the set changes nothing. Sets are compared at one body weight. */
 export function bestsWith<Set extends Attempt>(
@@ -48,11 +48,21 @@ export function bestsWith<Set extends Attempt>(
   return isStronger ? { ...next, strongest: set } : next;
 }
 
+const isRepeat = (a: Attempt, b: Attempt) =>
+  a.reps === b.reps &&
+  a.weightKg === b.weightKg &&
+  a.seconds === b.seconds &&
+  a.meters === b.meters;
+
 /** The bests among `sets` and `before`. Warm-ups, rows never lifted and empty sets have no part. */
 export function bestsOf(sets: readonly SetLog[], lift: Lift, before?: Bests) {
   let bests = before;
+  let last: SetLog | undefined;
   for (const set of sets) {
-    if (wasLifted(set) && amountOf(set) > 0) bests = bestsWith(bests, set, lift);
+    // Most sets repeat the one before, and so can only tie.
+    if ((last && isRepeat(set, last)) || !wasLifted(set) || amountOf(set) === 0) continue;
+    bests = bestsWith(bests, set, lift);
+    last = set;
   }
   return bests;
 }

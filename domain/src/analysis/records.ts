@@ -57,7 +57,8 @@ const recordLogOf = memoize(({ performances, liftAt, slipsAt }: Reader) => {
   let beforeSession: Bests | undefined;
   let current: Session | undefined;
   performances.forEach(({ session, sets }, place) => {
-    if (session !== current) [current, beforeSession] = [session, bests];
+    if (session !== current) beforeSession = bests;
+    current = session;
     const lift = liftAt(place);
     if (bestsOf(sets, lift, bests) === bests) return;
     const slips = slipsAt(place);
@@ -109,17 +110,13 @@ export const recordsSetIn = (logbook: Logbook, { session, performances }: Logged
 export const slipsIn = (logbook: Logbook, { performances }: LoggedSession) =>
   performances.flatMap((each) => dayOf(logbook, each) ?? []).filter(({ slips }) => slips.length);
 
-/** Every exercise's standing record: the lifts last trained first, in the order of their session. */
-export function allPersonalRecords(logbook: Logbook) {
+/** Every exercise that has been lifted: those last trained first, in the order of their session. */
+export function liftedExercises(logbook: Logbook) {
   const placeOf = ({ session, entry }: Performance) => session.entries.indexOf(entry);
   return Array.from(logbook.history.byExercise.values())
     .flatMap((performances) => lastOf(performances) ?? [])
     .sort((a, b) => compareSessions(b.session, a.session) || placeOf(a) - placeOf(b))
-    .flatMap(({ entry }) => {
-      const exercise = exerciseOf(logbook, entry.exerciseId);
-      const record = personalRecordOf(logbook, exercise);
-      return record ? [{ exercise, record }] : [];
-    });
+    .map(({ entry }) => exerciseOf(logbook, entry.exerciseId));
 }
 
 /** The sets that no other has matched in both load and reps, hardest load first. It reads the whole log. */

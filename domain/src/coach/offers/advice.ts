@@ -91,11 +91,17 @@ function adviceAfter(now: PlannedLift, performance: Performance, wishes: Wishes 
   return { ...review, planned, exercise, next, change, state, decision, isDeloadNext };
 }
 
-/** For each planned exercise that was lifted in a finished session. */
-export function sessionAdvice(logbook: Logbook, sessionId: string, today: LocalDate): Advice[] {
+/** For each planned exercise that was lifted in a finished session, or for `onlyId` alone. */
+export function sessionAdvice(
+  logbook: Logbook,
+  sessionId: string,
+  today: LocalDate,
+  onlyId?: string,
+): Advice[] {
   const performances = logbook.history.byId.get(sessionId)?.performances ?? [];
   return performances.flatMap((performance) => {
     const { plannedId = '' } = performance.entry;
+    if (onlyId !== undefined && plannedId !== onlyId) return [];
     const planned = plannedOf(logbook, plannedId);
     const day = dayOf(logbook, performance);
     if (!planned || !day || !hasTargets(day)) return [];

@@ -46,9 +46,7 @@ function outdatedStepOf(
   if (daysSince(liftOn(logbook, planned, today), decision).length > 0) return undefined;
 
   const undone = applyChanges(logbook, undoDecision(logbook, decision));
-  const advice = sessionAdvice(undone, offer.source.id, today).find(
-    (own) => own.planned.id === planned.id,
-  );
+  const [advice] = sessionAdvice(undone, offer.source.id, today, planned.id);
   const offers = compact([advice?.alternative, advice?.suggestion]);
   if (offers.some(({ plan }) => isSamePrescription(plan, offer.plan))) return undefined;
   const alike = offers.find(({ kind }) => kind === offer.kind || kind === 'nearestLoadable');

@@ -141,6 +141,9 @@ interface ListScreenProps<Item> extends FrameProps {
   list: Omit<FlashListProps<Item>, 'ListHeaderComponent' | 'onScroll' | 'contentContainerStyle'>;
 }
 
+/** A phone's own. In a browser the list would draw twice as far, which is a second screen of rows. */
+const DRAW_DISTANCE = 250;
+
 const aboveKeyboard = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} />;
 
 /** A `Screen` whose body is a long list. */
@@ -149,6 +152,7 @@ export function ListScreen<Item>({ children, list, ...frame }: ListScreenProps<I
   return wrap(
     <FlashList
       tabIndex={0}
+      drawDistance={DRAW_DISTANCE}
       ItemSeparatorComponent={Separator}
       maintainVisibleContentPosition={{ disabled: true }}
       renderScrollComponent={aboveKeyboard}

@@ -2,12 +2,13 @@ import { unbroken } from '@tracker/domain/wording/text';
 import { router } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { readLift } from '@tracker/domain/analysis/lift-log';
-import { allPersonalRecords } from '@tracker/domain/analysis/records';
+import { liftedExercises, personalRecordOf } from '@tracker/domain/analysis/records';
 import { liftSeries } from '@tracker/domain/analysis/series';
 import type { LocalDate } from '@tracker/domain/calendar';
 import { searchExercises } from '@tracker/domain/catalog/search';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
+import type { Exercise } from '@tracker/domain/schema/exercise';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { wordOtherBest } from '@tracker/domain/wording/records';
@@ -24,15 +25,18 @@ import { useLogbook } from '@/state/logbook';
 /** About three months of a weekly lift. */
 const SPARKLINE_DAYS = 12;
 
-type LiftRecords = ReturnType<typeof allPersonalRecords>[number];
-
-interface RecordRowProps extends LiftRecords {
+interface RecordRowProps {
+  exercise: Exercise;
   logbook: Logbook;
   today: LocalDate;
   hasChart: boolean;
 }
 
-function RecordRow({ exercise, record, logbook, today, hasChart }: RecordRowProps) {
+/** A record takes a pass over its lift's whole history, so only the rows in view work theirs out. */
+function RecordRow({ exercise, logbook, today, hasChart }: RecordRowProps) {
+  const open = () => router.push(`/records/${exercise.id}`);
+  const record = personalRecordOf(logbook, exercise);
+  if (!record) return <Row title={exercise.name} subtitle="No record yet" onPress={open} />;
   const unit = unitOf(logbook);
   const points = hasChart
     ? liftSeries(readLift(logbook, exercise.id, today), SPARKLINE_DAYS).points
@@ -48,7 +52,7 @@ function RecordRow({ exercise, record, logbook, today, hasChart }: RecordRowProp
         </>
       }
       accessory={points.length > 1 && <Sparkline values={points.map(({ value }) => value)} />}
-      onPress={() => router.push(`/records/${exercise.id}`)}
+      onPress={open}
     />
   );
 }
@@ -58,24 +62,23 @@ export function RecordsTab({ tabs }: { tabs: ReactNode }) {
   const today = useToday();
   const { allowed } = useFeature('charts');
   const [text, setText] = useState('');
-  const all = allPersonalRecords(logbook);
-  const byId = new Map(all.map((lift) => [lift.exercise.id, lift]));
+  const all = liftedExercises(logbook);
   const found = text.trim()
-    ? searchExercises(logbook, { text }).flatMap(({ id }) => byId.get(id) ?? [])
+    ? searchExercises(logbook, { text }).filter(({ id }) => logbook.history.byExercise.has(id))
     : all;
   return (
     <ListScreen
       title="Progress"
       list={{
         data: found,
-        keyExtractor: ({ exercise }) => exercise.id,
+        keyExtractor: ({ id }) => id,
         ListEmptyComponent: all.length ? (
           <Empty title="No lift found" message="Only lifts that you have logged are here." />
         ) : (
           <Empty title="No records yet" message="A lift’s first session sets its baseline." />
         ),
         renderItem: ({ item }) => (
-          <RecordRow {...item} logbook={logbook} today={today} hasChart={allowed} />
+          <RecordRow exercise={item} logbook={logbook} today={today} hasChart={allowed} />
         ),
       }}
     >
