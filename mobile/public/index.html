@@ -26,6 +26,12 @@
       #root {
         display: flex;
       }
+      /* A double click on a control selects none of its label. */
+      button,
+      [role='button'] {
+        -webkit-user-select: none;
+        user-select: none;
+      }
     </style>
   </head>
   <body>

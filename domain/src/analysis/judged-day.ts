@@ -8,6 +8,7 @@ import { judgeSet } from '../prescription/judge';
 import {
   countsReps,
   leastRepsOf,
+  repsToLeave,
   shareOfBase,
   targetAt,
   topRepsOf,
@@ -17,7 +18,7 @@ import type { LiftSetup } from '../prescription/setup';
 import type { Loading } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
 import { MOST_REPS_LEFT, type SetLog } from '../schema/session';
-import { hasTargets, type DaySets, type JudgedDay } from './lift-day';
+import { gaveOut, hasTargets, type DaySets, type JudgedDay } from './lift-day';
 
 // What the rules ask of a day that had targets.
 
@@ -74,6 +75,10 @@ export const repsLeftAfter = (set: SetLog | undefined) =>
   set?.repsLeft === MOST_REPS_LEFT ? PLENTY_LEFT : set?.repsLeft;
 
 export const repsLeftIn = ({ sets }: JudgedDay) => repsLeftAfter(lastOf(sets));
+
+/** As rated, or else as asked, unless the set gave out. */
+export const likelyRepsLeft = (set: SetLog, { target }: JudgedDay) =>
+  set.repsLeft ?? (gaveOut(set) ? 0 : repsToLeave(targetAt(target, set.index)));
 
 /** The set's limit was out of sight, so the reps left are only a floor. */
 export const wasEasy = (day: JudgedDay) => repsLeftIn(day) === PLENTY_LEFT;

@@ -76,9 +76,12 @@ export const isTypical = ({ kind }: LiftDay) => kind === 'full' || kind === 'lig
 /** It moves nothing forward and counts against nothing. */
 export const isSetAside = (day: LiftDay) => !isTypical(day) && day.kind !== 'trial';
 
-/** The set ended below what the athlete was going for, and so at their limit. */
+/** The set ended below what the athlete was going for. */
 export const fellShort = ({ reps, goalReps, targetReps }: SetLog) =>
   reps < (goalReps ?? targetReps ?? 0);
+
+/** It fell short at the athlete's limit, and not because it was to stop at an effort. */
+export const gaveOut = (set: SetLog) => fellShort(set) && set.reps < (set.leastReps ?? Infinity);
 
 /** It had a set of as many reps as possible. */
 export const hadOpenSet = (day: DaySets) =>
@@ -87,8 +90,8 @@ export const hadOpenSet = (day: DaySets) =>
 /** RPE 9 or more. */
 const MOST_LEFT_AT_LIMIT = 1;
 
-/** The set went on past its target, fell short of it, or was rated as all but the last rep. */
+/** The set went on past its target, gave out, or was rated as all but the last rep. */
 export const showsLimit = (set: SetLog) =>
-  fellShort(set) ||
+  gaveOut(set) ||
   set.reps > Math.max(set.targetReps ?? Infinity, set.goalReps ?? 0) ||
   (set.repsLeft ?? Infinity) <= MOST_LEFT_AT_LIMIT;

@@ -5,7 +5,7 @@ import type { LiftSetup } from '../prescription/setup';
 import { topWeightOf } from '../prescription/weights';
 import type { Prescription } from '../schema/prescription';
 import { isMiss, repsLeftIn, weakestReps } from './judged-day';
-import { fellShort, isTypical, type JudgedDay } from './lift-day';
+import { gaveOut, isTypical, type JudgedDay } from './lift-day';
 /** In log odds. `npm run backtest -- DIR --fit` derives them from real logs. */
 export const EVERY_SET_MODEL = {
   /** Of making the same work again after a clean run. */
@@ -49,8 +49,8 @@ export function chanceOfEverySet(
     model.step * step -
     AT_LIMIT * Math.max(0, step - LARGEST_KNOWN_PERCENT) -
     model.miss * recent.filter(isMiss).length;
-  // A set that fell short of its goal had nothing left.
-  const left = repsLeftIn(last) ?? (last.sets.some(fellShort) ? 0 : undefined);
+  // A set that gave out had nothing left.
+  const left = repsLeftIn(last) ?? (last.sets.some(gaveOut) ? 0 : undefined);
   if (left === undefined) return chanceAt(byHabit);
   const byEffort = -AT_LIMIT * percentOver(weakestReps(last) + left + UNSEEN_REPS);
   return chanceAt(left > UNSEEN_REPS ? (byHabit + byEffort) / 2 : Math.min(byHabit, byEffort));

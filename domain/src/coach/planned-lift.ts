@@ -1,5 +1,6 @@
 import { hasTargets, isAdjusted, type JudgedDay } from '../analysis/lift-day';
 import { lastDays, readLift, readLiftAfter, type LiftLog } from '../analysis/lift-log';
+import { hadPain } from '../analysis/pain';
 import type { LocalDate } from '../calendar';
 import { ensureSorted, firstIndexWhere, lastOf } from '../collections';
 import { compareSessions } from '../logbook/history';
@@ -115,6 +116,8 @@ export function endsBlock(lift: PlannedLift) {
   const next = inNextWeek(lift).week;
   return next <= lift.week || isDeloadWeek(activeProgramOf(lift.logbook), next);
 }
+
+export const followsPain = ({ days }: PlannedLift) => days.slice(-1).some(hadPain);
 
 export const isAfterDecision = (session: Session, { decidedAt, offer }: Decision) =>
   session.startedAt >= decidedAt && session.id !== offer.source.id;

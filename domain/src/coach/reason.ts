@@ -23,6 +23,7 @@ type Result =
   | { kind: 'unfinished'; sets: number; of: number }
   | { kind: 'slip'; set: Lifted }
   | { kind: 'hurt' }
+  | { kind: 'afterPain' }
   | { kind: 'reducedDay'; day: ReducedDay };
 
 /** What a program's own rule went by. */

@@ -1,8 +1,10 @@
 import { isSameWeight } from '../loads/units';
 import type { Prescription } from '../schema/prescription';
 import {
+  isSameAmount,
   isSameLoad,
   isSameTarget,
+  mapTargets,
   prescriptionOf,
   setCountOf,
   setTargetsOf,
@@ -14,13 +16,14 @@ import {
 /** The parts of a prescription that are edited, offered and taken back apart from one another. */
 const PARTS = ['base', 'setCount', 'targets', 'rest'] as const;
 
+type Sets = Pick<Prescription, 'scheme'>;
 type Part = (typeof PARTS)[number];
 
 /** Compares the sets that both have. */
-function setForSet(a: Prescription, b: Prescription, isSame: typeof isSameTarget) {
+function setForSet(a: Sets, b: Sets, isSame: typeof isSameTarget) {
   if (a.scheme === b.scheme) return true;
   const count = Math.min(setCountOf(a), setCountOf(b));
-  const shared = (own: Prescription) => (setCountOf(own) > count ? withSetCount(own, count) : own);
+  const shared = (own: Sets) => (setCountOf(own) > count ? withSetCount(own, count) : own);
   const others = shared(b);
   return setTargetsOf(shared(a)).every((target, index) => isSame(target, targetAt(others, index)));
 }
@@ -45,6 +48,17 @@ export const isSamePrescription = (a: Prescription, b: Prescription) =>
 
 /** Their sets are loaded alike, so that one's reps say what to aim for in the other. */
 export const isLoadedAlike = (a: Prescription, b: Prescription) => setForSet(a, b, isSameLoad);
+
+export const hasSameAmounts = (a: Sets, b: Sets) => setForSet(a, b, isSameAmount);
+
+/** `own` loads, efforts and rests, for the reps, seconds or metres of `other`. */
+export const withAmountsOf = (own: Sets, other: Sets) =>
+  mapTargets(own, ({ load, rpe, restSec }, index) => ({
+    ...targetAt(other, index),
+    load,
+    rpe,
+    restSec,
+  }));
 
 /** `own`, with the `parts` of `other`. */
 export function withPartsOf(own: Prescription, other: Prescription, parts: readonly Part[]) {

@@ -43,6 +43,13 @@ export function groupAt({ scheme }: WithScheme, index: number) {
 /** Fewer reps than this is a miss. */
 export const floorOf = ({ reps, minReps = reps }: SetTarget) => Math.min(reps, minReps);
 
+/** The reps that a set is asked to leave. */
+export const repsToLeave = ({ rpe = MOST_RPE }: SetTarget) => MOST_RPE - rpe;
+
+/** It ends wherever in its range the effort is reached. */
+export const stopsAtEffort = (target: SetTarget) =>
+  target.rpe !== undefined && floorOf(target) < target.reps;
+
 const loadKeyOf = ({ load }: SetTarget) =>
   load && `${load.of} ${'percent' in load ? load.percent : 'weightKg' in load && load.weightKg}`;
 

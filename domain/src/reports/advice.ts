@@ -6,10 +6,11 @@ import { compact } from '../collections';
 import { sessionsIn, within } from '../logbook/sessions';
 import { liftedIn } from '../logbook/sets';
 import type { ReportAction } from '../schema/report';
+import { listOf } from '../wording/text';
 import { calorieAction } from './findings/body';
 import type { Finding } from './findings/finding';
 import type { Imbalance } from './findings/volume';
-import { notesIn, type Note, type Readings } from './notes/notes';
+import { notesIn, type Note, type Readings } from './notes';
 import { lastFinishedPeriod, reportIdOf } from './periods';
 import { storedAdviceOf } from './stored';
 import { hasStalled, isInTrouble, type LiftStudy, type Study } from './study';
@@ -22,15 +23,25 @@ const IN_TROUBLE = 0.5;
 const MOST_ROUTINE = 2;
 /** Pain that was not noted again for this long gets no action of its own. */
 const PAIN_IS_RECENT_DAYS = 14;
+const MOST_HELD_NAMED = 3;
 
 /** A note on a whole session does not say which lift hurt, so it bears on them all. */
 const exercisesOf = ({ performance, logged }: Note) =>
   (performance ? [performance] : liftedIn(logged)).map(({ entry }) => entry.exerciseId);
 
 /** It says what to do about pain, and nothing of what the pain is. A model may be wrong that there was any. */
-function holdAction(study: Study, { performance, logged, isGuess }: Note): ReportAction {
+function holdAction(study: Study, pains: readonly Note[]): ReportAction | undefined {
+  if (!pains[0]) return undefined;
+  const { performance, logged, isGuess } = pains[0];
+  const ids = pains.flatMap((pain) =>
+    pain.performance && pain.isGuess === isGuess ? exercisesOf(pain) : [],
+  );
   const subject = performance
-    ? nameOf(exerciseOf(study.logbook, performance.entry.exerciseId))
+    ? listOf(
+        [...new Set(ids)]
+          .slice(0, MOST_HELD_NAMED)
+          .map((id) => nameOf(exerciseOf(study.logbook, id))),
+      )
     : `the lifts of ${wordDate(logged.session.date, study)}`;
   return {
     title: `Add nothing to ${subject} ${isGuess ? 'if anything hurt' : 'for now'}`,
@@ -93,11 +104,11 @@ export function adviceFor(
   if (isOvertaken(study, today)) return { fixedActions: earlier, actions: [] };
 
   const kept = earlier.filter((action) => wasActedOn(study, action, today));
-  const pain = pains.find(
+  const recentPains = pains.filter(
     ({ logged: { session } }) =>
       session.date <= period.last && session.date > addDays(today, -PAIN_IS_RECENT_DAYS),
   );
-  const hold = pain && holdAction(study, pain);
+  const hold = holdAction(study, recentPains);
   const deload = deloadStep(logbook, today);
   // A deload changes every load, so no other is advised beside it.
   if (deload) {

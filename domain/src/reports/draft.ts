@@ -21,7 +21,7 @@ import { liftFindings, mainLiftRow } from './findings/lifts';
 import { noteFindings } from './findings/notes';
 import { programVerdict } from './findings/program';
 import { imbalance, isWorthListing, lowVolume, muscleSetsOf, skipped } from './findings/volume';
-import { notesIn, type Readings } from './notes/notes';
+import { notesIn, type Readings } from './notes';
 import { periodBefore, reportIdOf, type Period } from './periods';
 import { questionsOf } from './questions';
 import { studyOf } from './study';

@@ -109,6 +109,13 @@ describe('notes', () => {
     ]);
   });
 
+  it('hold every lift that hurt', () => {
+    const entries = upper.entries.map((entry) => ({ ...entry, hurt: true }));
+    expect(reportWith({ ...upper, entries }).actions[0].title).toBe(
+      'Add nothing to bench press and overhead press for now',
+    );
+  });
+
   it('stand beside the sets that fell short, and are left out where they bear on nothing', () => {
     expect(reportWith({ ...upper, note: 'Slept 4 hours' }).text).toContain(
       '**“Slept 4 hours”**: Noted on Workout. Overhead press: 57.5 kg × 5, 4, 3 on 28 Dec, short of the plan',

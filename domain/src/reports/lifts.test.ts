@@ -196,6 +196,17 @@ describe('a week', () => {
     ]);
   });
 
+  it('takes no effort from a deload', () => {
+    const bench = (date, repsLeft, entry?) =>
+      session(date, [{ of: 'bench-press', kg: 100, reps: [5], set: { repsLeft }, entry }]);
+    const logbook = logbookOf(
+      profile(),
+      bench('2026-12-07', 1),
+      bench(LAST_WEEK, 4, { adjustments: ['deload'] }),
+    );
+    expect(reportOn(logbook, 'week', LAST_WEEK).text).not.toContain('RPE');
+  });
+
   it('notices a rep record under the best estimate', () => {
     const logbook = logbookOf(
       profile(),

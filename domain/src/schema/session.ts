@@ -134,6 +134,8 @@ export const setLog = z.object({
   index: z.int().min(-20).max(999),
   kind: z.enum(SET_KINDS),
   ...rowValues.shape,
+  /** The bottom of its range, where it stops at an effort and not at its goal. */
+  leastReps: reps.optional(),
   /** What a light day replaced. */
   beforeLight: rowValues.optional(),
   restSec,

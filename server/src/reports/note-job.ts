@@ -1,4 +1,4 @@
-import type { Topic } from '@tracker/domain/reports/notes/topics';
+import type { Topic } from '@tracker/domain/analysis/note-topics';
 import { z } from 'zod';
 import { asData, type Job } from './model';
 

@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { groupBy } from '@tracker/domain/collections';
 import type { ReportDraft } from '@tracker/domain/reports/draft';
-import { topicOf, type Topic } from '@tracker/domain/reports/notes/topics';
+import { topicOf, type Topic } from '@tracker/domain/analysis/note-topics';
 import { modelSettings } from '@tracker/server/command/settings';
 import { editJob } from '@tracker/server/reports/edit-job';
 import { ask, type Model } from '@tracker/server/reports/model';

@@ -5,7 +5,7 @@ import { isSameWeight } from '../../loads/units';
 import { repsAt } from '../../prescription/difficulty';
 import { MOST_REPS_LEFT, type SetLog } from '../../schema/session';
 import type { NextSetQuery } from '../forecast';
-import { fellShort, isSetAside, showsLimit } from '../lift-day';
+import { gaveOut, isSetAside, showsLimit } from '../lift-day';
 import { lastDays, type LiftLog } from '../lift-log';
 import type { AimedOdds } from './outcome';
 import { chanceAround, feltRatio } from './votes';
@@ -132,7 +132,7 @@ export function laterSetOdds(
   const least = inHand ?? (inHandAfter({ ...last, repsLeft: LEFT_AT_TARGET }, restSec) as Lifted);
   const floor = targetReps === undefined ? () => 0 : around(least);
   const isRated = (last.repsLeft ?? MOST_REPS_LEFT) < MOST_REPS_LEFT;
-  const headroom = fellShort(last) ? HEADROOM.short : isRated && HEADROOM.rated;
+  const headroom = gaveOut(last) ? HEADROOM.short : isRated && HEADROOM.rated;
   const ceiling = headroom ? around(least, headroom) : () => 1;
   return (reps, aim) =>
     reps <= 0 ? 1 : Math.min(ceiling(reps), Math.max(voted(reps), reps <= aim ? floor(reps) : 0));

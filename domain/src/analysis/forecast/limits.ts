@@ -1,7 +1,7 @@
 import { groupBy, lastOf } from '../../collections';
 import { EPLEY_REPS } from '../../loads/one-rep-max';
 import { MOST_REPS_LEFT } from '../../schema/session';
-import { fellShort } from '../lift-day';
+import { gaveOut } from '../lift-day';
 import type { TopSets } from './top-sets';
 import {
   chanceAround,
@@ -29,7 +29,7 @@ const FREE_HEADROOM = 4;
 /** The reps that were possible in a day's top set. */
 function possibleReps({ first, later }: TopSets) {
   const telling = lastOf(
-    [first, ...later].filter((set) => set.repsLeft !== undefined || fellShort(set)),
+    [first, ...later].filter((set) => set.repsLeft !== undefined || gaveOut(set)),
   );
   if (!telling) return { least: first.reps + AT_TARGET.least, most: first.reps + AT_TARGET.most };
   const left = telling.repsLeft ?? 0;

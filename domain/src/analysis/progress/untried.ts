@@ -4,10 +4,11 @@ import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { isCountedInReps } from '../../logbook/sets';
 import { amountOf } from '../../prescription/amount';
+import { topTargetOf } from '../../prescription/scheme';
 import type { Loading } from '../../schema/exercise';
 import { MOST_RPE } from '../../schema/prescription';
 import type { SetLog } from '../../schema/session';
-import { fellShort, setsAtTop, type LiftDay } from '../lift-day';
+import { fellShort, hasTargets, setsAtTop, type LiftDay } from '../lift-day';
 
 /** The same weight is being made with room to spare, so the next one has not been tried. */
 export interface Untried {
@@ -40,6 +41,8 @@ export const totalAtTop = (day: LiftDay) => sum(setsAtTop(day).map((set) => amou
 export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untried | undefined {
   const last = lastOf(attempts);
   if (!last || !isCountedInReps(last.top) || last.work.some(fellShort)) return undefined;
+  // An effort that the plan asked for is no room to spare.
+  if (hasTargets(last) && topTargetOf(last.target).rpe !== undefined) return undefined;
   const { weightKg } = last.top;
   const wasTried = attempts.some(
     ({ day, top }) => last.day - day <= TRIED_DAYS && isHarderLoad(top.weightKg, weightKg, loading),

@@ -12,6 +12,7 @@ import type { Prescription } from '../../schema/prescription';
 import type { ReportAction } from '../../schema/report';
 import { inSentence, sentenceCase } from '../../wording/text';
 import { adviceNow, waitingAdvice, type Advice } from '../offers/advice';
+import { advisedOffer } from '../offers/decide';
 import { addSetsOffer } from '../offers/offers';
 import { liftOn, type PlannedLift } from '../planned-lift';
 import { deloadAdvice, deloadOn } from '../remedies/deload';
@@ -72,7 +73,7 @@ function waitingStep(logbook: Logbook, advice: Advice, today: LocalDate) {
   if (alternative?.kind === 'nearestLoadable')
     return offerStep(logbook, alternative, today, URGENCY.step, [earned]);
   const doubt = wordReason(advice.alternativeReason ?? reason, context);
-  if (!suggestion)
+  if (!suggestion || (suggestion.kind === 'weeklySets' && advisedOffer(advice) === alternative))
     return (
       alternative &&
       offerStep(

@@ -81,9 +81,10 @@ export function startOwnDeload(logbook: Logbook, moment: Moment): Change[] {
 
 const ROUTINE_STEP_PERCENT = 10;
 
-/** The suggestion is a large jump, or has poor odds. */
-const isLongShot = ({ alternative, alternativeReason: why, outlook }: Advice) =>
+/** The suggestion is a large jump, has poor odds, or changes the sets of a wrong weight. */
+const isLongShot = ({ suggestion, alternative, alternativeReason: why, outlook }: Advice) =>
   (alternative !== undefined && (outlook?.chance ?? 1) < LOW_CHANCE) ||
+  (suggestion?.kind === 'weeklySets' && alternative?.kind === 'calibrate') ||
   why?.kind === 'outrun' ||
   (why?.kind === 'bigStep' && why.percent > ROUTINE_STEP_PERCENT);
 

@@ -138,3 +138,12 @@ test('a past button reads in the unit that it was tapped in', () => {
   const [{ decision }] = athlete.commit([display({ weightUnit: 'lb' })]).page.past;
   expect(wordPastOffer(decision.offer, athlete.context)).toBe('Accept 110 kg');
 });
+
+test('the page lists a session without a plan among the last three', () => {
+  const athlete = new Trainee([planned('bench-press')]);
+  for (let week = 0; week < 3; week++) athlete.weekly([{ reps: [5, 5, 5] }]);
+  athlete.commit(
+    session(athlete.today, [{ of: 'bench-press', kg: 80, reps: [10] }], { id: 'extra' }),
+  );
+  expect(athlete.page.evidence.map(({ top }) => top.weightKg)).toEqual([80, 100, 100]);
+});

@@ -1,5 +1,5 @@
 import type { Finding } from '../../analysis/diagnosis';
-import type { LiftDay } from '../../analysis/lift-day';
+import { plannedIdOf, type LiftDay } from '../../analysis/lift-day';
 import { daysIn, lastDays } from '../../analysis/lift-log';
 import type { Trend } from '../../analysis/progress/trend';
 import { statusOf } from '../../analysis/status';
@@ -47,7 +47,10 @@ const SLIP_DAYS_SHOWN = 84;
 function evidenceFor(lift: PlannedLift, { status }: Advice) {
   if (status.kind === 'stalled') return status.misses;
   if (status.kind === 'plateau') return lastDays(lift, SESSIONS_SHOWN.ofPlateau);
-  const own = lift.days.slice(-SESSIONS_SHOWN.usually);
+  const offPlan = lastDays(lift, SESSIONS_SHOWN.usually).filter((day) => !plannedIdOf(day));
+  const own = [...lift.days, ...offPlan]
+    .sort((a, b) => a.day - b.day)
+    .slice(-SESSIONS_SHOWN.usually);
   return own.length === SESSIONS_SHOWN.usually ? own : lastDays(lift, SESSIONS_SHOWN.usually);
 }
 

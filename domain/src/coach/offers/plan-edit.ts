@@ -1,4 +1,10 @@
-import { differingParts, isSamePrescription, withPartsOf } from '../../prescription/compare';
+import {
+  differingParts,
+  hasSameAmounts,
+  isSamePrescription,
+  withAmountsOf,
+  withPartsOf,
+} from '../../prescription/compare';
 import { setCountOf, topRepsOf, withReps, withSetCount } from '../../prescription/scheme';
 import { mapSchemes, prescriptionIn, withPrescriptionIn } from '../../prescription/weeks';
 import type { LiftOffer } from '../../schema/decision';
@@ -36,9 +42,13 @@ export function withOfferedParts(
   // The other weeks gain or lose as many sets and reps as the offer's own.
   const sets = setCountOf(changed) - setCountOf(own);
   const reps = topRepsOf(changed) - topRepsOf(own);
+  const isLonger = !hasSameAmounts(own, changed);
   const alike = mapSchemes(planned, (scheme) => {
-    const longer = withReps({ scheme }, topRepsOf({ scheme }) + reps);
-    return sets || reps ? withSetCount(longer, setCountOf(longer) + sets).scheme : scheme;
+    if (!sets && !isLonger) return scheme;
+    const longer = hasSameAmounts({ scheme }, own)
+      ? withAmountsOf({ scheme }, changed)
+      : withReps({ scheme }, topRepsOf({ scheme }) + reps);
+    return withSetCount(longer, setCountOf(longer) + sets).scheme;
   });
   return withPrescriptionIn(alike, offer.week ?? 0, changed);
 }

@@ -6,6 +6,7 @@ import {
   wasAdjusted,
   type JudgedDay,
 } from '../../analysis/lift-day';
+import { hadPain } from '../../analysis/pain';
 import type { Stall } from '../../analysis/stall';
 import { sum } from '../../arithmetic';
 import { lastOf, maxBy } from '../../collections';
@@ -116,6 +117,7 @@ export function resultOf(lift: PlannedLift, day: JudgedDay): Reason {
   const reduction = REDUCED_DAYS.find((kind) => wasAdjusted(day, kind));
   if (reduction) return { kind: 'reducedDay', day: reduction };
   if (day.kind === 'hurt') return { kind: 'hurt' };
+  if (hadPain(day)) return { kind: 'afterPain' };
   if (verdict === 'unfinished' && earnedBase(day, setup) === undefined)
     return { kind: 'unfinished', sets: sets.length, of: setCountOf(target) };
   if (isMiss(day) && wentLighter(day, setup)) return { kind: 'wentLighter', missedKg: day.loadKg };

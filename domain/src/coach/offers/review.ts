@@ -1,6 +1,7 @@
 import { wasMade } from '../../analysis/judged-day';
 import { isSetAside } from '../../analysis/lift-day';
 import { isMainLift } from '../../analysis/main-lifts';
+import { hadPain } from '../../analysis/pain';
 import type { LocalDate } from '../../calendar';
 import { lastOf } from '../../collections';
 import { isSameWeight } from '../../loads/units';
@@ -12,7 +13,7 @@ import type { Reason } from '../reason';
 import { runningAim } from '../remedies/current';
 import { deloadAdvice } from '../remedies/deload';
 import { proposeBuildReps, successOf, type Success } from '../rules/after-success';
-import { alternativeIn } from '../rules/alternative';
+import { addsToPain, alternativeIn } from '../rules/alternative';
 import type { Outlook } from '../rules/outlook';
 import { ruledStep } from '../rules/program-rules';
 import { withWeeklySets } from '../rules/weekly-sets';
@@ -47,7 +48,7 @@ function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: PlannedDay, succ
     return status.kind === 'plateau'
       ? ({ kind: 'plateau', weeks: status.weeks } as const)
       : targetsForLift(lift, ahead, true).reason;
-  if (isSetAside(day) || day.slips.length) return resultOf(lift, day);
+  if (isSetAside(day) || day.slips.length || hadPain(day)) return resultOf(lift, day);
   if (status.kind === 'stalled') return stallReason(status, lift.setup);
   const isOnCourse = wasMade(day) && !success;
   return (isOnCourse && ahead.reason) || resultOf(lift, day);
@@ -70,8 +71,8 @@ export function reviewOf(lift: PlannedLift, sessionId: string, today: LocalDate)
   const ruled = ruledStep(lift, today) ?? withWeeklySets(lift, success?.suggestion);
   const suggestion = ruled?.terms ?? success?.suggestion;
   const isDeloadDue = () => (deloadAdvice(logbook, today)?.state ?? 'declined') !== 'declined';
-  // The standard rule takes a session as it was typed. The coach builds nothing on a slip.
-  const isDoubted = lastOf(lift.days)?.kind === 'slip';
+  // The standard rule takes a session as it was typed. The coach builds nothing on a slip or on pain.
+  const isDoubted = lastOf(lift.days)?.kind === 'slip' || addsToPain(lift, suggestion);
   const proposal = isDoubted
     ? undefined
     : alternativeIn({ lift, status, success, ruled, isDeloadDue });

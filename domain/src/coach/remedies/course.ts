@@ -1,7 +1,8 @@
 import { isSetAside, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { addDays, type LocalDate } from '../../calendar';
+import { isSameWeight } from '../../loads/units';
 import { LONGEST_HARMLESS_GAP } from '../../logbook/sessions';
-import { isSameWork } from '../../prescription/compare';
+import { hasSameAmounts, isSameWork } from '../../prescription/compare';
 import type { LiftDecision, LiftOffer } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
 import { daysSince, OWN_DAYS_READ, type PlannedLift } from '../planned-lift';
@@ -66,10 +67,17 @@ export const endedBy = (day: JudgedDay, exit: Exit): Ended => ({ exit, on: day.d
 const followsBreak = (day: JudgedDay) =>
   wasAdjusted(day, 'return') || day.performance.session.skipReturn === true;
 
+/** In a block that adds sets, the weeks move sets and effort by themselves, which is no edit. */
+const isSamePlan = ({ planned }: PlannedLift, a: Prescription, b: Prescription) =>
+  planned.rule?.kind === 'addSets'
+    ? isSameWeight(a.baseKg, b.baseKg) && hasSameAmounts(a, b)
+    : isSameWork(a, b);
+
 export function replay(lift: PlannedLift, decision: LiftDecision, rules: CourseRules): Course {
   const { offer } = decision;
   const lastDay = addDays(decision.date, rules.days);
-  const isEdited = (plan: Prescription) => !rules.survivesEdits && !isSameWork(plan, offer.plan);
+  const isEdited = (plan: Prescription) =>
+    !rules.survivesEdits && !isSamePlan(lift, plan, offer.plan);
   const ended = (exit: Exit, on: LocalDate): Course => ({ decision, exit, on });
   const all = daysSince(lift, decision);
   // Its start has left the window, and no course takes that many sessions.

@@ -3,7 +3,7 @@ import { isTypical, type JudgedDay } from '../../analysis/lift-day';
 import { stallIn } from '../../analysis/stall';
 import { daysBetween } from '../../calendar';
 import { isSameWeight } from '../../loads/units';
-import { topRepsOf, withRest } from '../../prescription/scheme';
+import { isSameTarget, topRepsOf, topTargetOf, withRest } from '../../prescription/scheme';
 import { MAX_REST_SEC } from '../../schema/fields';
 import type { Proposal } from '../offers/offers';
 import type { PlannedLift } from '../planned-lift';
@@ -32,6 +32,7 @@ function keepsFading({ days, setup }: PlannedLift, last: JudgedDay) {
   const recent = days.filter(isTypical).slice(-FADING_SESSIONS);
   const fades = (day: JudgedDay) =>
     day.verdict === 'inRange' &&
+    isSameTarget(topTargetOf(day.target), topTargetOf(last.target)) &&
     (day.topSets[0]?.reps ?? 0) >= topRepsOf(last.target) &&
     isSameWeight(day.loadKg, last.loadKg) &&
     totalReps(day, setup) >= totalReps(last, setup);

@@ -6,8 +6,8 @@ import { directionBetween } from '../../prescription/adjust';
 import { liftsItsBase, setCountOf, withSetCount } from '../../prescription/scheme';
 import { variesByWeek } from '../../prescription/weeks';
 import { isAsleep } from '../offers/answers';
-import type { Proposal } from '../offers/offers';
-import type { PlannedLift } from '../planned-lift';
+import type { Proposal, Terms } from '../offers/offers';
+import { followsPain, type PlannedLift } from '../planned-lift';
 import { isRunning } from '../remedies/course';
 import {
   comebackOf,
@@ -27,9 +27,10 @@ import {
   twoSteps,
   type Success,
 } from './after-success';
-import { afterFarMiss, atOwnWeight, calibrated } from './calibration';
+import { afterFarMiss, atOwnWeight, calibrated, whereEffortLed } from './calibration';
 import { maxThatFits } from './look-ahead';
 import { hasOwnRule } from './progression';
+import { withSameSets } from './weekly-sets';
 
 // The coach's one alternative: the first rule, in order of weight, that has something to say.
 
@@ -102,6 +103,7 @@ function rulesFor({ lift, status, success, ruled, isDeloadDue }: Situation): Rul
   const first: Rule[] = [
     () => recalibration(lift, day, success),
     () => atOwnWeight(day),
+    () => (success ? undefined : whereEffortLed(lift, day)),
     () => keptSets(lift, day, success),
     () => (runningIntervention(lift) ? undefined : harderVariation(lift, day)),
   ];
@@ -131,10 +133,23 @@ function rulesFor({ lift, status, success, ruled, isDeloadDue }: Situation): Rul
   ];
 }
 
+/** It asks for more weight, reps or sets of a lift whose last day had pain. */
+export function addsToPain(lift: PlannedLift, terms: Terms | undefined) {
+  if (!terms || !followsPain(lift)) return false;
+  const { plan, next = plan, aimReps } = terms;
+  return (
+    aimReps !== undefined ||
+    setCountOf(next) > setCountOf(lift.plan) ||
+    directionBetween(lift.plan, next, lift.setup.loading) === 'up'
+  );
+}
+
 export function alternativeIn(situation: Situation) {
+  const { lift, ruled } = situation;
   for (const rule of rulesFor(situation)) {
     const proposal = rule();
-    if (proposal && !isAsleep(situation.lift, proposal.terms.kind)) return proposal;
+    if (proposal && !isAsleep(lift, proposal.terms.kind) && !addsToPain(lift, proposal.terms))
+      return withSameSets(lift, proposal, ruled);
   }
   return undefined;
 }

@@ -1,4 +1,11 @@
-import { isMiss, planAsLifted, repsLeftIn, wasEasy, wasMade } from '../../analysis/judged-day';
+import {
+  isMiss,
+  planAsLifted,
+  likelyRepsLeft,
+  repsLeftIn,
+  wasEasy,
+  wasMade,
+} from '../../analysis/judged-day';
 import {
   fellShort,
   isSetAside,
@@ -18,7 +25,14 @@ import {
 import { measureOf } from '../../prescription/amount';
 import { isSameWork } from '../../prescription/compare';
 import { weightForReps } from '../../prescription/difficulty';
-import { leastRepsOf, topRepsOf, topTargetOf, withReps } from '../../prescription/scheme';
+import {
+  leastRepsOf,
+  repsToLeave,
+  stopsAtEffort,
+  topRepsOf,
+  topTargetOf,
+  withReps,
+} from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
 import { withTopWeight } from '../../prescription/weights';
 import type { Prescription } from '../../schema/prescription';
@@ -53,10 +67,12 @@ function fittedTo(
   const lifted = withTopWeight(plan, weightKg, setup);
   const [floor, top] = [leastRepsOf(plan), topRepsOf(plan)];
   if (inHand === 0) return easedByAtLeastAStep(lifted, AFTER_FAILURE_PERCENT, setup);
-  if (inHand >= floor && inHand <= top + REPS_IN_HAND) return lifted;
+  const asked = repsToLeave(topTargetOf(plan));
+  const [lacking, kept] = [floor + asked - inHand, Math.max(asked, REPS_IN_HAND)];
+  if (lacking <= 0 && inHand <= top + kept) return lifted;
   if (isUnloaded(lifted, setup.loading))
-    return withReps(lifted, inHand < floor ? top - floor + inHand : inHand - REPS_IN_HAND);
-  const reps = (inHand < floor ? floor : top) + REPS_IN_HAND;
+    return withReps(lifted, lacking > 0 ? top - lacking : inHand - kept);
+  const reps = (lacking > 0 ? floor : top) + kept;
   return withTopWeight(plan, weightForReps({ weightKg, reps: inHand }, reps, setup), setup);
 }
 
@@ -94,7 +110,8 @@ export function calibrated({ setup }: PlannedLift, day: JudgedDay): Proposal | u
   const set = lastOf(topSets);
   if (!set || measureOf(topTargetOf(plan)) !== 'reps') return undefined;
   const { weightKg, reps } = set;
-  const left = set === lastOf(sets) ? Math.floor(repsLeftIn(day) ?? 0) : 0;
+  const said = set === lastOf(sets) ? repsLeftIn(day) : undefined;
+  const left = Math.floor(said ?? likelyRepsLeft(set, day));
   const fit = fittedTo(
     plan,
     weightKg,
@@ -111,4 +128,18 @@ export function calibrated({ setup }: PlannedLift, day: JudgedDay): Proposal | u
     terms: { kind: 'calibrate', plan: settled },
     reason: { kind: 'calibrated', set: { weightKg, reps } },
   };
+}
+
+/** Sets that stop at an effort ended heavier than planned, or twice running lighter or in a miss. */
+export function whereEffortLed(lift: PlannedLift, day: JudgedDay) {
+  if (!stopsAtEffort(topTargetOf(day.target)) || !isTypical(day)) return undefined;
+  const { loading } = lift.setup;
+  const endKgOf = ({ topSets, loadKg }: JudgedDay) => lastOf(topSets)?.weightKg ?? loadKg;
+  const wasTooHeavy = (own: JudgedDay | undefined) =>
+    own && (isMiss(own) || isHarderLoad(own.target.baseKg, endKgOf(own), loading));
+  const before = lastOf(lift.days.filter((own) => own !== day && !isSetAside(own)));
+  const hasMoved =
+    isHarderLoad(endKgOf(day), day.target.baseKg, loading) ||
+    (wasTooHeavy(day) && wasTooHeavy(before));
+  return hasMoved ? calibrated(lift, day) : undefined;
 }

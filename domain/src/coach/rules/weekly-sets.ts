@@ -1,43 +1,63 @@
 import { isMiss, wasMade } from '../../analysis/judged-day';
 import { isSetAside, wasAdjusted } from '../../analysis/lift-day';
+import { isMainLift } from '../../analysis/main-lifts';
 import { sum } from '../../arithmetic';
-import { daysBetween } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf, maxBy } from '../../collections';
-import { planOf } from '../../logbook/plan';
+import { activeProgramOf, planOf } from '../../logbook/plan';
 import { setCountOf, withSetCount } from '../../prescription/scheme';
-import type { LiftDecision } from '../../schema/decision';
+import { isDeloadWeek } from '../../program/cycle';
 import type { Proposal, Terms } from '../offers/offers';
-import { endsBlock, liftOn, type PlannedLift } from '../planned-lift';
+import { endsBlock, followsPain, liftOn, type PlannedLift } from '../planned-lift';
 
 // A block that adds a set each week to a muscle whose lifts held, and starts again after its deload.
 
 const MOST_SETS = { ofMuscle: 20, ofLift: 5 };
-/** A week of the program may take longer than seven days, but its offers are no older than this. */
-const WEEK_DAYS = 21;
 
-const hasAddedSet = (
-  { week, date }: PlannedLift,
-  { answer, offer, date: decidedOn }: LiftDecision,
-) =>
-  answer === 'accepted' &&
-  offer.week === week &&
-  setCountOf(offer.plan) > setCountOf(offer.before) &&
-  daysBetween(decidedOn, date) <= WEEK_DAYS;
+const liftsOfMuscle = ({ logbook, setup }: PlannedLift) =>
+  planOf(logbook).filter(
+    ({ exerciseId }) => exerciseOf(logbook, exerciseId).muscle === setup.exercise.muscle,
+  );
 
-/** The muscle's set goes to the lift that has fewest, once a week. */
+function weeksIntoBlock({ logbook, week }: PlannedLift) {
+  let first = week;
+  while (first > 0 && !isDeloadWeek(activeProgramOf(logbook), first - 1)) first--;
+  return week - first + 1;
+}
+
+/**
+ * The lift whose turn it is for the muscle's set, with the sets that it comes to. The one with fewest
+ * goes first, and main lifts, whose sets cost most, go last. Turns follow from the block's start
+ * alone, so no answer to one lift's offer changes another's.
+ */
+function turnOf(lift: PlannedLift) {
+  const counts = liftsOfMuscle(lift).map((planned) => ({
+    planned,
+    sets: planned.rule?.kind === 'addSets' ? planned.rule.sets : setCountOf(planned),
+  }));
+  let turn: (typeof counts)[number] | undefined;
+  for (let weeks = weeksIntoBlock(lift); weeks > 0; weeks--) {
+    turn = maxBy(
+      counts.filter(
+        ({ planned, sets }) => planned.rule?.kind === 'addSets' && sets < MOST_SETS.ofLift,
+      ),
+      ({ planned, sets }) => -sets - (isMainLift(lift.logbook, planned) ? MOST_SETS.ofLift : 0),
+    );
+    if (!turn || sum(counts.map(({ sets }) => sets)) >= MOST_SETS.ofMuscle) return undefined;
+    turn.sets++;
+  }
+  return turn;
+}
+
+const hasHeld = (lift: PlannedLift) => !lift.days.slice(-1).some(isMiss) && !followsPain(lift);
+
 function getsTheSet(lift: PlannedLift) {
-  const { logbook, planned, setup, date } = lift;
-  const lifts = planOf(logbook)
-    .filter(({ exerciseId }) => exerciseOf(logbook, exerciseId).muscle === setup.exercise.muscle)
-    .map((each) => (each.id === planned.id ? lift : liftOn(logbook, each, date, lift.week)));
-  const growing = lifts.filter((each) => each.planned.rule?.kind === 'addSets');
-  const hasHeld = ({ days }: PlannedLift) => !days.slice(-1).some(isMiss);
+  const { logbook, planned, plan, date, week } = lift;
+  const turn = turnOf(lift);
   return (
-    maxBy(growing, ({ plan }) => -setCountOf(plan)) === lift &&
-    setCountOf(lift.plan) < MOST_SETS.ofLift &&
-    sum(lifts.map(({ plan }) => setCountOf(plan))) < MOST_SETS.ofMuscle &&
-    lifts.every((each) => hasHeld(each) && !each.decisions.some((own) => hasAddedSet(lift, own)))
+    turn?.planned.id === planned.id &&
+    setCountOf(plan) < turn.sets &&
+    liftsOfMuscle(lift).every((each) => hasHeld(liftOn(logbook, each, date, week)))
   );
 }
 
@@ -46,7 +66,8 @@ export function withWeeklySets(lift: PlannedLift, earned: Terms | undefined): Pr
   const [{ rule }, day] = [lift.planned, lastOf(lift.days)];
   if (rule?.kind !== 'addSets' || !day) return undefined;
   const withSets = (count: number): Terms => ({
-    kind: earned?.kind ?? 'weeklySets',
+    kind: 'weeklySets',
+    ...earned,
     plan: withSetCount(earned?.plan ?? lift.plan, count),
   });
   if (endsBlock(lift))
@@ -57,4 +78,12 @@ export function withWeeklySets(lift: PlannedLift, earned: Terms | undefined): Pr
     return undefined;
   const reason = { kind: 'muscleHeld', muscle: lift.setup.exercise.muscle } as const;
   return { terms: withSets(setCountOf(lift.plan) + 1), reason };
+}
+
+/** The coach's other weight comes with the week's sets too, so that neither costs the other. */
+export function withSameSets(lift: PlannedLift, proposal: Proposal, ruled: Proposal | undefined) {
+  const { terms } = proposal;
+  if (!ruled || lift.planned.rule?.kind !== 'addSets' || terms.next) return proposal;
+  const plan = withSetCount(terms.plan, setCountOf(ruled.terms.plan));
+  return { ...proposal, terms: { ...terms, plan } };
 }

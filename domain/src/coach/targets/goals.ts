@@ -1,14 +1,23 @@
-import { openingKgOf, repsAtLoad, wasLightened } from '../../analysis/judged-day';
+import { openingKgOf, repsAtLoad, likelyRepsLeft, wasLightened } from '../../analysis/judged-day';
 import { fellShort, type JudgedDay } from '../../analysis/lift-day';
 import { clamp } from '../../arithmetic';
 import { lastOf, maxBy } from '../../collections';
 import { isSameWeight } from '../../loads/units';
 import { isLoadedAlike } from '../../prescription/compare';
 import { percentHarder, repsAt } from '../../prescription/difficulty';
-import { floorOf, isStraight, setTargetsOf, topRepsOf } from '../../prescription/scheme';
+import {
+  floorOf,
+  isStraight,
+  repsToLeave,
+  setTargetsOf,
+  stopsAtEffort,
+  targetAt,
+  topRepsOf,
+} from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
-import { topWeightOf } from '../../prescription/weights';
+import { setWeights, topWeightOf } from '../../prescription/weights';
 import type { Prescription, SetTarget } from '../../schema/prescription';
+import type { SetLog } from '../../schema/session';
 import type { Reason } from '../reason';
 
 // A goal is what the athlete can honestly expect today, so that one tap logs the truth.
@@ -89,12 +98,41 @@ const isOwnRounding = (last: JudgedDay, today: Prescription, setup: LiftSetup) =
   Math.abs(percentHarder(openingKgOf(last), topWeightOf(today, setup), setup)) < ROUNDING_PERCENT;
 
 /** `aimReps` lifts the ceiling above the target, while the athlete builds reps at one load. */
+const ceilingOf = (target: SetTarget, today: Prescription, aimReps: number) =>
+  target.reps + Math.max(0, aimReps - topRepsOf(today));
+
+/** What each set had in it last time, less the reps to leave today. A new last set has one fewer. */
+function goalsAtEffort(
+  last: JudgedDay,
+  today: Prescription,
+  setup: LiftSetup,
+  aimReps: number,
+): Goals {
+  const sets = setWeights(today, setup).map((weightKg, index) => {
+    const target = targetAt(today, index);
+    const set = (last.sets[index] ?? lastOf(last.sets)) as SetLog;
+    const had = {
+      ...set,
+      reps: set.reps + likelyRepsLeft(set, last) - Number(index >= last.sets.length),
+    };
+    const possible = Math.round(repsAt(had, weightKg, setup) - repsToLeave(target));
+    const ceiling = ceilingOf(target, today, aimReps);
+    const reps = clamp(possible, floorOf(target), ceiling);
+    const more = isSameWeight(set.weightKg, weightKg) ? reps - set.reps : undefined;
+    return { reps, room: ceiling - reps, more };
+  });
+  if (sets.every(({ more }) => more === 0)) return oneMore(sets, false);
+  const gain = sets.every(({ more }) => more === 1) ? ({ kind: 'oneMoreRep' } as const) : undefined;
+  return { reps: sets.map(({ reps }) => reps), gain };
+}
+
 export function goalsAfter(
   last: JudgedDay,
   today: Prescription,
   setup: LiftSetup,
   aimReps = 0,
 ): Goals {
+  if (today.scheme.every(stopsAtEffort)) return goalsAtEffort(last, today, setup, aimReps);
   const [weightKg, todayKg] = [openingKgOf(last), topWeightOf(today, setup)];
   const before = repsToBeat(last, today, setup);
   const isRepeat =
@@ -108,7 +146,7 @@ export function goalsAfter(
 
   const isMiss = last.verdict === 'miss';
   const done = before.map(({ reps: lastReps, target }): Done => {
-    const ceiling = target.reps + Math.max(0, aimReps - topRepsOf(today));
+    const ceiling = ceilingOf(target, today, aimReps);
     const reps = clamp(lastReps, isMiss ? 0 : floorOf(target), ceiling);
     return { reps, room: ceiling - reps };
   });

@@ -16,7 +16,7 @@ import { MAX_REPS } from '../../schema/fields';
 import type { PlannedExercise } from '../../schema/plan';
 import type { Prescription, SetTarget } from '../../schema/prescription';
 import type { Adjustment } from '../../schema/session';
-import type { PlannedLift } from '../planned-lift';
+import { followsPain, type PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { runningAim } from '../remedies/current';
 import { hasOwnRule } from '../rules/progression';
@@ -67,7 +67,10 @@ function goalsOf(lift: PlannedLift, day: PlannedDay, last: JudgedDay | undefined
     percentHarder(last.baseKg, prescription.baseKg, setup) <= GENTLE_STEP_PERCENT;
   if (isLightened || isGentleReturn) return sameGoals(last, prescription, setup);
   const aimReps = isTest ? undefined : runningAim(lift)?.decision.offer.aimReps;
-  return goalsAfter(last, prescription, setup, aimReps);
+  const goals = goalsAfter(last, prescription, setup, aimReps);
+  if (!followsPain(lift)) return goals;
+  const same = sameGoals(last, prescription, setup).reps;
+  return { reps: goals.reps.map((reps, index) => Math.min(reps, same[index] ?? reps)) };
 }
 
 /** Fewer reps in more sets are another way to do the same, and get no arrow. */
@@ -112,6 +115,7 @@ export function targetsForLift(lift: PlannedLift, day: PlannedDay, coaching: boo
   const ownReason = (): Reason => {
     const [slip] = lastOf(lift.days)?.slips ?? [];
     if (slip) return { kind: 'slip', set: slip };
+    if (followsPain(lift) && change !== 'up') return { kind: 'afterPain' };
     if (goals?.gain) return goals.gain;
     if (change === 'up' && last?.verdict === 'success' && !hasOwnRule(planned))
       return {

@@ -1,6 +1,6 @@
 import { asLifted, isMiss, wasEasy, wasMade } from '../../analysis/judged-day';
 import {
-  fellShort,
+  gaveOut,
   isSetAside,
   wasAdjusted,
   type JudgedDay,
@@ -186,7 +186,7 @@ function stepAfter(last: JudgedDay, plan: Prescription, setup: LiftSetup) {
     setup,
     wasEasy(last) ? EASY_CATCH_UP_PERCENT : CATCH_UP_PERCENT,
   );
-  return last.sets.some(fellShort) ? withSetsOf(plan, lifted, setCountOf(next)) : next;
+  return last.sets.some(gaveOut) ? withSetsOf(plan, lifted, setCountOf(next)) : next;
 }
 
 /** The last session ended a return, and the next is the first at the whole plan. */

@@ -1,4 +1,5 @@
 import { asLifted } from '../../analysis/judged-day';
+import { isSameWeight } from '../../loads/units';
 import { setCountOf } from '../../prescription/scheme';
 import { variesByWeek } from '../../prescription/weeks';
 import type { LiftOffer } from '../../schema/decision';
@@ -30,10 +31,17 @@ function isOtherWork({ status, decision, next, planned, suggestion }: Advice) {
   );
 }
 
+/** A deload hides the weight that an offer is about, so the caption names it. */
+function wordDeload({ state, decision, suggestion }: Advice, context: WordingContext) {
+  const offer = state === 'accepted' ? decision?.offer : state === 'waiting' && suggestion;
+  const moves = offer && !movesMax(offer) && !isSameWeight(offer.before.baseKg, offer.plan.baseKg);
+  return moves ? `Deload, then ${work(offer.plan, context)}` : 'Deload';
+}
+
 /** The caption under that value. */
-export function wordOutlook(advice: Advice, { unit }: WordingContext) {
+export function wordOutlook(advice: Advice, context: WordingContext) {
   const { outlook, change, state, decision, suggestion, next, reason } = advice;
-  if (advice.isDeloadNext) return 'Deload';
+  if (advice.isDeloadNext) return wordDeload(advice, context);
   const isSuggested =
     state === 'accepted'
       ? decision?.offer.kind === suggestion?.kind
@@ -43,7 +51,7 @@ export function wordOutlook(advice: Advice, { unit }: WordingContext) {
     return `Likely ${low === high ? countOf(high, 'rep') : `${low} to ${high} reps`}`;
   }
   if (change === 'same' && !isOtherWork(advice)) return 'Stays';
-  return next.baseKg > 0 ? formatSchemeLine(next, unit) : 'Bodyweight';
+  return next.baseKg > 0 ? formatSchemeLine(next, context.unit) : 'Bodyweight';
 }
 
 const TO_REVIEW: Partial<Record<LiftOffer['kind'], string>> = {

@@ -135,7 +135,7 @@ export function offerTitle(offer: Offer, exerciseName: string): string {
     case 'nextStage':
       return `Take the next stage of ${name}`;
     case 'weeklySets':
-      return `Change the sets of ${name}`;
+      return `${setCountOf(offer.plan) > setCountOf(offer.before) ? 'Add a set' : 'Do fewer sets'} of ${name}`;
     case 'restart':
       return `Restart ${name}`;
     case 'lowerBase':

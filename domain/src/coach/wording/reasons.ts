@@ -104,6 +104,8 @@ export function wordReason(reason: Reason, context: WordingContext): string {
       return `${reason.sets} of ${reason.of} sets done`;
     case 'slip':
       return `${formatSet(reason.set, context.unit, context.loading)} looks mistyped`;
+    case 'afterPain':
+      return 'You noted pain, so nothing is added';
     case 'hurt':
       return 'It hurt, so the day is not judged';
     case 'reducedDay':

@@ -21,7 +21,7 @@ import { parentIdOf } from '../../schema/fields';
 import type { Order, PlannedExercise } from '../../schema/plan';
 import type { Prescription } from '../../schema/prescription';
 import type { Change } from '../../schema/records';
-import { schemeFor, type Sets } from '../generate/schemes';
+import { asBlock, schemeFor, type Sets } from '../generate/schemes';
 import { estimateBase, refreshStartWeights } from '../generate/start-weight';
 import { newestRemoved } from './programs';
 
@@ -157,6 +157,18 @@ export function editPlannedExercise(
   return [...written, ...refreshStartWeights(applyChanges(logbook, written))];
 }
 
+/** An exercise of another kind has its own reps, but keeps its place in a block that adds sets. */
+function ownTargets(logbook: Logbook, exercise: Exercise, planned: PlannedExercise) {
+  const { rule, weeks = [] } = planned;
+  const usual = withSetCount(defaultPrescription(logbook, exercise), setCountOf(planned));
+  if (rule?.kind !== 'addSets') return usual;
+  const block = asBlock(
+    usual,
+    weeks.map((scheme) => scheme?.[0]?.rpe),
+  );
+  return { ...block, ...startingTargets(logbook, exercise, block), rule };
+}
+
 /** Keeps the sets, weeks and rule where the new exercise is of the same kind, and finds its weight. */
 export function swapPlannedExercise(
   logbook: Logbook,
@@ -175,7 +187,7 @@ export function swapPlannedExercise(
   const { weeks, rule, sharesMax, ...plain } = kept;
   const { estimated, ...targets } = isAlike
     ? startingTargets(logbook, exercise, planned)
-    : withSetCount(defaultPrescription(logbook, exercise), setCountOf(planned));
+    : ownTargets(logbook, exercise, planned);
   const swapped = { ...(isAlike ? kept : plain), ...targets, exerciseId };
   const [max = { baseKg: targets.baseKg, estimated }] = sharersOf(logbook, swapped);
   return [{ ...swapped, baseKg: max.baseKg, ...(max.estimated && { estimated: true }) }];

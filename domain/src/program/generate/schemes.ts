@@ -1,3 +1,4 @@
+import { countsReps, setCountOf } from '../../prescription/scheme';
 import type { Goal, Profile } from '../../schema/athlete';
 import type { Exercise } from '../../schema/exercise';
 import type { Prescription, SetGroup } from '../../schema/prescription';
@@ -72,4 +73,15 @@ export function schemeFor(
     return { scheme: [{ count, reps: 1, [exercise.measure]: FIRST_HOLD }], restSec };
   const reps = exercise.loading === 'bodyweight' && bodyweightReps(exercise);
   return { scheme: [{ ...base, count, ...reps }], restSec };
+}
+
+const BLOCK_RANGE = { minReps: 6, reps: 10 };
+
+/** For a block that adds sets: a rep range at each week's effort. */
+export function asBlock({ scheme, restSec }: Sets, weeklyRpe: readonly (number | undefined)[]) {
+  const rule = { kind: 'addSets', sets: setCountOf({ scheme }) } as const;
+  if (!countsReps({ scheme })) return { scheme, restSec, rule };
+  const ranged = scheme.map((group) => (group.minReps ? group : { ...group, ...BLOCK_RANGE }));
+  const weeks = weeklyRpe.map((rpe) => (rpe ? ranged.map((group) => ({ ...group, rpe })) : null));
+  return { scheme: ranged, restSec, weeks, rule };
 }

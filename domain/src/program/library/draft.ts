@@ -8,13 +8,12 @@ import type { Logbook } from '../../logbook/logbook';
 import { scheduleOn } from '../../logbook/plan';
 import { gridOf, profileOf } from '../../logbook/settings';
 import { trainingWeekdays } from '../../logbook/weeks';
-import { setCountOf } from '../../prescription/scheme';
 import type { Profile } from '../../schema/athlete';
 import type { Exercise } from '../../schema/exercise';
 import type { DraftExercise, DraftProgram } from '../edit/drafts';
 import { startingTargets } from '../edit/edit-exercises';
 import { chooseExercises } from '../generate/choose-exercises';
-import { schemeFor, type Sets } from '../generate/schemes';
+import { asBlock, schemeFor } from '../generate/schemes';
 import { splitFor } from '../generate/splits';
 import { bestKnownMax } from '../generate/start-weight';
 import { KEPT_WEEKS } from '../schedule/countdown';
@@ -59,19 +58,6 @@ function liftOf(
   if (!startsFrom) return { ...lift, ...startingTargets(logbook, exercise, lift) };
   const wantedKg = (basesKg[startsFrom.exerciseId] ?? 0) * startsFrom.share;
   return { ...lift, baseKg: gridOf(logbook, exercise).nearest(wantedKg) };
-}
-
-const MAIN_RANGE = { minReps: 6, reps: 10 };
-
-/** A rep range at each week's effort. */
-function asBlock({ scheme, restSec }: Sets, weeklyRpe: readonly number[]) {
-  const ranged = scheme.map((group) => (group.minReps ? group : { ...group, ...MAIN_RANGE }));
-  return {
-    scheme: ranged,
-    restSec,
-    weeks: weeklyRpe.map((rpe) => ranged.map((group) => ({ ...group, rpe }))),
-    rule: { kind: 'addSets', sets: setCountOf({ scheme }) },
-  } satisfies Partial<DraftExercise>;
 }
 
 function accessoriesOf(

@@ -1,4 +1,4 @@
-import { setsAtTop, type LiftDay } from '../../analysis/lift-day';
+import { isSetAside, setsAtTop, type LiftDay } from '../../analysis/lift-day';
 import { daysIn } from '../../analysis/lift-log';
 import { isWithin } from '../../calendar';
 import { lastOf } from '../../collections';
@@ -22,7 +22,9 @@ function ratedOn(lifted: LiftDay) {
 
 /** The period's last rated set, after those of the same weight and reps in the weeks before. */
 function sameLoad({ log }: LiftStudy, period: Period) {
-  const rated = daysIn(log, longViewOf(period)).flatMap(ratedOn);
+  const rated = daysIn(log, longViewOf(period))
+    .filter((day) => !isSetAside(day))
+    .flatMap(ratedOn);
   const last = lastOf(rated);
   if (!last || !isWithin(last.date, period)) return [];
   return rated.filter(

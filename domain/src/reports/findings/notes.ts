@@ -6,7 +6,7 @@ import { compact, groupBy } from '../../collections';
 import { liftedIn } from '../../logbook/sets';
 import type { ReportRow } from '../../schema/report';
 import { countOf } from '../../wording/numbers';
-import type { Note } from '../notes/notes';
+import type { Note } from '../notes';
 import type { Study } from '../study';
 import { nameOf, wordDate, wordDay } from '../wording';
 import type { Finding } from './finding';

@@ -12,9 +12,8 @@ import {
   weightForReps,
 } from '../../prescription/difficulty';
 import { askedOf } from '../../prescription/judge';
-import { floorOf, topIndexOf } from '../../prescription/scheme';
+import { floorOf, repsToLeave, topIndexOf } from '../../prescription/scheme';
 import { weightOf } from '../../prescription/weights';
-import { MOST_RPE } from '../../schema/prescription';
 import { targetOfRow } from '../sets/rows';
 import { REPS_IN_HAND, repsShortOf, revisedTo, type Between } from './set-offer';
 
@@ -46,7 +45,7 @@ function backOffKg({ performance, set, next, setup }: Between) {
   const [top, target] = [targetOfRow(performance, set), targetOfRow(performance, next)];
   if (!asked || set.index !== topIndexOf(asked) || target?.load?.of !== 'topSet') return undefined;
   if (top?.rpe === undefined || set.repsLeft === undefined) return undefined;
-  const [had, left] = [set.reps + set.repsLeft, MOST_RPE - top.rpe];
+  const [had, left] = [set.reps + set.repsLeft, repsToLeave(top)];
   const wanted = clamp(had, floorOf(top) + left, top.reps + left);
   if (Math.abs(had - wanted) < LEAST_REPS_OFF) return undefined;
   const share = epleyFactor(had) / epleyFactor(wanted);
@@ -57,7 +56,7 @@ function backOffKg({ performance, set, next, setup }: Between) {
 function effortKg({ performance, next, setup, inHand }: Between) {
   const target = targetOfRow(performance, next);
   if (!inHand || target?.rpe === undefined) return undefined;
-  const left = MOST_RPE - target.rpe;
+  const left = repsToLeave(target);
   const possible = repsAt(inHand, next.weightKg, setup) - left;
   const isOff =
     Math.abs(possible - clamp(possible, floorOf(target), target.reps)) >= LEAST_REPS_OFF;

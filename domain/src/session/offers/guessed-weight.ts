@@ -24,7 +24,7 @@ function corrected(set: SetLog, next: SetLog, setup: LiftSetup): Lifted {
   const goal = goalOf(set) ?? set.reps;
   const left = repsLeftAfter(set) ?? 0;
   const reps = Math.min(set.reps + left, goal + MOST_IN_HAND_TRUSTED, MAX_REPS);
-  const wasHard = reps < goal;
+  const wasHard = reps < (set.leastReps ?? goal);
   if (!wasHard && reps < goal + TOO_MANY_IN_HAND) return next;
   if (set.weightKg === 0 && setup.loading !== 'assisted')
     return { ...next, reps: Math.max(1, wasHard ? reps : reps - REPS_IN_HAND) };

@@ -1,3 +1,4 @@
+import { gaveOut } from '../../analysis/lift-day';
 import type { Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import type { Performance } from '../../logbook/logbook';
@@ -31,7 +32,7 @@ export interface Between {
 /** An early set should leave this many reps, so that the later ones can be made. */
 export const REPS_IN_HAND = 2;
 
-export const repsShortOf = (set: SetLog) => Math.max(0, (goalOf(set) ?? 0) - set.reps);
+export const repsShortOf = (set: SetLog) => (gaveOut(set) ? (goalOf(set) ?? 0) - set.reps : 0);
 
 export function lighter(
   { weightKg, reps, restSec }: SetLog,

@@ -1,17 +1,25 @@
-import type { Logbook, LoggedSession, WithTables } from '../../logbook/logbook';
+import type { Logbook, LoggedSession, WithTables, Performance } from '../../logbook/logbook';
 import { isCountedInReps } from '../../logbook/sets';
 import { displayOf } from '../../logbook/settings';
 import { amountOf } from '../../prescription/amount';
 import type { EffortScale } from '../../schema/athlete';
 import { MOST_RPE } from '../../schema/prescription';
 import type { Change } from '../../schema/records';
-import { MOST_REPS_LEFT } from '../../schema/session';
+import { MOST_REPS_LEFT, type SetLog } from '../../schema/session';
 import { isCalibrating } from '../offers/guessed-weight';
 import { latestSetOf, pendingRowsOf, performanceOf, targetOfRow } from './rows';
 
 // Effort is stored once, as reps left. RPE is the same figure counted down from ten.
 
 export const effortScaleOf = (logbook: WithTables) => displayOf(logbook).effortScale ?? 'repsLeft';
+
+/** A set that had an RPE to hit is rated and shown in RPE. */
+export const effortScaleFor = (
+  logbook: Logbook,
+  performance: Performance | undefined,
+  set: SetLog,
+): EffortScale =>
+  performance && targetOfRow(performance, set)?.rpe ? 'rpe' : effortScaleOf(logbook);
 
 export const setEffortScale = (logbook: Logbook, effortScale: EffortScale): Change[] => [
   { ...displayOf(logbook), effortScale },

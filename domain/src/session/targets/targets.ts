@@ -5,6 +5,7 @@ import { applyChanges } from '../../logbook/apply';
 import type { Logbook } from '../../logbook/logbook';
 import { plannedOf } from '../../logbook/plan';
 import { isSamePrescription } from '../../prescription/compare';
+import { floorOf, stopsAtEffort } from '../../prescription/scheme';
 import { swapPlannedExercise } from '../../program/edit/edit-exercises';
 import type { Adjustment, Session, SessionEntry, SetLog } from '../../schema/session';
 import { mayUse } from '../../tiers';
@@ -110,6 +111,7 @@ export const rowsFor = (
     targetReps: target.reps,
     targetWeightKg: weightKg,
     ...(goalReps !== target.reps && { goalReps }),
+    ...(stopsAtEffort(target) && { leastReps: floorOf(target) }),
     reps: goalReps,
     ...(target.seconds !== undefined && { seconds: target.seconds }),
     ...(target.meters !== undefined && { meters: target.meters }),

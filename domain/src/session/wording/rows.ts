@@ -16,7 +16,7 @@ import { mayUse } from '../../tiers';
 import { formatAmount, formatDone, formatSet } from '../../wording/loads';
 import { formatNumber } from '../../wording/numbers';
 import { formatTarget } from '../../wording/schemes';
-import { effortScaleOf, wordEffort } from '../sets/effort';
+import { effortScaleFor, wordEffort } from '../sets/effort';
 import { isPending, targetOfRow } from '../sets/rows';
 
 /** A rep range that every set has, which the heading then names once. */
@@ -61,7 +61,9 @@ export function wordRow(
     target &&
     (target.open ? !showsPlus : floorOf(target) < target.reps && !sharedRangeOf(asked));
   const effort =
-    row.repsLeft === undefined ? undefined : wordEffort(row.repsLeft, effortScaleOf(logbook));
+    row.repsLeft === undefined
+      ? undefined
+      : wordEffort(row.repsLeft, effortScaleFor(logbook, performance, row));
   const marks = compact([
     row.kind === 'drop' && 'Drop set',
     isOwnAmount && `of ${formatTarget(target)}`,

@@ -1,4 +1,4 @@
-import { isAdjusted, type LiftDay } from '../../analysis/lift-day';
+import { isAdjusted, REDUCED_DAYS, type LiftDay } from '../../analysis/lift-day';
 import { HOUR_MS } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import type { WordingContext } from '../../coach/wording/phrases';
@@ -54,6 +54,13 @@ export function wordToday(entry: SessionEntry, context: WordingContext) {
   const names = adjustments.map((adjustment) => ADJUSTMENT_NAMES[adjustment]);
   const facts = [range, ...names, wordPlan(entry, context), entry.hurt && 'it hurt'];
   return sentenceCase(facts.filter(Boolean).join(', '));
+}
+
+/** Why a past day's sets are no measure of the lift: `Deload`, `It hurt`. */
+export function wordSetAside({ hurt, adjustments = [] }: SessionEntry) {
+  const reductions = REDUCED_DAYS.filter((each) => adjustments.includes(each));
+  const facts = compact([hurt && 'it hurt', ...reductions.map((each) => ADJUSTMENT_NAMES[each])]);
+  return sentenceCase(facts.join(', '));
 }
 
 /** What else was logged of a past day: `Light day, RPE 8. Elbow was sore`. */

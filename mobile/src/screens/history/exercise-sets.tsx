@@ -6,7 +6,7 @@ import type { Logbook, Performance } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import type { EffortScale } from '@tracker/domain/schema/athlete';
 import type { SetKind, SetLog } from '@tracker/domain/schema/session';
-import { effortScaleOf, wordEffort } from '@tracker/domain/session/sets/effort';
+import { effortScaleFor, wordEffort } from '@tracker/domain/session/sets/effort';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { Button } from '@/components/controls/button';
 import { Touchable } from '@/components/controls/touchable';
@@ -77,7 +77,7 @@ export function ExerciseSets(props: ExerciseSetsProps) {
             <Text tone="settled">{formatSet(set, unitOf(logbook), loading)}</Text>
             {recordSets.includes(set) && <RecordStar />}
             <Text variant="aside" style={styles.note}>
-              {noteOn(set, effortScaleOf(logbook))}
+              {noteOn(set, effortScaleFor(logbook, performance, set))}
             </Text>
           </Touchable>
         ))}

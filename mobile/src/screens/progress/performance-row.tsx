@@ -3,6 +3,7 @@ import type { WordingContext } from '@tracker/domain/coach/wording/phrases';
 import type { Performance } from '@tracker/domain/logbook/logbook';
 import { liftedSets } from '@tracker/domain/logbook/sets';
 import type { SetLog } from '@tracker/domain/schema/session';
+import { wordSetAside } from '@tracker/domain/session/wording/wording';
 import { formatDay } from '@tracker/domain/wording/dates';
 import { formatSet, formatSets } from '@tracker/domain/wording/loads';
 import { router } from 'expo-router';
@@ -22,7 +23,7 @@ interface PerformanceRowProps {
 /** One day's sets of a lift. Where they are many, the best leads and all of them stand below. */
 export function PerformanceRow({ performance, context, record }: PerformanceRowProps) {
   const { unit, loading, today } = context;
-  const { session } = performance;
+  const { session, entry } = performance;
   const sets = liftedSets(performance);
   const ownRecord = sets.find((set) => set === record);
   const all = formatSets(sets, unit, loading);
@@ -40,7 +41,7 @@ export function PerformanceRow({ performance, context, record }: PerformanceRowP
           value
         )
       }
-      subtitle={best ? all : undefined}
+      subtitle={[wordSetAside(entry), best && all].filter(Boolean).join('. ') || undefined}
       onPress={() => router.push(`/history/${session.id}`)}
     />
   );

@@ -4,10 +4,11 @@ import type { SetLog } from '@tracker/domain/schema/session';
 import {
   EFFORT_CHOICES,
   effortFigure,
+  effortScaleFor,
   effortScaleOf,
   setEffortScale,
 } from '@tracker/domain/session/sets/effort';
-import { performanceOf, targetOfRow } from '@tracker/domain/session/sets/rows';
+import { performanceOf } from '@tracker/domain/session/sets/rows';
 import { setRepsLeft } from '@tracker/domain/session/sets/sets';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { View } from 'react-native';
@@ -40,12 +41,11 @@ function useRate({ view: { screenState }, set }: EffortProps) {
   };
 }
 
-/** One optional tap. A set that had an RPE to hit is rated in RPE. */
+/** One optional tap. */
 export function EffortPrompt({ view, set }: EffortProps) {
   const { logbook, logged } = view;
   const rate = useRate({ view, set });
-  const performance = performanceOf(logged, set.entryKey);
-  const scale = performance && targetOfRow(performance, set)?.rpe ? 'rpe' : effortScaleOf(logbook);
+  const scale = effortScaleFor(logbook, performanceOf(logged, set.entryKey), set);
   return (
     <View>
       <Text variant="aside" numberOfLines={1}>

@@ -5,7 +5,7 @@ import { usesBar } from '@tracker/domain/loads/plates';
 import { measureOf } from '@tracker/domain/prescription/amount';
 import type { SetLog } from '@tracker/domain/schema/session';
 import { nextExercise } from '@tracker/domain/session/exercises/order';
-import { effortScaleOf, wordEffort } from '@tracker/domain/session/sets/effort';
+import { effortScaleFor, wordEffort } from '@tracker/domain/session/sets/effort';
 import { isUntimed } from '@tracker/domain/session/times';
 import { wordOpenSet } from '@tracker/domain/session/wording/rows';
 import { wordPlates } from '@tracker/domain/session/wording/wording';
@@ -52,7 +52,9 @@ function SetControls({
   const plates = wordPlates(logbook, exercise, row.weightKg);
   const aims = wordOpenSet(logbook, view.performance, row);
   const effort =
-    row.repsLeft === undefined ? 'Effort' : wordEffort(row.repsLeft, effortScaleOf(logbook));
+    row.repsLeft === undefined
+      ? 'Effort'
+      : wordEffort(row.repsLeft, effortScaleFor(logbook, view.performance, row));
   return (
     <>
       {isToTime && (

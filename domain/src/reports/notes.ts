@@ -1,8 +1,8 @@
-import { compact } from '../../collections';
-import type { Logbook, LoggedSession, Performance } from '../../logbook/logbook';
-import { sessionsIn } from '../../logbook/sessions';
-import type { DateRange } from '../../calendar';
-import { topicOf, type Topic } from './topics';
+import { topicOf, type Topic } from '../analysis/note-topics';
+import { compact } from '../collections';
+import type { Logbook, LoggedSession, Performance } from '../logbook/logbook';
+import { sessionsIn } from '../logbook/sessions';
+import type { DateRange } from '../calendar';
 
 /** What the athlete wrote on a session or on one exercise of it, or marked as having hurt. */
 export interface Note {

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { topicOf } from './topics';
+import { topicOf } from './note-topics';
 
 it.each([
   ['Could not finish, pain in hip', 'pain'],

@@ -1,0 +1,157 @@
+import { describe, expect, test } from 'vitest';
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
+import { adviceNow, waitingAdvice } from '@tracker/domain/coach/offers/advice';
+import { advisedOffer } from '@tracker/domain/coach/offers/decide';
+import { liftPage } from '@tracker/domain/coach/offers/lift-page';
+import { wordOutlook } from '@tracker/domain/coach/wording/advice';
+import { wordingContextOf } from '@tracker/domain/coach/wording/phrases';
+import { planOf } from '@tracker/domain/logbook/plan';
+import { setCountOf } from '@tracker/domain/prescription/scheme';
+import { swapPlannedExercise } from '@tracker/domain/program/edit/edit-exercises';
+import { templateOf } from '@tracker/domain/program/library/library';
+import { offerAfterSet } from '@tracker/domain/session/offers/offers';
+import { wordRow } from '@tracker/domain/session/wording/rows';
+import { formatScheme } from '@tracker/domain/wording/schemes';
+import { Rehearsal } from './rehearsal';
+
+const [BENCH, FLY, PUSHDOWN] = ['bench-press', 'cable-fly', 'triceps-pushdown'];
+
+const entryOf = ({ logbook }, id) => planOf(logbook).find(({ exerciseId }) => exerciseId === id);
+const adviceOn = (athlete, id) => adviceNow(athlete.logbook, entryOf(athlete, id), athlete.today);
+const pageOf = (athlete, id) => liftPage(athlete.logbook, entryOf(athlete, id), athlete.today);
+const within = ({ performances }, id) => performances.find(({ entry }) => entry.exerciseId === id);
+
+/** The bench is 3 × 6–10 at 85 kg, and every other weight a guess. */
+function bodybuilder() {
+  const athlete = new Rehearsal({ template: templateOf('muscle-block'), unit: 'kg' });
+  athlete.commit([{ ...entryOf(athlete, BENCH), baseKg: 85, estimated: undefined }]);
+  return athlete;
+}
+
+/** Each set's reps or fields, by exercise. Other sets stop at the bottom of their range. */
+const lifting = (sets) => (row) => {
+  const own = sets[row.exerciseId]?.[row.index] ?? row.leastReps ?? row.reps;
+  return typeof own === 'number' ? { reps: own } : own;
+};
+
+const day = (athlete, sets = {}) => athlete.accept(athlete.train(lifting(sets)), advisedOffer);
+const week = (athlete, sets = {}) => [1, 2, 3, 4].map(() => day(athlete, sets));
+
+describe('sets that stop at an effort', () => {
+  test.each([
+    [BENCH, -1, undefined],
+    [FLY, -2, undefined],
+    [BENCH, -7, 'effort'],
+    [FLY, -8, 'correction'],
+  ])('%s, %i reps from the top of its range, is offered %s', (id, short, kind) => {
+    const athlete = bodybuilder();
+    let offer;
+    athlete.train((row, performance) => {
+      if (row.exerciseId === id && row.index === 1)
+        offer = offerAfterSet(athlete.logbook, performance);
+      return { goalReps: undefined, reps: Math.max(1, row.targetReps + short) };
+    });
+    expect(offer?.kind).toBe(kind);
+  });
+
+  test('goals follow the effort of the week, and an easier week is no sign of anything', () => {
+    const athlete = bodybuilder();
+    const goals = [3, 2, 1, 1, 4, 3].map((repsLeft) => {
+      const sets = [11, 10, 9].map((limit) => ({ reps: Math.max(6, limit - repsLeft), repsLeft }));
+      const [upper] = week(athlete, { [BENCH]: sets });
+      return within(upper, BENCH)
+        .sets.map((set) => set.goalReps ?? set.targetReps)
+        .join();
+    });
+    expect(goals.slice(1)).toEqual(['9,8,7', '10,9,8', '10,9,9', '10,9', '8,7,6']);
+    week(athlete, { [BENCH]: [10, 9, 8].map((reps) => ({ reps, repsLeft: 2 })) });
+    expect(adviceOn(athlete, BENCH).status).toMatchObject({ kind: 'holding', untried: undefined });
+  });
+
+  test('a rating is shown on the scale of its target', () => {
+    const athlete = bodybuilder();
+    const bench = within(day(athlete, { [BENCH]: [{ repsLeft: 2 }] }), BENCH);
+    const rows = bench.sets.map((set) =>
+      wordRow(athlete.logbook, bench, set, { loading: 'external' }),
+    );
+    expect(rows.map(({ caption }) => caption)).toEqual(['RPE 8', 'at RPE 7', 'at RPE 7']);
+  });
+
+  test('the plan follows a heavier weight at once, and a lighter one the second time', () => {
+    const athlete = bodybuilder();
+    const after = (weightKg) => {
+      week(athlete, { [BENCH]: [8, { weightKg, reps: 9 }, { reps: 8 }] });
+      return entryOf(athlete, BENCH).baseKg;
+    };
+    expect([87.5, 80, 80].map(after)).toEqual([87.5, 87.5, 80]);
+  });
+});
+
+describe('the set of the week', () => {
+  test('comes with the correction of a guessed weight', () => {
+    const athlete = bodybuilder();
+    day(athlete, { [FLY]: [15, { weightKg: 15, reps: 12 }, 11] });
+    const fly = entryOf(athlete, FLY);
+    expect([fly.baseKg, formatScheme(fly)]).toEqual([15, '4 × 10–15']);
+  });
+
+  test('goes to main lifts last, and never turns up after the Summary', () => {
+    const athlete = bodybuilder();
+    for (let sessions = 0; sessions < 12; sessions++) {
+      day(athlete);
+      const { logbook, today } = athlete;
+      expect(planOf(logbook).filter((entry) => waitingAdvice(logbook, entry, today))).toEqual([]);
+    }
+    const chest = planOf(athlete.logbook).filter(
+      ({ exerciseId }) => exerciseOf(athlete.logbook, exerciseId).muscle === 'chest',
+    );
+    expect(chest.map(setCountOf)).toEqual([3, 5, 4]);
+    expect(setCountOf(entryOf(athlete, 'deadlift'))).toBe(2);
+  });
+});
+
+test.each([{ hurt: true }, { note: 'elbow still sore' }])('nothing is added after %o', (pain) => {
+  const athlete = bodybuilder();
+  const before = entryOf(athlete, PUSHDOWN);
+  const { session } = athlete.train(lifting({ [PUSHDOWN]: [15, 15, 15], [BENCH]: [8, 8, 7] }));
+  const entries = session.entries.map((entry) => ({ ...entry, ...pain }));
+  athlete.commit([{ ...session, entries }]);
+  athlete.accept(athlete.logbook.history.byId.get(session.id), advisedOffer);
+  expect(entryOf(athlete, PUSHDOWN)).toEqual(before);
+  if (pain.note) expect(pageOf(athlete, BENCH).goals).toEqual([8, 8, 7]);
+});
+
+test('longer rest outlasts the change of week', () => {
+  const athlete = bodybuilder();
+  week(athlete, { [BENCH]: [9, 7, 5] });
+  expect(within(day(athlete), BENCH).sets[0].restSec).toBe(210);
+});
+
+test('every week has the same range after a step in reps', () => {
+  const athlete = bodybuilder();
+  for (const reps of [12, 13, 14]) week(athlete, { 'hanging-knee-raise': Array(5).fill(reps) });
+  const { scheme, weeks } = entryOf(athlete, 'hanging-knee-raise');
+  const ranges = [scheme, ...weeks].map(([{ minReps, reps }]) => `${minReps}–${reps}`);
+  expect(ranges).toEqual(Array(5).fill('10–15'));
+});
+
+test('a step that is earned before the deload names its weight', () => {
+  const athlete = bodybuilder();
+  for (let weeks = 0; weeks < 3; weeks++) week(athlete);
+  athlete.train(lifting({ [BENCH]: [10, 10, 10] }));
+  const context = wordingContextOf(athlete.logbook, BENCH, athlete.today);
+  expect(wordOutlook(adviceOn(athlete, BENCH), context)).toMatch(/^Deload, then 87.5\skg$/);
+});
+
+test('an exercise of another kind takes over the place in the block', () => {
+  const athlete = bodybuilder();
+  const [swapped] = swapPlannedExercise(
+    athlete.logbook,
+    entryOf(athlete, 'lat-pulldown'),
+    'chin-up',
+  );
+  expect(swapped).toMatchObject({
+    rule: { kind: 'addSets', sets: 3 },
+    weeks: [7, 8, 9, 9].map((rpe) => [{ count: 3, minReps: 5, reps: 8, rpe }]),
+  });
+});
