@@ -1,6 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { lifting, planned, profile } from '../../../test/builders';
 import { present, times, Trainee } from '../../../test/trainee';
+import { exerciseOf } from '../../catalog/lookup';
 import { liftOn } from '../planned-lift';
 import { fullWork } from '../wording/phrases';
 import { proposeVariation } from './variation';
@@ -40,6 +41,17 @@ describe('another rep range', () => {
 
   test('goes to more reps after a miss, when nothing heavier may be offered', () => {
     expect(workFor(rower().train([9, 8, 7]))).toBe('22.5 kg, 3 × 13–17');
+  });
+
+  test('stands in after a miss for a variation whose empty bar is heavier', () => {
+    const {
+      logbook,
+      planned: entry,
+      today,
+    } = lifter('dumbbell-row', [8, 12, 17.5]).train([8, 7, 6]);
+    const lift = liftOn(logbook, entry, today);
+    const terms = proposeVariation(lift, lift.plan, lift.plan, exerciseOf(logbook, 'barbell-row'));
+    expect([terms.otherExerciseId, terms.next.baseKg]).toEqual([undefined, 15]);
   });
 
   test('goes to fewer reps where the sets are long already', () => {

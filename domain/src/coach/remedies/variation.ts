@@ -6,7 +6,7 @@ import { isSameWeight } from '../../loads/units';
 import { profileOf } from '../../logbook/settings';
 import { isUnloaded, stepDown } from '../../prescription/adjust';
 import { amountOf, withAmount } from '../../prescription/amount';
-import { easierOf, strengthOf, weightForReps } from '../../prescription/difficulty';
+import { strengthOf, weightForReps } from '../../prescription/difficulty';
 import {
   leastRepsOf,
   mapTargets,
@@ -123,11 +123,13 @@ export function proposeVariation(
     ? withTopWeight(plan, startWeightOf(lift, other, made), setup)
     : otherRepRange(lift, made);
   if (!start) return undefined;
-  const { grid } = isOther ? setupOf(logbook, other.id, lift.date) : setup;
-  // Not even another exercise makes a heavier weight right after a miss.
-  const madeKg = easierOf(made.baseKg, grid.nearest(made.baseKg), setup.loading);
-  const mostKg = hasJustMissed(lift) ? madeKg : start.baseKg;
-  const next = { ...start, baseKg: easierOf(start.baseKg, mostKg, setup.loading) };
+  const own = isOther ? setupOf(logbook, other.id, lift.date) : setup;
+  // Not even another exercise makes a heavier weight right after a miss, and its bar may be one.
+  const isTooHard = hasJustMissed(lift) && isHarderLoad(start.baseKg, made.baseKg, setup.loading);
+  const mostKg = isTooHard ? weightForReps(topSetOf(made, setup), topRepsOf(made), own) : undefined;
+  if (mostKg !== undefined && isHarderLoad(mostKg, made.baseKg, setup.loading))
+    return isOther ? proposeVariation(lift, plan, made) : undefined;
+  const next = mostKg === undefined ? start : withTopWeight(start, mostKg, own);
   return { kind: 'variation', plan, next, ...(isOther && { otherExerciseId: other.id }) };
 }
 
