@@ -30,13 +30,13 @@ export function editByRules({ findings: [lead, ...others] }: ReportDraft): Edit 
 
 const distinct = <Item>(items: readonly (Item | undefined)[]) => [...new Set(compact(items))];
 
-/** Whatever the edit says, urgent findings lead, fixed actions stay, only details go, and nothing is added. */
+/** Whatever the edit says, the most pressing findings lead, fixed actions stay, only details go, and nothing is added. */
 export function applyEdit(
   { programVerdict, findings, fixedActions, actions }: ReportDraft,
   edit: Edit,
 ) {
   const named = (wanted?: FindingKind) => findings.find(({ kind }) => kind === wanted);
-  const needed = distinct([named(edit.lead) ?? findings[0], ...findings.filter(isUrgent)]);
+  const needed = distinct([named(edit.lead), findings[0], ...findings.filter(isUrgent)]);
   // A month's verdict on the program takes the room of one finding.
   const room = Math.max(MOST.leading - (programVerdict ? 1 : 0), needed.length);
   const leading = distinct([...needed, named(edit.beside)]).slice(0, room);

@@ -41,9 +41,7 @@ it('lets the model choose the lead and the order of actions, and says what it di
     (await mockModel(editor)).settings,
     noted('In Berlin for work'),
   );
-  expect(content.verdict).toBe(
-    'Squat and bench press set records. You noted “In Berlin for work” on 28 Dec.',
-  );
+  expect(content.verdict).toBe('Squat and bench press set records. Overhead press has stalled.');
   expect(content.sections[1].actions.map(({ title }) => title)).toEqual([
     'Move bench press up',
     'Reset overhead press',
@@ -71,14 +69,14 @@ it('lets no model hide pain or a waiting deload', async () => {
   expect(content.sections[1].actions[0].offer.kind).toBe('deload');
 });
 
-it('lets the model leave out a detail, and no stall', async () => {
+it('lets the model leave out a detail, and no record', async () => {
   const editor = answering('travel', () => ({
-    lead: 'record',
-    beside: 'record',
-    leaveOut: ['stalled', 'travel'],
+    lead: 'stalled',
+    beside: 'stalled',
+    leaveOut: ['record', 'travel'],
   }));
   const { text } = await writtenBy((await mockModel(editor)).settings, noted('In Berlin for work'));
-  expect(text).toContain('## Also this week\n\n- **Overhead press**: Stalled');
+  expect(text).toContain('## Also this week\n\n- **Squat**: 140 kg × 5 on 31 Dec, a record');
   expect(text).not.toContain('Berlin');
 });
 
