@@ -222,6 +222,8 @@ test('a forgotten session ends at its last set, and its note returns', async ({ 
   await button(page, 'More').click();
   await button(page, 'Note').click();
   await page.getByLabel('Shown every time').fill('Rack on 7');
+  // The sheet is still open, but the write has to have ended.
+  await expect.poll(async () => (await world.logbook()).tables.exerciseSetting.size).toBe(1);
   await page.goto('/');
   await validateSet(page);
 

@@ -47,5 +47,5 @@ test('Start opens a session of this workout', async () => {
 
 test('a workout that another device deleted says so', async () => {
   await open('/workout/gone');
-  expect(screen.getByText('This workout was deleted')).toBeOnTheScreen();
+  expect(screen.getByText('This workout is not in the program')).toBeOnTheScreen();
 });
