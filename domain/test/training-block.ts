@@ -8,7 +8,7 @@ export const LAST_WEEK = '2026-12-28';
 const monday = (week: number) => addDays(LAST_WEEK, 7 * (week - 5));
 
 export const bench = planned('bench-press', { weightKg: 102.5 });
-export const press = planned('overhead-press', { weightKg: 57.5 });
+const press = planned('overhead-press', { weightKg: 57.5 });
 export const squat = planned('back-squat', { workoutId: 'b', weightKg: 140 });
 const legCurl = planned('lying-leg-curl', {
   workoutId: 'b',

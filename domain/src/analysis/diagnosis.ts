@@ -39,8 +39,8 @@ type Evidence =
   | { cause: 'none' };
 
 /** With the readings that show it, oldest first. Weights are kilograms. */
-export type Finding = Evidence & { readings: readonly Reading[] };
-export type Cause = Finding['cause'];
+export type LiftFinding = Evidence & { readings: readonly Reading[] };
+export type Cause = LiftFinding['cause'];
 
 const WEEKS = { recent: 6, sameReps: 12 };
 const LATEST_DAYS = 3;
@@ -56,13 +56,13 @@ const LATE_PLACE = 4;
 /** Top sets within this ratio of reps are one range, as 4 to 6 or 8 to 12 are. */
 const ONE_RANGE = 1.5;
 
-export const untriedFinding = (untried: Untried): Finding => ({
+export const untriedFinding = (untried: Untried): LiftFinding => ({
   cause: 'untried',
   ...untried,
   readings: readingsOf(untried.days, untried.rpe === undefined ? totalAtTop : effortOn),
 });
 
-function losingWeight({ logbook, date }: LiftLog): Finding | undefined {
+function losingWeight({ logbook, date }: LiftLog): LiftFinding | undefined {
   const weighIns = weighInsIn(logbook, { first: addDays(date, -7 * WEEKS.recent), last: date });
   const readings = weighIns.map(({ id, weightKg }) => ({ date: id, value: weightKg }));
   const change = weightChangeIn(weighIns);
@@ -74,7 +74,7 @@ function losingWeight({ logbook, date }: LiftLog): Finding | undefined {
 const lastRepsOf = (days: readonly LiftDay[]) =>
   median(days.map((day) => lastOf(setsAtTop(day))?.reps ?? 0)) ?? 0;
 
-function strain(attempts: readonly LiftDay[], weeklySets: number): Finding | undefined {
+function strain(attempts: readonly LiftDay[], weeklySets: number): LiftFinding | undefined {
   const rpe = mean(valuesOf(readingsOf(attempts.slice(-LATEST_DAYS), lastEffortOn))) ?? 0;
   if (rpe >= HARD_RPE)
     return { cause: 'overworked', weeklySets, rpe, readings: readingsOf(attempts, lastEffortOn) };
@@ -96,7 +96,7 @@ function strain(attempts: readonly LiftDay[], weeklySets: number): Finding | und
 }
 
 /** A lift that is back to every week after a holiday is not rare. */
-function rare(log: LiftLog, last: LocalDate): Finding | undefined {
+function rare(log: LiftLog, last: LocalDate): LiftFinding | undefined {
   const readings = sessionsEachWeek(log, last, WEEKS.recent);
   const sessions = sum(valuesOf(readings));
   const isWeeklyNow = sum(valuesOf(readings.slice(-LATEST_DAYS))) >= LATEST_DAYS;
@@ -110,7 +110,7 @@ const isSpent = (attempts: readonly LiftDay[]) =>
   (median(valuesOf(readingsOf(attempts.slice(-LATEST_DAYS), fadeOn))) ?? 0) >= SPENT_FADE;
 
 /** Small lifts belong at the end of a workout. */
-function late({ setup }: LiftLog, days: readonly LiftDay[]): Finding | undefined {
+function late({ setup }: LiftLog, days: readonly LiftDay[]): LiftFinding | undefined {
   const readings = readingsOf(days, placeOn);
   const place = Math.floor(median(valuesOf(readings.slice(-WEEKS.recent))) ?? 0);
   return setup.exercise.isCompound && place >= LATE_PLACE
@@ -118,7 +118,11 @@ function late({ setup }: LiftLog, days: readonly LiftDay[]): Finding | undefined
     : undefined;
 }
 
-function sameReps(log: LiftLog, days: readonly LiftDay[], first: LocalDate): Finding | undefined {
+function sameReps(
+  log: LiftLog,
+  days: readonly LiftDay[],
+  first: LocalDate,
+): LiftFinding | undefined {
   const readings = readingsOf(days, ({ top }) => (isCountedInReps(top) ? top.reps : undefined));
   // One odd day at either end leaves it one range.
   const reps = valuesOf(readings)
@@ -134,7 +138,7 @@ function sameReps(log: LiftLog, days: readonly LiftDay[], first: LocalDate): Fin
 }
 
 /** Everything that the log shows, the most telling first. The last is always that it shows no cause. */
-export function diagnose(log: LiftLog): Finding[] {
+export function diagnose(log: LiftLog): LiftFinding[] {
   const last = lastDayOf(log)?.date ?? log.date;
   const first = addDays(last, -7 * WEEKS.sameReps);
   const days = daysIn(log, { first, last }).filter(isTypical);
@@ -147,7 +151,7 @@ export function diagnose(log: LiftLog): Finding[] {
   const strained = strain(attempts, usualSets);
   const isKnownMuscle = log.setup.exercise.muscle !== 'other';
 
-  const findings = compact<Finding>([
+  const findings = compact<LiftFinding>([
     untried && untriedFinding(untried),
     losingWeight(log),
     usualSets >= WEEKLY_SETS.many && strained,

@@ -1,4 +1,5 @@
 import type { LocalDate } from '../calendar';
+import { lastOf } from '../collections';
 import { isSameWeight } from '../loads/units';
 import type { Performance } from '../logbook/logbook';
 import type { Judgement } from '../prescription/judge';
@@ -75,6 +76,9 @@ export const isTypical = ({ kind }: LiftDay) => kind === 'full' || kind === 'lig
 
 /** It moves nothing forward and counts against nothing. */
 export const isSetAside = (day: LiftDay) => !isTypical(day) && day.kind !== 'trial';
+
+export const lastCountedOf = <Day extends LiftDay>(days: readonly Day[]) =>
+  lastOf(days.filter((day) => !isSetAside(day)));
 
 /** The set ended below what the athlete was going for. */
 export const fellShort = ({ reps, goalReps, targetReps }: SetLog) =>

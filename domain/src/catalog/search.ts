@@ -1,4 +1,4 @@
-import { memoize } from '../collections';
+import { memoize, rankBy } from '../collections';
 import type { Logbook } from '../logbook/logbook';
 import type { Equipment, Exercise, Muscle } from '../schema/exercise';
 import { COMMONNESS } from './common';
@@ -8,7 +8,6 @@ import { allExercises, isFavorite } from './lookup';
 import { incidentalWordsOf, matchExercise } from './match';
 import { respelled } from './names/typos';
 import { plainWordsOf, wordsOf } from './names/words';
-import { rankBy } from './rank';
 
 export interface ExerciseQuery {
   text: string;

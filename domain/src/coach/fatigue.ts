@@ -28,7 +28,7 @@ function lowScores(logbook: Logbook, date: LocalDate) {
 }
 
 /** Lifting less because the plan said so, as in a rebuild, is no sign of anything. */
-const fellShort = (day: JudgedDay, { setup }: PlannedLift) =>
+const wasUnderTarget = (day: JudgedDay, { setup }: PlannedLift) =>
   isMiss(day) ||
   day.verdict === 'inRange' ||
   isHarderLoad(day.target.baseKg, day.baseKg, setup.loading);
@@ -40,7 +40,7 @@ function percentDown(lift: PlannedLift) {
   const recent = days.slice(-LIFTS.running);
   const before = days.slice(-LIFTS.running - BASELINE.most, -LIFTS.running);
   const isTelling = (day: JudgedDay) =>
-    fellShort(day, lift) && daysBetween(day.date, lift.date) <= LIFTS.withinDays;
+    wasUnderTarget(day, lift) && daysBetween(day.date, lift.date) <= LIFTS.withinDays;
   if (before.length < BASELINE.least || !recent.every(isTelling)) return 0;
   const strengths = (some: JudgedDay[]) => some.map(({ strength }) => strength);
   const usual = median(strengths(before));

@@ -1,5 +1,5 @@
 import type { Attempt } from '../analysis/bests';
-import type { Finding } from '../analysis/diagnosis';
+import type { LiftFinding } from '../analysis/diagnosis';
 import { REDUCED_DAYS } from '../analysis/lift-day';
 import type { LocalDate } from '../calendar';
 import type { Lifted } from '../loads/lift-load';
@@ -52,7 +52,7 @@ type Argument =
   | { kind: 'stalled'; loadKg: number; misses: number; totals?: number[]; of: number }
   | { kind: 'plateau'; weeks: number }
   /** `workedOn` is when the athlete last took the same remedy, and a best followed. */
-  | { kind: 'finding'; finding: Finding; workedOn?: LocalDate }
+  | { kind: 'finding'; finding: LiftFinding; workedOn?: LocalDate }
   | { kind: 'newBest'; sets: number };
 
 /** What is under way. */

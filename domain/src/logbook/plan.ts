@@ -124,3 +124,9 @@ export function workoutOn(logbook: WithTables, date: LocalDate) {
   const workout = id === undefined ? undefined : logbook.tables.workout.get(id);
   return workout?.removedOn ? undefined : workout;
 }
+
+/** Most recently removed first. */
+export const newestRemoved = <Item extends { removedOn?: LocalDate }>(items: readonly Item[]) =>
+  items
+    .filter(({ removedOn }) => removedOn)
+    .sort((a, b) => compareText(b.removedOn ?? '', a.removedOn ?? ''));

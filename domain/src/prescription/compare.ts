@@ -36,7 +36,7 @@ const IS_SAME: Record<Part, (a: Prescription, b: Prescription) => boolean> = {
     a.restSec === b.restSec && setForSet(a, b, (one, other) => one.restSec === other.restSec),
 };
 
-export const differingParts = (a: Prescription, b: Prescription) =>
+export const differencesOf = (a: Prescription, b: Prescription) =>
   PARTS.filter((part) => !IS_SAME[part](a, b));
 
 /** The same work, however long the rest. */

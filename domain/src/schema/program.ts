@@ -4,6 +4,7 @@ import { percentage, scheme } from './prescription';
 
 export const MAX_WEEKS = 20;
 export const MAX_STAGES = 6;
+export const MAX_FIRST_SETS = 10;
 export const CADENCES = ['weekdays', 'inOrder'] as const;
 /** A small step is 2.5 kg or 5 lb, a large one twice that, and the least is the next weight up. */
 export const STEPS = ['least', 'small', 'large'] as const;
@@ -33,6 +34,7 @@ export const program = z.object({
 });
 
 const step = z.enum(STEPS);
+export const smallSteps = wholeNumber(0, 10);
 
 /** What moves a plan entry's base or stage. Without one, every set made earns the usual step. */
 export const rule = z.discriminatedUnion('kind', [
@@ -47,7 +49,7 @@ export const rule = z.discriminatedUnion('kind', [
     stages: z.array(scheme).min(2).max(MAX_STAGES),
     restart: z.discriminatedUnion('from', [
       z.object({ from: z.literal('fiveRepMax'), percent: percentage }),
-      z.object({ from: z.literal('lastStart'), smallSteps: wholeNumber(0, 10) }),
+      z.object({ from: z.literal('lastStart'), smallSteps }),
     ]),
   }),
   /** A top set above the base becomes the base once it is made. */
@@ -55,7 +57,7 @@ export const rule = z.discriminatedUnion('kind', [
   /** The base is a one-rep max, read anew from each top set and its effort. */
   z.object({ kind: z.literal('effort') }),
   /** The usual step, and a set more each week for a muscle. A new cycle starts at `sets` again. */
-  z.object({ kind: z.literal('addSets'), sets: wholeNumber(1, 10) }),
+  z.object({ kind: z.literal('addSets'), sets: wholeNumber(1, MAX_FIRST_SETS) }),
   /** Singles that are chosen by their odds. */
   z.object({ kind: z.literal('attempts') }),
   /** It follows another day of the lift. */

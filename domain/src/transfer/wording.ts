@@ -1,10 +1,9 @@
-import type { LocalDate } from '../calendar';
 import { groupBy, lastOf } from '../collections';
 import type { Unit } from '../schema/athlete';
 import { MAX_REPS, MAX_SET_METERS, MAX_SET_SEC, MAX_WEIGHT_KG } from '../schema/fields';
 import { isTombstone, type Change, type RecordType } from '../schema/records';
 import type { SetLog } from '../schema/session';
-import { formatDate } from '../wording/dates';
+import { formatFullDate } from '../wording/dates';
 import { formatWeight } from '../wording/loads';
 import { countOf, formatNumber } from '../wording/numbers';
 import { listOf } from '../wording/text';
@@ -51,8 +50,6 @@ export const wordSkipped = ({ reason, file, lines }: SkippedGroup) => ({
   title: SKIP_LABELS[reason],
   lines: wordLines(lines) + (file ? ` of ${file}` : ''),
 });
-
-export const formatFullDate = (date: LocalDate) => formatDate(date, 'd MMM yyyy');
 
 /** `6 Jan 2027: 81.4 kg in place of 80 kg`, for the latest of them. */
 export function wordRivals(rivals: readonly RivalWeighIn[], unit: Unit) {

@@ -6,12 +6,14 @@ import { countOf } from './numbers';
 /** Words a date by a date-fns pattern. */
 export const formatDate = (date: LocalDate, pattern: string) => format(parseISO(date), pattern);
 
+export const formatFullDate = (date: LocalDate) => formatDate(date, 'd MMM yyyy');
+
 export const isYearObvious = (date: LocalDate, today: LocalDate) =>
   Math.abs(daysBetween(date, today)) < 300;
 
 /** `6 Jan`, with the year once it is no longer obvious. */
 export const formatShortDate = (date: LocalDate, today: LocalDate) =>
-  formatDate(date, isYearObvious(date, today) ? 'd MMM' : 'd MMM yyyy');
+  isYearObvious(date, today) ? formatDate(date, 'd MMM') : formatFullDate(date);
 
 /** `Today`, `Yesterday`, `Tomorrow` or `Wed 6 Jan`. */
 export function formatDay(date: LocalDate, today: LocalDate) {

@@ -28,7 +28,7 @@ type Done = Lifted & Pick<SetLog, 'seconds' | 'meters'>;
 const CLOCK_FROM_SEC = 120;
 
 /** `45 s`, `2:30` or `20 min`. */
-export function formatSeconds(seconds: number) {
+function formatSeconds(seconds: number) {
   if (seconds < CLOCK_FROM_SEC) return `${seconds} s`;
   return seconds % 60 === 0 ? formatMinutes(seconds / 60) : formatClock(seconds);
 }

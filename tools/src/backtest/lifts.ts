@@ -2,7 +2,7 @@ import { readLift } from '@tracker/domain/analysis/lift-log';
 import { groupBy, maxBy } from '@tracker/domain/collections';
 import { estimatedOneRepMax } from '@tracker/domain/loads/one-rep-max';
 import { EMPTY_LOGBOOK, type Logbook, type Performance } from '@tracker/domain/logbook/logbook';
-import { repsLeftAt } from '@tracker/domain/transfer/other-apps/effort';
+import { repsLeftAt } from '@tracker/domain/transfer/cells/amounts';
 import type { TidySet } from '../tidy/read';
 /** One day of one exercise. */
 export interface TidyDay {

@@ -6,7 +6,7 @@ import { groupBy } from '@tracker/domain/collections';
 import { MAX_NAME_LENGTH, MAX_REPS, MAX_WEIGHT_KG } from '@tracker/domain/schema/fields';
 import type { Change } from '@tracker/domain/schema/records';
 import { MAX_SESSION_ENTRIES, type SetLog } from '@tracker/domain/schema/session';
-import { repsLeftAt } from '@tracker/domain/transfer/other-apps/effort';
+import { repsLeftAt } from '@tracker/domain/transfer/cells/amounts';
 import type { TidySet } from './read';
 
 // A tidy log has no times, so each session is given a midday start and an ordinary pace.

@@ -13,7 +13,7 @@ import type { ReportAction } from '../../schema/report';
 import { inSentence, sentenceCase } from '../../wording/text';
 import { adviceNow, waitingAdvice, type Advice } from '../offers/advice';
 import { advisedOffer } from '../offers/decide';
-import { addSetsOffer } from '../offers/offers';
+import { addSetsOffer, MOST_SETS_OF_A_LIFT } from '../offers/offers';
 import { liftOn, type PlannedLift } from '../planned-lift';
 import { deloadAdvice, deloadOn } from '../remedies/deload';
 import { hasOwnRule, progressesByReps, steppedWeight } from '../rules/progression';
@@ -46,7 +46,6 @@ const LIGHTER: readonly LiftOffer['kind'][] = [
   'fitMax',
 ];
 const EXTRA_SETS = 2;
-const MOST_SETS_OF_AN_EXERCISE = 5;
 
 function offerStep(
   logbook: Logbook,
@@ -171,7 +170,7 @@ export function moreSetsStep(logbook: Logbook, muscle: Muscle, today: LocalDate,
   const open = planOf(logbook)
     .filter(({ exerciseId }) => exerciseOf(logbook, exerciseId).muscle === muscle)
     .filter((planned) => !hasOwnRule(planned) && !variesByWeek(planned))
-    .filter((planned) => setCountOf(planned) + EXTRA_SETS <= MOST_SETS_OF_AN_EXERCISE)
+    .filter((planned) => setCountOf(planned) + EXTRA_SETS <= MOST_SETS_OF_A_LIFT)
     .map((planned) => adviceNow(logbook, planned, today))
     .filter(
       ({ state, status }) =>

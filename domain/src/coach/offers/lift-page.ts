@@ -1,4 +1,4 @@
-import type { Finding } from '../../analysis/diagnosis';
+import type { LiftFinding } from '../../analysis/diagnosis';
 import { plannedIdOf, type LiftDay } from '../../analysis/lift-day';
 import { daysIn, lastDays } from '../../analysis/lift-log';
 import type { Trend } from '../../analysis/progress/trend';
@@ -27,7 +27,7 @@ export interface LiftPage {
   /** Over the last twelve weeks. */
   trend?: Trend;
   /** What the log shows beside a lift that has stopped. */
-  finding?: Finding;
+  finding?: LiftFinding;
   /** What else could explain a stall. */
   circumstances?: Circumstances;
   /** Of the waiting offer, or else of what is under way. */

@@ -6,6 +6,9 @@ import { inNextWeek, type PlannedLift } from '../planned-lift';
 import type { Reason } from '../reason';
 import { withOfferedParts } from './plan-edit';
 
+/** The coach adds volume to an exercise only up to this many sets a session. */
+export const MOST_SETS_OF_A_LIFT = 5;
+
 /** What a rule proposes, before it is tied to a plan entry and a session. */
 export type Terms = Pick<
   LiftOffer,

@@ -1,5 +1,5 @@
 import {
-  differingParts,
+  differencesOf,
   hasSameAmounts,
   isSamePrescription,
   withAmountsOf,
@@ -21,8 +21,8 @@ export const exerciseIdAfter = ({ kind, exerciseId, otherExerciseId = exerciseId
   kind === 'harder' ? otherExerciseId : exerciseId;
 
 function holds(planned: PlannedExercise, offer: LiftOffer, side: Prescription) {
-  const differing = differingParts(prescriptionIn(planned, offer.week), side);
-  return differingParts(offer.before, offer.plan).every((part) => !differing.includes(part));
+  const differing = differencesOf(prescriptionIn(planned, offer.week), side);
+  return differencesOf(offer.before, offer.plan).every((part) => !differing.includes(part));
 }
 
 export const isUnapplied = (planned: PlannedExercise, offer: LiftOffer) =>
@@ -38,7 +38,7 @@ export function withOfferedParts(
   side: Prescription,
 ): PlannedExercise {
   const own = prescriptionIn(planned, offer.week);
-  const changed = withPartsOf(own, side, differingParts(offer.before, offer.plan));
+  const changed = withPartsOf(own, side, differencesOf(offer.before, offer.plan));
   // The other weeks gain or lose as many sets and reps as the offer's own.
   const sets = setCountOf(changed) - setCountOf(own);
   const reps = topRepsOf(changed) - topRepsOf(own);

@@ -14,7 +14,7 @@ import {
 import { weeklyTurnsOn } from '../../program/volume';
 import type { Prescription } from '../../schema/prescription';
 import { fatigueOn } from '../fatigue';
-import type { Terms } from '../offers/offers';
+import { MOST_SETS_OF_A_LIFT, type Terms } from '../offers/offers';
 import { type PlannedLift } from '../planned-lift';
 import { climbed, isBigStepFrom, wasMissedAbove } from './climb';
 import { endedBy, type CourseRules, type Run } from './course';
@@ -25,7 +25,6 @@ import { newBestIn } from './new-best';
 
 const WEEKLY_SETS_ADDED = 2;
 export const EXTRA_VOLUME_DAYS = 42;
-const MOST_SETS_OF_A_LIFT = 5;
 const BACK_OFF = { of: 'topSet', percent: 90 } as const;
 
 /** A ramp's top set cannot be done again, so the sets that follow it are back-offs. */

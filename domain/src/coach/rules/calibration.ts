@@ -10,6 +10,7 @@ import {
   fellShort,
   isSetAside,
   isTypical,
+  lastCountedOf,
   wasAdjusted,
   type JudgedDay,
 } from '../../analysis/lift-day';
@@ -53,7 +54,7 @@ export const isUntested = (lift: PlannedLift) =>
 
 /** A variation has ended, and no full session of the lift itself has followed. */
 export function isBackFromVariation({ days }: PlannedLift) {
-  const last = lastOf(days.filter((day) => !isSetAside(day)));
+  const last = lastCountedOf(days);
   return last !== undefined && wasAdjusted(last, 'variation');
 }
 

@@ -7,12 +7,12 @@ import { lastOf, maxBy } from '../../collections';
 import { activeProgramOf, planOf } from '../../logbook/plan';
 import { setCountOf, withSetCount } from '../../prescription/scheme';
 import { isDeloadWeek } from '../../program/cycle';
-import type { Proposal, Terms } from '../offers/offers';
+import { MOST_SETS_OF_A_LIFT, type Proposal, type Terms } from '../offers/offers';
 import { endsBlock, followsPain, liftOn, type PlannedLift } from '../planned-lift';
 
 // A block that adds a set each week to a muscle whose lifts held, and starts again after its deload.
 
-const MOST_SETS = { ofMuscle: 20, ofLift: 5 };
+const MOST_SETS_OF_A_MUSCLE = 20;
 
 const liftsOfMuscle = ({ logbook, setup }: PlannedLift) =>
   planOf(logbook).filter(
@@ -39,11 +39,11 @@ function turnOf(lift: PlannedLift) {
   for (let weeks = weeksIntoBlock(lift); weeks > 0; weeks--) {
     turn = maxBy(
       counts.filter(
-        ({ planned, sets }) => planned.rule?.kind === 'addSets' && sets < MOST_SETS.ofLift,
+        ({ planned, sets }) => planned.rule?.kind === 'addSets' && sets < MOST_SETS_OF_A_LIFT,
       ),
-      ({ planned, sets }) => -sets - (isMainLift(lift.logbook, planned) ? MOST_SETS.ofLift : 0),
+      ({ planned, sets }) => -sets - (isMainLift(lift.logbook, planned) ? MOST_SETS_OF_A_LIFT : 0),
     );
-    if (!turn || sum(counts.map(({ sets }) => sets)) >= MOST_SETS.ofMuscle) return undefined;
+    if (!turn || sum(counts.map(({ sets }) => sets)) >= MOST_SETS_OF_A_MUSCLE) return undefined;
     turn.sets++;
   }
   return turn;

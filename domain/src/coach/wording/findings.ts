@@ -1,4 +1,4 @@
-import type { Finding } from '../../analysis/diagnosis';
+import type { LiftFinding } from '../../analysis/diagnosis';
 import { roundTo } from '../../arithmetic';
 import { MUSCLE_LABELS } from '../../catalog/labels';
 import { fromKg } from '../../loads/units';
@@ -14,7 +14,7 @@ const repRange = (least: number, most: number) =>
   least === most ? `${least}` : `${least} to ${most}`;
 
 /** One line of the athlete's own numbers. */
-export function wordFinding(finding: Finding, context: WordingContext): string {
+export function wordFinding(finding: LiftFinding, context: WordingContext): string {
   switch (finding.cause) {
     case 'untried': {
       const { rpe, rpeBefore, days } = finding;
@@ -45,7 +45,7 @@ export function wordFinding(finding: Finding, context: WordingContext): string {
 }
 
 /** The evidence in a sentence, and what its chart is of. */
-function told(finding: Finding, context: WordingContext): [text: string, chart: string] {
+function told(finding: LiftFinding, context: WordingContext): [text: string, chart: string] {
   const { unit } = context;
   const muscle = muscleOf(context);
   const stopped = 'This lift has stopped rising while';
@@ -99,7 +99,7 @@ function told(finding: Finding, context: WordingContext): [text: string, chart: 
 }
 
 /** For the lift's page: the sentence, and a chart in the athlete's unit. */
-export function explainFinding(finding: Finding, context: WordingContext) {
+export function explainFinding(finding: LiftFinding, context: WordingContext) {
   const [text, name] = told(finding, context);
   const isWeight = finding.cause === 'losingWeight' || finding.cause === 'none';
   const points = finding.readings.map(({ date, value }) => ({

@@ -27,8 +27,7 @@ export interface DraftProgram
   workouts: readonly DraftWorkout[];
 }
 
-export const draftWorkoutIdOf = ({ id }: Pick<DraftProgram, 'id'>, place: number) =>
-  `${id}-${place + 1}`;
+const draftWorkoutIdOf = ({ id }: Pick<DraftProgram, 'id'>, place: number) => `${id}-${place + 1}`;
 
 export function workoutRecordsOf(
   { name, exercises }: DraftWorkout,

@@ -7,6 +7,7 @@ import type { Logbook } from '../../logbook/logbook';
 import {
   isLinkedToNext,
   neighboursIn,
+  newestRemoved,
   plannedExercisesOf,
   sharersOf,
   supersetsOf,
@@ -23,7 +24,6 @@ import type { Prescription } from '../../schema/prescription';
 import type { Change } from '../../schema/records';
 import { asBlock, schemeFor, type Sets } from '../generate/schemes';
 import { estimateBase, refreshStartWeights } from '../generate/start-weight';
-import { newestRemoved } from './programs';
 
 export const MAX_EXERCISES = 30;
 

@@ -10,7 +10,7 @@ import {
 import { prescriptionIn, schemeIn } from '../../prescription/weeks';
 import type { PlannedExercise } from '../../schema/plan';
 import type { Scheme } from '../../schema/prescription';
-import type { Program, Rule } from '../../schema/program';
+import { MAX_FIRST_SETS, type Program, type Rule } from '../../schema/program';
 import { isDeloadWeek } from '../cycle';
 import type { EntryTargets } from './edit-exercises';
 
@@ -62,7 +62,7 @@ export function withPart(
   }
   if (week === undefined) {
     if (!scheme.length) return planned;
-    const sets = Math.min(10, setCountOf({ scheme }));
+    const sets = Math.min(MAX_FIRST_SETS, setCountOf({ scheme }));
     return { ...planned, scheme, ...(rule?.kind === 'addSets' && { rule: { ...rule, sets } }) };
   }
   const length = Math.max(week + 1, planned.weeks?.length ?? 0);

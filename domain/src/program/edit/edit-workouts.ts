@@ -1,13 +1,18 @@
 import { addDays, type LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
-import { activeProgramOf, programIdOf, scheduleOn, workoutsOf } from '../../logbook/plan';
+import {
+  activeProgramOf,
+  newestRemoved,
+  programIdOf,
+  scheduleOn,
+  workoutsOf,
+} from '../../logbook/plan';
 import { plannedWeekOn } from '../../logbook/weeks';
 import { remindersFollowing } from '../../reminder';
 import { MAX_NAME_LENGTH } from '../../schema/fields';
 import type { Workout } from '../../schema/plan';
 import type { Change } from '../../schema/records';
 import { draftOfWorkout, workoutRecordsOf } from './drafts';
-import { newestRemoved } from './programs';
 
 export const MAX_WORKOUTS = 30;
 

@@ -6,6 +6,7 @@ import { compareText } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import {
   activeProgramOf,
+  newestRemoved,
   programIdOf,
   programOf,
   scheduleOn,
@@ -19,12 +20,6 @@ import { programRecordsOf, type DraftProgram } from './drafts';
 import { assignDay, freeName } from './edit-workouts';
 
 // Several programs are saved and one is active. Switching deletes nothing and changes no history.
-
-/** Most recently removed first. */
-export const newestRemoved = <Item extends { removedOn?: LocalDate }>(items: readonly Item[]) =>
-  items
-    .filter(({ removedOn }) => removedOn)
-    .sort((a, b) => compareText(b.removedOn ?? '', a.removedOn ?? ''));
 
 function allProgramsOf(logbook: Logbook) {
   const { program, workout } = logbook.tables;

@@ -1,10 +1,10 @@
 import { z } from 'zod';
 import { typedNumber } from '../../loads/typed';
 import { setCountOf } from '../../prescription/scheme';
-import { targetReps, wholeNumber } from '../../schema/fields';
+import { targetReps } from '../../schema/fields';
 import type { PlannedExercise } from '../../schema/plan';
 import { percentage } from '../../schema/prescription';
-import { STEPS, type Rule } from '../../schema/program';
+import { MAX_FIRST_SETS, smallSteps, STEPS, type Rule } from '../../schema/program';
 import { nextStageAfter } from './edit-schemes';
 
 export const RULE_CHOICES = [
@@ -88,7 +88,7 @@ export const ruleForm = (planned: PlannedExercise) =>
             ? { from: typed.restart, percent: read('percent', typedNumber(percentage)) }
             : {
                 from: typed.restart,
-                smallSteps: read('smallSteps', typedNumber(wholeNumber(0, 10))),
+                smallSteps: read('smallSteps', typedNumber(smallSteps)),
               };
         return {
           rule: {
@@ -102,7 +102,10 @@ export const ruleForm = (planned: PlannedExercise) =>
       }
       case 'addSets':
         return {
-          rule: old?.kind === kind ? old : { kind, sets: Math.min(10, setCountOf(planned)) },
+          rule:
+            old?.kind === kind
+              ? old
+              : { kind, sets: Math.min(MAX_FIRST_SETS, setCountOf(planned)) },
         };
       default:
         return { rule: { kind } };

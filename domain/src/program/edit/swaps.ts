@@ -1,8 +1,7 @@
 import { CATALOG_BY_ID } from '../../catalog/exercises';
 import { allExercises, isFavorite } from '../../catalog/lookup';
-import { rankBy } from '../../catalog/rank';
 import { measureOfExercise } from '../../catalog/traits';
-import { maxBy } from '../../collections';
+import { maxBy, rankBy } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { planOf } from '../../logbook/plan';
 import { profileOf } from '../../logbook/settings';

@@ -1,8 +1,7 @@
-import { isSetAside, type LiftDay } from '../../analysis/lift-day';
+import { lastCountedOf, type LiftDay } from '../../analysis/lift-day';
 import { lastDays, readLift } from '../../analysis/lift-log';
 import { END_OF_TIME } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
-import { lastOf } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
 import { planOf } from '../../logbook/plan';
 import { mapTargets, topRepsOf } from '../../prescription/scheme';
@@ -20,7 +19,7 @@ export const withTopReps = (planned: PlannedExercise, reps: number) =>
 
 /** What every work set reached on the last of `days` that counts. */
 export function provenRepsOf(days: readonly LiftDay[]) {
-  const last = lastOf(days.filter((day) => !isSetAside(day)));
+  const last = lastCountedOf(days);
   const done = last?.work.flatMap(({ reps }) => reps || []) ?? [];
   return done.length ? Math.min(...done) : undefined;
 }

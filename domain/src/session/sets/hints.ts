@@ -1,5 +1,5 @@
 import { forecastNextSet } from '../../analysis/forecast';
-import { isSetAside, plannedIdOf, wasAdjusted } from '../../analysis/lift-day';
+import { lastCountedOf, plannedIdOf, wasAdjusted } from '../../analysis/lift-day';
 import { lastDayOf, lastDays, readLift } from '../../analysis/lift-log';
 import { wouldBeRecord } from '../../analysis/records';
 import { exerciseOf } from '../../catalog/lookup';
@@ -26,7 +26,7 @@ export function lastTimeOf(logbook: Logbook, { session, entry }: Performance) {
     loggedAtPlan(liftOn(logbook, planned, session.date));
   if (atPlan) return atPlan.work;
   const comparable = own.length ? own : recent;
-  return (lastOf(comparable.filter((day) => !isSetAside(day))) ?? lastOf(comparable))?.work ?? [];
+  return (lastCountedOf(comparable) ?? lastOf(comparable))?.work ?? [];
 }
 
 /** The rows that set a record, or would if they were lifted in turn as they stand. */

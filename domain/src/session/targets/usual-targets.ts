@@ -1,4 +1,4 @@
-import { isSetAside, type LiftDay } from '../../analysis/lift-day';
+import { lastCountedOf, type LiftDay } from '../../analysis/lift-day';
 import { dayOf, lastDays, readLift } from '../../analysis/lift-log';
 import { clamp } from '../../arithmetic';
 import { daysBetween } from '../../calendar';
@@ -76,7 +76,7 @@ function repeatedDay(logbook: Logbook, session: Session, { key, exerciseId }: Se
 function modelDayOf(logbook: Logbook, session: Session, entry: SessionEntry) {
   const recent = lastDays(readLift(logbook, entry.exerciseId, session.date), DAYS_READ);
   const days = [...recent, ...repeatedDay(logbook, session, entry)];
-  return lastOf(days.filter((day) => !isSetAside(day))) ?? lastOf(days);
+  return lastCountedOf(days) ?? lastOf(days);
 }
 
 /** The coach treats it as a plan entry for the day, so that a break or a deload eases it too. */

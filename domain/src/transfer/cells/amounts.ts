@@ -1,4 +1,6 @@
 import type { Unit } from '../../schema/athlete';
+import { MOST_RPE } from '../../schema/prescription';
+import { MOST_REPS_LEFT } from '../../schema/session';
 import { fold, labelOf, numberOf, secondsOf } from './cells';
 
 const CLOCK = /^(?:(\d+):)?(\d+):(\d\d(?:[.,]\d+)?)\s*(am)?$/;
@@ -47,3 +49,9 @@ export function presumedMeters(distance: number, seconds: number, unit: Unit | u
   const meters = distance * (unit === 'lb' ? MILE : KILOMETRE);
   return seconds && meters / seconds > FASTEST_METERS_PER_SEC ? distance : meters;
 }
+
+/** An RPE of 10 is no rep left, 9.5 half a one, and so on. */
+export const repsLeftAt = (rpe: number) =>
+  rpe >= 1 && rpe <= MOST_RPE
+    ? Math.min(MOST_REPS_LEFT, Math.floor(2 * (MOST_RPE - rpe)) / 2)
+    : undefined;

@@ -5,7 +5,13 @@ import { toKg } from '../../loads/units';
 import type { Unit } from '../../schema/athlete';
 import { MAX_REPS, MAX_SET_METERS, MAX_SET_SEC, MAX_WEIGHT_KG } from '../../schema/fields';
 import type { SetKind } from '../../schema/session';
-import { distanceOf, lengthUnitOf, presumedMeters, setSecondsOf } from '../cells/amounts';
+import {
+  distanceOf,
+  lengthUnitOf,
+  presumedMeters,
+  repsLeftAt,
+  setSecondsOf,
+} from '../cells/amounts';
 import {
   cleanName,
   labelOf,
@@ -19,7 +25,6 @@ import { cellAt, type Row, type Table } from '../files/table';
 import type { DateOrder, Question, SkipReason } from '../reading';
 import { wordExtent } from '../wording';
 import { rowAligner } from './align';
-import { repsLeftAt } from './effort';
 import type { Layout } from './layouts';
 
 /** One row of another app's log that is a set. */

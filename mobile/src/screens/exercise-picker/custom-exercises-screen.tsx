@@ -1,6 +1,6 @@
 import { wordKind } from '@tracker/domain/catalog/labels';
 import { customExercises } from '@tracker/domain/catalog/lookup';
-import { rankBy } from '@tracker/domain/catalog/rank';
+import { rankBy } from '@tracker/domain/collections';
 import { countOf } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';
 import { Empty } from '@/components/layout/empty';

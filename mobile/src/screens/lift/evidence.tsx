@@ -1,4 +1,4 @@
-import type { Finding } from '@tracker/domain/analysis/diagnosis';
+import type { LiftFinding } from '@tracker/domain/analysis/diagnosis';
 import { explainFinding } from '@tracker/domain/coach/wording/findings';
 import type { WordingContext } from '@tracker/domain/coach/wording/phrases';
 import { LineChart } from '@/components/charts/line-chart';
@@ -9,7 +9,7 @@ import { Text } from '@/components/text';
 const CHART_HEIGHT = 96;
 
 /** What the log shows beside a lift that has stopped, in a sentence and a chart. */
-export function Evidence({ finding, context }: { finding: Finding; context: WordingContext }) {
+export function Evidence({ finding, context }: { finding: LiftFinding; context: WordingContext }) {
   const { text, name, points } = explainFinding(finding, context);
   return (
     <Section title="What the log shows">

@@ -1,6 +1,7 @@
 import type { FileReading } from '@tracker/domain/transfer/reading';
 import { skippedByReason, summaryOf } from '@tracker/domain/transfer/summary';
-import { formatFullDate, wordSkipped } from '@tracker/domain/transfer/wording';
+import { wordSkipped } from '@tracker/domain/transfer/wording';
+import { formatFullDate } from '@tracker/domain/wording/dates';
 import { formatWeight } from '@tracker/domain/wording/loads';
 import { countOf, formatNumber } from '@tracker/domain/wording/numbers';
 import { Row } from '@/components/layout/row';

@@ -1,7 +1,8 @@
 import { heldRecords } from '@tracker/client/held-records';
 import type { Backup } from '@tracker/domain/transfer/backup/backup';
 import { restorationOf } from '@tracker/domain/transfer/backup/restore';
-import { countsIn, formatFullDate, wordLines } from '@tracker/domain/transfer/wording';
+import { countsIn, wordLines } from '@tracker/domain/transfer/wording';
+import { formatFullDate } from '@tracker/domain/wording/dates';
 import { countOf, formatNumber } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';
 import { Button } from '@/components/controls/button';
