@@ -2,7 +2,7 @@ import { expect, test } from 'vitest';
 import { logbookOf, planned, session } from '../../test/builders';
 import { volumeChangeOf, volumeOf, weeklyVolumes } from './volume';
 
-const squat = planned('back-squat');
+const squat = planned('back-squat', { sets: 2 });
 
 test('volume leaves out warm-ups and assistance', () => {
   const logbook = logbookOf(
@@ -13,6 +13,16 @@ test('volume leaves out warm-ups and assistance', () => {
     ]),
   );
   expect(volumeOf(logbook, logbook.history.sessions[0])).toBe(1000);
+});
+
+test('volume is not compared with a session that was finished half-way', () => {
+  const logbook = logbookOf(
+    session('2027-01-04', [{ of: squat, reps: [5, 5] }]),
+    session('2027-01-11', [{ of: squat, reps: [5] }]),
+    session('2027-01-18', [{ of: squat, reps: [5, 5] }]),
+  );
+  const changes = logbook.history.sessions.map((logged) => volumeChangeOf(logbook, logged));
+  expect(changes).toEqual([undefined, undefined, 0]);
 });
 
 test('volume is compared with the same workout done in full, and summed by week', () => {

@@ -6,6 +6,8 @@ import { compareSessions } from '../logbook/history';
 import type { History, Logbook, LoggedSession, Performance } from '../logbook/logbook';
 import { sessionsIn } from '../logbook/sessions';
 import { isCountedInReps, liftedSets } from '../logbook/sets';
+import { askedOf } from '../prescription/judge';
+import { setCountOf } from '../prescription/scheme';
 import type { Exercise, Muscle } from '../schema/exercise';
 import type { Session } from '../schema/session';
 import { isAdjusted, kindAsPlanned } from './lift-day';
@@ -35,13 +37,26 @@ export function unloadedWorkOf(logged: LoggedSession) {
   return reps > 0 ? { count: reps, of: 'rep' } : { count: sets, of: 'set' };
 }
 
+/** A set or two may go undone in any session. */
+const LEAST_SHARE_DONE = 0.8;
+
+function wasCutShort({ performances }: LoggedSession) {
+  const asked = performances.flatMap(({ entry }) => askedOf(entry) ?? []).map(setCountOf);
+  return performances.flatMap(liftedSets).length < LEAST_SHARE_DONE * sum(asked);
+}
+
 /** A workout of the plan, completed with nothing held back. */
-const isFullSession = ({ session }: LoggedSession) =>
-  session.status === 'completed' &&
-  !session.unplanned &&
-  !session.entries.some(
+const isFullSession = (logged: LoggedSession) =>
+  logged.session.status === 'completed' &&
+  !logged.session.unplanned &&
+  !wasCutShort(logged) &&
+  !logged.session.entries.some(
     (entry) => kindAsPlanned(entry) === 'reduced' || isAdjusted(entry, 'return'),
   );
+
+/** The weeks of a program differ in volume by design. */
+const isSameTurn = (a: Session, b: Session) =>
+  a.workoutId === b.workoutId && (a.round?.week ?? 0) === (b.round?.week ?? 0);
 
 /** The last time that the same workout was done in full before `session`. */
 function previousOfWorkout({ sessions }: History, session: Session) {
@@ -50,7 +65,7 @@ function previousOfWorkout({ sessions }: History, session: Session) {
   return sessions
     .slice(Math.max(0, end - SESSIONS_SEARCHED), end)
     .reverse()
-    .find((other) => other.session.workoutId === session.workoutId && isFullSession(other));
+    .find((other) => isSameTurn(other.session, session) && isFullSession(other));
 }
 
 /** The change in volume between two full sessions of a workout, as a share of the earlier. */

@@ -17,13 +17,15 @@ export interface Circumstances {
 }
 
 const SHORT_REST_SHARE = 0.8;
+/** No set is lifted this quickly, so the sets were ticked off together afterwards. */
+const LEAST_SEC_BETWEEN_SETS = 10;
 
 /** The rest taken between the sets of `days`, against what was planned. */
 function restIn(days: readonly JudgedDay[]) {
   const shares = days
     .flatMap(({ sets }) => sets.slice(0, -1))
-    .flatMap(({ restTakenSec, restSec }) =>
-      restTakenSec === undefined || restSec === 0 ? [] : restTakenSec / restSec,
+    .flatMap(({ restTakenSec = 0, restSec }) =>
+      restTakenSec < LEAST_SEC_BETWEEN_SETS || restSec === 0 ? [] : restTakenSec / restSec,
     );
   const usual = median(shares);
   if (usual === undefined) return undefined;

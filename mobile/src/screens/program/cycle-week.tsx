@@ -15,11 +15,13 @@ interface WeekChipsProps {
 }
 
 export function WeekChips({ cycle, ...choice }: WeekChipsProps) {
-  const options = cycle.map(({ isDeload }, week) => ({
-    value: week,
-    label: `Week ${week + 1}${isDeload ? ', deload' : ''}`,
-  }));
-  return cycle.length > 1 ? <Chips tabs scroll label="Week" options={options} {...choice} /> : null;
+  // Bare numbers after the first, so that the chosen one is in sight among sixteen.
+  const options = cycle.map(({ isDeload }, week) => {
+    const number = `${week + 1}${isDeload ? ', deload' : ''}`;
+    const spoken = `Week ${number}`;
+    return { value: week, label: week ? number : spoken, spoken };
+  });
+  return cycle.length > 1 ? <Chips tabs label="Week" options={options} {...choice} /> : null;
 }
 
 /** One week's workouts in real weights. */

@@ -69,7 +69,8 @@ export function WaitingOffers({ logbook }: { logbook: Logbook }) {
   const groups = waitingOffers(logbook, today);
   const deload = deloadAdvice(logbook, today);
   const count = groups.flatMap(({ advices }) => advices).length;
-  const isDeloadNews = deload && (deload.decision?.date ?? today) === today;
+  // The athlete's own deload answers no offer, and the day's notice tells of it.
+  const isDeloadNews = deload?.fatigue && (deload.decision?.date ?? today) === today;
   return (
     <>
       {isDeloadNews && <DeloadCard advice={deload} />}
