@@ -5,6 +5,7 @@ import { daysBetween, isWithin, type LocalDate } from '../calendar';
 import { isHarderLoad, loadOf } from '../loads/lift-load';
 import { activeProgramOf } from '../logbook/plan';
 import { fitsEquipment, testDaysOf } from '../program/library/library';
+import { inOwnStyle } from '../program/library/own-style';
 import { PEAK } from '../program/library/peak';
 import type { LiftGoal } from '../schema/exercise';
 
@@ -66,6 +67,6 @@ export function peakFor({ goal, reachedOn }: GoalProgress, { logbook, date }: Li
   const testDays = testDaysOf(PEAK, date);
   const isPeaking = (activeProgramOf(logbook).testOn ?? '') >= date;
   const fitsDate = !goal.by || (testDays && isWithin(goal.by, testDays));
-  const suits = goal.id in PEAK.bases && fitsEquipment(logbook, PEAK);
+  const suits = inOwnStyle(logbook, goal.id) in PEAK.bases && fitsEquipment(logbook, PEAK);
   return suits && fitsDate && !isPeaking && !reachedOn ? PEAK : undefined;
 }

@@ -12,8 +12,9 @@ import { epleyFactor, estimatedOneRepMax } from '../../loads/one-rep-max';
 import { isHeavier, isSameWeight } from '../../loads/units';
 import { weighInsOf } from '../../logbook/body-weight';
 import type { Logbook } from '../../logbook/logbook';
-import { planOf } from '../../logbook/plan';
+import { plannedOf, planOf } from '../../logbook/plan';
 import { gridOf, profileOf } from '../../logbook/settings';
+import { isSameWork } from '../../prescription/compare';
 import { strengthOf } from '../../prescription/difficulty';
 import { topRepsOf } from '../../prescription/scheme';
 import { setupOf } from '../../prescription/setup';
@@ -163,8 +164,19 @@ export function estimateStartWeight(
   };
 }
 
-/** The base at which the top one of `sets` has such a weight. */
+/** The plan entry in which the lift was last trained, if that has these very sets. */
+function entryWith(logbook: Logbook, { id }: Exercise, { scheme }: Sets) {
+  const last = lastOf(logbook.history.byExercise.get(id) ?? []);
+  const planned = plannedOf(logbook, last?.entry.plannedId);
+  const isAlike =
+    planned?.exerciseId === id && !planned.estimated && isSameWork(planned, { ...planned, scheme });
+  return isAlike ? planned : undefined;
+}
+
+/** The base that the athlete has earned for `sets`, or else that at which the top one has such a weight. */
 export function estimateBase(logbook: Logbook, exercise: Exercise, sets: Sets) {
+  const earned = entryWith(logbook, exercise, sets);
+  if (earned) return { baseKg: earned.baseKg, source: 'own', estimated: false } as const;
   const { weightKg, ...estimate } = estimateStartWeight(logbook, exercise, topRepsOf(sets));
   return { ...estimate, baseKg: baseFor({ ...sets, baseKg: 0 }, weightKg, 0) };
 }

@@ -1,3 +1,4 @@
+import type { LiftDay } from '../../analysis/lift-day';
 import { readLift } from '../../analysis/lift-log';
 import { LEADING_PLACES } from '../../analysis/main-lifts';
 import { strengthNow } from '../../analysis/strength';
@@ -17,6 +18,7 @@ import { asBlock, schemeFor } from '../generate/schemes';
 import { splitFor } from '../generate/splits';
 import { bestKnownMax } from '../generate/start-weight';
 import { KEPT_WEEKS } from '../schedule/countdown';
+import { inOwnStyle } from './own-style';
 import type { LiftTemplate, ProgramTemplate, WorkoutOutline } from './template';
 
 export interface ProgramChoices {
@@ -30,33 +32,35 @@ export interface ProgramChoices {
 export interface ProposedBase {
   exercise: Exercise;
   baseKg: number;
-  /** It rests on no set of this lift, so the athlete should look at it. */
-  isGuess: boolean;
+  /** The day whose best set it rests on. Without one it is a guess. */
+  from?: LiftDay;
 }
 
 /** A base for each first lift, from the athlete's history where there is any. */
 export const proposedBases = (logbook: Logbook, { bases }: ProgramTemplate, today: LocalDate) =>
-  Object.entries(bases).map(([exerciseId, share]): ProposedBase => {
-    const exercise = exerciseOf(logbook, exerciseId);
-    const strength = strengthNow(readLift(logbook, exerciseId, today));
-    const maxKg = strength?.kg ?? bestKnownMax(logbook, exercise).max;
+  Object.entries(bases).map(([id, share]): ProposedBase => {
+    const exercise = exerciseOf(logbook, inOwnStyle(logbook, id));
+    const { source, max } = bestKnownMax(logbook, exercise);
+    const strength =
+      source === 'own' ? strengthNow(readLift(logbook, exercise.id, today)) : undefined;
     return {
       exercise,
-      baseKg: gridOf(logbook, exercise).nearest(maxKg * share),
-      isGuess: !strength,
+      baseKg: gridOf(logbook, exercise).nearest((strength?.kg ?? max) * share),
+      from: strength?.from,
     };
   });
 
 function liftOf(
   logbook: Logbook,
-  { startsFrom, ...lift }: LiftTemplate,
+  { startsFrom, ...written }: LiftTemplate,
   basesKg: Readonly<Record<string, number>>,
 ): DraftExercise {
+  const lift = { ...written, exerciseId: inOwnStyle(logbook, written.exerciseId) };
   const exercise = exerciseOf(logbook, lift.exerciseId);
-  const ownKg = startsFrom?.exerciseId === exercise.id ? undefined : basesKg[exercise.id];
+  const ownKg = startsFrom?.exerciseId === written.exerciseId ? undefined : basesKg[exercise.id];
   if (ownKg !== undefined) return { ...lift, baseKg: ownKg };
   if (!startsFrom) return { ...lift, ...startingTargets(logbook, exercise, lift) };
-  const wantedKg = (basesKg[startsFrom.exerciseId] ?? 0) * startsFrom.share;
+  const wantedKg = (basesKg[inOwnStyle(logbook, startsFrom.exerciseId)] ?? 0) * startsFrom.share;
   return { ...lift, baseKg: gridOf(logbook, exercise).nearest(wantedKg) };
 }
 

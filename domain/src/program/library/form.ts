@@ -8,7 +8,8 @@ import { unitOf } from '../../logbook/settings';
 import type { Unit } from '../../schema/athlete';
 import { localDate, weightKg } from '../../schema/fields';
 import { formatShortDate } from '../../wording/dates';
-import { proposedBases } from './draft';
+import { formatAmount } from '../../wording/loads';
+import { proposedBases, type ProposedBase } from './draft';
 import { daysOf, testDaysOf } from './library';
 import type { ProgramTemplate } from './template';
 
@@ -24,6 +25,12 @@ export function startForm(template: ProgramTemplate, unit: Unit, today: LocalDat
     basesKg: z.record(z.string(), typedWeight(unit, weightKg.min(1))),
   });
 }
+
+/** `From 275 × 5, 2 Feb`, so that the athlete can tell whether it still holds. */
+export const wordOrigin = ({ from }: ProposedBase, unit: Unit, today: LocalDate) =>
+  from
+    ? `From ${formatAmount(from.best.weightKg, unit)} × ${from.best.reps}, ${formatShortDate(from.date, today)}`
+    : 'A guess';
 
 const USUAL_WEEKS_TO_TEST = 12;
 const SATURDAY = 5;

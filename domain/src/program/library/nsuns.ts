@@ -60,7 +60,7 @@ export const NSUNS: ProgramTemplate = {
     4: [
       outline('Bench and press', [volumeBench, second(PRESS)], 'pulldown', 'curl'),
       outline(
-        'Squat and sumo',
+        'Squat and deadlift',
         [
           first(SQUAT, 3, 3, 3, 5, 5, 5),
           second('sumo-deadlift', { exerciseId: DEADLIFT, share: 0.9 }),

@@ -9,7 +9,7 @@ import {
   proposedBases,
   type ProgramChoices,
 } from '@tracker/domain/program/library/draft';
-import { startFields, startForm } from '@tracker/domain/program/library/form';
+import { startFields, startForm, wordOrigin } from '@tracker/domain/program/library/form';
 import { daysOf, templateOf, testDaysOf } from '@tracker/domain/program/library/library';
 import type { ProgramTemplate } from '@tracker/domain/program/library/template';
 import { Button } from '@/components/controls/button';
@@ -87,15 +87,15 @@ function StartProgram({ template, days, testOn }: StartProgramProps) {
         <Section title={template.baseName}>
           {pairsOf(bases).map((pair, row) => (
             <FieldPair key={row}>
-              {pair.map(({ exercise, isGuess }) => (
+              {pair.map((base) => (
                 <FormField
-                  key={exercise.id}
+                  key={base.exercise.id}
                   {...DECIMAL}
                   control={control}
-                  name={`basesKg.${exercise.id}`}
-                  label={exercise.name}
+                  name={`basesKg.${base.exercise.id}`}
+                  label={base.exercise.name}
                   suffix={unit}
-                  hint={isGuess ? 'A guess' : 'From your history'}
+                  hint={wordOrigin(base, unit, today)}
                 />
               ))}
             </FieldPair>
