@@ -3,17 +3,10 @@ import { compact, groupBy, lastOf, maxBy } from '../collections';
 import { isHarderLoad } from '../loads/lift-load';
 import type { SetLog } from '../schema/session';
 import { wasMade } from './judged-day';
-import {
-  fellShort,
-  hadOpenSet,
-  hasTargets,
-  isTypical,
-  plannedIdOf,
-  type JudgedDay,
-} from './lift-day';
+import { fellShort, hasTargets, isTypical, plannedIdOf, type JudgedDay } from './lift-day';
 import { lastDays, type LiftLog } from './lift-log';
 import { isFalling } from './progress/fall';
-import { hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
+import { gainsBySteps, hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
 import { plateauIn, type Plateau } from './progress/plateau';
 import { stretchIn, type Stretch } from './progress/stretch';
 import { type Trend } from './progress/trend';
@@ -79,8 +72,7 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   );
 
   const steps = entries.flatMap((days) => lastStepUp(days, setup.loading) ?? []);
-  // Sets that stop at their targets gain only by steps. A first day or an open set can show a best.
-  const goesBySteps = entries.some((days) => days.length > 1 && !days.some(hadOpenSet));
+  const goesBySteps = entries.some((days) => gainsBySteps(days, setup.loading));
   const best = goesBySteps ? undefined : lastBest(attempts, stretch, setup.loading);
   const gain = maxBy(compact([...steps, best]), ({ to }) => to.day);
   const [stall] = entries.flatMap((days) => stallIn(days, setup) ?? []);

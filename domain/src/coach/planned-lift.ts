@@ -8,7 +8,7 @@ import type { Logbook, Performance } from '../logbook/logbook';
 import { activeProgramOf } from '../logbook/plan';
 import { plannedWeekFrom, prescriptionIn, withPrescriptionIn } from '../prescription/weeks';
 import { isDeloadWeek } from '../program/cycle';
-import { weekFor } from '../program/schedule/place';
+import { comingWeekFor, isCountingDown, programPlaceOn, weekFor } from '../program/schedule/place';
 import type { Decision, LiftDecision } from '../schema/decision';
 import type { PlannedExercise } from '../schema/plan';
 import type { Prescription } from '../schema/prescription';
@@ -74,7 +74,7 @@ export function liftOn(
   logbook: Logbook,
   planned: PlannedExercise,
   date: LocalDate,
-  week = weekFrom(logbook, planned, weekFor(logbook, planned.workoutId, date)),
+  week = weekFrom(logbook, planned, comingWeekFor(logbook, planned.workoutId, date)),
 ) {
   const known = decisionsUntil(logbook, planned.id, (decision) => decision.date > date);
   return plannedLiftOf(planned, week, (id) => readLift(logbook, id, date), known);
@@ -110,6 +110,11 @@ export function inNextWeek(lift: PlannedLift): PlannedLift {
   const week = lift.days.length ? weekFrom(lift.logbook, lift.planned, lift.week + 1) : lift.week;
   return week === lift.week ? lift : { ...lift, week, plan: prescriptionIn(lift.planned, week) };
 }
+
+/** A countdown has no more sessions of it before the test. */
+export const waitsOutTest = ({ logbook, date, week }: PlannedLift) =>
+  isCountingDown(activeProgramOf(logbook, date), date) &&
+  week < programPlaceOn(logbook, date).round.week;
 
 /** Its next week is a deload, or begins another cycle. */
 export function endsBlock(lift: PlannedLift) {

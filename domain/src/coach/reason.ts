@@ -29,7 +29,7 @@ type Result =
 /** What a program's own rule went by. */
 type Ruling =
   | { kind: 'openSet'; set: Lifted }
-  | { kind: 'openSetShort'; reps: number; of: number; week: number }
+  | { kind: 'openSetShort'; reps: number; of: number; week?: number }
   | { kind: 'cycleMade' }
   | { kind: 'lastStageMissed' }
   | { kind: 'topSet'; set: Lifted; rpe?: number }

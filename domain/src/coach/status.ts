@@ -10,6 +10,8 @@ import { lastOf } from '../collections';
 import type { Lifted } from '../loads/lift-load';
 import { isSameWeight } from '../loads/units';
 import { isSameWork } from '../prescription/compare';
+import { isAttempts, liftsItsBase } from '../prescription/scheme';
+import { variesByWeek } from '../prescription/weeks';
 import { inOwnUnit, topWeightOf } from '../prescription/weights';
 import type { Prescription } from '../schema/prescription';
 import { daysSince, type PlannedLift } from './planned-lift';
@@ -28,7 +30,8 @@ export type LiftStatus =
   | ({ kind: 'plateau' } & Plateau)
   | { kind: 'progressing'; lastGain?: LocalDate; backTo?: Lifted }
   | { kind: 'falling'; trend: Trend }
-  | { kind: 'holding'; loadKg: number; misses: number; untried?: Untried };
+  /** Where the load changes from week to week, it is `max` that holds. */
+  | { kind: 'holding'; loadKg: number; misses: number; untried?: Untried; max?: Prescription };
 
 /** The days that can show a stall. Missing the old load after a break takes it up where it was. */
 function triesOf(lift: PlannedLift, course: Course | undefined) {
@@ -72,7 +75,12 @@ export function plannedStatusOf(lift: PlannedLift): LiftStatus {
   const isAtPlan = last && isSameWeight(last.plan.baseKg, lift.plan.baseKg);
   const loadKg = isAtPlan ? last.loadKg : topWeightOf(inOwnUnit(lift.plan, lift.setup), lift.setup);
   const misses = isAtPlan ? missesInARow(lift.days).length : 0;
-  return asTheLogSays(statusOf(lift, lift.planned.id), loadKg, misses);
+  const { planned, plan } = lift;
+  // The days that share a max progress as one.
+  const own = statusOf(lift, planned.sharesMax ? undefined : planned.id);
+  const status = asTheLogSays(own, loadKg, misses);
+  const isOnMax = !liftsItsBase(plan) && (variesByWeek(planned) || isAttempts(plan));
+  return status.kind === 'holding' && isOnMax ? { ...status, max: plan } : status;
 }
 
 export function asTheLogSays(status: Status, loadKg: number, misses = 0): LiftStatus {

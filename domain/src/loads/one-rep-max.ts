@@ -1,7 +1,7 @@
 import type { SetLog } from '../schema/session';
 import type { Lifted } from './lift-load';
 
-const MOST_RELIABLE_REPS = 12;
+export const MOST_RELIABLE_REPS = 12;
 
 /** By Epley's formula, a weight that goes for this many reps is half the one-rep max. */
 export const EPLEY_REPS = 30;

@@ -5,7 +5,7 @@ import type { Loading, Measure } from '../schema/exercise';
 import type { Prescription, SetTarget } from '../schema/prescription';
 import type { SessionEntry, SetLog } from '../schema/session';
 import { amountOf, measureOf } from './amount';
-import { floorOf, groupAt, isAtTop, setCountOf } from './scheme';
+import { floorOf, groupAt, isAttempts, isAtTop, setCountOf } from './scheme';
 import { baseFor } from './weights';
 
 // Each set is judged against its own target, so a planned light set is never a miss.
@@ -43,8 +43,10 @@ function verdictOn(sets: readonly SetLog[], target: Prescription): Verdict {
   let verdict: SetVerdict = 'success';
   for (const set of sets) {
     const own = judgeSet(set, groupAt(target, set.index));
-    if (own === 'miss') return own;
-    if (own === 'inRange') verdict = own;
+    if (own === 'success') continue;
+    // A last attempt is meant to be in doubt, so a test is missed only if nothing was made.
+    if (own === 'miss' && !(isAttempts(target) && sets.some(({ reps }) => reps > 0))) return own;
+    verdict = 'inRange';
   }
   return sets.length < setCountOf(target) ? 'unfinished' : verdict;
 }

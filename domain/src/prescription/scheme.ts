@@ -130,6 +130,12 @@ export const isStraight = (prescription: WithScheme) =>
 /** Some set is done at the base itself, which then has to be a weight that can be lifted. */
 export const liftsItsBase = ({ scheme }: WithScheme) => scheme.some(({ load }) => !load);
 
+/** Nothing but singles, each at a load of its own: a test of the max. */
+export const isAttempts = ({ scheme }: WithScheme) =>
+  scheme.length > 1 &&
+  scheme.every(({ count, reps }) => count * reps === 1) &&
+  countsReps({ scheme });
+
 /** A range moves as a whole. */
 export function targetWithReps(target: SetTarget, wanted: number): SetTarget {
   const reps = clamp(wanted, 1, MAX_REPS);

@@ -20,6 +20,7 @@ import { goalsOf } from './findings/goals';
 import { liftFindings, mainLiftRow } from './findings/lifts';
 import { noteFindings } from './findings/notes';
 import { programVerdict } from './findings/program';
+import { tested } from './findings/test-day';
 import { imbalance, isWorthListing, lowVolume, muscleSetsOf, skipped } from './findings/volume';
 import { notesIn, type Readings } from './notes';
 import { periodBefore, reportIdOf, type Period } from './periods';
@@ -78,8 +79,8 @@ export function draftReport(
       goals.reached,
       ...liftFindings(study, goals.reached),
       fatigue,
-      // Fewer sessions and fewer sets follow from a break or a deload, and are no news beside it.
-      timeOff ?? deloaded(study) ?? attendance ?? lowVolume(study, muscles),
+      // Fewer sessions and fewer sets follow from a break, a test or a deload, and are no news beside it.
+      timeOff ?? tested(study) ?? deloaded(study) ?? attendance ?? lowVolume(study, muscles),
       gap,
       skipped(study),
       weightOffGoal(study),

@@ -12,7 +12,7 @@ import { wordingContextOf } from '@tracker/domain/coach/wording/phrases';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import { applyChanges, buildLogbook } from '@tracker/domain/logbook/apply';
 import { activeProgramOf, planOf, programOf, workoutsOf } from '@tracker/domain/logbook/plan';
-import { floorOf } from '@tracker/domain/prescription/scheme';
+import { floorOf, isAttempts } from '@tracker/domain/prescription/scheme';
 import { setupOf } from '@tracker/domain/prescription/setup';
 import { savedProgramsOf, switchToProgram } from '@tracker/domain/program/edit/programs';
 import { LIBRARY, templateOf } from '@tracker/domain/program/library/library';
@@ -292,7 +292,8 @@ describe.each(LIBRARY)('half a year of $name', (template) => {
         const { entry, sets } = performance;
         const { grid } = setupOf(athlete.logbook, entry.exerciseId, athlete.today);
         expect(sets.filter(({ weightKg }) => !grid.holds(weightKg))).toEqual([]);
-        const fellUnder = sets.some((set) => set.reps < floorOf(targetOfRow(performance, set)));
+        const isUnder = (set) => set.reps < floorOf(targetOfRow(performance, set));
+        const fellUnder = isAttempts(entry.plan) ? sets.every(isUnder) : sets.some(isUnder);
         expect(dayOf(athlete.logbook, performance).verdict === 'miss').toBe(fellUnder);
       }
       for (const { planned, alternative } of athlete.adviceAfter(logged))

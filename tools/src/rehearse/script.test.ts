@@ -153,7 +153,7 @@ test('a peak ends in three rising attempts at each lift', () => {
     script.parse({ program: 'peak', weeks: 6, days: 3, sessions: 17, bases: { [SQUAT]: 200 } }),
   );
   expect(sessions.slice(-2).map(({ workout }) => workout)).toEqual(['Squat', 'Test day']);
-  expect(sessions.at(-1).exercises[0].sets.map(({ weight }) => weight)).toEqual([187.5, 195, 200]);
+  expect(sessions.at(-1).exercises[0].sets.map(({ weight }) => weight)).toEqual([182.5, 195, 205]);
 });
 
 test('a result for a lift that the session lacks is refused', () => {

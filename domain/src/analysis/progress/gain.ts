@@ -3,10 +3,19 @@ import { compact, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { amountOf } from '../../prescription/amount';
+import { isLoadedAlike } from '../../prescription/compare';
 import { directionOf } from '../../prescription/difficulty';
+import { isAttempts, liftsItsBase } from '../../prescription/scheme';
 import type { Loading } from '../../schema/exercise';
 import { wasMade } from '../judged-day';
-import { hasTargets, isSetAside, isTypical, type JudgedDay, type LiftDay } from '../lift-day';
+import {
+  hadOpenSet,
+  hasTargets,
+  isSetAside,
+  isTypical,
+  type JudgedDay,
+  type LiftDay,
+} from '../lift-day';
 import type { Stretch } from './stretch';
 
 /** A day that did more than all before it in its stretch, and the day that it passed. */
@@ -41,12 +50,34 @@ function lastToPass<Day extends LiftDay>(
   return gain;
 }
 
+/** It went for all the reps or all the weight that it could, so its best set says what it gained. */
+const wentAllOut = (day: JudgedDay) =>
+  day.strength > 0 && (hadOpenSet(day) || isAttempts(day.target));
+
+/** Other percentages of a max that is no higher are the program's doing, and not the athlete's. */
+const isOtherWeek = ({ plan }: JudgedDay, { plan: before }: JudgedDay, loading: Loading) =>
+  !liftsItsBase(plan) &&
+  !isHarderLoad(plan.baseKg, before.baseKg, loading) &&
+  !isLoadedAlike(plan, before);
+
+/** One plan entry's sets stop at targets that only a step moves, so a best set is no news of it. */
+export const gainsBySteps = (days: readonly JudgedDay[], loading: Loading) =>
+  days.length > 1 &&
+  !days.some((day, place) => wentAllOut(day) || isOtherWeek(day, days[place - 1] ?? day, loading));
+
 /** The last day of one plan entry that was completed with more load, or at one load with more reps. */
 export function lastStepUp(days: readonly JudgedDay[], loading: Loading) {
   const made = days.filter((day) => wasMade(day) && !isSetAside(day));
+  const own = made.filter((day, place) => place === 0 || isTypical(day));
+  if (days.some(wentAllOut))
+    return lastToPass(
+      own.filter(wentAllOut),
+      (day, mark) => day.strength > mark.strength * LEAST_GAIN,
+    );
   return lastToPass(
-    made.filter((day, place) => place === 0 || isTypical(day)),
-    (day, mark) => directionOf(asDone(mark), asDone(day), loading) === 'up',
+    own,
+    (day, mark) =>
+      directionOf(asDone(mark), asDone(day), loading) === 'up' && !isOtherWeek(day, mark, loading),
   );
 }
 

@@ -6,6 +6,7 @@ import { plannedOf, planOf } from '../../logbook/plan';
 import { setCountOf } from '../../prescription/scheme';
 import { variesByWeek } from '../../prescription/weeks';
 import { topWeightOf } from '../../prescription/weights';
+import { workoutsAhead } from '../../program/schedule/schedule-status';
 import type { LiftOffer } from '../../schema/decision';
 import type { Muscle } from '../../schema/exercise';
 import type { Prescription } from '../../schema/prescription';
@@ -137,15 +138,19 @@ function planStep(lift: PlannedLift): Step {
   };
 }
 
-/** A lift's most pressing offer, or else the next session of its heaviest day. Nothing outside the plan. */
+/** A lift's most pressing offer, or else its heaviest session of the coming week. Nothing outside the plan. */
 export function nextStep(logbook: Logbook, exerciseId: string, today: LocalDate) {
   const entries = planOf(logbook).filter((planned) => planned.exerciseId === exerciseId);
   const offers = entries.flatMap((planned) => {
     const advice = waitingAdvice(logbook, planned, today);
     return (advice && waitingStep(logbook, advice, today)) ?? [];
   });
+  const ahead = entries.length > 1 ? workoutsAhead(logbook, today, 7) : [];
+  const coming = entries.filter(({ workoutId }) =>
+    ahead.some(({ workout }) => workout.id === workoutId),
+  );
   const heaviest = maxBy(
-    entries.map((planned) => liftOn(logbook, planned, today)),
+    (coming.length ? coming : entries).map((planned) => liftOn(logbook, planned, today)),
     ({ plan, setup }) => topWeightOf(plan, setup),
   );
   const step = maxBy(offers, ({ urgency }) => urgency) ?? (heaviest && planStep(heaviest));

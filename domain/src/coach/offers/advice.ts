@@ -8,13 +8,14 @@ import { plannedOf } from '../../logbook/plan';
 import { baseDirection } from '../../prescription/adjust';
 import { isSamePrescription, isSameWork } from '../../prescription/compare';
 import type { Direction } from '../../prescription/difficulty';
+import { isAttempts, liftsItsBase } from '../../prescription/scheme';
 import { setupOf } from '../../prescription/setup';
 import { prescriptionIn, variesByWeek } from '../../prescription/weeks';
 import type { LiftDecision } from '../../schema/decision';
 import type { Exercise } from '../../schema/exercise';
 import type { PlannedExercise } from '../../schema/plan';
 import type { Prescription } from '../../schema/prescription';
-import { isLiftDecision, liftAfter, liftOn, type PlannedLift } from '../planned-lift';
+import { isLiftDecision, liftAfter, liftOn, waitsOutTest, type PlannedLift } from '../planned-lift';
 import { plannedStatusOf } from '../status';
 import { changeFrom, targetsForLift } from '../targets/lift-targets';
 import { layoffOf } from '../targets/returning';
@@ -87,7 +88,10 @@ function adviceAfter(now: PlannedLift, performance: Performance, wishes: Wishes 
     coming?.setup.exercise ??
     (shown ? exerciseOf(logbook, shown.otherExerciseId ?? shown.exerciseId) : ahead.setup.exercise);
   const isDeloadNext = (coming ?? ahead).adjustments.includes('deload');
-  const change = isDeloadNext ? 'same' : changeAfter(then, next, exercise);
+  const { before = planned, plan = planned } = shown ?? suggested ?? {};
+  const maxChange = liftsItsBase(plan) ? 'same' : baseDirection(before, plan, now.setup.loading);
+  const goesByMax = maxChange !== 'same' || isDeloadNext || isAttempts(next);
+  const change = goesByMax ? maxChange : changeAfter(then, next, exercise);
   return { ...review, planned, exercise, next, change, state, decision, isDeloadNext };
 }
 
@@ -105,7 +109,9 @@ export function sessionAdvice(
     const planned = plannedOf(logbook, plannedId);
     const day = dayOf(logbook, performance);
     if (!planned || !day || !hasTargets(day)) return [];
-    const advice = adviceAfter(liftOn(logbook, planned, today), performance);
+    const lift = liftOn(logbook, planned, today);
+    const advice = adviceAfter(lift, performance);
+    if (advice.state === 'none' && waitsOutTest(lift)) return [];
     // An exercise that was swapped out has no next session, unless the coach's offer moved it on.
     const ids = [planned.exerciseId, advice.decision?.offer.exerciseId];
     const isOwn = ids.includes(performance.entry.exerciseId) || wasAdjusted(day, 'variation');

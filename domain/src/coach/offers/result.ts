@@ -18,6 +18,7 @@ import { easiestWeightOf } from '../../prescription/judge';
 import {
   countsReps,
   floorOf,
+  isAttempts,
   leastRepsOf,
   setCountOf,
   targetAt,
@@ -120,12 +121,15 @@ export function resultOf(lift: PlannedLift, day: JudgedDay): Reason {
   if (hadPain(day)) return { kind: 'afterPain' };
   if (verdict === 'unfinished' && earnedBase(day, setup) === undefined)
     return { kind: 'unfinished', sets: sets.length, of: setCountOf(target) };
+  if (isAttempts(target) && !isMiss(day)) return { kind: 'topSet', set: day.top };
+  const open = openSetOf(day);
+  if (open && open.set.reps < open.target.reps)
+    return { kind: 'openSetShort', reps: open.set.reps, of: open.target.reps };
   if (isMiss(day) && wentLighter(day, setup)) return { kind: 'wentLighter', missedKg: day.loadKg };
   if (droppedUnderPlan(day, setup))
     return { kind: 'mixedWeights', lightestKg: easiestWeightOf(sets, setup.loading) };
   if (!countsReps(target)) return resultOfHolds(day);
   if (verdict === 'miss' || verdict === 'inRange') return shortfallOf(lift, day);
-  const open = openSetOf(day);
   if (open) return { kind: 'openSet', set: open.set };
   const total = sum(sets.map(({ reps }) => reps));
   return { kind: 'allReps', total, repsLeft: lastOf(sets)?.repsLeft };

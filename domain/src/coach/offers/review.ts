@@ -50,7 +50,9 @@ function reasonOf(lift: PlannedLift, status: LiftStatus, ahead: PlannedDay, succ
       : targetsForLift(lift, ahead, true).reason;
   if (isSetAside(day) || day.slips.length || hadPain(day)) return resultOf(lift, day);
   if (status.kind === 'stalled') return stallReason(status, lift.setup);
-  const isOnCourse = wasMade(day) && !success;
+  // What the program has written for next time says nothing of this session.
+  const isWritten = ahead.reason?.kind === 'attempts' || ahead.reason?.kind === 'deloadWeek';
+  const isOnCourse = wasMade(day) && !success && !isWritten;
   return (isOnCourse && ahead.reason) || resultOf(lift, day);
 }
 

@@ -28,7 +28,7 @@ import {
   type Success,
 } from './after-success';
 import { afterFarMiss, atOwnWeight, calibrated, whereEffortLed } from './calibration';
-import { maxThatFits } from './look-ahead';
+import { correctedMax, maxThatFits } from './look-ahead';
 import { hasOwnRule } from './progression';
 import { withSameSets } from './weekly-sets';
 
@@ -91,6 +91,7 @@ function rulesFor({ lift, status, success, ruled, isDeloadDue }: Situation): Rul
           ? recalibration(lift, day)
           : undefined,
       () => maxThatFits(lift, ruled?.terms.plan ?? lift.plan),
+      () => correctedMax(lift, ruled?.terms.plan ?? lift.plan),
     ];
   const ladder: Rule = () => {
     // After a deload the lift gets a fresh try first, and weeks that differ have their own way.

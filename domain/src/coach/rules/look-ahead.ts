@@ -1,7 +1,8 @@
 import { openSetOf } from '../../analysis/judged-day';
-import { hasTargets, showsLimit, type LiftDay } from '../../analysis/lift-day';
+import { hasTargets, isSetAside, showsLimit, type LiftDay } from '../../analysis/lift-day';
 import { strengthNow } from '../../analysis/strength';
-import { maxBy } from '../../collections';
+import { lastOf, maxBy } from '../../collections';
+import { MOST_RELIABLE_REPS } from '../../loads/one-rep-max';
 import { isHeavier } from '../../loads/units';
 import { activeProgramOf, sharersOf } from '../../logbook/plan';
 import { strengthOf } from '../../prescription/difficulty';
@@ -20,6 +21,8 @@ import type { PlannedLift } from '../planned-lift';
 const IN_HAND = 0.03;
 /** Whole reps hide part of a rep, and a cycle adds a little, so this much more may still be made. */
 const WITHIN_REACH = 0.02;
+/** A cycle's hardest set usually takes 90% of the athlete's strength. Under this, its steps would need a year to get there. */
+const FAR_TOO_LIGHT = 0.75;
 /** Rules that answer a miss at once need no warning of one. */
 const SELF_CORRECTING: readonly Rule['kind'][] = ['stages', 'effort', 'attempts'];
 
@@ -68,4 +71,26 @@ export function maxThatFits(lift: PlannedLift, ahead: Prescription): Proposal | 
     terms: { kind: 'fitMax', plan: { ...plan, baseKg } },
     reason: { kind: 'outrun', ...hardest },
   };
+}
+
+/** A higher max, where an open set has shown that a slow rule's was set far too low. */
+export function correctedMax(lift: PlannedLift, ahead: Prescription): Proposal | undefined {
+  const { planned, plan, setup, days } = lift;
+  const set = lastOf(
+    days.filter((day) => !isSetAside(day)).flatMap((day) => openSetOf(day) ?? []),
+  )?.set;
+  const isSlow =
+    planned.rule?.kind === 'cycle' && !liftsItsBase(plan) && setup.loading === 'external';
+  const hardest = set && isSlow && hardestSetAt(lift, ahead.baseKg);
+  if (!hardest) return undefined;
+  const neededKg = strengthOf(hardest.set, setup);
+  if (neededKg >= FAR_TOO_LIGHT * strengthOf(set, setup)) return undefined;
+  const surelyKg = strengthOf({ ...set, reps: Math.min(set.reps, MOST_RELIABLE_REPS) }, setup);
+  const baseKg = setup.grid.nearest((ahead.baseKg * surelyKg * (1 - IN_HAND)) / neededKg);
+  return isHeavier(baseKg, ahead.baseKg)
+    ? {
+        terms: { kind: 'calibrate', plan: { ...plan, baseKg } },
+        reason: { kind: 'calibrated', set },
+      }
+    : undefined;
 }

@@ -161,6 +161,15 @@ function byEffort(lift: PlannedLift, day: JudgedDay): Proposal | undefined {
   return terms && { terms, reason };
 }
 
+/** The best attempt is the new max. It is a lower one only where a heavier attempt failed. */
+function byAttempts({ plan, setup }: PlannedLift, { top, sets }: JudgedDay): Proposal | undefined {
+  const terms = top.reps > 0 ? movedTo(plan, top.weightKg, setup) : undefined;
+  const metLimit = sets.some((set) => isHarderLoad(set.weightKg, top.weightKg, setup.loading));
+  return terms && (terms.kind === 'increase' || metLimit)
+    ? { terms, reason: { kind: 'topSet', set: top } }
+    : undefined;
+}
+
 /** What the lift's own rule makes of its latest day. */
 export function ruledStep(lift: PlannedLift, today: LocalDate): Proposal | undefined {
   const [{ rule }, day] = [lift.planned, lastOf(lift.days)];
@@ -177,6 +186,8 @@ export function ruledStep(lift: PlannedLift, today: LocalDate): Proposal | undef
       return byTopSet(lift, day);
     case 'effort':
       return byEffort(lift, day);
+    case 'attempts':
+      return byAttempts(lift, day);
     default:
       return undefined;
   }

@@ -1,8 +1,8 @@
 import { asLifted } from '../../analysis/judged-day';
 import { isSameWeight } from '../../loads/units';
-import { setCountOf } from '../../prescription/scheme';
+import { isAttempts, setCountOf } from '../../prescription/scheme';
 import { variesByWeek } from '../../prescription/weeks';
-import type { LiftOffer } from '../../schema/decision';
+import { isIntervention, type LiftOffer } from '../../schema/decision';
 import { formatShortDate, formatTimeOff } from '../../wording/dates';
 import { formatSet } from '../../wording/loads';
 import { countOf, formatChange } from '../../wording/numbers';
@@ -14,8 +14,17 @@ import type { LiftStatus } from '../status';
 import { load, maxOf, movesMax, work, type WordingContext } from './phrases';
 import { wordReason } from './reasons';
 
-/** The value that a row shows: the next load, or the scheme where it is the reps that move. */
-export function wordNext({ next, suggestion }: Advice, context: WordingContext) {
+/** The offer that moves a max, as accepted or else as suggested. */
+function maxMoveOf({ state, decision, suggestion }: Advice) {
+  const offer = state === 'accepted' ? decision?.offer : awaitsAnswer(state) && suggestion;
+  return offer && !isIntervention(offer.kind) && movesMax(offer) ? offer : undefined;
+}
+
+/** The value that a row shows: the next load, or the max or the scheme where it is those that move. */
+export function wordNext(advice: Advice, context: WordingContext) {
+  const { next, suggestion, planned } = advice;
+  const max = maxMoveOf(advice)?.plan ?? (isAttempts(next) && planned);
+  if (max) return `Max ${maxOf(max, context)}`;
   const isAboutSets = ['moreReps', 'nextStage', 'weeklySets'].includes(suggestion?.kind ?? '');
   return isAboutSets ? formatScheme(next) : sentenceCase(work(next, context));
 }
@@ -41,6 +50,8 @@ function wordDeload({ state, decision, suggestion }: Advice, context: WordingCon
 /** The caption under that value. */
 export function wordOutlook(advice: Advice, context: WordingContext) {
   const { outlook, change, state, decision, suggestion, next, reason } = advice;
+  const move = maxMoveOf(advice);
+  if (move) return `From ${maxOf(move.before, context)}`;
   if (advice.isDeloadNext) return wordDeload(advice, context);
   const isSuggested =
     state === 'accepted'
@@ -105,7 +116,7 @@ export function wordStatus(status: LiftStatus, context: WordingContext): string 
         ? `Progressing, last gain on ${formatShortDate(status.lastGain, context.today)}`
         : 'Progressing';
     case 'holding': {
-      const holding = `Holding at ${load(status.loadKg, context)}`;
+      const holding = `Holding at ${status.max ? `a max of ${maxOf(status.max, context)}` : load(status.loadKg, context)}`;
       if (status.untried) return `${holding}, the next step untried`;
       return status.misses
         ? `${holding} after ${countOf(status.misses, 'miss', 'misses')}`

@@ -13,6 +13,7 @@ import type { Circumstances } from '../remedies/circumstances';
 import { EXTRA_VOLUME_DAYS } from '../remedies/extra-volume';
 import { WATCHED_DAYS } from '../remedies/rearrange';
 import { VARIATION_DAYS } from '../remedies/variation';
+import { hasOwnRule } from '../rules/progression';
 import { addedSets, otherName, weeks, wordPastOffer } from './offers';
 import { fullWork, maxOf, percentChance, work, type WordingContext } from './phrases';
 import { wordReason } from './reasons';
@@ -135,9 +136,10 @@ function ofOffer(offer: LiftOffer, context: WordingContext): [heading: string, h
 
 function ofStatus({ advice: { status, planned }, trend }: LiftPage): Explanation {
   // The status reads whole sessions and the trend only their best sets, which can lag behind.
-  const isBelied = status.kind === 'progressing' && trend?.direction !== 'rising';
+  const isBelied = status.kind === (trend?.direction === 'rising' ? 'stalled' : 'progressing');
   const trendLine = trend && !isBelied && wordTrend(trend);
-  switch (status.kind) {
+  // A program's own rule goes on through a plateau.
+  switch (status.kind === 'plateau' && hasOwnRule(planned) ? 'holding' : status.kind) {
     case 'calibrating':
       return {
         heading: 'First session',

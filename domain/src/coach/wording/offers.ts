@@ -38,7 +38,7 @@ export const otherName = ({ otherExerciseId = '' }: LiftOffer) => {
 /** For the button that accepts it. */
 export function offerLabel(offer: Offer, context: WordingContext): string {
   if (offer.kind !== 'deload' && !isIntervention(offer.kind) && movesMax(offer))
-    return `${offer.kind === 'fitMax' ? 'Set' : 'Accept'} max ${formatAmount(shownBaseOf(offer.plan, context), context.unit)}`;
+    return `${['fitMax', 'calibrate'].includes(offer.kind) ? 'Set' : 'Accept'} max ${formatAmount(shownBaseOf(offer.plan, context), context.unit)}`;
   switch (offer.kind) {
     case 'restart':
       return `Restart at ${shortWork(offer.next, context)}`;

@@ -114,7 +114,7 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'openSet':
       return `${formatSet(reason.set, context.unit, context.loading)} on the open set`;
     case 'openSetShort':
-      return `${reason.reps} of ${reason.of}+ reps in week ${reason.week + 1}`;
+      return `${reason.reps} of ${reason.of}+ reps ${reason.week === undefined ? 'on the open set' : `in week ${reason.week + 1}`}`;
     case 'cycleMade':
       return 'No open set missed this cycle';
     case 'lastStageMissed':

@@ -31,8 +31,8 @@ export const RULE_LABELS: Record<RuleChoice, [name: string, how: string]> = {
     'More sets each week',
     'The usual step, and a set a week for a muscle whose lifts held',
   ],
-  attempts: ['Test day', 'Three singles, chosen by their odds'],
-  none: ['None', 'It follows another day of this lift'],
+  attempts: ['Test day', 'Three singles by their odds, and the best is the new max'],
+  none: ['None', 'Its weights follow a max that another day moves'],
 };
 
 const repCounts = z

@@ -30,8 +30,8 @@ const HEAVY: Scheme[] = [
   [at(80, 4, 5)],
   [at(82.5, 3, 4)],
   lastOpen(85, 3, 3),
-  [at(87.5, 2, 3)],
   lastOpen(87.5, 2, 3),
+  [at(87.5, 2, 4)],
   [at(90, 1), at(85, 2, 2)],
   [at(92.5, 1), at(85, 2, 2)],
   [at(90, 1), at(75, 3, 2)],
@@ -40,8 +40,9 @@ const HEAVY: Scheme[] = [
 const LIGHTER_BY_PERCENT = 10;
 const LAST_TOUCH = [at(70, 2, 2)];
 
+/** It goes by the heavy day's last sets, and not by a single before them. */
 const lighter = (scheme: Scheme): Scheme => {
-  const target = topTargetOf({ scheme });
+  const target = topTargetOf({ scheme: scheme.slice(-1) });
   return [
     at(
       roundTo(100 * (shareOfBase(target) ?? 1), 1) - LIGHTER_BY_PERCENT,
@@ -62,7 +63,7 @@ const lift = (exerciseId: string, weeks: Scheme[], last: Scheme = []): LiftTempl
 });
 
 const LIGHT = HEAVY.map(lighter);
-const ATTEMPTS = [at(90, 1), at(96, 1), at(101, 1)];
+const ATTEMPTS = [at(92, 1), at(97, 1), at(102, 1)];
 
 const tested = (exerciseId: string): LiftTemplate => ({
   ...lift(

@@ -146,7 +146,10 @@ export const programPlaceOn = onceADay((logbook, date): ProgramPlace => {
   const round = { programId: program.id, cycle, week };
   const turns = week < program.weeks.length ? turnsIn(logbook, program, week, date) : [];
   const left = leftOf(turns, marks);
-  if (left.length) return { program, round, left };
+  // What was left out before a test is not made up after it.
+  const wasTested =
+    program.testOn && week + 1 === program.weeks.length && lastOf(left) !== lastOf(turns);
+  if (left.length && !wasTested) return { program, round, left };
   return startOf(logbook, program, marks.length ? roundAfter(program, round) : round, date);
 });
 
@@ -161,3 +164,21 @@ export function roundFor(logbook: Logbook, workoutId: string, date: LocalDate): 
 /** Most programs are one week long, and need no look at the log. */
 export const weekFor = (logbook: Logbook, workoutId: string, date: LocalDate) =>
   activeProgramOf(logbook, date).weeks.length > 1 ? roundFor(logbook, workoutId, date).week : 0;
+
+/** The same for a look ahead. A countdown's week outlasts its workouts, so one that is done waits for the next. */
+export function comingWeekFor(logbook: Logbook, workoutId: string, date: LocalDate) {
+  const program = activeProgramOf(logbook, date);
+  const isLeft = () => programPlaceOn(logbook, date).left.some(({ id }) => id === workoutId);
+  if (!isCountingDown(program, date) || isLeft()) return weekFor(logbook, workoutId, date);
+  const next = addDays(date, (daysBetween(date, program.testOn) % 7) + 1);
+  return next > program.testOn ? 0 : weekFor(logbook, workoutId, next);
+}
+
+/** The test is the last workout of the program that was done or skipped. */
+export function isJustAfterTest(logbook: Logbook, date: LocalDate) {
+  const program = activeProgramOf(logbook, date);
+  if (!program.testOn || date < program.testOn) return false;
+  const [last] = marksUntil(logbook, program, date);
+  const test = lastOf(turnsIn(logbook, program, program.weeks.length - 1, date));
+  return last?.workoutId !== undefined && last.workoutId === test?.id;
+}

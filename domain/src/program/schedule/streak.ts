@@ -12,11 +12,13 @@ import { activeProgramOf, scheduleOn, workoutIdOn } from '../../logbook/plan';
 import { headingsOf, within } from '../../logbook/sessions';
 import { trainingWeekdays } from '../../logbook/weeks';
 import type { Session } from '../../schema/session';
+import { isTrainingDay } from './upcoming';
 
-/** The seven days up to a test are mostly rest, whichever weeks they fall in. */
-function isTapering(logbook: Logbook, { first, last }: DateRange) {
-  const { testOn } = activeProgramOf(logbook, first);
-  return testOn !== undefined && first <= testOn && daysBetween(last, testOn) < 7;
+/** The seven days up to a test are mostly rest, whichever weeks they fall in, and so is the rest of its week. */
+function daysAroundTest(logbook: Logbook, week: DateRange) {
+  const { testOn } = activeProgramOf(logbook, week.first);
+  if (!testOn || testOn < week.first || daysBetween(week.last, testOn) >= 7) return undefined;
+  return datesIn(week).filter((date) => date <= testOn && isTrainingDay(logbook, date));
 }
 
 /**
@@ -26,7 +28,8 @@ function isTapering(logbook: Logbook, { first, last }: DateRange) {
 function scheduledDaysIn(logbook: Logbook, week: DateRange) {
   const atStart = scheduleOn(logbook, week.first);
   const perWeek = trainingWeekdays(atStart).length;
-  if (isTapering(logbook, week)) return Math.min(1, perWeek);
+  const aroundTest = daysAroundTest(logbook, week);
+  if (aroundTest) return aroundTest.length;
   if (scheduleOn(logbook, week.last) === atStart) return perWeek;
   const asTheyStood = datesIn(week).filter((date) => workoutIdOn(logbook, date) !== undefined);
   return Math.min(asTheyStood.length, perWeek || Infinity);

@@ -1,17 +1,35 @@
-import { datesIn, daysBetween, type DateRange, type LocalDate } from '../../calendar';
+import { addDays, datesIn, daysBetween, type DateRange, type LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
 import { activeProgramOf, scheduleOn, workoutIdOn, workoutOn } from '../../logbook/plan';
 import { trainingWeekdays } from '../../logbook/weeks';
 import type { Workout } from '../../schema/plan';
-import { isCountingDown, programPlaceOn, roundAfter, startOf, type ProgramPlace } from './place';
+import {
+  isCountingDown,
+  programPlaceOn,
+  roundAfter,
+  startOf,
+  turnsIn,
+  type ProgramPlace,
+} from './place';
 
 export interface ScheduledWorkout {
   workout: Workout;
   date: LocalDate;
 }
 
-export const isTrainingDay = (logbook: Logbook, date: LocalDate) =>
-  workoutIdOn(logbook, date) !== undefined;
+const isUsualDay = (logbook: Logbook, date: LocalDate) => workoutIdOn(logbook, date) !== undefined;
+
+/** The seven days up to a test have only as many as they have workouts, and the test's own is one. */
+export function isTrainingDay(logbook: Logbook, date: LocalDate) {
+  const program = activeProgramOf(logbook, date);
+  if (!isCountingDown(program, date) || daysBetween(date, program.testOn) >= 7)
+    return isUsualDay(logbook, date);
+  const { testOn, weeks } = program;
+  const before = datesIn({ first: addDays(testOn, -6), last: addDays(testOn, -2) })
+    .filter((day) => isUsualDay(logbook, day))
+    .slice(0, turnsIn(logbook, program, weeks.length - 1, date).length - 1);
+  return [...before, testOn].includes(date);
+}
 
 export const trainingDaysOf = (logbook: Logbook, date: LocalDate) =>
   trainingWeekdays(scheduleOn(logbook, date)).length;
@@ -35,8 +53,7 @@ function towardTest(logbook: Logbook, dates: readonly LocalDate[], testOn: Local
     const daysLeft = daysBetween(date, testOn);
     if (daysLeft < 0) return [];
     if (index === 0 || daysLeft % 7 === 6) left = [...programPlaceOn(logbook, date).left];
-    const isFree =
-      isTrainingDay(logbook, date) && daysLeft > 1 && left.length > Number(daysLeft < 7);
+    const isFree = isUsualDay(logbook, date) && daysLeft > 1 && left.length > Number(daysLeft < 7);
     const workout = daysLeft === 0 ? left.pop() : isFree ? left.shift() : undefined;
     return workout ? { workout, date } : [];
   });

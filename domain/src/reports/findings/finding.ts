@@ -4,6 +4,7 @@ import type { PeriodKind, ReportRow } from '../../schema/report';
 export const FINDING_KINDS = [
   'pain',
   'fatigue',
+  'tested',
   'comeback',
   'stalled',
   'deloaded',

@@ -16,7 +16,7 @@ import { isUntimed } from '../times';
 import { afterShortSet } from './after-miss';
 import { byEffort, onStrongDay } from './by-effort';
 import { afterGuess, isCalibrating } from './guessed-weight';
-import { repsShortOf, type SetOffer } from './set-offer';
+import { repsShortOf, revisedTo, type SetOffer } from './set-offer';
 
 /**
  * The offer that follows an exercise's last lifted set, while it has sets left. Correcting a guessed
@@ -30,12 +30,13 @@ export function offerAfterSet(logbook: Logbook, performance: Performance): SetOf
   // What is written down afterwards has been lifted already.
   if (isUntimed(session)) return undefined;
   const planned = plannedFor(logbook, entry);
-  // A test day's attempts are the athlete's own to choose.
-  if (set.kind === 'drop' || next.kind === 'drop' || planned?.rule?.kind === 'attempts')
-    return undefined;
+  if (set.kind === 'drop' || next.kind === 'drop') return undefined;
 
   const setup = setupOf(logbook, entry.exerciseId, session.date);
   const between = { performance, setup, set, next, inHand: inHandAfter(set, set.restSec) };
+  // A missed attempt is taken again. The others are the athlete's own to choose.
+  if (planned?.rule?.kind === 'attempts')
+    return set.reps ? undefined : revisedTo('lighter', between, { ...set, reps: next.reps });
   if (isCalibrating(performance) && !entry.hurt) return afterGuess(between);
   if (!mayUse(logbook, 'progression', session.startedAt)) return undefined;
   const forEffort = byEffort(between);

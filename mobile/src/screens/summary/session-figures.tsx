@@ -1,3 +1,4 @@
+import { testIn } from '@tracker/domain/analysis/test-day';
 import { minutesOf } from '@tracker/domain/logbook/sessions';
 import { unloadedWorkOf, volumeChangeOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
@@ -18,18 +19,21 @@ function Tally({ value, caption }: { value: string; caption: string }) {
   );
 }
 
-/** Duration and volume. */
+/** Duration and volume, or on a test day the total. */
 export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: LoggedSession }) {
   const minutes = minutesOf(logged.session);
   const volumeKg = volumeOf(logbook, logged);
   const work = unloadedWorkOf(logged);
   const change = volumeChangeOf(logbook, logged);
+  const totalKg = testIn(logbook, logged)?.totalKg;
   return (
     <Inline gap="xxl" wrap>
       {minutes !== undefined && (
         <Tally value={formatMinutes(Math.max(1, minutes))} caption="Duration" />
       )}
-      {volumeKg > 0 ? (
+      {totalKg ? (
+        <Tally value={formatWeight(totalKg, unitOf(logbook), 1)} caption="Total" />
+      ) : volumeKg > 0 ? (
         <Tally
           value={formatWeight(volumeKg, unitOf(logbook), 0)}
           caption={

@@ -12,6 +12,7 @@ import { Text } from '@/components/text';
 import { OutdatedSteps } from '@/screens/history/outdated-steps';
 import { useResumeSession } from '@/screens/session/use-start-workout';
 import { useAppSelector } from '@/state/store';
+import { AfterTest } from './after-test';
 import { Allowance } from './allowance';
 import { DayActions, MissedWorkout } from './day-actions';
 import { DayNotice } from './day-notice';
@@ -58,6 +59,7 @@ export function PlannedDay({ logbook }: { logbook: Logbook }) {
       <Column>
         <Allowance logbook={logbook} />
         <OpenElsewhere logbook={logbook} />
+        <AfterTest logbook={logbook} />
         <OutdatedSteps logbook={logbook} />
         {coaching && <WaitingOffers logbook={logbook} />}
         {whole?.day.notice && (

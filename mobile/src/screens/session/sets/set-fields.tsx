@@ -65,7 +65,7 @@ export function SetFields({ view, row, wasRefused }: SetFieldsProps) {
         label={label}
         unit={
           likely
-            ? `likely ${[...new Set([likely.low, likely.high])].join('–')} reps`
+            ? `likely ${[...new Set([likely.low, likely.high])].join('–')} ${likely.high === 1 ? 'rep' : 'reps'}`
             : label.toLowerCase()
         }
         inputMode={measure === 'meters' ? 'decimal' : 'numeric'}
