@@ -1,4 +1,3 @@
-import { programPlaceOn } from '@tracker/domain/program/schedule/place';
 import { useState } from 'react';
 import { compact } from '@tracker/domain/collections';
 import { cycleOf } from '@tracker/domain/program/cycle';
@@ -10,7 +9,7 @@ import {
 } from '@tracker/domain/program/edit/edit-weeks';
 import { renameProgram, setCadence } from '@tracker/domain/program/edit/programs';
 import { goToWeek } from '@tracker/domain/program/schedule/moves';
-import { isCountingDown } from '@tracker/domain/program/schedule/place';
+import { programPlaceOn, isCountingDown } from '@tracker/domain/program/schedule/place';
 import { wordRound } from '@tracker/domain/program/schedule/wording';
 import { CADENCES, MAX_WEEKS } from '@tracker/domain/schema/program';
 import type { Change } from '@tracker/domain/schema/records';
