@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { allPersonalRecords } from '@tracker/domain/analysis/records';
+import { liftedExercises, personalRecordOf } from '@tracker/domain/analysis/records';
 import { dayTargets } from '@tracker/domain/coach/targets/day-targets';
 import { buildLogbook } from '@tracker/domain/logbook/apply';
 import { scheduleOn } from '@tracker/domain/logbook/plan';
@@ -45,8 +45,8 @@ function expectLog(logbook) {
   expect(Object.fromEntries(days)).toMatchObject(HISTORY);
   expect(
     inWords(
-      allPersonalRecords(logbook)
-        .map(({ record }) => record.top)
+      liftedExercises(logbook)
+        .map((exercise) => personalRecordOf(logbook, exercise).top)
         .sort((a, b) => b.weightKg - a.weightKg),
     ),
   ).toBe('100×4 85×5 50×11');
