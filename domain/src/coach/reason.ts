@@ -80,6 +80,7 @@ type Guidance =
   | { kind: 'earned'; total: number }
   | { kind: 'oneMoreRep'; set?: number }
   | { kind: 'twoMoreReps' }
+  | { kind: 'otherEffort'; from: number; to: number }
   | { kind: 'hadRepsLeft'; reps: number }
   | { kind: 'lastTime'; sets: readonly Lifted[] };
 

@@ -1,5 +1,5 @@
 import { diagnose, untriedFinding } from '../analysis/diagnosis';
-import { isMiss } from '../analysis/judged-day';
+import { isMiss, openingKgOf } from '../analysis/judged-day';
 import { isTypical, wasAdjusted } from '../analysis/lift-day';
 import type { LiftLog } from '../analysis/lift-log';
 import { missesInARow, stallIn, type Stall } from '../analysis/stall';
@@ -73,7 +73,9 @@ export function plannedStatusOf(lift: PlannedLift): LiftStatus {
   const last = lastOf(lift.days.filter(isTypical));
   // Once the plan has moved, the old load and its misses are behind the athlete.
   const isAtPlan = last && isSameWeight(last.plan.baseKg, lift.plan.baseKg);
-  const loadKg = isAtPlan ? last.loadKg : topWeightOf(inOwnUnit(lift.plan, lift.setup), lift.setup);
+  const loadKg = isAtPlan
+    ? openingKgOf(last)
+    : topWeightOf(inOwnUnit(lift.plan, lift.setup), lift.setup);
   const misses = isAtPlan ? missesInARow(lift.days).length : 0;
   const { planned, plan } = lift;
   // The days that share a max progress as one.

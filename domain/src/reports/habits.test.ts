@@ -180,6 +180,11 @@ describe('calories', () => {
     expect(changeIn(dieting(-0.35))).toBeUndefined();
   });
 
+  it('slows a cut only beyond 1% of body weight a week', () => {
+    expect(changeIn(dieting(-0.6))).toBeUndefined();
+    expect(changeIn(dieting(-1)).title).toBe('Raise your calorie goal');
+  });
+
   it('says nothing of them with half the days logged', () => {
     expect(reportOn(dieting(0, 2), 'month', LAST_WEEK).text).not.toMatch(/would hold|calorie goal/);
   });

@@ -1,9 +1,11 @@
 import { describe, expect, test } from 'vitest';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { adviceNow, waitingAdvice } from '@tracker/domain/coach/offers/advice';
-import { advisedOffer } from '@tracker/domain/coach/offers/decide';
+import { advisedOffer, startOwnDeload } from '@tracker/domain/coach/offers/decide';
 import { liftPage } from '@tracker/domain/coach/offers/lift-page';
+import { dayTargets } from '@tracker/domain/coach/targets/day-targets';
 import { wordOutlook } from '@tracker/domain/coach/wording/advice';
+import { explain } from '@tracker/domain/coach/wording/lift-page';
 import { wordingContextOf } from '@tracker/domain/coach/wording/phrases';
 import { planOf } from '@tracker/domain/logbook/plan';
 import { setCountOf } from '@tracker/domain/prescription/scheme';
@@ -68,6 +70,36 @@ describe('sets that stop at an effort', () => {
     expect(adviceOn(athlete, BENCH).status).toMatchObject({ kind: 'holding', untried: undefined });
   });
 
+  test('the weight stands while a set is in its range, and no goal is under a later one', () => {
+    const athlete = bodybuilder();
+    const offers = [];
+    athlete.train((row, performance) => {
+      if (row.exerciseId !== BENCH) return undefined;
+      offers.push(offerAfterSet(athlete.logbook, performance)?.kind);
+      return { reps: [6, 4, 8][row.index], repsLeft: 3 };
+    });
+    expect(offers).toEqual([undefined, undefined, 'effort']);
+    const { sets, reason } = dayTargets(
+      athlete.logbook,
+      entryOf(athlete, BENCH).workoutId,
+      athlete.today,
+      { week: 1, coaching: true },
+    ).exercises[0];
+    expect(sets.map(({ goalReps }) => goalReps)).toEqual([9, 9, 9]);
+    expect(reason).toEqual({ kind: 'otherEffort', from: 7, to: 8 });
+  });
+
+  test('a guessed weight is not raised in a deload', () => {
+    const athlete = bodybuilder();
+    athlete.commit(startOwnDeload(athlete.logbook, athlete.moment));
+    const offers = new Set();
+    athlete.train((_, performance) => {
+      offers.add(offerAfterSet(athlete.logbook, performance));
+      return { repsLeft: 4 };
+    });
+    expect([...offers]).toEqual([undefined]);
+  });
+
   test('a rating is shown on the scale of its target', () => {
     const athlete = bodybuilder();
     const bench = within(day(athlete, { [BENCH]: [{ repsLeft: 2 }] }), BENCH);
@@ -95,6 +127,19 @@ describe('the set of the week', () => {
     expect([fly.baseKg, formatScheme(fly)]).toEqual([15, '4 × 10–15']);
   });
 
+  test.each([
+    [[11, 10, 9], 4],
+    [[9, 9, 8], 3],
+    [[11, 10, { weightKg: 10, reps: 12 }], 3],
+  ])('after 10, 9, 8 at RPE 7, %j at RPE 8 leads to %i sets', (sets, count) => {
+    const [athlete, press] = [bodybuilder(), 'incline-dumbbell-press'];
+    week(athlete, { [press]: [10, 9, 8] });
+    week(athlete, { [press]: sets, [FLY]: [11, 11, 11, 11] });
+    const { planned, status } = adviceOn(athlete, press);
+    expect(setCountOf(planned)).toBe(count);
+    if (count === 3) expect(status).toMatchObject({ kind: 'holding', loadKg: planned.baseKg });
+  });
+
   test('goes to main lifts last, and never turns up after the Summary', () => {
     const athlete = bodybuilder();
     for (let sessions = 0; sessions < 12; sessions++) {
@@ -118,6 +163,8 @@ test.each([{ hurt: true }, { note: 'elbow still sore' }])('nothing is added afte
   athlete.commit([{ ...session, entries }]);
   athlete.accept(athlete.logbook.history.byId.get(session.id), advisedOffer);
   expect(entryOf(athlete, PUSHDOWN)).toEqual(before);
+  const context = wordingContextOf(athlete.logbook, PUSHDOWN, athlete.today);
+  expect(explain(pageOf(athlete, PUSHDOWN), context).heading).toBe('After pain');
   if (pain.note) expect(pageOf(athlete, BENCH).goals).toEqual([8, 8, 7]);
 });
 

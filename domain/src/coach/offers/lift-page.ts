@@ -7,7 +7,7 @@ import { addDays, type LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
 import type { LiftDecision } from '../../schema/decision';
 import type { PlannedExercise } from '../../schema/plan';
-import { liftOn, type PlannedLift } from '../planned-lift';
+import { followsPain, liftOn, type PlannedLift } from '../planned-lift';
 import { circumstancesOf, type Circumstances } from '../remedies/circumstances';
 import { runningAim, runningIntervention, runningWatch } from '../remedies/current';
 import { findingFor } from '../status';
@@ -24,6 +24,7 @@ export interface LiftPage {
   evidence: LiftDay[];
   /** Recent sessions with a set that looks mistyped, newest first. */
   slips: LiftDay[];
+  followsPain: boolean;
   /** Over the last twelve weeks. */
   trend?: Trend;
   /** What the log shows beside a lift that has stopped. */
@@ -98,6 +99,7 @@ export function liftPage(
     advice,
     evidence: [...evidenceFor(lift, advice)].reverse(),
     slips: slipsOf(lift).reverse(),
+    followsPain: followsPain(lift),
     trend: statusOf(lift, planned.id).trend,
     finding: why?.kind === 'finding' ? why.finding : findingFor(lift, status),
     circumstances: status.kind === 'stalled' ? circumstancesOf(lift, status) : undefined,

@@ -1,11 +1,14 @@
-import { isMiss, wasMade } from '../../analysis/judged-day';
-import { isSetAside, wasAdjusted } from '../../analysis/lift-day';
+import { isMiss, likelyRepsLeft, openingKgOf, wasMade } from '../../analysis/judged-day';
+import { isSetAside, wasAdjusted, type JudgedDay } from '../../analysis/lift-day';
 import { isMainLift } from '../../analysis/main-lifts';
 import { sum } from '../../arithmetic';
 import { exerciseOf } from '../../catalog/lookup';
 import { lastOf, maxBy } from '../../collections';
+import { isHarderLoad } from '../../loads/lift-load';
 import { activeProgramOf, planOf } from '../../logbook/plan';
+import { strengthOf } from '../../prescription/difficulty';
 import { setCountOf, withSetCount } from '../../prescription/scheme';
+import type { LiftSetup } from '../../prescription/setup';
 import { isDeloadWeek } from '../../program/cycle';
 import { MOST_SETS_OF_A_LIFT, type Proposal, type Terms } from '../offers/offers';
 import { endsBlock, followsPain, liftOn, type PlannedLift } from '../planned-lift';
@@ -13,6 +16,8 @@ import { endsBlock, followsPain, liftOn, type PlannedLift } from '../planned-lif
 // A block that adds a set each week to a muscle whose lifts held, and starts again after its deload.
 
 const MOST_SETS_OF_A_MUSCLE = 20;
+/** One rep fewer is the day's scatter, and two are a loss. */
+const HELD_SHARE = 0.965;
 
 const liftsOfMuscle = ({ logbook, setup }: PlannedLift) =>
   planOf(logbook).filter(
@@ -49,7 +54,25 @@ function turnOf(lift: PlannedLift) {
   return turn;
 }
 
-const hasHeld = (lift: PlannedLift) => !lift.days.slice(-1).some(isMiss) && !followsPain(lift);
+/** The top set's estimated 1RM, with the reps that it left. */
+const limitOf = (day: JudgedDay, setup: LiftSetup) =>
+  Math.max(
+    ...day.topSets.map((set) =>
+      strengthOf({ ...set, reps: set.reps + likelyRepsLeft(set, day) }, setup),
+    ),
+  );
+
+/** Its last day had no pain, no miss and no lightened set, and was about as strong as the one before. */
+function hasHeld(lift: PlannedLift) {
+  const { setup, days } = lift;
+  const [last, before] = days.filter((day) => !isSetAside(day)).reverse();
+  if (followsPain(lift) || (last && isMiss(last))) return false;
+  if (!last || !before) return true;
+  return (
+    !isHarderLoad(openingKgOf(last), last.loadKg, setup.loading) &&
+    (last.verdict === 'success' || limitOf(last, setup) >= HELD_SHARE * limitOf(before, setup))
+  );
+}
 
 function getsTheSet(lift: PlannedLift) {
   const { logbook, planned, plan, date, week } = lift;

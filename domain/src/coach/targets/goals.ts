@@ -13,6 +13,7 @@ import {
   stopsAtEffort,
   targetAt,
   topRepsOf,
+  topTargetOf,
 } from '../../prescription/scheme';
 import type { LiftSetup } from '../../prescription/setup';
 import { setWeights, topWeightOf } from '../../prescription/weights';
@@ -111,19 +112,22 @@ function goalsAtEffort(
   const sets = setWeights(today, setup).map((weightKg, index) => {
     const target = targetAt(today, index);
     const set = (last.sets[index] ?? lastOf(last.sets)) as SetLog;
-    const had = {
-      ...set,
-      reps: set.reps + likelyRepsLeft(set, last) - Number(index >= last.sets.length),
-    };
-    const possible = Math.round(repsAt(had, weightKg, setup) - repsToLeave(target));
+    // Whatever a later set had in it, this one had too.
+    const limits = last.sets
+      .slice(last.sets.indexOf(set))
+      .map((own) =>
+        repsAt({ ...own, reps: own.reps + likelyRepsLeft(own, last) }, weightKg, setup),
+      );
+    const possible = Math.max(...limits) - repsToLeave(target) - Number(index >= last.sets.length);
     const ceiling = ceilingOf(target, today, aimReps);
-    const reps = clamp(possible, floorOf(target), ceiling);
+    const reps = clamp(Math.round(possible), floorOf(target), ceiling);
     const more = isSameWeight(set.weightKg, weightKg) ? reps - set.reps : undefined;
     return { reps, room: ceiling - reps, more };
   });
-  if (sets.every(({ more }) => more === 0)) return oneMore(sets, false);
-  const gain = sets.every(({ more }) => more === 1) ? ({ kind: 'oneMoreRep' } as const) : undefined;
-  return { reps: sets.map(({ reps }) => reps), gain };
+  const reps = sets.map((set) => set.reps);
+  const [{ rpe: from }, { rpe: to }] = [topTargetOf(last.target), topTargetOf(today)];
+  if (from && to && from !== to) return { reps, gain: { kind: 'otherEffort', from, to } };
+  return sets.every(({ more }) => more === 0) ? oneMore(sets, false) : { reps };
 }
 
 export function goalsAfter(

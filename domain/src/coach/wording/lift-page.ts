@@ -191,6 +191,11 @@ export function explain(page: LiftPage, context: WordingContext): Explanation {
     state === 'waiting'
       ? open
       : ((advice.status.kind === 'returning' ? undefined : course?.offer) ?? open);
+  if (page.followsPain && state !== 'waiting' && !course)
+    return {
+      heading: 'After pain',
+      text: sentences('the coach adds nothing until a session goes without pain'),
+    };
   const { sleeping } = page;
   const returns =
     sleeping &&

@@ -195,6 +195,8 @@ export function wordReason(reason: Reason, context: WordingContext): string {
       return `${reason.sets} of ${reason.of} sets, to save time`;
     case 'earned':
       return reason.total === 1 ? 'Made last time' : `All ${reason.total} reps last time`;
+    case 'otherEffort':
+      return `At RPE ${reason.to}, ${reason.to > reason.from ? 'up' : 'down'} from ${reason.from}`;
     case 'hadRepsLeft':
       return `${reason.reps >= MOST_REPS_LEFT ? '4 or more' : reason.reps} reps left last time`;
     case 'twoMoreReps':

@@ -2,7 +2,7 @@ import { weightChangeIn } from '../../analysis/weight-change';
 import { clamp, mean } from '../../arithmetic';
 import { datesIn, type DateRange, type LocalDate } from '../../calendar';
 import { compact, lastOf, memoize } from '../../collections';
-import { weighInsIn } from '../../logbook/body-weight';
+import { bodyWeightOn, weighInsIn } from '../../logbook/body-weight';
 import { unitOf } from '../../logbook/settings';
 import { GOAL_OFFSET_KCAL, nutritionGoalOn } from '../../nutrition/goals';
 import { totalsOn } from '../../nutrition/totals';
@@ -25,6 +25,8 @@ const LEAST_SHARE_LOGGED = 0.75;
 const KCAL_PER_KG = 7700;
 /** A smaller change is within the estimate's error, and a larger one is better made in two steps. */
 const CHANGE_KCAL = { least: 150, most: 300, rounding: 50 };
+/** A share of body weight a week. Up to this, the pace of a cut is the athlete's own affair. */
+const FASTEST_CUT = 0.01;
 /** No report takes a goal under this. */
 const LOWEST_GOAL_KCAL = 1500;
 
@@ -83,10 +85,14 @@ export function calorieAction(study: Study, today: LocalDate): ReportAction | un
     (id) => id > mealsReadFor(period).first,
   );
   if (!maintenance || !from || isNew) return undefined;
+  const weeklyLossKg = (7 * (maintenance.kcal - from)) / KCAL_PER_KG;
+  const isSoundCut =
+    goal === 'fatLoss' && weeklyLossKg <= FASTEST_CUT * (bodyWeightOn(logbook, today) ?? 0);
   const change = maintenance.kcal + GOAL_OFFSET_KCAL[goal] - from;
   const to = rounded(from + clamp(change, -CHANGE_KCAL.most, CHANGE_KCAL.most));
   if (Math.abs(change) < CHANGE_KCAL.least || (to < from && to < LOWEST_GOAL_KCAL))
     return undefined;
+  if (to > from && isSoundCut) return undefined;
   return {
     title: `${to > from ? 'Raise' : 'Lower'} your calorie goal`,
     lines: [`${formatNumber(to)} kcal, from ${formatNumber(from)}`, maintenance.line],

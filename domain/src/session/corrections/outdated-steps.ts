@@ -11,10 +11,13 @@ import { applyChanges } from '../../logbook/apply';
 import type { Logbook, Performance } from '../../logbook/logbook';
 import { onceADay } from '../../logbook/once-a-day';
 import { planOf } from '../../logbook/plan';
-import { isSamePrescription } from '../../prescription/compare';
+import { hasSameAmounts, isSamePrescription } from '../../prescription/compare';
+import { setCountOf } from '../../prescription/scheme';
 import type { LiftDecision, LiftOffer } from '../../schema/decision';
 import type { PlannedExercise } from '../../schema/plan';
+import type { Prescription } from '../../schema/prescription';
 import type { Change } from '../../schema/records';
+import { countOf } from '../../wording/numbers';
 import { lastOfEach } from '../settle';
 
 /** An accepted step that still stands in the plan, though the sets that led to it have changed. */
@@ -79,14 +82,20 @@ export const keepStep = (logbook: Logbook, { decision }: OutdatedStep): Change[]
   { ...decision, grounds: groundsOf(logbook, decision.offer) },
 ];
 
+const wordSetCount = (plan: Prescription) => countOf(setCountOf(plan), 'set');
+
 export function wordOutdatedStep(
   { decision, instead, isDeleted }: OutdatedStep,
   context: WordingContext,
 ) {
   const { offer } = decision;
-  const plans = [offer.plan, instead?.plan ?? offer.before];
+  const plans = [offer.plan, instead?.plan ?? offer.before] as const;
   const differsInLoad = new Set(plans.map((plan) => work(plan, context))).size > 1;
-  const word = movesMax(offer) ? maxOf : differsInLoad ? work : fullWork;
+  const sets =
+    hasSameAmounts(...plans) && setCountOf(plans[0]) !== setCountOf(plans[1])
+      ? wordSetCount
+      : fullWork;
+  const word = movesMax(offer) ? maxOf : differsInLoad ? work : sets;
   const [kept, right] = plans.map((plan) => word(plan, context));
   const subject = movesMax(offer) ? `The max of ${kept}` : `The step to ${kept}`;
   return {

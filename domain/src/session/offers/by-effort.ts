@@ -1,4 +1,5 @@
 import { kindAsPlanned } from '../../analysis/lift-day';
+import { hadPain } from '../../analysis/pain';
 import { clamp } from '../../arithmetic';
 import { isHarderLoad } from '../../loads/lift-load';
 import { epleyFactor } from '../../loads/one-rep-max';
@@ -12,7 +13,7 @@ import {
   weightForReps,
 } from '../../prescription/difficulty';
 import { askedOf } from '../../prescription/judge';
-import { floorOf, repsToLeave, topIndexOf } from '../../prescription/scheme';
+import { floorOf, repsToLeave, stopsAtEffort, topIndexOf } from '../../prescription/scheme';
 import { weightOf } from '../../prescription/weights';
 import { targetOfRow } from '../sets/rows';
 import { REPS_IN_HAND, repsShortOf, revisedTo, type Between } from './set-offer';
@@ -25,7 +26,7 @@ const MOST_SHARE = 1.05;
 /** Nothing heavier on a day that is eased, on the way back or hurting, or once a set fell short. */
 const mayGoHeavier = ({ performance }: Between) =>
   !kindAsPlanned(performance.entry) &&
-  !performance.entry.hurt &&
+  !hadPain({ performance }) &&
   liftedSets(performance).every((set) => repsShortOf(set) === 0);
 
 function withinReason(weightKg: number, between: Between) {
@@ -53,14 +54,18 @@ function backOffKg({ performance, set, next, setup }: Between) {
 }
 
 /** The weight at which the next set takes its own effort, unless its present one does. */
-function effortKg({ performance, next, setup, inHand }: Between) {
+function effortKg({ performance, set, next, setup, inHand }: Between) {
   const target = targetOfRow(performance, next);
   if (!inHand || target?.rpe === undefined) return undefined;
   const left = repsToLeave(target);
   const possible = repsAt(inHand, next.weightKg, setup) - left;
   const isOff =
     Math.abs(possible - clamp(possible, floorOf(target), target.reps)) >= LEAST_REPS_OFF;
-  const reps = possible > target.reps ? target.reps : next.reps;
+  const isTooLight = possible > target.reps;
+  // A range is there to fade through, so its weight stands until a set has dropped out of it.
+  const wasInRange = set.reps + (set.repsLeft ?? 0) - left >= floorOf(target);
+  if (!isTooLight && stopsAtEffort(target) && wasInRange) return undefined;
+  const reps = isTooLight ? target.reps : next.reps;
   return isOff ? weightForReps(inHand, reps + left, setup) : undefined;
 }
 

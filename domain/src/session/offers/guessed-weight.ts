@@ -1,5 +1,5 @@
 import { repsLeftAfter } from '../../analysis/judged-day';
-import { isAdjusted } from '../../analysis/lift-day';
+import { isAdjusted, kindAsPlanned } from '../../analysis/lift-day';
 import { AFTER_FAILURE_PERCENT } from '../../coach/rules/calibration';
 import { isHarderLoad, type Lifted } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
@@ -38,10 +38,13 @@ function corrected(set: SetLog, next: SetLog, setup: LiftSetup): Lifted {
   return directionOf(next, to, setup.loading) === (wasHard ? 'down' : 'up') ? to : next;
 }
 
-/** A set on the way to the top, or after it, is meant to be easy, and tells only if it was missed. */
+/** On an eased day, or beside the top set, a set is meant to be easy, and tells only if it was missed. */
 export function afterGuess(between: Between) {
   const { performance, set, next, setup } = between;
   const [asked, target] = [askedOf(performance.entry), targetOfRow(performance, set)];
-  const isMeantEasy = asked && target && !isAtTop(target, asked) && repsShortOf(set) === 0;
-  return isMeantEasy ? undefined : revisedTo('correction', between, corrected(set, next, setup));
+  const isMeantEasy =
+    kindAsPlanned(performance.entry) === 'reduced' || (asked && target && !isAtTop(target, asked));
+  return isMeantEasy && repsShortOf(set) === 0
+    ? undefined
+    : revisedTo('correction', between, corrected(set, next, setup));
 }
