@@ -235,11 +235,14 @@ describe('a week', () => {
     expect(reportOn(logbook, 'week', LAST_WEEK).text).not.toContain('record');
   });
 
-  it('names short rest beside a stall', () => {
+  it.each([
+    [30, true],
+    [2, false],
+  ])('with %i s between sets, names short rest beside a stall: %s', (restTakenSec, isNamed) => {
     const bench = planned('bench-press');
     const hurried = [14, 7, 0].flatMap((back) =>
       session(addDays(LAST_WEEK, -back), [
-        { of: bench, reps: [5, 4, 3], set: { restTakenSec: 30 } },
+        { of: bench, reps: [5, 4, 3], set: { restTakenSec } },
       ]),
     );
     const { rows } = reportOn(
@@ -247,7 +250,8 @@ describe('a week', () => {
       'week',
       LAST_WEEK,
     );
-    expect(rows('What matters')[0]).toContain('Possible cause: you rested less than planned');
+    const [lines] = rows('What matters');
+    expect(lines.includes('Possible cause: you rested less than planned')).toBe(isNamed);
   });
 
   it('says of a lift made three times at one weight that it is ready for more', () => {
