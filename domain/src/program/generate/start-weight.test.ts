@@ -30,6 +30,14 @@ describe('start weights', () => {
     expect(start(athlete(profile({ level: 'advanced' })), 'back-squat').weightKg).toBe(92.5);
   });
 
+  test('on a stack go by the last session, since an earlier one may have been in another gym', () => {
+    const logbook = athlete(
+      lifted('2027-01-04', 'triceps-pushdown', 70),
+      lifted('2027-01-25', 'triceps-pushdown', 45),
+    );
+    expect(start(logbook, 'triceps-pushdown').weightKg).toBe(45);
+  });
+
   test('follow the lift’s own history, at other reps too, and pass over a typo', () => {
     const logbook = athlete(
       lifted('2027-01-04', 'bench-press', 100),

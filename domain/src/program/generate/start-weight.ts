@@ -1,5 +1,6 @@
 import { bestsOf } from '../../analysis/bests';
-import { lastDayOf, readLift } from '../../analysis/lift-log';
+import { lastCountedOf } from '../../analysis/lift-day';
+import { lastDayOf, lastDays, readLift } from '../../analysis/lift-log';
 import { strengthNow } from '../../analysis/strength';
 import { clamp, mean, median } from '../../arithmetic';
 import { daysBetween, END_OF_TIME } from '../../calendar';
@@ -31,6 +32,8 @@ export interface StartWeight {
 }
 
 const RECENT_WITHIN_DAYS = 120;
+/** Enough to reach back past a deload. */
+const DAYS_READ = 6;
 const RELATED_CAUTION = 0.85;
 /** A weight that was good for a single set is about two reps too much for several. */
 const LONE_SET_CAUTION = 0.95;
@@ -45,10 +48,13 @@ const repMaxOf = (oneRepMax: number, reps: number) => oneRepMax / epleyFactor(re
 const bodyKgOf = (logbook: Logbook) => lastOf(weighInsOf(logbook))?.weightKg ?? TYPICAL_BODY_KG;
 
 /** The 1RM that several sets can rely on, from the day that the lift's strength rests on. */
-function ownMax(logbook: Logbook, { id }: Exercise) {
+function ownMax(logbook: Logbook, { id, equipment }: Exercise) {
   const log = readLift(logbook, id, END_OF_TIME);
+  // Stacks differ from gym to gym, so an earlier day's best may have been on another one.
+  const hasStack = equipment === 'cable' || equipment === 'machine';
+  const latest = hasStack ? lastCountedOf(lastDays(log, DAYS_READ)) : undefined;
   // A hold or a carry has no strength, and starts from its last weight.
-  const day = strengthNow(log)?.from ?? lastDayOf(log);
+  const day = latest ?? strengthNow(log)?.from ?? lastDayOf(log);
   const sets = day?.work.filter(({ weightKg }) => isSameWeight(weightKg, day.best.weightKg)) ?? [];
   const caution = sets.length === 1 ? LONE_SET_CAUTION : 1;
   return mean(sets.map((set) => caution * strengthOf(set, log.setup)));
