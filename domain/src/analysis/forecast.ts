@@ -1,6 +1,7 @@
 import { dayNumber, type LocalDate } from '../calendar';
 import { lastOf } from '../collections';
 import { isHarderLoad, loadOf, type Lifted } from '../loads/lift-load';
+import { isSameWeight } from '../loads/units';
 import { isCountedInReps } from '../logbook/sets';
 import { repsAt } from '../prescription/difficulty';
 import { MOST_REPS_LEFT, type SetLog } from '../schema/session';
@@ -64,6 +65,8 @@ export interface NextSetQuery extends ForecastQuery {
   restSec?: number;
   /** For as many reps as possible. */
   isOpen?: boolean;
+  /** Its load is a share of a max, and may be far from any that the athlete is in the habit of. */
+  isOnMax?: boolean;
 }
 
 export interface NextSetForecast extends Forecast {
@@ -74,15 +77,15 @@ export interface NextSetForecast extends Forecast {
   inHand?: Lifted;
 }
 
-/** Habit says where an athlete tends to stop, so a fresh all-out set goes by the lift's strength. */
-function forecastAllOut(log: LiftLog, weightKg: number) {
+/** Habit says only where an athlete tends to stop, at the loads that they tend to use. */
+function forecastByStrength(log: LiftLog, { weightKg, targetReps }: ForecastQuery) {
   const best = strengthNow(log)?.from.best;
   if (!best) return undefined;
   const left = best.repsLeft ?? (showsLimit(best) ? 0 : LEFT_AT_TARGET);
   const reps = repsAt({ ...best, reps: best.reps + left }, weightKg, log.setup);
   if (reps > MOST_FORECAST_REPS) return undefined;
   const odds = chanceAround(reps, reps, FITTED_MODEL);
-  return forecastFromOdds((count) => (count <= 0 ? 1 : odds(count)), Math.round(reps));
+  return forecastFromOdds((count) => (count <= 0 ? 1 : odds(count)), Math.round(reps), targetReps);
 }
 
 /** For any set of a session, from the sets before it. Nothing for a hold or a carry. */
@@ -91,15 +94,17 @@ export function forecastNextSet(
   query: NextSetQuery,
   model = LATER_SET_MODEL,
 ): NextSetForecast | undefined {
-  const { today, weightKg, restSec, targetReps } = query;
+  const { today, weightKg, restSec, targetReps, isOpen, isOnMax } = query;
   const last = lastOf(today);
-  const asTopSet = () => (query.isOpen ? forecastAllOut(log, weightKg) : forecastOf(log, query));
+  const asTopSet = () => (isOpen || isOnMax ? forecastByStrength : forecastOf)(log, query);
   if (!last) return asTopSet();
   if (!isCountedInReps(last)) return undefined;
   const inHand = inHandAfter(last, restSec);
-  // On the way up, the sets so far say less than earlier days do.
-  const isOnTheWayUp = today.every((set) =>
-    isHarderLoad(weightKg, set.weightKg, log.setup.loading),
+  // On the way up to a heavier or an open set, the sets so far say less than earlier days do.
+  const isOnTheWayUp = today.every(
+    (set) =>
+      isHarderLoad(weightKg, set.weightKg, log.setup.loading) ||
+      (isOpen && isSameWeight(weightKg, set.weightKg)),
   );
   if (isOnTheWayUp && (!inHand || last.repsLeft === MOST_REPS_LEFT)) {
     const top = asTopSet();

@@ -34,6 +34,11 @@ function read(history, fields, date = TODAY) {
 }
 
 describe('a goal on a lift', () => {
+  it('is not within reach by the formula alone, after a single under it', () => {
+    const single = session(addDays(TODAY, -1), [{ of: SQUAT, kg: 127.5, reps: [1] }]);
+    expect(read(single, {}).distance).toBe('2.5 kg to go from your best recent single');
+  });
+
   it('gives the distance, the rate that its date needs and the athlete’s own', () => {
     expect(read(RISING, { by: addDays(TODAY, 70) })).toEqual({
       goal: '130 kg by 11 May',
@@ -47,7 +52,7 @@ describe('a goal on a lift', () => {
     expect(read(weekly([100, 97, 101, 98, 100, 99])).rates).toEqual([
       'Your last 5 weeks: no clear change',
     ]);
-    expect(read(weekly([95, 100])).rates).toEqual(['Your rate: too few sessions to say']);
+    expect(read(weekly([95, 100])).rates).toEqual(['Your rate: too few hard sets to say']);
     expect(read([]).distance).toBe('No sets to measure from yet');
   });
 

@@ -3,6 +3,7 @@ import { statusOf } from '../analysis/status';
 import { strengthNow, type Trend } from '../analysis/strength';
 import { daysBetween, isWithin, type LocalDate } from '../calendar';
 import { isHarderLoad, loadOf } from '../loads/lift-load';
+import { epleyFactor } from '../loads/one-rep-max';
 import { activeProgramOf } from '../logbook/plan';
 import { fitsEquipment, testDaysOf } from '../program/library/library';
 import { inOwnStyle } from '../program/library/own-style';
@@ -19,6 +20,8 @@ export interface GoalProgress {
   reachedOn?: LocalDate;
   /** From the lift's estimated 1RM. Zero once that has passed the goal, and nothing without one. */
   toGoKg?: number;
+  /** The estimate rests on a single, which needs no formula: the distance is from that weight. */
+  isFromSingle?: boolean;
   /** That estimate as a share of the goal. */
   share?: number;
   /** What the goal's date asks for, while it is at least a week away. */
@@ -51,11 +54,13 @@ export function goalProgressOf(log: LiftLog): GoalProgress | undefined {
   if (!strength) return { goal };
 
   const goalKg = loadOf(goal.weightKg, setup);
-  const toGoKg = Math.max(0, goalKg - strength.kg);
+  const isFromSingle = strength.from.best.reps === 1;
+  const toGoKg = Math.max(0, goalKg - strength.kg / (isFromSingle ? epleyFactor(1) : 1));
   const weeksLeft = daysBetween(date, goal.by ?? date) / 7;
   return {
     goal,
     toGoKg,
+    isFromSingle,
     share: 1 - toGoKg / goalKg,
     neededKgAWeek: toGoKg > 0 && weeksLeft >= 1 ? toGoKg / weeksLeft : undefined,
     own: rateOf(statusOf(log).trend, strength.kg),

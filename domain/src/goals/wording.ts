@@ -11,13 +11,16 @@ export const wordGoal = ({ weightKg, by }: LiftGoal, { unit, loading, today }: W
   formatLoad(weightKg, unit, loading) + (by ? ` by ${formatShortDate(by, today)}` : '');
 
 /** `12.5 kg to go`. */
-export function wordDistance({ goal, reachedOn, toGoKg }: GoalProgress, context: WordingContext) {
+export function wordDistance(
+  { goal, reachedOn, toGoKg, isFromSingle }: GoalProgress,
+  context: WordingContext,
+) {
   const { unit, today } = context;
   if (reachedOn) return `Lifted on ${formatShortDate(reachedOn, today)}`;
   if (toGoKg === undefined) return 'No sets to measure from yet';
   const distance =
     fromKg(toGoKg, unit, 1) > 0
-      ? `${formatWeight(toGoKg, unit, 1)} to go from your estimated 1RM`
+      ? `${formatWeight(toGoKg, unit, 1)} to go from your ${isFromSingle ? 'best recent single' : 'estimated 1RM'}`
       : 'Within your estimated 1RM, and not lifted yet';
   return goal.by && goal.by < today ? `${distance}. Its date has passed` : distance;
 }
@@ -32,6 +35,6 @@ export function wordRates({ toGoKg, neededKgAWeek, own }: GoalProgress, { unit }
         name: `Your last ${own.weeks} weeks`,
         rate: own.kgAWeek ? weekly(own.kgAWeek) : 'no clear change',
       }
-    : { name: 'Your rate', rate: 'too few sessions to say' };
+    : { name: 'Your rate', rate: 'too few hard sets to say' };
   return neededKgAWeek ? [{ name: 'It needs', rate: weekly(neededKgAWeek) }, yours] : [yours];
 }

@@ -241,9 +241,7 @@ describe('a week', () => {
   ])('with %i s between sets, names short rest beside a stall: %s', (restTakenSec, isNamed) => {
     const bench = planned('bench-press');
     const hurried = [14, 7, 0].flatMap((back) =>
-      session(addDays(LAST_WEEK, -back), [
-        { of: bench, reps: [5, 4, 3], set: { restTakenSec } },
-      ]),
+      session(addDays(LAST_WEEK, -back), [{ of: bench, reps: [5, 4, 3], set: { restTakenSec } }]),
     );
     const { rows } = reportOn(
       logbookOf(profile(), workout('A', [bench]), hurried),

@@ -56,10 +56,13 @@ export const formatFullScheme = (prescription: WithScheme, unit: Unit) =>
     .join(', ');
 
 /** The same where that is short enough for a row, beside the top set's weight. */
-export const formatSchemeLine = (prescription: WithScheme, unit: Unit) =>
-  schemeOf(setTargetsOf(prescription), isSameTarget).length < MOST_GROUPS_LISTED
-    ? formatFullScheme(prescription, unit)
-    : formatTopSet(prescription);
+export function formatSchemeLine(prescription: WithScheme, unit: Unit) {
+  const groups = schemeOf(setTargetsOf(prescription), isSameTarget);
+  if (groups.length >= MOST_GROUPS_LISTED) return formatTopSet(prescription);
+  return groups.length > 1 && isAtOneLoad(prescription)
+    ? formatWeightedSets(prescription, [], unit)
+    : formatFullScheme(prescription, unit);
+}
 
 /** `90 × 5, 105 × 5+, 70 × 10 (5 sets)`: each set at its weight, unless they all have one. */
 export function formatWeightedSets(

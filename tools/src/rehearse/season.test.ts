@@ -3,8 +3,9 @@ import { dayOf, readLift } from '@tracker/domain/analysis/lift-log';
 import { volumeChangeOf } from '@tracker/domain/analysis/volume';
 import { addDays, weekOf } from '@tracker/domain/calendar';
 import { standingOf } from '@tracker/domain/coach/briefing/standing';
-import { nextStep } from '@tracker/domain/coach/briefing/steps';
+import { moreSetsStep, nextStep } from '@tracker/domain/coach/briefing/steps';
 import { adviceNow } from '@tracker/domain/coach/offers/advice';
+import { liftPage } from '@tracker/domain/coach/offers/lift-page';
 import { dayTargets } from '@tracker/domain/coach/targets/day-targets';
 import { wordNext, wordOutlook, wordStatus } from '@tracker/domain/coach/wording/advice';
 import { offerLabel } from '@tracker/domain/coach/wording/offers';
@@ -20,6 +21,7 @@ import { weekDays } from '@tracker/domain/program/schedule/schedule-status';
 import { plannedDaysIn } from '@tracker/domain/program/schedule/streak';
 import { draftReport } from '@tracker/domain/reports/draft';
 import { offerAfterSet } from '@tracker/domain/session/offers/offers';
+import { likelyReps } from '@tracker/domain/session/sets/hints';
 import { targetOfRow } from '@tracker/domain/session/sets/rows';
 import { logbookOf, profile, session } from '../../../domain/test/builders';
 import { Rehearsal } from './rehearsal';
@@ -159,6 +161,31 @@ describe('a peak', () => {
     expect(`${title}: ${lines[0]}`).toMatch('Next on squat, Squat: 150 kg');
     expect(run(athlete, 3).performances[0].sets[0].weightKg).toBe(150);
     expect(statusesOf(athlete)).toEqual(['Holding at a max of 200 kg']);
+  });
+
+  test('forecasts its open sets and its opener from strength, and not from the light days', () => {
+    const athlete = peaking();
+    athlete.commit(session(addDays(athlete.today, -5), [{ of: SQUAT, kg: 200, reps: [1] }]));
+    const likely = {};
+    run(athlete, 17, (row, performance) => {
+      if (row.exerciseId !== SQUAT) return undefined;
+      const { open } = targetOfRow(performance, row);
+      likely[`${row.weightKg}${open ? '+' : ''}`] = likelyReps(
+        athlete.logbook,
+        performance,
+        row,
+      )?.reps;
+      return open && { reps: Math.floor(30 * (207 / row.weightKg - 1)) };
+    });
+    // The single is taken to have left something, as an unrated set does.
+    expect(likely).toMatchObject({ '170+': 8, '182.5': 1 });
+  });
+
+  test("gives the test as a lift's next session once it has no other, and adds no sets", () => {
+    const { logbook, today } = onTestDay();
+    const deadlift = planOf(logbook).find(({ exerciseId }) => exerciseId === 'deadlift');
+    expect(liftPage(logbook, deadlift, today).advice.next.baseKg).toBe(245);
+    expect(moreSetsStep(logbook, 'hamstrings', today, 'report')).toBeUndefined();
   });
 
   test('owes every day of its taper, and none of the rest days before the test', () => {

@@ -28,6 +28,8 @@ export interface Gain {
 export const LEAST_GAIN = 1.005;
 /** Under an older best, a stretch sets new ones by luck, so they have to clear a day's scatter. */
 const LEAST_REGAIN = 1.04;
+/** Whole reps hide up to one, so fewer of them at more weight must gain about half a rep's worth. */
+const LEAST_GAIN_IN_TRADE = 1.015;
 /** A rep a set, and a hair for the rounding of a mean. */
 const SETBACK_REPS = 1.01;
 
@@ -72,7 +74,9 @@ export function lastStepUp(days: readonly JudgedDay[], loading: Loading) {
   if (days.some(wentAllOut))
     return lastToPass(
       own.filter(wentAllOut),
-      (day, mark) => day.strength > mark.strength * LEAST_GAIN,
+      (day, mark) =>
+        day.strength >
+        mark.strength * (day.best.reps < mark.best.reps ? LEAST_GAIN_IN_TRADE : LEAST_GAIN),
     );
   return lastToPass(
     own,

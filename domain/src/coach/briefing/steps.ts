@@ -2,10 +2,11 @@ import type { LocalDate } from '../../calendar';
 import { exerciseOf } from '../../catalog/lookup';
 import { maxBy } from '../../collections';
 import type { Logbook } from '../../logbook/logbook';
-import { plannedOf, planOf } from '../../logbook/plan';
+import { activeProgramOf, plannedOf, planOf } from '../../logbook/plan';
 import { setCountOf } from '../../prescription/scheme';
 import { variesByWeek } from '../../prescription/weeks';
 import { topWeightOf } from '../../prescription/weights';
+import { isCountingDown } from '../../program/schedule/place';
 import { workoutsAhead } from '../../program/schedule/schedule-status';
 import type { LiftOffer } from '../../schema/decision';
 import type { Muscle } from '../../schema/exercise';
@@ -169,9 +170,9 @@ export function deloadStep(logbook: Logbook, today: LocalDate) {
   return { action: { title: offerTitle(offer, ''), lines, offer }, signs: wordFatigue(fatigue) };
 }
 
-/** Two more sets for a muscle, on a lift where they void no offer and muddy no remedy or return. */
+/** Two more sets for a muscle, on a lift where they void no offer and muddy no remedy, return or peak. */
 export function moreSetsStep(logbook: Logbook, muscle: Muscle, today: LocalDate, reportId: string) {
-  if (deloadOn(logbook, today)) return undefined;
+  if (deloadOn(logbook, today) || isCountingDown(activeProgramOf(logbook), today)) return undefined;
   const open = planOf(logbook)
     .filter(({ exerciseId }) => exerciseOf(logbook, exerciseId).muscle === muscle)
     .filter((planned) => !hasOwnRule(planned) && !variesByWeek(planned))

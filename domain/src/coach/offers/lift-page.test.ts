@@ -69,6 +69,15 @@ test('its page gives the status, the evidence, the why and the path', () => {
   ]);
 });
 
+test('a stalled lift’s page does not say that its strength is up', () => {
+  const { page, context } = stalledPress();
+  const advice = { ...page.advice, state: 'none' };
+  const trend = { direction: 'rising', change: 0.06, days: 9 };
+  expect(explain({ ...page, advice, trend }, context).text).toBe(
+    'Completing every planned set earns the next step.',
+  );
+});
+
 test('the path shortens as the rebuild goes, and a miss moves its date', () => {
   const athlete = stalledPress().accept().weekly({}, [5, 5, 4]);
   expect(wordStatus(athlete.page.advice.status, athlete.context)).toBe('Rebuilding to 57.5 kg');

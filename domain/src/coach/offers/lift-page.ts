@@ -5,9 +5,11 @@ import type { Trend } from '../../analysis/progress/trend';
 import { statusOf } from '../../analysis/status';
 import { addDays, type LocalDate } from '../../calendar';
 import type { Logbook } from '../../logbook/logbook';
+import { sharersOf } from '../../logbook/plan';
+import { isAttempts } from '../../prescription/scheme';
 import type { LiftDecision } from '../../schema/decision';
 import type { PlannedExercise } from '../../schema/plan';
-import { followsPain, liftOn, type PlannedLift } from '../planned-lift';
+import { followsPain, liftOn, waitsOutTest, type PlannedLift } from '../planned-lift';
 import { circumstancesOf, type Circumstances } from '../remedies/circumstances';
 import { runningAim, runningIntervention, runningWatch } from '../remedies/current';
 import { findingFor } from '../status';
@@ -92,6 +94,9 @@ export function liftPage(
   wishes: Wishes = {},
 ): LiftPage {
   const lift = { ...liftOn(logbook, planned, today), skipReturn: wishes.skipReturn };
+  const test =
+    !isAttempts(planned) && waitsOutTest(lift) && sharersOf(logbook, planned).find(isAttempts);
+  if (test) return liftPage(logbook, test, today);
   const advice = adviceOn(lift, wishes);
   const coming = nextSessionOf(lift, wishes);
   const { status, alternativeReason: why } = advice;

@@ -9,6 +9,7 @@ import { lastOf } from '../../collections';
 import type { Logbook, LoggedSession, Performance } from '../../logbook/logbook';
 import { plannedOf } from '../../logbook/plan';
 import { allSets, isCountedInReps, liftedSets } from '../../logbook/sets';
+import { liftsItsBase } from '../../prescription/scheme';
 import type { SetLog } from '../../schema/session';
 import { mayUse } from '../../tiers';
 import { isUntimed } from '../times';
@@ -60,12 +61,14 @@ export function likelyReps(logbook: Logbook, performance: Performance, row: SetL
   // It reads no session of a return, and would still speak of the time before the break.
   if (!lastSet && lastDay && wasAdjusted(lastDay, 'return')) return undefined;
   const isOpen = targetOfRow(performance, row)?.open;
+  const { plan } = performance.entry;
   const aim = Math.max(row.targetReps ?? row.reps, row.goalReps ?? 0);
   const forecast = forecastNextSet(log, {
     today,
     weightKg: row.weightKg,
     targetReps: isOpen ? undefined : aim,
     isOpen,
+    isOnMax: plan && !liftsItsBase(plan),
     restSec: lastSet?.restSec,
   });
   const isNews = !lastSet || isOpen || (forecast && forecast.reps < (goalOf(row) ?? 0));
