@@ -8,6 +8,7 @@ export type Phase =
 
 export const selectLogbook = (state: RootState) => state.logbook;
 export const selectSyncStatus = (state: RootState) => state.status;
+export const selectIsLoading = (state: RootState) => state.status.loading;
 export const selectDeviceId = (state: RootState) => state.access.deviceId;
 export const selectUser = (state: RootState) => state.access.user;
 export const selectEarlierCopies = (state: RootState) => state.access.earlierCopies;

@@ -1,4 +1,4 @@
-import { selectSyncStatus } from '@tracker/client/selectors';
+import { selectIsLoading } from '@tracker/client/selectors';
 import { createElement, useEffect, useState, type ComponentType } from 'react';
 import { Platform } from 'react-native';
 import { Spinner } from '@/components/spinner';
@@ -23,7 +23,7 @@ function onDemand<Part>(download: () => Promise<Part>) {
     function OnDemand(props: object) {
       const part = usePart();
       // These screens may read the whole account, and a phone draws every tab at launch.
-      if (useAppSelector((state) => selectSyncStatus(state).loading)) return LOADING;
+      if (useAppSelector(selectIsLoading)) return LOADING;
       return part ? createElement(part[name] as ComponentType, props) : null;
     } as Part[Name];
   return { load, component };

@@ -21,7 +21,7 @@ import { useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
 import { useFeature } from '@/state/feature';
 import { useLogbook } from '@/state/logbook';
-import { profile, schedule, tier, weighIn } from '../../../../domain/test/builders';
+import { profile, schedule, session, tier, weighIn } from '../../../../domain/test/builders';
 import { advance, renderScreen, testClient, TODAY } from '../../../test/render';
 import { App } from './app';
 import { TabsLayout } from './tabs-layout';
@@ -161,6 +161,28 @@ describe('trouble', () => {
     await press('Discard');
     await press('Discard changes');
     expect(logbook().tables.weighIn.size).toBe(0);
+  });
+
+  test('Today opens with the rest when the newest stored session has a wrong byte', async () => {
+    const quiet = jest.spyOn(console, 'error').mockImplementation();
+    const sessions = ['2027-01-01', '2027-01-02'].map((date) =>
+      session(date, [{ of: 'back-squat', reps: Array(200).fill(5) }]),
+    );
+    const values = new Map();
+    const environment = { storage: memoryStorage(values) };
+    const { client, store } = testClient([profile(), ...sessions], environment);
+    await client.start();
+    await store.dispatch(syncNow());
+    await client.stop();
+    const key = [...values.keys()].find((own) => own.endsWith('session-2027-01-02'));
+    values.set(key, values.get(key).replace('[', '?'));
+
+    const Newest = () => <Text>{useLogbook().history.sessions.at(-1).session.date}</Text>;
+    const fetch = () => new Promise(() => undefined);
+    await renderApp({ environment: { ...environment, fetch }, screens: { '(tabs)/index': Newest } });
+    await advance(50);
+    expect(screen.getByText('2027-01-01')).toBeOnTheScreen();
+    quiet.mockRestore();
   });
 
   test('a failed screen offers a way back and is reported without its message', async () => {

@@ -1,10 +1,12 @@
 import { faultOf } from '@tracker/client/fault';
+import { selectIsLoading } from '@tracker/client/selectors';
 import { router, type ErrorBoundaryProps } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useState } from 'react';
 import { Button } from '@/components/controls/button';
 import { Screen } from '@/components/layout/screen';
 import { Text } from '@/components/text';
 import { reportError } from '@/services/crash-reports';
+import { useAppSelector } from '@/state/store';
 
 const goToToday = () => router.dismissTo('/');
 
@@ -15,8 +17,18 @@ function withoutMessage(error: Error) {
   return fault;
 }
 
+/** At launch a screen may look at a session that turns out damaged, and that loading then sets aside. */
+function useRetryOnceLoaded(retry: () => void) {
+  const isLoading = useAppSelector(selectIsLoading);
+  const [failedEarly] = useState(isLoading);
+  useEffect(() => {
+    if (failedEarly && !isLoading) retry();
+  }, [failedEarly, isLoading, retry]);
+}
+
 export function FailedScreen({ error, retry }: ErrorBoundaryProps) {
   useEffect(() => reportError(withoutMessage(error)), [error]);
+  useRetryOnceLoaded(retry);
   return (
     <Screen
       title="This screen failed"
