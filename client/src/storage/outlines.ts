@@ -82,8 +82,10 @@ function decodeYear(text: string): Listing[] {
  * value that it was made from, so one that is old, lost or never written costs nothing but time.
  */
 export class Outlines {
-  /** By the name of the shard. */
-  private readonly listings = new Map<string, Listing>();
+  /** Those that held at the launch, by the name of the shard. */
+  private readonly found = new Map<string, Listing>();
+  /** What has taken their place since. */
+  private readonly noted = new Map<string, Listing | undefined>();
   private readonly unsavedYears = new Set<string>();
 
   /** `years` are the stored outlines, oldest first, and `texts` the stored shards by name. */
@@ -93,29 +95,26 @@ export class Outlines {
         const name = sessionShardOf(listing.session.id);
         const text = texts.get(name);
         if (text?.length === listing.length && sequenceOf(text) === listing.sequence)
-          this.listings.set(name, listing);
+          this.found.set(name, listing);
       });
   }
 
-  has(name: string) {
-    return this.listings.has(name);
+  get atLaunch(): ReadonlyMap<string, Outline> {
+    return this.found;
   }
 
-  /** The outlines as they now stand, by shard, without those of the shards that have `changed`. */
-  except(changed: ReadonlyMap<string, Shard>): ReadonlyMap<string, Outline> {
-    const outlines = new Map<string, Outline>();
-    this.listings.forEach((listing, name) => changed.has(name) || outlines.set(name, listing));
-    return outlines;
+  has(name: string) {
+    return this.found.has(name) || this.noted.has(name);
   }
 
   /** Takes note that `shard` is stored as `text`. */
   note(name: string, shard: Shard, text: string) {
     if (!holdsSession(name)) return;
-    this.listings.delete(name);
+    this.noted.set(name, undefined);
     const logged = finishedSessionOf(shard.records);
     if (!logged) return;
     const listing = { ...outlineOf(logged), sequence: sequenceOf(text), length: text.length };
-    this.listings.set(name, listing);
+    this.noted.set(name, listing);
     this.unsavedYears.add(yearOf(listing));
   }
 
@@ -124,7 +123,9 @@ export class Outlines {
     if (!this.unsavedYears.size) return;
     const years = new Map(Array.from(this.unsavedYears, (year) => [year, [] as Listing[]]));
     this.unsavedYears.clear();
-    this.listings.forEach((listing) => years.get(yearOf(listing))?.push(listing));
+    const file = (listing?: Listing) => listing && years.get(yearOf(listing))?.push(listing);
+    this.found.forEach((listing, name) => this.noted.has(name) || file(listing));
+    this.noted.forEach(file);
     await storage
       .multiSet(Array.from(years, ([year, own]) => [keys.outlines + year, encodeYear(own)]))
       .catch(() => undefined);

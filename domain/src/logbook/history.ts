@@ -73,11 +73,10 @@ function liftsOnDemand(outlines: readonly Outline[], read: Read) {
 
 /**
  * The whole history, in which a session is read only when a rule first looks at it. So every rule
- * gives its usual answer, at the cost of just the sessions that it needs. `read` must
- * give the same object each time.
+ * gives its usual answer, at the cost of just the sessions that it needs. `outlines` are
+ * oldest first, and `read` must give the same object each time.
  */
-export function historyOnDemand(outlines: Outline[], read: Read): History {
-  ensureSorted(outlines, byTime);
+export function historyOnDemand(outlines: readonly Outline[], read: Read): History {
   let byExercise: History['byExercise'] | undefined;
   return {
     outlines,

@@ -35,6 +35,8 @@ interface Origin {
   userId: string;
   /** The true time, where the device could have known it. */
   at: number | undefined;
+  /** A kill came before the save. If it had been sent, it comes back to its device page by page. */
+  wasDropped?: boolean;
 }
 
 /** One validation of a row. Two devices may each validate the same row. */
@@ -122,6 +124,7 @@ export class Ledger {
     const contested = this.contestedSessions();
     for (const commit of this.commits.filter(isOwed)) {
       commit.isSaved ||= commit.writes.some((write) => this.standing(write, holding) === write);
+      commit.wasDropped ||= !commit.isSaved;
       if (!commit.isSaved) continue;
       const lost = commit.writes.find(
         (write) =>

@@ -80,7 +80,7 @@ class Schedule {
       this.ledger.check(
         `The relaunched ${name}`,
         holding,
-        (origin) => origin.device === name && origin.userId === userId,
+        (origin) => origin.device === name && origin.userId === userId && !origin.wasDropped,
       );
   }
 
