@@ -179,7 +179,10 @@ describe('trouble', () => {
 
     const Newest = () => <Text>{useLogbook().history.sessions.at(-1).session.date}</Text>;
     const fetch = () => new Promise(() => undefined);
-    await renderApp({ environment: { ...environment, fetch }, screens: { '(tabs)/index': Newest } });
+    await renderApp({
+      environment: { ...environment, fetch },
+      screens: { '(tabs)/index': Newest },
+    });
     await advance(50);
     expect(screen.getByText('2027-01-01')).toBeOnTheScreen();
     quiet.mockRestore();
