@@ -2,6 +2,7 @@ import { testIn } from '@tracker/domain/analysis/test-day';
 import { minutesOf } from '@tracker/domain/logbook/sessions';
 import { unloadedWorkOf, volumeChangeOf, volumeOf } from '@tracker/domain/analysis/volume';
 import type { Logbook, LoggedSession } from '@tracker/domain/logbook/logbook';
+import { programOf } from '@tracker/domain/logbook/plan';
 import { unitOf } from '@tracker/domain/logbook/settings';
 import { formatMinutes } from '@tracker/domain/wording/dates';
 import { formatWeight } from '@tracker/domain/wording/loads';
@@ -25,6 +26,9 @@ export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: 
   const volumeKg = volumeOf(logbook, logged);
   const work = unloadedWorkOf(logged);
   const change = volumeChangeOf(logbook, logged);
+  const { round } = logged.session;
+  const since =
+    round && programOf(logbook, round.programId).weeks.length > 1 ? ' on last cycle' : '';
   const totalKg = testIn(logbook, logged)?.totalKg;
   return (
     <Inline gap="xxl" wrap>
@@ -37,7 +41,9 @@ export function SessionFigures({ logbook, logged }: { logbook: Logbook; logged: 
         <Tally
           value={formatWeight(volumeKg, unitOf(logbook), 0)}
           caption={
-            change === undefined ? 'Volume' : `Volume, ${formatChange(100 * change, 0, '%')}`
+            change === undefined
+              ? 'Volume'
+              : `Volume, ${formatChange(100 * change, 0, '%')}${since}`
           }
         />
       ) : (
