@@ -12,13 +12,13 @@ import { offerLabel } from '@tracker/domain/coach/wording/offers';
 import { wordingContextOf } from '@tracker/domain/coach/wording/phrases';
 import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import { goalProgressOf, peakFor } from '@tracker/domain/goals/progress';
-import { planOf } from '@tracker/domain/logbook/plan';
+import { activeProgramOf, planOf } from '@tracker/domain/logbook/plan';
 import { draftFromLibrary, proposedBases } from '@tracker/domain/program/library/draft';
 import { wordOrigin } from '@tracker/domain/program/library/form';
 import { templateOf } from '@tracker/domain/program/library/library';
 import { isJustAfterTest } from '@tracker/domain/program/schedule/place';
 import { weekDays } from '@tracker/domain/program/schedule/schedule-status';
-import { plannedDaysIn } from '@tracker/domain/program/schedule/streak';
+import { plannedDaysIn, streakOf } from '@tracker/domain/program/schedule/streak';
 import { draftReport } from '@tracker/domain/reports/draft';
 import { offerAfterSet } from '@tracker/domain/session/offers/offers';
 import { likelyReps } from '@tracker/domain/session/sets/hints';
@@ -232,6 +232,20 @@ describe('a peak', () => {
     athlete.train();
     expect(isJustAfterTest(athlete.logbook, athlete.today)).toBe(false);
   });
+
+  test.each([-5, -4, -3, -2, -1, 1])(
+    'keeps the streak with its test %i days from a Saturday',
+    (days) => {
+      const athlete = peaking();
+      const program = activeProgramOf(athlete.logbook);
+      const testOn = addDays(program.testOn, days);
+      athlete.commit([{ ...program, testOn }]);
+      while (athlete.train().session.date < testOn);
+      const { logbook, today } = athlete;
+      expect([today, streakOf(logbook, today)]).toEqual([testOn, 6]);
+      expect(weekDays(logbook, today).filter(({ state }) => state === 'missed')).toEqual([]);
+    },
+  );
 
   test('makes nothing up after the test', () => {
     const athlete = peaking();
