@@ -88,6 +88,21 @@ describe('a free log', () => {
     });
   });
 
+  test('a best of more than a year ago is nothing to climb back to', () => {
+    const backIn = (year) =>
+      statusOf(
+        logOf({
+          '2024-07-01': '95x5',
+          ...weekly(...times(8, '85x5')),
+          [`${year}-10-20`]: '60x4',
+          [`${year}-10-27`]: '65x4',
+          [`${year}-11-03`]: '70x4',
+        }),
+      );
+    expect(backIn(2026)).toMatchObject({ kind: 'rising', backTo: { weightKg: 85 } });
+    expect(backIn(2028)).toMatchObject({ kind: 'rising', backTo: undefined });
+  });
+
   test('a light week is no reset', () => {
     const { stretch } = statusOf(logOf(weekly('98x7', '98x7', '80x7', '98x7', '98x6', '98x7')));
     expect(stretch.cause).toBeUndefined();
@@ -117,6 +132,27 @@ describe('a free log', () => {
   test('reps that ebb at one weight are a fall', () => {
     const ebbing = [9, 9, 8, 8, 7, 6, 6].map((reps) => `100x${reps}`);
     expect(statusOf(logOf(weekly(...ebbing))).kind).toBe('falling');
+  });
+
+  test('the same reps at a rising effort are a fall, and no reason for more weight', () => {
+    const harder = [6.5, 7, 7, 7.5, 8, 8.5, 8.5, 9].map((rpe) => `100x5 100x5@${rpe}`);
+    const { kind, trend } = statusOf(logOf(weekly(...harder)));
+    expect(kind).toBe('falling');
+    expect(trend.change).toBeCloseTo(-0.065, 2);
+  });
+
+  test('effort that rises with the weight is no fall', () => {
+    const climb = ['140x5@6', '142.5x5@7', '145x5@9', '147.5x5@10', '147.5x4@10', '147.5x3@10'];
+    expect(statusOf(logOf(weekly(...climb)))).toMatchObject({
+      kind: 'level',
+      trend: { direction: 'unclear' },
+    });
+  });
+
+  test('beginning to rate sets, or ceasing to, is no change', () => {
+    const days = [...times(4, '100x5'), ...times(4, '100x5@7')];
+    for (const order of [days, days.toReversed()])
+      expect(statusOf(logOf(weekly(...order))).trend.change).toBeCloseTo(0);
   });
 
   test('a fall is over once the lift levels or turns up, and longer sets are none', () => {

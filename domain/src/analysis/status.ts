@@ -5,14 +5,21 @@ import type { SetLog } from '../schema/session';
 import { wasMade } from './judged-day';
 import { fellShort, hasTargets, isTypical, plannedIdOf, type JudgedDay } from './lift-day';
 import { lastDays, type LiftLog } from './lift-log';
-import { isFalling } from './progress/fall';
-import { gainsBySteps, hasLost, lastBest, lastStepUp, type Gain } from './progress/gain';
+import { isFalling, lossAlong } from './progress/fall';
+import {
+  gainsBySteps,
+  hasLost,
+  isEffortAlone,
+  lastBest,
+  lastStepUp,
+  type Gain,
+} from './progress/gain';
 import { plateauIn, type Plateau } from './progress/plateau';
 import { stretchIn, type Stretch } from './progress/stretch';
-import { type Trend } from './progress/trend';
+import { trendThrough, type Trend } from './progress/trend';
 import { untriedIn, type Untried } from './progress/untried';
 import { missesInARow, stallIn, type Stall } from './stall';
-import { attemptsAmong, trendSince } from './strength';
+import { attemptsAmong, trendDaysAmong } from './strength';
 
 export type { Gain, Plateau, Stall, Stretch, Untried };
 
@@ -23,6 +30,8 @@ export interface Status {
   stretch: Stretch;
   /** Over the stretch's last twelve weeks. */
   trend?: Trend;
+  /** The share of strength lost along the trend, clearly or not, and whether or not it still falls. */
+  loss: number;
   /** The stretch's latest, however old. */
   gain?: Gain;
   /** The same, while it is what makes the lift rising. */
@@ -59,11 +68,11 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   const stretch = stretchIn(lastDays(log, DAYS_READ), setup.loading);
   const attempts = attemptsAmong(stretch.days, log);
   const first = addDays(date, -TREND_DAYS);
-  const trend = trendSince(
-    first,
+  const drawn = trendDaysAmong(
     stretch.days.filter((day) => day.date >= first),
     log,
   );
+  const trend = trendThrough(drawn);
   const entries = [...groupBy(stretch.days.filter(hasTargets), plannedIdOf)].flatMap(
     ([id, days]) =>
       (plannedId ?? id) === id && today - (lastOf(days)?.day ?? 0) <= GAIN_DAYS.notFlat
@@ -79,7 +88,8 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   const former = stretch.formerBest?.best;
   const isUnder = (set: SetLog) =>
     stretch.days.every(({ top }) => isHarderLoad(set.weightKg, top.weightKg, setup.loading));
-  const known = { stretch, trend, gain, backTo: former && isUnder(former) ? former : undefined };
+  const backTo = former && isUnder(former) ? former : undefined;
+  const known = { stretch, trend, loss: lossAlong(trend, drawn), gain, backTo };
   if (stall) return { ...known, kind: 'stuck', stall };
 
   const age = gain ? today - gain.to.day : Infinity;
@@ -87,7 +97,8 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
   const latest = lastOf(own?.filter(isTypical) ?? attempts);
   const isSetBack =
     (own && missesInARow(own).length > 0) || (gain && latest && hasLost(gain, latest));
-  if (age <= GAIN_DAYS.rising && !isSetBack) return { ...known, kind: 'rising', freshGain: gain };
+  if (gain && age <= GAIN_DAYS.rising && !isSetBack && !isEffortAlone(gain))
+    return { ...known, kind: 'rising', freshGain: gain };
 
   const isMoving = age < GAIN_DAYS.notFlat || (entries.length > 0 && entries.every(meetsEveryGoal));
   const untried = untriedIn(attempts, setup.loading);
@@ -96,7 +107,7 @@ export function statusOf(log: LiftLog, plannedId?: string): Status {
     entries.length || stretch.days.slice(-2).some((day) => day === lastOf(attempts));
   if (untried && isCurrent) return { ...known, kind: 'level', untried };
   const plateau = isMoving ? undefined : plateauIn(log, stretch, attempts);
-  if (isFalling(trend, stretch, attempts, setup.loading))
+  if (isFalling(trend, stretch, drawn, setup.loading))
     return { ...known, kind: 'falling', plateau };
   if (plateau) return { ...known, kind: 'stuck', plateau };
   // Planned work shows its own steps, and what a trend adds to them was gained earlier.

@@ -1,8 +1,9 @@
 import { median } from '../arithmetic';
-import { dayNumber, type DateRange, type LocalDate } from '../calendar';
+import { dayNumber, type DateRange } from '../calendar';
 import { lastOf, maxBy } from '../collections';
 import { isTypical, type LiftDay } from './lift-day';
 import { daysIn, lastDays, type LiftLog } from './lift-log';
+import { askedEffort, atFullEffort } from './progress/effort';
 import { stretchIn } from './progress/stretch';
 import { tellingDays } from './progress/telling';
 import { trendThrough, type Trend } from './progress/trend';
@@ -55,19 +56,22 @@ export function attemptsAmong(days: readonly LiftDay[], { setup }: LiftLog) {
 /** More than a week of nothing but light days is a chosen move to lighter work, and a line across it would fall. */
 function sinceLighterWork(days: readonly LiftDay[]) {
   let [start, firstLight] = [0, 0];
-  days.forEach(({ kind, day }, place) => {
-    if (kind !== 'light') firstLight = place + 1;
-    else if (day - (days[firstLight] as LiftDay).day >= LIGHTER_WORK_DAYS) start = place;
+  days.forEach((own, place) => {
+    if (own.kind !== 'light' || askedEffort(own)) firstLight = place + 1;
+    else if (own.day - (days[firstLight] as LiftDay).day >= LIGHTER_WORK_DAYS) start = place;
   });
   return days.slice(start);
 }
 
-/** The trend through a stretch's days from `first` on, with the scatter of them all as its noise. */
-export function trendSince(first: LocalDate, days: readonly LiftDay[], log: LiftLog) {
-  const attempts = attemptsAmong(sinceLighterWork(days), log);
-  return trendThrough(
-    attempts.filter(({ date }) => date >= first),
-    attempts,
+/**
+ * What a trend is drawn through, with the reps that were left counted in. So a lighter day tells too
+ * where it went to an effort that the plan asked for.
+ */
+export function trendDaysAmong(days: readonly LiftDay[], log: LiftLog) {
+  const recent = sinceLighterWork(days);
+  const attempts = new Set(attemptsAmong(recent, log));
+  return atFullEffort(
+    recent.filter((day) => attempts.has(day) || (isTypical(day) && askedEffort(day))),
   );
 }
 
@@ -75,5 +79,10 @@ export function trendSince(first: LocalDate, days: readonly LiftDay[], log: Lift
  * The trend over `range`, within the stretch in which it ends. Nothing with fewer than four attempts.
  * A range too short to show its own noise takes it from a `longer` one, and then needs two.
  */
-export const trendIn = (log: LiftLog, range: DateRange, longer = range) =>
-  trendSince(range.first, stretchIn(daysIn(log, longer), log.setup.loading).days, log);
+export function trendIn(log: LiftLog, range: DateRange, longer = range) {
+  const days = trendDaysAmong(stretchIn(daysIn(log, longer), log.setup.loading).days, log);
+  return trendThrough(
+    days.filter(({ date }) => date >= range.first),
+    days,
+  );
+}

@@ -16,6 +16,7 @@ import {
   type JudgedDay,
   type LiftDay,
 } from '../lift-day';
+import { askedEffort, repsLeftOn, stoppedEarly, strengthWith } from './effort';
 import type { Stretch } from './stretch';
 
 /** A day that did more than all before it in its stretch, and the day that it passed. */
@@ -100,6 +101,14 @@ export function lastBest(attempts: readonly LiftDay[], { formerBest }: Stretch, 
     !isOldGround && heaviest,
   ]);
   return maxBy(gains, ({ to }) => to.day);
+}
+
+/** The plan asked for more effort, and that accounts for all that was added. */
+export function isEffortAlone({ from, to }: Gain) {
+  if (!askedEffort(to) || stoppedEarly(to)) return false;
+  const [then, now] = [repsLeftOn(from), repsLeftOn(to)];
+  if (then === undefined || now === undefined || now >= then) return false;
+  return strengthWith(to, now) < LEAST_GAIN_IN_TRADE * strengthWith(from, then);
 }
 
 /** More than a rep a set under the gain, at its load. */

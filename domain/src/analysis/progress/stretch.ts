@@ -1,4 +1,4 @@
-import { maxBy } from '../../collections';
+import { lastOf, maxBy } from '../../collections';
 import { isHarderLoad } from '../../loads/lift-load';
 import type { Loading } from '../../schema/exercise';
 import { wasAdjusted, type LiftDay } from '../lift-day';
@@ -10,7 +10,7 @@ export interface Stretch {
   days: readonly LiftDay[];
   /** Nothing where it reaches back as far as was read. */
   cause?: 'break' | 'reset';
-  /** The best day before it, while none in it has been as strong. */
+  /** The best day of the last year, while none in it has been as strong. */
   formerBest?: LiftDay;
 }
 
@@ -20,6 +20,8 @@ const BREAK_DAYS = { ifLevel: 56, ifWeaker: 21 };
 const WEAKER = 0.95;
 /** A drop is a reset once it has outlasted any light week. */
 const RESET = { days: 13, sessions: 3 };
+/** An older best belongs to another time of the athlete's life, and is nothing to climb back to. */
+const BEST_STANDS_DAYS = 365;
 /** A lift's other days of the week may come between two days of a return or a rebuild. */
 const DAYS_BETWEEN = 3;
 
@@ -53,8 +55,10 @@ function causeAt(days: readonly LiftDay[], place: number, loading: Loading): Str
   return begins('rebuild') || (isDrop && isReset(days, place, loading)) ? 'reset' : undefined;
 }
 
-const strongestOf = (days: readonly LiftDay[]) =>
-  maxBy([...days].reverse(), ({ strength }) => strength);
+function standingBestOf(days: readonly LiftDay[]) {
+  const since = (lastOf(days)?.day ?? 0) - BEST_STANDS_DAYS;
+  return maxBy(days.filter(({ day }) => day >= since).reverse(), ({ strength }) => strength);
+}
 
 /** The latest stretch among `days`. */
 export function stretchIn(days: readonly LiftDay[], loading: Loading): Stretch {
@@ -62,7 +66,7 @@ export function stretchIn(days: readonly LiftDay[], loading: Loading): Stretch {
     const cause = causeAt(days, place, loading);
     if (!cause) continue;
     const own = days.slice(place);
-    const best = strongestOf(days) as LiftDay;
+    const best = standingBestOf(days) as LiftDay;
     return { days: own, cause, formerBest: own.includes(best) ? undefined : best };
   }
   return { days };

@@ -4,11 +4,11 @@ import { isHarderLoad } from '../../loads/lift-load';
 import { isSameWeight } from '../../loads/units';
 import { isCountedInReps } from '../../logbook/sets';
 import { amountOf } from '../../prescription/amount';
-import { topTargetOf } from '../../prescription/scheme';
 import type { Loading } from '../../schema/exercise';
 import { MOST_RPE } from '../../schema/prescription';
 import type { SetLog } from '../../schema/session';
-import { fellShort, hasTargets, setsAtTop, type LiftDay } from '../lift-day';
+import { fellShort, setsAtTop, type LiftDay } from '../lift-day';
+import { askedEffort } from './effort';
 
 /** The same weight is being made with room to spare, so the next one has not been tried. */
 export interface Untried {
@@ -23,6 +23,8 @@ const SAME_DAYS = 3;
 const RPE = { easy: 8, hard: 9.5 };
 /** Smaller moves of a day's mean are how anybody's ratings wander. */
 const LEAST_RPE_FALL = 0.5;
+/** More than the rep by which lifters misjudge. */
+const LEAST_RPE_RISE = 1.5;
 /** A heavier weight within this time was a try at the next step. */
 const TRIED_DAYS = 42;
 
@@ -38,20 +40,27 @@ const hasBackedOff = (last: LiftDay, before: LiftDay) =>
 
 export const totalAtTop = (day: LiftDay) => sum(setsAtTop(day).map((set) => amountOf(set)));
 
+/** The same work takes clearly more effort than it first did. */
+function hasGotHarder(atWeight: readonly LiftDay[], last: LiftDay) {
+  const alike = trailing(atWeight, (day) => totalAtTop(day) === totalAtTop(last));
+  const efforts = compact(alike.map(effortOn));
+  return (lastOf(efforts) ?? 0) - (efforts[0] ?? 0) >= LEAST_RPE_RISE;
+}
+
 export function untriedIn(attempts: readonly LiftDay[], loading: Loading): Untried | undefined {
   const last = lastOf(attempts);
   if (!last || !isCountedInReps(last.top) || last.work.some(fellShort)) return undefined;
   // An effort that the plan asked for is no room to spare.
-  if (hasTargets(last) && topTargetOf(last.target).rpe !== undefined) return undefined;
+  if (askedEffort(last)) return undefined;
   const { weightKg } = last.top;
   const wasTried = attempts.some(
     ({ day, top }) => last.day - day <= TRIED_DAYS && isHarderLoad(top.weightKg, weightKg, loading),
   );
-  const days = trailing(attempts, ({ top }) => isSameWeight(top.weightKg, weightKg)).slice(
-    -SAME_DAYS,
-  );
+  const atWeight = trailing(attempts, ({ top }) => isSameWeight(top.weightKg, weightKg));
+  const days = atWeight.slice(-SAME_DAYS);
   const [first] = days;
-  if (wasTried || !first || days.length < SAME_DAYS) return undefined;
+  if (wasTried || !first || days.length < SAME_DAYS || hasGotHarder(atWeight, last))
+    return undefined;
 
   // A rating stands for as long as the same reps follow it.
   const alike = trailing(days, (day) => totalAtTop(day) === totalAtTop(last));
