@@ -1,10 +1,10 @@
 import { daysIn, type LiftLog } from '../analysis/lift-log';
 import { statusOf } from '../analysis/status';
-import { strengthNow, type Trend } from '../analysis/strength';
+import { strengthNow } from '../analysis/strength';
 import { daysBetween, isWithin, type LocalDate } from '../calendar';
 import { isHarderLoad, loadOf } from '../loads/lift-load';
 import { epleyFactor } from '../loads/one-rep-max';
-import { activeProgramOf } from '../logbook/plan';
+import { activeProgramOf, planOf } from '../logbook/plan';
 import { fitsEquipment, testDaysOf } from '../program/library/library';
 import { inOwnStyle } from '../program/library/own-style';
 import { PEAK } from '../program/library/peak';
@@ -28,12 +28,23 @@ export interface GoalProgress {
   neededKgAWeek?: number;
   /** The athlete's own, over the weeks of the lift's trend. Zero within their day-to-day noise. */
   own?: { kgAWeek: number; weeks: number };
+  /** The lift is progressing, which a new step shows sooner than its trend does. */
+  isGaining?: boolean;
 }
 
 /** A few days' gain says nothing of a week's. */
 const LEAST_TREND_DAYS = 21;
 
-function rateOf(trend: Trend | undefined, strengthKg: number) {
+/** As a whole or on any day of the plan, since each of those has a page that shows the goal. */
+const isRising = (log: LiftLog) =>
+  statusOf(log).kind === 'rising' ||
+  planOf(log.logbook).some(
+    ({ id, exerciseId }) =>
+      exerciseId === log.setup.exercise.id && statusOf(log, id).kind === 'rising',
+  );
+
+function rateOf(log: LiftLog, strengthKg: number) {
+  const { trend } = statusOf(log);
   if (!trend || trend.span < LEAST_TREND_DAYS) return undefined;
   const weeks = trend.span / 7;
   const gainedKg = trend.direction === 'unclear' ? 0 : strengthKg * (1 - 1 / (1 + trend.change));
@@ -63,7 +74,8 @@ export function goalProgressOf(log: LiftLog): GoalProgress | undefined {
     isFromSingle,
     share: 1 - toGoKg / goalKg,
     neededKgAWeek: toGoKg > 0 && weeksLeft >= 1 ? toGoKg / weeksLeft : undefined,
-    own: rateOf(statusOf(log).trend, strength.kg),
+    own: rateOf(log, strength.kg),
+    isGaining: isRising(log),
   };
 }
 

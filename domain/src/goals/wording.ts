@@ -25,16 +25,25 @@ export function wordDistance(
   return goal.by && goal.by < today ? `${distance}. Its date has passed` : distance;
 }
 
+const weekly = (kg: number, { unit }: WordingContext) =>
+  formatChange(fromKg(kg, unit), Math.abs(kg) < 0.1 ? 2 : 1, ` ${unit} a week`);
+
+function ownRate({ own, isGaining }: GoalProgress, context: WordingContext) {
+  if (isGaining && (own?.kgAWeek ?? 0) <= 0)
+    return { name: 'Your rate', rate: 'up, too soon to measure' };
+  if (!own) return { name: 'Your rate', rate: 'too few hard sets to say' };
+  return {
+    name: `Your last ${own.weeks} weeks`,
+    rate: own.kgAWeek ? weekly(own.kgAWeek, context) : 'no clear change',
+  };
+}
+
 /** The rate that the goal needs beside the athlete's own, as far as each is known. */
-export function wordRates({ toGoKg, neededKgAWeek, own }: GoalProgress, { unit }: WordingContext) {
+export function wordRates(progress: GoalProgress, context: WordingContext) {
+  const { toGoKg, neededKgAWeek } = progress;
   if (!toGoKg) return [];
-  const weekly = (kg: number) =>
-    formatChange(fromKg(kg, unit), Math.abs(kg) < 0.1 ? 2 : 1, ` ${unit} a week`);
-  const yours = own
-    ? {
-        name: `Your last ${own.weeks} weeks`,
-        rate: own.kgAWeek ? weekly(own.kgAWeek) : 'no clear change',
-      }
-    : { name: 'Your rate', rate: 'too few hard sets to say' };
-  return neededKgAWeek ? [{ name: 'It needs', rate: weekly(neededKgAWeek) }, yours] : [yours];
+  const yours = ownRate(progress, context);
+  return neededKgAWeek
+    ? [{ name: 'It needs', rate: weekly(neededKgAWeek, context) }, yours]
+    : [yours];
 }
