@@ -18,8 +18,12 @@ const MOST = { leading: 2, others: 4, actions: 3 };
 const CIRCUMSTANCES: readonly FindingKind[] = ['illness', 'sleep', 'travel'];
 const SETBACKS: readonly FindingKind[] = ['fatigue', 'comeback', 'falling', 'absence', 'missed'];
 
+const headlinesAmong = (findings: ReportDraft['findings']) =>
+  findings.filter(({ isAside }) => !isAside);
+
 /** The most pressing finding leads, with its circumstances or else with the other side of the story. */
-export function editByRules({ findings: [lead, ...others] }: ReportDraft): Edit {
+export function editByRules({ findings }: ReportDraft): Edit {
+  const [lead, ...others] = headlinesAmong(findings);
   if (!lead) return { leaveOut: [], firstActions: [] };
   const beside =
     others.find(({ kind }) => SETBACKS.includes(lead.kind) && CIRCUMSTANCES.includes(kind)) ??
@@ -35,8 +39,9 @@ export function applyEdit(
   { programVerdict, findings, fixedActions, actions }: ReportDraft,
   edit: Edit,
 ) {
-  const named = (wanted?: FindingKind) => findings.find(({ kind }) => kind === wanted);
-  const needed = distinct([named(edit.lead), findings[0], ...findings.filter(isUrgent)]);
+  const headlines = headlinesAmong(findings);
+  const named = (wanted?: FindingKind) => headlines.find(({ kind }) => kind === wanted);
+  const needed = distinct([named(edit.lead), headlines[0], ...findings.filter(isUrgent)]);
   // A month's verdict on the program takes the room of one finding.
   const room = Math.max(MOST.leading - (programVerdict ? 1 : 0), needed.length);
   const leading = distinct([...needed, named(edit.beside)]).slice(0, room);

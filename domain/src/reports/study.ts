@@ -8,6 +8,7 @@ import { standingOf, type Standing } from '../coach/briefing/standing';
 import { wordingContextOf, type WordingContext } from '../coach/wording/phrases';
 import { groupBy, lastOf, maxBy } from '../collections';
 import type { Logbook, LoggedSession } from '../logbook/logbook';
+import { planOf } from '../logbook/plan';
 import { sessionsIn, trainedIn } from '../logbook/sessions';
 import { liftedIn } from '../logbook/sets';
 import { profileOf } from '../logbook/settings';
@@ -47,6 +48,8 @@ export interface Study {
 
 const USUAL_WEEKS = { read: 8, least: 4 };
 const MOST_LIFTS = { main: 4, inAll: 7 };
+/** As in powerlifting. */
+const LEAST_LIFTS_ON_A_MAX = 3;
 
 const exerciseIdsIn = (logged: LoggedSession) =>
   liftedIn(logged).map(({ entry }) => entry.exerciseId);
@@ -87,13 +90,22 @@ function studyLift(logbook: Logbook, exerciseId: string, period: Period): LiftSt
   };
 }
 
+/** The exercises that a program of maxes is built around. Whatever else it has is there to help them. */
+export function liftsOnAMax(logbook: Logbook) {
+  const ids = new Set(planOf(logbook).flatMap((each) => (each.sharesMax ? each.exerciseId : [])));
+  return ids.size >= LEAST_LIFTS_ON_A_MAX ? ids : undefined;
+}
+
 /** The foremost main lifts, and one more for each workout that has none of them, so that no day goes unmentioned. */
 function liftsToShow(logbook: Logbook, period: Period, sessions: readonly LoggedSession[]) {
   const days = sessions.map(exerciseIdsIn);
   const main = mainLiftsOn(logbook, period.last)
     .map(({ id }) => id)
     .filter((id) => days.some((ids) => ids.includes(id)));
-  const shown = main.slice(0, MOST_LIFTS.main);
+  const onAMax = liftsOnAMax(logbook);
+  const own = main.filter((id) => onAMax?.has(id));
+  const shown = (own.length ? own : main).slice(0, MOST_LIFTS.main);
+  const mainCount = shown.length;
   while (shown.length < MOST_LIFTS.inAll) {
     const untold = days.filter((ids) => !ids.some((id) => shown.includes(id)));
     const byLeader = groupBy(untold, (ids) => main.find((id) => ids.includes(id)) ?? ids[0]);
@@ -102,7 +114,7 @@ function liftsToShow(logbook: Logbook, period: Period, sessions: readonly Logged
     if (!next || (period.kind === 'month' && own.length < 2 && shown.length > 0)) break;
     shown.push(next);
   }
-  return { shown, mainCount: Math.min(main.length, MOST_LIFTS.main) || shown.length };
+  return { shown, mainCount: mainCount || shown.length };
 }
 
 /** Nothing for a period without a session. */

@@ -40,6 +40,8 @@ export interface Finding {
   /** A sentence for the verdict, without its full stop. */
   headline: string;
   evidence: ReportRow[];
+  /** It is told, but never leads. */
+  isAside?: boolean;
 }
 
 /** No editor may keep these off the first screen. */

@@ -8,7 +8,7 @@ import type { ReportLift } from '../../schema/report';
 import type { SetLog } from '../../schema/session';
 import { inSentence } from '../../wording/text';
 import { longViewOf } from '../periods';
-import { hasStalled, type LiftStudy, type Study } from '../study';
+import { hasStalled, liftsOnAMax, type LiftStudy, type Study } from '../study';
 import { liftRow, wordDay, wordLifts, wordSetOn } from '../wording';
 import { contrastOf } from './contrast';
 import { effortChange } from './effort';
@@ -26,6 +26,7 @@ interface News {
   verbs: [one: string, several: string];
   /** The main lifts, unless it names others. */
   among?(study: Study): readonly LiftStudy[];
+  isAside?(study: Study): boolean;
   evidence(lift: LiftStudy, study: Study): Lines | false | undefined;
 }
 
@@ -133,6 +134,8 @@ const NEWS: News[] = [
     verbs: ['set a record', 'set records'],
     among: (study) =>
       study.mainLifts.some((lift) => record(lift, study)) ? [] : study.lifts.filter(isEstablished),
+    // Whoever trains for the main lifts judges a week by them.
+    isAside: ({ goal, logbook }) => goal === 'strength' || liftsOnAMax(logbook) !== undefined,
     evidence: (lift, study) =>
       !lift.bests || isRoughEstimate(lift.bests.top) ? undefined : record(lift, study),
   },
@@ -167,7 +170,7 @@ export function liftFindings(study: Study, reached?: Finding): Finding[] {
   const told = new Set<LiftStudy>();
   const isOutdone = (kind: FindingKind, { exercise }: LiftStudy) =>
     isGoodNews({ kind }) && reached?.evidence.some((row) => row.exerciseId === exercise.id);
-  return NEWS.flatMap(({ kind, verbs, among, evidence }) => {
+  return NEWS.flatMap(({ kind, verbs, among, isAside, evidence }) => {
     const found = (among?.(study) ?? study.mainLifts).flatMap((lift) => {
       const lines = !told.has(lift) && !isOutdone(kind, lift) && evidence(lift, study);
       return lines ? { lift, row: liftRow(lift.exercise, ...lines) } : [];
@@ -180,6 +183,7 @@ export function liftFindings(study: Study, reached?: Finding): Finding[] {
       kind,
       headline: `${subject} ${verbs[named.length > 1 ? 1 : 0]}`,
       evidence: named.map(({ row }) => row),
+      isAside: isAside?.(study),
     };
   });
 }

@@ -3,6 +3,8 @@ import type { Study } from '../study';
 import { weightTrendOf } from './body';
 
 const FEWEST_SESSIONS = 4;
+/** A lift that has lost less has kept its strength: it is about one rep. */
+const LEAST_LOSS = 0.03;
 
 /** `3 of 4 main lifts are`, `all 4 main lifts are` or `your main lift is`. */
 function share(part: number, whole: number) {
@@ -28,14 +30,28 @@ export function programVerdict(study: Study) {
     return `Strength is coming back: ${share(regaining, all)} climbing toward an earlier best`;
   if (isMost(rising)) return `Your program is working: ${share(rising, all)} rising`;
   if (all === 0 || isMost(count('unknown', 'underWay'))) return undefined;
-  if (goal === 'fatLoss' && weightTrendOf(study)?.direction === 'down' && !isMost(falling))
-    return 'Your program is working: weight is down, and most lifts have kept their strength';
+
+  // A lift that holds its load, or is on a plateau, may have been getting weaker all along.
+  const slipped = mainLifts
+    .map(({ standing }) => standing)
+    .filter(
+      ({ state, status }) =>
+        state === 'falling' || (state !== 'rising' && status.loss >= LEAST_LOSS),
+    );
+  const weaker = slipped.filter(({ status }) => status.trend?.direction === 'falling').length;
+  const isCutting = goal === 'fatLoss' && weightTrendOf(study)?.direction === 'down';
+  if (isCutting && isMost(weaker))
+    return `Weight is down, and strength with it: ${share(weaker, all)} weaker`;
+  if (isCutting)
+    return isMost(all - slipped.length)
+      ? 'Your program is working: weight is down, and most lifts have kept their strength'
+      : undefined;
   if (isMost(stuck + falling)) {
     const state = falling === 0 ? 'stuck' : stuck === 0 ? 'falling' : 'stuck or falling';
     return `Your program needs a change: ${share(stuck + falling, all)} ${state}`;
   }
+  if (isMost(weaker)) return `Strength is down: ${share(weaker, all)} weaker`;
   if (rising > 0) return `Progress is mixed: ${share(rising, all)} rising`;
-  return isMost(count('level'))
-    ? `Strength is steady: ${share(count('level'), all)} holding`
-    : undefined;
+  const holding = count('level') - slipped.filter(({ state }) => state === 'level').length;
+  return isMost(holding) ? `Strength is steady: ${share(holding, all)} holding` : undefined;
 }
