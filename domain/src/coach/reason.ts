@@ -69,7 +69,7 @@ type UnderWay =
 /** Why today's targets are what they are. */
 type Guidance =
   | { kind: 'firstTime' }
-  | { kind: 'estimate' }
+  | { kind: 'estimate'; of: Prescription }
   | { kind: 'recalibrating' }
   | { kind: 'caughtUp' }
   | { kind: 'heldAfterStall' }

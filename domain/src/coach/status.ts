@@ -22,7 +22,7 @@ import { isUntested } from './rules/calibration';
 import type { Layoff } from './targets/returning';
 
 export type LiftStatus =
-  | { kind: 'calibrating' }
+  | { kind: 'calibrating'; plan: Prescription }
   | { kind: 'returning'; to: Prescription; layoff?: Layoff }
   /** A step of the ladder is under way. */
   | { kind: 'rebuilding'; course: Reason }
@@ -66,7 +66,7 @@ export function plannedStatusOf(lift: PlannedLift): LiftStatus {
   if (comeback) return { kind: 'returning', to: comeback.to, layoff: comeback.layoff };
   const course = interventionOf(lift);
   if (isRunning(course)) return { kind: 'rebuilding', course: course.reason };
-  if (isUntested(lift) || !lift.count) return { kind: 'calibrating' };
+  if (isUntested(lift) || !lift.count) return { kind: 'calibrating', plan: lift.plan };
   const stall = stallOf(lift);
   if (stall) return { kind: 'stalled', ...stall };
 

@@ -3,6 +3,7 @@ import { applyChanges } from '../logbook/apply';
 import type { Logbook } from '../logbook/logbook';
 import { plannedExercisesOf, workoutsOf } from '../logbook/plan';
 import { forDeload } from '../prescription/adjust';
+import { setCountOf, withSetCount } from '../prescription/scheme';
 import { setupOf, type LiftSetup } from '../prescription/setup';
 import { asLoaded, hasOwnWeek, isPlannedIn, prescriptionIn } from '../prescription/weeks';
 import { setWeights } from '../prescription/weights';
@@ -29,11 +30,17 @@ export interface CycleWeek {
 
 export const isDeloadWeek = ({ weeks }: Program, week: number) => weeks[week]?.deload === true;
 
+/** The sets that a block added end with it, whether or not its last week was trained. */
+export const withoutAddedSets = ({ rule }: PlannedExercise, prescription: Prescription) =>
+  rule?.kind === 'addSets' && setCountOf(prescription) > rule.sets
+    ? withSetCount(prescription, rule.sets)
+    : prescription;
+
 /** A deload week halves and lightens an exercise that has no sets of its own for it. */
 function trainedIn(program: Program, week: number, planned: PlannedExercise, setup: LiftSetup) {
   const prescription = asLoaded(planned, prescriptionIn(planned, week), setup);
   const isEased = isDeloadWeek(program, week) && !hasOwnWeek(planned, week);
-  return isEased ? forDeload(prescription, setup) : prescription;
+  return isEased ? forDeload(withoutAddedSets(planned, prescription), setup) : prescription;
 }
 
 export function cycleOf(logbook: Logbook, program: Program, today: LocalDate): CycleWeek[] {

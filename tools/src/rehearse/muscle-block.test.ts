@@ -1,16 +1,20 @@
 import { describe, expect, test } from 'vitest';
+import { addDays } from '@tracker/domain/calendar';
 import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { adviceNow, waitingAdvice } from '@tracker/domain/coach/offers/advice';
 import { advisedOffer, startOwnDeload } from '@tracker/domain/coach/offers/decide';
 import { liftPage } from '@tracker/domain/coach/offers/lift-page';
 import { dayTargets } from '@tracker/domain/coach/targets/day-targets';
-import { wordOutlook } from '@tracker/domain/coach/wording/advice';
+import { wordOutlook, wordStatus } from '@tracker/domain/coach/wording/advice';
 import { explain } from '@tracker/domain/coach/wording/lift-page';
 import { wordingContextOf } from '@tracker/domain/coach/wording/phrases';
+import { wordReason } from '@tracker/domain/coach/wording/reasons';
 import { planOf } from '@tracker/domain/logbook/plan';
 import { setCountOf } from '@tracker/domain/prescription/scheme';
+import { mapSchemes } from '@tracker/domain/prescription/weeks';
 import { swapPlannedExercise } from '@tracker/domain/program/edit/edit-exercises';
 import { templateOf } from '@tracker/domain/program/library/library';
+import { goToWeek } from '@tracker/domain/program/schedule/moves';
 import { offerAfterSet } from '@tracker/domain/session/offers/offers';
 import { wordRow } from '@tracker/domain/session/wording/rows';
 import { formatScheme } from '@tracker/domain/wording/schemes';
@@ -140,6 +144,19 @@ describe('the set of the week', () => {
     if (count === 3) expect(status).toMatchObject({ kind: 'holding', loadKg: planned.baseKg });
   });
 
+  test.each([
+    ['week 4', 4, [2, 3]],
+    ['week 4 and the deload', 0, [5, 3]],
+  ])('ends with the block, also without %s', (_, next, sets) => {
+    const athlete = bodybuilder();
+    for (let weeks = 0; weeks < 3; weeks++) week(athlete);
+    athlete.commit([mapSchemes(entryOf(athlete, FLY), ([own]) => [{ ...own, count: 5 }])]);
+    athlete.today = addDays(athlete.today, 3);
+    athlete.commit(goToWeek(athlete.logbook, next, athlete.moment));
+    const setsOfWeek = () => week(athlete).flatMap((each) => within(each, FLY)?.sets ?? []).length;
+    expect([setsOfWeek(), setsOfWeek()]).toEqual(sets);
+  });
+
   test('goes to main lifts last, and never turns up after the Summary', () => {
     const athlete = bodybuilder();
     for (let sessions = 0; sessions < 12; sessions++) {
@@ -166,6 +183,17 @@ test.each([{ hurt: true }, { note: 'elbow still sore' }])('nothing is added afte
   const context = wordingContextOf(athlete.logbook, PUSHDOWN, athlete.today);
   expect(explain(pageOf(athlete, PUSHDOWN), context).heading).toBe('After pain');
   if (pain.note) expect(pageOf(athlete, BENCH).goals).toEqual([8, 8, 7]);
+});
+
+test.each([
+  [FLY, 'Estimated weight', 'Finding your working weight'],
+  ['hanging-knee-raise', 'Estimated reps', 'Finding your working reps'],
+])('the guess for %s is named for what was guessed', (id, ...words) => {
+  const athlete = bodybuilder();
+  athlete.commit([{ ...entryOf(athlete, id), estimated: true }]);
+  const { reason, status } = adviceOn(athlete, id);
+  const context = wordingContextOf(athlete.logbook, id, athlete.today);
+  expect([wordReason(reason, context), wordStatus(status, context)]).toEqual(words);
 });
 
 test('longer rest outlasts the change of week', () => {

@@ -30,6 +30,14 @@ function weeksIntoBlock({ logbook, week }: PlannedLift) {
   return week - first + 1;
 }
 
+/** Its last day began another block, and the one before had not ended the old one. */
+function missedBlockEnd(lift: PlannedLift) {
+  const week = lift.days[lift.days.length - 2]?.performance.session.round?.week;
+  if (week === undefined) return false;
+  const before = { ...lift, week };
+  return weeksIntoBlock(lift) < weeksIntoBlock(before) && !endsBlock(before);
+}
+
 /**
  * The lift whose turn it is for the muscle's set, with the sets that it comes to. The one with fewest
  * goes first, and main lifts, whose sets cost most, go last. Turns follow from the block's start
@@ -93,7 +101,7 @@ export function withWeeklySets(lift: PlannedLift, earned: Terms | undefined): Pr
     ...earned,
     plan: withSetCount(earned?.plan ?? lift.plan, count),
   });
-  if (endsBlock(lift))
+  if (endsBlock(lift) || missedBlockEnd(lift))
     return setCountOf(lift.plan) > rule.sets
       ? { terms: withSets(rule.sets), reason: { kind: 'blockEnds' } }
       : undefined;

@@ -12,7 +12,7 @@ import { isSameWork } from '../../prescription/compare';
 import { setCountOf, withRest, withSetCount } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
 import { asLoaded, hasOwnWeek } from '../../prescription/weeks';
-import { isDeloadWeek } from '../../program/cycle';
+import { isDeloadWeek, withoutAddedSets } from '../../program/cycle';
 import { isIntervention } from '../../schema/decision';
 import type { Prescription } from '../../schema/prescription';
 import type { Adjustment } from '../../schema/session';
@@ -81,7 +81,7 @@ function underOverlays(lift: PlannedLift): PlannedDay {
       setup,
       prescription: plan,
       adjustments: ['calibration'],
-      reason: { kind: 'estimate' },
+      reason: { kind: 'estimate', of: plan },
     };
   if (isBackFromVariation(lift)) {
     const prescription = eased(plan, AFTER_VARIATION_PERCENT, setup);
@@ -148,9 +148,10 @@ export function plannedDayOf(lift: PlannedLift, day: DayReductions = {}): Planne
 
   const isOtherWork = adjustments.includes('variation') || adjustments.includes('moreSets');
   const sets = Math.max(setCountOf(lift.plan), setCountOf(full.prescription));
-  const base = isOtherWork
+  const whole = isOtherWork
     ? full.prescription
     : withSetCount(asLoaded(lift.planned, lift.plan, setup), sets);
+  const base = isPlannedDeload && isDeload ? withoutAddedSets(lift.planned, whole) : whole;
   const lightest = reductions.reduce(
     (soFar, reduction) => gentlestOf(soFar, reduction.of(base), setup.loading),
     base,

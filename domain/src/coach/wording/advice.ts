@@ -11,7 +11,7 @@ import { sentenceCase } from '../../wording/text';
 import type { Advice } from '../offers/advice';
 import { awaitsAnswer } from '../offers/answers';
 import type { LiftStatus } from '../status';
-import { load, maxOf, movesMax, work, type WordingContext } from './phrases';
+import { hardPartOf, load, maxOf, movesMax, work, type WordingContext } from './phrases';
 import { wordReason } from './reasons';
 
 /** The offer that moves a max, as accepted or else as suggested. */
@@ -97,7 +97,7 @@ export function wordWaiting(advice: Advice, context: WordingContext) {
 export function wordStatus(status: LiftStatus, context: WordingContext): string {
   switch (status.kind) {
     case 'calibrating':
-      return 'Finding your working weight';
+      return `Finding your working ${hardPartOf(status.plan, context)}`;
     case 'returning':
       if (!status.layoff) return `Returning, catching up to ${work(status.to, context)}`;
       return `Returning after ${formatTimeOff(status.layoff.days)} ${status.layoff.isLiftAlone ? 'of other lifts' : 'off'}`;

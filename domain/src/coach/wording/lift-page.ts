@@ -143,7 +143,7 @@ function ofStatus({ advice: { status, planned }, trend }: LiftPage): Explanation
     case 'calibrating':
       return {
         heading: 'First session',
-        text: sentences('your reps, and the reps you had left, set the weight from here'),
+        text: sentences('your reps, and the reps you had left, set the targets from here'),
       };
     case 'returning':
       return {

@@ -3,7 +3,8 @@ import { isSameWeight } from '../../loads/units';
 import type { Logbook } from '../../logbook/logbook';
 import { unitOf } from '../../logbook/settings';
 import { isUnloaded } from '../../prescription/adjust';
-import { liftsItsBase } from '../../prescription/scheme';
+import { measureOf } from '../../prescription/amount';
+import { liftsItsBase, topTargetOf } from '../../prescription/scheme';
 import { setupOf, type LiftSetup } from '../../prescription/setup';
 import { inOwnUnit, shownBaseOf, topWeightOf } from '../../prescription/weights';
 import type { Unit } from '../../schema/athlete';
@@ -36,6 +37,14 @@ export const work = (prescription: Prescription, context: WordingContext) =>
   isUnloaded(prescription, context.loading)
     ? formatScheme(prescription)
     : load(topWeightOf(inOwnUnit(prescription, context), context), context);
+
+const AMOUNT_NAMES = { reps: 'reps', seconds: 'time', meters: 'distance' };
+
+/** The name for that: `weight`, or `reps` where there is no load. */
+export function hardPartOf(prescription: Prescription, { loading }: WordingContext) {
+  if (isUnloaded(prescription, loading)) return AMOUNT_NAMES[measureOf(topTargetOf(prescription))];
+  return loading === 'assisted' ? 'assistance' : 'weight';
+}
 
 /** The offer moves a max that is never lifted itself, so it is the max that has to be named. */
 export const movesMax = ({ before, plan, kind }: LiftOffer) =>

@@ -11,7 +11,7 @@ import { formatScheme, formatTarget } from '../../wording/schemes';
 import { listOf, sentenceCase } from '../../wording/text';
 import type { Reason, ReducedDay } from '../reason';
 import { wordFinding } from './findings';
-import { load, percentChance, work, type WordingContext } from './phrases';
+import { hardPartOf, load, percentChance, work, type WordingContext } from './phrases';
 
 /** What fits beside a value on a phone. */
 export const LINE_LENGTH = 36;
@@ -124,7 +124,7 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'muscleHeld':
       return `${MUSCLE_LABELS[reason.muscle]} held, so one more set`;
     case 'blockEnds':
-      return 'Sets start again with the next block';
+      return 'Sets start again with each block';
     case 'deloadWeek':
       return 'Deload week';
     case 'attempts':
@@ -178,7 +178,7 @@ export function wordReason(reason: Reason, context: WordingContext): string {
     case 'firstTime':
       return 'First time';
     case 'estimate':
-      return 'Estimated weight';
+      return `Estimated ${hardPartOf(reason.of, context)}`;
     case 'recalibrating':
       return 'Back after the variation';
     case 'caughtUp':
