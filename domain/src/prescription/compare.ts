@@ -1,13 +1,13 @@
 import { isSameWeight } from '../loads/units';
 import type { Prescription } from '../schema/prescription';
 import {
+  groupAt,
   isSameAmount,
   isSameLoad,
   isSameTarget,
   mapTargets,
   prescriptionOf,
   setCountOf,
-  setTargetsOf,
   targetAt,
   withRest,
   withSetCount,
@@ -24,8 +24,11 @@ function setForSet(a: Sets, b: Sets, isSame: typeof isSameTarget) {
   if (a.scheme === b.scheme) return true;
   const count = Math.min(setCountOf(a), setCountOf(b));
   const shared = (own: Sets) => (setCountOf(own) > count ? withSetCount(own, count) : own);
+  const ours = shared(a);
   const others = shared(b);
-  return setTargetsOf(shared(a)).every((target, index) => isSame(target, targetAt(others, index)));
+  for (let index = 0; index < count; index++)
+    if (!isSame(groupAt(ours, index), groupAt(others, index))) return false;
+  return true;
 }
 
 const IS_SAME: Record<Part, (a: Prescription, b: Prescription) => boolean> = {

@@ -58,9 +58,9 @@ export function runningIntervention(lift: PlannedLift) {
 
 /** The step that a rebuild has reached, also while it is stalled there. */
 export function rebuildStepOf(lift: PlannedLift) {
+  if (lastAccepted(lift, INTERVENTIONS)?.offer.kind !== 'rebuild') return undefined;
   const course = interventionOf(lift);
-  if (course?.decision.offer.kind !== 'rebuild') return undefined;
-  return isRunning(course) ? course.next : course.holds;
+  return isRunning(course) ? course.next : course?.holds;
 }
 
 /** The return from a break. During a rebuild it leads to the step reached, and not to the old load. */

@@ -43,7 +43,7 @@ export const rebuild: CourseRules = {
         made = day;
         // Whoever stayed on and got through a stall goes on climbing.
         stalledBy = undefined;
-      } else if (stallIn(days.slice(0, index + 1), setup)) stalledBy ??= day;
+      } else if (!stalledBy && stallIn(days.slice(0, index + 1), setup)) stalledBy = day;
     }
     const next = made
       ? rebuiltFrom(gentlestOf(offer.plan, asLifted(made), setup.loading), offer, setup)
