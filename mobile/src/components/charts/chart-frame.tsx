@@ -1,5 +1,5 @@
 import type { ChartPoint } from '@tracker/domain/analysis/series';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useRef, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg from 'react-native-svg';
 import { haptics } from '@/services/haptics';
@@ -26,6 +26,9 @@ interface ChartFrameProps {
 export function ChartFrame(props: ChartFrameProps) {
   const { label, height, first, last, legend, pointAt, touched, onTouch, children } = props;
   const [width, setWidth] = useState(0);
+  const canvas = useRef<View>(null);
+  // `onLayout` comes after the first frame, which would show a gap in place of the drawing.
+  useLayoutEffect(() => setWidth(canvas.current?.offsetWidth ?? 0), []);
   const scrub = ({ nativeEvent }: GestureResponderEvent) => {
     const point = pointAt(nativeEvent.locationX / width);
     // Not as the finger lands, which may be the start of a scroll.
@@ -36,6 +39,7 @@ export function ChartFrame(props: ChartFrameProps) {
   return (
     <Column gap="xs">
       <View
+        ref={canvas}
         accessible
         role="img"
         aria-label={label}

@@ -4,12 +4,12 @@ import type { ChartPoint } from '@tracker/domain/analysis/series';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatNumber } from '@tracker/domain/wording/numbers';
 import { useState } from 'react';
-import { Circle, Line, Polyline } from 'react-native-svg';
+import { Circle, Line, Path, Polyline } from 'react-native-svg';
 import { useToday } from '@/state/clock';
 import { useTheme } from '@/theme/theme';
 import { ChartFrame } from './chart-frame';
 import { Legend, Mark } from './marks';
-import { LINE, plotter, polylineOf } from './plot';
+import { dotsOf, LINE, plotter, polylineOf } from './plot';
 import { LABEL_ROOM, ValueLabel } from './value-label';
 
 /** A record is a dot on its day's point, and an intervention a dashed line through its day. */
@@ -73,9 +73,13 @@ function Drawing({ points, events, touched, width, height }: DrawingProps) {
   return (
     <>
       {cursor && <Line x1={cursor.x} x2={cursor.x} y2={height} stroke={colors.hairline} />}
-      {faint.map((place) => (
-        <Mark key={place.x} kind="reading" height={height} {...plot(place)} />
-      ))}
+      <Path
+        {...LINE}
+        d={dotsOf(faint.map(plot))}
+        stroke={colors.caption}
+        strokeWidth={5}
+        strokeOpacity={0.5}
+      />
       <Polyline
         {...LINE}
         points={polylineOf(thin.map(plot))}

@@ -7,7 +7,7 @@ import { Text } from '../text';
 import type { Point } from './plot';
 
 /** They differ in shape as well as colour. */
-export type MarkKind = 'record' | 'intervention' | 'reading' | 'thin';
+export type MarkKind = 'record' | 'intervention' | 'thin';
 
 interface MarkProps extends Point {
   kind: MarkKind;
@@ -20,8 +20,6 @@ export function Mark({ kind, x, y, height }: MarkProps) {
   switch (kind) {
     case 'record':
       return <Circle cx={x} cy={y} r={4} fill={colors.record} />;
-    case 'reading':
-      return <Circle cx={x} cy={y} r={2.5} fill={colors.caption} opacity={0.5} />;
     case 'intervention':
       return (
         <Line

@@ -31,7 +31,12 @@ export function plotter(data: readonly Point[], { width, height, inset, headroom
   return ({ x, y }: Point): Point => ({ x: toX(x), y: toY(y) });
 }
 
-export const polylineOf = (points: readonly Point[]) =>
-  points.map(({ x, y }) => `${x.toFixed(1)},${y.toFixed(1)}`).join(' ');
+const written = ({ x, y }: Point) => `${x.toFixed(1)},${y.toFixed(1)}`;
+
+export const polylineOf = (points: readonly Point[]) => points.map(written).join(' ');
+
+/** One path for any number of dots. Each is a stroke so short that only its round caps show. */
+export const dotsOf = (points: readonly Point[]) =>
+  points.map((point) => `M${written(point)}h0.1`).join('');
 
 export const LINE = { fill: 'none', strokeLinecap: 'round', strokeLinejoin: 'round' } as const;
