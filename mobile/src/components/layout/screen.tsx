@@ -108,7 +108,7 @@ function useFrame({ title, back, onBack, action, footer }: FrameProps) {
       </BlurTargetContext>
     </View>
   );
-  return { wrap, scrollProps, padding, footerHeight };
+  return { wrap, scrollProps, padding, footerHeight, isAtTop: scrolled === 'top' };
 }
 
 interface ScreenProps extends FrameProps {
@@ -141,18 +141,25 @@ interface ListScreenProps<Item> extends FrameProps {
   list: Omit<FlashListProps<Item>, 'ListHeaderComponent' | 'onScroll' | 'contentContainerStyle'>;
 }
 
-/** A phone's own. In a browser the list would draw twice as far, which is a second screen of rows. */
-const DRAW_DISTANCE = 250;
+/**
+ * `moving` is a phone's own, and half a browser's. At the top the list adds its header's height to
+ * the distance, so `atTop` leaves about as many rows ready below the screen.
+ */
+const DRAW_DISTANCE = { atTop: 50, moving: 250 };
+
+/** The rows in view are drawn together. By default they come in pairs, each with a layout pass. */
+const FIRST_DRAW = { initialDrawBatchSize: 20 };
 
 const aboveKeyboard = (props: ScrollViewProps) => <KeyboardAwareScrollView {...props} />;
 
 /** A `Screen` whose body is a long list. */
 export function ListScreen<Item>({ children, list, ...frame }: ListScreenProps<Item>) {
-  const { wrap, scrollProps, padding } = useFrame(frame);
+  const { wrap, scrollProps, padding, isAtTop } = useFrame(frame);
   return wrap(
     <FlashList
       tabIndex={0}
-      drawDistance={DRAW_DISTANCE}
+      drawDistance={isAtTop ? DRAW_DISTANCE.atTop : DRAW_DISTANCE.moving}
+      overrideProps={FIRST_DRAW}
       ItemSeparatorComponent={Separator}
       maintainVisibleContentPosition={{ disabled: true }}
       renderScrollComponent={aboveKeyboard}

@@ -18,6 +18,7 @@ import { ListHeading } from '@/components/layout/list-heading';
 import { Row } from '@/components/layout/row';
 import { ListScreen } from '@/components/layout/screen';
 import { goBack } from '@/components/layout/top-bar';
+import { afterPaint } from '@/services/after-paint';
 import { newId } from '@/services/ids';
 import { now, useToday } from '@/state/clock';
 import { useCommit } from '@/state/commit';
@@ -25,9 +26,6 @@ import { useFeature } from '@/state/feature';
 import { useLogbook } from '@/state/logbook';
 import { HelpingSheet } from './helping-sheet';
 import { OwnFoodSheet } from './own-food-sheet';
-
-/** How far past the screen the list is drawn. Every key has to redraw all of it. */
-const DRAW_DISTANCE = 100;
 
 const place = z.object({ date: localDate, meal: foodEntry.shape.meal });
 
@@ -85,7 +83,7 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
         ...under('Saved', asChoices(saved)),
         ...under('Staples', asChoices(STAPLE_FOODS)),
       ];
-  useEffect(prepareFoodSearch, []);
+  useEffect(() => void afterPaint().then(prepareFoodSearch), []);
 
   const close = () => setSheet({});
   const add = (food: FoodFacts, helping: Amount & Pick<FoodEntry, 'meal'>) => {
@@ -120,7 +118,6 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
         }
         list={{
           data: items,
-          drawDistance: DRAW_DISTANCE,
           getItemType: (item) => typeof item,
           renderItem,
           ListEmptyComponent: (
