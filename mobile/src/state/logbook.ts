@@ -1,7 +1,8 @@
 import { selectLogbook } from '@tracker/client/selectors';
 import type { Logbook } from '@tracker/domain/logbook/logbook';
 import { unitOf } from '@tracker/domain/logbook/settings';
-import { useNavigation } from 'expo-router';
+// The router's own hook also redraws its screen, hidden or not, when the path to it changes.
+import { useNavigation } from 'expo-router/react-navigation';
 import { useEffect, useState } from 'react';
 import { useAppSelector, useAppStore } from './store';
 

@@ -39,9 +39,9 @@ export function ExerciseSearch({
   const exercise = useLogbookSelector(({ tables }) => tables.exercise);
   const logbook = { ...opened, tables: { ...opened.tables, exercise } };
   const [query, setQuery] = useState<ExerciseQuery>({ text: '' });
-  const found = searchExercises(logbook, query, suggested);
   useEffect(() => void afterPaint().then(prepareSearch), []);
   const list = useRef<FlashListRef<Exercise>>(null);
+  const found = searchExercises(logbook, query, suggested);
   const refine = (change: Partial<ExerciseQuery>) => {
     list.current?.scrollToOffset({ offset: 0, animated: false });
     setQuery((before) => ({ ...before, ...change }));

@@ -16,10 +16,11 @@ import { GoalSheet } from './goal-sheet';
 /** A lift's goal with how far off it is, or the way to set one. */
 export function Goal({ exercise }: { exercise: Exercise }) {
   const context = useWordingContext(exercise);
-  const log = readLift(useLogbook(), exercise.id, context.today);
+  const logbook = useLogbook();
   const [isEditing, setEditing] = useState(false);
   if (!canHaveGoal(exercise)) return null;
 
+  const log = readLift(logbook, exercise.id, context.today);
   const progress = goalProgressOf(log);
   const peak = progress && peakFor(progress, log);
   const edit = () => setEditing(true);

@@ -23,9 +23,9 @@ const LEAST_HEIGHT = 2;
 export function VolumeChart({ logbook }: { logbook: Logbook }) {
   const { colors } = useTheme();
   const today = useToday();
+  const [touched, setTouched] = useState<ChartPoint>();
   const series = volumeSeries(logbook, today, WEEKS);
   const { name, unit, points: weeks } = series;
-  const [touched, setTouched] = useState<ChartPoint>();
 
   const [first, thisWeek] = [weeks[0], lastOf(weeks)];
   const current = touched ?? lastOf(weeks.filter(({ value }) => value > 0));

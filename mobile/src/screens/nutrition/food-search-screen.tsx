@@ -70,8 +70,10 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
   const commit = useCommit();
   const today = useToday();
   const [text, setText] = useState('');
-  const query = text.trim();
   const [sheet, setSheet] = useState<{ choice?: Choice; own?: Food | string }>({});
+  useEffect(() => void afterPaint().then(prepareFoodSearch), []);
+
+  const query = text.trim();
   const saved = savedFoodsOf(logbook);
   const recent = recentFoodsOf(logbook);
   const asLastEaten = (food: FoodFacts) =>
@@ -83,7 +85,6 @@ function FoodSearch({ date, meal }: z.infer<typeof place>) {
         ...under('Saved', asChoices(saved)),
         ...under('Staples', asChoices(STAPLE_FOODS)),
       ];
-  useEffect(() => void afterPaint().then(prepareFoodSearch), []);
 
   const close = () => setSheet({});
   const add = (food: FoodFacts, helping: Amount & Pick<FoodEntry, 'meal'>) => {

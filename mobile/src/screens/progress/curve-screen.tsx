@@ -1,6 +1,7 @@
 import { lastDays, readLift, type LiftLog } from '@tracker/domain/analysis/lift-log';
 import { bestSetsByReps, newRecordsOf } from '@tracker/domain/analysis/records';
 import { liftSeries } from '@tracker/domain/analysis/series';
+import { exerciseOf } from '@tracker/domain/catalog/lookup';
 import { formatShortDate } from '@tracker/domain/wording/dates';
 import { formatSet } from '@tracker/domain/wording/loads';
 import { countOf } from '@tracker/domain/wording/numbers';
@@ -13,7 +14,6 @@ import { ListScreen } from '@/components/layout/screen';
 import { Surface } from '@/components/layout/surface';
 import { useWordingContext } from '@/screens/coach/use-coach';
 import { Goal } from '@/screens/goal/goal';
-import { useToday } from '@/state/clock';
 import { useLogbook } from '@/state/logbook';
 import { ChartGate } from './chart-gate';
 import { PerformanceRow } from './performance-row';
@@ -54,9 +54,9 @@ function BestSets({ log }: { log: LiftLog }) {
 export function CurveScreen() {
   const { id } = useLocalSearchParams<{ id: string }>();
   const logbook = useLogbook();
-  const log = readLift(logbook, id, useToday());
-  const { exercise } = log.setup;
+  const exercise = exerciseOf(logbook, id);
   const context = useWordingContext(exercise);
+  const log = readLift(logbook, id, context.today);
   const records = newRecordsOf(logbook, exercise);
   const series = liftSeries(log);
   const days = lastDays(log, log.count).reverse();

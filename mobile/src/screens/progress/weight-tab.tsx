@@ -17,10 +17,9 @@ import { WeighInSheet } from './weigh-in-sheet';
 
 export function WeightTab({ tabs }: { tabs: ReactNode }) {
   const logbook = useLogbook();
-  const weighIns = weighInsOf(logbook);
   const today = useToday();
   const [sheet, setSheet] = useState<{ editing?: WeighIn }>();
-  const newestFirst = [...weighIns].reverse();
+  const newestFirst = [...weighInsOf(logbook)].reverse();
   const series = bodyWeightSeries(logbook);
 
   return (

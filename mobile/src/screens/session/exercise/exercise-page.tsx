@@ -26,9 +26,9 @@ interface ExercisePageProps {
 export function ExercisePage({ view, page, pause, headerHeight, onFinish }: ExercisePageProps) {
   const { logbook, logged, performance, exercise, rows, current } = page;
   const logging = useLogging(view, pause);
+  const onAction = useRowActions(page, logging);
   const lastTime = lastTimeOf(logbook, performance);
   const records = recordRowIds(logbook, logged, rows);
-  const onAction = useRowActions(page, logging);
   const inView = current ?? pause.after;
   const drawRow = (row: SetLog, position: number) => {
     const last = lastTime[position];

@@ -16,13 +16,14 @@ export function useRest(sessionId: string) {
     if (next) restNotification.schedule(next.endsAt, wordNextSet(readLogbook(), sessionId));
     else restNotification.cancel();
   };
-  const start = (setId: string, seconds: number, startedAt = now().at) =>
+  const start = (setId: string, seconds: number, startedAt: number) =>
     set(seconds > 0 ? { setId, startedAt, endsAt: startedAt + seconds * 1000 } : undefined);
 
   /** A rest that is over, or was skipped, runs again from now. */
   const extend = (setId: string, seconds: number) => {
     const { rest } = readScreenState();
-    if (!rest || rest.endsAt <= now().at) return start(setId, seconds);
+    const { at } = now();
+    if (!rest || rest.endsAt <= at) return start(setId, seconds, at);
     const latest = rest.startedAt + MAX_REST_SEC * 1000;
     set({ ...rest, endsAt: Math.min(latest, rest.endsAt + seconds * 1000) });
   };
