@@ -1,5 +1,6 @@
 import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { fireEvent, screen } from '@testing-library/react-native';
+import { useState } from 'react';
 import { typedWeight } from '@tracker/domain/loads/typed';
 import { BlurView } from 'expo-blur';
 import { GlassView, isLiquidGlassAvailable } from 'expo-glass-effect';
@@ -75,9 +76,23 @@ test('chips report several choices in the order of their options', async () => {
   expect(onChange.mock.calls).toEqual([[['a', 'c']], [[]]]);
 });
 
-test('a rolling number is read as its value', async () => {
-  await renderScreen(() => <RollingNumber value={1119.6} decimals={1} />);
+test('a rolling number is read as its value, before and after it changes', async () => {
+  function Counter() {
+    const [value, setValue] = useState(1119.6);
+    return (
+      <>
+        <RollingNumber value={value} decimals={1} />
+        <Button label="More" onPress={() => setValue(1200)} />
+      </>
+    );
+  }
+  await renderScreen(Counter);
   expect(screen.getByRole('img', { name: '1,119.6' })).toBeOnTheScreen();
+  fireEvent.press(screen.getByRole('button', { name: 'More' }));
+  await advance(1000);
+  expect(screen.getByRole('img', { name: '1,200' })).toBeOnTheScreen();
+  // The second is the reels' own label, which says what they have rolled to.
+  expect(screen.getAllByLabelText('1,200', { includeHiddenElements: true })).toHaveLength(2);
 });
 
 test('a date goes to the system’s picker and comes back as the same local day', async () => {
