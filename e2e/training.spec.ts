@@ -99,7 +99,7 @@ test('a swap for today leaves the plan, and one for good changes it', async ({ p
   await page.getByRole('tab', { name: 'Barbell row' }).click();
   await button(page, 'Swap').click();
   await button(page, 'All exercises').click();
-  await page.getByRole('dialog', { name: 'Swap for' }).getByRole('textbox').fill('lat pulldown');
+  await page.getByRole('dialog', { name: 'Swap for' }).getByRole('searchbox').fill('lat pulldown');
   await button(page, /^Lat pulldown/)
     .first()
     .click();
